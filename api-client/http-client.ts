@@ -1,0 +1,85 @@
+import { ApiError, errorResponseSchema } from '@dayline/core';
+import axios, {
+  isAxiosError,
+  type AxiosAdapter,
+  type AxiosRequestConfig,
+} from 'axios';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+export type HttpAdapter = AxiosAdapter;
+
+export interface HttpClientOptions {
+  baseUrl: string;
+  getToken: () => string | null;
+  /** Replaces the network transport. */
+  adapter?: HttpAdapter;
+}
+
+/** Each method resolves to the response body, or throws `ApiError` or `NetworkError`. */
+export interface HttpClient {
+  get<Result>(path: string, query?: object): Promise<Result>;
+  post<Result>(
+    path: string,
+    body?: object,
+    config?: AxiosRequestConfig,
+  ): Promise<Result>;
+  put<Result>(path: string, body: object): Promise<Result>;
+  patch<Result>(path: string, body: object): Promise<Result>;
+  delete(path: string): Promise<void>;
+}
+
+/** The API gave no answer: no connection, a timeout, or a proxy's error page. */
+export class NetworkError extends Error {
+  override readonly name = 'NetworkError';
+}
+
+export function createHttpClient(options: HttpClientOptions): HttpClient {
+  const instance = axios.create({
+    baseURL: options.baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    adapter: options.adapter,
+  });
+  instance.interceptors.request.use((config) => {
+    config.headers.set(createAuthorizationHeaders(options.getToken()));
+    return config;
+  });
+
+  async function sendRequest<Result>(
+    config: AxiosRequestConfig,
+  ): Promise<Result> {
+    try {
+      const response = await instance.request<Result>(config);
+      return response.data;
+    } catch (error) {
+      throw translateError(error);
+    }
+  }
+
+  return {
+    get: (url, params) => sendRequest({ method: 'get', url, params }),
+    post: (url, data, config) =>
+      sendRequest({ ...config, method: 'post', url, data }),
+    put: (url, data) => sendRequest({ method: 'put', url, data }),
+    patch: (url, data) => sendRequest({ method: 'patch', url, data }),
+    delete: (url) => sendRequest({ method: 'delete', url }),
+  };
+}
+
+export function createAuthorizationHeaders(
+  token: string | null,
+): Record<string, string> {
+  return token === null ? {} : { Authorization: `Bearer ${token}` };
+}
+
+function translateError(error: unknown): unknown {
+  if (!isAxiosError(error)) return error;
+  const body = errorResponseSchema.safeParse(error.response?.data);
+  if (!body.success) return new NetworkError(error.message);
+
+  const retryAfter = error.response?.headers['retry-after'];
+  return new ApiError(body.data.code, body.data.message, {
+    fieldErrors: body.data.fieldErrors,
+    retryAfterSeconds: retryAfter ? Number(retryAfter) : undefined,
+  });
+}

@@ -1,0 +1,36 @@
+import { createHttpClient, type HttpClientOptions } from './http-client';
+import { createAccountApi, type AccountApi } from './resources/account';
+import { createBookingsApi, type BookingsApi } from './resources/bookings';
+import { createHoursApi, type HoursApi } from './resources/hours';
+import { createPhotosApi, type PhotosApi } from './resources/photos';
+import { createServicesApi, type ServicesApi } from './resources/services';
+import { createShopsApi, type ShopsApi } from './resources/shops';
+import { createStaffApi, type StaffApi } from './resources/staff';
+
+export {
+  createAuthorizationHeaders,
+  NetworkError,
+  type HttpAdapter,
+} from './http-client';
+export type { UploadFile } from './resources/photos';
+
+export type ApiClient = AccountApi &
+  BookingsApi &
+  HoursApi &
+  PhotosApi &
+  ServicesApi &
+  ShopsApi &
+  StaffApi;
+
+export function createApiClient(options: HttpClientOptions): ApiClient {
+  const http = createHttpClient(options);
+  return {
+    ...createAccountApi(http),
+    ...createBookingsApi(http),
+    ...createHoursApi(http),
+    ...createPhotosApi(http),
+    ...createServicesApi(http),
+    ...createShopsApi(http),
+    ...createStaffApi(http),
+  };
+}

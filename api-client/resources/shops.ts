@@ -1,0 +1,36 @@
+import type {
+  BookingSettings,
+  CreateShopRequest,
+  Shop,
+  ShopSetup,
+  UpdateBookingSettingsRequest,
+  UpdateShopRequest,
+} from '@dayline/core';
+import type { HttpClient } from '../http-client';
+
+export interface ShopsApi {
+  createShop(request: CreateShopRequest): Promise<Shop>;
+  getShop(shopId: string): Promise<Shop>;
+  updateShop(shopId: string, request: UpdateShopRequest): Promise<Shop>;
+  getSetup(shopId: string): Promise<ShopSetup>;
+  publishShop(shopId: string): Promise<Shop>;
+  getBookingSettings(shopId: string): Promise<BookingSettings>;
+  updateBookingSettings(
+    shopId: string,
+    request: UpdateBookingSettingsRequest,
+  ): Promise<BookingSettings>;
+}
+
+export function createShopsApi(http: HttpClient): ShopsApi {
+  return {
+    createShop: (request) => http.post('/shops', request),
+    getShop: (shopId) => http.get(`/shops/${shopId}`),
+    updateShop: (shopId, request) => http.patch(`/shops/${shopId}`, request),
+    getSetup: (shopId) => http.get(`/shops/${shopId}/setup`),
+    publishShop: (shopId) => http.post(`/shops/${shopId}/publish`),
+    getBookingSettings: (shopId) =>
+      http.get(`/shops/${shopId}/booking-settings`),
+    updateBookingSettings: (shopId, request) =>
+      http.patch(`/shops/${shopId}/booking-settings`, request),
+  };
+}

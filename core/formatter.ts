@@ -1,0 +1,192 @@
+import { getDecimalCount, toMajorUnits } from './money';
+import {
+  addDays,
+  getUtcMidnightMs,
+  MINUTES_PER_HOUR,
+  MS_PER_MINUTE,
+} from './time/calendar-date';
+import { toWallClock } from './time/timezone';
+
+export interface FormatterOptions {
+  /** The viewer's BCP 47 language tag. */
+  locale: string;
+  /** The viewer's clock setting; null follows `locale`. */
+  uses24HourClock: boolean | null;
+  /** The shop's timezone. */
+  timezone: string;
+}
+
+/** The examples are for en-US. */
+const DATE_STYLES = {
+  /** Friday, Jan 8 */
+  heading: { weekday: 'long', month: 'short', day: 'numeric' },
+  /** Fri, Jan 8 */
+  medium: { weekday: 'short', month: 'short', day: 'numeric' },
+  /** Fri, Jan 8, 2027 */
+  mediumWithYear: {
+    weekday: 'short',
+    month: 'short',
+    day: 'numeric',
+    year: 'numeric',
+  },
+  /** Jan 8 */
+  short: { month: 'short', day: 'numeric' },
+  /** Jan 8, 2027 */
+  shortWithYear: { month: 'short', day: 'numeric', year: 'numeric' },
+  /** January 2027 */
+  month: { month: 'long', year: 'numeric' },
+  /** Friday */
+  weekday: { weekday: 'long' },
+  /** Fri */
+  shortWeekday: { weekday: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+export type DateStyle = keyof typeof DATE_STYLES;
+
+const REFERENCE_SUNDAY = '2023-01-01';
+
+/**
+ * Words dates, times and money in the viewer's locale and the shop's timezone.
+ * `Intl` only ever formats a wall-clock value as UTC; the conversion is
+ * `toWallClock`'s. Formats are kept because constructing one is slow on Hermes.
+ */
+export class Formatter {
+  private readonly options: FormatterOptions;
+  private readonly timeFormat: Intl.DateTimeFormat;
+  private readonly hourFormat: Intl.DateTimeFormat;
+  private readonly dateFormats = new Map<DateStyle, Intl.DateTimeFormat>();
+  private readonly priceFormats = new Map<string, Intl.NumberFormat>();
+
+  constructor(options: FormatterOptions) {
+    this.options = options;
+    const hourOptions: Intl.DateTimeFormatOptions = { hour: 'numeric' };
+    if (options.uses24HourClock !== null) {
+      hourOptions.hourCycle = options.uses24HourClock ? 'h23' : 'h12';
+    }
+    this.hourFormat = this.createFormat(hourOptions);
+    this.timeFormat = this.createFormat({ ...hourOptions, minute: '2-digit' });
+  }
+
+  /** Returns the shop's date at `timestamp`. */
+  getDate(timestamp: string): string {
+    return toWallClock(Date.parse(timestamp), this.options.timezone).date;
+  }
+
+  formatDate(date: string, style: DateStyle): string {
+    const format =
+      this.dateFormats.get(style) ?? this.createFormat(DATE_STYLES[style]);
+    this.dateFormats.set(style, format);
+    return format.format(getUtcMidnightMs(date));
+  }
+
+  /** "Today", "Tomorrow", "Yesterday" or "Fri, Jan 8", with the year if it is not today's. */
+  formatRelativeDate(date: string, today: string): string {
+    if (date === today) return 'Today';
+    if (date === addDays(today, 1)) return 'Tomorrow';
+    if (date === addDays(today, -1)) return 'Yesterday';
+    const style = isSameYear(date, today) ? 'medium' : 'mediumWithYear';
+    return this.formatDate(date, style);
+  }
+
+  /** "Jan 18" or "Jan 18 – Jan 19", with each year that is not today's. */
+  formatDateRange(from: string, to: string, today: string): string {
+    const dates = from === to ? [from] : [from, to];
+    return dates
+      .map((date) =>
+        this.formatDate(
+          date,
+          isSameYear(date, today) ? 'short' : 'shortWithYear',
+        ),
+      )
+      .join(' – ');
+  }
+
+  /** Names `weekday`, where 0 is Sunday. */
+  formatWeekday(weekday: number, style: 'weekday' | 'shortWeekday'): string {
+    return this.formatDate(addDays(REFERENCE_SUNDAY, weekday), style);
+  }
+
+  /** "9:30 AM" */
+  formatMinuteOfDay(minuteOfDay: number): string {
+    return this.timeFormat.format(minuteOfDay * MS_PER_MINUTE);
+  }
+
+  /** "9 AM" on a 12-hour clock, else "09:00". */
+  formatHour(hour: number): string {
+    const minuteOfDay = hour * MINUTES_PER_HOUR;
+    const time = this.formatMinuteOfDay(minuteOfDay);
+    if (splitDayPeriod(time).dayPeriod === '') return time;
+    return this.hourFormat.format(minuteOfDay * MS_PER_MINUTE);
+  }
+
+  /** "9:30 AM" */
+  formatTime(timestamp: string): string {
+    const wallClock = toWallClock(Date.parse(timestamp), this.options.timezone);
+    return this.formatMinuteOfDay(wallClock.minuteOfDay);
+  }
+
+  /** "11:00 AM – 1:00 PM" */
+  formatTimeRange(startAt: string, endAt: string): string {
+    return `${this.formatTime(startAt)} – ${this.formatTime(endAt)}`;
+  }
+
+  /** "$55" or "$12.50" */
+  formatPrice(priceMinor: number, currency: string): string {
+    const amount = toMajorUnits(priceMinor, currency);
+    const decimalCount = Number.isInteger(amount)
+      ? 0
+      : getDecimalCount(currency);
+    const formatKey = `${currency}:${decimalCount}`;
+    const format =
+      this.priceFormats.get(formatKey) ??
+      new Intl.NumberFormat(this.options.locale, {
+        style: 'currency',
+        currency,
+        minimumFractionDigits: decimalCount,
+        maximumFractionDigits: decimalCount,
+      });
+    this.priceFormats.set(formatKey, format);
+    return format.format(amount);
+  }
+
+  private createFormat(
+    options: Intl.DateTimeFormatOptions,
+  ): Intl.DateTimeFormat {
+    return new Intl.DateTimeFormat(this.options.locale, {
+      ...options,
+      timeZone: 'UTC',
+    });
+  }
+}
+
+/** "45 min", "2 h" or "2 h 30 min" */
+export function formatDuration(durationMin: number): string {
+  const hours = Math.floor(durationMin / MINUTES_PER_HOUR);
+  const minutes = durationMin % MINUTES_PER_HOUR;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** "1 booking" or "3 bookings" */
+export function formatCount(
+  count: number,
+  singular: string,
+  plural: string = `${singular}s`,
+): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export interface TimeParts {
+  digits: string;
+  /** "AM" or "PM" in the viewer's locale; empty on a 24-hour clock. */
+  dayPeriod: string;
+}
+
+/** Splits a formatted time such as "9:30 AM", for layouts that set the parts apart. */
+export function splitDayPeriod(formattedTime: string): TimeParts {
+  const digits = /\d.*\d/.exec(formattedTime)?.[0] ?? formattedTime;
+  return { digits, dayPeriod: formattedTime.replace(digits, '').trim() };
+}
+
+function isSameYear(firstDate: string, secondDate: string): boolean {
+  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
+}

@@ -1,0 +1,27 @@
+import { MS_PER_DAY, MS_PER_MINUTE } from '../time/calendar-date';
+
+export interface BookingWindow {
+  nowMs: number;
+  leadTimeMin: number;
+  advanceDays: number;
+}
+
+/** Where a start lies relative to the times that a customer may book. */
+export type WindowPosition = 'past' | 'too_soon' | 'inside' | 'too_far';
+
+export function getWindowPosition(
+  startMs: number,
+  { nowMs, leadTimeMin, advanceDays }: BookingWindow,
+): WindowPosition {
+  if (startMs < nowMs) return 'past';
+  if (startMs < nowMs + leadTimeMin * MS_PER_MINUTE) return 'too_soon';
+  if (startMs > nowMs + advanceDays * MS_PER_DAY) return 'too_far';
+  return 'inside';
+}
+
+export function isOutsideWindow(
+  startMs: number,
+  bookingWindow: BookingWindow,
+): boolean {
+  return getWindowPosition(startMs, bookingWindow) !== 'inside';
+}

@@ -1,0 +1,133 @@
+import { z } from 'zod';
+import { BOOKING_STATUSES, requiresReason } from '../booking-status';
+import { INTEGER_BOUNDS } from '../limits';
+import {
+  clientIdSchema,
+  createIntegerSchema,
+  dateSchema,
+  idSchema,
+  lineSchema,
+  nameSchema,
+  nullableEmailSchema,
+  nullablePhoneSchema,
+  paragraphSchema,
+  timestampSchema,
+} from './fields';
+import { pageQuerySchema } from './list';
+import { reportRule } from './validation';
+
+export const BOOKING_SOURCES = ['customer', 'shop'] as const;
+
+const bookingStatusSchema = z.enum(BOOKING_STATUSES);
+
+export const bookingSchema = z.object({
+  id: idSchema,
+  shopId: idSchema,
+  serviceId: idSchema,
+  serviceName: z.string(),
+  staffId: idSchema,
+  staffName: z.string(),
+  customerId: idSchema.nullable(),
+  customerName: z.string(),
+  customerPhone: z.string().nullable(),
+  customerEmail: z.string().nullable(),
+  startAt: timestampSchema,
+  /** `startAt` plus `durationMin`; the buffer follows it. */
+  endAt: timestampSchema,
+  durationMin: z.int(),
+  bufferMin: z.int(),
+  partySize: z.int(),
+  /** The total for the whole party. */
+  priceMinor: z.int(),
+  currency: z.string(),
+  note: z.string(),
+  status: bookingStatusSchema,
+  statusReason: z.string().nullable(),
+  source: z.enum(BOOKING_SOURCES),
+  updatedAt: timestampSchema,
+});
+export type Booking = z.infer<typeof bookingSchema>;
+
+const bookingEventSchema = z.object({
+  id: idSchema,
+  bookingId: idSchema,
+  /** Null for the creation; equal to `toStatus` for a reschedule. */
+  fromStatus: bookingStatusSchema.nullable(),
+  toStatus: bookingStatusSchema,
+  /** Both null unless the event is a reschedule. */
+  fromStartAt: timestampSchema.nullable(),
+  toStartAt: timestampSchema.nullable(),
+  /** Null once the actor's account is deleted. */
+  actorId: idSchema.nullable(),
+  /** The actor's staff name in this shop, else their account name; null if they have neither. */
+  actorName: z.string().nullable(),
+  at: timestampSchema,
+});
+export type BookingEvent = z.infer<typeof bookingEventSchema>;
+
+export const bookingDetailSchema = bookingSchema.extend({
+  /** Oldest first. */
+  events: z.array(bookingEventSchema),
+});
+export type BookingDetail = z.infer<typeof bookingDetailSchema>;
+
+export const bookingQuerySchema = pageQuerySchema
+  .extend({
+    status: z
+      .string()
+      .transform((text) => text.split(','))
+      .pipe(z.array(bookingStatusSchema))
+      .optional(),
+    staffId: idSchema.optional(),
+    serviceId: idSchema.optional(),
+    from: dateSchema.optional(),
+    to: dateSchema.optional(),
+    /** Part of the customer's name or phone number. */
+    q: lineSchema.optional(),
+    /** The direction of `startAt`; ascending by default. */
+    order: z.enum(['asc', 'desc']).optional(),
+  })
+  .refine(
+    ({ from, to }) => !from || !to || from <= to,
+    reportRule('date_order', 'to'),
+  );
+export type BookingQuery = z.infer<typeof bookingQuerySchema>;
+
+export const bookingCustomerSchema = z.object({
+  customerName: nameSchema,
+  customerPhone: nullablePhoneSchema.optional(),
+  customerEmail: nullableEmailSchema.optional(),
+  note: paragraphSchema.optional(),
+});
+export type BookingCustomer = z.infer<typeof bookingCustomerSchema>;
+
+export const createBookingSchema = bookingCustomerSchema.extend({
+  clientId: clientIdSchema.optional(),
+  serviceId: idSchema,
+  /** Omitted for Anyone. */
+  staffId: idSchema.optional(),
+  startAt: timestampSchema,
+  partySize: createIntegerSchema(INTEGER_BOUNDS.partySize).optional(),
+  overrideWindow: z.boolean().optional(),
+});
+export type CreateBookingRequest = z.infer<typeof createBookingSchema>;
+
+export const updateBookingSchema = bookingCustomerSchema.partial();
+export type UpdateBookingRequest = z.infer<typeof updateBookingSchema>;
+
+export const changeStatusSchema = z
+  .object({ status: bookingStatusSchema, reason: paragraphSchema.optional() })
+  .refine(
+    ({ status, reason }) => !requiresReason(status) || Boolean(reason),
+    reportRule('reason_required', 'reason'),
+  );
+export type ChangeStatusRequest = z.infer<typeof changeStatusSchema>;
+
+export const rescheduleSchema = z.object({
+  startAt: timestampSchema,
+  /** Omitted keeps the staff member; null is Anyone. */
+  staffId: idSchema.nullish(),
+  serviceId: idSchema.optional(),
+  overrideWindow: z.boolean().optional(),
+});
+export type RescheduleRequest = z.infer<typeof rescheduleSchema>;

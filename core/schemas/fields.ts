@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { LENGTH_BOUNDS, MAX_DATE, MIN_DATE, type Bounds } from '../limits';
+import { extractDigits } from '../phone';
+import { reportRule } from './validation';
+
+const MIN_PHONE_DIGITS = 3;
+
+/** With the `u` flag a surrogate pair is one code point, so only a lone half matches. */
+const LONE_SURROGATE = /[\uD800-\uDFFF]/u;
+
+/** PostgreSQL refuses NUL, and UTF-8 cannot encode a lone surrogate. */
+function isStorableText(text: string): boolean {
+  return !text.includes('\0') && !LONE_SURROGATE.test(text);
+}
+
+function isSupportedDate(dateOrTimestamp: string): boolean {
+  const date = dateOrTimestamp.slice(0, 10);
+  return MIN_DATE <= date && date <= MAX_DATE;
+}
+
+export function convertEmptyToNull(text: string): string | null {
+  return text === '' ? null : text;
+}
+
+export function createTextSchema({ min, max }: Bounds): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(min)
+    .max(max)
+    .refine(isStorableText, reportRule('storable_text'));
+}
+
+export function createIntegerSchema({ min, max }: Bounds): z.ZodInt {
+  return z.int().min(min).max(max);
+}
+
+/** Creates the schema of an integer in a query string, where it arrives as text. */
+export function createQueryIntegerSchema({
+  min,
+  max,
+}: Bounds): z.ZodCoercedNumber<number> {
+  return z.coerce.number<number>().int().min(min).max(max);
+}
+
+/** Lower-cased, as PostgreSQL returns it, so that ids compare equal as strings. */
+export const idSchema = z.guid().toLowerCase();
+
+export const idListSchema = z
+  .array(idSchema)
+  .refine((ids) => new Set(ids).size === ids.length, reportRule('unique_ids'));
+
+/** Makes a create idempotent: a repeat returns the first result. */
+export const clientIdSchema = createTextSchema(LENGTH_BOUNDS.clientId);
+
+export const dateSchema = z.iso
+  .date({ abort: true })
+  .refine(isSupportedDate, reportRule('supported_date'));
+
+export const timestampSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .refine(isSupportedDate, reportRule('supported_date'));
+
+export const nameSchema = createTextSchema(LENGTH_BOUNDS.name);
+export const labelSchema = createTextSchema(LENGTH_BOUNDS.label);
+export const lineSchema = createTextSchema(LENGTH_BOUNDS.line);
+export const paragraphSchema = createTextSchema(LENGTH_BOUNDS.paragraph);
+
+const emailTextSchema = createTextSchema(LENGTH_BOUNDS.email).toLowerCase();
+
+export const emailSchema = emailTextSchema.refine(
+  (text) => z.regexes.email.test(text),
+  reportRule('email'),
+);
+
+/** An email address that may be left out: "" becomes null. */
+export const nullableEmailSchema = emailTextSchema
+  .refine(
+    (text) => text === '' || z.regexes.email.test(text),
+    reportRule('email'),
+  )
+  .transform(convertEmptyToNull)
+  .nullable();
+
+/** A phone number, kept as typed, that may be left out: "" becomes null. */
+export const nullablePhoneSchema = createTextSchema(LENGTH_BOUNDS.phone)
+  .refine(
+    (text) => text === '' || extractDigits(text).length >= MIN_PHONE_DIGITS,
+    reportRule('phone'),
+  )
+  .transform(convertEmptyToNull)
+  .nullable();

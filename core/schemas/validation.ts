@@ -1,0 +1,84 @@
+/**
+ * Schemas carry no messages, because the server and the forms word the same
+ * issue differently. A custom check names a `ValidationRule` instead: this
+ * module words it for programmers, and each app words it for its users.
+ */
+import type { z } from 'zod';
+import { ApiError, type FieldErrors } from '../errors';
+import {
+  MAX_DATE,
+  MAX_RANGES_PER_WEEKDAY,
+  MAX_SLOT_RANGE_DAYS,
+  MIN_DATE,
+} from '../limits';
+
+const MESSAGE_BY_RULE = {
+  storable_text: 'must not contain NUL or a lone surrogate',
+  email: 'must be an email address',
+  phone: 'must contain at least 3 digits',
+  timezone: 'must be an IANA timezone name',
+  currency: 'must be an upper-case ISO 4217 code',
+  country_code: 'must be an upper-case ISO 3166-1 alpha-2 code',
+  supported_date: `must lie between ${MIN_DATE} and ${MAX_DATE}`,
+  date_order: 'must not precede the first date of the range',
+  slot_range: `must end a range of at most ${MAX_SLOT_RANGE_DAYS} days`,
+  unique_ids: 'must not repeat an id',
+  close_after_open: 'must be greater than openMin',
+  range_count: `must hold at most ${MAX_RANGES_PER_WEEKDAY} ranges per weekday`,
+  range_overlap: 'must not overlap within a weekday',
+  reason_required: 'is required for status declined and cancelled_by_shop',
+  target_required: 'is required for kind service and staff',
+  target_forbidden: 'must be omitted for kind shop',
+};
+export type ValidationRule = keyof typeof MESSAGE_BY_RULE;
+
+const MAX_QUOTED_VALUE_LENGTH = 60;
+const MAX_REPORTED_ISSUES = 20;
+
+interface RefinementOptions {
+  params: { rule: ValidationRule };
+  path?: string[];
+}
+
+/** Returns the options of `refine` that report a failure as `rule`, on `field` if given. */
+export function reportRule(
+  rule: ValidationRule,
+  field?: string,
+): RefinementOptions {
+  return { params: { rule }, path: field ? [field] : [] };
+}
+
+/** Returns the rule in a custom issue's `params`, as `reportRule` stored it. */
+export function getValidationRule(
+  params: { rule?: ValidationRule } | undefined,
+): ValidationRule | undefined {
+  return params?.rule;
+}
+
+/** Parses request input, or throws `invalid_request` naming each parameter and value. */
+export function parseRequest<Output>(
+  schema: z.ZodType<Output>,
+  input: unknown,
+): Output {
+  const result = schema.safeParse(input, { reportInput: true });
+  if (result.success) return result.data;
+
+  const fieldErrors: FieldErrors = {};
+  for (const issue of result.error.issues.slice(0, MAX_REPORTED_ISSUES)) {
+    const field = String(issue.path[0] ?? 'body');
+    fieldErrors[field] = [...(fieldErrors[field] ?? []), describeIssue(issue)];
+  }
+  const message = Object.values(fieldErrors).flat().join('; ');
+  throw new ApiError('invalid_request', message, { fieldErrors });
+}
+
+function describeIssue(issue: z.core.$ZodIssue): string {
+  const parameter = issue.path.join('.') || 'body';
+  const rule = issue.code === 'custom' && getValidationRule(issue.params);
+  const requirement = rule ? MESSAGE_BY_RULE[rule] : issue.message;
+  if (issue.input === undefined || typeof issue.input === 'object') {
+    return `${parameter}: ${requirement}`;
+  }
+  const value = String(issue.input).slice(0, MAX_QUOTED_VALUE_LENGTH);
+  return `${parameter} ${JSON.stringify(value)}: ${requirement}`;
+}

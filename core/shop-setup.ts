@@ -1,0 +1,35 @@
+import type { ShopSetup } from './schemas/shop';
+
+interface SetupInput {
+  shop: { name: string };
+  services: { active: boolean; staffIds: string[] }[];
+  staff: { id: string; active: boolean }[];
+  hours: { staffId: string | null }[];
+  shopPhotoCount: number;
+}
+
+/** Returns the members of `staff` who can take a new booking of `service`. */
+export function listBookableStaff<
+  Staff extends { id: string; active: boolean },
+>(service: { active: boolean; staffIds: string[] }, staff: Staff[]): Staff[] {
+  if (!service.active) return [];
+  return staff.filter(
+    (member) => member.active && service.staffIds.includes(member.id),
+  );
+}
+
+export function evaluateSetup(input: SetupInput): ShopSetup {
+  return {
+    // The address and the description are optional: a mobile stylist has no premises.
+    profile: input.shop.name !== '',
+    service: input.services.some(
+      (service) => listBookableStaff(service, input.staff).length > 0,
+    ),
+    hours: input.hours.some((range) => range.staffId === null),
+    photo: input.shopPhotoCount > 0,
+  };
+}
+
+export function isSetupComplete(setup: ShopSetup): boolean {
+  return setup.profile && setup.service && setup.hours && setup.photo;
+}

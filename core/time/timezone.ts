@@ -1,0 +1,123 @@
+/**
+ * The only conversions between instants and a timezone's wall clock.
+ *
+ * Near a daylight-saving transition, date-fns-tz's `fromZonedTime` and
+ * `getTimezoneOffset` return wrong values, and its formatted time is wrong
+ * while the process's own timezone is in a gap. Its formatted offset is
+ * correct, so both directions are built on that alone.
+ */
+import { formatInTimeZone } from 'date-fns-tz';
+import {
+  getUtcDate,
+  getUtcMidnightMs,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  MS_PER_DAY,
+  MS_PER_MINUTE,
+} from './calendar-date';
+import type { Interval } from './interval';
+
+export interface WallClock {
+  date: string;
+  minuteOfDay: number;
+}
+
+/** One date's UTC offsets, resolved once so that each conversion is arithmetic. */
+export interface ZonedDay {
+  utcMidnightMs: number;
+  offsetBeforeMs: number;
+  offsetAfterMs: number;
+  /** The first instant of `offsetAfterMs`; Infinity when no transition is near. */
+  transitionMs: number;
+}
+
+export function isValidTimezone(timezone: string): boolean {
+  // Newer engines also accept a fixed offset such as "+01:00", which is no IANA name.
+  if (!/^[A-Za-z]/.test(timezone)) return false;
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone: timezone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function getUtcOffsetMs(instantMs: number, timezone: string): number {
+  const offset = formatInTimeZone(instantMs, timezone, 'xxx'); // "-05:00"
+  const sign = offset.startsWith('-') ? -1 : 1;
+  const hours = Number(offset.slice(1, 3));
+  const minutes = Number(offset.slice(4, 6));
+  return sign * (hours * MINUTES_PER_HOUR + minutes) * MS_PER_MINUTE;
+}
+
+export function toWallClock(instantMs: number, timezone: string): WallClock {
+  const wallClockMs = instantMs + getUtcOffsetMs(instantMs, timezone);
+  return {
+    date: getUtcDate(wallClockMs),
+    minuteOfDay: Math.floor((wallClockMs % MS_PER_DAY) / MS_PER_MINUTE),
+  };
+}
+
+export function resolveZonedDay(date: string, timezone: string): ZonedDay {
+  const utcMidnightMs = getUtcMidnightMs(date);
+  // These two instants enclose `date` in every timezone.
+  const earliestMs = utcMidnightMs - MS_PER_DAY;
+  const latestMs = utcMidnightMs + 2 * MS_PER_DAY;
+  const offsetBeforeMs = getUtcOffsetMs(earliestMs, timezone);
+  const offsetAfterMs = getUtcOffsetMs(latestMs, timezone);
+  const transitionMs =
+    offsetBeforeMs === offsetAfterMs
+      ? Infinity
+      : findTransitionMs(earliestMs, latestMs, timezone);
+  return { utcMidnightMs, offsetBeforeMs, offsetAfterMs, transitionMs };
+}
+
+/**
+ * Converts a wall-clock time to an instant. A repeated time gives its first
+ * occurrence, and a time inside a gap gives the end of the gap.
+ */
+export function toInstantMs(day: ZonedDay, minuteOfDay: number): number {
+  const wallClockMs = day.utcMidnightMs + minuteOfDay * MS_PER_MINUTE;
+  const beforeTransitionMs = wallClockMs - day.offsetBeforeMs;
+  if (beforeTransitionMs < day.transitionMs) return beforeTransitionMs;
+  return Math.max(wallClockMs - day.offsetAfterMs, day.transitionMs);
+}
+
+/** Tells whether daylight saving skips this wall-clock time. */
+export function isInGap(day: ZonedDay, minuteOfDay: number): boolean {
+  const wallClockMs = day.utcMidnightMs + minuteOfDay * MS_PER_MINUTE;
+  return (
+    wallClockMs >= day.transitionMs + day.offsetBeforeMs &&
+    wallClockMs < day.transitionMs + day.offsetAfterMs
+  );
+}
+
+/** Returns the instants that `date` covers in `timezone`. */
+export function getDateInterval(date: string, timezone: string): Interval {
+  const day = resolveZonedDay(date, timezone);
+  return {
+    startMs: toInstantMs(day, 0),
+    endMs: toInstantMs(day, MINUTES_PER_DAY),
+  };
+}
+
+/** Finds by binary search the first minute whose offset differs from `earliestMs`'s. */
+function findTransitionMs(
+  earliestMs: number,
+  latestMs: number,
+  timezone: string,
+): number {
+  const initialOffsetMs = getUtcOffsetMs(earliestMs, timezone);
+  let lowMinute = earliestMs / MS_PER_MINUTE;
+  let highMinute = latestMs / MS_PER_MINUTE;
+  while (highMinute - lowMinute > 1) {
+    const middleMinute = Math.floor((lowMinute + highMinute) / 2);
+    const offsetMs = getUtcOffsetMs(middleMinute * MS_PER_MINUTE, timezone);
+    if (offsetMs === initialOffsetMs) {
+      lowMinute = middleMinute;
+    } else {
+      highMinute = middleMinute;
+    }
+  }
+  return highMinute * MS_PER_MINUTE;
+}

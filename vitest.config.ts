@@ -1,0 +1,17 @@
+import { defineConfig } from 'vitest/config';
+
+/** No result of core/ may depend on the timezone of the process. */
+const PROCESS_TIMEZONES = ['UTC', 'America/New_York', 'Australia/Lord_Howe'];
+
+export default defineConfig({
+  test: {
+    projects: [
+      ...PROCESS_TIMEZONES.map((timezone) => ({
+        test: { name: `core ${timezone}`, root: 'core', env: { TZ: timezone } },
+      })),
+      'api-client',
+      'server',
+      'dev',
+    ],
+  },
+});
