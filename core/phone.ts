@@ -20,6 +20,22 @@ export function isPhoneSearch(searchText: string): boolean {
   return PHONE_CHARACTERS.test(searchText) && extractDigits(searchText) !== '';
 }
 
+/**
+ * Returns the digits to look for in stored numbers. A complete number loses its
+ * calling code or trunk prefix, since the stored one may have been typed without.
+ */
+export function getPhoneSearchDigits(
+  searchText: string,
+  countryCode: string | null,
+): string {
+  const digits = extractDigits(searchText);
+  const nationalNumber = parsePhone(searchText, countryCode)?.nationalNumber;
+  // Parsing can also add digits, such as an implied area code.
+  return nationalNumber && digits.endsWith(nationalNumber)
+    ? nationalNumber
+    : digits;
+}
+
 /** Formats a number for a reader in `countryCode`; one that does not parse stays as typed. */
 export function formatPhone(phone: string, countryCode: string | null): string {
   const phoneNumber = parsePhone(phone, countryCode);
