@@ -50,6 +50,3 @@ export const uploadPhotoSchema = z
     reportRule('target_forbidden', 'targetId'),
   );
 export type UploadPhotoRequest = z.infer<typeof uploadPhotoSchema>;
-
-export const updatePhotoSchema = z.object({ caption: lineSchema }).partial();
-export type UpdatePhotoRequest = z.infer<typeof updatePhotoSchema>;
