@@ -1,0 +1,50 @@
+import type { Logger } from 'pino';
+import { createSmtpMailer, type Mailer } from './adapters/mailer';
+import {
+  createPhotoStorage,
+  type PhotoStorage,
+} from './adapters/photo-storage';
+import {
+  openDatabase,
+  type Database,
+  type DatabasePool,
+} from './models/database';
+import { createCodeLimiters, type CodeLimiters } from './models/rate-limits';
+import type { Settings } from './settings';
+
+export interface Clock {
+  getNowMs(): number;
+}
+
+/** Everything outside the server's own code. An entry point builds it and passes it in. */
+export interface ServerDependencies {
+  settings: Settings;
+  database: Database;
+  codeLimiters: CodeLimiters;
+  mailer: Mailer;
+  photoStorage: PhotoStorage;
+  clock: Clock;
+  logger: Logger;
+}
+
+export interface PooledDependencies extends ServerDependencies {
+  database: DatabasePool;
+}
+
+/** Builds the real services that `settings` names, with the database migrated. */
+export async function createDependencies(
+  settings: Settings,
+  logger: Logger,
+): Promise<PooledDependencies> {
+  const photoStorage = await createPhotoStorage(settings.photoDirectory);
+  const database = await openDatabase(settings.databaseUrl, logger);
+  return {
+    settings,
+    logger,
+    clock: { getNowMs: Date.now },
+    mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
+    photoStorage,
+    database,
+    codeLimiters: createCodeLimiters(database),
+  };
+}

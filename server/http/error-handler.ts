@@ -1,0 +1,41 @@
+import { ApiError, createFieldError, MAX_JSON_BODY_BYTES } from '@dayline/core';
+import type { ErrorRequestHandler } from 'express';
+import type { Logger } from 'pino';
+import { isConnectionError, unwrapQueryError } from '../models/database-errors';
+
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (thrownError: Error, request, response, next) => {
+    if (response.headersSent) return next(thrownError);
+
+    const error = unwrapQueryError(thrownError);
+    const apiError = toApiError(error);
+    if (apiError.status >= 500) {
+      const { method, path } = request;
+      logger.error({ method, path, stack: error.stack }, 'request failed');
+    }
+    if (apiError.retryAfterSeconds !== undefined) {
+      response.set('Retry-After', String(apiError.retryAfterSeconds));
+    }
+    response.status(apiError.status).json(apiError.toResponse());
+  };
+}
+
+function toApiError(error: Error): ApiError {
+  if (error instanceof ApiError) return error;
+
+  // Express and its body parser give their errors an HTTP status.
+  const status = 'status' in error ? Number(error.status) : 500;
+  if (status === 413) {
+    return new ApiError(
+      'payload_too_large',
+      `body exceeds the limit of ${MAX_JSON_BODY_BYTES} bytes`,
+    );
+  }
+  if (status < 500) {
+    return createFieldError('body', `Malformed request: ${error.message}`);
+  }
+  if (isConnectionError(error)) {
+    return new ApiError('unavailable', 'PostgreSQL is unreachable');
+  }
+  return new ApiError('internal_error', 'Unexpected server error');
+}

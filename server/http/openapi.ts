@@ -1,0 +1,107 @@
+import {
+  OpenApiGeneratorV31,
+  OpenAPIRegistry,
+  type ResponseConfig,
+  type RouteConfig,
+  type ZodRequestBody,
+} from '@asteasolutions/zod-to-openapi';
+import { errorResponseSchema, idSchema } from '@dayline/core';
+import { z } from 'zod';
+import type { Route } from './route';
+
+type OpenApiDocument = ReturnType<OpenApiGeneratorV31['generateDocument']>;
+
+const PATH_PARAMETER = /:(\w+)/g;
+const SECURITY_SCHEME = 'sessionToken';
+
+const DESCRIPTION_BY_ACCESS: Record<Route['access'], string | undefined> = {
+  public: undefined,
+  user: 'For any signed-in user.',
+  staff: 'For any member of the shop.',
+  manager: 'For the managers and owners of the shop.',
+  owner: 'For the owners of the shop.',
+};
+
+const ERROR_RESPONSE = describeJsonResponse(
+  'The request was refused or failed',
+  errorResponseSchema.meta({ id: 'Error' }),
+);
+
+const filePartSchema = z.object({
+  file: z.string().meta({ format: 'binary' }),
+});
+
+export function createOpenApiDocument(routes: Route[]): OpenApiDocument {
+  const registry = new OpenAPIRegistry();
+  registry.registerComponent('securitySchemes', SECURITY_SCHEME, {
+    type: 'http',
+    scheme: 'bearer',
+  });
+  for (const route of routes) registry.registerPath(describeRoute(route));
+  return new OpenApiGeneratorV31(registry.definitions).generateDocument({
+    openapi: '3.1.0',
+    info: { title: 'Dayline API', version: '1' },
+  });
+}
+
+function describeRoute(route: Route): RouteConfig {
+  return {
+    method: route.method,
+    path: route.path.replace(PATH_PARAMETER, '{$1}'),
+    summary: route.summary,
+    description: DESCRIPTION_BY_ACCESS[route.access],
+    security: route.access === 'public' ? [] : [{ [SECURITY_SCHEME]: [] }],
+    request: {
+      params: describePathParameters(route),
+      query: route.query instanceof z.ZodObject ? route.query : undefined,
+      body: describeBody(route),
+    },
+    responses: { ...describeSuccess(route), default: ERROR_RESPONSE },
+  };
+}
+
+function describePathParameters({ path }: Route): z.ZodObject {
+  const matches = [...path.matchAll(PATH_PARAMETER)];
+  return z.object(
+    Object.fromEntries(matches.map(([, name]) => [name, idSchema])),
+  );
+}
+
+function describeBody({
+  body,
+  isMultipart,
+}: Route): ZodRequestBody | undefined {
+  if (!body) return undefined;
+  return {
+    required: true,
+    content: isMultipart
+      ? { 'multipart/form-data': { schema: body.and(filePartSchema) } }
+      : { 'application/json': { schema: body } },
+  };
+}
+
+function describeSuccess({
+  response,
+  isCreation,
+  fileType,
+}: Route): RouteConfig['responses'] {
+  if (fileType) {
+    return { 200: { description: 'The file', content: { [fileType]: {} } } };
+  }
+  if (!response) return { 204: { description: 'No content' } };
+  if (!isCreation) return { 200: describeJsonResponse('OK', response) };
+  return {
+    200: describeJsonResponse(
+      'The entity that this clientId created',
+      response,
+    ),
+    201: describeJsonResponse('Created', response),
+  };
+}
+
+function describeJsonResponse(
+  description: string,
+  schema: z.ZodType,
+): ResponseConfig {
+  return { description, content: { 'application/json': { schema } } };
+}

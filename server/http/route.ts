@@ -1,0 +1,103 @@
+import type { Role } from '@dayline/core';
+import type { z } from 'zod';
+import { requireMembership, requireUser } from '../services/access';
+import type {
+  RequestContext,
+  ShopContext,
+  UserContext,
+} from '../services/context';
+import type { Creation, FileContent } from '../services/results';
+
+export interface RouteInput<Query, Body> {
+  /** The `:id` of the path; empty when the path has none. */
+  id: string;
+  query: Query;
+  body: Body;
+  /** The `file` part of a multipart body; empty for any other route. */
+  file: Buffer;
+}
+
+/** The part of a route that validation and OpenAPI read. */
+export interface RouteContract<
+  Query = unknown,
+  Body = unknown,
+  Result = unknown,
+> {
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  path: string;
+  summary: string;
+  query?: z.ZodType<Query>;
+  body?: z.ZodType<Body>;
+  /** `body` holds the text fields of a multipart form that also has a `file` part. */
+  isMultipart?: boolean;
+  /** Omitted when the route answers 204 or with a file. */
+  response?: z.ZodType<Result>;
+  /** The handler returns a `Creation`. */
+  isCreation?: boolean;
+  /** The handler returns a `FileContent` of this media type. */
+  fileType?: string;
+}
+
+interface RouteDefinition<Context, Query, Body, Result> extends RouteContract<
+  Query,
+  Body,
+  Result
+> {
+  handle(
+    context: Context,
+    input: RouteInput<Query, Body>,
+  ): Promise<NoInfer<Result> | Creation<NoInfer<Result>> | FileContent>;
+}
+
+/** Validates the current request against `contract`. */
+export type InputReader = <Query, Body>(
+  contract: RouteContract<Query, Body>,
+) => Promise<RouteInput<Query, Body>>;
+
+export interface Route extends RouteContract {
+  /** Who may call the route: anyone, any signed-in user, or this role and those above it. */
+  access: 'public' | 'user' | Role;
+  /** Checks access, then reads the input, then calls the service. */
+  execute(context: RequestContext, readInput: InputReader): Promise<unknown>;
+}
+
+export function definePublicRoute<Query, Body, Result>(
+  definition: RouteDefinition<RequestContext, Query, Body, Result>,
+): Route {
+  return {
+    ...definition,
+    access: 'public',
+    async execute(context, readInput) {
+      return definition.handle(context, await readInput(definition));
+    },
+  };
+}
+
+export function defineUserRoute<Query, Body, Result>(
+  definition: RouteDefinition<UserContext, Query, Body, Result>,
+): Route {
+  return {
+    ...definition,
+    access: 'user',
+    async execute(context, readInput) {
+      const userContext = requireUser(context);
+      return definition.handle(userContext, await readInput(definition));
+    },
+  };
+}
+
+/** Defines a route under `/shops/:shopId` for members who have at least `minimumRole`. */
+export function defineShopRoute<Query, Body, Result>(
+  minimumRole: Role,
+  definition: RouteDefinition<ShopContext, Query, Body, Result>,
+): Route {
+  return {
+    ...definition,
+    path: `/shops/:shopId${definition.path}`,
+    access: minimumRole,
+    async execute(context, readInput) {
+      const shopContext = requireMembership(context, minimumRole);
+      return definition.handle(shopContext, await readInput(definition));
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import { once } from 'node:events';
+import { pino } from 'pino';
+import { createApp } from './app';
+import { createDependencies } from './dependencies';
+import { closeDatabase } from './models/database';
+import { readSettings } from './settings';
+
+async function startServer(): Promise<void> {
+  const settings = readSettings(process.env);
+  const logger = pino();
+  const dependencies = await createDependencies(settings, logger);
+
+  const server = createApp(dependencies).listen(settings.port);
+  await once(server, 'listening').catch((cause: Error) => {
+    throw new Error(`PORT ${settings.port} is not usable: ${cause.message}`);
+  });
+  logger.info({ port: settings.port }, 'listening');
+
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => server.close());
+  }
+  await once(server, 'close');
+  await closeDatabase(dependencies.database);
+}
+
+startServer().catch((error: Error) => {
+  console.error(`Dayline could not start: ${error.message}`);
+  process.exit(1);
+});

@@ -1,0 +1,34 @@
+import type { BookingSettings } from '@dayline/core';
+import { eq } from 'drizzle-orm';
+import { getOnlyRow, type Database } from './database';
+import { bookingSettings } from './tables/shops';
+
+export async function insertBookingSettings(
+  database: Database,
+  settings: BookingSettings,
+): Promise<void> {
+  await database.insert(bookingSettings).values(settings);
+}
+
+export function selectBookingSettings(
+  database: Database,
+  shopId: string,
+): Promise<BookingSettings> {
+  return database
+    .select()
+    .from(bookingSettings)
+    .where(eq(bookingSettings.shopId, shopId))
+    .then(getOnlyRow);
+}
+
+export function updateBookingSettings(
+  database: Database,
+  settings: BookingSettings,
+): Promise<BookingSettings> {
+  return database
+    .update(bookingSettings)
+    .set(settings)
+    .where(eq(bookingSettings.shopId, settings.shopId))
+    .returning()
+    .then(getOnlyRow);
+}

@@ -1,0 +1,179 @@
+import type { Booking, ScheduledBooking } from '@dayline/core';
+import { and, asc, count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { getOnlyRow, getOptionalRow, type Database } from '../database';
+import { bookings } from '../tables/bookings';
+import { staffMembers } from '../tables/catalog';
+import { matchesFilter, type BookingFilter } from './filter';
+
+type NewBooking = typeof bookings.$inferInsert;
+
+/** A booking's position in a list; `id` orders the bookings that share a start. */
+export type BookingSortKey = Pick<Booking, 'startAt' | 'id'>;
+
+interface BookingPage {
+  order: 'asc' | 'desc';
+  limit: number;
+  /** The last booking of the previous page. */
+  after?: BookingSortKey;
+}
+
+export interface PendingCount {
+  shopId: string;
+  staffId: string;
+  bookingCount: number;
+}
+
+const bookingColumns = {
+  id: bookings.id,
+  shopId: bookings.shopId,
+  serviceId: bookings.serviceId,
+  serviceName: bookings.serviceName,
+  staffId: bookings.staffId,
+  staffName: staffMembers.displayName,
+  customerId: bookings.customerId,
+  customerName: bookings.customerName,
+  customerPhone: bookings.customerPhone,
+  customerEmail: bookings.customerEmail,
+  startAt: bookings.startAt,
+  endAt: bookings.endAt,
+  durationMin: bookings.durationMin,
+  bufferMin: bookings.bufferMin,
+  partySize: bookings.partySize,
+  priceMinor: bookings.priceMinor,
+  currency: bookings.currency,
+  note: bookings.note,
+  status: bookings.status,
+  statusReason: bookings.statusReason,
+  source: bookings.source,
+  updatedAt: bookings.updatedAt,
+};
+
+/** Returns the id of the new booking. */
+export async function insertBooking(
+  database: Database,
+  booking: NewBooking,
+): Promise<string> {
+  const { id } = await database
+    .insert(bookings)
+    .values(booking)
+    .returning({ id: bookings.id })
+    .then(getOnlyRow);
+  return id;
+}
+
+export function selectBookings(
+  database: Database,
+  shopId: string,
+  filter: BookingFilter,
+  { order, limit, after }: BookingPage,
+): Promise<Booking[]> {
+  const sortBy = order === 'asc' ? asc : desc;
+  return database
+    .select(bookingColumns)
+    .from(bookings)
+    .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
+    .where(and(matchesFilter(shopId, filter), after && isAfter(after, order)))
+    .orderBy(sortBy(bookings.startAt), sortBy(bookings.id))
+    .limit(limit);
+}
+
+/** Selects only what the scheduling rules read, since a month can hold thousands of rows. */
+export function selectScheduledBookings(
+  database: Database,
+  shopId: string,
+  filter: BookingFilter,
+): Promise<(ScheduledBooking & { id: string })[]> {
+  return database
+    .select({
+      id: bookings.id,
+      staffId: bookings.staffId,
+      serviceId: bookings.serviceId,
+      status: bookings.status,
+      startMs: sql<number>`date_part('epoch', ${bookings.startAt}) * 1000`,
+      durationMin: bookings.durationMin,
+      bufferMin: bookings.bufferMin,
+      partySize: bookings.partySize,
+    })
+    .from(bookings)
+    .where(matchesFilter(shopId, filter));
+}
+
+export async function hasBookings(
+  database: Database,
+  shopId: string,
+  filter: BookingFilter = {},
+): Promise<boolean> {
+  const rows = await database
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(matchesFilter(shopId, filter))
+    // With no order, the planner scans the whole table in the hope of an early match.
+    .orderBy(bookings.startAt)
+    .limit(1);
+  return rows.length > 0;
+}
+
+export function selectPendingCounts(
+  database: Database,
+  shopIds: string[],
+): Promise<PendingCount[]> {
+  return database
+    .select({
+      shopId: bookings.shopId,
+      staffId: bookings.staffId,
+      bookingCount: count(),
+    })
+    .from(bookings)
+    .where(
+      and(inArray(bookings.shopId, shopIds), eq(bookings.status, 'pending')),
+    )
+    .groupBy(bookings.shopId, bookings.staffId);
+}
+
+export function findBooking(
+  database: Database,
+  shopId: string,
+  bookingId: string,
+): Promise<Booking | undefined> {
+  return database
+    .select(bookingColumns)
+    .from(bookings)
+    .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
+    .where(and(eq(bookings.shopId, shopId), eq(bookings.id, bookingId)))
+    .then(getOptionalRow);
+}
+
+export async function findBookingIdByClientId(
+  database: Database,
+  shopId: string,
+  clientId: string,
+): Promise<string | undefined> {
+  const row = await database
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(and(eq(bookings.shopId, shopId), eq(bookings.clientId, clientId)))
+    .then(getOptionalRow);
+  return row?.id;
+}
+
+export async function updateBooking(
+  database: Database,
+  bookingId: string,
+  changes: Partial<NewBooking> & { updatedAt: string },
+): Promise<void> {
+  await database
+    .update(bookings)
+    .set(changes)
+    .where(eq(bookings.id, bookingId));
+}
+
+/** A row comparison, which PostgreSQL answers from an index on both columns. */
+function isAfter(
+  { startAt, id }: BookingSortKey,
+  order: BookingPage['order'],
+): SQL {
+  const sortKey = sql`(${bookings.startAt}, ${bookings.id})`;
+  return order === 'asc'
+    ? sql`${sortKey} > (${startAt}, ${id})`
+    : sql`${sortKey} < (${startAt}, ${id})`;
+}

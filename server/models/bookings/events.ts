@@ -1,0 +1,48 @@
+import type { Booking, BookingEvent } from '@dayline/core';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Database } from '../database';
+import { users } from '../tables/accounts';
+import { bookingEvents } from '../tables/bookings';
+import { staffMembers } from '../tables/catalog';
+import { memberships } from '../tables/memberships';
+
+const actorName = sql<string | null>`coalesce(
+  ${staffMembers.displayName}, nullif(${users.displayName}, '')
+)`;
+
+export async function insertBookingEvent(
+  database: Database,
+  event: typeof bookingEvents.$inferInsert,
+): Promise<void> {
+  await database.insert(bookingEvents).values(event);
+}
+
+export function selectBookingEvents(
+  database: Database,
+  booking: Booking,
+): Promise<BookingEvent[]> {
+  return database
+    .select({
+      id: bookingEvents.id,
+      bookingId: bookingEvents.bookingId,
+      fromStatus: bookingEvents.fromStatus,
+      toStatus: bookingEvents.toStatus,
+      fromStartAt: bookingEvents.fromStartAt,
+      toStartAt: bookingEvents.toStartAt,
+      actorId: bookingEvents.actorId,
+      actorName,
+      at: bookingEvents.at,
+    })
+    .from(bookingEvents)
+    .leftJoin(users, eq(users.id, bookingEvents.actorId))
+    .leftJoin(
+      memberships,
+      and(
+        eq(memberships.userId, users.id),
+        eq(memberships.shopId, booking.shopId),
+      ),
+    )
+    .leftJoin(staffMembers, eq(staffMembers.id, memberships.staffId))
+    .where(eq(bookingEvents.bookingId, booking.id))
+    .orderBy(bookingEvents.creationOrder);
+}

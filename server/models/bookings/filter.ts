@@ -1,0 +1,89 @@
+import {
+  ACTIVE_STATUSES,
+  INTEGER_BOUNDS,
+  MS_PER_MINUTE,
+  toTimestamp,
+  type BookingStatus,
+} from '@dayline/core';
+import {
+  and,
+  eq,
+  gt,
+  gte,
+  ilike,
+  inArray,
+  like,
+  lt,
+  or,
+  type SQL,
+} from 'drizzle-orm';
+import { bookings } from '../tables/bookings';
+
+const MAX_DURATION_MS = INTEGER_BOUNDS.durationMin.max * MS_PER_MINUTE;
+
+/** Matches a booking whose customer's name or phone number contains the given part. */
+export interface CustomerSearch {
+  name: string;
+  phoneDigits?: string;
+}
+
+/** A booking must match every field that is given. */
+export interface BookingFilter {
+  ids?: string[];
+  staffIds?: string[];
+  serviceId?: string;
+  statuses?: BookingStatus[];
+  /** Inclusive. */
+  startsFromMs?: number;
+  /** Exclusive. */
+  startsBeforeMs?: number;
+  /** Pending or confirmed, and not ended at this instant. */
+  upcomingAtMs?: number;
+  search?: CustomerSearch;
+}
+
+export function matchesFilter(
+  shopId: string,
+  filter: BookingFilter,
+): SQL | undefined {
+  const { ids, staffIds, serviceId, statuses, search } = filter;
+  const { startsFromMs, startsBeforeMs, upcomingAtMs } = filter;
+  return and(
+    eq(bookings.shopId, shopId),
+    ids && inArray(bookings.id, ids),
+    staffIds && inArray(bookings.staffId, staffIds),
+    statuses && inArray(bookings.status, statuses),
+    search && matchesCustomer(search),
+    serviceId ? eq(bookings.serviceId, serviceId) : undefined,
+    startsFromMs ? gte(bookings.startAt, toTimestamp(startsFromMs)) : undefined,
+    startsBeforeMs
+      ? lt(bookings.startAt, toTimestamp(startsBeforeMs))
+      : undefined,
+    upcomingAtMs ? isUpcoming(upcomingAtMs) : undefined,
+  );
+}
+
+function isUpcoming(nowMs: number): SQL | undefined {
+  return and(
+    inArray(bookings.status, ACTIVE_STATUSES),
+    gt(bookings.endAt, toTimestamp(nowMs)),
+    // Implied by the line above, but the indexes are on `startAt`.
+    gt(bookings.startAt, toTimestamp(nowMs - MAX_DURATION_MS)),
+  );
+}
+
+function matchesCustomer({
+  name,
+  phoneDigits,
+}: CustomerSearch): SQL | undefined {
+  return or(
+    ilike(bookings.customerName, toSubstringPattern(name)),
+    phoneDigits
+      ? like(bookings.customerPhoneDigits, toSubstringPattern(phoneDigits))
+      : undefined,
+  );
+}
+
+function toSubstringPattern(text: string): string {
+  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+}

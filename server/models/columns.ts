@@ -1,0 +1,8 @@
+import { toTimestamp } from '@dayline/core';
+import { customType } from 'drizzle-orm/pg-core';
+
+/** A `timestamptz` that is read and written in the API's timestamp format. */
+export const isoTimestamp = customType<{ data: string; driverData: string }>({
+  dataType: () => 'timestamp(3) with time zone',
+  fromDriver: (value) => toTimestamp(Date.parse(value)),
+});

@@ -1,0 +1,22 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+
+/** Node's socket errors, and the SQLSTATEs for a lost connection, a shutdown and no free connection. */
+const CONNECTION_ERROR_CODE =
+  /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH|08|57P|53300)/;
+
+/** pg gives these errors no code. */
+const CONNECTION_ERROR_MESSAGE =
+  /^(Connection terminated|timeout expired|Client has encountered a connection error)/;
+
+/** Drizzle's wrapper quotes the query's parameters, which must stay out of logs. */
+export function unwrapQueryError(error: Error): Error {
+  return error instanceof DrizzleQueryError && error.cause
+    ? error.cause
+    : error;
+}
+
+export function isConnectionError(error: Error): boolean {
+  return 'code' in error
+    ? CONNECTION_ERROR_CODE.test(String(error.code))
+    : CONNECTION_ERROR_MESSAGE.test(error.message);
+}

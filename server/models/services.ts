@@ -1,0 +1,133 @@
+import type { CreateServiceRequest, Service } from '@dayline/core';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
+import { getOnlyRow, getOptionalRow, type Database } from './database';
+import { services, staffMembers, staffServices } from './tables/catalog';
+
+const staffIdsSubquery = new QueryBuilder()
+  .select({ id: staffMembers.id })
+  .from(staffServices)
+  .innerJoin(staffMembers, eq(staffMembers.id, staffServices.staffId))
+  .where(eq(staffServices.serviceId, services.id))
+  .orderBy(staffMembers.creationOrder);
+
+const serviceColumns = {
+  id: services.id,
+  shopId: services.shopId,
+  name: services.name,
+  description: services.description,
+  priceMinor: services.priceMinor,
+  durationMin: services.durationMin,
+  capacity: services.capacity,
+  bufferMin: services.bufferMin,
+  staffIds: sql<string[]>`array${staffIdsSubquery}`,
+  sortOrder: services.sortOrder,
+  active: services.active,
+  deletedAt: services.deletedAt,
+};
+
+/** Inserts the service after the shop's other services. */
+export async function insertService(
+  database: Database,
+  shopId: string,
+  { staffIds, ...fields }: CreateServiceRequest,
+): Promise<Service> {
+  const sortOrder = sql`(
+    select coalesce(max(${services.sortOrder}) + 1, 0) from ${services}
+    where ${services.shopId} = ${shopId}
+  )`;
+  const { id } = await database
+    .insert(services)
+    .values({ ...fields, shopId, sortOrder })
+    .returning({ id: services.id })
+    .then(getOnlyRow);
+  await replaceStaffIds(database, shopId, id, staffIds);
+  return selectService(database, id);
+}
+
+export function selectServices(
+  database: Database,
+  shopId: string,
+): Promise<Service[]> {
+  return database
+    .select(serviceColumns)
+    .from(services)
+    .where(and(eq(services.shopId, shopId), isNull(services.deletedAt)))
+    .orderBy(services.sortOrder);
+}
+
+export function findService(
+  database: Database,
+  shopId: string,
+  serviceId: string,
+): Promise<Service | undefined> {
+  return database
+    .select(serviceColumns)
+    .from(services)
+    .where(
+      and(
+        eq(services.shopId, shopId),
+        eq(services.id, serviceId),
+        isNull(services.deletedAt),
+      ),
+    )
+    .then(getOptionalRow);
+}
+
+/** Finds a deleted service too, since its `clientId` stays taken. */
+export function findServiceByClientId(
+  database: Database,
+  shopId: string,
+  clientId: string,
+): Promise<Service | undefined> {
+  return database
+    .select(serviceColumns)
+    .from(services)
+    .where(and(eq(services.shopId, shopId), eq(services.clientId, clientId)))
+    .then(getOptionalRow);
+}
+
+export async function updateService(
+  database: Database,
+  { id, shopId, staffIds, ...fields }: Service,
+): Promise<Service> {
+  await database.update(services).set(fields).where(eq(services.id, id));
+  await replaceStaffIds(database, shopId, id, staffIds);
+  return selectService(database, id);
+}
+
+/** The row stays for the bookings that reference it. */
+export async function softDeleteService(
+  database: Database,
+  { id, shopId }: Service,
+  deletedAt: string,
+): Promise<void> {
+  await database.update(services).set({ deletedAt }).where(eq(services.id, id));
+  await replaceStaffIds(database, shopId, id, []);
+}
+
+function selectService(
+  database: Database,
+  serviceId: string,
+): Promise<Service> {
+  return database
+    .select(serviceColumns)
+    .from(services)
+    .where(eq(services.id, serviceId))
+    .then(getOnlyRow);
+}
+
+async function replaceStaffIds(
+  database: Database,
+  shopId: string,
+  serviceId: string,
+  staffIds: string[],
+): Promise<void> {
+  await database
+    .delete(staffServices)
+    .where(eq(staffServices.serviceId, serviceId));
+  if (staffIds.length === 0) return;
+  await database
+    .insert(staffServices)
+    .values(staffIds.map((staffId) => ({ shopId, serviceId, staffId })));
+}

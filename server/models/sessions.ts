@@ -1,0 +1,70 @@
+import type { Membership, Shop, User } from '@dayline/core';
+import { and, eq, sql } from 'drizzle-orm';
+import { getOptionalRow, type Database } from './database';
+import { membershipColumns } from './memberships';
+import { shopColumns } from './shops';
+import { sessions, users } from './tables/accounts';
+import { memberships } from './tables/memberships';
+import { shops } from './tables/shops';
+
+export interface Caller {
+  tokenHash: string;
+  lastUsedAt: string;
+  user: User;
+  /** Null, as is `shop`, unless the user belongs to the shop that the request names. */
+  membership: Membership | null;
+  shop: Shop | null;
+}
+
+export async function insertSession(
+  database: Database,
+  session: typeof sessions.$inferInsert,
+): Promise<void> {
+  await database.insert(sessions).values(session);
+}
+
+/** Every signed-in request runs this, so it reads all that access checks need at once. */
+export function findCaller(
+  database: Database,
+  tokenHash: string,
+  shopId: string | null,
+): Promise<Caller | undefined> {
+  return database
+    .select({
+      tokenHash: sessions.tokenHash,
+      lastUsedAt: sessions.lastUsedAt,
+      user: users,
+      membership: membershipColumns,
+      shop: shopColumns,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(
+      memberships,
+      and(
+        eq(memberships.userId, users.id),
+        sql`${memberships.shopId} = ${shopId}`,
+      ),
+    )
+    .leftJoin(shops, eq(shops.id, memberships.shopId))
+    .where(eq(sessions.tokenHash, tokenHash))
+    .then(getOptionalRow);
+}
+
+export async function updateSessionUse(
+  database: Database,
+  tokenHash: string,
+  lastUsedAt: string,
+): Promise<void> {
+  await database
+    .update(sessions)
+    .set({ lastUsedAt })
+    .where(eq(sessions.tokenHash, tokenHash));
+}
+
+export async function deleteSession(
+  database: Database,
+  tokenHash: string,
+): Promise<void> {
+  await database.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}

@@ -1,0 +1,97 @@
+import type { Shop } from '@dayline/core';
+import { and, eq, sql } from 'drizzle-orm';
+import { getOnlyRow, getOptionalRow, type Database } from './database';
+import { shops } from './tables/shops';
+
+export const shopColumns = {
+  id: shops.id,
+  slug: shops.slug,
+  name: shops.name,
+  category: shops.category,
+  description: shops.description,
+  addressText: shops.addressText,
+  timezone: shops.timezone,
+  currency: shops.currency,
+  countryCode: shops.countryCode,
+  phone: shops.phone,
+  status: shops.status,
+  visibility: shops.visibility,
+  ownerId: shops.ownerId,
+  createdAt: shops.createdAt,
+};
+
+/** Waits for the lock of `shopId` and holds it until `transaction` ends. */
+export function acquireShopLock(
+  transaction: Database,
+  shopId: string,
+): Promise<void> {
+  return acquireAdvisoryLock(transaction, `shop:${shopId}`);
+}
+
+/** A shop that does not exist yet has no lock of its own, so all creations share one. */
+export function acquireShopCreationLock(transaction: Database): Promise<void> {
+  return acquireAdvisoryLock(transaction, 'shop-creation');
+}
+
+export function insertShop(
+  database: Database,
+  shop: typeof shops.$inferInsert,
+): Promise<Shop> {
+  return database
+    .insert(shops)
+    .values(shop)
+    .returning(shopColumns)
+    .then(getOnlyRow);
+}
+
+export function findShop(
+  database: Database,
+  shopId: string,
+): Promise<Shop | undefined> {
+  return database
+    .select(shopColumns)
+    .from(shops)
+    .where(eq(shops.id, shopId))
+    .then(getOptionalRow);
+}
+
+export function findShopByClientId(
+  database: Database,
+  ownerId: string,
+  clientId: string,
+): Promise<Shop | undefined> {
+  return database
+    .select(shopColumns)
+    .from(shops)
+    .where(and(eq(shops.ownerId, ownerId), eq(shops.clientId, clientId)))
+    .then(getOptionalRow);
+}
+
+export async function selectSlugsByPrefix(
+  database: Database,
+  prefix: string,
+): Promise<string[]> {
+  const rows = await database
+    .select({ slug: shops.slug })
+    .from(shops)
+    .where(sql`starts_with(${shops.slug}, ${prefix})`);
+  return rows.map((row) => row.slug);
+}
+
+export function updateShop(database: Database, shop: Shop): Promise<Shop> {
+  return database
+    .update(shops)
+    .set(shop)
+    .where(eq(shops.id, shop.id))
+    .returning(shopColumns)
+    .then(getOnlyRow);
+}
+
+async function acquireAdvisoryLock(
+  transaction: Database,
+  name: string,
+): Promise<void> {
+  await transaction.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`,
+  );
+}

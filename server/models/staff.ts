@@ -1,0 +1,132 @@
+import type { CreateStaffMemberRequest, StaffMember } from '@dayline/core';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
+import { getOnlyRow, getOptionalRow, type Database } from './database';
+import { services, staffMembers, staffServices } from './tables/catalog';
+
+const serviceIdsSubquery = new QueryBuilder()
+  .select({ id: services.id })
+  .from(staffServices)
+  .innerJoin(services, eq(services.id, staffServices.serviceId))
+  .where(eq(staffServices.staffId, staffMembers.id))
+  .orderBy(services.sortOrder);
+
+const staffMemberColumns = {
+  id: staffMembers.id,
+  shopId: staffMembers.shopId,
+  displayName: staffMembers.displayName,
+  title: staffMembers.title,
+  bio: staffMembers.bio,
+  photoId: staffMembers.photoId,
+  serviceIds: sql<string[]>`array${serviceIdsSubquery}`,
+  active: staffMembers.active,
+};
+
+export async function insertStaffMember(
+  database: Database,
+  shopId: string,
+  { serviceIds = [], ...fields }: CreateStaffMemberRequest,
+): Promise<StaffMember> {
+  const { id } = await database
+    .insert(staffMembers)
+    .values({ ...fields, shopId })
+    .returning({ id: staffMembers.id })
+    .then(getOnlyRow);
+  await replaceServiceIds(database, shopId, id, serviceIds);
+  return selectStaffMember(database, id);
+}
+
+export function selectStaff(
+  database: Database,
+  shopId: string,
+): Promise<StaffMember[]> {
+  return database
+    .select(staffMemberColumns)
+    .from(staffMembers)
+    .where(and(eq(staffMembers.shopId, shopId), isNull(staffMembers.deletedAt)))
+    .orderBy(staffMembers.creationOrder);
+}
+
+export function findStaffMember(
+  database: Database,
+  shopId: string,
+  staffId: string,
+): Promise<StaffMember | undefined> {
+  return database
+    .select(staffMemberColumns)
+    .from(staffMembers)
+    .where(
+      and(
+        eq(staffMembers.shopId, shopId),
+        eq(staffMembers.id, staffId),
+        isNull(staffMembers.deletedAt),
+      ),
+    )
+    .then(getOptionalRow);
+}
+
+/** Finds a deleted staff member too, since their `clientId` stays taken. */
+export function findStaffMemberByClientId(
+  database: Database,
+  shopId: string,
+  clientId: string,
+): Promise<StaffMember | undefined> {
+  return database
+    .select(staffMemberColumns)
+    .from(staffMembers)
+    .where(
+      and(eq(staffMembers.shopId, shopId), eq(staffMembers.clientId, clientId)),
+    )
+    .then(getOptionalRow);
+}
+
+export async function updateStaffMember(
+  database: Database,
+  { id, shopId, serviceIds, ...fields }: StaffMember,
+): Promise<StaffMember> {
+  await database
+    .update(staffMembers)
+    .set(fields)
+    .where(eq(staffMembers.id, id));
+  await replaceServiceIds(database, shopId, id, serviceIds);
+  return selectStaffMember(database, id);
+}
+
+/** The row stays, so that past bookings keep the name. */
+export async function softDeleteStaffMember(
+  database: Database,
+  { id, shopId }: StaffMember,
+  deletedAt: string,
+): Promise<void> {
+  await database
+    .update(staffMembers)
+    .set({ deletedAt })
+    .where(eq(staffMembers.id, id));
+  await replaceServiceIds(database, shopId, id, []);
+}
+
+function selectStaffMember(
+  database: Database,
+  staffId: string,
+): Promise<StaffMember> {
+  return database
+    .select(staffMemberColumns)
+    .from(staffMembers)
+    .where(eq(staffMembers.id, staffId))
+    .then(getOnlyRow);
+}
+
+async function replaceServiceIds(
+  database: Database,
+  shopId: string,
+  staffId: string,
+  serviceIds: string[],
+): Promise<void> {
+  await database
+    .delete(staffServices)
+    .where(eq(staffServices.staffId, staffId));
+  if (serviceIds.length === 0) return;
+  await database
+    .insert(staffServices)
+    .values(serviceIds.map((serviceId) => ({ shopId, serviceId, staffId })));
+}

@@ -1,0 +1,119 @@
+import {
+  BOOKING_SOURCES,
+  BOOKING_STATUSES,
+  INTEGER_BOUNDS,
+  LENGTH_BOUNDS,
+} from '@dayline/core';
+import { isNotNull, sql } from 'drizzle-orm';
+import {
+  bigint,
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { isoTimestamp } from '../columns';
+import { checkLength, checkRange, referenceWithinShop } from '../constraints';
+import { users } from './accounts';
+import { services, staffMembers } from './catalog';
+import { shops } from './shops';
+
+export const bookingStatus = pgEnum('booking_status', BOOKING_STATUSES);
+export const bookingSource = pgEnum('booking_source', BOOKING_SOURCES);
+
+export const bookings = pgTable(
+  'bookings',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    shopId: uuid()
+      .notNull()
+      .references(() => shops.id, { onDelete: 'cascade' }),
+    clientId: text(),
+    serviceId: uuid().notNull(),
+    serviceName: text().notNull(),
+    staffId: uuid().notNull(),
+    customerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    customerName: text().notNull(),
+    customerPhone: text(),
+    customerPhoneDigits: text().generatedAlwaysAs(
+      sql`regexp_replace(customer_phone, '[^0-9]', '', 'g')`,
+    ),
+    customerEmail: text(),
+    startAt: isoTimestamp().notNull(),
+    endAt: isoTimestamp().notNull(),
+    durationMin: integer().notNull(),
+    bufferMin: integer().notNull(),
+    partySize: integer().notNull(),
+    // A service's price times `partySize` can exceed a 32-bit integer.
+    priceMinor: bigint({ mode: 'number' }).notNull(),
+    currency: text().notNull(),
+    note: text().notNull().default(''),
+    status: bookingStatus().notNull(),
+    statusReason: text(),
+    source: bookingSource().notNull(),
+    updatedAt: isoTimestamp().notNull(),
+  },
+  (table) => [
+    unique('bookings_client_id_unique').on(table.shopId, table.clientId),
+    index('bookings_start_index').on(table.shopId, table.startAt, table.id),
+    index('bookings_staff_index').on(table.staffId, table.startAt, table.id),
+    index('bookings_service_index').on(
+      table.serviceId,
+      table.startAt,
+      table.id,
+    ),
+    index('bookings_status_index').on(
+      table.shopId,
+      table.status,
+      table.startAt,
+      table.id,
+    ),
+    index('bookings_customer_index')
+      .on(table.customerId)
+      .where(isNotNull(table.customerId)),
+    index('bookings_search_index').using(
+      'gin',
+      table.customerName.op('gin_trgm_ops'),
+      table.customerPhoneDigits.op('gin_trgm_ops'),
+    ),
+    referenceWithinShop(table.shopId, table.serviceId, services),
+    referenceWithinShop(table.shopId, table.staffId, staffMembers),
+    checkLength(table.customerName, LENGTH_BOUNDS.name),
+    checkLength(table.customerPhone, LENGTH_BOUNDS.phone),
+    checkLength(table.note, LENGTH_BOUNDS.paragraph),
+    checkLength(table.statusReason, LENGTH_BOUNDS.paragraph),
+    checkRange(table.durationMin, INTEGER_BOUNDS.durationMin),
+    checkRange(table.bufferMin, INTEGER_BOUNDS.bufferMin),
+    checkRange(table.partySize, INTEGER_BOUNDS.partySize),
+    check('price_minor_range', sql`price_minor >= 0`),
+    check(
+      'end_at_matches_duration',
+      sql`end_at - start_at = duration_min * interval '1 minute'`,
+    ),
+  ],
+);
+
+export const bookingEvents = pgTable(
+  'booking_events',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    bookingId: uuid()
+      .notNull()
+      .references(() => bookings.id, { onDelete: 'cascade' }),
+    creationOrder: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    fromStatus: bookingStatus(),
+    toStatus: bookingStatus().notNull(),
+    fromStartAt: isoTimestamp(),
+    toStartAt: isoTimestamp(),
+    actorId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    at: isoTimestamp().notNull(),
+  },
+  (table) => [
+    index('booking_events_booking_index').on(table.bookingId),
+    index('booking_events_actor_index').on(table.actorId),
+  ],
+);

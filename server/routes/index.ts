@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { createOpenApiDocument } from '../http/openapi';
+import { definePublicRoute, type Route } from '../http/route';
+import { accountRoutes } from './account';
+import { authRoutes } from './auth';
+import { bookingSettingsRoutes } from './booking-settings';
+import { bookingRoutes } from './bookings';
+import { dayOffRoutes } from './days-off';
+import { healthRoutes } from './health';
+import { hoursRoutes } from './hours';
+import { photoRoutes } from './photos';
+import { serviceRoutes } from './services';
+import { shopRoutes } from './shops';
+import { slotRoutes } from './slots';
+import { staffRoutes } from './staff';
+
+/** The whole API. The router serves it and the OpenAPI document describes it. */
+export const routes: Route[] = [
+  ...healthRoutes,
+  ...authRoutes,
+  ...accountRoutes,
+  ...shopRoutes,
+  ...serviceRoutes,
+  ...staffRoutes,
+  ...hoursRoutes,
+  ...dayOffRoutes,
+  ...bookingSettingsRoutes,
+  ...slotRoutes,
+  ...bookingRoutes,
+  ...photoRoutes,
+  definePublicRoute({
+    method: 'get',
+    path: '/openapi.json',
+    summary: 'Get this OpenAPI document',
+    response: z.looseObject({ openapi: z.string() }),
+    handle: async () => ({ ...openApiDocument }),
+  }),
+];
+
+const openApiDocument = createOpenApiDocument(routes);

@@ -1,0 +1,87 @@
+/** Who is calling and what they may reach. Every route passes through here. */
+import { createHash } from 'node:crypto';
+import {
+  ApiError,
+  canActForStaff,
+  hasMinimumRole,
+  MS_PER_DAY,
+  MS_PER_MINUTE,
+  toTimestamp,
+  type Member,
+  type Role,
+} from '@dayline/core';
+import type { ServerDependencies } from '../dependencies';
+import { findCaller, updateSessionUse, type Caller } from '../models/sessions';
+import type { RequestContext, ShopContext, UserContext } from './context';
+
+const SESSION_IDLE_TIMEOUT_MS = 90 * MS_PER_DAY;
+
+/** `lastUsedAt` is written at most this often, so that a read stays a read. */
+const SESSION_USE_RESOLUTION_MS = 60 * MS_PER_MINUTE;
+
+export function hashSecret(secret: string): string {
+  return createHash('sha256').update(secret).digest('hex');
+}
+
+/** Resolves `token` to its user and, if they belong to `shopId`, their membership. */
+export async function identifyCaller(
+  { database, clock }: ServerDependencies,
+  token: string,
+  shopId: string | null,
+): Promise<Caller | null> {
+  const caller = await findCaller(database, hashSecret(token), shopId);
+  if (!caller) return null;
+
+  const nowMs = clock.getNowMs();
+  const idleMs = nowMs - Date.parse(caller.lastUsedAt);
+  if (idleMs >= SESSION_IDLE_TIMEOUT_MS) return null;
+  if (idleMs >= SESSION_USE_RESOLUTION_MS) {
+    await updateSessionUse(database, caller.tokenHash, toTimestamp(nowMs));
+  }
+  return caller;
+}
+
+export function requireUser(context: RequestContext): UserContext {
+  if (!context.caller) {
+    throw new ApiError(
+      'unauthenticated',
+      'The Authorization header holds no valid bearer token',
+    );
+  }
+  const { user, tokenHash } = context.caller;
+  return { ...context, user, tokenHash };
+}
+
+export function requireMembership(
+  context: RequestContext,
+  minimumRole: Role,
+): ShopContext {
+  const userContext = requireUser(context);
+  const { shop, membership } = context.caller ?? {};
+  if (!shop || !membership) {
+    throw new ApiError(
+      'forbidden',
+      `User ${userContext.user.id} is not a member of the shop in shopId`,
+    );
+  }
+  requireRole(membership, minimumRole);
+  return { ...userContext, shop, membership };
+}
+
+export function requireRole(member: Member, minimumRole: Role): void {
+  if (!hasMinimumRole(member, minimumRole)) {
+    throw new ApiError(
+      'forbidden',
+      `Role ${member.role} is below the required role ${minimumRole}`,
+    );
+  }
+}
+
+export function requireStaffAccess(member: Member, staffId: string): void {
+  if (!canActForStaff(member, staffId)) {
+    throw new ApiError(
+      'forbidden',
+      `Role ${member.role} may not act for staffId ${staffId}`,
+    );
+  }
+}

@@ -1,0 +1,48 @@
+import {
+  canActForStaff,
+  toSinglePage,
+  type List,
+  type Membership,
+  type MembershipSummary,
+  type UpdateUserRequest,
+  type User,
+} from '@dayline/core';
+import {
+  selectPendingCounts,
+  type PendingCount,
+} from '../models/bookings/bookings';
+import { selectMembershipsByUser } from '../models/memberships';
+import { updateUser } from '../models/users';
+import type { UserContext } from './context';
+
+export function editUser(
+  { database, user }: UserContext,
+  changes: UpdateUserRequest,
+): Promise<User> {
+  return updateUser(database, { ...user, ...changes });
+}
+
+export async function listOwnMemberships({
+  database,
+  user,
+}: UserContext): Promise<List<MembershipSummary>> {
+  const memberships = await selectMembershipsByUser(database, user.id);
+  const shopIds = memberships.map((membership) => membership.shopId);
+  const pendingCounts = await selectPendingCounts(database, shopIds);
+  return toSinglePage(
+    memberships.map((membership) => ({
+      ...membership,
+      pendingCount: sumVisibleCounts(membership, pendingCounts),
+    })),
+  );
+}
+
+function sumVisibleCounts(
+  membership: Membership,
+  pendingCounts: PendingCount[],
+): number {
+  return pendingCounts
+    .filter(({ shopId }) => shopId === membership.shopId)
+    .filter(({ staffId }) => canActForStaff(membership, staffId))
+    .reduce((sum, { bookingCount }) => sum + bookingCount, 0);
+}

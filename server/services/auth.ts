@@ -1,0 +1,110 @@
+import { randomBytes, randomInt } from 'node:crypto';
+import {
+  ApiError,
+  MS_PER_MINUTE,
+  SIGN_IN_CODE,
+  toTimestamp,
+  type SendCodeRequest,
+  type Session,
+  type VerifyCodeRequest,
+} from '@dayline/core';
+import { renderSignInCodeEmail } from '../emails/sign-in-code';
+import { deleteSession, insertSession } from '../models/sessions';
+import {
+  consumeSignInAttempt,
+  deleteSignInCode,
+  upsertSignInCode,
+} from '../models/sign-in-codes';
+import { upsertUser } from '../models/users';
+import { hashSecret } from './access';
+import type { RequestContext, UserContext } from './context';
+import { withQuotas } from './rate-limit';
+
+const TOKEN_BYTE_COUNT = 32;
+const CODE_LIFETIME_MS = SIGN_IN_CODE.lifetimeMin * MS_PER_MINUTE;
+
+export function sendSignInCode(
+  context: RequestContext,
+  { email }: SendCodeRequest,
+): Promise<void> {
+  const { database, clock, codeLimiters, ipAddress } = context;
+  const quotas = [
+    { limiter: codeLimiters.signInByAddress, key: ipAddress },
+    { limiter: codeLimiters.signInByEmail, key: email },
+    { limiter: codeLimiters.signInByEmailDaily, key: email },
+  ];
+  return withQuotas(quotas, async () => {
+    const code = generateCode();
+    // Sent before it is stored, so that a failure leaves the previous code valid.
+    await deliverCode(context, email, code);
+    await upsertSignInCode(database, {
+      email,
+      codeHash: hashCode(email, code),
+      attemptCount: 0,
+      expiresAt: toTimestamp(clock.getNowMs() + CODE_LIFETIME_MS),
+    });
+  });
+}
+
+export async function verifySignInCode(
+  { database, clock }: RequestContext,
+  { email, code }: VerifyCodeRequest,
+): Promise<Session> {
+  const now = toTimestamp(clock.getNowMs());
+  // Outside the transaction, whose rollback would give a wrong guess its attempt back.
+  const hasAttempt = await consumeSignInAttempt(database, email, now);
+  if (!hasAttempt) throw createInvalidCodeError();
+
+  return database.transaction(async (transaction) => {
+    const codeHash = hashCode(email, code);
+    const isCorrect = await deleteSignInCode(transaction, email, codeHash);
+    if (!isCorrect) throw createInvalidCodeError();
+
+    const user = await upsertUser(transaction, email, now);
+    const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+    await insertSession(transaction, {
+      tokenHash: hashSecret(token),
+      userId: user.id,
+      lastUsedAt: now,
+    });
+    return { token, user };
+  });
+}
+
+export function signOut({ database, tokenHash }: UserContext): Promise<void> {
+  return deleteSession(database, tokenHash);
+}
+
+function generateCode(): string {
+  const { digitCount } = SIGN_IN_CODE;
+  return String(randomInt(10 ** digitCount)).padStart(digitCount, '0');
+}
+
+function hashCode(email: string, code: string): string {
+  return hashSecret(`${email}:${code}`);
+}
+
+async function deliverCode(
+  { mailer, logger }: RequestContext,
+  email: string,
+  code: string,
+): Promise<void> {
+  await mailer
+    .sendEmail(renderSignInCodeEmail(email, code))
+    .catch((error: Error) => {
+      // A mail server's rejection can quote the subject, which holds the code.
+      const reason = error.message.replaceAll(code, '[redacted]');
+      logger.error({ reason }, 'sign-in email failed');
+      throw new ApiError(
+        'unavailable',
+        'The server at SMTP_URL did not accept the email',
+      );
+    });
+}
+
+function createInvalidCodeError(): ApiError {
+  return new ApiError(
+    'invalid_code',
+    `code is wrong, expired, already used or past its ${SIGN_IN_CODE.maxAttempts} attempts`,
+  );
+}

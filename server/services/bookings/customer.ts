@@ -1,0 +1,54 @@
+import {
+  ApiError,
+  toTimestamp,
+  type BookingDetail,
+  type UpdateBookingRequest,
+} from '@dayline/core';
+import { updateBooking } from '../../models/bookings/bookings';
+import { upsertUser } from '../../models/users';
+import type { ShopContext } from '../context';
+import { withShopLock } from '../shop-lock';
+import { getBookingDetail } from './read';
+import { requireBooking } from './visibility';
+
+export function editBookingCustomer(
+  context: ShopContext,
+  bookingId: string,
+  changes: UpdateBookingRequest,
+): Promise<BookingDetail> {
+  if (Object.keys(changes).length === 0) {
+    return getBookingDetail(context, bookingId);
+  }
+  return withShopLock(context, async (context) => {
+    const { database, clock } = context;
+    const booking = await requireBooking(context, bookingId);
+    if (booking.source !== 'shop') {
+      throw new ApiError(
+        'booking_not_allowed',
+        `A booking with source ${booking.source} keeps the details that its customer gave`,
+      );
+    }
+
+    const customerId =
+      changes.customerEmail === undefined
+        ? booking.customerId
+        : await resolveCustomerId(context, changes.customerEmail);
+    await updateBooking(database, bookingId, {
+      ...changes,
+      customerId,
+      updatedAt: toTimestamp(clock.getNowMs()),
+    });
+    return getBookingDetail(context, bookingId);
+  });
+}
+
+/** An unknown address gets a user too, so the shop cannot tell who has an account. */
+export async function resolveCustomerId(
+  { database, clock }: ShopContext,
+  customerEmail: string | null | undefined,
+): Promise<string | null> {
+  if (!customerEmail) return null;
+  const now = toTimestamp(clock.getNowMs());
+  const user = await upsertUser(database, customerEmail, now);
+  return user.id;
+}

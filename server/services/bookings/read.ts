@@ -1,0 +1,69 @@
+import {
+  getDateInterval,
+  getPhoneSearchDigits,
+  isPhoneSearch,
+  type Booking,
+  type BookingDetail,
+  type BookingQuery,
+  type List,
+  type Shop,
+} from '@dayline/core';
+import { selectBookings } from '../../models/bookings/bookings';
+import { selectBookingEvents } from '../../models/bookings/events';
+import type {
+  BookingFilter,
+  CustomerSearch,
+} from '../../models/bookings/filter';
+import type { ShopContext } from '../context';
+import { decodeCursor, encodeCursor } from './cursor';
+import { getVisibleStaffIds, requireBooking } from './visibility';
+
+export async function getBookingDetail(
+  context: ShopContext,
+  bookingId: string,
+): Promise<BookingDetail> {
+  const booking = await requireBooking(context, bookingId);
+  const events = await selectBookingEvents(context.database, booking);
+  return { ...booking, events };
+}
+
+export async function listBookings(
+  context: ShopContext,
+  query: BookingQuery,
+): Promise<List<Booking>> {
+  const { database, shop } = context;
+  const { cursor, limit, order = 'asc' } = query;
+  const filter = toFilter(context, query);
+  const rows = await selectBookings(database, shop.id, filter, {
+    order,
+    // The extra row tells whether another page follows.
+    limit: limit + 1,
+    after: cursor ? decodeCursor(cursor) : undefined,
+  });
+
+  const items = rows.slice(0, limit);
+  const lastItem = items.at(-1);
+  const hasNextPage = lastItem && rows.length > limit;
+  return { items, nextCursor: hasNextPage ? encodeCursor(lastItem) : null };
+}
+
+function toFilter(
+  { shop, membership }: ShopContext,
+  { staffId, serviceId, status, from, to, q }: BookingQuery,
+): BookingFilter {
+  const { timezone } = shop;
+  return {
+    staffIds: getVisibleStaffIds(membership, staffId),
+    serviceId,
+    statuses: status,
+    startsFromMs: from ? getDateInterval(from, timezone).startMs : undefined,
+    startsBeforeMs: to ? getDateInterval(to, timezone).endMs : undefined,
+    search: q ? toCustomerSearch(q, shop) : undefined,
+  };
+}
+
+function toCustomerSearch(searchText: string, shop: Shop): CustomerSearch {
+  if (!isPhoneSearch(searchText)) return { name: searchText };
+  const phoneDigits = getPhoneSearchDigits(searchText, shop.countryCode);
+  return { name: searchText, phoneDigits };
+}

@@ -1,0 +1,59 @@
+/** What a change to the shop means for its pending and confirmed bookings that have not ended. */
+import {
+  ApiError,
+  getOccupiedInterval,
+  isWithinWorkingHours,
+  toSinglePage,
+  toWallClock,
+  type Booking,
+  type List,
+} from '@dayline/core';
+import {
+  hasBookings,
+  selectBookings,
+  selectScheduledBookings,
+} from '../../models/bookings/bookings';
+import type { BookingFilter } from '../../models/bookings/filter';
+import { selectShopCalendar } from '../../models/shop-calendar';
+import type { ShopContext } from '../context';
+import { getVisibleStaffIds } from './visibility';
+
+/** Refuses `action`, such as "delete service …", while an upcoming booking matches `filter`. */
+export async function requireNoUpcomingBookings(
+  { database, shop, clock }: ShopContext,
+  action: string,
+  filter: BookingFilter = {},
+): Promise<void> {
+  const upcomingAtMs = clock.getNowMs();
+  if (await hasBookings(database, shop.id, { ...filter, upcomingAtMs })) {
+    throw new ApiError(
+      'has_future_bookings',
+      `Cannot ${action} until the upcoming bookings are moved or cancelled`,
+    );
+  }
+}
+
+export async function listBookingConflicts({
+  database,
+  shop,
+  membership,
+  clock,
+}: ShopContext): Promise<List<Booking>> {
+  const nowMs = clock.getNowMs();
+  const today = toWallClock(nowMs, shop.timezone).date;
+  const { hours, daysOff } = await selectShopCalendar(database, shop.id, today);
+  const upcomingBookings = await selectScheduledBookings(database, shop.id, {
+    staffIds: getVisibleStaffIds(membership),
+    upcomingAtMs: nowMs,
+  });
+
+  const schedule = { timezone: shop.timezone, hours, daysOff };
+  const ids = upcomingBookings
+    .filter((booking) => {
+      const interval = getOccupiedInterval(booking.startMs, booking);
+      return !isWithinWorkingHours(schedule, booking.staffId, interval);
+    })
+    .map((booking) => booking.id);
+  const page = { order: 'asc', limit: ids.length } as const;
+  return toSinglePage(await selectBookings(database, shop.id, { ids }, page));
+}

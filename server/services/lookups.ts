@@ -1,0 +1,79 @@
+/**
+ * Resolves the ids in a request to the shop's entities. An id that is unknown,
+ * deleted or another shop's is `not_found`, so no answer tells which it was.
+ */
+import {
+  ApiError,
+  type DayOff,
+  type Service,
+  type StaffMember,
+} from '@dayline/core';
+import { findDayOff } from '../models/days-off';
+import { findPhoto, type StoredPhoto } from '../models/photos';
+import { findService, selectServices } from '../models/services';
+import { findStaffMember, selectStaff } from '../models/staff';
+import type { ShopContext } from './context';
+
+export function createNotFoundError(entityName: string, id: string): ApiError {
+  return new ApiError('not_found', `${entityName} ${id} does not exist`);
+}
+
+export async function requireService(
+  { database, shop }: ShopContext,
+  serviceId: string,
+): Promise<Service> {
+  const service = await findService(database, shop.id, serviceId);
+  if (!service) throw createNotFoundError('Service', serviceId);
+  return service;
+}
+
+export async function requireStaffMember(
+  { database, shop }: ShopContext,
+  staffId: string,
+): Promise<StaffMember> {
+  const staffMember = await findStaffMember(database, shop.id, staffId);
+  if (!staffMember) throw createNotFoundError('Staff member', staffId);
+  return staffMember;
+}
+
+export async function requireDayOff(
+  { database, shop }: ShopContext,
+  dayOffId: string,
+): Promise<DayOff> {
+  const dayOff = await findDayOff(database, shop.id, dayOffId);
+  if (!dayOff) throw createNotFoundError('Day off', dayOffId);
+  return dayOff;
+}
+
+export async function requirePhoto(
+  { database, shop }: ShopContext,
+  photoId: string,
+): Promise<StoredPhoto> {
+  const photo = await findPhoto(database, shop.id, photoId);
+  if (!photo) throw createNotFoundError('Photo', photoId);
+  return photo;
+}
+
+export async function requireServiceIds(
+  { database, shop }: ShopContext,
+  serviceIds: string[],
+): Promise<void> {
+  requireIds('Service', serviceIds, await selectServices(database, shop.id));
+}
+
+export async function requireStaffIds(
+  { database, shop }: ShopContext,
+  staffIds: string[],
+): Promise<void> {
+  requireIds('Staff member', staffIds, await selectStaff(database, shop.id));
+}
+
+export function requireIds(
+  entityName: string,
+  ids: string[],
+  entities: { id: string }[],
+): void {
+  const knownIds = new Set(entities.map((entity) => entity.id));
+  const unknownId = ids.find((id) => !knownIds.has(id));
+  if (unknownId) throw createNotFoundError(entityName, unknownId);
+}

@@ -1,0 +1,137 @@
+import {
+  ApiError,
+  PHOTO_LIMITS,
+  toSinglePage,
+  toTimestamp,
+  type List,
+  type Member,
+  type Photo,
+  type PhotoKind,
+  type PhotoQuery,
+  type UploadPhotoRequest,
+} from '@dayline/core';
+import {
+  countPhotos,
+  deletePhotos,
+  findPhotoByClientId,
+  insertPhoto,
+  selectPhotos,
+  type NewPhoto,
+  type StoredPhoto,
+} from '../../models/photos';
+import { requireRole, requireStaffAccess } from '../access';
+import type { ShopContext } from '../context';
+import { requirePhoto, requireService, requireStaffMember } from '../lookups';
+import { Creation } from '../results';
+import { withShopLock } from '../shop-lock';
+import { deletePhotoFiles, writePhotoFiles } from './files';
+import { encodeImage } from './image';
+
+interface PhotoTarget {
+  kind: PhotoKind;
+  targetId?: string | null;
+}
+
+export async function listPhotos(
+  { database, shop }: ShopContext,
+  query: PhotoQuery,
+): Promise<List<Photo>> {
+  const photos = await selectPhotos(database, shop.id, query);
+  return toSinglePage(photos.map(addUrls));
+}
+
+export async function uploadPhoto(
+  context: ShopContext,
+  request: UploadPhotoRequest,
+  file: Buffer,
+): Promise<Creation<Photo>> {
+  const { photoStorage, membership, clock } = context;
+  requireTargetAccess(membership, request);
+  const image = await encodeImage(file);
+  const newPhoto = {
+    ...request,
+    objectKey: await writePhotoFiles(photoStorage, image),
+    width: image.width,
+    height: image.height,
+    createdAt: toTimestamp(clock.getNowMs()),
+  };
+
+  try {
+    const creation = await createPhoto(context, newPhoto);
+    if (creation.isRepeat) await deletePhotoFiles(photoStorage, [newPhoto]);
+    return creation;
+  } catch (error) {
+    // Only a refusal proves that there is no row: a lost connection can hide a commit.
+    if (error instanceof ApiError) {
+      await deletePhotoFiles(photoStorage, [newPhoto]);
+    }
+    throw error;
+  }
+}
+
+export async function removePhoto(
+  context: ShopContext,
+  photoId: string,
+): Promise<void> {
+  const deletedPhoto = await withShopLock(context, async (context) => {
+    const { database, shop, membership } = context;
+    const photo = await requirePhoto(context, photoId);
+    requireTargetAccess(membership, photo);
+    await deletePhotos(database, shop.id, [photo]);
+    return photo;
+  });
+  await deletePhotoFiles(context.photoStorage, [deletedPhoto]);
+}
+
+function createPhoto(
+  context: ShopContext,
+  newPhoto: NewPhoto,
+): Promise<Creation<Photo>> {
+  return withShopLock(context, async (context) => {
+    const { database, shop } = context;
+    const { clientId, kind } = newPhoto;
+    const existing =
+      clientId && (await findPhotoByClientId(database, shop.id, clientId));
+    if (existing) return new Creation(addUrls(existing), { isRepeat: true });
+
+    await requireTarget(context, newPhoto);
+    const photoCount = await countPhotos(database, shop.id, kind);
+    if (photoCount >= PHOTO_LIMITS.maxCountPerKind) {
+      throw new ApiError(
+        'photo_limit_reached',
+        `kind ${kind} is at its limit of ${PHOTO_LIMITS.maxCountPerKind} photos`,
+      );
+    }
+    const photo = await insertPhoto(database, shop.id, newPhoto);
+    return new Creation(addUrls(photo));
+  });
+}
+
+async function requireTarget(
+  context: ShopContext,
+  { kind, targetId }: PhotoTarget,
+): Promise<void> {
+  if (!targetId) return;
+  if (kind === 'service') {
+    await requireService(context, targetId);
+  } else {
+    await requireStaffMember(context, targetId);
+  }
+}
+
+/** The photos of a staff member are theirs to change; all others need a manager. */
+function requireTargetAccess(
+  member: Member,
+  { kind, targetId }: PhotoTarget,
+): void {
+  if (targetId && (kind === 'staff' || kind === 'work')) {
+    requireStaffAccess(member, targetId);
+  } else {
+    requireRole(member, 'manager');
+  }
+}
+
+function addUrls(photo: StoredPhoto): Photo {
+  const url = `/photos/${photo.id}`;
+  return { ...photo, url, thumbnailUrl: `${url}/thumbnail` };
+}

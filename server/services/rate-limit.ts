@@ -1,0 +1,51 @@
+import { ApiError } from '@dayline/core';
+import {
+  RateLimiterRes,
+  type RateLimiterAbstract,
+} from 'rate-limiter-flexible';
+
+interface Quota {
+  limiter: RateLimiterAbstract;
+  key: string;
+}
+
+/** Counts one request for `key`, or throws `rate_limited` naming the limit by its `keyPrefix`. */
+export async function consumeRateLimit(
+  limiter: RateLimiterAbstract,
+  key: string,
+): Promise<void> {
+  try {
+    await limiter.consume(key);
+  } catch (rejection) {
+    if (!(rejection instanceof RateLimiterRes)) throw rejection;
+    throw new ApiError(
+      'rate_limited',
+      `Limit ${limiter.keyPrefix} of ${limiter.points} requests per ${limiter.duration} s is exceeded`,
+      {
+        retryAfterSeconds: Math.max(
+          1,
+          Math.ceil(rejection.msBeforeNext / 1000),
+        ),
+      },
+    );
+  }
+}
+
+/** Runs `work` within every quota. A request that is refused or fails counts toward none. */
+export async function withQuotas(
+  quotas: Quota[],
+  work: () => Promise<void>,
+): Promise<void> {
+  const countedQuotas: Quota[] = [];
+  try {
+    for (const quota of quotas) {
+      // A limiter also counts the request that it refuses.
+      countedQuotas.push(quota);
+      await consumeRateLimit(quota.limiter, quota.key);
+    }
+    await work();
+  } catch (error) {
+    for (const { limiter, key } of countedQuotas) await limiter.reward(key);
+    throw error;
+  }
+}

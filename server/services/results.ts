@@ -1,0 +1,23 @@
+/** The result of a create. It is answered with 201, or 200 when its `clientId` repeats. */
+export class Creation<Entity> {
+  readonly entity: Entity;
+  readonly isRepeat: boolean;
+
+  constructor(entity: Entity, { isRepeat } = { isRepeat: false }) {
+    this.entity = entity;
+    this.isRepeat = isRepeat;
+  }
+}
+
+/** A result that is sent as bytes, not as JSON. */
+export class FileContent {
+  readonly content: Buffer;
+  readonly contentType: string;
+  readonly cacheControl: string;
+
+  constructor({ content, contentType, cacheControl }: FileContent) {
+    this.content = content;
+    this.contentType = contentType;
+    this.cacheControl = cacheControl;
+  }
+}

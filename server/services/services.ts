@@ -1,0 +1,79 @@
+import {
+  toSinglePage,
+  toTimestamp,
+  type CreateServiceRequest,
+  type List,
+  type Service,
+  type UpdateServiceRequest,
+} from '@dayline/core';
+import { deletePhotos, selectPhotos } from '../models/photos';
+import {
+  findServiceByClientId,
+  insertService,
+  selectServices,
+  softDeleteService,
+  updateService,
+} from '../models/services';
+import { requireNoUpcomingBookings } from './bookings/upcoming';
+import type { ShopContext } from './context';
+import { requireService, requireStaffIds } from './lookups';
+import { deletePhotoFiles } from './photos/files';
+import { Creation } from './results';
+import { withShopLock } from './shop-lock';
+
+export async function listServices({
+  database,
+  shop,
+}: ShopContext): Promise<List<Service>> {
+  return toSinglePage(await selectServices(database, shop.id));
+}
+
+export function createService(
+  context: ShopContext,
+  request: CreateServiceRequest,
+): Promise<Creation<Service>> {
+  return withShopLock(context, async (context) => {
+    const { database, shop } = context;
+    const existing =
+      request.clientId &&
+      (await findServiceByClientId(database, shop.id, request.clientId));
+    if (existing) return new Creation(existing, { isRepeat: true });
+
+    await requireStaffIds(context, request.staffIds);
+    return new Creation(await insertService(database, shop.id, request));
+  });
+}
+
+export function editService(
+  context: ShopContext,
+  serviceId: string,
+  changes: UpdateServiceRequest,
+): Promise<Service> {
+  return withShopLock(context, async (context) => {
+    const service = await requireService(context, serviceId);
+    if (changes.staffIds) await requireStaffIds(context, changes.staffIds);
+    return updateService(context.database, { ...service, ...changes });
+  });
+}
+
+export async function removeService(
+  context: ShopContext,
+  serviceId: string,
+): Promise<void> {
+  const deletedPhotos = await withShopLock(context, async (context) => {
+    const { database, shop, clock } = context;
+    const service = await requireService(context, serviceId);
+    const photos = await selectPhotos(database, shop.id, {
+      kind: 'service',
+      targetId: serviceId,
+    });
+    await requireNoUpcomingBookings(context, `delete service ${serviceId}`, {
+      serviceId,
+    });
+
+    await softDeleteService(database, service, toTimestamp(clock.getNowMs()));
+    await deletePhotos(database, shop.id, photos);
+    return photos;
+  });
+  await deletePhotoFiles(context.photoStorage, deletedPhotos);
+}

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@'),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+  PHOTO_DIRECTORY: z.string().min(1),
+  PORT: z.coerce.number().int().min(1).max(65_535).default(4000),
+  TRUST_PROXY: z.coerce.number().int().min(0).optional(),
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
+});
+
+export interface Settings {
+  databaseUrl: string;
+  smtpUrl: string;
+  mailFrom: string;
+  publicUrl: string;
+  photoDirectory: string;
+  port: number;
+  /** The number of proxies in front that set `X-Forwarded-For`. */
+  trustedProxyCount: number;
+  rateLimitPerMinute: number;
+}
+
+/** Throws an error that names each bad setting but not its value, which may hold a password. */
+export function readSettings(environment: NodeJS.Dict<string>): Settings {
+  const result = environmentSchema.safeParse(environment);
+  if (!result.success) {
+    const problems = result.error.issues.map((issue) => {
+      const name = String(issue.path[0]);
+      return environment[name] === undefined
+        ? `${name} is required`
+        : `${name} is invalid (${issue.message})`;
+    });
+    throw new Error(problems.join('; '));
+  }
+
+  const values = result.data;
+  const publicUrl = new URL(values.PUBLIC_URL);
+  return {
+    databaseUrl: values.DATABASE_URL,
+    smtpUrl: values.SMTP_URL,
+    mailFrom: values.MAIL_FROM,
+    publicUrl: publicUrl.origin,
+    photoDirectory: values.PHOTO_DIRECTORY,
+    port: values.PORT,
+    trustedProxyCount:
+      values.TRUST_PROXY ?? (publicUrl.protocol === 'https:' ? 1 : 0),
+    rateLimitPerMinute: values.RATE_LIMIT_PER_MINUTE,
+  };
+}

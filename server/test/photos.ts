@@ -1,0 +1,28 @@
+import sharp from 'sharp';
+import { createClient, readBody } from './client';
+
+export function createImage({
+  width = 80,
+  height = 60,
+  background = 'teal',
+} = {}) {
+  return sharp({ create: { width, height, channels: 4, background } });
+}
+
+export const JPEG_FILE = await createImage().jpeg().toBuffer();
+
+export function postPhoto(member, fields = {}, file = JPEG_FILE) {
+  return member
+    .post('/photos')
+    .field({ kind: 'shop', ...fields })
+    .attach('file', file, 'photo.jpg');
+}
+
+export function createPhoto(shop, fields, file) {
+  return readBody(postPhoto(shop.owner, fields, file));
+}
+
+/** Requests a photo's `url` or `thumbnailUrl` as `account`, or anonymously. */
+export function getPhotoFile(url, account) {
+  return createClient({ token: account?.token }).get(url);
+}

@@ -1,0 +1,43 @@
+import { randomBytes } from 'node:crypto';
+import pg from 'pg';
+
+const SERVER_URL =
+  process.env.DATABASE_URL ??
+  'postgres://postgres:postgres@localhost:5432/dayline';
+
+export interface TestDatabase {
+  url: string;
+  /** Drops the database, ending any connection that is still open. */
+  drop: () => Promise<void>;
+}
+
+/** Creates an empty, uniquely named database on the server of `DATABASE_URL`. */
+export async function createTestDatabase(): Promise<TestDatabase> {
+  const name = `dayline_test_${randomBytes(8).toString('hex')}`;
+  await executeOnServer(`create database ${name}`);
+  return {
+    url: getDatabaseUrl(name),
+    drop: () => executeOnServer(`drop database ${name} with (force)`),
+  };
+}
+
+function getDatabaseUrl(name: string): string {
+  const url = new URL(SERVER_URL);
+  url.pathname = `/${name}`;
+  return url.href;
+}
+
+/** Connects to `postgres`, since the database that `DATABASE_URL` names may not exist. */
+export async function executeOnServer(statement: string): Promise<void> {
+  const client = new pg.Client(getDatabaseUrl('postgres'));
+  await client.connect().catch((cause: NodeJS.ErrnoException) => {
+    throw new Error(
+      `PostgreSQL at DATABASE_URL is not usable: ${cause.message || cause.code}`,
+    );
+  });
+  try {
+    await client.query(statement);
+  } finally {
+    await client.end();
+  }
+}

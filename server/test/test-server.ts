@@ -1,0 +1,131 @@
+/**
+ * Gives each test file that imports it a running server on its own database,
+ * emptied before each test. Only the clock and the mailer are stand-ins.
+ */
+import { once } from 'node:events';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pino } from 'pino';
+import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
+import { createApp } from '../app';
+import { createDependencies } from '../dependencies';
+import { closeDatabase } from '../models/database';
+import { readSettings } from '../settings';
+import { REQUIRED_ENVIRONMENT } from './environment';
+import { createTestDatabase } from './test-database';
+import { NOW } from './time';
+
+export let dependencies;
+export let serverUrl;
+export const sentEmails = [];
+export const logLines = [];
+
+let nowMs;
+let testDatabase;
+let httpServer;
+
+export function setClock(timestamp) {
+  nowMs = Date.parse(timestamp);
+}
+
+export function advanceClock(durationMs) {
+  nowMs += durationMs;
+}
+
+/** Starts another server on the same database for the current test, and returns its URL. */
+export async function startSecondServer(settings = {}) {
+  const secondDependencies = await createTestDependencies({
+    ...dependencies.settings,
+    ...settings,
+  });
+  const secondServer = await listen(secondDependencies);
+  onTestFinished(() => stopServer(secondServer, secondDependencies));
+  return getUrl(secondServer);
+}
+
+export async function executeSql(statement, values) {
+  const { rows } = await dependencies.database.$client.query(statement, values);
+  return rows;
+}
+
+/** Returns every row of every table, by table name. */
+export async function dumpDatabase() {
+  const tables = await executeSql(
+    `select tablename from pg_tables where schemaname = 'public'`,
+  );
+  const dump = {};
+  for (const { tablename } of tables) {
+    dump[tablename] = await executeSql(
+      `select * from ${tablename} order by ${tablename}::text`,
+    );
+  }
+  return dump;
+}
+
+export function listPhotoFiles() {
+  return readdir(dependencies.settings.photoDirectory);
+}
+
+async function createTestDependencies(settings) {
+  const logger = pino({}, { write: (line) => logLines.push(line) });
+  return {
+    ...(await createDependencies(settings, logger)),
+    clock: { getNowMs: () => nowMs },
+    mailer: {
+      async sendEmail(email) {
+        sentEmails.push(email);
+      },
+    },
+  };
+}
+
+async function listen(serverDependencies) {
+  const server = createApp(serverDependencies).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return server;
+}
+
+function getUrl(server) {
+  return `http://127.0.0.1:${server.address().port}`;
+}
+
+async function stopServer(server, { database }) {
+  await once(server.close(), 'close');
+  await closeDatabase(database);
+}
+
+beforeAll(async () => {
+  testDatabase = await createTestDatabase();
+  dependencies = await createTestDependencies(
+    readSettings({
+      ...REQUIRED_ENVIRONMENT,
+      DATABASE_URL: testDatabase.url,
+      PHOTO_DIRECTORY: await mkdtemp(join(tmpdir(), 'dayline-photos-')),
+      RATE_LIMIT_PER_MINUTE: '1000000',
+    }),
+  );
+  httpServer = await listen(dependencies);
+  serverUrl = getUrl(httpServer);
+});
+
+beforeEach(async () => {
+  setClock(NOW);
+  sentEmails.length = 0;
+  logLines.length = 0;
+  await executeSql(`
+    delete from shops;
+    delete from users;
+    delete from sign_in_codes;
+    delete from rate_limits;
+  `);
+  for (const objectKey of await listPhotoFiles()) {
+    await dependencies.photoStorage.deleteObject(objectKey);
+  }
+});
+
+afterAll(async () => {
+  await stopServer(httpServer, dependencies);
+  await testDatabase.drop();
+  await rm(dependencies.settings.photoDirectory, { recursive: true });
+});
