@@ -44,6 +44,9 @@ export type DateStyle = keyof typeof DATE_STYLES;
 
 const REFERENCE_SUNDAY = '2023-01-01';
 
+/** From the first digit to the last, in any script. */
+const CLOCK_DIGITS = /\p{Nd}(.*\p{Nd})?/u;
+
 /**
  * Words dates, times and money in the viewer's locale and the shop's timezone.
  * `Intl` only ever formats a wall-clock value as UTC; the conversion is
@@ -183,7 +186,7 @@ export interface TimeParts {
 
 /** Splits a formatted time such as "9:30 AM", for layouts that set the parts apart. */
 export function splitDayPeriod(formattedTime: string): TimeParts {
-  const digits = /\d.*\d/.exec(formattedTime)?.[0] ?? formattedTime;
+  const digits = CLOCK_DIGITS.exec(formattedTime)?.[0] ?? formattedTime;
   return { digits, dayPeriod: formattedTime.replace(digits, '').trim() };
 }
 

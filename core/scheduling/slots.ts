@@ -208,10 +208,12 @@ function countFreeSeats(
   return freeSeats;
 }
 
-/** Attendees who share a start take that time once. */
+/** Attendees who share a start count once, with their longest duration. */
 function sumBookedMinutes({ occupancies }: StaffDay): number {
-  const durationByStart = new Map(
-    occupancies.map(({ booking }) => [booking.startMs, booking.durationMin]),
-  );
+  const durationByStart = new Map<number, number>();
+  for (const { startMs, booking } of occupancies) {
+    const longestMin = durationByStart.get(startMs) ?? 0;
+    durationByStart.set(startMs, Math.max(longestMin, booking.durationMin));
+  }
   return [...durationByStart.values()].reduce((sum, next) => sum + next, 0);
 }

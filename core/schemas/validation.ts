@@ -60,25 +60,39 @@ export function parseRequest<Output>(
   schema: z.ZodType<Output>,
   input: unknown,
 ): Output {
-  const result = schema.safeParse(input, { reportInput: true });
+  const result = schema.safeParse(input);
   if (result.success) return result.data;
 
   const fieldErrors: FieldErrors = {};
   for (const issue of result.error.issues.slice(0, MAX_REPORTED_ISSUES)) {
     const field = String(issue.path[0] ?? 'body');
-    fieldErrors[field] = [...(fieldErrors[field] ?? []), describeIssue(issue)];
+    const description = describeIssue(issue, getValueAtPath(input, issue.path));
+    fieldErrors[field] = [...(fieldErrors[field] ?? []), description];
   }
   const message = Object.values(fieldErrors).flat().join('; ');
   throw new ApiError('invalid_request', message, { fieldErrors });
 }
 
-function describeIssue(issue: z.core.$ZodIssue): string {
+/**
+ * Reads the value as the caller sent it. Zod's `issue.input` is the coerced
+ * value, or the whole object for a rule over several fields.
+ */
+function getValueAtPath(input: unknown, path: PropertyKey[]): unknown {
+  let value = input;
+  for (const key of path) {
+    if (typeof value !== 'object' || value === null) break;
+    value = Reflect.get(value, key);
+  }
+  return value;
+}
+
+function describeIssue(issue: z.core.$ZodIssue, value: unknown): string {
   const parameter = issue.path.join('.') || 'body';
   const rule = issue.code === 'custom' && getValidationRule(issue.params);
   const requirement = rule ? MESSAGE_BY_RULE[rule] : issue.message;
-  if (issue.input === undefined || typeof issue.input === 'object') {
+  if (value === undefined || typeof value === 'object') {
     return `${parameter}: ${requirement}`;
   }
-  const value = String(issue.input).slice(0, MAX_QUOTED_VALUE_LENGTH);
-  return `${parameter} ${JSON.stringify(value)}: ${requirement}`;
+  const text = String(value).slice(0, MAX_QUOTED_VALUE_LENGTH);
+  return `${parameter} ${JSON.stringify(text)}: ${requirement}`;
 }

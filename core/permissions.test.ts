@@ -1,0 +1,34 @@
+import { describe, expect, it } from 'vitest';
+import { canActForStaff, hasMinimumRole } from './permissions';
+import { ROLES } from './schemas/account';
+
+describe('hasMinimumRole', () => {
+  it.each([
+    ['owner', ['owner', 'manager', 'staff']],
+    ['manager', ['manager', 'staff']],
+    ['staff', ['staff']],
+  ])('gives the role %s the rights of %j', (role, expected) => {
+    const member = { role, staffId: null };
+
+    expect(ROLES.filter((minimum) => hasMinimumRole(member, minimum))).toEqual(
+      expected,
+    );
+  });
+});
+
+describe('canActForStaff', () => {
+  it.each([
+    { role: 'owner', staffId: null },
+    { role: 'manager', staffId: 'ben' },
+    { role: 'staff', staffId: 'ana' },
+  ])('lets $role with staffId $staffId act for Ana', (member) => {
+    expect(canActForStaff(member, 'ana')).toBe(true);
+  });
+
+  it.each(['ben', null])(
+    'stops staff with staffId %s acting for Ana',
+    (staffId) => {
+      expect(canActForStaff({ role: 'staff', staffId }, 'ana')).toBe(false);
+    },
+  );
+});

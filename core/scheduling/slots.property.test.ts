@@ -1,0 +1,141 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { runScenario, scenarioArbitrary } from '../test/booking-scenarios';
+import { getSlotDay, listStarts } from '../test/slot-fixtures';
+import {
+  groupConcurrentBookings,
+  isWorking,
+  listExpectedSlots,
+  listTicks,
+  sumPartySizes,
+} from '../test/slot-oracle';
+import { listInstantsAround, readWallClock } from '../test/timezone-oracle';
+import { assignStaff } from './slots';
+
+const RUN_OPTIONS = { seed: 20270607, numRuns: 150 };
+
+function assertEachAttempt(assertAttempt) {
+  fc.assert(
+    fc.property(scenarioArbitrary, (scenario) => {
+      for (const attempt of runScenario(scenario)) {
+        assertAttempt(attempt, scenario);
+      }
+    }),
+    RUN_OPTIONS,
+  );
+}
+
+describe('a sequence of creates, reschedules and cancellations', () => {
+  it('never exceeds the capacity of a service', () => {
+    assertEachAttempt(({ bookings }, { services }) => {
+      const overbooked = groupConcurrentBookings(bookings).filter((group) => {
+        const service = services.find(({ id }) => id === group[0].serviceId);
+        return sumPartySizes(group) > service.capacity;
+      });
+
+      expect(overbooked).toEqual([]);
+    });
+  });
+
+  it('never gives one person two services at once', () => {
+    assertEachAttempt(({ bookings }) => {
+      const mixedGroups = groupConcurrentBookings(bookings).filter((group) =>
+        group.some(({ serviceId }) => serviceId !== group[0].serviceId),
+      );
+
+      expect(mixedGroups).toEqual([]);
+    });
+  });
+
+  it('never assigns a person outside their working hours', () => {
+    assertEachAttempt(({ input, startMs, staffId, isAccepted }, { day }) => {
+      if (!isAccepted) return;
+      const ticks = listTicks(startMs, input.service);
+
+      expect(isWorking(input.schedule, staffId, day.date, ticks)).toBe(true);
+    });
+  });
+
+  it('lists the starts and seats that brute force finds', () => {
+    assertEachAttempt(({ input }, { day }) => {
+      expect(getSlotDay(input, day.date).slots).toMatchObject(
+        listExpectedSlots(input, day.date),
+      );
+    });
+  });
+
+  it('accepts a request exactly when its start is listed', () => {
+    assertEachAttempt(({ input, startMs, isAccepted }, { day }) => {
+      const listedInstants = listStarts(input, day.date).map(Date.parse);
+
+      expect(isAccepted).toBe(listedInstants.includes(startMs));
+    });
+  });
+
+  it('ends with a day whose listed starts can all be saved, and no other', () => {
+    fc.assert(
+      fc.property(scenarioArbitrary, (scenario) => {
+        const { timezone, date } = scenario.day;
+        const lastAttempt = runScenario(scenario).at(-1);
+        fc.pre(lastAttempt !== undefined);
+
+        const acceptedStarts = listInstantsAround(date)
+          .filter((startMs) => readWallClock(startMs, timezone).date === date)
+          .filter((startMs) => assignStaff(lastAttempt.input, startMs) !== null)
+          .map((startMs) => new Date(startMs).toISOString());
+
+        expect(acceptedStarts).toEqual(listStarts(lastAttempt.input, date));
+      }),
+      // Each run calls assignStaff about 300 times.
+      { ...RUN_OPTIONS, numRuns: 25 },
+    );
+  });
+});
+
+/** The properties above would hold vacuously if the scenarios accepted nothing. */
+describe('the generated scenarios', () => {
+  const attempts = fc
+    .sample(scenarioArbitrary, RUN_OPTIONS)
+    .flatMap(runScenario);
+  const accepted = attempts.filter(({ isAccepted }) => isAccepted);
+  const refusedByConflict = attempts.filter(
+    ({ input, startMs, isAccepted }) =>
+      !isAccepted && assignStaff({ ...input, bookings: [] }, startMs) !== null,
+  );
+
+  it.each([
+    ['creates', ({ command }) => command.type === 'create'],
+    ['reschedules', ({ command }) => command.type === 'reschedule'],
+    ['requests for Anyone', ({ command }) => command.staffId === null],
+    ['requests for one person', ({ command }) => command.staffId !== null],
+    ['parties', ({ input }) => input.partySize > 1],
+    ['services with a buffer', ({ input }) => input.service.bufferMin > 0],
+    [
+      'requests after a cancellation',
+      ({ bookings }) => bookings.some(({ status }) => status !== 'confirmed'),
+    ],
+  ])('accept many %s and refuse many for a conflict', (_name, isMatch) => {
+    expect(accepted.filter(isMatch).length).toBeGreaterThan(200);
+    expect(refusedByConflict.filter(isMatch).length).toBeGreaterThan(100);
+  });
+
+  it('often share one person between bookings', () => {
+    const sharingAttempts = accepted.filter(({ bookings }) =>
+      groupConcurrentBookings(bookings).some((group) => group.length > 1),
+    );
+
+    expect(sharingAttempts.length).toBeGreaterThan(200);
+  });
+
+  it('accept bookings that span an offset transition', () => {
+    const spanningAttempts = accepted.filter(({ input, startMs }) => {
+      const { durationMin } = input.service;
+      const { timezone } = input.schedule;
+      const start = readWallClock(startMs, timezone);
+      const end = readWallClock(startMs + durationMin * 60_000, timezone);
+      return (start.minuteOfDay + durationMin) % 1440 !== end.minuteOfDay;
+    });
+
+    expect(spanningAttempts.length).toBeGreaterThan(20);
+  });
+});
