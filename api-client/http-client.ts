@@ -49,8 +49,12 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     config: AxiosRequestConfig,
   ): Promise<Result> {
     try {
-      const response = await instance.request<Result>(config);
-      return response.data;
+      const { data } = await instance.request<Result>(config);
+      // axios returns a body that is not JSON, such as a captive portal's page, as text.
+      if (typeof data === 'string' && data !== '') {
+        throw new NetworkError(`The response to ${config.url} is not JSON`);
+      }
+      return data;
     } catch (error) {
       throw translateError(error);
     }
@@ -77,9 +81,9 @@ function translateError(error: unknown): unknown {
   const body = errorResponseSchema.safeParse(error.response?.data);
   if (!body.success) return new NetworkError(error.message);
 
-  const retryAfter = error.response?.headers['retry-after'];
+  const retryAfter = Number(error.response?.headers['retry-after']);
   return new ApiError(body.data.code, body.data.message, {
     fieldErrors: body.data.fieldErrors,
-    retryAfterSeconds: retryAfter ? Number(retryAfter) : undefined,
+    retryAfterSeconds: Number.isNaN(retryAfter) ? undefined : retryAfter,
   });
 }

@@ -47,7 +47,7 @@ export function createBookingsApi(http: HttpClient): BookingsApi {
     listBookings: (shopId, query) =>
       http.get(`/shops/${shopId}/bookings`, {
         ...query,
-        status: query.status?.join(','),
+        status: query.status?.length ? query.status.join(',') : undefined,
       }),
     getBooking: (shopId, bookingId) =>
       http.get(`/shops/${shopId}/bookings/${bookingId}`),
