@@ -41,3 +41,8 @@ export function listDates(from: string, to: string): string[] {
     addDays(from, index),
   );
 }
+
+/** Lists the seven weekdays in the order of a week that starts on `firstWeekday`. */
+export function listWeekdays(firstWeekday: number): number[] {
+  return Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7);
+}

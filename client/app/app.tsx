@@ -1,0 +1,54 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { iconFontAssets } from '@/components/display/icon';
+import { useRefetchTriggers } from '@/hooks/use-refetch-triggers';
+import { RuntimeContext } from '@/hooks/use-runtime';
+import { NavigationRoot } from '@/navigation/navigation-root';
+import type { AppDependencies } from '@/services/dependencies';
+import { createRuntime } from '@/services/runtime';
+import { fontAssets } from '@/theme';
+
+// The splash screen stays until NavigationRoot has rendered the first screen.
+void preventAutoHideAsync();
+
+export function App({
+  dependencies,
+}: {
+  dependencies: AppDependencies;
+}): ReactNode {
+  const [runtime] = useState(() => createRuntime(dependencies));
+  const { isRestored, restoreSession } = useStore(runtime.sessionStore);
+  const [areFontsLoaded, fontError] = useFonts({
+    ...fontAssets,
+    ...iconFontAssets,
+  });
+
+  useRefetchTriggers(runtime.network);
+  useEffect(() => {
+    void restoreSession();
+  }, [restoreSession]);
+
+  const areFontsSettled = areFontsLoaded || fontError !== null;
+  if (!isRestored || !areFontsSettled) return null;
+  return (
+    <RuntimeContext value={runtime}>
+      <QueryClientProvider client={runtime.queryClient}>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <StatusBar style="auto" />
+            <ActionSheetProvider>
+              <NavigationRoot />
+            </ActionSheetProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </QueryClientProvider>
+    </RuntimeContext>
+  );
+}

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { StackHeader } from '@/components/layout/header';
+import { Screen } from '@/components/layout/screen';
+
+export function BookingCustomerEditorScreen(): ReactNode {
+  return (
+    <Screen header={<StackHeader title="BookingCustomerEditor" />}>
+      {null}
+    </Screen>
+  );
+}

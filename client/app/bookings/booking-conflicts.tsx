@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { StackHeader } from '@/components/layout/header';
+import { Screen } from '@/components/layout/screen';
+
+export function BookingConflictsScreen(): ReactNode {
+  return (
+    <Screen header={<StackHeader title="BookingConflicts" />}>{null}</Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { QueryView } from '@/components/feedback/query-view';
+import { ListSkeleton } from '@/components/feedback/skeleton';
+import { StackHeader } from '@/components/layout/header';
+import { Screen } from '@/components/layout/screen';
+import { useMemberships } from '@/hooks/data/account';
+import { combineQueries } from '@/hooks/data/loadable';
+import { useSelectedShop } from '@/hooks/data/shops';
+import { useSession } from '@/hooks/use-session';
+
+/** Shown until the selected shop has loaded; the navigator then replaces it with the tabs. */
+export function OpeningShopScreen(): ReactNode {
+  const { shopId, selectShop } = useSession();
+  const membershipsQuery = useMemberships();
+  const query = combineQueries({
+    shop: useSelectedShop(),
+    memberships: membershipsQuery,
+  });
+  const membership = membershipsQuery.data?.find(
+    (candidate) => candidate.shopId === shopId,
+  );
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={membership?.shopName ?? 'Your shop'}
+          onLeadingPress={() => selectShop(null)}
+        />
+      }
+    >
+      <QueryView
+        query={query}
+        subject="your shop"
+        skeleton={<ListSkeleton rowCount={6} />}
+      >
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}

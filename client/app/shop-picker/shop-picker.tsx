@@ -1,0 +1,119 @@
+import { formatCount, type MembershipSummary, type Role } from '@dayline/core';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/controls/button';
+import { Avatar } from '@/components/display/avatar';
+import { Badge } from '@/components/display/badge';
+import { Icon } from '@/components/display/icon';
+import { QueryView } from '@/components/feedback/query-view';
+import { ListSkeleton } from '@/components/feedback/skeleton';
+import { RowGroup } from '@/components/layout/card';
+import { StackHeader } from '@/components/layout/header';
+import { Row } from '@/components/layout/row';
+import { Screen } from '@/components/layout/screen';
+import { ScrollContent } from '@/components/layout/scroll-content';
+import { useMemberships } from '@/hooks/data/account';
+import { useSession } from '@/hooks/use-session';
+import type { ScreenProps } from '@/navigation/types';
+import { useColors } from '@/theme';
+import { AccountRow } from './account-row';
+
+const LABEL_BY_ROLE: Record<Role, string> = {
+  owner: 'Owner',
+  manager: 'Manager',
+  staff: 'Staff',
+};
+
+export function ShopPickerScreen({
+  navigation,
+}: ScreenProps<'ShopPicker'>): ReactNode {
+  const { shopId: currentShopId, selectShop } = useSession();
+  const membershipsQuery = useMemberships();
+
+  function openShop(shopId: string): void {
+    if (shopId === currentShopId) {
+      navigation.goBack();
+    } else {
+      selectShop(shopId);
+    }
+  }
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title="Your shops"
+          leading={currentShopId ? 'back' : 'none'}
+        />
+      }
+      footer={<AccountRow />}
+      dataUpdatedAt={membershipsQuery.dataUpdatedAt}
+    >
+      <QueryView
+        query={membershipsQuery}
+        subject="your shops"
+        skeleton={<ListSkeleton rowCount={2} />}
+      >
+        {(memberships) => (
+          <ScrollContent onRefresh={membershipsQuery.refetch}>
+            <RowGroup>
+              {memberships.map((membership) => (
+                <MembershipRow
+                  key={membership.id}
+                  membership={membership}
+                  isCurrent={membership.shopId === currentShopId}
+                  onPress={() => openShop(membership.shopId)}
+                />
+              ))}
+            </RowGroup>
+            <Button
+              variant="tinted"
+              icon="plus"
+              label="Create shop"
+              requiresNetwork
+              onPress={() => navigation.navigate('CreateShop')}
+            />
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+interface MembershipRowProps {
+  membership: MembershipSummary;
+  isCurrent: boolean;
+  onPress: () => void;
+}
+
+function MembershipRow({
+  membership,
+  isCurrent,
+  onPress,
+}: MembershipRowProps): ReactNode {
+  const colors = useColors();
+  const { shopName, shopStatus, role, pendingCount } = membership;
+  const details = [LABEL_BY_ROLE[role], shopStatus === 'draft' && 'Draft'];
+  return (
+    <Row
+      title={shopName}
+      subtitle={details.filter(Boolean).join(' · ')}
+      leading={<Avatar name={shopName} size={44} />}
+      trailing={
+        <>
+          {pendingCount > 0 && (
+            <Badge
+              tone="warning"
+              label={formatCount(pendingCount, 'request')}
+            />
+          )}
+          {isCurrent ? (
+            <Icon name="check" color={colors.primary} />
+          ) : (
+            <Icon name="chevron-right" />
+          )}
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}

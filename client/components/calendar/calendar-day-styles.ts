@@ -1,0 +1,31 @@
+import { createStyles, radius, TOUCH_TARGET } from '@/theme';
+
+export const useStyles = createStyles((colors) => ({
+  cell: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    height: TOUCH_TARGET,
+  },
+  band: {
+    position: 'absolute',
+    top: 3,
+    bottom: 3,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.tones.primary.background,
+  },
+  firstBand: { left: '50%' },
+  lastBand: { right: '50%' },
+  circle: {
+    width: 38,
+    height: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radius.full,
+  },
+  today: { borderColor: colors.primary },
+  endpoint: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,75 @@
+import { createContext, use, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { DateData } from 'react-native-calendars';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useColors } from '@/theme';
+import { Touchable } from '../controls/touchable';
+import { Text } from '../display/text';
+import { useStyles } from './calendar-day-styles';
+import type { DateRange } from './date-range';
+
+interface CalendarSelection {
+  selection: DateRange | null;
+  today: string;
+  onSelectDate: (date: string) => void;
+}
+
+/** The library passes no props of ours to a `dayComponent`. */
+export const CalendarSelectionContext = createContext<CalendarSelection | null>(
+  null,
+);
+
+export function CalendarDay({
+  date: dateData,
+}: {
+  date?: DateData;
+}): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const formatter = useFormatter();
+  const context = use(CalendarSelectionContext);
+  if (!dateData || !context) return null;
+
+  const { selection, today, onSelectDate } = context;
+  const date = dateData.dateString;
+  const isSelected =
+    selection !== null && selection.from <= date && date <= selection.to;
+  const isFirst = date === selection?.from;
+  const isLast = date === selection?.to;
+  const isEndpoint = isFirst || isLast;
+
+  return (
+    <Touchable
+      aria-label={formatter.formatDate(date, 'heading')}
+      aria-selected={isSelected}
+      onPress={() => onSelectDate(date)}
+      style={styles.cell}
+    >
+      {isSelected && (
+        <View
+          style={[
+            styles.band,
+            isFirst && styles.firstBand,
+            isLast && styles.lastBand,
+          ]}
+        />
+      )}
+      <View
+        style={[
+          styles.circle,
+          date === today && styles.today,
+          isEndpoint && styles.endpoint,
+        ]}
+      >
+        <Text
+          weight={isEndpoint ? 'semibold' : 'regular'}
+          color={isEndpoint ? colors.onPrimary : colors.heading}
+          isTabular
+          isDense
+        >
+          {dateData.day}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Calendar } from 'react-native-calendars';
+import { useNow } from '@/hooks/use-now';
+import { useRuntime } from '@/hooks/use-runtime';
+import { CalendarDay, CalendarSelectionContext } from './calendar-day';
+import { CalendarHeader } from './calendar-header';
+import type { DateRange } from './date-range';
+import { useStyles } from './month-calendar-styles';
+
+interface MonthCalendarProps {
+  /** For one date, `from` equals `to`. */
+  selection: DateRange | null;
+  onSelectDate: (date: string) => void;
+}
+
+/**
+ * The library lays out the month. Its header and days are replaced, because
+ * they use English names and the phone's date as today.
+ */
+export function MonthCalendar({
+  selection,
+  onSelectDate,
+}: MonthCalendarProps): ReactNode {
+  const styles = useStyles();
+  const { locale } = useRuntime();
+  const { today } = useNow();
+  return (
+    <CalendarSelectionContext value={{ selection, today, onSelectDate }}>
+      <Calendar
+        current={selection?.from ?? today}
+        firstDay={locale.firstWeekday}
+        hideExtraDays
+        customHeader={CalendarHeader}
+        dayComponent={CalendarDay}
+        theme={{ calendarBackground: 'transparent', weekVerticalMargin: 1 }}
+        style={styles.calendar}
+      />
+    </CalendarSelectionContext>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import {
+  TextInput as NativeTextInput,
+  View,
+  type TextInputProps as NativeTextInputProps,
+} from 'react-native';
+import { MAX_FONT_SCALE, useColors } from '@/theme';
+import { useStyles } from './text-input-styles';
+
+export interface TextInputProps extends Omit<NativeTextInputProps, 'style'> {
+  ref?: Ref<NativeTextInput>;
+  isInvalid?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** The bare input box. A form uses `TextField`, which adds the label and the error. */
+export function TextInput({
+  isInvalid,
+  leading,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextInputProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View
+      style={[
+        styles.box,
+        isFocused && styles.focused,
+        isInvalid && styles.invalid,
+      ]}
+    >
+      {leading}
+      <NativeTextInput
+        maxFontSizeMultiplier={MAX_FONT_SCALE.default}
+        placeholderTextColor={colors.secondary}
+        cursorColor={colors.primary}
+        style={[styles.input, inputProps.multiline && styles.multiline]}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        {...inputProps}
+      />
+      {trailing}
+    </View>
+  );
+}

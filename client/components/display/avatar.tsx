@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useColors, type Tone } from '@/theme';
+import { TintedCircle } from './icon-circle';
+import { Text } from './text';
+
+const AVATAR_TONES: Tone[] = ['violet', 'blue', 'pink', 'warning', 'primary'];
+const MIN_SIZE_FOR_TWO_INITIALS = 40;
+
+interface AvatarProps {
+  name: string;
+  size?: number;
+}
+
+/** Initials on a tint that the name determines, so a person looks the same everywhere. */
+export function Avatar({ name, size = 40 }: AvatarProps): ReactNode {
+  const tone = getAvatarTone(name);
+  const { foreground } = useColors().tones[tone];
+  return (
+    <TintedCircle tone={tone} size={size}>
+      <Text
+        weight="semibold"
+        color={foreground}
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.4, lineHeight: size * 0.5 }}
+      >
+        {getInitials(name, size < MIN_SIZE_FOR_TWO_INITIALS ? 1 : 2)}
+      </Text>
+    </TintedCircle>
+  );
+}
+
+function getInitials(name: string, maxCount: number): string {
+  const words = name.trim().split(/\s+/).slice(0, maxCount);
+  return words
+    .map(([firstCharacter]) => firstCharacter)
+    .join('')
+    .toUpperCase();
+}
+
+function getAvatarTone(name: string): Tone {
+  const checksum = [...name].reduce(
+    (sum, character) => sum + character.charCodeAt(0),
+    0,
+  );
+  return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'neutral';
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import {
+  fonts,
+  MAX_FONT_SCALE,
+  typography,
+  useColors,
+  type FontWeight,
+  type TextVariant,
+} from '@/theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  /** A theme colour. By default `secondary` for detail and caption, else `heading`. */
+  color?: string;
+  weight?: FontWeight;
+  align?: 'center' | 'right';
+  /** Gives digits one width, for times and prices in columns. */
+  isTabular?: boolean;
+  /** Limits the system's text size further, for a box that cannot grow. */
+  isDense?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color,
+  weight,
+  align,
+  isTabular,
+  isDense,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const colors = useColors();
+  const isSecondary = variant === 'detail' || variant === 'caption';
+  return (
+    <NativeText
+      testID={isDense ? 'dense-text' : undefined}
+      maxFontSizeMultiplier={
+        isDense ? MAX_FONT_SCALE.dense : MAX_FONT_SCALE.default
+      }
+      style={[
+        typography[variant],
+        {
+          color: color ?? (isSecondary ? colors.secondary : colors.heading),
+          textAlign: align,
+        },
+        weight && { fontFamily: fonts[weight] },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import { createStyles, radius, spacing } from '@/theme';
+
+export const useStyles = createStyles((colors) => ({
+  card: {
+    padding: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: colors.cardShadow,
+  },
+  rowGroup: { paddingVertical: 0 },
+  divider: { height: 1, backgroundColor: colors.fill },
+}));

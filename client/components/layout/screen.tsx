@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from '../feedback/offline-banner';
+import { ToastHost } from '../feedback/toast-host';
+import { useStyles } from './screen-styles';
+import { WithoutBottomInset } from './without-bottom-inset';
+
+interface ScreenProps {
+  /** A `StackHeader` or a `TabHeader`. */
+  header: ReactNode;
+  /** Pinned under the content, and above the keyboard while that is open. */
+  footer?: ReactNode;
+  /** The `dataUpdatedAt` of the screen's query, for the offline banner. */
+  dataUpdatedAt?: number;
+  children: ReactNode;
+}
+
+/** The frame of every screen: header, offline banner, content, toast and footer. */
+export function Screen({
+  header,
+  footer,
+  dataUpdatedAt,
+  children,
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const hasFooter = Boolean(footer);
+  const keyboardOffset = { opened: insets.bottom };
+
+  return (
+    <View style={styles.screen}>
+      {header}
+      <OfflineBanner dataUpdatedAt={dataUpdatedAt} />
+      <View style={styles.content}>
+        <WithoutBottomInset isEnabled={hasFooter}>
+          {children}
+        </WithoutBottomInset>
+        <KeyboardStickyView
+          offset={keyboardOffset}
+          style={[styles.toastAnchor, !hasFooter && { bottom: insets.bottom }]}
+        >
+          <ToastHost />
+        </KeyboardStickyView>
+      </View>
+      {hasFooter && (
+        <KeyboardStickyView
+          offset={keyboardOffset}
+          style={[styles.footer, { paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.footerContent}>{footer}</View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}

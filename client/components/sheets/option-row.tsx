@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useColors } from '@/theme';
+import { Touchable } from '../controls/touchable';
+import { Icon } from '../display/icon';
+import { Text } from '../display/text';
+import { useStyles } from './option-row-styles';
+
+/** Fixed, so that a long list can open at its selected row. */
+export const OPTION_ROW_HEIGHT = 56;
+
+interface OptionRowProps {
+  role: 'radio' | 'checkbox';
+  label: string;
+  detail?: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function OptionRow({
+  role,
+  label,
+  detail,
+  isSelected,
+  onPress,
+}: OptionRowProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={[styles.row, { height: OPTION_ROW_HEIGHT }]}
+    >
+      <View style={styles.texts}>
+        <Text
+          weight={isSelected ? 'semibold' : 'regular'}
+          numberOfLines={detail ? 1 : 2}
+          isDense
+        >
+          {label}
+        </Text>
+        {Boolean(detail) && (
+          <Text variant="caption" numberOfLines={1} isDense>
+            {detail}
+          </Text>
+        )}
+      </View>
+      <View
+        style={[styles.mark, styles[role], isSelected && styles.selectedMark]}
+      >
+        {isSelected && <Icon name="check" size={14} color={colors.onPrimary} />}
+      </View>
+    </Touchable>
+  );
+}

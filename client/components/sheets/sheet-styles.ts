@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { createStyles, GUTTER, radius, spacing } from '@/theme';
+
+export const useStyles = createStyles((colors) => ({
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  frame: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    paddingTop: spacing.xxl,
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  fullHeight: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: GUTTER,
+    paddingRight: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  title: { flex: 1 },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: GUTTER,
+    paddingBottom: spacing.md,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: GUTTER,
+    paddingVertical: spacing.md,
+  },
+}));

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, {
+  FadeIn,
+  FadeOut,
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSheet } from '@/hooks/use-sheet';
+import { IconButton } from '../controls/icon-button';
+import { Text } from '../display/text';
+import { ToastHost } from '../feedback/toast-host';
+import { useStyles } from './sheet-styles';
+
+interface SheetProps {
+  title: string;
+  /** Buttons that stay in view under the content. */
+  footer?: ReactNode;
+  /** Set when `children` hold their own list; the sheet then adds no scrolling or padding. */
+  hasOwnScrolling?: boolean;
+  /** Keeps the height constant while the content changes, as during a search. */
+  isFullHeight?: boolean;
+  children: ReactNode;
+}
+
+/** The panel of a bottom sheet. Show it with `useSheet().openSheet`. */
+export function Sheet({
+  title,
+  footer,
+  hasOwnScrolling,
+  isFullHeight,
+  children,
+}: SheetProps): ReactNode {
+  const styles = useStyles();
+  const { top: topInset, bottom: bottomInset } = useSafeAreaInsets();
+  const { closeSheet } = useSheet();
+  // The keyboard's height is reported as a negative offset.
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  const bottomSpacerStyle = useAnimatedStyle(() => ({
+    height: Math.max(bottomInset, -keyboardOffset.value),
+  }));
+
+  return (
+    <>
+      <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.scrim}>
+        <Pressable
+          aria-hidden
+          onPress={closeSheet}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
+      <View style={[styles.frame, { marginTop: topInset }]}>
+        <ToastHost />
+        <Animated.View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={closeSheet}
+          entering={SlideInDown}
+          exiting={SlideOutDown}
+          style={[styles.panel, isFullHeight && styles.fullHeight]}
+        >
+          <View style={styles.header}>
+            <Text variant="section" role="heading" isDense style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="x" label="Close" onPress={closeSheet} />
+          </View>
+          {hasOwnScrolling ? (
+            children
+          ) : (
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+          <Animated.View style={bottomSpacerStyle} />
+        </Animated.View>
+      </View>
+    </>
+  );
+}

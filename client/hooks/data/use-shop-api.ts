@@ -1,0 +1,27 @@
+import type { ApiClient } from '@dayline/api-client';
+import type { List } from '@dayline/core';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getShopKey } from '@/services/query-keys';
+import { useCurrentShop } from '../use-current-shop';
+import { useRuntime } from '../use-runtime';
+
+interface ShopApi {
+  api: ApiClient;
+  shopId: string;
+}
+
+export function useShopApi(): ShopApi {
+  return { api: useRuntime().api, shopId: useCurrentShop().shop.id };
+}
+
+/** Loads the items of a list that has no pages, cached under the current shop and `keyParts`. */
+export function useShopList<Item>(
+  keyParts: unknown[],
+  loadList: (shopId: string) => Promise<List<Item>>,
+): UseQueryResult<Item[]> {
+  const { shopId } = useShopApi();
+  return useQuery({
+    queryKey: getShopKey(shopId, ...keyParts),
+    queryFn: async () => (await loadList(shopId)).items,
+  });
+}

@@ -1,0 +1,41 @@
+import { useActionSheet } from '@expo/react-native-action-sheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { fonts, radius, spacing, useColors } from '@/theme';
+
+export interface MenuAction {
+  label: string;
+  onPress: () => void;
+  isDestructive?: boolean;
+}
+
+/** Returns a function that offers `actions` in the platform's action sheet. */
+export function useActionMenu(): (actions: MenuAction[]) => void {
+  const { showActionSheetWithOptions } = useActionSheet();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+
+  return function showActionMenu(actions) {
+    showActionSheetWithOptions(
+      {
+        options: [...actions.map((action) => action.label), 'Close'],
+        cancelButtonIndex: actions.length,
+        destructiveButtonIndex: actions.flatMap((action, index) =>
+          action.isDestructive ? [index] : [],
+        ),
+        // The rest styles Android's sheet; iOS draws its own.
+        useModal: true,
+        destructiveColor: colors.danger,
+        textStyle: { fontFamily: fonts.medium, color: colors.heading },
+        containerStyle: {
+          paddingTop: spacing.sm,
+          paddingBottom: insets.bottom,
+          paddingHorizontal: spacing.xs,
+          borderTopLeftRadius: radius.sheet,
+          borderTopRightRadius: radius.sheet,
+          backgroundColor: colors.card,
+        },
+      },
+      (index = actions.length) => actions[index]?.onPress(),
+    );
+  };
+}

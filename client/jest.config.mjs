@@ -1,0 +1,12 @@
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  };
+}
+
+export default {
+  projects: [createProject('ios'), createProject('android')],
+  // The first test of a file also pays for compiling React Native.
+  testTimeout: 120_000,
+};

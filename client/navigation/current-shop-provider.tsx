@@ -1,0 +1,40 @@
+import { Formatter } from '@dayline/core';
+import { useMemo, type ReactNode } from 'react';
+import { useMemberships } from '@/hooks/data/account';
+import { useSelectedShop } from '@/hooks/data/shops';
+import { CurrentShopContext } from '@/hooks/use-current-shop';
+import { FormatterContext } from '@/hooks/use-formatter';
+import { useRuntime } from '@/hooks/use-runtime';
+
+/** Provides the open shop, once it has loaded, and a formatter for its timezone. */
+export function CurrentShopProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  const { locale } = useRuntime();
+  const { data: shop } = useSelectedShop();
+  const { data: memberships } = useMemberships();
+  const membership = memberships?.find(({ shopId }) => shopId === shop?.id);
+  const timezone = shop?.timezone ?? locale.timezone;
+
+  const currentShop = useMemo(
+    () => (shop && membership ? { shop, membership } : null),
+    [shop, membership],
+  );
+  const formatter = useMemo(
+    () =>
+      new Formatter({
+        locale: locale.languageTag,
+        uses24HourClock: locale.uses24HourClock,
+        timezone,
+      }),
+    [locale, timezone],
+  );
+
+  return (
+    <CurrentShopContext value={currentShop}>
+      <FormatterContext value={formatter}>{children}</FormatterContext>
+    </CurrentShopContext>
+  );
+}

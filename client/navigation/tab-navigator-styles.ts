@@ -1,0 +1,12 @@
+import { createStyles, fonts } from '@/theme';
+
+export const useStyles = createStyles((colors) => ({
+  tabBar: { borderTopWidth: 1, elevation: 0 },
+  label: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
+  badge: {
+    fontFamily: fonts.semibold,
+    fontSize: 11,
+    color: colors.onAlert,
+    backgroundColor: colors.alert,
+  },
+}));

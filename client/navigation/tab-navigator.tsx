@@ -1,0 +1,68 @@
+import { hasMinimumRole } from '@dayline/core';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect, type ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BookingsScreen } from '@/app/bookings/bookings';
+import { TodayScreen } from '@/app/schedule/today';
+import { ShopScreen } from '@/app/shop/shop';
+import { Icon, type IconName } from '@/components/display/icon';
+import { WithoutBottomInset } from '@/components/layout/without-bottom-inset';
+import { useCurrentShop } from '@/hooks/use-current-shop';
+import { useColors } from '@/theme';
+import { useStyles } from './tab-navigator-styles';
+import type { ScreenProps, TabParams } from './types';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const ICON_BY_TAB: Record<keyof TabParams, IconName> = {
+  Today: 'home',
+  Bookings: 'calendar',
+  Shop: 'grid',
+};
+const TAB_BAR_HEIGHT = 56;
+
+export function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { shop, membership } = useCurrentShop();
+  const canManageShop = hasMinimumRole(membership, 'manager');
+  const needsSetup = canManageShop && shop.status === 'draft';
+
+  useEffect(() => {
+    if (needsSetup) navigation.navigate('SetupChecklist');
+  }, [needsSetup, navigation]);
+
+  return (
+    <Tab.Navigator
+      screenLayout={({ children }) => (
+        <WithoutBottomInset>{children}</WithoutBottomInset>
+      )}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarButtonTestID: `tab-${route.name}`,
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarStyle: [
+          styles.tabBar,
+          { height: TAB_BAR_HEIGHT + insets.bottom },
+        ],
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarAllowFontScaling: false,
+        tabBarBadgeStyle: styles.badge,
+        tabBarIcon: ({ color }) => (
+          <Icon name={ICON_BY_TAB[route.name]} size={23} color={color} />
+        ),
+      })}
+    >
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen
+        name="Bookings"
+        component={BookingsScreen}
+        options={{ tabBarBadge: membership.pendingCount || undefined }}
+      />
+      {canManageShop && <Tab.Screen name="Shop" component={ShopScreen} />}
+    </Tab.Navigator>
+  );
+}

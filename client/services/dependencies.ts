@@ -1,0 +1,87 @@
+import type { HttpAdapter, UploadFile } from '@dayline/api-client';
+import type { ComponentType, Ref } from 'react';
+
+/** Everything that a test or a browser must replace. An entry point passes it to `App`. */
+export interface AppDependencies extends DeviceServices {
+  apiUrl: string;
+  /** Replaces the network transport of the API client. */
+  httpAdapter?: HttpAdapter;
+}
+
+export interface DeviceServices {
+  clock: Clock;
+  locale: DeviceLocale;
+  tokenStorage: TokenStorage;
+  network: NetworkMonitor;
+  links: LinkService;
+  photoLibrary: PhotoLibrary;
+  camera: Camera;
+  photoEncoder: PhotoEncoder;
+}
+
+export interface Clock {
+  getNowMs(): number;
+}
+
+export interface DeviceLocale {
+  languageTag: string;
+  timezone: string;
+  countryCode: string | null;
+  currency: string | null;
+  /** Null follows `languageTag`. */
+  uses24HourClock: boolean | null;
+  /** 0 is Sunday. */
+  firstWeekday: number;
+}
+
+export interface TokenStorage {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export interface NetworkMonitor {
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+export interface LinkService {
+  /** Rejects when no app handles `url`. */
+  openUrl(url: string): Promise<unknown>;
+  openSettings(): Promise<void>;
+}
+
+/** An image on the device. */
+export interface LocalPhoto {
+  uri: string;
+}
+
+export interface PhotoLibrary {
+  /** Asks if the system still allows asking. Resolves to whether access is granted. */
+  requestPermission(): Promise<boolean>;
+  /** Resolves to null when the user cancels. */
+  pickPhoto(): Promise<LocalPhoto | null>;
+}
+
+export interface Camera {
+  /** Asks if the system still allows asking. Resolves to whether access is granted. */
+  requestPermission(): Promise<boolean>;
+  /** The live picture. It fills its parent. */
+  Viewfinder: ComponentType<ViewfinderProps>;
+}
+
+export interface ViewfinderProps {
+  ref: Ref<ViewfinderHandle>;
+  facing: 'back' | 'front';
+  onReady: () => void;
+  onError: () => void;
+}
+
+export interface ViewfinderHandle {
+  takePhoto(): Promise<LocalPhoto>;
+}
+
+export interface PhotoEncoder {
+  /** Resizes and compresses `photo` to core's `PHOTO_LIMITS`. */
+  encodePhoto(photo: LocalPhoto): Promise<UploadFile>;
+}

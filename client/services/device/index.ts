@@ -1,0 +1,22 @@
+import { openSettings, openURL } from 'expo-linking';
+import type { DeviceServices } from '../dependencies';
+import { camera } from './camera';
+import { readDeviceLocale } from './locale';
+import { createNetworkMonitor } from './network';
+import { photoEncoder } from './photo-encoder';
+import { photoLibrary } from './photo-library';
+import { tokenStorage } from './token-storage';
+
+/** Builds the services of a real phone. */
+export function createDeviceServices(): DeviceServices {
+  return {
+    clock: { getNowMs: Date.now },
+    locale: readDeviceLocale(),
+    tokenStorage,
+    network: createNetworkMonitor(),
+    links: { openUrl: openURL, openSettings },
+    photoLibrary,
+    camera,
+    photoEncoder,
+  };
+}

@@ -1,0 +1,16 @@
+import {
+  launchImageLibraryAsync,
+  requestMediaLibraryPermissionsAsync,
+} from 'expo-image-picker';
+import type { PhotoLibrary } from '../dependencies';
+
+export const photoLibrary: PhotoLibrary = {
+  async requestPermission() {
+    const permission = await requestMediaLibraryPermissionsAsync();
+    return permission.granted;
+  },
+  async pickPhoto() {
+    const result = await launchImageLibraryAsync({ mediaTypes: 'images' });
+    return result.assets?.[0] ?? null;
+  },
+};

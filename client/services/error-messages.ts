@@ -1,0 +1,44 @@
+import { NetworkError } from '@dayline/api-client';
+import {
+  ApiError,
+  formatDuration,
+  PHOTO_LIMITS,
+  type ErrorCode,
+} from '@dayline/core';
+
+const MESSAGE_BY_CODE: Record<ErrorCode, string> = {
+  invalid_request:
+    "Some of these details can't be saved. Check them and try again.",
+  unauthenticated: "You've been signed out. Sign in again to continue.",
+  forbidden: 'Your access to this shop has changed.',
+  not_found: 'This is no longer available. It may have been deleted.',
+  slot_taken: 'That time was just taken',
+  invalid_transition: 'This booking has just been changed by someone else.',
+  setup_incomplete: 'Finish every setup step before you publish.',
+  has_future_bookings: 'Move or cancel the upcoming bookings first.',
+  has_bookings: "This can't change once the shop has bookings.",
+  payload_too_large: 'That file is too large. Choose a smaller one.',
+  invalid_code: "That code isn't right, or it has expired.",
+  outside_window: 'That time is outside your booking window.',
+  booking_not_allowed: "This shop can't take new bookings right now.",
+  photo_limit_reached: `You've reached the limit of ${PHOTO_LIMITS.maxCountPerKind} photos. Delete one to add another.`,
+  invalid_file: "That file isn't a photo we can use. Choose another one.",
+  rate_limited: 'Too many tries.',
+  internal_error: 'Something went wrong on our side.',
+  unavailable: "Dayline isn't available right now.",
+};
+
+/** Words any failure for the app's users. */
+export function describeError(error: unknown): string {
+  if (error instanceof NetworkError)
+    return "We couldn't reach Dayline. Check your connection.";
+  if (!(error instanceof ApiError)) return 'Something went wrong.';
+  const message = MESSAGE_BY_CODE[error.code];
+  if (error.retryAfterSeconds === undefined) return message;
+  return `${message} Try again in ${formatDuration(Math.ceil(error.retryAfterSeconds / 60))}.`;
+}
+
+/** Tells whether the server refused the request, so that sending it again would not help. */
+export function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && error.status < 500;
+}

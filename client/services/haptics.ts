@@ -1,0 +1,17 @@
+import {
+  notificationAsync,
+  NotificationFeedbackType,
+  selectionAsync,
+} from 'expo-haptics';
+
+export function playSuccessHaptic(): void {
+  void notificationAsync(NotificationFeedbackType.Success);
+}
+
+export function playErrorHaptic(): void {
+  void notificationAsync(NotificationFeedbackType.Error);
+}
+
+export function playSelectionHaptic(): void {
+  void selectionAsync();
+}

@@ -1,0 +1,12 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+export const USER_KEY: QueryKey = ['user'];
+export const MEMBERSHIPS_KEY: QueryKey = ['memberships'];
+
+/** Every key of a shop's data starts alike, so that one call erases it all. */
+export function getShopKey(
+  shopId: string | null,
+  ...parts: unknown[]
+): QueryKey {
+  return ['shop', shopId, ...parts];
+}

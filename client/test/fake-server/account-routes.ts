@@ -1,0 +1,52 @@
+import {
+  ApiError,
+  createShopSchema,
+  parseRequest,
+  sendCodeSchema,
+  toSinglePage,
+  updateUserSchema,
+  verifyCodeSchema,
+} from '@dayline/core';
+import { randomInt } from 'node:crypto';
+import { listVisibleBookings } from './booking-routes';
+
+export const signInRoutes = {
+  'POST /auth/code': ({ server, body }) => {
+    server.user.email = parseRequest(sendCodeSchema, body).email;
+    server.sentCode = String(randomInt(100_000, 1_000_000));
+  },
+
+  'POST /auth/verify': ({ server, body }) => {
+    if (parseRequest(verifyCodeSchema, body).code !== server.sentCode) {
+      throw new ApiError('invalid_code', 'code does not match');
+    }
+    return { token: server.createSession(), user: server.user };
+  },
+};
+
+export const accountRoutes = {
+  'POST /auth/sign-out': ({ server }) => {
+    server.token = null;
+  },
+
+  'GET /me': ({ server }) => server.user,
+
+  'PATCH /me': ({ server, body }) =>
+    Object.assign(server.user, parseRequest(updateUserSchema, body)),
+
+  'GET /memberships': ({ server }) =>
+    toSinglePage(
+      server.shops.map((shop) => ({
+        ...shop.membership,
+        shopName: shop.profile.name,
+        shopStatus: shop.profile.status,
+        pendingCount: listVisibleBookings(shop).filter(
+          ({ status }) => status === 'pending',
+        ).length,
+      })),
+    ),
+
+  'POST /shops': ({ server, body }) =>
+    server.addShop({ ...parseRequest(createShopSchema, body), status: 'draft' })
+      .profile,
+};

@@ -1,0 +1,195 @@
+import {
+  ApiError,
+  assignStaff,
+  bookingQuerySchema,
+  canActForStaff,
+  changeStatusSchema,
+  createBookingSchema,
+  extractDigits,
+  getBookingTerms,
+  getOccupiedInterval,
+  getRescheduledTerms,
+  isActiveStatus,
+  isOutsideWindow,
+  isPhoneSearch,
+  isTransitionAllowed,
+  isWithinWorkingHours,
+  listBookableStaff,
+  listSlots,
+  parseRequest,
+  rescheduleSchema,
+  slotQuerySchema,
+  toSinglePage,
+  toWallClock,
+  updateBookingSchema,
+} from '@dayline/core';
+import { getRow } from './fake-shop';
+
+export function listVisibleBookings(shop) {
+  return shop.bookings
+    .filter(({ staffId }) => canActForStaff(shop.membership, staffId))
+    .sort((first, second) => first.startAt.localeCompare(second.startAt));
+}
+
+function getSchedule({ profile, hours, daysOff }) {
+  return { timezone: profile.timezone, hours, daysOff };
+}
+
+function getBookingWindow({ settings, server }) {
+  return { ...settings, nowMs: server.nowMs };
+}
+
+function getSlotRuleInput(shop, request, movedBooking) {
+  const service = getRow(shop.services, request.serviceId);
+  const partySize = request.partySize ?? movedBooking?.partySize ?? 1;
+  const terms = movedBooking
+    ? getRescheduledTerms(movedBooking, service)
+    : getBookingTerms(service, partySize);
+  return {
+    terms,
+    partySize,
+    schedule: getSchedule(shop),
+    slotStepMin: shop.settings.slotStepMin,
+    service: { ...service, ...terms },
+    staffIds: listBookableStaff(service, shop.staff)
+      .map(({ id }) => id)
+      .filter((id) => canActForStaff(shop.membership, id))
+      .filter((id) => !request.staffId || id === request.staffId),
+    bookings: shop.bookings
+      .filter((booking) => booking !== movedBooking)
+      .map((booking) => ({ ...booking, startMs: Date.parse(booking.startAt) })),
+  };
+}
+
+/** Returns the terms and the staff member for `request.startAt`, or refuses that start. */
+function claimSlot(shop, request, movedBooking?) {
+  const startMs = Date.parse(request.startAt);
+  const input = getSlotRuleInput(shop, request, movedBooking);
+  const staffId = assignStaff(input, startMs);
+  if (!staffId) throw new ApiError('slot_taken', 'startAt is not offered');
+  if (
+    isOutsideWindow(startMs, getBookingWindow(shop)) &&
+    !request.overrideWindow
+  ) {
+    throw new ApiError('outside_window', 'startAt needs overrideWindow');
+  }
+  return { terms: input.terms, staffId };
+}
+
+function matchesSearch(booking, searchText) {
+  return isPhoneSearch(searchText)
+    ? extractDigits(booking.customerPhone ?? '').includes(
+        extractDigits(searchText),
+      )
+    : booking.customerName.toLowerCase().includes(searchText.toLowerCase());
+}
+
+function matchesQuery(booking, query, timezone) {
+  const { date } = toWallClock(Date.parse(booking.startAt), timezone);
+  return (
+    (!query.status || query.status.includes(booking.status)) &&
+    (!query.staffId || query.staffId === booking.staffId) &&
+    (!query.serviceId || query.serviceId === booking.serviceId) &&
+    (!query.from || query.from <= date) &&
+    (!query.to || date <= query.to) &&
+    matchesSearch(booking, query.q ?? '')
+  );
+}
+
+export const bookingRoutes = {
+  'GET /shops/:id/slots': ({ shop, query }) => {
+    const request = parseRequest(slotQuerySchema, query);
+    const movedBooking = shop.bookings.find(
+      ({ id }) => id === request.excludeBookingId,
+    );
+    const range = { ...request, bookingWindow: getBookingWindow(shop) };
+    return {
+      days: listSlots(getSlotRuleInput(shop, request, movedBooking), range),
+    };
+  },
+
+  'GET /shops/:id/bookings': ({ shop, query }) => {
+    const request = parseRequest(bookingQuerySchema, query);
+    const matches = listVisibleBookings(shop).filter((booking) =>
+      matchesQuery(booking, request, shop.profile.timezone),
+    );
+    if (request.order === 'desc') matches.reverse();
+    const startIndex = Number(request.cursor ?? 0);
+    const endIndex = startIndex + request.limit;
+    return {
+      items: matches.slice(startIndex, endIndex),
+      nextCursor: endIndex < matches.length ? String(endIndex) : null,
+    };
+  },
+
+  'POST /shops/:id/bookings': ({ shop, body }) => {
+    const request = parseRequest(createBookingSchema, body);
+    const { staffId } = claimSlot(shop, request);
+    return shop.addBooking({ ...request, staffId });
+  },
+
+  'GET /shops/:id/bookings/:id': ({ shop, id }) =>
+    getRow(listVisibleBookings(shop), id),
+
+  'PATCH /shops/:id/bookings/:id': ({ shop, id, body }) =>
+    Object.assign(
+      getRow(shop.bookings, id),
+      parseRequest(updateBookingSchema, body),
+    ),
+
+  'POST /shops/:id/bookings/:id/status': ({ server, shop, id, body }) => {
+    const { status: toStatus, reason } = parseRequest(changeStatusSchema, body);
+    const booking = getRow(shop.bookings, id);
+    const fromStatus = booking.status;
+    const startMs = Date.parse(booking.startAt);
+    if (
+      !isTransitionAllowed({
+        fromStatus,
+        toStatus,
+        startMs,
+        nowMs: server.nowMs,
+      })
+    ) {
+      throw new ApiError(
+        'invalid_transition',
+        `${fromStatus} cannot become ${toStatus}`,
+      );
+    }
+    Object.assign(booking, { status: toStatus, statusReason: reason || null });
+    shop.addEvent(booking, { fromStatus });
+    return booking;
+  },
+
+  'POST /shops/:id/bookings/:id/reschedule': ({ shop, id, body }) => {
+    const booking = getRow(shop.bookings, id);
+    const request = {
+      serviceId: booking.serviceId,
+      staffId: booking.staffId,
+      ...parseRequest(rescheduleSchema, body),
+    };
+    const { terms, staffId } = claimSlot(shop, request, booking);
+    const fromStartAt = booking.startAt;
+    Object.assign(booking, shop.getPlacement(terms, staffId, request.startAt));
+    shop.addEvent(booking, {
+      fromStatus: booking.status,
+      fromStartAt,
+      toStartAt: booking.startAt,
+    });
+    return booking;
+  },
+
+  'GET /shops/:id/booking-conflicts': ({ server, shop }) =>
+    toSinglePage(
+      listVisibleBookings(shop).filter((booking) => {
+        const interval = getOccupiedInterval(
+          Date.parse(booking.startAt),
+          booking,
+        );
+        return (
+          isActiveStatus(booking.status) &&
+          interval.startMs >= server.nowMs &&
+          !isWithinWorkingHours(getSchedule(shop), booking.staffId, interval)
+        );
+      }),
+    ),
+};

@@ -1,0 +1,108 @@
+import { ApiError, toTimestamp } from '@dayline/core';
+import { AxiosError } from 'axios';
+import { randomUUID } from 'node:crypto';
+import { accountRoutes, signInRoutes } from './account-routes';
+import { bookingRoutes } from './booking-routes';
+import { FakeShop } from './fake-shop';
+import { shopRoutes } from './shop-routes';
+
+/** Monday, 8:00 AM in New York. */
+export const DEFAULT_NOW = '2027-06-07T12:00:00.000Z';
+
+const ID_PATTERN = /[0-9a-f]{8}-[0-9a-f-]{27}/g;
+const routes = {
+  ...signInRoutes,
+  ...accountRoutes,
+  ...shopRoutes,
+  ...bookingRoutes,
+};
+
+/**
+ * The API's routes over rows in memory, for one user. Every rule is core's.
+ * A route is named like `POST /shops/:id/bookings`.
+ */
+export class FakeServer {
+  nowMs = Date.parse(DEFAULT_NOW);
+  user = {
+    id: randomUUID(),
+    email: 'maya@juniper.example',
+    displayName: '',
+    createdAt: DEFAULT_NOW,
+  };
+  sentCode = null;
+  token = null;
+  shops: FakeShop[] = [];
+  /** Every request so far, as `{ route, query, body }`. */
+  requests = [];
+  private interceptors = new Map();
+
+  getTimestamp() {
+    return toTimestamp(this.nowMs);
+  }
+
+  createSession() {
+    this.token = randomUUID();
+    return this.token;
+  }
+
+  addShop(profile = {}) {
+    const shop = new FakeShop(this, profile);
+    this.shops.push(shop);
+    return shop;
+  }
+
+  /** Makes `route` answer with `error`, or not at all. Returns the function that restores it. */
+  failRoute(route: string, error: Error = new AxiosError('Network Error')) {
+    this.interceptors.set(route, () => Promise.reject(error));
+    return () => this.interceptors.delete(route);
+  }
+
+  /** Makes requests to `route` wait. Returns the function that lets them proceed. */
+  pauseRoute(route: string) {
+    let resumeRoute;
+    const resumption = new Promise((resolve) => (resumeRoute = resolve));
+    this.interceptors.set(route, () => resumption);
+    return resumeRoute;
+  }
+
+  /** The axios adapter. */
+  handleRequest = async (config) => {
+    try {
+      const result = await this.callRoute(config);
+      const data = result && JSON.stringify(result);
+      return { config, data, status: 200, statusText: '', headers: {} };
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      throw new AxiosError(error.message, undefined, config, undefined, {
+        config,
+        data: error.toResponse(),
+        status: error.status,
+        statusText: '',
+        headers: { 'retry-after': error.retryAfterSeconds },
+      });
+    }
+  };
+
+  private async callRoute({ method, url, headers, params, data }) {
+    const route = `${method.toUpperCase()} ${url.replace(ID_PATTERN, ':id')}`;
+    const [shopId, id] = url.match(ID_PATTERN) ?? [];
+    const query = params ?? {};
+    const body =
+      data instanceof FormData
+        ? Object.fromEntries(data)
+        : JSON.parse(data ?? '{}');
+    this.requests.push({ route, query, body });
+    await this.interceptors.get(route)?.();
+
+    if (
+      !(route in signInRoutes) &&
+      headers.Authorization !== `Bearer ${this.token}`
+    ) {
+      throw new ApiError('unauthenticated', 'Invalid bearer token');
+    }
+    const shop = this.shops.find(({ profile }) => profile.id === shopId);
+    if (shopId && !shop)
+      throw new ApiError('forbidden', `Not a member of shop ${shopId}`);
+    return routes[route]({ server: this, shop, id, query, body });
+  }
+}

@@ -1,0 +1,55 @@
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { App } from '@/app/app';
+import { createFakeDevice } from './fake-device';
+import { FakeServer } from './fake-server/fake-server';
+
+/** Renders the whole app on a fake phone, signed out unless `token` is given. */
+export async function renderApp(
+  server = new FakeServer(),
+  { token = null, locale = {} } = {},
+) {
+  const clock = { getNowMs: () => server.nowMs };
+  const device = createFakeDevice({ clock, token, locale });
+  render(
+    <App
+      dependencies={{
+        ...device,
+        apiUrl: 'https://dayline.example',
+        httpAdapter: server.handleRequest,
+      }}
+    />,
+  );
+  await screen.findAllByRole('heading');
+  return { server, device };
+}
+
+/** Renders the app signed in, and opens `shop` from Shop picker. */
+export async function openShop(shop, { locale = {} } = {}) {
+  const { server, profile } = shop;
+  const app = await renderApp(server, {
+    token: server.createSession(),
+    locale,
+  });
+  await userEvent.press(await screen.findByText(profile.name));
+  // A draft shop's checklist covers the tabs.
+  await screen.findByTestId('tab-Today', { includeHiddenElements: true });
+  return app;
+}
+
+/** Waits for the control with this accessible name, and presses it. */
+export async function pressControl(name, role = 'button') {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function openTab(name) {
+  await userEvent.press(await screen.findByTestId(`tab-${name}`));
+}
+
+/** Replaces the text of the input with this label. */
+export async function fillField(label, text) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+export async function setOnline(device, isOnline) {
+  await act(async () => device.setOnline(isOnline));
+}

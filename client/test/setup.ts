@@ -1,0 +1,52 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual(
+    '@react-native-async-storage/async-storage/jest/async-storage-mock',
+  ),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-worklets', () =>
+  jest.requireActual('react-native-worklets/src/mock'),
+);
+jest.mock('react-native-reanimated', () =>
+  jest.requireActual('react-native-reanimated/mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
+// iOS draws its action sheet natively, so tests get the library's own on both platforms.
+jest.mock('@expo/react-native-action-sheet', () => {
+  const library = jest.requireActual('@expo/react-native-action-sheet');
+  const { createElement } = jest.requireActual('react');
+  return {
+    ...library,
+    ActionSheetProvider: (props) =>
+      createElement(library.ActionSheetProvider, {
+        ...props,
+        useCustomActionSheet: true,
+      }),
+  };
+});
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// A query's result arrives outside any React event.
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+// The cache's garbage-collection timers must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout,
+  clearInterval,
+});
+
+beforeEach(() => AsyncStorage.clear());

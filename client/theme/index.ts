@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './metrics';
+export * from './theme';
+export * from './typography';
