@@ -55,6 +55,13 @@ export default defineConfig(
     extends: [reactHooks.configs.flat.recommended],
   },
   {
+    // Playwright reads a fixture's dependencies from its destructured parameter.
+    files: ['e2e/**'],
+    rules: {
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
+  {
     files: ['core/**'],
     ignores: TEST_FILES,
     rules: {

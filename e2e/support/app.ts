@@ -1,0 +1,43 @@
+import type { Locator, Page } from '@playwright/test';
+
+type Role = Parameters<Page['getByRole']>[0];
+
+/** Launches the app as a returning user: signed in, and inside `shopId` if it is given. */
+export async function launchApp(
+  page: Page,
+  session: { token: string; shopId?: string },
+): Promise<void> {
+  await page.addInitScript(
+    ({ token, shopId }) => {
+      localStorage.setItem('session-token', token);
+      if (shopId) localStorage.setItem('current-shop-id', shopId);
+    },
+    { token: session.token, shopId: session.shopId },
+  );
+  await page.goto('/');
+}
+
+export async function openTab(page: Page, name: string): Promise<void> {
+  await page.getByTestId(`tab-${name}`).click();
+}
+
+export async function pressControl(
+  page: Page,
+  name: string | RegExp,
+  role: Role = 'button',
+): Promise<void> {
+  await page.getByRole(role, { name, exact: true }).click();
+}
+
+export async function fillField(
+  page: Page,
+  label: string,
+  text: string,
+): Promise<void> {
+  await page.getByRole('textbox', { name: label, exact: true }).fill(text);
+}
+
+/** Screens lower in the stack stay in the document, so a plain text query could match one of them. */
+export function getVisibleText(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text).filter({ visible: true }).last();
+}
