@@ -165,3 +165,11 @@ export const darkColors: Colors = {
     pink: { foreground: '#F9A8D4', background: '#3D1D35', border: '#752650' },
   },
 };
+
+/** The logo looks the same in both schemes, like the app icon. */
+export const logoColors = {
+  tile: '#FFFFFF',
+  upperHalf: '#75B5A3',
+  lowerHalf: '#047857',
+  nowLine: '#F59E0B',
+};
