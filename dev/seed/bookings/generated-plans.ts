@@ -1,0 +1,165 @@
+/** Fills every day but today with random bookings, each in a slot that core's rule offers. */
+import {
+  addDays,
+  listDates,
+  listSlots,
+  type ScheduledBooking,
+  type Service,
+} from '@dayline/core';
+import { faker } from '@faker-js/faker/locale/en';
+import type { Salon, TeamMember } from '../salon';
+import {
+  BOOKING_SETTINGS,
+  FUTURE_DAY_COUNT,
+  HISTORY_DAY_COUNT,
+} from '../salon-data';
+import type { BookingPlan } from './booking-plan';
+import { createCustomerPicker } from './customers';
+
+/** One start of a service. A class has several bookings in it. */
+type Appointment = Pick<
+  BookingPlan,
+  'service' | 'teamMember' | 'date' | 'startMs'
+>;
+
+type Scenario = Pick<BookingPlan, 'source' | 'outcome' | 'reason'>;
+
+const DAILY_APPOINTMENTS_PER_STAFF = { min: 2, max: 3 };
+const NOTE_PROBABILITY = 0.12;
+
+const NOTES = [
+  'I may be five minutes late.',
+  'Fragrance-free products, please.',
+  'I’ll bring a photo of what I have in mind.',
+  'Getting ready for a wedding!',
+  'A quiet appointment, please.',
+  'I need to leave on time for school pickup.',
+];
+
+const SCENARIOS: { weight: number; value: Scenario }[] = [
+  { weight: 55, value: { source: 'customer', outcome: 'completed' } },
+  { weight: 35, value: { source: 'shop', outcome: 'completed' } },
+  { weight: 3, value: { source: 'customer', outcome: 'no_show' } },
+  {
+    weight: 5,
+    value: { source: 'customer', outcome: 'cancelled_by_customer' },
+  },
+  {
+    weight: 1,
+    value: {
+      source: 'customer',
+      outcome: 'declined',
+      reason: 'We’re short-handed that day. Could you try another?',
+    },
+  },
+  {
+    weight: 1,
+    value: {
+      source: 'shop',
+      outcome: 'cancelled_by_shop',
+      reason: 'Your stylist has a family commitment at that time.',
+    },
+  },
+];
+
+export function generatePlans(
+  salon: Salon,
+  scriptedPlans: BookingPlan[],
+): BookingPlan[] {
+  const { today } = salon;
+  const pickCustomerName = createCustomerPicker(scriptedPlans);
+  const dates = listDates(
+    addDays(today, -HISTORY_DAY_COUNT),
+    addDays(today, FUTURE_DAY_COUNT),
+  );
+  const appointments = dates
+    .filter((date) => date !== today)
+    .flatMap((date) => generateAppointments(salon, date, scriptedPlans));
+
+  return appointments.flatMap((appointment) => {
+    const { capacity } = appointment.service;
+    return faker.helpers.multiple(
+      () => ({
+        ...appointment,
+        ...generateScenario(),
+        customerName: pickCustomerName(appointment),
+      }),
+      { count: { min: Math.ceil(capacity / 2), max: capacity } },
+    );
+  });
+}
+
+function generateScenario(): Scenario & Pick<BookingPlan, 'note'> {
+  const scenario = faker.helpers.weightedArrayElement(SCENARIOS);
+  const hasNote =
+    scenario.source === 'customer' && faker.datatype.boolean(NOTE_PROBABILITY);
+  return {
+    ...scenario,
+    note: hasNote ? faker.helpers.arrayElement(NOTES) : '',
+  };
+}
+
+function generateAppointments(
+  salon: Salon,
+  date: string,
+  scriptedPlans: BookingPlan[],
+): Appointment[] {
+  const scripted = scriptedPlans.filter((plan) => plan.date === date);
+  const generated: Appointment[] = [];
+  for (const teamMember of salon.team) {
+    for (const service of pickServices(salon, teamMember)) {
+      const request = { service, teamMember, date };
+      const starts = listFreeStarts(salon, request, [
+        ...scripted,
+        ...generated,
+      ]);
+      if (starts.length === 0) continue;
+      const startMs = Date.parse(faker.helpers.arrayElement(starts));
+      generated.push({ ...request, startMs });
+    }
+  }
+  return generated;
+}
+
+function pickServices({ services }: Salon, { staffId }: TeamMember): Service[] {
+  const ownServices = services.filter(
+    (service) => service.active && service.staffIds.includes(staffId),
+  );
+  return faker.helpers.arrayElements(ownServices, DAILY_APPOINTMENTS_PER_STAFF);
+}
+
+function listFreeStarts(
+  { schedule, nowMs }: Salon,
+  { service, teamMember, date }: Omit<Appointment, 'startMs'>,
+  appointments: Appointment[],
+): string[] {
+  const days = listSlots(
+    {
+      schedule,
+      slotStepMin: BOOKING_SETTINGS.slotStepMin,
+      service,
+      staffIds: [teamMember.staffId],
+      partySize: 1,
+      bookings: appointments.map(toScheduledBooking),
+    },
+    { from: date, to: date, bookingWindow: { ...BOOKING_SETTINGS, nowMs } },
+  );
+  return days.flatMap((day) => day.slots).map((slot) => slot.startAt);
+}
+
+/** An appointment keeps its whole time even if it was cancelled, since it held it until then. */
+function toScheduledBooking({
+  service,
+  teamMember,
+  startMs,
+}: Appointment): ScheduledBooking {
+  return {
+    staffId: teamMember.staffId,
+    serviceId: service.id,
+    status: 'confirmed',
+    startMs,
+    durationMin: service.durationMin,
+    bufferMin: service.bufferMin,
+    partySize: service.capacity,
+  };
+}

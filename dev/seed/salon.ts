@@ -1,0 +1,113 @@
+import {
+  MS_PER_DAY,
+  toTimestamp,
+  toWallClock,
+  type Schedule,
+  type Service,
+  type Shop,
+} from '@dayline/core';
+import { insertBookingSettings } from '@dayline/server/models/booking-settings';
+import type { Database } from '@dayline/server/models/database';
+import { insertMembership } from '@dayline/server/models/memberships';
+import { insertService } from '@dayline/server/models/services';
+import { insertShop } from '@dayline/server/models/shops';
+import { insertStaffMember } from '@dayline/server/models/staff';
+import { updateUser, upsertUser } from '@dayline/server/models/users';
+import { TEST_LOGINS } from '../test-logins';
+import { getByName } from './get-by-name';
+import {
+  BOOKING_SETTINGS,
+  HISTORY_DAY_COUNT,
+  SERVICES,
+  SHOP_PROFILE,
+  STAFF,
+  type StaffName,
+} from './salon-data';
+import { insertSchedule } from './schedule';
+
+/** The shop is older than the request for its first booking. */
+const SHOP_AGE_MS = (HISTORY_DAY_COUNT + 30) * MS_PER_DAY;
+
+export interface TeamMember {
+  name: StaffName;
+  staffId: string;
+  /** The user who handles their bookings: themselves, or the owner if they have no account. */
+  actorId: string;
+}
+
+/** The stored salon, and the moment that its bookings are relative to. */
+export interface Salon {
+  shop: Shop;
+  team: TeamMember[];
+  services: Service[];
+  schedule: Schedule;
+  nowMs: number;
+  today: string;
+}
+
+/** Inserts everything but the bookings and the photos. */
+export async function insertSalon(
+  database: Database,
+  { nowMs, timezone }: { nowMs: number; timezone: string },
+): Promise<Salon> {
+  const today = toWallClock(nowMs, timezone).date;
+  const createdAt = toTimestamp(nowMs - SHOP_AGE_MS);
+  const owner = await upsertUser(database, TEST_LOGINS.owner, createdAt);
+  const shop = await insertShop(database, {
+    ...SHOP_PROFILE,
+    slug: 'juniper-studio',
+    timezone,
+    status: 'published',
+    ownerId: owner.id,
+    createdAt,
+  });
+  await insertBookingSettings(database, {
+    ...BOOKING_SETTINGS,
+    shopId: shop.id,
+  });
+  const team = await insertTeam(database, shop);
+  const services = await insertServices(database, shop, team);
+  const schedule = await insertSchedule(database, { shop, team, today });
+  return { shop, team, services, schedule, nowMs, today };
+}
+
+async function insertTeam(
+  database: Database,
+  { id: shopId, ownerId, createdAt }: Shop,
+): Promise<TeamMember[]> {
+  const team: TeamMember[] = [];
+  for (const { account, ...fields } of STAFF) {
+    const name = fields.displayName;
+    const { id: staffId } = await insertStaffMember(database, shopId, fields);
+    if (!account) {
+      team.push({ name, staffId, actorId: ownerId });
+      continue;
+    }
+    const user = await upsertUser(database, account.email, createdAt);
+    await updateUser(database, { ...user, displayName: name });
+    await insertMembership(database, {
+      shopId,
+      userId: user.id,
+      role: account.role,
+      staffId,
+      createdAt,
+    });
+    team.push({ name, staffId, actorId: user.id });
+  }
+  return team;
+}
+
+async function insertServices(
+  database: Database,
+  shop: Shop,
+  team: TeamMember[],
+): Promise<Service[]> {
+  const services: Service[] = [];
+  for (const { staffNames, ...fields } of SERVICES) {
+    const staffIds = staffNames.map((name) => getByName(team, name).staffId);
+    services.push(
+      await insertService(database, shop.id, { ...fields, staffIds }),
+    );
+  }
+  return services;
+}
