@@ -7,6 +7,7 @@ export * from './permissions';
 export * from './phone';
 export * from './scheduling/booking-terms';
 export * from './scheduling/booking-window';
+export * from './scheduling/conflicts';
 export * from './scheduling/slots';
 export * from './scheduling/working-hours';
 export * from './schemas/account';

@@ -1,9 +1,8 @@
-import { getWeekday } from '../time/calendar-date';
+import { getUtcDate, getWeekday } from '../time/calendar-date';
 import { containsInterval, type Interval } from '../time/interval';
 import {
-  resolveZonedDay,
+  resolveZonedDayAt,
   toInstantMs,
-  toWallClock,
   type ZonedDay,
 } from '../time/timezone';
 
@@ -63,14 +62,17 @@ export function toInterval(day: ZonedDay, range: MinuteRange): Interval {
   };
 }
 
-/** Tells whether `interval` lies inside one of the working ranges of `staffId`. */
+/**
+ * Tells whether `interval` lies inside one of the working ranges of `staffId`.
+ * A caller with many intervals passes the `day` on which this one starts.
+ */
 export function isWithinWorkingHours(
   schedule: Schedule,
   staffId: string,
   interval: Interval,
+  day: ZonedDay = resolveZonedDayAt(interval.startMs, schedule.timezone),
 ): boolean {
-  const { date } = toWallClock(interval.startMs, schedule.timezone);
-  const day = resolveZonedDay(date, schedule.timezone);
+  const date = getUtcDate(day.utcMidnightMs);
   return getWorkingRanges(schedule, staffId, date).some((range) =>
     containsInterval(toInterval(day, range), interval),
   );

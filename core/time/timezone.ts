@@ -72,6 +72,14 @@ export function resolveZonedDay(date: string, timezone: string): ZonedDay {
   return { utcMidnightMs, offsetBeforeMs, offsetAfterMs, transitionMs };
 }
 
+/** Resolves the date on which `instantMs` falls in `timezone`. */
+export function resolveZonedDayAt(
+  instantMs: number,
+  timezone: string,
+): ZonedDay {
+  return resolveZonedDay(toWallClock(instantMs, timezone).date, timezone);
+}
+
 /**
  * Converts a wall-clock time to an instant. A repeated time gives its first
  * occurrence, and a time inside a gap gives the end of the gap.
