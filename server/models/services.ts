@@ -71,6 +71,8 @@ export function findService(
         isNull(services.deletedAt),
       ),
     )
+    .prepare('find_service')
+    .execute()
     .then(getOptionalRow);
 }
 

@@ -48,6 +48,8 @@ export function findCaller(
     )
     .leftJoin(shops, eq(shops.id, memberships.shopId))
     .where(eq(sessions.tokenHash, tokenHash))
+    .prepare('find_caller')
+    .execute()
     .then(getOptionalRow);
 }
 

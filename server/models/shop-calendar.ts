@@ -48,5 +48,7 @@ export function selectShopCalendar(
     })
     .from(bookingSettings)
     .where(eq(bookingSettings.shopId, shopId))
+    .prepare('select_shop_calendar')
+    .execute()
     .then(getOnlyRow);
 }

@@ -140,6 +140,8 @@ export function findBooking(
     .from(bookings)
     .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
     .where(and(eq(bookings.shopId, shopId), eq(bookings.id, bookingId)))
+    .prepare('find_booking')
+    .execute()
     .then(getOptionalRow);
 }
 

@@ -44,5 +44,7 @@ export function selectBookingEvents(
     )
     .leftJoin(staffMembers, eq(staffMembers.id, memberships.staffId))
     .where(eq(bookingEvents.bookingId, booking.id))
-    .orderBy(bookingEvents.creationOrder);
+    .orderBy(bookingEvents.creationOrder)
+    .prepare('select_booking_events')
+    .execute();
 }

@@ -1,10 +1,11 @@
 import {
+  ACTIVE_STATUSES,
   BOOKING_SOURCES,
   BOOKING_STATUSES,
   INTEGER_BOUNDS,
   LENGTH_BOUNDS,
 } from '@dayline/core';
-import { isNotNull, sql } from 'drizzle-orm';
+import { inArray, isNotNull, sql } from 'drizzle-orm';
 import {
   bigint,
   check,
@@ -72,6 +73,10 @@ export const bookings = pgTable(
       table.startAt,
       table.id,
     ),
+    // Active bookings sort after all of history, which the other indexes would read first.
+    index('bookings_active_index')
+      .on(table.shopId, table.startAt, table.id)
+      .where(inArray(table.status, ACTIVE_STATUSES).inlineParams()),
     index('bookings_customer_index')
       .on(table.customerId)
       .where(isNotNull(table.customerId)),

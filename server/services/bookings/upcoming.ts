@@ -1,8 +1,7 @@
 /** What a change to the shop means for its pending and confirmed bookings that have not ended. */
 import {
   ApiError,
-  getOccupiedInterval,
-  isWithinWorkingHours,
+  listConflicts,
   toSinglePage,
   toWallClock,
   type Booking,
@@ -48,12 +47,7 @@ export async function listBookingConflicts({
   });
 
   const schedule = { timezone: shop.timezone, hours, daysOff };
-  const ids = upcomingBookings
-    .filter((booking) => {
-      const interval = getOccupiedInterval(booking.startMs, booking);
-      return !isWithinWorkingHours(schedule, booking.staffId, interval);
-    })
-    .map((booking) => booking.id);
+  const ids = listConflicts(schedule, upcomingBookings).map(({ id }) => id);
   const page = { order: 'asc', limit: ids.length } as const;
   return toSinglePage(await selectBookings(database, shop.id, { ids }, page));
 }

@@ -1,0 +1,1 @@
+CREATE INDEX "bookings_active_index" ON "bookings" USING btree ("shop_id","start_at","id") WHERE "bookings"."status" in ('pending', 'confirmed');
