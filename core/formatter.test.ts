@@ -166,6 +166,19 @@ describe('prices', () => {
   });
 });
 
+describe('getCurrencySymbol', () => {
+  it.each([
+    ['USD', 'en-US', '$'],
+    ['CAD', 'en-US', 'CA$'],
+    ['EUR', 'de-DE', '€'],
+    ['KWD', 'en-US', 'KWD'],
+  ])('writes %s in %s as %j', (currency, locale, expected) => {
+    const symbol = createFormatter({ locale }).getCurrencySymbol(currency);
+
+    expect(symbol).toBe(expected);
+  });
+});
+
 describe('formatDuration', () => {
   it.each([
     [0, '0 min'],

@@ -151,6 +151,13 @@ export class Formatter {
     return format.format(amount);
   }
 
+  /** "$", or "CA$" where the viewer's own dollar is another. */
+  getCurrencySymbol(currency: string): string {
+    return this.formatPrice(0, currency)
+      .replace(/\p{Nd}/u, '')
+      .trim();
+  }
+
   private createFormat(
     options: Intl.DateTimeFormatOptions,
   ): Intl.DateTimeFormat {
