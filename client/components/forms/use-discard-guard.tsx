@@ -8,8 +8,25 @@ interface DiscardGuard {
   allowLeaving: () => void;
 }
 
+export interface DiscardWording {
+  title: string;
+  message: string;
+  discardLabel: string;
+  cancelLabel: string;
+}
+
+const FORM_WORDING: DiscardWording = {
+  title: 'Discard your changes?',
+  message: "What you entered here hasn't been saved and will be lost.",
+  discardLabel: 'Discard changes',
+  cancelLabel: 'Keep editing',
+};
+
 /** Asks before a button, a swipe or Android's back leaves a screen with unsaved changes. */
-export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
+export function useDiscardGuard(
+  hasChanges: boolean,
+  wording: DiscardWording = FORM_WORDING,
+): DiscardGuard {
   const navigation = useNavigation();
   const { openSheet, closeSheet, isCovered } = useSheet();
   const isLeavingAllowedRef = useRef(false);
@@ -23,10 +40,10 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
     } else {
       openSheet(
         <ConfirmSheet
-          title="Discard your changes?"
-          message="What you entered here hasn't been saved and will be lost."
-          action={{ label: 'Discard changes', onPress: leaveScreen }}
-          cancelLabel="Keep editing"
+          title={wording.title}
+          message={wording.message}
+          action={{ label: wording.discardLabel, onPress: leaveScreen }}
+          cancelLabel={wording.cancelLabel}
         />,
       );
     }
