@@ -20,10 +20,14 @@ describe('uploadPhoto', () => {
     const request = await captureUpload({ kind: 'shop' }, IMAGE);
 
     expect(request).toMatchObject({ method: 'post', url: '/shops/1/photos' });
-    expect(request.headers.toJSON()).toMatchObject({
-      Authorization: 'Bearer token',
-      'Content-Type': 'multipart/form-data',
-    });
+    expect(request.headers.get('Authorization')).toBe('Bearer token');
+    expect(request.data).toBeInstanceOf(FormData);
+  });
+
+  it('has a timeout of 60 s', async () => {
+    const request = await captureUpload({ kind: 'shop' }, IMAGE);
+
+    expect(request.timeout).toBe(60_000);
   });
 
   it('sends the text fields and then the file', async () => {

@@ -6,6 +6,9 @@ import type {
 } from '@dayline/core';
 import type { HttpClient } from '../http-client';
 
+/** On Android the timeout covers sending the body, and 1 MB takes 30 s on a weak signal. */
+const UPLOAD_TIMEOUT_MS = 60_000;
+
 /** A browser uploads a Blob; React Native streams the file at `uri`. */
 export type UploadFile = Blob | { uri: string; name: string; type: string };
 
@@ -31,8 +34,7 @@ export function createPhotosApi(http: HttpClient): PhotosApi {
     listPhotos: (shopId, query) => http.get(`/shops/${shopId}/photos`, query),
     uploadPhoto: (shopId, request, file) =>
       http.post(`/shops/${shopId}/photos`, createFormData(request, file), {
-        // Without it axios labels the body as URL-encoded on React Native, which Android refuses.
-        headers: { 'Content-Type': 'multipart/form-data' },
+        timeout: UPLOAD_TIMEOUT_MS,
       }),
     deletePhoto: (shopId, photoId) =>
       http.delete(`/shops/${shopId}/photos/${photoId}`),
