@@ -21,6 +21,8 @@ function Viewfinder({
       ref={cameraViewRef}
       style={StyleSheet.absoluteFill}
       facing={facing}
+      // Otherwise iOS stores a landscape photo sideways while rotation is locked.
+      responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
       onMountError={onError}
     />

@@ -2,18 +2,31 @@ import { PHOTO_LIMITS } from '@dayline/core';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { LocalPhoto, PhotoEncoder } from '../dependencies';
 
+/**
+ * Releases each native object explicitly: a decoded 48-megapixel photo holds
+ * about 200 MB until the garbage collector runs.
+ */
 export async function resizePhoto(photo: LocalPhoto): Promise<LocalPhoto> {
   const { maxEdgePx, jpegQuality } = PHOTO_LIMITS;
   const context = ImageManipulator.manipulate(photo.uri);
-  // The size is read from the decoded image, where the EXIF rotation is already applied.
-  const { width, height } = await context.renderAsync();
-  if (Math.max(width, height) > maxEdgePx) {
-    context.resize(
-      width > height ? { width: maxEdgePx } : { height: maxEdgePx },
-    );
+  try {
+    // The size is read from the decoded image, where the EXIF rotation is already applied.
+    const originalImage = await context.renderAsync();
+    const { width, height } = originalImage;
+    originalImage.release();
+
+    if (Math.max(width, height) > maxEdgePx) {
+      context.resize(
+        width > height ? { width: maxEdgePx } : { height: maxEdgePx },
+      );
+    }
+    const resizedImage = await context.renderAsync();
+    return await resizedImage
+      .saveAsync({ format: SaveFormat.JPEG, compress: jpegQuality })
+      .finally(() => resizedImage.release());
+  } finally {
+    context.release();
   }
-  const image = await context.renderAsync();
-  return image.saveAsync({ format: SaveFormat.JPEG, compress: jpegQuality });
 }
 
 export const photoEncoder: PhotoEncoder = {

@@ -6,6 +6,7 @@ import type { PhotoLibrary } from '../dependencies';
 
 export const photoLibrary: PhotoLibrary = {
   async requestPermission() {
+    // Also granted for iOS's limited access, and on Android 13 and later, which asks for nothing.
     const permission = await requestMediaLibraryPermissionsAsync();
     return permission.granted;
   },
