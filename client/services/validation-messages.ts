@@ -35,6 +35,8 @@ export function describeIssue(issue: z.core.$ZodRawIssue): string {
       return issue.origin === 'string'
         ? `Use ${issue.maximum} characters or fewer.`
         : 'Enter a smaller number.';
+    case 'invalid_format':
+      return issue.format === 'date' ? 'Choose a date.' : DEFAULT_MESSAGE;
     case 'custom': {
       const rule = getValidationRule(issue.params);
       return (rule && MESSAGE_BY_RULE[rule]) ?? DEFAULT_MESSAGE;
