@@ -1,7 +1,28 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { EmptyState } from '@/components/feedback/empty-state';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
+import { useDaysOff } from '@/hooks/data/hours';
+import type { ScreenProps } from '@/navigation/types';
+import { DayOffForm } from './days-off/day-off-form';
 
-export function DayOffEditorScreen(): ReactNode {
-  return <Screen header={<StackHeader title="DayOffEditor" />}>{null}</Screen>;
+export function DayOffEditorScreen({
+  route,
+}: ScreenProps<'DayOffEditor'>): ReactNode {
+  const { dayOffId } = route.params;
+  const { data: daysOff } = useDaysOff();
+  // The list that opens this screen has loaded the day off. It is read once, so that no refetch unmounts the form.
+  const [dayOff] = useState(() => daysOff?.find(({ id }) => id === dayOffId));
+  if (dayOff || dayOffId === undefined) return <DayOffForm dayOff={dayOff} />;
+
+  return (
+    <Screen header={<StackHeader title="Edit day off" leading="close" />}>
+      <EmptyState
+        icon="sun"
+        tone="neutral"
+        title="This day off was deleted"
+        message="Close this to see the days off that remain."
+      />
+    </Screen>
+  );
 }

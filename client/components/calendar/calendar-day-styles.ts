@@ -7,6 +7,7 @@ export const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     height: TOUCH_TARGET,
   },
+  disabledCell: { opacity: 0.35 },
   band: {
     position: 'absolute',
     top: 3,

@@ -11,6 +11,7 @@ import type { DateRange } from './date-range';
 interface CalendarSelection {
   selection: DateRange | null;
   today: string;
+  minDate: string;
   onSelectDate: (date: string) => void;
 }
 
@@ -30,20 +31,22 @@ export function CalendarDay({
   const context = use(CalendarSelectionContext);
   if (!dateData || !context) return null;
 
-  const { selection, today, onSelectDate } = context;
+  const { selection, today, minDate, onSelectDate } = context;
   const date = dateData.dateString;
   const isSelected =
     selection !== null && selection.from <= date && date <= selection.to;
   const isFirst = date === selection?.from;
   const isLast = date === selection?.to;
   const isEndpoint = isFirst || isLast;
+  const isDisabled = date < minDate;
 
   return (
     <Touchable
       aria-label={formatter.formatDate(date, 'heading')}
       aria-selected={isSelected}
+      disabled={isDisabled}
       onPress={() => onSelectDate(date)}
-      style={styles.cell}
+      style={[styles.cell, isDisabled && styles.disabledCell]}
     >
       {isSelected && (
         <View

@@ -28,13 +28,7 @@ export function CalendarHeader({
           label="Previous month"
           onPress={() => addMonth(-1)}
         />
-        <Text
-          variant="row"
-          align="center"
-          aria-live="polite"
-          isDense
-          style={styles.cell}
-        >
+        <Text variant="row" align="center" isDense style={styles.cell}>
           {formatter.formatDate(month.toString('yyyy-MM-dd'), 'month')}
         </Text>
         <IconButton

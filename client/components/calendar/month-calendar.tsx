@@ -1,3 +1,4 @@
+import { MIN_DATE } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Calendar } from 'react-native-calendars';
 import { useNow } from '@/hooks/use-now';
@@ -10,6 +11,8 @@ import { useStyles } from './month-calendar-styles';
 interface MonthCalendarProps {
   /** For one date, `from` equals `to`. */
   selection: DateRange | null;
+  /** Earlier dates are disabled. */
+  minDate?: string;
   onSelectDate: (date: string) => void;
 }
 
@@ -19,13 +22,16 @@ interface MonthCalendarProps {
  */
 export function MonthCalendar({
   selection,
+  minDate = MIN_DATE,
   onSelectDate,
 }: MonthCalendarProps): ReactNode {
   const styles = useStyles();
   const { locale } = useRuntime();
   const { today } = useNow();
   return (
-    <CalendarSelectionContext value={{ selection, today, onSelectDate }}>
+    <CalendarSelectionContext
+      value={{ selection, today, minDate, onSelectDate }}
+    >
       <Calendar
         current={selection?.from ?? today}
         firstDay={locale.firstWeekday}

@@ -1,0 +1,19 @@
+import { createStyles, radius, spacing, TOUCH_TARGET } from '@/theme';
+
+export const useStyles = createStyles((colors) => ({
+  container: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    // Aligns the button's icon, rather than its touch target, with the card's padding.
+    marginRight: -spacing.md,
+  },
+  ranges: { flex: 1, gap: 6 },
+  range: {
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.small,
+    backgroundColor: colors.fill,
+  },
+  disabledRange: { opacity: 0.6 },
+}));

@@ -1,0 +1,16 @@
+import { createStyles, spacing, TOUCH_TARGET } from '@/theme';
+
+export const useStyles = createStyles(() => ({
+  row: { gap: spacing.xs, paddingVertical: 6 },
+  stackedRow: { paddingBottom: spacing.md },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: TOUCH_TARGET,
+  },
+  shortName: { minWidth: 40 },
+  remainingWidth: { flex: 1 },
+  // Centres the label in the column of the ranges.
+  closed: { marginRight: TOUCH_TARGET - spacing.md, textAlign: 'center' },
+}));
