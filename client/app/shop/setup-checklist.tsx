@@ -1,9 +1,75 @@
+import { isSetupComplete } from '@dayline/core';
 import type { ReactNode } from 'react';
+import { Button } from '@/components/controls/button';
+import { Text } from '@/components/display/text';
+import { QueryView } from '@/components/feedback/query-view';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
+import { ScrollContent } from '@/components/layout/scroll-content';
+import { useHours } from '@/hooks/data/hours';
+import { combineQueries } from '@/hooks/data/loadable';
+import { usePhotos } from '@/hooks/data/photos';
+import { useServices } from '@/hooks/data/services';
+import { usePublishShop, useSetup } from '@/hooks/data/shops';
+import { useShowToast } from '@/hooks/use-show-toast';
+import type { ScreenProps } from '@/navigation/types';
+import { SetupProgress } from './setup/setup-progress';
+import { SetupSkeleton } from './setup/setup-skeleton';
+import { SetupSteps } from './setup/setup-steps';
 
-export function SetupChecklistScreen(): ReactNode {
+export function SetupChecklistScreen({
+  navigation,
+}: ScreenProps<'SetupChecklist'>): ReactNode {
+  const showToast = useShowToast();
+  const publishShop = usePublishShop();
+  const query = combineQueries({
+    setup: useSetup(),
+    services: useServices(),
+    hours: useHours(),
+    photos: usePhotos('shop'),
+  });
+  const canPublish =
+    query.data !== undefined && isSetupComplete(query.data.setup);
+
+  function submitShop(): void {
+    publishShop.save(undefined, {
+      onSuccess() {
+        navigation.popTo('Tabs', { screen: 'Today' });
+        showToast({ kind: 'success', message: 'Your shop is published' });
+      },
+      failureMessage: "Couldn't publish your shop.",
+    });
+  }
+
   return (
-    <Screen header={<StackHeader title="SetupChecklist" />}>{null}</Screen>
+    <Screen
+      header={<StackHeader title="Set up your shop" />}
+      footer={
+        <Button
+          label="Publish"
+          requiresNetwork
+          isDisabled={!canPublish}
+          isLoading={publishShop.isSaving}
+          onPress={submitShop}
+        />
+      }
+      dataUpdatedAt={query.dataUpdatedAt}
+    >
+      <QueryView
+        query={query}
+        subject="your checklist"
+        skeleton={<SetupSkeleton />}
+      >
+        {(data) => (
+          <ScrollContent onRefresh={query.refetch}>
+            <SetupProgress setup={data.setup} />
+            <SetupSteps {...data} />
+            <Text variant="caption" align="center">
+              You can change all of this later in the Shop tab.
+            </Text>
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
   );
 }

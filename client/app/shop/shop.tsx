@@ -1,7 +1,72 @@
 import type { ReactNode } from 'react';
-import { StackHeader } from '@/components/layout/header';
+import { Touchable } from '@/components/controls/touchable';
+import { Avatar } from '@/components/display/avatar';
+import { TimezoneNote } from '@/components/display/timezone-note';
+import { Notice } from '@/components/feedback/notice';
+import { TabHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
+import { ScrollContent } from '@/components/layout/scroll-content';
+import { useUser } from '@/hooks/data/account';
+import { useDaysOff, useHours } from '@/hooks/data/hours';
+import { combineQueries } from '@/hooks/data/loadable';
+import { usePhotos } from '@/hooks/data/photos';
+import { useServices } from '@/hooks/data/services';
+import { useSelectedShop } from '@/hooks/data/shops';
+import { useCurrentShop } from '@/hooks/use-current-shop';
+import type { TabScreenProps } from '@/navigation/types';
+import { describeError } from '@/services/error-messages';
+import { TOUCH_TARGET } from '@/theme';
+import { ShopCard } from './shop-card';
+import { AccountRows, ShopRows } from './shop-rows';
+import { ShopStatusNotice } from './shop-status-notice';
 
-export function ShopScreen(): ReactNode {
-  return <Screen header={<StackHeader title="Shop" />}>{null}</Screen>;
+export function ShopScreen({ navigation }: TabScreenProps<'Shop'>): ReactNode {
+  const { shop } = useCurrentShop();
+  const { data: user } = useUser();
+  const query = combineQueries({
+    shop: useSelectedShop(),
+    services: useServices(),
+    hours: useHours(),
+    daysOff: useDaysOff(),
+    photos: usePhotos('shop'),
+  });
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title="Shop"
+          trailing={
+            <Touchable
+              aria-label="Your shops"
+              onPress={() => navigation.navigate('ShopPicker')}
+            >
+              <Avatar
+                name={user?.displayName || shop.name}
+                size={TOUCH_TARGET}
+              />
+            </Touchable>
+          }
+        />
+      }
+      dataUpdatedAt={query.dataUpdatedAt}
+    >
+      <ScrollContent onRefresh={query.refetch}>
+        {query.error && !query.data && (
+          <Notice
+            tone="neutral"
+            icon="cloud-off"
+            title="Couldn't load some details"
+            message={`${describeError(query.error)} Tap to try again.`}
+            onPress={() => void query.refetch()}
+          />
+        )}
+        <ShopCard />
+        <ShopStatusNotice />
+        <ShopRows />
+        <TimezoneNote />
+        <AccountRows />
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -1,13 +1,25 @@
-import type { BookingSettings, Shop, ShopSetup } from '@dayline/core';
+import type {
+  BookingSettings,
+  CreateShopRequest,
+  Shop,
+  ShopSetup,
+  UpdateShopRequest,
+} from '@dayline/core';
 import {
   skipToken,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { getShopKey } from '@/services/query-keys';
+import { getShopKey, MEMBERSHIPS_KEY } from '@/services/query-keys';
 import { useRuntime } from '../use-runtime';
+import { useSave, type SaveAction } from '../use-save';
 import { useSession } from '../use-session';
 import { useShopApi } from './use-shop-api';
+
+interface CreateShopInput extends CreateShopRequest {
+  /** Saved as the user's `displayName` first, since the owner's staff member is named after it. */
+  ownerName?: string;
+}
 
 /** Loads the shop that the session names. Screens of an open shop use `useCurrentShop`. */
 export function useSelectedShop(): UseQueryResult<Shop> {
@@ -32,5 +44,41 @@ export function useBookingSettings(): UseQueryResult<BookingSettings> {
   return useQuery({
     queryKey: getShopKey(shopId, 'booking-settings'),
     queryFn: () => api.getBookingSettings(shopId),
+  });
+}
+
+/** Creates a shop and opens it. */
+export function useCreateShop(): SaveAction<CreateShopInput, void> {
+  const { api, queryClient } = useRuntime();
+  const { selectShop } = useSession();
+  return useSave(async ({ ownerName, ...request }) => {
+    if (ownerName) await api.updateUser({ displayName: ownerName });
+    const shop = await api.createShop(request);
+    const memberships = await api.listMemberships();
+    // With no await between these three, the navigator shows no screen before the shop.
+    queryClient.setQueryData(getShopKey(shop.id, 'profile'), shop);
+    queryClient.setQueryData(MEMBERSHIPS_KEY, memberships.items);
+    selectShop(shop.id);
+  });
+}
+
+export function useUpdateShop(): SaveAction<UpdateShopRequest, void> {
+  const { api, shopId } = useShopApi();
+  return useSaveShop((changes) => api.updateShop(shopId, changes));
+}
+
+export function usePublishShop(): SaveAction<void, void> {
+  const { api, shopId } = useShopApi();
+  return useSaveShop(() => api.publishShop(shopId));
+}
+
+/** Like `useSave`, and `useCurrentShop` returns the server's answer without another request. */
+function useSaveShop<Input>(
+  sendRequest: (input: Input) => Promise<Shop>,
+): SaveAction<Input, void> {
+  const { queryClient } = useRuntime();
+  return useSave(async (input) => {
+    const shop = await sendRequest(input);
+    queryClient.setQueryData(getShopKey(shop.id, 'profile'), shop);
   });
 }

@@ -1,0 +1,15 @@
+import { createStyles, spacing, TOUCH_TARGET } from '@/theme';
+
+export const useStyles = createStyles(() => ({
+  step: { gap: spacing.xl },
+  group: { gap: spacing.sm },
+  recipient: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    // The Change button is taller than the line of text that it sits in.
+    marginVertical: -10,
+  },
+  email: { flexShrink: 1, paddingVertical: 10 },
+  countdown: { justifyContent: 'center', minHeight: TOUCH_TARGET },
+}));

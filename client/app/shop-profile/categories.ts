@@ -1,0 +1,8 @@
+import type { ShopCategory } from '@dayline/core';
+
+export const LABEL_BY_CATEGORY: Record<ShopCategory, string> = {
+  beauty: 'Beauty',
+  wellness: 'Wellness',
+  lifestyle: 'Lifestyle',
+  other: 'Other',
+};

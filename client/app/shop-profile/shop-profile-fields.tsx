@@ -1,0 +1,72 @@
+import { SHOP_CATEGORIES, type ShopProfile } from '@dayline/core';
+import type { ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { View } from 'react-native';
+import { Chip } from '@/components/controls/chip';
+import { FormField } from '@/components/forms/form-field';
+import { TextField } from '@/components/forms/text-field';
+import { LABEL_BY_CATEGORY } from './categories';
+import { RegionFields, type RegionFieldsProps } from './region-fields';
+import { useStyles } from './shop-profile-fields-styles';
+
+/** The fields of `shopProfileSchema`, for the form of the enclosing `FormProvider`. */
+export function ShopProfileFields({
+  onSelectCountry,
+}: RegionFieldsProps): ReactNode {
+  const styles = useStyles();
+  const { control } = useFormContext<ShopProfile>();
+  return (
+    <>
+      <TextField
+        control={control}
+        name="name"
+        label="Shop name"
+        autoCapitalize="words"
+        autoComplete="organization"
+        autoCorrect={false}
+        enterKeyHint="next"
+      />
+      <FormField control={control} name="category" label="Category">
+        {({ value, onChange }) => (
+          <View role="radiogroup" aria-label="Category" style={styles.chips}>
+            {SHOP_CATEGORIES.map((category) => (
+              <Chip
+                key={category}
+                role="radio"
+                label={LABEL_BY_CATEGORY[category]}
+                isSelected={category === value}
+                onPress={() => onChange(category)}
+              />
+            ))}
+          </View>
+        )}
+      </FormField>
+      <TextField
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="What you do, and what makes it special"
+        isOptional
+        multiline
+      />
+      <TextField
+        control={control}
+        name="addressText"
+        label="Address"
+        isOptional
+        autoCapitalize="words"
+        autoComplete="street-address"
+        enterKeyHint="next"
+      />
+      <TextField
+        control={control}
+        name="phone"
+        label="Phone"
+        isOptional
+        inputMode="tel"
+        autoComplete="tel"
+      />
+      <RegionFields onSelectCountry={onSelectCountry} />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ShopSetup } from '@dayline/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/display/text';
+import { Card } from '@/components/layout/card';
+import { ProgressRing } from './progress-ring';
+import { useStyles } from './setup-progress-styles';
+
+/** Each `subject` completes "Add …". */
+const STEPS: { key: keyof ShopSetup; subject: string }[] = [
+  { key: 'profile', subject: 'your details' },
+  { key: 'service', subject: 'a service' },
+  { key: 'hours', subject: 'your hours' },
+  { key: 'photo', subject: 'a photo' },
+];
+
+const TITLE_BY_REMAINING_COUNT = [
+  'Ready to publish',
+  'One step to go',
+  'Two steps to go',
+  'Three steps to go',
+  'Four steps to go',
+];
+
+export function SetupProgress({ setup }: { setup: ShopSetup }): ReactNode {
+  const styles = useStyles();
+  const remainingSubjects = STEPS.filter(({ key }) => !setup[key]).map(
+    ({ subject }) => subject,
+  );
+  return (
+    <Card style={styles.card}>
+      <ProgressRing
+        doneCount={STEPS.length - remainingSubjects.length}
+        stepCount={STEPS.length}
+      />
+      <View style={styles.texts}>
+        <Text variant="section" role="heading">
+          {TITLE_BY_REMAINING_COUNT[remainingSubjects.length]}
+        </Text>
+        <Text variant="detail">
+          {remainingSubjects.length === 0
+            ? 'Everything is in place. Publish to open for business.'
+            : `Add ${joinWithAnd(remainingSubjects)}, then publish your shop.`}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+/** "a", "a and b" or "a, b and c" */
+function joinWithAnd(items: string[]): string {
+  if (items.length <= 2) return items.join(' and ');
+  return `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}

@@ -1,0 +1,7 @@
+import { createStyles, spacing } from '@/theme';
+
+export const useStyles = createStyles(() => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  lines: { flex: 1, gap: spacing.sm },
+  steps: { gap: spacing.xxl },
+}));

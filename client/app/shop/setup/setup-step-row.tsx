@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from '@/components/display/icon';
+import { IconCircle } from '@/components/display/icon-circle';
+import { Text } from '@/components/display/text';
+import { Row } from '@/components/layout/row';
+import { useColors } from '@/theme';
+import { useStyles } from './setup-step-row-styles';
+
+interface SetupStepRowProps {
+  title: string;
+  subtitle: string;
+  /** Shown until the step is done. */
+  icon: IconName;
+  isDone: boolean;
+  onPress: () => void;
+}
+
+export function SetupStepRow({
+  icon,
+  isDone,
+  ...rowProps
+}: SetupStepRowProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  if (isDone) {
+    return (
+      <Row
+        {...rowProps}
+        leading={
+          <View role="img" aria-label="Done" style={styles.doneMark}>
+            <Icon name="check" color={colors.onPrimary} />
+          </View>
+        }
+      />
+    );
+  }
+  return (
+    <Row
+      {...rowProps}
+      leading={<IconCircle icon={icon} tone="warning" />}
+      trailing={
+        <Text variant="label" color={colors.primary} isDense>
+          Add
+        </Text>
+      }
+      requiresNetwork
+    />
+  );
+}
