@@ -1,7 +1,89 @@
 import type { ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { IconButton } from '@/components/controls/icon-button';
+import { EmptyState } from '@/components/feedback/empty-state';
+import { QueryView } from '@/components/feedback/query-view';
+import { Skeleton } from '@/components/feedback/skeleton';
+import { useRefreshControl } from '@/components/feedback/use-refresh-control';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
+import { useContentStyle } from '@/components/layout/scroll-content';
+import { combineQueries } from '@/hooks/data/loadable';
+import { useServices } from '@/hooks/data/services';
+import { useStaff } from '@/hooks/data/staff';
+import type { ScreenProps } from '@/navigation/types';
+import { ServiceCard, SkeletonServiceCard } from './service-card';
 
-export function ServicesScreen(): ReactNode {
-  return <Screen header={<StackHeader title="Services" />}>{null}</Screen>;
+const SKELETON_CARD_COUNT = 6;
+
+export function ServicesScreen({
+  navigation,
+}: ScreenProps<'Services'>): ReactNode {
+  const query = combineQueries({ services: useServices(), staff: useStaff() });
+  const contentStyle = useContentStyle();
+  const refreshControl = useRefreshControl(query.refetch);
+
+  function openEditor(serviceId?: string): void {
+    navigation.navigate('ServiceEditor', { serviceId });
+  }
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title="Services"
+          trailing={
+            <IconButton
+              icon="plus"
+              variant="primary"
+              label="New service"
+              requiresNetwork
+              onPress={openEditor}
+            />
+          }
+        />
+      }
+      dataUpdatedAt={query.dataUpdatedAt}
+    >
+      <QueryView
+        query={query}
+        subject="your services"
+        skeleton={
+          <Skeleton>
+            {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+              <SkeletonServiceCard key={index} />
+            ))}
+          </Skeleton>
+        }
+      >
+        {({ services, staff }) => (
+          <FlatList
+            data={services}
+            refreshControl={refreshControl}
+            contentContainerStyle={contentStyle}
+            renderItem={({ item: service }) => (
+              <ServiceCard
+                service={service}
+                staff={staff}
+                onPress={() => openEditor(service.id)}
+              />
+            )}
+            ListEmptyComponent={
+              <EmptyState
+                icon="scissors"
+                title="No services yet — add your first service"
+                message="All it needs is a name, a price and a duration."
+                action={{
+                  label: 'Add service',
+                  icon: 'plus',
+                  requiresNetwork: true,
+                  onPress: openEditor,
+                }}
+              />
+            }
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useActionMenu } from '@/hooks/use-action-menu';
+import { useRuntime } from '@/hooks/use-runtime';
+import { useSheet } from '@/hooks/use-sheet';
+import { useShowToast } from '@/hooks/use-show-toast';
+import type { LocalPhoto } from '@/services/dependencies';
+import { CameraOverlay } from './camera-overlay';
+import { PermissionSheet } from './permission-sheet';
+
+interface PhotoPicker {
+  /** Offers the camera and the library, and asks for the permission of the one chosen. */
+  showSourceMenu: () => void;
+  /** Outlasts the system's picker while the photo downloads from the cloud. */
+  isReadingLibrary: boolean;
+}
+
+export function usePhotoPicker(
+  onPick: (photo: LocalPhoto) => void,
+): PhotoPicker {
+  const { camera, photoLibrary } = useRuntime();
+  const { openSheet } = useSheet();
+  const showActionMenu = useActionMenu();
+  const showToast = useShowToast();
+  const [isReadingLibrary, setIsReadingLibrary] = useState(false);
+
+  async function openCamera(): Promise<void> {
+    if (await camera.requestPermission()) {
+      openSheet(<CameraOverlay onCapture={onPick} />);
+    } else {
+      openSheet(<PermissionSheet permission="camera" />);
+    }
+  }
+
+  async function openLibrary(): Promise<void> {
+    if (!(await photoLibrary.requestPermission())) {
+      openSheet(<PermissionSheet permission="library" />);
+      return;
+    }
+    setIsReadingLibrary(true);
+    try {
+      const photo = await photoLibrary.pickPhoto();
+      if (photo) onPick(photo);
+    } catch {
+      showToast({
+        kind: 'error',
+        message: "Couldn't open that photo. Try again, or choose another one.",
+      });
+    }
+    setIsReadingLibrary(false);
+  }
+
+  function showSourceMenu(): void {
+    showActionMenu([
+      { label: 'Take photo', onPress: () => void openCamera() },
+      { label: 'Choose from library', onPress: () => void openLibrary() },
+    ]);
+  }
+
+  return { showSourceMenu, isReadingLibrary };
+}

@@ -1,0 +1,102 @@
+import { formatCount, type Service } from '@dayline/core';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/controls/button';
+import { Text } from '@/components/display/text';
+import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
+import { Sheet } from '@/components/sheets/sheet';
+import { usePhotos } from '@/hooks/data/photos';
+import { useDeleteService, useSetServiceActive } from '@/hooks/data/services';
+import { useSheet } from '@/hooks/use-sheet';
+import { useShowToast } from '@/hooks/use-show-toast';
+import { useColors } from '@/theme';
+
+interface DeleteServiceSheetProps {
+  service: Service;
+  onDeleted: () => void;
+}
+
+export function DeleteServiceSheet({
+  service,
+  onDeleted,
+}: DeleteServiceSheetProps): ReactNode {
+  const deleteService = useDeleteService();
+  const { data: photos = [] } = usePhotos('service');
+  const [hasFutureBookings, setHasFutureBookings] = useState(false);
+  if (hasFutureBookings) return <FutureBookingsSheet service={service} />;
+
+  const photoCount = photos.filter(
+    ({ targetId }) => targetId === service.id,
+  ).length;
+  const subject =
+    photoCount === 0
+      ? service.name
+      : `${service.name} and its ${formatCount(photoCount, 'photo')}`;
+  return (
+    <ConfirmSheet
+      title="Delete this service?"
+      message={`${subject} will be deleted for good. Past bookings stay in your history.`}
+      action={{
+        label: 'Delete service',
+        isLoading: deleteService.isSaving,
+        requiresNetwork: true,
+        onPress: () =>
+          deleteService.save(service.id, {
+            onSuccess: onDeleted,
+            onRefusal: {
+              has_future_bookings: () => setHasFutureBookings(true),
+              not_found: onDeleted,
+            },
+            failureMessage: "Couldn't delete the service.",
+          }),
+      }}
+      cancelLabel="Keep service"
+    />
+  );
+}
+
+function FutureBookingsSheet({ service }: { service: Service }): ReactNode {
+  const colors = useColors();
+  const setServiceActive = useSetServiceActive(service.id);
+  const { closeSheet } = useSheet();
+  const showToast = useShowToast();
+
+  function deactivateService(): void {
+    setServiceActive.save(false, {
+      onSuccess: () => {
+        closeSheet();
+        showToast({ kind: 'success', message: 'Service turned off' });
+      },
+      failureMessage: "Couldn't turn off the service.",
+    });
+  }
+
+  return (
+    <Sheet
+      title="This service is still booked"
+      footer={
+        <>
+          {service.active && (
+            <Button
+              label="Turn off service"
+              isLoading={setServiceActive.isSaving}
+              requiresNetwork
+              onPress={deactivateService}
+            />
+          )}
+          <Button
+            variant="outline"
+            label="Leave it as it is"
+            onPress={closeSheet}
+          />
+        </>
+      }
+    >
+      <Text color={colors.body}>
+        {service.name} has upcoming bookings. Move or cancel them before you
+        delete it.
+        {service.active &&
+          ' Until then, you can turn it off to stop new bookings.'}
+      </Text>
+    </Sheet>
+  );
+}

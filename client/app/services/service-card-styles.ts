@@ -1,0 +1,19 @@
+import { createStyles, spacing } from '@/theme';
+
+export const useStyles = createStyles(() => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 0,
+    paddingRight: spacing.lg,
+  },
+  summary: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  warning: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginTop: spacing.xs,
+  },
+  warningText: { flexShrink: 1 },
+  skeletonLines: { gap: spacing.md },
+}));

@@ -1,0 +1,117 @@
+import {
+  formatDuration,
+  listBookableStaff,
+  type Service,
+  type StaffMember,
+} from '@dayline/core';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Switch } from '@/components/controls/switch';
+import { Touchable } from '@/components/controls/touchable';
+import { Icon } from '@/components/display/icon';
+import { Text } from '@/components/display/text';
+import { SkeletonBlock } from '@/components/feedback/skeleton';
+import { Card } from '@/components/layout/card';
+import { useSetServiceActive } from '@/hooks/data/services';
+import { useCurrentShop } from '@/hooks/use-current-shop';
+import { useFormatter } from '@/hooks/use-formatter';
+import { radius, useColors } from '@/theme';
+import { useStyles } from './service-card-styles';
+
+interface ServiceCardProps {
+  service: Service;
+  staff: StaffMember[];
+  onPress: () => void;
+}
+
+export function ServiceCard({
+  service,
+  staff,
+  onPress,
+}: ServiceCardProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const formatter = useFormatter();
+  const { shop } = useCurrentShop();
+  const { isActive, changeActive } = useActiveSwitch(service);
+  const needsStaff =
+    service.active && listBookableStaff(service, staff).length === 0;
+  const warningColor = colors.tones.warning.foreground;
+
+  return (
+    <Card style={styles.card}>
+      <Touchable onPress={onPress} style={styles.summary}>
+        <Text
+          variant="row"
+          color={isActive ? colors.heading : colors.secondary}
+        >
+          {service.name}
+        </Text>
+        <Text variant="detail">
+          <Text
+            variant="label"
+            color={isActive ? colors.primary : colors.secondary}
+            isTabular
+          >
+            {formatter.formatPrice(service.priceMinor, shop.currency)}
+          </Text>
+          {` · ${formatDuration(service.durationMin)}`}
+          {service.capacity > 1 && ` · up to ${service.capacity} people`}
+        </Text>
+        {needsStaff && (
+          <View style={styles.warning}>
+            <Icon name="alert-triangle" size={14} color={warningColor} />
+            <Text
+              variant="caption"
+              weight="medium"
+              color={warningColor}
+              style={styles.warningText}
+            >
+              Can't be booked: nobody performs it
+            </Text>
+          </View>
+        )}
+      </Touchable>
+      <Switch
+        label={`Offer ${service.name}`}
+        value={isActive}
+        onChange={changeActive}
+      />
+    </Card>
+  );
+}
+
+/** The shape of a `ServiceCard`, for a `Skeleton`. */
+export function SkeletonServiceCard(): ReactNode {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.summary, styles.skeletonLines]}>
+        <SkeletonBlock width="65%" height={16} />
+        <SkeletonBlock width="40%" height={14} />
+      </View>
+      <SkeletonBlock width={48} height={28} borderRadius={radius.full} />
+    </Card>
+  );
+}
+
+interface ActiveSwitch {
+  isActive: boolean;
+  changeActive: (isActive: boolean) => void;
+}
+
+/** Shows the requested value only while it is being saved, so a failure moves the switch back. */
+function useActiveSwitch(service: Service): ActiveSwitch {
+  const { save, isSaving } = useSetServiceActive(service.id);
+  const [requestedValue, setRequestedValue] = useState(service.active);
+
+  function changeActive(isActive: boolean): void {
+    if (isSaving) return;
+    setRequestedValue(isActive);
+    save(isActive, {
+      failureMessage: `Couldn't turn ${isActive ? 'on' : 'off'} ${service.name}.`,
+    });
+  }
+
+  return { isActive: isSaving ? requestedValue : service.active, changeActive };
+}

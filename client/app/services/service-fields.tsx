@@ -1,0 +1,161 @@
+import { INTEGER_BOUNDS, type Service, type StaffMember } from '@dayline/core';
+import type { ReactNode } from 'react';
+import type { Control } from 'react-hook-form';
+import { View } from 'react-native';
+import { Chip } from '@/components/controls/chip';
+import { Stepper } from '@/components/controls/stepper';
+import { Text } from '@/components/display/text';
+import { Notice } from '@/components/feedback/notice';
+import { FormField } from '@/components/forms/form-field';
+import { SelectField } from '@/components/forms/select-field';
+import { TextField } from '@/components/forms/text-field';
+import { Card } from '@/components/layout/card';
+import { useCurrentShop } from '@/hooks/use-current-shop';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useColors } from '@/theme';
+import { listDurationOptions } from './duration-options';
+import { useStyles } from './service-fields-styles';
+import type { ServiceFormValues } from './service-form-schema';
+
+interface ServiceFieldsProps {
+  control: Control<ServiceFormValues, unknown, unknown>;
+  /** Undefined for a new service. */
+  service: Service | undefined;
+  staff: StaffMember[];
+}
+
+export function ServiceFields({
+  control,
+  service,
+  staff,
+}: ServiceFieldsProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const { shop } = useCurrentShop();
+  const currencySymbol = useFormatter().getCurrencySymbol(shop.currency);
+  const assignableStaff = staff.filter(
+    ({ id, active }) => active || service?.staffIds.includes(id),
+  );
+
+  return (
+    <>
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="What customers will book"
+        autoCapitalize="sentences"
+        autoComplete="off"
+        enterKeyHint="next"
+      />
+      <TextField
+        control={control}
+        name="price"
+        label="Price"
+        inputMode="decimal"
+        autoComplete="off"
+        enterKeyHint="done"
+        leading={<Text color={colors.secondary}>{currencySymbol}</Text>}
+      />
+      <SelectField
+        control={control}
+        name="durationMin"
+        label="Duration"
+        options={listDurationOptions(INTEGER_BOUNDS.durationMin)}
+      />
+      <SelectField
+        control={control}
+        name="bufferMin"
+        label="Clean-up time"
+        hint="Kept free after each booking."
+        options={listDurationOptions(
+          INTEGER_BOUNDS.bufferMin,
+          service?.bufferMin,
+        )}
+      />
+      <FormField
+        control={control}
+        name="capacity"
+        label="People at a time"
+        hint="For a class or a group, the price is per person."
+      >
+        {({ value, onChange }) => (
+          <Card style={styles.capacity}>
+            <Text style={styles.capacityText}>
+              {value === 1 ? 'One-on-one' : `Up to ${value} people`}
+            </Text>
+            <Stepper
+              label="people at a time"
+              value={value}
+              bounds={INTEGER_BOUNDS.capacity}
+              onChange={onChange}
+            />
+          </Card>
+        )}
+      </FormField>
+      <FormField control={control} name="staffIds" label="Who performs it">
+        {({ value, onChange }) => (
+          <StaffChips
+            staff={assignableStaff}
+            selectedIds={value}
+            onChange={onChange}
+          />
+        )}
+      </FormField>
+      <TextField
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="What's included, and how to prepare"
+        isOptional
+        multiline
+      />
+    </>
+  );
+}
+
+interface StaffChipsProps {
+  staff: StaffMember[];
+  selectedIds: string[];
+  onChange: (selectedIds: string[]) => void;
+}
+
+function StaffChips({
+  staff,
+  selectedIds,
+  onChange,
+}: StaffChipsProps): ReactNode {
+  const styles = useStyles();
+
+  function toggleMember(staffId: string): void {
+    onChange(
+      selectedIds.includes(staffId)
+        ? selectedIds.filter((id) => id !== staffId)
+        : [...selectedIds, staffId],
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.staffChips}>
+        {staff.map(({ id, displayName, active }) => (
+          <Chip
+            key={id}
+            role="checkbox"
+            label={active ? displayName : `${displayName} (inactive)`}
+            avatarName={displayName}
+            isSelected={selectedIds.includes(id)}
+            onPress={() => toggleMember(id)}
+          />
+        ))}
+      </View>
+      {selectedIds.length === 0 && (
+        <Notice
+          tone="warning"
+          icon="alert-triangle"
+          title="It can't be booked until someone performs it."
+        />
+      )}
+    </>
+  );
+}
