@@ -1,7 +1,84 @@
+import { hasErrorCode, type Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
+import { TimezoneNote } from '@/components/display/timezone-note';
+import { EmptyState } from '@/components/feedback/empty-state';
+import { QueryView } from '@/components/feedback/query-view';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
+import { ScrollContent } from '@/components/layout/scroll-content';
+import { useBooking } from '@/hooks/data/bookings';
+import type { ScreenProps } from '@/navigation/types';
+import { AppointmentCard } from './appointment-card';
+import { BookingDetailSkeleton } from './booking-detail-skeleton';
+import { BookingMenuButton } from './booking-menu-button';
+import { BookingNotices } from './booking-notices';
+import { CustomerCard } from './customer-card';
+import { HistoryCard } from './history-card';
+import { AttendanceActions } from './status/attendance-actions';
+import { RequestActions } from './status/request-actions';
 
-export function BookingDetailScreen(): ReactNode {
-  return <Screen header={<StackHeader title="BookingDetail" />}>{null}</Screen>;
+export function BookingDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'BookingDetail'>): ReactNode {
+  const query = useBooking(route.params.bookingId);
+
+  // Takes precedence over cached data: a staff member loses a booking that moves to a colleague.
+  if (hasErrorCode(query.error, 'not_found')) {
+    return (
+      <Screen header={<StackHeader title="Booking" />}>
+        <EmptyState
+          icon="calendar"
+          tone="neutral"
+          title="Booking not found"
+          message="It may have been moved to someone else on the team."
+          action={{
+            label: 'Go back',
+            variant: 'tinted',
+            onPress: navigation.goBack,
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title="Booking"
+          trailing={query.data && <BookingMenuButton booking={query.data} />}
+        />
+      }
+      footer={query.data && renderFooter(query.data)}
+      dataUpdatedAt={query.dataUpdatedAt}
+    >
+      <QueryView
+        query={query}
+        subject="this booking"
+        skeleton={<BookingDetailSkeleton />}
+      >
+        {(booking) => (
+          <ScrollContent onRefresh={query.refetch}>
+            <CustomerCard booking={booking} />
+            <AppointmentCard booking={booking} />
+            <TimezoneNote />
+            <BookingNotices booking={booking} />
+            <HistoryCard booking={booking} />
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function renderFooter(booking: Booking): ReactNode {
+  switch (booking.status) {
+    case 'pending':
+      return <RequestActions booking={booking} size="large" />;
+    case 'confirmed':
+      return <AttendanceActions booking={booking} />;
+    default:
+      return null;
+  }
 }

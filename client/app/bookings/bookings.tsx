@@ -1,7 +1,89 @@
 import type { ReactNode } from 'react';
-import { StackHeader } from '@/components/layout/header';
+import { IconButton } from '@/components/controls/icon-button';
+import { QueryView } from '@/components/feedback/query-view';
+import { TabHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
+import { useBookingPages } from '@/hooks/data/bookings';
+import { useNow } from '@/hooks/use-now';
+import type { TabScreenProps } from '@/navigation/types';
+import {
+  DEFAULT_FILTERS,
+  serializeFilters,
+  toBookingQuery,
+} from './filters/booking-filters';
+import { FilterBar } from './filters/filter-bar';
+import { useBookingFilters } from './filters/use-booking-filters';
+import { BookingListSkeleton } from './list/booking-list-skeleton';
+import { PagedBookingList } from './list/paged-booking-list';
+import { NoBookings } from './no-bookings';
 
-export function BookingsScreen(): ReactNode {
-  return <Screen header={<StackHeader title="Bookings" />}>{null}</Screen>;
+export function BookingsScreen({
+  navigation,
+  route,
+}: TabScreenProps<'Bookings'>): ReactNode {
+  const { today } = useNow();
+  const { filters, appliedFilters, updateFilters } = useBookingFilters({
+    navigation,
+    route,
+  });
+  const query = useBookingPages(toBookingQuery(appliedFilters, today));
+  const isSearchOpen = filters.searchText !== null;
+
+  function toggleSearch(): void {
+    updateFilters({ searchText: isSearchOpen ? null : '' });
+  }
+
+  function openNewBooking(): void {
+    navigation.navigate('NewBooking');
+  }
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title="Bookings"
+          trailing={
+            <>
+              <IconButton
+                variant="raised"
+                icon={isSearchOpen ? 'x' : 'search'}
+                label={isSearchOpen ? 'Close search' : 'Search'}
+                onPress={toggleSearch}
+              />
+              <IconButton
+                variant="primary"
+                icon="plus"
+                label="New booking"
+                requiresNetwork
+                onPress={openNewBooking}
+              />
+            </>
+          }
+        />
+      }
+      dataUpdatedAt={query.dataUpdatedAt}
+    >
+      <FilterBar filters={filters} onChange={updateFilters} />
+      <QueryView
+        query={query}
+        subject="your bookings"
+        skeleton={<BookingListSkeleton rowCount={8} />}
+      >
+        {() => (
+          <PagedBookingList
+            // Other filters start a new list at the top.
+            key={serializeFilters(appliedFilters)}
+            query={query}
+            emptyState={
+              <NoBookings
+                filters={appliedFilters}
+                onCreateBooking={openNewBooking}
+                onClearFilters={() => updateFilters(DEFAULT_FILTERS)}
+              />
+            }
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,12 +1,25 @@
-import type { Booking, BookingDetail } from '@dayline/core';
 import {
+  isActiveStatus,
+  type Booking,
+  type BookingDetail,
+  type BookingQuery,
+  type ChangeStatusRequest,
+  type List,
+} from '@dayline/core';
+import {
+  useInfiniteQuery,
   useQuery,
   useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
 import { useSave, type SaveAction } from '../use-save';
 import { useShopApi, useShopList } from './use-shop-api';
+
+export type BookingPages = InfiniteData<List<Booking>>;
 
 export function useBooking(bookingId: string): UseQueryResult<BookingDetail> {
   const { api, shopId } = useShopApi();
@@ -16,22 +29,68 @@ export function useBooking(bookingId: string): UseQueryResult<BookingDetail> {
   });
 }
 
+export function useBookingPages(
+  query: Partial<BookingQuery>,
+): UseInfiniteQueryResult<BookingPages> {
+  const { api, shopId } = useShopApi();
+  return useInfiniteQuery({
+    queryKey: getShopKey(shopId, 'booking-pages', query),
+    queryFn: ({ pageParam: cursor }: { pageParam: string | undefined }) =>
+      api.listBookings(shopId, { ...query, cursor }),
+    initialPageParam: undefined,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+  });
+}
+
 export function useBookingConflicts(): UseQueryResult<Booking[]> {
   const { api } = useShopApi();
   return useShopList(['booking-conflicts'], api.listBookingConflicts);
 }
 
-/** Like `useSave`, and Booking detail shows the server's answer without another request. */
+/** Like `useSave`, and the booking's screens show the server's answer before they refetch. */
 export function useSaveBooking<Input>(
   sendRequest: (input: Input) => Promise<BookingDetail>,
 ): SaveAction<Input, BookingDetail> {
   const queryClient = useQueryClient();
   return useSave(async (input) => {
     const booking = await sendRequest(input);
-    queryClient.setQueryData(
-      getShopKey(booking.shopId, 'booking', booking.id),
-      booking,
-    );
+    cacheBooking(queryClient, booking);
     return booking;
   });
+}
+
+export function useChangeBookingStatus(
+  bookingId: string,
+): SaveAction<ChangeStatusRequest, BookingDetail> {
+  const { api, shopId } = useShopApi();
+  return useSaveBooking((request) =>
+    api.changeBookingStatus(shopId, bookingId, request),
+  );
+}
+
+function cacheBooking(queryClient: QueryClient, booking: BookingDetail): void {
+  const { id, shopId } = booking;
+
+  function replaceBooking(items: Booking[]): Booking[] {
+    return items.map((item) => (item.id === id ? booking : item));
+  }
+
+  queryClient.setQueryData(getShopKey(shopId, 'booking', id), booking);
+  queryClient.setQueriesData<BookingPages>(
+    { queryKey: getShopKey(shopId, 'booking-pages') },
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({
+          ...page,
+          items: replaceBooking(page.items),
+        })),
+      },
+  );
+  queryClient.setQueryData<Booking[]>(
+    getShopKey(shopId, 'booking-conflicts'),
+    (conflicts) =>
+      conflicts &&
+      replaceBooking(conflicts).filter(({ status }) => isActiveStatus(status)),
+  );
 }

@@ -1,0 +1,66 @@
+import {
+  isTransitionAllowed,
+  type Booking,
+  type BookingStatus,
+} from '@dayline/core';
+import type { ReactNode } from 'react';
+import { Text } from '@/components/display/text';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useNow } from '@/hooks/use-now';
+import { useSheet } from '@/hooks/use-sheet';
+import { ButtonPair } from './button-pair';
+import { NoShowSheet } from './no-show-sheet';
+import { useStatusChange } from './use-status-change';
+
+/** Mark no-show and Mark completed, for a confirmed booking. */
+export function AttendanceActions({
+  booking,
+}: {
+  booking: Booking;
+}): ReactNode {
+  const formatter = useFormatter();
+  const { nowMs, today } = useNow();
+  const { openSheet } = useSheet();
+  const { changeStatus, isSaving } = useStatusChange(booking);
+
+  function canChangeTo(toStatus: BookingStatus): boolean {
+    return isTransitionAllowed({
+      fromStatus: booking.status,
+      toStatus,
+      startMs: Date.parse(booking.startAt),
+      nowMs,
+    });
+  }
+
+  function formatStart(): string {
+    const time = formatter.formatTime(booking.startAt);
+    const date = formatter.getDate(booking.startAt);
+    if (date === today) return time;
+    return `${time} on ${formatter.formatDate(date, 'short')}`;
+  }
+
+  return (
+    <>
+      {!canChangeTo('completed') && (
+        <Text variant="caption" align="center" isDense>
+          Available once the booking starts at {formatStart()}
+        </Text>
+      )}
+      <ButtonPair
+        size="large"
+        leading={{
+          variant: 'outline',
+          label: 'Mark no-show',
+          isDisabled: !canChangeTo('no_show') || isSaving,
+          onPress: () => openSheet(<NoShowSheet booking={booking} />),
+        }}
+        trailing={{
+          label: 'Mark completed',
+          isDisabled: !canChangeTo('completed'),
+          isLoading: isSaving,
+          onPress: () => changeStatus({ status: 'completed' }),
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Booking } from '@dayline/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, type ButtonProps } from '@/components/controls/button';
+import { Avatar } from '@/components/display/avatar';
+import { Text } from '@/components/display/text';
+import { Sheet } from '@/components/sheets/sheet';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useNow } from '@/hooks/use-now';
+import { formatDateTime } from '../format-date-time';
+import { useStyles } from './final-status-sheet-styles';
+
+interface FinalStatusSheetProps {
+  title: string;
+  booking: Booking;
+  action: ButtonProps;
+  children?: ReactNode;
+}
+
+/** Asks before a status change that cannot be undone. It has one button, to leave the fields room above the keyboard. */
+export function FinalStatusSheet({
+  title,
+  booking,
+  action,
+  children,
+}: FinalStatusSheetProps): ReactNode {
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const { today } = useNow();
+  const start = formatDateTime(formatter, booking.startAt, today);
+  return (
+    <Sheet
+      title={title}
+      footer={
+        <>
+          <Text variant="detail" align="center" isDense>
+            This is final and can't be undone.
+          </Text>
+          <Button variant="danger" requiresNetwork {...action} />
+        </>
+      }
+    >
+      <View style={styles.summary}>
+        <Avatar name={booking.customerName} />
+        <View style={styles.texts}>
+          <Text variant="row" numberOfLines={1}>
+            {booking.customerName}
+          </Text>
+          <Text variant="detail" numberOfLines={2}>
+            {start} · {booking.serviceName}
+          </Text>
+        </View>
+      </View>
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Chip } from '@/components/controls/chip';
+import { TextField } from '@/components/forms/text-field';
+import { ChipGroup } from './chip-group';
+import type { StatusForm } from './use-status-form';
+
+interface ReasonFieldProps {
+  form: StatusForm;
+  /** Reasons that one tap fills in. */
+  suggestions: string[];
+  isOptional?: boolean;
+}
+
+export function ReasonField({
+  form,
+  suggestions,
+  isOptional,
+}: ReasonFieldProps): ReactNode {
+  const reason = useWatch({ control: form.control, name: 'reason' });
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="reason"
+        label="Reason"
+        placeholder="Type or pick one"
+        isOptional={isOptional}
+        autoCapitalize="sentences"
+        autoComplete="off"
+        enterKeyHint="done"
+      />
+      <ChipGroup label="Suggestions">
+        {suggestions.map((suggestion) => (
+          <Chip
+            key={suggestion}
+            role="radio"
+            label={suggestion}
+            isSelected={suggestion === reason}
+            onPress={() =>
+              form.setValue('reason', suggestion, { shouldValidate: true })
+            }
+          />
+        ))}
+      </ChipGroup>
+    </>
+  );
+}
