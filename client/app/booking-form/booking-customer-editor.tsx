@@ -1,11 +1,102 @@
-import type { ReactNode } from 'react';
+import { bookingCustomerSchema, type Booking } from '@dayline/core';
+import { Fragment, type ReactNode } from 'react';
+import { Button } from '@/components/controls/button';
+import { EmptyState } from '@/components/feedback/empty-state';
+import { QueryView } from '@/components/feedback/query-view';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
+import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
+import { ScrollContent } from '@/components/layout/scroll-content';
+import { useUpdateBooking } from '@/hooks/data/booking-edits';
+import { useBooking } from '@/hooks/data/bookings';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import { submitForm, useZodForm } from '@/hooks/use-zod-form';
+import type { ScreenProps } from '@/navigation/types';
+import { radius } from '@/theme';
+import { CustomerFields } from './customer-fields';
 
-export function BookingCustomerEditorScreen(): ReactNode {
+const HEADER = <StackHeader title="Customer details" leading="close" />;
+const FIELD_COUNT = 4;
+
+export function BookingCustomerEditorScreen({
+  route,
+}: ScreenProps<'BookingCustomerEditor'>): ReactNode {
+  const bookingQuery = useBooking(route.params.bookingId);
+  if (bookingQuery.data?.source === 'shop') {
+    return <CustomerForm booking={bookingQuery.data} />;
+  }
   return (
-    <Screen header={<StackHeader title="BookingCustomerEditor" />}>
-      {null}
+    <Screen header={HEADER} dataUpdatedAt={bookingQuery.dataUpdatedAt}>
+      <QueryView
+        query={bookingQuery}
+        subject="this booking"
+        skeleton={<FieldsSkeleton />}
+      >
+        {() => (
+          <EmptyState
+            icon="lock"
+            tone="neutral"
+            title="These details can't be edited"
+            message="The customer entered them when they booked online."
+          />
+        )}
+      </QueryView>
     </Screen>
+  );
+}
+
+function CustomerForm({ booking }: { booking: Booking }): ReactNode {
+  const navigation = useStackNavigation();
+  const { save, isSaving } = useUpdateBooking(booking.id);
+  const form = useZodForm(bookingCustomerSchema, {
+    customerName: booking.customerName,
+    customerPhone: booking.customerPhone ?? '',
+    customerEmail: booking.customerEmail ?? '',
+    note: booking.note,
+  });
+  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+
+  function submit(): void {
+    submitForm(form, (customer) =>
+      save(customer, {
+        onSuccess() {
+          allowLeaving();
+          navigation.goBack();
+        },
+        onRetry: submit,
+      }),
+    );
+  }
+
+  return (
+    <Screen
+      header={HEADER}
+      footer={
+        <Button
+          label="Save"
+          isLoading={isSaving}
+          requiresNetwork
+          onPress={submit}
+        />
+      }
+    >
+      <ScrollContent isForm>
+        <CustomerFields control={form.control} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function FieldsSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      {Array.from({ length: FIELD_COUNT }, (_, index) => (
+        <Fragment key={index}>
+          <SkeletonBlock width={96} height={14} />
+          <SkeletonBlock height={50} borderRadius={radius.control} />
+        </Fragment>
+      ))}
+    </Skeleton>
   );
 }

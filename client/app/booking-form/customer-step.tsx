@@ -1,0 +1,52 @@
+import type { BookingCustomer } from '@dayline/core';
+import type { ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { Button } from '@/components/controls/button';
+import { TimezoneNote } from '@/components/display/timezone-note';
+import { StackHeader } from '@/components/layout/header';
+import { Screen } from '@/components/layout/screen';
+import { ScrollContent } from '@/components/layout/scroll-content';
+import { ChoiceSummary } from './choice-summary';
+import { CustomerFields } from './customer-fields';
+import type { SlotChoice } from './slot-picker/use-slot-picker';
+import { useHardwareBack } from './use-hardware-back';
+
+interface CustomerStepProps {
+  choice: SlotChoice;
+  form: UseFormReturn<BookingCustomer, unknown, BookingCustomer>;
+  isSaving: boolean;
+  onBack: () => void;
+  onSubmit: () => void;
+}
+
+export function CustomerStep({
+  choice,
+  form,
+  isSaving,
+  onBack,
+  onSubmit,
+}: CustomerStepProps): ReactNode {
+  useHardwareBack(onBack);
+  return (
+    <Screen
+      header={<StackHeader title="New booking" onLeadingPress={onBack} />}
+      footer={
+        <Button
+          label="Save booking"
+          isLoading={isSaving}
+          requiresNetwork
+          onPress={onSubmit}
+        />
+      }
+    >
+      <ScrollContent isForm>
+        <ChoiceSummary choice={choice} onChange={onBack} />
+        <TimezoneNote />
+        <CustomerFields
+          control={form.control}
+          autoFocus={form.getValues('customerName') === ''}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import { bookingCustomerSchema } from '@dayline/core';
+import { useState, type ReactNode } from 'react';
+import { useDiscardGuard } from '@/components/forms/use-discard-guard';
+import { Screen } from '@/components/layout/screen';
+import { useCreateBooking } from '@/hooks/data/booking-edits';
+import { useClientId } from '@/hooks/use-client-id';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import { useShowToast } from '@/hooks/use-show-toast';
+import { submitForm, useZodForm } from '@/hooks/use-zod-form';
+import { CustomerStep } from './customer-step';
+import { useSaveSlot } from './saving/use-save-slot';
+import { ChoiceFooter } from './slot-picker/choice-footer';
+import { SlotPicker } from './slot-picker/slot-picker';
+import { useSlotPicker, type SlotChoice } from './slot-picker/use-slot-picker';
+import type { BookableService, Catalog } from './use-catalog';
+
+interface NewBookingFormProps {
+  header: ReactNode;
+  catalog: Catalog;
+  defaultService: BookableService;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function NewBookingForm({
+  header,
+  catalog,
+  defaultService,
+  onRefresh,
+}: NewBookingFormProps): ReactNode {
+  const navigation = useStackNavigation();
+  const showToast = useShowToast();
+  const clientId = useClientId();
+  const picker = useSlotPicker({ catalog, defaultService });
+  // The second step keeps a copy. If a save is stored but its response is lost,
+  // the reloaded slots lack this time, and Retry must still send it.
+  const [confirmedChoice, setConfirmedChoice] = useState<SlotChoice | null>(
+    null,
+  );
+  const form = useZodForm(bookingCustomerSchema, {
+    customerName: '',
+    customerPhone: '',
+    customerEmail: '',
+    note: '',
+  });
+  const { allowLeaving } = useDiscardGuard(
+    form.formState.isDirty || picker.choice !== null,
+  );
+  const createBooking = useCreateBooking();
+  const { confirmStart, saveSlot } = useSaveSlot({
+    action: createBooking,
+    settings: catalog.settings,
+    onSuccess(booking) {
+      allowLeaving();
+      navigation.replace('BookingDetail', { bookingId: booking.id });
+      showToast({ kind: 'success', message: 'Booking saved' });
+    },
+    onSlotTaken() {
+      picker.changeSelection({ startAt: null });
+      setConfirmedChoice(null);
+    },
+    onRetry: submit,
+  });
+
+  function openCustomerStep(): void {
+    const { choice } = picker;
+    if (choice) confirmStart(choice.startAt, () => setConfirmedChoice(choice));
+  }
+
+  function submit(): void {
+    if (!confirmedChoice) return;
+    const { terms, staffMember, startAt } = confirmedChoice;
+    submitForm(form, (customer) =>
+      saveSlot({
+        ...customer,
+        clientId,
+        serviceId: terms.serviceId,
+        partySize: terms.partySize,
+        staffId: staffMember?.id,
+        startAt,
+      }),
+    );
+  }
+
+  if (confirmedChoice) {
+    return (
+      <CustomerStep
+        choice={confirmedChoice}
+        form={form}
+        isSaving={createBooking.isSaving}
+        onBack={() => setConfirmedChoice(null)}
+        onSubmit={submit}
+      />
+    );
+  }
+  return (
+    <Screen
+      header={header}
+      footer={
+        <ChoiceFooter
+          choice={picker.choice}
+          buttonLabel="Continue"
+          onPress={openCustomerStep}
+        />
+      }
+      dataUpdatedAt={picker.dayQuery.dataUpdatedAt}
+    >
+      <SlotPicker picker={picker} onRefresh={onRefresh} />
+    </Screen>
+  );
+}

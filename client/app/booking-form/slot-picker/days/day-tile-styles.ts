@@ -1,0 +1,38 @@
+import { createStyles, radius, spacing, TOUCH_TARGET } from '@/theme';
+
+export const DAY_TILE_HEIGHT = 62;
+export const DAY_TILE_GAP = 6;
+
+export const useStyles = createStyles((colors) => ({
+  // The gap is padding, so that seven touch targets fit a 320 pt screen.
+  cell: {
+    flex: 1,
+    minWidth: TOUCH_TARGET,
+    paddingHorizontal: DAY_TILE_GAP / 2,
+    paddingBottom: spacing.sm,
+  },
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: DAY_TILE_HEIGHT,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+  unavailable: { borderColor: colors.fill, backgroundColor: colors.fill },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  closedNumber: { textDecorationLine: 'line-through' },
+  fullTag: {
+    position: 'absolute',
+    bottom: 0,
+    alignSelf: 'center',
+    paddingHorizontal: 5,
+    borderWidth: 1,
+    borderColor: colors.tones.warning.border,
+    borderRadius: radius.full,
+    backgroundColor: colors.tones.warning.background,
+  },
+  fullLabel: { fontSize: 11, lineHeight: 14 },
+}));

@@ -1,0 +1,12 @@
+import { addDays, countDates } from '@dayline/core';
+import type { DateRange } from '@/components/calendar/date-range';
+
+export const DAYS_PER_WEEK = 7;
+
+/** Returns the seven dates that include `date`. Weeks start on today's weekday, so the first has no past date. */
+export function getWeek(date: string, today: string): DateRange {
+  const dayOffset = countDates(today, date) - 1;
+  const weekOffset = Math.floor(dayOffset / DAYS_PER_WEEK);
+  const from = addDays(today, weekOffset * DAYS_PER_WEEK);
+  return { from, to: addDays(from, DAYS_PER_WEEK - 1) };
+}

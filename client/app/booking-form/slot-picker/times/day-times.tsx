@@ -1,0 +1,98 @@
+import type { SlotDay } from '@dayline/core';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/controls/button';
+import { useCurrentShop } from '@/hooks/use-current-shop';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useNow } from '@/hooks/use-now';
+import { PickerSection } from '../picker-section';
+import type { SlotPickerState } from '../use-slot-picker';
+import { describeClosure } from './closure';
+import { useStyles } from './day-times-styles';
+import { SlotGrid } from './slot-grid';
+import { groupSlots } from './slot-groups';
+import { UnavailableDay } from './unavailable-day';
+
+interface DayTimesProps {
+  day: SlotDay;
+  picker: SlotPickerState;
+}
+
+export function DayTimes({ day, picker }: DayTimesProps): ReactNode {
+  const formatter = useFormatter();
+  const { shop } = useCurrentShop();
+  const { catalog, date, staffMember, terms } = picker;
+
+  if (day.closed) {
+    const closure = { ...catalog, date, shop, staffMember };
+    return (
+      <UnavailableDay
+        icon="moon"
+        title="Closed"
+        message={describeClosure(closure, formatter)}
+        picker={picker}
+      />
+    );
+  }
+  if (day.slots.length === 0) {
+    const subject = staffMember ? `${staffMember.displayName} has` : "There's";
+    const purpose =
+      terms.partySize > 1 ? `${terms.partySize} people` : 'this service';
+    return (
+      <UnavailableDay
+        icon="calendar"
+        title="Fully booked"
+        message={`${subject} no room for ${purpose} on this day.`}
+        picker={picker}
+      />
+    );
+  }
+  return <FreeTimes key={date} day={day} picker={picker} />;
+}
+
+function FreeTimes({ day, picker }: DayTimesProps): ReactNode {
+  const styles = useStyles();
+  const { shop } = useCurrentShop();
+  const { nowMs, today } = useNow();
+  const [showsEarlierTimes, setShowsEarlierTimes] = useState(false);
+
+  // A selected time stays in view after it has passed.
+  const defaultSlots = day.slots.filter(
+    ({ startAt }) =>
+      day.date !== today ||
+      Date.parse(startAt) >= nowMs ||
+      startAt === picker.choice?.startAt,
+  );
+  const visibleSlots = showsEarlierTimes ? day.slots : defaultSlots;
+
+  return (
+    <>
+      {defaultSlots.length < day.slots.length && (
+        <Button
+          variant="text"
+          size="small"
+          icon={showsEarlierTimes ? 'chevron-up' : 'chevron-down'}
+          label={
+            showsEarlierTimes ? 'Hide earlier times' : 'Show earlier times'
+          }
+          onPress={() => setShowsEarlierTimes(!showsEarlierTimes)}
+          style={styles.earlierTimesButton}
+        />
+      )}
+      {groupSlots(visibleSlots, day.date, shop.timezone).map(
+        ({ title, slots }) => (
+          <PickerSection key={title} title={title}>
+            <SlotGrid slots={slots} picker={picker} />
+          </PickerSection>
+        ),
+      )}
+      {visibleSlots.length === 0 && (
+        <UnavailableDay
+          icon="sunset"
+          title="No more times today"
+          message="Today's free times have already passed."
+          picker={picker}
+        />
+      )}
+    </>
+  );
+}
