@@ -131,6 +131,16 @@ describe('times', () => {
     },
   );
 
+  it.each([
+    [540, '9 AM'],
+    [570, '9:30 AM'],
+    [1440, 'midnight'],
+  ])('shortens minute %i to %j', (minuteOfDay, expected) => {
+    const label = createFormatter().formatShortTime(minuteOfDay);
+
+    expect(normalizeSpaces(label)).toBe(expected);
+  });
+
   it('converts each end of a range with its own offset', () => {
     const range = createFormatter().formatTimeRange(
       '2027-03-14T06:30:00.000Z',

@@ -2,6 +2,7 @@ import { getDecimalCount, toMajorUnits } from './money';
 import {
   addDays,
   getUtcMidnightMs,
+  MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
   MS_PER_MINUTE,
 } from './time/calendar-date';
@@ -119,6 +120,14 @@ export class Formatter {
     const time = this.formatMinuteOfDay(minuteOfDay);
     if (splitDayPeriod(time).dayPeriod === '') return time;
     return this.hourFormat.format(minuteOfDay * MS_PER_MINUTE);
+  }
+
+  /** "9 AM", "9:30 AM" or, for the end of the day, "midnight". */
+  formatShortTime(minuteOfDay: number): string {
+    if (minuteOfDay === MINUTES_PER_DAY) return 'midnight';
+    return minuteOfDay % MINUTES_PER_HOUR === 0
+      ? this.formatHour(minuteOfDay / MINUTES_PER_HOUR)
+      : this.formatMinuteOfDay(minuteOfDay);
   }
 
   /** "9:30 AM" */
