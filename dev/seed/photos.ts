@@ -12,28 +12,50 @@ import { getByName } from './get-by-name';
 import type { Salon } from './salon';
 import type { StaffName } from './salon-data';
 
-type Subject =
+type PhotoTarget =
   | { kind: 'shop' }
   | { kind: 'service'; serviceName: string }
   | { kind: 'work'; staffName: StaffName };
 
-interface Artwork {
-  /** In `artwork/`. */
-  fileName: string;
-  caption: string;
-  subject: Subject;
-}
+/** `fileName` is in `artwork/`. */
+type Artwork = PhotoTarget & { fileName: string; caption: string };
 
-interface RenderedArtwork extends Artwork {
-  image: EncodedImage;
-}
+type RenderedArtwork = Artwork & { image: EncodedImage };
 
 /** The first one is the shop's cover. */
 const ARTWORKS: Artwork[] = [
+  { kind: 'shop', fileName: 'styling-chairs.svg', caption: 'The studio' },
+  { kind: 'shop', fileName: 'storefront.svg', caption: 'Our yellow door' },
+  { kind: 'shop', fileName: 'lounge.svg', caption: 'The lounge' },
   {
-    fileName: 'styling-chairs.svg',
-    caption: 'The studio',
-    subject: { kind: 'shop' },
+    kind: 'service',
+    serviceName: 'Cut and finish',
+    fileName: 'scissors-and-comb.svg',
+    caption: 'Tools of the trade',
+  },
+  {
+    kind: 'service',
+    serviceName: 'Gel manicure',
+    fileName: 'nail-polish.svg',
+    caption: 'This season’s shades',
+  },
+  {
+    kind: 'work',
+    staffName: 'Maya',
+    fileName: 'balayage.svg',
+    caption: 'Honey balayage',
+  },
+  {
+    kind: 'work',
+    staffName: 'Imani',
+    fileName: 'braid.svg',
+    caption: 'A classic three-strand braid',
+  },
+  {
+    kind: 'work',
+    staffName: 'Theo',
+    fileName: 'skin-fade.svg',
+    caption: 'Mid skin fade',
   },
 ];
 
@@ -56,10 +78,11 @@ export async function insertPhotos(
   salon: Salon,
   artworks: RenderedArtwork[],
 ): Promise<void> {
-  for (const { subject, caption, image } of artworks) {
+  for (const artwork of artworks) {
+    const { kind, caption, image } = artwork;
     await insertPhoto(database, salon.shop.id, {
-      kind: subject.kind,
-      targetId: getTargetId(salon, subject),
+      kind,
+      targetId: getTargetId(salon, artwork),
       objectKey: await writePhotoFiles(photoStorage, image),
       width: image.width,
       height: image.height,
@@ -71,14 +94,14 @@ export async function insertPhotos(
 
 function getTargetId(
   { services, team }: Salon,
-  subject: Subject,
+  target: PhotoTarget,
 ): string | null {
-  switch (subject.kind) {
+  switch (target.kind) {
     case 'shop':
       return null;
     case 'service':
-      return getByName(services, subject.serviceName).id;
+      return getByName(services, target.serviceName).id;
     case 'work':
-      return getByName(team, subject.staffName).staffId;
+      return getByName(team, target.staffName).staffId;
   }
 }

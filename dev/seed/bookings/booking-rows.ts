@@ -4,7 +4,7 @@ import type {
   bookingEvents,
   bookings,
 } from '@dayline/server/models/tables/bookings';
-import { faker } from '@faker-js/faker/locale/en';
+import { faker } from '@faker-js/faker/locale/base';
 import { getByName } from '../get-by-name';
 import type { Salon } from '../salon';
 import type { BookingPlan } from './booking-plan';
@@ -80,7 +80,7 @@ function createRecord(
       endAt: toTimestamp(startMs + service.durationMin * MS_PER_MINUTE),
       partySize: PARTY_SIZE,
       currency: salon.shop.currency,
-      note: plan.note,
+      note: plan.note ?? '',
       status: lastEvent.toStatus,
       statusReason: plan.reason,
       source: plan.source,

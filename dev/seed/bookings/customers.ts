@@ -1,13 +1,13 @@
 import { MS_PER_DAY } from '@dayline/core';
-import { faker } from '@faker-js/faker/locale/en';
+import { faker } from '@faker-js/faker/locale/base';
 import type { BookingPlan } from './booking-plan';
+import { generateUnusedName } from './customer-names';
 
 const MIN_RETURN_INTERVAL_MS = 21 * MS_PER_DAY;
 const RETURN_PROBABILITY = 0.9;
-const BARBER_SERVICE_NAMES = ['Skin fade', 'Cut and beard'];
 
 /** Portland's two first. In each, 555-0100 to 555-0199 are reserved for fiction. */
-const AREA_CODES = [503, 971, 360, 541, 564, 458, 206, 425];
+const AREA_CODES = [503, 971, 360, 541, 564];
 
 /** Without 555-0100, which is the shop's. */
 const PHONES = AREA_CODES.flatMap((areaCode) =>
@@ -47,7 +47,8 @@ export function createCustomerPicker(
       customer.startsMs.push(startMs);
       return customer.name;
     }
-    const name = generateName(service.name);
+    const usedNames = customers.map((customer) => customer.name);
+    const name = generateUnusedName(service.name, usedNames);
     customers.push({ name, serviceId: service.id, startsMs: [startMs] });
     return name;
   };
@@ -71,9 +72,4 @@ function isDue(customer: CustomerVisits, visit: Visit): boolean {
       (startMs) => Math.abs(visit.startMs - startMs) >= MIN_RETURN_INTERVAL_MS,
     )
   );
-}
-
-function generateName(serviceName: string): string {
-  const sex = BARBER_SERVICE_NAMES.includes(serviceName) ? 'male' : 'female';
-  return `${faker.person.firstName(sex)} ${faker.person.lastName()}`;
 }

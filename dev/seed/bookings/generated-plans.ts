@@ -1,12 +1,13 @@
 /** Fills every day but today with random bookings, each in a slot that core's rule offers. */
 import {
   addDays,
+  getWeekday,
   listDates,
   listSlots,
   type ScheduledBooking,
   type Service,
 } from '@dayline/core';
-import { faker } from '@faker-js/faker/locale/en';
+import { faker } from '@faker-js/faker/locale/base';
 import type { Salon, TeamMember } from '../salon';
 import {
   BOOKING_SETTINGS,
@@ -25,6 +26,7 @@ type Appointment = Pick<
 type Scenario = Pick<BookingPlan, 'source' | 'outcome' | 'reason'>;
 
 const DAILY_APPOINTMENTS_PER_STAFF = { min: 2, max: 3 };
+const SATURDAY = 6;
 const NOTE_PROBABILITY = 0.12;
 
 const NOTES = [
@@ -107,7 +109,7 @@ function generateAppointments(
   const scripted = scriptedPlans.filter((plan) => plan.date === date);
   const generated: Appointment[] = [];
   for (const teamMember of salon.team) {
-    for (const service of pickServices(salon, teamMember)) {
+    for (const service of pickServices(salon, teamMember, date)) {
       const request = { service, teamMember, date };
       const starts = listFreeStarts(salon, request, [
         ...scripted,
@@ -121,11 +123,19 @@ function generateAppointments(
   return generated;
 }
 
-function pickServices({ services }: Salon, { staffId }: TeamMember): Service[] {
-  const ownServices = services.filter(
-    (service) => service.active && service.staffIds.includes(staffId),
+function pickServices(
+  { services }: Salon,
+  { staffId }: TeamMember,
+  date: string,
+): Service[] {
+  const isClassDay = getWeekday(date) === SATURDAY;
+  const offeredServices = services
+    .filter((service) => service.active && service.staffIds.includes(staffId))
+    .filter((service) => service.capacity === 1 || isClassDay);
+  return faker.helpers.multiple(
+    () => faker.helpers.arrayElement(offeredServices),
+    { count: DAILY_APPOINTMENTS_PER_STAFF },
   );
-  return faker.helpers.arrayElements(ownServices, DAILY_APPOINTMENTS_PER_STAFF);
 }
 
 function listFreeStarts(

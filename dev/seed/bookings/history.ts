@@ -7,7 +7,7 @@ import {
   toWallClock,
   type BookingEvent,
 } from '@dayline/core';
-import { faker } from '@faker-js/faker/locale/en';
+import { faker } from '@faker-js/faker/locale/base';
 import type { Salon } from '../salon';
 import { addOpenDays, parseTime } from '../schedule';
 import type { BookingPlan } from './booking-plan';

@@ -4,30 +4,40 @@ import {
   bookingEvents,
   bookings,
 } from '@dayline/server/models/tables/bookings';
+import { sql, type Table } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Salon } from '../salon';
 import { generateBookingRows } from './booking-rows';
-
-/** Keeps a statement under PostgreSQL's limit of 65,535 parameters. */
-const BATCH_SIZE = 500;
 
 export async function insertBookings(
   database: Database,
   salon: Salon,
 ): Promise<void> {
   const { userRows, bookingRows, eventRows } = generateBookingRows(salon);
-  await database.insert(users).values(userRows);
-  for (const batch of splitIntoBatches(bookingRows)) {
-    await database.insert(bookings).values(batch);
-  }
-  for (const batch of splitIntoBatches(eventRows)) {
-    await database.insert(bookingEvents).values(batch);
-  }
+  await insertRows(database, users, userRows);
+  await insertRows(database, bookings, bookingRows);
+  await insertRows(database, bookingEvents, eventRows);
 }
 
-function splitIntoBatches<Row>(rows: Row[]): Row[][] {
-  const batches: Row[][] = [];
-  for (let start = 0; start < rows.length; start += BATCH_SIZE) {
-    batches.push(rows.slice(start, start + BATCH_SIZE));
-  }
-  return batches;
+/**
+ * Sends `rows` as one JSON parameter, since Drizzle's `values` takes about a
+ * second to bind this many. A field that only some rows have is null in the rest.
+ */
+async function insertRows(
+  database: Database,
+  table: Table,
+  rows: object[],
+): Promise<void> {
+  const records = rows.map((row) =>
+    Object.fromEntries(
+      Object.entries(row).map(([key, value]) => [toSnakeCase(key), value]),
+    ),
+  );
+  const columnNames = [...new Set(records.flatMap(Object.keys))];
+  const columns = sql.join(columnNames.map(sql.identifier), sql`, `);
+  await database.execute(sql`
+    insert into ${table} (${columns})
+    select ${columns}
+    from json_populate_recordset(null::${table}, ${JSON.stringify(records)})
+  `);
 }

@@ -1,0 +1,125 @@
+import {
+  BOOKING_STATUSES,
+  evaluateSetup,
+  isSetupComplete,
+} from '@dayline/core';
+import { users } from '@dayline/server/models/tables/accounts';
+import { beforeAll, expect, it } from 'vitest';
+import { TEST_LOGINS } from '../test-logins';
+import { loadSeededSalon, withEmptyDatabase } from '../test/seeded-salon';
+import { seedDatabase } from './seed-database';
+
+const FRIDAY_MORNING = '2027-01-08T10:42:00-08:00';
+
+let salon;
+
+beforeAll(async () => {
+  salon = await loadSeededSalon({ now: FRIDAY_MORNING });
+});
+
+function listTodayBookings() {
+  return salon.bookings.filter((booking) => booking.date === salon.today);
+}
+
+it('publishes the shop in Los Angeles time by default', () => {
+  expect(salon.shop).toMatchObject({
+    status: 'published',
+    timezone: 'America/Los_Angeles',
+  });
+});
+
+it('completes every setup step', () => {
+  const shopPhotos = salon.photos.filter((photo) => photo.kind === 'shop');
+
+  const setup = evaluateSetup({ ...salon, shopPhotoCount: shopPhotos.length });
+
+  expect(setup).toSatisfy(isSetupComplete);
+});
+
+it('gives each test login but newOwner the role that it is named for', () => {
+  const emailByRole = Object.fromEntries(
+    salon.members.map(({ role, email }) => [role, email]),
+  );
+
+  expect(emailByRole).toEqual({
+    owner: TEST_LOGINS.owner,
+    manager: TEST_LOGINS.manager,
+    staff: TEST_LOGINS.staff,
+  });
+});
+
+it('writes a file for each photo', () => {
+  const objectKeys = salon.photos.map((photo) => photo.objectKey);
+
+  expect(salon.photoFiles).toEqual(expect.arrayContaining(objectKeys));
+});
+
+it('starts the history six months ago', () => {
+  expect(salon.bookings[0].date).toBe('2026-07-09');
+});
+
+it('ends the bookings in two weeks', () => {
+  expect(salon.bookings.at(-1).date).toBe('2027-01-22');
+});
+
+it('has every status from today on', () => {
+  const statuses = salon.bookings
+    .filter((booking) => booking.date >= salon.today)
+    .map((booking) => booking.status);
+
+  expect(new Set(statuses)).toEqual(new Set(BOOKING_STATUSES));
+});
+
+it.each([
+  ['Ava Chen', 'completed'],
+  ['Eli Brooks', 'no_show'],
+  ['Omar Haddad', 'confirmed'],
+  ['Nora Whitfield', 'confirmed'],
+  ['Leo Park', 'pending'],
+  ['Kit Lowe', 'cancelled_by_customer'],
+])('has %s as %s at 10:42', (customerName, status) => {
+  const booking = listTodayBookings().find(
+    (candidate) => candidate.customerName === customerName,
+  );
+
+  expect(booking.status).toBe(status);
+});
+
+it("books 4 seats in today's class", () => {
+  const attendees = listTodayBookings().filter(
+    (booking) => booking.serviceName === 'Braiding class',
+  );
+
+  expect(attendees).toHaveLength(4);
+});
+
+it('has over three bookings per customer', () => {
+  const customerIds = new Set(
+    salon.bookings.map((booking) => booking.customerId),
+  );
+
+  expect(salon.bookings.length / customerIds.size).toBeGreaterThan(3);
+});
+
+it('stores the same bookings for the same clock', async () => {
+  const describeBooking = ({ startAt, customerName, serviceName, updatedAt }) =>
+    `${startAt} ${customerName} ${serviceName} ${updatedAt}`;
+
+  const secondSalon = await loadSeededSalon({ now: FRIDAY_MORNING });
+
+  expect(secondSalon.bookings.map(describeBooking)).toEqual(
+    salon.bookings.map(describeBooking),
+  );
+});
+
+it('stores no row when its last step fails', () =>
+  withEmptyDatabase(FRIDAY_MORNING, async (dependencies) => {
+    const photoStorage = {
+      writeObject: () => Promise.reject(new Error('disk full')),
+    };
+
+    const seeding = seedDatabase({ ...dependencies, photoStorage });
+
+    await expect(seeding).rejects.toThrow('disk full');
+    expect(await dependencies.database.$count(users)).toBe(0);
+  }));

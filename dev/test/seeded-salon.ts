@@ -1,0 +1,91 @@
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { toWallClock } from '@dayline/core';
+import { createDependencies } from '@dayline/server/dependencies';
+import { closeDatabase } from '@dayline/server/models/database';
+import { selectPhotos } from '@dayline/server/models/photos';
+import { selectServices } from '@dayline/server/models/services';
+import { selectShopCalendar } from '@dayline/server/models/shop-calendar';
+import { users } from '@dayline/server/models/tables/accounts';
+import {
+  bookingEvents,
+  bookings,
+} from '@dayline/server/models/tables/bookings';
+import { memberships } from '@dayline/server/models/tables/memberships';
+import { shops } from '@dayline/server/models/tables/shops';
+import { readSettings } from '@dayline/server/settings';
+import { REQUIRED_ENVIRONMENT } from '@dayline/server/test/environment';
+import { createTestDatabase } from '@dayline/server/test/test-database';
+import { eq } from 'drizzle-orm';
+import { pino } from 'pino';
+import { seedDatabase } from '../seed/seed-database';
+
+/** Runs `work` on an empty database whose clock reads `now`, then drops the database. */
+export async function withEmptyDatabase(now, work) {
+  const testDatabase = await createTestDatabase();
+  const settings = readSettings({
+    ...REQUIRED_ENVIRONMENT,
+    DATABASE_URL: testDatabase.url,
+    PHOTO_DIRECTORY: await mkdtemp(join(tmpdir(), 'dayline-photos-')),
+  });
+  const dependencies = await createDependencies(
+    settings,
+    pino({ level: 'error' }),
+  );
+  try {
+    return await work({
+      ...dependencies,
+      clock: { getNowMs: () => Date.parse(now) },
+    });
+  } finally {
+    await closeDatabase(dependencies.database);
+    await testDatabase.drop();
+    await rm(settings.photoDirectory, { recursive: true });
+  }
+}
+
+/** Seeds a temporary database at `now` and returns what it stored. */
+export function loadSeededSalon({ now, timezone }) {
+  return withEmptyDatabase(now, async (dependencies) => {
+    await seedDatabase(dependencies, timezone);
+    return readSalon(dependencies);
+  });
+}
+
+async function readSalon({ database, settings, clock }) {
+  const [shop] = await database.select().from(shops);
+  const today = toWallClock(clock.getNowMs(), shop.timezone).date;
+  const calendar = await selectShopCalendar(database, shop.id, '2000-01-01');
+  return {
+    ...calendar,
+    shop,
+    today,
+    timezone: shop.timezone,
+    services: await selectServices(database, shop.id),
+    photos: await selectPhotos(database, shop.id, {}),
+    photoFiles: await readdir(settings.photoDirectory),
+    bookings: await readBookings(database, shop.timezone),
+    members: await database
+      .select({ email: users.email, role: memberships.role })
+      .from(memberships)
+      .innerJoin(users, eq(users.id, memberships.userId)),
+  };
+}
+
+async function readBookings(database, timezone) {
+  const rows = await database
+    .select()
+    .from(bookings)
+    .orderBy(bookings.startAt, bookings.id);
+  const events = await database
+    .select()
+    .from(bookingEvents)
+    .orderBy(bookingEvents.creationOrder);
+  return rows.map((booking) => ({
+    ...booking,
+    startMs: Date.parse(booking.startAt),
+    date: toWallClock(Date.parse(booking.startAt), timezone).date,
+    events: events.filter((event) => event.bookingId === booking.id),
+  }));
+}
