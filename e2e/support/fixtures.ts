@@ -4,8 +4,16 @@ import { NOW, startBackend, type Backend } from './backend';
 /** Those of a phone with a notch and a home bar. */
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
-/** Chromium logs every refused or aborted request, which tests cause on purpose. */
-const FAILED_REQUEST_MESSAGE = 'Failed to load resource';
+const EXPECTED_ERROR_PREFIXES = [
+  // Chromium logs every refused or aborted request, which tests cause on purpose.
+  'Failed to load resource',
+  // The action sheet library listens for Android's back button on every platform.
+  'BackHandler is not supported on web',
+];
+
+function isExpectedError(message: string): boolean {
+  return EXPECTED_ERROR_PREFIXES.some((prefix) => message.startsWith(prefix));
+}
 
 /** Gives each test its own server and a phone-like page, and fails it on a console error. */
 export const test = baseTest.extend<{ backend: Backend }>({
@@ -21,10 +29,7 @@ export const test = baseTest.extend<{ backend: Backend }>({
     const errorMessages: string[] = [];
     page.on('pageerror', (error) => errorMessages.push(error.message));
     page.on('console', (message) => {
-      if (
-        message.type() === 'error' &&
-        !message.text().startsWith(FAILED_REQUEST_MESSAGE)
-      ) {
+      if (message.type() === 'error' && !isExpectedError(message.text())) {
         errorMessages.push(message.text());
       }
     });

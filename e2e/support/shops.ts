@@ -14,7 +14,7 @@ const CROWDED_STARTS = ['11:00', '11:05', '11:10', '11:30'];
 export function createLongName(prefix: string): string {
   return `${prefix} `.padEnd(
     80,
-    'Featherstonehaugh-Wolfeschlegel von Hohenzollern ',
+    'Maria del Carmen Oyelaran Whitfield de la Fuente van der Westhuizen Santos Lima ',
   );
 }
 

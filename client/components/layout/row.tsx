@@ -35,7 +35,9 @@ export function Row({
     <>
       {leading}
       <View style={styles.texts}>
-        <Text weight="medium">{title}</Text>
+        <Text weight="medium" numberOfLines={3}>
+          {title}
+        </Text>
         {Boolean(subtitle) && <Text variant="detail">{subtitle}</Text>}
       </View>
       {Boolean(value) && (

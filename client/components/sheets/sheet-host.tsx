@@ -1,5 +1,11 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { SheetContext } from '@/hooks/use-sheet';
 
 interface OpenSheet {
@@ -30,7 +36,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   }
 
   useEffect(() => {
-    if (!hasSheet) return;
+    if (!hasSheet || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
