@@ -1,0 +1,11 @@
+import { screen } from '@testing-library/react-native';
+import { openShop, openTab, pressControl } from './render-app';
+
+/** Opens Hours from the Shop tab, and waits until it has loaded. */
+export async function openHours(shop, options = {}) {
+  const app = await openShop(shop, options);
+  await openTab('Shop');
+  await pressControl(/^Hours/);
+  await screen.findByText('Days off');
+  return app;
+}
