@@ -1,0 +1,103 @@
+import {
+  getVisibleText,
+  launchApp,
+  openTab,
+  pressControl,
+} from '../support/app';
+import { captureCrowdedScreen, captureScreen } from '../support/capture';
+import { expect, test } from '../support/fixtures';
+import { failRequests, stallRequests } from '../support/network';
+import {
+  createCrowdedShop,
+  createEmptyShop,
+  createLongName,
+  createSeededShop,
+} from '../support/shops';
+
+const UNSTAFFED_SERVICE = {
+  name: 'Keratin treatment',
+  priceMinor: 21_000,
+  durationMin: 150,
+  capacity: 1,
+  bufferMin: 0,
+  staffIds: [],
+};
+
+async function openServices(page) {
+  await openTab(page, 'Shop');
+  await pressControl(page, /^Services/);
+}
+
+async function openDraftShopServices(page, account) {
+  await launchApp(page, account);
+  await pressControl(page, 'Back');
+  await openServices(page);
+}
+
+test('with services', async ({ page, backend }) => {
+  const account = await createSeededShop(backend);
+  await account.api.createService(account.shopId, UNSTAFFED_SERVICE);
+  await launchApp(page, account);
+  await openServices(page);
+  await expect(getVisibleText(page, 'Keratin treatment')).toBeVisible();
+  await captureScreen(page, 'services', 'default');
+
+  await pressControl(page, 'Offer Fringe trim', 'switch');
+  await getVisibleText(page, 'nobody performs it').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'services', 'inactive-and-unstaffed');
+
+  await failRequests(page, 'PATCH', /services/);
+  await pressControl(page, 'Offer Balayage', 'switch');
+  await expect(getVisibleText(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'services', 'save-failed');
+});
+
+test('offline', async ({ page, backend }) => {
+  await launchApp(page, await createSeededShop(backend));
+  await openServices(page);
+  await expect(page.getByRole('switch').first()).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(getVisibleText(page, "You're offline.")).toBeVisible();
+  await captureScreen(page, 'services', 'offline');
+});
+
+test('empty', async ({ page, backend }) => {
+  await openDraftShopServices(page, await createEmptyShop(backend));
+  await expect(getVisibleText(page, 'No services yet')).toBeVisible();
+  await captureScreen(page, 'services', 'empty');
+});
+
+test('loading', async ({ page, backend }) => {
+  await stallRequests(page, 'GET', /services/);
+  await openDraftShopServices(page, await createEmptyShop(backend));
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'services', 'loading');
+
+  await pressControl(page, 'New service');
+  await expect(getVisibleText(page, 'New service')).toBeVisible();
+  await captureScreen(page, 'service-editor', 'loading');
+});
+
+test('load failed', async ({ page, backend }) => {
+  await failRequests(page, 'GET', /services/);
+  await openDraftShopServices(page, await createEmptyShop(backend));
+  await expect(getVisibleText(page, "Couldn't load your")).toBeVisible();
+  await captureScreen(page, 'services', 'load-failed');
+
+  await pressControl(page, 'New service');
+  await expect(getVisibleText(page, 'New service')).toBeVisible();
+  await expect(getVisibleText(page, "Couldn't load your")).toBeVisible();
+  await captureScreen(page, 'service-editor', 'load-failed');
+});
+
+test('crowded', async ({ page, backend }) => {
+  const account = await createCrowdedShop(backend);
+  await account.api.createService(account.shopId, {
+    ...UNSTAFFED_SERVICE,
+    name: createLongName('Masterclass'),
+    capacity: 50,
+  });
+  await openDraftShopServices(page, account);
+  await expect(getVisibleText(page, 'Masterclass')).toBeVisible();
+  await captureCrowdedScreen(page, 'services');
+});
