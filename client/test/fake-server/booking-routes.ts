@@ -162,6 +162,9 @@ export const bookingRoutes = {
 
   'POST /shops/:id/bookings/:id/reschedule': ({ shop, id, body }) => {
     const booking = getRow(shop.bookings, id);
+    if (!isActiveStatus(booking.status)) {
+      throw new ApiError('invalid_transition', `${booking.status} is final`);
+    }
     const request = {
       serviceId: booking.serviceId,
       staffId: booking.staffId,
