@@ -16,7 +16,8 @@ export const bookingSettingsSchema = z.object({
   shopId: idSchema,
   leadTimeMin: createIntegerSchema(INTEGER_BOUNDS.leadTimeMin),
   advanceDays: createIntegerSchema(INTEGER_BOUNDS.advanceDays),
-  slotStepMin: z.literal(SLOT_STEPS_MIN),
+  // zod-to-openapi documents only the first value of a literal by itself.
+  slotStepMin: z.literal(SLOT_STEPS_MIN).meta({ enum: [...SLOT_STEPS_MIN] }),
   confirmMode: z.enum(CONFIRM_MODES),
   cancelCutoffHours: createIntegerSchema(INTEGER_BOUNDS.cancelCutoffHours),
   notePrompt: z.string().nullable(),
