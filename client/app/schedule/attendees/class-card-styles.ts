@@ -1,0 +1,30 @@
+import { createStyles, radius, spacing } from '@/theme';
+
+export const useStyles = createStyles((colors) => ({
+  card: { gap: spacing.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  lineText: { flex: 1 },
+  seats: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.fill,
+  },
+  seatCounts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  track: {
+    height: 8,
+    overflow: 'hidden',
+    borderRadius: radius.full,
+    backgroundColor: colors.border,
+  },
+  progress: {
+    flex: 1,
+    borderRadius: radius.full,
+    backgroundColor: colors.accent,
+  },
+}));

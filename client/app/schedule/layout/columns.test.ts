@@ -1,0 +1,37 @@
+import { getColumnWidth, listColumnStaff } from './columns';
+
+describe('listColumnStaff', () => {
+  const maya = { id: 'maya', displayName: 'Maya', active: true };
+  const inactiveTheo = { id: 'theo', displayName: 'Theo', active: false };
+  const bookings = [{ staffId: 'theo', staffName: 'Theo' }];
+
+  it('omits an inactive person with no bookings', () => {
+    expect(listColumnStaff([maya, inactiveTheo], [])).toEqual([maya]);
+  });
+
+  it('includes an inactive person with a booking', () => {
+    expect(listColumnStaff([inactiveTheo], bookings)).toEqual([inactiveTheo]);
+  });
+
+  it("takes a deleted person's name from their booking", () => {
+    expect(listColumnStaff([maya], bookings)).toEqual([maya, inactiveTheo]);
+  });
+});
+
+describe('getColumnWidth', () => {
+  const input = { viewportWidth: 336, laneCount: 1 };
+
+  it('divides the viewport among columns that fit', () => {
+    expect(getColumnWidth({ ...input, columnCount: 2 })).toBe(168);
+  });
+
+  it('leaves part of the next column visible when they do not fit', () => {
+    expect(getColumnWidth({ ...input, columnCount: 12 })).toBe(105);
+  });
+
+  it('widens a column for its lanes', () => {
+    expect(getColumnWidth({ ...input, columnCount: 3, laneCount: 3 })).toBe(
+      216,
+    );
+  });
+});

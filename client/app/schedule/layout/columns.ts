@@ -1,0 +1,45 @@
+import type { Booking, StaffMember } from '@dayline/core';
+
+const MIN_COLUMN_WIDTH = 96;
+const MIN_LANE_WIDTH = 72;
+/** The visible part of the first column that does not fit, which shows that there are more. */
+const OVERFLOW_FRACTION = 0.2;
+
+export type ColumnStaff = Pick<StaffMember, 'id' | 'displayName' | 'active'>;
+
+/** Lists the active `staff`, then anyone inactive or deleted who has one of `bookings`. */
+export function listColumnStaff(
+  staff: StaffMember[],
+  bookings: Booking[],
+): ColumnStaff[] {
+  const columnStaff: ColumnStaff[] = staff.filter(({ active }) => active);
+  for (const { staffId, staffName } of bookings) {
+    if (!columnStaff.some(({ id }) => id === staffId)) {
+      columnStaff.push({ id: staffId, displayName: staffName, active: false });
+    }
+  }
+  return columnStaff;
+}
+
+interface ColumnWidthInput {
+  viewportWidth: number;
+  columnCount: number;
+  /** The most blocks that sit side by side in this column. */
+  laneCount: number;
+}
+
+export function getColumnWidth({
+  viewportWidth,
+  columnCount,
+  laneCount,
+}: ColumnWidthInput): number {
+  const maxVisibleCount = viewportWidth / MIN_COLUMN_WIDTH;
+  const visibleCount =
+    columnCount <= maxVisibleCount
+      ? columnCount
+      : Math.floor(maxVisibleCount - OVERFLOW_FRACTION) + OVERFLOW_FRACTION;
+  return Math.max(
+    Math.floor(viewportWidth / visibleCount),
+    laneCount * MIN_LANE_WIDTH,
+  );
+}

@@ -1,0 +1,10 @@
+import { createStyles, GUTTER, spacing } from '@/theme';
+
+export const useStyles = createStyles(() => ({
+  summary: {
+    gap: spacing.sm,
+    paddingHorizontal: GUTTER,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+}));

@@ -1,0 +1,97 @@
+import { isOccupyingStatus, type Booking } from '@dayline/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Touchable } from '@/components/controls/touchable';
+import type { IconName } from '@/components/display/icon';
+import { IconCircle } from '@/components/display/icon-circle';
+import { Text } from '@/components/display/text';
+import { useCurrentShop } from '@/hooks/use-current-shop';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { Tone } from '@/theme';
+import { useIsCompact } from '../use-is-compact';
+import { useStyles } from './stat-tiles-styles';
+
+interface StatTilesProps {
+  bookings: Booking[];
+  onOpenRequests: () => void;
+}
+
+export function StatTiles({
+  bookings,
+  onOpenRequests,
+}: StatTilesProps): ReactNode {
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const { shop, membership } = useCurrentShop();
+  const bookedMinor = bookings
+    .filter(({ status }) => isOccupyingStatus(status))
+    .reduce((sum, { priceMinor }) => sum + priceMinor, 0);
+
+  return (
+    <View style={styles.tiles}>
+      <StatTile
+        icon="inbox"
+        tone="warning"
+        value={String(membership.pendingCount)}
+        label={membership.pendingCount === 1 ? 'Request' : 'Requests'}
+        onPress={onOpenRequests}
+      />
+      <StatTile
+        icon="calendar"
+        tone="blue"
+        value={String(bookings.length)}
+        label={bookings.length === 1 ? 'Booking' : 'Bookings'}
+      />
+      <StatTile
+        icon="trending-up"
+        tone="primary"
+        value={formatter.formatPrice(bookedMinor, shop.currency)}
+        label="Booked"
+      />
+    </View>
+  );
+}
+
+interface StatTileProps {
+  icon: IconName;
+  tone: Tone;
+  value: string;
+  label: string;
+  onPress?: () => void;
+}
+
+function StatTile({
+  icon,
+  tone,
+  value,
+  label,
+  onPress,
+}: StatTileProps): ReactNode {
+  const styles = useStyles();
+  const isCompact = useIsCompact();
+  const tileProps = {
+    accessible: true,
+    'aria-label': `${value} ${label}`,
+    style: [styles.tile, isCompact && styles.compactTile],
+  };
+  const content = (
+    <>
+      {!isCompact && <IconCircle icon={icon} tone={tone} size={30} />}
+      <View style={styles.texts}>
+        <Text variant="row" numberOfLines={1} adjustsFontSizeToFit isDense>
+          {value}
+        </Text>
+        <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit isDense>
+          {label}
+        </Text>
+      </View>
+    </>
+  );
+
+  if (!onPress) return <View {...tileProps}>{content}</View>;
+  return (
+    <Touchable {...tileProps} onPress={onPress}>
+      {content}
+    </Touchable>
+  );
+}

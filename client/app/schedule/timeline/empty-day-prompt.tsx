@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/controls/button';
+import { IconCircle } from '@/components/display/icon-circle';
+import { Text } from '@/components/display/text';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import { useIsCompact } from '../use-is-compact';
+import { useStyles } from './empty-day-prompt-styles';
+
+export function EmptyDayPrompt(): ReactNode {
+  const styles = useStyles();
+  const navigation = useStackNavigation();
+  const isCompact = useIsCompact();
+  return (
+    <View style={styles.prompt}>
+      {!isCompact && <IconCircle icon="calendar" />}
+      <View style={styles.texts}>
+        <Text variant="label" isDense>
+          Nothing booked
+        </Text>
+        <Text variant="caption" isDense>
+          Add a walk-in or a phone booking.
+        </Text>
+      </View>
+      <Button
+        size="small"
+        icon="plus"
+        label="Add"
+        accessibilityLabel="Add a booking"
+        requiresNetwork
+        onPress={() => navigation.navigate('NewBooking')}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { createStyles, GUTTER, spacing } from '@/theme';
+import { AXIS_WIDTH } from './timeline/metrics';
+
+export const useStyles = createStyles((colors) => ({
+  skeleton: {
+    flex: 1,
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: 0,
+  },
+  tiles: { flexDirection: 'row', gap: spacing.sm },
+  column: { flex: 1, gap: spacing.md },
+  timeline: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+    marginHorizontal: -GUTTER,
+    padding: spacing.sm,
+    paddingLeft: AXIS_WIDTH,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));
