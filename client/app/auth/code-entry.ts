@@ -7,15 +7,13 @@ export function isCodeComplete(code: string): boolean {
 }
 
 /**
- * Returns the code after the input's text changed to `text`. Digits typed or
- * pasted after a complete code start a new one, so a wrong code needs no erasing.
+ * Returns the code after the input's text changed to `text`. Digits that do not
+ * fit after `currentCode` replace it, so a wrong code needs no erasing.
  */
 export function getNextCode(currentCode: string, text: string): string {
   const digits = extractDigits(text);
-  const isAppended =
-    isCodeComplete(currentCode) &&
-    digits.length > digitCount &&
-    digits.startsWith(currentCode);
-  const enteredDigits = isAppended ? digits.slice(digitCount) : digits;
-  return enteredDigits.slice(0, digitCount);
+  const isOverflowing =
+    digits.length > digitCount && digits.startsWith(currentCode);
+  const startIndex = isOverflowing ? currentCode.length : 0;
+  return digits.slice(startIndex, startIndex + digitCount);
 }

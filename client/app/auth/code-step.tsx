@@ -64,7 +64,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
             We sent a {SIGN_IN_CODE.digitCount}-digit code to
           </Text>
           <View style={styles.recipient}>
-            <Text variant="row" style={styles.email}>
+            <Text variant="row" isDense style={styles.email}>
               {email}
             </Text>
             <Button
@@ -88,7 +88,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
         <Button
           label="Sign in"
           requiresNetwork
-          isDisabled={!isCodeComplete(code)}
+          isDisabled={!isCodeComplete(code) || errorMessage !== null}
           isLoading={signIn.isSaving}
           onPress={() => submitCode(code)}
         />

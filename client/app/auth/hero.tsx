@@ -1,14 +1,29 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/display/text';
 import { useColors } from '@/theme';
 import { useStyles } from './hero-styles';
 import { Logo } from './logo';
 
+/** In a shorter window the tagline would push the form out of view. */
+const MIN_WINDOW_HEIGHT_FOR_TAGLINE = 700;
+
 export function Hero(): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const { height, fontScale } = useWindowDimensions();
+
+  if (height / fontScale < MIN_WINDOW_HEIGHT_FOR_TAGLINE) {
+    return (
+      <LinearGradient colors={colors.brandGradient} style={styles.compactHero}>
+        <Logo size={48} />
+        <Text variant="display" color={colors.onBrand} isDense>
+          Dayline
+        </Text>
+      </LinearGradient>
+    );
+  }
   return (
     <LinearGradient colors={colors.brandGradient} style={styles.hero}>
       <Logo size={60} />

@@ -10,6 +10,6 @@ export const useStyles = createStyles(() => ({
     // The Change button is taller than the line of text that it sits in.
     marginVertical: -10,
   },
-  email: { flexShrink: 1, paddingVertical: 10 },
+  email: { flexShrink: 1, minWidth: 0, paddingVertical: 10 },
   countdown: { justifyContent: 'center', minHeight: TOUCH_TARGET },
 }));

@@ -17,6 +17,8 @@ const FALLBACK_REGION: Region = {
   currency: 'USD',
 };
 
+const UTC_ALIASES = ['UTC', 'Etc/UTC', 'GMT', 'Etc/GMT'];
+
 /** For countries whose capital is no main city of any timezone record. */
 const MAIN_TIMEZONE_BY_COUNTRY: Record<string, string> = {
   BR: 'America/Sao_Paulo',
@@ -31,15 +33,10 @@ export function getDeviceRegion(locale: DeviceLocale): Region {
     findCountry(locale.countryCode) ?? findCountry(timezoneRecord?.countryCode);
   const countryCode = country?.iso2 ?? FALLBACK_REGION.countryCode;
   const suggestion = suggestRegion(countryCode, FALLBACK_REGION);
-  // An older phone may know only the alias: Europe/Kiev, but not Europe/Kyiv.
-  const timezones = [timezoneRecord?.name ?? locale.timezone, locale.timezone];
   return {
     countryCode,
-    timezone: timezones.find(isValidTimezone) ?? suggestion.timezone,
-    currency:
-      locale.currency !== null && isValidCurrency(locale.currency)
-        ? locale.currency
-        : suggestion.currency,
+    timezone: findDeviceTimezone(locale) ?? suggestion.timezone,
+    currency: findDeviceCurrency(locale) ?? suggestion.currency,
   };
 }
 
@@ -58,6 +55,20 @@ export function suggestRegion(
       mainTimezone && !isTimezoneInCountry ? mainTimezone : current.timezone,
     currency: country?.currency.find(isValidCurrency) ?? current.currency,
   };
+}
+
+function findDeviceTimezone({ timezone }: DeviceLocale): string | undefined {
+  if (UTC_ALIASES.includes(timezone)) return 'UTC';
+  const record = findTimezoneRecord(timezone);
+  // An older phone may know only the alias: Europe/Kiev, but not Europe/Kyiv.
+  return record && [record.name, timezone].find(isValidTimezone);
+}
+
+/** Refuses a code that no country uses, such as the XXX of a locale without a country. */
+function findDeviceCurrency(locale: DeviceLocale): string | undefined {
+  return listCountries()
+    .flatMap(({ currency }) => currency)
+    .find((code) => code === locale.currency && isValidCurrency(code));
 }
 
 function findCountry(

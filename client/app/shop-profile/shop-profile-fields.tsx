@@ -24,7 +24,7 @@ export function ShopProfileFields({
         autoCapitalize="words"
         autoComplete="organization"
         autoCorrect={false}
-        enterKeyHint="next"
+        enterKeyHint="done"
       />
       <FormField control={control} name="category" label="Category">
         {({ value, onChange }) => (
@@ -41,14 +41,7 @@ export function ShopProfileFields({
           </View>
         )}
       </FormField>
-      <TextField
-        control={control}
-        name="description"
-        label="Description"
-        placeholder="What you do, and what makes it special"
-        isOptional
-        multiline
-      />
+      <RegionFields onSelectCountry={onSelectCountry} />
       <TextField
         control={control}
         name="addressText"
@@ -66,7 +59,14 @@ export function ShopProfileFields({
         inputMode="tel"
         autoComplete="tel"
       />
-      <RegionFields onSelectCountry={onSelectCountry} />
+      <TextField
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="What you do, and what makes it special"
+        isOptional
+        multiline
+      />
     </>
   );
 }

@@ -1,8 +1,6 @@
 import {
   getShopRanges,
   listWeekdays,
-  MINUTES_PER_DAY,
-  MINUTES_PER_HOUR,
   type Formatter,
   type Schedule,
   type WallClock,
@@ -23,12 +21,12 @@ export function describeOpenStatus(
   const range = ranges.find(({ closeMin }) => now.minuteOfDay < closeMin);
   if (!range) return 'Closed now';
   if (now.minuteOfDay < range.openMin)
-    return `Opens at ${formatShortTime(range.openMin, formatter)}`;
+    return `Opens at ${formatter.formatShortTime(range.openMin)}`;
   const adjacentRange = ranges.find(
     ({ openMin }) => openMin === range.closeMin,
   );
   const { closeMin } = adjacentRange ?? range;
-  return `Open until ${formatShortTime(closeMin, formatter)}`;
+  return `Open until ${formatter.formatShortTime(closeMin)}`;
 }
 
 /** "Every day", "Mon to Sat" or "Mon to Wed, Fri" */
@@ -58,11 +56,4 @@ export function describeOpenWeekdays(
         : `${names[0]} to ${names.at(-1)}`,
     )
     .join(', ');
-}
-
-function formatShortTime(minuteOfDay: number, formatter: Formatter): string {
-  if (minuteOfDay === MINUTES_PER_DAY) return 'midnight';
-  return minuteOfDay % MINUTES_PER_HOUR === 0
-    ? formatter.formatHour(minuteOfDay / MINUTES_PER_HOUR)
-    : formatter.formatMinuteOfDay(minuteOfDay);
 }

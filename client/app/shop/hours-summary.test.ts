@@ -1,0 +1,88 @@
+import { Formatter } from '@dayline/core';
+import { describeOpenStatus, describeOpenWeekdays } from './hours-summary';
+
+const MONDAY = '2027-06-07';
+const timezone = 'America/New_York';
+const formatter = new Formatter({
+  locale: 'en-US',
+  uses24HourClock: false,
+  timezone,
+});
+
+function createRange(openHour, closeHour, fields = {}) {
+  return {
+    staffId: null,
+    weekday: 1,
+    openMin: openHour * 60,
+    closeMin: closeHour * 60,
+    ...fields,
+  };
+}
+
+function describeMondayAt(hour, hours, daysOff = []) {
+  const now = { date: MONDAY, minuteOfDay: hour * 60 };
+  // Intl may put a narrow no-break space before AM and PM.
+  return describeOpenStatus(
+    { timezone, hours, daysOff },
+    now,
+    formatter,
+  ).replace(/\s/g, ' ');
+}
+
+describe('describeOpenStatus', () => {
+  it.each([
+    [8, 'Opens at 9:30 AM'],
+    [9.5, 'Open until 1 PM'],
+    [13, 'Opens at 2 PM'],
+    [17, 'Open until 6 PM'],
+    [18, 'Closed now'],
+  ])('at hour %d of a day with a break reads "%s"', (hour, expected) => {
+    const hours = [createRange(9.5, 13), createRange(14, 18)];
+
+    expect(describeMondayAt(hour, hours)).toBe(expected);
+  });
+
+  it('reads two adjacent ranges as one', () => {
+    const hours = [createRange(9, 13), createRange(13, 18)];
+
+    expect(describeMondayAt(10, hours)).toBe('Open until 6 PM');
+  });
+
+  it('names midnight', () => {
+    expect(describeMondayAt(10, [createRange(9, 24)])).toBe(
+      'Open until midnight',
+    );
+  });
+
+  it('is closed on a day off', () => {
+    const dayOff = { staffId: null, startDate: MONDAY, endDate: MONDAY };
+
+    expect(describeMondayAt(10, [createRange(9, 18)], [dayOff])).toBe(
+      'Closed today',
+    );
+  });
+
+  it('is not set when only a staff member has hours', () => {
+    const hours = [createRange(9, 18, { staffId: 'maya' })];
+
+    expect(describeMondayAt(10, hours)).toBe('Not set');
+  });
+});
+
+describe('describeOpenWeekdays', () => {
+  it.each([
+    [[0, 1, 2, 3, 4, 5, 6], 0, 'Every day'],
+    [[1, 2, 3, 4, 5, 6], 0, 'Mon to Sat'],
+    [[1, 2, 3, 5], 0, 'Mon to Wed, Fri'],
+    [[0, 6], 1, 'Sat, Sun'],
+  ])(
+    'words weekdays %j with firstWeekday %d as "%s"',
+    (weekdays, firstWeekday, expected) => {
+      const hours = weekdays.map((weekday) => createRange(9, 18, { weekday }));
+
+      expect(describeOpenWeekdays(hours, firstWeekday, formatter)).toBe(
+        expected,
+      );
+    },
+  );
+});

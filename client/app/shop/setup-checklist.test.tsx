@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+import { FakeServer } from '@/test/fake-server/fake-server';
+import { openShop, openTab, pressControl, setOnline } from '@/test/render-app';
+
+function createCompleteDraft() {
+  const shop = new FakeServer().addShop({ status: 'draft' });
+  shop.addService({ durationMin: 45 });
+  shop.addHours({ weekdays: [1, 2, 3, 4, 5, 6] });
+  shop.addPhoto();
+  return shop;
+}
+
+it('summarizes each step that is done', async () => {
+  await openShop(createCompleteDraft());
+
+  expect(await screen.findByText('Beauty · 18 Alder Street')).toBeOnTheScreen();
+  expect(screen.getByText('Cut and finish · 45 min · $55')).toBeOnTheScreen();
+  expect(screen.getByText('Mon to Sat')).toBeOnTheScreen();
+  expect(screen.getByText('1 photo')).toBeOnTheScreen();
+});
+
+it('names the steps that remain', async () => {
+  await openShop(new FakeServer().addShop({ status: 'draft' }));
+
+  expect(
+    await screen.findByText(/^Add a service, your hours and a photo/),
+  ).toBeOnTheScreen();
+});
+
+it('opens Services when the only service is turned off', async () => {
+  const shop = createCompleteDraft();
+  shop.services[0].active = false;
+  await openShop(shop);
+
+  await pressControl(/Turn on one of your services/);
+
+  expect(
+    await screen.findByRole('heading', { name: 'Services' }),
+  ).toBeOnTheScreen();
+});
+
+it('goes to Today after publishing, also when opened from the Shop tab', async () => {
+  await openShop(createCompleteDraft());
+  await pressControl('Back');
+  await openTab('Shop');
+  await pressControl(/Finish setting up/);
+
+  await pressControl('Publish');
+
+  expect(await screen.findByText('Your shop is published')).toBeOnTheScreen();
+  expect(screen.getByTestId('tab-Today')).toBeSelected();
+});
+
+it('shows the step that someone else undid when Publish is refused', async () => {
+  const shop = createCompleteDraft();
+  await openShop(shop);
+  await screen.findByText('Ready to publish');
+  shop.photos = [];
+
+  await pressControl('Publish');
+
+  expect(await screen.findByText('One step to go')).toBeOnTheScreen();
+});
+
+it('disables Publish while offline', async () => {
+  const { device } = await openShop(createCompleteDraft());
+  await screen.findByText('Ready to publish');
+
+  await setOnline(device, false);
+
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});
