@@ -39,7 +39,11 @@ export async function openDatabase(
     logger.warn({ reason: error.message }, 'database connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return drizzle({ client: pool, casing: 'snake_case' });
+
+  const database = drizzle({ client: pool, casing: 'snake_case' });
+  database.transaction = (work, config) =>
+    withConnection(pool, (connection) => connection.transaction(work, config));
+  return database;
 }
 
 export async function closeDatabase(database: DatabasePool): Promise<void> {
@@ -59,6 +63,22 @@ export function getOnlyRow<Row>([row]: Row[]): Row {
 /** Returns the row of a query that yields at most one. */
 export function getOptionalRow<Row>([row]: Row[]): Row | undefined {
   return row;
+}
+
+/**
+ * Drizzle never returns a pooled connection whose BEGIN fails, so outages would
+ * drain the pool for good. Transactions borrow their connection here instead.
+ */
+async function withConnection<Result>(
+  pool: pg.Pool,
+  work: (connection: Database) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    return await work(drizzle({ client, casing: 'snake_case' }));
+  } finally {
+    client.release();
+  }
 }
 
 async function applyMigrations(databaseUrl: string): Promise<void> {
