@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { Server } from 'node:http';
 import { pino } from 'pino';
 import { createApp } from './app';
 import { createDependencies } from './dependencies';
@@ -17,10 +18,18 @@ async function startServer(): Promise<void> {
   logger.info({ port: settings.port }, 'listening');
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => server.close());
+    process.on(signal, () => drainServer(server));
   }
   await once(server, 'close');
   await closeDatabase(dependencies.database);
+}
+
+function drainServer(server: Server): void {
+  // `close` ends only idle connections, and a proxy can keep one busy forever.
+  server.prependListener('request', (_request, response) => {
+    response.setHeader('Connection', 'close');
+  });
+  server.close();
 }
 
 startServer().catch((error: Error) => {
