@@ -1,5 +1,5 @@
 import { ApiError, PHOTO_LIMITS } from '@dayline/core';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 
 const INPUT_FORMATS = ['jpeg', 'png', 'webp'];
 const THUMBNAIL_EDGE_PX = 512;
@@ -25,12 +25,8 @@ export async function encodeImage(file: Buffer): Promise<EncodedImage> {
 }
 
 async function checkImageHeader(file: Buffer): Promise<void> {
-  // sharp's own pixel limit fails like a damaged file, and reading a header decodes no pixel.
-  const { format, width, height } = await sharp(file, {
-    limitInputPixels: false,
-  })
-    .metadata()
-    .catch(throwInvalidFile);
+  const { format, width, height } =
+    await readHeader(file).catch(throwInvalidFile);
   if (!INPUT_FORMATS.includes(format)) throwInvalidFile();
   if (width * height > PHOTO_LIMITS.maxPixels) {
     throw new ApiError(
@@ -38,6 +34,12 @@ async function checkImageHeader(file: Buffer): Promise<void> {
       `file of ${width}x${height} pixels exceeds the limit of ${PHOTO_LIMITS.maxPixels} pixels`,
     );
   }
+}
+
+/** Async, so that the error that sharp throws at once for an empty file is a rejection too. */
+async function readHeader(file: Buffer): Promise<Metadata> {
+  // sharp's own pixel limit fails like a damaged file, and a header decodes no pixel.
+  return sharp(file, { limitInputPixels: false }).metadata();
 }
 
 /** sharp writes no metadata unless asked to, so EXIF and its GPS position are dropped. */
