@@ -4,17 +4,20 @@ import { getOnlyRow, type Database } from './database';
 import { users } from './tables/accounts';
 
 /** Returns the user with `email`, created at `createdAt` if there was none. */
-export function upsertUser(
+export async function upsertUser(
   database: Database,
   email: string,
   createdAt: string,
 ): Promise<User> {
-  // The update changes nothing, but DO NOTHING would not return the existing row.
-  return database
+  // DO UPDATE would return the row at once, but its row lock can deadlock two shops' transactions.
+  await database
     .insert(users)
     .values({ email, createdAt })
-    .onConflictDoUpdate({ target: users.email, set: { email } })
-    .returning()
+    .onConflictDoNothing();
+  return database
+    .select()
+    .from(users)
+    .where(eq(users.email, email))
     .then(getOnlyRow);
 }
 
