@@ -5,7 +5,7 @@ import {
   userSchema,
 } from '@dayline/core';
 import { defineUserRoute, type Route } from '../http/route';
-import { editUser, listOwnMemberships } from '../services/account';
+import { editUser, listOwnMemberships } from '../services/accounts/account';
 
 export const accountRoutes: Route[] = [
   defineUserRoute({

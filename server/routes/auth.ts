@@ -1,6 +1,10 @@
 import { sendCodeSchema, sessionSchema, verifyCodeSchema } from '@dayline/core';
 import { definePublicRoute, defineUserRoute, type Route } from '../http/route';
-import { sendSignInCode, signOut, verifySignInCode } from '../services/auth';
+import {
+  sendSignInCode,
+  signOut,
+  verifySignInCode,
+} from '../services/accounts/auth';
 
 export const authRoutes: Route[] = [
   definePublicRoute({

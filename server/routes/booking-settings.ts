@@ -6,7 +6,7 @@ import { defineShopRoute, type Route } from '../http/route';
 import {
   editBookingSettings,
   getBookingSettings,
-} from '../services/booking-settings';
+} from '../services/schedule/booking-settings';
 
 export const bookingSettingsRoutes: Route[] = [
   defineShopRoute('staff', {

@@ -10,7 +10,7 @@ import {
   editDayOff,
   listDaysOff,
   removeDayOff,
-} from '../services/days-off';
+} from '../services/schedule/days-off';
 
 export const dayOffRoutes: Route[] = [
   defineShopRoute('staff', {

@@ -4,7 +4,7 @@ import {
   replaceHoursSchema,
 } from '@dayline/core';
 import { defineShopRoute, type Route } from '../http/route';
-import { listHours, replaceHours } from '../services/hours';
+import { listHours, replaceHours } from '../services/schedule/hours';
 
 export const hoursRoutes: Route[] = [
   defineShopRoute('staff', {

@@ -10,7 +10,7 @@ import {
   editService,
   listServices,
   removeService,
-} from '../services/services';
+} from '../services/catalog/services';
 
 export const serviceRoutes: Route[] = [
   defineShopRoute('staff', {

@@ -5,8 +5,8 @@ import {
   updateShopSchema,
 } from '@dayline/core';
 import { defineShopRoute, defineUserRoute, type Route } from '../http/route';
-import { getSetup, publishShop } from '../services/publishing';
-import { createShop, editShop } from '../services/shops';
+import { getSetup, publishShop } from '../services/shops/publishing';
+import { createShop, editShop } from '../services/shops/profile';
 
 export const shopRoutes: Route[] = [
   defineUserRoute({

@@ -10,7 +10,7 @@ import {
   editStaffMember,
   listStaff,
   removeStaffMember,
-} from '../services/staff';
+} from '../services/catalog/staff';
 
 export const staffRoutes: Route[] = [
   defineShopRoute('staff', {

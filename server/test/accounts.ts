@@ -2,9 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { createClient, readBody } from './client';
 import { sentEmails } from './test-server';
 
+export function postCode(email, client = createClient()) {
+  return client.post('/auth/code', { email });
+}
+
 /** Requests a sign-in code for `email` and reads it from the email's subject. */
 export async function requestCode(email) {
-  await readBody(createClient().post('/auth/code', { email }));
+  await readBody(postCode(email));
   return sentEmails.at(-1).subject.match(/\d{6}/)[0];
 }
 

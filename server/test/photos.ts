@@ -1,15 +1,5 @@
-import sharp from 'sharp';
 import { createClient, readBody } from './client';
-
-export function createImage({
-  width = 80,
-  height = 60,
-  background = 'teal',
-} = {}) {
-  return sharp({ create: { width, height, channels: 4, background } });
-}
-
-export const JPEG_FILE = await createImage().jpeg().toBuffer();
+import { JPEG_FILE } from './images';
 
 export function postPhoto(member, fields = {}, file = JPEG_FILE) {
   return member

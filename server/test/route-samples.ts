@@ -2,7 +2,8 @@
 import { requestCode } from './accounts';
 import { createBooking } from './bookings';
 import { createClient } from './client';
-import { createPhoto, JPEG_FILE } from './photos';
+import { JPEG_FILE } from './images';
+import { createPhoto } from './photos';
 import {
   createDayOff,
   createService,

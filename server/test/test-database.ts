@@ -28,7 +28,7 @@ function getDatabaseUrl(name: string): string {
 }
 
 /** Connects to `postgres`, since the database that `DATABASE_URL` names may not exist. */
-export async function executeOnServer(statement: string): Promise<void> {
+async function executeOnServer(statement: string): Promise<void> {
   const client = new pg.Client(getDatabaseUrl('postgres'));
   await client.connect().catch((cause: NodeJS.ErrnoException) => {
     throw new Error(

@@ -4,7 +4,6 @@ export const TIMEZONE = 'America/New_York';
 export const YESTERDAY = '2030-06-02';
 export const TODAY = '2030-06-03';
 export const TOMORROW = '2030-06-04';
-export const TOMORROW_WEEKDAY = 2;
 
 /** Converts a wall-clock time of the test shops, such as "10:00", to a timestamp. */
 export function toInstant(time, date = TOMORROW) {

@@ -6,28 +6,36 @@ import {
   type StaffMember,
   type UpdateStaffMemberRequest,
 } from '@dayline/core';
-import { deleteDaysOffByStaff } from '../models/days-off';
-import { replaceHoursRanges } from '../models/hours';
+import { deleteDaysOffByStaff } from '../../models/days-off';
+import { replaceHoursRanges } from '../../models/hours';
 import {
   deleteMembership,
   findMembershipByStaff,
   updateMembership,
-} from '../models/memberships';
-import { deletePhotos, selectPhotos, unlinkWorkPhotos } from '../models/photos';
+} from '../../models/memberships';
+import {
+  deletePhotos,
+  selectPhotos,
+  unlinkWorkPhotos,
+} from '../../models/photos';
 import {
   findStaffMemberByClientId,
   insertStaffMember,
   selectStaff,
   softDeleteStaffMember,
   updateStaffMember,
-} from '../models/staff';
-import { requireRole, requireStaffAccess } from './access';
-import { requireNoUpcomingBookings } from './bookings/upcoming';
-import type { ShopContext } from './context';
-import { requirePhoto, requireServiceIds, requireStaffMember } from './lookups';
-import { deletePhotoFiles } from './photos/files';
-import { Creation } from './results';
-import { withShopLock } from './shop-lock';
+} from '../../models/staff';
+import { requireRole, requireStaffAccess } from '../access';
+import { requireNoUpcomingBookings } from '../bookings/upcoming';
+import type { ShopContext } from '../context';
+import {
+  requirePhoto,
+  requireServiceIds,
+  requireStaffMember,
+} from '../lookups';
+import { deletePhotoFiles } from '../photos/files';
+import { Creation } from '../results';
+import { withShopLock } from '../shop-lock';
 
 export async function listStaff({
   database,

@@ -8,17 +8,17 @@ import {
   type Session,
   type VerifyCodeRequest,
 } from '@dayline/core';
-import { renderSignInCodeEmail } from '../emails/sign-in-code';
-import { deleteSession, insertSession } from '../models/sessions';
+import { renderSignInCodeEmail } from '../../emails/sign-in-code';
+import { deleteSession, insertSession } from '../../models/sessions';
 import {
   consumeSignInAttempt,
   deleteSignInCode,
   upsertSignInCode,
-} from '../models/sign-in-codes';
-import { upsertUser } from '../models/users';
-import { hashSecret } from './access';
-import type { RequestContext, UserContext } from './context';
-import { withQuotas } from './rate-limit';
+} from '../../models/sign-in-codes';
+import { upsertUser } from '../../models/users';
+import { hashSecret } from '../access';
+import type { RequestContext, UserContext } from '../context';
+import { withQuotas } from '../rate-limit';
 
 const TOKEN_BYTE_COUNT = 32;
 const CODE_LIFETIME_MS = SIGN_IN_CODE.lifetimeMin * MS_PER_MINUTE;

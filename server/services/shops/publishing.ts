@@ -5,13 +5,13 @@ import {
   type Shop,
   type ShopSetup,
 } from '@dayline/core';
-import { selectHoursRanges } from '../models/hours';
-import { countPhotos } from '../models/photos';
-import { selectServices } from '../models/services';
-import { updateShop } from '../models/shops';
-import { selectStaff } from '../models/staff';
-import type { ShopContext } from './context';
-import { withShopLock } from './shop-lock';
+import { selectHoursRanges } from '../../models/hours';
+import { countPhotos } from '../../models/photos';
+import { selectServices } from '../../models/services';
+import { updateShop } from '../../models/shops';
+import { selectStaff } from '../../models/staff';
+import type { ShopContext } from '../context';
+import { withShopLock } from '../shop-lock';
 
 export async function getSetup({
   database,

@@ -4,10 +4,10 @@ import {
   type List,
   type ReplaceHoursRequest,
 } from '@dayline/core';
-import { replaceHoursRanges, selectHoursRanges } from '../models/hours';
-import type { ShopContext } from './context';
-import { requireStaffMember } from './lookups';
-import { withShopLock } from './shop-lock';
+import { replaceHoursRanges, selectHoursRanges } from '../../models/hours';
+import type { ShopContext } from '../context';
+import { requireStaffMember } from '../lookups';
+import { withShopLock } from '../shop-lock';
 
 export async function listHours({
   database,

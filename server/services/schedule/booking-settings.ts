@@ -5,9 +5,9 @@ import type {
 import {
   selectBookingSettings,
   updateBookingSettings,
-} from '../models/booking-settings';
-import type { ShopContext } from './context';
-import { withShopLock } from './shop-lock';
+} from '../../models/booking-settings';
+import type { ShopContext } from '../context';
+import { withShopLock } from '../shop-lock';
 
 export function getBookingSettings({
   database,

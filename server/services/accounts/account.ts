@@ -10,10 +10,10 @@ import {
 import {
   selectPendingCounts,
   type PendingCount,
-} from '../models/bookings/bookings';
-import { selectMembershipsByUser } from '../models/memberships';
-import { updateUser } from '../models/users';
-import type { UserContext } from './context';
+} from '../../models/bookings/bookings';
+import { selectMembershipsByUser } from '../../models/memberships';
+import { updateUser } from '../../models/users';
+import type { UserContext } from '../context';
 
 export function editUser(
   { database, user }: UserContext,

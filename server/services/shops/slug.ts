@@ -1,6 +1,6 @@
 import slugify from 'slugify';
-import type { Database } from '../models/database';
-import { selectSlugsByPrefix } from '../models/shops';
+import type { Database } from '../../models/database';
+import { selectSlugsByPrefix } from '../../models/shops';
 
 const MAX_BASE_LENGTH = 60;
 

@@ -6,20 +6,20 @@ import {
   type Service,
   type UpdateServiceRequest,
 } from '@dayline/core';
-import { deletePhotos, selectPhotos } from '../models/photos';
+import { deletePhotos, selectPhotos } from '../../models/photos';
 import {
   findServiceByClientId,
   insertService,
   selectServices,
   softDeleteService,
   updateService,
-} from '../models/services';
-import { requireNoUpcomingBookings } from './bookings/upcoming';
-import type { ShopContext } from './context';
-import { requireService, requireStaffIds } from './lookups';
-import { deletePhotoFiles } from './photos/files';
-import { Creation } from './results';
-import { withShopLock } from './shop-lock';
+} from '../../models/services';
+import { requireNoUpcomingBookings } from '../bookings/upcoming';
+import type { ShopContext } from '../context';
+import { requireService, requireStaffIds } from '../lookups';
+import { deletePhotoFiles } from '../photos/files';
+import { Creation } from '../results';
+import { withShopLock } from '../shop-lock';
 
 export async function listServices({
   database,

@@ -8,21 +8,21 @@ import {
   type UpdateShopRequest,
   type User,
 } from '@dayline/core';
-import { insertBookingSettings } from '../models/booking-settings';
-import { hasBookings } from '../models/bookings/bookings';
-import { insertMembership } from '../models/memberships';
+import { insertBookingSettings } from '../../models/booking-settings';
+import { hasBookings } from '../../models/bookings/bookings';
+import { insertMembership } from '../../models/memberships';
 import {
   acquireShopCreationLock,
   findShopByClientId,
   insertShop,
   updateShop,
-} from '../models/shops';
-import { insertStaffMember } from '../models/staff';
-import { requireNoUpcomingBookings } from './bookings/upcoming';
-import type { ShopContext, UserContext } from './context';
-import { Creation } from './results';
-import { withShopLock } from './shop-lock';
-import { generateSlug } from './shop-slug';
+} from '../../models/shops';
+import { insertStaffMember } from '../../models/staff';
+import { requireNoUpcomingBookings } from '../bookings/upcoming';
+import type { ShopContext, UserContext } from '../context';
+import { Creation } from '../results';
+import { withShopLock } from '../shop-lock';
+import { generateSlug } from './slug';
 
 export function createShop(
   context: UserContext,

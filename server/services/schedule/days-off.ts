@@ -13,11 +13,11 @@ import {
   insertDayOff,
   selectDaysOff,
   updateDayOff,
-} from '../models/days-off';
-import type { ShopContext } from './context';
-import { requireDayOff, requireStaffMember } from './lookups';
-import { Creation } from './results';
-import { withShopLock } from './shop-lock';
+} from '../../models/days-off';
+import type { ShopContext } from '../context';
+import { requireDayOff, requireStaffMember } from '../lookups';
+import { Creation } from '../results';
+import { withShopLock } from '../shop-lock';
 
 export async function listDaysOff({
   database,

@@ -1,0 +1,82 @@
+import { MAX_JSON_BODY_BYTES } from '@dayline/core';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { signIn } from '../test/accounts';
+import { createClient } from '../test/client';
+import { executeSql, logLines } from '../test/test-server';
+
+describe('a request that reaches no service', () => {
+  it('gets not_found for an unknown path', async () => {
+    const response = await createClient().get('/unknown');
+
+    expect(response).toMatchObject({
+      status: 404,
+      body: { code: 'not_found' },
+    });
+  });
+
+  it.each(['{"email":', '[]', '"text"'])(
+    'gets a field error for the body %s',
+    async (body) => {
+      const response = await createClient()
+        .post('/auth/code')
+        .type('json')
+        .send(body);
+
+      expect(response.body.fieldErrors).toHaveProperty('body');
+    },
+  );
+
+  it('gets a field error for each required field without a body', async () => {
+    const response = await createClient().post('/auth/verify');
+
+    expect(Object.keys(response.body.fieldErrors)).toEqual(['email', 'code']);
+  });
+
+  it('gets invalid_request for a malformed escape in the path', async () => {
+    const response = await createClient().get('/photos/%E0%A4%A');
+
+    expect(response.body.code).toBe('invalid_request');
+  });
+
+  it('gets payload_too_large for a body over 100 KB', async () => {
+    const email = 'x'.repeat(MAX_JSON_BODY_BYTES);
+
+    const response = await createClient().post('/auth/code', { email });
+
+    expect(response.body.code).toBe('payload_too_large');
+  });
+});
+
+describe('a query that fails', () => {
+  const displayName = 'Private Name';
+
+  async function sendFailingRequest(account) {
+    await executeSql(
+      `alter table users add constraint no_name check (display_name = '')`,
+    );
+    onTestFinished(() =>
+      executeSql('alter table users drop constraint no_name'),
+    );
+    return account.patch('/me', { displayName });
+  }
+
+  it('is answered without its details', async () => {
+    const response = await sendFailingRequest(await signIn());
+
+    expect(response.body).toEqual({
+      code: 'internal_error',
+      message: 'Unexpected server error',
+    });
+  });
+
+  it('is logged without its parameters or the token', async () => {
+    const account = await signIn();
+
+    await sendFailingRequest(account);
+
+    const log = logLines.join('');
+    expect(log).toContain('no_name');
+    expect(log).not.toContain(displayName);
+    expect(log).not.toContain(account.token);
+  });
+});

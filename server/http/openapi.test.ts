@@ -1,0 +1,70 @@
+import { describe, expect, it } from 'vitest';
+import { routes } from '../routes';
+import { createOpenApiDocument } from './openapi';
+
+const { openapi, paths } = createOpenApiDocument(routes);
+
+describe('the OpenAPI document', () => {
+  it('describes every route in version 3.1', () => {
+    const operations = Object.values(paths).flatMap(Object.values);
+
+    expect(openapi).toBe('3.1.0');
+    expect(operations).toHaveLength(routes.length);
+  });
+
+  it('lists the path and query parameters', () => {
+    const { parameters } = paths['/shops/{shopId}/slots'].get;
+
+    expect(parameters).toMatchObject([
+      { name: 'shopId', in: 'path', required: true },
+      { name: 'serviceId', in: 'query', required: true },
+      { name: 'from', in: 'query', required: true },
+      { name: 'to', in: 'query', required: true },
+      { name: 'staffId', in: 'query', required: false },
+      { name: 'partySize', in: 'query', required: false },
+      { name: 'excludeBookingId', in: 'query', required: false },
+    ]);
+  });
+
+  it('gives the bounds of a body field', () => {
+    const { content } = paths['/shops/{shopId}/services'].post.requestBody;
+
+    expect(content['application/json'].schema.properties.capacity).toEqual({
+      type: 'integer',
+      minimum: 1,
+      maximum: 50,
+    });
+  });
+
+  it('gives every allowed slot step', () => {
+    const { content } =
+      paths['/shops/{shopId}/booking-settings'].patch.requestBody;
+
+    const { slotStepMin } = content['application/json'].schema.properties;
+    expect(slotStepMin.enum).toEqual([5, 10, 15, 30, 60]);
+  });
+
+  it('describes the file part of an upload', () => {
+    const { content } = paths['/shops/{shopId}/photos'].post.requestBody;
+
+    expect(content['multipart/form-data'].schema.allOf).toMatchObject([
+      { required: ['kind'] },
+      { required: ['file'], properties: { file: { format: 'binary' } } },
+    ]);
+  });
+
+  it.each([
+    ['post', '/shops', ['200', '201', 'default']],
+    ['post', '/auth/code', ['204', 'default']],
+    ['get', '/photos/{id}', ['200', 'default']],
+  ])('lists the statuses of %s %s', (method, path, expectedStatuses) => {
+    expect(Object.keys(paths[path][method].responses)).toEqual(
+      expectedStatuses,
+    );
+  });
+
+  it('asks for a token only where a route needs one', () => {
+    expect(paths['/me'].get.security).toEqual([{ sessionToken: [] }]);
+    expect(paths['/health'].get.security).toEqual([]);
+  });
+});

@@ -1,0 +1,115 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { Agent } from 'node:http';
+import { createServer } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { acquireShopLock } from './models/shops';
+import { createClient } from './test/client';
+import { REQUIRED_ENVIRONMENT } from './test/environment';
+import { createEmptyShop } from './test/shops';
+import { dependencies, executeSql, setClock } from './test/test-server';
+
+const POLL_OPTIONS = { timeout: 30_000 };
+
+async function occupyPort() {
+  const listener = createServer().listen(0);
+  await once(listener, 'listening');
+  return {
+    port: listener.address().port,
+    release: () => once(listener.close(), 'close'),
+  };
+}
+
+function spawnServer(overrides) {
+  const { databaseUrl, photoDirectory } = dependencies.settings;
+  const child = spawn(process.execPath, ['--import', 'tsx', 'index.ts'], {
+    cwd: import.meta.dirname,
+    env: {
+      ...REQUIRED_ENVIRONMENT,
+      DATABASE_URL: databaseUrl,
+      PHOTO_DIRECTORY: photoDirectory,
+      ...overrides,
+    },
+  });
+  onTestFinished(() => child.kill('SIGKILL'));
+  const exitCode = once(child, 'exit').then(([code]) => code);
+  return { child, exitCode };
+}
+
+async function startServerProcess() {
+  const { port, release } = await occupyPort();
+  await release();
+  const { child, exitCode } = spawnServer({ PORT: port });
+  // The first log line says that the server is listening.
+  await once(child.stdout, 'data');
+  return { child, exitCode, url: `http://127.0.0.1:${port}` };
+}
+
+async function isLockAwaited() {
+  const rows = await executeSql(
+    `select from pg_stat_activity
+     where datname = current_database() and wait_event = 'advisory'`,
+  );
+  return rows.length > 0;
+}
+
+describe('the server process', () => {
+  it('exits with a message that names a missing setting', async () => {
+    const { child, exitCode } = spawnServer({ SMTP_URL: undefined });
+
+    expect(await text(child.stderr)).toContain('SMTP_URL is required');
+    expect(await exitCode).toBe(1);
+  });
+
+  it('exits with a message that names a PORT in use', async () => {
+    const { port, release } = await occupyPort();
+    onTestFinished(release);
+
+    const { child, exitCode } = spawnServer({ PORT: port });
+
+    expect(await text(child.stderr)).toContain(`PORT ${port} is not usable`);
+    expect(await exitCode).toBe(1);
+  });
+});
+
+describe('SIGTERM during a request', () => {
+  /** Holds the request at the shop's lock until the server refuses new connections. */
+  async function terminateDuringRequest(agent = new Agent()) {
+    // The process reads the system clock, by which the session must be valid.
+    setClock(new Date().toISOString());
+    const shop = await createEmptyShop();
+    const { child, exitCode, url } = await startServerProcess();
+    const client = createClient({ url, token: shop.owner.token });
+    const request = client.patch(`/shops/${shop.id}`, {}).agent(agent);
+
+    let pendingResponse;
+    await dependencies.database.transaction(async (transaction) => {
+      await acquireShopLock(transaction, shop.id);
+      pendingResponse = Promise.resolve(request);
+      await vi.waitUntil(isLockAwaited, POLL_OPTIONS);
+      child.kill('SIGTERM');
+      await vi.waitFor(
+        () => expect(client.get('/health')).rejects.toThrow(),
+        POLL_OPTIONS,
+      );
+    });
+    return { client, exitCode, response: await pendingResponse };
+  }
+
+  it('lets the request finish and then exits with 0', async () => {
+    const { response, exitCode } = await terminateDuringRequest();
+
+    expect(response.status).toBe(200);
+    expect(await exitCode).toBe(0);
+  });
+
+  it('closes a keep-alive connection with its next response', async () => {
+    const agent = new Agent({ keepAlive: true });
+    const { client } = await terminateDuringRequest(agent);
+
+    const response = await client.get('/health').agent(agent);
+
+    expect(response.headers.connection).toBe('close');
+  });
+});

@@ -1,0 +1,178 @@
+import { describe, expect, it } from 'vitest';
+import {
+  cancelBooking,
+  createBooking,
+  createBookings,
+  createPendingBooking,
+} from '../../test/bookings';
+import { readBody, readIds } from '../../test/client';
+import {
+  createService,
+  createShop,
+  createStaffMember,
+  createWeek,
+  setHours,
+} from '../../test/shops';
+import { TODAY, toInstant, TOMORROW } from '../../test/time';
+
+function listIds(shop, query) {
+  return readIds(shop.owner.get('/bookings', query));
+}
+
+describe('listing bookings', () => {
+  it('orders them by start', async () => {
+    const shop = await createShop();
+    const later = await createBooking(shop, { startAt: toInstant('11:00') });
+    const earlier = await createBooking(shop, { startAt: toInstant('09:00') });
+
+    expect(await listIds(shop)).toEqual([earlier.id, later.id]);
+    expect(await listIds(shop, { order: 'desc' })).toEqual([
+      later.id,
+      earlier.id,
+    ]);
+  });
+
+  it('omits those of another shop, even when filtered by its staff member', async () => {
+    const { staffId } = await createBooking(await createShop());
+
+    expect(await listIds(await createShop(), { staffId })).toEqual([]);
+  });
+
+  it('filters by several statuses', async () => {
+    const shop = await createShop();
+    const pending = await createPendingBooking(shop, {
+      startAt: toInstant('09:00'),
+    });
+    const cancelled = await cancelBooking(shop, await createBooking(shop));
+    await createBooking(shop);
+
+    const ids = await listIds(shop, {
+      status: 'pending,cancelled_by_customer',
+    });
+
+    expect(ids).toEqual([pending.id, cancelled.id]);
+  });
+
+  it('filters by staff member', async () => {
+    const shop = await createShop();
+    await createBooking(shop);
+    const { id: staffId } = await createStaffMember(shop);
+    const booking = await createBooking(shop, { staffId });
+
+    expect(await listIds(shop, { staffId })).toEqual([booking.id]);
+  });
+
+  it('filters by service', async () => {
+    const shop = await createShop();
+    await createBooking(shop, { startAt: toInstant('09:00') });
+    const { id: serviceId } = await createService(shop);
+    const booking = await createBooking(shop, { serviceId });
+
+    expect(await listIds(shop, { serviceId })).toEqual([booking.id]);
+  });
+
+  it('reads from and to as inclusive dates in the shop’s timezone', async () => {
+    const shop = await createShop();
+    await setHours(shop, createWeek(0, 24));
+    await createBooking(shop, { startAt: toInstant('23:00', TODAY) });
+    const first = await createBooking(shop, { startAt: toInstant('00:00') });
+    const last = await createBooking(shop, { startAt: toInstant('23:00') });
+    await createBooking(shop, { startAt: last.endAt });
+
+    const ids = await listIds(shop, { from: TOMORROW, to: TOMORROW });
+
+    expect(ids).toEqual([first.id, last.id]);
+  });
+});
+
+describe('paging', () => {
+  async function listPages(shop, query) {
+    const pages = [];
+    let cursor;
+    do {
+      const page = await readBody(
+        shop.owner.get('/bookings', { ...query, cursor }),
+      );
+      pages.push(page.items.map((booking) => booking.id));
+      cursor = page.nextCursor;
+    } while (cursor !== null);
+    return pages;
+  }
+
+  it.each(['asc', 'desc'])(
+    'visits bookings that share a start once in order %s',
+    async (order) => {
+      const shop = await createShop({ capacity: 4 });
+      await createBookings(shop, { count: 4, startAt: toInstant('10:00') });
+      await createBookings(shop, { count: 4, startAt: toInstant('09:00') });
+
+      const pages = await listPages(shop, { order, limit: 3 });
+
+      expect(pages.map((page) => page.length)).toEqual([3, 3, 2]);
+      expect(pages.flat()).toEqual(await listIds(shop, { order }));
+    },
+  );
+
+  it('gives a full last page no cursor', async () => {
+    const shop = await createShop({ capacity: 2 });
+    await createBookings(shop, { count: 2 });
+
+    expect(await listPages(shop, { limit: 2 })).toHaveLength(1);
+  });
+
+  it('repeats nothing when a booking is added before the cursor', async () => {
+    const shop = await createShop();
+    await createBooking(shop, { startAt: toInstant('10:00') });
+    const last = await createBooking(shop, { startAt: toInstant('11:00') });
+    const { nextCursor } = await readBody(
+      shop.owner.get('/bookings', { limit: 1 }),
+    );
+    await createBooking(shop, { startAt: toInstant('09:00') });
+
+    expect(await listIds(shop, { cursor: nextCursor })).toEqual([last.id]);
+  });
+
+  it.each([
+    'text',
+    '2030-06-04T14:00:00.000Z 7',
+    '2030-02-31T14:00:00.000Z 00000000-0000-4000-8000-000000000000',
+  ])('refuses a cursor that encodes "%s"', async (content) => {
+    const shop = await createShop();
+    const cursor = Buffer.from(content).toString('base64url');
+
+    const response = await shop.owner.get('/bookings', { cursor });
+
+    expect(response.body.fieldErrors).toHaveProperty('cursor');
+  });
+});
+
+describe('searching', () => {
+  it.each([
+    ['okaf', { customerName: 'Ben Okafor' }],
+    ['ÉLODIE', { customerName: 'élodie Roux' }],
+    ['%', { customerName: '100% Hair' }],
+    ['_', { customerName: 'ben_okafor' }],
+    ['\\', { customerName: 'Ben\\Eva' }],
+    ['54', { customerName: 'Studio 54' }],
+    ['5550100', { customerPhone: '(212) 555-0100' }],
+    ['212-555', { customerPhone: '2125550100' }],
+    ['+1 212 555 0100', { customerPhone: '(212) 555-0100' }],
+    ['(212) 555-0100', { customerPhone: '+12125550100' }],
+  ])('for "%s" finds only %j', async (q, customer) => {
+    const shop = await createShop({ capacity: 2 });
+    await createBooking(shop, {
+      customerName: 'Ava Chen',
+      customerPhone: '917 333 0177',
+    });
+    const booking = await createBooking(shop, customer);
+
+    expect(await listIds(shop, { q })).toEqual([booking.id]);
+  });
+
+  it('does not match the digits in a name against phone numbers', async () => {
+    const shop = await createShop();
+    await createBooking(shop, { customerPhone: '212 555 0100' });
+
+    expect(await listIds(shop, { q: 'Room 212' })).toEqual([]);
+  });
+});

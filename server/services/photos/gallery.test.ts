@@ -1,0 +1,223 @@
+import { PHOTO_LIMITS } from '@dayline/core';
+import { describe, expect, it, vi } from 'vitest';
+import {
+  countStatuses,
+  readIds,
+  readItems,
+  sendInParallel,
+} from '../../test/client';
+import { JPEG_FILE } from '../../test/images';
+import { createPhoto, postPhoto } from '../../test/photos';
+import { addMember, createEmptyShop, createShop } from '../../test/shops';
+import { dependencies, listPhotoFiles } from '../../test/test-server';
+
+const FILES_PER_PHOTO = 2;
+
+describe('uploading a photo', () => {
+  it('stores its fields and dimensions', async () => {
+    const shop = await createShop();
+    const fields = {
+      kind: 'service',
+      targetId: shop.serviceId,
+      caption: 'Carré ✂️',
+    };
+
+    expect(await createPhoto(shop, fields)).toMatchObject({
+      ...fields,
+      width: 80,
+      height: 60,
+    });
+  });
+
+  it('appends it to the list of its kind', async () => {
+    const shop = await createEmptyShop();
+    const first = await createPhoto(shop, { kind: 'work' });
+    await createPhoto(shop, { kind: 'shop' });
+    const second = await createPhoto(shop, { kind: 'work' });
+
+    expect(
+      await readItems(shop.owner.get('/photos', { kind: 'work' })),
+    ).toMatchObject([
+      { id: first.id, sortOrder: 0 },
+      { id: second.id, sortOrder: 1 },
+    ]);
+  });
+
+  it.each([
+    { byteCount: PHOTO_LIMITS.maxBytes, expectedStatus: 201 },
+    { byteCount: PHOTO_LIMITS.maxBytes + 1, expectedStatus: 413 },
+  ])(
+    'answers $expectedStatus for $byteCount bytes',
+    async ({ byteCount, expectedStatus }) => {
+      const { owner } = await createEmptyShop();
+      const paddedFile = Buffer.concat([JPEG_FILE], byteCount);
+
+      const response = await postPhoto(owner, {}, paddedFile);
+
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
+
+  it('needs the file part', async () => {
+    const { owner } = await createEmptyShop();
+
+    const response = await owner.post('/photos').field({ kind: 'shop' });
+
+    expect(response.body.fieldErrors).toHaveProperty('file');
+  });
+
+  it('refuses a multipart body that ends early', async () => {
+    const { owner } = await createEmptyShop();
+
+    const response = await owner
+      .post('/photos')
+      .type('multipart/form-data; boundary=part')
+      .send('--part\r\nContent-Disposition: form-data; name="kind"\r\n\r\nsh');
+
+    expect(response.body.code).toBe('invalid_request');
+  });
+
+  it('leaves no file for an invalid image', async () => {
+    const { owner } = await createEmptyShop();
+
+    const response = await postPhoto(owner, {}, Buffer.from('not an image'));
+
+    expect(response.body.code).toBe('invalid_file');
+    expect(await listPhotoFiles()).toEqual([]);
+  });
+
+  it('leaves no file for a target of the wrong kind', async () => {
+    const { owner, staffId } = await createEmptyShop();
+
+    const response = await postPhoto(owner, {
+      kind: 'service',
+      targetId: staffId,
+    });
+
+    expect(response.body.code).toBe('not_found');
+    expect(await listPhotoFiles()).toEqual([]);
+  });
+
+  it('keeps only the first files when its clientId repeats', async () => {
+    const shop = await createEmptyShop();
+    await createPhoto(shop, { clientId: 'upload-1' });
+    const filesBefore = await listPhotoFiles();
+
+    await createPhoto(shop, { clientId: 'upload-1' });
+
+    expect(await listPhotoFiles()).toEqual(filesBefore);
+  });
+
+  it('stores no row when its file cannot be written', async () => {
+    const { owner } = await createEmptyShop();
+    vi.spyOn(dependencies.photoStorage, 'writeObject').mockRejectedValue(
+      new Error('ENOSPC'),
+    );
+
+    await postPhoto(owner).expect(500);
+
+    expect(await readIds(owner.get('/photos'))).toEqual([]);
+  });
+});
+
+describe('the limit of 30 photos', () => {
+  it('holds for parallel uploads, rows and files alike', async () => {
+    const { owner } = await createEmptyShop();
+
+    const responses = await sendInParallel(35, () => postPhoto(owner));
+
+    expect(countStatuses(responses)).toEqual({ 201: 30, 422: 5 });
+    expect(await listPhotoFiles()).toHaveLength(30 * FILES_PER_PHOTO);
+  });
+
+  it('applies to each kind separately', async () => {
+    const { owner } = await createEmptyShop();
+    await sendInParallel(30, () => postPhoto(owner, { kind: 'shop' }));
+
+    const sameKind = await postPhoto(owner, { kind: 'shop' });
+    const otherKind = await postPhoto(owner, { kind: 'work' });
+
+    expect(sameKind.body.code).toBe('photo_limit_reached');
+    expect(otherKind.status).toBe(201);
+  });
+});
+
+describe('deleting a photo', () => {
+  it('deletes its row and its files', async () => {
+    const shop = await createEmptyShop();
+    const photo = await createPhoto(shop);
+
+    await shop.owner.delete(`/photos/${photo.id}`);
+
+    expect(await readIds(shop.owner.get('/photos'))).toEqual([]);
+    expect(await listPhotoFiles()).toEqual([]);
+  });
+
+  it('clears the photoId of the staff member who used it', async () => {
+    const shop = await createEmptyShop();
+    const photo = await createPhoto(shop, {
+      kind: 'staff',
+      targetId: shop.staffId,
+    });
+    await shop.owner
+      .patch(`/staff/${shop.staffId}`, { photoId: photo.id })
+      .expect(200);
+
+    await shop.owner.delete(`/photos/${photo.id}`);
+
+    expect(await readItems(shop.owner.get('/staff'))).toMatchObject([
+      { photoId: null },
+    ]);
+  });
+});
+
+describe('the staff role', () => {
+  describe.each(['staff', 'work'])('with their own %s photo', (kind) => {
+    it('may upload it', async () => {
+      const member = await addMember(await createShop(), 'staff');
+
+      const response = await postPhoto(member, {
+        kind,
+        targetId: member.staffId,
+      });
+
+      expect(response.status).toBe(201);
+    });
+
+    it('may delete it', async () => {
+      const shop = await createShop();
+      const member = await addMember(shop, 'staff');
+      const photo = await createPhoto(shop, { kind, targetId: member.staffId });
+
+      expect((await member.delete(`/photos/${photo.id}`)).status).toBe(204);
+    });
+  });
+
+  describe.each([
+    ['a shop photo', () => ({ kind: 'shop' })],
+    ['a work photo of nobody', () => ({ kind: 'work' })],
+    [
+      'a service photo',
+      (shop) => ({ kind: 'service', targetId: shop.serviceId }),
+    ],
+    [
+      'the photo of a colleague',
+      (shop) => ({ kind: 'staff', targetId: shop.staffId }),
+    ],
+  ])('with %s', (_, getFields) => {
+    it('cannot upload it', async () => {
+      const shop = await createShop();
+      const member = await addMember(shop, 'staff');
+
+      expect((await postPhoto(member, getFields(shop))).status).toBe(403);
+    });
+
+    it('cannot delete it', async () => {
+      const shop = await createShop();
+      const member = await addMember(shop, 'staff');
+      const photo = await createPhoto(shop, getFields(shop));
+
+      expect((await member.delete(`/photos/${photo.id}`)).status).toBe(403);
+    });
+  });
+});

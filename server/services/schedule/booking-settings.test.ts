@@ -1,0 +1,43 @@
+import { describe, expect, it } from 'vitest';
+import { readBody } from '../../test/client';
+import { createEmptyShop } from '../../test/shops';
+
+describe('the booking settings', () => {
+  it('of a new shop are the defaults', async () => {
+    const shop = await createEmptyShop();
+
+    expect(await readBody(shop.owner.get('/booking-settings'))).toEqual({
+      shopId: shop.id,
+      leadTimeMin: 60,
+      advanceDays: 60,
+      slotStepMin: 15,
+      confirmMode: 'auto',
+      cancelCutoffHours: 24,
+      notePrompt: null,
+    });
+  });
+
+  it('keep every one of parallel changes to different fields', async () => {
+    const { owner } = await createEmptyShop();
+    const changes = { leadTimeMin: 0, advanceDays: 7, confirmMode: 'manual' };
+
+    await Promise.all(
+      Object.entries(changes).map(([field, value]) =>
+        owner.patch('/booking-settings', { [field]: value }),
+      ),
+    );
+
+    expect(await readBody(owner.get('/booking-settings'))).toMatchObject(
+      changes,
+    );
+  });
+
+  it('store an empty note prompt as null', async () => {
+    const { owner } = await createEmptyShop();
+    await owner.patch('/booking-settings', { notePrompt: 'Any allergies?' });
+
+    const response = await owner.patch('/booking-settings', { notePrompt: '' });
+
+    expect(response.body.notePrompt).toBeNull();
+  });
+});
