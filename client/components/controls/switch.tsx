@@ -16,7 +16,9 @@ export function Switch({ label, value, onChange }: SwitchProps): ReactNode {
   const isOnline = useIsOnline();
   return (
     <NativeSwitch
-      aria-label={label}
+      accessible
+      // Unlike View, the native Switch does not translate `aria-label`.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       disabled={!isOnline}
