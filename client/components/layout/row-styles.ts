@@ -9,6 +9,14 @@ export const useStyles = createStyles(() => ({
     paddingVertical: 11,
   },
   texts: { flex: 1 },
-  value: { maxWidth: '45%' },
+  // A value that does not fit beside the title moves under it.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  title: { flexShrink: 1 },
   disabled: { opacity: 0.5 },
 }));

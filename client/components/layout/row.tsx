@@ -35,16 +35,14 @@ export function Row({
     <>
       {leading}
       <View style={styles.texts}>
-        <Text weight="medium" numberOfLines={3}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text weight="medium" numberOfLines={3} style={styles.title}>
+            {title}
+          </Text>
+          {Boolean(value) && <Text variant="detail">{value}</Text>}
+        </View>
         {Boolean(subtitle) && <Text variant="detail">{subtitle}</Text>}
       </View>
-      {Boolean(value) && (
-        <Text variant="detail" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing ?? (onPress && <Icon name="chevron-right" />)}
     </>
   );
