@@ -7,6 +7,7 @@ import { FieldError } from '@/components/forms/field-frame';
 import { useSignIn } from '@/hooks/data/account';
 import { describeError } from '@/services/error-messages';
 import { useColors } from '@/theme';
+import { useHardwareBack } from '../booking-form/use-hardware-back';
 import { isCodeComplete } from './code-entry';
 import { CodeInput } from './code-input';
 import { ResendCode } from './resend-code';
@@ -24,6 +25,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [hasFailedAttempt, setHasFailedAttempt] = useState(false);
+  useHardwareBack(onChangeEmail);
 
   function submitCode(completeCode: string): void {
     signIn.save(

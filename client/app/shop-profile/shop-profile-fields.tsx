@@ -24,7 +24,7 @@ export function ShopProfileFields({
         autoCapitalize="words"
         autoComplete="organization"
         autoCorrect={false}
-        enterKeyHint="done"
+        enterKeyHint="next"
       />
       <FormField control={control} name="category" label="Category">
         {({ value, onChange }) => (
@@ -41,7 +41,6 @@ export function ShopProfileFields({
           </View>
         )}
       </FormField>
-      <RegionFields onSelectCountry={onSelectCountry} />
       <TextField
         control={control}
         name="addressText"
@@ -49,8 +48,9 @@ export function ShopProfileFields({
         isOptional
         autoCapitalize="words"
         autoComplete="street-address"
-        enterKeyHint="next"
+        enterKeyHint="done"
       />
+      <RegionFields onSelectCountry={onSelectCountry} />
       <TextField
         control={control}
         name="phone"
@@ -63,7 +63,7 @@ export function ShopProfileFields({
         control={control}
         name="description"
         label="Description"
-        placeholder="What you do, and what makes it special"
+        placeholder="What makes your shop special"
         isOptional
         multiline
       />

@@ -40,7 +40,7 @@ export function SetupProgress({ setup }: { setup: ShopSetup }): ReactNode {
         <Text variant="detail">
           {remainingSubjects.length === 0
             ? 'Everything is in place. Publish to open for business.'
-            : `Add ${joinWithAnd(remainingSubjects)}, then publish your shop.`}
+            : `Add ${joinWithAnd(remainingSubjects)} to publish your shop.`}
         </Text>
       </View>
     </Card>
