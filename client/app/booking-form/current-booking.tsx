@@ -1,6 +1,9 @@
 import type { Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
+import { Avatar } from '@/components/display/avatar';
 import { Notice } from '@/components/feedback/notice';
+import { RowGroup } from '@/components/layout/card';
+import { Row } from '@/components/layout/row';
 import { useSlotLabels } from './slot-picker/use-slot-labels';
 import type { BookableService } from './use-catalog';
 
@@ -20,12 +23,13 @@ export function CurrentBooking({
   const canKeepStaff = service?.staff.some(({ id }) => id === booking.staffId);
   return (
     <>
-      <Notice
-        tone="neutral"
-        icon="repeat"
-        title={booking.customerName}
-        message={`Booked for ${formatStart(booking.startAt)} with ${booking.staffName}`}
-      />
+      <RowGroup>
+        <Row
+          leading={<Avatar name={booking.customerName} />}
+          title={booking.customerName}
+          subtitle={`Booked: ${formatStart(booking.startAt)} with ${booking.staffName}`}
+        />
+      </RowGroup>
       {!service && (
         <Notice
           tone="warning"

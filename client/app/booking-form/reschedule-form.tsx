@@ -64,7 +64,7 @@ export function RescheduleForm({
       footer={
         <ChoiceFooter
           choice={picker.choice}
-          buttonLabel="Save time"
+          buttonLabel="Save"
           isSaving={rescheduleBooking.isSaving}
           onPress={submit}
         />

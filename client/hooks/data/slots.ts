@@ -18,7 +18,7 @@ export function useSlots(query: SlotQuery): UseQueryResult<SlotDay[]> {
   });
 }
 
-/** Returns a function that discards every loaded range of slots and reloads those in use. */
+/** Returns a function that marks every loaded range of slots as stale and reloads those in use. */
 export function useReloadSlots(): () => Promise<void> {
   const { shopId } = useShopApi();
   const queryClient = useQueryClient();

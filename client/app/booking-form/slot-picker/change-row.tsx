@@ -35,8 +35,12 @@ export function ChangeRow({
       <IconCircle icon={icon} />
       <View style={styles.content}>
         <View style={styles.texts}>
-          <Text variant="row">{title}</Text>
-          <Text variant="detail">{subtitle}</Text>
+          <Text variant="row" numberOfLines={3}>
+            {title}
+          </Text>
+          <Text variant="detail" numberOfLines={2}>
+            {subtitle}
+          </Text>
         </View>
         <Text variant="label" color={colors.primary}>
           Change

@@ -12,5 +12,6 @@ export const useStyles = createStyles(() => ({
   summary: { flexGrow: 1, maxWidth: '100%' },
   details: { flexDirection: 'row', gap: spacing.xs },
   staffName: { flexShrink: 1 },
+  total: { flexShrink: 0 },
   button: { flexGrow: 1, minWidth: 128 },
 }));

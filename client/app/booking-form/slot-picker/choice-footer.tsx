@@ -37,7 +37,7 @@ export function ChoiceFooter({
             >
               {choice.staffMember?.displayName ?? 'Anyone'}
             </Text>
-            <Text variant="detail" isDense>
+            <Text variant="detail" isDense style={styles.total}>
               · {formatTotal(choice.terms)}
             </Text>
           </View>

@@ -1,4 +1,5 @@
 import { formatDuration } from '@dayline/core';
+import { formatDateTime } from '@/app/booking-detail/format-date-time';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
@@ -19,11 +20,7 @@ export function useSlotLabels(): SlotLabels {
   const { today } = useNow();
 
   function formatStart(startAt: string): string {
-    const date = formatter.formatRelativeDate(
-      formatter.getDate(startAt),
-      today,
-    );
-    return `${date}, ${formatter.formatTime(startAt)}`;
+    return formatDateTime(formatter, startAt, today);
   }
 
   function formatTotal(terms: PartyTerms): string {

@@ -21,7 +21,7 @@ export const useStyles = createStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.card,
   },
-  unavailable: { borderColor: colors.fill, backgroundColor: colors.fill },
+  unavailable: { borderColor: colors.fill, backgroundColor: colors.background },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   closedNumber: { textDecorationLine: 'line-through' },
   fullTag: {

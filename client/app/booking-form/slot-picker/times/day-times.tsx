@@ -41,7 +41,7 @@ export function DayTimes({ day, picker }: DayTimesProps): ReactNode {
       <UnavailableDay
         icon="calendar"
         title="Fully booked"
-        message={`${subject} no room for ${purpose} on this day.`}
+        message={`${subject} no room for ${purpose}.`}
         picker={picker}
       />
     );
@@ -63,6 +63,9 @@ function FreeTimes({ day, picker }: DayTimesProps): ReactNode {
       startAt === picker.choice?.startAt,
   );
   const visibleSlots = showsEarlierTimes ? day.slots : defaultSlots;
+  const hasOnlyCurrentTime =
+    visibleSlots.length === 1 &&
+    visibleSlots[0]?.startAt === picker.currentStartAt;
 
   return (
     <>
@@ -84,6 +87,14 @@ function FreeTimes({ day, picker }: DayTimesProps): ReactNode {
             <SlotGrid slots={slots} picker={picker} />
           </PickerSection>
         ),
+      )}
+      {hasOnlyCurrentTime && (
+        <UnavailableDay
+          icon="calendar"
+          title="No other times"
+          message="The rest of this day has no room."
+          picker={picker}
+        />
       )}
       {visibleSlots.length === 0 && (
         <UnavailableDay

@@ -67,7 +67,7 @@ export function UnavailableDay({
           tone="neutral"
           icon="search"
           title={`No free time through ${formatter.formatRelativeDate(to, today)}`}
-          message="Try a later date, or change what you're booking."
+          message="Try a later date or another service."
         />
       )}
     </View>

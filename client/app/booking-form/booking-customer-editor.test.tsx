@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+import { findBookingDetail } from '@/test/booking-form';
+import { createOpenShop } from '@/test/create-shop';
+import { fillField, openShop, openTab, pressControl } from '@/test/render-app';
+
+async function openEditor() {
+  const shop = createOpenShop();
+  const booking = shop.addBooking({
+    startAt: '2027-06-08T10:00:00-04:00',
+    customerPhone: '503 555 0142',
+    customerEmail: 'nora@example.com',
+  });
+  await openShop(shop);
+  await openTab('Bookings');
+  await pressControl(/Nora Whitfield/);
+  await pressControl('More actions');
+  await pressControl('Edit customer details');
+  return booking;
+}
+
+it('shows a corrected name on Booking detail', async () => {
+  await openEditor();
+
+  await fillField('Customer name', 'Nora Whitford');
+  await pressControl('Save');
+
+  await findBookingDetail();
+  expect(screen.getByText('Nora Whitford')).toBeOnTheScreen();
+});
+
+it('removes an emptied email and keeps the phone', async () => {
+  const booking = await openEditor();
+
+  await fillField('Email', '');
+  await pressControl('Save');
+
+  await findBookingDetail();
+  expect(booking).toMatchObject({
+    customerEmail: null,
+    customerPhone: '503 555 0142',
+  });
+});
