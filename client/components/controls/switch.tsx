@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Switch as NativeSwitch } from 'react-native';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useColors } from '@/theme';
+import { useStyles } from './switch-styles';
 
 interface SwitchProps {
   /** For screen readers. */
@@ -12,6 +13,7 @@ interface SwitchProps {
 
 /** Every switch edits server data, so it is disabled while the phone is offline. */
 export function Switch({ label, value, onChange }: SwitchProps): ReactNode {
+  const styles = useStyles();
   const colors = useColors();
   const isOnline = useIsOnline();
   return (
@@ -25,6 +27,7 @@ export function Switch({ label, value, onChange }: SwitchProps): ReactNode {
       thumbColor={colors.switchThumb}
       trackColor={{ true: colors.accent, false: colors.controlBorder }}
       ios_backgroundColor={colors.controlBorder}
+      style={styles.switch}
     />
   );
 }
