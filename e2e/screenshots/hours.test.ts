@@ -77,7 +77,7 @@ test('overlapping ranges', async ({ page, backend }) => {
   await pressControl(page, /^Saturday, 12:45/);
   await pressControl(page, '15 minutes', 'radio');
   await pressControl(page, 'Done');
-  await getVisibleText(page, /^Sun$/).scrollIntoViewIfNeeded();
+  await getVisibleText(page, /^Mon$/).scrollIntoViewIfNeeded();
   await pressControl(page, 'Save');
   await expect(getVisibleText(page, 'No days off planned')).toBeInViewport();
   await captureScreen(page, 'hours', 'invalid');
@@ -176,7 +176,7 @@ test.describe('on a phone in London', () => {
   test('24-hour clock', async ({ page, backend }) => {
     await openFromChecklist(page, await createEmptyShop(backend));
     await pressControl(page, /^Friday,/);
-    await pressControl(page, /^Closes/, 'tab');
+    await pressControl(page, /^Closes/);
     await pressControl(page, /^0?0:00$/, 'radio');
     await captureScreen(page, 'hours', '24-hour-time-picker');
 

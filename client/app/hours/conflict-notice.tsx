@@ -20,7 +20,6 @@ export function ConflictNotice(): ReactNode {
           tone="warning"
           icon="alert-triangle"
           title={`${formatCount(conflicts.length, 'booking')} outside your hours`}
-          message="Reschedule or cancel"
           onPress={() => navigation.navigate('BookingConflicts')}
         />
       ) : (

@@ -5,7 +5,7 @@ export const useStyles = createStyles(() => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    height: 56,
+    height: 60,
     paddingRight: spacing.xxxl,
   },
   range: { flex: 1 },

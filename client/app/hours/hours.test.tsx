@@ -20,9 +20,9 @@ function createShopWithBreak() {
   return shop;
 }
 
-async function toggleDay(name) {
+async function setDayOpen(name, isOpen) {
   const daySwitch = screen.getByRole('switch', { name });
-  await fireEventAsync(daySwitch, 'valueChange', !daySwitch.props.value);
+  await fireEventAsync(daySwitch, 'valueChange', isOpen);
 }
 
 async function saveHours() {
@@ -40,8 +40,8 @@ describe('the week', () => {
   it('restores the hours of a day that is switched off and on', async () => {
     await openHours(createShopWithBreak());
 
-    await toggleDay('Monday');
-    await toggleDay('Monday');
+    await setDayOpen('Monday', false);
+    await setDayOpen('Monday', true);
 
     expect(screen.getByText('2:00 PM – 6:00 PM')).toBeOnTheScreen();
   });
@@ -67,7 +67,7 @@ describe('the week', () => {
     await openHours(shop);
 
     await pressControl('Remove hours on Monday');
-    await pressControl(action);
+    await fireEventAsync.press(await screen.findByText(action));
     await screen.findByRole('button', { name: 'Add hours on Monday' });
     await saveHours();
 
@@ -90,7 +90,7 @@ describe('the week', () => {
 
   it('cannot be edited while offline', async () => {
     const { device } = await openHours(createOpenShop());
-    await toggleDay('Sunday');
+    await setDayOpen('Sunday', false);
 
     await setOnline(device, false);
 
@@ -106,7 +106,7 @@ describe('the range sheet', () => {
     await openHours(shop);
 
     await pressControl(/^Monday,/);
-    await pressControl(/^Closes/, 'tab');
+    await pressControl(/^Closes/);
     await pressControl('AM', 'radio');
     await pressControl('12 AM', 'radio');
     await pressControl('Done');
@@ -122,7 +122,9 @@ describe('the range sheet', () => {
 
     await pressControl(/^Monday,/);
 
-    expect(screen.getByRole('tab', { name: 'Opens: 9:07 AM' })).toBeSelected();
+    expect(
+      screen.getByRole('button', { name: 'Opens: 9:07 AM' }),
+    ).toBeSelected();
   });
 
   it('refuses an opening time after the closing time', async () => {
@@ -173,7 +175,7 @@ describe('saving', () => {
   it('goes back when no booking conflicts', async () => {
     await openHours(createOpenShop());
 
-    await toggleDay('Sunday');
+    await setDayOpen('Sunday', false);
     await saveHours();
 
     expect(screen.queryByText('Days off')).not.toBeOnTheScreen();
@@ -184,7 +186,7 @@ describe('saving', () => {
     shop.addBooking({ startAt: '2027-06-08T10:00:00-04:00' });
     await openHours(shop);
 
-    await toggleDay('Tuesday');
+    await setDayOpen('Tuesday', false);
     await saveHours();
     await pressControl(/1 booking outside your hours/);
 
@@ -195,7 +197,7 @@ describe('saving', () => {
     const { server } = await openHours(createOpenShop());
     server.failRoute('GET /shops/:id/booking-conflicts');
 
-    await toggleDay('Tuesday');
+    await setDayOpen('Tuesday', false);
     await saveHours();
 
     expect(
@@ -207,10 +209,10 @@ describe('saving', () => {
     const shop = createOpenShop();
     const restoreRoute = shop.server.failRoute('PUT /shops/:id/hours');
     await openHours(shop);
-    await toggleDay('Monday');
+    await setDayOpen('Monday', false);
     await pressControl('Save');
     await screen.findByText('Retry');
-    await toggleDay('Tuesday');
+    await setDayOpen('Tuesday', false);
 
     restoreRoute();
     await pressControl('Retry');
@@ -219,9 +221,22 @@ describe('saving', () => {
     expect(shop.hours.map(({ weekday }) => weekday)).toEqual([0, 3, 4, 5, 6]);
   });
 
+  it('keeps an edit made while the request is in flight', async () => {
+    const { server } = await openHours(createOpenShop());
+    const resumeRoute = server.pauseRoute('PUT /shops/:id/hours');
+    await setDayOpen('Sunday', false);
+    await pressControl('Save');
+    await pressControl('Add hours on Monday');
+
+    resumeRoute();
+    await screen.findByText('Hours saved');
+
+    expect(screen.getByText('2:00 PM – 6:00 PM')).toBeOnTheScreen();
+  });
+
   it('asks before leaving with unsaved edits', async () => {
     await openHours(createOpenShop());
-    await toggleDay('Sunday');
+    await setDayOpen('Sunday', false);
 
     await pressControl('Back');
 

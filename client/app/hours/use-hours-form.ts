@@ -43,13 +43,17 @@ export function useHoursForm(hours: HoursRange[] | undefined): HoursForm {
   }, [initialWeek, isDirty, reset]);
 
   function submit(): void {
+    const submittedWeek = form.getValues('ranges');
     submitForm(form, (request) =>
       save(request, {
         onRetry: submit,
         onSuccess(change) {
           setHasSaved(true);
-          reset(request);
           showToast(createSavedToast('Hours', change));
+          const hasNewerEdits = form.getValues('ranges') !== submittedWeek;
+          if (hasNewerEdits) return;
+
+          reset(request);
           if (change.conflictCount === 0 && navigation.isFocused()) {
             allowLeaving();
             navigation.goBack();

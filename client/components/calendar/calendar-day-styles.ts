@@ -16,6 +16,14 @@ export const useStyles = createStyles((colors) => ({
     right: 0,
     backgroundColor: colors.tones.primary.background,
   },
+  rowStartBand: {
+    borderTopLeftRadius: radius.control,
+    borderBottomLeftRadius: radius.control,
+  },
+  rowEndBand: {
+    borderTopRightRadius: radius.control,
+    borderBottomRightRadius: radius.control,
+  },
   firstBand: { left: '50%' },
   lastBand: { right: '50%' },
   circle: {

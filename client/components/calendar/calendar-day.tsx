@@ -1,7 +1,9 @@
+import { addDays, getWeekday, MAX_DATE } from '@dayline/core';
 import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useRuntime } from '@/hooks/use-runtime';
 import { useColors } from '@/theme';
 import { Touchable } from '../controls/touchable';
 import { Text } from '../display/text';
@@ -28,6 +30,7 @@ export function CalendarDay({
   const styles = useStyles();
   const colors = useColors();
   const formatter = useFormatter();
+  const { firstWeekday } = useRuntime().locale;
   const context = use(CalendarSelectionContext);
   if (!dateData || !context) return null;
 
@@ -38,7 +41,7 @@ export function CalendarDay({
   const isFirst = date === selection?.from;
   const isLast = date === selection?.to;
   const isEndpoint = isFirst || isLast;
-  const isDisabled = date < minDate;
+  const isDisabled = date < minDate || date > MAX_DATE;
 
   return (
     <Touchable
@@ -52,6 +55,8 @@ export function CalendarDay({
         <View
           style={[
             styles.band,
+            isRowStart(date, firstWeekday) && styles.rowStartBand,
+            isRowStart(addDays(date, 1), firstWeekday) && styles.rowEndBand,
             isFirst && styles.firstBand,
             isLast && styles.lastBand,
           ]}
@@ -75,4 +80,8 @@ export function CalendarDay({
       </View>
     </Touchable>
   );
+}
+
+function isRowStart(date: string, firstWeekday: number): boolean {
+  return getWeekday(date) === firstWeekday || date.endsWith('-01');
 }

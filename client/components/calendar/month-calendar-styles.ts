@@ -1,6 +1,16 @@
-import { createStyles } from '@/theme';
+import { TOUCH_TARGET } from '@/theme';
 
-export const useStyles = createStyles(() => ({
-  // The height of a six-week month, so that the arrows stay under the thumb.
-  calendar: { minHeight: 344, paddingLeft: 0, paddingRight: 0 },
-}));
+const MAX_WEEK_COUNT = 6;
+
+/** The library reads its theme only once, so this holds no colour of a scheme. */
+export const calendarTheme = {
+  weekVerticalMargin: 0,
+  'stylesheet.calendar.main': {
+    container: { backgroundColor: 'transparent' },
+    // Every month has the same height, so that the arrows do not move in a bottom sheet.
+    monthView: {
+      height: MAX_WEEK_COUNT * TOUCH_TARGET,
+      justifyContent: 'space-evenly',
+    },
+  },
+};

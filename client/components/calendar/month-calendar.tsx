@@ -6,7 +6,7 @@ import { useRuntime } from '@/hooks/use-runtime';
 import { CalendarDay, CalendarSelectionContext } from './calendar-day';
 import { CalendarHeader } from './calendar-header';
 import type { DateRange } from './date-range';
-import { useStyles } from './month-calendar-styles';
+import { calendarTheme } from './month-calendar-styles';
 
 interface MonthCalendarProps {
   /** For one date, `from` equals `to`. */
@@ -25,7 +25,6 @@ export function MonthCalendar({
   minDate = MIN_DATE,
   onSelectDate,
 }: MonthCalendarProps): ReactNode {
-  const styles = useStyles();
   const { locale } = useRuntime();
   const { today } = useNow();
   return (
@@ -38,8 +37,7 @@ export function MonthCalendar({
         hideExtraDays
         customHeader={CalendarHeader}
         dayComponent={CalendarDay}
-        theme={{ calendarBackground: 'transparent', weekVerticalMargin: 1 }}
-        style={styles.calendar}
+        theme={calendarTheme}
       />
     </CalendarSelectionContext>
   );

@@ -9,9 +9,11 @@ import { SectionHeader } from '@/components/layout/section-header';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import { useStyles } from './day-off-list-styles';
 
 /** Lists those of `daysOff` that close the whole shop and have not ended. */
 export function DayOffList({ daysOff }: { daysOff: DayOff[] }): ReactNode {
+  const styles = useStyles();
   const navigation = useStackNavigation();
   const { today } = useNow();
   const listedDaysOff = daysOff
@@ -34,6 +36,7 @@ export function DayOffList({ daysOff }: { daysOff: DayOff[] }): ReactNode {
             accessibilityLabel="Add day off"
             requiresNetwork
             onPress={() => openEditor()}
+            style={styles.addButton}
           />
         }
       />
@@ -78,7 +81,6 @@ function DayOffRow({ dayOff, today, onPress }: DayOffRowProps): ReactNode {
       title={label || 'Day off'}
       subtitle={`${dates} · ${note}`}
       leading={<IconCircle icon="sun" tone="warning" />}
-      requiresNetwork
       onPress={onPress}
     />
   );

@@ -15,5 +15,10 @@ export const useStyles = createStyles((colors) => ({
     borderRadius: radius.small,
     backgroundColor: colors.fill,
   },
+  invalidRange: {
+    borderWidth: 1,
+    borderColor: colors.danger,
+    backgroundColor: colors.tones.danger.background,
+  },
   disabledRange: { opacity: 0.6 },
 }));

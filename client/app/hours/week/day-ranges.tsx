@@ -16,6 +16,7 @@ interface DayRangesProps {
   dayName: string;
   /** One or two. */
   ranges: WeeklyRange[];
+  isInvalid: boolean;
   onChange: (ranges: MinuteRange[]) => void;
   onPressRange: (range: WeeklyRange) => void;
 }
@@ -24,6 +25,7 @@ interface DayRangesProps {
 export function DayRanges({
   dayName,
   ranges,
+  isInvalid,
   onChange,
   onPressRange,
 }: DayRangesProps): ReactNode {
@@ -60,7 +62,11 @@ export function DayRanges({
             aria-label={`${dayName}, ${formatRange(formatter, range)}`}
             disabled={!isOnline}
             onPress={() => onPressRange(range)}
-            style={[styles.range, !isOnline && styles.disabledRange]}
+            style={[
+              styles.range,
+              isInvalid && styles.invalidRange,
+              !isOnline && styles.disabledRange,
+            ]}
           >
             <Text
               variant="label"

@@ -1,7 +1,7 @@
 import { createStyles, spacing, TOUCH_TARGET } from '@/theme';
 
 export const useStyles = createStyles(() => ({
-  row: { gap: spacing.xs, paddingVertical: 6 },
+  row: { gap: spacing.xs, paddingVertical: spacing.sm },
   stackedRow: { paddingBottom: spacing.md },
   line: {
     flexDirection: 'row',
@@ -9,7 +9,6 @@ export const useStyles = createStyles(() => ({
     gap: spacing.md,
     minHeight: TOUCH_TARGET,
   },
-  shortName: { minWidth: 40 },
   remainingWidth: { flex: 1 },
   // Centres the label in the column of the ranges.
   closed: { marginRight: TOUCH_TARGET - spacing.md, textAlign: 'center' },

@@ -20,6 +20,9 @@ import {
 /** The window width, at the default text size, that fits a day on one line. */
 const MIN_SINGLE_LINE_WIDTH = 350;
 
+/** Aligns the switches, at the default text size. */
+const SHORT_NAME_WIDTH = 40;
+
 interface DayRowProps {
   ref?: Ref<View>;
   week: WeeklyRange[];
@@ -76,6 +79,7 @@ export function DayRow({
     <DayRanges
       dayName={dayName}
       ranges={ranges}
+      isInvalid={errorMessage !== undefined}
       onChange={setRanges}
       onPressRange={editRange}
     />
@@ -94,7 +98,11 @@ export function DayRow({
       <View style={styles.line}>
         <Text
           variant="row"
-          style={isStacked ? styles.remainingWidth : styles.shortName}
+          style={
+            isStacked
+              ? styles.remainingWidth
+              : { minWidth: SHORT_NAME_WIDTH * fontScale }
+          }
         >
           {isStacked
             ? dayName

@@ -132,7 +132,6 @@ function TimeTab({
   const color = isSelected ? colors.tones.primary.foreground : colors.body;
   return (
     <Touchable
-      role="tab"
       aria-label={`${label}: ${time}`}
       aria-selected={isSelected}
       onPress={onPress}

@@ -1,0 +1,5 @@
+import { createStyles } from '@/theme';
+
+export const useStyles = createStyles(() => ({
+  addButton: { justifyContent: 'flex-end' },
+}));
