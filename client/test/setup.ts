@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { act, cleanup, configure } from '@testing-library/react-native/pure';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual(
@@ -50,3 +50,6 @@ timeoutManager.setTimeoutProvider({
 });
 
 beforeEach(() => AsyncStorage.clear());
+
+// The library's own cleanup yields first, which lets a list's or the tab bar's timer fire outside act().
+afterEach(() => cleanup());
