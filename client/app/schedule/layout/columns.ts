@@ -1,7 +1,7 @@
 import type { Booking, StaffMember } from '@dayline/core';
 
-const MIN_COLUMN_WIDTH = 96;
-const MIN_LANE_WIDTH = 72;
+/** Fits a typical name and a time range. */
+const MIN_LANE_WIDTH = 96;
 /** The visible part of the first column that does not fit, which shows that there are more. */
 const OVERFLOW_FRACTION = 0.2;
 
@@ -33,7 +33,7 @@ export function getColumnWidth({
   columnCount,
   laneCount,
 }: ColumnWidthInput): number {
-  const maxVisibleCount = viewportWidth / MIN_COLUMN_WIDTH;
+  const maxVisibleCount = viewportWidth / MIN_LANE_WIDTH;
   const visibleCount =
     columnCount <= maxVisibleCount
       ? columnCount

@@ -33,7 +33,8 @@ export const EntryBlock = memo(function EntryBlock({
   tone,
 }: EntryBlockProps): ReactNode {
   const styles = useStyles();
-  const { foreground, background } = useColors().tones[tone];
+  const colors = useColors();
+  const { foreground, background } = colors.tones[tone];
   const openEntry = useOpenEntry(entry);
   const text = getEntryText(entry, statusLabel, useFormatter());
   const icon = ICON_BY_STATUS[entry.booking.status];
@@ -62,6 +63,7 @@ export const EntryBlock = memo(function EntryBlock({
           <Text
             variant="caption"
             weight="semibold"
+            color={colors.heading}
             numberOfLines={lineCount > 3 ? 2 : 1}
             isDense
             style={styles.title}

@@ -78,6 +78,7 @@ export function Timeline({
           <HourLines hours={hours} nowTop={nowTop} />
           <Animated.ScrollView
             horizontal
+            scrollsToTop={false}
             bounces={false}
             // Android's stretch effect sends no scroll event, so the header could not follow it.
             overScrollMode="never"
