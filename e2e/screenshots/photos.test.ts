@@ -136,6 +136,7 @@ test('crowded', async ({ page, backend }) => {
   await failRequests(page, 'POST', /photos/);
   await chooseFromLibrary(page, samplePhotos[5]);
   await expect(getVisibleText(page, "Couldn't upload")).toBeVisible();
+  await expect(getVisibleText(page, "Couldn't upload")).toBeHidden();
   await captureCrowdedScreen(page, 'photos', 'crowded-upload-failed');
 
   await page.unrouteAll();

@@ -85,7 +85,8 @@ export function CameraOverlay({ onCapture }: CameraOverlayProps): ReactNode {
         {photo && (
           <Image
             source={photo.uri}
-            alt="The photo you took"
+            accessible
+            accessibilityLabel="The photo you took"
             contentFit="contain"
             style={styles.preview}
           />

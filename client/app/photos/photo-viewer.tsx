@@ -31,6 +31,7 @@ export function PhotoViewer({
   const { width } = useSafeAreaFrame();
   const { openSheet, closeSheet } = useSheet();
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const [pageHeight, setPageHeight] = useState(0);
   const currentPhoto = photos[currentIndex];
 
   return (
@@ -70,11 +71,12 @@ export function PhotoViewer({
         initialScrollIndex={initialIndex}
         initialNumToRender={1}
         windowSize={MOUNTED_PAGE_COUNT}
+        onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
         onScroll={({ nativeEvent }) =>
           setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
         renderItem={({ item: photo }) => (
-          <View style={[styles.page, { width }]}>
+          <View style={{ width, height: pageHeight }}>
             {/* The cached thumbnail shows until the full size has loaded over it. */}
             <PhotoImage
               photo={photo}

@@ -83,11 +83,7 @@ function FutureBookingsSheet({ service }: { service: Service }): ReactNode {
               onPress={deactivateService}
             />
           )}
-          <Button
-            variant="outline"
-            label="Leave it as it is"
-            onPress={closeSheet}
-          />
+          <Button variant="outline" label="Keep service" onPress={closeSheet} />
         </>
       }
     >

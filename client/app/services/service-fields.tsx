@@ -4,12 +4,12 @@ import type { Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { Chip } from '@/components/controls/chip';
 import { Stepper } from '@/components/controls/stepper';
+import { useStyles as useInputStyles } from '@/components/controls/text-input-styles';
 import { Text } from '@/components/display/text';
 import { Notice } from '@/components/feedback/notice';
 import { FormField } from '@/components/forms/form-field';
 import { SelectField } from '@/components/forms/select-field';
 import { TextField } from '@/components/forms/text-field';
-import { Card } from '@/components/layout/card';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useColors } from '@/theme';
@@ -30,6 +30,7 @@ export function ServiceFields({
   staff,
 }: ServiceFieldsProps): ReactNode {
   const styles = useStyles();
+  const inputStyles = useInputStyles();
   const colors = useColors();
   const { shop } = useCurrentShop();
   const currencySymbol = useFormatter().getCurrencySymbol(shop.currency);
@@ -80,7 +81,7 @@ export function ServiceFields({
         hint="For a class or a group, the price is per person."
       >
         {({ value, onChange }) => (
-          <Card style={styles.capacity}>
+          <View style={[inputStyles.box, styles.capacity]}>
             <Text style={styles.capacityText}>
               {value === 1 ? 'One-on-one' : `Up to ${value} people`}
             </Text>
@@ -90,7 +91,7 @@ export function ServiceFields({
               bounds={INTEGER_BOUNDS.capacity}
               onChange={onChange}
             />
-          </Card>
+          </View>
         )}
       </FormField>
       <FormField control={control} name="staffIds" label="Who performs it">

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { IconButton } from '@/components/controls/icon-button';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryView } from '@/components/feedback/query-view';
@@ -13,12 +13,14 @@ import { useServices } from '@/hooks/data/services';
 import { useStaff } from '@/hooks/data/staff';
 import type { ScreenProps } from '@/navigation/types';
 import { ServiceCard, SkeletonServiceCard } from './service-card';
+import { useStyles } from './services-styles';
 
 const SKELETON_CARD_COUNT = 6;
 
 export function ServicesScreen({
   navigation,
 }: ScreenProps<'Services'>): ReactNode {
+  const styles = useStyles();
   const query = combineQueries({ services: useServices(), staff: useStaff() });
   const contentStyle = useContentStyle();
   const refreshControl = useRefreshControl(query.refetch);
@@ -33,13 +35,15 @@ export function ServicesScreen({
         <StackHeader
           title="Services"
           trailing={
-            <IconButton
-              icon="plus"
-              variant="primary"
-              label="New service"
-              requiresNetwork
-              onPress={openEditor}
-            />
+            <View style={styles.addButton}>
+              <IconButton
+                icon="plus"
+                variant="primary"
+                label="New service"
+                requiresNetwork
+                onPress={openEditor}
+              />
+            </View>
           }
         />
       }
