@@ -27,7 +27,9 @@ export function CustomerCard({ booking }: { booking: Booking }): ReactNode {
       <View style={styles.header}>
         <Avatar name={customerName} size={52} />
         <View style={styles.texts}>
-          <Text variant="section">{customerName}</Text>
+          <Text variant="section" isDense>
+            {customerName}
+          </Text>
           <Text variant="detail" selectable>
             {contact ?? 'No phone or email'}
           </Text>

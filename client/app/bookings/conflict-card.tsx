@@ -35,7 +35,12 @@ export function ConflictCard({
         <>
           <View style={styles.cause}>
             <Icon name="alert-circle" size={16} color={color} />
-            <Text variant="detail" color={color} style={styles.causeText}>
+            <Text
+              variant="detail"
+              color={color}
+              numberOfLines={2}
+              style={styles.causeText}
+            >
               {describeCause(booking, date, daysOff)}
             </Text>
           </View>

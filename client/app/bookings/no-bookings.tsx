@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { ButtonProps } from '@/components/controls/button';
 import { EmptyState } from '@/components/feedback/empty-state';
 import {
@@ -52,17 +53,20 @@ export function NoBookings({
       />
     );
   }
+  // The wrapper does not grow, so the message stays at the top, above the keyboard.
   return (
-    <EmptyState
-      icon="search"
-      tone="neutral"
-      title="No bookings found"
-      message={
-        getSearchTerm(filters)
-          ? 'Check the spelling, or try part of the name or number.'
-          : 'Nothing matches these filters.'
-      }
-      action={clearAction}
-    />
+    <View>
+      <EmptyState
+        icon="search"
+        tone="neutral"
+        title="No bookings found"
+        message={
+          getSearchTerm(filters)
+            ? 'Try part of the name or phone number.'
+            : 'Nothing matches these filters.'
+        }
+        action={clearAction}
+      />
+    </View>
   );
 }

@@ -9,7 +9,7 @@ export const useStyles = createStyles(() => ({
   summary: {
     flexDirection: 'row',
     paddingHorizontal: spacing.lg,
-    paddingVertical: 14,
+    paddingVertical: 13,
   },
   time: { width: 64, paddingTop: 1 },
   statusBar: {
@@ -18,7 +18,7 @@ export const useStyles = createStyles(() => ({
     marginRight: spacing.md,
     borderRadius: radius.full,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: 2 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -13,6 +13,8 @@ import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useColors } from '@/theme';
 import { useStyles } from './booking-card-styles';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface BookingCardProps {
   booking: Booking;
   nowMs: number;
@@ -36,7 +38,7 @@ export const BookingCard = memo(function BookingCard({
   const statusColor = colors.tones[status.tone].foreground;
   const details = [
     booking.serviceName,
-    formatDuration(booking.durationMin),
+    formatDuration(booking.durationMin).replaceAll(' ', NO_BREAK_SPACE),
     booking.staffName,
     booking.partySize > 1 && `${booking.partySize} people`,
   ].filter(Boolean);

@@ -4,7 +4,7 @@ export const useStyles = createStyles((colors) => ({
   content: { flexGrow: 1 },
   sectionHeader: {
     paddingHorizontal: GUTTER,
-    paddingTop: spacing.xs,
+    paddingTop: 6,
     paddingBottom: 2,
     backgroundColor: colors.background,
   },

@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+import { createOpenShop } from '@/test/create-shop';
+import { openHours } from '@/test/open-hours';
+import { pressControl } from '@/test/render-app';
+
+/** Leo's booking starts an hour after the shop closes. */
+function createShopWithConflict(bookingFields = {}) {
+  const shop = createOpenShop();
+  shop.addBooking({
+    startAt: '2027-06-08T19:00:00-04:00',
+    customerName: 'Leo Park',
+    ...bookingFields,
+  });
+  return shop;
+}
+
+async function openConflicts(shop) {
+  await openHours(shop);
+  await pressControl(/outside your hours/);
+  await screen.findByText('Leo Park');
+}
+
+it('says that a booking is outside the working hours', async () => {
+  await openConflicts(createShopWithConflict());
+
+  expect(screen.getByText('Outside working hours')).toBeOnTheScreen();
+});
+
+it('names the day off that a booking falls on', async () => {
+  const shop = createShopWithConflict();
+  shop.addDayOff({ startDate: '2027-06-08', label: 'Team training' });
+
+  await openConflicts(shop);
+
+  expect(screen.getByText('Shop closed: Team training')).toBeOnTheScreen();
+});
+
+it('offers Decline instead of Cancel for a request', async () => {
+  await openConflicts(createShopWithConflict({ status: 'pending' }));
+  expect(screen.queryByText('Cancel')).toBeNull();
+
+  await pressControl('Decline Leo Park');
+
+  expect(screen.getByText('Decline this request?')).toBeOnTheScreen();
+});
+
+it('opens Reschedule for a booking', async () => {
+  await openConflicts(createShopWithConflict());
+
+  await pressControl('Reschedule Leo Park');
+
+  expect(
+    await screen.findByRole('heading', { name: 'Reschedule' }),
+  ).toBeOnTheScreen();
+});
+
+it('shows All clear as soon as the last conflict is cancelled', async () => {
+  const shop = createShopWithConflict();
+  await openConflicts(shop);
+  shop.server.pauseRoute('GET /shops/:id/booking-conflicts');
+
+  await pressControl('Cancel Leo Park');
+  await pressControl('The customer', 'radio');
+  await pressControl('Cancel booking');
+
+  expect(await screen.findByText('All clear')).toBeOnTheScreen();
+});
