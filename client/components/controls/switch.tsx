@@ -27,7 +27,7 @@ export function Switch({ label, value, onChange }: SwitchProps): ReactNode {
       thumbColor={colors.switchThumb}
       trackColor={{ true: colors.accent, false: colors.controlBorder }}
       ios_backgroundColor={colors.controlBorder}
-      style={styles.switch}
+      style={[styles.switch, !isOnline && styles.disabled]}
     />
   );
 }
