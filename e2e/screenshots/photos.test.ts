@@ -1,4 +1,5 @@
 import {
+  closeSetupChecklist,
   getVisibleText,
   launchApp,
   openTab,
@@ -29,7 +30,7 @@ async function openPhotos(page, backend, photoCount = 0) {
     await account.api.uploadPhoto(account.shopId, { kind: 'shop' }, file);
   }
   await launchApp(page, account);
-  await pressControl(page, 'Back');
+  await closeSetupChecklist(page);
   await openTab(page, 'Shop');
   await pressControl(page, /^Photos/);
   await waitForTiles(page, photoCount);

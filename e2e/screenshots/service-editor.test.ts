@@ -1,4 +1,5 @@
 import {
+  closeSetupChecklist,
   fillField,
   getVisibleText,
   launchApp,
@@ -27,7 +28,7 @@ async function openEditor(page, controlName) {
 
 async function openDraftShopEditor(page, account, controlName) {
   await launchApp(page, account);
-  await pressControl(page, 'Back');
+  await closeSetupChecklist(page);
   await openEditor(page, controlName);
 }
 

@@ -1,4 +1,5 @@
 import {
+  closeSetupChecklist,
   getVisibleText,
   launchApp,
   openTab,
@@ -30,7 +31,7 @@ async function openServices(page) {
 
 async function openDraftShopServices(page, account) {
   await launchApp(page, account);
-  await pressControl(page, 'Back');
+  await closeSetupChecklist(page);
   await openServices(page);
 }
 

@@ -17,6 +17,12 @@ export async function launchApp(
   await page.goto('/');
 }
 
+/** Waits for a draft shop's checklist first, because the screen before it also has a Back button. */
+export async function closeSetupChecklist(page: Page): Promise<void> {
+  await page.getByRole('heading', { name: 'Set up your shop' }).waitFor();
+  await pressControl(page, 'Back');
+}
+
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByTestId(`tab-${name}`).click();
 }
