@@ -75,7 +75,7 @@ export function ServicesScreen({
             ListEmptyComponent={
               <EmptyState
                 icon="scissors"
-                title="No services yet — add your first service"
+                title={'No services yet —\nadd your first service'}
                 message="All it needs is a name, a price and a duration."
                 action={{
                   label: 'Add service',
