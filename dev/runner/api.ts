@@ -1,0 +1,39 @@
+import { once } from 'node:events';
+import { createApp } from '@dayline/server/app';
+import {
+  createDependencies,
+  type ServerDependencies,
+} from '@dayline/server/dependencies';
+import type { Settings } from '@dayline/server/settings';
+import cors from 'cors';
+import express, { type Express, type RequestHandler } from 'express';
+import onHeaders from 'on-headers';
+import { pino } from 'pino';
+import { createDatabaseIfMissing, seedDatabaseIfEmpty } from './database';
+
+/** Replaces Helmet's `same-origin` policy, which blocks an `<img>` on another port. */
+const allowSameSiteImages: RequestHandler = (_request, response, next) => {
+  onHeaders(response, () =>
+    response.setHeader('Cross-Origin-Resource-Policy', 'same-site'),
+  );
+  next();
+};
+
+/** The production app, opened to the browser preview, which Expo serves from another origin. */
+export function createDevApp(dependencies: ServerDependencies): Express {
+  return express()
+    .use(cors({ exposedHeaders: 'Retry-After' }))
+    .use(allowSameSiteImages)
+    .use(createApp(dependencies));
+}
+
+/** Prepares the database, then listens on every interface, so that a phone can connect. */
+export async function startApi(settings: Settings): Promise<void> {
+  await createDatabaseIfMissing(settings.databaseUrl);
+  const dependencies = await createDependencies(
+    settings,
+    pino({ level: 'warn' }),
+  );
+  await seedDatabaseIfEmpty(dependencies);
+  await once(createDevApp(dependencies).listen(settings.port), 'listening');
+}
