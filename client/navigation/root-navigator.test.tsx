@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { cleanupAsync, screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { openShop, openTab, pressControl, renderApp } from '@/test/render-app';
 import { enterSentCode, requestCode } from '@/test/sign-in';
@@ -17,7 +17,7 @@ async function signOut() {
 
 it('returns to the open shop after a relaunch', async () => {
   const { server } = await openShop(createOpenShop());
-  screen.unmount();
+  await cleanupAsync();
 
   await renderApp(server, { token: server.token });
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { fillField, pressControl, renderApp } from '../render-app';
 import { enterSentCode, requestCode } from '../sign-in';
 
@@ -30,7 +30,8 @@ async function addHours() {
 async function addPhoto() {
   await pressControl(/Shop photo/);
   await pressControl('Upload');
-  await pressControl('Choose from library');
+  // userEvent would start Android's ripple, which needs a native view.
+  fireEvent.press(await screen.findByText('Choose from library'));
   await screen.findByText('1 of 30');
   await pressControl('Back');
 }
