@@ -13,9 +13,9 @@ async function openToday(shop, options) {
   return app;
 }
 
-async function resumeApp({ server }, timestamp) {
+function resumeApp({ server }, timestamp) {
   server.nowMs = Date.parse(timestamp);
-  await act(async () => focusManager.onFocus());
+  act(() => focusManager.onFocus());
 }
 
 function findHeading(name) {
@@ -168,7 +168,7 @@ describe('the timeline', () => {
     shop.addBooking({ startAt: TEN_AM });
 
     const { refreshControl } = screen.getByTestId('timeline').props;
-    await act(async () => refreshControl.props.onRefresh());
+    act(() => refreshControl.props.onRefresh());
 
     expect(await screen.findByLabelText(NORA_BLOCK)).toBeOnTheScreen();
   });
@@ -178,7 +178,7 @@ describe('the timeline', () => {
     shop.addBooking({ startAt: '2027-06-08T10:00:00-04:00' });
     await openToday(shop);
 
-    await resumeApp(shop, '2027-06-08T00:00:00-04:00');
+    resumeApp(shop, '2027-06-08T00:00:00-04:00');
 
     expect(await screen.findByLabelText(NORA_BLOCK)).toBeOnTheScreen();
   });
@@ -207,7 +207,7 @@ describe('scrolling to the current time', () => {
   it('does not repeat when a minute passes', async () => {
     const shop = await openTimelineAtNoon();
 
-    await resumeApp(shop, '2027-06-07T12:01:00-04:00');
+    resumeApp(shop, '2027-06-07T12:01:00-04:00');
 
     expect(scrollTo).toHaveBeenCalledTimes(1);
   });
@@ -215,7 +215,7 @@ describe('scrolling to the current time', () => {
   it('repeats after hours in the background', async () => {
     const shop = await openTimelineAtNoon();
 
-    await resumeApp(shop, '2027-06-07T15:00:00-04:00');
+    resumeApp(shop, '2027-06-07T15:00:00-04:00');
 
     expect(scrollTo).toHaveBeenLastCalledWith({ y: 450, animated: false });
   });
