@@ -1,4 +1,10 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { App } from '@/app/app';
 import { createFakeDevice } from './fake-device';
 import { FakeServer } from './fake-server/fake-server';
@@ -39,6 +45,11 @@ export async function openShop(shop, { locale = {} } = {}) {
 /** Waits for the control with this accessible name, and presses it. */
 export async function pressControl(name, role = 'button') {
   await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+/** Presses an action of the open action menu. userEvent would start Android's ripple, which needs a native view. */
+export async function pressMenuAction(label) {
+  fireEvent.press(await screen.findByRole('button', { name: label }));
 }
 
 export async function openTab(name) {
