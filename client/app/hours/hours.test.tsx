@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { FakeServer } from '@/test/fake-server/fake-server';
 import { openHours } from '@/test/open-hours';
@@ -232,6 +232,23 @@ describe('saving', () => {
     await screen.findByText('Hours saved');
 
     expect(screen.getByText('2:00 PM – 6:00 PM')).toBeOnTheScreen();
+  });
+
+  it('leaves after saving the suggested week when the conflict check is slow', async () => {
+    const shop = createOpenShop();
+    shop.hours = [];
+    const { server } = await openHours(shop);
+    const resumeRoute = server.pauseRoute('GET /shops/:id/booking-conflicts');
+    await pressControl('Save');
+    await waitFor(() =>
+      expect(screen.queryByText(/Suggested hours/)).toBeNull(),
+    );
+
+    resumeRoute();
+
+    expect(
+      await screen.findByRole('heading', { name: 'Shop' }),
+    ).toBeOnTheScreen();
   });
 
   it('asks before leaving with unsaved edits', async () => {

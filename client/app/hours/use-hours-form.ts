@@ -11,7 +11,7 @@ import { useShowToast } from '@/hooks/use-show-toast';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';
 import { createSavedToast } from './saved-toast';
-import { selectWeek, SUGGESTED_WEEK } from './week/week-ranges';
+import { isSameWeek, selectWeek, SUGGESTED_WEEK } from './week/week-ranges';
 
 interface HoursForm {
   control: Control<ReplaceHoursRequest, unknown, ReplaceHoursRequest>;
@@ -43,14 +43,16 @@ export function useHoursForm(hours: HoursRange[] | undefined): HoursForm {
   }, [initialWeek, isDirty, reset]);
 
   function submit(): void {
-    const submittedWeek = form.getValues('ranges');
     submitForm(form, (request) =>
       save(request, {
         onRetry: submit,
         onSuccess(change) {
           setHasSaved(true);
           showToast(createSavedToast('Hours', change));
-          const hasNewerEdits = form.getValues('ranges') !== submittedWeek;
+          const hasNewerEdits = !isSameWeek(
+            form.getValues('ranges'),
+            request.ranges,
+          );
           if (hasNewerEdits) return;
 
           reset(request);

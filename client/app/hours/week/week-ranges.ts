@@ -38,6 +38,14 @@ export function selectWeek(
   );
 }
 
+export function isSameWeek(
+  first: WeeklyRange[],
+  second: WeeklyRange[],
+): boolean {
+  const fields = ['weekday', 'openMin', 'closeMin'];
+  return JSON.stringify(first, fields) === JSON.stringify(second, fields);
+}
+
 export function selectDay(week: WeeklyRange[], weekday: number): WeeklyRange[] {
   return week.filter((range) => range.weekday === weekday);
 }
