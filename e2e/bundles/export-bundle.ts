@@ -1,16 +1,8 @@
 import { execFile } from 'node:child_process';
-import { mkdir, mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-
-export const API_URL = 'https://bundle-test.dayline.example';
-
-/**
- * Metro caches under `TMPDIR`, and its cache key omits the value of
- * `EXPO_PUBLIC_API_URL`. In a shared cache, `API_URL` would reach a real build.
- */
-const CACHE_DIRECTORY = join(tmpdir(), new URL(API_URL).hostname);
 
 type Platform = 'ios' | 'android';
 
@@ -26,7 +18,6 @@ export interface Bundle {
 
 /** Bundles `client/` as a release build does, and reads the result. */
 export async function exportBundle(platform: Platform): Promise<Bundle> {
-  await mkdir(CACHE_DIRECTORY, { recursive: true });
   const outputDirectory = await mkdtemp(join(tmpdir(), 'dayline-bundle-'));
   try {
     await promisify(execFile)(
@@ -44,11 +35,10 @@ export async function exportBundle(platform: Platform): Promise<Bundle> {
         cwd: new URL('../../client', import.meta.url),
         env: {
           ...process.env,
-          EXPO_PUBLIC_API_URL: API_URL,
+          API_URL: 'https://dayline.example',
           EXPO_OFFLINE: '1',
           EXPO_NO_TELEMETRY: '1',
           NODE_ENV: 'production',
-          TMPDIR: CACHE_DIRECTORY,
         },
       },
     );
