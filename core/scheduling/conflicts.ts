@@ -1,11 +1,12 @@
 import { MINUTES_PER_DAY } from '../time/calendar-date';
+import { isWithinAnyInterval, type Interval } from '../time/interval';
 import {
   resolveZonedDayAt,
   toInstantMs,
   type ZonedDay,
 } from '../time/timezone';
 import { getOccupiedInterval, type ScheduledBooking } from './slots';
-import { isWithinWorkingHours, type Schedule } from './working-hours';
+import { getWorkingIntervals, type Schedule } from './working-hours';
 
 /** Returns the bookings that, buffer included, lie outside their staff member's working hours, earliest first. */
 export function listConflicts<Booking extends ScheduledBooking>(
@@ -17,13 +18,21 @@ export function listConflicts<Booking extends ScheduledBooking>(
   );
   const conflicts: Booking[] = [];
   let day: ZonedDay | undefined;
+  const intervalsByStaffId = new Map<string, Interval[]>();
   for (const booking of sortedBookings) {
-    // Resolving a day costs far more than the check, so its bookings share it.
-    if (!day || booking.startMs >= toInstantMs(day, MINUTES_PER_DAY)) {
-      day = resolveZonedDayAt(booking.startMs, schedule.timezone);
+    const { staffId, startMs } = booking;
+    // Resolving a day and its hours costs far more than the check, so its bookings share them.
+    if (!day || startMs >= toInstantMs(day, MINUTES_PER_DAY)) {
+      day = resolveZonedDayAt(startMs, schedule.timezone);
+      intervalsByStaffId.clear();
     }
-    const interval = getOccupiedInterval(booking.startMs, booking);
-    if (!isWithinWorkingHours(schedule, booking.staffId, interval, day)) {
+    const workingIntervals =
+      intervalsByStaffId.get(staffId) ??
+      getWorkingIntervals(schedule, staffId, day);
+    intervalsByStaffId.set(staffId, workingIntervals);
+
+    const interval = getOccupiedInterval(startMs, booking);
+    if (!isWithinAnyInterval(interval, workingIntervals)) {
       conflicts.push(booking);
     }
   }

@@ -11,7 +11,7 @@ import {
   toTimestamp,
 } from '../time/calendar-date';
 import {
-  containsInterval,
+  isWithinAnyInterval,
   overlapsInterval,
   type Interval,
 } from '../time/interval';
@@ -25,7 +25,7 @@ import {
 import { isOutsideWindow, type BookingWindow } from './booking-window';
 import {
   getShopRanges,
-  getWorkingRanges,
+  getWorkingIntervals,
   toInterval,
   type Schedule,
 } from './working-hours';
@@ -163,9 +163,7 @@ function resolveDay(
   const staffDays = input.staffIds
     .map((staffId) => ({
       staffId,
-      workingIntervals: getWorkingRanges(input.schedule, staffId, date).map(
-        (range) => toInterval(day, range),
-      ),
+      workingIntervals: getWorkingIntervals(input.schedule, staffId, day),
       occupancies: dayOccupancies.filter(
         ({ booking }) => booking.staffId === staffId,
       ),
@@ -194,10 +192,7 @@ function countFreeSeats(
   staffDay: StaffDay,
   candidate: Interval,
 ): number {
-  const isWorking = staffDay.workingIntervals.some((interval) =>
-    containsInterval(interval, candidate),
-  );
-  if (!isWorking) return 0;
+  if (!isWithinAnyInterval(candidate, staffDay.workingIntervals)) return 0;
 
   let freeSeats = service.capacity;
   for (const occupancy of staffDay.occupancies) {

@@ -1,5 +1,5 @@
 import { getUtcDate, getWeekday } from '../time/calendar-date';
-import { containsInterval, type Interval } from '../time/interval';
+import { isWithinAnyInterval, type Interval } from '../time/interval';
 import {
   resolveZonedDayAt,
   toInstantMs,
@@ -62,19 +62,28 @@ export function toInterval(day: ZonedDay, range: MinuteRange): Interval {
   };
 }
 
-/**
- * Tells whether `interval` lies inside one of the working ranges of `staffId`.
- * A caller with many intervals passes the `day` on which this one starts.
- */
+/** Returns the working ranges of `staffId` on `day` as instants. */
+export function getWorkingIntervals(
+  schedule: Schedule,
+  staffId: string,
+  day: ZonedDay,
+): Interval[] {
+  const date = getUtcDate(day.utcMidnightMs);
+  return getWorkingRanges(schedule, staffId, date).map((range) =>
+    toInterval(day, range),
+  );
+}
+
+/** Tells whether `interval` lies inside one of the working ranges of `staffId`. */
 export function isWithinWorkingHours(
   schedule: Schedule,
   staffId: string,
   interval: Interval,
-  day: ZonedDay = resolveZonedDayAt(interval.startMs, schedule.timezone),
 ): boolean {
-  const date = getUtcDate(day.utcMidnightMs);
-  return getWorkingRanges(schedule, staffId, date).some((range) =>
-    containsInterval(toInterval(day, range), interval),
+  const day = resolveZonedDayAt(interval.startMs, schedule.timezone);
+  return isWithinAnyInterval(
+    interval,
+    getWorkingIntervals(schedule, staffId, day),
   );
 }
 

@@ -11,3 +11,10 @@ export function overlapsInterval(first: Interval, second: Interval): boolean {
 export function containsInterval(outer: Interval, inner: Interval): boolean {
   return outer.startMs <= inner.startMs && inner.endMs <= outer.endMs;
 }
+
+export function isWithinAnyInterval(
+  inner: Interval,
+  intervals: Interval[],
+): boolean {
+  return intervals.some((outer) => containsInterval(outer, inner));
+}

@@ -17,6 +17,9 @@ import {
 } from './calendar-date';
 import type { Interval } from './interval';
 
+const MAX_CACHED_OFFSETS = 10_000;
+const offsetCache = new Map<string, number>();
+
 export interface WallClock {
   date: string;
   minuteOfDay: number;
@@ -42,7 +45,17 @@ export function isValidTimezone(timezone: string): boolean {
   }
 }
 
+/** Memoized, since every slot query asks for the same midnights and formatting one takes about 40 µs. */
 export function getUtcOffsetMs(instantMs: number, timezone: string): number {
+  const key = `${timezone} ${instantMs}`;
+  const offsetMs =
+    offsetCache.get(key) ?? computeUtcOffsetMs(instantMs, timezone);
+  if (offsetCache.size >= MAX_CACHED_OFFSETS) offsetCache.clear();
+  offsetCache.set(key, offsetMs);
+  return offsetMs;
+}
+
+function computeUtcOffsetMs(instantMs: number, timezone: string): number {
   const offset = formatInTimeZone(instantMs, timezone, 'xxx'); // "-05:00"
   const sign = offset.startsWith('-') ? -1 : 1;
   const hours = Number(offset.slice(1, 3));
