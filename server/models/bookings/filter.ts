@@ -15,11 +15,13 @@ import {
   like,
   lt,
   or,
+  sql,
   type SQL,
 } from 'drizzle-orm';
 import { bookings } from '../tables/bookings';
 
 const MAX_DURATION_MS = INTEGER_BOUNDS.durationMin.max * MS_PER_MINUTE;
+const TRIGRAM_LENGTH = 3;
 
 /** Matches a booking whose customer's name or phone number contains the given part. */
 export interface CustomerSearch {
@@ -77,11 +79,20 @@ function matchesCustomer({
   phoneDigits,
 }: CustomerSearch): SQL | undefined {
   return or(
-    ilike(bookings.customerName, toSubstringPattern(name)),
+    matchesName(name),
     phoneDigits
       ? like(bookings.customerPhoneDigits, toSubstringPattern(phoneDigits))
       : undefined,
   );
+}
+
+/** Both branches match the names that contain `part`; each is the form that the search index can answer. */
+function matchesName(part: string): SQL {
+  if ([...part].length >= TRIGRAM_LENGTH) {
+    return ilike(bookings.customerName, toSubstringPattern(part));
+  }
+  const wordStartPattern = toSubstringPattern(` ${part}`);
+  return like(bookings.customerNameBigrams, sql`lower(${wordStartPattern})`);
 }
 
 function toSubstringPattern(text: string): string {

@@ -39,6 +39,10 @@ export const bookings = pgTable(
     staffId: uuid().notNull(),
     customerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     customerName: text().notNull(),
+    // "Mia" becomes "m mi ia a". A trigram index needs 3 characters inside a word, but only 1 at its start.
+    customerNameBigrams: text().generatedAlwaysAs(
+      sql`regexp_replace(lower(customer_name), '(.)', '\\1 \\1', 'g')`,
+    ),
     customerPhone: text(),
     customerPhoneDigits: text().generatedAlwaysAs(
       sql`regexp_replace(customer_phone, '[^0-9]', '', 'g')`,
@@ -83,6 +87,7 @@ export const bookings = pgTable(
     index('bookings_search_index').using(
       'gin',
       table.customerName.op('gin_trgm_ops'),
+      table.customerNameBigrams.op('gin_trgm_ops'),
       table.customerPhoneDigits.op('gin_trgm_ops'),
     ),
     referenceWithinShop(table.shopId, table.serviceId, services),

@@ -150,6 +150,10 @@ describe('searching', () => {
   it.each([
     ['okaf', { customerName: 'Ben Okafor' }],
     ['ÉLODIE', { customerName: 'élodie Roux' }],
+    ['KA', { customerName: 'Ben Okafor' }],
+    ['r', { customerName: 'Ben Okafor' }],
+    ['Él', { customerName: 'élodie Roux' }],
+    ['小龙', { customerName: '李小龙' }],
     ['%', { customerName: '100% Hair' }],
     ['_', { customerName: 'ben_okafor' }],
     ['\\', { customerName: 'Ben\\Eva' }],
@@ -168,6 +172,16 @@ describe('searching', () => {
 
     expect(await listIds(shop, { q })).toEqual([booking.id]);
   });
+
+  it.each(['aa', 'ac', 'eh'])(
+    'does not match "%s" to a name in which these letters are not consecutive',
+    async (q) => {
+      const shop = await createShop();
+      await createBooking(shop, { customerName: 'Ava Chen' });
+
+      expect(await listIds(shop, { q })).toEqual([]);
+    },
+  );
 
   it('does not match the digits in a name against phone numbers', async () => {
     const shop = await createShop();

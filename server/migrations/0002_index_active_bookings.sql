@@ -1,1 +1,0 @@
-CREATE INDEX "bookings_active_index" ON "bookings" USING btree ("shop_id","start_at","id") WHERE "bookings"."status" in ('pending', 'confirmed');
