@@ -13,6 +13,9 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 export type DatabasePool = Database & { $client: pg.Pool };
 
+const connectionByClient = new WeakMap<pg.PoolClient, Database>();
+const connectionByTransaction = new WeakMap<Database, Database>();
+
 /**
  * The pool's own `connectionTimeoutMillis` also limits the wait for a free
  * connection, which would fail requests that only queue behind a shop's lock.
@@ -42,12 +45,22 @@ export async function openDatabase(
 
   const database = drizzle({ client: pool, casing: 'snake_case' });
   database.transaction = (work, config) =>
-    withConnection(pool, (connection) => connection.transaction(work, config));
+    withConnection(pool, (connection) =>
+      connection.transaction((transaction) => {
+        connectionByTransaction.set(transaction, connection);
+        return work(transaction);
+      }, config),
+    );
   return database;
 }
 
 export async function closeDatabase(database: DatabasePool): Promise<void> {
   await database.$client.end();
+}
+
+/** Finds the pooled connection on which `transaction` runs. It outlives the transaction. */
+export function findConnection(transaction: Database): Database | undefined {
+  return connectionByTransaction.get(transaction);
 }
 
 export async function pingDatabase(database: Database): Promise<void> {
@@ -75,7 +88,11 @@ async function withConnection<Result>(
 ): Promise<Result> {
   const client = await pool.connect();
   try {
-    return await work(drizzle({ client, casing: 'snake_case' }));
+    const connection =
+      connectionByClient.get(client) ??
+      drizzle({ client, casing: 'snake_case' });
+    connectionByClient.set(client, connection);
+    return await work(connection);
   } finally {
     client.release();
   }

@@ -2,6 +2,7 @@ import type { CreateServiceRequest, Service } from '@dayline/core';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { getOnlyRow, getOptionalRow, type Database } from './database';
+import { definePreparedQuery } from './prepared-query';
 import { services, staffMembers, staffServices } from './tables/catalog';
 
 const staffIdsSubquery = new QueryBuilder()
@@ -42,37 +43,51 @@ export async function insertService(
     .returning({ id: services.id })
     .then(getOnlyRow);
   await replaceStaffIds(database, shopId, id, staffIds);
-  return selectService(database, id);
+  return selectService(database, shopId, id);
 }
+
+const getServicesQuery = definePreparedQuery((database) =>
+  database
+    .select(serviceColumns)
+    .from(services)
+    .where(
+      and(
+        eq(services.shopId, sql.placeholder('shopId')),
+        isNull(services.deletedAt),
+      ),
+    )
+    .orderBy(services.sortOrder)
+    .prepare('select_services'),
+);
 
 export function selectServices(
   database: Database,
   shopId: string,
 ): Promise<Service[]> {
-  return database
+  return getServicesQuery(database).execute({ shopId });
+}
+
+const getServiceQuery = definePreparedQuery((database) =>
+  database
     .select(serviceColumns)
     .from(services)
-    .where(and(eq(services.shopId, shopId), isNull(services.deletedAt)))
-    .orderBy(services.sortOrder);
-}
+    .where(
+      and(
+        eq(services.shopId, sql.placeholder('shopId')),
+        eq(services.id, sql.placeholder('serviceId')),
+        isNull(services.deletedAt),
+      ),
+    )
+    .prepare('find_service'),
+);
 
 export function findService(
   database: Database,
   shopId: string,
   serviceId: string,
 ): Promise<Service | undefined> {
-  return database
-    .select(serviceColumns)
-    .from(services)
-    .where(
-      and(
-        eq(services.shopId, shopId),
-        eq(services.id, serviceId),
-        isNull(services.deletedAt),
-      ),
-    )
-    .prepare('find_service')
-    .execute()
+  return getServiceQuery(database)
+    .execute({ shopId, serviceId })
     .then(getOptionalRow);
 }
 
@@ -95,7 +110,7 @@ export async function updateService(
 ): Promise<Service> {
   await database.update(services).set(fields).where(eq(services.id, id));
   await replaceStaffIds(database, shopId, id, staffIds);
-  return selectService(database, id);
+  return selectService(database, shopId, id);
 }
 
 /** The row stays for the bookings that reference it. */
@@ -110,12 +125,11 @@ export async function softDeleteService(
 
 function selectService(
   database: Database,
+  shopId: string,
   serviceId: string,
 ): Promise<Service> {
-  return database
-    .select(serviceColumns)
-    .from(services)
-    .where(eq(services.id, serviceId))
+  return getServiceQuery(database)
+    .execute({ shopId, serviceId })
     .then(getOnlyRow);
 }
 

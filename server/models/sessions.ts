@@ -2,6 +2,7 @@ import type { Membership, Shop, User } from '@dayline/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { getOptionalRow, type Database } from './database';
 import { membershipColumns } from './memberships';
+import { definePreparedQuery } from './prepared-query';
 import { shopColumns } from './shops';
 import { sessions, users } from './tables/accounts';
 import { memberships } from './tables/memberships';
@@ -23,13 +24,8 @@ export async function insertSession(
   await database.insert(sessions).values(session);
 }
 
-/** Every signed-in request runs this, so it reads all that access checks need at once. */
-export function findCaller(
-  database: Database,
-  tokenHash: string,
-  shopId: string | null,
-): Promise<Caller | undefined> {
-  return database
+const getCallerQuery = definePreparedQuery((database) =>
+  database
     .select({
       tokenHash: sessions.tokenHash,
       lastUsedAt: sessions.lastUsedAt,
@@ -43,13 +39,22 @@ export function findCaller(
       memberships,
       and(
         eq(memberships.userId, users.id),
-        sql`${memberships.shopId} = ${shopId}`,
+        eq(memberships.shopId, sql.placeholder('shopId')),
       ),
     )
     .leftJoin(shops, eq(shops.id, memberships.shopId))
-    .where(eq(sessions.tokenHash, tokenHash))
-    .prepare('find_caller')
-    .execute()
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_caller'),
+);
+
+/** Every signed-in request runs this, so it reads all that access checks need at once. */
+export function findCaller(
+  database: Database,
+  tokenHash: string,
+  shopId: string | null,
+): Promise<Caller | undefined> {
+  return getCallerQuery(database)
+    .execute({ tokenHash, shopId })
     .then(getOptionalRow);
 }
 

@@ -1,6 +1,7 @@
 import type { Shop } from '@dayline/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { getOnlyRow, getOptionalRow, type Database } from './database';
+import { definePreparedQuery } from './prepared-query';
 import { shops } from './tables/shops';
 
 export const shopColumns = {
@@ -44,15 +45,19 @@ export function insertShop(
     .then(getOnlyRow);
 }
 
+const getShopQuery = definePreparedQuery((database) =>
+  database
+    .select(shopColumns)
+    .from(shops)
+    .where(eq(shops.id, sql.placeholder('shopId')))
+    .prepare('find_shop'),
+);
+
 export function findShop(
   database: Database,
   shopId: string,
 ): Promise<Shop | undefined> {
-  return database
-    .select(shopColumns)
-    .from(shops)
-    .where(eq(shops.id, shopId))
-    .then(getOptionalRow);
+  return getShopQuery(database).execute({ shopId }).then(getOptionalRow);
 }
 
 export function findShopByClientId(

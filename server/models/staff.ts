@@ -2,6 +2,7 @@ import type { CreateStaffMemberRequest, StaffMember } from '@dayline/core';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { getOnlyRow, getOptionalRow, type Database } from './database';
+import { definePreparedQuery } from './prepared-query';
 import { services, staffMembers, staffServices } from './tables/catalog';
 
 const serviceIdsSubquery = new QueryBuilder()
@@ -36,15 +37,25 @@ export async function insertStaffMember(
   return selectStaffMember(database, id);
 }
 
+const getStaffQuery = definePreparedQuery((database) =>
+  database
+    .select(staffMemberColumns)
+    .from(staffMembers)
+    .where(
+      and(
+        eq(staffMembers.shopId, sql.placeholder('shopId')),
+        isNull(staffMembers.deletedAt),
+      ),
+    )
+    .orderBy(staffMembers.creationOrder)
+    .prepare('select_staff'),
+);
+
 export function selectStaff(
   database: Database,
   shopId: string,
 ): Promise<StaffMember[]> {
-  return database
-    .select(staffMemberColumns)
-    .from(staffMembers)
-    .where(and(eq(staffMembers.shopId, shopId), isNull(staffMembers.deletedAt)))
-    .orderBy(staffMembers.creationOrder);
+  return getStaffQuery(database).execute({ shopId });
 }
 
 export function findStaffMember(

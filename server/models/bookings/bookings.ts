@@ -1,6 +1,7 @@
-import type { Booking, ScheduledBooking } from '@dayline/core';
+import type { Booking } from '@dayline/core';
 import { and, asc, count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { getOnlyRow, getOptionalRow, type Database } from '../database';
+import { definePreparedQuery } from '../prepared-query';
 import { bookings } from '../tables/bookings';
 import { staffMembers } from '../tables/catalog';
 import { matchesFilter, type BookingFilter } from './filter';
@@ -77,27 +78,6 @@ export function selectBookings(
     .limit(limit);
 }
 
-/** Selects only what the scheduling rules read, since a month can hold thousands of rows. */
-export function selectScheduledBookings(
-  database: Database,
-  shopId: string,
-  filter: BookingFilter,
-): Promise<(ScheduledBooking & { id: string })[]> {
-  return database
-    .select({
-      id: bookings.id,
-      staffId: bookings.staffId,
-      serviceId: bookings.serviceId,
-      status: bookings.status,
-      startMs: sql<number>`date_part('epoch', ${bookings.startAt}) * 1000`,
-      durationMin: bookings.durationMin,
-      bufferMin: bookings.bufferMin,
-      partySize: bookings.partySize,
-    })
-    .from(bookings)
-    .where(matchesFilter(shopId, filter));
-}
-
 export async function hasBookings(
   database: Database,
   shopId: string,
@@ -130,18 +110,27 @@ export function selectPendingCounts(
     .groupBy(bookings.shopId, bookings.staffId);
 }
 
+const getBookingQuery = definePreparedQuery((database) =>
+  database
+    .select(bookingColumns)
+    .from(bookings)
+    .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
+    .where(
+      and(
+        eq(bookings.shopId, sql.placeholder('shopId')),
+        eq(bookings.id, sql.placeholder('bookingId')),
+      ),
+    )
+    .prepare('find_booking'),
+);
+
 export function findBooking(
   database: Database,
   shopId: string,
   bookingId: string,
 ): Promise<Booking | undefined> {
-  return database
-    .select(bookingColumns)
-    .from(bookings)
-    .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
-    .where(and(eq(bookings.shopId, shopId), eq(bookings.id, bookingId)))
-    .prepare('find_booking')
-    .execute()
+  return getBookingQuery(database)
+    .execute({ shopId, bookingId })
     .then(getOptionalRow);
 }
 

@@ -1,6 +1,7 @@
 import type { Booking, BookingEvent } from '@dayline/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database';
+import { definePreparedQuery } from '../prepared-query';
 import { users } from '../tables/accounts';
 import { bookingEvents } from '../tables/bookings';
 import { staffMembers } from '../tables/catalog';
@@ -17,11 +18,8 @@ export async function insertBookingEvent(
   await database.insert(bookingEvents).values(event);
 }
 
-export function selectBookingEvents(
-  database: Database,
-  booking: Booking,
-): Promise<BookingEvent[]> {
-  return database
+const getEventsQuery = definePreparedQuery((database) =>
+  database
     .select({
       id: bookingEvents.id,
       bookingId: bookingEvents.bookingId,
@@ -39,12 +37,18 @@ export function selectBookingEvents(
       memberships,
       and(
         eq(memberships.userId, users.id),
-        eq(memberships.shopId, booking.shopId),
+        eq(memberships.shopId, sql.placeholder('shopId')),
       ),
     )
     .leftJoin(staffMembers, eq(staffMembers.id, memberships.staffId))
-    .where(eq(bookingEvents.bookingId, booking.id))
+    .where(eq(bookingEvents.bookingId, sql.placeholder('bookingId')))
     .orderBy(bookingEvents.creationOrder)
-    .prepare('select_booking_events')
-    .execute();
+    .prepare('select_booking_events'),
+);
+
+export function selectBookingEvents(
+  database: Database,
+  { id: bookingId, shopId }: Booking,
+): Promise<BookingEvent[]> {
+  return getEventsQuery(database).execute({ shopId, bookingId });
 }

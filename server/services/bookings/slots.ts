@@ -20,7 +20,7 @@ import {
   type SlotQuery,
   type SlotRuleInput,
 } from '@dayline/core';
-import { selectScheduledBookings } from '../../models/bookings/bookings';
+import { selectScheduledBookings } from '../../models/bookings/scheduled';
 import { selectShopCalendar } from '../../models/shop-calendar';
 import { requireStaffAccess } from '../access';
 import type { ShopContext } from '../context';

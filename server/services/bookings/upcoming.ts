@@ -7,12 +7,9 @@ import {
   type Booking,
   type List,
 } from '@dayline/core';
-import {
-  hasBookings,
-  selectBookings,
-  selectScheduledBookings,
-} from '../../models/bookings/bookings';
+import { hasBookings, selectBookings } from '../../models/bookings/bookings';
 import type { BookingFilter } from '../../models/bookings/filter';
+import { selectScheduledBookings } from '../../models/bookings/scheduled';
 import { selectShopCalendar } from '../../models/shop-calendar';
 import type { ShopContext } from '../context';
 import { getVisibleStaffIds } from './visibility';
