@@ -4,6 +4,7 @@ import {
   render,
   screen,
   userEvent,
+  waitFor,
 } from '@testing-library/react-native';
 import { App } from '@/app/app';
 import { createFakeDevice } from './fake-device';
@@ -47,9 +48,17 @@ export async function pressControl(name, role = 'button') {
   await userEvent.press(await screen.findByRole(role, { name }));
 }
 
-/** Presses an action of the open action menu. userEvent would start Android's ripple, which needs a native view. */
+/**
+ * Presses an action of the action menu until the menu closes, because it
+ * ignores presses while it slides in. userEvent would start Android's ripple,
+ * which needs a native view.
+ */
 export async function pressMenuAction(label) {
-  fireEvent.press(await screen.findByRole('button', { name: label }));
+  const action = await screen.findByRole('button', { name: label });
+  await waitFor(() => {
+    fireEvent.press(action);
+    expect(action).not.toBeOnTheScreen();
+  });
 }
 
 export async function openTab(name) {

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { launchApp, openTab, pressControl } from './app';
+import { closeSetupChecklist, launchApp, openTab } from './app';
 import type { ShopAccount } from './shops';
 
 /** Launches the app on the Bookings tab, past the checklist that a draft shop opens on. */
@@ -9,7 +9,7 @@ export async function openBookings(
 ): Promise<void> {
   const shop = await account.api.getShop(account.shopId);
   await launchApp(page, account);
-  if (shop.status === 'draft') await pressControl(page, 'Back');
+  if (shop.status === 'draft') await closeSetupChecklist(page);
   await openTab(page, 'Bookings');
 }
 

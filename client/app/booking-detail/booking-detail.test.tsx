@@ -5,7 +5,7 @@ import {
   openBookingDetail,
   openBookings,
 } from '@/test/open-bookings';
-import { pressControl, setOnline } from '@/test/render-app';
+import { pressControl, pressMenuAction, setOnline } from '@/test/render-app';
 
 const startAt = '2027-06-07T11:00:00-04:00';
 
@@ -56,7 +56,7 @@ it('opens the customer editor for a shop-entered booking', async () => {
   await openBookingDetail(shop, shop.addBooking({ startAt, source: 'shop' }));
 
   await pressControl('More actions');
-  await pressControl('Edit customer details');
+  await pressMenuAction('Edit customer details');
 
   expect(await screen.findByText('Customer details')).toBeOnTheScreen();
 });

@@ -30,7 +30,7 @@ export function CustomerCard({ booking }: { booking: Booking }): ReactNode {
           <Text variant="section" isDense>
             {customerName}
           </Text>
-          <Text variant="detail" selectable>
+          <Text variant="detail" isDense selectable>
             {contact ?? 'No phone or email'}
           </Text>
         </View>

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { openBookingDetail } from '@/test/open-bookings';
-import { fillField, pressControl } from '@/test/render-app';
+import { fillField, pressControl, pressMenuAction } from '@/test/render-app';
 
 async function openStartedBooking() {
   const shop = createOpenShop();
@@ -13,7 +13,7 @@ async function openStartedBooking() {
 async function openCancelSheet() {
   const result = await openStartedBooking();
   await pressControl('More actions');
-  await pressControl('Cancel booking');
+  await pressMenuAction('Cancel booking');
   await screen.findByText('Who called it off?');
   return result;
 }
