@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openShop, openTab, pressControl } from './render-app';
+import { openShop, openTab, pressControl, pressMenuAction } from './render-app';
 
 /** Opens Photos from the Shop tab, and waits until it has loaded. */
 export async function openPhotos(shop) {
@@ -12,10 +12,10 @@ export async function openPhotos(shop) {
 
 export async function chooseFromLibrary() {
   await pressControl('Upload');
-  await pressControl('Choose from library');
+  await pressMenuAction('Choose from library');
 }
 
 export async function openCamera() {
   await pressControl('Upload');
-  await pressControl('Take photo');
+  await pressMenuAction('Take photo');
 }

@@ -10,6 +10,12 @@ async function turnOffService() {
   fireEvent(await screen.findByRole('switch'), 'valueChange', false);
 }
 
+/** Android's native switch names its value `on`, which `toBeChecked` does not read. */
+function getSwitchValue() {
+  const { value, on } = screen.getByRole('switch').props;
+  return value ?? on;
+}
+
 it('shows the price, duration and capacity of a class', async () => {
   await openServices(createOpenShop({ priceMinor: 3000, capacity: 6 }));
 
@@ -54,7 +60,7 @@ it('moves the switch before the server answers', async () => {
 
   await turnOffService();
 
-  expect(screen.getByRole('switch')).not.toBeChecked();
+  expect(getSwitchValue()).toBe(false);
 });
 
 it('moves the switch back when the save fails', async () => {
@@ -64,7 +70,7 @@ it('moves the switch back when the save fails', async () => {
   await turnOffService();
 
   await screen.findByText("Couldn't turn off Cut and finish.");
-  await waitFor(() => expect(screen.getByRole('switch')).toBeChecked());
+  await waitFor(() => expect(getSwitchValue()).toBe(true));
 });
 
 it('disables New service while offline', async () => {
