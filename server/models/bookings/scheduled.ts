@@ -1,10 +1,31 @@
-import type { ScheduledBooking } from '@dayline/core';
-import { sql } from 'drizzle-orm';
+/**
+ * Selects only what the scheduling rules read, in no order. A month can hold
+ * thousands of bookings, and decoding a row costs more than finding it, so
+ * those that differ only in id and start arrive as one row.
+ */
+import {
+  OCCUPYING_STATUSES,
+  toTimestamp,
+  type Interval,
+  type ScheduledBooking,
+} from '@dayline/core';
+import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
 import type { Database } from '../database';
+import { definePreparedQuery } from '../prepared-query';
 import { bookings } from '../tables/bookings';
 import { matchesFilter, type BookingFilter } from './filter';
 
-const groupColumns = {
+interface ScheduledBookingWithId extends ScheduledBooking {
+  id: string;
+}
+
+interface BookingGroup extends Omit<ScheduledBooking, 'startMs'> {
+  ids: string[];
+  /** In the order of `ids`. */
+  startsMs: number[];
+}
+
+const sharedColumns = {
   staffId: bookings.staffId,
   serviceId: bookings.serviceId,
   status: bookings.status,
@@ -13,28 +34,62 @@ const groupColumns = {
   partySize: bookings.partySize,
 };
 
-/**
- * Selects only what the scheduling rules read, in no order. A month can hold
- * thousands of bookings, and decoding a row costs more than finding it, so
- * those that differ only in id and start arrive as one row.
- */
-export async function selectScheduledBookings(
+const groupColumns = {
+  ...sharedColumns,
+  ids: sql<string[]>`json_agg(${bookings.id})`,
+  startsMs: sql<number[]>`json_agg(
+    (date_part('epoch', ${bookings.startAt}) * 1000)::bigint
+  )`,
+};
+
+export function selectScheduledBookings(
   database: Database,
   shopId: string,
   filter: BookingFilter,
-): Promise<(ScheduledBooking & { id: string })[]> {
-  const groups = await database
-    .select({
-      ...groupColumns,
-      ids: sql<string[]>`json_agg(${bookings.id})`,
-      startsMs: sql<number[]>`json_agg(
-        (date_part('epoch', ${bookings.startAt}) * 1000)::bigint
-      )`,
-    })
+): Promise<ScheduledBookingWithId[]> {
+  return database
+    .select(groupColumns)
     .from(bookings)
     .where(matchesFilter(shopId, filter))
-    .groupBy(...Object.values(groupColumns));
+    .groupBy(...Object.values(sharedColumns))
+    .then(flattenGroups);
+}
 
+const getOccupyingQuery = definePreparedQuery((database) =>
+  database
+    .select(groupColumns)
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.shopId, sql.placeholder('shopId')),
+        sql`${bookings.staffId} = any(${sql.placeholder('staffIds')})`,
+        inArray(bookings.status, OCCUPYING_STATUSES).inlineParams(),
+        gte(bookings.startAt, sql.placeholder('startsFrom')),
+        lt(bookings.startAt, sql.placeholder('startsBefore')),
+      ),
+    )
+    .groupBy(...Object.values(sharedColumns))
+    .prepare('select_occupying_bookings'),
+);
+
+/** Selects the bookings that occupy one of `staffIds` and start within `interval`. */
+export function selectOccupyingBookings(
+  database: Database,
+  shopId: string,
+  staffIds: string[],
+  interval: Interval,
+): Promise<ScheduledBookingWithId[]> {
+  return getOccupyingQuery(database)
+    .execute({
+      shopId,
+      staffIds,
+      startsFrom: toTimestamp(interval.startMs),
+      startsBefore: toTimestamp(interval.endMs),
+    })
+    .then(flattenGroups);
+}
+
+function flattenGroups(groups: BookingGroup[]): ScheduledBookingWithId[] {
   return groups.flatMap((group) =>
     group.ids.map((id, index) => ({
       id,

@@ -10,7 +10,6 @@ import {
   listBookableStaff,
   listSlots,
   MS_PER_MINUTE,
-  OCCUPYING_STATUSES,
   toTimestamp,
   toWallClock,
   type Booking,
@@ -20,7 +19,7 @@ import {
   type SlotQuery,
   type SlotRuleInput,
 } from '@dayline/core';
-import { selectScheduledBookings } from '../../models/bookings/scheduled';
+import { selectOccupyingBookings } from '../../models/bookings/scheduled';
 import { selectShopCalendar } from '../../models/shop-calendar';
 import { requireStaffAccess } from '../access';
 import type { ShopContext } from '../context';
@@ -134,11 +133,9 @@ async function loadAvailability(
   const staffIds = listBookableStaff(service, calendar.staff)
     .map((staffMember) => staffMember.id)
     .filter((id) => !visibleStaffIds || visibleStaffIds.includes(id));
-  const bookings = await selectScheduledBookings(database, shop.id, {
-    staffIds,
-    statuses: OCCUPYING_STATUSES,
-    startsFromMs: getDateInterval(from, timezone).startMs - MAX_OCCUPIED_MS,
-    startsBeforeMs: getDateInterval(to, timezone).endMs,
+  const bookings = await selectOccupyingBookings(database, shop.id, staffIds, {
+    startMs: getDateInterval(from, timezone).startMs - MAX_OCCUPIED_MS,
+    endMs: getDateInterval(to, timezone).endMs,
   });
 
   const terms = rescheduledBooking
