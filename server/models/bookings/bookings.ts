@@ -1,5 +1,20 @@
 import type { Booking } from '@dayline/core';
-import { and, asc, count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  count,
+  desc,
+  eq,
+  gt,
+  gte,
+  inArray,
+  lt,
+  lte,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { getOnlyRow, getOptionalRow, type Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
 import { bookings } from '../tables/bookings';
@@ -158,13 +173,17 @@ export async function updateBooking(
     .where(eq(bookings.id, bookingId));
 }
 
-/** A row comparison, which PostgreSQL answers from an index on both columns. */
+/**
+ * Equal to comparing the row `(startAt, id)`. The planner would take that and a
+ * filter's own bound as independent, expect too few rows, and sort them all.
+ */
 function isAfter(
   { startAt, id }: BookingSortKey,
   order: BookingPage['order'],
-): SQL {
-  const sortKey = sql`(${bookings.startAt}, ${bookings.id})`;
-  return order === 'asc'
-    ? sql`${sortKey} > (${startAt}, ${id})`
-    : sql`${sortKey} < (${startAt}, ${id})`;
+): SQL | undefined {
+  const [isAtOrBeyond, isBeyond] = order === 'asc' ? [gte, gt] : [lte, lt];
+  return and(
+    isAtOrBeyond(bookings.startAt, startAt),
+    or(ne(bookings.startAt, startAt), isBeyond(bookings.id, id)),
+  );
 }
