@@ -1,11 +1,13 @@
 import {
   act,
   fireEvent,
+  fireEventAsync,
   render,
   screen,
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { App } from '@/app/app';
 import { createFakeDevice } from './fake-device';
 import { FakeServer } from './fake-server/fake-server';
@@ -59,6 +61,16 @@ export async function pressMenuAction(label) {
     fireEvent.press(action);
     expect(action).not.toBeOnTheScreen();
   });
+}
+
+/** iOS has a native switch, which takes no press in Jest. */
+export async function toggleSwitch(name) {
+  const control = await screen.findByRole('switch', { name });
+  if (Platform.OS === 'ios') {
+    await fireEventAsync(control, 'valueChange', !control.props.value);
+  } else {
+    await userEvent.press(control);
+  }
 }
 
 export async function openTab(name) {

@@ -2,7 +2,12 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { FakeServer } from '@/test/fake-server/fake-server';
 import { openHours } from '@/test/open-hours';
-import { pressControl, setOnline } from '@/test/render-app';
+import {
+  pressControl,
+  pressMenuAction,
+  setOnline,
+  toggleSwitch,
+} from '@/test/render-app';
 
 const MONDAY = 1;
 const TUESDAY = 2;
@@ -20,11 +25,6 @@ function createShopWithBreak() {
   return shop;
 }
 
-async function setDayOpen(name, isOpen) {
-  const daySwitch = screen.getByRole('switch', { name });
-  await fireEventAsync(daySwitch, 'valueChange', isOpen);
-}
-
 async function saveHours() {
   await pressControl('Save');
   await screen.findByText(/^Hours saved/);
@@ -40,8 +40,8 @@ describe('the week', () => {
   it('restores the hours of a day that is switched off and on', async () => {
     await openHours(createShopWithBreak());
 
-    await setDayOpen('Monday', false);
-    await setDayOpen('Monday', true);
+    await toggleSwitch('Monday');
+    await toggleSwitch('Monday');
 
     expect(screen.getByText('2:00 PM – 6:00 PM')).toBeOnTheScreen();
   });
@@ -67,7 +67,7 @@ describe('the week', () => {
     await openHours(shop);
 
     await pressControl('Remove hours on Monday');
-    await fireEventAsync.press(await screen.findByText(action));
+    await pressMenuAction(action);
     await screen.findByRole('button', { name: 'Add hours on Monday' });
     await saveHours();
 
@@ -90,7 +90,7 @@ describe('the week', () => {
 
   it('cannot be edited while offline', async () => {
     const { device } = await openHours(createOpenShop());
-    await setDayOpen('Sunday', false);
+    await toggleSwitch('Sunday');
 
     await setOnline(device, false);
 
@@ -175,7 +175,7 @@ describe('saving', () => {
   it('goes back when no booking conflicts', async () => {
     await openHours(createOpenShop());
 
-    await setDayOpen('Sunday', false);
+    await toggleSwitch('Sunday');
     await saveHours();
 
     expect(screen.queryByText('Days off')).not.toBeOnTheScreen();
@@ -186,7 +186,7 @@ describe('saving', () => {
     shop.addBooking({ startAt: '2027-06-08T10:00:00-04:00' });
     await openHours(shop);
 
-    await setDayOpen('Tuesday', false);
+    await toggleSwitch('Tuesday');
     await saveHours();
     await pressControl(/1 booking outside your hours/);
 
@@ -197,7 +197,7 @@ describe('saving', () => {
     const { server } = await openHours(createOpenShop());
     server.failRoute('GET /shops/:id/booking-conflicts');
 
-    await setDayOpen('Tuesday', false);
+    await toggleSwitch('Tuesday');
     await saveHours();
 
     expect(
@@ -209,10 +209,10 @@ describe('saving', () => {
     const shop = createOpenShop();
     const restoreRoute = shop.server.failRoute('PUT /shops/:id/hours');
     await openHours(shop);
-    await setDayOpen('Monday', false);
+    await toggleSwitch('Monday');
     await pressControl('Save');
     await screen.findByText('Retry');
-    await setDayOpen('Tuesday', false);
+    await toggleSwitch('Tuesday');
 
     restoreRoute();
     await pressControl('Retry');
@@ -224,7 +224,7 @@ describe('saving', () => {
   it('keeps an edit made while the request is in flight', async () => {
     const { server } = await openHours(createOpenShop());
     const resumeRoute = server.pauseRoute('PUT /shops/:id/hours');
-    await setDayOpen('Sunday', false);
+    await toggleSwitch('Sunday');
     await pressControl('Save');
     await pressControl('Add hours on Monday');
 
@@ -253,7 +253,7 @@ describe('saving', () => {
 
   it('asks before leaving with unsaved edits', async () => {
     await openHours(createOpenShop());
-    await setDayOpen('Sunday', false);
+    await toggleSwitch('Sunday');
 
     await pressControl('Back');
 

@@ -1,19 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { FakeServer } from '@/test/fake-server/fake-server';
 import { openServices } from '@/test/open-services';
-import { pressControl, setOnline } from '@/test/render-app';
+import { pressControl, setOnline, toggleSwitch } from '@/test/render-app';
 
 const UPDATE_ROUTE = 'PATCH /shops/:id/services/:id';
 
 async function turnOffService() {
-  fireEvent(await screen.findByRole('switch'), 'valueChange', false);
-}
-
-/** Android's native switch names its value `on`, which `toBeChecked` does not read. */
-function getSwitchValue() {
-  const { value, on } = screen.getByRole('switch').props;
-  return value ?? on;
+  await toggleSwitch('Offer Cut and finish');
 }
 
 it('shows the price, duration and capacity of a class', async () => {
@@ -60,7 +54,7 @@ it('moves the switch before the server answers', async () => {
 
   await turnOffService();
 
-  expect(getSwitchValue()).toBe(false);
+  expect(screen.getByRole('switch')).not.toBeChecked();
 });
 
 it('moves the switch back when the save fails', async () => {
@@ -70,7 +64,7 @@ it('moves the switch back when the save fails', async () => {
   await turnOffService();
 
   await screen.findByText("Couldn't turn off Cut and finish.");
-  await waitFor(() => expect(getSwitchValue()).toBe(true));
+  await waitFor(() => expect(screen.getByRole('switch')).toBeChecked());
 });
 
 it('disables New service while offline', async () => {

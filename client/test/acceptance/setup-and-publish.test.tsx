@@ -1,5 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { fillField, pressControl, renderApp } from '../render-app';
+import { screen } from '@testing-library/react-native';
+import {
+  fillField,
+  pressControl,
+  pressMenuAction,
+  renderApp,
+} from '../render-app';
 import { enterSentCode, requestCode } from '../sign-in';
 
 async function signInWithNewAccount() {
@@ -30,8 +35,7 @@ async function addHours() {
 async function addPhoto() {
   await pressControl(/Shop photo/);
   await pressControl('Upload');
-  // userEvent would start Android's ripple, which needs a native view.
-  fireEvent.press(await screen.findByText('Choose from library'));
+  await pressMenuAction('Choose from library');
   await screen.findByText('1 of 30');
   await pressControl('Back');
 }
