@@ -16,6 +16,12 @@ export const OCCUPYING_STATUSES: BookingStatus[] = [
   'completed',
 ];
 
+/** A booking in one of these statuses belongs to its day: it was not declined or cancelled. */
+export const SCHEDULED_STATUSES: BookingStatus[] = [
+  ...OCCUPYING_STATUSES,
+  'no_show',
+];
+
 /** The statuses that are not final. Only these can be rescheduled. */
 export const ACTIVE_STATUSES: BookingStatus[] = ['pending', 'confirmed'];
 

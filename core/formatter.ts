@@ -91,17 +91,13 @@ export class Formatter {
     return this.formatDate(date, style);
   }
 
-  /** "Jan 18" or "Jan 18 – Jan 19", with each year that is not today's. */
+  /** "Jan 18" or "Jan 18 – Jan 19", with years unless both dates are in today's. */
   formatDateRange(from: string, to: string, today: string): string {
     const dates = from === to ? [from] : [from, to];
-    return dates
-      .map((date) =>
-        this.formatDate(
-          date,
-          isSameYear(date, today) ? 'short' : 'shortWithYear',
-        ),
-      )
-      .join(' – ');
+    const style = dates.every((date) => isSameYear(date, today))
+      ? 'short'
+      : 'shortWithYear';
+    return dates.map((date) => this.formatDate(date, style)).join(' – ');
   }
 
   /** Names `weekday`, where 0 is Sunday. */

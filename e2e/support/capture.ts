@@ -43,11 +43,12 @@ export async function captureCrowdedScreen(
 /** Runs in the page. A browser has no system text size, so this scales text as a phone would. */
 function enlargeText(maxFontScale: typeof MAX_FONT_SCALE): void {
   const textElements = document.querySelectorAll<HTMLElement>(
-    '[dir="auto"], input, textarea',
+    '[dir="auto"], [dir="auto"] > span, input, textarea',
   );
   for (const element of textElements) {
     if (
-      element.closest('[aria-hidden="true"], [role="tablist"], [data-enlarged]')
+      element.dataset.enlarged ||
+      element.closest('[aria-hidden="true"], [role="tablist"]')
     )
       continue;
     const scale =

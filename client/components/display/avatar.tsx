@@ -3,7 +3,9 @@ import { useColors, type Tone } from '@/theme';
 import { TintedCircle } from './icon-circle';
 import { Text } from './text';
 
-const AVATAR_TONES: Tone[] = ['violet', 'blue', 'pink', 'warning', 'primary'];
+/** Without `primary`, whose tint is also a selected chip's. */
+const AVATAR_TONES: Tone[] = ['blue', 'warning', 'violet', 'pink'];
+const CHECKSUM_MODULUS = 1009;
 const MIN_SIZE_FOR_TWO_INITIALS = 40;
 
 interface AvatarProps {
@@ -39,7 +41,7 @@ function getInitials(name: string, maxCount: number): string {
 
 function getAvatarTone(name: string): Tone {
   const checksum = [...name].reduce(
-    (sum, character) => sum + character.charCodeAt(0),
+    (sum, character) => (sum * 2 + character.charCodeAt(0)) % CHECKSUM_MODULUS,
     0,
   );
   return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'neutral';

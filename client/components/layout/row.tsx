@@ -41,7 +41,11 @@ export function Row({
           </Text>
           {Boolean(value) && <Text variant="detail">{value}</Text>}
         </View>
-        {Boolean(subtitle) && <Text variant="detail">{subtitle}</Text>}
+        {Boolean(subtitle) && (
+          <Text variant="detail" numberOfLines={4}>
+            {subtitle}
+          </Text>
+        )}
       </View>
       {trailing ?? (onPress && <Icon name="chevron-right" />)}
     </>

@@ -1,14 +1,11 @@
 import {
   INTEGER_BOUNDS,
-  OCCUPYING_STATUSES,
+  SCHEDULED_STATUSES,
   type Booking,
-  type BookingStatus,
 } from '@dayline/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
 import { useShopApi } from './use-shop-api';
-
-const SCHEDULED_STATUSES: BookingStatus[] = [...OCCUPYING_STATUSES, 'no_show'];
 
 /** Loads every booking of `date` that was not declined or cancelled, earliest first. */
 export function useDayBookings(date: string): UseQueryResult<Booking[]> {

@@ -8,9 +8,9 @@ const formatter = new Formatter({
 });
 
 const bookings = [
-  { startAt: '2027-06-07T09:00:00-04:00' },
-  { startAt: '2027-06-07T23:00:00-04:00' },
-  { startAt: '2027-06-08T09:00:00-04:00' },
+  { startAt: '2027-06-07T09:00:00-04:00', status: 'confirmed' },
+  { startAt: '2027-06-07T23:00:00-04:00', status: 'confirmed' },
+  { startAt: '2027-06-08T09:00:00-04:00', status: 'confirmed' },
 ];
 
 it('groups by the date in the shop’s timezone', () => {
@@ -33,4 +33,16 @@ it('gives the last day’s count as a minimum while there is a next page', () =>
     '2 bookings',
     '1+ bookings',
   ]);
+});
+
+it('counts declined and cancelled bookings apart', () => {
+  const data = [
+    { status: 'no_show' },
+    { status: 'declined' },
+    { status: 'cancelled_by_shop' },
+  ];
+
+  expect(formatSectionCount({ data, isPartial: false })).toBe(
+    '1 booking · 2 called off',
+  );
 });

@@ -1,4 +1,9 @@
-import { formatCount, type Booking, type Formatter } from '@dayline/core';
+import {
+  formatCount,
+  SCHEDULED_STATUSES,
+  type Booking,
+  type Formatter,
+} from '@dayline/core';
 
 /** The bookings of one date, in the shape that `SectionList` takes. */
 export interface DaySection {
@@ -29,8 +34,21 @@ export function groupByDay(
   return sections;
 }
 
-/** "3 bookings", or "3+ bookings" for a partial section. */
+/** "3 bookings", "3 bookings · 1 called off" or, for a partial section, "3+ bookings". It counts as Today does. */
 export function formatSectionCount({ data, isPartial }: DaySection): string {
-  if (isPartial) return `${data.length}+ bookings`;
-  return formatCount(data.length, 'booking');
+  const scheduledCount = data.filter(({ status }) =>
+    SCHEDULED_STATUSES.includes(status),
+  ).length;
+  const calledOffCount = data.length - scheduledCount;
+  if (isPartial) {
+    return scheduledCount > 0
+      ? `${scheduledCount}+ bookings`
+      : `${calledOffCount}+ called off`;
+  }
+  return [
+    scheduledCount > 0 && formatCount(scheduledCount, 'booking'),
+    calledOffCount > 0 && `${calledOffCount} called off`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
