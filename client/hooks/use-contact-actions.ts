@@ -19,14 +19,12 @@ export function useContactActions({
   const showToast = useShowToast();
 
   function openUrl(url: string): void {
-    links
-      .openUrl(url)
-      .catch(() =>
-        showToast({
-          kind: 'error',
-          message: 'No app on this phone can do that.',
-        }),
-      );
+    links.openUrl(url).catch(() =>
+      showToast({
+        kind: 'error',
+        message: 'No app on this phone can do that.',
+      }),
+    );
   }
 
   if (customerPhone) {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, type ReactElement } from 'react';
 
 export interface SheetControls {
@@ -6,7 +7,7 @@ export interface SheetControls {
    * open sheet. Its props stay as they are now, so it keeps its own state.
    */
   openSheet: (sheet: ReactElement) => void;
-  /** Closes the topmost sheet. */
+  /** Closes the caller's sheet and any above it; from a screen, all of them. */
   closeSheet: () => void;
   /** Whether a sheet lies over the caller. */
   isCovered: boolean;
@@ -18,4 +19,11 @@ export function useSheet(): SheetControls {
   const controls = use(SheetContext);
   if (!controls) throw new Error('useSheet was called outside SheetHost');
   return controls;
+}
+
+/** Tells whether neither a sheet nor another screen lies over the caller. */
+export function useIsTopmost(): boolean {
+  const isFocused = useIsFocused();
+  const { isCovered } = useSheet();
+  return isFocused && !isCovered;
 }

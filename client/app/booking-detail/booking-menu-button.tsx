@@ -1,7 +1,10 @@
 import type { Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/controls/icon-button';
-import { useActionMenu, type MenuAction } from '@/hooks/use-action-menu';
+import {
+  useActionMenu,
+  type MenuAction,
+} from '@/components/sheets/use-action-menu';
 import { useSheet } from '@/hooks/use-sheet';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { CancelSheet } from './status/cancel-sheet';
@@ -21,6 +24,7 @@ export function BookingMenuButton({
   if (booking.source === 'shop') {
     actions.push({
       label: 'Edit customer details',
+      icon: 'edit-2',
       onPress: () =>
         navigation.navigate('BookingCustomerEditor', { bookingId: booking.id }),
     });
@@ -28,6 +32,7 @@ export function BookingMenuButton({
   if (booking.status === 'pending') {
     actions.push({
       label: 'Decline request',
+      icon: 'slash',
       isDestructive: true,
       onPress: () => openSheet(<DeclineSheet booking={booking} />),
     });
@@ -35,6 +40,7 @@ export function BookingMenuButton({
   if (booking.status === 'confirmed') {
     actions.push({
       label: 'Cancel booking',
+      icon: 'slash',
       isDestructive: true,
       onPress: () => openSheet(<CancelSheet booking={booking} />),
     });

@@ -9,7 +9,7 @@ import { ScrollContent } from '@/components/layout/scroll-content';
 import { ChoiceSummary } from './choice-summary';
 import { CustomerFields } from './customer-fields';
 import type { SlotChoice } from './slot-picker/use-slot-picker';
-import { useHardwareBack } from './use-hardware-back';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 
 interface CustomerStepProps {
   choice: SlotChoice;

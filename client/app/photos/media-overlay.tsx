@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/controls/icon-button';
 import { Text } from '@/components/display/text';
 import { ToastHost } from '@/components/feedback/toast-host';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useSheet } from '@/hooks/use-sheet';
 import { useColors } from '@/theme';
 import { useStyles } from './media-overlay-styles';
@@ -29,6 +30,7 @@ export function MediaOverlay({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { closeSheet } = useSheet();
+  useHardwareBack(closeSheet);
   return (
     <Animated.View
       role="dialog"

@@ -1,7 +1,7 @@
 import type { ApiError } from '@dayline/core';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import type { DiscardWording } from '@/components/forms/use-discard-guard';
+import type { DiscardWording } from '@/components/sheets/discard-sheet';
 import {
   useUploadPhoto,
   type PhotoTarget,

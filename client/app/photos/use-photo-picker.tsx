@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useActionMenu } from '@/hooks/use-action-menu';
+import { useActionMenu } from '@/components/sheets/use-action-menu';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
@@ -51,8 +51,12 @@ export function usePhotoPicker(
 
   function showSourceMenu(): void {
     showActionMenu([
-      { label: 'Take photo', onPress: () => void openCamera() },
-      { label: 'Choose from library', onPress: () => void openLibrary() },
+      { label: 'Take photo', icon: 'camera', onPress: () => void openCamera() },
+      {
+        label: 'Choose from library',
+        icon: 'image',
+        onPress: () => void openLibrary(),
+      },
     ]);
   }
 

@@ -1,10 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { useRuntime } from '@/hooks/use-runtime';
-import { useSheet } from '@/hooks/use-sheet';
+import { useIsTopmost } from '@/hooks/use-sheet';
 import { useColors } from '@/theme';
 import { Touchable } from '../controls/touchable';
 import { Icon } from '../display/icon';
@@ -23,9 +22,7 @@ export function ToastHost(): ReactNode {
   const { toast: currentToast, dismissToast } = useStore(
     useRuntime().toastStore,
   );
-  const isFocused = useIsFocused();
-  const { isCovered } = useSheet();
-  const toast = isFocused && !isCovered ? currentToast : null;
+  const toast = useIsTopmost() ? currentToast : null;
 
   useEffect(() => {
     if (!toast) return;

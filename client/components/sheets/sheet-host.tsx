@@ -1,19 +1,16 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { SheetContext } from '@/hooks/use-sheet';
 
-interface OpenSheet {
-  key: number;
-  element: ReactElement;
+interface Layer {
+  /** Greater for a later layer. */
+  id: number;
+  element: ReactNode;
 }
 
-let nextSheetKey = 0;
+const SCREEN_LAYER_ID = 0;
+
+let nextLayerId = SCREEN_LAYER_ID + 1;
 
 /**
  * Draws sheets over one screen of the stack. They are plain views rather than
@@ -21,38 +18,26 @@ let nextSheetKey = 0;
  * as when a sheet's button closes or opens a modal screen.
  */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
-  const [sheets, setSheets] = useState<OpenSheet[]>([]);
-  const hasSheet = sheets.length > 0;
+  const [sheets, setSheets] = useState<Layer[]>([]);
 
   function openSheet(element: ReactElement): void {
     Keyboard.dismiss();
-    const sheet = { key: nextSheetKey++, element };
+    const sheet = { id: nextLayerId++, element };
     setSheets((openSheets) => [...openSheets, sheet]);
   }
 
-  function closeSheet(): void {
+  function closeSheetsFrom(layerId: number): void {
     Keyboard.dismiss();
-    setSheets((openSheets) => openSheets.slice(0, -1));
+    setSheets((openSheets) => openSheets.filter(({ id }) => id < layerId));
   }
 
-  useEffect(() => {
-    if (!hasSheet || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        closeSheet();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [hasSheet]);
-
-  const layers = [{ key: 'screen', element: children }, ...sheets];
-  return layers.map(({ key, element }, index) => {
+  const layers = [{ id: SCREEN_LAYER_ID, element: children }, ...sheets];
+  return layers.map(({ id, element }, index) => {
     const isCovered = index < layers.length - 1;
+    const closeSheet = (): void => closeSheetsFrom(id);
     return (
       <View
-        key={key}
+        key={id}
         aria-hidden={isCovered}
         collapsable={false}
         style={StyleSheet.absoluteFill}

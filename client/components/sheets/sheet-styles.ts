@@ -6,7 +6,7 @@ export const useStyles = createStyles((colors) => ({
   frame: {
     flex: 1,
     justifyContent: 'flex-end',
-    paddingTop: spacing.xxl,
+    paddingTop: spacing.sm,
     pointerEvents: 'box-none',
   },
   panel: {

@@ -9,6 +9,7 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useSheet } from '@/hooks/use-sheet';
 import { IconButton } from '../controls/icon-button';
 import { Text } from '../display/text';
@@ -23,6 +24,8 @@ interface SheetProps {
   hasOwnScrolling?: boolean;
   /** Keeps the height constant while the content changes, as during a search. */
   isFullHeight?: boolean;
+  /** Replaces closing for the close button, the scrim and Android's back. */
+  onDismiss?: () => void;
   children: ReactNode;
 }
 
@@ -32,11 +35,14 @@ export function Sheet({
   footer,
   hasOwnScrolling,
   isFullHeight,
+  onDismiss,
   children,
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const { top: topInset, bottom: bottomInset } = useSafeAreaInsets();
   const { closeSheet } = useSheet();
+  const dismissSheet = onDismiss ?? closeSheet;
+  useHardwareBack(dismissSheet);
   // The keyboard's height is reported as a negative offset.
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const bottomSpacerStyle = useAnimatedStyle(() => ({
@@ -48,7 +54,7 @@ export function Sheet({
       <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.scrim}>
         <Pressable
           aria-hidden
-          onPress={closeSheet}
+          onPress={dismissSheet}
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>
@@ -57,7 +63,7 @@ export function Sheet({
         <Animated.View
           role="dialog"
           aria-label={title}
-          onAccessibilityEscape={closeSheet}
+          onAccessibilityEscape={dismissSheet}
           entering={SlideInDown}
           exiting={SlideOutDown}
           style={[styles.panel, isFullHeight && styles.fullHeight]}
@@ -66,7 +72,7 @@ export function Sheet({
             <Text variant="section" role="heading" isDense style={styles.title}>
               {title}
             </Text>
-            <IconButton icon="x" label="Close" onPress={closeSheet} />
+            <IconButton icon="x" label="Close" onPress={dismissSheet} />
           </View>
           {hasOwnScrolling ? (
             children

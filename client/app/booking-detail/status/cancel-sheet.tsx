@@ -37,7 +37,8 @@ const CANCEL_OPTIONS: CancelOption[] = [
 ];
 
 export function CancelSheet({ booking }: { booking: Booking }): ReactNode {
-  const { form, status, isComplete, isSaving, submit } = useStatusForm(booking);
+  const { form, status, isComplete, hasReason, isSaving, submit } =
+    useStatusForm(booking);
   const selectedOption = CANCEL_OPTIONS.find(
     (option) => option.status === status,
   );
@@ -56,6 +57,7 @@ export function CancelSheet({ booking }: { booking: Booking }): ReactNode {
     <FinalStatusSheet
       title="Cancel this booking?"
       booking={booking}
+      hasTypedText={hasReason}
       action={{
         label: 'Cancel booking',
         isDisabled: !isComplete,

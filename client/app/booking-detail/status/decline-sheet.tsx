@@ -12,7 +12,7 @@ const SUGGESTED_REASONS = [
 ];
 
 export function DeclineSheet({ booking }: { booking: Booking }): ReactNode {
-  const { form, isComplete, isSaving, submit } = useStatusForm(
+  const { form, isComplete, hasReason, isSaving, submit } = useStatusForm(
     booking,
     'declined',
   );
@@ -20,6 +20,7 @@ export function DeclineSheet({ booking }: { booking: Booking }): ReactNode {
     <FinalStatusSheet
       title="Decline this request?"
       booking={booking}
+      hasTypedText={hasReason}
       action={{
         label: 'Decline request',
         isDisabled: !isComplete,

@@ -4,9 +4,11 @@ import { View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/controls/button';
 import { Avatar } from '@/components/display/avatar';
 import { Text } from '@/components/display/text';
+import { DiscardSheet } from '@/components/sheets/discard-sheet';
 import { Sheet } from '@/components/sheets/sheet';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
+import { useSheet } from '@/hooks/use-sheet';
 import { formatDateTime } from '../format-date-time';
 import { useStyles } from './final-status-sheet-styles';
 
@@ -14,6 +16,8 @@ interface FinalStatusSheetProps {
   title: string;
   booking: Booking;
   action: ButtonProps;
+  /** Makes dismissing the sheet ask first. */
+  hasTypedText?: boolean;
   children?: ReactNode;
 }
 
@@ -22,14 +26,22 @@ export function FinalStatusSheet({
   title,
   booking,
   action,
+  hasTypedText,
   children,
 }: FinalStatusSheetProps): ReactNode {
   const styles = useStyles();
   const formatter = useFormatter();
   const { today } = useNow();
   const start = formatDateTime(formatter, booking.startAt, today);
+  const { openSheet, closeSheet } = useSheet();
+
+  function confirmDiscard(): void {
+    openSheet(<DiscardSheet onDiscard={closeSheet} />);
+  }
+
   return (
     <Sheet
+      onDismiss={hasTypedText ? confirmDiscard : closeSheet}
       title={title}
       footer={
         <>

@@ -107,3 +107,30 @@ it('closes the sheet and shows the current status on invalid_transition', async 
   expect(await screen.findByText('Completed')).toBeOnTheScreen();
   expect(screen.getByText(/changed by someone else/)).toBeOnTheScreen();
 });
+
+describe('closing a sheet that holds a reason', () => {
+  async function closeWithReason() {
+    await openCancelSheet();
+    await pressControl('The shop', 'radio');
+    await fillField('Reason', 'Burst pipe');
+    await pressControl('Close');
+  }
+
+  it('keeps the reason on Keep editing', async () => {
+    await closeWithReason();
+
+    await pressControl('Keep editing');
+
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Burst pipe');
+  });
+
+  it('returns to the booking on Discard changes', async () => {
+    await closeWithReason();
+
+    await pressControl('Discard changes');
+
+    expect(
+      screen.getByRole('button', { name: 'More actions' }),
+    ).toBeOnTheScreen();
+  });
+});

@@ -21,6 +21,7 @@ interface StatusFormState {
   status: BookingStatus | undefined;
   /** Whether there is a status, and a reason if that status requires one. */
   isComplete: boolean;
+  hasReason: boolean;
   isSaving: boolean;
   submit: () => void;
 }
@@ -37,8 +38,9 @@ export function useStatusForm(
     reason: '',
   });
   const { status, reason = '' } = useWatch({ control: form.control });
+  const hasReason = reason.trim() !== '';
   const isComplete =
-    status !== undefined && (!requiresReason(status) || reason.trim() !== '');
+    status !== undefined && (!requiresReason(status) || hasReason);
 
   function submit(): void {
     submitForm(form, (request) =>
@@ -46,5 +48,5 @@ export function useStatusForm(
     );
   }
 
-  return { form, status, isComplete, isSaving, submit };
+  return { form, status, isComplete, hasReason, isSaving, submit };
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/controls/icon-button';
 import { Touchable } from '@/components/controls/touchable';
 import { Text } from '@/components/display/text';
-import { useActionMenu } from '@/hooks/use-action-menu';
+import { useActionMenu } from '@/components/sheets/use-action-menu';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useColors } from '@/theme';
@@ -44,10 +44,12 @@ export function DayRanges({
     showActionMenu([
       {
         label: 'Remove the break',
+        icon: 'minimize-2',
         onPress: () => onChange([mergeRanges(ranges)]),
       },
-      ...ranges.map((range) => ({
+      ...ranges.map((range): MenuAction => ({
         label: `Remove ${formatRange(formatter, range)}`,
+        icon: 'minus-circle',
         onPress: () => onChange(ranges.filter((other) => other !== range)),
       })),
     ]);

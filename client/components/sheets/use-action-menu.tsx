@@ -1,9 +1,12 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fonts, radius, spacing, useColors } from '@/theme';
+import { Icon, type IconName } from '../display/icon';
 
 export interface MenuAction {
   label: string;
+  /** Shown on Android only. */
+  icon: IconName;
   onPress: () => void;
   isDestructive?: boolean;
 }
@@ -24,6 +27,15 @@ export function useActionMenu(): (actions: MenuAction[]) => void {
         ),
         // The rest styles Android's sheet; iOS draws its own.
         useModal: true,
+        icons: [
+          ...actions.map(({ icon, isDestructive }) => (
+            <Icon
+              name={icon}
+              color={isDestructive ? colors.danger : colors.body}
+            />
+          )),
+          <Icon name="x" color={colors.body} />,
+        ],
         destructiveColor: colors.danger,
         textStyle: { fontFamily: fonts.medium, color: colors.heading },
         containerStyle: {
