@@ -7,14 +7,13 @@ import {
   createBookingSchema,
   extractDigits,
   getBookingTerms,
-  getOccupiedInterval,
   getRescheduledTerms,
   isActiveStatus,
   isOutsideWindow,
   isPhoneSearch,
   isTransitionAllowed,
-  isWithinWorkingHours,
   listBookableStaff,
+  listConflicts,
   listSlots,
   parseRequest,
   rescheduleSchema,
@@ -33,6 +32,10 @@ export function listVisibleBookings(shop) {
 
 function getSchedule({ profile, hours, daysOff }) {
   return { timezone: profile.timezone, hours, daysOff };
+}
+
+function toScheduledBooking(booking) {
+  return { ...booking, startMs: Date.parse(booking.startAt) };
 }
 
 function getBookingWindow({ settings, server }) {
@@ -57,7 +60,7 @@ function getSlotRuleInput(shop, request, movedBooking) {
       .filter((id) => !request.staffId || id === request.staffId),
     bookings: shop.bookings
       .filter((booking) => booking !== movedBooking)
-      .map((booking) => ({ ...booking, startMs: Date.parse(booking.startAt) })),
+      .map(toScheduledBooking),
   };
 }
 
@@ -181,18 +184,12 @@ export const bookingRoutes = {
     return booking;
   },
 
-  'GET /shops/:id/booking-conflicts': ({ server, shop }) =>
-    toSinglePage(
-      listVisibleBookings(shop).filter((booking) => {
-        const interval = getOccupiedInterval(
-          Date.parse(booking.startAt),
-          booking,
-        );
-        return (
-          isActiveStatus(booking.status) &&
-          interval.startMs >= server.nowMs &&
-          !isWithinWorkingHours(getSchedule(shop), booking.staffId, interval)
-        );
-      }),
-    ),
+  'GET /shops/:id/booking-conflicts': ({ server, shop }) => {
+    const upcomingBookings = listVisibleBookings(shop)
+      .filter(({ status }) => isActiveStatus(status))
+      .filter(({ endAt }) => Date.parse(endAt) > server.nowMs)
+      .map(toScheduledBooking);
+    const conflicts = listConflicts(getSchedule(shop), upcomingBookings);
+    return toSinglePage(conflicts.map(({ id }) => getRow(shop.bookings, id)));
+  },
 };
