@@ -26,6 +26,21 @@ describe('dates', () => {
   const formatter = createFormatter();
 
   it.each([
+    ['fa-IR', '۲۰۲۷'],
+    ['th-TH', '2027'],
+  ])('uses the Gregorian calendar in %s', (locale, year) => {
+    expect(createFormatter({ locale }).formatDate(TODAY, 'month')).toContain(
+      year,
+    );
+  });
+
+  it("joins the shop's relative date and time", () => {
+    const text = formatter.formatDateTime('2027-01-09T04:30:00.000Z', TODAY);
+
+    expect(normalizeSpaces(text)).toBe('Today, 11:30 PM');
+  });
+
+  it.each([
     ['2027-01-09T04:59:59.999Z', '2027-01-08'],
     ['2027-01-09T05:00:00.000Z', '2027-01-09'],
   ])("puts %s on the shop's date %s", (timestamp, expected) => {

@@ -132,6 +132,12 @@ export class Formatter {
     return this.formatMinuteOfDay(wallClock.minuteOfDay);
   }
 
+  /** "Today, 11:00 AM" or "Sat, Jan 16, 11:00 AM" */
+  formatDateTime(timestamp: string, today: string): string {
+    const date = this.formatRelativeDate(this.getDate(timestamp), today);
+    return `${date}, ${this.formatTime(timestamp)}`;
+  }
+
   /** "11:00 AM – 1:00 PM" */
   formatTimeRange(startAt: string, endAt: string): string {
     return `${this.formatTime(startAt)} – ${this.formatTime(endAt)}`;
@@ -168,6 +174,8 @@ export class Formatter {
   ): Intl.DateTimeFormat {
     return new Intl.DateTimeFormat(this.options.locale, {
       ...options,
+      // Day tiles and month grids are Gregorian in every locale.
+      calendar: 'gregory',
       timeZone: 'UTC',
     });
   }

@@ -14,6 +14,7 @@ import { NavigationRoot } from '@/navigation/navigation-root';
 import type { AppDependencies } from '@/services/dependencies';
 import { createRuntime } from '@/services/runtime';
 import { fontAssets } from '@/theme';
+import { ErrorBoundary } from './crash/error-boundary';
 
 // The splash screen stays until NavigationRoot has rendered the first screen.
 void preventAutoHideAsync();
@@ -44,7 +45,9 @@ export function App({
           <KeyboardProvider>
             <StatusBar style="auto" />
             <ActionSheetProvider>
-              <NavigationRoot />
+              <ErrorBoundary>
+                <NavigationRoot />
+              </ErrorBoundary>
             </ActionSheetProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -13,9 +13,8 @@ export interface Now {
 }
 
 /** Updates on each full minute and when the app returns to the foreground. */
-export function useNow(): Now {
+export function useNowMs(): number {
   const { clock } = useRuntime();
-  const { shop } = useCurrentShop();
   const [nowMs, setNowMs] = useState(() => clock.getNowMs());
 
   useEffect(() => {
@@ -31,6 +30,13 @@ export function useNow(): Now {
     };
   }, [clock, nowMs]);
 
+  return nowMs;
+}
+
+/** `useNowMs` in the open shop's timezone. */
+export function useNow(): Now {
+  const { shop } = useCurrentShop();
+  const nowMs = useNowMs();
   const { date, minuteOfDay } = toWallClock(nowMs, shop.timezone);
   return { nowMs, today: date, minuteOfDay };
 }

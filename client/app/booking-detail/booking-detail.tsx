@@ -51,7 +51,7 @@ export function BookingDetailScreen({
         />
       }
       footer={query.data && renderFooter(query.data)}
-      dataUpdatedAt={query.dataUpdatedAt}
+      query={query}
     >
       <QueryView
         query={query}

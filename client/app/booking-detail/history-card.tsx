@@ -8,7 +8,6 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { useColors } from '@/theme';
 import { describeEvent } from './describe-event';
-import { formatDateTime } from './format-date-time';
 import { useStyles } from './history-card-styles';
 
 export function HistoryCard({
@@ -54,7 +53,7 @@ function HistoryEntry({
   const { today } = useNow();
 
   function formatTimestamp(timestamp: string): string {
-    return formatDateTime(formatter, timestamp, today);
+    return formatter.formatDateTime(timestamp, today);
   }
 
   const { title, detail } = describeEvent(event, booking, formatTimestamp);

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { findBookingDetail } from '@/test/booking-form';
 import { createOpenShop } from '@/test/create-shop';
-import { fillField, openShop, openTab, pressControl } from '@/test/render-app';
+import {
+  fillField,
+  openShop,
+  openTab,
+  pressControl,
+  pressMenuAction,
+} from '@/test/render-app';
 
 async function openEditor() {
   const shop = createOpenShop();
@@ -14,7 +20,7 @@ async function openEditor() {
   await openTab('Bookings');
   await pressControl(/Nora Whitfield/);
   await pressControl('More actions');
-  await pressControl('Edit customer details');
+  await pressMenuAction('Edit customer details');
   return booking;
 }
 
@@ -38,5 +44,19 @@ it('removes an emptied email and keeps the phone', async () => {
   expect(booking).toMatchObject({
     customerEmail: null,
     customerPhone: '503 555 0142',
+  });
+});
+
+it("keeps a colleague's change to another field", async () => {
+  const booking = await openEditor();
+  await fillField('Customer name', 'Nora Whitford');
+  booking.note = 'Running late';
+
+  await pressControl('Save');
+
+  await findBookingDetail();
+  expect(booking).toMatchObject({
+    customerName: 'Nora Whitford',
+    note: 'Running late',
   });
 });

@@ -1,5 +1,5 @@
-import { bookingCustomerSchema, type Booking } from '@dayline/core';
-import { Fragment, type ReactNode } from 'react';
+import { bookingCustomerSchema, type BookingDetail } from '@dayline/core';
+import { Fragment, useState, type ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryView } from '@/components/feedback/query-view';
@@ -27,7 +27,7 @@ export function BookingCustomerEditorScreen({
     return <CustomerForm booking={bookingQuery.data} />;
   }
   return (
-    <Screen header={HEADER} dataUpdatedAt={bookingQuery.dataUpdatedAt}>
+    <Screen header={HEADER} query={bookingQuery}>
       <QueryView
         query={bookingQuery}
         subject="this booking"
@@ -46,9 +46,10 @@ export function BookingCustomerEditorScreen({
   );
 }
 
-function CustomerForm({ booking }: { booking: Booking }): ReactNode {
+function CustomerForm({ booking }: { booking: BookingDetail }): ReactNode {
   const navigation = useStackNavigation();
-  const { save, isSaving } = useUpdateBooking(booking.id);
+  const [originalBooking] = useState(booking);
+  const { save, isSaving } = useUpdateBooking(originalBooking);
   const form = useZodForm(bookingCustomerSchema, {
     customerName: booking.customerName,
     customerPhone: booking.customerPhone ?? '',

@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { Screen } from '@/components/layout/screen';
 import { useCreateBooking } from '@/hooks/data/booking-edits';
-import { useClientId } from '@/hooks/use-client-id';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';
 import { CustomerStep } from './customer-step';
+import { createBookingToast } from './saving/booking-toast';
 import { useSaveSlot } from './saving/use-save-slot';
 import { ChoiceFooter } from './slot-picker/choice-footer';
 import { SlotPicker } from './slot-picker/slot-picker';
@@ -29,7 +29,6 @@ export function NewBookingForm({
 }: NewBookingFormProps): ReactNode {
   const navigation = useStackNavigation();
   const showToast = useShowToast();
-  const clientId = useClientId();
   const picker = useSlotPicker({ catalog, defaultService });
   // The second step keeps a copy. If a save is stored but its response is lost,
   // the reloaded slots lack this time, and Retry must still send it.
@@ -49,10 +48,10 @@ export function NewBookingForm({
   const { confirmStart, saveSlot } = useSaveSlot({
     action: createBooking,
     settings: catalog.settings,
-    onSuccess(booking) {
+    onSuccess(booking, request) {
       allowLeaving();
       navigation.replace('BookingDetail', { bookingId: booking.id });
-      showToast({ kind: 'success', message: 'Booking saved' });
+      showToast(createBookingToast(booking, request));
     },
     onSlotTaken() {
       picker.changeSelection({ startAt: null });
@@ -72,7 +71,6 @@ export function NewBookingForm({
     submitForm(form, (customer) =>
       saveSlot({
         ...customer,
-        clientId,
         serviceId: terms.serviceId,
         partySize: terms.partySize,
         staffId: staffMember?.id,
@@ -102,7 +100,7 @@ export function NewBookingForm({
           onPress={openCustomerStep}
         />
       }
-      dataUpdatedAt={picker.dayQuery.dataUpdatedAt}
+      query={picker.dayQuery}
     >
       <SlotPicker picker={picker} onRefresh={onRefresh} />
     </Screen>

@@ -161,6 +161,68 @@ it('retries with the same clientId and the time that is chosen now', async () =>
   });
 });
 
+describe('after a save whose response was lost', () => {
+  async function saveWithLostResponse(shop) {
+    shop.server.loseNextResponse(CREATE_ROUTE);
+    await openNewBooking(shop);
+    await fillBooking(/^10:00/);
+    await pressControl('Save booking');
+    await screen.findByText('Retry');
+  }
+
+  it('applies a new time and name to the stored booking', async () => {
+    const shop = createShop();
+    await saveWithLostResponse(shop);
+    await pressControl(/^Change time/);
+    await fillBooking('11:00 AM', 'June Alvarado');
+
+    await pressControl('Save booking');
+
+    await screen.findByText('Booking saved');
+    expect(shop.bookings).toMatchObject([
+      { startAt: '2027-06-07T15:00:00.000Z', customerName: 'June Alvarado' },
+    ]);
+  });
+
+  it('logs no reschedule when only the customer changed', async () => {
+    const shop = createShop();
+    await saveWithLostResponse(shop);
+    await fillField('Note', 'First visit');
+
+    await pressControl('Save booking');
+
+    await screen.findByText('Booking saved');
+    expect(shop.bookings[0].events).toHaveLength(1);
+  });
+
+  it('says that the party size could not change', async () => {
+    await saveWithLostResponse(createShop({ capacity: 4 }));
+    await pressControl(/^Change time/);
+    await pressControl('Increase party size');
+    await fillBooking(/^11:00/);
+
+    await pressControl('Save booking');
+
+    expect(
+      await screen.findByText(/already booked for 1 person/),
+    ).toBeOnTheScreen();
+  });
+});
+
+it('shows the booking on Today before the refetch', async () => {
+  const { server } = await openNewBooking(createShop());
+  await fillBooking('10:00 AM');
+  server.pauseRoute('GET /shops/:id/bookings');
+
+  await pressControl('Save booking');
+  await findBookingDetail();
+  await pressControl('Back');
+
+  expect(
+    await screen.findByLabelText(/^June Alvarez, Cut and finish/),
+  ).toBeOnTheScreen();
+});
+
 it('disables Save booking while offline', async () => {
   const { device } = await openNewBooking(createShop());
   await fillBooking('10:00 AM');

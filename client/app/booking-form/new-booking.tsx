@@ -26,7 +26,7 @@ export function NewBookingScreen(): ReactNode {
     );
   }
   return (
-    <Screen header={header} dataUpdatedAt={catalogQuery.dataUpdatedAt}>
+    <Screen header={header} query={catalogQuery}>
       <QueryView
         query={catalogQuery}
         subject="your services and hours"

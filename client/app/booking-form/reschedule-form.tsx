@@ -69,7 +69,7 @@ export function RescheduleForm({
           onPress={submit}
         />
       }
-      dataUpdatedAt={picker.dayQuery.dataUpdatedAt}
+      query={picker.dayQuery}
     >
       <SlotPicker picker={picker} onRefresh={onRefresh}>
         <CurrentBooking booking={booking} services={catalog.services} />

@@ -44,7 +44,7 @@ export function RescheduleScreen({
     }
   }
   return (
-    <Screen header={header} dataUpdatedAt={query.dataUpdatedAt}>
+    <Screen header={header} query={query}>
       <QueryView
         query={query}
         subject="this booking"

@@ -27,10 +27,7 @@ export function BookingConflictsScreen({
   });
 
   return (
-    <Screen
-      header={<StackHeader title="Bookings to move" />}
-      dataUpdatedAt={query.dataUpdatedAt}
-    >
+    <Screen header={<StackHeader title="Bookings to move" />} query={query}>
       <QueryView
         query={query}
         subject="these bookings"

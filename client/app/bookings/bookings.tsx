@@ -61,7 +61,11 @@ export function BookingsScreen({
           }
         />
       }
-      dataUpdatedAt={query.dataUpdatedAt}
+      query={{
+        dataUpdatedAt: query.dataUpdatedAt,
+        // The list's footer reports a later page that failed.
+        error: query.isRefetchError ? query.error : null,
+      }}
     >
       <FilterBar filters={filters} onChange={updateFilters} />
       <QueryView

@@ -92,10 +92,52 @@ it('extends a day off', async () => {
   ]);
 });
 
-it('deletes a day off after confirmation', async () => {
+it('applies an edit made after a create whose response was lost', async () => {
+  const shop = createOpenShop();
+  shop.server.loseNextResponse('POST /shops/:id/days-off');
+  await openHours(shop);
+  await pressControl('Add day off');
+  await pressControl('Tuesday, Jun 8');
+  await pressControl('Save day off');
+  await screen.findByText('Retry');
+
+  await fillField('Label', 'Training');
+  await saveDayOff();
+
+  expect(shop.daysOff).toMatchObject([{ label: 'Training' }]);
+});
+
+it("keeps a colleague's change to another field", async () => {
+  const shop = createOpenShop();
+  const dayOff = shop.addDayOff({ startDate: '2027-07-05', label: 'Training' });
+  await openHours(shop);
+  await pressControl(/Training/);
+  dayOff.endDate = '2027-07-06';
+
+  await fillField('Label', 'Repainting');
+  await saveDayOff();
+
+  expect(dayOff).toMatchObject({ label: 'Repainting', endDate: '2027-07-06' });
+});
+
+it('lists the saved values before the refetch', async () => {
   const shop = createOpenShop();
   shop.addDayOff({ startDate: '2027-07-05', label: 'Training' });
   await openHours(shop);
+  shop.server.pauseRoute('GET /shops/:id/days-off');
+
+  await pressControl(/Training/);
+  await fillField('Label', 'Repainting');
+  await saveDayOff();
+
+  expect(await screen.findByText('Repainting')).toBeOnTheScreen();
+});
+
+it('removes a deleted day off before the refetch', async () => {
+  const shop = createOpenShop();
+  shop.addDayOff({ startDate: '2027-07-05', label: 'Training' });
+  await openHours(shop);
+  shop.server.pauseRoute('GET /shops/:id/days-off');
 
   await pressControl(/Training/);
   await pressControl('Delete day off');

@@ -48,7 +48,7 @@ export function HoursScreen(): ReactNode {
           }
         />
       }
-      dataUpdatedAt={query.dataUpdatedAt}
+      query={query}
     >
       <QueryView
         query={query}

@@ -49,7 +49,7 @@ export function PhotosScreen(): ReactNode {
           </>
         )
       }
-      dataUpdatedAt={photosQuery.dataUpdatedAt}
+      query={photosQuery}
     >
       <QueryView
         query={photosQuery}

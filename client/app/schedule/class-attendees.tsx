@@ -34,10 +34,7 @@ export function ClassAttendeesScreen({
   });
 
   return (
-    <Screen
-      header={<StackHeader title="Class" />}
-      dataUpdatedAt={query.dataUpdatedAt}
-    >
+    <Screen header={<StackHeader title="Class" />} query={query}>
       <QueryView
         query={query}
         subject="this class"

@@ -29,10 +29,7 @@ export function TodayScreen({
   });
 
   return (
-    <Screen
-      header={<TodayHeader date={now.today} />}
-      dataUpdatedAt={query.dataUpdatedAt}
-    >
+    <Screen header={<TodayHeader date={now.today} />} query={query}>
       <QueryView
         query={query}
         subject="today's schedule"

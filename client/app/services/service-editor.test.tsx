@@ -72,6 +72,19 @@ describe('a new service', () => {
     expect(await screen.findByText(/with no decimals/)).toBeOnTheScreen();
   });
 
+  it('takes an edit made after a create whose response was lost', async () => {
+    const shop = new FakeServer().addShop();
+    shop.server.loseNextResponse('POST /shops/:id/services');
+    await fillNewService(shop);
+    await pressControl('Save');
+    await screen.findByText('Retry');
+
+    await fillField('Price', '20');
+    await saveService();
+
+    expect(shop.services).toMatchObject([{ priceMinor: 2000 }]);
+  });
+
   it('includes later edits in the retry of a failed save', async () => {
     const shop = new FakeServer().addShop();
     const restoreRoute = shop.server.failRoute('POST /shops/:id/services');
@@ -205,4 +218,15 @@ describe('deleting', () => {
     await screen.findByText('Service turned off');
     expect(shop.services[0].active).toBe(false);
   });
+});
+
+it("keeps a colleague's change to another field", async () => {
+  const shop = createOpenShop();
+  await openStoredService(shop);
+  await fillField('Price', '60');
+  shop.services[0].durationMin = 45;
+
+  await saveService();
+
+  expect(shop.services).toMatchObject([{ priceMinor: 6000, durationMin: 45 }]);
 });

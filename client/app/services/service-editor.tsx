@@ -34,12 +34,12 @@ export function ServiceEditorScreen({
         header={header}
         service={service}
         staff={query.data.staff}
-        dataUpdatedAt={query.dataUpdatedAt}
+        query={query}
       />
     );
   }
   return (
-    <Screen header={header} dataUpdatedAt={query.dataUpdatedAt}>
+    <Screen header={header} query={query}>
       <QueryView
         query={query}
         subject="your services"

@@ -1,7 +1,8 @@
 import type { Service, StaffMember } from '@dayline/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { UNSENT_PHOTO_WORDING, useAddPhoto } from '@/app/photos/use-add-photo';
 import { Button } from '@/components/controls/button';
+import type { QueryFreshness } from '@/components/feedback/stale-data-banner';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
@@ -25,20 +26,21 @@ interface ServiceFormProps {
   /** Undefined until a new service is saved. */
   service: Service | undefined;
   staff: StaffMember[];
-  dataUpdatedAt: number;
+  query: QueryFreshness;
 }
 
 export function ServiceForm({
   header,
   service,
   staff,
-  dataUpdatedAt,
+  query,
 }: ServiceFormProps): ReactNode {
   const { currency } = useCurrentShop().shop;
   const navigation = useStackNavigation();
   const { openSheet } = useSheet();
   const showToast = useShowToast();
-  const saveService = useSaveService(service?.id);
+  const [originalService, setOriginalService] = useState(service);
+  const saveService = useSaveService(originalService);
   const form = useZodForm(
     createServiceFormSchema(currency),
     service ? getServiceValues(service, currency) : getNewServiceValues(staff),
@@ -69,6 +71,7 @@ export function ServiceForm({
 
   function continueEditing(savedService: Service): void {
     form.reset(getServiceValues(savedService, currency));
+    setOriginalService(savedService);
     navigation.setParams({ serviceId: savedService.id });
   }
 
@@ -93,7 +96,7 @@ export function ServiceForm({
           onPress={() => submit({ closesEditor: !hasUnsentPhoto })}
         />
       }
-      dataUpdatedAt={dataUpdatedAt}
+      query={query}
     >
       <ScrollContent isForm>
         <ServiceFields control={form.control} service={service} staff={staff} />

@@ -47,7 +47,7 @@ export function ServicesScreen({
           }
         />
       }
-      dataUpdatedAt={query.dataUpdatedAt}
+      query={query}
     >
       <QueryView
         query={query}

@@ -46,7 +46,7 @@ export function ShopPickerScreen({
         />
       }
       footer={<AccountRow />}
-      dataUpdatedAt={membershipsQuery.dataUpdatedAt}
+      query={membershipsQuery}
     >
       <QueryView
         query={membershipsQuery}

@@ -7,7 +7,6 @@ import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { useCreateShop } from '@/hooks/data/shops';
-import { useClientId } from '@/hooks/use-client-id';
 import { useRuntime } from '@/hooks/use-runtime';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';
 import { CreateShopHeader } from './create-shop-header';
@@ -21,7 +20,6 @@ export function CreateShopForm({ user }: { user: User }): ReactNode {
   const [deviceRegion] = useState(() => getDeviceRegion(locale));
   // Kept from the first render: the field stays if the name is saved and the shop is not.
   const [asksForName] = useState(user.displayName === '');
-  const clientId = useClientId();
   const createShop = useCreateShop();
   const form = useZodForm(formSchema, {
     ownerName: user.displayName,
@@ -45,7 +43,6 @@ export function CreateShopForm({ user }: { user: User }): ReactNode {
       createShop.save(
         {
           ...profile,
-          clientId,
           ownerName: asksForName ? ownerName : undefined,
         },
         { onRetry: submitShop },

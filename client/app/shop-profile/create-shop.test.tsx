@@ -127,3 +127,17 @@ it('switches to a second shop once it is created', async () => {
 
   expect(await findChecklist()).toBeOnTheScreen();
 });
+
+it('applies an edit made after a create whose response was lost', async () => {
+  const server = await openCreateShop();
+  server.loseNextResponse('POST /shops');
+  await submitShop('Fren Day Spa');
+  await screen.findByText('Retry');
+
+  await submitShop('Fern Day Spa');
+
+  await findChecklist();
+  expect(server.shops.map(({ profile }) => profile.name)).toEqual([
+    'Fern Day Spa',
+  ]);
+});

@@ -23,6 +23,20 @@ it('shows the saved name on the Shop tab', async () => {
   ).toBeOnTheScreen();
 });
 
+it("keeps a colleague's change to another field", async () => {
+  const { profile } = await openEditor();
+  await fillField('Shop name', 'Juniper and Sage');
+  profile.addressText = '20 Alder Street';
+
+  await pressControl('Save');
+
+  await screen.findByText('Shop profile saved');
+  expect(profile).toMatchObject({
+    name: 'Juniper and Sage',
+    addressText: '20 Alder Street',
+  });
+});
+
 it('saves a stored timezone alias unchanged', async () => {
   const shop = await openEditor({ timezone: 'Asia/Calcutta' });
   await screen.findByLabelText(/^Time zone: .*India Time/);

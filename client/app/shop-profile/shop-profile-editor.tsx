@@ -1,5 +1,5 @@
 import { shopProfileSchema, type ShopProfile } from '@dayline/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Button } from '@/components/controls/button';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
@@ -18,7 +18,8 @@ export function ShopProfileEditorScreen({
 }: ScreenProps<'ShopProfileEditor'>): ReactNode {
   const { shop } = useCurrentShop();
   const showToast = useShowToast();
-  const updateShop = useUpdateShop();
+  const [originalShop] = useState(shop);
+  const updateShop = useUpdateShop(originalShop);
   const form = useZodForm(shopProfileSchema, {
     ...shop,
     phone: shop.phone ?? '',

@@ -53,7 +53,7 @@ export function SetupChecklistScreen({
           onPress={submitShop}
         />
       }
-      dataUpdatedAt={query.dataUpdatedAt}
+      query={query}
     >
       <QueryView
         query={query}

@@ -49,7 +49,7 @@ export function ShopScreen({ navigation }: TabScreenProps<'Shop'>): ReactNode {
           }
         />
       }
-      dataUpdatedAt={query.dataUpdatedAt}
+      query={query}
     >
       <ScrollContent onRefresh={query.refetch}>
         {query.error && !query.data && (

@@ -1,4 +1,4 @@
-import { use, useImperativeHandle, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   useController,
   type Control,
@@ -6,9 +6,8 @@ import {
   type FieldPathValue,
   type FieldValues,
 } from 'react-hook-form';
-import type { View } from 'react-native';
-import { ScrollToViewContext } from '../layout/scroll-content';
 import { FieldFrame, type FieldLabelProps } from './field-frame';
+import { useFieldFocus } from './use-field-focus';
 
 /** Connects a field to the value `name` of a form. */
 export interface FieldProps<
@@ -46,15 +45,7 @@ export function FormField<
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
-  const scrollToView = use(ScrollToViewContext);
-  const frameRef = useRef<View>(null);
-
-  // react-hook-form calls `focus` on the first invalid field.
-  useImperativeHandle(ref, () => ({
-    focus(): void {
-      if (frameRef.current) scrollToView?.(frameRef.current);
-    },
-  }));
+  const frameRef = useFieldFocus(ref);
 
   return (
     <FieldFrame

@@ -1,13 +1,15 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import {
   useController,
   type FieldPath,
   type FieldValues,
 } from 'react-hook-form';
+import type { TextInput as NativeTextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { TextInput, type TextInputProps } from '../controls/text-input';
 import { FieldFrame } from './field-frame';
 import type { FieldProps } from './form-field';
+import { useFieldFocus } from './use-field-focus';
 
 const FOCUS_NEXT_PROPS: TextInputProps = {
   submitBehavior: 'submit',
@@ -30,15 +32,19 @@ export function TextField<
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const inputRef = useRef<NativeTextInput>(null);
+  const frameRef = useFieldFocus(ref, inputRef);
+
   return (
     <FieldFrame
+      ref={frameRef}
       label={label}
       hint={hint}
       isOptional={isOptional}
       errorMessage={fieldState.error?.message}
     >
       <TextInput
-        ref={ref}
+        ref={inputRef}
         aria-label={label}
         value={value ?? ''}
         onChangeText={onChange}

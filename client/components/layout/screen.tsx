@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OfflineBanner } from '../feedback/offline-banner';
+import {
+  StaleDataBanner,
+  type QueryFreshness,
+} from '../feedback/stale-data-banner';
 import { ToastHost } from '../feedback/toast-host';
 import { useStyles } from './screen-styles';
 import { WithoutBottomInset } from './without-bottom-inset';
@@ -12,16 +15,16 @@ interface ScreenProps {
   header: ReactNode;
   /** Pinned under the content, and above the keyboard while that is open. */
   footer?: ReactNode;
-  /** The `dataUpdatedAt` of the screen's query, for the offline banner. */
-  dataUpdatedAt?: number;
+  /** The query whose data the screen shows, for the banner. */
+  query?: QueryFreshness;
   children: ReactNode;
 }
 
-/** The frame of every screen: header, offline banner, content, toast and footer. */
+/** The frame of every screen: header, stale data banner, content, toast and footer. */
 export function Screen({
   header,
   footer,
-  dataUpdatedAt,
+  query,
   children,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
@@ -32,7 +35,7 @@ export function Screen({
   return (
     <View style={styles.screen}>
       {header}
-      <OfflineBanner dataUpdatedAt={dataUpdatedAt} />
+      <StaleDataBanner query={query} />
       <View style={styles.content}>
         <WithoutBottomInset isEnabled={hasFooter}>
           {children}

@@ -10,6 +10,7 @@ import { Sheet } from './sheet';
 /** A selected option further down than this is scrolled to. */
 const ALWAYS_VISIBLE_ROW_COUNT = 6;
 const ROW_COUNT_ABOVE_SELECTION = 3;
+const INITIAL_RENDER_ROW_COUNT = 20;
 
 export interface Option<Value> {
   value: Value;
@@ -40,8 +41,11 @@ export function OptionSheet<Value extends string | number | null>({
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText !== '';
   const selectedIndex = options.findIndex((option) => option.value === value);
+  // The rows above `initialScrollIndex` render only after a scroll event, which a list that fits never sends.
   const scrollsToSelection =
-    !isSearching && selectedIndex > ALWAYS_VISIBLE_ROW_COUNT;
+    !isSearching &&
+    options.length > INITIAL_RENDER_ROW_COUNT &&
+    selectedIndex > ALWAYS_VISIBLE_ROW_COUNT;
 
   return (
     <Sheet title={title} hasOwnScrolling isFullHeight={isSearchable}>
@@ -68,7 +72,7 @@ export function OptionSheet<Value extends string | number | null>({
         initialScrollIndex={
           scrollsToSelection ? selectedIndex - ROW_COUNT_ABOVE_SELECTION : 0
         }
-        initialNumToRender={20}
+        initialNumToRender={INITIAL_RENDER_ROW_COUNT}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         renderItem={({ item: option }) => (

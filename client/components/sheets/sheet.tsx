@@ -58,14 +58,17 @@ export function Sheet({
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>
-      <View style={[styles.frame, { marginTop: topInset }]}>
+      {/* A layout animation restores the size that it started with, and the panel's follows the keyboard. */}
+      <Animated.View
+        entering={SlideInDown}
+        exiting={SlideOutDown}
+        style={[styles.frame, { marginTop: topInset }]}
+      >
         <ToastHost />
-        <Animated.View
+        <View
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={dismissSheet}
-          entering={SlideInDown}
-          exiting={SlideOutDown}
           style={[styles.panel, isFullHeight && styles.fullHeight]}
         >
           <View style={styles.header}>
@@ -87,8 +90,8 @@ export function Sheet({
           )}
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
           <Animated.View style={bottomSpacerStyle} />
-        </Animated.View>
-      </View>
+        </View>
+      </Animated.View>
     </>
   );
 }

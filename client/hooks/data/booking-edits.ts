@@ -1,19 +1,34 @@
-import type {
-  BookingDetail,
-  CreateBookingRequest,
-  RescheduleRequest,
-  UpdateBookingRequest,
+import type { ApiClient } from '@dayline/api-client';
+import {
+  bookingCustomerSchema,
+  type BookingCustomer,
+  type BookingDetail,
+  type CreateBookingRequest,
+  type RescheduleRequest,
 } from '@dayline/core';
+import { isRefusal } from '@/services/error-messages';
 import type { SaveAction } from '../use-save';
 import { useSaveBooking } from './bookings';
+import { useIdempotentCreate } from './use-idempotent-create';
+import { usePartialUpdate } from './use-partial-update';
 import { useShopApi } from './use-shop-api';
 
+/** The result keeps the `partySize` of the attempt that was stored, which no request can change. */
 export function useCreateBooking(): SaveAction<
   CreateBookingRequest,
   BookingDetail
 > {
   const { api, shopId } = useShopApi();
-  return useSaveBooking((request) => api.createBooking(shopId, request));
+  return useSaveBooking(
+    useIdempotentCreate<CreateBookingRequest, BookingDetail>({
+      createEntity: (request) => api.createBooking(shopId, request),
+      async updateEntity({ id }, request) {
+        const customer = bookingCustomerSchema.parse(request);
+        const booking = await api.updateBooking(shopId, id, customer);
+        return moveToRequestedSlot(api, booking, request);
+      },
+    }),
+  );
 }
 
 export function useRescheduleBooking(
@@ -25,11 +40,37 @@ export function useRescheduleBooking(
   );
 }
 
+/** Saves the customer fields that differ from `original`. */
 export function useUpdateBooking(
-  bookingId: string,
-): SaveAction<UpdateBookingRequest, BookingDetail> {
+  original: BookingDetail,
+): SaveAction<BookingCustomer, BookingDetail> {
   const { api, shopId } = useShopApi();
-  return useSaveBooking((request) =>
-    api.updateBooking(shopId, bookingId, request),
+  const updateBooking = usePartialUpdate<BookingCustomer, BookingDetail>(
+    (id, changes) => api.updateBooking(shopId, id, changes),
   );
+  return useSaveBooking((customer) => updateBooking(original, customer));
+}
+
+async function moveToRequestedSlot(
+  api: ApiClient,
+  booking: BookingDetail,
+  request: CreateBookingRequest,
+): Promise<BookingDetail> {
+  const { startAt, serviceId, staffId = null, overrideWindow } = request;
+  const isInSlot =
+    Date.parse(startAt) === Date.parse(booking.startAt) &&
+    serviceId === booking.serviceId &&
+    (staffId === null || staffId === booking.staffId);
+  if (isInSlot) return booking;
+
+  const slot = { startAt, serviceId, staffId, overrideWindow };
+  try {
+    return await api.rescheduleBooking(booking.shopId, booking.id, slot);
+  } catch (error) {
+    // The slots were listed for another party size, so all of them may refuse the stored one.
+    if (isRefusal(error) && request.partySize !== booking.partySize) {
+      return booking;
+    }
+    throw error;
+  }
 }

@@ -1,4 +1,5 @@
 import {
+  hasErrorCode,
   isActiveStatus,
   type Booking,
   type BookingDetail,
@@ -16,7 +17,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
+import { useFormatter } from '../use-formatter';
 import { useSave, type SaveAction } from '../use-save';
+import { cacheDayBooking } from './day-bookings';
 import { useShopApi, useShopList } from './use-shop-api';
 
 export type BookingPages = InfiniteData<List<Booking>>;
@@ -52,9 +55,11 @@ export function useSaveBooking<Input>(
   sendRequest: (input: Input) => Promise<BookingDetail>,
 ): SaveAction<Input, BookingDetail> {
   const queryClient = useQueryClient();
+  const formatter = useFormatter();
   return useSave(async (input) => {
     const booking = await sendRequest(input);
     cacheBooking(queryClient, booking);
+    cacheDayBooking(queryClient, booking, formatter.getDate(booking.startAt));
     return booking;
   });
 }
@@ -63,9 +68,17 @@ export function useChangeBookingStatus(
   bookingId: string,
 ): SaveAction<ChangeStatusRequest, BookingDetail> {
   const { api, shopId } = useShopApi();
-  return useSaveBooking((request) =>
-    api.changeBookingStatus(shopId, bookingId, request),
-  );
+  return useSaveBooking(async (request) => {
+    try {
+      return await api.changeBookingStatus(shopId, bookingId, request);
+    } catch (error) {
+      if (!hasErrorCode(error, 'invalid_transition')) throw error;
+      // An earlier attempt whose response was lost may have made this change.
+      const booking = await api.getBooking(shopId, bookingId);
+      if (booking.status !== request.status) throw error;
+      return booking;
+    }
+  });
 }
 
 function cacheBooking(queryClient: QueryClient, booking: BookingDetail): void {

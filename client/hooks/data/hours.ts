@@ -6,8 +6,10 @@ import type {
 } from '@dayline/core';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
-import { useClientId } from '../use-client-id';
 import { useSave, type SaveAction } from '../use-save';
+import { upsertItem } from './upsert-item';
+import { useIdempotentCreate } from './use-idempotent-create';
+import { usePartialUpdate } from './use-partial-update';
 import { useShopApi, useShopList } from './use-shop-api';
 
 export interface ScheduleChange {
@@ -38,22 +40,40 @@ export function useReplaceHours(): SaveAction<
   });
 }
 
-/** Updates the day off `dayOffId`, or creates one if that is undefined. */
+/** Saves the fields that differ from `original`, or creates a day off if that is undefined. */
 export function useSaveDayOff(
-  dayOffId: string | undefined,
+  original: DayOff | undefined,
 ): SaveAction<CreateDayOffRequest, ScheduleChange> {
   const { api, shopId } = useShopApi();
-  const clientId = useClientId();
-  return useSaveSchedule((request) =>
-    dayOffId === undefined
-      ? api.createDayOff(shopId, { ...request, clientId })
-      : api.updateDayOff(shopId, dayOffId, request),
+  const queryClient = useQueryClient();
+  const createDayOff = useIdempotentCreate<CreateDayOffRequest, DayOff>({
+    createEntity: (request) => api.createDayOff(shopId, request),
+    updateEntity: ({ id }, values) => api.updateDayOff(shopId, id, values),
+  });
+  const updateDayOff = usePartialUpdate<CreateDayOffRequest, DayOff>(
+    (id, changes) => api.updateDayOff(shopId, id, changes),
   );
+  return useSaveSchedule(async (values) => {
+    const dayOff = original
+      ? await updateDayOff(original, values)
+      : await createDayOff(values);
+    queryClient.setQueryData<DayOff[]>(
+      getShopKey(shopId, 'days-off'),
+      (daysOff) => daysOff && upsertItem(daysOff, dayOff),
+    );
+  });
 }
 
 export function useDeleteDayOff(): SaveAction<string, void> {
   const { api, shopId } = useShopApi();
-  return useSave((dayOffId) => api.deleteDayOff(shopId, dayOffId));
+  const queryClient = useQueryClient();
+  return useSave(async (dayOffId) => {
+    await api.deleteDayOff(shopId, dayOffId);
+    queryClient.setQueryData<DayOff[]>(
+      getShopKey(shopId, 'days-off'),
+      (daysOff) => daysOff?.filter(({ id }) => id !== dayOffId),
+    );
+  });
 }
 
 /** Like `useSave`, and then counts the conflicts. A failed count does not fail the save. */

@@ -1,9 +1,10 @@
 import type { CreateServiceRequest, Service } from '@dayline/core';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
-import { useClientId } from '../use-client-id';
 import { useSave, type SaveAction } from '../use-save';
 import { upsertItem } from './upsert-item';
+import { useIdempotentCreate } from './use-idempotent-create';
+import { usePartialUpdate } from './use-partial-update';
 import { useShopApi, useShopList } from './use-shop-api';
 
 export function useServices(): UseQueryResult<Service[]> {
@@ -11,16 +12,20 @@ export function useServices(): UseQueryResult<Service[]> {
   return useShopList(['services'], api.listServices);
 }
 
-/** Updates the service with `serviceId`, or creates one when that is undefined. */
+/** Saves the fields that differ from `original`, or creates a service if that is undefined. */
 export function useSaveService(
-  serviceId: string | undefined,
+  original: Service | undefined,
 ): SaveAction<CreateServiceRequest, Service> {
   const { api, shopId } = useShopApi();
-  const clientId = useClientId();
-  return useServiceWrite((request) =>
-    serviceId === undefined
-      ? api.createService(shopId, { ...request, clientId })
-      : api.updateService(shopId, serviceId, request),
+  const createService = useIdempotentCreate<CreateServiceRequest, Service>({
+    createEntity: (request) => api.createService(shopId, request),
+    updateEntity: ({ id }, values) => api.updateService(shopId, id, values),
+  });
+  const updateService = usePartialUpdate<CreateServiceRequest, Service>(
+    (id, changes) => api.updateService(shopId, id, changes),
+  );
+  return useServiceWrite((values) =>
+    original ? updateService(original, values) : createService(values),
   );
 }
 

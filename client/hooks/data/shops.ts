@@ -1,9 +1,8 @@
 import type {
   BookingSettings,
-  CreateShopRequest,
   Shop,
+  ShopProfile,
   ShopSetup,
-  UpdateShopRequest,
 } from '@dayline/core';
 import {
   skipToken,
@@ -14,9 +13,11 @@ import { getShopKey, MEMBERSHIPS_KEY } from '@/services/query-keys';
 import { useRuntime } from '../use-runtime';
 import { useSave, type SaveAction } from '../use-save';
 import { useSession } from '../use-session';
+import { useIdempotentCreate } from './use-idempotent-create';
+import { usePartialUpdate } from './use-partial-update';
 import { useShopApi } from './use-shop-api';
 
-interface CreateShopInput extends CreateShopRequest {
+interface CreateShopInput extends ShopProfile {
   /** Saved as the user's `displayName` first, since the owner's staff member is named after it. */
   ownerName?: string;
 }
@@ -51,9 +52,13 @@ export function useBookingSettings(): UseQueryResult<BookingSettings> {
 export function useCreateShop(): SaveAction<CreateShopInput, void> {
   const { api, queryClient } = useRuntime();
   const { selectShop } = useSession();
-  return useSave(async ({ ownerName, ...request }) => {
+  const createShop = useIdempotentCreate<ShopProfile, Shop>({
+    createEntity: (request) => api.createShop(request),
+    updateEntity: ({ id }, profile) => api.updateShop(id, profile),
+  });
+  return useSave(async ({ ownerName, ...profile }) => {
     if (ownerName) await api.updateUser({ displayName: ownerName });
-    const shop = await api.createShop(request);
+    const shop = await createShop(profile);
     const memberships = await api.listMemberships();
     // With no await between these three, the navigator shows no screen before the shop.
     queryClient.setQueryData(getShopKey(shop.id, 'profile'), shop);
@@ -62,9 +67,11 @@ export function useCreateShop(): SaveAction<CreateShopInput, void> {
   });
 }
 
-export function useUpdateShop(): SaveAction<UpdateShopRequest, void> {
-  const { api, shopId } = useShopApi();
-  return useSaveShop((changes) => api.updateShop(shopId, changes));
+/** Saves the fields that differ from `original`. */
+export function useUpdateShop(original: Shop): SaveAction<ShopProfile, void> {
+  const { api } = useRuntime();
+  const updateShop = usePartialUpdate<ShopProfile, Shop>(api.updateShop);
+  return useSaveShop((profile) => updateShop(original, profile));
 }
 
 export function usePublishShop(): SaveAction<void, void> {

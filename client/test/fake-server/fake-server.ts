@@ -35,6 +35,8 @@ export class FakeServer {
   /** Every request so far, as `{ route, query, body }`. */
   requests = [];
   private interceptors = new Map();
+  private routesLosingResponse = new Set();
+  private createdRowByClientId = new Map();
 
   getTimestamp() {
     return toTimestamp(this.nowMs);
@@ -55,6 +57,11 @@ export class FakeServer {
   failRoute(route: string, error: Error = new AxiosError('Network Error')) {
     this.interceptors.set(route, () => Promise.reject(error));
     return () => this.interceptors.delete(route);
+  }
+
+  /** Makes the next request to `route` take effect and then fail as a network error. */
+  loseNextResponse(route: string) {
+    this.routesLosingResponse.add(route);
   }
 
   /** Makes requests to `route` wait. Returns the function that lets them proceed. */
@@ -103,6 +110,14 @@ export class FakeServer {
     const shop = this.shops.find(({ profile }) => profile.id === shopId);
     if (shopId && !shop)
       throw new ApiError('forbidden', `Not a member of shop ${shopId}`);
-    return routes[route]({ server: this, shop, id, query, body });
+
+    const result =
+      this.createdRowByClientId.get(body.clientId) ??
+      routes[route]({ server: this, shop, id, query, body });
+    if (body.clientId) this.createdRowByClientId.set(body.clientId, result);
+    if (this.routesLosingResponse.delete(route)) {
+      throw new AxiosError('Network Error');
+    }
+    return result;
   }
 }

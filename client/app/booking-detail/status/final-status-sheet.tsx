@@ -9,7 +9,6 @@ import { Sheet } from '@/components/sheets/sheet';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { useSheet } from '@/hooks/use-sheet';
-import { formatDateTime } from '../format-date-time';
 import { useStyles } from './final-status-sheet-styles';
 
 interface FinalStatusSheetProps {
@@ -32,7 +31,7 @@ export function FinalStatusSheet({
   const styles = useStyles();
   const formatter = useFormatter();
   const { today } = useNow();
-  const start = formatDateTime(formatter, booking.startAt, today);
+  const start = formatter.formatDateTime(booking.startAt, today);
   const { openSheet, closeSheet } = useSheet();
 
   function confirmDiscard(): void {

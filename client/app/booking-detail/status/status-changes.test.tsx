@@ -97,6 +97,19 @@ it('sends the edited reason on Retry after a failed save', async () => {
   expect(booking.statusReason).toBe('Flight delayed');
 });
 
+it('reports success on Retry of a change whose response was lost', async () => {
+  const { server } = await openStartedBooking();
+  server.loseNextResponse('POST /shops/:id/bookings/:id/status');
+  await pressControl('Mark no-show');
+  await pressControl('Mark no-show');
+
+  await pressControl('Retry');
+
+  expect(
+    await screen.findByText('Booking marked as a no-show'),
+  ).toBeOnTheScreen();
+});
+
 it('closes the sheet and shows the current status on invalid_transition', async () => {
   const { booking } = await openStartedBooking();
   await pressControl('Mark no-show');

@@ -19,7 +19,7 @@ interface SlotRequest {
 interface SaveSlotOptions<Request> {
   action: SaveAction<Request, BookingDetail>;
   settings: BookingSettings;
-  onSuccess: (booking: BookingDetail) => void;
+  onSuccess: (booking: BookingDetail, request: Request) => void;
   onSlotTaken: () => void;
   onRetry: () => void;
 }
@@ -78,7 +78,7 @@ export function useSaveSlot<Request extends SlotRequest>({
     action.save(
       { ...request, overrideWindow },
       {
-        onSuccess,
+        onSuccess: (booking) => onSuccess(booking, request),
         onRetry: () => onRetryRef.current(),
         onRefusal: {
           outside_window: () =>

@@ -1,5 +1,4 @@
 import { formatDuration } from '@dayline/core';
-import { formatDateTime } from '@/app/booking-detail/format-date-time';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
@@ -20,7 +19,7 @@ export function useSlotLabels(): SlotLabels {
   const { today } = useNow();
 
   function formatStart(startAt: string): string {
-    return formatDateTime(formatter, startAt, today);
+    return formatter.formatDateTime(startAt, today);
   }
 
   function formatTotal(terms: PartyTerms): string {

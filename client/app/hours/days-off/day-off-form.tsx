@@ -26,7 +26,7 @@ export function DayOffForm({ dayOff }: { dayOff?: DayOff }): ReactNode {
   const showToast = useShowToast();
   const { openSheet } = useSheet();
   const { today } = useNow();
-  const { save, isSaving } = useSaveDayOff(dayOff?.id);
+  const { save, isSaving } = useSaveDayOff(dayOff);
   const form = useZodForm(createDayOffSchema, {
     startDate: dayOff?.startDate ?? '',
     endDate: dayOff?.endDate ?? '',

@@ -4,7 +4,10 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/controls/icon-button';
 import { Touchable } from '@/components/controls/touchable';
 import { Text } from '@/components/display/text';
-import { useActionMenu } from '@/components/sheets/use-action-menu';
+import {
+  useActionMenu,
+  type MenuAction,
+} from '@/components/sheets/use-action-menu';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useColors } from '@/theme';

@@ -1,0 +1,63 @@
+import { toTimestamp } from '@dayline/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Loadable } from '@/hooks/data/loadable';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useNowMs } from '@/hooks/use-now';
+import { useColors } from '@/theme';
+import { Icon } from '../display/icon';
+import { Text } from '../display/text';
+import { useStyles } from './stale-data-banner-styles';
+
+export type QueryFreshness = Pick<Loadable<unknown>, 'error' | 'dataUpdatedAt'>;
+
+/** Shows while the phone is offline, or while `query` has data that it failed to refetch. */
+export function StaleDataBanner({
+  query,
+}: {
+  query?: QueryFreshness;
+}): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const isOnline = useIsOnline();
+  const hasData = query !== undefined && query.dataUpdatedAt > 0;
+  const hasFailedRefetch = hasData && query.error !== null;
+  if (isOnline && !hasFailedRefetch) return null;
+
+  return (
+    <View accessible role="alert" style={styles.banner}>
+      <Icon
+        name={isOnline ? 'cloud-off' : 'wifi-off'}
+        size={16}
+        color={colors.onInverse}
+      />
+      <Text
+        variant="detail"
+        color={colors.onInverse}
+        isDense
+        style={styles.message}
+      >
+        <Text variant="label" color={colors.onInverse} isDense>
+          {isOnline ? "Couldn't refresh." : "You're offline."}
+        </Text>{' '}
+        {hasData ? (
+          <DataAge updatedAtMs={query.dataUpdatedAt} />
+        ) : (
+          'Reconnect to continue.'
+        )}
+      </Text>
+    </View>
+  );
+}
+
+function DataAge({ updatedAtMs }: { updatedAtMs: number }): string {
+  const formatter = useFormatter();
+  const today = formatter.getDate(toTimestamp(useNowMs()));
+  const updatedAt = toTimestamp(updatedAtMs);
+  const date = formatter.getDate(updatedAt);
+  const time = formatter.formatTime(updatedAt);
+  return date === today
+    ? `Showing data from ${time}.`
+    : `Showing data from ${formatter.formatDate(date, 'short')}, ${time}.`;
+}
