@@ -1,6 +1,10 @@
 import { getVisibleText, pressControl } from '../support/app';
 import { getBookingRow, openBookings } from '../support/bookings';
-import { captureCrowdedScreen, captureScreen } from '../support/capture';
+import {
+  captureActionMenu,
+  captureCrowdedScreen,
+  captureScreen,
+} from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 import { createCrowdedShop, createSeededShop } from '../support/shops';
@@ -69,10 +73,7 @@ test('a rescheduled and a shop-entered booking', async ({ page, backend }) => {
 
   await pressControl(page, 'Back');
   await openBooking(page, 'Jo Marsh');
-  await pressControl(page, 'More actions');
-  // A trial click waits for the menu to stop sliding.
-  await getVisibleText(page, 'Close').click({ trial: true });
-  await captureScreen(page, 'booking-detail', 'menu');
+  await captureActionMenu(page, 'booking-detail', 'menu', 'More actions');
 });
 
 test('without data', async ({ page, backend }) => {

@@ -1,4 +1,9 @@
-import { getVisibleText, launchApp, pressControl } from '../support/app';
+import {
+  closeSetupChecklist,
+  getVisibleText,
+  launchApp,
+  pressControl,
+} from '../support/app';
 import { captureCrowdedScreen, captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { createCrowdedShop, createSeededShop } from '../support/shops';
@@ -55,8 +60,7 @@ test('crowded', async ({ page, backend }) => {
   const [service] = (await api.listServices(shopId)).items;
   await api.updateService(shopId, service.id, { capacity: 50 });
   await launchApp(page, account);
-  await expect(getVisibleText(page, 'Set up your shop')).toBeVisible();
-  await pressControl(page, 'Back');
+  await closeSetupChecklist(page);
   await openFirstClass(page);
   await captureCrowdedScreen(page, 'class-attendees');
 });

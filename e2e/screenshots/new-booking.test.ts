@@ -1,4 +1,5 @@
 import {
+  closeSetupChecklist,
   getVisibleText,
   fillField,
   launchApp,
@@ -24,7 +25,7 @@ async function openNewBooking(page, account) {
 /** A draft shop opens on Setup checklist, which covers Today. */
 async function openInDraftShop(page, account) {
   await launchApp(page, account);
-  await pressControl(page, 'Back');
+  await closeSetupChecklist(page);
   await pressControl(page, 'New booking');
 }
 

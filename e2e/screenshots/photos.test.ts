@@ -5,7 +5,11 @@ import {
   openTab,
   pressControl,
 } from '../support/app';
-import { captureCrowdedScreen, captureScreen } from '../support/capture';
+import {
+  captureActionMenu,
+  captureCrowdedScreen,
+  captureScreen,
+} from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 import {
@@ -82,10 +86,9 @@ test('taking the first photo', async ({ page, backend }) => {
   await expect(getVisibleText(page, 'No photos yet')).toBeVisible();
   await captureScreen(page, 'photos', 'empty');
 
-  await pressControl(page, 'Upload');
-  await page.getByRole('button', { name: 'Take photo' }).click({ trial: true });
-  await captureScreen(page, 'photos', 'source-menu');
+  await captureActionMenu(page, 'photos', 'source-menu', 'Upload');
 
+  await pressControl(page, 'Upload');
   await pressControl(page, 'Take photo');
   await expect(page.locator('video')).toHaveJSProperty(
     'readyState',

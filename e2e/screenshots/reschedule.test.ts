@@ -1,4 +1,5 @@
 import {
+  closeSetupChecklist,
   getVisibleText,
   launchApp,
   openTab,
@@ -77,7 +78,7 @@ test('after changes by someone else', async ({ page, backend }) => {
 
 test('crowded', async ({ page, backend }) => {
   await launchApp(page, await createCrowdedShop(backend));
-  await pressControl(page, 'Back');
+  await closeSetupChecklist(page);
   await openReschedule(page, 'Alexandria');
   await expect(getVisibleText(page, 'Current')).toBeVisible();
   await captureCrowdedScreen(page, SCREEN);

@@ -1,5 +1,6 @@
 import { updateShop } from '@dayline/server/models/shops';
 import {
+  closeSetupChecklist,
   getVisibleText,
   launchApp,
   openTab,
@@ -35,7 +36,7 @@ test('a published shop', async ({ page, backend }) => {
 test('a draft in another timezone', async ({ page, backend }) => {
   const timezone = 'America/New_York';
   await launchApp(page, await createEmptyShop(backend, { timezone }));
-  await pressControl(page, 'Back');
+  await closeSetupChecklist(page);
   await openTab(page, 'Shop');
   await expect(getVisibleText(page, 'Add a cover photo')).toBeVisible();
   await captureScreen(page, 'shop', 'draft');
@@ -71,7 +72,7 @@ test('load failed', async ({ page, backend }) => {
 
 test('crowded', async ({ page, backend }) => {
   await launchApp(page, await createCrowdedShop(backend));
-  await pressControl(page, 'Back');
+  await closeSetupChecklist(page);
   await openTab(page, 'Shop');
   await expect(getVisibleText(page, 'Open until')).toBeVisible();
   await captureCrowdedScreen(page, 'shop');

@@ -1,11 +1,13 @@
 import { fileURLToPath } from 'node:url';
 import type { Page } from '@playwright/test';
 import { MAX_FONT_SCALE } from '../../client/theme/metrics';
+import { pressControl } from './app';
 
 const SCREENSHOT_DIRECTORY = fileURLToPath(
   new URL('../../screenshots', import.meta.url),
 );
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 693 };
+const COLOR_SCHEMES = ['dark', 'light'] as const;
 
 /** Writes `screenshots/<screen>--<state>--<light|dark>.png`. Wait for the state before calling it. */
 export async function captureScreen(
@@ -18,13 +20,28 @@ export async function captureScreen(
       (image) => image.complete || !image.checkVisibility(),
     ),
   );
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await waitForPaint(page);
-    await page.screenshot({
-      path: `${SCREENSHOT_DIRECTORY}/${screen}--${state}--${colorScheme}.png`,
-      animations: 'disabled',
-    });
+  for (const colorScheme of COLOR_SCHEMES) {
+    await setColorScheme(page, colorScheme);
+    await writeScreenshot(page, [screen, state, colorScheme]);
+  }
+}
+
+/** Opens the menu of the button `buttonName` once per color scheme, because an open menu keeps its colors. */
+export async function captureActionMenu(
+  page: Page,
+  screen: string,
+  state: string,
+  buttonName: string,
+): Promise<void> {
+  const closeAction = page.getByRole('button', { name: 'Close', exact: true });
+  for (const colorScheme of COLOR_SCHEMES) {
+    await setColorScheme(page, colorScheme);
+    await pressControl(page, buttonName);
+    // A trial click waits for the menu to stop sliding.
+    await closeAction.click({ trial: true });
+    await writeScreenshot(page, [screen, state, colorScheme]);
+    await closeAction.click();
+    await closeAction.waitFor({ state: 'hidden' });
   }
 }
 
@@ -60,6 +77,21 @@ function enlargeText(maxFontScale: typeof MAX_FONT_SCALE): void {
     element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
     element.dataset.enlarged = 'true';
   }
+}
+
+async function setColorScheme(
+  page: Page,
+  colorScheme: 'dark' | 'light',
+): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await waitForPaint(page);
+}
+
+async function writeScreenshot(page: Page, nameParts: string[]): Promise<void> {
+  await page.screenshot({
+    path: `${SCREENSHOT_DIRECTORY}/${nameParts.join('--')}.png`,
+    animations: 'disabled',
+  });
 }
 
 async function waitForPaint(page: Page): Promise<void> {

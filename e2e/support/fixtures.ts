@@ -11,12 +11,16 @@ const EXPECTED_ERROR_PREFIXES = [
   'BackHandler is not supported on web',
 ];
 
-function isExpectedError(message: string): boolean {
-  return EXPECTED_ERROR_PREFIXES.some((prefix) => message.startsWith(prefix));
+interface Fixtures {
+  backend: Backend;
+  /** The start of one more console error that a test causes on purpose. */
+  expectedErrorPrefix: string | null;
 }
 
 /** Gives each test its own server and a phone-like page, and fails it on a console error. */
-export const test = baseTest.extend<{ backend: Backend }>({
+export const test = baseTest.extend<Fixtures>({
+  expectedErrorPrefix: [null, { option: true }],
+
   backend: async ({}, use) => {
     const backend = await startBackend();
     await use(backend);
@@ -25,7 +29,11 @@ export const test = baseTest.extend<{ backend: Backend }>({
 
   baseURL: ({ backend }, use) => use(backend.url),
 
-  page: async ({ page, context }, use) => {
+  page: async ({ page, context, expectedErrorPrefix }, use) => {
+    const isExpectedError = (message: string): boolean =>
+      [...EXPECTED_ERROR_PREFIXES, expectedErrorPrefix].some(
+        (prefix) => prefix !== null && message.startsWith(prefix),
+      );
     const errorMessages: string[] = [];
     page.on('pageerror', (error) => errorMessages.push(error.message));
     page.on('console', (message) => {

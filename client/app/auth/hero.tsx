@@ -1,7 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '@/components/display/text';
+import { useScaledWindowSize } from '@/hooks/use-scaled-window-size';
 import { useColors } from '@/theme';
 import { useStyles } from './hero-styles';
 import { Logo } from './logo';
@@ -12,9 +13,9 @@ const MIN_WINDOW_HEIGHT_FOR_TAGLINE = 700;
 export function Hero(): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useScaledWindowSize();
 
-  if (height / fontScale < MIN_WINDOW_HEIGHT_FOR_TAGLINE) {
+  if (height < MIN_WINDOW_HEIGHT_FOR_TAGLINE) {
     return (
       <LinearGradient colors={colors.brandGradient} style={styles.compactHero}>
         <Logo size={48} />

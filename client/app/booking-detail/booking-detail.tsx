@@ -1,8 +1,8 @@
 import { hasErrorCode, type Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { TimezoneNote } from '@/components/display/timezone-note';
-import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryView } from '@/components/feedback/query-view';
+import { UnavailableState } from '@/components/feedback/unavailable-state';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
@@ -18,7 +18,6 @@ import { AttendanceActions } from './status/attendance-actions';
 import { RequestActions } from './status/request-actions';
 
 export function BookingDetailScreen({
-  navigation,
   route,
 }: ScreenProps<'BookingDetail'>): ReactNode {
   const query = useBooking(route.params.bookingId);
@@ -27,16 +26,10 @@ export function BookingDetailScreen({
   if (hasErrorCode(query.error, 'not_found')) {
     return (
       <Screen header={<StackHeader title="Booking" />}>
-        <EmptyState
+        <UnavailableState
           icon="calendar"
-          tone="neutral"
           title="Booking not found"
           message="It may have been moved to someone else on the team."
-          action={{
-            label: 'Go back',
-            variant: 'tinted',
-            onPress: navigation.goBack,
-          }}
         />
       </Screen>
     );

@@ -1,9 +1,9 @@
 import { bookingCustomerSchema, type BookingDetail } from '@dayline/core';
-import { Fragment, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
-import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryView } from '@/components/feedback/query-view';
-import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
+import { UnavailableState } from '@/components/feedback/unavailable-state';
+import { FormSkeleton } from '@/components/forms/form-skeleton';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
@@ -13,11 +13,9 @@ import { useBooking } from '@/hooks/data/bookings';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';
 import type { ScreenProps } from '@/navigation/types';
-import { radius } from '@/theme';
 import { CustomerFields } from './customer-fields';
 
 const HEADER = <StackHeader title="Customer details" leading="close" />;
-const FIELD_COUNT = 4;
 
 export function BookingCustomerEditorScreen({
   route,
@@ -31,12 +29,11 @@ export function BookingCustomerEditorScreen({
       <QueryView
         query={bookingQuery}
         subject="this booking"
-        skeleton={<FieldsSkeleton />}
+        skeleton={<FormSkeleton fieldCount={4} />}
       >
         {() => (
-          <EmptyState
+          <UnavailableState
             icon="lock"
-            tone="neutral"
             title="These details can't be edited"
             message="The customer entered them when they booked online."
           />
@@ -86,18 +83,5 @@ function CustomerForm({ booking }: { booking: BookingDetail }): ReactNode {
         <CustomerFields control={form.control} />
       </ScrollContent>
     </Screen>
-  );
-}
-
-function FieldsSkeleton(): ReactNode {
-  return (
-    <Skeleton>
-      {Array.from({ length: FIELD_COUNT }, (_, index) => (
-        <Fragment key={index}>
-          <SkeletonBlock width={96} height={14} />
-          <SkeletonBlock height={50} borderRadius={radius.control} />
-        </Fragment>
-      ))}
-    </Skeleton>
   );
 }

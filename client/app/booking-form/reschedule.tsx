@@ -1,8 +1,8 @@
 import { isActiveStatus } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { APPEARANCE_BY_STATUS } from '@/components/display/status-badge';
-import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryView } from '@/components/feedback/query-view';
+import { UnavailableState } from '@/components/feedback/unavailable-state';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { useBooking } from '@/hooks/data/bookings';
@@ -15,7 +15,6 @@ import { SlotPickerSkeleton } from './slot-picker/slot-picker-skeleton';
 import { useCatalog } from './use-catalog';
 
 export function RescheduleScreen({
-  navigation,
   route,
 }: ScreenProps<'Reschedule'>): ReactNode {
   const { shop } = useCurrentShop();
@@ -54,16 +53,10 @@ export function RescheduleScreen({
           isActiveStatus(booking.status) ? (
             <BookingBlocker hasService={catalog.services.length > 0} />
           ) : (
-            <EmptyState
+            <UnavailableState
               icon="slash"
-              tone="neutral"
               title="This booking can't be moved"
               message={`It's marked ${APPEARANCE_BY_STATUS[booking.status].label}. Only pending and confirmed bookings can be rescheduled.`}
-              action={{
-                variant: 'tinted',
-                label: 'Go back',
-                onPress: navigation.goBack,
-              }}
             />
           )
         }

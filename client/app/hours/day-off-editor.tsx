@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { EmptyState } from '@/components/feedback/empty-state';
+import { UnavailableState } from '@/components/feedback/unavailable-state';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { useDaysOff } from '@/hooks/data/hours';
@@ -17,11 +17,10 @@ export function DayOffEditorScreen({
 
   return (
     <Screen header={<StackHeader title="Edit day off" leading="close" />}>
-      <EmptyState
+      <UnavailableState
         icon="sun"
-        tone="neutral"
         title="This day off was deleted"
-        message="Close this to see the days off that remain."
+        message="It can no longer be edited."
       />
     </Screen>
   );

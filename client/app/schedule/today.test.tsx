@@ -114,6 +114,15 @@ describe('the summary', () => {
     expect(await findHeading('Set up your shop')).toBeOnTheScreen();
   });
 
+  it('says that the shop is suspended', async () => {
+    const shop = createOpenShop();
+    shop.profile.status = 'suspended';
+
+    await openToday(shop);
+
+    expect(screen.getByText('This shop is suspended')).toBeOnTheScreen();
+  });
+
   it('can be hidden', async () => {
     await openToday(createOpenShop());
 
@@ -160,6 +169,15 @@ describe('the timeline', () => {
     await pressControl('Add a booking');
 
     expect(await findHeading('New booking')).toBeOnTheScreen();
+  });
+
+  it('offers no walk-in on a closed day', async () => {
+    const shop = createOpenShop();
+    shop.addDayOff({ startDate: '2027-06-07' });
+
+    await openToday(shop);
+
+    expect(screen.queryByText(/walk-in/)).not.toBeOnTheScreen();
   });
 
   it('shows a new booking after a pull to refresh', async () => {

@@ -1,20 +1,16 @@
-import { Fragment, type ReactNode } from 'react';
-import { EmptyState } from '@/components/feedback/empty-state';
+import type { ReactNode } from 'react';
 import { QueryView } from '@/components/feedback/query-view';
-import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
+import { UnavailableState } from '@/components/feedback/unavailable-state';
+import { FormSkeleton } from '@/components/forms/form-skeleton';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { combineQueries } from '@/hooks/data/loadable';
 import { useServices } from '@/hooks/data/services';
 import { useStaff } from '@/hooks/data/staff';
 import type { ScreenProps } from '@/navigation/types';
-import { radius } from '@/theme';
 import { ServiceForm } from './service-form';
 
-const SKELETON_FIELD_COUNT = 6;
-
 export function ServiceEditorScreen({
-  navigation,
   route,
 }: ScreenProps<'ServiceEditor'>): ReactNode {
   const { serviceId } = route.params;
@@ -43,35 +39,16 @@ export function ServiceEditorScreen({
       <QueryView
         query={query}
         subject="your services"
-        skeleton={<FormSkeleton />}
+        skeleton={<FormSkeleton fieldCount={6} />}
       >
         {() => (
-          <EmptyState
+          <UnavailableState
             icon="trash-2"
-            tone="neutral"
             title="This service was deleted"
             message="It can no longer be edited or booked."
-            action={{
-              label: 'Go back',
-              variant: 'tinted',
-              onPress: navigation.goBack,
-            }}
           />
         )}
       </QueryView>
     </Screen>
-  );
-}
-
-function FormSkeleton(): ReactNode {
-  return (
-    <Skeleton>
-      {Array.from({ length: SKELETON_FIELD_COUNT }, (_, index) => (
-        <Fragment key={index}>
-          <SkeletonBlock width="30%" height={14} />
-          <SkeletonBlock height={50} borderRadius={radius.control} />
-        </Fragment>
-      ))}
-    </Skeleton>
   );
 }

@@ -3,5 +3,4 @@ import { createStyles, spacing } from '@/theme';
 export const useStyles = createStyles(() => ({
   capacity: { paddingVertical: spacing.xs, paddingRight: spacing.sm },
   capacityText: { flex: 1 },
-  staffChips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 }));

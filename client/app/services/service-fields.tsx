@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { Chip } from '@/components/controls/chip';
+import { ChipGroup } from '@/components/controls/chip-group';
 import { Stepper } from '@/components/controls/stepper';
 import { useStyles as useInputStyles } from '@/components/controls/text-input-styles';
 import { Text } from '@/components/display/text';
@@ -126,8 +127,6 @@ function StaffChips({
   selectedIds,
   onChange,
 }: StaffChipsProps): ReactNode {
-  const styles = useStyles();
-
   function toggleMember(staffId: string): void {
     onChange(
       selectedIds.includes(staffId)
@@ -138,7 +137,7 @@ function StaffChips({
 
   return (
     <>
-      <View style={styles.staffChips}>
+      <ChipGroup role="group" label="Who performs it">
         {staff.map(({ id, displayName, active }) => (
           <Chip
             key={id}
@@ -149,7 +148,7 @@ function StaffChips({
             onPress={() => toggleMember(id)}
           />
         ))}
-      </View>
+      </ChipGroup>
       {selectedIds.length === 0 && (
         <Notice
           tone="warning"

@@ -131,10 +131,13 @@ it('switches to a second shop once it is created', async () => {
 it('applies an edit made after a create whose response was lost', async () => {
   const server = await openCreateShop();
   server.loseNextResponse('POST /shops');
+  // Once the memberships list the first shop, Shop picker replaces the form.
+  const resumeRoute = server.pauseRoute('GET /memberships');
   await submitShop('Fren Day Spa');
   await screen.findByText('Retry');
 
   await submitShop('Fern Day Spa');
+  resumeRoute();
 
   await findChecklist();
   expect(server.shops.map(({ profile }) => profile.name)).toEqual([

@@ -1,19 +1,17 @@
 import { SHOP_CATEGORIES, type ShopProfile } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { View } from 'react-native';
 import { Chip } from '@/components/controls/chip';
+import { ChipGroup } from '@/components/controls/chip-group';
 import { FormField } from '@/components/forms/form-field';
 import { TextField } from '@/components/forms/text-field';
 import { LABEL_BY_CATEGORY } from './categories';
 import { RegionFields, type RegionFieldsProps } from './region-fields';
-import { useStyles } from './shop-profile-fields-styles';
 
 /** The fields of `shopProfileSchema`, for the form of the enclosing `FormProvider`. */
 export function ShopProfileFields({
   onSelectCountry,
 }: RegionFieldsProps): ReactNode {
-  const styles = useStyles();
   const { control } = useFormContext<ShopProfile>();
   return (
     <>
@@ -28,7 +26,7 @@ export function ShopProfileFields({
       />
       <FormField control={control} name="category" label="Category">
         {({ value, onChange }) => (
-          <View role="radiogroup" aria-label="Category" style={styles.chips}>
+          <ChipGroup label="Category">
             {SHOP_CATEGORIES.map((category) => (
               <Chip
                 key={category}
@@ -38,7 +36,7 @@ export function ShopProfileFields({
                 onPress={() => onChange(category)}
               />
             ))}
-          </View>
+          </ChipGroup>
         )}
       </FormField>
       <TextField

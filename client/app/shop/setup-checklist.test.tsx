@@ -43,7 +43,7 @@ it('goes to Today after publishing, also when opened from the Shop tab', async (
   await openShop(createCompleteDraft());
   await pressControl('Back');
   await openTab('Shop');
-  await pressControl(/Finish setting up/);
+  await pressControl(/Finish setup/);
 
   await pressControl('Publish');
 

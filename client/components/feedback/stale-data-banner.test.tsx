@@ -15,7 +15,7 @@ async function failRefetchAt(timestamp) {
   await screen.findByTestId('timeline');
   const restoreRoute = server.failRoute('GET /shops/:id/hours');
   server.nowMs = Date.parse(timestamp);
-  await act(async () => focusManager.onFocus());
+  act(() => focusManager.onFocus());
   await screen.findByText("Couldn't refresh.");
   return restoreRoute;
 }
@@ -36,7 +36,7 @@ it('disappears once a refetch succeeds', async () => {
   const restoreRoute = await failRefetchAt('2027-06-07T09:00:00-04:00');
 
   restoreRoute();
-  await act(async () => focusManager.onFocus());
+  act(() => focusManager.onFocus());
 
   await waitFor(() =>
     expect(screen.queryByText("Couldn't refresh.")).not.toBeOnTheScreen(),

@@ -7,7 +7,6 @@ export const useStyles = createStyles((colors) => ({
     flex: 1,
     justifyContent: 'flex-end',
     paddingTop: spacing.sm,
-    pointerEvents: 'box-none',
   },
   panel: {
     flexShrink: 1,

@@ -62,6 +62,7 @@ export function Sheet({
       <Animated.View
         entering={SlideInDown}
         exiting={SlideOutDown}
+        pointerEvents="box-none"
         style={[styles.frame, { marginTop: topInset }]}
       >
         <ToastHost />

@@ -5,8 +5,8 @@ import {
 } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Chip } from '@/components/controls/chip';
+import { ChipGroup } from '@/components/controls/chip-group';
 import { FieldFrame } from '@/components/forms/field-frame';
-import { ChipGroup } from './chip-group';
 import { FinalStatusSheet } from './final-status-sheet';
 import { ReasonField } from './reason-field';
 import { useStatusForm } from './use-status-form';

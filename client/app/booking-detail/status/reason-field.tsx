@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Chip } from '@/components/controls/chip';
+import { ChipGroup } from '@/components/controls/chip-group';
 import { TextField } from '@/components/forms/text-field';
-import { ChipGroup } from './chip-group';
 import type { StatusForm } from './use-status-form';
 
 interface ReasonFieldProps {

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Touchable } from '@/components/controls/touchable';
 import type { IconName } from '@/components/display/icon';
 import { IconCircle } from '@/components/display/icon-circle';
 import { Text } from '@/components/display/text';
+import { WrappingRow } from '@/components/layout/wrapping-row';
 import { useColors } from '@/theme';
-import { useStyles } from './change-row-styles';
 
 interface ChangeRowProps {
   icon: IconName;
@@ -24,28 +22,24 @@ export function ChangeRow({
   subtitle,
   onPress,
 }: ChangeRowProps): ReactNode {
-  const styles = useStyles();
   const colors = useColors();
   return (
-    <Touchable
-      aria-label={`Change ${subject}: ${title}, ${subtitle}`}
-      onPress={() => onPress()}
-      style={styles.row}
-    >
-      <IconCircle icon={icon} />
-      <View style={styles.content}>
-        <View style={styles.texts}>
-          <Text variant="row" numberOfLines={3}>
-            {title}
-          </Text>
-          <Text variant="detail" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        </View>
+    <WrappingRow
+      leading={<IconCircle icon={icon} />}
+      accessory={
         <Text variant="label" color={colors.primary}>
           Change
         </Text>
-      </View>
-    </Touchable>
+      }
+      accessibilityLabel={`Change ${subject}: ${title}, ${subtitle}`}
+      onPress={onPress}
+    >
+      <Text variant="row" numberOfLines={3}>
+        {title}
+      </Text>
+      <Text variant="detail" numberOfLines={2}>
+        {subtitle}
+      </Text>
+    </WrappingRow>
   );
 }

@@ -82,9 +82,9 @@ it('marks a full day and says that it is full', async () => {
   await openNewBooking(shop);
   await pressControl('Maya', 'radio');
 
-  await pressControl('Tuesday, Jun 8, fully booked', 'radio');
+  await pressControl('Tuesday, Jun 8, no free times', 'radio');
 
-  expect(await screen.findByText('Fully booked')).toBeOnTheScreen();
+  expect(await screen.findByText('No free times')).toBeOnTheScreen();
 });
 
 it('jumps to the next free time in a later week and selects it', async () => {
@@ -128,4 +128,20 @@ it('lists the times of a past date picked in the calendar', async () => {
 
   expect(await findRadio('Wednesday, Jun 2')).toBeChecked();
   expect(await findRadio('9:00 AM')).toBeEnabled();
+});
+
+it('lists the first of ten services while the last is selected', async () => {
+  const { shop } = createShop();
+  for (let number = 2; number <= 10; number++) {
+    shop.addService({ name: `Service ${number}` });
+  }
+  await openNewBooking(shop);
+  await pressControl(/^Change service/);
+  await pressControl(/^Service 10/, 'radio');
+
+  await pressControl(/^Change service/);
+
+  expect(
+    screen.getByRole('radio', { name: /^Cut and finish/ }),
+  ).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { Switch } from '@/components/controls/switch';
 import { Text } from '@/components/display/text';
 import { FieldError } from '@/components/forms/field-frame';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useScaledWindowSize } from '@/hooks/use-scaled-window-size';
 import { useSheet } from '@/hooks/use-sheet';
 import { DayRanges } from './day-ranges';
 import { useStyles } from './day-row-styles';
@@ -41,11 +42,11 @@ export function DayRow({
   const styles = useStyles();
   const formatter = useFormatter();
   const { openSheet } = useSheet();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const [rangesBeforeClosing, setRangesBeforeClosing] =
     useState<MinuteRange[]>();
 
-  const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
+  const isStacked = useScaledWindowSize().width < MIN_SINGLE_LINE_WIDTH;
   const dayName = formatter.formatWeekday(weekday, 'weekday');
   const ranges = selectDay(week, weekday);
   const isOpen = ranges.length > 0;

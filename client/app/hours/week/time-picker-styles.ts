@@ -1,4 +1,4 @@
-import { createStyles, radius, spacing, TOUCH_TARGET } from '@/theme';
+import { createStyles, spacing } from '@/theme';
 
 const COLUMN_COUNT = 6;
 
@@ -17,17 +17,5 @@ export const useStyles = createStyles((colors) => ({
     flexGrow: 1,
     width: `${Math.floor(100 / COLUMN_COUNT)}%`,
     padding: CELL_PADDING,
-  },
-  tile: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: TOUCH_TARGET,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.small,
-  },
-  selectedTile: {
-    borderColor: colors.primary,
-    backgroundColor: colors.primary,
   },
 }));

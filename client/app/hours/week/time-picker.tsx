@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useChoiceTileStyles } from '@/components/controls/choice-tile-styles';
 import { Touchable } from '@/components/controls/touchable';
 import { Text } from '@/components/display/text';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -62,6 +63,7 @@ function OptionGrid({
   onChange,
 }: OptionGridProps): ReactNode {
   const styles = useStyles();
+  const choiceStyles = useChoiceTileStyles();
   const colors = useColors();
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
@@ -79,7 +81,9 @@ function OptionGrid({
             }}
             style={styles.cell}
           >
-            <View style={[styles.tile, isSelected && styles.selectedTile]}>
+            <View
+              style={[choiceStyles.tile, isSelected && choiceStyles.selected]}
+            >
               <Text
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? colors.onPrimary : colors.heading}

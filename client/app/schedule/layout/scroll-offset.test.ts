@@ -1,16 +1,20 @@
 import { getNowScrollOffset } from './scroll-offset';
 
 const HOURS = [{ top: 0 }, { top: 90 }, { top: 180 }, { top: 700 }];
-const VIEWPORT_HEIGHT = 400;
+const LAYOUT = { hours: HOURS, viewportHeight: 400 };
 
 it('stays at the top early in the day', () => {
-  expect(getNowScrollOffset(HOURS, 30, VIEWPORT_HEIGHT)).toBe(0);
+  expect(getNowScrollOffset(30, LAYOUT)).toBe(0);
 });
 
 it('starts at an hour line shortly before the current time', () => {
-  expect(getNowScrollOffset(HOURS, 200, VIEWPORT_HEIGHT)).toBe(90);
+  expect(getNowScrollOffset(200, LAYOUT)).toBe(90);
 });
 
 it('keeps the current time in view inside a stretched hour', () => {
-  expect(getNowScrollOffset(HOURS, 660, VIEWPORT_HEIGHT)).toBe(500);
+  expect(getNowScrollOffset(660, LAYOUT)).toBe(500);
+});
+
+it('keeps what lies above contentBottom in view', () => {
+  expect(getNowScrollOffset(700, { ...LAYOUT, contentBottom: 400 })).toBe(90);
 });

@@ -2,14 +2,35 @@ import type { HourLayout } from './timeline-layout';
 
 /** The largest part of the viewport that may lie above the current time. */
 const MAX_PAST_FRACTION = 0.4;
+/** The largest part of the viewport that may lie above `contentBottom`. */
+const MAX_CONTENT_FRACTION = 0.9;
+
+interface ScrollLayout {
+  hours: HourLayout[];
+  viewportHeight: number;
+  /** Caps the offset so that what lies above it stays in view. */
+  contentBottom?: number;
+}
 
 /** Returns the scroll offset that shows `nowTop` below the recent past, from an hour line if one is near. */
 export function getNowScrollOffset(
-  hours: HourLayout[],
   nowTop: number,
-  viewportHeight: number,
+  layout: ScrollLayout,
 ): number {
-  const minOffset = nowTop - viewportHeight * MAX_PAST_FRACTION;
-  const hour = hours.find(({ top }) => minOffset <= top && top <= nowTop);
+  const nowOffset = getOffsetAbove(nowTop, MAX_PAST_FRACTION, layout);
+  if (layout.contentBottom === undefined) return nowOffset;
+  return Math.min(
+    nowOffset,
+    getOffsetAbove(layout.contentBottom, MAX_CONTENT_FRACTION, layout),
+  );
+}
+
+function getOffsetAbove(
+  targetTop: number,
+  maxFraction: number,
+  { hours, viewportHeight }: ScrollLayout,
+): number {
+  const minOffset = targetTop - viewportHeight * maxFraction;
+  const hour = hours.find(({ top }) => minOffset <= top && top <= targetTop);
   return hour?.top ?? minOffset;
 }

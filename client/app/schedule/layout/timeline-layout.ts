@@ -46,6 +46,8 @@ export interface HourLayout {
 
 interface TimelineLayout {
   height: number;
+  /** The end of the last booking, or of the opening hours on a day without bookings. */
+  contentBottom: number;
   scale: TimeScale;
   hours: HourLayout[];
   columns: ColumnLayout[];
@@ -70,15 +72,16 @@ interface ColumnInput extends TimelineInput {
 export function computeTimelineLayout(input: TimelineInput): TimelineLayout {
   const { day, currentHour, formatter } = input;
   const zonedDay = resolveZonedDay(day.date, day.schedule.timezone);
-  const intervals = getShopRanges(day.schedule, day.date).map((range) =>
+  const openIntervals = getShopRanges(day.schedule, day.date).map((range) =>
     toInterval(zonedDay, range),
   );
+  const intervals = [...openIntervals, ...day.entries];
   if (currentHour !== null) {
     const hourMs = toInstantMs(zonedDay, currentHour * MINUTES_PER_HOUR);
     intervals.push({ startMs: hourMs, endMs: hourMs });
   }
 
-  const marks = listHourMarks(zonedDay, [...intervals, ...day.entries]);
+  const marks = listHourMarks(zonedDay, intervals);
   const instants = marks.map(({ instantMs }) => instantMs);
   const range = {
     startMs: Math.min(...instants),
@@ -87,9 +90,15 @@ export function computeTimelineLayout(input: TimelineInput): TimelineLayout {
   const scale = createTimeScale(range, day.entries);
   const staff = listColumnStaff(day.staff, day.bookings);
   const columnInput = { ...input, zonedDay, scale, columnCount: staff.length };
+  const content = day.entries.length > 0 ? day.entries : openIntervals;
+  const contentEndMs = Math.max(
+    range.startMs,
+    ...content.map(({ endMs }) => endMs),
+  );
 
   return {
     height: getOffset(scale, range.endMs),
+    contentBottom: getOffset(scale, contentEndMs),
     scale,
     hours: marks.map(({ hour, instantMs }) => ({
       top: getOffset(scale, instantMs),

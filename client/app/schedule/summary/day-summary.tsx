@@ -1,10 +1,7 @@
-import { hasMinimumRole } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Notice } from '@/components/feedback/notice';
-import { useCurrentShop } from '@/hooks/use-current-shop';
+import { ShopStatusNotice } from '@/app/shop/shop-status-notice';
 import type { Now } from '@/hooks/use-now';
-import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { findNextEntry } from '../entries';
 import type { DaySchedule } from '../use-day-schedule';
 import { useIsCompact } from '../use-is-compact';
@@ -25,24 +22,12 @@ export function DaySummary({
   onOpenRequests,
 }: DaySummaryProps): ReactNode {
   const styles = useStyles();
-  const navigation = useStackNavigation();
   const isCompact = useIsCompact();
-  const { shop, membership } = useCurrentShop();
-  const needsSetup =
-    shop.status === 'draft' && hasMinimumRole(membership, 'manager');
   const nextEntry = findNextEntry(day.entries, now.nowMs);
 
   return (
     <View style={styles.summary}>
-      {needsSetup && (
-        <Notice
-          tone="warning"
-          icon="flag"
-          title="Finish setup"
-          message={isCompact ? undefined : "Your shop isn't published yet."}
-          onPress={() => navigation.navigate('SetupChecklist')}
-        />
-      )}
+      <ShopStatusNotice isCompact={isCompact} />
       <StatTiles bookings={day.bookings} onOpenRequests={onOpenRequests} />
       {nextEntry ? (
         <NextBookingCard entry={nextEntry} nowMs={now.nowMs} />

@@ -21,7 +21,7 @@ interface ClosedBlockProps {
   scrollY: SharedValue<number>;
 }
 
-/** Hatched time. Its label stays in view for as long as the block does. */
+/** Hatched time. Its label stays in view for as long as the visible part can hold it. */
 export function ClosedBlock({
   layout: { top, height, label },
   width,
@@ -31,8 +31,11 @@ export function ClosedBlock({
   const colors = useColors();
   const stickyStyle = useAnimatedStyle(() => {
     const hiddenHeight = Math.max(0, scrollY.get() - GRID_INSET - top);
-    const translateY = Math.min(hiddenHeight, height - LABEL_HEIGHT);
-    return { transform: [{ translateY }] };
+    const hasRoom = height - hiddenHeight >= LABEL_HEIGHT;
+    return {
+      opacity: hasRoom ? 1 : 0,
+      transform: [{ translateY: hiddenHeight }],
+    };
   });
 
   return (

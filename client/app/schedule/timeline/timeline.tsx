@@ -1,4 +1,4 @@
-import { MINUTES_PER_HOUR } from '@dayline/core';
+import { getShopRanges, MINUTES_PER_HOUR } from '@dayline/core';
 import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
@@ -44,13 +44,21 @@ export function Timeline({
   const currentHour = isToday
     ? Math.floor(now.minuteOfDay / MINUTES_PER_HOUR)
     : null;
-  const { height, scale, hours, columns } = useMemo(
+  const { height, contentBottom, scale, hours, columns } = useMemo(
     () => computeTimelineLayout({ day, currentHour, viewportWidth, formatter }),
     [day, currentHour, viewportWidth, formatter],
   );
   const nowTop = isToday ? getOffset(scale, now.nowMs) : null;
+  const lastRange = getShopRanges(day.schedule, day.date).at(-1);
+  const hasClosed =
+    !lastRange || (isToday && now.minuteOfDay >= lastRange.closeMin);
 
-  const scrollToNowProps = useScrollToNow(hours, nowTop, now.nowMs);
+  const scrollToNowProps = useScrollToNow({
+    hours,
+    nowTop,
+    nowMs: now.nowMs,
+    contentBottom: hasClosed ? contentBottom : undefined,
+  });
   const scrollX = useSharedValue(0);
   const scrollY = useSharedValue(0);
   const trackScrollX = useAnimatedScrollHandler((event) => {
@@ -101,7 +109,7 @@ export function Timeline({
           )}
         </View>
       </Animated.ScrollView>
-      {day.entries.length === 0 && <EmptyDayPrompt />}
+      {day.entries.length === 0 && !hasClosed && <EmptyDayPrompt />}
     </View>
   );
 }

@@ -8,6 +8,14 @@ import type { HourLayout } from '../layout/timeline-layout';
 /** `nowMs` advances by a minute at a time, so a longer step means that the app was in the background. */
 const MIN_BACKGROUND_MS = 15 * MS_PER_MINUTE;
 
+interface ScrollToNowOptions {
+  hours: HourLayout[];
+  nowTop: number | null;
+  nowMs: number;
+  /** Set after closing, when the last bookings matter more than the current time. */
+  contentBottom?: number;
+}
+
 interface ScrollToNowProps {
   ref: RefObject<Animated.ScrollView | null>;
   onLayout: (event: LayoutChangeEvent) => void;
@@ -17,11 +25,12 @@ interface ScrollToNowProps {
  * Returns the props that scroll a view to `nowTop` once it is laid out, and
  * again after the app was in the background. A null `nowTop` never scrolls.
  */
-export function useScrollToNow(
-  hours: HourLayout[],
-  nowTop: number | null,
-  nowMs: number,
-): ScrollToNowProps {
+export function useScrollToNow({
+  hours,
+  nowTop,
+  nowMs,
+  contentBottom,
+}: ScrollToNowOptions): ScrollToNowProps {
   const ref = useRef<Animated.ScrollView>(null);
   const previousNowMsRef = useRef(-Infinity);
   const [viewportHeight, setViewportHeight] = useState(0);
@@ -29,11 +38,15 @@ export function useScrollToNow(
   useEffect(() => {
     if (nowTop === null || viewportHeight === 0) return;
     if (nowMs - previousNowMsRef.current >= MIN_BACKGROUND_MS) {
-      const y = getNowScrollOffset(hours, nowTop, viewportHeight);
+      const y = getNowScrollOffset(nowTop, {
+        hours,
+        viewportHeight,
+        contentBottom,
+      });
       ref.current?.scrollTo({ y, animated: false });
     }
     previousNowMsRef.current = nowMs;
-  }, [hours, nowTop, nowMs, viewportHeight]);
+  }, [hours, nowTop, nowMs, contentBottom, viewportHeight]);
 
   return {
     ref,

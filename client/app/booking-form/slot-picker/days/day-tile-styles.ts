@@ -12,19 +12,16 @@ export const useStyles = createStyles((colors) => ({
     paddingBottom: spacing.sm,
   },
   tile: {
-    alignItems: 'center',
-    justifyContent: 'center',
     minHeight: DAY_TILE_HEIGHT,
     paddingVertical: spacing.sm,
-    borderWidth: 1,
-    borderColor: colors.border,
     borderRadius: radius.control,
-    backgroundColor: colors.card,
   },
-  unavailable: { borderColor: colors.fill, backgroundColor: colors.background },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  unavailable: {
+    borderColor: colors.disabledFill,
+    backgroundColor: colors.disabledFill,
+  },
   closedNumber: { textDecorationLine: 'line-through' },
-  fullTag: {
+  tag: {
     position: 'absolute',
     bottom: 0,
     alignSelf: 'center',
@@ -34,5 +31,5 @@ export const useStyles = createStyles((colors) => ({
     borderRadius: radius.full,
     backgroundColor: colors.tones.warning.background,
   },
-  fullLabel: { fontSize: 11, lineHeight: 14 },
+  tagLabel: { fontSize: 11, lineHeight: 14 },
 }));

@@ -1,6 +1,7 @@
 import type { SlotDay } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useChoiceTileStyles } from '@/components/controls/choice-tile-styles';
 import { Touchable } from '@/components/controls/touchable';
 import { Text } from '@/components/display/text';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -22,20 +23,21 @@ export function DayTile({
   onPress,
 }: DayTileProps): ReactNode {
   const styles = useStyles();
+  const choiceStyles = useChoiceTileStyles();
   const colors = useColors();
   const formatter = useFormatter();
   const isUnavailable = day?.slots.length === 0;
   const isClosed = day?.closed === true;
-  const isFull = isUnavailable && !isClosed;
+  const hasNoFreeTimes = isUnavailable && !isClosed;
   const labelParts = [
     formatter.formatDate(date, 'heading'),
     isClosed && 'closed',
-    isFull && 'fully booked',
+    hasNoFreeTimes && 'no free times',
   ];
 
   function getTextColor(defaultColor: string): string {
     if (isSelected) return colors.onPrimary;
-    return isUnavailable ? colors.secondary : defaultColor;
+    return isUnavailable ? colors.tones.neutral.foreground : defaultColor;
   }
 
   return (
@@ -48,9 +50,10 @@ export function DayTile({
     >
       <View
         style={[
+          choiceStyles.tile,
           styles.tile,
           isUnavailable && styles.unavailable,
-          isSelected && styles.selected,
+          isSelected && choiceStyles.selected,
         ]}
       >
         <Text
@@ -71,15 +74,15 @@ export function DayTile({
           {Number(date.slice(-2))}
         </Text>
       </View>
-      {isFull && (
-        <View style={styles.fullTag}>
+      {hasNoFreeTimes && (
+        <View style={styles.tag}>
           <Text
             weight="semibold"
             color={colors.tones.warning.foreground}
             isDense
-            style={styles.fullLabel}
+            style={styles.tagLabel}
           >
-            Full
+            None
           </Text>
         </View>
       )}

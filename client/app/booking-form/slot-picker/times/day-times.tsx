@@ -40,7 +40,7 @@ export function DayTimes({ day, picker }: DayTimesProps): ReactNode {
     return (
       <UnavailableDay
         icon="calendar"
-        title="Fully booked"
+        title="No free times"
         message={`${subject} no room for ${purpose}.`}
         picker={picker}
       />

@@ -1,6 +1,7 @@
 import { formatCount, splitDayPeriod, type Slot } from '@dayline/core';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useChoiceTileStyles } from '@/components/controls/choice-tile-styles';
 import { Touchable } from '@/components/controls/touchable';
 import { Text } from '@/components/display/text';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
@@ -56,6 +57,7 @@ function SlotTile({
   onPress,
 }: SlotTileProps): ReactNode {
   const styles = useStyles();
+  const choiceStyles = useChoiceTileStyles();
   const colors = useColors();
   const formatter = useFormatter();
   // A day has up to 288 tiles, and each timezone conversion calls `Intl`.
@@ -79,9 +81,10 @@ function SlotTile({
       disabled={isCurrent}
       onPress={() => onPress()}
       style={[
+        choiceStyles.tile,
         styles.tile,
         showsSeats && styles.withSeats,
-        isSelected && styles.selected,
+        isSelected && choiceStyles.selected,
         isCurrent && styles.current,
       ]}
     >

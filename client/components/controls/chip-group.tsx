@@ -5,14 +5,20 @@ import { useStyles } from './chip-group-styles';
 interface ChipGroupProps {
   /** For screen readers. */
   label: string;
+  /** `group` for checkbox chips. */
+  role?: 'radiogroup' | 'group';
   children: ReactNode;
 }
 
-/** Lays out radio chips in as many lines as they need. */
-export function ChipGroup({ label, children }: ChipGroupProps): ReactNode {
+/** Lays out chips in as many lines as they need. */
+export function ChipGroup({
+  label,
+  role = 'radiogroup',
+  children,
+}: ChipGroupProps): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role={role} aria-label={label} style={styles.group}>
       {children}
     </View>
   );

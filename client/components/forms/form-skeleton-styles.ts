@@ -1,6 +1,6 @@
 import { createStyles, spacing } from '@/theme';
 
 export const useStyles = createStyles(() => ({
-  skeleton: { gap: spacing.xxl },
-  skeletonField: { gap: spacing.sm },
+  form: { gap: spacing.xxl },
+  field: { gap: spacing.sm },
 }));

@@ -7,7 +7,6 @@ export const useStyles = createStyles(() => ({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  // "Change" wraps under a text that needs the whole width.
   content: {
     flex: 1,
     flexDirection: 'row',
