@@ -1,9 +1,4 @@
-import {
-  closeSetupChecklist,
-  getVisibleText,
-  launchApp,
-  pressControl,
-} from '../support/app';
+import { closeSetupChecklist, getVisibleText, launchApp } from '../support/app';
 import { captureCrowdedScreen, captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { createCrowdedShop, createSeededShop } from '../support/shops';

@@ -5,7 +5,7 @@ const COLUMN_COUNT = 6;
 /** The gap is inside each cell, so that six touch targets fit a 320 pt screen. */
 const CELL_PADDING = 3;
 
-export const useStyles = createStyles((colors) => ({
+export const useStyles = createStyles(() => ({
   picker: { gap: spacing.md },
   group: { gap: spacing.xs },
   grid: {
