@@ -33,6 +33,18 @@ export function toMajorUnits(priceMinor: number, currencyCode: string): number {
   return priceMinor / 10 ** getDecimalCount(currencyCode);
 }
 
+/** Returns the same amount in the minor unit of `toCurrencyCode`, rounded: 40.00 USD becomes 40 JPY. */
+export function rescalePrice(
+  priceMinor: number,
+  fromCurrencyCode: string,
+  toCurrencyCode: string,
+): number {
+  return Math.round(
+    (priceMinor * 10 ** getDecimalCount(toCurrencyCode)) /
+      10 ** getDecimalCount(fromCurrencyCode),
+  );
+}
+
 /**
  * Converts a typed price such as "12.50" or "12,50" to minor units. Returns
  * null for anything else, including more decimals than the currency has, so

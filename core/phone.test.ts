@@ -37,7 +37,14 @@ describe('getPhoneSearchDigits', () => {
     expect(getPhoneSearchDigits(searchText, 'GB')).toBe('2079460958');
   });
 
-  it('keeps every digit of a partial number', () => {
+  it.each([
+    ['calling code', '+44 20 794'],
+    ['trunk prefix', '020 794'],
+  ])('drops the %s of a number that is being typed', (_name, searchText) => {
+    expect(getPhoneSearchDigits(searchText, 'GB')).toBe('20794');
+  });
+
+  it('keeps all of the last four digits', () => {
     expect(getPhoneSearchDigits('09-58', 'GB')).toBe('0958');
   });
 

@@ -1,35 +1,56 @@
 import {
+  AsYouType,
   isSupportedCountry,
+  parseDigits,
   parsePhoneNumberFromString,
+  type CountryCode,
   type PhoneNumber,
 } from 'libphonenumber-js';
 
 const PHONE_CHARACTERS = /^[\d\s+()./\u2010-\u2015-]+$/;
+
+/** A search this short may be the end of a number, where a leading 0 or 1 is no prefix. */
+const MAX_SUFFIX_DIGITS = 4;
 
 /** Tells whether `countryCode` is an ISO 3166-1 alpha-2 code with a calling code. */
 export function isValidCountryCode(countryCode: string): boolean {
   return isSupportedCountry(countryCode);
 }
 
+/** Returns the digits of `text` in ASCII, also those typed as Arabic-Indic or full-width ones. */
 export function extractDigits(text: string): string {
-  return text.replace(/\D/g, '');
+  return parseDigits(text);
+}
+
+/** Writes digits in ASCII and drops the direction marks of a number copied from a phone's contacts. */
+export function normalizePhone(text: string): string {
+  return text
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Nd}/gu, (digit) => extractDigits(digit) || digit);
 }
 
 /** Tells whether a search is for a phone number: digits and their punctuation only. */
 export function isPhoneSearch(searchText: string): boolean {
-  return PHONE_CHARACTERS.test(searchText) && extractDigits(searchText) !== '';
+  return (
+    PHONE_CHARACTERS.test(normalizePhone(searchText)) &&
+    extractDigits(searchText) !== ''
+  );
 }
 
 /**
- * Returns the digits to look for in stored numbers. A complete number loses its
- * calling code or trunk prefix, since the stored one may have been typed without.
+ * Returns the digits to look for in stored numbers. The start of a number loses
+ * its calling code or trunk prefix, since the stored one may have been typed without.
  */
 export function getPhoneSearchDigits(
   searchText: string,
   countryCode: string | null,
 ): string {
   const digits = extractDigits(searchText);
-  const nationalNumber = parsePhone(searchText, countryCode)?.nationalNumber;
+  if (digits.length <= MAX_SUFFIX_DIGITS) return digits;
+
+  const parser = new AsYouType(toDefaultCountry(countryCode));
+  parser.input(normalizePhone(searchText));
+  const nationalNumber = parser.getNumber()?.nationalNumber;
   // Parsing can also add digits, such as an implied area code.
   return nationalNumber && digits.endsWith(nationalNumber)
     ? nationalNumber
@@ -57,10 +78,13 @@ function parsePhone(
   phone: string,
   countryCode: string | null,
 ): PhoneNumber | undefined {
-  const defaultCountry =
-    countryCode !== null && isSupportedCountry(countryCode)
-      ? countryCode
-      : undefined;
+  const defaultCountry = toDefaultCountry(countryCode);
   const phoneNumber = parsePhoneNumberFromString(phone, defaultCountry);
   return phoneNumber?.isPossible() ? phoneNumber : undefined;
+}
+
+function toDefaultCountry(countryCode: string | null): CountryCode | undefined {
+  return countryCode !== null && isSupportedCountry(countryCode)
+    ? countryCode
+    : undefined;
 }

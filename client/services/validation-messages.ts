@@ -9,6 +9,7 @@ const DEFAULT_MESSAGE = 'Check this and try again.';
 
 const MESSAGE_BY_RULE: Partial<Record<ValidationRule, string>> = {
   storable_text: "This has a character that can't be saved.",
+  printable_text: 'This has a hidden character. Type it again.',
   email: 'Enter an email address like name@example.com.',
   phone: 'Enter a phone number, or leave this empty.',
   timezone: 'Choose a time zone.',

@@ -8,6 +8,10 @@ import {
 import { MS_PER_DAY } from '../time/calendar-date';
 import { listConflicts } from './conflicts';
 
+function createRange(staffId, openMin, closeMin) {
+  return { staffId, weekday: 1, openMin, closeMin };
+}
+
 describe('listConflicts', () => {
   it('lists only the bookings of the staff member who is off', () => {
     const schedule = createSchedule({ daysOff: [createDayOff('ana')] });
@@ -23,6 +27,32 @@ describe('listConflicts', () => {
     const booking = createBooking('ana', '11:00', { bufferMin: 5 });
 
     expect(listConflicts(createSchedule(), [booking])).toEqual([booking]);
+  });
+
+  it.each([
+    [
+      'outside personal hours',
+      [createRange(null, 540, 720), createRange('ana', 540, 600)],
+    ],
+    [
+      'across two adjacent ranges',
+      [createRange(null, 540, 630), createRange(null, 630, 720)],
+    ],
+  ])('lists a booking %s', (_name, hours) => {
+    const booking = createBooking('ana', '10:00');
+
+    expect(listConflicts(createSchedule({ hours }), [booking])).toEqual([
+      booking,
+    ]);
+  });
+
+  it("reads the hours of the shop's date, not the UTC date", () => {
+    const schedule = createSchedule({ timezone: 'Pacific/Auckland' });
+    const booking = createBooking('ana', '09:00', {
+      startMs: Date.parse('2027-06-06T21:00:00.000Z'),
+    });
+
+    expect(listConflicts(schedule, [booking])).toEqual([]);
   });
 
   it('checks unsorted bookings against the hours of their own dates', () => {

@@ -1,16 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import {
-  createDayOff,
-  createSchedule,
-  getMondayMs,
-  MONDAY,
-} from '../test/slot-fixtures';
-import {
-  findDayOff,
-  getShopRanges,
-  getWorkingRanges,
-  isWithinWorkingHours,
-} from './working-hours';
+import { createDayOff, createSchedule, MONDAY } from '../test/slot-fixtures';
+import { findDayOff, getShopRanges, getWorkingRanges } from './working-hours';
 
 function createRange(staffId, openMin, closeMin, weekday = 1) {
   return { staffId, weekday, openMin, closeMin };
@@ -99,51 +89,5 @@ describe('getWorkingRanges', () => {
     });
 
     expect(getWorkingRanges(schedule, 'ana', MONDAY)).toEqual([]);
-  });
-});
-
-describe('isWithinWorkingHours', () => {
-  function createInterval(startTime, endTime) {
-    return { startMs: getMondayMs(startTime), endMs: getMondayMs(endTime) };
-  }
-
-  it.each([
-    ['09:00', '12:00', true],
-    ['13:07', '13:52', true],
-    ['08:59', '10:00', false],
-    ['11:00', '12:01', false],
-    ['11:00', '14:00', false],
-  ])('judges %s to %s as %s', (startTime, endTime, expected) => {
-    const schedule = createSchedule({ hours: SPLIT_HOURS });
-    const interval = createInterval(startTime, endTime);
-
-    expect(isWithinWorkingHours(schedule, 'ana', interval)).toBe(expected);
-  });
-
-  it.each([
-    ['on a day off', { daysOff: [createDayOff('ana')] }],
-    [
-      'outside personal hours',
-      { hours: [...SPLIT_HOURS, createRange('ana', 780, 1020)] },
-    ],
-    [
-      'across two adjacent ranges',
-      { hours: [createRange(null, 540, 630), createRange(null, 630, 720)] },
-    ],
-  ])('reports a conflict for a booking %s', (_name, overrides) => {
-    const schedule = createSchedule(overrides);
-    const interval = createInterval('10:00', '11:00');
-
-    expect(isWithinWorkingHours(schedule, 'ana', interval)).toBe(false);
-  });
-
-  it("reads the hours of the shop's date, not the UTC date", () => {
-    const schedule = createSchedule({ timezone: 'Pacific/Auckland' });
-    const interval = {
-      startMs: Date.parse('2027-06-06T21:00:00.000Z'),
-      endMs: Date.parse('2027-06-06T22:00:00.000Z'),
-    };
-
-    expect(isWithinWorkingHours(schedule, 'ana', interval)).toBe(true);
   });
 });

@@ -1,10 +1,6 @@
 import { getUtcDate, getWeekday } from '../time/calendar-date';
-import { isWithinAnyInterval, type Interval } from '../time/interval';
-import {
-  resolveZonedDayAt,
-  toInstantMs,
-  type ZonedDay,
-} from '../time/timezone';
+import type { Interval } from '../time/interval';
+import { toInstantMs, type ZonedDay } from '../time/timezone';
 
 /** Wall-clock minutes since midnight. `closeMin` 1440 is the next midnight. */
 export interface MinuteRange {
@@ -71,19 +67,6 @@ export function getWorkingIntervals(
   const date = getUtcDate(day.utcMidnightMs);
   return getWorkingRanges(schedule, staffId, date).map((range) =>
     toInterval(day, range),
-  );
-}
-
-/** Tells whether `interval` lies inside one of the working ranges of `staffId`. */
-export function isWithinWorkingHours(
-  schedule: Schedule,
-  staffId: string,
-  interval: Interval,
-): boolean {
-  const day = resolveZonedDayAt(interval.startMs, schedule.timezone);
-  return isWithinAnyInterval(
-    interval,
-    getWorkingIntervals(schedule, staffId, day),
   );
 }
 

@@ -34,7 +34,23 @@ describe('text', () => {
     ['a lone low surrogate', '\udc87Maya'],
     ['a reversed surrogate pair', '\udc87\ud83d'],
   ])('refuses %s', (_name, text) => {
-    expect(listIssues(nameSchema, text)).toEqual(['storable_text']);
+    expect(listIssues(paragraphSchema, text)).toEqual(['storable_text']);
+  });
+});
+
+describe('nameSchema', () => {
+  it.each([
+    ['a line break', 'Maya\nLin'],
+    ['an escape character', 'Maya\u001b[31m'],
+    ['only zero-width spaces', '\u200b \u200b'],
+  ])('refuses %s', (_name, text) => {
+    expect(listIssues(nameSchema, text)).toEqual(['printable_text']);
+  });
+
+  it('keeps the zero-width non-joiner of a Persian name', () => {
+    const name = 'علی\u200cرضا';
+
+    expect(nameSchema.parse(name)).toBe(name);
   });
 });
 
@@ -88,6 +104,7 @@ describe('timestampSchema', () => {
     ['2027-06-07T24:00:00.000Z', 'invalid_format'],
     ['1999-12-31T23:59:59.999Z', 'supported_date'],
     ['2100-01-01T00:00:00.000Z', 'supported_date'],
+    ['2099-12-31T23:00:00-05:00', 'supported_date'],
   ])('refuses %s as %s', (timestamp, expected) => {
     expect(listIssues(timestampSchema, timestamp)).toEqual([expected]);
   });
@@ -102,6 +119,13 @@ describe.each([
       "o'neil+spa@example.com",
     );
   });
+
+  it.each(['cut&dry@example.com', 'maya@example.xn--p1ai'])(
+    'accepts %s',
+    (email) => {
+      expect(schema.parse(email)).toBe(email);
+    },
+  );
 
   it.each([
     'maya',
@@ -135,6 +159,14 @@ describe('an empty email address', () => {
 describe('nullablePhoneSchema', () => {
   it.each(['112', '+1 (212) 555-0123 ext. 4'])('keeps %j as typed', (phone) => {
     expect(nullablePhoneSchema.parse(phone)).toBe(phone);
+  });
+
+  it.each([
+    ['Arabic-Indic digits', '٢١٢ ٥٥٥-٠١٢٣'],
+    ['full-width digits', '２１２ ５５５-０１２３'],
+    ['direction marks', '\u202d212 555-0123\u202c'],
+  ])('normalizes %s', (_name, phone) => {
+    expect(nullablePhoneSchema.parse(phone)).toBe('212 555-0123');
   });
 
   it.each(['', ' ', null])('converts %j to null', (phone) => {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LENGTH_BOUNDS, MAX_DATE, MIN_DATE, type Bounds } from '../limits';
-import { extractDigits } from '../phone';
+import { extractDigits, normalizePhone } from '../phone';
+import { getUtcDate } from '../time/calendar-date';
 import { reportRule } from './validation';
 
 const MIN_PHONE_DIGITS = 3;
@@ -8,14 +9,22 @@ const MIN_PHONE_DIGITS = 3;
 /** With the `u` flag a surrogate pair is one code point, so only a lone half matches. */
 const LONE_SURROGATE = /[\uD800-\uDFFF]/u;
 
+const CONTROL_CHARACTER = /[\p{Cc}\p{Zl}\p{Zp}]/u;
+const INVISIBLE_TEXT = /^[\s\p{Cf}]+$/u;
+
 /** PostgreSQL refuses NUL, and UTF-8 cannot encode a lone surrogate. */
 function isStorableText(text: string): boolean {
   return !text.includes('\0') && !LONE_SURROGATE.test(text);
 }
 
 function isSupportedDate(dateOrTimestamp: string): boolean {
-  const date = dateOrTimestamp.slice(0, 10);
+  const date = getUtcDate(Date.parse(dateOrTimestamp));
   return MIN_DATE <= date && date <= MAX_DATE;
+}
+
+/** What a browser's email field accepts, except a domain with no dot. */
+function isEmailAddress(text: string): boolean {
+  return z.regexes.html5Email.test(text) && /@.+\./.test(text);
 }
 
 export function convertEmptyToNull(text: string): string | null {
@@ -28,7 +37,15 @@ export function createTextSchema({ min, max }: Bounds): z.ZodString {
     .trim()
     .min(min)
     .max(max)
-    .refine(isStorableText, reportRule('storable_text'));
+    .refine(isStorableText, { ...reportRule('storable_text'), abort: true });
+}
+
+/** Creates the schema of a name or label: one line that, unless empty, shows something. */
+export function createNameSchema(bounds: Bounds): z.ZodString {
+  return createTextSchema(bounds).refine(
+    (text) => !CONTROL_CHARACTER.test(text) && !INVISIBLE_TEXT.test(text),
+    reportRule('printable_text'),
+  );
 }
 
 export function createIntegerSchema({ min, max }: Bounds): z.ZodInt {
@@ -61,29 +78,27 @@ export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
   .refine(isSupportedDate, reportRule('supported_date'));
 
-export const nameSchema = createTextSchema(LENGTH_BOUNDS.name);
-export const labelSchema = createTextSchema(LENGTH_BOUNDS.label);
+export const nameSchema = createNameSchema(LENGTH_BOUNDS.name);
+export const labelSchema = createNameSchema(LENGTH_BOUNDS.label);
 export const lineSchema = createTextSchema(LENGTH_BOUNDS.line);
 export const paragraphSchema = createTextSchema(LENGTH_BOUNDS.paragraph);
 
 const emailTextSchema = createTextSchema(LENGTH_BOUNDS.email).toLowerCase();
 
 export const emailSchema = emailTextSchema.refine(
-  (text) => z.regexes.email.test(text),
+  isEmailAddress,
   reportRule('email'),
 );
 
 /** An email address that may be left out: "" becomes null. */
 export const nullableEmailSchema = emailTextSchema
-  .refine(
-    (text) => text === '' || z.regexes.email.test(text),
-    reportRule('email'),
-  )
+  .refine((text) => text === '' || isEmailAddress(text), reportRule('email'))
   .transform(convertEmptyToNull)
   .nullable();
 
-/** A phone number, kept as typed, that may be left out: "" becomes null. */
+/** A phone number, punctuated as typed, that may be left out: "" becomes null. */
 export const nullablePhoneSchema = createTextSchema(LENGTH_BOUNDS.phone)
+  .overwrite(normalizePhone)
   .refine(
     (text) => text === '' || extractDigits(text).length >= MIN_PHONE_DIGITS,
     reportRule('phone'),

@@ -5,7 +5,7 @@ import { isValidCountryCode } from '../phone';
 import { isValidTimezone } from '../time/timezone';
 import {
   clientIdSchema,
-  createTextSchema,
+  createNameSchema,
   idSchema,
   lineSchema,
   nullablePhoneSchema,
@@ -47,7 +47,7 @@ export const shopSchema = z.object({
 export type Shop = z.infer<typeof shopSchema>;
 
 export const shopProfileSchema = z.object({
-  name: createTextSchema(LENGTH_BOUNDS.shopName),
+  name: createNameSchema(LENGTH_BOUNDS.shopName),
   category: z.enum(SHOP_CATEGORIES),
   description: paragraphSchema,
   addressText: lineSchema,

@@ -14,9 +14,11 @@ import {
 
 const MESSAGE_BY_RULE = {
   storable_text: 'must not contain NUL or a lone surrogate',
+  printable_text:
+    'must be visible text with no line break or control character',
   email: 'must be an email address',
   phone: 'must contain at least 3 digits',
-  timezone: 'must be an IANA timezone name',
+  timezone: 'must be UTC or an IANA name of the form Area/Location',
   currency: 'must be an upper-case ISO 4217 code',
   country_code: 'must be an upper-case ISO 3166-1 alpha-2 code',
   supported_date: `must lie between ${MIN_DATE} and ${MAX_DATE}`,

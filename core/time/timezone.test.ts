@@ -27,7 +27,7 @@ describe('isValidTimezone', () => {
     },
   );
 
-  it.each(['', '+01:00', 'Z', 'New York', 'Europe/Atlantis', 'UTC\0'])(
+  it.each(['', '+01:00', 'BST', 'New York', 'Europe/Atlantis', 'UTC\0'])(
     'refuses %j',
     (timezone) => {
       expect(isValidTimezone(timezone)).toBe(false);

@@ -35,8 +35,8 @@ export interface ZonedDay {
 }
 
 export function isValidTimezone(timezone: string): boolean {
-  // Newer engines also accept a fixed offset such as "+01:00", which is no IANA name.
-  if (!/^[A-Za-z]/.test(timezone)) return false;
+  // `Intl` also accepts "+01:00" and abbreviations, such as "BST" for Bangladesh.
+  if (timezone !== 'UTC' && !timezone.includes('/')) return false;
   try {
     new Intl.DateTimeFormat('en-US', { timeZone: timezone });
     return true;
