@@ -1,3 +1,4 @@
+import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { createSmtpMailer, type Mailer } from './adapters/mailer';
 import {
@@ -20,6 +21,8 @@ export interface Clock {
 export interface ServerDependencies {
   settings: Settings;
   database: Database;
+  /** The connections of `database`, for `withTransaction`. */
+  pool: Pool;
   codeLimiters: CodeLimiters;
   mailer: Mailer;
   photoStorage: PhotoStorage;
@@ -45,6 +48,7 @@ export async function createDependencies(
     mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
     photoStorage,
     database,
+    pool: database.$client,
     codeLimiters: createCodeLimiters(database),
   };
 }

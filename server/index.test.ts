@@ -4,13 +4,11 @@ import { Agent } from 'node:http';
 import { createServer } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { acquireShopLock } from './models/shops';
 import { createClient } from './test/client';
 import { REQUIRED_ENVIRONMENT } from './test/environment';
+import { POLL_OPTIONS, runDuringLockWait } from './test/shop-lock';
 import { createEmptyShop } from './test/shops';
-import { dependencies, executeSql, setClock } from './test/test-server';
-
-const POLL_OPTIONS = { timeout: 30_000 };
+import { dependencies, setClock } from './test/test-server';
 
 async function occupyPort() {
   const listener = createServer().listen(0);
@@ -46,14 +44,6 @@ async function startServerProcess() {
   return { child, exitCode, url: `http://127.0.0.1:${port}` };
 }
 
-async function isLockAwaited() {
-  const rows = await executeSql(
-    `select from pg_stat_activity
-     where datname = current_database() and wait_event = 'advisory'`,
-  );
-  return rows.length > 0;
-}
-
 describe('the server process', () => {
   it('exits with a message that names a missing setting', async () => {
     const { child, exitCode } = spawnServer({ SMTP_URL: undefined });
@@ -83,18 +73,14 @@ describe('SIGTERM during a request', () => {
     const client = createClient({ url, token: shop.owner.token });
     const request = client.patch(`/shops/${shop.id}`, {}).agent(agent);
 
-    let pendingResponse;
-    await dependencies.database.transaction(async (transaction) => {
-      await acquireShopLock(transaction, shop.id);
-      pendingResponse = Promise.resolve(request);
-      await vi.waitUntil(isLockAwaited, POLL_OPTIONS);
+    const response = await runDuringLockWait(shop, request, async () => {
       child.kill('SIGTERM');
       await vi.waitFor(
         () => expect(client.get('/health')).rejects.toThrow(),
         POLL_OPTIONS,
       );
     });
-    return { client, exitCode, response: await pendingResponse };
+    return { client, exitCode, response };
   }
 
   it('lets the request finish and then exits with 0', async () => {

@@ -1,7 +1,13 @@
-import { createTransport } from 'nodemailer';
+import { createTransport, type NodemailerError } from 'nodemailer';
 
 /** Shorter than the apps' request timeout, so that they get the server's answer. */
 const SMTP_TIMEOUT_MS = 8000;
+
+/** Replies to RCPT TO that fault the address. Others, such as 530 and 554, fault the sender's setup. */
+const BAD_ADDRESS_REPLY_CODES = [501, 550, 551, 553, 556];
+
+/** The mail server refuses the address for good, so a retry cannot help. */
+export class RecipientRejectedError extends Error {}
 
 export interface Email {
   to: string;
@@ -23,7 +29,22 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   });
   return {
     async sendEmail(email) {
-      await transport.sendMail({ from, ...email });
+      await transport
+        .sendMail({ from, ...email })
+        .catch((error: NodemailerError) => {
+          throw isBadAddressReply(error)
+            ? new RecipientRejectedError(error.message)
+            : error;
+        });
     },
   };
+}
+
+function isBadAddressReply({
+  command,
+  responseCode = 0,
+}: NodemailerError): boolean {
+  return (
+    command === 'RCPT TO' && BAD_ADDRESS_REPLY_CODES.includes(responseCode)
+  );
 }

@@ -26,6 +26,17 @@ describe('a request that reaches no service', () => {
     },
   );
 
+  it('gets a field error for a body that is not sent as JSON', async () => {
+    const account = await signIn();
+
+    const response = await account
+      .patch('/me')
+      .type('form')
+      .send('{"displayName":"Mia"}');
+
+    expect(response.body.fieldErrors).toHaveProperty('body');
+  });
+
   it('gets a field error for each required field without a body', async () => {
     const response = await createClient().post('/auth/verify');
 

@@ -54,7 +54,8 @@ CREATE TABLE "bookings" (
 	"staff_id" uuid NOT NULL,
 	"customer_id" uuid,
 	"customer_name" text NOT NULL,
-	"customer_name_bigrams" text GENERATED ALWAYS AS (regexp_replace(lower(customer_name), '(.)', '\1 \1', 'g')) STORED,
+	"customer_name_folded" text GENERATED ALWAYS AS (fold_text(customer_name)) STORED,
+	"customer_name_bigrams" text GENERATED ALWAYS AS (regexp_replace(fold_text(customer_name), '(.)', '\1 \1', 'g')) STORED,
 	"customer_phone" text,
 	"customer_phone_digits" text GENERATED ALWAYS AS (regexp_replace(customer_phone, '[^0-9]', '', 'g')) STORED,
 	"customer_email" text,
@@ -262,7 +263,7 @@ CREATE INDEX "bookings_service_index" ON "bookings" USING btree ("service_id","s
 CREATE INDEX "bookings_status_index" ON "bookings" USING btree ("shop_id","status","start_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_active_index" ON "bookings" USING btree ("shop_id","start_at","id") WHERE "bookings"."status" in ('pending', 'confirmed');--> statement-breakpoint
 CREATE INDEX "bookings_customer_index" ON "bookings" USING btree ("customer_id") WHERE "bookings"."customer_id" is not null;--> statement-breakpoint
-CREATE INDEX "bookings_search_index" ON "bookings" USING gin ("customer_name" gin_trgm_ops,"customer_name_bigrams" gin_trgm_ops,"customer_phone_digits" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "bookings_search_index" ON "bookings" USING gin ("customer_name_folded" gin_trgm_ops,"customer_name_bigrams" gin_trgm_ops,"customer_phone_digits" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "staff_services_staff_index" ON "staff_services" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "days_off_end_index" ON "days_off" USING btree ("shop_id","end_date");--> statement-breakpoint
 CREATE INDEX "hours_ranges_shop_index" ON "hours_ranges" USING btree ("shop_id");

@@ -1,20 +1,19 @@
 import { sql } from 'drizzle-orm';
-import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { MIGRATIONS_DIRECTORY } from '../migrations-directory';
 
 const CONNECT_TIMEOUT_MS = 5000;
 
-/** The pool or one of its transactions. Every query function takes either. */
-export type Database = PgDatabase<NodePgQueryResultHKT>;
+/** The pool, or a transaction of `withTransaction`. Every query function takes either. */
+export type Database = Omit<NodePgDatabase, 'transaction'>;
 
 export type DatabasePool = Database & { $client: pg.Pool };
 
-const connectionByClient = new WeakMap<pg.PoolClient, Database>();
-const connectionByTransaction = new WeakMap<Database, Database>();
+/** One instance for the life of each connection, so that it keeps its prepared queries. */
+const connectionByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
 
 /**
  * The pool's own `connectionTimeoutMillis` also limits the wait for a free
@@ -43,24 +42,31 @@ export async function openDatabase(
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
-  const database = drizzle({ client: pool, casing: 'snake_case' });
-  database.transaction = (work, config) =>
-    withConnection(pool, (connection) =>
-      connection.transaction((transaction) => {
-        connectionByTransaction.set(transaction, connection);
-        return work(transaction);
-      }, config),
-    );
-  return database;
+  return drizzle({ client: pool, casing: 'snake_case' });
 }
 
 export async function closeDatabase(database: DatabasePool): Promise<void> {
   await database.$client.end();
 }
 
-/** Finds the pooled connection on which `transaction` runs. It outlives the transaction. */
-export function findConnection(transaction: Database): Database | undefined {
-  return connectionByTransaction.get(transaction);
+/**
+ * Runs `work` in a transaction. Drizzle's own `transaction` on a pool never
+ * returns a connection whose BEGIN fails, so outages would drain the pool.
+ */
+export async function withTransaction<Result>(
+  pool: pg.Pool,
+  work: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    const connection =
+      connectionByClient.get(client) ??
+      drizzle({ client, casing: 'snake_case' });
+    connectionByClient.set(client, connection);
+    return await connection.transaction(() => work(connection));
+  } finally {
+    client.release();
+  }
 }
 
 export async function pingDatabase(database: Database): Promise<void> {
@@ -76,26 +82,6 @@ export function getOnlyRow<Row>([row]: Row[]): Row {
 /** Returns the row of a query that yields at most one. */
 export function getOptionalRow<Row>([row]: Row[]): Row | undefined {
   return row;
-}
-
-/**
- * Drizzle never returns a pooled connection whose BEGIN fails, so outages would
- * drain the pool for good. Transactions borrow their connection here instead.
- */
-async function withConnection<Result>(
-  pool: pg.Pool,
-  work: (connection: Database) => Promise<Result>,
-): Promise<Result> {
-  const client = await pool.connect();
-  try {
-    const connection =
-      connectionByClient.get(client) ??
-      drizzle({ client, casing: 'snake_case' });
-    connectionByClient.set(client, connection);
-    return await work(connection);
-  } finally {
-    client.release();
-  }
 }
 
 async function applyMigrations(databaseUrl: string): Promise<void> {

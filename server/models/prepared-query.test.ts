@@ -2,12 +2,12 @@ import { eq, sql } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 import { dependencies } from '../test/test-server';
 import { NOW } from '../test/time';
-import type { Database } from './database';
+import { withTransaction } from './database';
 import { definePreparedQuery } from './prepared-query';
 import { users } from './tables/accounts';
 import { upsertUser } from './users';
 
-function prepareUserQuery(database: Database) {
+function prepareUserQuery(database) {
   return database
     .select()
     .from(users)
@@ -21,7 +21,8 @@ describe('definePreparedQuery', () => {
     const email = 'inside@example.com';
     await getUserQuery(dependencies.database).execute({ email });
 
-    const rows = await dependencies.database.transaction(
+    const rows = await withTransaction(
+      dependencies.pool,
       async (transaction) => {
         await upsertUser(transaction, email, NOW);
         return getUserQuery(transaction).execute({ email });
@@ -35,7 +36,8 @@ describe('definePreparedQuery', () => {
     const getUserQuery = definePreparedQuery(prepareUserQuery);
     const email = 'outside@example.com';
 
-    const rows = await dependencies.database.transaction(
+    const rows = await withTransaction(
+      dependencies.pool,
       async (transaction) => {
         await upsertUser(transaction, email, NOW);
         await getUserQuery(transaction).execute({ email });
@@ -49,16 +51,14 @@ describe('definePreparedQuery', () => {
   it('builds the query at most once for each connection', async () => {
     const prepare = vi.fn(prepareUserQuery);
     const getUserQuery = definePreparedQuery(prepare);
-    const { database } = dependencies;
+    const { pool } = dependencies;
 
     for (let index = 0; index < 20; index++) {
-      await database.transaction(async (transaction) =>
+      await withTransaction(pool, async (transaction) =>
         getUserQuery(transaction),
       );
     }
 
-    expect(prepare.mock.calls.length).toBeLessThanOrEqual(
-      database.$client.totalCount,
-    );
+    expect(prepare.mock.calls.length).toBeLessThanOrEqual(pool.totalCount);
   });
 });

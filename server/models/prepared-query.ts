@@ -1,4 +1,4 @@
-import { findConnection, type Database } from './database';
+import type { Database } from './database';
 
 /**
  * Returns a function that gives the query of `prepare` for a database. Drizzle
@@ -10,9 +10,8 @@ export function definePreparedQuery<Query>(
 ): (database: Database) => Query {
   const queries = new WeakMap<Database, Query>();
   return (database) => {
-    const owner = findConnection(database) ?? database;
-    const query = queries.get(owner) ?? prepare(owner);
-    queries.set(owner, query);
+    const query = queries.get(database) ?? prepare(database);
+    queries.set(database, query);
     return query;
   };
 }

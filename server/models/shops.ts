@@ -1,7 +1,6 @@
 import type { Shop } from '@dayline/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { getOnlyRow, getOptionalRow, type Database } from './database';
-import { definePreparedQuery } from './prepared-query';
 import { shops } from './tables/shops';
 
 export const shopColumns = {
@@ -43,21 +42,6 @@ export function insertShop(
     .values(shop)
     .returning(shopColumns)
     .then(getOnlyRow);
-}
-
-const getShopQuery = definePreparedQuery((database) =>
-  database
-    .select(shopColumns)
-    .from(shops)
-    .where(eq(shops.id, sql.placeholder('shopId')))
-    .prepare('find_shop'),
-);
-
-export function findShop(
-  database: Database,
-  shopId: string,
-): Promise<Shop | undefined> {
-  return getShopQuery(database).execute({ shopId }).then(getOptionalRow);
 }
 
 export function findShopByClientId(

@@ -10,7 +10,7 @@ export interface RequestContext extends ServerDependencies {
 }
 
 /** The first parameter of a use case for a signed-in user. Only `requireUser` creates it. */
-export interface UserContext extends ServerDependencies {
+export interface UserContext extends RequestContext {
   user: User;
   tokenHash: string;
 }

@@ -31,7 +31,7 @@ export async function consumeRateLimit(
   }
 }
 
-/** Runs `work` within every quota. A request that is refused or fails counts toward none. */
+/** Runs `work` within every quota. A request that a quota refuses or the server fails counts toward none. */
 export async function withQuotas(
   quotas: Quota[],
   work: () => Promise<void>,
@@ -45,6 +45,9 @@ export async function withQuotas(
     }
     await work();
   } catch (error) {
+    const isCallerFault =
+      error instanceof ApiError && error.code === 'invalid_request';
+    if (isCallerFault) throw error;
     for (const { limiter, key } of countedQuotas) await limiter.reward(key);
     throw error;
   }

@@ -11,8 +11,15 @@ import {
   readItems,
   sendInParallel,
 } from '../test/client';
-import { createService, createShop, createStaffMember } from '../test/shops';
-import { startSecondServer } from '../test/test-server';
+import { runDuringLockWait } from '../test/shop-lock';
+import {
+  addMember,
+  createService,
+  createShop,
+  createStaffMember,
+  suspendShop,
+} from '../test/shops';
+import { executeSql, startSecondServer } from '../test/test-server';
 import { toInstant } from '../test/time';
 
 function listBookings(shop) {
@@ -115,5 +122,32 @@ describe('simultaneous changes', () => {
       [201, 409],
       [404, 204],
     ]);
+  });
+});
+
+describe('a request that waits for the lock', () => {
+  it('sees that the shop was suspended meanwhile', async () => {
+    const shop = await createShop();
+
+    const response = await runDuringLockWait(shop, postBooking(shop), () =>
+      suspendShop(shop),
+    );
+
+    expect(response.body.code).toBe('booking_not_allowed');
+  });
+
+  it.each([
+    ['removed', 'delete from memberships where user_id = $1'],
+    ['demoted', `update memberships set role = 'staff' where user_id = $1`],
+  ])('is refused if its member was %s meanwhile', async (_, statement) => {
+    const shop = await createShop();
+    const manager = await addMember(shop, 'manager');
+    const request = manager.patch('', { name: 'Aura' });
+
+    const response = await runDuringLockWait(shop, request, () =>
+      executeSql(statement, [manager.user.id]),
+    );
+
+    expect(response.body.code).toBe('forbidden');
   });
 });

@@ -30,6 +30,11 @@ export function EmailStep({
       sendCode.save(request, {
         onSuccess: () => onCodeSent(request.email),
         onRefusal: {
+          invalid_request: () =>
+            form.setError('email', {
+              message:
+                "This address doesn't receive email. Check the spelling.",
+            }),
           rate_limited: (error) =>
             form.setError('email', { message: describeError(error) }),
         },

@@ -39,6 +39,18 @@ describe('the email step', () => {
     expect(await screen.findByText(/Try again in 14 min/)).toBeOnTheScreen();
   });
 
+  it('says so when the address does not receive email', async () => {
+    const { server } = await renderApp();
+    server.failRoute(
+      'POST /auth/code',
+      new ApiError('invalid_request', 'Rejected'),
+    );
+
+    await requestCode(EMAIL);
+
+    expect(await screen.findByText(/doesn't receive email/)).toBeOnTheScreen();
+  });
+
   it('keeps the address when the code cannot be sent', async () => {
     const { server } = await renderApp();
     server.failRoute('POST /auth/code', new ApiError('unavailable', 'No SMTP'));

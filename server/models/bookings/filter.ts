@@ -10,12 +10,12 @@ import {
   eq,
   gt,
   gte,
-  ilike,
   inArray,
   like,
   lt,
   or,
   sql,
+  type Column,
   type SQL,
 } from 'drizzle-orm';
 import { bookings } from '../tables/bookings';
@@ -81,20 +81,28 @@ function matchesCustomer({
   return or(
     matchesName(name),
     phoneDigits
-      ? like(bookings.customerPhoneDigits, toSubstringPattern(phoneDigits))
+      ? like(bookings.customerPhoneDigits, `%${phoneDigits}%`)
       : undefined,
   );
 }
 
-/** Both branches match the names that contain `part`; each is the form that the search index can answer. */
-function matchesName(part: string): SQL {
-  if ([...part].length >= TRIGRAM_LENGTH) {
-    return ilike(bookings.customerName, toSubstringPattern(part));
-  }
-  const wordStartPattern = toSubstringPattern(` ${part}`);
-  return like(bookings.customerNameBigrams, sql`lower(${wordStartPattern})`);
+function matchesName(part: string): SQL | undefined {
+  const foldedPart = sql`fold_text(${part})`;
+  const isShort = [...part].length < TRIGRAM_LENGTH;
+  return and(
+    containsText(bookings.customerNameFolded, foldedPart),
+    // Implied by the line above, which the search index cannot answer for a short part.
+    isShort
+      ? containsText(
+          bookings.customerNameBigrams,
+          sql`' ' || left(${foldedPart}, 2)`,
+        )
+      : undefined,
+  );
 }
 
-function toSubstringPattern(text: string): string {
-  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+/** Escapes in SQL, since folding can produce a wildcard, as from a full-width percent sign. */
+function containsText(column: Column, text: SQL): SQL {
+  const escapedText = sql`regexp_replace(${text}, '[\\\\%_]', '\\\\\\&', 'g')`;
+  return like(column, sql`'%' || ${escapedText} || '%'`);
 }

@@ -39,9 +39,10 @@ export const bookings = pgTable(
     staffId: uuid().notNull(),
     customerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     customerName: text().notNull(),
+    customerNameFolded: text().generatedAlwaysAs(sql`fold_text(customer_name)`),
     // "Mia" becomes "m mi ia a". A trigram index needs 3 characters inside a word, but only 1 at its start.
     customerNameBigrams: text().generatedAlwaysAs(
-      sql`regexp_replace(lower(customer_name), '(.)', '\\1 \\1', 'g')`,
+      sql`regexp_replace(fold_text(customer_name), '(.)', '\\1 \\1', 'g')`,
     ),
     customerPhone: text(),
     customerPhoneDigits: text().generatedAlwaysAs(
@@ -86,7 +87,7 @@ export const bookings = pgTable(
       .where(isNotNull(table.customerId)),
     index('bookings_search_index').using(
       'gin',
-      table.customerName.op('gin_trgm_ops'),
+      table.customerNameFolded.op('gin_trgm_ops'),
       table.customerNameBigrams.op('gin_trgm_ops'),
       table.customerPhoneDigits.op('gin_trgm_ops'),
     ),

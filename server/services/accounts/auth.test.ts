@@ -1,5 +1,6 @@
 import { MS_PER_MINUTE } from '@dayline/core';
 import { describe, expect, it, vi } from 'vitest';
+import { RecipientRejectedError } from '../../adapters/mailer';
 import { postCode, postVerify, requestCode, signIn } from '../../test/accounts';
 import { countStatuses, sendInParallel } from '../../test/client';
 import {
@@ -100,6 +101,31 @@ describe('when the mail server refuses the email', () => {
     expect(JSON.parse(logLines[0]).reason).toBe(
       '550 Rejected: [redacted] is your Dayline sign-in code',
     );
+  });
+});
+
+describe('when the mail server rejects the address', () => {
+  function rejectRecipients() {
+    vi.spyOn(dependencies.mailer, 'sendEmail').mockRejectedValue(
+      new RecipientRejectedError('550 No such user'),
+    );
+  }
+
+  it('answers with a field error', async () => {
+    rejectRecipients();
+
+    const response = await postCode(EMAIL);
+
+    expect(response.body.fieldErrors).toHaveProperty('email');
+  });
+
+  it('counts the request toward the limits', async () => {
+    rejectRecipients();
+    await sendInParallel(5, () => postCode(EMAIL));
+
+    const response = await postCode(EMAIL);
+
+    expect(response.body.code).toBe('rate_limited');
   });
 });
 

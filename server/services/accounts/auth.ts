@@ -1,6 +1,7 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import {
   ApiError,
+  createFieldError,
   MS_PER_MINUTE,
   SIGN_IN_CODE,
   toTimestamp,
@@ -8,7 +9,9 @@ import {
   type Session,
   type VerifyCodeRequest,
 } from '@dayline/core';
+import { RecipientRejectedError } from '../../adapters/mailer';
 import { renderSignInCodeEmail } from '../../emails/sign-in-code';
+import { withTransaction } from '../../models/database';
 import { deleteSession, insertSession } from '../../models/sessions';
 import {
   consumeSignInAttempt,
@@ -47,7 +50,7 @@ export function sendSignInCode(
 }
 
 export async function verifySignInCode(
-  { database, clock }: RequestContext,
+  { database, pool, clock }: RequestContext,
   { email, code }: VerifyCodeRequest,
 ): Promise<Session> {
   const now = toTimestamp(clock.getNowMs());
@@ -55,7 +58,7 @@ export async function verifySignInCode(
   const hasAttempt = await consumeSignInAttempt(database, email, now);
   if (!hasAttempt) throw createInvalidCodeError();
 
-  return database.transaction(async (transaction) => {
+  return withTransaction(pool, async (transaction) => {
     const codeHash = hashCode(email, code);
     const isCorrect = await deleteSignInCode(transaction, email, codeHash);
     if (!isCorrect) throw createInvalidCodeError();
@@ -95,6 +98,12 @@ async function deliverCode(
       // A mail server's rejection can quote the subject, which holds the code.
       const reason = error.message.replaceAll(code, '[redacted]');
       logger.error({ reason }, 'sign-in email failed');
+      if (error instanceof RecipientRejectedError) {
+        throw createFieldError(
+          'email',
+          `email "${email}" does not accept mail`,
+        );
+      }
       throw new ApiError(
         'unavailable',
         'The server at SMTP_URL did not accept the email',

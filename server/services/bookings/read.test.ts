@@ -150,6 +150,11 @@ describe('searching', () => {
   it.each([
     ['okaf', { customerName: 'Ben Okafor' }],
     ['ÉLODIE', { customerName: 'élodie Roux' }],
+    ['jose', { customerName: 'José Núñez' }],
+    ['Søren', { customerName: 'Soren Holm' }],
+    ['O’Br', { customerName: "Tess O'Brien" }],
+    ['iß', { customerName: 'Jan Weiss' }],
+    ['％', { customerName: '100% Hair' }],
     ['KA', { customerName: 'Ben Okafor' }],
     ['r', { customerName: 'Ben Okafor' }],
     ['Él', { customerName: 'élodie Roux' }],
@@ -161,6 +166,8 @@ describe('searching', () => {
     ['5550100', { customerPhone: '(212) 555-0100' }],
     ['212-555', { customerPhone: '2125550100' }],
     ['+1 212 555 0100', { customerPhone: '(212) 555-0100' }],
+    ['+1 212 555', { customerPhone: '(212) 555-0100' }],
+    ['\u202d212 555\u202c', { customerPhone: '(212) 555-0100' }],
     ['(212) 555-0100', { customerPhone: '+12125550100' }],
   ])('for "%s" finds only %j', async (q, customer) => {
     const shop = await createShop({ capacity: 2 });

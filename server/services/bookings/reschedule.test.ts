@@ -12,6 +12,7 @@ import {
   createStaffMember,
   suspendShop,
 } from '../../test/shops';
+import { setClock } from '../../test/test-server';
 import { toInstant, YESTERDAY } from '../../test/time';
 
 const startAt = toInstant('11:00');
@@ -43,6 +44,27 @@ describe('rescheduling a booking', () => {
       fromStartAt: booking.startAt,
       toStartAt: startAt,
     });
+  });
+
+  it('sets updatedAt', async () => {
+    const shop = await createShop();
+    const booking = await createBooking(shop);
+    const now = toInstant('07:00');
+    setClock(now);
+
+    const response = await postReschedule(shop, booking, { startAt });
+
+    expect(response.body.updatedAt).toBe(now);
+  });
+
+  it('logs nothing for a repeated request', async () => {
+    const shop = await createShop();
+    const booking = await createBooking(shop);
+    const firstResponse = await postReschedule(shop, booking, { startAt });
+
+    const response = await postReschedule(shop, booking, { startAt });
+
+    expect(response.body.events).toEqual(firstResponse.body.events);
   });
 
   it('accepts a start that overlaps its own time', async () => {

@@ -36,6 +36,11 @@ export function rescheduleBooking(
       partySize: booking.partySize,
       rescheduledBooking: booking,
     });
+    const isUnchanged =
+      assignment.startAt === booking.startAt &&
+      assignment.staffId === booking.staffId &&
+      assignment.serviceId === booking.serviceId;
+    if (isUnchanged) return getBookingDetail(context, bookingId);
 
     const now = toTimestamp(clock.getNowMs());
     await updateBooking(database, bookingId, { ...assignment, updatedAt: now });

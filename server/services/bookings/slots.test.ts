@@ -16,7 +16,7 @@ import {
   createWeek,
   setHours,
 } from '../../test/shops';
-import { setClock } from '../../test/test-server';
+import { executeSql, setClock } from '../../test/test-server';
 import { TODAY, toInstant, TOMORROW } from '../../test/time';
 
 const CLOSED_TOMORROW = { days: [{ date: TOMORROW, closed: true, slots: [] }] };
@@ -56,6 +56,19 @@ describe('listing slots', () => {
     expect(await listSlotTimes(shop)).toEqual(['08:00']);
   });
 
+  it('omits the time of a booking that runs on from the day before', async () => {
+    const shop = await createShop({ durationMin: 120 });
+    await setHours(shop, createWeek(0, 3));
+    await createBooking(shop, { startAt: toInstant('00:00') });
+    // No route stores such a booking, but a new timezone can move midnight into a past one.
+    await executeSql('update bookings set start_at = $1, end_at = $2', [
+      toInstant('23:00', TODAY),
+      toInstant('01:00'),
+    ]);
+
+    expect(await listSlotTimes(shop)).toEqual(['01:00']);
+  });
+
   it('gives the seats that are left', async () => {
     const shop = await createShop({ capacity: 6 });
     await createBooking(shop, { partySize: 4 });
@@ -85,6 +98,20 @@ describe('listing slots', () => {
       true,
       true,
       false,
+    ]);
+  });
+
+  it('marks the starts beyond advanceDays', async () => {
+    const shop = await createShop();
+    await readBody(shop.owner.patch('/booking-settings', { advanceDays: 1 }));
+    setClock(toInstant('10:00', TODAY));
+
+    const { days } = await readBody(getSlots(shop));
+
+    expect(days[0].slots.map((slot) => slot.outsideWindow)).toEqual([
+      false,
+      false,
+      true,
     ]);
   });
 

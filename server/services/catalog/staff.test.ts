@@ -87,6 +87,21 @@ describe('editing a staff member', () => {
     expect(response.body).toMatchObject(profile);
   });
 
+  it('refuses the staff role the photo of a colleague', async () => {
+    const shop = await createShop();
+    const member = await addMember(shop, 'staff');
+    const { id: photoId } = await createPhoto(shop, {
+      kind: 'staff',
+      targetId: shop.staffId,
+    });
+
+    const response = await member.patch(`/staff/${member.staffId}`, {
+      photoId,
+    });
+
+    expect(response.body.code).toBe('forbidden');
+  });
+
   it('refuses the staff role the profile of a colleague', async () => {
     const shop = await createShop();
     const member = await addMember(shop, 'staff');

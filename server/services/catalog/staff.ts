@@ -74,7 +74,9 @@ export function editStaffMember(
     requireStaffAccess(membership, staffId);
     if (serviceIds || active !== undefined) requireRole(membership, 'manager');
     if (serviceIds) await requireServiceIds(context, serviceIds);
-    if (photoId) await requirePhoto(context, photoId);
+    if (photoId && photoId !== staffMember.photoId) {
+      await requirePortrait(context, photoId, staffId);
+    }
     return updateStaffMember(database, { ...staffMember, ...changes });
   });
 }
@@ -104,6 +106,16 @@ export async function removeStaffMember(
     return photos;
   });
   await deletePhotoFiles(context.photoStorage, deletedPhotos);
+}
+
+/** A manager may pick any of the shop's photos; the staff role only one of their own. */
+async function requirePortrait(
+  context: ShopContext,
+  photoId: string,
+  staffId: string,
+): Promise<void> {
+  const photo = await requirePhoto(context, photoId);
+  if (photo.targetId !== staffId) requireRole(context.membership, 'manager');
 }
 
 /** The staff role has no use without a staff member; an owner or a manager stays. */

@@ -75,6 +75,15 @@ describe('encodeImage', () => {
     expect(await sharp(full).metadata()).not.toHaveProperty('exif');
   });
 
+  it('accepts a JPEG that the decoder only warns about', async () => {
+    const file = await createImage({ width: 80 }).jpeg().toBuffer();
+    const scanOffset = file.indexOf(Buffer.from([0xff, 0xda]));
+    // Some phones write 0 as the end of the spectral selection, in place of 63.
+    file[scanOffset + file.readUInt16BE(scanOffset + 2)] = 0;
+
+    expect((await encodeImage(file)).width).toBe(80);
+  });
+
   it('makes transparent pixels white', async () => {
     const file = await createImage({ background: 'transparent' })
       .png()

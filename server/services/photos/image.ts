@@ -44,7 +44,8 @@ async function readHeader(file: Buffer): Promise<Metadata> {
 
 /** sharp writes no metadata unless asked to, so EXIF and its GPS position are dropped. */
 function convertToJpeg(input: Buffer, maxEdgePx: number): Sharp {
-  return sharp(input)
+  // By default sharp also fails on warnings, which intact JPEGs of some cameras cause.
+  return sharp(input, { failOn: 'error' })
     .autoOrient()
     .resize(maxEdgePx, maxEdgePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })

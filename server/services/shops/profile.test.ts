@@ -120,6 +120,28 @@ describe('editing a shop', () => {
     expect(response.body.currency).toBe('EUR');
   });
 
+  it.each([
+    ['EUR', 1250],
+    ['KWD', 12_500],
+    ['JPY', 13],
+  ])('stores a price of 12.50 in %s as %i', async (currency, priceMinor) => {
+    const shop = await createShop({ priceMinor: 1250 });
+
+    await readBody(shop.owner.patch('', { currency }));
+
+    expect(await readItems(shop.owner.get('/services'))).toMatchObject([
+      { priceMinor },
+    ]);
+  });
+
+  it('refuses a currency in which a price is too large', async () => {
+    const shop = await createShop({ priceMinor: 2_000_000_000 });
+
+    const response = await shop.owner.patch('', { currency: 'KWD' });
+
+    expect(response.body.fieldErrors).toHaveProperty('currency');
+  });
+
   it('refuses a new currency after any booking, even a cancelled one', async () => {
     const shop = await createShop();
     await cancelBooking(shop, await createBooking(shop));

@@ -1,5 +1,4 @@
 import {
-  ApiError,
   DEFAULT_BOOKING_SETTINGS,
   LENGTH_BOUNDS,
   toTimestamp,
@@ -9,7 +8,7 @@ import {
   type User,
 } from '@dayline/core';
 import { insertBookingSettings } from '../../models/booking-settings';
-import { hasBookings } from '../../models/bookings/bookings';
+import { withTransaction } from '../../models/database';
 import { insertMembership } from '../../models/memberships';
 import {
   acquireShopCreationLock,
@@ -22,14 +21,15 @@ import { requireNoUpcomingBookings } from '../bookings/upcoming';
 import type { ShopContext, UserContext } from '../context';
 import { Creation } from '../results';
 import { withShopLock } from '../shop-lock';
+import { changeCurrency } from './currency';
 import { generateSlug } from './slug';
 
 export function createShop(
   context: UserContext,
   request: CreateShopRequest,
 ): Promise<Creation<Shop>> {
-  const { user, clock } = context;
-  return context.database.transaction(async (database) => {
+  const { pool, user, clock } = context;
+  return withTransaction(pool, async (database) => {
     await acquireShopCreationLock(database);
     const existing =
       request.clientId &&
@@ -74,14 +74,8 @@ export function editShop(
         `change timezone to ${editedShop.timezone}`,
       );
     }
-    if (
-      editedShop.currency !== shop.currency &&
-      (await hasBookings(database, shop.id))
-    ) {
-      throw new ApiError(
-        'has_bookings',
-        `Cannot change currency to ${editedShop.currency}: the shop has bookings in ${shop.currency}`,
-      );
+    if (editedShop.currency !== shop.currency) {
+      await changeCurrency(context, editedShop.currency);
     }
     return updateShop(database, editedShop);
   });
