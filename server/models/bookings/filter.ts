@@ -86,19 +86,16 @@ function matchesCustomer({
   );
 }
 
-function matchesName(part: string): SQL | undefined {
+/**
+ * Both branches match the names that contain `part`; each is the form that the
+ * search index can answer. The planner picks the branch, as `part` is a constant.
+ */
+function matchesName(part: string): SQL {
   const foldedPart = sql`fold_text(${part})`;
-  const isShort = [...part].length < TRIGRAM_LENGTH;
-  return and(
-    containsText(bookings.customerNameFolded, foldedPart),
-    // Implied by the line above, which the search index cannot answer for a short part.
-    isShort
-      ? containsText(
-          bookings.customerNameBigrams,
-          sql`' ' || left(${foldedPart}, 2)`,
-        )
-      : undefined,
-  );
+  return sql`case when length(${foldedPart}) >= ${TRIGRAM_LENGTH}
+    then ${containsText(bookings.customerNameFolded, foldedPart)}
+    else ${containsText(bookings.customerNameBigrams, sql`' ' || ${foldedPart}`)}
+  end`;
 }
 
 /** Escapes in SQL, since folding can produce a wildcard, as from a full-width percent sign. */
