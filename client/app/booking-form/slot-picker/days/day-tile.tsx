@@ -82,7 +82,7 @@ export function DayTile({
             isDense
             style={styles.tagLabel}
           >
-            None
+            Full
           </Text>
         </View>
       )}
