@@ -7,7 +7,7 @@ import { Text } from '../display/text';
 import { useStyles } from './option-row-styles';
 
 /** Fixed, so that a long list can open at its selected row. */
-export const OPTION_ROW_HEIGHT = 56;
+export const OPTION_ROW_HEIGHT = 62;
 
 interface OptionRowProps {
   role: 'radio' | 'checkbox';
