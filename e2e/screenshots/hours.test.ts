@@ -5,7 +5,11 @@ import {
   openTab,
   pressControl,
 } from '../support/app';
-import { captureCrowdedScreen, captureScreen } from '../support/capture';
+import {
+  captureActionMenu,
+  captureCrowdedScreen,
+  captureScreen,
+} from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 import {
@@ -82,9 +86,12 @@ test('overlapping ranges', async ({ page, backend }) => {
   await expect(getVisibleText(page, 'No days off planned')).toBeInViewport();
   await captureScreen(page, 'hours', 'invalid');
 
-  await pressControl(page, 'Remove hours on Saturday');
-  await getVisibleText(page, 'Remove the break').click({ trial: true });
-  await captureScreen(page, 'hours', 'remove-range');
+  await captureActionMenu(
+    page,
+    'hours',
+    'remove-range',
+    'Remove hours on Saturday',
+  );
 });
 
 test('loading', async ({ page, backend }) => {

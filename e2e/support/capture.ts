@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { darkColors, lightColors } from '../../client/theme/colors';
 import { MAX_FONT_SCALE } from '../../client/theme/metrics';
 import { pressControl } from './app';
 
@@ -79,12 +80,31 @@ function enlargeText(maxFontScale: typeof MAX_FONT_SCALE): void {
   }
 }
 
+/** Retries, because the app can miss the media query's change event while it renders. */
 async function setColorScheme(
   page: Page,
   colorScheme: 'dark' | 'light',
 ): Promise<void> {
-  await page.emulateMedia({ colorScheme });
-  await waitForPaint(page);
+  const isDark = colorScheme === 'dark';
+  const { background } = isDark ? darkColors : lightColors;
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: isDark ? 'light' : 'dark' });
+    await waitForPaint(page);
+    await page.emulateMedia({ colorScheme });
+    await waitForPaint(page);
+    expect(await page.evaluate(hasBackgroundColor, background)).toBe(true);
+  }).toPass();
+}
+
+/** Runs in the page. */
+function hasBackgroundColor(color: string): boolean {
+  const { style } = document.createElement('div');
+  // A style converts `color` to the notation of computed values.
+  style.backgroundColor = color;
+  return [...document.querySelectorAll('div')].some(
+    (element) =>
+      getComputedStyle(element).backgroundColor === style.backgroundColor,
+  );
 }
 
 async function writeScreenshot(page: Page, nameParts: string[]): Promise<void> {
