@@ -2,15 +2,12 @@ import { describe, expect, it } from 'vitest';
 import {
   createBooking,
   createDayOff,
+  createRange,
   createSchedule,
   getMondayMs,
 } from '../test/slot-fixtures';
 import { MS_PER_DAY } from '../time/calendar-date';
 import { listConflicts } from './conflicts';
-
-function createRange(staffId, openMin, closeMin) {
-  return { staffId, weekday: 1, openMin, closeMin };
-}
 
 describe('listConflicts', () => {
   it('lists only the bookings of the staff member who is off', () => {

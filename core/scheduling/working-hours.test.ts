@@ -1,10 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { createDayOff, createSchedule, MONDAY } from '../test/slot-fixtures';
+import {
+  createDayOff,
+  createRange,
+  createSchedule,
+  MONDAY,
+} from '../test/slot-fixtures';
 import { findDayOff, getShopRanges, getWorkingRanges } from './working-hours';
-
-function createRange(staffId, openMin, closeMin, weekday = 1) {
-  return { staffId, weekday, openMin, closeMin };
-}
 
 /** Mondays, 09:00 to 12:00 and 13:00 to 17:00, stored latest first. */
 const SPLIT_HOURS = [createRange(null, 780, 1020), createRange(null, 540, 720)];

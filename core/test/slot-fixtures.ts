@@ -25,6 +25,10 @@ export function createSchedule(overrides: Partial<Schedule> = {}): Schedule {
   return { timezone: 'UTC', hours: [SHOP_HOURS], daysOff: [], ...overrides };
 }
 
+export function createRange(staffId, openMin, closeMin, weekday = 1) {
+  return { staffId, weekday, openMin, closeMin };
+}
+
 export function createDayOff(staffId: string | null) {
   return { staffId, startDate: MONDAY, endDate: MONDAY };
 }
