@@ -5,11 +5,7 @@ import {
   createPhotoStorage,
   type PhotoStorage,
 } from './adapters/photo-storage';
-import {
-  openDatabase,
-  type Database,
-  type DatabasePool,
-} from './models/database';
+import { openDatabase, type Database } from './models/database';
 import { createCodeLimiters, type CodeLimiters } from './models/rate-limits';
 import type { Settings } from './settings';
 
@@ -30,17 +26,13 @@ export interface ServerDependencies {
   logger: Logger;
 }
 
-export interface PooledDependencies extends ServerDependencies {
-  database: DatabasePool;
-}
-
 /** Builds the real services that `settings` names, with the database migrated. */
 export async function createDependencies(
   settings: Settings,
   logger: Logger,
-): Promise<PooledDependencies> {
+): Promise<ServerDependencies> {
   const photoStorage = await createPhotoStorage(settings.photoDirectory);
-  const database = await openDatabase(settings.databaseUrl, logger);
+  const { database, pool } = await openDatabase(settings.databaseUrl, logger);
   return {
     settings,
     logger,
@@ -48,7 +40,7 @@ export async function createDependencies(
     mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
     photoStorage,
     database,
-    pool: database.$client,
-    codeLimiters: createCodeLimiters(database),
+    pool,
+    codeLimiters: createCodeLimiters(pool),
   };
 }

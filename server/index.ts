@@ -3,7 +3,6 @@ import type { Server } from 'node:http';
 import { pino } from 'pino';
 import { createApp } from './app';
 import { createDependencies } from './dependencies';
-import { closeDatabase } from './models/database';
 import { readSettings } from './settings';
 
 async function startServer(): Promise<void> {
@@ -21,7 +20,7 @@ async function startServer(): Promise<void> {
     process.on(signal, () => drainServer(server));
   }
   await once(server, 'close');
-  await closeDatabase(dependencies.database);
+  await dependencies.pool.end();
 }
 
 function drainServer(server: Server): void {

@@ -3,7 +3,6 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { toWallClock } from '@dayline/core';
 import { createDependencies } from '@dayline/server/dependencies';
-import { closeDatabase } from '@dayline/server/models/database';
 import { selectPhotos } from '@dayline/server/models/photos';
 import { selectServices } from '@dayline/server/models/services';
 import { selectShopCalendar } from '@dayline/server/models/shop-calendar';
@@ -39,7 +38,7 @@ export async function withEmptyDatabase(now, work) {
       clock: { getNowMs: () => Date.parse(now) },
     });
   } finally {
-    await closeDatabase(dependencies.database);
+    await dependencies.pool.end();
     await testDatabase.drop();
     await rm(settings.photoDirectory, { recursive: true });
   }

@@ -14,7 +14,6 @@ import {
   createDependencies,
   type ServerDependencies,
 } from '@dayline/server/dependencies';
-import { closeDatabase } from '@dayline/server/models/database';
 import { readSettings } from '@dayline/server/settings';
 import { createTestDatabase } from '@dayline/server/test/test-database';
 import express from 'express';
@@ -64,7 +63,7 @@ export async function startBackend(): Promise<Backend> {
   async function stop(): Promise<void> {
     server.close();
     server.closeAllConnections();
-    await closeDatabase(dependencies.database);
+    await dependencies.pool.end();
     await testDatabase.drop();
     await inbox.close();
     await rm(settings.photoDirectory, { recursive: true });

@@ -6,7 +6,7 @@ import { startDatabaseProxy } from '../test/database-proxy';
 import { createEmptyShop } from '../test/shops';
 import { createTestDatabase } from '../test/test-database';
 import { dependencies, startSecondServer } from '../test/test-server';
-import { closeDatabase, openDatabase } from './database';
+import { openDatabase } from './database';
 
 const logger = pino({ enabled: false });
 
@@ -18,9 +18,9 @@ describe('openDatabase', () => {
     const databases = await Promise.all(
       Array.from({ length: 5 }, () => openDatabase(url, logger)),
     );
-    onTestFinished(() => Promise.all(databases.map(closeDatabase)));
+    onTestFinished(() => Promise.all(databases.map(({ pool }) => pool.end())));
 
-    const { rows } = await databases[0].$client.query(
+    const { rows } = await databases[0].pool.query(
       'select * from drizzle.__drizzle_migrations',
     );
     expect(rows).toHaveLength(journal.entries.length);
@@ -71,7 +71,7 @@ describe('an outage of PostgreSQL', () => {
 
     it('costs the pool no connection', async () => {
       const { proxy, editShop } = await startServerBehindProxy();
-      const poolSize = dependencies.database.$client.options.max;
+      const poolSize = dependencies.pool.options.max;
       proxy.startOutage(pattern);
       await sendInParallel(poolSize, editShop);
       proxy.endOutage();

@@ -10,8 +10,6 @@ const CONNECT_TIMEOUT_MS = 5000;
 /** The pool, or a transaction of `withTransaction`. Every query function takes either. */
 export type Database = Omit<NodePgDatabase, 'transaction'>;
 
-export type DatabasePool = Database & { $client: pg.Pool };
-
 /** One instance for the life of each connection, so that it keeps its prepared queries. */
 const connectionByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
 
@@ -29,7 +27,7 @@ class ClientWithConnectTimeout extends pg.Client {
 export async function openDatabase(
   databaseUrl: string,
   logger: Logger,
-): Promise<DatabasePool> {
+): Promise<{ database: Database; pool: pg.Pool }> {
   await applyMigrations(databaseUrl);
 
   const pool = new pg.Pool({
@@ -42,11 +40,7 @@ export async function openDatabase(
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
-  return drizzle({ client: pool, casing: 'snake_case' });
-}
-
-export async function closeDatabase(database: DatabasePool): Promise<void> {
-  await database.$client.end();
+  return { database: drizzle({ client: pool, casing: 'snake_case' }), pool };
 }
 
 /**

@@ -1,7 +1,7 @@
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@dayline/core';
 import { getTableName } from 'drizzle-orm';
+import type { Pool } from 'pg';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
-import type { DatabasePool } from './database';
 import { rateLimits } from './tables/accounts';
 
 /** These count in PostgreSQL, so that they hold across processes and restarts. */
@@ -17,19 +17,19 @@ interface Limit {
   windowMin: number;
 }
 
-export function createCodeLimiters(database: DatabasePool): CodeLimiters {
+export function createCodeLimiters(pool: Pool): CodeLimiters {
   return {
-    signInByAddress: createLimiter(database, {
+    signInByAddress: createLimiter(pool, {
       name: 'sign_in_codes_per_address',
       maxCount: 60,
       windowMin: MINUTES_PER_HOUR,
     }),
-    signInByEmail: createLimiter(database, {
+    signInByEmail: createLimiter(pool, {
       name: 'sign_in_codes_per_email',
       maxCount: 5,
       windowMin: 15,
     }),
-    signInByEmailDaily: createLimiter(database, {
+    signInByEmailDaily: createLimiter(pool, {
       name: 'sign_in_codes_per_email_daily',
       maxCount: 20,
       windowMin: MINUTES_PER_DAY,
@@ -38,11 +38,11 @@ export function createCodeLimiters(database: DatabasePool): CodeLimiters {
 }
 
 function createLimiter(
-  database: DatabasePool,
+  pool: Pool,
   { name, maxCount, windowMin }: Limit,
 ): RateLimiterPostgres {
   return new RateLimiterPostgres({
-    storeClient: database.$client,
+    storeClient: pool,
     tableName: getTableName(rateLimits),
     tableCreated: true,
     keyPrefix: name,

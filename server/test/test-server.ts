@@ -10,7 +10,6 @@ import { pino } from 'pino';
 import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
 import { createApp } from '../app';
 import { createDependencies } from '../dependencies';
-import { closeDatabase } from '../models/database';
 import { readSettings } from '../settings';
 import { REQUIRED_ENVIRONMENT } from './environment';
 import { createTestDatabase } from './test-database';
@@ -45,7 +44,7 @@ export async function startSecondServer(settings = {}) {
 }
 
 export async function executeSql(statement, values) {
-  const { rows } = await dependencies.database.$client.query(statement, values);
+  const { rows } = await dependencies.pool.query(statement, values);
   return rows;
 }
 
@@ -90,9 +89,9 @@ function getUrl(server) {
   return `http://127.0.0.1:${server.address().port}`;
 }
 
-async function stopServer(server, { database }) {
+async function stopServer(server, { pool }) {
   await once(server.close(), 'close');
-  await closeDatabase(database);
+  await pool.end();
 }
 
 beforeAll(async () => {
