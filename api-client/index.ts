@@ -3,9 +3,15 @@ import { createAccountApi, type AccountApi } from './resources/account';
 import { createBookingsApi, type BookingsApi } from './resources/bookings';
 import { createHoursApi, type HoursApi } from './resources/hours';
 import { createPhotosApi, type PhotosApi } from './resources/photos';
+import {
+  createPublicContentApi,
+  type PublicContentApi,
+} from './resources/public-content';
+import { createReviewsApi, type ReviewsApi } from './resources/reviews';
 import { createServicesApi, type ServicesApi } from './resources/services';
 import { createShopsApi, type ShopsApi } from './resources/shops';
 import { createStaffApi, type StaffApi } from './resources/staff';
+import { createTeamApi, type TeamApi } from './resources/team';
 
 export {
   createAuthorizationHeaders,
@@ -18,9 +24,12 @@ export type ApiClient = AccountApi &
   BookingsApi &
   HoursApi &
   PhotosApi &
+  PublicContentApi &
+  ReviewsApi &
   ServicesApi &
   ShopsApi &
-  StaffApi;
+  StaffApi &
+  TeamApi;
 
 export function createApiClient(options: HttpClientOptions): ApiClient {
   const http = createHttpClient(options);
@@ -29,8 +38,11 @@ export function createApiClient(options: HttpClientOptions): ApiClient {
     ...createBookingsApi(http),
     ...createHoursApi(http),
     ...createPhotosApi(http),
+    ...createPublicContentApi(http),
+    ...createReviewsApi(http),
     ...createServicesApi(http),
     ...createShopsApi(http),
     ...createStaffApi(http),
+    ...createTeamApi(http),
   };
 }

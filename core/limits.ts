@@ -16,6 +16,7 @@ export const INTEGER_BOUNDS = {
   leadTimeMin: { min: 0, max: 10_080 },
   advanceDays: { min: 1, max: 365 },
   cancelCutoffHours: { min: 0, max: 168 },
+  rating: { min: 1, max: 5 },
   pageSize: { min: 1, max: 200 },
 } satisfies Record<string, Bounds>;
 
@@ -24,15 +25,18 @@ export const LENGTH_BOUNDS = {
   shopName: { min: 2, max: 80 },
   /** The name of a person or a service. */
   name: { min: 1, max: 80 },
-  /** A job title or the label of a day off. */
+  /** A job title, or the label of a day off or an access code. */
   label: { min: 0, max: 80 },
   /** An address, a caption, a note prompt or a search. */
   line: { min: 0, max: 200 },
-  /** A description, a bio, a note or a reason. */
+  /** A description, a bio, a note, a reason, a review or a reply. */
   paragraph: { min: 0, max: 2000 },
   phone: { min: 0, max: 32 },
   email: { min: 0, max: 254 },
   clientId: { min: 1, max: 100 },
+  accessCode: { min: 6, max: 12 },
+  /** An invite or access code as someone enters it. */
+  enteredCode: { min: 1, max: 64 },
 } satisfies Record<string, Bounds>;
 
 export const DURATION_STEP_MIN = 5;
@@ -56,3 +60,7 @@ export const SIGN_IN_CODE = {
   lifetimeMin: 10,
   maxAttempts: 5,
 };
+
+/** The length of an invite code, and of an access code that the server generates. */
+export const GENERATED_CODE_LENGTH = 8;
+export const INVITE_LIFETIME_DAYS = 7;

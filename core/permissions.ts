@@ -17,3 +17,18 @@ export function hasMinimumRole(member: Member, minimumRole: Role): boolean {
 export function canActForStaff(member: Member, staffId: string): boolean {
   return hasMinimumRole(member, 'manager') || member.staffId === staffId;
 }
+
+/** Tells whether `member` may grant `role`, and change or remove someone who has it. */
+export function canManageRole(member: Member, role: Role): boolean {
+  return hasMinimumRole(member, role === 'owner' ? 'owner' : 'manager');
+}
+
+/** Tells whether the shop with `memberships` would have no owner without `membershipId`. */
+export function isLastOwner(
+  memberships: { id: string; role: Role }[],
+  membershipId: string,
+): boolean {
+  return !memberships.some(
+    ({ id, role }) => role === 'owner' && id !== membershipId,
+  );
+}

@@ -15,6 +15,7 @@ export interface AccountApi {
   signOut(): Promise<void>;
   getUser(): Promise<User>;
   updateUser(request: UpdateUserRequest): Promise<User>;
+  deleteUser(): Promise<void>;
   listMemberships(): Promise<List<MembershipSummary>>;
 }
 
@@ -25,6 +26,7 @@ export function createAccountApi(http: HttpClient): AccountApi {
     signOut: () => http.post('/auth/sign-out'),
     getUser: () => http.get('/me'),
     updateUser: (request) => http.patch('/me', request),
+    deleteUser: () => http.delete('/me'),
     listMemberships: () => http.get('/memberships'),
   };
 }

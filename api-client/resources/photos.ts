@@ -2,6 +2,8 @@ import type {
   List,
   Photo,
   PhotoQuery,
+  ReorderRequest,
+  UpdatePhotoRequest,
   UploadPhotoRequest,
 } from '@dayline/core';
 import type { HttpClient } from '../http-client';
@@ -26,6 +28,12 @@ export interface PhotosApi {
     request: UploadPhotoRequest,
     file: UploadFile,
   ): Promise<Photo>;
+  updatePhoto(
+    shopId: string,
+    photoId: string,
+    request: UpdatePhotoRequest,
+  ): Promise<Photo>;
+  reorderPhotos(shopId: string, request: ReorderRequest): Promise<List<Photo>>;
   deletePhoto(shopId: string, photoId: string): Promise<void>;
 }
 
@@ -36,6 +44,10 @@ export function createPhotosApi(http: HttpClient): PhotosApi {
       http.post(`/shops/${shopId}/photos`, createFormData(request, file), {
         timeout: UPLOAD_TIMEOUT_MS,
       }),
+    updatePhoto: (shopId, photoId, request) =>
+      http.patch(`/shops/${shopId}/photos/${photoId}`, request),
+    reorderPhotos: (shopId, request) =>
+      http.put(`/shops/${shopId}/photos/order`, request),
     deletePhoto: (shopId, photoId) =>
       http.delete(`/shops/${shopId}/photos/${photoId}`),
   };

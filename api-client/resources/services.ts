@@ -1,6 +1,7 @@
 import type {
   CreateServiceRequest,
   List,
+  ReorderRequest,
   Service,
   UpdateServiceRequest,
 } from '@dayline/core';
@@ -17,6 +18,10 @@ export interface ServicesApi {
     serviceId: string,
     request: UpdateServiceRequest,
   ): Promise<Service>;
+  reorderServices(
+    shopId: string,
+    request: ReorderRequest,
+  ): Promise<List<Service>>;
   deleteService(shopId: string, serviceId: string): Promise<void>;
 }
 
@@ -27,6 +32,8 @@ export function createServicesApi(http: HttpClient): ServicesApi {
       http.post(`/shops/${shopId}/services`, request),
     updateService: (shopId, serviceId, request) =>
       http.patch(`/shops/${shopId}/services/${serviceId}`, request),
+    reorderServices: (shopId, request) =>
+      http.put(`/shops/${shopId}/services/order`, request),
     deleteService: (shopId, serviceId) =>
       http.delete(`/shops/${shopId}/services/${serviceId}`),
   };

@@ -14,6 +14,8 @@ export interface ShopsApi {
   updateShop(shopId: string, request: UpdateShopRequest): Promise<Shop>;
   getSetup(shopId: string): Promise<ShopSetup>;
   publishShop(shopId: string): Promise<Shop>;
+  unpublishShop(shopId: string): Promise<Shop>;
+  deleteShop(shopId: string): Promise<void>;
   getBookingSettings(shopId: string): Promise<BookingSettings>;
   updateBookingSettings(
     shopId: string,
@@ -28,6 +30,8 @@ export function createShopsApi(http: HttpClient): ShopsApi {
     updateShop: (shopId, request) => http.patch(`/shops/${shopId}`, request),
     getSetup: (shopId) => http.get(`/shops/${shopId}/setup`),
     publishShop: (shopId) => http.post(`/shops/${shopId}/publish`),
+    unpublishShop: (shopId) => http.post(`/shops/${shopId}/unpublish`),
+    deleteShop: (shopId) => http.delete(`/shops/${shopId}`),
     getBookingSettings: (shopId) =>
       http.get(`/shops/${shopId}/booking-settings`),
     updateBookingSettings: (shopId, request) =>

@@ -82,6 +82,8 @@ export const bookingQuerySchema = pageQuerySchema
     serviceId: idSchema.optional(),
     from: dateSchema.optional(),
     to: dateSchema.optional(),
+    /** `true` selects the pending and confirmed bookings that have not ended. */
+    upcoming: z.stringbool().optional(),
     /** Part of the customer's name or phone number. */
     q: lineSchema.optional(),
     /** The direction of `startAt`; ascending by default. */

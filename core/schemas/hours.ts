@@ -3,7 +3,7 @@ import { INTEGER_BOUNDS, MAX_RANGES_PER_WEEKDAY } from '../limits';
 import { createIntegerSchema, idSchema } from './fields';
 import { reportRule } from './validation';
 
-const weeklyRangeSchema = z.object({
+export const weeklyRangeSchema = z.object({
   weekday: createIntegerSchema(INTEGER_BOUNDS.weekday),
   openMin: createIntegerSchema(INTEGER_BOUNDS.openMin),
   closeMin: createIntegerSchema(INTEGER_BOUNDS.closeMin),

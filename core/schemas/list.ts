@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DEFAULT_PAGE_SIZE, INTEGER_BOUNDS } from '../limits';
-import { createQueryIntegerSchema, lineSchema } from './fields';
+import { createQueryIntegerSchema, idListSchema, lineSchema } from './fields';
 
 export interface List<Item> {
   items: Item[];
@@ -28,3 +28,7 @@ export const pageQuerySchema = z.object({
     DEFAULT_PAGE_SIZE,
   ),
 });
+
+/** `applyOrder` defines what `ids` does to a list. */
+export const reorderSchema = z.object({ ids: idListSchema });
+export type ReorderRequest = z.infer<typeof reorderSchema>;

@@ -48,8 +48,8 @@ export async function listBookings(
 }
 
 function toFilter(
-  { shop, membership }: ShopContext,
-  { staffId, serviceId, status, from, to, q }: BookingQuery,
+  { shop, membership, clock }: ShopContext,
+  { staffId, serviceId, status, from, to, upcoming, q }: BookingQuery,
 ): BookingFilter {
   const { timezone } = shop;
   return {
@@ -58,6 +58,7 @@ function toFilter(
     statuses: status,
     startsFromMs: from ? getDateInterval(from, timezone).startMs : undefined,
     startsBeforeMs: to ? getDateInterval(to, timezone).endMs : undefined,
+    upcomingAtMs: upcoming ? clock.getNowMs() : undefined,
     search: q ? toCustomerSearch(q, shop) : undefined,
   };
 }

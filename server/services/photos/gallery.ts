@@ -1,5 +1,6 @@
 import {
   ApiError,
+  getPhotoUrls,
   PHOTO_LIMITS,
   toSinglePage,
   toTimestamp,
@@ -132,6 +133,5 @@ function requireTargetAccess(
 }
 
 function addUrls(photo: StoredPhoto): Photo {
-  const url = `/photos/${photo.id}`;
-  return { ...photo, url, thumbnailUrl: `${url}/thumbnail` };
+  return { ...photo, ...getPhotoUrls(photo.id) };
 }

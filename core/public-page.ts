@@ -1,0 +1,70 @@
+import { toPublicReview } from './reviews';
+import type { DayOff } from './schemas/day-off';
+import type { HoursRange } from './schemas/hours';
+import type { Photo } from './schemas/photo';
+import {
+  publicPageSchema,
+  type PageAccess,
+  type PublicPage,
+} from './schemas/public-page';
+import type { Rating, Review } from './schemas/review';
+import type { Service } from './schemas/service';
+import type { Shop } from './schemas/shop';
+import type { StaffMember } from './schemas/staff';
+import { listBookableStaff } from './shop-setup';
+
+export const PAGE_REVIEW_COUNT = 10;
+
+interface ShopContent {
+  shop: Shop;
+  services: Service[];
+  staff: StaffMember[];
+  hours: Omit<HoursRange, 'id' | 'shopId'>[];
+  /** Those that have not ended. */
+  daysOff: Pick<DayOff, 'staffId' | 'startDate' | 'endDate'>[];
+  photos: Photo[];
+  /** The newest `PAGE_REVIEW_COUNT` visible ones. */
+  reviews: Review[];
+  rating: Rating;
+}
+
+export function getPageAccess(
+  shop: Pick<Shop, 'status' | 'visibility'>,
+  accessCodes: { active: boolean }[],
+): PageAccess {
+  if (shop.status !== 'published') return 'unpublished';
+  if (shop.visibility === 'public') return 'public';
+  return accessCodes.some(({ active }) => active)
+    ? 'code_required'
+    : 'no_active_code';
+}
+
+/** Selects the rows that customers may see. Parsing drops the fields that they may not. */
+export function buildPublicPage(content: ShopContent): PublicPage {
+  const staff = content.staff.filter(({ active }) => active);
+  const services = content.services
+    .map((service) => ({
+      ...service,
+      staffIds: listBookableStaff(service, staff).map(({ id }) => id),
+    }))
+    .filter(({ staffIds }) => staffIds.length > 0);
+
+  function isShown({ id, kind, targetId }: Photo): boolean {
+    if (kind === 'shop' || kind === 'work') return true;
+    return (
+      staff.some((member) => member.id === targetId || member.photoId === id) ||
+      services.some((service) => service.id === targetId)
+    );
+  }
+
+  return publicPageSchema.parse({
+    shop: content.shop,
+    services,
+    staff,
+    hours: content.hours.filter(({ staffId }) => staffId === null),
+    daysOff: content.daysOff.filter(({ staffId }) => staffId === null),
+    photos: content.photos.filter(isShown),
+    reviews: content.reviews.map(toPublicReview),
+    rating: content.rating,
+  } satisfies PublicPage);
+}
