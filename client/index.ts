@@ -4,10 +4,12 @@ import { createElement } from 'react';
 import { App } from '@/app/app';
 import type { AppDependencies } from '@/services/dependencies';
 import { createDeviceServices } from '@/services/device';
+import appConfig from './app.json';
 
 const dependencies: AppDependencies = {
   // Set by app.config.ts, which refuses a build without it.
   apiUrl: Constants.expoConfig?.extra?.apiUrl,
+  appVersion: appConfig.expo.version,
   ...createDeviceServices(),
 };
 

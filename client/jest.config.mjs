@@ -2,6 +2,11 @@ function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    // Metro loads this library's source on a phone.
+    moduleNameMapper: {
+      '^react-native-draggable-flatlist$':
+        'react-native-draggable-flatlist/src',
+    },
   };
 }
 

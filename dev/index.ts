@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { App } from '@/app/app';
 import type { AppDependencies } from '@/services/dependencies';
 import { createDeviceServices } from '@/services/device';
+import appConfig from '@/app.json';
 import { createBrowserServices } from './browser-services';
 
 /** The API runs on the machine that served the bundle: on `EXPO_PUBLIC_API_PORT`, or else on the same port. */
@@ -14,13 +15,18 @@ function getApiUrl(bundleHost: string): string {
 }
 
 function createDependencies(): AppDependencies {
+  const appVersion = appConfig.expo.version;
   if (Platform.OS === 'web') {
-    return { apiUrl: getApiUrl(location.host), ...createBrowserServices() };
+    return {
+      apiUrl: getApiUrl(location.host),
+      appVersion,
+      ...createBrowserServices(),
+    };
   }
   const hostUri = Constants.expoConfig?.hostUri;
   if (!hostUri)
     throw new Error('hostUri is missing. Start with `npm run dev`.');
-  return { apiUrl: getApiUrl(hostUri), ...createDeviceServices() };
+  return { apiUrl: getApiUrl(hostUri), appVersion, ...createDeviceServices() };
 }
 
 const dependencies = createDependencies();

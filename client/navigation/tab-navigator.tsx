@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BookingsScreen } from '@/app/bookings/bookings';
+import { MyProfileScreen } from '@/app/my-profile/my-profile';
 import { TodayScreen } from '@/app/schedule/today';
 import { ShopScreen } from '@/app/shop/shop';
 import { Icon, type IconName } from '@/components/display/icon';
@@ -18,6 +19,7 @@ const ICON_BY_TAB: Record<keyof TabParams, IconName> = {
   Today: 'home',
   Bookings: 'calendar',
   Shop: 'grid',
+  Profile: 'user',
 };
 const TAB_BAR_HEIGHT = 56;
 
@@ -62,7 +64,11 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactNode {
         component={BookingsScreen}
         options={{ tabBarBadge: membership.pendingCount || undefined }}
       />
-      {canManageShop && <Tab.Screen name="Shop" component={ShopScreen} />}
+      {canManageShop ? (
+        <Tab.Screen name="Shop" component={ShopScreen} />
+      ) : (
+        <Tab.Screen name="Profile" component={MyProfileScreen} />
+      )}
     </Tab.Navigator>
   );
 }

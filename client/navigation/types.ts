@@ -1,3 +1,4 @@
+import type { PhotoKind } from '@dayline/core';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type {
   CompositeScreenProps,
@@ -10,12 +11,15 @@ export type TabParams = {
   /** `requests` lists every pending booking, overdue ones included. */
   Bookings: { preset?: 'requests' } | undefined;
   Shop: undefined;
+  Profile: undefined;
 };
 
 export type StackParams = {
   SignIn: undefined;
   ShopPicker: undefined;
   CreateShop: undefined;
+  JoinShop: undefined;
+  MyProfile: undefined;
   OpeningShop: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   SetupChecklist: undefined;
@@ -23,8 +27,22 @@ export type StackParams = {
   Services: undefined;
   ServiceEditor: { serviceId?: string };
   Hours: undefined;
-  DayOffEditor: { dayOffId?: string };
+  /** `staffId` makes a new day off that person's instead of the shop's. */
+  DayOffEditor: { dayOffId?: string; staffId?: string };
+  Staff: undefined;
+  StaffEditor: { staffId?: string };
+  StaffHours: { staffId: string };
   Photos: undefined;
+  WorkPhotos: { staffId: string };
+  PhotoOrder: { kind: PhotoKind; targetId?: string };
+  BookingSettings: undefined;
+  PublicContent: undefined;
+  PagePreview: undefined;
+  BookingLink: undefined;
+  Reviews: undefined;
+  ManageShop: undefined;
+  /** With neither id, lists the whole shop's. */
+  UpcomingBookings: { serviceId?: string; staffId?: string };
   BookingDetail: { bookingId: string };
   BookingCustomerEditor: { bookingId: string };
   BookingConflicts: undefined;

@@ -4,6 +4,8 @@ import type { ComponentType, Ref } from 'react';
 /** Everything that a test or a browser must replace. An entry point passes it to `App`. */
 export interface AppDependencies extends DeviceServices {
   apiUrl: string;
+  /** Offline data that another version stored is discarded. */
+  appVersion: string;
   /** Replaces the network transport of the API client. */
   httpAdapter?: HttpAdapter;
 }
@@ -14,6 +16,7 @@ export interface DeviceServices {
   tokenStorage: TokenStorage;
   network: NetworkMonitor;
   links: LinkService;
+  sharing: SharingService;
   photoLibrary: PhotoLibrary;
   camera: Camera;
   photoEncoder: PhotoEncoder;
@@ -51,6 +54,13 @@ export interface LinkService {
   openSettings(): Promise<void>;
 }
 
+/** Each method also resolves when the user closes the system's dialog. */
+export interface SharingService {
+  shareText(text: string): Promise<void>;
+  copyText(text: string): Promise<void>;
+  printHtml(html: string): Promise<void>;
+}
+
 /** An image on the device. */
 export interface LocalPhoto {
   uri: string;
@@ -59,8 +69,8 @@ export interface LocalPhoto {
 export interface PhotoLibrary {
   /** Asks if the system still allows asking. Resolves to whether access is granted. */
   requestPermission(): Promise<boolean>;
-  /** Resolves to null when the user cancels. */
-  pickPhoto(): Promise<LocalPhoto | null>;
+  /** Resolves to at most `maxCount` photos, and to none when the user cancels. */
+  pickPhotos(maxCount: number): Promise<LocalPhoto[]>;
 }
 
 export interface Camera {

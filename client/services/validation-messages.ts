@@ -21,6 +21,7 @@ const MESSAGE_BY_RULE: Partial<Record<ValidationRule, string>> = {
   range_count: `A day can have up to ${MAX_RANGES_PER_WEEKDAY} sets of hours.`,
   range_overlap: "Hours on the same day can't overlap.",
   reason_required: 'Give a reason.',
+  code_characters: 'Use only the letters A to Z, numbers and dashes.',
 };
 
 /** Words an issue of core's schemas for the message under a form field. */

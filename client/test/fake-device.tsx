@@ -45,9 +45,14 @@ export function createFakeDevice({ clock, token, locale }) {
       openUrl: jest.fn().mockResolvedValue(true),
       openSettings: jest.fn().mockResolvedValue(undefined),
     },
+    sharing: {
+      shareText: jest.fn().mockResolvedValue(undefined),
+      copyText: jest.fn().mockResolvedValue(undefined),
+      printHtml: jest.fn().mockResolvedValue(undefined),
+    },
     photoLibrary: {
       requestPermission: jest.fn().mockResolvedValue(true),
-      pickPhoto: jest.fn().mockResolvedValue({ uri: 'file:///library.jpg' }),
+      pickPhotos: jest.fn().mockResolvedValue([{ uri: 'file:///library.jpg' }]),
     },
     camera: {
       requestPermission: jest.fn().mockResolvedValue(true),

@@ -24,6 +24,7 @@ export async function renderApp(
       dependencies={{
         ...device,
         apiUrl: 'https://dayline.example',
+        appVersion: '1.0.0',
         httpAdapter: server.handleRequest,
       }}
     />,

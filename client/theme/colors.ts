@@ -47,6 +47,10 @@ export interface Colors {
   onBrand: string;
   onBrandSecondary: string;
   onBrandFill: string;
+  /** The booking site's colour, for the preview of the public page. */
+  site: string;
+  onSite: string;
+  star: string;
   /** Behind a photo or the camera's viewfinder. */
   media: string;
   onMedia: string;
@@ -83,6 +87,9 @@ export const lightColors: Colors = {
   onBrand: '#FFFFFF',
   onBrandSecondary: '#D1FAE5',
   onBrandFill: 'rgba(255, 255, 255, 0.16)',
+  site: '#2563EB',
+  onSite: '#FFFFFF',
+  star: '#F59E0B',
   media: '#000000',
   onMedia: '#FFFFFF',
   scrim: 'rgba(17, 24, 39, 0.5)',
@@ -138,6 +145,9 @@ export const darkColors: Colors = {
   onBrand: '#FFFFFF',
   onBrandSecondary: '#D1FAE5',
   onBrandFill: 'rgba(255, 255, 255, 0.16)',
+  site: '#93C5FD',
+  onSite: '#172554',
+  star: '#FBBF24',
   media: '#000000',
   onMedia: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.65)',

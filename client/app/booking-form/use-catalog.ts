@@ -10,7 +10,7 @@ import {
 import { useDaysOff, useHours } from '@/hooks/data/hours';
 import { combineQueries, type Loadable } from '@/hooks/data/loadable';
 import { useServices } from '@/hooks/data/services';
-import { useBookingSettings } from '@/hooks/data/shops';
+import { useBookingSettings } from '@/hooks/data/booking-settings';
 import { useStaff } from '@/hooks/data/staff';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 

@@ -33,7 +33,7 @@ describe('from the library', () => {
 
   it('reports a photo that the library cannot load', async () => {
     const { device } = await openPhotos(createOpenShop());
-    device.photoLibrary.pickPhoto.mockRejectedValue(
+    device.photoLibrary.pickPhotos.mockRejectedValue(
       new Error('Download failed'),
     );
 

@@ -38,7 +38,7 @@ export function usePhotoPicker(
     }
     setIsReadingLibrary(true);
     try {
-      const photo = await photoLibrary.pickPhoto();
+      const [photo] = await photoLibrary.pickPhotos(1);
       if (photo) onPick(photo);
     } catch {
       showToast({

@@ -1,4 +1,4 @@
-import { formatCount, type MembershipSummary, type Role } from '@dayline/core';
+import { formatCount, type MembershipSummary } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
 import { Avatar } from '@/components/display/avatar';
@@ -14,14 +14,9 @@ import { ScrollContent } from '@/components/layout/scroll-content';
 import { useMemberships } from '@/hooks/data/account';
 import { useSession } from '@/hooks/use-session';
 import type { ScreenProps } from '@/navigation/types';
+import { LABEL_BY_ROLE } from '@/services/role-labels';
 import { useColors } from '@/theme';
 import { AccountRow } from './account-row';
-
-const LABEL_BY_ROLE: Record<Role, string> = {
-  owner: 'Owner',
-  manager: 'Manager',
-  staff: 'Staff',
-};
 
 export function ShopPickerScreen({
   navigation,

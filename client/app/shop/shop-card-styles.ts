@@ -18,5 +18,5 @@ export const useStyles = createStyles(() => ({
   },
   texts: { flexShrink: 1, gap: spacing.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  editButton: { paddingHorizontal: spacing.lg },
+  shareButton: { paddingHorizontal: spacing.lg },
 }));

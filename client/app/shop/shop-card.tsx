@@ -47,12 +47,11 @@ export function ShopCard(): ReactNode {
         <Button
           variant="tinted"
           size="small"
-          icon="edit-2"
-          label="Edit"
-          accessibilityLabel="Edit shop"
-          requiresNetwork
-          onPress={() => navigation.navigate('ShopProfileEditor')}
-          style={styles.editButton}
+          icon="share"
+          label="Share"
+          accessibilityLabel="Share your booking link"
+          onPress={() => navigation.navigate('BookingLink')}
+          style={styles.shareButton}
         />
       </View>
     </Card>

@@ -17,7 +17,7 @@ import type { TabScreenProps } from '@/navigation/types';
 import { describeError } from '@/services/error-messages';
 import { TOUCH_TARGET } from '@/theme';
 import { ShopCard } from './shop-card';
-import { AccountRows, ShopRows } from './shop-rows';
+import { ShopRows } from './shop-rows';
 import { ShopStatusNotice } from './shop-status-notice';
 
 export function ShopScreen({ navigation }: TabScreenProps<'Shop'>): ReactNode {
@@ -38,8 +38,8 @@ export function ShopScreen({ navigation }: TabScreenProps<'Shop'>): ReactNode {
           title="Shop"
           trailing={
             <Touchable
-              aria-label="Your shops"
-              onPress={() => navigation.navigate('ShopPicker')}
+              aria-label="Your account"
+              onPress={() => navigation.navigate('MyProfile')}
             >
               <Avatar
                 name={user?.displayName || shop.name}
@@ -65,7 +65,6 @@ export function ShopScreen({ navigation }: TabScreenProps<'Shop'>): ReactNode {
         <ShopStatusNotice />
         <ShopRows />
         <TimezoneNote />
-        <AccountRows />
       </ScrollContent>
     </Screen>
   );

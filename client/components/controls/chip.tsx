@@ -14,6 +14,7 @@ interface ChipProps {
   onPress: () => void;
   /** Shows this person's avatar before the label. */
   avatarName?: string;
+  avatarPhotoId?: string | null;
 }
 
 export function Chip({
@@ -22,6 +23,7 @@ export function Chip({
   isSelected,
   onPress,
   avatarName,
+  avatarPhotoId,
 }: ChipProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
@@ -39,7 +41,9 @@ export function Chip({
         isSelected && styles.selected,
       ]}
     >
-      {hasAvatar && <Avatar name={avatarName} size={30} />}
+      {hasAvatar && (
+        <Avatar name={avatarName} photoId={avatarPhotoId} size={30} />
+      )}
       <Text
         variant="label"
         weight="medium"

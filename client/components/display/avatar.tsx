@@ -1,6 +1,9 @@
+import { getPhotoUrls } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { useColors, type Tone } from '@/theme';
+import { useStyles } from './avatar-styles';
 import { TintedCircle } from './icon-circle';
+import { PhotoImage } from './photo-image';
 import { Text } from './text';
 
 /** Without `primary`, whose tint is also a selected chip's. */
@@ -10,11 +13,14 @@ const MIN_SIZE_FOR_TWO_INITIALS = 40;
 
 interface AvatarProps {
   name: string;
+  /** Covers the initials once it has loaded. */
+  photoId?: string | null;
   size?: number;
 }
 
 /** Initials on a tint that the name determines, so a person looks the same everywhere. */
-export function Avatar({ name, size = 40 }: AvatarProps): ReactNode {
+export function Avatar({ name, photoId, size = 40 }: AvatarProps): ReactNode {
+  const styles = useStyles();
   const tone = getAvatarTone(name);
   const { foreground } = useColors().tones[tone];
   return (
@@ -27,6 +33,13 @@ export function Avatar({ name, size = 40 }: AvatarProps): ReactNode {
       >
         {getInitials(name, size < MIN_SIZE_FOR_TWO_INITIALS ? 1 : 2)}
       </Text>
+      {photoId && (
+        <PhotoImage
+          photo={{ id: photoId, caption: '', ...getPhotoUrls(photoId) }}
+          size="thumbnail"
+          style={styles.photo}
+        />
+      )}
     </TintedCircle>
   );
 }

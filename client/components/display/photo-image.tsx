@@ -5,7 +5,7 @@ import { usePhotoSource } from '@/hooks/use-photo-source';
 import { useColors } from '@/theme';
 
 interface PhotoImageProps extends Pick<ImageProps, 'style' | 'contentFit'> {
-  photo: Photo;
+  photo: Pick<Photo, 'id' | 'caption' | 'url' | 'thumbnailUrl'>;
   size: 'thumbnail' | 'full';
 }
 

@@ -1,8 +1,8 @@
 import type {
-  BookingSettings,
   Shop,
   ShopProfile,
   ShopSetup,
+  ShopVisibility,
 } from '@dayline/core';
 import {
   skipToken,
@@ -40,14 +40,6 @@ export function useSetup(): UseQueryResult<ShopSetup> {
   });
 }
 
-export function useBookingSettings(): UseQueryResult<BookingSettings> {
-  const { api, shopId } = useShopApi();
-  return useQuery({
-    queryKey: getShopKey(shopId, 'booking-settings'),
-    queryFn: () => api.getBookingSettings(shopId),
-  });
-}
-
 /** Creates a shop and opens it. */
 export function useCreateShop(): SaveAction<CreateShopInput, void> {
   const { api, queryClient } = useRuntime();
@@ -77,6 +69,16 @@ export function useUpdateShop(original: Shop): SaveAction<ShopProfile, void> {
 export function usePublishShop(): SaveAction<void, void> {
   const { api, shopId } = useShopApi();
   return useSaveShop(() => api.publishShop(shopId));
+}
+
+export function useUnpublishShop(): SaveAction<void, void> {
+  const { api, shopId } = useShopApi();
+  return useSaveShop(() => api.unpublishShop(shopId));
+}
+
+export function useSetVisibility(): SaveAction<ShopVisibility, void> {
+  const { api, shopId } = useShopApi();
+  return useSaveShop((visibility) => api.updateShop(shopId, { visibility }));
 }
 
 /** Like `useSave`, and `useCurrentShop` returns the server's answer without another request. */

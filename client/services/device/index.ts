@@ -5,6 +5,7 @@ import { readDeviceLocale } from './locale';
 import { createNetworkMonitor } from './network';
 import { photoEncoder } from './photo-encoder';
 import { photoLibrary } from './photo-library';
+import { sharing } from './sharing';
 import { tokenStorage } from './token-storage';
 
 /** Builds the services of a real phone. */
@@ -15,6 +16,7 @@ export function createDeviceServices(): DeviceServices {
     tokenStorage,
     network: createNetworkMonitor(),
     links: { openUrl: openURL, openSettings },
+    sharing,
     photoLibrary,
     camera,
     photoEncoder,

@@ -10,8 +10,13 @@ export const photoLibrary: PhotoLibrary = {
     const permission = await requestMediaLibraryPermissionsAsync();
     return permission.granted;
   },
-  async pickPhoto() {
-    const result = await launchImageLibraryAsync({ mediaTypes: 'images' });
-    return result.assets?.[0] ?? null;
+  async pickPhotos(maxCount) {
+    const result = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+      orderedSelection: true,
+    });
+    return result.assets ?? [];
   },
 };

@@ -16,7 +16,7 @@ it('explains why the photo library is needed when its permission is denied', asy
   expect(
     await screen.findByText(/Dayline needs your photo library/),
   ).toBeOnTheScreen();
-  expect(device.photoLibrary.pickPhoto).not.toHaveBeenCalled();
+  expect(device.photoLibrary.pickPhotos).not.toHaveBeenCalled();
 });
 
 it("opens the phone's settings from the explanation", async () => {

@@ -23,6 +23,7 @@ import {
   updateBookingSchema,
 } from '@dayline/core';
 import { getRow } from './fake-shop';
+import { isUpcoming } from './upcoming';
 
 export function listVisibleBookings(shop) {
   return shop.bookings
@@ -87,7 +88,8 @@ function matchesSearch(booking, searchText) {
     : booking.customerName.toLowerCase().includes(searchText.toLowerCase());
 }
 
-function matchesQuery(booking, query, timezone) {
+function matchesQuery(booking, query, shop) {
+  const { timezone } = shop.profile;
   const { date } = toWallClock(Date.parse(booking.startAt), timezone);
   return (
     (!query.status || query.status.includes(booking.status)) &&
@@ -95,6 +97,7 @@ function matchesQuery(booking, query, timezone) {
     (!query.serviceId || query.serviceId === booking.serviceId) &&
     (!query.from || query.from <= date) &&
     (!query.to || date <= query.to) &&
+    (!query.upcoming || isUpcoming(shop, booking)) &&
     matchesSearch(booking, query.q ?? '')
   );
 }
@@ -114,7 +117,7 @@ export const bookingRoutes = {
   'GET /shops/:id/bookings': ({ shop, query }) => {
     const request = parseRequest(bookingQuerySchema, query);
     const matches = listVisibleBookings(shop).filter((booking) =>
-      matchesQuery(booking, request, shop.profile.timezone),
+      matchesQuery(booking, request, shop),
     );
     if (request.order === 'desc') matches.reverse();
     const startIndex = Number(request.cursor ?? 0);

@@ -1,10 +1,15 @@
 import { ApiError, toTimestamp } from '@dayline/core';
-import { AxiosError } from 'axios';
+import axios, { AxiosError } from 'axios';
 import { randomUUID } from 'node:crypto';
+import { accessCodeRoutes } from './access-code-routes';
 import { accountRoutes, signInRoutes } from './account-routes';
 import { bookingRoutes } from './booking-routes';
 import { FakeShop } from './fake-shop';
+import { pageRoutes } from './page-routes';
+import { photoRoutes } from './photo-routes';
 import { shopRoutes } from './shop-routes';
+import { staffRoutes } from './staff-routes';
+import { teamRoutes } from './team-routes';
 
 /** Monday, 8:00 AM in New York. */
 export const DEFAULT_NOW = '2027-06-07T12:00:00.000Z';
@@ -14,6 +19,11 @@ const routes = {
   ...signInRoutes,
   ...accountRoutes,
   ...shopRoutes,
+  ...staffRoutes,
+  ...teamRoutes,
+  ...photoRoutes,
+  ...pageRoutes,
+  ...accessCodeRoutes,
   ...bookingRoutes,
 };
 
@@ -90,10 +100,12 @@ export class FakeServer {
     }
   };
 
-  private async callRoute({ method, url, headers, params, data }) {
+  private async callRoute({ method, baseURL, url, headers, params, data }) {
     const route = `${method.toUpperCase()} ${url.replace(ID_PATTERN, ':id')}`;
     const [shopId, id] = url.match(ID_PATTERN) ?? [];
-    const query = params ?? {};
+    const query = Object.fromEntries(
+      new URL(axios.getUri({ baseURL, url, params })).searchParams,
+    );
     const body =
       data instanceof FormData
         ? Object.fromEntries(data)

@@ -31,6 +31,11 @@ export class FakeShop {
   daysOff = [];
   photos = [];
   bookings = [];
+  /** The user's own `membership` is the first. */
+  memberships = [];
+  invites = [];
+  reviews = [];
+  accessCodes = [];
 
   /** Starts published, with the user as its owner and only staff member. */
   constructor(server, profile) {
@@ -58,11 +63,23 @@ export class FakeShop {
     const owner = this.addStaffMember({
       displayName: user.displayName || 'Maya',
     });
-    this.membership = this.createRow({
+    this.membership = this.addMembership({
       userId: user.id,
+      email: user.email,
       role: 'owner',
       staffId: owner.id,
-      createdAt,
+    });
+  }
+
+  addMembership(fields) {
+    return this.addRow(this.memberships, {
+      userId: randomUUID(),
+      email: 'theo@juniper.example',
+      displayName: '',
+      role: 'staff',
+      staffId: null,
+      createdAt: this.server.getTimestamp(),
+      ...fields,
     });
   }
 
@@ -188,12 +205,8 @@ export class FakeShop {
     };
   }
 
-  private createRow(fields) {
-    return { id: randomUUID(), shopId: this.profile.id, ...fields };
-  }
-
-  private addRow(rows, fields) {
-    const row = this.createRow(fields);
+  addRow(rows, fields) {
+    const row = { id: randomUUID(), shopId: this.profile.id, ...fields };
     rows.push(row);
     return row;
   }

@@ -7,10 +7,10 @@ import {
   parseRequest,
   replaceHoursSchema,
   toSinglePage,
+  updateBookingSettingsSchema,
   updateDayOffSchema,
   updateServiceSchema,
   updateShopSchema,
-  uploadPhotoSchema,
 } from '@dayline/core';
 import { deleteRow, getRow } from './fake-shop';
 
@@ -36,16 +36,14 @@ export const shopRoutes = {
     }
     return Object.assign(shop.profile, { status: 'published' });
   },
-  'GET /shops/:id/booking-settings': ({ shop }) => shop.settings,
+  'POST /shops/:id/unpublish': ({ shop }) =>
+    Object.assign(shop.profile, { status: 'draft' }),
 
-  'GET /shops/:id/staff': ({ shop }) =>
-    toSinglePage(
-      shop.staff.map((member) => ({
-        ...member,
-        serviceIds: shop.services
-          .filter(({ staffIds }) => staffIds.includes(member.id))
-          .map(({ id }) => id),
-      })),
+  'GET /shops/:id/booking-settings': ({ shop }) => shop.settings,
+  'PATCH /shops/:id/booking-settings': ({ shop, body }) =>
+    Object.assign(
+      shop.settings,
+      parseRequest(updateBookingSettingsSchema, body),
     ),
 
   'GET /shops/:id/services': ({ shop }) => toSinglePage(shop.services),
@@ -79,13 +77,4 @@ export const shopRoutes = {
     ),
   'DELETE /shops/:id/days-off/:id': ({ shop, id }) =>
     deleteRow(shop.daysOff, id),
-
-  'GET /shops/:id/photos': ({ shop, query }) =>
-    toSinglePage(shop.photos.filter(({ kind }) => kind === query.kind)),
-  'POST /shops/:id/photos': ({ shop, body }) =>
-    shop.addPhoto({
-      ...parseRequest(uploadPhotoSchema, body),
-      file: body.file,
-    }),
-  'DELETE /shops/:id/photos/:id': ({ shop, id }) => deleteRow(shop.photos, id),
 };

@@ -1,0 +1,34 @@
+import { useRuntime } from './use-runtime';
+import { useShowToast } from './use-show-toast';
+
+interface SharingActions {
+  shareText: (text: string) => void;
+  /** `subject` completes the toast "… copied", as in "Link". */
+  copyText: (text: string, subject: string) => void;
+  printHtml: (html: string) => void;
+}
+
+/** The phone's share sheet, clipboard and print dialog, each with its toast. */
+export function useSharing(): SharingActions {
+  const { sharing } = useRuntime();
+  const showToast = useShowToast();
+
+  function showFailure(message: string): void {
+    showToast({ kind: 'error', message });
+  }
+
+  return {
+    shareText(text) {
+      sharing.shareText(text).catch(() => showFailure("Couldn't share this."));
+    },
+    copyText(text, subject) {
+      sharing.copyText(text).then(
+        () => showToast({ kind: 'success', message: `${subject} copied` }),
+        () => showFailure("Couldn't copy this."),
+      );
+    },
+    printHtml(html) {
+      sharing.printHtml(html).catch(() => showFailure("Couldn't print this."));
+    },
+  };
+}

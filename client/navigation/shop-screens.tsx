@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { BookingDetailScreen } from '@/app/booking-detail/booking-detail';
+import { BookingCustomerEditorScreen } from '@/app/booking-form/booking-customer-editor';
+import { NewBookingScreen } from '@/app/booking-form/new-booking';
+import { RescheduleScreen } from '@/app/booking-form/reschedule';
+import { BookingSettingsScreen } from '@/app/booking-settings/booking-settings';
+import { BookingConflictsScreen } from '@/app/bookings/booking-conflicts';
+import { UpcomingBookingsScreen } from '@/app/bookings/upcoming-bookings';
+import { DayOffEditorScreen } from '@/app/hours/day-off-editor';
+import { HoursScreen } from '@/app/hours/hours';
+import { StaffHoursScreen } from '@/app/hours/staff-hours';
+import { ManageShopScreen } from '@/app/manage-shop/manage-shop';
+import { PagePreviewScreen } from '@/app/page-preview/page-preview';
+import { PhotoOrderScreen } from '@/app/photos/photo-order';
+import { PhotosScreen } from '@/app/photos/photos';
+import { WorkPhotosScreen } from '@/app/photos/work-photos';
+import { BookingLinkScreen } from '@/app/public-content/booking-link';
+import { PublicContentScreen } from '@/app/public-content/public-content';
+import { ReviewsScreen } from '@/app/reviews/reviews';
+import { ClassAttendeesScreen } from '@/app/schedule/class-attendees';
+import { ServiceEditorScreen } from '@/app/services/service-editor';
+import { ServicesScreen } from '@/app/services/services';
+import { ShopProfileEditorScreen } from '@/app/shop-profile/shop-profile-editor';
+import { SetupChecklistScreen } from '@/app/shop/setup-checklist';
+import { StaffEditorScreen } from '@/app/staff-editor/staff-editor';
+import { StaffScreen } from '@/app/team/staff';
+import { Stack } from './stack';
+import { TabNavigator } from './tab-navigator';
+
+/** The screens of an open shop that every role has. */
+export const memberScreens: ReactElement = (
+  <>
+    <Stack.Screen
+      name="Tabs"
+      component={TabNavigator}
+      options={{ animation: 'fade' }}
+    />
+    <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+    <Stack.Screen name="BookingConflicts" component={BookingConflictsScreen} />
+    <Stack.Screen name="UpcomingBookings" component={UpcomingBookingsScreen} />
+    <Stack.Screen name="ClassAttendees" component={ClassAttendeesScreen} />
+    <Stack.Screen name="StaffEditor" component={StaffEditorScreen} />
+    <Stack.Screen name="StaffHours" component={StaffHoursScreen} />
+    <Stack.Screen name="WorkPhotos" component={WorkPhotosScreen} />
+    <Stack.Screen name="PhotoOrder" component={PhotoOrderScreen} />
+    <Stack.Group screenOptions={{ presentation: 'modal' }}>
+      <Stack.Screen name="NewBooking" component={NewBookingScreen} />
+      <Stack.Screen name="Reschedule" component={RescheduleScreen} />
+      <Stack.Screen
+        name="BookingCustomerEditor"
+        component={BookingCustomerEditorScreen}
+      />
+    </Stack.Group>
+  </>
+);
+
+/** The further screens of an owner or a manager. */
+export const managerScreens: ReactElement = (
+  <>
+    <Stack.Screen name="SetupChecklist" component={SetupChecklistScreen} />
+    <Stack.Screen name="Services" component={ServicesScreen} />
+    <Stack.Screen name="Staff" component={StaffScreen} />
+    <Stack.Screen name="Hours" component={HoursScreen} />
+    <Stack.Screen name="Photos" component={PhotosScreen} />
+    <Stack.Screen name="Reviews" component={ReviewsScreen} />
+    <Stack.Screen name="PublicContent" component={PublicContentScreen} />
+    <Stack.Screen name="PagePreview" component={PagePreviewScreen} />
+    <Stack.Screen name="BookingLink" component={BookingLinkScreen} />
+    <Stack.Screen name="BookingSettings" component={BookingSettingsScreen} />
+    <Stack.Screen name="ManageShop" component={ManageShopScreen} />
+    <Stack.Group screenOptions={{ presentation: 'modal' }}>
+      <Stack.Screen
+        name="ShopProfileEditor"
+        component={ShopProfileEditorScreen}
+      />
+      <Stack.Screen name="ServiceEditor" component={ServiceEditorScreen} />
+      <Stack.Screen name="DayOffEditor" component={DayOffEditorScreen} />
+    </Stack.Group>
+  </>
+);
