@@ -204,6 +204,16 @@ describe('getCurrencySymbol', () => {
   });
 });
 
+describe('formatRating', () => {
+  it.each([
+    [14 / 3, 'en-US', '4.7'],
+    [5, 'en-US', '5.0'],
+    [4.5, 'de-DE', '4,5'],
+  ])('writes %d in %s as %j', (average, locale, expected) => {
+    expect(createFormatter({ locale }).formatRating(average)).toBe(expected);
+  });
+});
+
 describe('formatDuration', () => {
   it.each([
     [0, '0 min'],

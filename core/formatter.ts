@@ -57,6 +57,7 @@ export class Formatter {
   private readonly options: FormatterOptions;
   private readonly timeFormat: Intl.DateTimeFormat;
   private readonly hourFormat: Intl.DateTimeFormat;
+  private readonly ratingFormat: Intl.NumberFormat;
   private readonly dateFormats = new Map<DateStyle, Intl.DateTimeFormat>();
   private readonly priceFormats = new Map<string, Intl.NumberFormat>();
 
@@ -68,6 +69,10 @@ export class Formatter {
     }
     this.hourFormat = this.createFormat(hourOptions);
     this.timeFormat = this.createFormat({ ...hourOptions, minute: '2-digit' });
+    this.ratingFormat = new Intl.NumberFormat(options.locale, {
+      minimumFractionDigits: 1,
+      maximumFractionDigits: 1,
+    });
   }
 
   /** Returns the shop's date at `timestamp`. */
@@ -167,6 +172,11 @@ export class Formatter {
     return this.formatPrice(0, currency)
       .replace(/\p{Nd}/u, '')
       .trim();
+  }
+
+  /** "4.8" or "5.0" */
+  formatRating(average: number): string {
+    return this.ratingFormat.format(average);
   }
 
   private createFormat(
