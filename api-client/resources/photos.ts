@@ -23,10 +23,12 @@ declare global {
 
 export interface PhotosApi {
   listPhotos(shopId: string, query: PhotoQuery): Promise<List<Photo>>;
+  /** `onProgress` receives the fraction of the body that has been sent, from 0 to 1. */
   uploadPhoto(
     shopId: string,
     request: UploadPhotoRequest,
     file: UploadFile,
+    onProgress?: (progress: number) => void,
   ): Promise<Photo>;
   updatePhoto(
     shopId: string,
@@ -40,9 +42,10 @@ export interface PhotosApi {
 export function createPhotosApi(http: HttpClient): PhotosApi {
   return {
     listPhotos: (shopId, query) => http.get(`/shops/${shopId}/photos`, query),
-    uploadPhoto: (shopId, request, file) =>
+    uploadPhoto: (shopId, request, file, onProgress) =>
       http.post(`/shops/${shopId}/photos`, createFormData(request, file), {
         timeout: UPLOAD_TIMEOUT_MS,
+        onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
       }),
     updatePhoto: (shopId, photoId, request) =>
       http.patch(`/shops/${shopId}/photos/${photoId}`, request),

@@ -6,7 +6,7 @@ import { Badge } from '@/components/display/badge';
 import { PhotoImage } from '@/components/display/photo-image';
 import { useSheet } from '@/hooks/use-sheet';
 import { useStyles } from './photo-grid-styles';
-import { PhotoViewer } from './photo-viewer';
+import { PhotoEditor } from './editor/photo-editor';
 import { UploadTile } from './upload-tile';
 import type { PendingUpload } from './use-add-photo';
 
@@ -36,7 +36,7 @@ export function PhotoGrid({
           isCover={hasCover && index === 0}
           onPress={() =>
             openSheet(
-              <PhotoViewer
+              <PhotoEditor
                 photos={photos}
                 initialIndex={index}
                 hasCover={hasCover}

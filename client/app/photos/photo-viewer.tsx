@@ -1,12 +1,8 @@
-import type { Photo } from '@dayline/core';
+import type { PublicPhoto } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { IconButton } from '@/components/controls/icon-button';
 import { PhotoImage } from '@/components/display/photo-image';
-import { useSheet } from '@/hooks/use-sheet';
-import { useColors } from '@/theme';
-import { DeletePhotoSheet } from './delete-photo-sheet';
 import { MediaOverlay } from './media-overlay';
 import { useStyles } from './photo-viewer-styles';
 
@@ -14,22 +10,20 @@ import { useStyles } from './photo-viewer-styles';
 const MOUNTED_PAGE_COUNT = 3;
 
 interface PhotoViewerProps {
-  photos: Photo[];
+  photos: PublicPhoto[];
   initialIndex: number;
-  /** Whether the first photo is the shop's cover. */
-  hasCover: boolean;
+  /** Replaces the caption under the visible photo. */
+  renderFooter?: (photo: PublicPhoto) => ReactNode;
 }
 
-/** Shows one photo at full size. A swipe moves to its neighbour. */
+/** Shows one photo at full size. A swipe moves to its neighbour. Show it with `openSheet`. */
 export function PhotoViewer({
   photos,
   initialIndex,
-  hasCover,
+  renderFooter,
 }: PhotoViewerProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
   const { width } = useSafeAreaFrame();
-  const { openSheet, closeSheet } = useSheet();
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [pageHeight, setPageHeight] = useState(0);
   const currentPhoto = photos[currentIndex];
@@ -37,25 +31,7 @@ export function PhotoViewer({
   return (
     <MediaOverlay
       title={`Photo ${currentIndex + 1} of ${photos.length}`}
-      trailing={
-        currentPhoto && (
-          <IconButton
-            icon="trash-2"
-            label="Delete"
-            color={colors.onMedia}
-            requiresNetwork
-            onPress={() =>
-              openSheet(
-                <DeletePhotoSheet
-                  photo={currentPhoto}
-                  isCover={hasCover && currentIndex === 0}
-                  onDeleted={closeSheet}
-                />,
-              )
-            }
-          />
-        )
-      }
+      footer={currentPhoto && renderFooter?.(currentPhoto)}
     >
       <FlatList
         testID="photo-pager"

@@ -8,6 +8,7 @@ import {
   type UnsentPhoto,
 } from '@/hooks/data/photos';
 import { useRuntime } from '@/hooks/use-runtime';
+import { useSave } from '@/hooks/use-save';
 import { describeError } from '@/services/error-messages';
 import { usePhotoPicker } from './use-photo-picker';
 
@@ -38,11 +39,15 @@ export interface AddPhotoFlow {
 /** Takes or picks a photo and uploads it, keeping it for a retry if that fails. */
 export function useAddPhoto(target: PhotoTarget): AddPhotoFlow {
   const { toastStore } = useRuntime();
-  const uploadPhoto = useUploadPhoto();
+  const uploadPhoto = useSave(useUploadPhoto());
   const [unsentPhoto, setUnsentPhoto] = useState<UnsentPhoto | null>(null);
-  const { showSourceMenu, isReadingLibrary } = usePhotoPicker(({ uri }) =>
-    sendPhoto({ ...target, uri, clientId: randomUUID() }),
-  );
+  const { showSourceMenu, isReadingLibrary } = usePhotoPicker({
+    maxCount: 1,
+    onPick: (photos) =>
+      photos.forEach(({ uri }) =>
+        sendPhoto({ ...target, uri, clientId: randomUUID() }),
+      ),
+  });
 
   function sendPhoto(photo: UnsentPhoto): void {
     setUnsentPhoto(photo);

@@ -7,6 +7,13 @@ import type { LocalPhoto } from '@/services/dependencies';
 import { CameraOverlay } from './camera-overlay';
 import { PermissionSheet } from './permission-sheet';
 
+interface PhotoPickerOptions {
+  /** How many photos the library lets the user select. At least 1. */
+  maxCount: number;
+  /** Receives at least one photo, in the order of selection. */
+  onPick: (photos: LocalPhoto[]) => void;
+}
+
 interface PhotoPicker {
   /** Offers the camera and the library, and asks for the permission of the one chosen. */
   showSourceMenu: () => void;
@@ -14,9 +21,10 @@ interface PhotoPicker {
   isReadingLibrary: boolean;
 }
 
-export function usePhotoPicker(
-  onPick: (photo: LocalPhoto) => void,
-): PhotoPicker {
+export function usePhotoPicker({
+  maxCount,
+  onPick,
+}: PhotoPickerOptions): PhotoPicker {
   const { camera, photoLibrary } = useRuntime();
   const { openSheet } = useSheet();
   const showActionMenu = useActionMenu();
@@ -25,7 +33,7 @@ export function usePhotoPicker(
 
   async function openCamera(): Promise<void> {
     if (await camera.requestPermission()) {
-      openSheet(<CameraOverlay onCapture={onPick} />);
+      openSheet(<CameraOverlay onCapture={(photo) => onPick([photo])} />);
     } else {
       openSheet(<PermissionSheet permission="camera" />);
     }
@@ -38,8 +46,8 @@ export function usePhotoPicker(
     }
     setIsReadingLibrary(true);
     try {
-      const [photo] = await photoLibrary.pickPhotos(1);
-      if (photo) onPick(photo);
+      const photos = await photoLibrary.pickPhotos(maxCount);
+      if (photos.length > 0) onPick(photos);
     } catch {
       showToast({
         kind: 'error',

@@ -1,11 +1,15 @@
 import { ApiError, type Photo, type PhotoKind } from '@dayline/core';
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { LocalPhoto } from '@/services/dependencies';
 import { getShopKey } from '@/services/query-keys';
 import { useRuntime } from '../use-runtime';
 import { useSave, type SaveAction } from '../use-save';
 import { upsertItem } from './upsert-item';
-import { useShopApi, useShopList } from './use-shop-api';
+import { useShopApi } from './use-shop-api';
 
 /** What a photo shows: the shop, or the service or person with `targetId`. */
 export interface PhotoTarget {
@@ -18,38 +22,57 @@ export interface UnsentPhoto extends LocalPhoto, PhotoTarget {
   clientId: string;
 }
 
-export function usePhotos(kind: PhotoKind): UseQueryResult<Photo[]> {
-  const { api } = useShopApi();
-  return useShopList(['photos', kind], (shopId) =>
-    api.listPhotos(shopId, { kind }),
-  );
+/** Lists the photos of `kind`, or all of them. Every kind shares one request. */
+export function usePhotos(kind?: PhotoKind): UseQueryResult<Photo[]> {
+  const { api, shopId } = useShopApi();
+  return useQuery({
+    queryKey: getShopKey(shopId, 'photos'),
+    queryFn: async () => (await api.listPhotos(shopId, {})).items,
+    select: (photos) => photos.filter((photo) => !kind || photo.kind === kind),
+  });
 }
 
-/** Resizes and uploads a photo. `usePhotos` lists it without waiting for the refetch. */
-export function useUploadPhoto(): SaveAction<UnsentPhoto, void> {
+interface PhotoUpload extends UnsentPhoto {
+  /** Receives the fraction of the file that has been sent, from 0 to 1. */
+  onProgress?: (progress: number) => void;
+}
+
+/**
+ * Returns the function that resizes and uploads a photo, to be called inside
+ * a `useSave`. `usePhotos` lists the result without waiting for the refetch.
+ */
+export function useUploadPhoto(): (upload: PhotoUpload) => Promise<Photo> {
   const { api, shopId } = useShopApi();
   const { photoEncoder } = useRuntime();
-  const queryClient = useQueryClient();
-  return useSave(async ({ uri, ...request }) => {
+  const updateCachedPhotos = useUpdateCachedPhotos();
+  return async ({ uri, clientId, kind, targetId, onProgress }) => {
     const file = await photoEncoder.encodePhoto({ uri }).catch((error) => {
       throw new ApiError('invalid_file', `Cannot encode uri ${uri}: ${error}`);
     });
-    const photo = await api.uploadPhoto(shopId, request, file);
-    queryClient.setQueryData<Photo[]>(
-      getShopKey(shopId, 'photos', photo.kind),
-      (photos) => photos && upsertItem(photos, photo),
-    );
+    const request = { clientId, kind, targetId };
+    const photo = await api.uploadPhoto(shopId, request, file, onProgress);
+    updateCachedPhotos((photos) => upsertItem(photos, photo));
+    return photo;
+  };
+}
+
+export function useDeletePhoto(): SaveAction<string, void> {
+  const { api, shopId } = useShopApi();
+  const updateCachedPhotos = useUpdateCachedPhotos();
+  return useSave(async (photoId) => {
+    await api.deletePhoto(shopId, photoId);
+    updateCachedPhotos((photos) => photos.filter(({ id }) => id !== photoId));
   });
 }
 
-export function useDeletePhoto(): SaveAction<Photo, void> {
-  const { api, shopId } = useShopApi();
+type PhotoListUpdate = (photos: Photo[]) => Photo[];
+
+function useUpdateCachedPhotos(): (update: PhotoListUpdate) => void {
+  const { shopId } = useShopApi();
   const queryClient = useQueryClient();
-  return useSave(async (photo) => {
-    await api.deletePhoto(shopId, photo.id);
+  return (update) =>
     queryClient.setQueryData<Photo[]>(
-      getShopKey(shopId, 'photos', photo.kind),
-      (photos) => photos?.filter(({ id }) => id !== photo.id),
+      getShopKey(shopId, 'photos'),
+      (photos) => photos && update(photos),
     );
-  });
 }

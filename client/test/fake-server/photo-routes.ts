@@ -3,7 +3,9 @@ import { deleteRow, getRow } from './fake-shop';
 
 export const photoRoutes = {
   'GET /shops/:id/photos': ({ shop, query }) =>
-    toSinglePage(shop.photos.filter(({ kind }) => kind === query.kind)),
+    toSinglePage(
+      shop.photos.filter(({ kind }) => !query.kind || kind === query.kind),
+    ),
   'POST /shops/:id/photos': ({ shop, body }) =>
     shop.addPhoto({
       ...parseRequest(uploadPhotoSchema, body),

@@ -1,4 +1,3 @@
-import type { Photo } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
 import { useDeletePhoto } from '@/hooks/data/photos';
@@ -6,14 +5,14 @@ import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
 
 interface DeletePhotoSheetProps {
-  photo: Photo;
+  photoId: string;
   isCover: boolean;
   /** Called after the sheet has closed. */
   onDeleted: () => void;
 }
 
 export function DeletePhotoSheet({
-  photo,
+  photoId,
   isCover,
   onDeleted,
 }: DeletePhotoSheetProps): ReactNode {
@@ -40,7 +39,7 @@ export function DeletePhotoSheet({
         isLoading: deletePhoto.isSaving,
         requiresNetwork: true,
         onPress: () =>
-          deletePhoto.save(photo, {
+          deletePhoto.save(photoId, {
             onSuccess: finishDeletion,
             onRefusal: { not_found: finishDeletion },
             failureMessage: "Couldn't delete the photo.",
