@@ -1,6 +1,6 @@
 import { hasMinimumRole } from '@dayline/core';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BookingsScreen } from '@/app/bookings/bookings';
 import { MyProfileScreen } from '@/app/my-profile/my-profile';
@@ -29,7 +29,8 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   const insets = useSafeAreaInsets();
   const { shop, membership } = useCurrentShop();
   const canManageShop = hasMinimumRole(membership, 'manager');
-  const needsSetup = canManageShop && shop.status === 'draft';
+  // Read once, so that unpublishing does not open the checklist.
+  const [needsSetup] = useState(canManageShop && shop.status === 'draft');
 
   useEffect(() => {
     if (needsSetup) navigation.navigate('SetupChecklist');

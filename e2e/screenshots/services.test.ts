@@ -6,6 +6,7 @@ import {
   pressControl,
 } from '../support/app';
 import { captureCrowdedScreen, captureScreen } from '../support/capture';
+import { dragRow } from '../support/drag';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 import {
@@ -50,6 +51,13 @@ test('with services', async ({ page, backend }) => {
   await pressControl(page, 'Offer Balayage', 'switch');
   await expect(getVisibleText(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'services', 'save-failed');
+});
+
+test('dragging', async ({ page, backend }) => {
+  await launchApp(page, await createSeededShop(backend));
+  await openServices(page);
+  await dragRow(page, 'Cut and finish', 'Skin fade');
+  await captureScreen(page, 'services', 'dragging');
 });
 
 test('with a service that nobody performs', async ({ page, backend }) => {

@@ -3,6 +3,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { getOnlyRow, getOptionalRow, type Database } from './database';
 import { definePreparedQuery } from './prepared-query';
+import { updateSortOrder } from './sort-order';
 import { services, staffMembers, staffServices } from './tables/catalog';
 
 const staffIdsSubquery = new QueryBuilder()
@@ -111,6 +112,13 @@ export async function updateService(
   await database.update(services).set(fields).where(eq(services.id, id));
   await replaceStaffIds(database, shopId, id, staffIds);
   return selectService(database, shopId, id);
+}
+
+export function updateServiceOrder(
+  database: Database,
+  orderedServices: Service[],
+): Promise<void> {
+  return updateSortOrder(database, services, orderedServices);
 }
 
 /** The row stays for the bookings that reference it. */

@@ -1,6 +1,7 @@
 import {
   createListSchema,
   createServiceSchema,
+  reorderSchema,
   serviceSchema,
   updateServiceSchema,
 } from '@dayline/core';
@@ -10,6 +11,7 @@ import {
   editService,
   listServices,
   removeService,
+  reorderServices,
 } from '../services/catalog/services';
 
 export const serviceRoutes: Route[] = [
@@ -28,6 +30,14 @@ export const serviceRoutes: Route[] = [
     response: serviceSchema,
     isCreation: true,
     handle: (context, { body }) => createService(context, body),
+  }),
+  defineShopRoute('manager', {
+    method: 'put',
+    path: '/services/order',
+    summary: 'Reorder the services',
+    body: reorderSchema,
+    response: createListSchema(serviceSchema),
+    handle: (context, { body }) => reorderServices(context, body),
   }),
   defineShopRoute('manager', {
     method: 'patch',

@@ -1,6 +1,20 @@
+import type { Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { Text } from '@/components/display/text';
+import { Avatar } from '@/components/display/avatar';
+import { Notice } from '@/components/feedback/notice';
+import { QueryView } from '@/components/feedback/query-view';
+import { Skeleton, SkeletonCard } from '@/components/feedback/skeleton';
+import { RowGroup } from '@/components/layout/card';
+import { Row } from '@/components/layout/row';
+import { useBookingPages } from '@/hooks/data/bookings';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useNow } from '@/hooks/use-now';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import type { StackParams } from '@/navigation/types';
+import { mergePages } from './list/merge-pages';
+import { useStyles } from './upcoming-bookings-preview-styles';
+
+const PREVIEW_ROW_COUNT = 3;
 
 /** For a sheet: the first upcoming bookings of `filter`, each a link, and a link to all of them. */
 export function UpcomingBookingsPreview({
@@ -8,5 +22,54 @@ export function UpcomingBookingsPreview({
 }: {
   filter: StackParams['UpcomingBookings'];
 }): ReactNode {
-  return <Text>{filter.staffId}</Text>;
+  const styles = useStyles();
+  const navigation = useStackNavigation();
+  const query = useBookingPages({ ...filter, upcoming: true });
+  const bookings = mergePages(query.data?.pages ?? []);
+
+  return (
+    <QueryView
+      query={query}
+      subject="the bookings"
+      skeleton={
+        <Skeleton style={styles.skeleton}>
+          <SkeletonCard />
+        </Skeleton>
+      }
+    >
+      {() =>
+        bookings.length === 0 ? (
+          <Notice tone="primary" icon="check" title="No upcoming bookings" />
+        ) : (
+          <RowGroup>
+            {bookings.slice(0, PREVIEW_ROW_COUNT).map((booking) => (
+              <BookingRow key={booking.id} booking={booking} />
+            ))}
+            {bookings.length > PREVIEW_ROW_COUNT && (
+              <Row
+                title="See all"
+                value={`${bookings.length}${query.hasNextPage ? '+' : ''}`}
+                onPress={() => navigation.navigate('UpcomingBookings', filter)}
+              />
+            )}
+          </RowGroup>
+        )
+      }
+    </QueryView>
+  );
+}
+
+function BookingRow({ booking }: { booking: Booking }): ReactNode {
+  const formatter = useFormatter();
+  const navigation = useStackNavigation();
+  const { today } = useNow();
+  const { id: bookingId, customerName, startAt } = booking;
+  return (
+    <Row
+      title={customerName}
+      subtitle={formatter.formatDateTime(startAt, today)}
+      leading={<Avatar name={customerName} />}
+      onPress={() => navigation.navigate('BookingDetail', { bookingId })}
+    />
+  );
 }

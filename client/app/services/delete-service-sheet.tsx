@@ -1,5 +1,6 @@
 import { formatCount, type Service } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
+import { UpcomingBookingsPreview } from '@/app/bookings/upcoming-bookings-preview';
 import { Button } from '@/components/controls/button';
 import { Text } from '@/components/display/text';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
@@ -93,6 +94,7 @@ function FutureBookingsSheet({ service }: { service: Service }): ReactNode {
         {service.active &&
           ' Until then, you can turn it off to stop new bookings.'}
       </Text>
+      <UpcomingBookingsPreview filter={{ serviceId: service.id }} />
     </Sheet>
   );
 }

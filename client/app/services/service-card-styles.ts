@@ -1,4 +1,4 @@
-import { createStyles, spacing } from '@/theme';
+import { createStyles, spacing, TOUCH_TARGET } from '@/theme';
 
 export const useStyles = createStyles(() => ({
   card: {
@@ -7,7 +7,7 @@ export const useStyles = createStyles(() => ({
     padding: 0,
     paddingRight: spacing.lg,
   },
-  summary: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  summary: { flex: 1, paddingRight: spacing.md, paddingVertical: 14 },
   warning: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -15,5 +15,5 @@ export const useStyles = createStyles(() => ({
     marginTop: spacing.xs,
   },
   warningText: { flexShrink: 1 },
-  skeletonLines: { gap: spacing.md },
+  skeletonLines: { gap: spacing.md, marginLeft: TOUCH_TARGET },
 }));

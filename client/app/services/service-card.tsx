@@ -21,12 +21,14 @@ import { useStyles } from './service-card-styles';
 interface ServiceCardProps {
   service: Service;
   staff: StaffMember[];
+  dragHandle: ReactNode;
   onPress: () => void;
 }
 
 export function ServiceCard({
   service,
   staff,
+  dragHandle,
   onPress,
 }: ServiceCardProps): ReactNode {
   const styles = useStyles();
@@ -40,6 +42,7 @@ export function ServiceCard({
 
   return (
     <Card style={styles.card}>
+      {dragHandle}
       <Touchable onPress={onPress} style={styles.summary}>
         <Text
           variant="row"

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/controls/icon-button';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryView } from '@/components/feedback/query-view';
 import { Skeleton } from '@/components/feedback/skeleton';
-import { useRefreshControl } from '@/components/feedback/use-refresh-control';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
-import { useContentStyle } from '@/components/layout/scroll-content';
+import { ScrollContent } from '@/components/layout/scroll-content';
+import { ReorderableList } from '@/components/lists/reorderable-list';
 import { combineQueries } from '@/hooks/data/loadable';
-import { useServices } from '@/hooks/data/services';
+import { useServiceOrder, useServices } from '@/hooks/data/services';
 import { useStaff } from '@/hooks/data/staff';
 import type { ScreenProps } from '@/navigation/types';
 import { ServiceCard, SkeletonServiceCard } from './service-card';
@@ -22,8 +22,7 @@ export function ServicesScreen({
 }: ScreenProps<'Services'>): ReactNode {
   const styles = useStyles();
   const query = combineQueries({ services: useServices(), staff: useStaff() });
-  const contentStyle = useContentStyle();
-  const refreshControl = useRefreshControl(query.refetch);
+  const { items: services, reorderItems } = useServiceOrder();
 
   function openEditor(serviceId?: string): void {
     navigation.navigate('ServiceEditor', { serviceId });
@@ -60,19 +59,9 @@ export function ServicesScreen({
           </Skeleton>
         }
       >
-        {({ services, staff }) => (
-          <FlatList
-            data={services}
-            refreshControl={refreshControl}
-            contentContainerStyle={contentStyle}
-            renderItem={({ item: service }) => (
-              <ServiceCard
-                service={service}
-                staff={staff}
-                onPress={() => openEditor(service.id)}
-              />
-            )}
-            ListEmptyComponent={
+        {({ staff }) =>
+          services.length === 0 ? (
+            <ScrollContent onRefresh={query.refetch}>
               <EmptyState
                 icon="scissors"
                 title={'No services yet —\nadd your first service'}
@@ -84,9 +73,24 @@ export function ServicesScreen({
                   onPress: openEditor,
                 }}
               />
-            }
-          />
-        )}
+            </ScrollContent>
+          ) : (
+            <ReorderableList
+              items={services}
+              getLabel={({ name }) => name}
+              renderItem={(service, dragHandle) => (
+                <ServiceCard
+                  service={service}
+                  staff={staff}
+                  dragHandle={dragHandle}
+                  onPress={() => openEditor(service.id)}
+                />
+              )}
+              onReorder={reorderItems}
+              onRefresh={query.refetch}
+            />
+          )
+        }
       </QueryView>
     </Screen>
   );

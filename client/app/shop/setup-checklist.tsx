@@ -1,11 +1,15 @@
 import { isSetupComplete } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
+import { IconCircle } from '@/components/display/icon-circle';
 import { Text } from '@/components/display/text';
 import { QueryView } from '@/components/feedback/query-view';
+import { RowGroup } from '@/components/layout/card';
 import { StackHeader } from '@/components/layout/header';
+import { Row } from '@/components/layout/row';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
+import { SectionHeader } from '@/components/layout/section-header';
 import { useHours } from '@/hooks/data/hours';
 import { combineQueries } from '@/hooks/data/loadable';
 import { usePhotos } from '@/hooks/data/photos';
@@ -64,6 +68,14 @@ export function SetupChecklistScreen({
           <ScrollContent onRefresh={query.refetch}>
             <SetupProgress setup={data.setup} />
             <SetupSteps {...data} />
+            <SectionHeader title="When you're ready" />
+            <RowGroup>
+              <Row
+                title="Invite your team"
+                leading={<IconCircle icon="user-plus" tone="violet" />}
+                onPress={() => navigation.navigate('Staff')}
+              />
+            </RowGroup>
             <Text variant="caption" align="center">
               You can change all of this later in the Shop tab.
             </Text>

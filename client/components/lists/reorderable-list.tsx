@@ -3,22 +3,30 @@ import { View } from 'react-native';
 import DraggableFlatList, {
   ScaleDecorator,
 } from 'react-native-draggable-flatlist';
+import { RefreshControl } from 'react-native-gesture-handler';
 import { playSelectionHaptic } from '@/services/haptics';
+import { GUTTER, TOUCH_TARGET } from '@/theme';
+import { useRefreshControl } from '../feedback/use-refresh-control';
 import { useContentStyle } from '../layout/scroll-content';
 import { DragHandle } from './drag-handle';
 import { useStyles } from './reorderable-list-styles';
 
 const DRAGGED_ITEM_SCALE = 1.03;
 
+/** Limits the drag gesture to the handles, which leaves the rest to scrolling and swiping back. */
+const HANDLE_COLUMN = { left: -GUTTER, width: TOUCH_TARGET };
+
 interface ReorderableListProps<Item> {
   /** Must follow `onReorder` at once, or the dropped item jumps back. */
   items: Item[];
   /** Names `item` for a screen reader. */
   getLabel: (item: Item) => string;
-  /** The row must contain `dragHandle`, outside any other control. */
+  /** The row must start with `dragHandle`, at its very edge. */
   renderItem: (item: Item, dragHandle: ReactNode) => ReactNode;
   onReorder: (ids: string[]) => void;
   header?: ReactElement;
+  /** Adds pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 export function ReorderableList<Item extends { id: string }>({
@@ -27,9 +35,11 @@ export function ReorderableList<Item extends { id: string }>({
   renderItem,
   onReorder,
   header,
+  onRefresh,
 }: ReorderableListProps<Item>): ReactNode {
   const styles = useStyles();
   const contentStyle = useContentStyle();
+  const refreshControl = useRefreshControl(onRefresh);
 
   function moveItem(fromIndex: number, toIndex: number): void {
     if (fromIndex === toIndex) return;
@@ -45,16 +55,24 @@ export function ReorderableList<Item extends { id: string }>({
       extraData={items}
       containerStyle={styles.container}
       contentContainerStyle={[contentStyle, styles.content]}
+      dragHitSlop={HANDLE_COLUMN}
+      // On Android this list's scroll view yields only to gesture-handler's control.
+      refreshControl={
+        refreshControl && <RefreshControl {...refreshControl.props} />
+      }
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.item}
       onDragBegin={playSelectionHaptic}
       onPlaceholderIndexChange={playSelectionHaptic}
       onDragEnd={({ from, to }) => moveItem(from, to)}
-      renderItem={({ item, drag }) => {
+      renderItem={({ item, drag, isActive }) => {
         const index = items.indexOf(item);
         return (
           <ScaleDecorator activeScale={DRAGGED_ITEM_SCALE}>
-            <View style={styles.item}>
+            <View
+              testID={isActive ? 'dragged-row' : undefined}
+              style={styles.item}
+            >
               {renderItem(
                 item,
                 <DragHandle

@@ -5,6 +5,7 @@ import { useSave, type SaveAction } from '../use-save';
 import { upsertItem } from './upsert-item';
 import { useIdempotentCreate } from './use-idempotent-create';
 import { usePartialUpdate } from './use-partial-update';
+import { useReorder, type Reordering } from './use-reorder';
 import { useShopApi, useShopList } from './use-shop-api';
 
 export function useServices(): UseQueryResult<Service[]> {
@@ -36,6 +37,16 @@ export function useSetServiceActive(
   return useServiceWrite((active) =>
     api.updateService(shopId, serviceId, { active }),
   );
+}
+
+export function useServiceOrder(): Reordering<Service> {
+  const { api, shopId } = useShopApi();
+  const queryClient = useQueryClient();
+  const { data: services = [] } = useServices();
+  return useReorder(services, async (ids) => {
+    const { items } = await api.reorderServices(shopId, { ids });
+    queryClient.setQueryData(getShopKey(shopId, 'services'), items);
+  });
 }
 
 export function useDeleteService(): SaveAction<string, void> {

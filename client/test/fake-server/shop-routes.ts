@@ -1,10 +1,12 @@
 import {
   ApiError,
+  applyOrder,
   createDayOffSchema,
   createServiceSchema,
   evaluateSetup,
   isSetupComplete,
   parseRequest,
+  reorderSchema,
   replaceHoursSchema,
   toSinglePage,
   updateBookingSettingsSchema,
@@ -13,6 +15,7 @@ import {
   updateShopSchema,
 } from '@dayline/core';
 import { deleteRow, getRow } from './fake-shop';
+import { requireNoUpcomingBookings } from './upcoming';
 
 function getSetup({ profile, services, staff, hours, photos }) {
   const shopPhotoCount = photos.filter(({ kind }) => kind === 'shop').length;
@@ -54,8 +57,15 @@ export const shopRoutes = {
       getRow(shop.services, id),
       parseRequest(updateServiceSchema, body),
     ),
-  'DELETE /shops/:id/services/:id': ({ shop, id }) =>
-    deleteRow(shop.services, id),
+  'PUT /shops/:id/services/order': ({ shop, body }) => {
+    const { ids } = parseRequest(reorderSchema, body);
+    shop.services = applyOrder(shop.services, ids);
+    return toSinglePage(shop.services);
+  },
+  'DELETE /shops/:id/services/:id': ({ shop, id }) => {
+    requireNoUpcomingBookings(shop, ({ serviceId }) => serviceId === id);
+    deleteRow(shop.services, id);
+  },
 
   'GET /shops/:id/hours': ({ shop }) => toSinglePage(shop.hours),
   'PUT /shops/:id/hours': ({ shop, body }) => {

@@ -13,6 +13,7 @@ import {
   createWeek,
   setHours,
 } from '../../test/shops';
+import { setClock } from '../../test/test-server';
 import { TODAY, toInstant, TOMORROW } from '../../test/time';
 
 function listIds(shop, query) {
@@ -69,6 +70,17 @@ describe('listing bookings', () => {
     const booking = await createBooking(shop, { serviceId });
 
     expect(await listIds(shop, { serviceId })).toEqual([booking.id]);
+  });
+
+  it('omits ended and cancelled bookings when upcoming is true', async () => {
+    const shop = await createShop();
+    await createBooking(shop, { startAt: toInstant('09:00') });
+    const running = await createBooking(shop, { startAt: toInstant('10:00') });
+    const later = await createBooking(shop, { startAt: toInstant('11:00') });
+    await cancelBooking(shop, later);
+    setClock(toInstant('10:30'));
+
+    expect(await listIds(shop, { upcoming: true })).toEqual([running.id]);
   });
 
   it('reads from and to as inclusive dates in the shop’s timezone', async () => {

@@ -104,6 +104,43 @@ describe('editing a service', () => {
   });
 });
 
+describe('reordering services', () => {
+  async function createServiceIds(shop, count) {
+    for (let index = 0; index < count; index++) await createService(shop);
+    return readIds(shop.owner.get('/services'));
+  }
+
+  it('lists them in the new order', async () => {
+    const shop = await createEmptyShop();
+    const [first, second, third] = await createServiceIds(shop, 3);
+
+    await shop.owner.put('/services/order', { ids: [third, first, second] });
+
+    expect(await readIds(shop.owner.get('/services'))).toEqual([
+      third,
+      first,
+      second,
+    ]);
+  });
+
+  it('keeps the index of a service that ids omits', async () => {
+    const shop = await createEmptyShop();
+    const [first, second, third] = await createServiceIds(shop, 3);
+
+    const request = shop.owner.put('/services/order', { ids: [third, first] });
+
+    expect(await readIds(request)).toEqual([third, second, first]);
+  });
+
+  it('accepts empty ids from a shop with no services', async () => {
+    const shop = await createEmptyShop();
+
+    const request = shop.owner.put('/services/order', { ids: [] });
+
+    expect(await readIds(request)).toEqual([]);
+  });
+});
+
 describe('deleting a service', () => {
   function deleteService(shop) {
     return shop.owner.delete(`/services/${shop.serviceId}`);

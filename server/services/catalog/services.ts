@@ -1,8 +1,10 @@
 import {
+  applyOrder,
   toSinglePage,
   toTimestamp,
   type CreateServiceRequest,
   type List,
+  type ReorderRequest,
   type Service,
   type UpdateServiceRequest,
 } from '@dayline/core';
@@ -13,10 +15,11 @@ import {
   selectServices,
   softDeleteService,
   updateService,
+  updateServiceOrder,
 } from '../../models/services';
 import { requireNoUpcomingBookings } from '../bookings/upcoming';
 import type { ShopContext } from '../context';
-import { requireService, requireStaffIds } from '../lookups';
+import { requireIds, requireService, requireStaffIds } from '../lookups';
 import { deletePhotoFiles } from '../photos/files';
 import { Creation } from '../results';
 import { withShopLock } from '../shop-lock';
@@ -53,6 +56,19 @@ export function editService(
     const service = await requireService(context, serviceId);
     if (changes.staffIds) await requireStaffIds(context, changes.staffIds);
     return updateService(context.database, { ...service, ...changes });
+  });
+}
+
+export function reorderServices(
+  context: ShopContext,
+  { ids }: ReorderRequest,
+): Promise<List<Service>> {
+  return withShopLock(context, async (context) => {
+    const { database, shop } = context;
+    const services = await selectServices(database, shop.id);
+    requireIds('Service', ids, services);
+    await updateServiceOrder(database, applyOrder(services, ids));
+    return listServices(context);
   });
 }
 
