@@ -1,6 +1,7 @@
-import type { Membership, MembershipSummary } from '@dayline/core';
+import type { Membership, MembershipSummary, TeamMember } from '@dayline/core';
 import { and, eq } from 'drizzle-orm';
-import { getOptionalRow, type Database } from './database';
+import { getOnlyRow, getOptionalRow, type Database } from './database';
+import { users } from './tables/accounts';
 import { memberships } from './tables/memberships';
 import { shops } from './tables/shops';
 
@@ -13,11 +14,48 @@ export const membershipColumns = {
   createdAt: memberships.createdAt,
 };
 
-export async function insertMembership(
+const teamMemberColumns = {
+  ...membershipColumns,
+  email: users.email,
+  displayName: users.displayName,
+};
+
+export function insertMembership(
   database: Database,
   membership: typeof memberships.$inferInsert,
-): Promise<void> {
-  await database.insert(memberships).values(membership);
+): Promise<Membership> {
+  return database
+    .insert(memberships)
+    .values(membership)
+    .returning(membershipColumns)
+    .then(getOnlyRow);
+}
+
+export function selectTeamMembers(
+  database: Database,
+  shopId: string,
+): Promise<TeamMember[]> {
+  return database
+    .select(teamMemberColumns)
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(eq(memberships.shopId, shopId))
+    .orderBy(memberships.creationOrder);
+}
+
+export function findTeamMember(
+  database: Database,
+  shopId: string,
+  membershipId: string,
+): Promise<TeamMember | undefined> {
+  return database
+    .select(teamMemberColumns)
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(
+      and(eq(memberships.shopId, shopId), eq(memberships.id, membershipId)),
+    )
+    .then(getOptionalRow);
 }
 
 export function selectMembershipsByUser(
@@ -64,12 +102,13 @@ export function findMembershipByStaff(
 
 export async function updateMembership(
   database: Database,
-  membership: Membership,
+  membershipId: string,
+  changes: Partial<Pick<Membership, 'role' | 'staffId'>>,
 ): Promise<void> {
   await database
     .update(memberships)
-    .set(membership)
-    .where(eq(memberships.id, membership.id));
+    .set(changes)
+    .where(eq(memberships.id, membershipId));
 }
 
 export async function deleteMembership(

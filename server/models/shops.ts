@@ -1,6 +1,7 @@
 import type { Shop } from '@dayline/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { getOnlyRow, getOptionalRow, type Database } from './database';
+import { memberships } from './tables/memberships';
 import { shops } from './tables/shops';
 
 export const shopColumns = {
@@ -74,6 +75,52 @@ export function updateShop(database: Database, shop: Shop): Promise<Shop> {
     .where(eq(shops.id, shop.id))
     .returning(shopColumns)
     .then(getOnlyRow);
+}
+
+/** Clears `clientId`, which is unique per owner and could collide with a shop of `ownerId`. */
+export function updateShopOwner(
+  database: Database,
+  shopId: string,
+  ownerId: string,
+): Promise<Shop> {
+  return database
+    .update(shops)
+    .set({ ownerId, clientId: null })
+    .where(eq(shops.id, shopId))
+    .returning(shopColumns)
+    .then(getOnlyRow);
+}
+
+/** If the shop's `ownerId` is `userId`, sets it to the other owner who joined first. */
+export async function replaceShopOwner(
+  database: Database,
+  shopId: string,
+  userId: string,
+): Promise<void> {
+  const successor = await database
+    .select({ userId: memberships.userId })
+    .from(shops)
+    .innerJoin(memberships, eq(memberships.shopId, shops.id))
+    .where(
+      and(
+        eq(shops.id, shopId),
+        eq(shops.ownerId, userId),
+        eq(memberships.role, 'owner'),
+        ne(memberships.userId, userId),
+      ),
+    )
+    .orderBy(memberships.creationOrder)
+    .limit(1)
+    .then(getOptionalRow);
+  if (successor) await updateShopOwner(database, shopId, successor.userId);
+}
+
+/** The foreign keys cascade to every row of the shop. */
+export async function deleteShop(
+  database: Database,
+  shopId: string,
+): Promise<void> {
+  await database.delete(shops).where(eq(shops.id, shopId));
 }
 
 async function acquireAdvisoryLock(

@@ -103,6 +103,16 @@ export async function updateStaffMember(
   return selectStaffMember(database, id);
 }
 
+export async function deactivateStaffMember(
+  database: Database,
+  staffId: string,
+): Promise<void> {
+  await database
+    .update(staffMembers)
+    .set({ active: false })
+    .where(eq(staffMembers.id, staffId));
+}
+
 /** The row stays, so that past bookings keep the name. */
 export async function softDeleteStaffMember(
   database: Database,

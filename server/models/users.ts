@@ -1,9 +1,15 @@
 import type { User } from '@dayline/core';
 import { eq } from 'drizzle-orm';
-import { getOnlyRow, type Database } from './database';
+import { union } from 'drizzle-orm/pg-core';
+import { getOnlyRow, getOptionalRow, type Database } from './database';
 import { users } from './tables/accounts';
+import { bookingEvents, bookings } from './tables/bookings';
+import { invites, memberships } from './tables/memberships';
 
-/** Returns the user with `email`, created at `createdAt` if there was none. */
+/**
+ * Returns the user with `email`, created at `createdAt` if there was none.
+ * The user cannot be deleted until the caller's transaction ends.
+ */
 export async function upsertUser(
   database: Database,
   email: string,
@@ -14,11 +20,58 @@ export async function upsertUser(
     .insert(users)
     .values({ email, createdAt })
     .onConflictDoNothing();
-  return database
+  const user = await database
     .select()
     .from(users)
     .where(eq(users.email, email))
-    .then(getOnlyRow);
+    .for('key share')
+    .then(getOptionalRow);
+  // There is no row if the user was deleted between the two statements.
+  return user ?? upsertUser(database, email, createdAt);
+}
+
+/**
+ * Locks the row of `userId` until `transaction` ends, and tells whether it exists.
+ * `key share` blocks its deletion; `update` blocks every new reference to it.
+ */
+export async function acquireUserLock(
+  transaction: Database,
+  userId: string,
+  strength: 'key share' | 'update',
+): Promise<boolean> {
+  const rows = await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for(strength);
+  return rows.length > 0;
+}
+
+/** Selects every shop that has a row which references `userId`. */
+export async function selectShopIdsByUser(
+  database: Database,
+  userId: string,
+): Promise<string[]> {
+  const rows = await union(
+    database
+      .select({ shopId: memberships.shopId })
+      .from(memberships)
+      .where(eq(memberships.userId, userId)),
+    database
+      .select({ shopId: invites.shopId })
+      .from(invites)
+      .where(eq(invites.usedBy, userId)),
+    database
+      .select({ shopId: bookings.shopId })
+      .from(bookings)
+      .where(eq(bookings.customerId, userId)),
+    database
+      .select({ shopId: bookings.shopId })
+      .from(bookingEvents)
+      .innerJoin(bookings, eq(bookings.id, bookingEvents.bookingId))
+      .where(eq(bookingEvents.actorId, userId)),
+  );
+  return rows.map((row) => row.shopId);
 }
 
 export function updateUser(database: Database, user: User): Promise<User> {
@@ -28,4 +81,12 @@ export function updateUser(database: Database, user: User): Promise<User> {
     .where(eq(users.id, user.id))
     .returning()
     .then(getOnlyRow);
+}
+
+/** Also deletes the user's sessions and clears them from booking events. */
+export async function deleteUser(
+  database: Database,
+  userId: string,
+): Promise<void> {
+  await database.delete(users).where(eq(users.id, userId));
 }

@@ -6,6 +6,7 @@ import {
 } from '@dayline/core';
 import { defineUserRoute, type Route } from '../http/route';
 import { editUser, listOwnMemberships } from '../services/accounts/account';
+import { removeUser } from '../services/accounts/deletion';
 
 export const accountRoutes: Route[] = [
   defineUserRoute({
@@ -22,6 +23,12 @@ export const accountRoutes: Route[] = [
     body: updateUserSchema,
     response: userSchema,
     handle: (context, { body }) => editUser(context, body),
+  }),
+  defineUserRoute({
+    method: 'delete',
+    path: '/me',
+    summary: 'Delete the account of the signed-in user',
+    handle: removeUser,
   }),
   defineUserRoute({
     method: 'get',

@@ -8,6 +8,8 @@ import { bookingRoutes } from './bookings';
 import { dayOffRoutes } from './days-off';
 import { healthRoutes } from './health';
 import { hoursRoutes } from './hours';
+import { inviteRoutes } from './invites';
+import { membershipRoutes } from './memberships';
 import { photoRoutes } from './photos';
 import { serviceRoutes } from './services';
 import { shopRoutes } from './shops';
@@ -22,6 +24,8 @@ export const routes: Route[] = [
   ...shopRoutes,
   ...serviceRoutes,
   ...staffRoutes,
+  ...membershipRoutes,
+  ...inviteRoutes,
   ...hoursRoutes,
   ...dayOffRoutes,
   ...bookingSettingsRoutes,

@@ -5,8 +5,13 @@ import {
   updateShopSchema,
 } from '@dayline/core';
 import { defineShopRoute, defineUserRoute, type Route } from '../http/route';
-import { getSetup, publishShop } from '../services/shops/publishing';
+import { removeShop } from '../services/shops/deletion';
 import { createShop, editShop } from '../services/shops/profile';
+import {
+  getSetup,
+  publishShop,
+  unpublishShop,
+} from '../services/shops/publishing';
 
 export const shopRoutes: Route[] = [
   defineUserRoute({
@@ -33,6 +38,12 @@ export const shopRoutes: Route[] = [
     response: shopSchema,
     handle: (context, { body }) => editShop(context, body),
   }),
+  defineShopRoute('owner', {
+    method: 'delete',
+    path: '',
+    summary: 'Delete the shop with all of its data',
+    handle: removeShop,
+  }),
   defineShopRoute('staff', {
     method: 'get',
     path: '/setup',
@@ -46,5 +57,12 @@ export const shopRoutes: Route[] = [
     summary: 'Publish the shop',
     response: shopSchema,
     handle: publishShop,
+  }),
+  defineShopRoute('manager', {
+    method: 'post',
+    path: '/unpublish',
+    summary: 'Make the shop a draft again',
+    response: shopSchema,
+    handle: unpublishShop,
   }),
 ];

@@ -5,10 +5,14 @@
 import {
   ApiError,
   type DayOff,
+  type Invite,
   type Service,
   type StaffMember,
+  type TeamMember,
 } from '@dayline/core';
 import { findDayOff } from '../models/days-off';
+import { findInvite } from '../models/invites';
+import { findTeamMember } from '../models/memberships';
 import { findPhoto, type StoredPhoto } from '../models/photos';
 import { findService, selectServices } from '../models/services';
 import { findStaffMember, selectStaff } from '../models/staff';
@@ -34,6 +38,24 @@ export async function requireStaffMember(
   const staffMember = await findStaffMember(database, shop.id, staffId);
   if (!staffMember) throw createNotFoundError('Staff member', staffId);
   return staffMember;
+}
+
+export async function requireTeamMember(
+  { database, shop }: ShopContext,
+  membershipId: string,
+): Promise<TeamMember> {
+  const teamMember = await findTeamMember(database, shop.id, membershipId);
+  if (!teamMember) throw createNotFoundError('Membership', membershipId);
+  return teamMember;
+}
+
+export async function requireInvite(
+  { database, shop }: ShopContext,
+  inviteId: string,
+): Promise<Invite> {
+  const invite = await findInvite(database, shop.id, inviteId);
+  if (!invite) throw createNotFoundError('Invite', inviteId);
+  return invite;
 }
 
 export async function requireDayOff(

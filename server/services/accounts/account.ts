@@ -11,15 +11,20 @@ import {
   selectPendingCounts,
   type PendingCount,
 } from '../../models/bookings/bookings';
+import { withTransaction } from '../../models/database';
 import { selectMembershipsByUser } from '../../models/memberships';
 import { updateUser } from '../../models/users';
 import type { UserContext } from '../context';
+import { requireUserLock } from './user-lock';
 
 export function editUser(
-  { database, user }: UserContext,
+  { pool, user }: UserContext,
   changes: UpdateUserRequest,
 ): Promise<User> {
-  return updateUser(database, { ...user, ...changes });
+  return withTransaction(pool, async (database) => {
+    await requireUserLock(database, user.id);
+    return updateUser(database, { ...user, ...changes });
+  });
 }
 
 export async function listOwnMemberships({

@@ -8,6 +8,7 @@ import {
 } from '@dayline/core';
 import { deleteDaysOffByStaff } from '../../models/days-off';
 import { replaceHoursRanges } from '../../models/hours';
+import { deleteUnusedInvitesByStaff } from '../../models/invites';
 import {
   deleteMembership,
   findMembershipByStaff,
@@ -100,6 +101,7 @@ export async function removeStaffMember(
     await softDeleteStaffMember(database, staffMember, deletedAt);
     await replaceHoursRanges(database, shop.id, { staffId, ranges: [] });
     await deleteDaysOffByStaff(database, shop.id, staffId);
+    await deleteUnusedInvitesByStaff(database, shop.id, staffId);
     await unlinkMembership(context, staffId);
     await unlinkWorkPhotos(database, shop.id, staffId);
     await deletePhotos(database, shop.id, photos);
@@ -128,6 +130,6 @@ async function unlinkMembership(
   if (membership.role === 'staff') {
     await deleteMembership(database, membership.id);
   } else {
-    await updateMembership(database, { ...membership, staffId: null });
+    await updateMembership(database, membership.id, { staffId: null });
   }
 }

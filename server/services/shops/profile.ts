@@ -1,11 +1,9 @@
 import {
   DEFAULT_BOOKING_SETTINGS,
-  LENGTH_BOUNDS,
   toTimestamp,
   type CreateShopRequest,
   type Shop,
   type UpdateShopRequest,
-  type User,
 } from '@dayline/core';
 import { insertBookingSettings } from '../../models/booking-settings';
 import { withTransaction } from '../../models/database';
@@ -16,11 +14,12 @@ import {
   insertShop,
   updateShop,
 } from '../../models/shops';
-import { insertStaffMember } from '../../models/staff';
+import { requireUserLock } from '../accounts/user-lock';
 import { requireNoUpcomingBookings } from '../bookings/upcoming';
 import type { ShopContext, UserContext } from '../context';
 import { Creation } from '../results';
 import { withShopLock } from '../shop-lock';
+import { createStaffMemberForUser } from '../team/member-staff';
 import { changeCurrency } from './currency';
 import { generateSlug } from './slug';
 
@@ -30,6 +29,7 @@ export function createShop(
 ): Promise<Creation<Shop>> {
   const { pool, user, clock } = context;
   return withTransaction(pool, async (database) => {
+    await requireUserLock(database, user.id);
     await acquireShopCreationLock(database);
     const existing =
       request.clientId &&
@@ -47,14 +47,11 @@ export function createShop(
       ...DEFAULT_BOOKING_SETTINGS,
       shopId: shop.id,
     });
-    const staffMember = await insertStaffMember(database, shop.id, {
-      displayName: getInitialStaffName(user),
-    });
     await insertMembership(database, {
       shopId: shop.id,
       userId: user.id,
       role: 'owner',
-      staffId: staffMember.id,
+      staffId: await createStaffMemberForUser(database, shop.id, user),
       createdAt,
     });
     return new Creation(shop);
@@ -79,9 +76,4 @@ export function editShop(
     }
     return updateShop(database, editedShop);
   });
-}
-
-function getInitialStaffName({ displayName, email }: User): string {
-  const localPart = email.slice(0, email.indexOf('@'));
-  return displayName || localPart.slice(0, LENGTH_BOUNDS.name.max);
 }

@@ -29,12 +29,7 @@ export async function getSetup({
 export function publishShop(context: ShopContext): Promise<Shop> {
   return withShopLock(context, async (context) => {
     const { database, shop } = context;
-    if (shop.status === 'suspended') {
-      throw new ApiError(
-        'invalid_transition',
-        'A shop with status suspended cannot publish itself',
-      );
-    }
+    requireNotSuspended(shop);
     const setup = await getSetup(context);
     if (!isSetupComplete(setup)) {
       throw new ApiError(
@@ -44,4 +39,20 @@ export function publishShop(context: ShopContext): Promise<Shop> {
     }
     return updateShop(database, { ...shop, status: 'published' });
   });
+}
+
+export function unpublishShop(context: ShopContext): Promise<Shop> {
+  return withShopLock(context, ({ database, shop }) => {
+    requireNotSuspended(shop);
+    return updateShop(database, { ...shop, status: 'draft' });
+  });
+}
+
+function requireNotSuspended(shop: Shop): void {
+  if (shop.status === 'suspended') {
+    throw new ApiError(
+      'invalid_transition',
+      'A shop with status suspended cannot change its own status',
+    );
+  }
 }

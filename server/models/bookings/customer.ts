@@ -1,0 +1,32 @@
+/** The bookings that one user holds as a customer. */
+import type { Booking } from '@dayline/core';
+import { and, eq } from 'drizzle-orm';
+import type { Database } from '../database';
+import { bookings } from '../tables/bookings';
+import { matchesFilter, type BookingFilter } from './filter';
+
+export function selectCustomerBookings(
+  database: Database,
+  shopId: string,
+  customerId: string,
+  filter: BookingFilter,
+): Promise<Pick<Booking, 'id' | 'status'>[]> {
+  return database
+    .select({ id: bookings.id, status: bookings.status })
+    .from(bookings)
+    .where(
+      and(matchesFilter(shopId, filter), eq(bookings.customerId, customerId)),
+    );
+}
+
+/** Clears the account and its email address from the bookings of every shop. */
+export async function unlinkCustomerBookings(
+  database: Database,
+  customerId: string,
+  updatedAt: string,
+): Promise<void> {
+  await database
+    .update(bookings)
+    .set({ customerId: null, customerEmail: null, updatedAt })
+    .where(eq(bookings.customerId, customerId));
+}

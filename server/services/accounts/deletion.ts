@@ -1,0 +1,63 @@
+import { toTimestamp } from '@dayline/core';
+import {
+  selectCustomerBookings,
+  unlinkCustomerBookings,
+} from '../../models/bookings/customer';
+import { withTransaction } from '../../models/database';
+import { selectMembershipsByUser } from '../../models/memberships';
+import { acquireShopLock } from '../../models/shops';
+import {
+  acquireUserLock,
+  deleteUser,
+  selectShopIdsByUser,
+} from '../../models/users';
+import { recordStatusChange } from '../bookings/status';
+import type { UserContext } from '../context';
+import { endMembership } from '../team/memberships';
+
+export async function removeUser(context: UserContext): Promise<void> {
+  let isRemoved = false;
+  while (!isRemoved) {
+    isRemoved = await withTransaction(context.pool, (database) =>
+      attemptRemoval({ ...context, database }),
+    );
+  }
+}
+
+/**
+ * Locks the user's shops by id and then the user, an order that cannot deadlock.
+ * Returns false, with nothing changed, if another shop added a reference to the
+ * user in the meantime, since its lock can no longer be taken in that order.
+ */
+async function attemptRemoval(context: UserContext): Promise<boolean> {
+  const { database, user, clock } = context;
+  const lockedShopIds = (await selectShopIdsByUser(database, user.id)).sort();
+  for (const shopId of lockedShopIds) await acquireShopLock(database, shopId);
+  await acquireUserLock(database, user.id, 'update');
+  const shopIds = await selectShopIdsByUser(database, user.id);
+  if (shopIds.some((shopId) => !lockedShopIds.includes(shopId))) return false;
+
+  for (const membership of await selectMembershipsByUser(database, user.id)) {
+    await endMembership(database, membership);
+  }
+  for (const shopId of shopIds) await cancelUpcomingBookings(context, shopId);
+  const now = toTimestamp(clock.getNowMs());
+  await unlinkCustomerBookings(database, user.id, now);
+  await deleteUser(database, user.id);
+  return true;
+}
+
+async function cancelUpcomingBookings(
+  context: UserContext,
+  shopId: string,
+): Promise<void> {
+  const { database, user, clock } = context;
+  const bookings = await selectCustomerBookings(database, shopId, user.id, {
+    upcomingAtMs: clock.getNowMs(),
+  });
+  for (const booking of bookings) {
+    await recordStatusChange(context, booking, {
+      status: 'cancelled_by_customer',
+    });
+  }
+}

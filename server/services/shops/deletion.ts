@@ -1,0 +1,18 @@
+import { selectPhotos } from '../../models/photos';
+import { deleteShop } from '../../models/shops';
+import { requireNoUpcomingBookings } from '../bookings/upcoming';
+import type { ShopContext } from '../context';
+import { deletePhotoFiles } from '../photos/files';
+import { withShopLock } from '../shop-lock';
+
+export async function removeShop(context: ShopContext): Promise<void> {
+  const deletedPhotos = await withShopLock(context, async (context) => {
+    const { database, shop } = context;
+    const photos = await selectPhotos(database, shop.id, {});
+    await requireNoUpcomingBookings(context, `delete shop ${shop.id}`);
+
+    await deleteShop(database, shop.id);
+    return photos;
+  });
+  await deletePhotoFiles(context.photoStorage, deletedPhotos);
+}
