@@ -4,7 +4,8 @@ import { join } from 'node:path';
 /** Stores files under keys that the server generates; a key never holds user input. */
 export interface PhotoStorage {
   writeObject(objectKey: string, content: Buffer): Promise<void>;
-  readObject(objectKey: string): Promise<Buffer>;
+  /** Resolves to undefined when no object has `objectKey`. */
+  readObject(objectKey: string): Promise<Buffer | undefined>;
   deleteObject(objectKey: string): Promise<void>;
 }
 
@@ -17,8 +18,13 @@ export async function createPhotoStorage(
   return {
     writeObject: (objectKey, content) =>
       writeFile(join(directory, objectKey), content, { flush: true }),
-    readObject: (objectKey) => readFile(join(directory, objectKey)),
+    readObject: (objectKey) =>
+      readFile(join(directory, objectKey)).catch(ignoreMissingFile),
     deleteObject: (objectKey) =>
       rm(join(directory, objectKey), { force: true }),
   };
+}
+
+function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== 'ENOENT') throw error;
 }

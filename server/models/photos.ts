@@ -1,5 +1,5 @@
 import type { Photo, PhotoKind, Shop } from '@dayline/core';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { getOnlyRow, getOptionalRow, type Database } from './database';
 import { shopColumns } from './shops';
 import { photos, staffMembers } from './tables/catalog';
@@ -108,6 +108,44 @@ export function findPhotoWithShop(
     .innerJoin(shops, eq(shops.id, photos.shopId))
     .where(eq(photos.id, photoId))
     .then(getOptionalRow);
+}
+
+export function updatePhotoCaption(
+  database: Database,
+  photoId: string,
+  caption: string,
+): Promise<StoredPhoto> {
+  return database
+    .update(photos)
+    .set({ caption })
+    .where(eq(photos.id, photoId))
+    .returning(photoColumns)
+    .then(getOnlyRow);
+}
+
+/** Sets the `sortOrder` of each photo to its index in `photoIds`. */
+export async function updatePhotoOrder(
+  database: Database,
+  photoIds: string[],
+): Promise<void> {
+  await database
+    .update(photos)
+    .set({
+      sortOrder: sql`array_position(${sql.param(photoIds)}::uuid[], ${photos.id}) - 1`,
+    })
+    .where(inArray(photos.id, photoIds));
+}
+
+/** Sets the `photoId` of the staff member, unless they have one. */
+export async function updateMissingProfilePhoto(
+  database: Database,
+  staffId: string,
+  photoId: string,
+): Promise<void> {
+  await database
+    .update(staffMembers)
+    .set({ photoId })
+    .where(and(eq(staffMembers.id, staffId), isNull(staffMembers.photoId)));
 }
 
 /** Leaves the work photos of `staffId` in the shop's gallery, credited to nobody. */

@@ -2,13 +2,17 @@ import {
   createListSchema,
   photoQuerySchema,
   photoSchema,
+  reorderSchema,
+  updatePhotoSchema,
   uploadPhotoSchema,
 } from '@dayline/core';
 import { definePublicRoute, defineShopRoute, type Route } from '../http/route';
 import { downloadPhoto } from '../services/photos/download';
 import {
+  editPhoto,
   listPhotos,
   removePhoto,
+  reorderPhotos,
   uploadPhoto,
 } from '../services/photos/gallery';
 import { IMAGE_CONTENT_TYPE } from '../services/photos/image';
@@ -31,6 +35,22 @@ export const photoRoutes: Route[] = [
     response: photoSchema,
     isCreation: true,
     handle: (context, { body, file }) => uploadPhoto(context, body, file),
+  }),
+  defineShopRoute('staff', {
+    method: 'put',
+    path: '/photos/order',
+    summary: 'Reorder photos of one kind, and list that kind',
+    body: reorderSchema,
+    response: createListSchema(photoSchema),
+    handle: (context, { body }) => reorderPhotos(context, body),
+  }),
+  defineShopRoute('staff', {
+    method: 'patch',
+    path: '/photos/:id',
+    summary: 'Change the caption of a photo',
+    body: updatePhotoSchema,
+    response: photoSchema,
+    handle: (context, { id, body }) => editPhoto(context, id, body),
   }),
   defineShopRoute('staff', {
     method: 'delete',

@@ -3,6 +3,7 @@
  * after the row's deletion commits, so a row never lacks its files.
  */
 import { randomUUID } from 'node:crypto';
+import { ApiError } from '@dayline/core';
 import type { PhotoStorage } from '../../adapters/photo-storage';
 import type { EncodedImage } from './image';
 
@@ -24,12 +25,20 @@ export async function writePhotoFiles(
   return objectKey;
 }
 
-export function readPhotoFile(
+/** A file can be missing after a concurrent deletion, or a restore of the database alone. */
+export async function readPhotoFile(
   storage: PhotoStorage,
   objectKey: string,
   variant: PhotoVariant,
 ): Promise<Buffer> {
-  return storage.readObject(getVariantKey(objectKey, variant));
+  const content = await storage.readObject(getVariantKey(objectKey, variant));
+  if (!content) {
+    throw new ApiError(
+      'not_found',
+      `The photo has no file of variant ${variant}`,
+    );
+  }
+  return content;
 }
 
 export async function deletePhotoFiles(

@@ -1,5 +1,7 @@
 import {
   ApiError,
+  applyOrder,
+  createFieldError,
   getPhotoUrls,
   PHOTO_LIMITS,
   toSinglePage,
@@ -9,6 +11,8 @@ import {
   type Photo,
   type PhotoKind,
   type PhotoQuery,
+  type ReorderRequest,
+  type UpdatePhotoRequest,
   type UploadPhotoRequest,
 } from '@dayline/core';
 import {
@@ -17,12 +21,20 @@ import {
   findPhotoByClientId,
   insertPhoto,
   selectPhotos,
+  updateMissingProfilePhoto,
+  updatePhotoCaption,
+  updatePhotoOrder,
   type NewPhoto,
   type StoredPhoto,
 } from '../../models/photos';
 import { requireRole, requireStaffAccess } from '../access';
 import type { ShopContext } from '../context';
-import { requirePhoto, requireService, requireStaffMember } from '../lookups';
+import {
+  requireIds,
+  requirePhoto,
+  requireService,
+  requireStaffMember,
+} from '../lookups';
 import { Creation } from '../results';
 import { withShopLock } from '../shop-lock';
 import { deletePhotoFiles, writePhotoFiles } from './files';
@@ -70,6 +82,40 @@ export async function uploadPhoto(
   }
 }
 
+export function editPhoto(
+  context: ShopContext,
+  photoId: string,
+  changes: UpdatePhotoRequest,
+): Promise<Photo> {
+  return withShopLock(context, async (context) => {
+    const { database, membership } = context;
+    const photo = await requirePhoto(context, photoId);
+    requireTargetAccess(membership, photo);
+    const { caption = photo.caption } = changes;
+    return addUrls(await updatePhotoCaption(database, photoId, caption));
+  });
+}
+
+export function reorderPhotos(
+  context: ShopContext,
+  { ids }: ReorderRequest,
+): Promise<List<Photo>> {
+  return withShopLock(context, async (context) => {
+    const { database, shop, membership } = context;
+    const photos = await selectPhotos(database, shop.id, {});
+    requireIds('Photo', ids, photos);
+    const movedPhotos = photos.filter(({ id }) => ids.includes(id));
+    for (const photo of movedPhotos) requireTargetAccess(membership, photo);
+    const kind = requireSingleKind(movedPhotos);
+
+    const orderedIds = applyOrder(photos, ids)
+      .filter((photo) => photo.kind === kind)
+      .map(({ id }) => id);
+    await updatePhotoOrder(database, orderedIds);
+    return listPhotos(context, { kind });
+  });
+}
+
 export async function removePhoto(
   context: ShopContext,
   photoId: string,
@@ -90,7 +136,7 @@ function createPhoto(
 ): Promise<Creation<Photo>> {
   return withShopLock(context, async (context) => {
     const { database, shop } = context;
-    const { clientId, kind } = newPhoto;
+    const { clientId, kind, targetId } = newPhoto;
     const existing =
       clientId && (await findPhotoByClientId(database, shop.id, clientId));
     if (existing) return new Creation(addUrls(existing), { isRepeat: true });
@@ -104,6 +150,9 @@ function createPhoto(
       );
     }
     const photo = await insertPhoto(database, shop.id, newPhoto);
+    if (kind === 'staff' && targetId) {
+      await updateMissingProfilePhoto(database, targetId, photo.id);
+    }
     return new Creation(addUrls(photo));
   });
 }
@@ -130,6 +179,18 @@ function requireTargetAccess(
   } else {
     requireRole(member, 'manager');
   }
+}
+
+function requireSingleKind(photos: StoredPhoto[]): PhotoKind {
+  const kinds = new Set(photos.map(({ kind }) => kind));
+  const [kind] = kinds;
+  if (!kind || kinds.size > 1) {
+    throw createFieldError(
+      'ids',
+      `ids must name photos of 1 kind, received ${kinds.size} kinds`,
+    );
+  }
+  return kind;
 }
 
 function addUrls(photo: StoredPhoto): Photo {
