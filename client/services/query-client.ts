@@ -1,10 +1,11 @@
 import { NetworkError } from '@dayline/api-client';
 import { hasErrorCode } from '@dayline/core';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
-import type { SessionStore } from '@/stores/session-store';
+import type { SessionState, SessionStore } from '@/stores/session-store';
 import type { ToastStore } from '@/stores/toast-store';
+import { closeShop } from './close-shop';
 import { describeError } from './error-messages';
-import { getShopKey, MEMBERSHIPS_KEY } from './query-keys';
+import { getKeyShopId } from './query-keys';
 
 const STALE_TIME_MS = 15_000;
 
@@ -13,15 +14,17 @@ export function createQueryClient(
   sessionStore: SessionStore,
   toastStore: ToastStore,
 ): QueryClient {
-  function handleLostAccess(error: Error): void {
-    if (!isAccessError(error)) return;
-    const { shopId, selectShop, endSession } = sessionStore.getState();
+  const sessionByMutation = new WeakMap<object, SessionState>();
+
+  /** `shopId` is the shop that the failed request was for. */
+  function handleLostAccess(error: Error, shopId: string | null): void {
+    const session = sessionStore.getState();
+    if (session.token === null || !isAccessError(error)) return;
     if (hasErrorCode(error, 'unauthenticated')) {
-      void endSession();
-    } else {
-      selectShop(null);
-      queryClient.removeQueries({ queryKey: getShopKey(shopId) });
-      void queryClient.invalidateQueries({ queryKey: MEMBERSHIPS_KEY });
+      void session.endSession();
+    } else if (shopId !== null) {
+      closeShop({ queryClient, sessionStore }, shopId);
+      if (shopId !== session.shopId) return;
     }
     toastStore
       .getState()
@@ -29,8 +32,22 @@ export function createQueryClient(
   }
 
   const queryClient = new QueryClient({
-    queryCache: new QueryCache({ onError: handleLostAccess }),
-    mutationCache: new MutationCache({ onError: handleLostAccess }),
+    // `clear` cancels the queries of an earlier session, so they report no error.
+    queryCache: new QueryCache({
+      onError: (error, { queryKey }) =>
+        handleLostAccess(error, getKeyShopId(queryKey)),
+    }),
+    mutationCache: new MutationCache({
+      onMutate(_input, mutation) {
+        sessionByMutation.set(mutation, sessionStore.getState());
+      },
+      onError(error, _input, _context, mutation) {
+        const session = sessionByMutation.get(mutation);
+        if (session?.token === sessionStore.getState().token) {
+          handleLostAccess(error, session.shopId);
+        }
+      },
+    }),
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,

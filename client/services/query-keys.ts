@@ -10,3 +10,8 @@ export function getShopKey(
 ): QueryKey {
   return ['shop', shopId, ...parts];
 }
+
+/** Returns the `shopId` that `getShopKey` put in `queryKey`, or null for any other key. */
+export function getKeyShopId([scope, shopId]: QueryKey): string | null {
+  return scope === 'shop' && typeof shopId === 'string' ? shopId : null;
+}
