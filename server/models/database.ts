@@ -63,6 +63,16 @@ export async function withTransaction<Result>(
   }
 }
 
+/** Waits for the lock called `name` and holds it until `transaction` ends. */
+export async function acquireAdvisoryLock(
+  transaction: Database,
+  name: string,
+): Promise<void> {
+  await transaction.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`,
+  );
+}
+
 export async function pingDatabase(database: Database): Promise<void> {
   await database.execute(sql`select 1`);
 }

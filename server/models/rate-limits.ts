@@ -1,7 +1,8 @@
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@dayline/core';
-import { getTableName } from 'drizzle-orm';
+import { and, eq, getTableName, gt } from 'drizzle-orm';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { getOptionalRow, type Database } from './database';
 import { rateLimits } from './tables/accounts';
 
 /** These count in PostgreSQL, so that they hold across processes and restarts. */
@@ -15,6 +16,11 @@ interface Limit {
   name: string;
   maxCount: number;
   windowMin: number;
+}
+
+interface LimitWindow {
+  count: number;
+  endMs: number;
 }
 
 export function createCodeLimiters(pool: Pool): CodeLimiters {
@@ -35,6 +41,32 @@ export function createCodeLimiters(pool: Pool): CodeLimiters {
       windowMin: MINUTES_PER_DAY,
     }),
   };
+}
+
+/** For a limit that is checked inside a transaction, which the pool's limiters cannot join. */
+export async function findOpenWindow(
+  database: Database,
+  key: string,
+  nowMs: number,
+): Promise<LimitWindow | undefined> {
+  const row = await database
+    .select()
+    .from(rateLimits)
+    .where(and(eq(rateLimits.key, key), gt(rateLimits.expire, nowMs)))
+    .then(getOptionalRow);
+  return row?.expire ? { count: row.points, endMs: row.expire } : undefined;
+}
+
+export async function upsertWindow(
+  database: Database,
+  key: string,
+  { count, endMs }: LimitWindow,
+): Promise<void> {
+  const fields = { points: count, expire: endMs };
+  await database
+    .insert(rateLimits)
+    .values({ ...fields, key })
+    .onConflictDoUpdate({ target: rateLimits.key, set: fields });
 }
 
 function createLimiter(

@@ -9,6 +9,15 @@ interface Quota {
   key: string;
 }
 
+export function createRateLimitError(
+  limitDescription: string,
+  retryAfterMs: number,
+): ApiError {
+  return new ApiError('rate_limited', `Limit ${limitDescription} is exceeded`, {
+    retryAfterSeconds: Math.max(1, Math.ceil(retryAfterMs / 1000)),
+  });
+}
+
 /** Counts one request for `key`, or throws `rate_limited` naming the limit by its `keyPrefix`. */
 export async function consumeRateLimit(
   limiter: RateLimiterAbstract,
@@ -18,15 +27,9 @@ export async function consumeRateLimit(
     await limiter.consume(key);
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
-    throw new ApiError(
-      'rate_limited',
-      `Limit ${limiter.keyPrefix} of ${limiter.points} requests per ${limiter.duration} s is exceeded`,
-      {
-        retryAfterSeconds: Math.max(
-          1,
-          Math.ceil(rejection.msBeforeNext / 1000),
-        ),
-      },
+    throw createRateLimitError(
+      `${limiter.keyPrefix} of ${limiter.points} requests per ${limiter.duration} s`,
+      rejection.msBeforeNext,
     );
   }
 }
