@@ -1,5 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { canActForStaff, hasMinimumRole } from './permissions';
+import {
+  canActForStaff,
+  canManageRole,
+  hasMinimumRole,
+  isLastOwner,
+} from './permissions';
 import { ROLES } from './schemas/account';
 
 describe('hasMinimumRole', () => {
@@ -31,4 +36,39 @@ describe('canActForStaff', () => {
       expect(canActForStaff({ role: 'staff', staffId }, 'ana')).toBe(false);
     },
   );
+});
+
+describe('canManageRole', () => {
+  it.each([
+    ['owner', ['owner', 'manager', 'staff']],
+    ['manager', ['manager', 'staff']],
+    ['staff', []],
+  ])('lets the role %s manage %j', (role, expected) => {
+    const member = { role, staffId: null };
+
+    expect(ROLES.filter((managed) => canManageRole(member, managed))).toEqual(
+      expected,
+    );
+  });
+});
+
+describe('isLastOwner', () => {
+  const memberships = [
+    { id: 'ana', role: 'owner' },
+    { id: 'ben', role: 'manager' },
+  ];
+
+  it('is true for the only owner', () => {
+    expect(isLastOwner(memberships, 'ana')).toBe(true);
+  });
+
+  it('is false for one of two owners', () => {
+    const secondOwner = { id: 'cleo', role: 'owner' };
+
+    expect(isLastOwner([...memberships, secondOwner], 'ana')).toBe(false);
+  });
+
+  it('is false for a manager', () => {
+    expect(isLastOwner(memberships, 'ben')).toBe(false);
+  });
 });

@@ -9,7 +9,7 @@ const libraryNames = Object.keys(manifest.dependencies).filter(
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['index.ts'],
+  entryPoints: ['index.ts', 'suspend-shop.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

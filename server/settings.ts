@@ -23,20 +23,8 @@ export interface Settings {
   rateLimitPerMinute: number;
 }
 
-/** Throws an error that names each bad setting but not its value, which may hold a password. */
 export function readSettings(environment: NodeJS.Dict<string>): Settings {
-  const result = environmentSchema.safeParse(environment);
-  if (!result.success) {
-    const problems = result.error.issues.map((issue) => {
-      const name = String(issue.path[0]);
-      return environment[name] === undefined
-        ? `${name} is required`
-        : `${name} is invalid (${issue.message})`;
-    });
-    throw new Error(problems.join('; '));
-  }
-
-  const values = result.data;
+  const values = parseEnvironment(environmentSchema, environment);
   const publicUrl = new URL(values.PUBLIC_URL);
   return {
     databaseUrl: values.DATABASE_URL,
@@ -49,4 +37,27 @@ export function readSettings(environment: NodeJS.Dict<string>): Settings {
       values.TRUST_PROXY ?? (publicUrl.protocol === 'https:' ? 1 : 0),
     rateLimitPerMinute: values.RATE_LIMIT_PER_MINUTE,
   };
+}
+
+/** For a command that needs no other setting. */
+export function readDatabaseUrl(environment: NodeJS.Dict<string>): string {
+  const schema = environmentSchema.pick({ DATABASE_URL: true });
+  return parseEnvironment(schema, environment).DATABASE_URL;
+}
+
+/** Throws an error that names each bad setting but not its value, which may hold a password. */
+function parseEnvironment<Values>(
+  schema: z.ZodType<Values>,
+  environment: NodeJS.Dict<string>,
+): Values {
+  const result = schema.safeParse(environment);
+  if (result.success) return result.data;
+
+  const problems = result.error.issues.map((issue) => {
+    const name = String(issue.path[0]);
+    return environment[name] === undefined
+      ? `${name} is required`
+      : `${name} is invalid (${issue.message})`;
+  });
+  throw new Error(problems.join('; '));
 }

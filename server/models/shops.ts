@@ -45,6 +45,17 @@ export function insertShop(
     .then(getOnlyRow);
 }
 
+export function findShopBySlug(
+  database: Database,
+  slug: string,
+): Promise<Shop | undefined> {
+  return database
+    .select(shopColumns)
+    .from(shops)
+    .where(eq(shops.slug, slug))
+    .then(getOptionalRow);
+}
+
 export function findShopByClientId(
   database: Database,
   ownerId: string,

@@ -1,6 +1,6 @@
 import { insertMembership } from '../models/memberships';
 import { signIn } from './accounts';
-import { createClient, readBody, readIds } from './client';
+import { createClient, readBody, readItems } from './client';
 import { dependencies, executeSql } from './test-server';
 import { NOW, TIMEZONE, TOMORROW } from './time';
 
@@ -42,13 +42,23 @@ export function createShopClient(shopId, { token, user }) {
   return { ...createClient({ token, basePath: `/shops/${shopId}` }), user };
 }
 
+/** Returns the shop client of a member. Its `account` is their client for the other routes. */
+export function createMemberClient(account, { id, shopId, staffId }) {
+  return {
+    ...createShopClient(shopId, account),
+    account,
+    membershipId: id,
+    staffId,
+  };
+}
+
 /** Creates a shop with nothing set up. `staffId` is the owner's staff member. */
 export async function createEmptyShop() {
   const account = await signIn();
-  const { id } = await readBody(account.post('/shops', SHOP_PROFILE));
-  const owner = createShopClient(id, account);
-  const [staffId] = await readIds(owner.get('/staff'));
-  return { id, owner, staffId };
+  const { id, slug } = await readBody(account.post('/shops', SHOP_PROFILE));
+  const [membership] = await readItems(account.get('/memberships'));
+  const owner = createMemberClient(account, membership);
+  return { id, slug, owner, staffId: owner.staffId };
 }
 
 /**
@@ -78,14 +88,14 @@ export function createStaffMember(shop, fields = {}) {
 export async function addMember(shop, role) {
   const account = await signIn();
   const { id: staffId } = await createStaffMember(shop);
-  await insertMembership(dependencies.database, {
+  const membership = await insertMembership(dependencies.database, {
     shopId: shop.id,
     userId: account.user.id,
     role,
     staffId,
     createdAt: NOW,
   });
-  return { ...createShopClient(shop.id, account), staffId };
+  return createMemberClient(account, membership);
 }
 
 export function setHours(shop, ranges, staffId = null) {
