@@ -67,6 +67,13 @@ export function ShopPickerScreen({
               requiresNetwork
               onPress={() => navigation.navigate('CreateShop')}
             />
+            <Button
+              variant="outline"
+              icon="key"
+              label="Enter invite code"
+              requiresNetwork
+              onPress={() => navigation.navigate('JoinShop')}
+            />
           </ScrollContent>
         )}
       </QueryView>

@@ -2,13 +2,16 @@ import { nameSchema, shopProfileSchema, type User } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Button } from '@/components/controls/button';
-import { TextField } from '@/components/forms/text-field';
+import { Notice } from '@/components/feedback/notice';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
+import { useMemberships } from '@/hooks/data/account';
 import { useCreateShop } from '@/hooks/data/shops';
 import { useRuntime } from '@/hooks/use-runtime';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';
+import { UserNameField } from '../shop-picker/user-name-field';
 import { CreateShopHeader } from './create-shop-header';
 import { getDeviceRegion, suggestRegion } from './region-defaults';
 import { ShopProfileFields } from './shop-profile-fields';
@@ -16,6 +19,8 @@ import { ShopProfileFields } from './shop-profile-fields';
 const formSchema = shopProfileSchema.extend({ ownerName: nameSchema });
 
 export function CreateShopForm({ user }: { user: User }): ReactNode {
+  const navigation = useStackNavigation();
+  const { data: memberships } = useMemberships();
   const { locale } = useRuntime();
   const [deviceRegion] = useState(() => getDeviceRegion(locale));
   // Kept from the first render: the field stays if the name is saved and the shop is not.
@@ -64,17 +69,17 @@ export function CreateShopForm({ user }: { user: User }): ReactNode {
     >
       <FormProvider {...form}>
         <ScrollContent isForm>
-          {asksForName && (
-            <TextField
-              control={form.control}
-              name="ownerName"
-              label="Your name"
-              hint="This is how you appear on the schedule."
-              autoCapitalize="words"
-              autoComplete="name"
-              autoCorrect={false}
-              enterKeyHint="next"
+          {memberships?.length === 0 && (
+            <Notice
+              tone="primary"
+              icon="key"
+              title="Enter invite code"
+              message="Joining a team? Start here instead."
+              onPress={() => navigation.navigate('JoinShop')}
             />
+          )}
+          {asksForName && (
+            <UserNameField control={form.control} name="ownerName" />
           )}
           <ShopProfileFields onSelectCountry={applyCountryDefaults} />
         </ScrollContent>

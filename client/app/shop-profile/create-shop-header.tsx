@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/components/controls/icon-button';
 import { StackHeader } from '@/components/layout/header';
 import { useMemberships } from '@/hooks/data/account';
-import { useSheet } from '@/hooks/use-sheet';
-import { SignOutSheet } from '../auth/sign-out-sheet';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
 
-/** A user with no shops has no screen to go back to, and gets Sign out instead. */
+/** A user with no shops has no screen to go back to, and gets My profile instead. */
 export function CreateShopHeader(): ReactNode {
-  const { openSheet } = useSheet();
+  const navigation = useStackNavigation();
   const { data: memberships } = useMemberships();
   const isFirstShop = memberships?.length === 0;
   return (
@@ -17,9 +16,9 @@ export function CreateShopHeader(): ReactNode {
       trailing={
         isFirstShop && (
           <IconButton
-            icon="log-out"
-            label="Sign out"
-            onPress={() => openSheet(<SignOutSheet />)}
+            icon="user"
+            label="My profile"
+            onPress={() => navigation.navigate('MyProfile')}
           />
         )
       }

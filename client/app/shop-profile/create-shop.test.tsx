@@ -108,11 +108,13 @@ it('sends the form as it is now on Retry', async () => {
   expect(server.shops[0].staff[0].displayName).toBe('Alex');
 });
 
-it('offers Sign out instead of Back to a user with no shops', async () => {
+it('offers My profile instead of Back to a user with no shops', async () => {
   await openCreateShop();
-
-  expect(screen.getByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+
+  await pressControl('My profile');
+
+  expect(await screen.findByText('Sign out')).toBeOnTheScreen();
 });
 
 it('switches to a second shop once it is created', async () => {
@@ -120,7 +122,8 @@ it('switches to a second shop once it is created', async () => {
   shop.server.user.displayName = 'Maya';
   await openShop(shop);
   await openTab('Shop');
-  await pressControl('Switch shop');
+  await pressControl('My profile');
+  await pressControl(/^Switch shop/);
   await pressControl('Create shop');
 
   await submitShop();
