@@ -18,6 +18,11 @@ export interface BookingsApi {
     shopId: string,
     query: Partial<BookingQuery>,
   ): Promise<List<Booking>>;
+  /** `listBookings` with each booking's events. */
+  listBookingDetails(
+    shopId: string,
+    query: Partial<BookingQuery>,
+  ): Promise<List<BookingDetail>>;
   getBooking(shopId: string, bookingId: string): Promise<BookingDetail>;
   createBooking(
     shopId: string,
@@ -45,10 +50,12 @@ export function createBookingsApi(http: HttpClient): BookingsApi {
   return {
     listSlots: (shopId, query) => http.get(`/shops/${shopId}/slots`, query),
     listBookings: (shopId, query) =>
-      http.get(`/shops/${shopId}/bookings`, {
-        ...query,
-        status: query.status?.length ? query.status.join(',') : undefined,
-      }),
+      http.get(`/shops/${shopId}/bookings`, toQueryParameters(query)),
+    listBookingDetails: (shopId, query) =>
+      http.get(
+        `/shops/${shopId}/bookings`,
+        toQueryParameters({ ...query, includeEvents: true }),
+      ),
     getBooking: (shopId, bookingId) =>
       http.get(`/shops/${shopId}/bookings/${bookingId}`),
     createBooking: (shopId, request) =>
@@ -61,5 +68,12 @@ export function createBookingsApi(http: HttpClient): BookingsApi {
       http.post(`/shops/${shopId}/bookings/${bookingId}/reschedule`, request),
     listBookingConflicts: (shopId) =>
       http.get(`/shops/${shopId}/booking-conflicts`),
+  };
+}
+
+function toQueryParameters(query: Partial<BookingQuery>): object {
+  return {
+    ...query,
+    status: query.status?.length ? query.status.join(',') : undefined,
   };
 }

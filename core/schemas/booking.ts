@@ -88,6 +88,8 @@ export const bookingQuerySchema = pageQuerySchema
     q: lineSchema.optional(),
     /** The direction of `startAt`; ascending by default. */
     order: z.enum(['asc', 'desc']).optional(),
+    /** `true` adds each booking's `events`. */
+    includeEvents: z.stringbool().optional(),
   })
   .refine(
     ({ from, to }) => !from || !to || from <= to,

@@ -22,7 +22,7 @@ export const bookingRoutes: Route[] = [
     path: '/bookings',
     summary: 'List and search bookings',
     query: bookingQuerySchema,
-    response: createListSchema(bookingSchema),
+    response: createListSchema(bookingDetailSchema.partial({ events: true })),
     handle: (context, { query }) => listBookings(context, query),
   }),
   defineShopRoute('staff', {

@@ -1,4 +1,4 @@
-import type { Booking, BookingEvent } from '@dayline/core';
+import type { BookingEvent } from '@dayline/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
@@ -41,14 +41,17 @@ const getEventsQuery = definePreparedQuery((database) =>
       ),
     )
     .leftJoin(staffMembers, eq(staffMembers.id, memberships.staffId))
-    .where(eq(bookingEvents.bookingId, sql.placeholder('bookingId')))
+    .where(
+      sql`${bookingEvents.bookingId} = any(${sql.placeholder('bookingIds')})`,
+    )
     .orderBy(bookingEvents.creationOrder)
     .prepare('select_booking_events'),
 );
 
 export function selectBookingEvents(
   database: Database,
-  { id: bookingId, shopId }: Booking,
+  shopId: string,
+  bookingIds: string[],
 ): Promise<BookingEvent[]> {
-  return getEventsQuery(database).execute({ shopId, bookingId });
+  return getEventsQuery(database).execute({ shopId, bookingIds });
 }

@@ -39,6 +39,33 @@ describe('listing bookings', () => {
     expect(await listIds(await createShop(), { staffId })).toEqual([]);
   });
 
+  it('gives each booking its own events with includeEvents', async () => {
+    const shop = await createShop();
+    const cancelled = await cancelBooking(
+      shop,
+      await createBooking(shop, { startAt: toInstant('09:00') }),
+    );
+    const confirmed = await createBooking(shop, {
+      startAt: toInstant('11:00'),
+    });
+
+    const { items } = await readBody(
+      shop.owner.get('/bookings', { includeEvents: true }),
+    );
+
+    expect(items).toEqual([cancelled, confirmed]);
+    expect(items.map(({ events }) => events.length)).toEqual([2, 1]);
+  });
+
+  it('omits the events by default', async () => {
+    const shop = await createShop();
+    await createBooking(shop);
+
+    const { items } = await readBody(shop.owner.get('/bookings'));
+
+    expect(items[0]).not.toHaveProperty('events');
+  });
+
   it('filters by several statuses', async () => {
     const shop = await createShop();
     const pending = await createPendingBooking(shop, {

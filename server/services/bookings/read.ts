@@ -22,8 +22,9 @@ export async function getBookingDetail(
   context: ShopContext,
   bookingId: string,
 ): Promise<BookingDetail> {
+  const { database, shop } = context;
   const booking = await requireBooking(context, bookingId);
-  const events = await selectBookingEvents(context.database, booking);
+  const events = await selectBookingEvents(database, shop.id, [booking.id]);
   return { ...booking, events };
 }
 
@@ -44,7 +45,25 @@ export async function listBookings(
   const items = rows.slice(0, limit);
   const lastItem = items.at(-1);
   const hasNextPage = lastItem && rows.length > limit;
-  return { items, nextCursor: hasNextPage ? encodeCursor(lastItem) : null };
+  return {
+    items: query.includeEvents ? await addEvents(context, items) : items,
+    nextCursor: hasNextPage ? encodeCursor(lastItem) : null,
+  };
+}
+
+async function addEvents(
+  { database, shop }: ShopContext,
+  bookings: Booking[],
+): Promise<BookingDetail[]> {
+  const detailById = new Map<string, BookingDetail>(
+    bookings.map((booking) => [booking.id, { ...booking, events: [] }]),
+  );
+  const bookingIds = [...detailById.keys()];
+  const events = await selectBookingEvents(database, shop.id, bookingIds);
+  for (const event of events) {
+    detailById.get(event.bookingId)?.events.push(event);
+  }
+  return [...detailById.values()];
 }
 
 function toFilter(
