@@ -1,6 +1,11 @@
 import type { Shop } from '@dayline/core';
 import { and, eq, ne, sql } from 'drizzle-orm';
-import { getOnlyRow, getOptionalRow, type Database } from './database';
+import {
+  acquireAdvisoryLock,
+  getOnlyRow,
+  getOptionalRow,
+  type Database,
+} from './database';
 import { memberships } from './tables/memberships';
 import { shops } from './tables/shops';
 
@@ -132,13 +137,4 @@ export async function deleteShop(
   shopId: string,
 ): Promise<void> {
   await database.delete(shops).where(eq(shops.id, shopId));
-}
-
-async function acquireAdvisoryLock(
-  transaction: Database,
-  name: string,
-): Promise<void> {
-  await transaction.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`,
-  );
 }

@@ -7,20 +7,37 @@ export const POLL_OPTIONS = { timeout: 30_000 };
 
 /** Sends `request`, runs `action` while the request waits for the shop's lock, and returns the response. */
 export async function runDuringLockWait(shop, request, action) {
-  let pendingResponse;
-  await withTransaction(dependencies.pool, async (transaction) => {
-    await acquireShopLock(transaction, shop.id);
-    pendingResponse = Promise.resolve(request);
-    await vi.waitUntil(isLockAwaited, POLL_OPTIONS);
-    await action();
-  });
-  return pendingResponse;
+  const [response] = await queueAtShopLock(shop, [request], action);
+  return response;
 }
 
-async function isLockAwaited() {
+/** Lets all `requests` pass their access checks before any writes, and then runs them in order. */
+export function queueAtShopLock(shop, requests, action) {
+  const acquireLock = (transaction) => acquireShopLock(transaction, shop.id);
+  return queueAtLock(acquireLock, requests, action);
+}
+
+/** Holds the lock of `acquireLock` until each of `requests` in turn is blocked and `action` has run. */
+export async function queueAtLock(acquireLock, requests, action) {
+  const pendingResponses = [];
+  await withTransaction(dependencies.pool, async (transaction) => {
+    await acquireLock(transaction);
+    for (const request of requests) {
+      pendingResponses.push(Promise.resolve(request));
+      await vi.waitUntil(
+        async () => (await countBlockedQueries()) >= pendingResponses.length,
+        POLL_OPTIONS,
+      );
+    }
+    await action?.();
+  });
+  return Promise.all(pendingResponses);
+}
+
+async function countBlockedQueries() {
   const rows = await executeSql(
     `select from pg_stat_activity
-     where datname = current_database() and wait_event = 'advisory'`,
+     where datname = current_database() and wait_event_type = 'Lock'`,
   );
-  return rows.length > 0;
+  return rows.length;
 }

@@ -67,3 +67,24 @@ describe('publishing', () => {
     expect(response.body.code).toBe('invalid_transition');
   });
 });
+
+describe('unpublishing', () => {
+  it('makes the shop a draft', async () => {
+    const shop = await createShop();
+    await createPhoto(shop);
+    await readBody(shop.owner.post('/publish'));
+
+    const response = await shop.owner.post('/unpublish');
+
+    expect(response.body.status).toBe('draft');
+  });
+
+  it('does not end a suspension', async () => {
+    const shop = await createShop();
+    await suspendShop(shop);
+
+    const response = await shop.owner.post('/unpublish');
+
+    expect(response.body.code).toBe('invalid_transition');
+  });
+});

@@ -53,7 +53,7 @@ export function createInvite(
     const invite = await insertInvite(database, {
       ...request,
       shopId: shop.id,
-      code: await generateUniqueCode(database),
+      code: await generateUnusedCode(database),
       senderMembershipId: membership.id,
       expiresAt: toTimestamp(clock.getNowMs() + INVITE_LIFETIME_MS),
     });
@@ -85,7 +85,7 @@ async function requireStaffWithoutAccount(
   }
 }
 
-async function generateUniqueCode(database: Database): Promise<string> {
+async function generateUnusedCode(database: Database): Promise<string> {
   let code = generateCode();
   while (await findInviteByCode(database, code)) code = generateCode();
   return code;

@@ -17,6 +17,7 @@ import {
 } from '../../models/memberships';
 import { acquireShopLock } from '../../models/shops';
 import { requireUserLock } from '../accounts/user-lock';
+import { withGuessLimit } from '../codes';
 import type { UserContext } from '../context';
 import { Creation } from '../results';
 import { createStaffMemberForUser } from './member-staff';
@@ -25,7 +26,9 @@ export async function redeemInvite(
   context: UserContext,
   { code }: EnterCodeRequest,
 ): Promise<Creation<Membership>> {
-  const invite = await findInviteByCode(context.database, code);
+  const invite = await withGuessLimit(context, (database) =>
+    findInviteByCode(database, code),
+  );
   if (!invite) throw createInvalidCodeError();
 
   return withTransaction(context.pool, async (database) => {

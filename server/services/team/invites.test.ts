@@ -1,0 +1,128 @@
+import { MS_PER_DAY } from '@dayline/core';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { readBody, readIds, readItems } from '../../test/client';
+import { addMember, createShop, createStaffMember } from '../../test/shops';
+import {
+  createInvite,
+  deleteMembership,
+  listRoles,
+  patchRole,
+  postInvite,
+  postTransfer,
+  redeemAsNewUser,
+} from '../../test/team';
+import { advanceClock } from '../../test/test-server';
+
+let shop;
+
+beforeEach(async () => {
+  shop = await createShop();
+});
+
+function listInviteIds() {
+  return readIds(shop.owner.get('/invites'));
+}
+
+describe('creating an invite', () => {
+  it('generates a code of 8 characters without look-alikes', async () => {
+    const { code } = await createInvite(shop);
+
+    expect(code).toMatch(/^[A-Z0-9]{8}$/);
+    expect(code).not.toMatch(/[0O1IL]/);
+  });
+
+  it('refuses the owner role', async () => {
+    const response = await postInvite(shop.owner, { role: 'owner' });
+
+    expect(response.body.fieldErrors).toHaveProperty('role');
+  });
+
+  it('refuses a staff member who has an account', async () => {
+    const response = await postInvite(shop.owner, { staffId: shop.staffId });
+
+    expect(response.body.code).toBe('already_member');
+  });
+
+  it('replaces only the open invite of the same staff member', async () => {
+    const { id: staffId } = await createStaffMember(shop);
+    const unnamedInvite = await createInvite(shop);
+    await createInvite(shop, { staffId });
+
+    const invite = await createInvite(shop, { staffId });
+
+    expect(await listInviteIds()).toEqual([invite.id, unnamedInvite.id]);
+  });
+});
+
+describe('the list of invites', () => {
+  it('holds a used invite with its user', async () => {
+    const invite = await createInvite(shop);
+
+    const { userId } = await readBody(redeemAsNewUser(invite));
+
+    expect(await readItems(shop.owner.get('/invites'))).toEqual([
+      { ...invite, usedBy: userId },
+    ]);
+  });
+
+  it('omits an expired invite', async () => {
+    await createInvite(shop);
+    advanceClock(MS_PER_DAY);
+    const laterInvite = await createInvite(shop);
+
+    advanceClock(6 * MS_PER_DAY);
+
+    expect(await listInviteIds()).toEqual([laterInvite.id]);
+  });
+});
+
+describe('an open invite', () => {
+  it('ends when it is revoked', async () => {
+    const invite = await createInvite(shop);
+
+    await shop.owner.delete(`/invites/${invite.id}`);
+
+    expect((await redeemAsNewUser(invite)).body.code).toBe('invalid_code');
+  });
+
+  it('ends when its staff member is deleted', async () => {
+    const { id: staffId } = await createStaffMember(shop);
+    const invite = await createInvite(shop, { staffId });
+
+    await shop.owner.delete(`/staff/${staffId}`);
+
+    expect((await redeemAsNewUser(invite)).body.code).toBe('invalid_code');
+  });
+
+  it.each([
+    ['removed', (sender) => deleteMembership(shop.owner, sender)],
+    ['demoted to staff', (sender) => patchRole(shop.owner, sender, 'staff')],
+  ])('ends when its sender is %s', async (_, changeSender) => {
+    const manager = await addMember(shop, 'manager');
+    await createInvite(shop, { role: 'manager' }, manager);
+    const ownerInvite = await createInvite(shop);
+
+    await changeSender(manager);
+
+    expect(await listInviteIds()).toEqual([ownerInvite.id]);
+  });
+
+  it('stays when its sender goes from owner to manager', async () => {
+    const invite = await createInvite(shop);
+
+    await postTransfer(shop.owner, await addMember(shop, 'manager'));
+
+    expect(await listInviteIds()).toEqual([invite.id]);
+  });
+});
+
+describe('revoking a used invite', () => {
+  it('keeps the membership that it created', async () => {
+    const invite = await createInvite(shop);
+    await redeemAsNewUser(invite);
+
+    await readBody(shop.owner.delete(`/invites/${invite.id}`));
+
+    expect(await listRoles(shop.owner)).toEqual(['owner', 'staff']);
+  });
+});
