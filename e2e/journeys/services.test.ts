@@ -4,7 +4,7 @@ import {
   openTab,
   pressControl,
 } from '../support/app';
-import { dragRow } from '../support/drag';
+import { dragRow, dropRow } from '../support/drag';
 import { expect, test } from '../support/fixtures';
 import { createSeededShop } from '../support/shops';
 
@@ -24,14 +24,14 @@ test('an owner drags a service down and back up', async ({ page, backend }) => {
   const account = await openServices(page, backend);
   const [first, second, third, ...others] = await listServiceNames(account);
 
-  const dropBelow = await dragRow(page, first, third);
-  await dropBelow();
+  await dragRow(page, first, third);
+  await dropRow(page);
   await expect
     .poll(() => listServiceNames(account))
     .toEqual([second, third, first, ...others]);
 
-  const dropAbove = await dragRow(page, first, third);
-  await dropAbove();
+  await dragRow(page, first, third);
+  await dropRow(page);
   await expect
     .poll(() => listServiceNames(account))
     .toEqual([second, first, third, ...others]);

@@ -17,7 +17,7 @@ import {
 test('a shop with bookings', async ({ page, backend }) => {
   await launchApp(page, await createSeededShop(backend));
   await openTab(page, 'Shop');
-  await pressControl(page, 'Edit shop');
+  await pressControl(page, /^Shop profile/);
   await expect(getVisibleText(page, 'Shop name')).toBeVisible();
   await captureScreen(page, 'shop-profile-editor', 'default');
 

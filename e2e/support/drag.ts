@@ -1,39 +1,30 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 const DRAG_STEP_COUNT = 12;
 
-/** Drags the row `label` of a reorderable list over the row `targetLabel`. Returns the function that drops it. */
+/** Holds the row `label` of a reorderable list over the row `targetLabel`. It uses the mouse, as a touch would scroll the page. */
 export async function dragRow(
   page: Page,
   label: string,
   targetLabel: string,
-): Promise<() => Promise<unknown>> {
-  const start = await getHandleCenter(page, label);
-  const end = await getHandleCenter(page, targetLabel);
-  const devTools = await page.context().newCDPSession(page);
-  for (let step = 0; step <= DRAG_STEP_COUNT; step++) {
-    const y = start.y + ((end.y - start.y) * step) / DRAG_STEP_COUNT;
-    await devTools.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: start.x, y }],
-    });
-    await page.getByTestId('dragged-row').waitFor();
-  }
-  return () =>
-    devTools.send('Input.dispatchTouchEvent', {
-      type: 'touchEnd',
-      touchPoints: [],
-    });
+): Promise<void> {
+  const target = await getHandle(page, targetLabel).boundingBox();
+  if (!target) throw new Error(`targetLabel "${targetLabel}" is not visible`);
+  await getHandle(page, label).hover();
+  await page.mouse.down();
+  await page.getByTestId('dragged-row').waitFor();
+  await page.mouse.move(
+    target.x + target.width / 2,
+    target.y + target.height / 2,
+    { steps: DRAG_STEP_COUNT },
+  );
 }
 
-async function getHandleCenter(
-  page: Page,
-  label: string,
-): Promise<{ x: number; y: number }> {
-  const name = `Reorder ${label}`;
-  const box = await page
-    .getByRole('button', { name, exact: true })
-    .boundingBox();
-  if (!box) throw new Error(`The handle "${name}" is not visible`);
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+export async function dropRow(page: Page): Promise<void> {
+  await page.mouse.up();
+  await page.getByTestId('dragged-row').waitFor({ state: 'detached' });
+}
+
+function getHandle(page: Page, label: string): Locator {
+  return page.getByRole('button', { name: `Reorder ${label}`, exact: true });
 }

@@ -47,6 +47,7 @@ export function ServiceCard({
         <Text
           variant="row"
           color={isActive ? colors.heading : colors.secondary}
+          numberOfLines={4}
         >
           {service.name}
         </Text>

@@ -8,7 +8,7 @@ async function openEditor(profile = {}) {
   Object.assign(shop.profile, profile);
   await openShop(shop);
   await openTab('Shop');
-  await pressControl('Edit shop');
+  await pressControl('Shop profile');
   return shop;
 }
 

@@ -51,10 +51,7 @@ export function DragHandle({
       onPressIn={onDragStart}
       style={styles.handle}
     >
-      <Icon
-        name="menu"
-        color={isDisabled ? colors.disabled : colors.secondary}
-      />
+      <Icon name="menu" color={isDisabled ? colors.border : colors.secondary} />
     </Touchable>
   );
 }
