@@ -10,6 +10,11 @@ import { serviceSchema } from './service';
 import { SHOP_CATEGORIES, shopSchema } from './shop';
 import { staffMemberSchema } from './staff';
 
+export const slugSchema = z
+  .string()
+  .toLowerCase()
+  .regex(/^[a-z0-9-]{1,80}$/);
+
 const publicShopSchema = shopSchema.pick({
   id: true,
   slug: true,

@@ -5,7 +5,12 @@ import {
   type RouteConfig,
   type ZodRequestBody,
 } from '@asteasolutions/zod-to-openapi';
-import { errorResponseSchema, idSchema } from '@dayline/core';
+import {
+  ACCESS_CODE_HEADER,
+  errorResponseSchema,
+  idSchema,
+  slugSchema,
+} from '@dayline/core';
 import { z } from 'zod';
 import type { Route } from './route';
 
@@ -31,6 +36,13 @@ const filePartSchema = z.object({
   file: z.string().meta({ format: 'binary' }),
 });
 
+const accessCodeHeaderSchema = z.object({
+  [ACCESS_CODE_HEADER]: z
+    .string()
+    .optional()
+    .meta({ description: 'An active access code, if the shop is private.' }),
+});
+
 export function createOpenApiDocument(routes: Route[]): OpenApiDocument {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', SECURITY_SCHEME, {
@@ -54,6 +66,10 @@ function describeRoute(route: Route): RouteConfig {
     request: {
       params: describePathParameters(route),
       query: route.query instanceof z.ZodObject ? route.query : undefined,
+      headers:
+        route.needsAccessCode || route.fileType
+          ? accessCodeHeaderSchema
+          : undefined,
       body: describeBody(route),
     },
     responses: { ...describeSuccess(route), default: ERROR_RESPONSE },
@@ -63,7 +79,12 @@ function describeRoute(route: Route): RouteConfig {
 function describePathParameters({ path }: Route): z.ZodObject {
   const matches = [...path.matchAll(PATH_PARAMETER)];
   return z.object(
-    Object.fromEntries(matches.map(([, name]) => [name, idSchema])),
+    Object.fromEntries(
+      matches.map(([, name]) => [
+        name,
+        name === 'slug' ? slugSchema : idSchema,
+      ]),
+    ),
   );
 }
 

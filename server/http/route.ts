@@ -2,10 +2,12 @@ import type { Role } from '@dayline/core';
 import type { z } from 'zod';
 import { requireMembership, requireUser } from '../services/access';
 import type {
+  PageContext,
   RequestContext,
   ShopContext,
   UserContext,
 } from '../services/context';
+import { requirePageAccess } from '../services/public-page/access';
 import type { Creation, FileContent } from '../services/results';
 
 export interface RouteInput<Query, Body> {
@@ -57,6 +59,8 @@ export type InputReader = <Query, Body>(
 export interface Route extends RouteContract {
   /** Who may call the route: anyone, any signed-in user, or this role and those above it. */
   access: 'public' | 'user' | Role;
+  /** For a private shop, the route needs the `X-Access-Code` header. */
+  needsAccessCode?: boolean;
   /** Checks access, then reads the input, then calls the service. */
   execute(context: RequestContext, readInput: InputReader): Promise<unknown>;
 }
@@ -69,6 +73,22 @@ export function definePublicRoute<Query, Body, Result>(
     access: 'public',
     async execute(context, readInput) {
       return definition.handle(context, await readInput(definition));
+    },
+  };
+}
+
+/** Defines a route under `/public/shops/:slug` for anyone who may see that shop's page. */
+export function definePageRoute<Query, Body, Result>(
+  definition: RouteDefinition<PageContext, Query, Body, Result>,
+): Route {
+  return {
+    ...definition,
+    path: `/public/shops/:slug${definition.path}`,
+    access: 'public',
+    needsAccessCode: true,
+    async execute(context, readInput) {
+      const pageContext = await requirePageAccess(context);
+      return definition.handle(pageContext, await readInput(definition));
     },
   };
 }

@@ -1,4 +1,9 @@
-import { idSchema } from '@dayline/core';
+import {
+  ACCESS_CODE_HEADER,
+  idSchema,
+  normalizeCode,
+  slugSchema,
+} from '@dayline/core';
 import { Router, type Request, type Response } from 'express';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { ServerDependencies } from '../dependencies';
@@ -47,6 +52,8 @@ async function createRequestContext(
     ...dependencies,
     ipAddress: request.ip ?? '',
     caller: token ? await identifyCaller(dependencies, token, shopId) : null,
+    slug: slugSchema.optional().safeParse(request.params.slug).data ?? null,
+    accessCode: normalizeCode(request.get(ACCESS_CODE_HEADER) ?? ''),
   };
 }
 

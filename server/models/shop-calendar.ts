@@ -30,6 +30,7 @@ const getCalendarQuery = definePreparedQuery((database) =>
         )
         from hours_ranges
         where shop_id = ${sql.placeholder('shopId')}
+        order by weekday, open_min
       ))`,
       daysOff: sql<ShopCalendar['daysOff']>`array_to_json(array(
         select json_build_object(
@@ -37,6 +38,7 @@ const getCalendarQuery = definePreparedQuery((database) =>
         )
         from days_off
         where shop_id = ${sql.placeholder('shopId')} and end_date >= ${sql.placeholder('fromDate')}
+        order by start_date, end_date
       ))`,
     })
     .from(bookingSettings)

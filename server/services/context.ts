@@ -7,6 +7,15 @@ export interface RequestContext extends ServerDependencies {
   ipAddress: string;
   /** Null without a valid session token. */
   caller: Caller | null;
+  /** The `:slug` of the path; null when it has none or a malformed one. */
+  slug: string | null;
+  /** The normalized `X-Access-Code` header; empty when there is none. */
+  accessCode: string;
+}
+
+/** The first parameter of a use case of a shop's public page. Only `requirePageAccess` creates it. */
+export interface PageContext extends RequestContext {
+  shop: Shop;
 }
 
 /** The first parameter of a use case for a signed-in user. Only `requireUser` creates it. */

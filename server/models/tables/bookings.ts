@@ -64,6 +64,7 @@ export const bookings = pgTable(
     updatedAt: isoTimestamp().notNull(),
   },
   (table) => [
+    unique('bookings_shop_key').on(table.shopId, table.id),
     unique('bookings_client_id_unique').on(table.shopId, table.clientId),
     index('bookings_start_index').on(table.shopId, table.startAt, table.id),
     index('bookings_staff_index').on(table.staffId, table.startAt, table.id),

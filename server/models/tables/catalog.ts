@@ -35,6 +35,7 @@ export const services = pgTable(
       .references(() => shops.id, { onDelete: 'cascade' }),
     clientId: text(),
     name: text().notNull(),
+    nameFolded: text().generatedAlwaysAs(sql`fold_text(name)`),
     description: text().notNull().default(''),
     priceMinor: integer().notNull(),
     durationMin: integer().notNull(),
@@ -47,6 +48,10 @@ export const services = pgTable(
   (table) => [
     unique('services_shop_key').on(table.shopId, table.id),
     unique('services_client_id_unique').on(table.shopId, table.clientId),
+    index('services_search_index').using(
+      'gin',
+      table.nameFolded.op('gin_trgm_ops'),
+    ),
     checkLength(table.name, LENGTH_BOUNDS.name),
     checkLength(table.description, LENGTH_BOUNDS.paragraph),
     checkRange(table.priceMinor, INTEGER_BOUNDS.priceMinor),

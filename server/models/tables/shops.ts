@@ -8,8 +8,10 @@ import {
   SLOT_STEPS_MIN,
   type SlotStepMin,
 } from '@dayline/core';
-import { inArray } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import {
+  bigint,
+  boolean,
   check,
   integer,
   pgEnum,
@@ -34,9 +36,11 @@ export const shops = pgTable(
     clientId: text(),
     slug: text().notNull().unique(),
     name: text().notNull(),
+    nameFolded: text().generatedAlwaysAs(sql`fold_text(name)`),
     category: shopCategory().notNull(),
     description: text().notNull(),
     addressText: text().notNull(),
+    addressFolded: text().generatedAlwaysAs(sql`fold_text(address_text)`),
     timezone: text().notNull(),
     currency: text().notNull(),
     countryCode: text(),
@@ -79,5 +83,27 @@ export const bookingSettings = pgTable(
       'slot_step_min_values',
       inArray(table.slotStepMin, SLOT_STEPS_MIN).inlineParams(),
     ),
+  ],
+);
+
+export const accessCodes = pgTable(
+  'access_codes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    shopId: uuid()
+      .notNull()
+      .references(() => shops.id, { onDelete: 'cascade' }),
+    clientId: text(),
+    creationOrder: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    code: text().notNull(),
+    label: text().notNull(),
+    active: boolean().notNull().default(true),
+    uses: integer().notNull().default(0),
+  },
+  (table) => [
+    unique('access_codes_code_unique').on(table.shopId, table.code),
+    unique('access_codes_client_id_unique').on(table.shopId, table.clientId),
+    checkLength(table.code, LENGTH_BOUNDS.accessCode),
+    checkLength(table.label, LENGTH_BOUNDS.label),
   ],
 );

@@ -57,21 +57,28 @@ describe('a photo of a published public shop', () => {
 });
 
 describe.each([
-  { status: 'draft', visibility: 'public' },
-  { status: 'published', visibility: 'private' },
-  { status: 'suspended', visibility: 'public' },
-])('a photo of a $status $visibility shop', (state) => {
-  it.each(['url', 'thumbnailUrl'])('needs a token at its %s', async (field) => {
-    const { photo } = await createShopWithPhoto(state);
+  { status: 'draft', visibility: 'public', errorCode: 'not_found' },
+  {
+    status: 'published',
+    visibility: 'private',
+    errorCode: 'access_code_required',
+  },
+  { status: 'suspended', visibility: 'public', errorCode: 'not_found' },
+])('a photo of a $status $visibility shop', ({ errorCode, ...state }) => {
+  it.each(['url', 'thumbnailUrl'])(
+    'is refused to an anonymous caller at its %s',
+    async (field) => {
+      const { photo } = await createShopWithPhoto(state);
 
-    expect((await getPhotoFile(photo[field])).status).toBe(401);
-  });
+      expect((await getPhotoFile(photo[field])).body.code).toBe(errorCode);
+    },
+  );
 
   it('is refused to the owner of another shop', async () => {
     const { photo } = await createShopWithPhoto(state);
     const { owner } = await createEmptyShop();
 
-    expect((await getPhotoFile(photo.url, owner)).status).toBe(403);
+    expect((await getPhotoFile(photo.url, owner)).body.code).toBe(errorCode);
   });
 
   it('is served to any member', async () => {

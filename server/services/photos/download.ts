@@ -1,9 +1,9 @@
-import { ApiError, type Shop } from '@dayline/core';
+import type { Shop } from '@dayline/core';
 import { findMembershipByUser } from '../../models/memberships';
 import { findPhotoWithShop } from '../../models/photos';
-import { requireUser } from '../access';
 import type { RequestContext } from '../context';
 import { createNotFoundError } from '../lookups';
+import { requireActiveCode } from '../public-page/access';
 import { FileContent } from '../results';
 import { readPhotoFile, type PhotoVariant } from './files';
 import { IMAGE_CONTENT_TYPE } from './image';
@@ -19,25 +19,27 @@ export async function downloadPhoto(
   const { database, photoStorage } = context;
   const row = await findPhotoWithShop(database, photoId);
   if (!row) throw createNotFoundError('Photo', photoId);
-  await requireViewAccess(context, row.shop);
+  const needsCode = !(await isVisibleWithoutCode(context, row.shop));
+  if (needsCode) {
+    if (row.shop.status !== 'published') {
+      throw createNotFoundError('Photo', photoId);
+    }
+    await requireActiveCode(context, row.shop.id);
+  }
 
   return new FileContent({
     content: await readPhotoFile(photoStorage, row.photo.objectKey, variant),
     contentType: IMAGE_CONTENT_TYPE,
-    cacheControl: CACHE_CONTROL,
+    // A cached photo would outlast the deactivation of its code.
+    cacheControl: needsCode ? 'no-store' : CACHE_CONTROL,
   });
 }
 
-async function requireViewAccess(
-  context: RequestContext,
+async function isVisibleWithoutCode(
+  { database, caller }: RequestContext,
   shop: Shop,
-): Promise<void> {
-  if (shop.status === 'published' && shop.visibility === 'public') return;
-  const { database, user } = requireUser(context);
-  if (!(await findMembershipByUser(database, shop.id, user.id))) {
-    throw new ApiError(
-      'forbidden',
-      `User ${user.id} is not a member of the photo's shop`,
-    );
-  }
+): Promise<boolean> {
+  if (shop.status === 'published' && shop.visibility === 'public') return true;
+  if (!caller) return false;
+  return Boolean(await findMembershipByUser(database, shop.id, caller.user.id));
 }

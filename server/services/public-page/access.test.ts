@@ -1,0 +1,148 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { readItems } from '../../test/client';
+import {
+  ACCESS_CODE,
+  createAccessCode,
+  createPrivateShop,
+  editAccessCode,
+  enterCode,
+  getPublic,
+} from '../../test/public-page';
+import { createEmptyShop } from '../../test/shops';
+import { executeSql } from '../../test/test-server';
+
+let shop;
+
+beforeEach(async () => {
+  shop = await createPrivateShop();
+});
+
+async function getUseCount() {
+  const [accessCode] = await readItems(shop.owner.get('/access-codes'));
+  return accessCode.uses;
+}
+
+describe.each([
+  ['page', () => shop.pagePath],
+  ['review list', () => `${shop.pagePath}/reviews`],
+  ['photo', () => shop.photo.url],
+  ['thumbnail', () => shop.photo.thumbnailUrl],
+])('the %s of a private shop', (_, getPath) => {
+  const REFUSAL = {
+    code: 'access_code_required',
+    message:
+      'The X-Access-Code header holds no active code of this private shop',
+  };
+
+  it('is served for an active code, whatever its case and spaces', async () => {
+    expect((await getPublic(getPath(), 'friends - 1')).status).toBe(200);
+  });
+
+  it('is refused without a code', async () => {
+    expect((await getPublic(getPath())).body).toEqual(REFUSAL);
+  });
+
+  it('is refused for the code of another shop', async () => {
+    const { code } = await createAccessCode(await createEmptyShop());
+
+    expect((await getPublic(getPath(), code)).body).toEqual(REFUSAL);
+  });
+
+  it('is refused as soon as the code is deactivated', async () => {
+    await getPublic(getPath(), ACCESS_CODE);
+
+    await editAccessCode(shop, { active: false });
+
+    expect((await getPublic(getPath(), ACCESS_CODE)).body).toEqual(REFUSAL);
+  });
+
+  it('may not be cached', async () => {
+    const { headers } = await getPublic(getPath(), ACCESS_CODE);
+
+    expect(headers['cache-control']).toBe('no-store');
+  });
+
+  it('does not count as a use of the code', async () => {
+    await getPublic(getPath(), ACCESS_CODE);
+
+    expect(await getUseCount()).toBe(0);
+  });
+
+  it.each(['draft', 'suspended'])(
+    'is not found with an active code while the status is %s',
+    async (status) => {
+      await executeSql('update shops set status = $1', [status]);
+
+      expect((await getPublic(getPath(), ACCESS_CODE)).status).toBe(404);
+    },
+  );
+});
+
+describe('POST /public/shops/:slug/access', () => {
+  it('counts each accepted entry', async () => {
+    await enterCode(shop, ACCESS_CODE);
+    await enterCode(shop, ' friends-1 ');
+
+    expect(await getUseCount()).toBe(2);
+  });
+
+  it('answers alike for a deactivated and an unknown code', async () => {
+    await editAccessCode(shop, { active: false });
+
+    const { body } = await enterCode(shop, ACCESS_CODE);
+
+    expect(body.code).toBe('invalid_code');
+    expect(body).toEqual((await enterCode(shop, 'UNKNOWN')).body);
+  });
+
+  it('counts no use of a deactivated code', async () => {
+    await editAccessCode(shop, { active: false });
+
+    await enterCode(shop, ACCESS_CODE);
+
+    expect(await getUseCount()).toBe(0);
+  });
+
+  it('does not find an unpublished shop', async () => {
+    await executeSql(`update shops set status = 'draft'`);
+
+    expect((await enterCode(shop, ACCESS_CODE)).status).toBe(404);
+  });
+});
+
+describe('the slug', () => {
+  it('gets the same answer for an unpublished shop as for none', async () => {
+    await executeSql(`update shops set status = 'draft'`);
+
+    const { body } = await getPublic(shop.pagePath);
+
+    expect(body).toEqual((await getPublic('/public/shops/unknown')).body);
+  });
+
+  it('may be in upper case', async () => {
+    const response = await getPublic('/public/shops/STUDIO-MIA', ACCESS_CODE);
+
+    expect(response.status).toBe(200);
+  });
+
+  it.each([
+    ['NUL', 404, 'studio%00mia'],
+    ['a wildcard', 404, 'studio%25'],
+    ['8,000 characters', 404, 'a'.repeat(8000)],
+    ['bad percent-encoding', 400, '%E0%A4%A'],
+  ])('with %s gets %i', async (_, expectedStatus, slug) => {
+    const response = await getPublic(`/public/shops/${slug}`);
+
+    expect(response.status).toBe(expectedStatus);
+  });
+});
+
+it.each([
+  ['bytes that are not ASCII', 'ÿþßµ'],
+  ['a wildcard', 'FRIENDS%'],
+  ['8,000 characters', 'A'.repeat(8000)],
+])('refuses an access code header with %s', async (_, code) => {
+  const response = await getPublic(shop.pagePath, code);
+
+  expect(response.body.code).toBe('access_code_required');
+});

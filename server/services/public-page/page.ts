@@ -1,0 +1,51 @@
+import {
+  buildPublicPage,
+  getPageAccess,
+  getPhotoUrls,
+  PAGE_REVIEW_COUNT,
+  summarizeReviews,
+  toWallClock,
+  type PublicPage,
+  type ShopPreview,
+} from '@dayline/core';
+import { selectAccessCodes } from '../../models/access-codes';
+import { selectPhotos } from '../../models/photos';
+import { selectReviewCounts, selectReviews } from '../../models/reviews';
+import { selectServices } from '../../models/services';
+import { selectShopCalendar } from '../../models/shop-calendar';
+import { selectStaff } from '../../models/staff';
+import type { PageContext, ShopContext } from '../context';
+
+export async function getPublicPage({
+  database,
+  shop,
+  clock,
+}: PageContext | ShopContext): Promise<PublicPage> {
+  const today = toWallClock(clock.getNowMs(), shop.timezone).date;
+  const { hours, daysOff } = await selectShopCalendar(database, shop.id, today);
+  const photos = await selectPhotos(database, shop.id, {});
+  return buildPublicPage({
+    shop,
+    services: await selectServices(database, shop.id),
+    staff: await selectStaff(database, shop.id),
+    hours,
+    daysOff,
+    photos: photos.map((photo) => ({ ...photo, ...getPhotoUrls(photo.id) })),
+    reviews: await selectReviews(
+      database,
+      shop.id,
+      { hidden: false },
+      { limit: PAGE_REVIEW_COUNT },
+    ),
+    rating: summarizeReviews(await selectReviewCounts(database, shop.id)),
+  });
+}
+
+export async function getPreview(context: ShopContext): Promise<ShopPreview> {
+  const { database, shop, settings } = context;
+  return {
+    access: getPageAccess(shop, await selectAccessCodes(database, shop.id)),
+    page: await getPublicPage(context),
+    bookingUrl: `${settings.publicUrl}/book/${shop.slug}`,
+  };
+}
