@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createOpenApiDocument } from '../http/openapi';
 import { definePublicRoute, type Route } from '../http/route';
+import { accessCodeRoutes } from './access-codes';
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { bookingSettingsRoutes } from './booking-settings';
@@ -11,6 +12,8 @@ import { hoursRoutes } from './hours';
 import { inviteRoutes } from './invites';
 import { membershipRoutes } from './memberships';
 import { photoRoutes } from './photos';
+import { publicPageRoutes } from './public-page';
+import { reviewRoutes } from './reviews';
 import { serviceRoutes } from './services';
 import { shopRoutes } from './shops';
 import { slotRoutes } from './slots';
@@ -32,6 +35,9 @@ export const routes: Route[] = [
   ...slotRoutes,
   ...bookingRoutes,
   ...photoRoutes,
+  ...reviewRoutes,
+  ...accessCodeRoutes,
+  ...publicPageRoutes,
   definePublicRoute({
     method: 'get',
     path: '/openapi.json',
