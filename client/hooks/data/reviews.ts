@@ -1,7 +1,25 @@
-import type { ReviewSummary } from '@dayline/core';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type {
+  List,
+  Review,
+  ReviewQuery,
+  ReviewSummary,
+  UpdateReviewRequest,
+} from '@dayline/core';
+import {
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
+import { useSave, type SaveAction } from '../use-save';
 import { useShopApi } from './use-shop-api';
+
+export type ReviewFilters = Pick<ReviewQuery, 'state' | 'rating'>;
+export type ReviewPages = InfiniteData<List<Review>>;
 
 export function useReviewSummary(): UseQueryResult<ReviewSummary> {
   const { api, shopId } = useShopApi();
@@ -9,4 +27,44 @@ export function useReviewSummary(): UseQueryResult<ReviewSummary> {
     queryKey: getShopKey(shopId, 'review-summary'),
     queryFn: () => api.getReviewSummary(shopId),
   });
+}
+
+export function useReviewPages(
+  filters: ReviewFilters,
+): UseInfiniteQueryResult<ReviewPages> {
+  const { api, shopId } = useShopApi();
+  return useInfiniteQuery({
+    queryKey: getShopKey(shopId, 'review-pages', filters),
+    queryFn: ({ pageParam: cursor }: { pageParam: string | undefined }) =>
+      api.listReviews(shopId, { ...filters, cursor }),
+    initialPageParam: undefined,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+  });
+}
+
+export function useUpdateReview(
+  reviewId: string,
+): SaveAction<UpdateReviewRequest, Review> {
+  const { api, shopId } = useShopApi();
+  const queryClient = useQueryClient();
+  return useSave(async (request) => {
+    const review = await api.updateReview(shopId, reviewId, request);
+    cacheReview(queryClient, review);
+    return review;
+  });
+}
+
+/** Makes the lists show `review` before they refetch. */
+function cacheReview(queryClient: QueryClient, review: Review): void {
+  function replaceReview(page: List<Review>): List<Review> {
+    const items = page.items.map((item) =>
+      item.id === review.id ? review : item,
+    );
+    return { ...page, items };
+  }
+
+  queryClient.setQueriesData<ReviewPages>(
+    { queryKey: getShopKey(review.shopId, 'review-pages') },
+    (data) => data && { ...data, pages: data.pages.map(replaceReview) },
+  );
 }

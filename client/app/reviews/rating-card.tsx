@@ -1,0 +1,77 @@
+import { formatCount, type ReviewSummary } from '@dayline/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/display/icon';
+import { RatingStars } from '@/components/display/rating-stars';
+import { Text } from '@/components/display/text';
+import { Card } from '@/components/layout/card';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useStyles } from './rating-card-styles';
+
+/** As wide as a tabular digit. Counts padded with it leave every bar the same room. */
+const FIGURE_SPACE = '\u2007';
+
+export function RatingCard({ summary }: { summary: ReviewSummary }): ReactNode {
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const { average, count, hiddenCount } = summary;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <View style={styles.average}>
+          {average === null ? (
+            <Text variant="section">No rating</Text>
+          ) : (
+            <>
+              <Text variant="display">{formatter.formatRating(average)}</Text>
+              <RatingStars rating={average} size={16} />
+            </>
+          )}
+          <Text variant="detail">{formatCount(count, 'review')}</Text>
+        </View>
+        <Distribution summary={summary} />
+      </View>
+      {hiddenCount > 0 && (
+        <View style={styles.note}>
+          <Icon name="eye-off" size={14} />
+          <Text variant="caption" style={styles.noteText}>
+            Your rating leaves out {formatCount(hiddenCount, 'hidden review')}.
+          </Text>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+function Distribution({ summary }: { summary: ReviewSummary }): ReactNode {
+  const styles = useStyles();
+  const digitCount = Math.max(
+    ...summary.distribution.map(({ count }) => String(count).length),
+  );
+  return (
+    <View style={styles.distribution}>
+      {summary.distribution.map(({ rating, count }) => {
+        const percentage = count === 0 ? 0 : (100 * count) / summary.count;
+        return (
+          <View
+            key={rating}
+            accessible
+            role="img"
+            aria-label={`${formatCount(rating, 'star')}: ${formatCount(count, 'review')}`}
+            style={styles.barRow}
+          >
+            <Text variant="caption" weight="semibold" isTabular isDense>
+              {rating}
+            </Text>
+            <View style={styles.track}>
+              <View style={[styles.bar, { width: `${percentage}%` }]} />
+            </View>
+            <Text variant="caption" isTabular isDense>
+              {String(count).padStart(digitCount, FIGURE_SPACE)}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

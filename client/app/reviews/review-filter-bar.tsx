@@ -1,0 +1,81 @@
+import { formatCount } from '@dayline/core';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { Chip } from '@/components/controls/chip';
+import { ChipGroup } from '@/components/controls/chip-group';
+import { OptionSheet, type Option } from '@/components/sheets/option-sheet';
+import type { ReviewFilters } from '@/hooks/data/reviews';
+import { useSheet } from '@/hooks/use-sheet';
+import { useStyles } from './review-filter-bar-styles';
+
+const RATING_OPTIONS: Option<number | null>[] = [
+  { value: null, label: 'Any rating' },
+  ...[5, 4, 3, 2, 1].map((rating) => ({
+    value: rating,
+    label: formatCount(rating, 'star'),
+  })),
+];
+
+interface ReviewFilterBarProps {
+  filters: ReviewFilters;
+  unansweredCount: number;
+  onChange: (filters: ReviewFilters) => void;
+}
+
+export function ReviewFilterBar({
+  filters: { state, rating },
+  unansweredCount,
+  onChange,
+}: ReviewFilterBarProps): ReactNode {
+  const styles = useStyles();
+  const { openSheet } = useSheet();
+  // The count covers every rating.
+  const showsCount = unansweredCount > 0 && rating === undefined;
+  const stateOptions: Option<ReviewFilters['state']>[] = [
+    { value: undefined, label: 'All' },
+    {
+      value: 'unanswered',
+      label: showsCount ? `Needs reply (${unansweredCount})` : 'Needs reply',
+    },
+    { value: 'hidden', label: 'Hidden' },
+  ];
+
+  function openRatingSheet(): void {
+    openSheet(
+      <OptionSheet
+        title="Stars"
+        options={RATING_OPTIONS}
+        value={rating ?? null}
+        onSelect={(value) => onChange({ state, rating: value ?? undefined })}
+      />,
+    );
+  }
+
+  return (
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.chips}
+    >
+      <ChipGroup label="Show">
+        {stateOptions.map(({ value, label }) => (
+          <Chip
+            key={String(value)}
+            role="radio"
+            label={label}
+            isSelected={value === state}
+            onPress={() => onChange({ state: value, rating })}
+          />
+        ))}
+      </ChipGroup>
+      <Chip
+        role="button"
+        label={rating === undefined ? 'Stars' : formatCount(rating, 'star')}
+        isSelected={rating !== undefined}
+        onPress={openRatingSheet}
+      />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,8 @@
+import { createStyles, spacing } from '@/theme';
+
+export const useStyles = createStyles(() => ({
+  // A virtualised list leaves `gap` out of its measurements, so the rows carry the space.
+  content: { gap: 0 },
+  header: { gap: spacing.lg, paddingBottom: spacing.xs },
+  item: { paddingTop: spacing.md },
+}));
