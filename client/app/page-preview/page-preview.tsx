@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { Text } from '@/components/display/text';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryView } from '@/components/feedback/query-view';
-import { ListSkeleton } from '@/components/feedback/skeleton';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { usePreview } from '@/hooks/data/preview';
 import type { ScreenProps } from '@/navigation/types';
+import { AudienceNotice } from './audience-notice';
+import { PageSkeleton } from './page-skeleton';
+import { ShopPage } from './shop-page';
 
 export function PagePreviewScreen({
   navigation,
@@ -14,11 +15,7 @@ export function PagePreviewScreen({
   const query = usePreview();
   return (
     <Screen header={<StackHeader title="Page preview" />} query={query}>
-      <QueryView
-        query={query}
-        subject="your page"
-        skeleton={<ListSkeleton rowCount={4} />}
-      >
+      <QueryView query={query} subject="your page" skeleton={<PageSkeleton />}>
         {({ access, page }) =>
           access === 'no_active_code' ? (
             <EmptyState
@@ -32,9 +29,10 @@ export function PagePreviewScreen({
               }}
             />
           ) : (
-            <Text variant="title" role="heading">
-              {page.shop.name}
-            </Text>
+            <>
+              <AudienceNotice access={access} />
+              <ShopPage page={page} onRefresh={query.refetch} />
+            </>
           )
         }
       </QueryView>
