@@ -1,6 +1,71 @@
+import { isSetupComplete } from '@dayline/core';
 import type { ReactNode } from 'react';
+import { IconCircle } from '@/components/display/icon-circle';
+import { Text } from '@/components/display/text';
+import { QueryView } from '@/components/feedback/query-view';
+import { ListSkeleton } from '@/components/feedback/skeleton';
+import { RowGroup } from '@/components/layout/card';
 import { StackHeader } from '@/components/layout/header';
+import { Row } from '@/components/layout/row';
+import { Screen } from '@/components/layout/screen';
+import { ScrollContent } from '@/components/layout/scroll-content';
+import { SectionHeader } from '@/components/layout/section-header';
+import { combineQueries } from '@/hooks/data/loadable';
+import { useSelectedShop, useSetup } from '@/hooks/data/shops';
+import { useCurrentShop } from '@/hooks/use-current-shop';
+import { useSheet } from '@/hooks/use-sheet';
+import { DeleteShopSheet } from './delete-shop-sheet';
+import { PublishingCard } from './publishing-card';
+import { TransferSheet } from './transfer-sheet';
 
 export function ManageShopScreen(): ReactNode {
-  return <StackHeader title="ManageShop" />;
+  const { role } = useCurrentShop().membership;
+  const query = combineQueries({ shop: useSelectedShop(), setup: useSetup() });
+  return (
+    <Screen header={<StackHeader title="Manage shop" />} query={query}>
+      <QueryView
+        query={query}
+        subject="your shop"
+        skeleton={<ListSkeleton rowCount={3} />}
+      >
+        {({ setup }) => (
+          <ScrollContent onRefresh={query.refetch}>
+            <PublishingCard canPublish={isSetupComplete(setup)} />
+            {role === 'owner' ? (
+              <OwnerRows />
+            ) : (
+              <Text variant="caption" align="center">
+                Only an owner can transfer or delete this shop.
+              </Text>
+            )}
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function OwnerRows(): ReactNode {
+  const { openSheet } = useSheet();
+  return (
+    <>
+      <SectionHeader title="Owners only" />
+      <RowGroup>
+        <Row
+          title="Transfer ownership"
+          subtitle="Hand the shop to a teammate."
+          leading={<IconCircle icon="repeat" tone="violet" />}
+          requiresNetwork
+          onPress={() => openSheet(<TransferSheet />)}
+        />
+        <Row
+          title="Delete shop"
+          subtitle="Erase it and its history for good."
+          leading={<IconCircle icon="trash-2" tone="danger" />}
+          requiresNetwork
+          onPress={() => openSheet(<DeleteShopSheet />)}
+        />
+      </RowGroup>
+    </>
+  );
 }

@@ -1,31 +1,44 @@
 import type { ReactNode } from 'react';
-import { IconButton } from '@/components/controls/icon-button';
+import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryView } from '@/components/feedback/query-view';
-import { ListSkeleton } from '@/components/feedback/skeleton';
+import { Skeleton } from '@/components/feedback/skeleton';
 import { RowGroup } from '@/components/layout/card';
 import { StackHeader } from '@/components/layout/header';
-import { Row } from '@/components/layout/row';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { useStaff } from '@/hooks/data/staff';
+import { SectionHeader } from '@/components/layout/section-header';
+import { useSheet } from '@/hooks/use-sheet';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import type { ScreenProps } from '@/navigation/types';
+import { ButtonPair } from '../booking-detail/status/button-pair';
+import { InviteRow } from './invites/invite-row';
+import { InviteSheet } from './invites/invite-sheet';
+import { MemberSheet } from './members/member-sheet';
+import { listPeople, useTeam, type Person, type Team } from './people';
+import { PersonRow, SkeletonPersonRow } from './person-row';
+
+const SKELETON_ROW_COUNT = 4;
 
 export function StaffScreen({ navigation }: ScreenProps<'Staff'>): ReactNode {
-  const query = useStaff();
+  const { openSheet } = useSheet();
+  const query = useTeam();
   return (
     <Screen
-      header={
-        <StackHeader
-          title="Staff"
-          trailing={
-            <IconButton
-              icon="plus"
-              variant="primary"
-              label="Add a person"
-              requiresNetwork
-              onPress={() => navigation.navigate('StaffEditor', {})}
-            />
-          }
+      header={<StackHeader title="Staff" />}
+      footer={
+        <ButtonPair
+          size="large"
+          leading={{
+            variant: 'outline',
+            icon: 'plus',
+            label: 'Add a person',
+            onPress: () => navigation.navigate('StaffEditor', {}),
+          }}
+          trailing={{
+            icon: 'send',
+            label: 'Invite',
+            onPress: () => openSheet(<InviteSheet />),
+          }}
         />
       }
       query={query}
@@ -33,25 +46,69 @@ export function StaffScreen({ navigation }: ScreenProps<'Staff'>): ReactNode {
       <QueryView
         query={query}
         subject="your staff"
-        skeleton={<ListSkeleton rowCount={4} />}
-      >
-        {(staff) => (
-          <ScrollContent onRefresh={query.refetch}>
+        skeleton={
+          <Skeleton>
             <RowGroup>
-              {staff.map(({ id, displayName, title }) => (
-                <Row
-                  key={id}
-                  title={displayName}
-                  subtitle={title}
-                  onPress={() =>
-                    navigation.navigate('StaffEditor', { staffId: id })
-                  }
-                />
+              {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+                <SkeletonPersonRow key={index} />
               ))}
             </RowGroup>
+          </Skeleton>
+        }
+      >
+        {(team) => (
+          <ScrollContent onRefresh={query.refetch}>
+            <TeamLists team={team} />
           </ScrollContent>
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+function TeamLists({ team }: { team: Team }): ReactNode {
+  const navigation = useStackNavigation();
+  const { openSheet } = useSheet();
+  const people = listPeople(team);
+  const hasInvites = team.invites.length > 0;
+
+  function openPerson({ name, staffMember, member }: Person): void {
+    if (staffMember) {
+      navigation.navigate('StaffEditor', { staffId: staffMember.id });
+    } else if (member) {
+      openSheet(<MemberSheet member={member} name={name} />);
+    }
+  }
+
+  return (
+    <>
+      <RowGroup>
+        {people.map((person) => (
+          <PersonRow
+            key={person.id}
+            person={person}
+            onPress={() => openPerson(person)}
+          />
+        ))}
+      </RowGroup>
+      {hasInvites && (
+        <>
+          <SectionHeader title="Open invites" />
+          <RowGroup>
+            {team.invites.map((invite) => (
+              <InviteRow key={invite.id} invite={invite} />
+            ))}
+          </RowGroup>
+        </>
+      )}
+      {!hasInvites && people.length === 1 && (
+        <EmptyState
+          icon="users"
+          tone="violet"
+          title="It's just you so far"
+          message="Add a person to put them on the schedule, or invite them to run their own day in Dayline."
+        />
+      )}
+    </>
   );
 }

@@ -76,6 +76,16 @@ export function SkeletonCard(): ReactNode {
   );
 }
 
+/** One card, for a part of a sheet or a screen that has its own padding. */
+export function InlineSkeleton(): ReactNode {
+  const styles = useStyles();
+  return (
+    <Skeleton style={styles.inline}>
+      <SkeletonCard />
+    </Skeleton>
+  );
+}
+
 export function ListSkeleton({ rowCount }: { rowCount: number }): ReactNode {
   return (
     <Skeleton>

@@ -12,6 +12,8 @@ interface ConfirmSheetProps {
   /** A `danger` button unless it says otherwise. Its `onPress` closes the sheet when it is done. */
   action: ButtonProps;
   cancelLabel: string;
+  /** Shown under `message`. */
+  children?: ReactNode;
 }
 
 export function ConfirmSheet({
@@ -19,6 +21,7 @@ export function ConfirmSheet({
   message,
   action,
   cancelLabel,
+  children,
 }: ConfirmSheetProps): ReactNode {
   const colors = useColors();
   const { closeSheet } = useSheet();
@@ -33,6 +36,7 @@ export function ConfirmSheet({
       }
     >
       <Text color={colors.body}>{message}</Text>
+      {children}
     </Sheet>
   );
 }

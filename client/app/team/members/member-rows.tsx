@@ -1,0 +1,75 @@
+import { canManageRole, isLastOwner } from '@dayline/core';
+import type { ReactNode } from 'react';
+import { IconCircle } from '@/components/display/icon-circle';
+import { Text } from '@/components/display/text';
+import { RowGroup } from '@/components/layout/card';
+import { Row } from '@/components/layout/row';
+import { useTeamMembers } from '@/hooks/data/team';
+import { useCurrentShop } from '@/hooks/use-current-shop';
+import { useSheet } from '@/hooks/use-sheet';
+import { LABEL_BY_ROLE } from '@/services/role-labels';
+import { LeaveShopSheet } from '../leave-shop-sheet';
+import { ChangeRoleSheet } from './change-role-sheet';
+import type { MemberProps } from './member-props';
+import { RemoveMemberSheet } from './remove-member-sheet';
+
+const ICON_SIZE = 34;
+
+export function MemberRows({ member, name }: MemberProps): ReactNode {
+  const { membership } = useCurrentShop();
+  const { openSheet, closeSheet } = useSheet();
+  const { data: members = [] } = useTeamMembers();
+  const isUser = member.id === membership.id;
+  const canManage = canManageRole(membership, member.role);
+  const canChangeRole = canManage && !isLastOwner(members, member.id);
+
+  function openRoleSheet(): void {
+    openSheet(<ChangeRoleSheet member={member} name={name} />);
+  }
+
+  function openRemovalSheet(): void {
+    openSheet(
+      isUser ? (
+        <LeaveShopSheet />
+      ) : (
+        <RemoveMemberSheet member={member} name={name} onDone={closeSheet} />
+      ),
+    );
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <Row
+          title="Account"
+          subtitle={member.email}
+          leading={<IconCircle icon="mail" tone="blue" size={ICON_SIZE} />}
+        />
+        <Row
+          title="Role"
+          value={LABEL_BY_ROLE[member.role]}
+          leading={<IconCircle icon="shield" tone="violet" size={ICON_SIZE} />}
+          requiresNetwork
+          onPress={canChangeRole ? openRoleSheet : undefined}
+        />
+        {canManage && (
+          <Row
+            title={isUser ? 'Leave shop' : 'Remove from shop'}
+            leading={
+              <IconCircle icon="user-minus" tone="danger" size={ICON_SIZE} />
+            }
+            requiresNetwork
+            onPress={openRemovalSheet}
+          />
+        )}
+      </RowGroup>
+      {!canChangeRole && (
+        <Text variant="caption">
+          {canManage
+            ? "You're the only owner. To change your role, make someone else an owner first."
+            : 'Only an owner can change or remove an owner.'}
+        </Text>
+      )}
+    </>
+  );
+}

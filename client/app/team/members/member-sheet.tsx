@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { Sheet } from '@/components/sheets/sheet';
+import { useTeamMembers } from '@/hooks/data/team';
+import type { MemberProps } from './member-props';
+import { MemberRows } from './member-rows';
+
+/** For a member who has no staff member, and so no Staff editor. */
+export function MemberSheet({ member, name }: MemberProps): ReactNode {
+  const { data: members } = useTeamMembers();
+  const latestMember = members?.find(({ id }) => id === member.id) ?? member;
+  return (
+    <Sheet title={name}>
+      <MemberRows member={latestMember} name={name} />
+    </Sheet>
+  );
+}

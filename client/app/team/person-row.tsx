@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/display/avatar';
+import { Badge } from '@/components/display/badge';
+import { Icon } from '@/components/display/icon';
+import type { StatusAppearance } from '@/components/display/status-badge';
+import { Text } from '@/components/display/text';
+import { SkeletonBlock } from '@/components/feedback/skeleton';
+import { WrappingRow } from '@/components/layout/wrapping-row';
+import { useCurrentShop } from '@/hooks/use-current-shop';
+import { LABEL_BY_ROLE } from '@/services/role-labels';
+import { radius, useColors } from '@/theme';
+import type { Person } from './people';
+import { useStyles } from './person-row-styles';
+import { TONE_BY_ROLE } from './roles';
+
+const AVATAR_SIZE = 48;
+
+interface PersonRowProps {
+  person: Person;
+  onPress: () => void;
+}
+
+export function PersonRow({ person, onPress }: PersonRowProps): ReactNode {
+  const styles = useStyles();
+  const noteColor = useColors().tones.warning.foreground;
+  const { membership } = useCurrentShop();
+  const { name, staffMember, member } = person;
+  const details = [
+    member?.id === membership.id && 'You',
+    staffMember ? staffMember.title : 'Not on the schedule',
+  ].filter(Boolean);
+
+  return (
+    <WrappingRow
+      leading={
+        <Avatar name={name} photoId={staffMember?.photoId} size={AVATAR_SIZE} />
+      }
+      accessory={<Badge {...getAccessAppearance(person)} />}
+      trailing={<Icon name="chevron-right" />}
+      onPress={onPress}
+    >
+      <Text variant="row" numberOfLines={3}>
+        {name}
+      </Text>
+      {details.length > 0 && (
+        <Text variant="detail" numberOfLines={2}>
+          {details.join(' · ')}
+        </Text>
+      )}
+      {staffMember?.active === false && (
+        <View style={styles.note}>
+          <Icon name="pause-circle" size={14} color={noteColor} />
+          <Text variant="caption" color={noteColor} style={styles.noteText}>
+            Not taking bookings
+          </Text>
+        </View>
+      )}
+    </WrappingRow>
+  );
+}
+
+export function SkeletonPersonRow(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.skeletonRow}>
+      <SkeletonBlock
+        width={AVATAR_SIZE}
+        height={AVATAR_SIZE}
+        borderRadius={radius.full}
+      />
+      <View style={styles.skeletonLines}>
+        <SkeletonBlock width="45%" height={14} />
+        <SkeletonBlock width="75%" height={12} />
+      </View>
+      <SkeletonBlock width={64} height={24} borderRadius={radius.full} />
+    </View>
+  );
+}
+
+function getAccessAppearance({ member, invite }: Person): StatusAppearance {
+  if (member) {
+    const { role } = member;
+    return { label: LABEL_BY_ROLE[role], tone: TONE_BY_ROLE[role] };
+  }
+  return invite
+    ? { label: 'Invited', tone: 'warning' }
+    : { label: 'No account', tone: 'neutral' };
+}

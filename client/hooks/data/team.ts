@@ -1,0 +1,105 @@
+import type { Membership, Role, TeamMember } from '@dayline/core';
+import {
+  useQueryClient,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { closeShop } from '@/services/close-shop';
+import { getShopKey, MEMBERSHIPS_KEY } from '@/services/query-keys';
+import { useCurrentShop } from '../use-current-shop';
+import { useRuntime } from '../use-runtime';
+import { useSave, type SaveAction } from '../use-save';
+import { useSession } from '../use-session';
+import { useShowToast } from '../use-show-toast';
+import { useShopApi, useShopList } from './use-shop-api';
+
+/** For an owner or a manager only. */
+export function useTeamMembers(): UseQueryResult<TeamMember[]> {
+  const { api } = useShopApi();
+  return useShopList(['team-members'], api.listTeamMembers);
+}
+
+export function useChangeRole(membershipId: string): SaveAction<Role, void> {
+  const runtime = useRuntime();
+  const { api, shopId } = useShopApi();
+  const { membership } = useCurrentShop();
+  const { selectShop } = useSession();
+  return useSave(async (role) => {
+    const member = await api.updateMembership(shopId, membershipId, { role });
+    if (membershipId === membership.id && role === 'staff') {
+      // Reopening drops the screens and the data of a manager, whose refetch would answer 403.
+      closeShop(runtime, shopId);
+      selectShop(shopId);
+    } else {
+      cacheRole(runtime.queryClient, member);
+    }
+  });
+}
+
+/** Removes someone else. `useLeaveShop` removes the user. */
+export function useRemoveMember(): SaveAction<string, void> {
+  const { api, shopId } = useShopApi();
+  const queryClient = useQueryClient();
+  return useSave(async (membershipId) => {
+    await api.deleteMembership(shopId, membershipId);
+    queryClient.setQueryData<TeamMember[]>(
+      getShopKey(shopId, 'team-members'),
+      (members) => members?.filter(({ id }) => id !== membershipId),
+    );
+  });
+}
+
+export function useTransferOwnership(): SaveAction<TeamMember, void> {
+  const { api, shopId } = useShopApi();
+  const { membership } = useCurrentShop();
+  const queryClient = useQueryClient();
+  return useSave(async (recipient) => {
+    await api.transferOwnership(shopId, { membershipId: recipient.id });
+    cacheRole(queryClient, { ...recipient, role: 'owner' });
+    cacheRole(queryClient, { ...membership, role: 'manager' });
+  });
+}
+
+export function useLeaveShop(): SaveAction<void, void> {
+  const { api } = useRuntime();
+  const { shop, membership } = useCurrentShop();
+  return useSaveAndCloseShop(
+    () => api.deleteMembership(shop.id, membership.id),
+    `You left ${shop.name}`,
+  );
+}
+
+export function useDeleteShop(): SaveAction<void, void> {
+  const { api } = useRuntime();
+  const { shop } = useCurrentShop();
+  return useSaveAndCloseShop(
+    () => api.deleteShop(shop.id),
+    `${shop.name} was deleted`,
+  );
+}
+
+/** Shows `successMessage` itself, because closing the shop unmounts the caller before `onSuccess`. */
+function useSaveAndCloseShop(
+  sendRequest: () => Promise<void>,
+  successMessage: string,
+): SaveAction<void, void> {
+  const runtime = useRuntime();
+  const { shopId } = useShopApi();
+  const showToast = useShowToast();
+  return useSave(async () => {
+    await sendRequest();
+    closeShop(runtime, shopId);
+    showToast({ kind: 'success', message: successMessage });
+  });
+}
+
+function cacheRole(
+  queryClient: QueryClient,
+  { id, shopId, role }: Membership,
+): void {
+  for (const key of [MEMBERSHIPS_KEY, getShopKey(shopId, 'team-members')]) {
+    queryClient.setQueryData<Membership[]>(key, (memberships) =>
+      memberships?.map((item) => (item.id === id ? { ...item, role } : item)),
+    );
+  }
+}
