@@ -35,6 +35,18 @@ const photoEncoder: PhotoEncoder = {
   },
 };
 
+/** Prints from a frame, because expo-print's web module prints the app's own page instead of `html`. */
+async function printHtml(html: string): Promise<void> {
+  const frame = document.createElement('iframe');
+  frame.hidden = true;
+  frame.srcdoc = html;
+  frame.addEventListener('load', () => {
+    frame.contentWindow?.addEventListener('afterprint', () => frame.remove());
+    frame.contentWindow?.print();
+  });
+  document.body.append(frame);
+}
+
 /** The phone's services, with a stand-in for each one that a browser lacks. */
 export function createBrowserServices(): DeviceServices {
   const deviceServices = createDeviceServices();
@@ -46,6 +58,11 @@ export function createBrowserServices(): DeviceServices {
     links: {
       ...deviceServices.links,
       openSettings: async () => alert('On a phone, this opens Settings.'),
+    },
+    sharing: {
+      ...deviceServices.sharing,
+      shareText: async (text) => alert(`On a phone, this shares:\n\n${text}`),
+      printHtml,
     },
   };
 }

@@ -10,5 +10,20 @@ export const sharing: SharingService = {
   async copyText(text) {
     await setStringAsync(text);
   },
-  printHtml: (html) => printAsync({ html }),
+  async printHtml(html) {
+    try {
+      await printAsync({ html });
+    } catch (error) {
+      if (!isPrintCancellation(error)) throw error;
+    }
+  },
 };
+
+/** On iOS, `printAsync` rejects when the user closes the dialog without printing. */
+function isPrintCancellation(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    'code' in error &&
+    error.code === 'ERR_PRINT_INCOMPLETE'
+  );
+}
