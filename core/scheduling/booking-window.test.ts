@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { getWindowPosition, isOutsideWindow } from './booking-window';
+import {
+  getWindowPosition,
+  isOutsideWindow,
+  isWindowEmpty,
+} from './booking-window';
 
 /** The 30 days span an offset transition in both New York and Lord Howe. */
 const BOOKING_WINDOW = {
@@ -43,5 +47,15 @@ describe('isOutsideWindow', () => {
       '2027-03-10T13:00:00.000Z',
       '2027-04-09T12:00:00.000Z',
     ]);
+  });
+});
+
+describe('isWindowEmpty', () => {
+  it.each([
+    [1439, false],
+    [1440, true],
+    [1441, true],
+  ])('for leadTimeMin %i and advanceDays 1 is %s', (leadTimeMin, expected) => {
+    expect(isWindowEmpty({ leadTimeMin, advanceDays: 1 })).toBe(expected);
   });
 });

@@ -1,4 +1,8 @@
-import { MS_PER_DAY, MS_PER_MINUTE } from '../time/calendar-date';
+import {
+  MINUTES_PER_DAY,
+  MS_PER_DAY,
+  MS_PER_MINUTE,
+} from '../time/calendar-date';
 
 export interface BookingWindow {
   nowMs: number;
@@ -24,4 +28,12 @@ export function isOutsideWindow(
   bookingWindow: BookingWindow,
 ): boolean {
   return getWindowPosition(startMs, bookingWindow) !== 'inside';
+}
+
+/** Tells whether the lead time reaches the end of the window, so that customers can book nothing. */
+export function isWindowEmpty({
+  leadTimeMin,
+  advanceDays,
+}: Omit<BookingWindow, 'nowMs'>): boolean {
+  return leadTimeMin >= advanceDays * MINUTES_PER_DAY;
 }

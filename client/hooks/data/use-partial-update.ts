@@ -6,12 +6,9 @@ import { getChangedFields } from './changed-fields';
  * a concurrent edit of the others is kept. `original` is the entity that the
  * form was filled from, not its latest version.
  */
-export function usePartialUpdate<
-  Values extends object,
-  Entity extends Values & { id: string },
->(
+export function usePartialUpdate<Values extends object, Entity>(
   updateEntity: (id: string, changes: Partial<Values>) => Promise<Entity>,
-): (original: Entity, values: Values) => Promise<Entity> {
+): (original: Values & { id: string }, values: Values) => Promise<Entity> {
   // A failed attempt may have been stored, so a field reverted since then is also sent.
   const unconfirmedAttemptsRef = useRef<Values[]>([]);
 

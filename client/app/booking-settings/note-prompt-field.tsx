@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { Chip } from '@/components/controls/chip';
+import { ChipGroup } from '@/components/controls/chip-group';
+import { TextField } from '@/components/forms/text-field';
+import { useStyles } from './setting-card-styles';
+import type { SettingsControl } from './settings-form-schema';
+
+const SUGGESTED_PROMPTS = [
+  'Any allergies?',
+  'First visit with us?',
+  'Anything we should know?',
+];
+
+export function NotePromptField({
+  control,
+}: {
+  control: SettingsControl;
+}): ReactNode {
+  const styles = useStyles();
+  const {
+    field: { value, onChange },
+  } = useController({ control, name: 'notePrompt' });
+  return (
+    <View style={styles.noteField}>
+      <TextField
+        control={control}
+        name="notePrompt"
+        label="Question for customers"
+        placeholder="Type or pick one"
+        isOptional
+        enterKeyHint="done"
+      />
+      <ChipGroup label="Suggested questions">
+        {SUGGESTED_PROMPTS.map((prompt) => (
+          <Chip
+            key={prompt}
+            role="radio"
+            label={prompt}
+            isSelected={prompt === value}
+            onPress={() => onChange(prompt)}
+          />
+        ))}
+      </ChipGroup>
+    </View>
+  );
+}
