@@ -183,3 +183,6 @@ export const logoColors = {
   lowerHalf: '#047857',
   nowLine: '#F59E0B',
 };
+
+/** A QR code is dark on white in both schemes, because some scanners cannot read the inverse. */
+export const qrCodeColors = { foreground: '#000000', background: '#FFFFFF' };

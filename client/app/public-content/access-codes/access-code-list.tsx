@@ -1,0 +1,101 @@
+import type { AccessCode, ShopVisibility } from '@dayline/core';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/controls/button';
+import { Badge } from '@/components/display/badge';
+import { Icon } from '@/components/display/icon';
+import { IconCircle } from '@/components/display/icon-circle';
+import { Text } from '@/components/display/text';
+import { RowGroup } from '@/components/layout/card';
+import { Row } from '@/components/layout/row';
+import { SectionHeader } from '@/components/layout/section-header';
+import { WrappingRow } from '@/components/layout/wrapping-row';
+import { useSheet } from '@/hooks/use-sheet';
+import { useColors } from '@/theme';
+import { AccessCodeSheet } from './access-code-sheet';
+import { describeUses } from './describe-uses';
+import { useAddAccessCode } from './use-add-access-code';
+
+const ICON_SIZE = 34;
+
+interface AccessCodeListProps {
+  accessCodes: AccessCode[];
+  visibility: ShopVisibility;
+}
+
+export function AccessCodeList({
+  accessCodes,
+  visibility,
+}: AccessCodeListProps): ReactNode {
+  const addAccessCode = useAddAccessCode();
+  const activeCodes = accessCodes.filter(({ active }) => active);
+  const inactiveCodes = accessCodes.filter(({ active }) => !active);
+
+  return (
+    <>
+      <SectionHeader
+        title="Access codes"
+        trailing={
+          <Button
+            variant="text"
+            size="small"
+            label="Add"
+            accessibilityLabel="Add access code"
+            requiresNetwork
+            onPress={addAccessCode}
+          />
+        }
+      />
+      <RowGroup>
+        {[...activeCodes, ...inactiveCodes].map((accessCode) => (
+          <AccessCodeRow key={accessCode.id} accessCode={accessCode} />
+        ))}
+        {accessCodes.length === 0 && (
+          <Row
+            title="No access codes yet"
+            subtitle="Add one to let people in while your page is private."
+            leading={<IconCircle icon="plus" size={ICON_SIZE} />}
+            requiresNetwork
+            onPress={addAccessCode}
+          />
+        )}
+      </RowGroup>
+      {visibility === 'public' && accessCodes.length > 0 && (
+        <Text variant="caption" align="center">
+          Nobody is asked for a code while your page is public.
+        </Text>
+      )}
+    </>
+  );
+}
+
+function AccessCodeRow({ accessCode }: { accessCode: AccessCode }): ReactNode {
+  const colors = useColors();
+  const { openSheet } = useSheet();
+  const { code, label, active, uses } = accessCode;
+  return (
+    <WrappingRow
+      leading={
+        <IconCircle
+          icon="key"
+          tone={active ? 'indigo' : 'neutral'}
+          size={ICON_SIZE}
+        />
+      }
+      accessory={!active && <Badge tone="neutral" label="Inactive" />}
+      trailing={<Icon name="chevron-right" />}
+      onPress={() => openSheet(<AccessCodeSheet accessCode={accessCode} />)}
+    >
+      <Text
+        variant="row"
+        color={active ? colors.heading : colors.secondary}
+        isDense
+      >
+        {code}
+      </Text>
+      <Text variant="detail">
+        {label && `${label} · `}
+        {describeUses(uses)}
+      </Text>
+    </WrappingRow>
+  );
+}

@@ -1,0 +1,106 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { Button } from '@/components/controls/button';
+import { Text } from '@/components/display/text';
+import {
+  Skeleton,
+  SkeletonBlock,
+  SkeletonCard,
+} from '@/components/feedback/skeleton';
+import { Card } from '@/components/layout/card';
+import { useSharing } from '@/hooks/use-sharing';
+import { qrCodeColors, radius, useColors } from '@/theme';
+import { useStyles } from './link-card-styles';
+
+const QR_CODE_SIZE = 232;
+/** The standard's 4 modules at the smallest code, which is 21 modules wide. */
+const QUIET_ZONE_SIZE = (QR_CODE_SIZE * 4) / 21;
+
+interface LinkCardProps {
+  shopName: string;
+  bookingUrl: string;
+}
+
+/** The booking link as a QR code and as text. */
+export function LinkCard({ shopName, bookingUrl }: LinkCardProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const { copyText } = useSharing();
+  return (
+    <Card style={styles.card}>
+      <LinearGradient colors={colors.brandGradient} style={styles.poster}>
+        <Text
+          variant="title"
+          role="heading"
+          align="center"
+          color={colors.onBrand}
+          numberOfLines={2}
+          isDense
+        >
+          {shopName}
+        </Text>
+        <View
+          accessible
+          role="img"
+          aria-label="QR code of your booking link"
+          style={styles.qrCode}
+        >
+          <QRCode
+            value={bookingUrl}
+            size={QR_CODE_SIZE}
+            quietZone={QUIET_ZONE_SIZE}
+            color={qrCodeColors.foreground}
+            backgroundColor={qrCodeColors.background}
+          />
+        </View>
+        <Text variant="row" align="center" color={colors.onBrandSecondary}>
+          Scan to book
+        </Text>
+      </LinearGradient>
+      <View style={styles.link}>
+        <Text
+          variant="detail"
+          weight="medium"
+          color={colors.heading}
+          selectable
+          style={styles.url}
+        >
+          {bookingUrl}
+        </Text>
+        <Button
+          variant="tinted"
+          size="small"
+          icon="copy"
+          label="Copy"
+          accessibilityLabel="Copy link"
+          onPress={() => copyText(bookingUrl, 'Link')}
+        />
+      </View>
+    </Card>
+  );
+}
+
+export function LinkSkeleton(): ReactNode {
+  const styles = useStyles();
+  return (
+    <Skeleton>
+      <Card style={styles.card}>
+        <View style={styles.poster}>
+          <SkeletonBlock width="60%" height={30} />
+          <SkeletonBlock
+            width={QR_CODE_SIZE}
+            height={QR_CODE_SIZE}
+            borderRadius={radius.card}
+          />
+          <SkeletonBlock width="35%" height={22} />
+        </View>
+        <View style={styles.link}>
+          <SkeletonBlock height={44} />
+        </View>
+      </Card>
+      <SkeletonCard />
+    </Skeleton>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  Skeleton,
+  SkeletonBlock,
+  SkeletonCard,
+} from '@/components/feedback/skeleton';
+import { Card } from '@/components/layout/card';
+import { radius, TOUCH_TARGET } from '@/theme';
+import { useStyles } from './access-card-styles';
+
+export function PublicContentSkeleton(): ReactNode {
+  const styles = useStyles();
+  return (
+    <Skeleton>
+      <Card style={styles.card}>
+        <View style={styles.summary}>
+          <SkeletonBlock width={48} height={48} borderRadius={radius.full} />
+          <View style={styles.skeletonLines}>
+            <SkeletonBlock width="55%" height={18} />
+            <SkeletonBlock width="80%" height={12} />
+          </View>
+        </View>
+        <SkeletonBlock height={TOUCH_TARGET} />
+      </Card>
+      <SkeletonCard />
+      <SkeletonCard />
+      <SkeletonBlock width="45%" height={16} />
+      <SkeletonCard />
+      <SkeletonCard />
+      <SkeletonBlock width="30%" height={16} />
+      <SkeletonCard />
+    </Skeleton>
+  );
+}

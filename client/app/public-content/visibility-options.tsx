@@ -1,0 +1,107 @@
+import type { ShopVisibility } from '@dayline/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Touchable } from '@/components/controls/touchable';
+import { Icon, type IconName } from '@/components/display/icon';
+import { IconCircle } from '@/components/display/icon-circle';
+import { RowGroup } from '@/components/layout/card';
+import { Row } from '@/components/layout/row';
+import { useStyles as useRowStyles } from '@/components/layout/row-styles';
+import { SectionHeader } from '@/components/layout/section-header';
+import { useStyles as useOptionStyles } from '@/components/sheets/option-row-styles';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useSheet } from '@/hooks/use-sheet';
+import { useColors } from '@/theme';
+import { VisibilitySheet } from './visibility-sheet';
+
+const TITLE = 'Who can see your page';
+
+interface VisibilityOption {
+  value: ShopVisibility;
+  icon: IconName;
+  label: string;
+  effect: string;
+}
+
+const VISIBILITY_OPTIONS: VisibilityOption[] = [
+  {
+    value: 'public',
+    icon: 'globe',
+    label: 'Public',
+    effect: 'Anyone can find you in search or open your link.',
+  },
+  {
+    value: 'private',
+    icon: 'lock',
+    label: 'Private',
+    effect: 'Hidden from search. Only people with a code get in.',
+  },
+];
+
+export function VisibilityOptions({
+  visibility,
+}: {
+  visibility: ShopVisibility;
+}): ReactNode {
+  return (
+    <>
+      <SectionHeader title={TITLE} />
+      <View role="radiogroup" aria-label={TITLE}>
+        <RowGroup>
+          {VISIBILITY_OPTIONS.map((option) => (
+            <VisibilityRow
+              key={option.value}
+              option={option}
+              isSelected={option.value === visibility}
+            />
+          ))}
+        </RowGroup>
+      </View>
+    </>
+  );
+}
+
+interface VisibilityRowProps {
+  option: VisibilityOption;
+  isSelected: boolean;
+}
+
+function VisibilityRow({ option, isSelected }: VisibilityRowProps): ReactNode {
+  const rowStyles = useRowStyles();
+  const { mark, radio, selectedMark } = useOptionStyles();
+  const colors = useColors();
+  const isOnline = useIsOnline();
+  const { openSheet } = useSheet();
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      disabled={!isOnline}
+      onPress={() => {
+        if (!isSelected)
+          openSheet(<VisibilitySheet visibility={option.value} />);
+      }}
+      style={!isOnline && rowStyles.disabled}
+    >
+      <Row
+        title={option.label}
+        subtitle={option.effect}
+        leading={
+          <IconCircle
+            icon={option.icon}
+            tone={isSelected ? 'primary' : 'neutral'}
+            size={34}
+          />
+        }
+        trailing={
+          <View style={[mark, radio, isSelected && selectedMark]}>
+            {isSelected && (
+              <Icon name="check" size={14} color={colors.onPrimary} />
+            )}
+          </View>
+        }
+      />
+    </Touchable>
+  );
+}
