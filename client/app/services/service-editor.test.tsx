@@ -1,4 +1,3 @@
-import { ApiError } from '@dayline/core';
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { FakeServer } from '@/test/fake-server/fake-server';
@@ -205,10 +204,7 @@ describe('deleting', () => {
 
   it('offers to turn off a service that has upcoming bookings', async () => {
     const shop = createOpenShop();
-    shop.server.failRoute(
-      'DELETE /shops/:id/services/:id',
-      new ApiError('has_future_bookings', 'Refused'),
-    );
+    shop.addBooking({ startAt: '2027-06-08T14:00:00Z' });
     await openStoredService(shop);
     await confirmDeletion();
     await screen.findByText(/has upcoming bookings/);
