@@ -1,5 +1,6 @@
 /** Addresses to sign in with. Each gets a real code through the local SMTP inbox. */
 export const TEST_LOGINS = {
+  /** Also owns a second, private shop. */
   owner: 'maya@juniper.example',
   manager: 'imani@juniper.example',
   staff: 'theo@juniper.example',

@@ -1,12 +1,15 @@
 import { fileURLToPath } from 'node:url';
+import type { Shop } from '@dayline/core';
 import type { Database } from '@dayline/server/models/database';
 import type { PhotoStorage } from '@dayline/server/adapters/photo-storage';
 import { insertPhoto } from '@dayline/server/models/photos';
+import { staffMembers } from '@dayline/server/models/tables/catalog';
 import { writePhotoFiles } from '@dayline/server/services/photos/files';
 import {
   encodeImage,
   type EncodedImage,
 } from '@dayline/server/services/photos/image';
+import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { getByName } from './get-by-name';
 import type { Salon } from './salon';
@@ -15,14 +18,18 @@ import type { StaffName } from './salon-data';
 type PhotoTarget =
   | { kind: 'shop' }
   | { kind: 'service'; serviceName: string }
-  | { kind: 'work'; staffName: StaffName };
+  | { kind: 'staff' | 'work'; staffName: StaffName };
 
 /** `fileName` is in `artwork/`. */
 type Artwork = PhotoTarget & { fileName: string; caption: string };
 
-type RenderedArtwork = Artwork & { image: EncodedImage };
+type RenderedArtwork = Artwork & {
+  shop: Shop;
+  targetId: string | null;
+  image: EncodedImage;
+};
 
-/** The first one is the shop's cover. */
+/** The first one is the salon's cover. */
 const ARTWORKS: Artwork[] = [
   { kind: 'shop', fileName: 'styling-chairs.svg', caption: 'The studio' },
   { kind: 'shop', fileName: 'storefront.svg', caption: 'Our yellow door' },
@@ -38,6 +45,24 @@ const ARTWORKS: Artwork[] = [
     serviceName: 'Gel manicure',
     fileName: 'nail-polish.svg',
     caption: 'This season’s shades',
+  },
+  {
+    kind: 'staff',
+    staffName: 'Maya',
+    fileName: 'maya.svg',
+    caption: 'Maya, our colorist',
+  },
+  {
+    kind: 'staff',
+    staffName: 'Theo',
+    fileName: 'theo.svg',
+    caption: 'Theo, our barber',
+  },
+  {
+    kind: 'staff',
+    staffName: 'Imani',
+    fileName: 'imani.svg',
+    caption: 'Imani, our braider',
   },
   {
     kind: 'work',
@@ -59,37 +84,60 @@ const ARTWORKS: Artwork[] = [
   },
 ];
 
-/** Rasterizes each drawing and encodes it as the server encodes an upload. */
-export function renderArtworks(): Promise<RenderedArtwork[]> {
-  return Promise.all(
-    ARTWORKS.map(async (artwork) => {
-      const url = new URL(`artwork/${artwork.fileName}`, import.meta.url);
-      const file = await sharp(fileURLToPath(url))
-        .png({ compressionLevel: 0 })
-        .toBuffer();
-      return { ...artwork, image: await encodeImage(file) };
-    }),
-  );
+const PRIVATE_SHOP_COVER: Artwork = {
+  kind: 'shop',
+  fileName: 'dressing-table.svg',
+  caption: 'The dressing room',
+};
+
+export function renderArtworks(
+  salon: Salon,
+  privateShop: Shop,
+): Promise<RenderedArtwork[]> {
+  return Promise.all([
+    ...ARTWORKS.map((artwork) =>
+      renderArtwork(artwork, salon.shop, getTargetId(salon, artwork)),
+    ),
+    renderArtwork(PRIVATE_SHOP_COVER, privateShop, null),
+  ]);
 }
 
+/** A photo of kind `staff` also becomes the `photoId` of its staff member. */
 export async function insertPhotos(
   database: Database,
   photoStorage: PhotoStorage,
-  salon: Salon,
   artworks: RenderedArtwork[],
 ): Promise<void> {
-  for (const artwork of artworks) {
-    const { kind, caption, image } = artwork;
-    await insertPhoto(database, salon.shop.id, {
+  for (const { shop, kind, targetId, caption, image } of artworks) {
+    const photo = await insertPhoto(database, shop.id, {
       kind,
-      targetId: getTargetId(salon, artwork),
+      targetId,
       objectKey: await writePhotoFiles(photoStorage, image),
       width: image.width,
       height: image.height,
       caption,
-      createdAt: salon.shop.createdAt,
+      createdAt: shop.createdAt,
     });
+    if (kind === 'staff' && targetId) {
+      await database
+        .update(staffMembers)
+        .set({ photoId: photo.id })
+        .where(eq(staffMembers.id, targetId));
+    }
   }
+}
+
+/** Rasterizes the drawing and encodes it as the server encodes an upload. */
+async function renderArtwork(
+  artwork: Artwork,
+  shop: Shop,
+  targetId: string | null,
+): Promise<RenderedArtwork> {
+  const url = new URL(`artwork/${artwork.fileName}`, import.meta.url);
+  const file = await sharp(fileURLToPath(url))
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+  return { ...artwork, shop, targetId, image: await encodeImage(file) };
 }
 
 function getTargetId(
@@ -101,6 +149,7 @@ function getTargetId(
       return null;
     case 'service':
       return getByName(services, target.serviceName).id;
+    case 'staff':
     case 'work':
       return getByName(team, target.staffName).staffId;
   }

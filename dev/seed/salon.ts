@@ -45,7 +45,7 @@ export interface Salon {
   today: string;
 }
 
-/** Inserts everything but the bookings and the photos. */
+/** Inserts the shop with its team, services and schedule. */
 export async function insertSalon(
   database: Database,
   { nowMs, timezone }: { nowMs: number; timezone: string },

@@ -85,7 +85,7 @@ export function parseTime(time: string): number {
   return Number(time.slice(0, 2)) * MINUTES_PER_HOUR + Number(time.slice(3));
 }
 
-function createRanges(
+export function createRanges(
   weekdays: number[],
   openTime: string,
   closeTime: string,

@@ -137,6 +137,25 @@ describe.each(CLOCKS)('a seed $name', ({ now, timezone }) => {
     expect(violations).toEqual([]);
   });
 
+  it('reviews only completed bookings, after their end', () => {
+    const violations = listViolations(({ id, status, endAt }) =>
+      salon.reviews
+        .filter((review) => review.bookingId === id)
+        .every((review) => status === 'completed' && review.createdAt > endAt),
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  it('dates no review or reply in the future', () => {
+    const futureReviews = salon.reviews.filter(
+      ({ createdAt, repliedAt }) =>
+        Date.parse(repliedAt ?? createdAt) > Date.parse(now),
+    );
+
+    expect(futureReviews).toEqual([]);
+  });
+
   it('gives a reason for each status that requires one', () => {
     const violations = listViolations(
       ({ status, statusReason }) => !requiresReason(status) || statusReason,

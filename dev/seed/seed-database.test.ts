@@ -2,6 +2,7 @@ import {
   BOOKING_STATUSES,
   evaluateSetup,
   isSetupComplete,
+  PHOTO_KINDS,
 } from '@dayline/core';
 import { users } from '@dayline/server/models/tables/accounts';
 import { beforeAll, expect, it } from 'vitest';
@@ -28,10 +29,14 @@ it('publishes the shop in Los Angeles time by default', () => {
   });
 });
 
-it('completes every setup step', () => {
-  const shopPhotos = salon.photos.filter((photo) => photo.kind === 'shop');
+it.each([
+  ['salon', () => salon],
+  ['private shop', () => salon.privateShop],
+])('completes every setup step of the %s', (_, getShop) => {
+  const shop = getShop();
+  const shopPhotos = shop.photos.filter((photo) => photo.kind === 'shop');
 
-  const setup = evaluateSetup({ ...salon, shopPhotoCount: shopPhotos.length });
+  const setup = evaluateSetup({ ...shop, shopPhotoCount: shopPhotos.length });
 
   expect(setup).toSatisfy(isSetupComplete);
 });
@@ -46,6 +51,51 @@ it('gives each test login but newOwner the role that it is named for', () => {
     manager: TEST_LOGINS.manager,
     staff: TEST_LOGINS.staff,
   });
+});
+
+it('makes the private shop a later membership of the owner', () => {
+  const salonMembership = salon.members.find(({ role }) => role === 'owner');
+  const [membership] = salon.privateShop.members;
+
+  expect(membership.email).toBe(TEST_LOGINS.owner);
+  expect(membership.creationOrder).toBeGreaterThan(
+    salonMembership.creationOrder,
+  );
+});
+
+it('publishes the private shop with an active and a deactivated code', () => {
+  expect(salon.privateShop).toMatchObject({
+    shop: { status: 'published' },
+    accessCodes: [{ active: true }, { active: false }],
+  });
+});
+
+it('has one open invite', () => {
+  expect(salon.invites).toMatchObject([{ usedBy: null }]);
+});
+
+it('has visible reviews that average 4.7', () => {
+  const reviews = salon.reviews.filter((review) => !review.hidden);
+
+  const ratingSum = reviews.reduce((sum, { rating }) => sum + rating, 0);
+
+  expect(ratingSum / reviews.length).toBeCloseTo(4.7, 1);
+});
+
+it('has photos of every kind', () => {
+  const kinds = salon.photos.map((photo) => photo.kind);
+
+  expect(new Set(kinds)).toEqual(new Set(PHOTO_KINDS));
+});
+
+it.each(['Maya', 'Theo', 'Imani'])('sets the portrait of %s', (name) => {
+  const { id, photoId } = salon.staff.find(
+    ({ displayName }) => displayName === name,
+  );
+
+  expect(salon.photos).toContainEqual(
+    expect.objectContaining({ id: photoId, kind: 'staff', targetId: id }),
+  );
 });
 
 it('writes a file for each photo', () => {

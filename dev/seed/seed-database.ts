@@ -1,10 +1,13 @@
 import type { ServerDependencies } from '@dayline/server/dependencies';
 import { withTransaction } from '@dayline/server/models/database';
 import { insertBookings } from './bookings/insert-bookings';
+import { insertOpenInvite } from './invite';
 import { insertPhotos, renderArtworks } from './photos';
+import { insertPrivateShop } from './private-shop';
+import { insertReviews } from './reviews';
 import { insertSalon } from './salon';
 
-/** Stores the sample salon in one transaction, with its bookings relative to `clock`. */
+/** Stores the sample shops in one transaction, with the bookings relative to `clock`. */
 export async function seedDatabase(
   { pool, photoStorage, clock }: ServerDependencies,
   timezone: string = 'America/Los_Angeles',
@@ -12,11 +15,14 @@ export async function seedDatabase(
   const nowMs = clock.getNowMs();
   await withTransaction(pool, async (transaction) => {
     const salon = await insertSalon(transaction, { nowMs, timezone });
-    const [artworks] = await Promise.all([
-      renderArtworks(),
+    await insertOpenInvite(transaction, salon);
+    const privateShop = await insertPrivateShop(transaction, salon);
+    const [artworks, bookingRows] = await Promise.all([
+      renderArtworks(salon, privateShop),
       insertBookings(transaction, salon),
     ]);
+    await insertReviews(transaction, salon, bookingRows);
     // Last, because a rollback does not remove files.
-    await insertPhotos(transaction, photoStorage, salon, artworks);
+    await insertPhotos(transaction, photoStorage, artworks);
   });
 }

@@ -1,11 +1,15 @@
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { toWallClock } from '@dayline/core';
+import { toTimestamp, toWallClock } from '@dayline/core';
 import { createDependencies } from '@dayline/server/dependencies';
+import { selectAccessCodes } from '@dayline/server/models/access-codes';
+import { selectUnexpiredInvites } from '@dayline/server/models/invites';
 import { selectPhotos } from '@dayline/server/models/photos';
+import { selectReviews } from '@dayline/server/models/reviews';
 import { selectServices } from '@dayline/server/models/services';
 import { selectShopCalendar } from '@dayline/server/models/shop-calendar';
+import { selectStaff } from '@dayline/server/models/staff';
 import { users } from '@dayline/server/models/tables/accounts';
 import {
   bookingEvents,
@@ -48,12 +52,18 @@ export async function withEmptyDatabase(now, work) {
 export function loadSeededSalon({ now, timezone }) {
   return withEmptyDatabase(now, async (dependencies) => {
     await seedDatabase(dependencies, timezone);
-    return readSalon(dependencies);
+    return {
+      ...(await readShop(dependencies, 'public')),
+      privateShop: await readShop(dependencies, 'private'),
+    };
   });
 }
 
-async function readSalon({ database, settings, clock }) {
-  const [shop] = await database.select().from(shops);
+async function readShop({ database, settings, clock }, visibility) {
+  const [shop] = await database
+    .select()
+    .from(shops)
+    .where(eq(shops.visibility, visibility));
   const today = toWallClock(clock.getNowMs(), shop.timezone).date;
   const calendar = await selectShopCalendar(database, shop.id, '2000-01-01');
   return {
@@ -61,21 +71,35 @@ async function readSalon({ database, settings, clock }) {
     shop,
     today,
     timezone: shop.timezone,
+    staff: await selectStaff(database, shop.id),
+    accessCodes: await selectAccessCodes(database, shop.id),
+    invites: await selectUnexpiredInvites(
+      database,
+      shop.id,
+      toTimestamp(clock.getNowMs()),
+    ),
+    reviews: await selectReviews(database, shop.id, {}, { limit: 200 }),
     services: await selectServices(database, shop.id),
     photos: await selectPhotos(database, shop.id, {}),
     photoFiles: await readdir(settings.photoDirectory),
-    bookings: await readBookings(database, shop.timezone),
+    bookings: await readBookings(database, shop),
     members: await database
-      .select({ email: users.email, role: memberships.role })
+      .select({
+        email: users.email,
+        role: memberships.role,
+        creationOrder: memberships.creationOrder,
+      })
       .from(memberships)
-      .innerJoin(users, eq(users.id, memberships.userId)),
+      .innerJoin(users, eq(users.id, memberships.userId))
+      .where(eq(memberships.shopId, shop.id)),
   };
 }
 
-async function readBookings(database, timezone) {
+async function readBookings(database, { id: shopId, timezone }) {
   const rows = await database
     .select()
     .from(bookings)
+    .where(eq(bookings.shopId, shopId))
     .orderBy(bookings.startAt, bookings.id);
   const events = await database
     .select()

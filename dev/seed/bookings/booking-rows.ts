@@ -16,7 +16,7 @@ import { listScriptedPlans } from './scripted-plans';
 const RANDOM_SEED = 18;
 const PARTY_SIZE = 1;
 
-type BookingRow = typeof bookings.$inferInsert;
+export type BookingRow = typeof bookings.$inferInsert & { id: string };
 type EventRow = typeof bookingEvents.$inferInsert;
 
 export interface BookingRows {

@@ -7,16 +7,17 @@ import {
 import { sql, type Table } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Salon } from '../salon';
-import { generateBookingRows } from './booking-rows';
+import { generateBookingRows, type BookingRow } from './booking-rows';
 
 export async function insertBookings(
   database: Database,
   salon: Salon,
-): Promise<void> {
+): Promise<BookingRow[]> {
   const { userRows, bookingRows, eventRows } = generateBookingRows(salon);
   await insertRows(database, users, userRows);
   await insertRows(database, bookings, bookingRows);
   await insertRows(database, bookingEvents, eventRows);
+  return bookingRows;
 }
 
 /**
