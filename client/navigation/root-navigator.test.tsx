@@ -9,6 +9,7 @@ function findHeading(name) {
 
 async function signOut() {
   await openTab('Shop');
+  await pressControl('My profile');
   await pressControl('Sign out');
   await findHeading('Sign out?');
   await pressControl('Sign out');
@@ -80,6 +81,7 @@ it("shows the other shop's data after switching shop", async () => {
   shop.server.addShop({ name: 'Fern Day Spa' }).addService({ name: 'Massage' });
   await openShop(shop);
   await openTab('Shop');
+  await pressControl('My profile');
 
   await pressControl('Switch shop');
   await pressControl(/Fern Day Spa/);

@@ -144,6 +144,7 @@ function StaffChips({
             role="checkbox"
             label={active ? displayName : `${displayName} (inactive)`}
             avatarName={displayName}
+            avatarPhotoId={photoId}
             isSelected={selectedIds.includes(id)}
             onPress={() => toggleMember(id)}
           />

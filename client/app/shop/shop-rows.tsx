@@ -19,11 +19,12 @@ const ICON_SIZE = 34;
 /** Each row works before its value has loaded, so one failed request hides no screen. */
 export function ShopRows(): ReactNode {
   const navigation = useStackNavigation();
+  const formatter = useFormatter();
   const { shop } = useCurrentShop();
   const { data: services } = useServices();
-  const { data: photos } = usePhotos('shop');
+  const { data: photos } = usePhotos();
   const { data: staff } = useStaff();
-  const { data: reviewSummary } = useReviewSummary();
+  const averageRating = useReviewSummary().data?.average;
   const openStatus = useOpenStatus();
   return (
     <>
@@ -56,7 +57,9 @@ export function ShopRows(): ReactNode {
       <RowGroup>
         <Row
           title="Reviews"
-          value={reviewSummary?.average?.toFixed(1)}
+          value={
+            averageRating ? formatter.formatRating(averageRating) : undefined
+          }
           leading={<IconCircle icon="star" tone="warning" size={ICON_SIZE} />}
           onPress={() => navigation.navigate('Reviews')}
         />

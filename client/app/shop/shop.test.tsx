@@ -43,13 +43,13 @@ it('explains a suspension', async () => {
   expect(await screen.findByText('This shop is suspended')).toBeOnTheScreen();
 });
 
-it('opens Shop picker from the avatar', async () => {
+it('opens My profile from the avatar', async () => {
   await openShopTab();
 
-  await pressControl('Your shops');
+  await pressControl('Your account');
 
   expect(
-    await screen.findByRole('heading', { name: 'Your shops' }),
+    await screen.findByRole('heading', { name: 'My profile' }),
   ).toBeOnTheScreen();
 });
 

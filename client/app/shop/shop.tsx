@@ -10,8 +10,10 @@ import { useUser } from '@/hooks/data/account';
 import { useDaysOff, useHours } from '@/hooks/data/hours';
 import { combineQueries } from '@/hooks/data/loadable';
 import { usePhotos } from '@/hooks/data/photos';
+import { useReviewSummary } from '@/hooks/data/reviews';
 import { useServices } from '@/hooks/data/services';
 import { useSelectedShop } from '@/hooks/data/shops';
+import { useStaff } from '@/hooks/data/staff';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import type { TabScreenProps } from '@/navigation/types';
 import { describeError } from '@/services/error-messages';
@@ -21,14 +23,20 @@ import { ShopRows } from './shop-rows';
 import { ShopStatusNotice } from './shop-status-notice';
 
 export function ShopScreen({ navigation }: TabScreenProps<'Shop'>): ReactNode {
-  const { shop } = useCurrentShop();
+  const { shop, membership } = useCurrentShop();
   const { data: user } = useUser();
+  const staffQuery = useStaff();
+  const ownProfile = staffQuery.data?.find(
+    ({ id }) => id === membership.staffId,
+  );
   const query = combineQueries({
     shop: useSelectedShop(),
     services: useServices(),
     hours: useHours(),
     daysOff: useDaysOff(),
-    photos: usePhotos('shop'),
+    staff: staffQuery,
+    photos: usePhotos(),
+    reviewSummary: useReviewSummary(),
   });
 
   return (
@@ -43,6 +51,7 @@ export function ShopScreen({ navigation }: TabScreenProps<'Shop'>): ReactNode {
             >
               <Avatar
                 name={user?.displayName || shop.name}
+                photoId={ownProfile?.photoId}
                 size={TOUCH_TARGET}
               />
             </Touchable>
