@@ -13,6 +13,7 @@ interface OptionRowProps {
   role: 'radio' | 'checkbox';
   label: string;
   detail?: string;
+  leading?: ReactNode;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -21,6 +22,7 @@ export function OptionRow({
   role,
   label,
   detail,
+  leading,
   isSelected,
   onPress,
 }: OptionRowProps): ReactNode {
@@ -33,6 +35,7 @@ export function OptionRow({
       onPress={() => onPress()}
       style={[styles.row, { height: OPTION_ROW_HEIGHT }]}
     >
+      {leading}
       <View style={styles.texts}>
         <Text
           weight={isSelected ? 'semibold' : 'regular'}

@@ -16,6 +16,7 @@ export interface Option<Value> {
   value: Value;
   label: string;
   detail?: string;
+  leading?: ReactNode;
   /** Other words that a search finds this option by. */
   keywords?: string;
 }
@@ -80,6 +81,7 @@ export function OptionSheet<Value extends string | number | null>({
             role="radio"
             label={option.label}
             detail={option.detail}
+            leading={option.leading}
             isSelected={option.value === value}
             onPress={() => {
               closeSheet();

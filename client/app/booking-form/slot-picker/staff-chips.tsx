@@ -49,12 +49,13 @@ export function StaffChips({
         isSelected={selectedId === null}
         onPress={() => onSelect(null)}
       />
-      {staff.map(({ id, displayName }) => (
+      {staff.map(({ id, displayName, photoId }) => (
         <View key={id} onLayout={id === selectedId ? revealChip : undefined}>
           <Chip
             role="radio"
             label={displayName}
             avatarName={displayName}
+            avatarPhotoId={photoId}
             isSelected={id === selectedId}
             onPress={() => onSelect(id)}
           />

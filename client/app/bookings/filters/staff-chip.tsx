@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { Chip } from '@/components/controls/chip';
+import { Avatar } from '@/components/display/avatar';
+import { IconCircle } from '@/components/display/icon-circle';
 import { OptionSheet, type Option } from '@/components/sheets/option-sheet';
 import { useStaff } from '@/hooks/data/staff';
 import { useSheet } from '@/hooks/use-sheet';
@@ -16,17 +18,25 @@ export function StaffChip({ staffId, onChange }: StaffChipProps): ReactNode {
   if (!staff) return null;
 
   const options: Option<string | null>[] = [
-    { value: null, label: 'Everyone' },
-    ...staff.map(({ id, displayName, title }) => ({
+    {
+      value: null,
+      label: 'Everyone',
+      leading: <IconCircle icon="users" tone="neutral" />,
+    },
+    ...staff.map(({ id, displayName, title, photoId }) => ({
       value: id,
       label: displayName,
       detail: title,
+      leading: <Avatar name={displayName} photoId={photoId} />,
     })),
   ];
+  const selectedMember = staff.find(({ id }) => id === staffId);
   return (
     <Chip
       role="button"
-      label={staff.find(({ id }) => id === staffId)?.displayName ?? 'Staff'}
+      label={selectedMember?.displayName ?? 'Staff'}
+      avatarName={selectedMember?.displayName}
+      avatarPhotoId={selectedMember?.photoId}
       isSelected={staffId !== null}
       onPress={() =>
         openSheet(

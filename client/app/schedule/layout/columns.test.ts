@@ -2,7 +2,12 @@ import { getColumnWidth, listColumnStaff } from './columns';
 
 describe('listColumnStaff', () => {
   const maya = { id: 'maya', displayName: 'Maya', active: true };
-  const inactiveTheo = { id: 'theo', displayName: 'Theo', active: false };
+  const inactiveTheo = {
+    id: 'theo',
+    displayName: 'Theo',
+    photoId: 'portrait',
+    active: false,
+  };
   const bookings = [{ staffId: 'theo', staffName: 'Theo' }];
 
   it('omits an inactive person with no bookings', () => {
@@ -14,7 +19,10 @@ describe('listColumnStaff', () => {
   });
 
   it("takes a deleted person's name from their booking", () => {
-    expect(listColumnStaff([maya], bookings)).toEqual([maya, inactiveTheo]);
+    expect(listColumnStaff([maya], bookings)).toEqual([
+      maya,
+      { ...inactiveTheo, photoId: null },
+    ]);
   });
 });
 

@@ -5,7 +5,10 @@ const MIN_LANE_WIDTH = 96;
 /** The visible part of the first column that does not fit, which shows that there are more. */
 const OVERFLOW_FRACTION = 0.2;
 
-export type ColumnStaff = Pick<StaffMember, 'id' | 'displayName' | 'active'>;
+export type ColumnStaff = Pick<
+  StaffMember,
+  'id' | 'displayName' | 'photoId' | 'active'
+>;
 
 /** Lists the active `staff`, then anyone inactive or deleted who has one of `bookings`. */
 export function listColumnStaff(
@@ -15,7 +18,13 @@ export function listColumnStaff(
   const columnStaff: ColumnStaff[] = staff.filter(({ active }) => active);
   for (const { staffId, staffName } of bookings) {
     if (!columnStaff.some(({ id }) => id === staffId)) {
-      columnStaff.push({ id: staffId, displayName: staffName, active: false });
+      const photoId = staff.find(({ id }) => id === staffId)?.photoId ?? null;
+      columnStaff.push({
+        id: staffId,
+        displayName: staffName,
+        photoId,
+        active: false,
+      });
     }
   }
   return columnStaff;

@@ -32,7 +32,11 @@ export function StaffHeader({
         <Animated.View style={[styles.cells, scrollStyle]}>
           {columns.map(({ member, width }) => (
             <View key={member.id} style={[styles.cell, { width }]}>
-              <Avatar name={member.displayName} size={28} />
+              <Avatar
+                name={member.displayName}
+                photoId={member.photoId}
+                size={28}
+              />
               <Text
                 variant="label"
                 role="heading"
