@@ -81,7 +81,7 @@ function getWeeklyRanges(
     .sort((first, second) => first.openMin - second.openMin);
 }
 
-function intersectRanges(
+export function intersectRanges(
   firstRanges: MinuteRange[],
   secondRanges: MinuteRange[],
 ): MinuteRange[] {

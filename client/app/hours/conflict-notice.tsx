@@ -3,23 +3,29 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Notice } from '@/components/feedback/notice';
 import { useBookingConflicts } from '@/hooks/data/bookings';
+import { countConflicts } from '@/hooks/data/hours';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useStyles } from './conflict-notice-styles';
 
 /** Goes above the scrolling content, so that it is in view after any save. */
-export function ConflictNotice(): ReactNode {
+export function ConflictNotice({
+  staffId,
+}: {
+  staffId: string | null;
+}): ReactNode {
   const styles = useStyles();
   const navigation = useStackNavigation();
-  const { data: conflicts = [], isError, refetch } = useBookingConflicts();
-  if (conflicts.length === 0 && !isError) return null;
+  const { data = [], isError, refetch } = useBookingConflicts();
+  const conflictCount = countConflicts(data, staffId);
+  if (conflictCount === 0 && !isError) return null;
 
   return (
     <View style={styles.bar}>
-      {conflicts.length > 0 ? (
+      {conflictCount > 0 ? (
         <Notice
           tone="warning"
           icon="alert-triangle"
-          title={`${formatCount(conflicts.length, 'booking')} outside your hours`}
+          title={`${formatCount(conflictCount, 'booking')} outside ${staffId === null ? 'your' : 'these'} hours`}
           onPress={() => navigation.navigate('BookingConflicts')}
         />
       ) : (

@@ -9,11 +9,14 @@ import { DayOffForm } from './days-off/day-off-form';
 export function DayOffEditorScreen({
   route,
 }: ScreenProps<'DayOffEditor'>): ReactNode {
-  const { dayOffId } = route.params;
+  const { dayOffId, staffId = null } = route.params;
   const { data: daysOff } = useDaysOff();
   // The list that opens this screen has loaded the day off. It is read once, so that no refetch unmounts the form.
   const [dayOff] = useState(() => daysOff?.find(({ id }) => id === dayOffId));
-  if (dayOff || dayOffId === undefined) return <DayOffForm dayOff={dayOff} />;
+  if (dayOff || dayOffId === undefined)
+    return (
+      <DayOffForm dayOff={dayOff} staffId={dayOff ? dayOff.staffId : staffId} />
+    );
 
   return (
     <Screen header={<StackHeader title="Edit day off" leading="close" />}>

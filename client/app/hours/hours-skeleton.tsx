@@ -10,10 +10,15 @@ import { RowGroup } from '@/components/layout/card';
 import { radius } from '@/theme';
 import { useStyles } from './hours-skeleton-styles';
 
-export function HoursSkeleton(): ReactNode {
+export function HoursSkeleton({
+  hasPerson,
+}: {
+  hasPerson: boolean;
+}): ReactNode {
   const styles = useStyles();
   return (
     <Skeleton>
+      {hasPerson && <SkeletonCard />}
       <RowGroup>
         {listWeekdays(0).map((weekday) => (
           <View key={weekday} style={styles.row}>

@@ -1,8 +1,4 @@
-import {
-  replaceHoursSchema,
-  type HoursRange,
-  type ReplaceHoursRequest,
-} from '@dayline/core';
+import type { HoursRange, ReplaceHoursRequest } from '@dayline/core';
 import { useLayoutEffect, useMemo, useState } from 'react';
 import type { Control } from 'react-hook-form';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
@@ -10,52 +6,69 @@ import { useReplaceHours } from '@/hooks/data/hours';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';
+import {
+  createHoursFormSchema,
+  getPersonalValues,
+  type HoursFormValues,
+} from './hours-form-schema';
 import { createSavedToast } from './saved-toast';
 import { isSameWeek, selectWeek, SUGGESTED_WEEK } from './week/week-ranges';
 
-interface HoursForm {
-  control: Control<ReplaceHoursRequest, unknown, ReplaceHoursRequest>;
-  /** Whether the form started from the suggested week, because the shop has no hours. */
+export interface HoursForm {
+  control: Control<HoursFormValues, unknown, ReplaceHoursRequest>;
+  /** Whether the shop's form started from the suggested week, because it has no hours. */
   isSuggested: boolean;
   canSave: boolean;
   isSaving: boolean;
   submit: () => void;
 }
 
-/** The form of the shop's own week. It follows `hours` for as long as it has no edits. */
-export function useHoursForm(hours: HoursRange[] | undefined): HoursForm {
+/** The form of the week of `staffId`, or of the shop for null. It follows `hours` for as long as it has no edits. */
+export function useHoursForm(
+  hours: HoursRange[] | undefined,
+  staffId: string | null,
+): HoursForm {
   const navigation = useStackNavigation();
   const showToast = useShowToast();
   const { save, isSaving } = useReplaceHours();
   const [hasSaved, setHasSaved] = useState(false);
 
-  const storedWeek = useMemo(() => hours && selectWeek(hours, null), [hours]);
-  const isSuggested = storedWeek?.length === 0 && !hasSaved;
-  const initialWeek = isSuggested ? SUGGESTED_WEEK : storedWeek;
+  const hasShopHours = !hours || selectWeek(hours, null).length > 0;
+  const isSuggested = staffId === null && !hasShopHours && !hasSaved;
+  const initialValues = useMemo((): HoursFormValues | undefined => {
+    if (!hours) return undefined;
+    if (staffId !== null) return getPersonalValues(hours, staffId);
+    const ranges = isSuggested ? SUGGESTED_WEEK : selectWeek(hours, null);
+    return { usesShopHours: false, ranges };
+  }, [hours, staffId, isSuggested]);
 
-  const form = useZodForm(replaceHoursSchema, { staffId: null, ranges: [] });
+  const form = useZodForm(
+    createHoursFormSchema(staffId),
+    initialValues ?? { usesShopHours: staffId !== null, ranges: [] },
+  );
   const { isDirty } = form.formState;
   const { control, reset } = form;
   const { allowLeaving } = useDiscardGuard(isDirty);
 
   useLayoutEffect(() => {
-    if (initialWeek && !isDirty) reset({ staffId: null, ranges: initialWeek });
-  }, [initialWeek, isDirty, reset]);
+    if (initialValues && !isDirty) reset(initialValues);
+  }, [initialValues, isDirty, reset]);
 
   function submit(): void {
+    const sentValues = form.getValues();
     submitForm(form, (request) =>
       save(request, {
         onRetry: submit,
         onSuccess(change) {
           setHasSaved(true);
           showToast(createSavedToast('Hours', change));
-          const hasNewerEdits = !isSameWeek(
-            form.getValues('ranges'),
-            request.ranges,
-          );
+          const values = form.getValues();
+          const hasNewerEdits =
+            values.usesShopHours !== sentValues.usesShopHours ||
+            !isSameWeek(values.ranges, sentValues.ranges);
           if (hasNewerEdits) return;
 
-          reset(request);
+          reset(values);
           if (change.conflictCount === 0 && navigation.isFocused()) {
             allowLeaving();
             navigation.goBack();

@@ -1,21 +1,40 @@
 import type { ReactNode } from 'react';
+import { QueryView } from '@/components/feedback/query-view';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
-import { ScrollContent } from '@/components/layout/scroll-content';
-import { useStaff } from '@/hooks/data/staff';
+import { combineQueries } from '@/hooks/data/loadable';
+import { useServices } from '@/hooks/data/services';
+import { useStaffMember } from '@/hooks/data/staff';
 import type { ScreenProps } from '@/navigation/types';
-import { AccessSection } from '../team/access-section';
+import { DeletedStaffState } from './deleted-staff-state';
+import { StaffEditorSkeleton } from './staff-editor-skeleton';
+import { StaffForm } from './staff-form';
 
 export function StaffEditorScreen({
   route,
 }: ScreenProps<'StaffEditor'>): ReactNode {
-  const { data: staff } = useStaff();
-  const staffMember = staff?.find(({ id }) => id === route.params.staffId);
+  const { staffId = null } = route.params;
+  const isNew = staffId === null;
+  const query = combineQueries({
+    staffMember: useStaffMember(staffId),
+    services: useServices(),
+  });
+  const header = (
+    <StackHeader title={isNew ? 'New staff member' : 'Staff profile'} />
+  );
+
+  if (query.data && (isNew || query.data.staffMember)) {
+    return <StaffForm header={header} query={query} {...query.data} />;
+  }
   return (
-    <Screen header={<StackHeader title="Staff profile" />}>
-      <ScrollContent isForm>
-        {staffMember && <AccessSection staffMember={staffMember} />}
-      </ScrollContent>
+    <Screen header={header} query={query}>
+      <QueryView
+        query={query}
+        subject="this profile"
+        skeleton={<StaffEditorSkeleton />}
+      >
+        {() => <DeletedStaffState />}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import type {
+  Booking,
   CreateDayOffRequest,
   DayOff,
   HoursRange,
@@ -76,14 +77,27 @@ export function useDeleteDayOff(): SaveAction<string, void> {
   });
 }
 
+/** Counts the conflicts of `staffId`, or all of them for null. */
+export function countConflicts(
+  conflicts: Booking[],
+  staffId: string | null,
+): number {
+  return conflicts.filter(
+    (booking) => staffId === null || booking.staffId === staffId,
+  ).length;
+}
+
 /** Like `useSave`, and then counts the conflicts. A failed count does not fail the save. */
-function useSaveSchedule<Input>(
+function useSaveSchedule<Input extends { staffId?: string | null }>(
   sendRequest: (input: Input) => Promise<unknown>,
 ): SaveAction<Input, ScheduleChange> {
   const { api, shopId } = useShopApi();
   return useSave(async (input) => {
     await sendRequest(input);
     const conflicts = await api.listBookingConflicts(shopId).catch(() => null);
-    return { conflictCount: conflicts?.items.length ?? null };
+    return {
+      conflictCount:
+        conflicts && countConflicts(conflicts.items, input.staffId ?? null),
+    };
   });
 }

@@ -1,6 +1,7 @@
 import {
   ApiError,
   createShopSchema,
+  isLastOwner,
   parseRequest,
   sendCodeSchema,
   toSinglePage,
@@ -33,6 +34,22 @@ export const accountRoutes = {
 
   'PATCH /me': ({ server, body }) =>
     Object.assign(server.user, parseRequest(updateUserSchema, body)),
+
+  'DELETE /me': ({ server }) => {
+    for (const { membership, memberships } of server.shops) {
+      if (
+        membership.role === 'owner' &&
+        isLastOwner(memberships, membership.id)
+      ) {
+        throw new ApiError(
+          'last_owner',
+          `Shop ${membership.shopId} has no other owner`,
+        );
+      }
+    }
+    server.shops = [];
+    server.token = null;
+  },
 
   'GET /memberships': ({ server }) =>
     toSinglePage(

@@ -19,8 +19,14 @@ import { createSavedToast } from '../saved-toast';
 import { DatesField } from './dates-field';
 import { DeleteDayOffSheet } from './delete-day-off-sheet';
 
-/** Edits `dayOff`, or a new day off of the shop if that is undefined. */
-export function DayOffForm({ dayOff }: { dayOff?: DayOff }): ReactNode {
+interface DayOffFormProps {
+  /** Undefined for a new day off. */
+  dayOff: DayOff | undefined;
+  /** Null for a day off of the shop. */
+  staffId: string | null;
+}
+
+export function DayOffForm({ dayOff, staffId }: DayOffFormProps): ReactNode {
   const colors = useColors();
   const navigation = useStackNavigation();
   const showToast = useShowToast();
@@ -28,6 +34,7 @@ export function DayOffForm({ dayOff }: { dayOff?: DayOff }): ReactNode {
   const { today } = useNow();
   const { save, isSaving } = useSaveDayOff(dayOff);
   const form = useZodForm(createDayOffSchema, {
+    staffId,
     startDate: dayOff?.startDate ?? '',
     endDate: dayOff?.endDate ?? '',
     label: dayOff?.label ?? '',
@@ -89,7 +96,11 @@ export function DayOffForm({ dayOff }: { dayOff?: DayOff }): ReactNode {
       }
     >
       <ScrollContent isForm>
-        <DatesField control={form.control} minDate={minDate} />
+        <DatesField
+          control={form.control}
+          staffId={staffId}
+          minDate={minDate}
+        />
         <TextField
           control={form.control}
           name="label"

@@ -11,17 +11,32 @@ import { useNow } from '@/hooks/use-now';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useStyles } from './day-off-list-styles';
 
-/** Lists those of `daysOff` that close the whole shop and have not ended. */
-export function DayOffList({ daysOff }: { daysOff: DayOff[] }): ReactNode {
+interface DayOffListProps {
+  daysOff: DayOff[];
+  /** Null for the shop. */
+  staffId: string | null;
+  isReadOnly: boolean;
+}
+
+/** Lists the days off that apply to `staffId` and have not ended. A person's list cannot edit the shop's. */
+export function DayOffList({
+  daysOff,
+  staffId,
+  isReadOnly,
+}: DayOffListProps): ReactNode {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const { today } = useNow();
   const listedDaysOff = daysOff
-    .filter(({ staffId, endDate }) => staffId === null && endDate >= today)
+    .filter((dayOff) => dayOff.staffId === null || dayOff.staffId === staffId)
+    .filter(({ endDate }) => endDate >= today)
     .sort((first, second) => first.startDate.localeCompare(second.startDate));
 
   function openEditor(dayOffId?: string): void {
-    navigation.navigate('DayOffEditor', { dayOffId });
+    navigation.navigate('DayOffEditor', {
+      dayOffId,
+      staffId: staffId ?? undefined,
+    });
   }
 
   return (
@@ -29,33 +44,40 @@ export function DayOffList({ daysOff }: { daysOff: DayOff[] }): ReactNode {
       <SectionHeader
         title="Days off"
         trailing={
-          <Button
-            variant="text"
-            size="small"
-            label="Add"
-            accessibilityLabel="Add day off"
-            requiresNetwork
-            onPress={() => openEditor()}
-            style={styles.addButton}
-          />
+          !isReadOnly && (
+            <Button
+              variant="text"
+              size="small"
+              label="Add"
+              accessibilityLabel="Add day off"
+              requiresNetwork
+              onPress={openEditor}
+              style={styles.addButton}
+            />
+          )
         }
       />
       <RowGroup>
-        {listedDaysOff.map((dayOff) => (
-          <DayOffRow
-            key={dayOff.id}
-            dayOff={dayOff}
-            today={today}
-            onPress={() => openEditor(dayOff.id)}
-          />
-        ))}
+        {listedDaysOff.map((dayOff) => {
+          const isInherited = dayOff.staffId !== staffId;
+          const canEdit = !isReadOnly && !isInherited;
+          return (
+            <DayOffRow
+              key={dayOff.id}
+              dayOff={dayOff}
+              today={today}
+              isInherited={isInherited}
+              onPress={canEdit ? () => openEditor(dayOff.id) : undefined}
+            />
+          );
+        })}
         {listedDaysOff.length === 0 && (
           <Row
             title="No days off planned"
-            subtitle="Add a holiday or a vacation."
+            subtitle={isReadOnly ? undefined : 'Add a holiday or a vacation.'}
             leading={<IconCircle icon="sun" tone="neutral" />}
             requiresNetwork
-            onPress={() => openEditor()}
+            onPress={isReadOnly ? undefined : openEditor}
           />
         )}
       </RowGroup>
@@ -66,22 +88,41 @@ export function DayOffList({ daysOff }: { daysOff: DayOff[] }): ReactNode {
 interface DayOffRowProps {
   dayOff: DayOff;
   today: string;
-  onPress: () => void;
+  /** Whether this is a day off of the shop in a person's list. */
+  isInherited: boolean;
+  onPress?: () => void;
 }
 
-function DayOffRow({ dayOff, today, onPress }: DayOffRowProps): ReactNode {
+function DayOffRow({
+  dayOff,
+  today,
+  isInherited,
+  onPress,
+}: DayOffRowProps): ReactNode {
   const { label, startDate, endDate } = dayOff;
   const dates = useFormatter().formatDateRange(startDate, endDate, today);
-  const note =
-    startDate <= today
-      ? 'Closed today'
-      : formatCount(countDates(startDate, endDate), 'day');
+  const note = isInherited ? 'Shop closed' : describeDayOff(dayOff, today);
   return (
     <Row
       title={label || 'Day off'}
       subtitle={`${dates} · ${note}`}
-      leading={<IconCircle icon="sun" tone="warning" />}
+      leading={
+        isInherited ? (
+          <IconCircle icon="home" tone="neutral" />
+        ) : (
+          <IconCircle icon="sun" tone="warning" />
+        )
+      }
       onPress={onPress}
     />
   );
+}
+
+function describeDayOff(
+  { staffId, startDate, endDate }: DayOff,
+  today: string,
+): string {
+  if (startDate > today)
+    return formatCount(countDates(startDate, endDate), 'day');
+  return staffId === null ? 'Closed today' : 'Away today';
 }

@@ -17,12 +17,12 @@ export function DeleteDayOffSheet({
   const formatter = useFormatter();
   const { today } = useNow();
   const { save, isSaving } = useDeleteDayOff();
-  const { id, label, startDate, endDate } = dayOff;
+  const { id, staffId, label, startDate, endDate } = dayOff;
   const dates = formatter.formatDateRange(startDate, endDate, today);
   return (
     <ConfirmSheet
       title={label ? `Delete “${label}”?` : 'Delete this day off?'}
-      message={`Your usual hours will apply on ${dates}, and customers can book again.`}
+      message={`${staffId === null ? 'Your' : 'Their'} usual hours will apply on ${dates}, and customers can book again.`}
       action={{
         label: 'Delete',
         isLoading: isSaving,

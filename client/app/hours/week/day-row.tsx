@@ -10,6 +10,7 @@ import { useSheet } from '@/hooks/use-sheet';
 import { DayRanges } from './day-ranges';
 import { useStyles } from './day-row-styles';
 import { RangeSheet } from './range-sheet';
+import { ShopHoursNote } from './shop-hours-note';
 import type { WeekLabels } from './week-labels';
 import {
   findErrorMessage,
@@ -29,6 +30,7 @@ interface DayRowProps {
   week: WeeklyRange[];
   weekday: number;
   labels: WeekLabels;
+  shopWeek?: WeeklyRange[];
   onChange: (week: WeeklyRange[]) => void;
 }
 
@@ -37,6 +39,7 @@ export function DayRow({
   week,
   weekday,
   labels,
+  shopWeek,
   onChange,
 }: DayRowProps): ReactNode {
   const styles = useStyles();
@@ -113,6 +116,12 @@ export function DayRow({
         {!isStacked && <View style={styles.remainingWidth}>{hours}</View>}
       </View>
       {isStacked && hours}
+      {shopWeek && (
+        <ShopHoursNote
+          ranges={ranges}
+          shopRanges={selectDay(shopWeek, weekday)}
+        />
+      )}
       {errorMessage !== undefined && <FieldError message={errorMessage} />}
     </View>
   );

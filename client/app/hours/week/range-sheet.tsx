@@ -16,7 +16,7 @@ import { useSheet } from '@/hooks/use-sheet';
 import { useColors } from '@/theme';
 import { useStyles } from './range-sheet-styles';
 import { TimePicker } from './time-picker';
-import { formatRange, formatRangeTime, type WeekLabels } from './week-labels';
+import { formatRanges, formatRangeTime, type WeekLabels } from './week-labels';
 import {
   findErrorMessage,
   listOpenWeekdays,
@@ -102,9 +102,7 @@ export function RangeSheet({
         <OptionRow
           role="checkbox"
           label={labels.applyToAll}
-          detail={dayRanges
-            .map((dayRange) => formatRange(formatter, dayRange))
-            .join(', ')}
+          detail={formatRanges(formatter, dayRanges)}
           isSelected={appliesToAll}
           onPress={() => setAppliesToAll(!appliesToAll)}
         />

@@ -19,6 +19,8 @@ interface WeekFieldProps<Values extends FieldValues> {
   /** A value that the form validates with `weeklyRangeListSchema`. */
   name: FieldPathByValue<Values, WeeklyRange[]>;
   labels: WeekLabels;
+  /** For a person's week: each day that exceeds it gets a note. */
+  shopWeek?: WeeklyRange[];
 }
 
 /** A form field for the weekly hours of a shop or a person. */
@@ -26,6 +28,7 @@ export function WeekField<Values extends FieldValues>({
   control,
   name,
   labels,
+  shopWeek,
 }: WeekFieldProps<Values>): ReactNode {
   const {
     field: { ref, value: week, onChange },
@@ -55,6 +58,7 @@ export function WeekField<Values extends FieldValues>({
           week={week}
           weekday={weekday}
           labels={labels}
+          shopWeek={shopWeek}
           onChange={onChange}
         />
       ))}

@@ -1,5 +1,6 @@
 import {
   findErrorMessage,
+  isWithinRanges,
   proposeDay,
   proposeTwoRanges,
   replaceDays,
@@ -85,5 +86,19 @@ describe('selectWeek', () => {
     expect(selectWeek(hours, null)).toEqual([
       createRange(9, 18, { weekday: 1 }),
     ]);
+  });
+});
+
+describe('isWithinRanges', () => {
+  it('accepts a range across two adjacent outer ranges', () => {
+    const outerRanges = [createRange(9, 13), createRange(13, 18)];
+
+    expect(isWithinRanges([createRange(10, 16)], outerRanges)).toBe(true);
+  });
+
+  it('rejects a range across a break', () => {
+    const outerRanges = [createRange(9, 13), createRange(14, 18)];
+
+    expect(isWithinRanges([createRange(10, 16)], outerRanges)).toBe(false);
   });
 });

@@ -1,4 +1,5 @@
 import {
+  intersectRanges,
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
   weeklyRangeListSchema,
@@ -108,12 +109,26 @@ export function mergeRanges(dayRanges: MinuteRange[]): MinuteRange {
   };
 }
 
+/** Tells whether `outerRanges` cover every minute of `ranges`. */
+export function isWithinRanges(
+  ranges: MinuteRange[],
+  outerRanges: MinuteRange[],
+): boolean {
+  return (
+    countMinutes(intersectRanges(ranges, outerRanges)) === countMinutes(ranges)
+  );
+}
+
 /** Words the first rule that `ranges` break, if any. */
 export function findErrorMessage(ranges: WeeklyRange[]): string | undefined {
   const result = weeklyRangeListSchema.safeParse(ranges, {
     error: describeIssue,
   });
   return result.error?.issues[0]?.message;
+}
+
+function countMinutes(ranges: MinuteRange[]): number {
+  return ranges.reduce((sum, range) => sum + range.closeMin - range.openMin, 0);
 }
 
 /** A week is always kept in this order, so that equal weeks compare equal in a form. */

@@ -1,0 +1,87 @@
+import type { StaffMember, User } from '@dayline/core';
+import type { ReactNode } from 'react';
+import { IconCircle } from '@/components/display/icon-circle';
+import { RowGroup } from '@/components/layout/card';
+import { Row } from '@/components/layout/row';
+import { useSheet } from '@/hooks/use-sheet';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import { SignOutSheet } from '../auth/sign-out-sheet';
+import { ROW_ICON_SIZE } from '../staff-editor/work-rows';
+import { LeaveShopSheet } from '../team/leave-shop-sheet';
+import { DeleteAccountSheet } from './delete-account-sheet';
+import { NameSheet } from './name-sheet';
+
+interface AccountSectionProps {
+  /** Undefined until it has loaded. */
+  user: User | undefined;
+  staffMember: StaffMember | null;
+  hasOpenShop: boolean;
+}
+
+export function AccountSection({
+  user,
+  staffMember,
+  hasOpenShop,
+}: AccountSectionProps): ReactNode {
+  const navigation = useStackNavigation();
+  const { openSheet } = useSheet();
+  return (
+    <>
+      <RowGroup>
+        {user && (
+          <Row
+            title="Account name"
+            value={user.displayName || 'Add'}
+            leading={
+              <IconCircle icon="user" tone="violet" size={ROW_ICON_SIZE} />
+            }
+            requiresNetwork
+            onPress={() =>
+              openSheet(<NameSheet user={user} staffMember={staffMember} />)
+            }
+          />
+        )}
+        {hasOpenShop && (
+          <Row
+            title="Switch shop"
+            leading={
+              <IconCircle icon="repeat" tone="indigo" size={ROW_ICON_SIZE} />
+            }
+            onPress={() => navigation.navigate('ShopPicker')}
+          />
+        )}
+        <Row
+          title="Sign out"
+          leading={
+            <IconCircle icon="log-out" tone="neutral" size={ROW_ICON_SIZE} />
+          }
+          onPress={() => openSheet(<SignOutSheet />)}
+        />
+      </RowGroup>
+      <RowGroup>
+        {hasOpenShop && (
+          <Row
+            title="Leave shop"
+            leading={
+              <IconCircle
+                icon="user-minus"
+                tone="danger"
+                size={ROW_ICON_SIZE}
+              />
+            }
+            requiresNetwork
+            onPress={() => openSheet(<LeaveShopSheet />)}
+          />
+        )}
+        <Row
+          title="Delete account"
+          leading={
+            <IconCircle icon="trash-2" tone="danger" size={ROW_ICON_SIZE} />
+          }
+          requiresNetwork
+          onPress={() => openSheet(<DeleteAccountSheet />)}
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { updateUserSchema, type StaffMember, type User } from '@dayline/core';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { z } from 'zod';
+import { Button } from '@/components/controls/button';
+import { Switch } from '@/components/controls/switch';
+import { TextField } from '@/components/forms/text-field';
+import { Row } from '@/components/layout/row';
+import { DiscardSheet } from '@/components/sheets/discard-sheet';
+import { Sheet } from '@/components/sheets/sheet';
+import { useChangeName } from '@/hooks/data/account';
+import { useSheet } from '@/hooks/use-sheet';
+import { useShowToast } from '@/hooks/use-show-toast';
+import { submitForm, useZodForm } from '@/hooks/use-zod-form';
+
+const nameFormSchema = updateUserSchema
+  .required()
+  .extend({ renamesStaffMember: z.boolean() });
+
+interface NameSheetProps {
+  user: User;
+  /** The user's staff member in the open shop, which can take the name too. */
+  staffMember: StaffMember | null;
+}
+
+export function NameSheet({ user, staffMember }: NameSheetProps): ReactNode {
+  const { openSheet, closeSheet } = useSheet();
+  const showToast = useShowToast();
+  const { save, isSaving } = useChangeName();
+  const initialName = user.displayName || (staffMember?.displayName ?? '');
+  const form = useZodForm(nameFormSchema, {
+    displayName: initialName,
+    // A staff name that differs from the account's is deliberate, so it is kept by default.
+    renamesStaffMember: staffMember?.displayName === initialName,
+  });
+  const { isDirty } = form.formState;
+  const {
+    field: { value: isSwitchOn, onChange: setSwitchOn },
+  } = useController({ control: form.control, name: 'renamesStaffMember' });
+
+  function submit(): void {
+    submitForm(form, ({ displayName, renamesStaffMember }) =>
+      save(
+        { displayName, staffMember: renamesStaffMember ? staffMember : null },
+        {
+          onRetry: submit,
+          onSuccess() {
+            closeSheet();
+            showToast({ kind: 'success', message: 'Name saved' });
+          },
+        },
+      ),
+    );
+  }
+
+  function confirmDiscard(): void {
+    openSheet(<DiscardSheet onDiscard={closeSheet} />);
+  }
+
+  return (
+    <Sheet
+      title="Account name"
+      onDismiss={isDirty ? confirmDiscard : undefined}
+      footer={
+        <Button
+          label="Save"
+          isLoading={isSaving}
+          requiresNetwork
+          onPress={submit}
+        />
+      }
+    >
+      <TextField
+        control={form.control}
+        name="displayName"
+        label="Your name"
+        hint="Any shop you create or join starts with this name."
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="name"
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+      />
+      {staffMember && (
+        <Row
+          title="Show it to customers too"
+          subtitle={`In this shop they now see you as ${staffMember.displayName}.`}
+          trailing={
+            <Switch
+              label="Show it to customers too"
+              value={isSwitchOn}
+              onChange={setSwitchOn}
+            />
+          }
+        />
+      )}
+    </Sheet>
+  );
+}

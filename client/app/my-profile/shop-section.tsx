@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { IconCircle } from '@/components/display/icon-circle';
+import { RowGroup } from '@/components/layout/card';
+import { Row } from '@/components/layout/row';
+import { useStaffMember } from '@/hooks/data/staff';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import {
+  HoursRow,
+  ROW_ICON_SIZE,
+  WorkPhotosRow,
+} from '../staff-editor/work-rows';
+
+/** The rows of the user's own staff member in the open shop. */
+export function ShopSection({ staffId }: { staffId: string }): ReactNode {
+  const navigation = useStackNavigation();
+  const { data: staffMember } = useStaffMember(staffId);
+  return (
+    <RowGroup>
+      <Row
+        title="Staff profile"
+        subtitle={
+          staffMember
+            ? `Customers see you as ${staffMember.displayName}`
+            : 'What customers see'
+        }
+        leading={<IconCircle icon="scissors" size={ROW_ICON_SIZE} />}
+        onPress={() => navigation.navigate('StaffEditor', { staffId })}
+      />
+      <HoursRow staffId={staffId} />
+      <WorkPhotosRow staffId={staffId} />
+    </RowGroup>
+  );
+}

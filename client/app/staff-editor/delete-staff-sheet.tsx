@@ -1,0 +1,118 @@
+import type { Role, StaffMember } from '@dayline/core';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/controls/button';
+import { Text } from '@/components/display/text';
+import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
+import { Sheet } from '@/components/sheets/sheet';
+import { useDeleteStaffMember, useSetStaffActive } from '@/hooks/data/staff';
+import { useTeamMembers } from '@/hooks/data/team';
+import { useSheet } from '@/hooks/use-sheet';
+import { useShowToast } from '@/hooks/use-show-toast';
+import { useColors } from '@/theme';
+import { UpcomingBookingsPreview } from '../bookings/upcoming-bookings-preview';
+
+const ACCESS_NOTE_BY_ROLE: Record<Role, string> = {
+  owner: 'Their account stays an owner of this shop.',
+  manager: 'Their account stays a manager of this shop.',
+  staff: 'They will also lose their access to this shop.',
+};
+
+interface DeleteStaffSheetProps {
+  staffMember: StaffMember;
+  onDeleted: () => void;
+}
+
+export function DeleteStaffSheet({
+  staffMember,
+  onDeleted,
+}: DeleteStaffSheetProps): ReactNode {
+  const { save, isSaving } = useDeleteStaffMember();
+  const accessNote = useAccessNote(staffMember.id);
+  const [isBlocked, setIsBlocked] = useState(false);
+  if (isBlocked) return <BlockedDeleteSheet staffMember={staffMember} />;
+
+  const sentences = [
+    `${staffMember.displayName} will be deleted for good, with their photo, hours and days off.`,
+    accessNote,
+    'Past bookings and work photos stay.',
+  ];
+  return (
+    <ConfirmSheet
+      title="Delete this staff member?"
+      message={sentences.filter(Boolean).join(' ')}
+      action={{
+        label: 'Delete staff member',
+        isLoading: isSaving,
+        requiresNetwork: true,
+        onPress: () =>
+          save(staffMember.id, {
+            onSuccess: onDeleted,
+            onRefusal: {
+              has_future_bookings: () => setIsBlocked(true),
+              not_found: onDeleted,
+            },
+            failureMessage: "Couldn't delete this staff member.",
+          }),
+      }}
+      cancelLabel="Keep staff member"
+    />
+  );
+}
+
+/** Says what a delete does to the account of `staffId`, if they have one. */
+function useAccessNote(staffId: string): string | undefined {
+  const { data: teamMembers } = useTeamMembers();
+  if (!teamMembers) {
+    return 'If they have the Staff role, they will also lose their access to this shop.';
+  }
+  const teamMember = teamMembers.find((member) => member.staffId === staffId);
+  return teamMember && ACCESS_NOTE_BY_ROLE[teamMember.role];
+}
+
+function BlockedDeleteSheet({
+  staffMember: { id, displayName, active },
+}: {
+  staffMember: StaffMember;
+}): ReactNode {
+  const colors = useColors();
+  const { save, isSaving } = useSetStaffActive(id);
+  const { closeSheet } = useSheet();
+  const showToast = useShowToast();
+
+  function stopBookings(): void {
+    save(false, {
+      onSuccess() {
+        closeSheet();
+        showToast({ kind: 'success', message: 'New bookings stopped' });
+      },
+      failureMessage: "Couldn't stop new bookings.",
+    });
+  }
+
+  const buttons = (
+    <>
+      {active && (
+        <Button
+          label="Stop new bookings"
+          isLoading={isSaving}
+          requiresNetwork
+          onPress={stopBookings}
+        />
+      )}
+      <Button
+        variant="outline"
+        label="Keep staff member"
+        onPress={closeSheet}
+      />
+    </>
+  );
+  return (
+    <Sheet title="They're still booked" footer={buttons}>
+      <Text color={colors.body}>
+        Move or cancel these bookings before you delete {displayName}.
+        {active && ' Until then, you can stop new ones.'}
+      </Text>
+      <UpcomingBookingsPreview filter={{ staffId: id }} />
+    </Sheet>
+  );
+}

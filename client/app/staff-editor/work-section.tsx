@@ -1,0 +1,75 @@
+import type { StaffMember } from '@dayline/core';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Switch } from '@/components/controls/switch';
+import { IconCircle } from '@/components/display/icon-circle';
+import { RowGroup } from '@/components/layout/card';
+import { Row } from '@/components/layout/row';
+import { SectionHeader } from '@/components/layout/section-header';
+import { useSetStaffActive } from '@/hooks/data/staff';
+import { useShowToast } from '@/hooks/use-show-toast';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import { HoursRow, ROW_ICON_SIZE, WorkPhotosRow } from './work-rows';
+
+interface WorkSectionProps {
+  staffMember: StaffMember;
+  canManage: boolean;
+}
+
+export function WorkSection({
+  staffMember,
+  canManage,
+}: WorkSectionProps): ReactNode {
+  const navigation = useStackNavigation();
+  const staffId = staffMember.id;
+  return (
+    <View>
+      <SectionHeader title="Work" />
+      <RowGroup>
+        {canManage && <ActiveRow staffMember={staffMember} />}
+        <HoursRow staffId={staffId} />
+        <Row
+          title="Upcoming bookings"
+          leading={
+            <IconCircle icon="calendar" tone="blue" size={ROW_ICON_SIZE} />
+          }
+          onPress={() => navigation.navigate('UpcomingBookings', { staffId })}
+        />
+        <WorkPhotosRow staffId={staffId} />
+      </RowGroup>
+    </View>
+  );
+}
+
+/** Saves at once rather than with the form, because ending access and a blocked delete also change `active`. */
+function ActiveRow({
+  staffMember: { id, active },
+}: {
+  staffMember: StaffMember;
+}): ReactNode {
+  const { save, isSaving } = useSetStaffActive(id);
+  const showToast = useShowToast();
+  const [requestedValue, setRequestedValue] = useState(active);
+  const isActive = isSaving ? requestedValue : active;
+
+  function setActive(value: boolean): void {
+    if (isSaving) return;
+    setRequestedValue(value);
+    const message = value ? 'Bookings turned on' : 'New bookings stopped';
+    save(value, {
+      onSuccess: () => showToast({ kind: 'success', message }),
+      failureMessage: "Couldn't change this setting.",
+    });
+  }
+
+  return (
+    <Row
+      title="Takes bookings"
+      subtitle={isActive ? undefined : 'Existing bookings stay.'}
+      leading={<IconCircle icon="check-circle" size={ROW_ICON_SIZE} />}
+      trailing={
+        <Switch label="Takes bookings" value={isActive} onChange={setActive} />
+      }
+    />
+  );
+}
