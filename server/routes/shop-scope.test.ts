@@ -1,20 +1,27 @@
 import { describe, expect, it } from 'vitest';
-import { createBooking, getSlots } from '../test/bookings';
+import { createBooking } from '../test/bookings';
 import { readBody } from '../test/client';
-import { createPhoto } from '../test/photos';
+import {
+  createSamples,
+  isShopRoute,
+  sendSample,
+  toRouteCases,
+} from '../test/route-samples';
 import {
   createDayOff,
-  createShop,
-  createStaffMember,
+  createEmptyShop,
   createWeek,
   setHours,
 } from '../test/shops';
+import { routes } from '.';
 
-/** Gives another shop a row in every table, each unlike those of `createShop`. */
+const readRoutes = routes.filter(
+  (route) => isShopRoute(route) && route.method === 'get',
+);
+
+/** Gives another shop a row in every table, and a schedule unlike that of the samples. */
 async function populateOtherShop() {
-  const shop = await createShop({ name: 'Massage' });
-  await createStaffMember(shop);
-  await createPhoto(shop);
+  const { shop } = await createSamples();
   await createBooking(shop);
   await createDayOff(shop);
   await setHours(shop, createWeek(14, 18));
@@ -23,32 +30,21 @@ async function populateOtherShop() {
 }
 
 describe('the data of another shop', () => {
-  it.each([
-    '',
-    '/setup',
-    '/services',
-    '/staff',
-    '/hours',
-    '/days-off',
-    '/booking-settings',
-    '/bookings',
-    '/booking-conflicts',
-    '/photos',
-  ])('does not change GET /shops/:shopId%s', async (path) => {
-    const { owner } = await createShop();
-    const expected = await readBody(owner.get(path));
+  it.each(toRouteCases(readRoutes))('does not change %s', async (_, route) => {
+    const samples = await createSamples();
+    const expected = await readBody(sendSample(samples, route));
 
     await populateOtherShop();
 
-    expect(await readBody(owner.get(path))).toEqual(expected);
+    expect(await readBody(sendSample(samples, route))).toEqual(expected);
   });
 
-  it('does not change the slots', async () => {
-    const shop = await createShop();
-    const expected = await readBody(getSlots(shop));
+  it('completes no setup step', async () => {
+    const { owner } = await createEmptyShop();
+    const expected = await readBody(owner.get('/setup'));
 
     await populateOtherShop();
 
-    expect(await readBody(getSlots(shop))).toEqual(expected);
+    expect(await readBody(owner.get('/setup'))).toEqual(expected);
   });
 });

@@ -1,20 +1,34 @@
 /** One valid request for every route, so that a test can cover the whole route table. */
 import { requestCode } from './accounts';
-import { createBooking } from './bookings';
+import { cancelBooking, createBooking } from './bookings';
 import { createClient } from './client';
 import { JPEG_FILE } from './images';
 import { createPhoto } from './photos';
 import {
+  ACCESS_CODE,
+  createAccessCode,
+  createPublishedShop,
+} from './public-page';
+import { createReview, createVisit } from './reviews';
+import {
+  addMember,
   createDayOff,
-  createService,
-  createShop,
-  createStaffMember,
   createWeek,
   DAY_OFF_FIELDS,
   SERVICE_FIELDS,
   SHOP_PROFILE,
 } from './shops';
+import { createInvite } from './team';
 import { TODAY, toInstant, TOMORROW } from './time';
+
+const EMAIL = 'sample@example.com';
+
+/** These refuse the shop's owner, so the customer sends their samples. */
+const CUSTOMER_ROUTE_NAMES = [
+  'DELETE /me',
+  'POST /invites/redeem',
+  'POST /customer/bookings/:id/review',
+];
 
 export function getRouteName({ method, path }) {
   return `${method.toUpperCase()} ${path}`;
@@ -25,75 +39,119 @@ export function toRouteCases(routes) {
   return routes.map((route) => [getRouteName(route), route]);
 }
 
-/** Creates a shop in which every list has an item, and the inputs that fit it. */
-export async function createSamples() {
-  const shop = await createShop();
-  const { serviceId } = shop;
-  const booking = await createBooking(shop, {
-    startAt: toInstant('10:00', TODAY),
-  });
+export function isShopRoute(route) {
+  return route.path.startsWith('/shops/:shopId');
+}
+
+/**
+ * Creates a published shop in which every list has an item. The sample booking,
+ * photo, staff member and membership are those of `member`, who has the staff
+ * role. `customer` holds a completed booking with no review.
+ */
+export async function createSamples({ method } = {}) {
+  const shop = await createPublishedShop();
+  const member = await addMember(shop, 'staff');
+  const { staffId } = member;
+  const visit = await createVisit(shop);
+  const review = await createReview(shop);
+  const startAt = toInstant('10:00', TODAY);
+  const booking = await createBooking(shop, { staffId, startAt });
+  // An upcoming booking blocks the deletion of its shop, service and staff member.
+  if (method === 'delete') await cancelBooking(shop, booking);
   const dayOff = await createDayOff(shop, { startDate: TODAY, endDate: TODAY });
-  const service = await createService(shop);
-  const staffMember = await createStaffMember(shop);
-  const photo = await createPhoto(shop);
-  const email = 'sample@example.com';
-  const startAt = toInstant('11:00');
+  const photo = await createPhoto(shop, { kind: 'work', targetId: staffId });
+  const accessCode = await createAccessCode(shop, { code: ACCESS_CODE });
+  const invite = await createInvite(shop);
 
   return {
     shop,
+    member,
+    customer: visit.customer,
+    inviteCode: invite.code,
+    signInCode: await requestCode(EMAIL),
     idByCollection: {
+      'access-codes': accessCode.id,
       bookings: booking.id,
+      'customer/bookings': visit.booking.id,
       'days-off': dayOff.id,
+      invites: invite.id,
+      memberships: member.membershipId,
       photos: photo.id,
-      services: service.id,
-      staff: staffMember.id,
-    },
-    inputByRouteName: {
-      'POST /auth/code': { email },
-      'POST /auth/verify': { email, code: await requestCode(email) },
-      'PATCH /me': { displayName: 'Mia' },
-      'POST /shops': SHOP_PROFILE,
-      'PATCH /shops/:shopId': { name: 'Studio Noor' },
-      'POST /shops/:shopId/services': { ...SERVICE_FIELDS, staffIds: [] },
-      'PATCH /shops/:shopId/services/:id': { name: 'Trim' },
-      'POST /shops/:shopId/staff': { displayName: 'Leo' },
-      'PATCH /shops/:shopId/staff/:id': { title: 'Colourist' },
-      'PUT /shops/:shopId/hours': { staffId: null, ranges: createWeek(8, 18) },
-      'POST /shops/:shopId/days-off': DAY_OFF_FIELDS,
-      'PATCH /shops/:shopId/days-off/:id': { label: 'Training' },
-      'PATCH /shops/:shopId/booking-settings': { leadTimeMin: 0 },
-      'GET /shops/:shopId/slots': { serviceId, from: TODAY, to: TOMORROW },
-      'GET /shops/:shopId/bookings': { from: TODAY },
-      'POST /shops/:shopId/bookings': {
-        serviceId,
-        startAt,
-        customerName: 'Ben',
-      },
-      'PATCH /shops/:shopId/bookings/:id': { note: 'Running late' },
-      'POST /shops/:shopId/bookings/:id/status': {
-        status: 'cancelled_by_customer',
-      },
-      'POST /shops/:shopId/bookings/:id/reschedule': { startAt },
-      'GET /shops/:shopId/photos': { kind: 'shop' },
-      'POST /shops/:shopId/photos': { kind: 'shop' },
+      reviews: review.id,
+      services: shop.serviceId,
+      staff: staffId,
     },
   };
 }
 
 /** Returns the body or the query of the sample request of `route`. */
 export function getSampleInput(samples, route) {
-  return samples.inputByRouteName[getRouteName(route)];
+  const { shop, member, inviteCode, signInCode, idByCollection } = samples;
+  const { serviceId } = shop;
+  const { staffId, membershipId } = member;
+  const startAt = toInstant('11:00');
+  const inputByRouteName = {
+    'POST /auth/code': { email: EMAIL },
+    'POST /auth/verify': { email: EMAIL, code: signInCode },
+    'PATCH /me': { displayName: 'Mia' },
+    'POST /invites/redeem': { code: inviteCode },
+    'POST /shops': SHOP_PROFILE,
+    'PATCH /shops/:shopId': { name: 'Studio Noor' },
+    'POST /shops/:shopId/services': { ...SERVICE_FIELDS, staffIds: [] },
+    'PUT /shops/:shopId/services/order': { ids: [serviceId] },
+    'PATCH /shops/:shopId/services/:id': { name: 'Trim' },
+    'POST /shops/:shopId/staff': { displayName: 'Leo' },
+    'PATCH /shops/:shopId/staff/:id': { title: 'Colourist' },
+    'PATCH /shops/:shopId/memberships/:id': { role: 'manager' },
+    'POST /shops/:shopId/transfer-ownership': { membershipId },
+    'POST /shops/:shopId/invites': { role: 'staff' },
+    'PUT /shops/:shopId/hours': { staffId, ranges: createWeek(8, 18) },
+    'POST /shops/:shopId/days-off': { ...DAY_OFF_FIELDS, staffId },
+    'PATCH /shops/:shopId/days-off/:id': { label: 'Training' },
+    'PATCH /shops/:shopId/booking-settings': { leadTimeMin: 0 },
+    'GET /shops/:shopId/slots': { serviceId, from: TODAY, to: TOMORROW },
+    'GET /shops/:shopId/bookings': { from: TODAY },
+    'POST /shops/:shopId/bookings': {
+      serviceId,
+      staffId,
+      startAt,
+      customerName: 'Ben',
+    },
+    'PATCH /shops/:shopId/bookings/:id': { note: 'Running late' },
+    'POST /shops/:shopId/bookings/:id/status': {
+      status: 'cancelled_by_customer',
+    },
+    'POST /shops/:shopId/bookings/:id/reschedule': { startAt },
+    'GET /shops/:shopId/photos': { kind: 'shop' },
+    'POST /shops/:shopId/photos': { kind: 'work', targetId: staffId },
+    'PUT /shops/:shopId/photos/order': { ids: [idByCollection.photos] },
+    'PATCH /shops/:shopId/photos/:id': { caption: 'Balayage' },
+    'GET /shops/:shopId/reviews': { state: 'unanswered' },
+    'PATCH /shops/:shopId/reviews/:id': { reply: 'Thank you' },
+    'POST /shops/:shopId/access-codes': { label: 'Regulars' },
+    'PATCH /shops/:shopId/access-codes/:id': { active: false },
+    'GET /public/shops': { q: 'Studio' },
+    'POST /public/shops/:slug/access': { code: ACCESS_CODE },
+    'GET /public/shops/:slug/reviews': { limit: 10 },
+    'POST /customer/bookings/:id/review': { rating: 4 },
+  };
+  return inputByRouteName[getRouteName(route)];
 }
 
-/** Sends the sample request of `route` as the shop's owner, with any part replaced by `overrides`. */
+/** Sends the sample request of `route`, with any part replaced by `overrides`. */
 export function sendSample(samples, route, overrides = {}) {
+  const { shop, customer, idByCollection } = samples;
+  const isCustomerRoute = CUSTOMER_ROUTE_NAMES.includes(getRouteName(route));
   const {
-    token = samples.shop.owner.token,
-    shopId = samples.shop.id,
+    token = isCustomerRoute ? customer.token : shop.owner.token,
+    shopId = shop.id,
     input = getSampleInput(samples, route),
-    id = samples.idByCollection[route.path.match(/([\w-]+)\/:id/)?.[1]],
+    id = idByCollection[route.path.match(/\/([\w/-]+)\/:id/)?.[1]],
   } = overrides;
-  const path = route.path.replace(':shopId', shopId).replace(':id', id);
+  const path = route.path
+    .replace(':shopId', shopId)
+    .replace(':slug', shop.slug)
+    .replace(':id', id);
   const client = createClient({ token });
   return route.isMultipart
     ? client.post(path).field(input).attach('file', JPEG_FILE, 'photo.jpg')

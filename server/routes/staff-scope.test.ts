@@ -1,0 +1,39 @@
+import { describe, expect, it } from 'vitest';
+import { createBooking, createPendingBooking } from '../test/bookings';
+import { createSamples, sendSample, toRouteCases } from '../test/route-samples';
+import { executeSql } from '../test/test-server';
+import { toInstant } from '../test/time';
+import { routes } from '.';
+
+/** Gives the owner a request tomorrow, and a booking that conflicts with today's day off. */
+async function addColleagueBookings(shop) {
+  const { staffId } = shop;
+  await createPendingBooking(shop, { staffId });
+  const { id } = await createBooking(shop, {
+    staffId,
+    startAt: toInstant('11:00'),
+  });
+  await executeSql(
+    `update bookings
+     set start_at = start_at - interval '24 hours',
+       end_at = end_at - interval '24 hours'
+     where id = $1`,
+    [id],
+  );
+}
+
+describe('for the staff role, the bookings of a colleague', () => {
+  it.each(toRouteCases(routes.filter((route) => route.method === 'get')))(
+    'do not change %s',
+    async (_, route) => {
+      const samples = await createSamples();
+      const { token } = samples.member;
+      const expected = await sendSample(samples, route, { token });
+
+      await addColleagueBookings(samples.shop);
+
+      const response = await sendSample(samples, route, { token });
+      expect(response.body).toEqual(expected.body);
+    },
+  );
+});
