@@ -6,13 +6,12 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 import { iconFontAssets } from '@/components/display/icon';
 import { useRefetchTriggers } from '@/hooks/use-refetch-triggers';
 import { RuntimeContext } from '@/hooks/use-runtime';
 import { NavigationRoot } from '@/navigation/navigation-root';
 import type { AppDependencies } from '@/services/dependencies';
-import { createRuntime } from '@/services/runtime';
+import { createRuntime, restoreRuntime } from '@/services/runtime';
 import { fontAssets } from '@/theme';
 import { ErrorBoundary } from './crash/error-boundary';
 
@@ -25,7 +24,7 @@ export function App({
   dependencies: AppDependencies;
 }): ReactNode {
   const [runtime] = useState(() => createRuntime(dependencies));
-  const { isRestored, restoreSession } = useStore(runtime.sessionStore);
+  const [isRestored, setIsRestored] = useState(false);
   const [areFontsLoaded, fontError] = useFonts({
     ...fontAssets,
     ...iconFontAssets,
@@ -33,8 +32,8 @@ export function App({
 
   useRefetchTriggers(runtime.network);
   useEffect(() => {
-    void restoreSession();
-  }, [restoreSession]);
+    void restoreRuntime(runtime).then(() => setIsRestored(true));
+  }, [runtime]);
 
   const areFontsSettled = areFontsLoaded || fontError !== null;
   if (!isRestored || !areFontsSettled) return null;

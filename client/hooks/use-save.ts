@@ -1,9 +1,10 @@
 import { ApiError, type ErrorCode } from '@dayline/core';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
+import { isAccessError } from '@/services/access';
 import { describeError, isRefusal } from '@/services/error-messages';
 import { playErrorHaptic, playSuccessHaptic } from '@/services/haptics';
-import { isAccessError } from '@/services/query-client';
+import { invalidateAfterSave } from '@/services/query-client';
 import type { Toast } from '@/stores/toast-store';
 import { useRuntime } from './use-runtime';
 
@@ -42,7 +43,7 @@ export function useSave<Input, Result>(
     mutationFn: sendRequest,
     // A refusal also refreshes: it usually means that someone else changed the data.
     onSettled: (_result, error) => {
-      if (!isAccessError(error)) void queryClient.invalidateQueries();
+      if (!isAccessError(error)) invalidateAfterSave(queryClient);
     },
   });
 

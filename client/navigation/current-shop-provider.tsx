@@ -2,6 +2,7 @@ import { Formatter } from '@dayline/core';
 import { useMemo, type ReactNode } from 'react';
 import { useMemberships } from '@/hooks/data/account';
 import { useSelectedShop } from '@/hooks/data/shops';
+import { useOfflinePrefetch } from '@/hooks/offline/offline-bookings';
 import { CurrentShopContext } from '@/hooks/use-current-shop';
 import { FormatterContext } from '@/hooks/use-formatter';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -35,6 +36,12 @@ export function CurrentShopProvider({
   return (
     <CurrentShopContext value={currentShop}>
       <FormatterContext value={formatter}>{children}</FormatterContext>
+      {currentShop && <OfflinePrefetch />}
     </CurrentShopContext>
   );
+}
+
+function OfflinePrefetch(): null {
+  useOfflinePrefetch();
+  return null;
 }

@@ -1,6 +1,7 @@
-import type { MembershipSummary } from '@dayline/core';
 import type { QueryClient } from '@tanstack/react-query';
 import type { SessionStore } from '@/stores/session-store';
+import { getCachedMemberships } from './cached-memberships';
+import { clearImageCache } from './image-cache';
 import { getShopKey, MEMBERSHIPS_KEY } from './query-keys';
 
 /** The part of `Runtime` that `closeShop` needs. */
@@ -19,12 +20,24 @@ export function closeShop(
 ): void {
   const session = sessionStore.getState();
   if (session.shopId === shopId) session.selectShop(null);
-  queryClient.removeQueries({ queryKey: getShopKey(shopId) });
+  eraseShopData(queryClient, shopId);
+  dropMembership(queryClient, shopId);
+}
 
-  const otherMemberships = queryClient
-    .getQueryData<MembershipSummary[]>(MEMBERSHIPS_KEY)
-    ?.filter((membership) => membership.shopId !== shopId);
-  if (otherMemberships?.length) {
+/** AsyncStorage follows the query cache, so this erases the offline data too. */
+export function eraseShopData(queryClient: QueryClient, shopId: string): void {
+  queryClient.removeQueries({ queryKey: getShopKey(shopId) });
+  queryClient.getMutationCache().clear();
+  clearImageCache();
+}
+
+function dropMembership(queryClient: QueryClient, shopId: string): void {
+  const memberships = getCachedMemberships(queryClient) ?? [];
+  const otherMemberships = memberships.filter(
+    (membership) => membership.shopId !== shopId,
+  );
+  if (otherMemberships.length === memberships.length) return;
+  if (otherMemberships.length > 0) {
     queryClient.setQueryData(MEMBERSHIPS_KEY, otherMemberships);
     void queryClient.invalidateQueries({ queryKey: MEMBERSHIPS_KEY });
   } else {

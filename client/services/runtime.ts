@@ -2,7 +2,10 @@ import { createApiClient, type ApiClient } from '@dayline/api-client';
 import type { QueryClient } from '@tanstack/react-query';
 import { createSessionStore, type SessionStore } from '@/stores/session-store';
 import { createToastStore, type ToastStore } from '@/stores/toast-store';
+import { watchAccess } from './access';
 import type { AppDependencies } from './dependencies';
+import { clearImageCache } from './image-cache';
+import { persistOfflineData, restoreOfflineData } from './offline/storage';
 import { createQueryClient } from './query-client';
 
 /** The dependencies and the long-lived objects that one `App` builds from them. */
@@ -21,6 +24,16 @@ export function createRuntime(dependencies: AppDependencies): Runtime {
     adapter: dependencies.httpAdapter,
     getToken: () => sessionStore.getState().token,
   });
-  const queryClient = createQueryClient(sessionStore, toastStore);
+  const queryClient = createQueryClient();
+  watchAccess({ queryClient, sessionStore, toastStore });
   return { ...dependencies, api, queryClient, sessionStore, toastStore };
+}
+
+/** Restores the previous launch's session and offline data, and erases any that no session owns. */
+export async function restoreRuntime(runtime: Runtime): Promise<void> {
+  const { sessionStore } = runtime;
+  await sessionStore.getState().restoreSession();
+  if (sessionStore.getState().token === null) clearImageCache();
+  await restoreOfflineData(runtime);
+  persistOfflineData(runtime);
 }

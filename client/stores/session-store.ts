@@ -5,8 +5,6 @@ import type { TokenStorage } from '@/services/dependencies';
 const SHOP_ID_KEY = 'current-shop-id';
 
 export interface SessionState {
-  /** False until the previous launch's session has been read. */
-  isRestored: boolean;
   token: string | null;
   shopId: string | null;
   restoreSession: () => Promise<void>;
@@ -20,19 +18,15 @@ export type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore(tokenStorage: TokenStorage): SessionStore {
   return createStore<SessionState>((set, get) => ({
-    isRestored: false,
     token: null,
     shopId: null,
 
     async restoreSession() {
-      try {
-        const token = await tokenStorage.readToken();
-        const shopId = token && (await AsyncStorage.getItem(SHOP_ID_KEY));
-        set({ isRestored: true, token, shopId });
-      } catch {
-        // An unreadable keystore, as after a restore to a new phone, means signed out.
-        set({ isRestored: true });
-      }
+      // An unreadable keystore, as after a restore to a new phone, means signed out.
+      const token = await tokenStorage.readToken().catch(() => null);
+      const shopId = await AsyncStorage.getItem(SHOP_ID_KEY).catch(() => null);
+      set({ token });
+      get().selectShop(token === null ? null : shopId);
     },
 
     async startSession(token) {
@@ -48,11 +42,12 @@ export function createSessionStore(tokenStorage: TokenStorage): SessionStore {
 
     selectShop(shopId) {
       set({ shopId });
-      if (shopId === null) {
-        void AsyncStorage.removeItem(SHOP_ID_KEY);
-      } else {
-        void AsyncStorage.setItem(SHOP_ID_KEY, shopId);
-      }
+      const write =
+        shopId === null
+          ? AsyncStorage.removeItem(SHOP_ID_KEY)
+          : AsyncStorage.setItem(SHOP_ID_KEY, shopId);
+      // A failed write only changes where the next launch starts.
+      void Promise.allSettled([write]);
     },
   }));
 }

@@ -10,7 +10,7 @@ function FakeViewfinder({ ref, onReady }: ViewfinderProps) {
 }
 
 /** A phone in New York that grants every permission. Change a `jest.fn` to make it refuse. */
-export function createFakeDevice({ clock, token, locale }) {
+export function createFakeDevice({ clock, token, locale, isOnline = true }) {
   let storedToken = token;
   const networkListeners = new Set<(isOnline: boolean) => void>();
 
@@ -36,7 +36,7 @@ export function createFakeDevice({ clock, token, locale }) {
     },
     network: {
       subscribe(listener) {
-        listener(true);
+        listener(isOnline);
         networkListeners.add(listener);
         return () => networkListeners.delete(listener);
       },
@@ -61,8 +61,8 @@ export function createFakeDevice({ clock, token, locale }) {
     photoEncoder: { encodePhoto: jest.fn(async ({ uri }) => new Blob([uri])) },
   } satisfies DeviceServices;
 
-  function setOnline(isOnline: boolean) {
-    networkListeners.forEach((listener) => listener(isOnline));
+  function setOnline(isNowOnline: boolean) {
+    networkListeners.forEach((listener) => listener(isNowOnline));
   }
 
   return { ...services, setOnline };

@@ -12,25 +12,26 @@ import { App } from '@/app/app';
 import { createFakeDevice } from './fake-device';
 import { FakeServer } from './fake-server/fake-server';
 
-/** Renders the whole app on a fake phone, signed out unless `token` is given. */
-export async function renderApp(
-  server = new FakeServer(),
-  { token = null, locale = {} } = {},
+/** The dependencies of an app on a fake phone, signed out unless `token` is given. */
+export function createDependencies(
+  server,
+  { token = null, locale = {}, isOnline = true, appVersion = '1.0.0' } = {},
 ) {
   const clock = { getNowMs: () => server.nowMs };
-  const device = createFakeDevice({ clock, token, locale });
-  render(
-    <App
-      dependencies={{
-        ...device,
-        apiUrl: 'https://dayline.example',
-        appVersion: '1.0.0',
-        httpAdapter: server.handleRequest,
-      }}
-    />,
-  );
+  return {
+    ...createFakeDevice({ clock, token, locale, isOnline }),
+    apiUrl: 'https://dayline.example',
+    appVersion,
+    httpAdapter: server.handleRequest,
+  };
+}
+
+/** Renders the whole app with the `options` of `createDependencies`. */
+export async function renderApp(server = new FakeServer(), options = {}) {
+  const dependencies = createDependencies(server, options);
+  render(<App dependencies={dependencies} />);
   await screen.findAllByRole('heading');
-  return { server, device };
+  return { server, device: dependencies };
 }
 
 /** Renders the app signed in, and opens `shop` from Shop picker. */

@@ -21,7 +21,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-crypto', () => {
+  const { hash, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: async (algorithm, text) => hash(algorithm, text),
+  };
+});
 
 // iOS draws its action sheet natively, so tests get the library's own on both platforms.
 jest.mock('@expo/react-native-action-sheet', () => {

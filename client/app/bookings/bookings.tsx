@@ -3,30 +3,27 @@ import { IconButton } from '@/components/controls/icon-button';
 import { QueryView } from '@/components/feedback/query-view';
 import { TabHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
-import { useBookingPages } from '@/hooks/data/bookings';
-import { useNow } from '@/hooks/use-now';
 import type { TabScreenProps } from '@/navigation/types';
-import {
-  DEFAULT_FILTERS,
-  serializeFilters,
-  toBookingQuery,
-} from './filters/booking-filters';
+import { DEFAULT_FILTERS, serializeFilters } from './filters/booking-filters';
 import { FilterBar } from './filters/filter-bar';
 import { useBookingFilters } from './filters/use-booking-filters';
 import { BookingListSkeleton } from './list/booking-list-skeleton';
 import { PagedBookingList } from './list/paged-booking-list';
+import { EmptyPartialList, PartialListNote } from './list/partial-list';
+import { useBookingList } from './list/use-booking-list';
 import { NoBookings } from './no-bookings';
 
 export function BookingsScreen({
   navigation,
   route,
 }: TabScreenProps<'Bookings'>): ReactNode {
-  const { today } = useNow();
   const { filters, appliedFilters, updateFilters } = useBookingFilters({
     navigation,
     route,
   });
-  const query = useBookingPages(toBookingQuery(appliedFilters, today));
+  const { query, cachedList, isServerUnreachable, freshness } =
+    useBookingList(appliedFilters);
+  const partialRange = cachedList?.partialRange;
   const isSearchOpen = filters.searchText !== null;
 
   function toggleSearch(): void {
@@ -61,15 +58,14 @@ export function BookingsScreen({
           }
         />
       }
-      query={{
-        dataUpdatedAt: query.dataUpdatedAt,
-        // The list's footer reports a later page that failed.
-        error: query.isRefetchError ? query.error : null,
-      }}
+      query={freshness}
     >
       <FilterBar filters={filters} onChange={updateFilters} />
+      {partialRange && isServerUnreachable && (
+        <PartialListNote dates={partialRange} />
+      )}
       <QueryView
-        query={query}
+        query={{ ...query, data: cachedList ?? query.data }}
         subject="your bookings"
         skeleton={<BookingListSkeleton rowCount={8} />}
       >
@@ -78,12 +74,17 @@ export function BookingsScreen({
             // Other filters start a new list at the top.
             key={serializeFilters(appliedFilters)}
             query={query}
+            cachedList={cachedList}
             emptyState={
-              <NoBookings
-                filters={appliedFilters}
-                onCreateBooking={openNewBooking}
-                onClearFilters={() => updateFilters(DEFAULT_FILTERS)}
-              />
+              partialRange ? (
+                <EmptyPartialList dates={partialRange} />
+              ) : (
+                <NoBookings
+                  filters={appliedFilters}
+                  onCreateBooking={openNewBooking}
+                  onClearFilters={() => updateFilters(DEFAULT_FILTERS)}
+                />
+              )
             }
           />
         )}

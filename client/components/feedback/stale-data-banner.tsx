@@ -4,15 +4,21 @@ import { View } from 'react-native';
 import type { Loadable } from '@/hooks/data/loadable';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useIsSlow } from '@/hooks/use-is-slow';
 import { useNowMs } from '@/hooks/use-now';
 import { useColors } from '@/theme';
 import { Icon } from '../display/icon';
 import { Text } from '../display/text';
 import { useStyles } from './stale-data-banner-styles';
 
-export type QueryFreshness = Pick<Loadable<unknown>, 'error' | 'dataUpdatedAt'>;
+export interface QueryFreshness extends Pick<
+  Loadable<unknown>,
+  'error' | 'dataUpdatedAt'
+> {
+  isFetching?: boolean;
+}
 
-/** Shows while the phone is offline, or while `query` has data that it failed to refetch. */
+/** Shows while the phone is offline, or while `query` has data whose refetch failed or hangs. */
 export function StaleDataBanner({
   query,
 }: {
@@ -23,8 +29,12 @@ export function StaleDataBanner({
   const isOnline = useIsOnline();
   const hasData = query !== undefined && query.dataUpdatedAt > 0;
   const hasFailedRefetch = hasData && query.error !== null;
-  if (isOnline && !hasFailedRefetch) return null;
+  const isRefetchSlow = useIsSlow(hasData && query.isFetching === true);
+  if (isOnline && !hasFailedRefetch && !isRefetchSlow) return null;
 
+  const onlineTitle = hasFailedRefetch
+    ? "Couldn't refresh."
+    : 'Still refreshing.';
   return (
     <View accessible role="alert" style={styles.banner}>
       <Icon
@@ -39,7 +49,7 @@ export function StaleDataBanner({
         style={styles.message}
       >
         <Text variant="label" color={colors.onInverse} isDense>
-          {isOnline ? "Couldn't refresh." : "You're offline."}
+          {isOnline ? onlineTitle : "You're offline."}
         </Text>{' '}
         {hasData ? (
           <DataAge updatedAtMs={query.dataUpdatedAt} />

@@ -1,4 +1,5 @@
 import {
+  canActForStaff,
   hasErrorCode,
   isActiveStatus,
   type Booking,
@@ -16,19 +17,31 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { findCachedMembership } from '@/services/cached-memberships';
 import { getShopKey } from '@/services/query-keys';
+import { findListedBooking } from '../offline/listed-booking';
 import { useFormatter } from '../use-formatter';
 import { useSave, type SaveAction } from '../use-save';
 import { cacheDayBooking } from './day-bookings';
 import { useShopApi, useShopList } from './use-shop-api';
 
-export type BookingPages = InfiniteData<List<Booking>>;
+export type BookingPages = InfiniteData<List<BookingDetail>>;
 
+/** Starts with the booking's copy in a cached list, so that every listed booking opens offline. */
 export function useBooking(bookingId: string): UseQueryResult<BookingDetail> {
   const { api, shopId } = useShopApi();
+  const queryClient = useQueryClient();
+  const listedBooking = useMemo(
+    () => findListedBooking(queryClient, shopId, bookingId),
+    [queryClient, shopId, bookingId],
+  );
   return useQuery({
     queryKey: getShopKey(shopId, 'booking', bookingId),
     queryFn: () => api.getBooking(shopId, bookingId),
+    initialData: listedBooking?.booking,
+    initialDataUpdatedAt: listedBooking?.dataUpdatedAt,
+    refetchOnMount: 'always',
   });
 }
 
@@ -39,7 +52,7 @@ export function useBookingPages(
   return useInfiniteQuery({
     queryKey: getShopKey(shopId, 'booking-pages', query),
     queryFn: ({ pageParam: cursor }: { pageParam: string | undefined }) =>
-      api.listBookings(shopId, { ...query, cursor }),
+      api.listBookingDetails(shopId, { ...query, cursor }),
     initialPageParam: undefined,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
   });
@@ -58,8 +71,12 @@ export function useSaveBooking<Input>(
   const formatter = useFormatter();
   return useSave(async (input) => {
     const booking = await sendRequest(input);
-    cacheBooking(queryClient, booking);
-    cacheDayBooking(queryClient, booking, formatter.getDate(booking.startAt));
+    // The role may have changed while the request was in flight.
+    const membership = findCachedMembership(queryClient, booking.shopId);
+    if (membership && canActForStaff(membership, booking.staffId)) {
+      cacheBooking(queryClient, booking);
+      cacheDayBooking(queryClient, booking, formatter.getDate(booking.startAt));
+    }
     return booking;
   });
 }
@@ -84,21 +101,24 @@ export function useChangeBookingStatus(
 function cacheBooking(queryClient: QueryClient, booking: BookingDetail): void {
   const { id, shopId } = booking;
 
-  function replaceBooking(items: Booking[]): Booking[] {
+  function replaceBooking<Item extends Booking>(
+    items: Item[],
+  ): (Item | BookingDetail)[] {
     return items.map((item) => (item.id === id ? booking : item));
+  }
+
+  function updatePage(page: List<BookingDetail>): List<BookingDetail> {
+    return { ...page, items: replaceBooking(page.items) };
   }
 
   queryClient.setQueryData(getShopKey(shopId, 'booking', id), booking);
   queryClient.setQueriesData<BookingPages>(
     { queryKey: getShopKey(shopId, 'booking-pages') },
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({
-          ...page,
-          items: replaceBooking(page.items),
-        })),
-      },
+    (data) => data && { ...data, pages: data.pages.map(updatePage) },
+  );
+  queryClient.setQueryData<List<BookingDetail>>(
+    getShopKey(shopId, 'requests'),
+    (page) => page && updatePage(page),
   );
   queryClient.setQueryData<Booking[]>(
     getShopKey(shopId, 'booking-conflicts'),

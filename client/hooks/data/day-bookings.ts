@@ -1,28 +1,37 @@
+import type { ApiClient } from '@dayline/api-client';
 import {
   INTEGER_BOUNDS,
   SCHEDULED_STATUSES,
   type Booking,
+  type BookingDetail,
 } from '@dayline/core';
 import {
   useQuery,
   type QueryClient,
+  type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
 import { useShopApi } from './use-shop-api';
 
-/** Loads every booking of `date` that was not declined or cancelled, earliest first. */
-export function useDayBookings(date: string): UseQueryResult<Booking[]> {
-  const { api, shopId } = useShopApi();
+interface DayQuery {
+  queryKey: QueryKey;
+  queryFn: () => Promise<BookingDetail[]>;
+}
 
-  async function loadAllPages(): Promise<Booking[]> {
-    const bookings: Booking[] = [];
+/** The query for every booking of `date`, of any status, earliest first. */
+export function createDayQuery(
+  api: ApiClient,
+  shopId: string,
+  date: string,
+): DayQuery {
+  async function loadAllPages(): Promise<BookingDetail[]> {
+    const bookings: BookingDetail[] = [];
     let cursor: string | undefined;
     do {
-      const page = await api.listBookings(shopId, {
+      const page = await api.listBookingDetails(shopId, {
         from: date,
         to: date,
-        status: SCHEDULED_STATUSES,
         limit: INTEGER_BOUNDS.pageSize.max,
         cursor,
       });
@@ -32,33 +41,69 @@ export function useDayBookings(date: string): UseQueryResult<Booking[]> {
     return bookings;
   }
 
-  return useQuery({
+  return {
     queryKey: getShopKey(shopId, 'day-bookings', date),
     queryFn: loadAllPages,
+  };
+}
+
+/** Loads every booking of `date` that was not declined or cancelled, earliest first. */
+export function useDayBookings(date: string): UseQueryResult<Booking[]> {
+  const { api, shopId } = useShopApi();
+  return useQuery({
+    ...createDayQuery(api, shopId, date),
+    select: selectScheduledBookings,
   });
 }
 
-/** Removes `booking` from every cached day, and lists it under `date` if it is still scheduled. */
+function selectScheduledBookings(bookings: BookingDetail[]): Booking[] {
+  return bookings.filter(({ status }) => SCHEDULED_STATUSES.includes(status));
+}
+
+/** Moves `booking` to `date` among the cached days, each of which keeps its age. */
 export function cacheDayBooking(
   queryClient: QueryClient,
-  booking: Booking,
+  booking: BookingDetail,
   date: string,
 ): void {
-  queryClient.setQueriesData<Booking[]>(
-    { queryKey: getShopKey(booking.shopId, 'day-bookings') },
-    (bookings) => bookings?.filter(({ id }) => id !== booking.id),
-  );
-  if (!SCHEDULED_STATUSES.includes(booking.status)) return;
-  queryClient.setQueryData<Booking[]>(
-    getShopKey(booking.shopId, 'day-bookings', date),
-    (bookings) => bookings && [...bookings, booking].sort(compareBookings),
-  );
+  const dayQueries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: getShopKey(booking.shopId, 'day-bookings') });
+  for (const { queryKey, state } of dayQueries) {
+    const addedBookings = getKeyDate(queryKey) === date ? [booking] : [];
+    queryClient.setQueryData<BookingDetail[]>(
+      queryKey,
+      (bookings) =>
+        bookings
+          ?.filter(({ id }) => id !== booking.id)
+          .concat(addedBookings)
+          .sort(compareBookings),
+      { updatedAt: state.dataUpdatedAt },
+    );
+  }
+}
+
+/** Removes the cached days before `today` that no screen shows. */
+export function removePastDays(
+  queryClient: QueryClient,
+  shopId: string,
+  today: string,
+): void {
+  queryClient.removeQueries({
+    queryKey: getShopKey(shopId, 'day-bookings'),
+    type: 'inactive',
+    predicate: ({ queryKey }) => getKeyDate(queryKey) < today,
+  });
+}
+
+function getKeyDate(queryKey: QueryKey): string {
+  return String(queryKey.at(-1));
 }
 
 /** The server's order. */
-function compareBookings(first: Booking, second: Booking): number {
+export function compareBookings(first: Booking, second: Booking): number {
   return (
     Date.parse(first.startAt) - Date.parse(second.startAt) ||
-    first.id.localeCompare(second.id)
+    (first.id < second.id ? -1 : 1)
   );
 }

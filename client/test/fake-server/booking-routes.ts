@@ -123,7 +123,11 @@ export const bookingRoutes = {
     const startIndex = Number(request.cursor ?? 0);
     const endIndex = startIndex + request.limit;
     return {
-      items: matches.slice(startIndex, endIndex),
+      items: matches
+        .slice(startIndex, endIndex)
+        .map((booking) =>
+          request.includeEvents ? booking : { ...booking, events: undefined },
+        ),
       nextCursor: endIndex < matches.length ? String(endIndex) : null,
     };
   },

@@ -14,6 +14,9 @@ import { teamRoutes } from './team-routes';
 /** Monday, 8:00 AM in New York. */
 export const DEFAULT_NOW = '2027-06-07T12:00:00.000Z';
 
+/** For `failRoute` and `pauseRoute`. */
+export const EVERY_ROUTE = '*';
+
 const ID_PATTERN = /[0-9a-f]{8}-[0-9a-f-]{27}/g;
 const routes = {
   ...signInRoutes,
@@ -111,6 +114,7 @@ export class FakeServer {
         ? Object.fromEntries(data)
         : JSON.parse(data ?? '{}');
     this.requests.push({ route, query, body });
+    await this.interceptors.get(EVERY_ROUTE)?.();
     await this.interceptors.get(route)?.();
 
     if (

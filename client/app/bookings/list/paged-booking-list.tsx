@@ -3,6 +3,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { RequestActions } from '@/app/booking-detail/status/request-actions';
 import { useMemberships } from '@/hooks/data/account';
 import type { BookingPages } from '@/hooks/data/bookings';
+import type { CachedList } from '@/hooks/offline/cached-list';
 import { useNow } from '@/hooks/use-now';
 import { BookingCard } from './booking-card';
 import { DaySectionList } from './day-section-list';
@@ -12,18 +13,23 @@ import { useNextPageRequest } from './use-next-page-request';
 
 interface PagedBookingListProps {
   query: UseInfiniteQueryResult<BookingPages>;
+  /** Shown in place of the pages of `query`. */
+  cachedList?: CachedList;
   emptyState: ReactElement;
 }
 
 export function PagedBookingList({
   query,
+  cachedList,
   emptyState,
 }: PagedBookingListProps): ReactNode {
-  const { data, hasNextPage, isError, isFetching, fetchNextPage } = query;
+  const { data, isError, isFetching } = query;
   const { nowMs } = useNow();
   const membershipsQuery = useMemberships();
   const requestNextPage = useNextPageRequest(query);
-  const bookings = useMemo(() => mergePages(data?.pages ?? []), [data]);
+  const pagedBookings = useMemo(() => mergePages(data?.pages ?? []), [data]);
+  const hasNextPage = !cachedList && query.hasNextPage;
+  const loadMore = cachedList ? query.refetch : query.fetchNextPage;
 
   // The membership holds the count on the tab's badge, which must agree with the list.
   function refreshList(): Promise<unknown> {
@@ -32,7 +38,7 @@ export function PagedBookingList({
 
   return (
     <DaySectionList
-      bookings={bookings}
+      bookings={cachedList?.bookings ?? pagedBookings}
       renderBooking={(booking) => (
         <BookingCard
           booking={booking}
@@ -46,10 +52,10 @@ export function PagedBookingList({
       )}
       emptyState={emptyState}
       footer={
-        hasNextPage ? (
+        hasNextPage || cachedList?.partialRange ? (
           <NextPageFooter
             hasFailed={isError && !isFetching}
-            onRetry={() => void fetchNextPage()}
+            onRetry={() => void loadMore()}
           />
         ) : null
       }

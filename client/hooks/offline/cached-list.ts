@@ -1,0 +1,95 @@
+import {
+  addDays,
+  extractDigits,
+  getPhoneSearchDigits,
+  isPhoneSearch,
+  type Booking,
+  type BookingQuery,
+} from '@dayline/core';
+import type { DateRange } from '@/components/calendar/date-range';
+import { normalizeForSearch } from '@/services/search-text';
+import { compareBookings } from '../data/day-bookings';
+
+export interface BookingSnapshot {
+  bookings: Booking[];
+  dataUpdatedAt: number;
+}
+
+export interface CachedList extends BookingSnapshot {
+  /** The dates that the list covers if the query has others too; null for a complete list. */
+  partialRange: DateRange | null;
+}
+
+interface BookingCache {
+  today: string;
+  /** Consecutive, starting with `today`. */
+  days: BookingSnapshot[];
+  /** Every pending booking. */
+  requests: BookingSnapshot | undefined;
+}
+
+/** Filters and sorts `cache` as the server would. Returns undefined if it has none of the dates of `query`. */
+export function selectCachedList(
+  cache: BookingCache,
+  query: Partial<BookingQuery>,
+  countryCode: string | null,
+): CachedList | undefined {
+  const list =
+    cache.requests && isRequestQuery(query)
+      ? { ...cache.requests, partialRange: null }
+      : joinDays(cache, query);
+  if (!list) return undefined;
+
+  const { status: statuses = [], staffId, q: searchText, order } = query;
+  const bookings = list.bookings
+    .filter(({ status }) => statuses.length === 0 || statuses.includes(status))
+    .filter((booking) => !staffId || booking.staffId === staffId)
+    .filter(createSearchPredicate(searchText, countryCode))
+    .sort(compareBookings);
+  if (order === 'desc') bookings.reverse();
+  return { ...list, bookings };
+}
+
+function isRequestQuery({ status, from, to }: Partial<BookingQuery>): boolean {
+  return status?.length === 1 && status[0] === 'pending' && !from && !to;
+}
+
+function joinDays(
+  { today, days }: BookingCache,
+  { from, to }: Partial<BookingQuery>,
+): CachedList | undefined {
+  const selectedDays = days
+    .map((day, index) => ({ ...day, date: addDays(today, index) }))
+    .filter(({ date }) => (!from || from <= date) && (!to || date <= to));
+  const firstDate = selectedDays[0]?.date;
+  const lastDate = selectedDays.at(-1)?.date;
+  if (!firstDate || !lastDate) return undefined;
+
+  // A booking that moved between two requests is in both days, and keeps its later entry.
+  const bookingById = new Map(
+    selectedDays
+      .sort((first, second) => first.dataUpdatedAt - second.dataUpdatedAt)
+      .flatMap((day) => day.bookings)
+      .map((booking) => [booking.id, booking]),
+  );
+  const isComplete = firstDate === from && lastDate === to;
+  return {
+    bookings: [...bookingById.values()],
+    dataUpdatedAt: Math.min(...selectedDays.map((day) => day.dataUpdatedAt)),
+    partialRange: isComplete ? null : { from: firstDate, to: lastDate },
+  };
+}
+
+function createSearchPredicate(
+  searchText: string | undefined,
+  countryCode: string | null,
+): (booking: Booking) => boolean {
+  if (!searchText) return () => true;
+  const name = normalizeForSearch(searchText);
+  const digits = isPhoneSearch(searchText)
+    ? getPhoneSearchDigits(searchText, countryCode)
+    : null;
+  return ({ customerName, customerPhone }) =>
+    normalizeForSearch(customerName).includes(name) ||
+    (digits !== null && extractDigits(customerPhone ?? '').includes(digits));
+}

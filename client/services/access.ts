@@ -1,0 +1,130 @@
+/** Ends cached data with the session, the membership or the role that allowed it. */
+import {
+  ApiError,
+  hasErrorCode,
+  hasMinimumRole,
+  type Member,
+  type MembershipSummary,
+} from '@dayline/core';
+import type { QueryClient } from '@tanstack/react-query';
+import type { SessionState, SessionStore } from '@/stores/session-store';
+import type { ToastStore } from '@/stores/toast-store';
+import {
+  findCachedMembership,
+  getCachedMemberships,
+} from './cached-memberships';
+import { closeShop, eraseShopData } from './close-shop';
+import { describeError } from './error-messages';
+import { clearImageCache } from './image-cache';
+import { getKeyShopId } from './query-keys';
+
+/** The part of `Runtime` that this module needs. */
+interface AccessState {
+  queryClient: QueryClient;
+  sessionStore: SessionStore;
+  toastStore: ToastStore;
+}
+
+export function watchAccess(state: AccessState): void {
+  watchSession(state);
+  watchMemberships(state);
+  watchQueries(state);
+  watchMutations(state);
+}
+
+/** Tells whether `error` ends the session or the access to a shop. */
+export function isAccessError(error: unknown): boolean {
+  return (
+    hasErrorCode(error, 'unauthenticated') || hasErrorCode(error, 'forbidden')
+  );
+}
+
+function watchSession({ queryClient, sessionStore }: AccessState): void {
+  sessionStore.subscribe(({ token }, previousSession) => {
+    if (token === previousSession.token) return;
+    // This also cancels the queries in flight, so they report no late 401.
+    queryClient.clear();
+    if (token === null) clearImageCache();
+  });
+}
+
+function watchMemberships(state: AccessState): void {
+  const { queryClient } = state;
+  let knownMemberships: MembershipSummary[] = [];
+  queryClient.getQueryCache().subscribe(() => {
+    const memberships = getCachedMemberships(queryClient);
+    if (!memberships || memberships === knownMemberships) return;
+    const previousMemberships = knownMemberships;
+    knownMemberships = memberships;
+
+    for (const previousMembership of previousMemberships) {
+      const { shopId } = previousMembership;
+      const membership = findCachedMembership(queryClient, shopId);
+      if (!membership) {
+        const error = new ApiError('forbidden', `Not a member of ${shopId}`);
+        handleError(state, error, shopId);
+      } else if (!haveSameVisibility(previousMembership, membership)) {
+        eraseShopData(queryClient, shopId);
+      }
+    }
+  });
+}
+
+/** Tells whether both members may see the same bookings. */
+function haveSameVisibility(first: Member, second: Member): boolean {
+  return hasMinimumRole(first, 'manager')
+    ? hasMinimumRole(second, 'manager')
+    : first.role === second.role && first.staffId === second.staffId;
+}
+
+function watchQueries(state: AccessState): void {
+  state.queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'error') return;
+    handleError(state, event.action.error, getKeyShopId(event.query.queryKey));
+  });
+}
+
+/** A save cannot be cancelled, so it may end in another session or shop than it began in. */
+function watchMutations(state: AccessState): void {
+  const { queryClient, sessionStore } = state;
+  const sessionByMutation = new WeakMap<object, SessionState>();
+  queryClient.getMutationCache().subscribe((event) => {
+    if (event.type === 'added') {
+      sessionByMutation.set(event.mutation, sessionStore.getState());
+    }
+    if (event.type !== 'updated') return;
+    const { action, mutation } = event;
+    const session = sessionByMutation.get(mutation);
+    if (!session?.token || mutation.state.status === 'pending') return;
+
+    // The save may have written to the cache after that was erased.
+    const { token, shopId } = session;
+    if (token !== sessionStore.getState().token) {
+      void queryClient.resetQueries();
+      return;
+    }
+    if (shopId !== null && !findCachedMembership(queryClient, shopId)) {
+      eraseShopData(queryClient, shopId);
+    }
+    if (action.type === 'error') handleError(state, action.error, shopId);
+  });
+}
+
+/** `shopId` is the shop that the failed request was for. */
+function handleError(
+  state: AccessState,
+  error: unknown,
+  shopId: string | null,
+): void {
+  const session = state.sessionStore.getState();
+  if (session.token === null || !isAccessError(error)) return;
+  if (hasErrorCode(error, 'unauthenticated')) {
+    void session.endSession();
+  } else if (shopId !== null) {
+    closeShop(state, shopId);
+    if (shopId !== session.shopId) return;
+  }
+  state.toastStore
+    .getState()
+    .showToast({ kind: 'error', message: describeError(error) });
+}
