@@ -39,7 +39,7 @@ export function SectionTabs({
                 style={[styles.tab, isSelected && styles.selectedTab]}
               >
                 <Text
-                  weight={isSelected ? 'semibold' : 'medium'}
+                  weight="medium"
                   color={isSelected ? colors.site : colors.secondary}
                   isDense
                 >

@@ -137,6 +137,17 @@ describe('paging', () => {
     await waitFor(() => expect(list.props.data).toHaveLength(reviewCount));
   });
 
+  it('starts another filter at its first page', async () => {
+    const { server, list } = await openFirstOfTwoPages();
+    fireEvent(list, 'endReached');
+    await waitFor(() => expect(list.props.data).toHaveLength(reviewCount));
+
+    await pressControl(/^Needs reply/, 'radio');
+
+    await screen.findByLabelText('Loading more reviews');
+    expect(server.requests.at(-1).query).toEqual({ state: 'unanswered' });
+  });
+
   it('loads a failed page on Try again', async () => {
     const { server, list } = await openFirstOfTwoPages();
     const restoreRoute = server.failRoute(LIST_ROUTE);

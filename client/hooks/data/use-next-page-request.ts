@@ -20,6 +20,9 @@ export function useNextPageRequest({
   const isPageMissing = hasNextPage && pageCount < requestedPageCount;
   const canFetch = isSuccess && fetchStatus === 'idle';
 
+  // A finished request must not carry over when the list gets another query.
+  if (requestedPageCount > 0 && !isPageMissing) setRequestedPageCount(0);
+
   useEffect(() => {
     if (isPageMissing && canFetch) void fetchNextPage();
   }, [isPageMissing, canFetch, fetchNextPage]);

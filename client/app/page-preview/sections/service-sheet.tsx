@@ -49,8 +49,8 @@ export function ServiceSheet({ page, service }: ServiceSheetProps): ReactNode {
       <Notice
         tone="blue"
         icon="eye"
-        title="The preview ends here"
-        message="Customers go on to choose a time."
+        title="This is a preview"
+        message="From here, customers choose a time."
       />
     </Sheet>
   );

@@ -18,6 +18,9 @@ import { submitForm, useZodForm } from '@/hooks/use-zod-form';
 import { RemoveReplySheet } from './remove-reply-sheet';
 import { useStyles } from './reply-sheet-styles';
 
+/** More would push the buttons under the keyboard on a small phone. */
+const MAX_VISIBLE_LINE_COUNT = 5;
+
 /** The API takes an empty reply as a removal, which the app asks about first. */
 const replyFormSchema = z.object({ reply: paragraphSchema.min(1) });
 
@@ -78,6 +81,7 @@ export function ReplySheet({ review }: { review: Review }): ReactNode {
                 : 'Shown under this review on your page'
             }
             multiline
+            numberOfLines={MAX_VISIBLE_LINE_COUNT}
             autoFocus
           />
           {isEditing ? (
