@@ -45,7 +45,7 @@ export function PublishingCard({ canPublish }: PublishingProps): ReactNode {
       </View>
       <Text variant="detail">
         {isPublished
-          ? `Right now ${effect}. Unpublish to take a break without losing anything.`
+          ? `Right now ${effect}. Unpublish to take a break.`
           : `Only your team can see this shop. Once you publish, ${effect}.`}
       </Text>
       <PublishingButton canPublish={canPublish} />

@@ -1,6 +1,6 @@
 import { createStyles, spacing } from '@/theme';
 
 export const useStyles = createStyles(() => ({
-  intro: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  introText: { flex: 1 },
+  intro: { gap: spacing.xs, paddingTop: spacing.sm },
+  title: { marginTop: spacing.sm },
 }));

@@ -6,18 +6,17 @@ import {
   type User,
 } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { IconCircle } from '@/components/display/icon-circle';
 import { Text } from '@/components/display/text';
 import { TextField } from '@/components/forms/text-field';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
-import { Card } from '@/components/layout/card';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { useJoinShop } from '@/hooks/data/invites';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';
 import { describeError } from '@/services/error-messages';
-import { useColors } from '@/theme';
 import { extractInviteCode } from '../team/invites/invite-text';
 import { useStyles } from './join-shop-form-styles';
 import { UserNameField } from './user-name-field';
@@ -31,7 +30,6 @@ interface JoinShopFormProps {
 
 export function JoinShopForm({ header, user }: JoinShopFormProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
   // Kept from the first render: the field stays if the name is saved and the code is refused.
   const [asksForName] = useState(user.displayName === '');
   const joinShop = useJoinShop();
@@ -84,13 +82,15 @@ export function JoinShopForm({ header, user }: JoinShopFormProps): ReactNode {
       }
     >
       <ScrollContent isForm>
-        <Card style={styles.intro}>
-          <IconCircle icon="users" tone="violet" size={48} />
-          <Text variant="detail" color={colors.body} style={styles.introText}>
-            Enter the code that the shop's owner or manager sent you, and you're
-            on the team.
+        <View style={styles.intro}>
+          <IconCircle icon="users" size={56} />
+          <Text variant="title" role="heading" isDense style={styles.title}>
+            Join your team
           </Text>
-        </Card>
+          <Text variant="detail">
+            The shop's owner or a manager can send you a code.
+          </Text>
+        </View>
         {asksForName && (
           <UserNameField control={form.control} name="displayName" />
         )}

@@ -8,7 +8,7 @@ import { JoinShopForm } from './join-shop-form';
 
 export function JoinShopScreen(): ReactNode {
   const userQuery = useUser();
-  const header = <StackHeader title="Join a shop" />;
+  const header = <StackHeader title="Enter invite code" />;
   if (userQuery.data)
     return <JoinShopForm header={header} user={userQuery.data} />;
   return (

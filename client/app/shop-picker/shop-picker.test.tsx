@@ -36,3 +36,11 @@ it('disables Create shop while offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Create shop' })).toBeDisabled();
 });
+
+it('opens My profile', async () => {
+  await openShopPicker(createOpenShop());
+
+  await pressControl('My profile');
+
+  expect(await screen.findByText('Delete account')).toBeOnTheScreen();
+});

@@ -1,13 +1,20 @@
 import { createStyles, spacing } from '@/theme';
 
 export const useStyles = createStyles(() => ({
-  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  noteText: { flexShrink: 1 },
-  skeletonRow: {
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  texts: { flex: 1, gap: 2 },
+  nameLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  shrinkingText: { flexShrink: 1 },
   skeletonLines: { flex: 1, gap: spacing.sm },
 }));

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Touchable } from '@/components/controls/touchable';
 import { Avatar } from '@/components/display/avatar';
 import { Badge } from '@/components/display/badge';
 import { Icon } from '@/components/display/icon';
 import type { StatusAppearance } from '@/components/display/status-badge';
 import { Text } from '@/components/display/text';
 import { SkeletonBlock } from '@/components/feedback/skeleton';
-import { WrappingRow } from '@/components/layout/wrapping-row';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { LABEL_BY_ROLE } from '@/services/role-labels';
 import { radius, useColors } from '@/theme';
@@ -32,38 +32,42 @@ export function PersonRow({ person, onPress }: PersonRowProps): ReactNode {
   ].filter(Boolean);
 
   return (
-    <WrappingRow
-      leading={
-        <Avatar name={name} photoId={staffMember?.photoId} size={AVATAR_SIZE} />
-      }
-      accessory={<Badge {...getAccessAppearance(person)} />}
-      trailing={<Icon name="chevron-right" />}
-      onPress={onPress}
-    >
-      <Text variant="row" numberOfLines={3}>
-        {name}
-      </Text>
-      {details.length > 0 && (
-        <Text variant="detail" numberOfLines={2}>
-          {details.join(' · ')}
-        </Text>
-      )}
-      {staffMember?.active === false && (
-        <View style={styles.note}>
-          <Icon name="pause-circle" size={14} color={noteColor} />
-          <Text variant="caption" color={noteColor} style={styles.noteText}>
-            Not taking bookings
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      <Avatar name={name} photoId={staffMember?.photoId} size={AVATAR_SIZE} />
+      <View style={styles.texts}>
+        <View style={styles.nameLine}>
+          <Text variant="row" numberOfLines={3} style={styles.shrinkingText}>
+            {name}
           </Text>
+          <Badge {...getAccessAppearance(person)} />
         </View>
-      )}
-    </WrappingRow>
+        {details.length > 0 && (
+          <Text variant="detail" numberOfLines={2}>
+            {details.join(' · ')}
+          </Text>
+        )}
+        {staffMember?.active === false && (
+          <View style={styles.note}>
+            <Icon name="pause-circle" size={14} color={noteColor} />
+            <Text
+              variant="caption"
+              color={noteColor}
+              style={styles.shrinkingText}
+            >
+              Not taking bookings
+            </Text>
+          </View>
+        )}
+      </View>
+      <Icon name="chevron-right" />
+    </Touchable>
   );
 }
 
 export function SkeletonPersonRow(): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.skeletonRow}>
+    <View style={styles.row}>
       <SkeletonBlock
         width={AVATAR_SIZE}
         height={AVATAR_SIZE}
@@ -73,7 +77,6 @@ export function SkeletonPersonRow(): ReactNode {
         <SkeletonBlock width="45%" height={14} />
         <SkeletonBlock width="75%" height={12} />
       </View>
-      <SkeletonBlock width={64} height={24} borderRadius={radius.full} />
     </View>
   );
 }

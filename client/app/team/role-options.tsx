@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Touchable } from '@/components/controls/touchable';
 import { Icon } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
+import { useStyles as useOptionStyles } from '@/components/sheets/option-row-styles';
 import { LABEL_BY_ROLE } from '@/services/role-labels';
 import { useColors } from '@/theme';
 import { useStyles } from './role-options-styles';
@@ -21,6 +22,7 @@ export function RoleOptions<Value extends Role>({
   onChange,
 }: RoleOptionsProps<Value>): ReactNode {
   const styles = useStyles();
+  const { mark, radio, selectedMark } = useOptionStyles();
   const colors = useColors();
   return (
     <View role="radiogroup" aria-label="Role" style={styles.options}>
@@ -38,11 +40,11 @@ export function RoleOptions<Value extends Role>({
               {DESCRIPTION_BY_ROLE[role]}
             </Text>
           </View>
-          {role === value ? (
-            <Icon name="check-circle" size={22} color={colors.primary} />
-          ) : (
-            <Icon name="circle" size={22} color={colors.controlBorder} />
-          )}
+          <View style={[mark, radio, role === value && selectedMark]}>
+            {role === value && (
+              <Icon name="check" size={14} color={colors.onPrimary} />
+            )}
+          </View>
         </Touchable>
       ))}
     </View>

@@ -54,7 +54,15 @@ export function useTransferOwnership(): SaveAction<TeamMember, void> {
   const { membership } = useCurrentShop();
   const queryClient = useQueryClient();
   return useSave(async (recipient) => {
-    await api.transferOwnership(shopId, { membershipId: recipient.id });
+    // An earlier attempt whose response was lost may have made the transfer, and a repeat would answer 403.
+    const { items } = await api.listTeamMembers(shopId);
+    const ownerIds = items
+      .filter(({ role }) => role === 'owner')
+      .map(({ id }) => id);
+    const isTransferred =
+      ownerIds.includes(recipient.id) && !ownerIds.includes(membership.id);
+    if (!isTransferred)
+      await api.transferOwnership(shopId, { membershipId: recipient.id });
     cacheRole(queryClient, { ...recipient, role: 'owner' });
     cacheRole(queryClient, { ...membership, role: 'manager' });
   });

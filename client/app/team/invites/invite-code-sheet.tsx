@@ -70,19 +70,19 @@ function InviteActions({ invite }: { invite: Invite }): ReactNode {
       <ButtonPair
         size="large"
         leading={{
+          variant: 'outline',
+          icon: 'copy',
+          label: 'Copy code',
+          requiresNetwork: false,
+          onPress: () => copyText(invite.code, 'Code'),
+        }}
+        trailing={{
           variant: 'dangerTinted',
           label: 'Revoke',
           onPress: () =>
             openSheet(
               <RevokeInviteSheet invite={invite} onRevoked={closeSheet} />,
             ),
-        }}
-        trailing={{
-          variant: 'outline',
-          icon: 'copy',
-          label: 'Copy code',
-          requiresNetwork: false,
-          onPress: () => copyText(invite.code, 'Code'),
         }}
       />
     </>

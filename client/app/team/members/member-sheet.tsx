@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Text } from '@/components/display/text';
 import { Sheet } from '@/components/sheets/sheet';
 import { useTeamMembers } from '@/hooks/data/team';
 import type { MemberProps } from './member-props';
@@ -10,6 +11,9 @@ export function MemberSheet({ member, name }: MemberProps): ReactNode {
   const latestMember = members?.find(({ id }) => id === member.id) ?? member;
   return (
     <Sheet title={name}>
+      <Text variant="detail">
+        Helps run the shop, but isn't on the schedule.
+      </Text>
       <MemberRows member={latestMember} name={name} />
     </Sheet>
   );
