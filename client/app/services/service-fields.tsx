@@ -138,7 +138,7 @@ function StaffChips({
   return (
     <>
       <ChipGroup role="group" label="Who performs it">
-        {staff.map(({ id, displayName, active }) => (
+        {staff.map(({ id, displayName, photoId, active }) => (
           <Chip
             key={id}
             role="checkbox"
