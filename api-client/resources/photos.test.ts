@@ -4,14 +4,14 @@ import { createApiClient } from '../index';
 const IMAGE = new File(['jpeg bytes'], 'photo.jpg', { type: 'image/jpeg' });
 
 /** Uploads a photo and returns the request that reaches the transport. */
-async function captureUpload(fields, file) {
+async function captureUpload(fields, file, onProgress) {
   const adapter = vi.fn().mockResolvedValue({ status: 201, data: {} });
   const api = createApiClient({
     baseUrl: '',
     getToken: () => 'token',
     adapter,
   });
-  await api.uploadPhoto('1', fields, file);
+  await api.uploadPhoto('1', fields, file, onProgress);
   return adapter.mock.calls[0][0];
 }
 
@@ -28,6 +28,15 @@ describe('uploadPhoto', () => {
     const request = await captureUpload({ kind: 'shop' }, IMAGE);
 
     expect(request.timeout).toBe(60_000);
+  });
+
+  it('reports the fraction that has been sent', async () => {
+    const onProgress = vi.fn();
+    const request = await captureUpload({ kind: 'shop' }, IMAGE, onProgress);
+
+    request.onUploadProgress({ loaded: 100, total: 400, progress: 0.25 });
+
+    expect(onProgress).toHaveBeenCalledWith(0.25);
   });
 
   it('sends the text fields and then the file', async () => {

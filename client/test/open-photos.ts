@@ -1,5 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { createOpenShop } from './create-shop';
 import { openShop, openTab, pressControl, pressMenuAction } from './render-app';
+
+export function createShopWithPhotos(photoCount, fields = {}) {
+  const shop = createOpenShop();
+  for (let index = 0; index < photoCount; index++) shop.addPhoto(fields);
+  return shop;
+}
 
 /** Opens Photos from the Shop tab, and waits until it has loaded. */
 export async function openPhotos(shop) {
@@ -18,4 +25,17 @@ export async function chooseFromLibrary() {
 export async function openCamera() {
   await pressControl('Upload');
   await pressMenuAction('Take photo');
+}
+
+export async function deleteViewedPhoto() {
+  await pressControl('Delete');
+  await pressControl('Delete photo');
+  await screen.findByText('Photo deleted');
+}
+
+export async function movePhotoUp(label) {
+  const dragHandle = await screen.findByLabelText(`Reorder ${label}`);
+  await fireEventAsync(dragHandle, 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveUp' },
+  });
 }

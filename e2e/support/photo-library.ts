@@ -10,12 +10,15 @@ export async function renderSamplePhotos(): Promise<Buffer[]> {
 /** Presses Upload and answers the file chooser, which is a browser's photo library. */
 export async function chooseFromLibrary(
   page: Page,
-  buffer: Buffer,
+  ...buffers: Buffer[]
 ): Promise<void> {
   await pressControl(page, 'Upload');
   const fileChooser = page.waitForEvent('filechooser');
   await pressControl(page, 'Choose from library');
-  await (
-    await fileChooser
-  ).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  const files = buffers.map((buffer, index) => ({
+    name: `photo-${index}.jpg`,
+    mimeType: 'image/jpeg',
+    buffer,
+  }));
+  await (await fileChooser).setFiles(files);
 }

@@ -2,6 +2,7 @@ import type { Photo, PhotoKind, Shop } from '@dayline/core';
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { getOnlyRow, getOptionalRow, type Database } from './database';
 import { shopColumns } from './shops';
+import { updateSortOrder } from './sort-order';
 import { photos, staffMembers } from './tables/catalog';
 import { shops } from './tables/shops';
 
@@ -123,17 +124,11 @@ export function updatePhotoCaption(
     .then(getOnlyRow);
 }
 
-/** Sets the `sortOrder` of each photo to its index in `photoIds`. */
-export async function updatePhotoOrder(
+export function updatePhotoOrder(
   database: Database,
-  photoIds: string[],
+  orderedPhotos: StoredPhoto[],
 ): Promise<void> {
-  await database
-    .update(photos)
-    .set({
-      sortOrder: sql`array_position(${sql.param(photoIds)}::uuid[], ${photos.id}) - 1`,
-    })
-    .where(inArray(photos.id, photoIds));
+  return updateSortOrder(database, photos, orderedPhotos);
 }
 
 /** Sets the `photoId` of the staff member, unless they have one. */

@@ -8,8 +8,7 @@ export const useStyles = createStyles((colors) => ({
     minHeight: 56,
     paddingHorizontal: spacing.md,
   },
-  title: { flex: 1 },
-  trailing: { width: TOUCH_TARGET },
+  title: { flex: 1, marginRight: TOUCH_TARGET },
   content: { flex: 1, justifyContent: 'center' },
   toastAnchor: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 }));

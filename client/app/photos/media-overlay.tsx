@@ -13,8 +13,6 @@ import { useStyles } from './media-overlay-styles';
 
 interface MediaOverlayProps {
   title: string;
-  /** An `IconButton` at the end of the header. */
-  trailing?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -22,7 +20,6 @@ interface MediaOverlayProps {
 /** The black full-screen frame of the camera and the photo viewer. Show it with `openSheet`. */
 export function MediaOverlay({
   title,
-  trailing,
   footer,
   children,
 }: MediaOverlayProps): ReactNode {
@@ -60,7 +57,6 @@ export function MediaOverlay({
         >
           {title}
         </Text>
-        <View style={styles.trailing}>{trailing}</View>
       </View>
       <View style={styles.content}>
         {children}

@@ -12,12 +12,12 @@ const WORDING_BY_PERMISSION: Record<
   camera: {
     title: 'Allow camera access',
     message:
-      'Dayline needs the camera to take photos of your shop and services. Turn on camera access in Settings, then come back.',
+      'Dayline needs the camera to take photos of your shop, team and work. Turn on camera access in Settings, then come back.',
   },
   library: {
     title: 'Allow photo access',
     message:
-      'Dayline needs your photo library to add photos of your shop and services. Only the ones you choose are uploaded. Turn on photo access in Settings, then come back.',
+      'Dayline needs your photo library to add photos of your shop, team and work. Only the ones you choose are uploaded. Turn on photo access in Settings, then come back.',
   },
 };
 

@@ -2,9 +2,11 @@ import type { PublicPhoto } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { PhotoImage } from '@/components/display/photo-image';
+import { Text } from '@/components/display/text';
+import { useColors } from '@/theme';
 import { MediaOverlay } from './media-overlay';
 import { useStyles } from './photo-viewer-styles';
+import { ZoomablePhoto } from './zoom/zoomable-photo';
 
 /** The visible page and one on each side; a full-size photo is 12 MB in memory. */
 const MOUNTED_PAGE_COUNT = 3;
@@ -12,7 +14,9 @@ const MOUNTED_PAGE_COUNT = 3;
 interface PhotoViewerProps {
   photos: PublicPhoto[];
   initialIndex: number;
-  /** Replaces the caption under the visible photo. */
+  /** Returns the line above the caption, such as whose photo it is. */
+  getHeading?: (photo: PublicPhoto) => string | undefined;
+  /** Renders the controls for the visible photo. */
   renderFooter?: (photo: PublicPhoto) => ReactNode;
 }
 
@@ -20,13 +24,20 @@ interface PhotoViewerProps {
 export function PhotoViewer({
   photos,
   initialIndex,
+  getHeading,
   renderFooter,
 }: PhotoViewerProps): ReactNode {
-  const styles = useStyles();
   const { width } = useSafeAreaFrame();
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const [zoomingIndex, setZoomingIndex] = useState<number | null>(null);
   const [pageHeight, setPageHeight] = useState(0);
   const currentPhoto = photos[currentIndex];
+
+  function updateCurrentIndex(scrollOffset: number): void {
+    const index = Math.round(scrollOffset / width);
+    // iOS scrolls past both ends.
+    if (photos[index]) setCurrentIndex(index);
+  }
 
   return (
     <MediaOverlay
@@ -37,6 +48,7 @@ export function PhotoViewer({
         testID="photo-pager"
         horizontal
         pagingEnabled
+        scrollEnabled={zoomingIndex !== currentIndex}
         showsHorizontalScrollIndicator={false}
         data={photos}
         getItemLayout={(_, index) => ({
@@ -49,26 +61,56 @@ export function PhotoViewer({
         windowSize={MOUNTED_PAGE_COUNT}
         onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
         onScroll={({ nativeEvent }) =>
-          setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))
+          updateCurrentIndex(nativeEvent.contentOffset.x)
         }
-        renderItem={({ item: photo }) => (
-          <View style={{ width, height: pageHeight }}>
-            {/* The cached thumbnail shows until the full size has loaded over it. */}
-            <PhotoImage
-              photo={photo}
-              size="thumbnail"
-              contentFit="contain"
-              style={styles.image}
-            />
-            <PhotoImage
-              photo={photo}
-              size="full"
-              contentFit="contain"
-              style={styles.image}
-            />
-          </View>
+        renderItem={({ item: photo, index }) => (
+          <ZoomablePhoto
+            photo={photo}
+            page={{ width, height: pageHeight }}
+            isZooming={index === zoomingIndex}
+            onZoomingChange={(isZooming) =>
+              setZoomingIndex(isZooming ? index : null)
+            }
+          />
         )}
       />
+      {currentPhoto && (
+        <Caption
+          heading={getHeading?.(currentPhoto)}
+          text={currentPhoto.caption}
+        />
+      )}
     </MediaOverlay>
+  );
+}
+
+interface CaptionProps {
+  heading: string | undefined;
+  text: string;
+}
+
+function Caption({ heading, text }: CaptionProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  if (!heading && !text) return null;
+  return (
+    <View style={styles.caption}>
+      <View style={styles.backdrop} />
+      {Boolean(heading) && (
+        <Text
+          variant="label"
+          color={colors.inversePrimary}
+          numberOfLines={2}
+          isDense
+        >
+          {heading}
+        </Text>
+      )}
+      {Boolean(text) && (
+        <Text color={colors.onMedia} isDense>
+          {text}
+        </Text>
+      )}
+    </View>
   );
 }

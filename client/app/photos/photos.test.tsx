@@ -1,20 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { openPhotos } from '@/test/open-photos';
+import { createShopWithPhotos, openPhotos } from '@/test/open-photos';
 import { pressControl, setOnline } from '@/test/render-app';
-
-function createShopWithPhotos(photoCount) {
-  const shop = createOpenShop();
-  for (let index = 0; index < photoCount; index++) shop.addPhoto();
-  return shop;
-}
-
-async function deleteViewedPhoto() {
-  await pressControl('Delete');
-  await pressControl('Delete photo');
-  await screen.findByText('Photo deleted');
-}
 
 it('marks only the first photo as the cover', async () => {
   await openPhotos(createShopWithPhotos(3));
@@ -37,33 +24,34 @@ it('disables Upload while offline', async () => {
   expect(screen.getByRole('button', { name: 'Upload' })).toBeDisabled();
 });
 
-it('deletes the tapped photo after a confirmation', async () => {
-  const shop = createShopWithPhotos(2);
-  const [cover] = shop.photos;
+it('counts each kind against its own limit', async () => {
+  const shop = createShopWithPhotos(30);
+  shop.addPhoto({ kind: 'work' });
   await openPhotos(shop);
 
-  await pressControl('Photo 2');
-  await deleteViewedPhoto();
+  await pressControl('Work', 'radio');
 
-  expect(await screen.findByText('1 of 30')).toBeOnTheScreen();
-  expect(shop.photos).toEqual([cover]);
+  expect(screen.getByText('1 of 30')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Upload' })).toBeEnabled();
 });
 
-it('deletes the photo that a swipe brought into view', async () => {
-  const shop = createShopWithPhotos(2);
-  const [cover] = shop.photos;
-  const { width, height } = initialWindowMetrics.frame;
+it('names the service under its photo', async () => {
+  const shop = createOpenShop({ name: 'Balayage' });
+  shop.addPhoto({ kind: 'service', targetId: shop.services[0].id });
   await openPhotos(shop);
-  await pressControl('Cover photo');
 
-  fireEvent.scroll(screen.getByTestId('photo-pager'), {
-    nativeEvent: {
-      contentOffset: { x: width, y: 0 },
-      contentSize: { width: 2 * width, height },
-      layoutMeasurement: { width, height },
-    },
-  });
-  await deleteViewedPhoto();
+  await pressControl('Services', 'radio');
 
-  expect(shop.photos).toEqual([cover]);
+  expect(screen.getByText('Balayage')).toBeOnTheScreen();
+});
+
+it('offers to add a service when there is none to photograph', async () => {
+  const shop = createOpenShop();
+  shop.services = [];
+  await openPhotos(shop);
+
+  await pressControl('Services', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Add a service' })).toBeEnabled();
+  expect(screen.queryByRole('button', { name: 'Upload' })).toBeNull();
 });

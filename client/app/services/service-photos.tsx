@@ -1,13 +1,14 @@
 import { PHOTO_LIMITS } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { PhotoGrid, SkeletonPhotoGrid } from '@/app/photos/photo-grid';
+import { PhotoGrid, SkeletonPhotoGrid } from '@/app/photos/gallery/photo-grid';
 import type { AddPhotoFlow } from '@/app/photos/use-add-photo';
 import { Button } from '@/components/controls/button';
 import { QueryView } from '@/components/feedback/query-view';
 import { Skeleton } from '@/components/feedback/skeleton';
 import { FieldFrame } from '@/components/forms/field-frame';
-import { usePhotos } from '@/hooks/data/photos';
+import { usePhotos, type PhotoTarget } from '@/hooks/data/photos';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useStyles } from './service-photos-styles';
 
 const MAX_PHOTO_COUNT = PHOTO_LIMITS.maxCountPerKind;
@@ -22,9 +23,10 @@ export function ServicePhotos({
   addPhotoFlow,
 }: ServicePhotosProps): ReactNode {
   const styles = useStyles();
-  const photosQuery = usePhotos('service');
-  const { showSourceMenu, isBusy, pendingUpload } = addPhotoFlow;
-  const isAtLimit = (photosQuery.data?.length ?? 0) >= MAX_PHOTO_COUNT;
+  const navigation = useStackNavigation();
+  const target: PhotoTarget = { kind: 'service', targetId: serviceId };
+  const photosQuery = usePhotos(target.kind, target.targetId);
+  const { uploadAction, isAtLimit } = addPhotoFlow;
 
   return (
     <FieldFrame
@@ -45,25 +47,30 @@ export function ServicePhotos({
           </Skeleton>
         }
       >
-        {(allPhotos) => {
-          const photos = allPhotos.filter(
-            ({ targetId }) => targetId === serviceId,
-          );
-          return (
-            <View style={styles.content}>
-              <PhotoGrid photos={photos} pendingUpload={pendingUpload} />
+        {(photos) => (
+          <View style={styles.content}>
+            <PhotoGrid photos={photos} addPhotoFlow={addPhotoFlow} />
+            <View style={styles.actions}>
               <Button
+                {...uploadAction}
                 variant="tinted"
                 size="small"
-                icon="upload"
-                label="Upload"
-                isDisabled={isBusy || isAtLimit}
-                requiresNetwork
-                onPress={showSourceMenu}
+                style={styles.action}
               />
+              {photos.length > 1 && (
+                <Button
+                  variant="outline"
+                  size="small"
+                  icon="menu"
+                  label="Reorder"
+                  requiresNetwork
+                  onPress={() => navigation.navigate('PhotoOrder', target)}
+                  style={styles.action}
+                />
+              )}
             </View>
-          );
-        }}
+          </View>
+        )}
       </QueryView>
     </FieldFrame>
   );

@@ -1,4 +1,11 @@
-import { ApiError, type Photo, type PhotoKind } from '@dayline/core';
+import {
+  ApiError,
+  applyOrder,
+  type Photo,
+  type PhotoKind,
+  type StaffMember,
+  type UpdatePhotoRequest,
+} from '@dayline/core';
 import {
   useQuery,
   useQueryClient,
@@ -9,6 +16,7 @@ import { getShopKey } from '@/services/query-keys';
 import { useRuntime } from '../use-runtime';
 import { useSave, type SaveAction } from '../use-save';
 import { upsertItem } from './upsert-item';
+import { useReorder, type Reordering } from './use-reorder';
 import { useShopApi } from './use-shop-api';
 
 /** What a photo shows: the shop, or the service or person with `targetId`. */
@@ -22,13 +30,27 @@ export interface UnsentPhoto extends LocalPhoto, PhotoTarget {
   clientId: string;
 }
 
-/** Lists the photos of `kind`, or all of them. Every kind shares one request. */
-export function usePhotos(kind?: PhotoKind): UseQueryResult<Photo[]> {
+/** An undefined `kind` or `targetId` matches every photo. */
+export function matchesTarget(
+  photo: Photo | UnsentPhoto,
+  { kind, targetId }: Partial<PhotoTarget>,
+): boolean {
+  return (
+    (!kind || photo.kind === kind) && (!targetId || photo.targetId === targetId)
+  );
+}
+
+/** Lists all photos, or those of `kind` and `targetId`. Every call shares one request. */
+export function usePhotos(
+  kind?: PhotoKind,
+  targetId?: string,
+): UseQueryResult<Photo[]> {
   const { api, shopId } = useShopApi();
   return useQuery({
     queryKey: getShopKey(shopId, 'photos'),
     queryFn: async () => (await api.listPhotos(shopId, {})).items,
-    select: (photos) => photos.filter((photo) => !kind || photo.kind === kind),
+    select: (photos) =>
+      photos.filter((photo) => matchesTarget(photo, { kind, targetId })),
   });
 }
 
@@ -56,6 +78,46 @@ export function useUploadPhoto(): (upload: PhotoUpload) => Promise<Photo> {
   };
 }
 
+export function useUpdatePhoto(
+  photoId: string,
+): SaveAction<UpdatePhotoRequest, void> {
+  const { api, shopId } = useShopApi();
+  const updateCachedPhotos = useUpdateCachedPhotos();
+  return useSave(async (request) => {
+    const photo = await api.updatePhoto(shopId, photoId, request);
+    updateCachedPhotos((photos) => upsertItem(photos, photo));
+  });
+}
+
+export function usePhotoOrder(photos: Photo[]): Reordering<Photo> {
+  return useReorder(photos, useSavePhotoOrder());
+}
+
+/** Moves a shop photo to the front of its kind. */
+export function useSetCoverPhoto(): SaveAction<string, void> {
+  const { data: photos = [] } = usePhotos('shop');
+  const savePhotoOrder = useSavePhotoOrder();
+  return useSave((photoId) => {
+    const otherIds = photos.map(({ id }) => id).filter((id) => id !== photoId);
+    return savePhotoOrder([photoId, ...otherIds]);
+  });
+}
+
+export function useSetProfilePhoto(): SaveAction<
+  { staffId: string; photoId: string },
+  void
+> {
+  const { api, shopId } = useShopApi();
+  const queryClient = useQueryClient();
+  return useSave(async ({ staffId, photoId }) => {
+    const member = await api.updateStaffMember(shopId, staffId, { photoId });
+    queryClient.setQueryData<StaffMember[]>(
+      getShopKey(shopId, 'staff'),
+      (staff) => staff && upsertItem(staff, member),
+    );
+  });
+}
+
 export function useDeletePhoto(): SaveAction<string, void> {
   const { api, shopId } = useShopApi();
   const updateCachedPhotos = useUpdateCachedPhotos();
@@ -63,6 +125,15 @@ export function useDeletePhoto(): SaveAction<string, void> {
     await api.deletePhoto(shopId, photoId);
     updateCachedPhotos((photos) => photos.filter(({ id }) => id !== photoId));
   });
+}
+
+function useSavePhotoOrder(): (ids: string[]) => Promise<void> {
+  const { api, shopId } = useShopApi();
+  const updateCachedPhotos = useUpdateCachedPhotos();
+  return async (ids) => {
+    await api.reorderPhotos(shopId, { ids });
+    updateCachedPhotos((photos) => applyOrder(photos, ids));
+  };
 }
 
 type PhotoListUpdate = (photos: Photo[]) => Photo[];

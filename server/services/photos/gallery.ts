@@ -108,10 +108,8 @@ export function reorderPhotos(
     for (const photo of movedPhotos) requireTargetAccess(membership, photo);
     const kind = requireSingleKind(movedPhotos);
 
-    const orderedIds = applyOrder(photos, ids)
-      .filter((photo) => photo.kind === kind)
-      .map(({ id }) => id);
-    await updatePhotoOrder(database, orderedIds);
+    const photosOfKind = photos.filter((photo) => photo.kind === kind);
+    await updatePhotoOrder(database, applyOrder(photosOfKind, ids));
     return listPhotos(context, { kind });
   });
 }

@@ -1,21 +1,41 @@
+import type { PublicPhoto } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
-import { useDeletePhoto } from '@/hooks/data/photos';
+import { useDeletePhoto, usePhotos } from '@/hooks/data/photos';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
+import { useDescribePhoto } from '../use-describe-photo';
+
+const WORDINGS = {
+  default: {
+    title: 'Delete this photo?',
+    consequence: 'Customers will no longer see it.',
+  },
+  cover: {
+    title: 'Delete your cover photo?',
+    consequence: 'Your next photo becomes the cover.',
+  },
+  onlyShopPhoto: {
+    title: 'Delete your only shop photo?',
+    consequence: 'Your page will have no cover until you add another.',
+  },
+  profilePhoto: {
+    title: 'Delete this profile photo?',
+    consequence: 'Initials will show in its place until you choose another.',
+  },
+};
 
 interface DeletePhotoSheetProps {
-  photoId: string;
-  isCover: boolean;
+  photo: PublicPhoto;
   /** Called after the sheet has closed. */
   onDeleted: () => void;
 }
 
 export function DeletePhotoSheet({
-  photoId,
-  isCover,
+  photo,
   onDeleted,
 }: DeletePhotoSheetProps): ReactNode {
+  const { title, consequence } = WORDINGS[useWordingKey(photo)];
   const deletePhoto = useDeletePhoto();
   const { closeSheet } = useSheet();
   const showToast = useShowToast();
@@ -28,18 +48,14 @@ export function DeletePhotoSheet({
 
   return (
     <ConfirmSheet
-      title={isCover ? 'Delete your cover photo?' : 'Delete this photo?'}
-      message={
-        isCover
-          ? "Your next photo becomes the cover. This can't be undone."
-          : "Customers will no longer see it. This can't be undone."
-      }
+      title={title}
+      message={`${consequence} This can't be undone.`}
       action={{
         label: 'Delete photo',
         isLoading: deletePhoto.isSaving,
         requiresNetwork: true,
         onPress: () =>
-          deletePhoto.save(photoId, {
+          deletePhoto.save(photo.id, {
             onSuccess: finishDeletion,
             onRefusal: { not_found: finishDeletion },
             failureMessage: "Couldn't delete the photo.",
@@ -48,4 +64,12 @@ export function DeletePhotoSheet({
       cancelLabel="Keep photo"
     />
   );
+}
+
+function useWordingKey(photo: PublicPhoto): keyof typeof WORDINGS {
+  const { data: shopPhotos = [] } = usePhotos('shop');
+  const describePhoto = useDescribePhoto();
+  const { isCover, isProfilePhoto } = describePhoto(photo);
+  if (isCover) return shopPhotos.length > 1 ? 'cover' : 'onlyShopPhoto';
+  return isProfilePhoto ? 'profilePhoto' : 'default';
 }

@@ -1,45 +1,38 @@
-import type { Photo } from '@dayline/core';
+import type { Photo, PublicPhoto } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { IconButton } from '@/components/controls/icon-button';
-import { useSheet } from '@/hooks/use-sheet';
-import { useColors } from '@/theme';
+import { usePhotos } from '@/hooks/data/photos';
 import { PhotoViewer } from '../photo-viewer';
-import { DeletePhotoSheet } from './delete-photo-sheet';
+import { useDescribePhoto } from '../use-describe-photo';
+import { PhotoToolbar } from './photo-toolbar';
 
 interface PhotoEditorProps {
+  /** Their order stays as it was at opening, so that a refetch cannot replace the visible photo. */
   photos: Photo[];
   initialIndex: number;
-  hasCover: boolean;
 }
 
+/** The viewer with the actions that change a photo. Show it with `openSheet`. */
 export function PhotoEditor({
   photos,
   initialIndex,
-  hasCover,
 }: PhotoEditorProps): ReactNode {
-  const colors = useColors();
-  const { openSheet, closeSheet } = useSheet();
+  const { data: storedPhotos = [] } = usePhotos();
+  const describePhoto = useDescribePhoto();
+
+  function getHeading(photo: PublicPhoto): string | undefined {
+    const { targetName, isCover, isProfilePhoto } = describePhoto(photo);
+    if (isCover) return 'Cover photo';
+    return isProfilePhoto ? `Profile photo · ${targetName}` : targetName;
+  }
+
   return (
     <PhotoViewer
-      photos={photos}
-      initialIndex={initialIndex}
-      renderFooter={({ id }) => (
-        <IconButton
-          icon="trash-2"
-          label="Delete"
-          color={colors.onMedia}
-          requiresNetwork
-          onPress={() =>
-            openSheet(
-              <DeletePhotoSheet
-                photoId={id}
-                isCover={hasCover && id === photos[0]?.id}
-                onDeleted={closeSheet}
-              />,
-            )
-          }
-        />
+      photos={photos.map(
+        (photo) => storedPhotos.find(({ id }) => id === photo.id) ?? photo,
       )}
+      initialIndex={initialIndex}
+      getHeading={getHeading}
+      renderFooter={(photo) => <PhotoToolbar photo={photo} />}
     />
   );
 }

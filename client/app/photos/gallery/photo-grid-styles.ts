@@ -5,13 +5,16 @@ const CELL_PADDING = spacing.xs;
 
 export const useStyles = createStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
-  cell: { width: '33.33%', aspectRatio: 1, padding: CELL_PADDING },
-  coverCell: { width: '100%', aspectRatio: 3 / 2, padding: CELL_PADDING },
+  cell: { width: '33.33%', padding: CELL_PADDING },
+  coverCell: { width: '100%', padding: CELL_PADDING },
+  frame: { aspectRatio: 1 },
+  coverFrame: { aspectRatio: 3 / 2 },
   tile: {
     flex: 1,
     borderRadius: radius.control,
     backgroundColor: colors.border,
     overflow: 'hidden',
   },
-  coverBadge: { position: 'absolute', top: spacing.md, left: spacing.md },
+  badge: { position: 'absolute', bottom: spacing.sm, left: spacing.sm },
+  name: { marginTop: 6, marginBottom: spacing.xs, marginHorizontal: 2 },
 }));

@@ -1,0 +1,61 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createOpenShop } from '@/test/create-shop';
+import { movePhotoUp, openPhotos } from '@/test/open-photos';
+import { pressControl } from '@/test/render-app';
+
+const ORDER_ROUTE = 'PUT /shops/:id/photos/order';
+
+async function openPhotoOrder() {
+  const shop = createOpenShop();
+  shop.addPhoto({ caption: 'Studio' });
+  shop.addPhoto({ caption: 'Lounge' });
+  await openPhotos(shop);
+  await pressControl('Reorder');
+  return shop;
+}
+
+function listVisibleCaptions() {
+  return screen
+    .getAllByText(/^(Studio|Lounge)$/)
+    .map(({ props }) => props.children);
+}
+
+it('makes the photo that is moved to the top the cover', async () => {
+  await openPhotoOrder();
+
+  await movePhotoUp('Lounge');
+  await pressControl('Back');
+
+  expect(await screen.findByLabelText('Cover photo, Lounge')).toBeOnTheScreen();
+});
+
+it('shows the new order before the server answers', async () => {
+  const { server } = await openPhotoOrder();
+  server.pauseRoute(ORDER_ROUTE);
+
+  await movePhotoUp('Lounge');
+
+  expect(listVisibleCaptions()).toEqual(['Lounge', 'Studio']);
+});
+
+it('restores the order when the save fails', async () => {
+  const { server } = await openPhotoOrder();
+  server.failRoute(ORDER_ROUTE);
+
+  await movePhotoUp('Lounge');
+
+  await screen.findByText('Retry');
+  expect(listVisibleCaptions()).toEqual(['Studio', 'Lounge']);
+});
+
+it('saves the failed order on Retry', async () => {
+  const shop = await openPhotoOrder();
+  const restoreRoute = shop.server.failRoute(ORDER_ROUTE);
+  await movePhotoUp('Lounge');
+  await screen.findByText('Retry');
+  restoreRoute();
+
+  await pressControl('Retry');
+
+  await waitFor(() => expect(shop.photos[0].caption).toBe('Lounge'));
+});

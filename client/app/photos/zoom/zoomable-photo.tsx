@@ -1,0 +1,44 @@
+import type { PublicPhoto } from '@dayline/core';
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { usePhotoSource } from '@/hooks/use-photo-source';
+import { useZoomGesture, type ZoomOptions } from './use-zoom-gesture';
+import { useStyles } from './zoomable-photo-styles';
+
+interface ZoomablePhotoProps extends ZoomOptions {
+  photo: PublicPhoto;
+}
+
+export function ZoomablePhoto(props: ZoomablePhotoProps): ReactNode {
+  const { photo, page } = props;
+  const styles = useStyles();
+  const thumbnailSource = usePhotoSource(photo.thumbnailUrl);
+  const fullSource = usePhotoSource(photo.url);
+  const { gesture, animatedStyle } = useZoomGesture(props);
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={[styles.page, page]}>
+        <Animated.View style={[styles.content, animatedStyle]}>
+          {/* The cached thumbnail shows until the full size has loaded over it. */}
+          <Image
+            source={thumbnailSource}
+            contentFit="contain"
+            style={StyleSheet.absoluteFill}
+          />
+          <Image
+            source={fullSource}
+            accessible
+            accessibilityLabel={photo.caption || 'Photo'}
+            contentFit="contain"
+            // An image that was decoded at the page's size would blur when zoomed.
+            allowDownscaling={false}
+            style={StyleSheet.absoluteFill}
+          />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
