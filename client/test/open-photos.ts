@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createOpenShop } from './create-shop';
 import { openShop, openTab, pressControl, pressMenuAction } from './render-app';
 
@@ -31,11 +31,4 @@ export async function deleteViewedPhoto() {
   await pressControl('Delete');
   await pressControl('Delete photo');
   await screen.findByText('Photo deleted');
-}
-
-export async function movePhotoUp(label) {
-  const dragHandle = await screen.findByLabelText(`Reorder ${label}`);
-  await fireEventAsync(dragHandle, 'accessibilityAction', {
-    nativeEvent: { actionName: 'moveUp' },
-  });
 }

@@ -1,10 +1,29 @@
-import { renderArtworks } from '@dayline/dev/seed/photos';
+import { fileURLToPath } from 'node:url';
 import type { Page } from '@playwright/test';
+import sharp from 'sharp';
 import { pressControl } from './app';
 
-/** Returns the seed's drawings as JPEG files. */
-export async function renderSamplePhotos(): Promise<Buffer[]> {
-  return (await renderArtworks()).map(({ image }) => image.full);
+const ARTWORK_DIRECTORY = fileURLToPath(
+  new URL('../../dev/seed/artwork', import.meta.url),
+);
+const ARTWORK_NAMES = [
+  'styling-chairs',
+  'storefront',
+  'lounge',
+  'scissors-and-comb',
+  'nail-polish',
+  'balayage',
+  'braid',
+  'skin-fade',
+];
+
+/** Returns drawings of the seed as JPEG files. */
+export function renderSamplePhotos(): Promise<Buffer[]> {
+  return Promise.all(
+    ARTWORK_NAMES.map((name) =>
+      sharp(`${ARTWORK_DIRECTORY}/${name}.svg`).jpeg().toBuffer(),
+    ),
+  );
 }
 
 /** Presses Upload and answers the file chooser, which is a browser's photo library. */

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { movePhotoUp, openPhotos } from '@/test/open-photos';
+import { openPhotos } from '@/test/open-photos';
 import { pressControl } from '@/test/render-app';
+import { listRowLabels, moveRow } from '@/test/reorder';
 
 const ORDER_ROUTE = 'PUT /shops/:id/photos/order';
 
@@ -14,16 +15,10 @@ async function openPhotoOrder() {
   return shop;
 }
 
-function listVisibleCaptions() {
-  return screen
-    .getAllByText(/^(Studio|Lounge)$/)
-    .map(({ props }) => props.children);
-}
-
 it('makes the photo that is moved to the top the cover', async () => {
   await openPhotoOrder();
 
-  await movePhotoUp('Lounge');
+  await moveRow('Lounge', 'moveUp');
   await pressControl('Back');
 
   expect(await screen.findByLabelText('Cover photo, Lounge')).toBeOnTheScreen();
@@ -33,25 +28,25 @@ it('shows the new order before the server answers', async () => {
   const { server } = await openPhotoOrder();
   server.pauseRoute(ORDER_ROUTE);
 
-  await movePhotoUp('Lounge');
+  await moveRow('Lounge', 'moveUp');
 
-  expect(listVisibleCaptions()).toEqual(['Lounge', 'Studio']);
+  expect(listRowLabels()).toEqual(['Lounge', 'Studio']);
 });
 
 it('restores the order when the save fails', async () => {
   const { server } = await openPhotoOrder();
   server.failRoute(ORDER_ROUTE);
 
-  await movePhotoUp('Lounge');
+  await moveRow('Lounge', 'moveUp');
 
   await screen.findByText('Retry');
-  expect(listVisibleCaptions()).toEqual(['Studio', 'Lounge']);
+  expect(listRowLabels()).toEqual(['Studio', 'Lounge']);
 });
 
 it('saves the failed order on Retry', async () => {
   const shop = await openPhotoOrder();
   const restoreRoute = shop.server.failRoute(ORDER_ROUTE);
-  await movePhotoUp('Lounge');
+  await moveRow('Lounge', 'moveUp');
   await screen.findByText('Retry');
   restoreRoute();
 

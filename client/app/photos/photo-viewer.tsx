@@ -32,6 +32,7 @@ export function PhotoViewer({
   const [zoomingIndex, setZoomingIndex] = useState<number | null>(null);
   const [pageHeight, setPageHeight] = useState(0);
   const currentPhoto = photos[currentIndex];
+  const isCurrentZooming = zoomingIndex === currentIndex;
 
   function updateCurrentIndex(scrollOffset: number): void {
     const index = Math.round(scrollOffset / width);
@@ -48,7 +49,7 @@ export function PhotoViewer({
         testID="photo-pager"
         horizontal
         pagingEnabled
-        scrollEnabled={zoomingIndex !== currentIndex}
+        scrollEnabled={!isCurrentZooming}
         showsHorizontalScrollIndicator={false}
         data={photos}
         getItemLayout={(_, index) => ({
@@ -74,7 +75,7 @@ export function PhotoViewer({
           />
         )}
       />
-      {currentPhoto && (
+      {currentPhoto && !isCurrentZooming && (
         <Caption
           heading={getHeading?.(currentPhoto)}
           text={currentPhoto.caption}

@@ -1,11 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import {
-  chooseFromLibrary,
-  deleteViewedPhoto,
-  movePhotoUp,
-} from '@/test/open-photos';
+import { chooseFromLibrary, deleteViewedPhoto } from '@/test/open-photos';
 import { openShop, openTab, pressControl } from '@/test/render-app';
+import { moveRow } from '@/test/reorder';
 
 /** Opens the two work photos of a user with the staff role. A colleague's are stored between them. */
 async function openOwnWorkPhotos({ colleaguePhotoCount = 1 } = {}) {
@@ -49,7 +46,7 @@ it("names no colleague's photo in a new order", async () => {
   const [bob, , braid] = photos;
   await pressControl('Reorder');
 
-  await movePhotoUp('Braid');
+  await moveRow('Braid', 'moveUp');
 
   await waitFor(() =>
     expect(server.requests.map(({ body }) => body)).toContainEqual({

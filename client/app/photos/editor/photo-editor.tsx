@@ -1,5 +1,6 @@
 import type { Photo, PublicPhoto } from '@dayline/core';
 import type { ReactNode } from 'react';
+import { StaleDataBanner } from '@/components/feedback/stale-data-banner';
 import { usePhotos } from '@/hooks/data/photos';
 import { PhotoViewer } from '../photo-viewer';
 import { useDescribePhoto } from '../use-describe-photo';
@@ -32,7 +33,12 @@ export function PhotoEditor({
       )}
       initialIndex={initialIndex}
       getHeading={getHeading}
-      renderFooter={(photo) => <PhotoToolbar photo={photo} />}
+      renderFooter={(photo) => (
+        <>
+          <StaleDataBanner />
+          <PhotoToolbar photo={photo} />
+        </>
+      )}
     />
   );
 }

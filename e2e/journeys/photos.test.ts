@@ -1,0 +1,67 @@
+import { createImage } from '@dayline/server/test/images';
+import { fillField, getVisibleText, pressControl } from '../support/app';
+import { dragRow, dropRow } from '../support/drag';
+import { expect, test } from '../support/fixtures';
+import { chooseFromLibrary } from '../support/photo-library';
+import { openPhotos, waitForTiles } from '../support/photos';
+import { createEmptyShop } from '../support/shops';
+
+test('an owner uploads, captions, reorders and deletes photos', async ({
+  page,
+  backend,
+}) => {
+  const account = await createEmptyShop(backend);
+  // The widths tell the stored photos apart.
+  const files = await Promise.all(
+    [4000, 600, 900].map((width) =>
+      createImage({ width, height: 600 }).jpeg().toBuffer(),
+    ),
+  );
+  async function listStoredPhotos() {
+    return (await account.api.listPhotos(account.shopId, {})).items;
+  }
+  await openPhotos(page, account);
+
+  await test.step('uploads several in the order of picking', async () => {
+    await chooseFromLibrary(page, ...files);
+    await waitForTiles(page, 3);
+    expect(await listStoredPhotos()).toMatchObject([
+      { width: 2048 },
+      { width: 600 },
+      { width: 900 },
+    ]);
+  });
+
+  await test.step('moves to the last one and captions it', async () => {
+    await pressControl(page, 'Photo 2');
+    await page.getByTestId('photo-pager').hover();
+    await page.mouse.wheel(page.viewportSize().width, 0);
+    await expect(getVisibleText(page, 'Photo 3 of 3')).toBeVisible();
+    await pressControl(page, 'Add caption');
+    await fillField(page, 'Caption', 'The lounge');
+    await pressControl(page, 'Save caption');
+    await expect(
+      page.getByRole('button', { name: 'Edit caption' }),
+    ).toBeVisible();
+    await pressControl(page, 'Close');
+  });
+
+  await test.step('drags it to the top, which makes it the cover', async () => {
+    await pressControl(page, 'Reorder');
+    await dragRow(page, 'The lounge', 'Photo 1');
+    await dropRow(page);
+    await pressControl(page, 'Back');
+    await expect(page.getByLabel('Cover photo, The lounge')).toBeVisible();
+  });
+
+  await test.step('deletes the old cover', async () => {
+    await pressControl(page, 'Photo 2');
+    await pressControl(page, 'Delete');
+    await pressControl(page, 'Delete photo');
+    await expect(getVisibleText(page, '2 of 30')).toBeVisible();
+    expect(await listStoredPhotos()).toMatchObject([
+      { width: 900, caption: 'The lounge' },
+      { width: 600 },
+    ]);
+  });
+});
