@@ -6,7 +6,7 @@ import {
   type Shop,
   type ShopProfile,
 } from '@dayline/core';
-import { insertAccessCode } from '@dayline/server/models/access-codes';
+import { insertAccessCode } from '@dayline/server/models/public-page/access-codes';
 import { insertBookingSettings } from '@dayline/server/models/booking-settings';
 import type { Database } from '@dayline/server/models/database';
 import { replaceHoursRanges } from '@dayline/server/models/hours';

@@ -26,6 +26,19 @@ describe('the OpenAPI document', () => {
     ]);
   });
 
+  it.each([
+    [
+      '/public/shops/{slug}',
+      { name: 'slug', schema: { pattern: '^[a-z0-9-]{1,80}$' } },
+    ],
+    ['/photos/{id}', { name: 'id' }],
+  ])('lists the access code header of %s', (path, pathParameter) => {
+    expect(paths[path].get.parameters).toMatchObject([
+      pathParameter,
+      { name: 'X-Access-Code', in: 'header', required: false },
+    ]);
+  });
+
   it('gives the bounds of a body field', () => {
     const { content } = paths['/shops/{shopId}/services'].post.requestBody;
 

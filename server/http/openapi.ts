@@ -66,10 +66,7 @@ function describeRoute(route: Route): RouteConfig {
     request: {
       params: describePathParameters(route),
       query: route.query instanceof z.ZodObject ? route.query : undefined,
-      headers:
-        route.needsAccessCode || route.fileType
-          ? accessCodeHeaderSchema
-          : undefined,
+      headers: describeHeaders(route),
       body: describeBody(route),
     },
     responses: { ...describeSuccess(route), default: ERROR_RESPONSE },
@@ -86,6 +83,14 @@ function describePathParameters({ path }: Route): z.ZodObject {
       ]),
     ),
   );
+}
+
+/** Every file is a photo, which takes the access code of its shop. */
+function describeHeaders({
+  needsAccessCode,
+  fileType,
+}: Route): z.ZodObject | undefined {
+  return needsAccessCode || fileType ? accessCodeHeaderSchema : undefined;
 }
 
 function describeBody({

@@ -13,7 +13,7 @@ import {
   insertAccessCode,
   selectAccessCodes,
   updateAccessCode,
-} from '../../models/access-codes';
+} from '../../models/public-page/access-codes';
 import { generateCode } from '../codes';
 import type { ShopContext } from '../context';
 import { createNotFoundError } from '../lookups';

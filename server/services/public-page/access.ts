@@ -9,8 +9,8 @@ import {
 import {
   findAccessCodeByCode,
   incrementAccessCodeUses,
-} from '../../models/access-codes';
-import { findPublishedShop } from '../../models/public-shops';
+} from '../../models/public-page/access-codes';
+import { findPublishedShop } from '../../models/public-page/shops';
 import { withGuessLimit } from '../codes';
 import type { PageContext, RequestContext } from '../context';
 

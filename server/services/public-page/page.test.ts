@@ -54,6 +54,17 @@ describe('GET /preview', () => {
 });
 
 describe('GET /public/shops/:slug', () => {
+  it('shows the services, staff and photos of the shop', async () => {
+    const shop = await createPublishedShop();
+
+    expect(await getPage(shop)).toMatchObject({
+      shop: { name: 'Studio Mia' },
+      services: [{ id: shop.serviceId, staffIds: [shop.staffId] }],
+      staff: [{ id: shop.staffId }],
+      photos: [{ url: shop.photo.url }],
+    });
+  });
+
   it('shows a reply under the first name and initial of the reviewer', async () => {
     const shop = await createPublishedShop();
     await createReview(shop, { customerName: 'Ava Chen', reply: 'Thanks' });

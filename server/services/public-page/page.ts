@@ -8,9 +8,12 @@ import {
   type PublicPage,
   type ShopPreview,
 } from '@dayline/core';
-import { selectAccessCodes } from '../../models/access-codes';
+import { selectAccessCodes } from '../../models/public-page/access-codes';
 import { selectPhotos } from '../../models/photos';
-import { selectReviewCounts, selectReviews } from '../../models/reviews';
+import {
+  selectReviewCounts,
+  selectReviews,
+} from '../../models/public-page/reviews';
 import { selectServices } from '../../models/services';
 import { selectShopCalendar } from '../../models/shop-calendar';
 import { selectStaff } from '../../models/staff';

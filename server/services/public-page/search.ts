@@ -7,7 +7,10 @@ import {
   type ShopSearchQuery,
 } from '@dayline/core';
 import { z } from 'zod';
-import { selectListings, type StoredListing } from '../../models/public-shops';
+import {
+  selectListings,
+  type StoredListing,
+} from '../../models/public-page/shops';
 import type { RequestContext } from '../context';
 import { loadPage } from '../paging';
 

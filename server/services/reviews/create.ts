@@ -9,7 +9,7 @@ import {
   type CustomerBooking,
 } from '../../models/bookings/customer-bookings';
 import { withTransaction, type Database } from '../../models/database';
-import { insertReview } from '../../models/reviews';
+import { insertReview } from '../../models/public-page/reviews';
 import { acquireShopLock } from '../../models/shops';
 import type { UserContext } from '../context';
 import { createNotFoundError } from '../lookups';

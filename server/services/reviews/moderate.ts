@@ -3,7 +3,7 @@ import {
   type Review,
   type UpdateReviewRequest,
 } from '@dayline/core';
-import { findReview, updateReview } from '../../models/reviews';
+import { findReview, updateReview } from '../../models/public-page/reviews';
 import type { ShopContext } from '../context';
 import { createNotFoundError } from '../lookups';
 import { withShopLock } from '../shop-lock';

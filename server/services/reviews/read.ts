@@ -11,7 +11,7 @@ import {
   selectReviewCounts,
   selectReviews,
   type ReviewFilter,
-} from '../../models/reviews';
+} from '../../models/public-page/reviews';
 import type { PageContext, ShopContext } from '../context';
 import { loadPage, timeSortKeySchema, type PageQuery } from '../paging';
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { createReview, createVisit } from '../test/reviews';
-import { createShop } from '../test/shops';
-import { executeSql } from '../test/test-server';
+import { createReview, createVisit } from '../../test/reviews';
+import { createShop } from '../../test/shops';
+import { executeSql } from '../../test/test-server';
 
 const GROUP_COLUMNS = 'shop_id, rating, hidden, has_reply';
 

@@ -1,10 +1,10 @@
 import type { Review, ReviewCount } from '@dayline/core';
 import { and, desc, eq, sql, type Column, type SQL } from 'drizzle-orm';
-import { getOnlyRow, getOptionalRow, type Database } from './database';
-import { definePreparedQuery } from './prepared-query';
-import { bookings } from './tables/bookings';
-import { staffMembers } from './tables/catalog';
-import { reviewCounts, reviews } from './tables/reviews';
+import { getOnlyRow, getOptionalRow, type Database } from '../database';
+import { definePreparedQuery } from '../prepared-query';
+import { bookings } from '../tables/bookings';
+import { staffMembers } from '../tables/catalog';
+import { reviewCounts, reviews } from '../tables/reviews';
 
 /** A review must match every field that is given. */
 export type ReviewFilter = Partial<Omit<ReviewCount, 'count'>>;

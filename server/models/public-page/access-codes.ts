@@ -1,7 +1,7 @@
 import type { AccessCode } from '@dayline/core';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { getOnlyRow, getOptionalRow, type Database } from './database';
-import { accessCodes } from './tables/shops';
+import { getOnlyRow, getOptionalRow, type Database } from '../database';
+import { accessCodes } from '../tables/shops';
 
 const accessCodeColumns = {
   id: accessCodes.id,

@@ -7,12 +7,12 @@ import type {
 } from '@dayline/core';
 import { and, eq, exists, gt, or, sql, type SQL } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
-import { getOptionalRow, type Database } from './database';
-import { definePreparedQuery } from './prepared-query';
-import { shopColumns } from './shops';
-import { services, staffMembers, staffServices } from './tables/catalog';
-import { shops } from './tables/shops';
-import { containsText } from './text-search';
+import { getOptionalRow, type Database } from '../database';
+import { definePreparedQuery } from '../prepared-query';
+import { shopColumns } from '../shops';
+import { services, staffMembers, staffServices } from '../tables/catalog';
+import { shops } from '../tables/shops';
+import { containsText } from '../text-search';
 
 export interface StoredListing extends Omit<ShopListing, 'cover' | 'rating'> {
   cover: Omit<PublicPhoto, 'url' | 'thumbnailUrl'> | null;
