@@ -171,11 +171,12 @@ describe('a deletion that waits for the lock of a shop', () => {
 });
 
 describe('a request that arrives just before a deletion commits', () => {
-  /** Blocks the deletion at its last statement, which cascades to the sessions. */
+  /** Blocks the deletion after it has locked the user, when it updates a booking in another shop. */
   async function sendDuringDeletion(request) {
-    const lockSessions = (transaction) =>
-      transaction.execute(sql`select from sessions for update`);
-    const [deletion, response] = await queueAtLock(lockSessions, [
+    await createBooking(await createShop(), { customerEmail: EMAIL });
+    const lockBookings = (transaction) =>
+      transaction.execute(sql`select from bookings for update`);
+    const [deletion, response] = await queueAtLock(lockBookings, [
       deleteAccount(),
       request,
     ]);

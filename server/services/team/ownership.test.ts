@@ -51,7 +51,7 @@ describe('the last owner', () => {
 
 describe('ownerId', () => {
   it.each(RESIGNATIONS)(
-    'names the other owner after they %s',
+    'passes to the other owner when its user asks to %s',
     async (_, sendResignation) => {
       await addMember(shop, 'manager');
       const secondOwner = await addMember(shop, 'owner');
