@@ -20,12 +20,11 @@ function openStaff(page, account) {
 test('with every kind of person', async ({ page, backend }) => {
   const account = await createSeededShop(backend);
   const { api, shopId } = account;
-  const { id: staffId } = await api.createStaffMember(shopId, {
+  await api.createStaffMember(shopId, {
     displayName: 'Jonas Berg',
     title: 'Apprentice',
     active: false,
   });
-  await api.createInvite(shopId, { role: 'staff', staffId });
   const { api: managerApi } = await signIn(backend, MANAGER_EMAIL);
   await managerApi.updateUser({ displayName: 'Dana Frost' });
   const manager = await addTeamMember(backend, account, MANAGER_EMAIL, {

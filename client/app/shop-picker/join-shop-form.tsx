@@ -88,7 +88,7 @@ export function JoinShopForm({ header, user }: JoinShopFormProps): ReactNode {
             Join your team
           </Text>
           <Text variant="detail">
-            The shop's owner or a manager can send you a code.
+            Ask the shop's owner or manager for a code.
           </Text>
         </View>
         {asksForName && (

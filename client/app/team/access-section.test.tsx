@@ -70,7 +70,7 @@ describe('changing a role', () => {
   it('is not offered to the only owner', async () => {
     await openAccessSection(createTeam().shop, 'Maya');
 
-    expect(screen.getByText(/You're the only owner/)).toBeOnTheScreen();
+    expect(screen.getByText(/add another owner first/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Role/ })).toBeNull();
   });
 });

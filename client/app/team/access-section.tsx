@@ -45,7 +45,7 @@ function AccessRows({ person }: { person: Person }): ReactNode {
       ) : (
         <Row
           title="Invite to Dayline"
-          subtitle="They have no account yet."
+          subtitle="They have no account in this shop."
           leading={<IconCircle icon="send" size={34} />}
           requiresNetwork
           onPress={() => openSheet(<InviteSheet staffMember={staffMember} />)}

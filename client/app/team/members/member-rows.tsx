@@ -22,6 +22,9 @@ export function MemberRows({ member, name }: MemberProps): ReactNode {
   const isUser = member.id === membership.id;
   const canManage = canManageRole(membership, member.role);
   const canChangeRole = canManage && !isLastOwner(members, member.id);
+  const roleNote = canManage
+    ? 'To change it, add another owner first.'
+    : 'Only an owner can change it.';
 
   function openRoleSheet(): void {
     openSheet(<ChangeRoleSheet member={member} name={name} />);
@@ -38,38 +41,30 @@ export function MemberRows({ member, name }: MemberProps): ReactNode {
   }
 
   return (
-    <>
-      <RowGroup>
+    <RowGroup>
+      <Row
+        title="Account"
+        subtitle={member.email}
+        leading={<IconCircle icon="mail" tone="blue" size={ICON_SIZE} />}
+      />
+      <Row
+        title="Role"
+        subtitle={canChangeRole ? undefined : roleNote}
+        value={LABEL_BY_ROLE[member.role]}
+        leading={<IconCircle icon="shield" tone="violet" size={ICON_SIZE} />}
+        requiresNetwork
+        onPress={canChangeRole ? openRoleSheet : undefined}
+      />
+      {canManage && (
         <Row
-          title="Account"
-          subtitle={member.email}
-          leading={<IconCircle icon="mail" tone="blue" size={ICON_SIZE} />}
-        />
-        <Row
-          title="Role"
-          value={LABEL_BY_ROLE[member.role]}
-          leading={<IconCircle icon="shield" tone="violet" size={ICON_SIZE} />}
+          title={isUser ? 'Leave shop' : 'Remove from shop'}
+          leading={
+            <IconCircle icon="user-minus" tone="danger" size={ICON_SIZE} />
+          }
           requiresNetwork
-          onPress={canChangeRole ? openRoleSheet : undefined}
+          onPress={openRemovalSheet}
         />
-        {canManage && (
-          <Row
-            title={isUser ? 'Leave shop' : 'Remove from shop'}
-            leading={
-              <IconCircle icon="user-minus" tone="danger" size={ICON_SIZE} />
-            }
-            requiresNetwork
-            onPress={openRemovalSheet}
-          />
-        )}
-      </RowGroup>
-      {!canChangeRole && (
-        <Text variant="caption">
-          {canManage
-            ? "You're the only owner. To change your role, make someone else an owner first."
-            : 'Only an owner can change or remove an owner.'}
-        </Text>
       )}
-    </>
+    </RowGroup>
   );
 }
