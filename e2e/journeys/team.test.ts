@@ -57,6 +57,11 @@ test('a staff member sees only their own bookings', async ({
     await page.getByRole('searchbox').fill('Nora Whitfield');
     await expect(getVisibleText(page, 'No bookings found')).toBeVisible();
   });
+
+  await test.step('in the offline data', async () => {
+    await expect.poll(() => readStoredData(page)).toContain('Omar Haddad');
+    expect(await readStoredData(page)).not.toContain('Hana Kim');
+  });
 });
 
 test('a new user joins with the code that an owner created', async ({
@@ -119,6 +124,25 @@ test('a removed member returns to Shop picker', async ({ page, backend }) => {
   await expect(getVisibleText(page, 'Fern Day Spa')).toBeVisible();
   await expect(page.getByText('Juniper Studio')).toHaveCount(0);
   await expect.poll(() => readStoredData(page)).not.toContain(owner.shopId);
+});
+
+test('a manager who becomes staff stays in the shop', async ({
+  page,
+  backend,
+}) => {
+  const manager = await createSeededShop(backend, TEST_LOGINS.manager);
+  await openShopRow(page, manager, /^Staff/);
+  await expect.poll(() => readStoredData(page)).toContain('Omar Haddad');
+
+  await pressControl(page, /^Imani/);
+  await pressControl(page, /^Role/);
+  await pressControl(page, /^Staff/, 'radio');
+  await pressControl(page, 'Save role');
+  await pressControl(page, 'Lower my role');
+
+  await expect(page.getByTestId('tab-Profile')).toBeVisible();
+  await expect(getBookingRow(page, 'Amara Singh')).toBeVisible();
+  await expect.poll(() => readStoredData(page)).not.toContain('Omar Haddad');
 });
 
 test('an owner transfers the shop and leaves it', async ({ page, backend }) => {

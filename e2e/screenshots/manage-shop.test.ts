@@ -1,4 +1,5 @@
 import { TEST_LOGINS } from '@dayline/dev/test-logins';
+import { updateShop } from '@dayline/server/models/shops';
 import { fillField, getVisibleText, pressControl } from '../support/app';
 import { captureCrowdedScreen, captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
@@ -70,6 +71,22 @@ test('a draft shop with one member', async ({ page, backend }) => {
   await pressControl(page, 'Retry');
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'manage-shop', 'saving');
+});
+
+test('suspended, and checking for bookings', async ({ page, backend }) => {
+  const account = await createEmptyShop(backend);
+  const shop = await account.api.getShop(account.shopId);
+  await updateShop(backend.dependencies.database, {
+    ...shop,
+    status: 'suspended',
+  });
+  await openManageShop(page, account);
+  await expect(getVisibleText(page, 'Delete shop')).toBeVisible();
+  await captureScreen(page, 'manage-shop', 'suspended');
+
+  await stallRequests(page, 'GET', /bookings/);
+  await pressControl(page, /^Delete shop/);
+  await captureScreen(page, 'manage-shop', 'delete-loading');
 });
 
 test('loading', async ({ page, backend }) => {

@@ -8,7 +8,11 @@ import {
 import { captureCrowdedScreen, captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { failRequests } from '../support/network';
-import { createCrowdedShop, createSeededShop } from '../support/shops';
+import {
+  createCrowdedShop,
+  createEmptyShop,
+  createSeededShop,
+} from '../support/shops';
 import { addTeamMember, openShopRow } from '../support/team';
 
 async function openAccessSection(page, account, rowName) {
@@ -74,6 +78,14 @@ test('leaving as a staff member', async ({ page, backend }) => {
   await expect(getVisibleText(page, 'See all')).toBeVisible();
   await captureScreen(page, 'leave-shop', 'default');
   await captureCrowdedScreen(page, 'leave-shop');
+});
+
+test('load failed', async ({ page, backend }) => {
+  await failRequests(page, 'GET', /invites/);
+  await openShopRow(page, await createEmptyShop(backend), 'My profile');
+  await pressControl(page, /^Staff profile/);
+  await getVisibleText(page, 'Try again').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'staff-access', 'load-failed');
 });
 
 test('crowded', async ({ page, backend }) => {

@@ -1,6 +1,7 @@
 import type { StaffMember } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { ROW_ICON_SIZE } from '@/app/staff-editor/work-rows';
 import { IconCircle } from '@/components/display/icon-circle';
 import { QueryView } from '@/components/feedback/query-view';
 import { InlineSkeleton } from '@/components/feedback/skeleton';
@@ -46,7 +47,7 @@ function AccessRows({ person }: { person: Person }): ReactNode {
         <Row
           title="Invite to Dayline"
           subtitle="They have no account in this shop."
-          leading={<IconCircle icon="send" size={34} />}
+          leading={<IconCircle icon="send" size={ROW_ICON_SIZE} />}
           requiresNetwork
           onPress={() => openSheet(<InviteSheet staffMember={staffMember} />)}
         />

@@ -1,5 +1,6 @@
 import { canManageRole, isLastOwner } from '@dayline/core';
 import type { ReactNode } from 'react';
+import { ROW_ICON_SIZE } from '@/app/staff-editor/work-rows';
 import { IconCircle } from '@/components/display/icon-circle';
 import { Text } from '@/components/display/text';
 import { RowGroup } from '@/components/layout/card';
@@ -12,8 +13,6 @@ import { LeaveShopSheet } from '../leave-shop-sheet';
 import { ChangeRoleSheet } from './change-role-sheet';
 import type { MemberProps } from './member-props';
 import { RemoveMemberSheet } from './remove-member-sheet';
-
-const ICON_SIZE = 34;
 
 export function MemberRows({ member, name }: MemberProps): ReactNode {
   const { membership } = useCurrentShop();
@@ -45,13 +44,15 @@ export function MemberRows({ member, name }: MemberProps): ReactNode {
       <Row
         title="Account"
         subtitle={member.email}
-        leading={<IconCircle icon="mail" tone="blue" size={ICON_SIZE} />}
+        leading={<IconCircle icon="mail" tone="blue" size={ROW_ICON_SIZE} />}
       />
       <Row
         title="Role"
         subtitle={canChangeRole ? undefined : roleNote}
         value={LABEL_BY_ROLE[member.role]}
-        leading={<IconCircle icon="shield" tone="violet" size={ICON_SIZE} />}
+        leading={
+          <IconCircle icon="shield" tone="violet" size={ROW_ICON_SIZE} />
+        }
         requiresNetwork
         onPress={canChangeRole ? openRoleSheet : undefined}
       />
@@ -59,7 +60,7 @@ export function MemberRows({ member, name }: MemberProps): ReactNode {
         <Row
           title={isUser ? 'Leave shop' : 'Remove from shop'}
           leading={
-            <IconCircle icon="user-minus" tone="danger" size={ICON_SIZE} />
+            <IconCircle icon="user-minus" tone="danger" size={ROW_ICON_SIZE} />
           }
           requiresNetwork
           onPress={openRemovalSheet}
