@@ -6,6 +6,7 @@ import {
   openShop,
   openTab,
   pressControl,
+  renderApp,
   setOnline,
   toggleSwitch,
 } from '@/test/render-app';
@@ -23,6 +24,17 @@ it('has no back button as the tab of the staff role', async () => {
   await openMyProfile(shop);
 
   expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+});
+
+it('shows only the account with no shop open', async () => {
+  const { server } = createOpenShop();
+  await renderApp(server, { token: server.createSession() });
+
+  await pressControl('My profile');
+
+  await screen.findByText('Account name');
+  expect(screen.queryByText('Staff profile')).toBeNull();
+  expect(screen.queryByText('Leave shop')).toBeNull();
 });
 
 it('omits the staff rows for an owner with no staff member', async () => {

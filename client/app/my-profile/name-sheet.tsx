@@ -74,7 +74,7 @@ export function NameSheet({ user, staffMember }: NameSheetProps): ReactNode {
         control={form.control}
         name="displayName"
         label="Your name"
-        hint="Any shop you create or join starts with this name."
+        hint="Used for your staff profile when you join a shop."
         autoFocus
         autoCapitalize="words"
         autoComplete="name"
@@ -84,7 +84,7 @@ export function NameSheet({ user, staffMember }: NameSheetProps): ReactNode {
       {staffMember && (
         <Row
           title="Show it to customers too"
-          subtitle={`In this shop they now see you as ${staffMember.displayName}.`}
+          subtitle={`In this shop, they see you as ${staffMember.displayName}.`}
           trailing={
             <Switch
               label="Show it to customers too"

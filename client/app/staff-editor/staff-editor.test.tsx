@@ -60,6 +60,20 @@ describe('a stored person', () => {
     });
   });
 
+  it('keeps text typed during a save for the next one', async () => {
+    const shop = createOpenShop();
+    await openStaffEditor(shop, /^Maya/);
+    const resumeRoute = shop.server.pauseRoute('PATCH /shops/:id/staff/:id');
+    await pressControl('Save');
+    await fillField('Title', 'Colorist');
+    resumeRoute();
+    await screen.findByText('Profile saved');
+
+    await pressControl('Save');
+
+    await waitFor(() => expect(shop.staff[0].title).toBe('Colorist'));
+  });
+
   it('stops performing a cleared service', async () => {
     const shop = createOpenShop();
     await openStaffEditor(shop, /^Maya/);

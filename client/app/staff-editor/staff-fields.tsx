@@ -47,7 +47,7 @@ export function StaffFields({
         control={control}
         name="title"
         label="Title"
-        placeholder="Stylist, barber, therapist…"
+        placeholder="Stylist, barber…"
         isOptional
         autoCapitalize="sentences"
         autoComplete="off"

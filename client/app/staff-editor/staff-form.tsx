@@ -47,41 +47,42 @@ export function StaffForm({
   const [originalMember, setOriginalMember] = useState(staffMember);
   const saveStaffMember = useSaveStaffMember(originalMember);
   const portrait = usePortrait(staffMember);
-  const form = useZodForm(createStaffMemberSchema, getValues(staffMember));
+  const form = useZodForm(createStaffMemberSchema, getInitialValues());
   const { isDirty } = form.formState;
   const { allowLeaving } = useDiscardGuard(
     isDirty || portrait.unsentUri !== null,
     isDirty ? undefined : UNSENT_PORTRAIT_WORDING,
   );
 
-  function getValues(member: StaffMember | null): CreateStaffMemberRequest {
-    const { displayName = '', title = '', bio = '' } = member ?? {};
+  function getInitialValues(): CreateStaffMemberRequest {
+    const { displayName = '', title = '', bio = '' } = staffMember ?? {};
     // The server answers 403 to `serviceIds` from the staff role.
     if (!canManage) return { displayName, title, bio };
     const serviceIds =
-      member?.serviceIds ??
+      staffMember?.serviceIds ??
       services.filter(({ active }) => active).map(({ id }) => id);
     return { displayName, title, bio, serviceIds };
   }
 
   function submit(): void {
+    const sentValues = form.getValues();
     submitForm(form, (request) =>
       saveStaffMember.save(omitDeletedServices(request, services), {
         onRetry: submit,
         onSuccess(savedMember) {
           // The editor stays on the stored person in case their photo fails to upload.
-          form.reset(getValues(savedMember));
-          setOriginalMember(savedMember);
+          form.reset(sentValues, { keepValues: true });
+          setOriginalMember({ ...savedMember, ...sentValues });
           navigation.setParams({ staffId: savedMember.id });
-          portrait.sendUnsentPhoto(savedMember, () => finishSave(savedMember));
+          portrait.sendUnsentPhoto(savedMember, () => finishSave(sentValues));
         },
       }),
     );
   }
 
-  function finishSave(savedMember: StaffMember): void {
+  function finishSave(sentValues: CreateStaffMemberRequest): void {
     showToast({ kind: 'success', message: 'Profile saved' });
-    const hasNewerEdits = hasChangedFields(form.getValues(), [savedMember]);
+    const hasNewerEdits = hasChangedFields(form.getValues(), [sentValues]);
     if (!hasNewerEdits && navigation.isFocused()) closeEditor();
   }
 
@@ -113,6 +114,7 @@ export function StaffForm({
           staffMember={staffMember}
           portrait={portrait}
           canRemove
+          isDisabled={saveStaffMember.isSaving}
         />
         <StaffFields
           control={form.control}

@@ -48,8 +48,8 @@ export function PersonalWeekFields({
             title="Same as the shop"
             subtitle={
               usesShopHours
-                ? 'Turn off to set their own week.'
-                : 'They work the week below.'
+                ? 'Turn off to set different hours.'
+                : "Turn on to follow the shop's hours."
             }
             trailing={
               <Switch
@@ -62,7 +62,7 @@ export function PersonalWeekFields({
         </RowGroup>
       </View>
       {isEveryDayOff({ usesShopHours, ranges }) && (
-        <FieldError message="Switch on at least one day. For time away, add days off or turn off “Takes bookings” in their profile." />
+        <FieldError message="Switch on at least one day. For time away, add days off or turn off “Takes bookings” in the staff profile." />
       )}
       <TimezoneNote />
       {usesShopHours ? (

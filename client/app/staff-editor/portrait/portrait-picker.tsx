@@ -20,12 +20,14 @@ interface PortraitPickerProps {
   staffMember: StaffMember | null;
   portrait: PortraitFlow;
   canRemove?: boolean;
+  isDisabled?: boolean;
 }
 
 export function PortraitPicker({
   staffMember,
   portrait,
   canRemove = false,
+  isDisabled = false,
 }: PortraitPickerProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
@@ -48,7 +50,7 @@ export function PortraitPicker({
       <Touchable
         aria-label={hasPhoto ? 'Change photo' : 'Add photo'}
         aria-busy={isBusy}
-        disabled={isBusy || !isOnline}
+        disabled={isDisabled || isBusy || !isOnline}
         onPress={portrait.showSourceMenu}
       >
         {staffMember ? (
@@ -84,6 +86,7 @@ export function PortraitPicker({
               variant="text"
               size="small"
               label="Try again"
+              isDisabled={isDisabled}
               requiresNetwork
               onPress={() => portrait.sendUnsentPhoto(staffMember)}
             />
@@ -92,6 +95,7 @@ export function PortraitPicker({
               size="small"
               label="Discard"
               accessibilityLabel="Discard photo"
+              isDisabled={isDisabled}
               onPress={portrait.discardUnsentPhoto}
             />
           </View>
@@ -103,7 +107,7 @@ export function PortraitPicker({
             variant="text"
             size="small"
             label="Remove photo"
-            isDisabled={isBusy}
+            isDisabled={isDisabled || isBusy}
             requiresNetwork
             onPress={removePhoto}
           />
