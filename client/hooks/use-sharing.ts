@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useRuntime } from './use-runtime';
 import { useShowToast } from './use-show-toast';
 
@@ -6,12 +7,15 @@ interface SharingActions {
   /** `subject` completes the toast "… copied", as in "Link". */
   copyText: (text: string, subject: string) => void;
   printHtml: (html: string) => void;
+  /** expo-print rejects a second request during the first, so a button must ignore presses. */
+  isPrinting: boolean;
 }
 
 /** The phone's share sheet, clipboard and print dialog, each with its toast. */
 export function useSharing(): SharingActions {
   const { sharing } = useRuntime();
   const showToast = useShowToast();
+  const [isPrinting, setIsPrinting] = useState(false);
 
   function showFailure(message: string): void {
     showToast({ kind: 'error', message });
@@ -28,7 +32,12 @@ export function useSharing(): SharingActions {
       );
     },
     printHtml(html) {
-      sharing.printHtml(html).catch(() => showFailure("Couldn't print this."));
+      setIsPrinting(true);
+      sharing
+        .printHtml(html)
+        .catch(() => showFailure("Couldn't print this."))
+        .finally(() => setIsPrinting(false));
     },
+    isPrinting,
   };
 }

@@ -18,13 +18,14 @@ function getContrastRatio(firstColor, secondColor) {
 }
 
 const TEXT_TOKENS_BY_SURFACE = {
-  background: ['heading', 'body', 'secondary', 'primary', 'danger'],
-  card: ['heading', 'body', 'secondary', 'primary', 'danger'],
+  background: ['heading', 'body', 'secondary', 'primary', 'danger', 'site'],
+  card: ['heading', 'body', 'secondary', 'primary', 'danger', 'site'],
   fill: ['heading', 'body'],
   primary: ['onPrimary'],
   danger: ['onDanger'],
   alert: ['onAlert'],
   inverse: ['onInverse', 'inversePrimary', 'inverseDanger'],
+  site: ['onSite'],
   media: ['onMedia'],
 };
 

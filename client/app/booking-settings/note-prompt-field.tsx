@@ -10,7 +10,7 @@ import type { SettingsControl } from './settings-form-schema';
 const SUGGESTED_PROMPTS = [
   'Any allergies?',
   'First visit with us?',
-  'Anything we should know?',
+  'Any requests?',
 ];
 
 export function NotePromptField({

@@ -8,7 +8,7 @@ import type { Control } from 'react-hook-form';
 export type SettingsValues = Omit<BookingSettings, 'shopId'>;
 export type SettingsControl = Control<SettingsValues, unknown, SettingsValues>;
 
-/** Core's schema with every field, which also refuses a window that leaves nothing to book. */
+/** Core's schema with every field. It also refuses an empty window, which `describeWindow` words. */
 export const settingsFormSchema = updateBookingSettingsSchema
   .required()
   .refine((values) => !isWindowEmpty(values), { path: ['leadTimeMin'] });

@@ -43,6 +43,16 @@ it('prints a sign with the link', async () => {
   );
 });
 
+it('ignores Print while the print dialog is opening', async () => {
+  const { sharing } = await openBookingLink();
+  sharing.printHtml.mockReturnValue(new Promise(() => {}));
+
+  await pressControl(/^Print/);
+  await pressControl(/^Print/);
+
+  expect(sharing.printHtml).toHaveBeenCalledTimes(1);
+});
+
 it('reports a failed print', async () => {
   const { sharing } = await openBookingLink();
   sharing.printHtml.mockRejectedValue(new Error('No print service'));

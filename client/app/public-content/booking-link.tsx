@@ -1,27 +1,21 @@
-import type { PageAccess, ShopPreview } from '@dayline/core';
+import type { PageAccess, ShopPreview, ShopStatus } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
-import { IconCircle } from '@/components/display/icon-circle';
 import { Notice } from '@/components/feedback/notice';
 import { QueryView } from '@/components/feedback/query-view';
-import { RowGroup } from '@/components/layout/card';
 import { StackHeader } from '@/components/layout/header';
-import { Row } from '@/components/layout/row';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { combineQueries } from '@/hooks/data/loadable';
 import { usePreview } from '@/hooks/data/preview';
 import { useSelectedShop } from '@/hooks/data/shops';
-import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useSharing } from '@/hooks/use-sharing';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
-import { renderCounterSign } from './counter-sign';
 import { describeAccess } from './describe-access';
 import { LinkCard, LinkSkeleton } from './link-card';
 import { createShareMessage } from './share-message';
 
 export function BookingLinkScreen(): ReactNode {
-  const { printHtml } = useSharing();
   const query = combineQueries({
     shop: useSelectedShop(),
     preview: usePreview(),
@@ -36,16 +30,10 @@ export function BookingLinkScreen(): ReactNode {
       <QueryView query={query} subject="your link" skeleton={<LinkSkeleton />}>
         {({ shop, preview: { access, bookingUrl } }) => (
           <ScrollContent onRefresh={query.refetch}>
-            {access !== 'public' && <AccessNotice access={access} />}
-            <LinkCard shopName={shop.name} bookingUrl={bookingUrl} />
-            <RowGroup>
-              <Row
-                title="Print a counter sign"
-                subtitle="One page with this QR code"
-                leading={<IconCircle icon="printer" />}
-                onPress={() => printHtml(renderCounterSign(shop, bookingUrl))}
-              />
-            </RowGroup>
+            {access !== 'public' && (
+              <AccessNotice access={access} shopStatus={shop.status} />
+            )}
+            <LinkCard shop={shop} bookingUrl={bookingUrl} />
           </ScrollContent>
         )}
       </QueryView>
@@ -64,10 +52,14 @@ function ShareButton({ preview }: { preview: ShopPreview }): ReactNode {
   );
 }
 
-/** Says why the link will not simply open, and leads to the screen that changes it. */
-function AccessNotice({ access }: { access: PageAccess }): ReactNode {
+interface AccessNoticeProps {
+  access: PageAccess;
+  shopStatus: ShopStatus;
+}
+
+/** Says what restricts the link, and leads to the screen that changes it. */
+function AccessNotice({ access, shopStatus }: AccessNoticeProps): ReactNode {
   const navigation = useStackNavigation();
-  const { status } = useCurrentShop().shop;
   const onPressByStatus = {
     draft: () => navigation.navigate('SetupChecklist'),
     published: () =>
@@ -76,8 +68,8 @@ function AccessNotice({ access }: { access: PageAccess }): ReactNode {
   };
   return (
     <Notice
-      {...describeAccess(access, status)}
-      onPress={onPressByStatus[status]}
+      {...describeAccess(access, shopStatus)}
+      onPress={onPressByStatus[shopStatus]}
     />
   );
 }

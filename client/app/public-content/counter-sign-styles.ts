@@ -27,14 +27,14 @@ export const SIGN_CSS = `
     width: 660px;
     height: 890px;
     padding: 56px 40px 48px;
-    border: 10px solid ${lightColors.primary};
+    border: 6px solid ${lightColors.primary};
     border-radius: 44px;
   }
   h1 { font-weight: 600; letter-spacing: -0.01em; }
   .short-name { font-size: 42px; }
   .long-name { font-size: 30px; }
   hr { width: 64px; margin: 26px auto 22px; border: 2px solid ${lightColors.star}; border-radius: 2px; }
-  h2 { color: ${lightColors.primary}; font-size: 76px; font-weight: 800; letter-spacing: -0.03em; }
+  h2 { color: ${lightColors.primary}; font-size: 70px; font-weight: 800; letter-spacing: -0.03em; }
   .instruction { margin-top: 6px; color: ${lightColors.body}; font-size: 22px; }
   svg { flex: 1 1 0; width: 100%; min-height: 0; }
   .link-label { color: ${lightColors.secondary}; font-size: 18px; }

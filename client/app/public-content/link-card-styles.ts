@@ -10,13 +10,5 @@ export const useStyles = createStyles(() => ({
     borderTopRightRadius: radius.card,
   },
   qrCode: { overflow: 'hidden', borderRadius: radius.card },
-  link: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  url: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  link: { gap: spacing.lg, padding: spacing.lg },
 }));

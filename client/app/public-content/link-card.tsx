@@ -1,17 +1,15 @@
+import type { Shop } from '@dayline/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { Button } from '@/components/controls/button';
+import { ButtonPair } from '@/app/booking-detail/status/button-pair';
 import { Text } from '@/components/display/text';
-import {
-  Skeleton,
-  SkeletonBlock,
-  SkeletonCard,
-} from '@/components/feedback/skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
 import { Card } from '@/components/layout/card';
 import { useSharing } from '@/hooks/use-sharing';
-import { qrCodeColors, radius, useColors } from '@/theme';
+import { qrCodeColors, radius, TOUCH_TARGET, useColors } from '@/theme';
+import { renderCounterSign } from './counter-sign';
 import { useStyles } from './link-card-styles';
 
 const QR_CODE_SIZE = 232;
@@ -19,15 +17,15 @@ const QR_CODE_SIZE = 232;
 const QUIET_ZONE_SIZE = (QR_CODE_SIZE * 4) / 21;
 
 interface LinkCardProps {
-  shopName: string;
+  shop: Shop;
   bookingUrl: string;
 }
 
 /** The booking link as a QR code and as text. */
-export function LinkCard({ shopName, bookingUrl }: LinkCardProps): ReactNode {
+export function LinkCard({ shop, bookingUrl }: LinkCardProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const { copyText } = useSharing();
+  const { copyText, printHtml, isPrinting } = useSharing();
   return (
     <Card style={styles.card}>
       <LinearGradient colors={colors.brandGradient} style={styles.poster}>
@@ -39,7 +37,7 @@ export function LinkCard({ shopName, bookingUrl }: LinkCardProps): ReactNode {
           numberOfLines={2}
           isDense
         >
-          {shopName}
+          {shop.name}
         </Text>
         <View
           accessible
@@ -65,17 +63,27 @@ export function LinkCard({ shopName, bookingUrl }: LinkCardProps): ReactNode {
           weight="medium"
           color={colors.heading}
           selectable
-          style={styles.url}
+          align="center"
         >
           {bookingUrl}
         </Text>
-        <Button
-          variant="tinted"
+        <ButtonPair
           size="small"
-          icon="copy"
-          label="Copy"
-          accessibilityLabel="Copy link"
-          onPress={() => copyText(bookingUrl, 'Link')}
+          leading={{
+            variant: 'tinted',
+            icon: 'copy',
+            label: 'Copy link',
+            requiresNetwork: false,
+            onPress: () => copyText(bookingUrl, 'Link'),
+          }}
+          trailing={{
+            variant: 'tinted',
+            icon: 'printer',
+            label: 'Print a sign',
+            requiresNetwork: false,
+            isLoading: isPrinting,
+            onPress: () => printHtml(renderCounterSign(shop, bookingUrl)),
+          }}
         />
       </View>
     </Card>
@@ -97,10 +105,10 @@ export function LinkSkeleton(): ReactNode {
           <SkeletonBlock width="35%" height={22} />
         </View>
         <View style={styles.link}>
-          <SkeletonBlock height={44} />
+          <SkeletonBlock height={20} />
+          <SkeletonBlock height={TOUCH_TARGET} />
         </View>
       </Card>
-      <SkeletonCard />
     </Skeleton>
   );
 }

@@ -12,6 +12,7 @@ import { useStyles as useOptionStyles } from '@/components/sheets/option-row-sty
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSheet } from '@/hooks/use-sheet';
 import { useColors } from '@/theme';
+import { useStyles } from './visibility-options-styles';
 import { VisibilitySheet } from './visibility-sheet';
 
 const TITLE = 'Who can see your page';
@@ -28,13 +29,13 @@ const VISIBILITY_OPTIONS: VisibilityOption[] = [
     value: 'public',
     icon: 'globe',
     label: 'Public',
-    effect: 'Anyone can find you in search or open your link.',
+    effect: 'Anyone can find you and book.',
   },
   {
     value: 'private',
     icon: 'lock',
     label: 'Private',
-    effect: 'Hidden from search. Only people with a code get in.',
+    effect: 'Only people with a code get in.',
   },
 ];
 
@@ -43,8 +44,9 @@ export function VisibilityOptions({
 }: {
   visibility: ShopVisibility;
 }): ReactNode {
+  const styles = useStyles();
   return (
-    <>
+    <View style={styles.section}>
       <SectionHeader title={TITLE} />
       <View role="radiogroup" aria-label={TITLE}>
         <RowGroup>
@@ -57,7 +59,7 @@ export function VisibilityOptions({
           ))}
         </RowGroup>
       </View>
-    </>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { printAsync } from 'expo-print';
+import { printAsync, type FilePrintOptions } from 'expo-print';
 import { Share } from 'react-native';
 import type { SharingService } from '../dependencies';
 
@@ -11,8 +11,10 @@ export const sharing: SharingService = {
     await setStringAsync(text);
   },
   async printHtml(html) {
+    // Without `textZoom`, Android scales the printed text by the system's text size.
+    const options: FilePrintOptions = { html, textZoom: 100 };
     try {
-      await printAsync({ html });
+      await printAsync(options);
     } catch (error) {
       if (!isPrintCancellation(error)) throw error;
     }

@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { Button } from '@/components/controls/button';
 import { TextField } from '@/components/forms/text-field';
-import { DiscardSheet } from '@/components/sheets/discard-sheet';
 import { Sheet } from '@/components/sheets/sheet';
+import { useSheetDiscardGuard } from '@/components/sheets/use-sheet-discard-guard';
 import { useSaveAccessCode } from '@/hooks/data/access-codes';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
@@ -36,13 +36,14 @@ export function AccessCodeFormSheet({
   accessCode,
   onSaved,
 }: AccessCodeFormSheetProps): ReactNode {
-  const { openSheet, closeSheet } = useSheet();
+  const { closeSheet } = useSheet();
   const showToast = useShowToast();
   const { save, isSaving } = useSaveAccessCode(accessCode);
   const form = useZodForm(formSchema, {
     label: accessCode?.label ?? '',
     code: '',
   });
+  const dismissSheet = useSheetDiscardGuard(form.formState.isDirty);
   const isNew = accessCode === undefined;
 
   function submitCode(): void {
@@ -69,14 +70,10 @@ export function AccessCodeFormSheet({
     );
   }
 
-  function confirmDiscard(): void {
-    openSheet(<DiscardSheet onDiscard={closeSheet} />);
-  }
-
   return (
     <Sheet
       title={isNew ? 'New access code' : `Rename ${accessCode.code}`}
-      onDismiss={form.formState.isDirty ? confirmDiscard : closeSheet}
+      onDismiss={dismissSheet}
       footer={
         <Button
           label={isNew ? 'Create code' : 'Save'}
@@ -90,7 +87,7 @@ export function AccessCodeFormSheet({
         control={form.control}
         name="label"
         label="Name"
-        placeholder="Who it's for, like Regulars"
+        placeholder="Who it's for"
         hint="Customers don't see this."
         isOptional
         enterKeyHint={isNew ? 'next' : 'done'}
@@ -100,8 +97,7 @@ export function AccessCodeFormSheet({
           control={form.control}
           name="code"
           label="Your own code"
-          placeholder="Leave empty and we'll make one"
-          hint={`${CODE_LENGTH.min} to ${CODE_LENGTH.max} letters, numbers or dashes.`}
+          hint={`${CODE_LENGTH.min} to ${CODE_LENGTH.max} letters, numbers or dashes. Leave it empty and we'll make one.`}
           isOptional
           autoCapitalize="characters"
           autoComplete="off"

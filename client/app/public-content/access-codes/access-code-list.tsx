@@ -1,5 +1,6 @@
 import type { AccessCode, ShopVisibility } from '@dayline/core';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { Badge } from '@/components/display/badge';
 import { Icon } from '@/components/display/icon';
@@ -11,6 +12,7 @@ import { SectionHeader } from '@/components/layout/section-header';
 import { WrappingRow } from '@/components/layout/wrapping-row';
 import { useSheet } from '@/hooks/use-sheet';
 import { useColors } from '@/theme';
+import { useStyles } from './access-code-list-styles';
 import { AccessCodeSheet } from './access-code-sheet';
 import { describeUses } from './describe-uses';
 import { useAddAccessCode } from './use-add-access-code';
@@ -26,12 +28,13 @@ export function AccessCodeList({
   accessCodes,
   visibility,
 }: AccessCodeListProps): ReactNode {
+  const styles = useStyles();
   const addAccessCode = useAddAccessCode();
   const activeCodes = accessCodes.filter(({ active }) => active);
   const inactiveCodes = accessCodes.filter(({ active }) => !active);
 
   return (
-    <>
+    <View>
       <SectionHeader
         title="Access codes"
         trailing={
@@ -42,6 +45,7 @@ export function AccessCodeList({
             accessibilityLabel="Add access code"
             requiresNetwork
             onPress={addAccessCode}
+            style={styles.addButton}
           />
         }
       />
@@ -52,7 +56,7 @@ export function AccessCodeList({
         {accessCodes.length === 0 && (
           <Row
             title="No access codes yet"
-            subtitle="Add one to let people in while your page is private."
+            subtitle="Add one for a private page."
             leading={<IconCircle icon="plus" size={ICON_SIZE} />}
             requiresNetwork
             onPress={addAccessCode}
@@ -60,11 +64,11 @@ export function AccessCodeList({
         )}
       </RowGroup>
       {visibility === 'public' && accessCodes.length > 0 && (
-        <Text variant="caption" align="center">
+        <Text variant="caption" style={styles.note}>
           Nobody is asked for a code while your page is public.
         </Text>
       )}
-    </>
+    </View>
   );
 }
 
@@ -81,7 +85,13 @@ function AccessCodeRow({ accessCode }: { accessCode: AccessCode }): ReactNode {
           size={ICON_SIZE}
         />
       }
-      accessory={!active && <Badge tone="neutral" label="Inactive" />}
+      accessory={
+        active ? (
+          <Text variant="detail">{describeUses(uses)}</Text>
+        ) : (
+          <Badge tone="neutral" label="Inactive" />
+        )
+      }
       trailing={<Icon name="chevron-right" />}
       onPress={() => openSheet(<AccessCodeSheet accessCode={accessCode} />)}
     >
@@ -92,10 +102,11 @@ function AccessCodeRow({ accessCode }: { accessCode: AccessCode }): ReactNode {
       >
         {code}
       </Text>
-      <Text variant="detail">
-        {label && `${label} · `}
-        {describeUses(uses)}
-      </Text>
+      {Boolean(label) && (
+        <Text variant="detail" numberOfLines={2}>
+          {label}
+        </Text>
+      )}
     </WrappingRow>
   );
 }

@@ -1,10 +1,8 @@
 import type { AccessCode } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { ButtonPair } from '@/app/booking-detail/status/button-pair';
 import { Button, type ButtonProps } from '@/components/controls/button';
-import { Badge } from '@/components/display/badge';
-import { Text } from '@/components/display/text';
+import { CodeBox } from '@/components/display/code-box';
 import { Sheet } from '@/components/sheets/sheet';
 import {
   useAccessCodes,
@@ -14,10 +12,8 @@ import { usePreview } from '@/hooks/data/preview';
 import { useSharing } from '@/hooks/use-sharing';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
-import { useColors } from '@/theme';
 import { createShareMessage } from '../share-message';
 import { AccessCodeFormSheet } from './access-code-form-sheet';
-import { useStyles } from './access-code-sheet-styles';
 import { DeactivateCodeSheet } from './deactivate-code-sheet';
 import { describeUses } from './describe-uses';
 
@@ -28,8 +24,6 @@ interface AccessCodeProps {
 export function AccessCodeSheet({
   accessCode: initialCode,
 }: AccessCodeProps): ReactNode {
-  const styles = useStyles();
-  const colors = useColors();
   const { data: accessCodes } = useAccessCodes();
   // A sheet's props do not follow a rename or a deactivation.
   const accessCode =
@@ -41,26 +35,12 @@ export function AccessCodeSheet({
       title={label || 'Access code'}
       footer={<AccessCodeActions accessCode={accessCode} />}
     >
-      <View style={styles.codeBox}>
-        <Text
-          variant="title"
-          align="center"
-          color={active ? colors.heading : colors.secondary}
-          selectable
-          isDense
-          style={styles.code}
-        >
-          {code}
-        </Text>
-        <View style={styles.status}>
-          <Badge
-            tone={active ? 'primary' : 'neutral'}
-            label={active ? 'Active' : 'Inactive'}
-            hasDot
-          />
-          <Text variant="detail">{describeUses(uses)}</Text>
-        </View>
-      </View>
+      <CodeBox
+        tone={active ? 'primary' : 'neutral'}
+        title={active ? 'Active' : 'Inactive'}
+        code={code}
+        detail={describeUses(uses)}
+      />
     </Sheet>
   );
 }
