@@ -2,7 +2,7 @@ import { updateShop } from '@dayline/server/models/shops';
 import { getVisibleText, pressControl } from '../support/app';
 import { captureCrowdedScreen, captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
-import { failRequests, stallRequests } from '../support/network';
+import { failRequests } from '../support/network';
 import { createCustomerReview, openPreview } from '../support/reviews';
 import {
   createCrowdedShop,
@@ -10,8 +10,6 @@ import {
   createLongName,
   createSeededShop,
 } from '../support/shops';
-
-const PREVIEW_PATH = /\/preview$/;
 
 /** Opens a section and scrolls its tab to the top. */
 async function openSection(page, name) {
@@ -85,18 +83,15 @@ test('an empty draft', async ({ page, backend }) => {
   }
 });
 
-test('loading', async ({ page, backend }) => {
-  await stallRequests(page, 'GET', PREVIEW_PATH);
+// Public content loads the page before it offers the preview, so only a refresh can fail here.
+test('refresh failed', async ({ page, backend }) => {
   await openPreview(page, await createEmptyShop(backend));
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await captureScreen(page, 'page-preview', 'loading');
-});
-
-test('load failed', async ({ page, backend }) => {
-  await failRequests(page, 'GET', PREVIEW_PATH);
-  await openPreview(page, await createEmptyShop(backend));
-  await expect(getVisibleText(page, "Couldn't load your page")).toBeVisible();
-  await captureScreen(page, 'page-preview', 'load-failed');
+  await failRequests(page, 'GET', /\/preview$/);
+  await page.context().setOffline(true);
+  await expect(getVisibleText(page, "You're offline.")).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(getVisibleText(page, "Couldn't refresh.")).toBeVisible();
+  await captureScreen(page, 'page-preview', 'refresh-failed');
 });
 
 test('crowded', async ({ page, backend }) => {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryView } from '@/components/feedback/query-view';
+import { ListSkeleton } from '@/components/feedback/skeleton';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { usePreview } from '@/hooks/data/preview';
 import type { ScreenProps } from '@/navigation/types';
 import { AudienceNotice } from './audience-notice';
-import { PageSkeleton } from './page-skeleton';
 import { ShopPage } from './shop-page';
 
 export function PagePreviewScreen({
@@ -15,7 +15,11 @@ export function PagePreviewScreen({
   const query = usePreview();
   return (
     <Screen header={<StackHeader title="Page preview" />} query={query}>
-      <QueryView query={query} subject="your page" skeleton={<PageSkeleton />}>
+      <QueryView
+        query={query}
+        subject="your page"
+        skeleton={<ListSkeleton rowCount={4} />}
+      >
         {({ access, page }) =>
           access === 'no_active_code' ? (
             <EmptyState

@@ -1,8 +1,7 @@
 import { createStyles, radius, spacing } from '@/theme';
-import { COVER_HEIGHT } from '../metrics';
 
 export const useStyles = createStyles((colors) => ({
-  photo: { height: COVER_HEIGHT },
+  photo: { height: 200 },
   counter: {
     position: 'absolute',
     right: spacing.md,
