@@ -39,7 +39,7 @@ test('the list and its filters', async ({ page, backend }) => {
 
   await pressControl(page, 'Show all reviews');
   await stallRequests(page, 'GET', REVIEW_PATHS);
-  await pressControl(page, /^Needs reply/, 'radio');
+  await pressControl(page, 'Needs reply', 'radio');
   await captureScreen(page, 'reviews', 'filter-loading');
 
   await pressControl(page, 'All', 'radio');
@@ -62,6 +62,7 @@ test('replying', async ({ page, backend }) => {
   await expect(getVisibleText(page, 'Reply saved')).toBeVisible();
   await captureScreen(page, 'reviews', 'replied');
 
+  await expect(getVisibleText(page, 'Reply saved')).toBeHidden();
   await pressControl(page, 'Edit reply to Odette Marsh');
   await captureScreen(page, 'reviews', 'edit-reply');
 

@@ -24,13 +24,12 @@ export const useStyles = createStyles((colors) => ({
     overflow: 'hidden',
   },
   bar: { flex: 1, borderRadius: radius.full, backgroundColor: colors.star },
-  note: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+  notes: {
+    gap: 6,
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.fill,
   },
+  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   noteText: { flex: 1 },
 }));

@@ -1,7 +1,7 @@
 import { formatCount, type ReviewSummary } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '@/components/display/icon';
+import { Icon, type IconName } from '@/components/display/icon';
 import { RatingStars } from '@/components/display/rating-stars';
 import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';
@@ -14,7 +14,7 @@ const FIGURE_SPACE = '\u2007';
 export function RatingCard({ summary }: { summary: ReviewSummary }): ReactNode {
   const styles = useStyles();
   const formatter = useFormatter();
-  const { average, count, hiddenCount } = summary;
+  const { average, count, unansweredCount, hiddenCount } = summary;
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
@@ -31,15 +31,40 @@ export function RatingCard({ summary }: { summary: ReviewSummary }): ReactNode {
         </View>
         <Distribution summary={summary} />
       </View>
-      {hiddenCount > 0 && (
-        <View style={styles.note}>
-          <Icon name="eye-off" size={14} />
-          <Text variant="caption" style={styles.noteText}>
-            Your rating leaves out {formatCount(hiddenCount, 'hidden review')}.
-          </Text>
+      {unansweredCount + hiddenCount > 0 && (
+        <View style={styles.notes}>
+          {unansweredCount > 0 && (
+            <Note icon="corner-up-left">
+              {formatCount(unansweredCount, 'review needs', 'reviews need')} a
+              reply.
+            </Note>
+          )}
+          {hiddenCount > 0 && (
+            <Note icon="eye-off">
+              Your rating leaves out {formatCount(hiddenCount, 'hidden review')}
+              .
+            </Note>
+          )}
         </View>
       )}
     </Card>
+  );
+}
+
+interface NoteProps {
+  icon: IconName;
+  children: ReactNode;
+}
+
+function Note({ icon, children }: NoteProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.note}>
+      <Icon name={icon} size={14} />
+      <Text variant="caption" style={styles.noteText}>
+        {children}
+      </Text>
+    </View>
   );
 }
 

@@ -8,6 +8,12 @@ import type { ReviewFilters } from '@/hooks/data/reviews';
 import { useSheet } from '@/hooks/use-sheet';
 import { useStyles } from './review-filter-bar-styles';
 
+const STATE_OPTIONS: Option<ReviewFilters['state']>[] = [
+  { value: undefined, label: 'All' },
+  { value: 'unanswered', label: 'Needs reply' },
+  { value: 'hidden', label: 'Hidden' },
+];
+
 const RATING_OPTIONS: Option<number | null>[] = [
   { value: null, label: 'Any rating' },
   ...[5, 4, 3, 2, 1].map((rating) => ({
@@ -18,27 +24,15 @@ const RATING_OPTIONS: Option<number | null>[] = [
 
 interface ReviewFilterBarProps {
   filters: ReviewFilters;
-  unansweredCount: number;
   onChange: (filters: ReviewFilters) => void;
 }
 
 export function ReviewFilterBar({
   filters: { state, rating },
-  unansweredCount,
   onChange,
 }: ReviewFilterBarProps): ReactNode {
   const styles = useStyles();
   const { openSheet } = useSheet();
-  // The count covers every rating.
-  const showsCount = unansweredCount > 0 && rating === undefined;
-  const stateOptions: Option<ReviewFilters['state']>[] = [
-    { value: undefined, label: 'All' },
-    {
-      value: 'unanswered',
-      label: showsCount ? `Needs reply (${unansweredCount})` : 'Needs reply',
-    },
-    { value: 'hidden', label: 'Hidden' },
-  ];
 
   function openRatingSheet(): void {
     openSheet(
@@ -60,7 +54,7 @@ export function ReviewFilterBar({
       contentContainerStyle={styles.chips}
     >
       <ChipGroup label="Show">
-        {stateOptions.map(({ value, label }) => (
+        {STATE_OPTIONS.map(({ value, label }) => (
           <Chip
             key={String(value)}
             role="radio"

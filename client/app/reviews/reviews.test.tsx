@@ -30,6 +30,14 @@ describe('the rating', () => {
     expect(screen.getByText('2 reviews')).toBeOnTheScreen();
   });
 
+  it('counts the visible reviews with no reply', async () => {
+    await openReviews(createReviewedShop());
+
+    expect(
+      await screen.findByText('1 review needs a reply.'),
+    ).toBeOnTheScreen();
+  });
+
   it('counts the visible reviews of each rating', async () => {
     await openReviews(createReviewedShop());
 
@@ -87,7 +95,7 @@ describe('the list', () => {
 
 describe('filters', () => {
   it.each([
-    ['Needs reply (1)', 'Eli'],
+    ['Needs reply', 'Eli'],
     ['Hidden', 'Leo'],
   ])('%s lists only the review by %s', async (label, customerName) => {
     await openReviews(createReviewedShop());
@@ -142,7 +150,7 @@ describe('paging', () => {
     fireEvent(list, 'endReached');
     await waitFor(() => expect(list.props.data).toHaveLength(reviewCount));
 
-    await pressControl(/^Needs reply/, 'radio');
+    await pressControl('Needs reply', 'radio');
 
     await screen.findByLabelText('Loading more reviews');
     expect(server.requests.at(-1).query).toEqual({ state: 'unanswered' });

@@ -27,7 +27,8 @@ export function ReviewsScreen({
     summary: summaryQuery,
     pages: {
       ...pagesQuery,
-      // The list's footer reports a later page that failed.
+      // The list's footer reports a later page that is loading or failed.
+      isFetching: pagesQuery.isRefetching,
       error: pagesQuery.isRefetchError ? pagesQuery.error : null,
     },
   });
@@ -63,7 +64,7 @@ export function ReviewsScreen({
                   <RatingCard summary={summary} />
                   <ReviewFilterBar
                     filters={filters}
-                    unansweredCount={summary.unansweredCount}
+
                     onChange={setFilters}
                   />
                 </>
