@@ -1,4 +1,9 @@
-import { getVisibleText, pressControl } from '../support/app';
+import {
+  getVisibleText,
+  launchApp,
+  openTab,
+  pressControl,
+} from '../support/app';
 import { getBookingRow, openBookings } from '../support/bookings';
 import {
   captureActionMenu,
@@ -77,15 +82,28 @@ test('a rescheduled and a shop-entered booking', async ({ page, backend }) => {
 });
 
 test('without data', async ({ page, backend }) => {
-  await openBookings(page, await createSeededShop(backend));
+  // Only a conflict after the cached days is listed without its history.
+  const account = await createSeededShop(backend);
+  await account.api.createDayOff(account.shopId, {
+    startDate: '2027-01-16',
+    endDate: '2027-01-16',
+    label: '',
+  });
+  await launchApp(page, account);
+  await openTab(page, 'Shop');
+  await pressControl(page, /^Hours/);
+  await pressControl(page, /outside your hours/);
   await stallRequests(page, 'GET', BOOKING_PATH);
-  await getBookingRow(page, 'Ava Chen').click();
+  const rows = page
+    .getByTestId('booking-list')
+    .getByRole('button', { name: /Confirmed/ });
+  await rows.first().click();
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'booking-detail', 'loading');
 
   await pressControl(page, 'Back');
   await failRequests(page, 'GET', BOOKING_PATH);
-  await getBookingRow(page, 'Eli Brooks').click();
+  await rows.nth(1).click();
   await expect(getVisibleText(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'booking-detail', 'load-failed');
 

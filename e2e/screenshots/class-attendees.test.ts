@@ -42,8 +42,6 @@ test('after everyone cancelled', async ({ page, backend }) => {
     });
   }
 
-  // Reconnecting refetches only what has become stale.
-  await page.clock.setSystemTime('2027-01-08T10:50:00-08:00');
   await page.context().setOffline(false);
   await expect(getVisibleText(page, 'No one is booked')).toBeVisible();
   await captureScreen(page, 'class-attendees', 'empty');

@@ -61,9 +61,11 @@ export function BookingsScreen({
       query={freshness}
     >
       <FilterBar filters={filters} onChange={updateFilters} />
-      {partialRange && isServerUnreachable && (
-        <PartialListNote dates={partialRange} />
-      )}
+      {partialRange &&
+        isServerUnreachable &&
+        cachedList.bookings.length > 0 && (
+          <PartialListNote dates={partialRange} />
+        )}
       <QueryView
         query={{ ...query, data: cachedList ?? query.data }}
         subject="your bookings"

@@ -11,6 +11,8 @@ import { Icon } from '../display/icon';
 import { Text } from '../display/text';
 import { useStyles } from './stale-data-banner-styles';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export interface QueryFreshness extends Pick<
   Loadable<unknown>,
   'error' | 'dataUpdatedAt'
@@ -67,7 +69,7 @@ function DataAge({ updatedAtMs }: { updatedAtMs: number }): string {
   const updatedAt = toTimestamp(updatedAtMs);
   const date = formatter.getDate(updatedAt);
   const time = formatter.formatTime(updatedAt);
-  return date === today
-    ? `Showing data from ${time}.`
-    : `Showing data from ${formatter.formatDate(date, 'short')}, ${time}.`;
+  const label =
+    date === today ? time : `${formatter.formatDate(date, 'short')}, ${time}`;
+  return `Showing data from ${label.replace(/ /g, NO_BREAK_SPACE)}.`;
 }

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import {
   createBookedShop,
@@ -154,4 +154,26 @@ it("erases colleagues' bookings when a manager becomes staff", async () => {
     screen.queryAllByText(/Ava Chen/, { includeHiddenElements: true }),
   ).toHaveLength(0);
   expect(await readStorage()).not.toContain('Ava Chen');
+});
+
+it("does not cache a colleague's booking from a save that outlasts the manager role", async () => {
+  const shop = createBookedShop();
+  shop.addBooking({
+    startAt: '2027-06-08T10:00:00-04:00',
+    staffId: shop.staff[1].id,
+    customerName: 'Eli Brooks',
+    status: 'pending',
+  });
+  const { server, device } = await openBookings(shop);
+  const resumeSave = server.pauseRoute('POST /shops/:id/bookings/:id/status');
+  await pressControl('Confirm Eli Brooks');
+  shop.membership.role = 'staff';
+  await setOnline(device, false);
+  await setOnline(device, true);
+  await screen.findByTestId('tab-Profile');
+  await screen.findByTestId('timeline');
+
+  await act(async () => resumeSave());
+
+  expect(await readStorage()).not.toContain('Eli Brooks');
 });

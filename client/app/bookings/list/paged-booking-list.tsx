@@ -28,7 +28,9 @@ export function PagedBookingList({
   const membershipsQuery = useMemberships();
   const requestNextPage = useNextPageRequest(query);
   const pagedBookings = useMemo(() => mergePages(data?.pages ?? []), [data]);
+  const bookings = cachedList?.bookings ?? pagedBookings;
   const hasNextPage = !cachedList && query.hasNextPage;
+  const isPartial = hasNextPage || Boolean(cachedList?.partialRange);
   const loadMore = cachedList ? query.refetch : query.fetchNextPage;
 
   // The membership holds the count on the tab's badge, which must agree with the list.
@@ -38,7 +40,7 @@ export function PagedBookingList({
 
   return (
     <DaySectionList
-      bookings={cachedList?.bookings ?? pagedBookings}
+      bookings={bookings}
       renderBooking={(booking) => (
         <BookingCard
           booking={booking}
@@ -52,7 +54,7 @@ export function PagedBookingList({
       )}
       emptyState={emptyState}
       footer={
-        hasNextPage || cachedList?.partialRange ? (
+        isPartial && bookings.length > 0 ? (
           <NextPageFooter
             hasFailed={isError && !isFetching}
             onRetry={() => void loadMore()}

@@ -15,7 +15,7 @@ export function PartialListNote({ dates }: { dates: DateRange }): ReactNode {
   return (
     <View style={styles.note}>
       <Icon name="smartphone" size={14} />
-      <Text variant="caption" style={styles.text}>
+      <Text variant="caption" isDense style={styles.text}>
         Showing only {label}, saved on this phone
       </Text>
     </View>
