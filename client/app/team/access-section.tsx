@@ -26,7 +26,7 @@ export function AccessSection({
       <SectionHeader title="Access" />
       <QueryView
         query={query}
-        subject="their access"
+        subject="the account details"
         skeleton={<InlineSkeleton />}
       >
         {(team) => <AccessRows person={toPerson(staffMember, team)} />}

@@ -1,4 +1,5 @@
 import {
+  ApiError,
   hasErrorCode,
   type CreateInviteRequest,
   type EnterCodeRequest,
@@ -13,6 +14,7 @@ import { useSave, type SaveAction } from '../use-save';
 import { useSession } from '../use-session';
 import { useMemberships } from './account';
 import { upsertItem } from './upsert-item';
+import { useDeleteItem } from './use-delete-item';
 import { useIdempotentCreate } from './use-idempotent-create';
 import { useShopApi, useShopList } from './use-shop-api';
 
@@ -51,15 +53,14 @@ export function useCreateInvite(): SaveAction<CreateInviteRequest, Invite> {
   });
 }
 
+/** Refuses an invite that was redeemed since it was listed, because deleting it would not end that membership. */
 export function useRevokeInvite(): SaveAction<string, void> {
-  const { api, shopId } = useShopApi();
-  const queryClient = useQueryClient();
-  return useSave(async (inviteId) => {
+  const { api } = useShopApi();
+  return useDeleteItem(['invites'], async (shopId, inviteId) => {
+    const { items } = await api.listInvites(shopId);
+    if (items.find(({ id }) => id === inviteId)?.usedBy)
+      throw new ApiError('already_member', `Invite ${inviteId} is used`);
     await api.deleteInvite(shopId, inviteId);
-    queryClient.setQueryData<Invite[]>(
-      getShopKey(shopId, 'invites'),
-      (invites) => invites?.filter(({ id }) => id !== inviteId),
-    );
   });
 }
 

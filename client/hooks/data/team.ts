@@ -11,6 +11,7 @@ import { useRuntime } from '../use-runtime';
 import { useSave, type SaveAction } from '../use-save';
 import { useSession } from '../use-session';
 import { useShowToast } from '../use-show-toast';
+import { useDeleteItem } from './use-delete-item';
 import { useShopApi, useShopList } from './use-shop-api';
 
 /** For an owner or a manager only. */
@@ -38,15 +39,8 @@ export function useChangeRole(membershipId: string): SaveAction<Role, void> {
 
 /** Removes someone else. `useLeaveShop` removes the user. */
 export function useRemoveMember(): SaveAction<string, void> {
-  const { api, shopId } = useShopApi();
-  const queryClient = useQueryClient();
-  return useSave(async (membershipId) => {
-    await api.deleteMembership(shopId, membershipId);
-    queryClient.setQueryData<TeamMember[]>(
-      getShopKey(shopId, 'team-members'),
-      (members) => members?.filter(({ id }) => id !== membershipId),
-    );
-  });
+  const { api } = useShopApi();
+  return useDeleteItem(['team-members'], api.deleteMembership);
 }
 
 export function useTransferOwnership(): SaveAction<TeamMember, void> {

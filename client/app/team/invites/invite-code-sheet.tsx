@@ -81,7 +81,7 @@ function InviteActions({ invite }: { invite: Invite }): ReactNode {
           label: 'Revoke',
           onPress: () =>
             openSheet(
-              <RevokeInviteSheet invite={invite} onRevoked={closeSheet} />,
+              <RevokeInviteSheet invite={invite} onDone={closeSheet} />,
             ),
         }}
       />

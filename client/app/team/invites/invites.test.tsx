@@ -95,6 +95,16 @@ describe('an open invite', () => {
     expect(await screen.findByText("It's just you so far")).toBeOnTheScreen();
     expect(shop.invites).toEqual([]);
   });
+
+  it('is not reported as revoked once it has been redeemed', async () => {
+    const { shop } = await openExistingInvite();
+    await pressControl('Revoke');
+
+    shop.invites[0].usedBy = shop.addMembership({}).userId;
+    await pressControl('Revoke invite');
+
+    expect(await screen.findByText(/has already joined/)).toBeOnTheScreen();
+  });
 });
 
 it('does not list a used invite', async () => {

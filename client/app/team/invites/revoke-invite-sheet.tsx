@@ -7,19 +7,29 @@ import { formatInviteCode } from './invite-text';
 
 interface RevokeInviteSheetProps {
   invite: Invite;
-  onRevoked: () => void;
+  /** Closes this sheet and the one under it that shows `invite`. */
+  onDone: () => void;
 }
 
 export function RevokeInviteSheet({
   invite,
-  onRevoked,
+  onDone,
 }: RevokeInviteSheetProps): ReactNode {
   const showToast = useShowToast();
   const revokeInvite = useRevokeInvite();
 
   function finishRevocation(): void {
-    onRevoked();
+    onDone();
     showToast({ kind: 'success', message: 'Invite revoked' });
+  }
+
+  function reportUsedInvite(): void {
+    onDone();
+    showToast({
+      kind: 'error',
+      message:
+        'Someone has already joined with this code. You can remove them in Staff.',
+    });
   }
 
   return (
@@ -33,7 +43,10 @@ export function RevokeInviteSheet({
         onPress: () =>
           revokeInvite.save(invite.id, {
             onSuccess: finishRevocation,
-            onRefusal: { not_found: finishRevocation },
+            onRefusal: {
+              not_found: finishRevocation,
+              already_member: reportUsedInvite,
+            },
             failureMessage: "Couldn't revoke the invite.",
           }),
       }}

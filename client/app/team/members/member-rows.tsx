@@ -2,7 +2,6 @@ import { canManageRole, isLastOwner } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { ROW_ICON_SIZE } from '@/app/staff-editor/work-rows';
 import { IconCircle } from '@/components/display/icon-circle';
-import { Text } from '@/components/display/text';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { useTeamMembers } from '@/hooks/data/team';
