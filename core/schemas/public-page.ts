@@ -46,7 +46,6 @@ const publicStaffMemberSchema = staffMemberSchema.pick({
   bio: true,
   photoId: true,
 });
-export type PublicStaffMember = z.infer<typeof publicStaffMemberSchema>;
 
 const publicPhotoSchema = photoSchema.pick({
   id: true,
