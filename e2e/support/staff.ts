@@ -1,7 +1,9 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { closeSetupChecklist, launchApp, openTab, pressControl } from './app';
 import { renderSamplePhotos } from './photo-library';
 import type { ShopAccount } from './shops';
+
+const MENU_CLOSE_TIMEOUT_MS = 4000;
 
 /** Launches the app and opens My profile the way that the account's role does. */
 export async function openMyProfile(
@@ -24,6 +26,11 @@ export async function choosePortrait(page: Page): Promise<void> {
     .map((buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer }));
   await pressControl(page, /^(Add|Change) photo$/);
   const fileChooser = page.waitForEvent('filechooser');
-  await pressControl(page, 'Choose from library');
+  const action = page.getByRole('button', { name: 'Choose from library' });
+  // The menu ignores presses while it slides in.
+  await expect(async () => {
+    await action.click();
+    await expect(action).toBeHidden({ timeout: MENU_CLOSE_TIMEOUT_MS });
+  }).toPass();
   await (await fileChooser).setFiles(files);
 }
