@@ -29,6 +29,7 @@ const HAVE_ENOUGH_DATA = 4;
 
 const LABEL_BY_KIND = { service: 'Services', staff: 'Staff', work: 'Work' };
 const SLOW_UPLOAD_BYTES_PER_SECOND = 5000;
+const UNLIMITED_THROUGHPUT = -1;
 
 let samplePhotos;
 
@@ -43,15 +44,19 @@ async function openShopPhotos(page, backend, photoCount = 0) {
   await waitForTiles(page, photoCount);
 }
 
+/** Returns the function that restores the full speed. */
 async function throttleUploads(page) {
   const devTools = await page.context().newCDPSession(page);
+  const setThroughput = (uploadThroughput) =>
+    devTools.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 0,
+      downloadThroughput: UNLIMITED_THROUGHPUT,
+      uploadThroughput,
+    });
   await devTools.send('Network.enable');
-  await devTools.send('Network.emulateNetworkConditions', {
-    offline: false,
-    latency: 0,
-    downloadThroughput: -1,
-    uploadThroughput: SLOW_UPLOAD_BYTES_PER_SECOND,
-  });
+  await setThroughput(SLOW_UPLOAD_BYTES_PER_SECOND);
+  return () => setThroughput(UNLIMITED_THROUGHPUT);
 }
 
 test('with photos', async ({ page, backend }) => {
@@ -103,10 +108,13 @@ test('uploading from the library', async ({ page, backend }) => {
 
   await pressControl(page, 'Stay here');
   await page.unrouteAll();
-  await throttleUploads(page);
+  const restoreSpeed = await throttleUploads(page);
   await pressControl(page, 'Retry upload');
   await expect(getVisibleText(page, /^[3-9]\d%$/)).toBeVisible();
   await captureScreen(page, 'photos', 'uploading');
+
+  await restoreSpeed();
+  await waitForTiles(page, 7);
 });
 
 test('taking the first photo', async ({ page, backend }) => {

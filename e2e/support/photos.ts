@@ -35,7 +35,7 @@ export async function openCrowdedPhotos(
 ): Promise<void> {
   const account = await createCrowdedShop(backend);
   const { items: staff } = await account.api.listStaff(account.shopId);
-  const caption = createLongName('Colour for').repeat(3).slice(0, 200);
+  const caption = `${createLongName('Color for')} `.repeat(3).slice(0, 200);
   await addSamplePhotos(
     account,
     staff.map(({ id }) => ({ kind: 'work', targetId: id, caption })),
@@ -51,7 +51,7 @@ export async function waitForTiles(
   photoCount: number,
 ): Promise<void> {
   const tiles = page.getByRole('button', {
-    name: /^(Cover photo|Profile photo|Photo \d+)/,
+    name: /^(Cover photo|Photo \d+)/,
   });
   await expect(tiles.locator('img')).toHaveCount(photoCount);
 }

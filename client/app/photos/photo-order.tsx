@@ -6,6 +6,7 @@ import { PhotoImage } from '@/components/display/photo-image';
 import { Text } from '@/components/display/text';
 import { QueryView } from '@/components/feedback/query-view';
 import { ListSkeleton } from '@/components/feedback/skeleton';
+import { UnavailableState } from '@/components/feedback/unavailable-state';
 import { Card } from '@/components/layout/card';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
@@ -30,29 +31,37 @@ export function PhotoOrderScreen({
         subject="your photos"
         skeleton={<ListSkeleton rowCount={5} />}
       >
-        {() => (
-          <ReorderableList
-            items={photos}
-            getLabel={(photo) =>
-              photo.caption || `Photo ${photos.indexOf(photo) + 1}`
-            }
-            header={
-              <Text variant="detail">
-                Drag the photos into the order that customers should see.
-                {kind === 'shop' && ' The first one is your cover.'}
-              </Text>
-            }
-            renderItem={(photo, dragHandle) => (
-              <PhotoCard
-                photo={photo}
-                targetName={describePhoto(photo).targetName}
-                isCover={kind === 'shop' && photo === photos[0]}
-                dragHandle={dragHandle}
-              />
-            )}
-            onReorder={reorderItems}
-          />
-        )}
+        {() =>
+          photos.length === 0 ? (
+            <UnavailableState
+              icon="image"
+              title="No photos to reorder"
+              message="Someone on your team has deleted them."
+            />
+          ) : (
+            <ReorderableList
+              items={photos}
+              getLabel={(photo) =>
+                photo.caption || `Photo ${photos.indexOf(photo) + 1}`
+              }
+              header={
+                <Text variant="detail">
+                  Drag to set the order that customers see.
+                  {kind === 'shop' && ' The first one is your cover.'}
+                </Text>
+              }
+              renderItem={(photo, dragHandle) => (
+                <PhotoCard
+                  photo={photo}
+                  targetName={describePhoto(photo).targetName}
+                  isCover={kind === 'shop' && photo === photos[0]}
+                  dragHandle={dragHandle}
+                />
+              )}
+              onReorder={reorderItems}
+            />
+          )
+        }
       </QueryView>
     </Screen>
   );
@@ -78,14 +87,16 @@ function PhotoCard({
       <PhotoImage photo={photo} size="thumbnail" style={styles.thumbnail} />
       <View style={styles.texts}>
         {photo.caption ? (
-          <Text weight="medium" numberOfLines={2}>
+          <Text weight="medium" numberOfLines={2} isDense>
             {photo.caption}
           </Text>
         ) : (
-          <Text variant="detail">No caption</Text>
+          <Text variant="detail" isDense>
+            No caption
+          </Text>
         )}
         {Boolean(targetName) && (
-          <Text variant="detail" numberOfLines={1}>
+          <Text variant="detail" numberOfLines={1} isDense>
             {targetName}
           </Text>
         )}

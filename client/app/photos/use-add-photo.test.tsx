@@ -125,6 +125,6 @@ describe('the target', () => {
 
     await uploadTo('Staff', /Maya/);
 
-    expect(await screen.findByLabelText('Profile photo')).toBeOnTheScreen();
+    expect(await screen.findByText('Profile photo')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,7 @@
 import { PHOTO_LIMITS } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { GalleryActions } from '@/app/photos/gallery/gallery-actions';
 import { PhotoGrid, SkeletonPhotoGrid } from '@/app/photos/gallery/photo-grid';
 import type { AddPhotoFlow } from '@/app/photos/use-add-photo';
 import { Button } from '@/components/controls/button';
@@ -8,7 +9,6 @@ import { QueryView } from '@/components/feedback/query-view';
 import { Skeleton } from '@/components/feedback/skeleton';
 import { FieldFrame } from '@/components/forms/field-frame';
 import { usePhotos, type PhotoTarget } from '@/hooks/data/photos';
-import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useStyles } from './service-photos-styles';
 
 const MAX_PHOTO_COUNT = PHOTO_LIMITS.maxCountPerKind;
@@ -23,7 +23,6 @@ export function ServicePhotos({
   addPhotoFlow,
 }: ServicePhotosProps): ReactNode {
   const styles = useStyles();
-  const navigation = useStackNavigation();
   const target: PhotoTarget = { kind: 'service', targetId: serviceId };
   const photosQuery = usePhotos(target.kind, target.targetId);
   const { uploadAction, isAtLimit } = addPhotoFlow;
@@ -50,25 +49,14 @@ export function ServicePhotos({
         {(photos) => (
           <View style={styles.content}>
             <PhotoGrid photos={photos} addPhotoFlow={addPhotoFlow} />
-            <View style={styles.actions}>
-              <Button
-                {...uploadAction}
-                variant="tinted"
-                size="small"
-                style={styles.action}
-              />
-              {photos.length > 1 && (
-                <Button
-                  variant="outline"
-                  size="small"
-                  icon="menu"
-                  label="Reorder"
-                  requiresNetwork
-                  onPress={() => navigation.navigate('PhotoOrder', target)}
-                  style={styles.action}
-                />
-              )}
-            </View>
+            <GalleryActions
+              target={target}
+              uploadAction={{
+                ...uploadAction,
+                variant: 'tinted',
+                size: 'small',
+              }}
+            />
           </View>
         )}
       </QueryView>

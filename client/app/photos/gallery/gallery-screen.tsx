@@ -1,6 +1,6 @@
 import { formatCount, PHOTO_LIMITS, type PhotoKind } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { Button, type ButtonProps } from '@/components/controls/button';
+import type { ButtonProps } from '@/components/controls/button';
 import { Text } from '@/components/display/text';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryView } from '@/components/feedback/query-view';
@@ -20,7 +20,7 @@ import {
   useAddPhoto,
   type AddPhotoFlow,
 } from '../use-add-photo';
-import { useStyles } from './gallery-screen-styles';
+import { GalleryActions } from './gallery-actions';
 import { KindSelector } from './kind-selector';
 import { WORDING_BY_KIND } from './kind-wording';
 import { PhotoGrid, SkeletonPhotoGrid } from './photo-grid';
@@ -42,8 +42,6 @@ export function GalleryScreen({
   onKindChange,
 }: GalleryScreenProps): ReactNode {
   const { kind, targetId } = target;
-  const styles = useStyles();
-  const navigation = useStackNavigation();
   const query = combineQueries({
     photos: usePhotos(kind, targetId),
     services: useServices(),
@@ -57,22 +55,12 @@ export function GalleryScreen({
   const isEmpty = photoCount + uploads.length === 0;
   const hasCover = kind === 'shop';
   const hasFooter = !isEmpty || addPhotoFlow.isAtLimit;
-  const reorderButton = photoCount > 1 && (
-    <Button
-      variant="text"
-      size="small"
-      label="Reorder"
-      requiresNetwork
-      onPress={() => navigation.navigate('PhotoOrder', target)}
-      style={styles.reorder}
-    />
-  );
 
   return (
     <Screen
       header={
         <>
-          <StackHeader title={title} trailing={reorderButton} />
+          <StackHeader title={title} />
           {onKindChange && (
             <KindSelector
               value={kind}
@@ -84,10 +72,7 @@ export function GalleryScreen({
       }
       footer={
         hasFooter && (
-          <GalleryFooter
-            isLimitShared={Boolean(targetId)}
-            addPhotoFlow={addPhotoFlow}
-          />
+          <GalleryFooter target={target} addPhotoFlow={addPhotoFlow} />
         )
       }
       query={query}
@@ -141,25 +126,27 @@ export function GalleryScreen({
 }
 
 interface GalleryFooterProps {
-  /** Whether photos that the screen does not show count toward the limit. */
-  isLimitShared: boolean;
+  target: PhotoTarget;
   addPhotoFlow: AddPhotoFlow;
 }
 
 function GalleryFooter({
-  isLimitShared,
+  target,
   addPhotoFlow,
 }: GalleryFooterProps): ReactNode {
   return (
     <>
       {addPhotoFlow.isAtLimit && (
         <Text variant="caption" align="center" isDense>
-          {isLimitShared
-            ? `The team has used all ${MAX_PHOTO_COUNT} photos. One has to be deleted before you can add another.`
-            : 'Delete a photo to make room for another.'}
+          {target.targetId &&
+            `The team has used all ${MAX_PHOTO_COUNT} photos. `}
+          Delete a photo to make room for another.
         </Text>
       )}
-      <Button {...addPhotoFlow.uploadAction} />
+      <GalleryActions
+        target={target}
+        uploadAction={addPhotoFlow.uploadAction}
+      />
     </>
   );
 }

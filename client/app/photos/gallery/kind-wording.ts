@@ -33,7 +33,7 @@ export const WORDING_BY_KIND: Record<PhotoKind, KindWording> = {
       icon: 'users',
       title: 'No staff photos yet',
       message:
-        "Show customers who they'll meet. Each person's first photo becomes their profile photo.",
+        "Each person's first photo becomes the profile photo that customers see.",
     },
   },
   work: {

@@ -15,6 +15,6 @@ export const useStyles = createStyles((colors) => ({
     backgroundColor: colors.border,
     overflow: 'hidden',
   },
-  badge: { position: 'absolute', bottom: spacing.sm, left: spacing.sm },
-  name: { marginTop: 6, marginBottom: spacing.xs, marginHorizontal: 2 },
+  badge: { position: 'absolute', top: spacing.md, left: spacing.md },
+  label: { marginTop: 6, marginBottom: spacing.xs },
 }));

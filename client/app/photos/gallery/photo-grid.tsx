@@ -40,12 +40,12 @@ export function PhotoGrid({
           <Cell
             key={photo.id}
             isCover={description.isCover}
-            name={showsTargetNames ? description.targetName : undefined}
+            label={showsTargetNames && <TargetLabel {...description} />}
           >
             <PhotoTile
               photo={photo}
               index={index}
-              description={description}
+              isCover={description.isCover}
               onPress={() =>
                 openSheet(<PhotoEditor photos={photos} initialIndex={index} />)
               }
@@ -72,26 +72,41 @@ export function PhotoGrid({
 
 interface CellProps {
   isCover: boolean;
-  name?: string;
+  label?: ReactNode;
   children: ReactNode;
 }
 
-function Cell({ isCover, name, children }: CellProps): ReactNode {
+function Cell({ isCover, label, children }: CellProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
   return (
     <View style={isCover ? styles.coverCell : styles.cell}>
       <View style={isCover ? styles.coverFrame : styles.frame}>{children}</View>
-      {Boolean(name) && (
-        <Text
-          variant="caption"
-          weight="medium"
-          color={colors.body}
-          numberOfLines={2}
-          isDense
-          style={styles.name}
-        >
-          {name}
+      {label}
+    </View>
+  );
+}
+
+function TargetLabel({
+  targetName,
+  isProfilePhoto,
+}: PhotoDescription): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  if (!targetName) return null;
+  return (
+    <View accessible style={styles.label}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={colors.body}
+        numberOfLines={2}
+        isDense
+      >
+        {targetName}
+      </Text>
+      {isProfilePhoto && (
+        <Text variant="caption" color={colors.primary} isDense>
+          Profile photo
         </Text>
       )}
     </View>
@@ -101,19 +116,18 @@ function Cell({ isCover, name, children }: CellProps): ReactNode {
 interface PhotoTileProps {
   photo: Photo;
   index: number;
-  description: PhotoDescription;
+  isCover: boolean;
   onPress: () => void;
 }
 
 function PhotoTile({
   photo,
   index,
-  description: { isCover, isProfilePhoto },
+  isCover,
   onPress,
 }: PhotoTileProps): ReactNode {
   const styles = useStyles();
-  const badgeLabel = isCover ? 'Cover' : isProfilePhoto && 'Profile';
-  const label = badgeLabel ? `${badgeLabel} photo` : `Photo ${index + 1}`;
+  const label = isCover ? 'Cover photo' : `Photo ${index + 1}`;
   return (
     <Touchable
       aria-label={photo.caption ? `${label}, ${photo.caption}` : label}
@@ -125,9 +139,9 @@ function PhotoTile({
         size={isCover ? 'full' : 'thumbnail'}
         style={StyleSheet.absoluteFill}
       />
-      {badgeLabel && (
+      {isCover && (
         <View style={styles.badge}>
-          <Badge tone="primary" label={badgeLabel} />
+          <Badge tone="primary" label="Cover" />
         </View>
       )}
     </Touchable>
