@@ -44,6 +44,7 @@ test('cold start', async ({ page }) => {
 
   await pressControl(page, /^Services/);
   await expect(page.getByLabel('New service')).toBeDisabled();
+  await expect(page.getByRole('switch').first()).toBeDisabled();
   await captureScreen(page, 'services', 'cold-start');
 });
 

@@ -1,15 +1,15 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { RequestActions } from '@/app/booking-detail/status/request-actions';
+import { NextPageFooter } from '@/components/feedback/next-page-footer';
 import { useMemberships } from '@/hooks/data/account';
 import type { BookingPages } from '@/hooks/data/bookings';
+import { useNextPageRequest } from '@/hooks/data/use-next-page-request';
 import type { CachedList } from '@/hooks/offline/cached-list';
 import { useNow } from '@/hooks/use-now';
 import { BookingCard } from './booking-card';
 import { DaySectionList } from './day-section-list';
 import { mergePages } from './merge-pages';
-import { NextPageFooter } from './next-page-footer';
-import { useNextPageRequest } from './use-next-page-request';
 
 interface PagedBookingListProps {
   query: UseInfiniteQueryResult<BookingPages>;
@@ -56,6 +56,7 @@ export function PagedBookingList({
       footer={
         isPartial && bookings.length > 0 ? (
           <NextPageFooter
+            subject="bookings"
             hasFailed={isError && !isFetching}
             onRetry={() => void loadMore()}
           />
