@@ -45,16 +45,19 @@ it('erases AsyncStorage and the image cache on sign-out', async () => {
 
 it('erases what a write in flight stores after the sign-out', async () => {
   const { device } = await openCachedShop(createBookedShop());
-  let finishWrite;
-  AsyncStorage.multiSet.mockImplementation(async (pairs) => {
-    await new Promise((resolve) => (finishWrite = resolve));
-    await writePairs(pairs);
+  let resumeWrite;
+  let pausedWrite;
+  AsyncStorage.multiSet.mockImplementationOnce((pairs) => {
+    const resumption = new Promise((resolve) => (resumeWrite = resolve));
+    pausedWrite = resumption.then(() => writePairs(pairs));
+    return pausedWrite;
   });
   await setOnline(device, false);
   await setOnline(device, true);
   await signOut();
 
-  finishWrite();
+  resumeWrite();
+  await pausedWrite;
 
   await waitForEmptyStorage();
 });
