@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from './create-shop';
 import { openShop, renderApp } from './render-app';
 
@@ -46,8 +46,8 @@ export async function openCachedShop(shop) {
 }
 
 /** Ends the app and starts it again, by default in the same session and with no network. */
-export function relaunchApp(server, options = {}) {
-  cleanup();
+export async function relaunchApp(server, options = {}) {
+  await cleanupAsync();
   return renderApp(server, {
     token: server.token,
     isOnline: false,
