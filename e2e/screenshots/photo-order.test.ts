@@ -34,6 +34,6 @@ test('offline', async ({ page, backend }) => {
 test('crowded', async ({ page, backend }) => {
   await openCrowdedPhotos(page, backend);
   await pressControl(page, 'Reorder');
-  await expect(getVisibleText(page, 'Drag the photos')).toBeVisible();
+  await expect(getVisibleText(page, 'Drag to set')).toBeVisible();
   await captureCrowdedScreen(page, 'photo-order');
 });

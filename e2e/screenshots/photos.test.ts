@@ -1,10 +1,4 @@
-import {
-  closeSetupChecklist,
-  getVisibleText,
-  launchApp,
-  openTab,
-  pressControl,
-} from '../support/app';
+import { getVisibleText, pressControl } from '../support/app';
 import {
   captureActionMenu,
   captureCrowdedScreen,
