@@ -61,8 +61,7 @@ export const photoRoutes: Route[] = [
   definePublicRoute({
     method: 'get',
     path: '/photos/:id',
-    summary:
-      "Download a photo of a published public shop or of the caller's shop",
+    summary: "Download a photo as a member or with access to its shop's page",
     fileType: IMAGE_CONTENT_TYPE,
     handle: (context, { id }) => downloadPhoto(context, id, 'full'),
   }),

@@ -24,7 +24,7 @@ import { matchesFilter, type BookingFilter } from './filter';
 type NewBooking = typeof bookings.$inferInsert;
 
 /** A booking's position in a list; `id` orders the bookings that share a start. */
-export type BookingSortKey = Pick<Booking, 'startAt' | 'id'>;
+type BookingSortKey = [startAt: string, id: string];
 
 interface BookingPage {
   order: 'asc' | 'desc';
@@ -178,7 +178,7 @@ export async function updateBooking(
  * filter's own bound as independent, expect too few rows, and sort them all.
  */
 function isAfter(
-  { startAt, id }: BookingSortKey,
+  [startAt, id]: BookingSortKey,
   order: BookingPage['order'],
 ): SQL | undefined {
   const [isAtOrBeyond, isBeyond] = order === 'asc' ? [gte, gt] : [lte, lt];

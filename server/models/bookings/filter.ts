@@ -15,10 +15,10 @@ import {
   lt,
   or,
   sql,
-  type Column,
   type SQL,
 } from 'drizzle-orm';
 import { bookings } from '../tables/bookings';
+import { containsText } from '../text-search';
 
 const MAX_DURATION_MS = INTEGER_BOUNDS.durationMin.max * MS_PER_MINUTE;
 const TRIGRAM_LENGTH = 3;
@@ -96,10 +96,4 @@ function matchesName(part: string): SQL {
     then ${containsText(bookings.customerNameFolded, foldedPart)}
     else ${containsText(bookings.customerNameBigrams, sql`' ' || ${foldedPart}`)}
   end`;
-}
-
-/** Escapes in SQL, since folding can produce a wildcard, as from a full-width percent sign. */
-function containsText(column: Column, text: SQL): SQL {
-  const escapedText = sql`regexp_replace(${text}, '[\\\\%_]', '\\\\\\&', 'g')`;
-  return like(column, sql`'%' || ${escapedText} || '%'`);
 }

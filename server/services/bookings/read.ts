@@ -15,7 +15,7 @@ import type {
   CustomerSearch,
 } from '../../models/bookings/filter';
 import type { ShopContext } from '../context';
-import { decodeCursor, encodeCursor } from './cursor';
+import { loadPage, timeSortKeySchema } from '../paging';
 import { getVisibleStaffIds, requireBooking } from './visibility';
 
 export async function getBookingDetail(
@@ -33,21 +33,17 @@ export async function listBookings(
   query: BookingQuery,
 ): Promise<List<Booking>> {
   const { database, shop } = context;
-  const { cursor, limit, order = 'asc' } = query;
+  const { order = 'asc' } = query;
   const filter = toFilter(context, query);
-  const rows = await selectBookings(database, shop.id, filter, {
-    order,
-    // The extra row tells whether another page follows.
-    limit: limit + 1,
-    after: cursor ? decodeCursor(cursor) : undefined,
+  const { items, nextCursor } = await loadPage(query, {
+    sortKeySchema: timeSortKeySchema,
+    selectItems: (page) =>
+      selectBookings(database, shop.id, filter, { ...page, order }),
+    getSortKey: ({ startAt, id }) => [startAt, id],
   });
-
-  const items = rows.slice(0, limit);
-  const lastItem = items.at(-1);
-  const hasNextPage = lastItem && rows.length > limit;
   return {
     items: query.includeEvents ? await addEvents(context, items) : items,
-    nextCursor: hasNextPage ? encodeCursor(lastItem) : null,
+    nextCursor,
   };
 }
 
