@@ -1,8 +1,9 @@
 import type { UploadPhotoRequest } from '@dayline/core';
 import { expect, type Page } from '@playwright/test';
-import { closeSetupChecklist, launchApp, openTab, pressControl } from './app';
+import { pressControl } from './app';
 import type { Backend } from './backend';
 import { renderSamplePhotos } from './photo-library';
+import { openShopTab } from './public-content';
 import { createCrowdedShop, createLongName, type ShopAccount } from './shops';
 
 /** Uploads the next of the seed's drawings for each of `requests`. */
@@ -21,10 +22,7 @@ export async function openPhotos(
   page: Page,
   account: ShopAccount,
 ): Promise<void> {
-  const { status } = await account.api.getShop(account.shopId);
-  await launchApp(page, account);
-  if (status === 'draft') await closeSetupChecklist(page);
-  await openTab(page, 'Shop');
+  await openShopTab(page, account);
   await pressControl(page, /^Photos/);
 }
 

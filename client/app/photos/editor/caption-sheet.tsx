@@ -2,16 +2,17 @@ import { updatePhotoSchema, type PublicPhoto } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
 import { TextField } from '@/components/forms/text-field';
-import { DiscardSheet } from '@/components/sheets/discard-sheet';
 import { Sheet } from '@/components/sheets/sheet';
+import { useSheetDiscardGuard } from '@/components/sheets/use-sheet-discard-guard';
 import { useUpdatePhoto } from '@/hooks/data/photos';
 import { useSheet } from '@/hooks/use-sheet';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';
 
 export function CaptionSheet({ photo }: { photo: PublicPhoto }): ReactNode {
-  const { openSheet, closeSheet } = useSheet();
+  const { closeSheet } = useSheet();
   const updatePhoto = useUpdatePhoto(photo.id);
   const form = useZodForm(updatePhotoSchema, { caption: photo.caption });
+  const dismissSheet = useSheetDiscardGuard(form.formState.isDirty);
 
   function saveCaption(): void {
     submitForm(form, (request) =>
@@ -22,14 +23,10 @@ export function CaptionSheet({ photo }: { photo: PublicPhoto }): ReactNode {
     );
   }
 
-  function confirmDiscard(): void {
-    openSheet(<DiscardSheet onDiscard={closeSheet} />);
-  }
-
   return (
     <Sheet
       title={photo.caption ? 'Edit caption' : 'Add a caption'}
-      onDismiss={form.formState.isDirty ? confirmDiscard : closeSheet}
+      onDismiss={dismissSheet}
       footer={
         <Button
           label="Save caption"
