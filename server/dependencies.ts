@@ -6,7 +6,10 @@ import {
   type PhotoStorage,
 } from './adapters/photo-storage';
 import { openDatabase, type Database } from './models/database';
-import { createCodeLimiters, type CodeLimiters } from './models/rate-limits';
+import {
+  createCodeLimiters,
+  type CodeLimiters,
+} from './models/accounts/rate-limits';
 import type { Settings } from './settings';
 
 export interface Clock {

@@ -5,7 +5,7 @@ import { NOW } from '../test/time';
 import { withTransaction } from './database';
 import { definePreparedQuery } from './prepared-query';
 import { users } from './tables/accounts';
-import { upsertUser } from './users';
+import { upsertUser } from './accounts/users';
 
 function prepareUserQuery(database) {
   return database

@@ -11,7 +11,11 @@ import {
   type Role,
 } from '@dayline/core';
 import type { ServerDependencies } from '../dependencies';
-import { findCaller, updateSessionUse, type Caller } from '../models/sessions';
+import {
+  findCaller,
+  updateSessionUse,
+  type Caller,
+} from '../models/accounts/sessions';
 import type { RequestContext, ShopContext, UserContext } from './context';
 
 const SESSION_IDLE_TIMEOUT_MS = 90 * MS_PER_DAY;

@@ -6,7 +6,7 @@ import {
   withTransaction,
   type Database,
 } from '../models/database';
-import { findOpenWindow, upsertWindow } from '../models/rate-limits';
+import { findOpenWindow, upsertWindow } from '../models/accounts/rate-limits';
 import type { RequestContext } from './context';
 import { createRateLimitError } from './rate-limit';
 

@@ -1,6 +1,6 @@
 import type { Membership, Shop, User } from '@dayline/core';
 import type { ServerDependencies } from '../dependencies';
-import type { Caller } from '../models/sessions';
+import type { Caller } from '../models/accounts/sessions';
 
 /** The first parameter of a use case that anyone may call. */
 export interface RequestContext extends ServerDependencies {

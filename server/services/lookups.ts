@@ -10,7 +10,7 @@ import {
   type StaffMember,
   type TeamMember,
 } from '@dayline/core';
-import { findDayOff } from '../models/days-off';
+import { findDayOff } from '../models/schedule/days-off';
 import { findInvite } from '../models/invites';
 import { findTeamMember } from '../models/memberships';
 import { findPhoto, type StoredPhoto } from '../models/photos';

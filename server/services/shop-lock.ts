@@ -1,6 +1,6 @@
 import type { Role } from '@dayline/core';
 import { withTransaction } from '../models/database';
-import { findCaller } from '../models/sessions';
+import { findCaller } from '../models/accounts/sessions';
 import { acquireShopLock } from '../models/shops';
 import { requireMembership } from './access';
 import type { ShopContext } from './context';

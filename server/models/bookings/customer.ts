@@ -1,7 +1,7 @@
 /** The bookings that one user holds as a customer. */
 import type { Booking } from '@dayline/core';
 import { and, eq } from 'drizzle-orm';
-import type { Database } from '../database';
+import { getOptionalRow, type Database } from '../database';
 import { bookings } from '../tables/bookings';
 import { matchesFilter, type BookingFilter } from './filter';
 
@@ -29,4 +29,19 @@ export async function unlinkCustomerBookings(
     .update(bookings)
     .set({ customerId: null, customerEmail: null, updatedAt })
     .where(eq(bookings.customerId, customerId));
+}
+
+export type CustomerBooking = Pick<Booking, 'shopId' | 'status'>;
+
+/** Finds a booking of `customerId` at any shop. */
+export function findCustomerBooking(
+  database: Database,
+  customerId: string,
+  bookingId: string,
+): Promise<CustomerBooking | undefined> {
+  return database
+    .select({ shopId: bookings.shopId, status: bookings.status })
+    .from(bookings)
+    .where(and(eq(bookings.customerId, customerId), eq(bookings.id, bookingId)))
+    .then(getOptionalRow);
 }

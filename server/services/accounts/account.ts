@@ -13,7 +13,7 @@ import {
 } from '../../models/bookings/bookings';
 import { withTransaction } from '../../models/database';
 import { selectMembershipsByUser } from '../../models/memberships';
-import { updateUser } from '../../models/users';
+import { updateUser } from '../../models/accounts/users';
 import type { UserContext } from '../context';
 import { requireUserLock } from './user-lock';
 

@@ -12,13 +12,13 @@ import {
 import { RecipientRejectedError } from '../../adapters/mailer';
 import { renderSignInCodeEmail } from '../../emails/sign-in-code';
 import { withTransaction } from '../../models/database';
-import { deleteSession, insertSession } from '../../models/sessions';
+import { deleteSession, insertSession } from '../../models/accounts/sessions';
 import {
   consumeSignInAttempt,
   deleteSignInCode,
   upsertSignInCode,
-} from '../../models/sign-in-codes';
-import { upsertUser } from '../../models/users';
+} from '../../models/accounts/sign-in-codes';
+import { upsertUser } from '../../models/accounts/users';
 import { hashSecret } from '../access';
 import type { RequestContext, UserContext } from '../context';
 import { withQuotas } from '../rate-limit';

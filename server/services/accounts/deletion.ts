@@ -10,7 +10,7 @@ import {
   acquireUserLock,
   deleteUser,
   selectShopIdsByUser,
-} from '../../models/users';
+} from '../../models/accounts/users';
 import { recordStatusChange } from '../bookings/status';
 import type { UserContext } from '../context';
 import { endMembership } from '../team/memberships';

@@ -1,6 +1,6 @@
 import { ApiError } from '@dayline/core';
 import type { Database } from '../../models/database';
-import { acquireUserLock } from '../../models/users';
+import { acquireUserLock } from '../../models/accounts/users';
 
 /**
  * Checks that the caller's account still exists, and blocks its deletion until

@@ -5,7 +5,7 @@ import {
   type UpdateBookingRequest,
 } from '@dayline/core';
 import { updateBooking } from '../../models/bookings/bookings';
-import { upsertUser } from '../../models/users';
+import { upsertUser } from '../../models/accounts/users';
 import type { ShopContext } from '../context';
 import { withShopLock } from '../shop-lock';
 import { getBookingDetail } from './read';

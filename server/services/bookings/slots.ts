@@ -20,7 +20,7 @@ import {
   type SlotRuleInput,
 } from '@dayline/core';
 import { selectOccupyingBookings } from '../../models/bookings/scheduled';
-import { selectShopCalendar } from '../../models/shop-calendar';
+import { selectShopCalendar } from '../../models/schedule/shop-calendar';
 import { requireStaffAccess } from '../access';
 import type { ShopContext } from '../context';
 import { requireIds, requireService } from '../lookups';

@@ -10,7 +10,7 @@ import {
 import { hasBookings, selectBookings } from '../../models/bookings/bookings';
 import type { BookingFilter } from '../../models/bookings/filter';
 import { selectScheduledBookings } from '../../models/bookings/scheduled';
-import { selectShopCalendar } from '../../models/shop-calendar';
+import { selectShopCalendar } from '../../models/schedule/shop-calendar';
 import type { ShopContext } from '../context';
 import { getVisibleStaffIds } from './visibility';
 

@@ -6,8 +6,8 @@ import {
   type StaffMember,
   type UpdateStaffMemberRequest,
 } from '@dayline/core';
-import { deleteDaysOffByStaff } from '../../models/days-off';
-import { replaceHoursRanges } from '../../models/hours';
+import { deleteDaysOffByStaff } from '../../models/schedule/days-off';
+import { replaceHoursRanges } from '../../models/schedule/hours';
 import { deleteUnusedInvitesByStaff } from '../../models/invites';
 import {
   deleteMembership,

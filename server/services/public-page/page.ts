@@ -15,7 +15,7 @@ import {
   selectReviews,
 } from '../../models/public-page/reviews';
 import { selectServices } from '../../models/services';
-import { selectShopCalendar } from '../../models/shop-calendar';
+import { selectShopCalendar } from '../../models/schedule/shop-calendar';
 import { selectStaff } from '../../models/staff';
 import type { PageContext, ShopContext } from '../context';
 

@@ -7,7 +7,7 @@ import {
 import {
   findCustomerBooking,
   type CustomerBooking,
-} from '../../models/bookings/customer-bookings';
+} from '../../models/bookings/customer';
 import { withTransaction, type Database } from '../../models/database';
 import { insertReview } from '../../models/public-page/reviews';
 import { acquireShopLock } from '../../models/shops';

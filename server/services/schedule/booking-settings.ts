@@ -5,7 +5,7 @@ import type {
 import {
   selectBookingSettings,
   updateBookingSettings,
-} from '../../models/booking-settings';
+} from '../../models/schedule/booking-settings';
 import type { ShopContext } from '../context';
 import { withShopLock } from '../shop-lock';
 

@@ -13,7 +13,7 @@ import {
   insertDayOff,
   selectDaysOff,
   updateDayOff,
-} from '../../models/days-off';
+} from '../../models/schedule/days-off';
 import type { ShopContext } from '../context';
 import { requireDayOff, requireStaffMember } from '../lookups';
 import { Creation } from '../results';

@@ -4,7 +4,10 @@ import {
   type List,
   type ReplaceHoursRequest,
 } from '@dayline/core';
-import { replaceHoursRanges, selectHoursRanges } from '../../models/hours';
+import {
+  replaceHoursRanges,
+  selectHoursRanges,
+} from '../../models/schedule/hours';
 import type { ShopContext } from '../context';
 import { requireStaffMember } from '../lookups';
 import { withShopLock } from '../shop-lock';

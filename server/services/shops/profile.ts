@@ -5,7 +5,7 @@ import {
   type Shop,
   type UpdateShopRequest,
 } from '@dayline/core';
-import { insertBookingSettings } from '../../models/booking-settings';
+import { insertBookingSettings } from '../../models/schedule/booking-settings';
 import { withTransaction } from '../../models/database';
 import { insertMembership } from '../../models/memberships';
 import {

@@ -5,7 +5,7 @@ import {
   type Shop,
   type ShopSetup,
 } from '@dayline/core';
-import { selectHoursRanges } from '../../models/hours';
+import { selectHoursRanges } from '../../models/schedule/hours';
 import { countPhotos } from '../../models/photos';
 import { selectServices } from '../../models/services';
 import { updateShop } from '../../models/shops';

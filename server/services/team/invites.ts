@@ -66,7 +66,14 @@ export function removeInvite(
   inviteId: string,
 ): Promise<void> {
   return withShopLock(context, async (context) => {
-    await requireInvite(context, inviteId);
+    const { usedBy } = await requireInvite(context, inviteId);
+    // Success would suggest that the person was kept out.
+    if (usedBy) {
+      throw new ApiError(
+        'already_member',
+        `Invite ${inviteId} was redeemed by user ${usedBy}`,
+      );
+    }
     await deleteInvite(context.database, inviteId);
   });
 }

@@ -2,8 +2,8 @@ import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@dayline/core';
 import { and, eq, getTableName, gt } from 'drizzle-orm';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
-import { getOptionalRow, type Database } from './database';
-import { rateLimits } from './tables/accounts';
+import { getOptionalRow, type Database } from '../database';
+import { rateLimits } from '../tables/accounts';
 
 /** These count in PostgreSQL, so that they hold across processes and restarts. */
 export interface CodeLimiters {

@@ -1,7 +1,7 @@
 import type { HoursRange, ReplaceHoursRequest } from '@dayline/core';
 import { and, eq, sql } from 'drizzle-orm';
-import type { Database } from './database';
-import { hoursRanges } from './tables/schedules';
+import type { Database } from '../database';
+import { hoursRanges } from '../tables/schedules';
 
 export function selectHoursRanges(
   database: Database,

@@ -1,7 +1,7 @@
 import { SIGN_IN_CODE } from '@dayline/core';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import type { Database } from './database';
-import { signInCodes } from './tables/accounts';
+import type { Database } from '../database';
+import { signInCodes } from '../tables/accounts';
 
 /** An email address has one code, so this replaces its previous one. */
 export async function upsertSignInCode(

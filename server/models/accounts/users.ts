@@ -1,10 +1,10 @@
 import type { User } from '@dayline/core';
 import { eq } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
-import { getOnlyRow, getOptionalRow, type Database } from './database';
-import { users } from './tables/accounts';
-import { bookingEvents, bookings } from './tables/bookings';
-import { invites, memberships } from './tables/memberships';
+import { getOnlyRow, getOptionalRow, type Database } from '../database';
+import { users } from '../tables/accounts';
+import { bookingEvents, bookings } from '../tables/bookings';
+import { invites, memberships } from '../tables/memberships';
 
 /**
  * Returns the user with `email`, created at `createdAt` if there was none.

@@ -1,12 +1,12 @@
 import type { Membership, Shop, User } from '@dayline/core';
 import { and, eq, sql } from 'drizzle-orm';
-import { getOptionalRow, type Database } from './database';
-import { membershipColumns } from './memberships';
-import { definePreparedQuery } from './prepared-query';
-import { shopColumns } from './shops';
-import { sessions, users } from './tables/accounts';
-import { memberships } from './tables/memberships';
-import { shops } from './tables/shops';
+import { getOptionalRow, type Database } from '../database';
+import { membershipColumns } from '../memberships';
+import { definePreparedQuery } from '../prepared-query';
+import { shopColumns } from '../shops';
+import { sessions, users } from '../tables/accounts';
+import { memberships } from '../tables/memberships';
+import { shops } from '../tables/shops';
 
 export interface Caller {
   tokenHash: string;

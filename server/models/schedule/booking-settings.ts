@@ -1,7 +1,7 @@
 import type { BookingSettings } from '@dayline/core';
 import { eq } from 'drizzle-orm';
-import { getOnlyRow, type Database } from './database';
-import { bookingSettings } from './tables/shops';
+import { getOnlyRow, type Database } from '../database';
+import { bookingSettings } from '../tables/shops';
 
 export async function insertBookingSettings(
   database: Database,

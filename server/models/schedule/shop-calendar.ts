@@ -1,8 +1,8 @@
 import type { BookingSettings, Schedule, StaffMember } from '@dayline/core';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
-import { getOnlyRow, type Database } from './database';
-import { definePreparedQuery } from './prepared-query';
-import { bookingSettings } from './tables/shops';
+import { getOnlyRow, type Database } from '../database';
+import { definePreparedQuery } from '../prepared-query';
+import { bookingSettings } from '../tables/shops';
 
 /** What decides a shop's bookable times, apart from its services and bookings. */
 export interface ShopCalendar {

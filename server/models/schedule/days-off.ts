@@ -1,7 +1,7 @@
 import type { CreateDayOffRequest, DayOff } from '@dayline/core';
 import { and, eq } from 'drizzle-orm';
-import { getOnlyRow, getOptionalRow, type Database } from './database';
-import { daysOff } from './tables/schedules';
+import { getOnlyRow, getOptionalRow, type Database } from '../database';
+import { daysOff } from '../tables/schedules';
 
 const dayOffColumns = {
   id: daysOff.id,
