@@ -45,7 +45,8 @@ export type StackParams = {
   UpcomingBookings: { serviceId?: string; staffId?: string };
   BookingDetail: { bookingId: string };
   BookingCustomerEditor: { bookingId: string };
-  BookingConflicts: undefined;
+  /** Null lists the whole shop's. */
+  BookingConflicts: { staffId: string | null };
   ClassAttendees: { serviceId: string; staffId: string; startAt: string };
   NewBooking: undefined;
   Reschedule: { bookingId: string };

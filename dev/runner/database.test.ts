@@ -1,6 +1,6 @@
 import { shops } from '@dayline/server/models/tables/shops';
 import { users } from '@dayline/server/models/tables/accounts';
-import { upsertUser } from '@dayline/server/models/users';
+import { upsertUser } from '@dayline/server/models/accounts/users';
 import { createTestDatabase } from '@dayline/server/test/test-database';
 import { expect, it } from 'vitest';
 import { withEmptyDatabase } from '../test/seeded-salon';

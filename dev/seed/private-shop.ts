@@ -7,9 +7,9 @@ import {
   type ShopProfile,
 } from '@dayline/core';
 import { insertAccessCode } from '@dayline/server/models/public-page/access-codes';
-import { insertBookingSettings } from '@dayline/server/models/booking-settings';
+import { insertBookingSettings } from '@dayline/server/models/schedule/booking-settings';
 import type { Database } from '@dayline/server/models/database';
-import { replaceHoursRanges } from '@dayline/server/models/hours';
+import { replaceHoursRanges } from '@dayline/server/models/schedule/hours';
 import { insertMembership } from '@dayline/server/models/memberships';
 import { insertService } from '@dayline/server/models/services';
 import { insertShop } from '@dayline/server/models/shops';

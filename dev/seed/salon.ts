@@ -6,13 +6,13 @@ import {
   type Service,
   type Shop,
 } from '@dayline/core';
-import { insertBookingSettings } from '@dayline/server/models/booking-settings';
+import { insertBookingSettings } from '@dayline/server/models/schedule/booking-settings';
 import type { Database } from '@dayline/server/models/database';
 import { insertMembership } from '@dayline/server/models/memberships';
 import { insertService } from '@dayline/server/models/services';
 import { insertShop } from '@dayline/server/models/shops';
 import { insertStaffMember } from '@dayline/server/models/staff';
-import { updateUser, upsertUser } from '@dayline/server/models/users';
+import { updateUser, upsertUser } from '@dayline/server/models/accounts/users';
 import { TEST_LOGINS } from '../test-logins';
 import { getByName } from './get-by-name';
 import {

@@ -12,11 +12,11 @@ import {
   type WeeklyRange,
 } from '@dayline/core';
 import type { Database } from '@dayline/server/models/database';
-import { insertDayOff } from '@dayline/server/models/days-off';
+import { insertDayOff } from '@dayline/server/models/schedule/days-off';
 import {
   replaceHoursRanges,
   selectHoursRanges,
-} from '@dayline/server/models/hours';
+} from '@dayline/server/models/schedule/hours';
 import { getByName } from './get-by-name';
 import type { Salon } from './salon';
 

@@ -8,7 +8,7 @@ import { selectUnexpiredInvites } from '@dayline/server/models/invites';
 import { selectPhotos } from '@dayline/server/models/photos';
 import { selectReviews } from '@dayline/server/models/public-page/reviews';
 import { selectServices } from '@dayline/server/models/services';
-import { selectShopCalendar } from '@dayline/server/models/shop-calendar';
+import { selectShopCalendar } from '@dayline/server/models/schedule/shop-calendar';
 import { selectStaff } from '@dayline/server/models/staff';
 import { users } from '@dayline/server/models/tables/accounts';
 import {

@@ -1,6 +1,5 @@
-import { pressControl } from '../support/app';
+import { openShopTab, pressControl } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { openShopTab } from '../support/public-content';
 import { createEmptyShop, createLongName } from '../support/shops';
 
 /** Presses Print, and returns the HTML document that the app sends to the printer. */

@@ -1,8 +1,12 @@
 import { ACCESS_CODE_HEADER } from '@dayline/core';
-import { fillField, getVisibleText, pressControl } from '../support/app';
+import {
+  fillField,
+  getVisibleText,
+  openShopTab,
+  pressControl,
+} from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { createPrivateShop, openShopTab } from '../support/public-content';
-import { createSeededShop } from '../support/shops';
+import { createPrivateShop, createSeededShop } from '../support/shops';
 
 /** Returns the status with which the public page answers a customer who sends `code`. */
 async function getPageStatus(request, { api, shopId }, code) {

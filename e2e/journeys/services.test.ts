@@ -44,7 +44,6 @@ test('a blocked delete leads to a booking of the service', async ({
   await openServices(page, backend);
   await pressControl(page, /^Balayage/);
   await pressControl(page, 'Delete service');
-  await pressControl(page, 'Delete service');
 
   await page
     .getByRole('dialog')

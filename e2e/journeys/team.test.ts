@@ -4,6 +4,7 @@ import {
   fillField,
   getVisibleText,
   launchApp,
+  openShopRow,
   openTab,
   pressControl,
 } from '../support/app';
@@ -11,7 +12,7 @@ import { signIn } from '../support/backend';
 import { getBookingRow } from '../support/bookings';
 import { expect, test } from '../support/fixtures';
 import { createEmptyShop, createSeededShop } from '../support/shops';
-import { addTeamMember, openShopRow } from '../support/team';
+import { addTeamMember } from '../support/team';
 
 const NEW_MEMBER_EMAIL = 'jonas@juniper.example';
 const ACCESS_ERROR = 'Your access to this shop has changed.';

@@ -1,16 +1,13 @@
-import { getVisibleText, pressControl } from '../support/app';
+import { getVisibleText, openShopTab, pressControl } from '../support/app';
 import { captureCrowdedScreen, captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 import {
-  createPrivateShop,
-  createSuspendedShop,
-  openShopTab,
-} from '../support/public-content';
-import {
   createCrowdedShop,
   createEmptyShop,
+  createPrivateShop,
   createSeededShop,
+  createSuspendedShop,
 } from '../support/shops';
 
 const SCREEN = 'booking-link';

@@ -1,8 +1,12 @@
-import { fillField, getVisibleText, pressControl } from '../support/app';
+import {
+  fillField,
+  getVisibleText,
+  openShopTab,
+  pressControl,
+} from '../support/app';
 import { captureCrowdedScreen, captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
-import { openShopTab } from '../support/public-content';
 import { createEmptyShop, createLongName } from '../support/shops';
 
 const SCREEN = 'booking-settings';

@@ -1,6 +1,10 @@
 import { TEST_LOGINS } from '@dayline/dev/test-logins';
-import { updateShop } from '@dayline/server/models/shops';
-import { fillField, getVisibleText, pressControl } from '../support/app';
+import {
+  fillField,
+  getVisibleText,
+  openShopRow,
+  pressControl,
+} from '../support/app';
 import { captureCrowdedScreen, captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
@@ -8,8 +12,8 @@ import {
   createEmptyShop,
   createLongName,
   createSeededShop,
+  createSuspendedShop,
 } from '../support/shops';
-import { openShopRow } from '../support/team';
 
 const NAME_LABEL = "Type the shop's name to confirm";
 
@@ -74,12 +78,7 @@ test('a draft shop with one member', async ({ page, backend }) => {
 });
 
 test('suspended, and checking for bookings', async ({ page, backend }) => {
-  const account = await createEmptyShop(backend);
-  const shop = await account.api.getShop(account.shopId);
-  await updateShop(backend.dependencies.database, {
-    ...shop,
-    status: 'suspended',
-  });
+  const account = await createSuspendedShop(backend);
   await openManageShop(page, account);
   await expect(getVisibleText(page, 'Delete shop')).toBeVisible();
   await captureScreen(page, 'manage-shop', 'suspended');

@@ -1,4 +1,3 @@
-import { updateShop } from '@dayline/server/models/shops';
 import { getVisibleText, pressControl } from '../support/app';
 import { captureCrowdedScreen, captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
@@ -8,7 +7,9 @@ import {
   createCrowdedShop,
   createEmptyShop,
   createLongName,
+  createPrivateShop,
   createSeededShop,
+  createSuspendedShop,
 } from '../support/shops';
 
 /** Opens a section and scrolls its tab to the top. */
@@ -65,11 +66,7 @@ test('private, with no active code', async ({ page, backend }) => {
 });
 
 test('suspended', async ({ page, backend }) => {
-  const account = await createSeededShop(backend);
-  await updateShop(backend.dependencies.database, {
-    ...(await account.api.getShop(account.shopId)),
-    status: 'suspended',
-  });
+  const account = await createSuspendedShop(backend);
   await openPreview(page, account);
   await expect(getVisibleText(page, 'Nobody can see this')).toBeVisible();
   await captureScreen(page, 'page-preview', 'suspended');

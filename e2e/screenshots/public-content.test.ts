@@ -1,16 +1,18 @@
-import { fillField, getVisibleText, pressControl } from '../support/app';
+import {
+  fillField,
+  getVisibleText,
+  openShopTab,
+  pressControl,
+} from '../support/app';
 import { captureCrowdedScreen, captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 import {
-  createPrivateShop,
-  createSuspendedShop,
-  openShopTab,
-} from '../support/public-content';
-import {
   createEmptyShop,
   createLongName,
+  createPrivateShop,
   createSeededShop,
+  createSuspendedShop,
 } from '../support/shops';
 
 const SCREEN = 'public-content';

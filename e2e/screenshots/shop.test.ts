@@ -1,10 +1,8 @@
-import { updateShop } from '@dayline/server/models/shops';
 import {
   closeSetupChecklist,
   getVisibleText,
   launchApp,
   openTab,
-  pressControl,
 } from '../support/app';
 import { captureCrowdedScreen, captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
@@ -13,6 +11,7 @@ import {
   createCrowdedShop,
   createEmptyShop,
   createSeededShop,
+  createSuspendedShop,
 } from '../support/shops';
 
 const SUMMARY_PATHS = /\/(services|hours|photos)$/;
@@ -38,11 +37,7 @@ test('a draft in another timezone', async ({ page, backend }) => {
 });
 
 test('suspended', async ({ page, backend }) => {
-  const account = await createSeededShop(backend);
-  await updateShop(backend.dependencies.database, {
-    ...(await account.api.getShop(account.shopId)),
-    status: 'suspended',
-  });
+  const account = await createSuspendedShop(backend);
   await launchApp(page, account);
   await openTab(page, 'Shop');
   await expect(getVisibleText(page, 'Open until')).toBeVisible();

@@ -2,6 +2,7 @@ import { TEST_LOGINS } from '@dayline/dev/test-logins';
 import {
   getVisibleText,
   launchApp,
+  openShopRow,
   openTab,
   pressControl,
 } from '../support/app';
@@ -13,7 +14,7 @@ import {
   createEmptyShop,
   createSeededShop,
 } from '../support/shops';
-import { addTeamMember, openShopRow } from '../support/team';
+import { addTeamMember } from '../support/team';
 
 async function openAccessSection(page, account, rowName) {
   await openShopRow(page, account, /^Staff/);

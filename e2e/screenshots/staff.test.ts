@@ -1,4 +1,4 @@
-import { getVisibleText, pressControl } from '../support/app';
+import { getVisibleText, openShopRow, pressControl } from '../support/app';
 import { signIn } from '../support/backend';
 import { captureCrowdedScreen, captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
@@ -9,7 +9,7 @@ import {
   createLongName,
   createSeededShop,
 } from '../support/shops';
-import { addTeamMember, openShopRow } from '../support/team';
+import { addTeamMember } from '../support/team';
 
 const MANAGER_EMAIL = 'dana@juniper.example';
 

@@ -1,4 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { ShopAccount } from './shops';
+
+const MENU_CLOSE_TIMEOUT_MS = 4000;
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -25,6 +28,35 @@ export async function closeSetupChecklist(page: Page): Promise<void> {
 
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByTestId(`tab-${name}`).click();
+}
+
+/** Launches the app and opens the Shop tab, past the checklist that a draft shop opens on. */
+export async function openShopTab(
+  page: Page,
+  account: ShopAccount,
+): Promise<void> {
+  const { status } = await account.api.getShop(account.shopId);
+  await launchApp(page, account);
+  if (status === 'draft') await closeSetupChecklist(page);
+  await openTab(page, 'Shop');
+}
+
+export async function openShopRow(
+  page: Page,
+  account: ShopAccount,
+  rowName: string | RegExp,
+): Promise<void> {
+  await openShopTab(page, account);
+  await pressControl(page, rowName);
+}
+
+/** Presses until the action menu closes, because it ignores presses while it slides in. */
+export async function pressMenuAction(page: Page, name: string): Promise<void> {
+  const action = page.getByRole('button', { name, exact: true });
+  await expect(async () => {
+    await action.click();
+    await expect(action).toBeHidden({ timeout: MENU_CLOSE_TIMEOUT_MS });
+  }).toPass();
 }
 
 export async function pressControl(

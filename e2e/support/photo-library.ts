@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { pressControl } from './app';
+import { pressControl, pressMenuAction } from './app';
 
 const ARTWORK_DIRECTORY = fileURLToPath(
   new URL('../../dev/seed/artwork', import.meta.url),
@@ -26,14 +26,21 @@ export function renderSamplePhotos(): Promise<Buffer[]> {
   );
 }
 
-/** Presses Upload and answers the file chooser, which is a browser's photo library. */
 export async function chooseFromLibrary(
   page: Page,
   ...buffers: Buffer[]
 ): Promise<void> {
   await pressControl(page, 'Upload');
+  await answerSourceMenu(page, buffers);
+}
+
+/** Picks the library in the open menu, and answers the file chooser that stands for it in a browser. */
+export async function answerSourceMenu(
+  page: Page,
+  buffers: Buffer[],
+): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
-  await pressControl(page, 'Choose from library');
+  await pressMenuAction(page, 'Choose from library');
   const files = buffers.map((buffer, index) => ({
     name: `photo-${index}.jpg`,
     mimeType: 'image/jpeg',

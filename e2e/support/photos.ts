@@ -1,9 +1,8 @@
 import type { UploadPhotoRequest } from '@dayline/core';
 import { expect, type Page } from '@playwright/test';
-import { pressControl } from './app';
+import { openShopTab, pressControl } from './app';
 import type { Backend } from './backend';
 import { renderSamplePhotos } from './photo-library';
-import { openShopTab } from './public-content';
 import { createCrowdedShop, createLongName, type ShopAccount } from './shops';
 
 /** Uploads the next of the seed's drawings for each of `requests`. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { CreateReviewRequest, Review } from '@dayline/core';
 import type { Page } from '@playwright/test';
-import { closeSetupChecklist, launchApp, openTab, pressControl } from './app';
+import { openShopTab, pressControl } from './app';
 import { signIn, type Backend } from './backend';
 import type { ShopAccount } from './shops';
 
@@ -53,11 +53,4 @@ export async function openPreview(
 export async function navigateToPreview(page: Page): Promise<void> {
   await pressControl(page, /^Public content/);
   await pressControl(page, /Preview your page/);
-}
-
-async function openShopTab(page: Page, account: ShopAccount): Promise<void> {
-  const shop = await account.api.getShop(account.shopId);
-  await launchApp(page, account);
-  if (shop.status === 'draft') await closeSetupChecklist(page);
-  await openTab(page, 'Shop');
 }

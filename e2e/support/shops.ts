@@ -1,6 +1,7 @@
 import { listWeekdays, type CreateShopRequest } from '@dayline/core';
 import { seedDatabase } from '@dayline/dev/seed/seed-database';
 import { TEST_LOGINS } from '@dayline/dev/test-logins';
+import { suspendShop } from '@dayline/server/services/shops/suspension';
 import { signIn, type Account, type Backend } from './backend';
 
 export interface ShopAccount extends Account {
@@ -94,5 +95,27 @@ export async function createCrowdedShop(
       });
     }
   }
+  return account;
+}
+
+/** Loads the seed and returns its private shop, which has one active access code and one inactive. */
+export async function createPrivateShop(
+  backend: Backend,
+): Promise<ShopAccount> {
+  const account = await createSeededShop(backend);
+  const { items: memberships } = await account.api.listMemberships();
+  const membership = memberships.find(
+    ({ shopId }) => shopId !== account.shopId,
+  );
+  if (!membership) throw new Error('The seeded owner has no second shop');
+  return { ...account, shopId: membership.shopId };
+}
+
+export async function createSuspendedShop(
+  backend: Backend,
+): Promise<ShopAccount> {
+  const account = await createSeededShop(backend);
+  const { slug } = await account.api.getShop(account.shopId);
+  await suspendShop(backend.dependencies, slug);
   return account;
 }

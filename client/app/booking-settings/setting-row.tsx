@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/display/icon';
-import { IconCircle } from '@/components/display/icon-circle';
+import { RowIcon } from '@/components/display/icon-circle';
 import { Text } from '@/components/display/text';
 import { useFieldFocus } from '@/components/forms/use-field-focus';
 import { WrappingRow } from '@/components/layout/wrapping-row';
@@ -43,7 +43,7 @@ export function SettingRow<Name extends keyof SettingsValues>({
   return (
     <View ref={frameRef} collapsable={false}>
       <WrappingRow
-        leading={<IconCircle icon={icon} tone={tone} size={34} />}
+        leading={<RowIcon icon={icon} tone={tone} />}
         accessory={
           <Text variant="label" color={colors.primary}>
             {selectedOption?.label}

@@ -19,10 +19,11 @@ import { DaySectionList } from './list/day-section-list';
 
 export function BookingConflictsScreen({
   navigation,
+  route,
 }: ScreenProps<'BookingConflicts'>): ReactNode {
   const { nowMs } = useNow();
   const query = combineQueries({
-    conflicts: useBookingConflicts(),
+    conflicts: useBookingConflicts(route.params.staffId),
     daysOff: useDaysOff(),
   });
 

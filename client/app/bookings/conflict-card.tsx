@@ -7,7 +7,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useSheet } from '@/hooks/use-sheet';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useColors } from '@/theme';
-import { ButtonPair } from '../booking-detail/status/button-pair';
+import { ButtonPair } from '@/components/controls/button-pair';
 import { CancelSheet } from '../booking-detail/status/cancel-sheet';
 import { DeclineSheet } from '../booking-detail/status/decline-sheet';
 import { useStyles } from './conflict-card-styles';

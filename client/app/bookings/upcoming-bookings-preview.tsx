@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Avatar } from '@/components/display/avatar';
 import { Notice } from '@/components/feedback/notice';
 import { QueryView } from '@/components/feedback/query-view';
-import { Skeleton, SkeletonCard } from '@/components/feedback/skeleton';
+import { InlineSkeleton } from '@/components/feedback/skeleton';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { useBookingPages } from '@/hooks/data/bookings';
@@ -12,7 +12,6 @@ import { useNow } from '@/hooks/use-now';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import type { StackParams } from '@/navigation/types';
 import { mergePages } from './list/merge-pages';
-import { useStyles } from './upcoming-bookings-preview-styles';
 
 const PREVIEW_ROW_COUNT = 3;
 
@@ -22,7 +21,6 @@ export function UpcomingBookingsPreview({
 }: {
   filter: StackParams['UpcomingBookings'];
 }): ReactNode {
-  const styles = useStyles();
   const navigation = useStackNavigation();
   const query = useBookingPages({ ...filter, upcoming: true });
   const bookings = mergePages(query.data?.pages ?? []);
@@ -31,11 +29,7 @@ export function UpcomingBookingsPreview({
     <QueryView
       query={query}
       subject="the bookings"
-      skeleton={
-        <Skeleton style={styles.skeleton}>
-          <SkeletonCard />
-        </Skeleton>
-      }
+      skeleton={<InlineSkeleton />}
     >
       {() =>
         bookings.length === 0 ? (

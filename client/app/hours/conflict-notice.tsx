@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Notice } from '@/components/feedback/notice';
 import { useBookingConflicts } from '@/hooks/data/bookings';
-import { countConflicts } from '@/hooks/data/hours';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useStyles } from './conflict-notice-styles';
 
@@ -15,9 +14,9 @@ export function ConflictNotice({
 }): ReactNode {
   const styles = useStyles();
   const navigation = useStackNavigation();
-  const { data = [], isError, refetch } = useBookingConflicts();
-  const conflictCount = countConflicts(data, staffId);
-  if (conflictCount === 0 && !isError) return null;
+  const { data = [], error, refetch } = useBookingConflicts(staffId);
+  const conflictCount = data.length;
+  if (conflictCount === 0 && !error) return null;
 
   return (
     <View style={styles.bar}>
@@ -26,7 +25,7 @@ export function ConflictNotice({
           tone="warning"
           icon="alert-triangle"
           title={`${formatCount(conflictCount, 'booking')} outside ${staffId === null ? 'your' : 'these'} hours`}
-          onPress={() => navigation.navigate('BookingConflicts')}
+          onPress={() => navigation.navigate('BookingConflicts', { staffId })}
         />
       ) : (
         <Notice

@@ -5,12 +5,11 @@ import { Text } from '@/components/display/text';
 import { FieldFrame } from '@/components/forms/field-frame';
 import { LoadingSheet } from '@/components/sheets/loading-sheet';
 import { Sheet } from '@/components/sheets/sheet';
-import { useBookingPages } from '@/hooks/data/bookings';
+import { useHasUpcomingBookings } from '@/hooks/data/bookings';
 import { useDeleteShop } from '@/hooks/data/team';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useSheet } from '@/hooks/use-sheet';
 import { useColors } from '@/theme';
-import { mergePages } from '../bookings/list/merge-pages';
 import { UpcomingBookingsPreview } from '../bookings/upcoming-bookings-preview';
 import { matchesShopName } from './name-confirmation';
 
@@ -18,14 +17,10 @@ const TITLE = 'Delete this shop?';
 const NAME_LABEL = "Type the shop's name to confirm";
 
 export function DeleteShopSheet(): ReactNode {
-  const query = useBookingPages({ upcoming: true });
-  if (!query.data)
+  const query = useHasUpcomingBookings({});
+  if (query.data === undefined)
     return <LoadingSheet title={TITLE} query={query} subject="your bookings" />;
-  return mergePages(query.data.pages).length > 0 ? (
-    <BlockedDeleteSheet />
-  ) : (
-    <ConfirmDeleteSheet />
-  );
+  return query.data ? <BlockedDeleteSheet /> : <ConfirmDeleteSheet />;
 }
 
 function ConfirmDeleteSheet(): ReactNode {

@@ -1,12 +1,11 @@
 import type { StaffMember, User } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { IconCircle } from '@/components/display/icon-circle';
+import { RowIcon } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { useSheet } from '@/hooks/use-sheet';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { SignOutSheet } from '../auth/sign-out-sheet';
-import { ROW_ICON_SIZE } from '../staff-editor/work-rows';
 import { LeaveShopSheet } from '../team/leave-shop-sheet';
 import { DeleteAccountSheet } from './delete-account-sheet';
 import { NameSheet } from './name-sheet';
@@ -32,9 +31,7 @@ export function AccountSection({
           <Row
             title="Account name"
             value={user.displayName || 'Add'}
-            leading={
-              <IconCircle icon="user" tone="violet" size={ROW_ICON_SIZE} />
-            }
+            leading={<RowIcon icon="user" tone="violet" />}
             requiresNetwork
             onPress={() =>
               openSheet(<NameSheet user={user} staffMember={staffMember} />)
@@ -44,17 +41,13 @@ export function AccountSection({
         {hasOpenShop && (
           <Row
             title="Switch shop"
-            leading={
-              <IconCircle icon="repeat" tone="indigo" size={ROW_ICON_SIZE} />
-            }
+            leading={<RowIcon icon="repeat" tone="indigo" />}
             onPress={() => navigation.navigate('ShopPicker')}
           />
         )}
         <Row
           title="Sign out"
-          leading={
-            <IconCircle icon="log-out" tone="neutral" size={ROW_ICON_SIZE} />
-          }
+          leading={<RowIcon icon="log-out" tone="neutral" />}
           onPress={() => openSheet(<SignOutSheet />)}
         />
       </RowGroup>
@@ -62,22 +55,14 @@ export function AccountSection({
         {hasOpenShop && (
           <Row
             title="Leave shop"
-            leading={
-              <IconCircle
-                icon="user-minus"
-                tone="danger"
-                size={ROW_ICON_SIZE}
-              />
-            }
+            leading={<RowIcon icon="user-minus" tone="danger" />}
             requiresNetwork
             onPress={() => openSheet(<LeaveShopSheet />)}
           />
         )}
         <Row
           title="Delete account"
-          leading={
-            <IconCircle icon="trash-2" tone="danger" size={ROW_ICON_SIZE} />
-          }
+          leading={<RowIcon icon="trash-2" tone="danger" />}
           requiresNetwork
           onPress={() => openSheet(<DeleteAccountSheet />)}
         />

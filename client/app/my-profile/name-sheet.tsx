@@ -6,8 +6,8 @@ import { Button } from '@/components/controls/button';
 import { Switch } from '@/components/controls/switch';
 import { TextField } from '@/components/forms/text-field';
 import { Row } from '@/components/layout/row';
-import { DiscardSheet } from '@/components/sheets/discard-sheet';
 import { Sheet } from '@/components/sheets/sheet';
+import { useSheetDiscardGuard } from '@/components/sheets/use-sheet-discard-guard';
 import { useChangeName } from '@/hooks/data/account';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
@@ -24,7 +24,7 @@ interface NameSheetProps {
 }
 
 export function NameSheet({ user, staffMember }: NameSheetProps): ReactNode {
-  const { openSheet, closeSheet } = useSheet();
+  const { closeSheet } = useSheet();
   const showToast = useShowToast();
   const { save, isSaving } = useChangeName();
   const initialName = user.displayName || (staffMember?.displayName ?? '');
@@ -33,7 +33,7 @@ export function NameSheet({ user, staffMember }: NameSheetProps): ReactNode {
     // A staff name that differs from the account's is deliberate, so it is kept by default.
     renamesStaffMember: staffMember?.displayName === initialName,
   });
-  const { isDirty } = form.formState;
+  const dismissSheet = useSheetDiscardGuard(form.formState.isDirty);
   const {
     field: { value: isSwitchOn, onChange: setSwitchOn },
   } = useController({ control: form.control, name: 'renamesStaffMember' });
@@ -53,14 +53,10 @@ export function NameSheet({ user, staffMember }: NameSheetProps): ReactNode {
     );
   }
 
-  function confirmDiscard(): void {
-    openSheet(<DiscardSheet onDiscard={closeSheet} />);
-  }
-
   return (
     <Sheet
       title="Account name"
-      onDismiss={isDirty ? confirmDiscard : undefined}
+      onDismiss={dismissSheet}
       footer={
         <Button
           label="Save"

@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
-import { IconCircle } from '@/components/display/icon-circle';
+import { RowIcon } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { useStaffMember } from '@/hooks/data/staff';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
-import {
-  HoursRow,
-  ROW_ICON_SIZE,
-  WorkPhotosRow,
-} from '../staff-editor/work-rows';
+import { HoursRow, WorkPhotosRow } from '../staff-editor/work-rows';
 
 /** The rows of the user's own staff member in the open shop. */
 export function ShopSection({ staffId }: { staffId: string }): ReactNode {
@@ -23,7 +19,7 @@ export function ShopSection({ staffId }: { staffId: string }): ReactNode {
             ? `Customers see you as ${staffMember.displayName}`
             : 'What customers see'
         }
-        leading={<IconCircle icon="scissors" size={ROW_ICON_SIZE} />}
+        leading={<RowIcon icon="scissors" />}
         onPress={() => navigation.navigate('StaffEditor', { staffId })}
       />
       <HoursRow staffId={staffId} />

@@ -1,12 +1,10 @@
 import { formatCount, type Rating } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { IconCircle } from '@/components/display/icon-circle';
+import { RowIcon } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
-
-const ICON_SIZE = 34;
 
 export function ContentRows({ rating }: { rating: Rating }): ReactNode {
   const navigation = useStackNavigation();
@@ -15,7 +13,7 @@ export function ContentRows({ rating }: { rating: Rating }): ReactNode {
     <RowGroup>
       <Row
         title="Booking link and QR code"
-        leading={<IconCircle icon="link" tone="blue" size={ICON_SIZE} />}
+        leading={<RowIcon icon="link" tone="blue" />}
         onPress={() => navigation.navigate('BookingLink')}
       />
       <Row
@@ -25,7 +23,7 @@ export function ContentRows({ rating }: { rating: Rating }): ReactNode {
             ? undefined
             : `${formatter.formatRating(rating.average)} · ${formatCount(rating.count, 'review')}`
         }
-        leading={<IconCircle icon="star" tone="warning" size={ICON_SIZE} />}
+        leading={<RowIcon icon="star" tone="warning" />}
         onPress={() => navigation.navigate('Reviews')}
       />
     </RowGroup>

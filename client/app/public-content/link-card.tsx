@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { ButtonPair } from '@/app/booking-detail/status/button-pair';
+import { ButtonPair } from '@/components/controls/button-pair';
 import { Text } from '@/components/display/text';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
 import { Card } from '@/components/layout/card';

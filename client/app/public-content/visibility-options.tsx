@@ -1,17 +1,16 @@
 import type { ShopVisibility } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { SelectionMark } from '@/components/controls/selection-mark';
 import { Touchable } from '@/components/controls/touchable';
-import { Icon, type IconName } from '@/components/display/icon';
-import { IconCircle } from '@/components/display/icon-circle';
+import { type IconName } from '@/components/display/icon';
+import { RowIcon } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { useStyles as useRowStyles } from '@/components/layout/row-styles';
 import { SectionHeader } from '@/components/layout/section-header';
-import { useStyles as useOptionStyles } from '@/components/sheets/option-row-styles';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSheet } from '@/hooks/use-sheet';
-import { useColors } from '@/theme';
 import { useStyles } from './visibility-options-styles';
 import { VisibilitySheet } from './visibility-sheet';
 
@@ -70,8 +69,6 @@ interface VisibilityRowProps {
 
 function VisibilityRow({ option, isSelected }: VisibilityRowProps): ReactNode {
   const rowStyles = useRowStyles();
-  const { mark, radio, selectedMark } = useOptionStyles();
-  const colors = useColors();
   const isOnline = useIsOnline();
   const { openSheet } = useSheet();
 
@@ -90,19 +87,12 @@ function VisibilityRow({ option, isSelected }: VisibilityRowProps): ReactNode {
         title={option.label}
         subtitle={option.effect}
         leading={
-          <IconCircle
+          <RowIcon
             icon={option.icon}
             tone={isSelected ? 'primary' : 'neutral'}
-            size={34}
           />
         }
-        trailing={
-          <View style={[mark, radio, isSelected && selectedMark]}>
-            {isSelected && (
-              <Icon name="check" size={14} color={colors.onPrimary} />
-            )}
-          </View>
-        }
+        trailing={<SelectionMark shape="radio" isSelected={isSelected} />}
       />
     </Touchable>
   );

@@ -1,15 +1,19 @@
 import { formatCount, type Service } from '@dayline/core';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { UpcomingBookingsPreview } from '@/app/bookings/upcoming-bookings-preview';
 import { Button } from '@/components/controls/button';
 import { Text } from '@/components/display/text';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
+import { LoadingSheet } from '@/components/sheets/loading-sheet';
 import { Sheet } from '@/components/sheets/sheet';
+import { useHasUpcomingBookings } from '@/hooks/data/bookings';
 import { usePhotos } from '@/hooks/data/photos';
 import { useDeleteService, useSetServiceActive } from '@/hooks/data/services';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { useColors } from '@/theme';
+
+const TITLE = 'Delete this service?';
 
 interface DeleteServiceSheetProps {
   service: Service;
@@ -22,8 +26,16 @@ export function DeleteServiceSheet({
 }: DeleteServiceSheetProps): ReactNode {
   const deleteService = useDeleteService();
   const { data: photos = [] } = usePhotos('service');
-  const [hasFutureBookings, setHasFutureBookings] = useState(false);
-  if (hasFutureBookings) return <FutureBookingsSheet service={service} />;
+  const bookingsQuery = useHasUpcomingBookings({ serviceId: service.id });
+  if (bookingsQuery.data === undefined)
+    return (
+      <LoadingSheet
+        title={TITLE}
+        query={bookingsQuery}
+        subject="the bookings"
+      />
+    );
+  if (bookingsQuery.data) return <FutureBookingsSheet service={service} />;
 
   const photoCount = photos.filter(
     ({ targetId }) => targetId === service.id,
@@ -34,7 +46,7 @@ export function DeleteServiceSheet({
       : `${service.name} and its ${formatCount(photoCount, 'photo')}`;
   return (
     <ConfirmSheet
-      title="Delete this service?"
+      title={TITLE}
       message={`${subject} will be deleted for good. Past bookings stay in your history.`}
       action={{
         label: 'Delete service',
@@ -43,10 +55,7 @@ export function DeleteServiceSheet({
         onPress: () =>
           deleteService.save(service.id, {
             onSuccess: onDeleted,
-            onRefusal: {
-              has_future_bookings: () => setHasFutureBookings(true),
-              not_found: onDeleted,
-            },
+            onRefusal: { not_found: onDeleted },
             failureMessage: "Couldn't delete the service.",
           }),
       }}

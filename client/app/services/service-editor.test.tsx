@@ -202,11 +202,23 @@ describe('deleting', () => {
     expect(await screen.findByText(/^No services yet/)).toBeOnTheScreen();
   });
 
+  it('lists a booking that was made while the sheet was open', async () => {
+    const shop = createOpenShop();
+    await openStoredService(shop);
+    await pressControl('Delete service');
+    await screen.findByText(/will be deleted/);
+    shop.addBooking({ startAt: '2027-06-08T14:00:00Z' });
+
+    await pressControl('Delete service');
+
+    expect(await screen.findByText('Nora Whitfield')).toBeOnTheScreen();
+  });
+
   it('offers to turn off a service that has upcoming bookings', async () => {
     const shop = createOpenShop();
     shop.addBooking({ startAt: '2027-06-08T14:00:00Z' });
     await openStoredService(shop);
-    await confirmDeletion();
+    await pressControl('Delete service');
     await screen.findByText(/has upcoming bookings/);
 
     await pressControl('Turn off service');

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { IconCircle } from '@/components/display/icon-circle';
+import { RowIcon } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { useDaysOff, useHours } from '@/hooks/data/hours';
@@ -13,8 +13,6 @@ import { useNow } from '@/hooks/use-now';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { LABEL_BY_CATEGORY } from '../shop-profile/categories';
 import { describeOpenStatus } from './hours-summary';
-
-const ICON_SIZE = 34;
 
 /** Each row works before its value has loaded, so one failed request hides no screen. */
 export function ShopRows(): ReactNode {
@@ -32,25 +30,25 @@ export function ShopRows(): ReactNode {
         <Row
           title="Services"
           value={services?.length.toString()}
-          leading={<IconCircle icon="scissors" size={ICON_SIZE} />}
+          leading={<RowIcon icon="scissors" />}
           onPress={() => navigation.navigate('Services')}
         />
         <Row
           title="Staff"
           value={staff?.length.toString()}
-          leading={<IconCircle icon="users" tone="violet" size={ICON_SIZE} />}
+          leading={<RowIcon icon="users" tone="violet" />}
           onPress={() => navigation.navigate('Staff')}
         />
         <Row
           title="Hours"
           value={openStatus}
-          leading={<IconCircle icon="clock" tone="warning" size={ICON_SIZE} />}
+          leading={<RowIcon icon="clock" tone="warning" />}
           onPress={() => navigation.navigate('Hours')}
         />
         <Row
           title="Photos"
           value={photos?.length.toString()}
-          leading={<IconCircle icon="image" tone="pink" size={ICON_SIZE} />}
+          leading={<RowIcon icon="image" tone="pink" />}
           onPress={() => navigation.navigate('Photos')}
         />
       </RowGroup>
@@ -60,19 +58,17 @@ export function ShopRows(): ReactNode {
           value={
             averageRating ? formatter.formatRating(averageRating) : undefined
           }
-          leading={<IconCircle icon="star" tone="warning" size={ICON_SIZE} />}
+          leading={<RowIcon icon="star" tone="warning" />}
           onPress={() => navigation.navigate('Reviews')}
         />
         <Row
           title="Public content"
-          leading={<IconCircle icon="globe" tone="indigo" size={ICON_SIZE} />}
+          leading={<RowIcon icon="globe" tone="indigo" />}
           onPress={() => navigation.navigate('PublicContent')}
         />
         <Row
           title="Booking settings"
-          leading={
-            <IconCircle icon="sliders" tone="neutral" size={ICON_SIZE} />
-          }
+          leading={<RowIcon icon="sliders" tone="neutral" />}
           onPress={() => navigation.navigate('BookingSettings')}
         />
       </RowGroup>
@@ -80,19 +76,17 @@ export function ShopRows(): ReactNode {
         <Row
           title="Shop profile"
           value={LABEL_BY_CATEGORY[shop.category]}
-          leading={<IconCircle icon="map-pin" tone="blue" size={ICON_SIZE} />}
+          leading={<RowIcon icon="map-pin" tone="blue" />}
           onPress={() => navigation.navigate('ShopProfileEditor')}
         />
         <Row
           title="Manage shop"
-          leading={
-            <IconCircle icon="settings" tone="neutral" size={ICON_SIZE} />
-          }
+          leading={<RowIcon icon="settings" tone="neutral" />}
           onPress={() => navigation.navigate('ManageShop')}
         />
         <Row
           title="My profile"
-          leading={<IconCircle icon="user" tone="violet" size={ICON_SIZE} />}
+          leading={<RowIcon icon="user" tone="violet" />}
           onPress={() => navigation.navigate('MyProfile')}
         />
       </RowGroup>

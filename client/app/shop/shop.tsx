@@ -58,7 +58,8 @@ export function ShopScreen({ navigation }: TabScreenProps<'Shop'>): ReactNode {
           }
         />
       }
-      query={query}
+      // Photos and reviews are not stored offline, so they have no age to show.
+      query={{ ...query, dataUpdatedAt: staffQuery.dataUpdatedAt }}
     >
       <ScrollContent onRefresh={query.refetch}>
         {query.error && !query.data && (

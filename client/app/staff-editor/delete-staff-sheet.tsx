@@ -1,15 +1,19 @@
 import type { Role, StaffMember } from '@dayline/core';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
 import { Text } from '@/components/display/text';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
+import { LoadingSheet } from '@/components/sheets/loading-sheet';
 import { Sheet } from '@/components/sheets/sheet';
+import { useHasUpcomingBookings } from '@/hooks/data/bookings';
 import { useDeleteStaffMember, useSetStaffActive } from '@/hooks/data/staff';
 import { useTeamMembers } from '@/hooks/data/team';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { useColors } from '@/theme';
 import { UpcomingBookingsPreview } from '../bookings/upcoming-bookings-preview';
+
+const TITLE = 'Delete this staff member?';
 
 const ACCESS_NOTE_BY_ROLE: Record<Role, string> = {
   owner: 'Their account stays an owner of this shop.',
@@ -28,8 +32,17 @@ export function DeleteStaffSheet({
 }: DeleteStaffSheetProps): ReactNode {
   const { save, isSaving } = useDeleteStaffMember();
   const accessNote = useAccessNote(staffMember.id);
-  const [isBlocked, setIsBlocked] = useState(false);
-  if (isBlocked) return <BlockedDeleteSheet staffMember={staffMember} />;
+  const bookingsQuery = useHasUpcomingBookings({ staffId: staffMember.id });
+  if (bookingsQuery.data === undefined)
+    return (
+      <LoadingSheet
+        title={TITLE}
+        query={bookingsQuery}
+        subject="the bookings"
+      />
+    );
+  if (bookingsQuery.data)
+    return <BlockedDeleteSheet staffMember={staffMember} />;
 
   const sentences = [
     `${staffMember.displayName} will be deleted for good, with their photo, hours and days off.`,
@@ -38,7 +51,7 @@ export function DeleteStaffSheet({
   ];
   return (
     <ConfirmSheet
-      title="Delete this staff member?"
+      title={TITLE}
       message={sentences.filter(Boolean).join(' ')}
       action={{
         label: 'Delete staff member',
@@ -47,10 +60,7 @@ export function DeleteStaffSheet({
         onPress: () =>
           save(staffMember.id, {
             onSuccess: onDeleted,
-            onRefusal: {
-              has_future_bookings: () => setIsBlocked(true),
-              not_found: onDeleted,
-            },
+            onRefusal: { not_found: onDeleted },
             failureMessage: "Couldn't delete this staff member.",
           }),
       }}

@@ -156,16 +156,16 @@ describe('deleting', () => {
     return { shop, theo: shop.addStaffMember({ displayName: 'Theo' }) };
   }
 
-  async function deleteTheo(shop) {
+  async function openDeleteSheet(shop) {
     await openStaffEditor(shop, /^Theo/);
-    await pressControl('Delete staff member');
     await pressControl('Delete staff member');
   }
 
   it('returns to the list without the person', async () => {
     const { shop } = createShopWithTheo();
+    await openDeleteSheet(shop);
 
-    await deleteTheo(shop);
+    await pressControl('Delete staff member');
 
     await screen.findByRole('button', { name: /^Maya/ });
     expect(screen.queryByText('Theo')).toBeNull();
@@ -177,9 +177,8 @@ describe('deleting', () => {
   ])('says what happens to the account of a %s', async (role, expectedText) => {
     const { shop, theo } = createShopWithTheo();
     shop.addMembership({ role, staffId: theo.id });
-    await openStaffEditor(shop, /^Theo/);
 
-    await pressControl('Delete staff member');
+    await openDeleteSheet(shop);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
@@ -189,7 +188,7 @@ describe('deleting', () => {
     shop.addBooking({ startAt: TOMORROW_AT_TEN, staffId: theo.id });
     shop.addBooking({ startAt: TOMORROW_AT_TEN, customerName: 'Omar Haddad' });
 
-    await deleteTheo(shop);
+    await openDeleteSheet(shop);
 
     await screen.findByRole('button', { name: /^Nora Whitfield/ });
     expect(screen.queryByText('Omar Haddad')).toBeNull();
@@ -198,7 +197,7 @@ describe('deleting', () => {
   it('stops new bookings when it is blocked', async () => {
     const { shop, theo } = createShopWithTheo();
     shop.addBooking({ startAt: TOMORROW_AT_TEN, staffId: theo.id });
-    await deleteTheo(shop);
+    await openDeleteSheet(shop);
 
     await pressControl('Stop new bookings');
 

@@ -12,7 +12,7 @@ import type { QueryFreshness } from '@/components/feedback/stale-data-banner';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { hasChangedFields } from '@/hooks/data/changed-fields';
+import { hasChangedFields } from '@/hooks/saving/changed-fields';
 import { useSaveStaffMember } from '@/hooks/data/staff';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useSheet } from '@/hooks/use-sheet';

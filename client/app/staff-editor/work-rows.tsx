@@ -1,13 +1,11 @@
 import { findDayOff } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { IconCircle } from '@/components/display/icon-circle';
+import { RowIcon } from '@/components/display/icon-circle';
 import { Row } from '@/components/layout/row';
 import { useDaysOff, useHours } from '@/hooks/data/hours';
 import { usePhotos } from '@/hooks/data/photos';
 import { useNow } from '@/hooks/use-now';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
-
-export const ROW_ICON_SIZE = 34;
 
 export function HoursRow({ staffId }: { staffId: string }): ReactNode {
   const navigation = useStackNavigation();
@@ -15,7 +13,7 @@ export function HoursRow({ staffId }: { staffId: string }): ReactNode {
     <Row
       title="Hours and days off"
       value={useHoursStatus(staffId)}
-      leading={<IconCircle icon="clock" tone="warning" size={ROW_ICON_SIZE} />}
+      leading={<RowIcon icon="clock" tone="warning" />}
       onPress={() => navigation.navigate('StaffHours', { staffId })}
     />
   );
@@ -29,7 +27,7 @@ export function WorkPhotosRow({ staffId }: { staffId: string }): ReactNode {
     <Row
       title="Work photos"
       value={ownPhotos?.length.toString()}
-      leading={<IconCircle icon="image" tone="pink" size={ROW_ICON_SIZE} />}
+      leading={<RowIcon icon="image" tone="pink" />}
       onPress={() => navigation.navigate('WorkPhotos', { staffId })}
     />
   );

@@ -2,14 +2,14 @@ import type { StaffMember } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Switch } from '@/components/controls/switch';
-import { IconCircle } from '@/components/display/icon-circle';
+import { RowIcon } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { SectionHeader } from '@/components/layout/section-header';
 import { useSetStaffActive } from '@/hooks/data/staff';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
-import { HoursRow, ROW_ICON_SIZE, WorkPhotosRow } from './work-rows';
+import { HoursRow, WorkPhotosRow } from './work-rows';
 
 interface WorkSectionProps {
   staffMember: StaffMember;
@@ -30,9 +30,7 @@ export function WorkSection({
         <HoursRow staffId={staffId} />
         <Row
           title="Upcoming bookings"
-          leading={
-            <IconCircle icon="calendar" tone="blue" size={ROW_ICON_SIZE} />
-          }
+          leading={<RowIcon icon="calendar" tone="blue" />}
           onPress={() => navigation.navigate('UpcomingBookings', { staffId })}
         />
         <WorkPhotosRow staffId={staffId} />
@@ -66,7 +64,7 @@ function ActiveRow({
     <Row
       title="Takes bookings"
       subtitle={isActive ? undefined : 'Existing bookings stay.'}
-      leading={<IconCircle icon="check-circle" size={ROW_ICON_SIZE} />}
+      leading={<RowIcon icon="check-circle" />}
       trailing={
         <Switch label="Takes bookings" value={isActive} onChange={setActive} />
       }

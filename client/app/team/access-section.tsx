@@ -1,8 +1,7 @@
 import type { StaffMember } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ROW_ICON_SIZE } from '@/app/staff-editor/work-rows';
-import { IconCircle } from '@/components/display/icon-circle';
+import { RowIcon } from '@/components/display/icon-circle';
 import { QueryView } from '@/components/feedback/query-view';
 import { InlineSkeleton } from '@/components/feedback/skeleton';
 import { RowGroup } from '@/components/layout/card';
@@ -47,7 +46,7 @@ function AccessRows({ person }: { person: Person }): ReactNode {
         <Row
           title="Invite to Dayline"
           subtitle="They have no account in this shop."
-          leading={<IconCircle icon="send" size={ROW_ICON_SIZE} />}
+          leading={<RowIcon icon="send" />}
           requiresNetwork
           onPress={() => openSheet(<InviteSheet staffMember={staffMember} />)}
         />

@@ -1,10 +1,9 @@
 import type { Role } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { SelectionMark } from '@/components/controls/selection-mark';
 import { Touchable } from '@/components/controls/touchable';
-import { Icon } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
-import { useStyles as useOptionStyles } from '@/components/sheets/option-row-styles';
 import { LABEL_BY_ROLE } from '@/services/role-labels';
 import { useColors } from '@/theme';
 import { useStyles } from './role-options-styles';
@@ -22,7 +21,6 @@ export function RoleOptions<Value extends Role>({
   onChange,
 }: RoleOptionsProps<Value>): ReactNode {
   const styles = useStyles();
-  const { mark, radio, selectedMark } = useOptionStyles();
   const colors = useColors();
   return (
     <View role="radiogroup" aria-label="Role" style={styles.options}>
@@ -40,11 +38,7 @@ export function RoleOptions<Value extends Role>({
               {DESCRIPTION_BY_ROLE[role]}
             </Text>
           </View>
-          <View style={[mark, radio, role === value && selectedMark]}>
-            {role === value && (
-              <Icon name="check" size={14} color={colors.onPrimary} />
-            )}
-          </View>
+          <SelectionMark shape="radio" isSelected={role === value} />
         </Touchable>
       ))}
     </View>

@@ -10,7 +10,7 @@ import { SectionHeader } from '@/components/layout/section-header';
 import { useSheet } from '@/hooks/use-sheet';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import type { ScreenProps } from '@/navigation/types';
-import { ButtonPair } from '../booking-detail/status/button-pair';
+import { ButtonPair } from '@/components/controls/button-pair';
 import { InviteRow } from './invites/invite-row';
 import { InviteSheet } from './invites/invite-sheet';
 import { MemberSheet } from './members/member-sheet';

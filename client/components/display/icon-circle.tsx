@@ -5,6 +5,7 @@ import { Icon, type IconName } from './icon';
 import { useStyles } from './icon-circle-styles';
 
 const ICON_TO_CIRCLE_RATIO = 0.46;
+const ROW_ICON_SIZE = 34;
 
 interface TintedCircleProps {
   tone: Tone;
@@ -53,4 +54,9 @@ export function IconCircle({
       />
     </TintedCircle>
   );
+}
+
+/** The icon at the start of a `Row`. */
+export function RowIcon(props: Omit<IconCircleProps, 'size'>): ReactNode {
+  return <IconCircle {...props} size={ROW_ICON_SIZE} />;
 }

@@ -1,4 +1,4 @@
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, spacing } from '@/theme';
 
 export const useStyles = createStyles((colors) => ({
   row: {
@@ -9,18 +9,4 @@ export const useStyles = createStyles((colors) => ({
     borderBottomColor: colors.fill,
   },
   texts: { flex: 1 },
-  mark: {
-    width: 22,
-    height: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1.5,
-    borderColor: colors.controlBorder,
-  },
-  radio: { borderRadius: radius.full },
-  checkbox: { borderRadius: 6 },
-  selectedMark: {
-    borderColor: colors.primary,
-    backgroundColor: colors.primary,
-  },
 }));

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useColors } from '@/theme';
+import { SelectionMark } from '../controls/selection-mark';
 import { Touchable } from '../controls/touchable';
-import { Icon } from '../display/icon';
 import { Text } from '../display/text';
 import { useStyles } from './option-row-styles';
 
@@ -27,7 +26,6 @@ export function OptionRow({
   onPress,
 }: OptionRowProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
   return (
     <Touchable
       role={role}
@@ -50,11 +48,7 @@ export function OptionRow({
           </Text>
         )}
       </View>
-      <View
-        style={[styles.mark, styles[role], isSelected && styles.selectedMark]}
-      >
-        {isSelected && <Icon name="check" size={14} color={colors.onPrimary} />}
-      </View>
+      <SelectionMark shape={role} isSelected={isSelected} />
     </Touchable>
   );
 }

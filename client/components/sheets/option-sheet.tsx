@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSheet } from '@/hooks/use-sheet';
+import { normalizeForSearch } from '@/services/search-text';
 import { SearchInput } from '../controls/search-input';
 import { EmptyState } from '../feedback/empty-state';
 import { OPTION_ROW_HEIGHT, OptionRow } from './option-row';
@@ -110,12 +111,4 @@ function filterOptions<Value>(
   return options.filter(({ label, detail = '', keywords = '' }) =>
     normalizeForSearch(`${label} ${detail} ${keywords}`).includes(searchTerm),
   );
-}
-
-/** Removes case and accents. */
-function normalizeForSearch(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 }

@@ -2,8 +2,8 @@ import type { AccessCode, CreateAccessCodeRequest } from '@dayline/core';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
 import { useSave, type SaveAction } from '../use-save';
-import { upsertItem } from './upsert-item';
-import { useIdempotentCreate } from './use-idempotent-create';
+import { upsertItem } from '../saving/upsert-item';
+import { useIdempotentCreate } from '../saving/use-idempotent-create';
 import { useShopApi, useShopList } from './use-shop-api';
 
 export function useAccessCodes(): UseQueryResult<AccessCode[]> {

@@ -9,8 +9,8 @@ import {
 import { isRefusal } from '@/services/error-messages';
 import type { SaveAction } from '../use-save';
 import { useSaveBooking } from './bookings';
-import { useIdempotentCreate } from './use-idempotent-create';
-import { usePartialUpdate } from './use-partial-update';
+import { useIdempotentCreate } from '../saving/use-idempotent-create';
+import { usePartialUpdate } from '../saving/use-partial-update';
 import { useShopApi } from './use-shop-api';
 
 /** The result keeps the `partySize` of the attempt that was stored, which no request can change. */

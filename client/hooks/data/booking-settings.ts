@@ -9,7 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
 import { useSave, type SaveAction } from '../use-save';
-import { usePartialUpdate } from './use-partial-update';
+import { usePartialUpdate } from '../saving/use-partial-update';
 import { useShopApi } from './use-shop-api';
 
 interface SettingsEdit {

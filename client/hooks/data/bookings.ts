@@ -24,6 +24,7 @@ import { findListedBooking } from '../offline/listed-booking';
 import { useFormatter } from '../use-formatter';
 import { useSave, type SaveAction } from '../use-save';
 import { cacheDayBooking } from './day-bookings';
+import type { Loadable } from './loadable';
 import { useShopApi, useShopList } from './use-shop-api';
 
 export type BookingPages = InfiniteData<List<BookingDetail>>;
@@ -58,9 +59,33 @@ export function useBookingPages(
   });
 }
 
-export function useBookingConflicts(): UseQueryResult<Booking[]> {
+/** Shares its request with the list of those bookings, so the two cannot disagree. */
+export function useHasUpcomingBookings(
+  filter: Pick<BookingQuery, 'serviceId' | 'staffId'>,
+): Loadable<boolean> {
+  const query = useBookingPages({ ...filter, upcoming: true });
+  return {
+    ...query,
+    data: query.data?.pages.some(({ items }) => items.length > 0),
+  };
+}
+
+export function useBookingConflicts(
+  staffId: string | null,
+): Loadable<Booking[]> {
   const { api } = useShopApi();
-  return useShopList(['booking-conflicts'], api.listBookingConflicts);
+  const query = useShopList(['booking-conflicts'], api.listBookingConflicts);
+  return { ...query, data: query.data && filterByStaff(query.data, staffId) };
+}
+
+/** Null keeps every booking. */
+export function filterByStaff(
+  bookings: Booking[],
+  staffId: string | null,
+): Booking[] {
+  return bookings.filter(
+    (booking) => staffId === null || booking.staffId === staffId,
+  );
 }
 
 /** Like `useSave`, and the booking's screens show the server's answer before they refetch. */

@@ -1,5 +1,4 @@
 import type {
-  Booking,
   CreateDayOffRequest,
   DayOff,
   HoursRange,
@@ -7,10 +6,12 @@ import type {
 } from '@dayline/core';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
+import { useDeleteItem } from '../saving/use-delete-item';
 import { useSave, type SaveAction } from '../use-save';
-import { upsertItem } from './upsert-item';
-import { useIdempotentCreate } from './use-idempotent-create';
-import { usePartialUpdate } from './use-partial-update';
+import { upsertItem } from '../saving/upsert-item';
+import { useIdempotentCreate } from '../saving/use-idempotent-create';
+import { usePartialUpdate } from '../saving/use-partial-update';
+import { filterByStaff } from './bookings';
 import { useShopApi, useShopList } from './use-shop-api';
 
 export interface ScheduleChange {
@@ -66,25 +67,8 @@ export function useSaveDayOff(
 }
 
 export function useDeleteDayOff(): SaveAction<string, void> {
-  const { api, shopId } = useShopApi();
-  const queryClient = useQueryClient();
-  return useSave(async (dayOffId) => {
-    await api.deleteDayOff(shopId, dayOffId);
-    queryClient.setQueryData<DayOff[]>(
-      getShopKey(shopId, 'days-off'),
-      (daysOff) => daysOff?.filter(({ id }) => id !== dayOffId),
-    );
-  });
-}
-
-/** Counts the conflicts of `staffId`, or all of them for null. */
-export function countConflicts(
-  conflicts: Booking[],
-  staffId: string | null,
-): number {
-  return conflicts.filter(
-    (booking) => staffId === null || booking.staffId === staffId,
-  ).length;
+  const { api } = useShopApi();
+  return useDeleteItem(['days-off'], api.deleteDayOff);
 }
 
 /** Like `useSave`, and then counts the conflicts. A failed count does not fail the save. */
@@ -97,7 +81,8 @@ function useSaveSchedule<Input extends { staffId?: string | null }>(
     const conflicts = await api.listBookingConflicts(shopId).catch(() => null);
     return {
       conflictCount:
-        conflicts && countConflicts(conflicts.items, input.staffId ?? null),
+        conflicts &&
+        filterByStaff(conflicts.items, input.staffId ?? null).length,
     };
   });
 }

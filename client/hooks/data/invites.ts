@@ -1,5 +1,4 @@
 import {
-  ApiError,
   hasErrorCode,
   type CreateInviteRequest,
   type EnterCodeRequest,
@@ -13,9 +12,9 @@ import { useRuntime } from '../use-runtime';
 import { useSave, type SaveAction } from '../use-save';
 import { useSession } from '../use-session';
 import { useMemberships } from './account';
-import { upsertItem } from './upsert-item';
-import { useDeleteItem } from './use-delete-item';
-import { useIdempotentCreate } from './use-idempotent-create';
+import { upsertItem } from '../saving/upsert-item';
+import { useDeleteItem } from '../saving/use-delete-item';
+import { useIdempotentCreate } from '../saving/use-idempotent-create';
 import { useShopApi, useShopList } from './use-shop-api';
 
 interface JoinShopInput extends EnterCodeRequest {
@@ -53,15 +52,9 @@ export function useCreateInvite(): SaveAction<CreateInviteRequest, Invite> {
   });
 }
 
-/** Refuses an invite that was redeemed since it was listed, because deleting it would not end that membership. */
 export function useRevokeInvite(): SaveAction<string, void> {
   const { api } = useShopApi();
-  return useDeleteItem(['invites'], async (shopId, inviteId) => {
-    const { items } = await api.listInvites(shopId);
-    if (items.find(({ id }) => id === inviteId)?.usedBy)
-      throw new ApiError('already_member', `Invite ${inviteId} is used`);
-    await api.deleteInvite(shopId, inviteId);
-  });
+  return useDeleteItem(['invites'], api.deleteInvite);
 }
 
 /** Redeems an invite and opens its shop. */

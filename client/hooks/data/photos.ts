@@ -13,10 +13,11 @@ import {
 } from '@tanstack/react-query';
 import type { LocalPhoto } from '@/services/dependencies';
 import { getShopKey } from '@/services/query-keys';
+import { useDeleteItem } from '../saving/use-delete-item';
 import { useRuntime } from '../use-runtime';
 import { useSave, type SaveAction } from '../use-save';
-import { upsertItem } from './upsert-item';
-import { useReorder, type Reordering } from './use-reorder';
+import { upsertItem } from '../saving/upsert-item';
+import { useReorder, type Reordering } from '../saving/use-reorder';
 import { useShopApi } from './use-shop-api';
 
 /** What a photo shows: the shop, or the service or person with `targetId`. */
@@ -119,12 +120,8 @@ export function useSetProfilePhoto(): SaveAction<
 }
 
 export function useDeletePhoto(): SaveAction<string, void> {
-  const { api, shopId } = useShopApi();
-  const updateCachedPhotos = useUpdateCachedPhotos();
-  return useSave(async (photoId) => {
-    await api.deletePhoto(shopId, photoId);
-    updateCachedPhotos((photos) => photos.filter(({ id }) => id !== photoId));
-  });
+  const { api } = useShopApi();
+  return useDeleteItem(['photos'], api.deletePhoto);
 }
 
 function useSavePhotoOrder(): (ids: string[]) => Promise<void> {

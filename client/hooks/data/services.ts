@@ -1,11 +1,12 @@
 import type { CreateServiceRequest, Service } from '@dayline/core';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
+import { useDeleteItem } from '../saving/use-delete-item';
 import { useSave, type SaveAction } from '../use-save';
-import { upsertItem } from './upsert-item';
-import { useIdempotentCreate } from './use-idempotent-create';
-import { usePartialUpdate } from './use-partial-update';
-import { useReorder, type Reordering } from './use-reorder';
+import { upsertItem } from '../saving/upsert-item';
+import { useIdempotentCreate } from '../saving/use-idempotent-create';
+import { usePartialUpdate } from '../saving/use-partial-update';
+import { useReorder, type Reordering } from '../saving/use-reorder';
 import { useShopApi, useShopList } from './use-shop-api';
 
 export function useServices(): UseQueryResult<Service[]> {
@@ -50,15 +51,8 @@ export function useServiceOrder(): Reordering<Service> {
 }
 
 export function useDeleteService(): SaveAction<string, void> {
-  const { api, shopId } = useShopApi();
-  const queryClient = useQueryClient();
-  return useSave(async (serviceId) => {
-    await api.deleteService(shopId, serviceId);
-    queryClient.setQueryData<Service[]>(
-      getShopKey(shopId, 'services'),
-      (services) => services?.filter(({ id }) => id !== serviceId),
-    );
-  });
+  const { api } = useShopApi();
+  return useDeleteItem(['services'], api.deleteService);
 }
 
 /** Like `useSave`, and `useServices` lists the server's answer without waiting for the refetch. */

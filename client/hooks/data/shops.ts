@@ -13,8 +13,8 @@ import { getShopKey, MEMBERSHIPS_KEY } from '@/services/query-keys';
 import { useRuntime } from '../use-runtime';
 import { useSave, type SaveAction } from '../use-save';
 import { useSession } from '../use-session';
-import { useIdempotentCreate } from './use-idempotent-create';
-import { usePartialUpdate } from './use-partial-update';
+import { useIdempotentCreate } from '../saving/use-idempotent-create';
+import { usePartialUpdate } from '../saving/use-partial-update';
 import { useShopApi } from './use-shop-api';
 
 interface CreateShopInput extends ShopProfile {

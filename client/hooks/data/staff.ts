@@ -3,12 +3,13 @@ import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { LocalPhoto } from '@/services/dependencies';
 import { getShopKey } from '@/services/query-keys';
+import { useDeleteItem } from '../saving/use-delete-item';
 import { useSave, type SaveAction } from '../use-save';
 import type { Loadable } from './loadable';
 import { useUploadPhoto } from './photos';
-import { upsertItem } from './upsert-item';
-import { useIdempotentCreate } from './use-idempotent-create';
-import { usePartialUpdate } from './use-partial-update';
+import { upsertItem } from '../saving/upsert-item';
+import { useIdempotentCreate } from '../saving/use-idempotent-create';
+import { usePartialUpdate } from '../saving/use-partial-update';
 import { useShopApi, useShopList } from './use-shop-api';
 
 /** A picked image that is not yet a person's photo. A retry reuses its `clientId`. */
@@ -94,15 +95,8 @@ export function useSavePortrait(): SaveAction<PortraitChange, StaffMember> {
 }
 
 export function useDeleteStaffMember(): SaveAction<string, void> {
-  const { api, shopId } = useShopApi();
-  const queryClient = useQueryClient();
-  return useSave(async (staffId) => {
-    await api.deleteStaffMember(shopId, staffId);
-    queryClient.setQueryData<StaffMember[]>(
-      getShopKey(shopId, 'staff'),
-      (staff) => staff?.filter(({ id }) => id !== staffId),
-    );
-  });
+  const { api } = useShopApi();
+  return useDeleteItem(['staff'], api.deleteStaffMember);
 }
 
 /** Like `useSave`, and `useStaff` lists the server's answer without waiting for the refetch. */

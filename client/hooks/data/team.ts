@@ -11,7 +11,7 @@ import { useRuntime } from '../use-runtime';
 import { useSave, type SaveAction } from '../use-save';
 import { useSession } from '../use-session';
 import { useShowToast } from '../use-show-toast';
-import { useDeleteItem } from './use-delete-item';
+import { useDeleteItem } from '../saving/use-delete-item';
 import { useShopApi, useShopList } from './use-shop-api';
 
 /** For an owner or a manager only. */

@@ -100,8 +100,11 @@ export const teamRoutes = {
   },
   'POST /shops/:id/invites': ({ shop, body }) =>
     addInvite(shop, parseRequest(createInviteSchema, body)),
-  'DELETE /shops/:id/invites/:id': ({ shop, id }) =>
-    deleteRow(shop.invites, id),
+  'DELETE /shops/:id/invites/:id': ({ shop, id }) => {
+    if (getRow(shop.invites, id).usedBy)
+      throw new ApiError('already_member', `Invite ${id} is used`);
+    deleteRow(shop.invites, id);
+  },
   'POST /invites/redeem': ({ server, body }) => {
     const { code } = parseRequest(enterCodeSchema, body);
     const findInvite = (shop) =>

@@ -8,7 +8,7 @@ import { Text } from '@/components/display/text';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { useSheet } from '@/hooks/use-sheet';
-import { ButtonPair } from './button-pair';
+import { ButtonPair } from '@/components/controls/button-pair';
 import { NoShowSheet } from './no-show-sheet';
 import { useStatusChange } from './use-status-change';
 

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/controls/button';
 import { Avatar } from '@/components/display/avatar';
 import { Text } from '@/components/display/text';
-import { DiscardSheet } from '@/components/sheets/discard-sheet';
 import { Sheet } from '@/components/sheets/sheet';
+import { useSheetDiscardGuard } from '@/components/sheets/use-sheet-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
-import { useSheet } from '@/hooks/use-sheet';
 import { useStyles } from './final-status-sheet-styles';
 
 interface FinalStatusSheetProps {
@@ -25,22 +24,18 @@ export function FinalStatusSheet({
   title,
   booking,
   action,
-  hasTypedText,
+  hasTypedText = false,
   children,
 }: FinalStatusSheetProps): ReactNode {
   const styles = useStyles();
   const formatter = useFormatter();
   const { today } = useNow();
   const start = formatter.formatDateTime(booking.startAt, today);
-  const { openSheet, closeSheet } = useSheet();
-
-  function confirmDiscard(): void {
-    openSheet(<DiscardSheet onDiscard={closeSheet} />);
-  }
+  const dismissSheet = useSheetDiscardGuard(hasTypedText);
 
   return (
     <Sheet
-      onDismiss={hasTypedText ? confirmDiscard : closeSheet}
+      onDismiss={dismissSheet}
       title={title}
       footer={
         <>

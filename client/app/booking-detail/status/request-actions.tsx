@@ -2,7 +2,7 @@ import type { Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
 import type { ButtonProps } from '@/components/controls/button';
 import { useSheet } from '@/hooks/use-sheet';
-import { ButtonPair } from './button-pair';
+import { ButtonPair } from '@/components/controls/button-pair';
 import { DeclineSheet } from './decline-sheet';
 import { useStatusChange } from './use-status-change';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { Badge } from '@/components/display/badge';
 import { Icon } from '@/components/display/icon';
-import { IconCircle } from '@/components/display/icon-circle';
+import { RowIcon } from '@/components/display/icon-circle';
 import { Text } from '@/components/display/text';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
@@ -16,8 +16,6 @@ import { useStyles } from './access-code-list-styles';
 import { AccessCodeSheet } from './access-code-sheet';
 import { describeUses } from './describe-uses';
 import { useAddAccessCode } from './use-add-access-code';
-
-const ICON_SIZE = 34;
 
 interface AccessCodeListProps {
   accessCodes: AccessCode[];
@@ -57,7 +55,7 @@ export function AccessCodeList({
           <Row
             title="No access codes yet"
             subtitle="Add one for a private page."
-            leading={<IconCircle icon="plus" size={ICON_SIZE} />}
+            leading={<RowIcon icon="plus" />}
             requiresNetwork
             onPress={addAccessCode}
           />
@@ -78,13 +76,7 @@ function AccessCodeRow({ accessCode }: { accessCode: AccessCode }): ReactNode {
   const { code, label, active, uses } = accessCode;
   return (
     <WrappingRow
-      leading={
-        <IconCircle
-          icon="key"
-          tone={active ? 'indigo' : 'neutral'}
-          size={ICON_SIZE}
-        />
-      }
+      leading={<RowIcon icon="key" tone={active ? 'indigo' : 'neutral'} />}
       accessory={
         active ? (
           <Text variant="detail">{describeUses(uses)}</Text>

@@ -1,6 +1,6 @@
 import type { AccessCode } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { ButtonPair } from '@/app/booking-detail/status/button-pair';
+import { ButtonPair } from '@/components/controls/button-pair';
 import { Button, type ButtonProps } from '@/components/controls/button';
 import { CodeBox } from '@/components/display/code-box';
 import { Sheet } from '@/components/sheets/sheet';

@@ -1,16 +1,15 @@
 import { paragraphSchema, type Review } from '@dayline/core';
-import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { ButtonPair } from '@/app/booking-detail/status/button-pair';
+import { ButtonPair } from '@/components/controls/button-pair';
 import { Button } from '@/components/controls/button';
 import { FoldedText } from '@/components/display/folded-text';
 import { RatingStars } from '@/components/display/rating-stars';
 import { Text } from '@/components/display/text';
 import { TextField } from '@/components/forms/text-field';
-import { DiscardSheet } from '@/components/sheets/discard-sheet';
 import { Sheet } from '@/components/sheets/sheet';
+import { useSheetDiscardGuard } from '@/components/sheets/use-sheet-discard-guard';
 import { useUpdateReview } from '@/hooks/data/reviews';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
@@ -26,19 +25,12 @@ const replyFormSchema = z.object({ reply: paragraphSchema.min(1) });
 
 export function ReplySheet({ review }: { review: Review }): ReactNode {
   const styles = useStyles();
-  const { openSheet, closeSheet, isCovered } = useSheet();
+  const { openSheet, closeSheet } = useSheet();
   const showToast = useShowToast();
   const { save, isSaving } = useUpdateReview(review.id);
   const form = useZodForm(replyFormSchema, { reply: review.reply ?? '' });
-  const { isDirty } = form.formState;
+  const dismissSheet = useSheetDiscardGuard(form.formState.isDirty);
   const isEditing = review.reply !== null;
-
-  function confirmDiscard(): void {
-    if (!isCovered) openSheet(<DiscardSheet onDiscard={closeSheet} />);
-  }
-
-  // A swipe back on iOS would remove the screen, and this sheet with it.
-  usePreventRemove(isDirty, confirmDiscard);
 
   function closeWithToast(message: string): void {
     closeSheet();
@@ -67,7 +59,7 @@ export function ReplySheet({ review }: { review: Review }): ReactNode {
   return (
     <Sheet
       title={isEditing ? 'Edit your reply' : 'Reply to this review'}
-      onDismiss={isDirty ? confirmDiscard : closeSheet}
+      onDismiss={dismissSheet}
       // In the footer the field stays above the keyboard, however long the review is.
       footer={
         <View style={styles.form}>

@@ -1,6 +1,6 @@
 import type { Review } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { ButtonPair } from '@/app/booking-detail/status/button-pair';
+import { ButtonPair } from '@/components/controls/button-pair';
 import type { ButtonProps } from '@/components/controls/button';
 import { useUpdateReview } from '@/hooks/data/reviews';
 import { useSheet } from '@/hooks/use-sheet';

@@ -1,7 +1,6 @@
 import type { Invite } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { ROW_ICON_SIZE } from '@/app/staff-editor/work-rows';
-import { IconCircle } from '@/components/display/icon-circle';
+import { RowIcon } from '@/components/display/icon-circle';
 import { Row } from '@/components/layout/row';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useSheet } from '@/hooks/use-sheet';
@@ -18,7 +17,7 @@ export function InviteRow({ invite }: { invite: Invite }): ReactNode {
     <Row
       title={title}
       subtitle={`${LABEL_BY_ROLE[invite.role]} · Until ${expiry}`}
-      leading={<IconCircle icon="mail" tone="warning" size={ROW_ICON_SIZE} />}
+      leading={<RowIcon icon="mail" tone="warning" />}
       onPress={() => openSheet(<InviteCodeSheet invite={invite} />)}
     />
   );

@@ -1,7 +1,6 @@
 import { canManageRole, isLastOwner } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { ROW_ICON_SIZE } from '@/app/staff-editor/work-rows';
-import { IconCircle } from '@/components/display/icon-circle';
+import { RowIcon } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { useTeamMembers } from '@/hooks/data/team';
@@ -43,24 +42,20 @@ export function MemberRows({ member, name }: MemberProps): ReactNode {
       <Row
         title="Account"
         subtitle={member.email}
-        leading={<IconCircle icon="mail" tone="blue" size={ROW_ICON_SIZE} />}
+        leading={<RowIcon icon="mail" tone="blue" />}
       />
       <Row
         title="Role"
         subtitle={canChangeRole ? undefined : roleNote}
         value={LABEL_BY_ROLE[member.role]}
-        leading={
-          <IconCircle icon="shield" tone="violet" size={ROW_ICON_SIZE} />
-        }
+        leading={<RowIcon icon="shield" tone="violet" />}
         requiresNetwork
         onPress={canChangeRole ? openRoleSheet : undefined}
       />
       {canManage && (
         <Row
           title={isUser ? 'Leave shop' : 'Remove from shop'}
-          leading={
-            <IconCircle icon="user-minus" tone="danger" size={ROW_ICON_SIZE} />
-          }
+          leading={<RowIcon icon="user-minus" tone="danger" />}
           requiresNetwork
           onPress={openRemovalSheet}
         />

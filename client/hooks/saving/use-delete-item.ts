@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
 import { useSave, type SaveAction } from '../use-save';
-import { useShopApi } from './use-shop-api';
+import { useShopApi } from '../data/use-shop-api';
 
 /** Deletes an item by its id, and the `useShopList` with `keyParts` drops it without waiting for the refetch. */
 export function useDeleteItem(

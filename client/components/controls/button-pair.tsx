@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, type ButtonProps } from '@/components/controls/button';
+import { Button, type ButtonProps } from './button';
 import { useStyles } from './button-pair-styles';
 
 interface ButtonPairProps {
@@ -9,7 +9,7 @@ interface ButtonPairProps {
   trailing: ButtonProps;
 }
 
-/** Two buttons that edit a booking: side by side, or stacked when their labels do not fit. */
+/** Two buttons that edit: side by side, or stacked when their labels do not fit. */
 export function ButtonPair({
   size,
   leading,
