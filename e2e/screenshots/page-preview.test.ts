@@ -7,7 +7,6 @@ import {
   createCrowdedShop,
   createEmptyShop,
   createLongName,
-  createPrivateShop,
   createSeededShop,
   createSuspendedShop,
 } from '../support/shops';
@@ -19,7 +18,7 @@ async function openSection(page, name) {
   await tab.evaluate((element) => element.scrollIntoView());
 }
 
-async function createPrivateShop(backend) {
+async function createPrivateSalon(backend) {
   const account = await createSeededShop(backend);
   await account.api.updateShop(account.shopId, { visibility: 'private' });
   return account;
@@ -52,7 +51,7 @@ test('the sections', async ({ page, backend }) => {
 });
 
 test('private, with a code', async ({ page, backend }) => {
-  const account = await createPrivateShop(backend);
+  const account = await createPrivateSalon(backend);
   await account.api.createAccessCode(account.shopId, { label: 'Regulars' });
   await openPreview(page, account);
   await expect(getVisibleText(page, 'a code can see this')).toBeVisible();
@@ -60,7 +59,7 @@ test('private, with a code', async ({ page, backend }) => {
 });
 
 test('private, with no active code', async ({ page, backend }) => {
-  await openPreview(page, await createPrivateShop(backend));
+  await openPreview(page, await createPrivateSalon(backend));
   await expect(getVisibleText(page, 'Manage access')).toBeVisible();
   await captureScreen(page, 'page-preview', 'no-active-code');
 });
