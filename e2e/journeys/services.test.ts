@@ -4,7 +4,7 @@ import {
   openTab,
   pressControl,
 } from '../support/app';
-import { dragRow, dropRow } from '../support/drag';
+import { dragRow, dropRow, getHandle } from '../support/drag';
 import { expect, test } from '../support/fixtures';
 import { createSeededShop } from '../support/shops';
 
@@ -35,6 +35,46 @@ test('an owner drags a service down and back up', async ({ page, backend }) => {
   await expect
     .poll(() => listServiceNames(account))
     .toEqual([second, first, third, ...others]);
+});
+
+test('a row that was put back drags normally after a scroll', async ({
+  page,
+  backend,
+}) => {
+  await page.setViewportSize({ width: 390, height: 480 });
+  const account = await openServices(page, backend);
+  const [first, second, third, fourth, fifth, ...others] =
+    await listServiceNames(account);
+  await dragRow(page, fourth, fourth);
+  await dropRow(page);
+  await page.mouse.wheel(0, 180);
+  await expect(getHandle(page, second)).not.toBeInViewport();
+
+  await dragRow(page, fourth, fifth);
+  await dropRow(page);
+
+  await expect
+    .poll(() => listServiceNames(account))
+    .toEqual([first, second, third, fifth, fourth, ...others]);
+});
+
+test('a swipe between two handles does not move the next held row', async ({
+  page,
+  backend,
+}) => {
+  const account = await openServices(page, backend);
+  const [first] = await listServiceNames(account);
+  const box = await getHandle(page, first).boundingBox();
+  const gap = { x: box.x + box.width / 2, y: box.y + box.height + 4 };
+  await page.mouse.move(gap.x, gap.y);
+  await page.mouse.down();
+  await page.mouse.move(gap.x, gap.y + 200, { steps: 10 });
+  await page.mouse.up();
+
+  await dragRow(page, first, first);
+  await dropRow(page);
+
+  await expect.poll(() => getHandle(page, first).boundingBox()).toEqual(box);
 });
 
 test('a blocked delete leads to a booking of the service', async ({

@@ -25,6 +25,6 @@ export async function dropRow(page: Page): Promise<void> {
   await page.getByTestId('dragged-row').waitFor({ state: 'detached' });
 }
 
-function getHandle(page: Page, label: string): Locator {
+export function getHandle(page: Page, label: string): Locator {
   return page.getByRole('button', { name: `Reorder ${label}`, exact: true });
 }

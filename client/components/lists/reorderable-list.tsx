@@ -4,24 +4,29 @@ import DraggableFlatList, {
   ScaleDecorator,
 } from 'react-native-draggable-flatlist';
 import { RefreshControl } from 'react-native-gesture-handler';
+import { ReduceMotion } from 'react-native-reanimated';
 import { playSelectionHaptic } from '@/services/haptics';
 import { GUTTER, TOUCH_TARGET } from '@/theme';
 import { useRefreshControl } from '../feedback/use-refresh-control';
 import { useContentStyle } from '../layout/scroll-content';
 import { DragHandle } from './drag-handle';
 import { useStyles } from './reorderable-list-styles';
+import { useDragResets } from './use-drag-resets';
 
 const DRAGGED_ITEM_SCALE = 1.03;
 
 /** Limits the drag gesture to the handles, which leaves the rest to scrolling and swiping back. */
 const HANDLE_COLUMN = { left: -GUTTER, width: TOUCH_TARGET };
 
+/** On a phone, a row that returns to its index keeps its last non-zero offset, so it must not skip to zero. */
+const ROW_SPRING = { reduceMotion: ReduceMotion.Never };
+
 interface ReorderableListProps<Item> {
   /** Must follow `onReorder` at once, or the dropped item jumps back. */
   items: Item[];
   /** Names `item` for a screen reader. */
   getLabel: (item: Item) => string;
-  /** The row must start with `dragHandle`, at its very edge. */
+  /** The row must be a `Card` that starts with `dragHandle`, at its very edge. */
   renderItem: (item: Item, dragHandle: ReactNode) => ReactNode;
   onReorder: (ids: string[]) => void;
   header?: ReactElement;
@@ -40,9 +45,10 @@ export function ReorderableList<Item extends { id: string }>({
   const styles = useStyles();
   const contentStyle = useContentStyle();
   const refreshControl = useRefreshControl(onRefresh);
+  const { setDragValues, resetTranslation, resetActiveIndex, resetTouch } =
+    useDragResets();
 
   function moveItem(fromIndex: number, toIndex: number): void {
-    if (fromIndex === toIndex) return;
     const ids = items.map(({ id }) => id);
     ids.splice(toIndex, 0, ...ids.splice(fromIndex, 1));
     onReorder(ids);
@@ -62,27 +68,37 @@ export function ReorderableList<Item extends { id: string }>({
       }
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.item}
-      onDragBegin={playSelectionHaptic}
+      animationConfig={ROW_SPRING}
+      onAnimValInit={setDragValues}
+      onScrollBeginDrag={resetTouch}
+      onDragBegin={() => {
+        resetTranslation();
+        playSelectionHaptic();
+      }}
       onPlaceholderIndexChange={playSelectionHaptic}
-      onDragEnd={({ from, to }) => moveItem(from, to)}
+      onDragEnd={({ from, to }) =>
+        from === to ? resetActiveIndex() : moveItem(from, to)
+      }
       renderItem={({ item, drag, isActive }) => {
         const index = items.indexOf(item);
         return (
           <ScaleDecorator activeScale={DRAGGED_ITEM_SCALE}>
-            <View
-              testID={isActive ? 'dragged-row' : undefined}
-              style={styles.item}
-            >
-              {renderItem(
-                item,
-                <DragHandle
-                  label={getLabel(item)}
-                  index={index}
-                  itemCount={items.length}
-                  onDragStart={drag}
-                  onMove={(toIndex) => moveItem(index, toIndex)}
-                />,
-              )}
+            <View style={styles.item}>
+              <View
+                testID={isActive ? 'dragged-row' : undefined}
+                style={isActive && styles.dragged}
+              >
+                {renderItem(
+                  item,
+                  <DragHandle
+                    label={getLabel(item)}
+                    index={index}
+                    itemCount={items.length}
+                    onDragStart={drag}
+                    onMove={(toIndex) => moveItem(index, toIndex)}
+                  />,
+                )}
+              </View>
             </View>
           </ScaleDecorator>
         );
