@@ -6,6 +6,7 @@ import {
   type BookingSettings,
   type SlotStepMin,
 } from '@dayline/core';
+import { listNumberOptions } from '@/components/sheets/number-options';
 import type { Option } from '@/components/sheets/option-sheet';
 import { formatPeriod } from './describe-settings';
 
@@ -40,30 +41,19 @@ export const CONFIRM_MODE_OPTIONS: Option<BookingSettings['confirmMode']>[] = [
 ];
 
 export function listLeadTimeOptions(storedMin: number): Option<number>[] {
-  return listOptions(LEAD_TIMES_MIN, storedMin, (minutes) =>
+  return listNumberOptions(LEAD_TIMES_MIN, storedMin, (minutes) =>
     minutes === 0 ? 'None' : formatPeriod(minutes),
   );
 }
 
 export function listAdvanceOptions(storedDays: number): Option<number>[] {
-  return listOptions(ADVANCE_DAYS, storedDays, (days) =>
+  return listNumberOptions(ADVANCE_DAYS, storedDays, (days) =>
     formatCount(days, 'day'),
   );
 }
 
 export function listCutoffOptions(storedHours: number): Option<number>[] {
-  return listOptions(CUTOFF_HOURS, storedHours, (hours) =>
+  return listNumberOptions(CUTOFF_HOURS, storedHours, (hours) =>
     hours === 0 ? 'None' : formatPeriod(hours * MINUTES_PER_HOUR),
   );
-}
-
-/** Lists `presets`, and `storedValue`, which the API allows between two of them. */
-function listOptions(
-  presets: number[],
-  storedValue: number,
-  formatLabel: (value: number) => string,
-): Option<number>[] {
-  return [...new Set([...presets, storedValue])]
-    .sort((first, second) => first - second)
-    .map((value) => ({ value, label: formatLabel(value) }));
 }

@@ -1,23 +1,21 @@
 import { DURATION_STEP_MIN, formatDuration, type Bounds } from '@dayline/core';
+import { listNumberOptions } from '@/components/sheets/number-options';
 import type { Option } from '@/components/sheets/option-sheet';
 
-/** Lists each step within `bounds`, and `storedMin`, which the API allows between two steps. */
+/** Lists each step within `bounds`, and `storedMin`. */
 export function listDurationOptions(
   bounds: Bounds,
   storedMin: number = bounds.min,
 ): Option<number>[] {
-  const durationsMin = new Set([storedMin]);
+  const durationsMin: number[] = [];
   for (
     let value = bounds.min;
     value <= bounds.max;
     value += DURATION_STEP_MIN
   ) {
-    durationsMin.add(value);
+    durationsMin.push(value);
   }
-  return [...durationsMin]
-    .sort((first, second) => first - second)
-    .map((value) => ({
-      value,
-      label: value === 0 ? 'None' : formatDuration(value),
-    }));
+  return listNumberOptions(durationsMin, storedMin, (minutes) =>
+    minutes === 0 ? 'None' : formatDuration(minutes),
+  );
 }
