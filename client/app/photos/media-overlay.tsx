@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/controls/icon-button';
 import { Text } from '@/components/display/text';
@@ -29,11 +28,10 @@ export function MediaOverlay({
   const { closeSheet } = useSheet();
   useHardwareBack(closeSheet);
   return (
-    <Animated.View
+    <View
       role="dialog"
       aria-label={title}
       onAccessibilityEscape={closeSheet}
-      entering={FadeIn}
       style={[
         styles.overlay,
         { paddingTop: insets.top, paddingBottom: insets.bottom },
@@ -65,6 +63,6 @@ export function MediaOverlay({
         </View>
       </View>
       {footer}
-    </Animated.View>
+    </View>
   );
 }

@@ -1,6 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import Animated, {
+  FadeIn,
+  FadeOut,
+  SlideInDown,
+  SlideOutDown,
+} from 'react-native-reanimated';
 import { SheetContext } from '@/hooks/use-sheet';
+import { useStyles } from './sheet-host-styles';
 
 interface Layer {
   /** Greater for a later layer. */
@@ -43,9 +50,31 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
         style={StyleSheet.absoluteFill}
       >
         <SheetContext value={{ openSheet, closeSheet, isCovered }}>
-          {element}
+          {id === SCREEN_LAYER_ID ? (
+            element
+          ) : (
+            <SheetTransition>{element}</SheetTransition>
+          )}
         </SheetContext>
       </View>
     );
   });
+}
+
+/** Outside `Sheet`, so that it does not play again when one sheet replaces another, as after a `LoadingSheet`. */
+function SheetTransition({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.scrim} />
+      {/* A layout animation restores the size that it started with, and the panel's follows the keyboard. */}
+      <Animated.View
+        entering={SlideInDown}
+        exiting={SlideOutDown}
+        style={StyleSheet.absoluteFill}
+      >
+        {children}
+      </Animated.View>
+    </>
+  );
 }

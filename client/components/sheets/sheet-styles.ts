@@ -1,8 +1,6 @@
-import { StyleSheet } from 'react-native';
 import { createStyles, GUTTER, radius, spacing } from '@/theme';
 
 export const useStyles = createStyles((colors) => ({
-  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   frame: {
     flex: 1,
     justifyContent: 'flex-end',

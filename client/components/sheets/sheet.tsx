@@ -1,13 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
-import Animated, {
-  FadeIn,
-  FadeOut,
-  SlideInDown,
-  SlideOutDown,
-  useAnimatedStyle,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useSheet } from '@/hooks/use-sheet';
@@ -51,17 +45,12 @@ export function Sheet({
 
   return (
     <>
-      <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.scrim}>
-        <Pressable
-          aria-hidden
-          onPress={dismissSheet}
-          style={StyleSheet.absoluteFill}
-        />
-      </Animated.View>
-      {/* A layout animation restores the size that it started with, and the panel's follows the keyboard. */}
-      <Animated.View
-        entering={SlideInDown}
-        exiting={SlideOutDown}
+      <Pressable
+        aria-hidden
+        onPress={dismissSheet}
+        style={StyleSheet.absoluteFill}
+      />
+      <View
         pointerEvents="box-none"
         style={[styles.frame, { marginTop: topInset }]}
       >
@@ -92,7 +81,7 @@ export function Sheet({
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
           <Animated.View style={bottomSpacerStyle} />
         </View>
-      </Animated.View>
+      </View>
     </>
   );
 }
