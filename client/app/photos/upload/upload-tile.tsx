@@ -40,7 +40,12 @@ export function UploadTile({
 
   return (
     <View ref={tileRef} onLayout={scrollToTile} style={style}>
-      <Image source={upload.uri} style={StyleSheet.absoluteFill} />
+      {/* Otherwise iOS keeps each original decoded: 48 MB for 12 megapixels, in up to 30 tiles. */}
+      <Image
+        source={upload.uri}
+        enforceEarlyResizing
+        style={StyleSheet.absoluteFill}
+      />
       <View style={styles.scrim} />
       {failureLabel ? (
         <View style={styles.failure}>
