@@ -64,7 +64,7 @@ test('with a service that nobody performs', async ({ page, backend }) => {
   const account = await createEmptyShop(backend);
   await account.api.createService(account.shopId, UNSTAFFED_SERVICE);
   await openDraftShopServices(page, account);
-  await expect(getVisibleText(page, 'nobody performs it')).toBeVisible();
+  await expect(getVisibleText(page, "Can't be booked")).toBeVisible();
   await captureScreen(page, 'services', 'unstaffed');
 });
 

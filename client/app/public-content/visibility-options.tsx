@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SelectionMark } from '@/components/controls/selection-mark';
 import { Touchable } from '@/components/controls/touchable';
-import { type IconName } from '@/components/display/icon';
+import type { IconName } from '@/components/display/icon';
 import { RowIcon } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';

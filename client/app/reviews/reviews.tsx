@@ -62,11 +62,7 @@ export function ReviewsScreen({
               header={
                 <>
                   <RatingCard summary={summary} />
-                  <ReviewFilterBar
-                    filters={filters}
-
-                    onChange={setFilters}
-                  />
+                  <ReviewFilterBar filters={filters} onChange={setFilters} />
                 </>
               }
               emptyState={

@@ -1,5 +1,5 @@
 import { formatCount, type Service } from '@dayline/core';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { UpcomingBookingsPreview } from '@/app/bookings/upcoming-bookings-preview';
 import { Button } from '@/components/controls/button';
 import { Text } from '@/components/display/text';
@@ -25,7 +25,7 @@ export function DeleteServiceSheet({
   onDeleted,
 }: DeleteServiceSheetProps): ReactNode {
   const deleteService = useDeleteService();
-  const { data: photos = [] } = usePhotos('service');
+  const { data: photos = [] } = usePhotos('service', service.id);
   const bookingsQuery = useHasUpcomingBookings({ serviceId: service.id });
   if (bookingsQuery.data === undefined)
     return (
@@ -37,13 +37,10 @@ export function DeleteServiceSheet({
     );
   if (bookingsQuery.data) return <FutureBookingsSheet service={service} />;
 
-  const photoCount = photos.filter(
-    ({ targetId }) => targetId === service.id,
-  ).length;
   const subject =
-    photoCount === 0
+    photos.length === 0
       ? service.name
-      : `${service.name} and its ${formatCount(photoCount, 'photo')}`;
+      : `${service.name} and its ${formatCount(photos.length, 'photo')}`;
   return (
     <ConfirmSheet
       title={TITLE}

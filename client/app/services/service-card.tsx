@@ -71,7 +71,7 @@ export function ServiceCard({
               color={warningColor}
               style={styles.warningText}
             >
-              Can't be booked: nobody performs it
+              Can't be booked: no staff
             </Text>
           </View>
         )}

@@ -226,6 +226,21 @@ describe('deleting', () => {
     await screen.findByText('Service turned off');
     expect(shop.services[0].active).toBe(false);
   });
+
+  it('lists a booking that was made while the confirmation was open', async () => {
+    const shop = createOpenShop();
+    await openStoredService(shop);
+    await pressControl('Delete service');
+    await screen.findByText(/will be deleted for good/);
+    shop.addBooking({
+      customerName: 'Ida Novak',
+      startAt: '2027-06-08T14:00:00Z',
+    });
+
+    await pressControl('Delete service');
+
+    expect(await screen.findByText('Ida Novak')).toBeOnTheScreen();
+  });
 });
 
 it("keeps a colleague's change to another field", async () => {

@@ -25,7 +25,7 @@ it('warns when only an inactive person performs a service', async () => {
 
   await openServices(shop);
 
-  expect(await screen.findByText(/nobody performs it/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Can't be booked/)).toBeOnTheScreen();
 });
 
 it('opens the editor from the empty state', async () => {

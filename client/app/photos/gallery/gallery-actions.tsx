@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/controls/button';
+import { ButtonPair } from '@/components/controls/button-pair';
 import { usePhotos, type PhotoTarget } from '@/hooks/data/photos';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
-import { useStyles } from './gallery-actions-styles';
 
 interface GalleryActionsProps {
   target: PhotoTarget;
@@ -15,23 +14,19 @@ export function GalleryActions({
   target,
   uploadAction,
 }: GalleryActionsProps): ReactNode {
-  const styles = useStyles();
   const navigation = useStackNavigation();
   const { data: photos = [] } = usePhotos(target.kind, target.targetId);
+  if (photos.length < 2) return <Button {...uploadAction} />;
   return (
-    <View style={styles.actions}>
-      {photos.length > 1 && (
-        <Button
-          variant="outline"
-          size={uploadAction.size}
-          icon="menu"
-          label="Reorder"
-          requiresNetwork
-          onPress={() => navigation.navigate('PhotoOrder', target)}
-          style={styles.action}
-        />
-      )}
-      <Button {...uploadAction} style={styles.action} />
-    </View>
+    <ButtonPair
+      size={uploadAction.size}
+      leading={{
+        variant: 'outline',
+        icon: 'menu',
+        label: 'Reorder',
+        onPress: () => navigation.navigate('PhotoOrder', target),
+      }}
+      trailing={uploadAction}
+    />
   );
 }

@@ -90,6 +90,7 @@ export function AccessCodeFormSheet({
         placeholder="Who it's for"
         hint="Customers don't see this."
         isOptional
+        autoFocus={!isNew}
         enterKeyHint={isNew ? 'next' : 'done'}
       />
       {isNew && (

@@ -1,6 +1,0 @@
-import { createStyles, spacing } from '@/theme';
-
-export const useStyles = createStyles(() => ({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
-}));
