@@ -93,3 +93,29 @@ test('a blocked delete leads to a booking of the service', async ({
 
   await expect(getVisibleText(page, 'History')).toBeVisible();
 });
+
+test('the delete sheet stays up while its bookings arrive', async ({
+  page,
+  backend,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await openServices(page, backend);
+  await pressControl(page, /^Balayage/);
+  await page.route(/upcoming=true/, async (route) => {
+    await getVisibleText(page, 'Delete this service?').waitFor();
+    await route.fallback();
+  });
+  const animationNames = await page.evaluateHandle(() => {
+    const names = [];
+    addEventListener('animationstart', (event) =>
+      names.push(event.animationName),
+    );
+    return names;
+  });
+
+  await pressControl(page, 'Delete service');
+  // Hovering waits until the button has stopped moving.
+  await getVisibleText(page, 'Turn off service').hover();
+
+  expect(await animationNames.jsonValue()).toEqual(['FadeIn', 'SlideInDown']);
+});
