@@ -14,4 +14,6 @@ export default {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a file also pays for compiling React Native.
   testTimeout: 120_000,
+  // A worker keeps some memory from every file, and would reach Node's heap limit.
+  workerIdleMemoryLimit: '1GB',
 };
