@@ -9,7 +9,7 @@ import {
   pressMenuAction,
 } from '@/test/render-app';
 
-async function openEditor() {
+async function openBookingDetail() {
   const shop = createOpenShop();
   const booking = shop.addBooking({
     startAt: '2027-06-08T10:00:00-04:00',
@@ -19,10 +19,28 @@ async function openEditor() {
   await openShop(shop);
   await openTab('Bookings');
   await pressControl(/Nora Whitfield/);
-  await pressControl('More actions');
-  await pressMenuAction('Edit customer details');
   return booking;
 }
+
+async function pressEditAction() {
+  await pressControl('More actions');
+  await pressMenuAction('Edit customer details');
+}
+
+async function openEditor() {
+  const booking = await openBookingDetail();
+  await pressEditAction();
+  return booking;
+}
+
+it("starts from the server's note, not the cached one", async () => {
+  const booking = await openBookingDetail();
+  booking.note = 'Allergic to ammonia';
+
+  await pressEditAction();
+
+  expect(await screen.findByLabelText('Note')).toHaveDisplayValue(booking.note);
+});
 
 it('shows a corrected name on Booking detail', async () => {
   await openEditor();

@@ -9,7 +9,7 @@ import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { useUpdateBooking } from '@/hooks/data/booking-edits';
-import { useBooking } from '@/hooks/data/bookings';
+import { useLatestBooking } from '@/hooks/data/bookings';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';
 import type { ScreenProps } from '@/navigation/types';
@@ -20,7 +20,7 @@ const HEADER = <StackHeader title="Customer details" leading="close" />;
 export function BookingCustomerEditorScreen({
   route,
 }: ScreenProps<'BookingCustomerEditor'>): ReactNode {
-  const bookingQuery = useBooking(route.params.bookingId);
+  const bookingQuery = useLatestBooking(route.params.bookingId);
   if (bookingQuery.data?.source === 'shop') {
     return <CustomerForm booking={bookingQuery.data} />;
   }

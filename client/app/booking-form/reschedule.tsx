@@ -5,7 +5,7 @@ import { QueryView } from '@/components/feedback/query-view';
 import { UnavailableState } from '@/components/feedback/unavailable-state';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
-import { useBooking } from '@/hooks/data/bookings';
+import { useLatestBooking } from '@/hooks/data/bookings';
 import { combineQueries } from '@/hooks/data/loadable';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import type { ScreenProps } from '@/navigation/types';
@@ -18,7 +18,7 @@ export function RescheduleScreen({
   route,
 }: ScreenProps<'Reschedule'>): ReactNode {
   const { shop } = useCurrentShop();
-  const bookingQuery = useBooking(route.params.bookingId);
+  const bookingQuery = useLatestBooking(route.params.bookingId);
   const query = combineQueries({
     booking: bookingQuery,
     catalog: useCatalog(bookingQuery.data?.partySize),

@@ -46,6 +46,18 @@ export function useBooking(bookingId: string): UseQueryResult<BookingDetail> {
   });
 }
 
+/** For a form: uses no cached copy, whose values would overwrite newer ones when saved. */
+export function useLatestBooking(
+  bookingId: string,
+): UseQueryResult<BookingDetail> {
+  const { api, shopId } = useShopApi();
+  return useQuery({
+    queryKey: getShopKey(shopId, 'latest-booking', bookingId),
+    queryFn: () => api.getBooking(shopId, bookingId),
+    gcTime: 0,
+  });
+}
+
 export function useBookingPages(
   query: Partial<BookingQuery>,
 ): UseInfiniteQueryResult<BookingPages> {
