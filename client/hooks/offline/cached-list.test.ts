@@ -1,4 +1,4 @@
-import { selectCachedList } from './cached-list';
+import { extendLoadedPages, selectCachedList } from './cached-list';
 
 const MONDAY = '2027-06-07';
 const TUESDAY = '2027-06-08';
@@ -65,4 +65,32 @@ it('lists a moved booking once, as last loaded', () => {
   const movedBooking = { ...zoe, startAt: ava.startAt };
 
   expect(selectList({}, [movedBooking]).bookings).toEqual([movedBooking]);
+});
+
+describe('extendLoadedPages', () => {
+  function extendPage(bookings, query = { from: MONDAY }) {
+    const loadedPages = { bookings, dataUpdatedAt: 3 };
+    return extendLoadedPages(loadedPages, selectList(query), query);
+  }
+
+  it('keeps the loaded copy of a booking, and appends the later ones', () => {
+    const cancelledBooking = { ...ava, status: 'cancelled' };
+
+    expect(extendPage([cancelledBooking]).bookings).toEqual([
+      cancelledBooking,
+      zoe,
+    ]);
+  });
+
+  it('does not repeat a booking that moved into the loaded pages', () => {
+    const movedBooking = { ...zoe, startAt: ava.startAt };
+
+    expect(extendPage([ava, movedBooking])).toBeUndefined();
+  });
+
+  it('leaves no gap after pages that start before the cached days', () => {
+    const pastBooking = createBooking('Leo Park', '2027-06-01');
+
+    expect(extendPage([pastBooking], { from: '2027-06-01' })).toBeUndefined();
+  });
 });

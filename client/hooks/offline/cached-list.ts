@@ -50,6 +50,33 @@ export function selectCachedList(
   return { ...list, bookings };
 }
 
+/** Appends the rest of `cachedList` to `loadedPages`. Returns undefined if it adds nothing, or starts later than `query`. */
+export function extendLoadedPages(
+  loadedPages: BookingSnapshot,
+  cachedList: CachedList,
+  query: Partial<BookingQuery>,
+): CachedList | undefined {
+  const { partialRange } = cachedList;
+  const lastBooking = loadedPages.bookings.at(-1);
+  const startsLater = partialRange !== null && partialRange.from !== query.from;
+  if (!lastBooking || startsLater) return undefined;
+
+  const loadedIds = new Set(loadedPages.bookings.map(({ id }) => id));
+  const laterBookings = cachedList.bookings.filter(
+    (booking) =>
+      !loadedIds.has(booking.id) && compareBookings(booking, lastBooking) > 0,
+  );
+  if (laterBookings.length === 0) return undefined;
+  return {
+    bookings: [...loadedPages.bookings, ...laterBookings],
+    dataUpdatedAt: Math.min(
+      loadedPages.dataUpdatedAt,
+      cachedList.dataUpdatedAt,
+    ),
+    partialRange,
+  };
+}
+
 function isRequestQuery({ status, from, to }: Partial<BookingQuery>): boolean {
   return status?.length === 1 && status[0] === 'pending' && !from && !to;
 }

@@ -10,6 +10,15 @@ async function openBookingsOffline() {
   await openTab('Bookings');
 }
 
+/** The first page ends one booking before the end of Tuesday, Jun 8. */
+function createShopWithTwoPages() {
+  const shop = createBookedShop();
+  for (let index = 0; index < DEFAULT_PAGE_SIZE; index++) {
+    shop.addBooking({ startAt: '2027-06-08T12:00:00-04:00' });
+  }
+  return shop;
+}
+
 async function searchBookings(searchText) {
   await pressControl('Search');
   await userEvent.paste(
@@ -39,19 +48,30 @@ it('says that dates outside the cache cannot load offline', async () => {
   ).toBeOnTheScreen();
 });
 
-it('extends a first page to the cached days when the phone goes offline', async () => {
-  const shop = createBookedShop();
-  for (let index = 0; index < DEFAULT_PAGE_SIZE; index++) {
-    shop.addBooking({ startAt: '2027-06-07T12:00:00-04:00' });
-  }
+it('keeps a loaded booking that the cached days lack when the phone goes offline', async () => {
+  const shop = createShopWithTwoPages();
   const { device } = await openCachedShop(shop);
+  shop.addBooking({
+    startAt: '2027-06-08T09:00:00-04:00',
+    customerName: 'Eli Brooks',
+  });
   await openTab('Bookings');
-  await screen.findByText(`${DEFAULT_PAGE_SIZE}+ bookings`);
+  await findBookingRow('Eli Brooks');
+
+  await setOnline(device, false);
+
+  expect(screen.getByText('Eli Brooks')).toBeOnTheScreen();
+});
+
+it('extends a first page to the cached days when the phone goes offline', async () => {
+  const { device } = await openCachedShop(createShopWithTwoPages());
+  await openTab('Bookings');
+  await screen.findByText(`${DEFAULT_PAGE_SIZE - 1}+ bookings`);
 
   await setOnline(device, false);
 
   expect(
-    await screen.findByText(`${DEFAULT_PAGE_SIZE + 1} bookings`),
+    await screen.findByText(`${DEFAULT_PAGE_SIZE} bookings`),
   ).toBeOnTheScreen();
 });
 

@@ -2,7 +2,10 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { QueryFreshness } from '@/components/feedback/stale-data-banner';
 import { useBookingPages, type BookingPages } from '@/hooks/data/bookings';
-import type { CachedList } from '@/hooks/offline/cached-list';
+import {
+  extendLoadedPages,
+  type CachedList,
+} from '@/hooks/offline/cached-list';
 import { useCachedList } from '@/hooks/offline/offline-bookings';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useIsSlow } from '@/hooks/use-is-slow';
@@ -24,7 +27,7 @@ interface BookingList {
   freshness: QueryFreshness;
 }
 
-/** Loads the bookings of `filters`, and falls back on the cached days while they hold more. */
+/** Loads the bookings of `filters`, and takes from the cached days what has not loaded. */
 export function useBookingList(filters: BookingFilters): BookingList {
   const { today } = useNow();
   const bookingQuery = useMemo(
@@ -40,23 +43,27 @@ export function useBookingList(filters: BookingFilters): BookingList {
   const error = isRetrying ? EARLIER_FAILURE : query.error;
   const isServerUnreachable = !isOnline || isSlow || error !== null;
 
-  function isPreferred({ bookings }: CachedList): boolean {
-    if (query.data) {
-      return (
-        isServerUnreachable &&
-        query.hasNextPage &&
-        bookings.length > mergePages(query.data.pages).length
-      );
+  const { data, dataUpdatedAt, hasNextPage } = query;
+  const shownList = useMemo(() => {
+    if (!cachedList) return undefined;
+    if (!data) {
+      // In ascending order the cached rows are the likely start of the first page.
+      const previewsFirstPage =
+        bookingQuery.order === 'asc' && cachedList.bookings.length > 0;
+      return isServerUnreachable || previewsFirstPage ? cachedList : undefined;
     }
-    // In ascending order the cached rows are the likely start of the first page.
-    return (
-      isServerUnreachable ||
-      (bookingQuery.order === 'asc' && bookings.length > 0)
-    );
-  }
+    if (!isServerUnreachable || !hasNextPage) return undefined;
+    const loadedPages = { bookings: mergePages(data.pages), dataUpdatedAt };
+    return extendLoadedPages(loadedPages, cachedList, bookingQuery);
+  }, [
+    bookingQuery,
+    cachedList,
+    data,
+    dataUpdatedAt,
+    hasNextPage,
+    isServerUnreachable,
+  ]);
 
-  const shownList =
-    cachedList && isPreferred(cachedList) ? cachedList : undefined;
   return {
     query,
     cachedList: shownList,
