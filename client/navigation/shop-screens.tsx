@@ -42,7 +42,16 @@ export const memberScreens: ReactElement = (
     <Stack.Screen name="StaffEditor" component={StaffEditorScreen} />
     <Stack.Screen name="StaffHours" component={StaffHoursScreen} />
     <Stack.Screen name="WorkPhotos" component={WorkPhotosScreen} />
-    <Stack.Screen name="PhotoOrder" component={PhotoOrderScreen} />
+    <Stack.Screen
+      name="PhotoOrder"
+      component={PhotoOrderScreen}
+      // Above the modal Service editor, iOS would show a sheet that a downward drag dismisses.
+      options={({ route }) =>
+        route.params.kind === 'service'
+          ? { presentation: 'fullScreenModal' }
+          : {}
+      }
+    />
     <Stack.Group screenOptions={{ presentation: 'modal' }}>
       <Stack.Screen name="NewBooking" component={NewBookingScreen} />
       <Stack.Screen name="Reschedule" component={RescheduleScreen} />
