@@ -1,5 +1,6 @@
 import { cleanupAsync, screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
+import { openCachedShop, relaunchApp } from '@/test/offline';
 import { openShop, openTab, pressControl, renderApp } from '@/test/render-app';
 import { enterSentCode, requestCode } from '@/test/sign-in';
 
@@ -24,6 +25,23 @@ it('returns to the open shop after a relaunch', async () => {
 
   expect(await screen.findByTestId('tab-Today')).toBeOnTheScreen();
 });
+
+it.each([
+  ['online', true],
+  ['offline', false],
+])(
+  'relaunches an unpublished shop on Today while %s',
+  async (_name, isOnline) => {
+    const shop = createOpenShop();
+    shop.profile.status = 'draft';
+    await openCachedShop(shop);
+
+    await relaunchApp(shop.server, { isOnline });
+
+    expect(screen.getByTestId('timeline')).toBeOnTheScreen();
+    expect(screen.queryByText('Set up your shop')).toBeNull();
+  },
+);
 
 it('returns to Shop picker on a 403', async () => {
   const shop = createOpenShop();

@@ -1,5 +1,6 @@
 import { hasMinimumRole } from '@dayline/core';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BookingsScreen } from '@/app/bookings/bookings';
@@ -8,6 +9,7 @@ import { TodayScreen } from '@/app/schedule/today';
 import { ShopScreen } from '@/app/shop/shop';
 import { Icon, type IconName } from '@/components/display/icon';
 import { WithoutBottomInset } from '@/components/layout/without-bottom-inset';
+import { hasCachedDays } from '@/hooks/data/day-bookings';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useColors } from '@/theme';
 import { useStyles } from './tab-navigator-styles';
@@ -29,12 +31,18 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   const insets = useSafeAreaInsets();
   const { shop, membership } = useCurrentShop();
   const canManageShop = hasMinimumRole(membership, 'manager');
-  // Read once, so that unpublishing does not open the checklist.
-  const [needsSetup] = useState(canManageShop && shop.status === 'draft');
+  const queryClient = useQueryClient();
+  // Only on this phone's first visit to the shop. After that, Today links to the checklist.
+  const [startsOnChecklist] = useState(
+    () =>
+      canManageShop &&
+      shop.status === 'draft' &&
+      !hasCachedDays(queryClient, shop.id),
+  );
 
   useEffect(() => {
-    if (needsSetup) navigation.navigate('SetupChecklist');
-  }, [needsSetup, navigation]);
+    if (startsOnChecklist) navigation.navigate('SetupChecklist');
+  }, [startsOnChecklist, navigation]);
 
   return (
     <Tab.Navigator

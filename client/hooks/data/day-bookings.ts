@@ -60,6 +60,15 @@ function selectScheduledBookings(bookings: BookingDetail[]): Booking[] {
   return bookings.filter(({ status }) => SCHEDULED_STATUSES.includes(status));
 }
 
+export function hasCachedDays(
+  queryClient: QueryClient,
+  shopId: string,
+): boolean {
+  return queryClient
+    .getQueriesData({ queryKey: getShopKey(shopId, 'day-bookings') })
+    .some(([, bookings]) => bookings !== undefined);
+}
+
 /** Moves `booking` to `date` among the cached days, each of which keeps its age. */
 export function cacheDayBooking(
   queryClient: QueryClient,
