@@ -115,6 +115,15 @@ describe.each([
   });
 });
 
+it('dismisses the toast of a 403 when the next shop opens', async () => {
+  const { queryClient, getSession, getToast } = await startRuntime();
+  await startQuery(queryClient)(() => Promise.reject(FORBIDDEN));
+
+  getSession().selectShop('fern');
+
+  expect(getToast()).toBeNull();
+});
+
 it('erases what a late save caches for a closed shop', async () => {
   const runtime = await startRuntime();
   const { queryClient } = runtime;

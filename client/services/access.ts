@@ -27,6 +27,7 @@ interface AccessState {
 
 export function watchAccess(state: AccessState): void {
   watchSession(state);
+  watchOpenShop(state);
   watchMemberships(state);
   watchQueries(state);
   watchMutations(state);
@@ -45,6 +46,15 @@ function watchSession({ queryClient, sessionStore }: AccessState): void {
     // This also cancels the queries in flight, so they report no late 401.
     queryClient.clear();
     if (token === null) clearImageCache();
+  });
+}
+
+/** An error about the previous shop would read as one about the shop that opens. */
+function watchOpenShop({ sessionStore, toastStore }: AccessState): void {
+  sessionStore.subscribe(({ shopId }, previousSession) => {
+    if (shopId === null || shopId === previousSession.shopId) return;
+    const { toast, dismissToast } = toastStore.getState();
+    if (toast?.kind === 'error') dismissToast(toast);
   });
 }
 
