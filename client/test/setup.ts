@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, cleanup, configure } from '@testing-library/react-native/pure';
+import { timeoutManager } from '@tanstack/react-query';
+import { cleanup, configure } from '@testing-library/react-native/pure';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual(
@@ -45,9 +45,6 @@ jest.mock('@expo/react-native-action-sheet', () => {
 });
 
 configure({ asyncUtilTimeout: 15_000 });
-
-// A query's result arrives outside any React event.
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 // The cache's garbage-collection timers must not keep Jest running.
 timeoutManager.setTimeoutProvider({
