@@ -63,7 +63,7 @@ describe('redeeming an invite', () => {
 
   it.each([
     [{ displayName: 'Leo Park' }, 'Leo Park'],
-    [{}, 'leo.park'],
+    [{}, 'Team member'],
   ])('names the new staff member of user %j %s', async (fields, expected) => {
     await account.patch('/me', fields);
 
