@@ -9,7 +9,11 @@ export default defineProject({
     testTimeout: TIMEOUT_MS,
     hookTimeout: TIMEOUT_MS,
     restoreMocks: true,
-    // Far from the test shops' timezone, so that a result that depends on it fails.
-    env: { TZ: 'Australia/Lord_Howe' },
+    env: {
+      // Far from the test shops' timezone, so that a result that depends on it fails.
+      TZ: 'Australia/Lord_Howe',
+      // No test crashes PostgreSQL, so a commit need not wait for the disk.
+      PGOPTIONS: '-c synchronous_commit=off',
+    },
   },
 });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { expect, it } from 'vitest';
 import { createSamples, getRouteName, sendSample } from '../test/route-samples';
 import { addMember, createEmptyShop } from '../test/shops';
 import { routes } from '.';
@@ -96,25 +96,34 @@ const [[, ...callerNames], ...rows] = PERMISSION_TABLE.trim()
   .split('\n')
   .map((line) => line.split('|').map((cell) => cell.trim()));
 
+/**
+ * Samples are slow to create, so callers share them until a write succeeds.
+ * The table's last columns go first, as they are refused most often.
+ */
+async function getStatusByCaller(route) {
+  const statusByCaller = {};
+  let samples;
+  for (const callerName of callerNames.toReversed()) {
+    samples ??= await createSamples(route);
+    const { token } = await CREATE_CALLER_BY_NAME[callerName](samples);
+    const { ok, status } = await sendSample(samples, route, { token });
+    statusByCaller[callerName] = status;
+    if (ok && route.method !== 'get') samples = undefined;
+  }
+  return statusByCaller;
+}
+
 it('has a row for every route', () => {
   const routeNames = rows.map(([routeName]) => routeName);
 
   expect(routeNames.sort()).toEqual(routes.map(getRouteName).sort());
 });
 
-describe.each(rows)('%s', (routeName, ...statuses) => {
+it.each(rows)('%s answers as its row says', async (routeName, ...statuses) => {
   const route = routes.find((route) => getRouteName(route) === routeName);
-  const cases = callerNames.map((name, index) => [
-    name,
-    Number(statuses[index]),
-  ]);
+  const expected = Object.fromEntries(
+    callerNames.map((name, index) => [name, Number(statuses[index])]),
+  );
 
-  it.each(cases)('answers %s with %i', async (callerName, expected) => {
-    const samples = await createSamples(route);
-    const { token } = await CREATE_CALLER_BY_NAME[callerName](samples);
-
-    const response = await sendSample(samples, route, { token });
-
-    expect(response.status).toBe(expected);
-  });
+  expect(await getStatusByCaller(route)).toEqual(expected);
 });

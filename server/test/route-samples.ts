@@ -21,8 +21,6 @@ import {
 import { createInvite } from './team';
 import { TODAY, toInstant, TOMORROW } from './time';
 
-const EMAIL = 'sample@example.com';
-
 /** These refuse the shop's owner, so the customer sends their samples. */
 const CUSTOMER_ROUTE_NAMES = [
   'DELETE /me',
@@ -68,7 +66,7 @@ export async function createSamples({ method } = {}) {
     member,
     customer: visit.customer,
     inviteCode: invite.code,
-    signInCode: await requestCode(EMAIL),
+    signInCode: await requestCode(member.user.email),
     idByCollection: {
       'access-codes': accessCode.id,
       bookings: booking.id,
@@ -89,10 +87,11 @@ export function getSampleInput(samples, route) {
   const { shop, member, inviteCode, signInCode, idByCollection } = samples;
   const { serviceId } = shop;
   const { staffId, membershipId } = member;
+  const { email } = member.user;
   const startAt = toInstant('11:00');
   const inputByRouteName = {
-    'POST /auth/code': { email: EMAIL },
-    'POST /auth/verify': { email: EMAIL, code: signInCode },
+    'POST /auth/code': { email },
+    'POST /auth/verify': { email, code: signInCode },
     'PATCH /me': { displayName: 'Mia' },
     'POST /invites/redeem': { code: inviteCode },
     'POST /shops': SHOP_PROFILE,
