@@ -8,7 +8,7 @@ import { selectUnexpiredInvites } from '@dayline/server/models/invites';
 import { selectPhotos } from '@dayline/server/models/photos';
 import { selectReviews } from '@dayline/server/models/public-page/reviews';
 import { selectServices } from '@dayline/server/models/services';
-import { selectShopCalendar } from '@dayline/server/models/schedule/shop-calendar';
+import { findShopCalendar } from '@dayline/server/models/schedule/shop-calendar';
 import { selectStaff } from '@dayline/server/models/staff';
 import { users } from '@dayline/server/models/tables/accounts';
 import {
@@ -65,7 +65,7 @@ async function readShop({ database, settings, clock }, visibility) {
     .from(shops)
     .where(eq(shops.visibility, visibility));
   const today = toWallClock(clock.getNowMs(), shop.timezone).date;
-  const calendar = await selectShopCalendar(database, shop.id, '2000-01-01');
+  const calendar = await findShopCalendar(database, shop.id, '2000-01-01');
   return {
     ...calendar,
     shop,

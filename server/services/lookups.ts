@@ -4,22 +4,47 @@
  */
 import {
   ApiError,
+  type BookingSettings,
   type DayOff,
   type Invite,
   type Service,
   type StaffMember,
   type TeamMember,
 } from '@dayline/core';
-import { findDayOff } from '../models/schedule/days-off';
 import { findInvite } from '../models/invites';
 import { findTeamMember } from '../models/memberships';
 import { findPhoto, type StoredPhoto } from '../models/photos';
+import { findBookingSettings } from '../models/schedule/booking-settings';
+import { findDayOff } from '../models/schedule/days-off';
+import {
+  findShopCalendar,
+  type ShopCalendar,
+} from '../models/schedule/shop-calendar';
 import { findService, selectServices } from '../models/services';
 import { findStaffMember, selectStaff } from '../models/staff';
-import type { ShopContext } from './context';
+import type { PageContext, ShopContext } from './context';
 
 export function createNotFoundError(entityName: string, id: string): ApiError {
   return new ApiError('not_found', `${entityName} ${id} does not exist`);
+}
+
+/** A read holds no lock, so its shop can be deleted after the access check. */
+export async function requireShopCalendar(
+  { database, shop }: PageContext | ShopContext,
+  fromDate: string,
+): Promise<ShopCalendar> {
+  const calendar = await findShopCalendar(database, shop.id, fromDate);
+  if (!calendar) throw createNotFoundError('Shop', shop.id);
+  return calendar;
+}
+
+export async function requireBookingSettings({
+  database,
+  shop,
+}: ShopContext): Promise<BookingSettings> {
+  const settings = await findBookingSettings(database, shop.id);
+  if (!settings) throw createNotFoundError('Shop', shop.id);
+  return settings;
 }
 
 export async function requireService(

@@ -1,6 +1,6 @@
 import type { BookingSettings } from '@dayline/core';
 import { eq } from 'drizzle-orm';
-import { getOnlyRow, type Database } from '../database';
+import { getOnlyRow, getOptionalRow, type Database } from '../database';
 import { bookingSettings } from '../tables/shops';
 
 export async function insertBookingSettings(
@@ -10,15 +10,15 @@ export async function insertBookingSettings(
   await database.insert(bookingSettings).values(settings);
 }
 
-export function selectBookingSettings(
+export function findBookingSettings(
   database: Database,
   shopId: string,
-): Promise<BookingSettings> {
+): Promise<BookingSettings | undefined> {
   return database
     .select()
     .from(bookingSettings)
     .where(eq(bookingSettings.shopId, shopId))
-    .then(getOnlyRow);
+    .then(getOptionalRow);
 }
 
 export function updateBookingSettings(

@@ -1,6 +1,6 @@
 import type { BookingSettings, Schedule, StaffMember } from '@dayline/core';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
-import { getOnlyRow, type Database } from '../database';
+import { getOptionalRow, type Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
 import { bookingSettings } from '../tables/shops';
 
@@ -47,15 +47,15 @@ const getCalendarQuery = definePreparedQuery((database) =>
 );
 
 /**
- * Selects the calendar without the days off that end before `fromDate`. It is
+ * Finds the calendar without the days off that end before `fromDate`. It is
  * one query because round trips are most of the time that listing slots takes.
  */
-export function selectShopCalendar(
+export function findShopCalendar(
   database: Database,
   shopId: string,
   fromDate: string,
-): Promise<ShopCalendar> {
+): Promise<ShopCalendar | undefined> {
   return getCalendarQuery(database)
     .execute({ shopId, fromDate })
-    .then(getOnlyRow);
+    .then(getOptionalRow);
 }

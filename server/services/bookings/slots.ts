@@ -20,10 +20,9 @@ import {
   type SlotRuleInput,
 } from '@dayline/core';
 import { selectOccupyingBookings } from '../../models/bookings/scheduled';
-import { selectShopCalendar } from '../../models/schedule/shop-calendar';
 import { requireStaffAccess } from '../access';
 import type { ShopContext } from '../context';
-import { requireIds, requireService } from '../lookups';
+import { requireIds, requireService, requireShopCalendar } from '../lookups';
 import { getVisibleStaffIds, requireBooking } from './visibility';
 
 /** A booking that starts this long before a day cannot reach into it. */
@@ -123,7 +122,7 @@ async function loadAvailability(
   const { database, shop, membership, clock } = context;
   const { timezone } = shop;
   const service = await requireService(context, serviceId);
-  const calendar = await selectShopCalendar(database, shop.id, from);
+  const calendar = await requireShopCalendar(context, from);
   if (staffId) {
     requireIds('Staff member', [staffId], calendar.staff);
     requireStaffAccess(membership, staffId);

@@ -10,8 +10,8 @@ import {
 import { hasBookings, selectBookings } from '../../models/bookings/bookings';
 import type { BookingFilter } from '../../models/bookings/filter';
 import { selectScheduledBookings } from '../../models/bookings/scheduled';
-import { selectShopCalendar } from '../../models/schedule/shop-calendar';
 import type { ShopContext } from '../context';
+import { requireShopCalendar } from '../lookups';
 import { getVisibleStaffIds } from './visibility';
 
 /** Refuses `action`, such as "delete service …", while an upcoming booking matches `filter`. */
@@ -29,15 +29,13 @@ export async function requireNoUpcomingBookings(
   }
 }
 
-export async function listBookingConflicts({
-  database,
-  shop,
-  membership,
-  clock,
-}: ShopContext): Promise<List<Booking>> {
+export async function listBookingConflicts(
+  context: ShopContext,
+): Promise<List<Booking>> {
+  const { database, shop, membership, clock } = context;
   const nowMs = clock.getNowMs();
   const today = toWallClock(nowMs, shop.timezone).date;
-  const { hours, daysOff } = await selectShopCalendar(database, shop.id, today);
+  const { hours, daysOff } = await requireShopCalendar(context, today);
   const upcomingBookings = await selectScheduledBookings(database, shop.id, {
     staffIds: getVisibleStaffIds(membership),
     upcomingAtMs: nowMs,

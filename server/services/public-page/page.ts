@@ -15,17 +15,16 @@ import {
   selectReviews,
 } from '../../models/public-page/reviews';
 import { selectServices } from '../../models/services';
-import { selectShopCalendar } from '../../models/schedule/shop-calendar';
 import { selectStaff } from '../../models/staff';
 import type { PageContext, ShopContext } from '../context';
+import { requireShopCalendar } from '../lookups';
 
-export async function getPublicPage({
-  database,
-  shop,
-  clock,
-}: PageContext | ShopContext): Promise<PublicPage> {
+export async function getPublicPage(
+  context: PageContext | ShopContext,
+): Promise<PublicPage> {
+  const { database, shop, clock } = context;
   const today = toWallClock(clock.getNowMs(), shop.timezone).date;
-  const { hours, daysOff } = await selectShopCalendar(database, shop.id, today);
+  const { hours, daysOff } = await requireShopCalendar(context, today);
   const photos = await selectPhotos(database, shop.id, {});
   return buildPublicPage({
     shop,

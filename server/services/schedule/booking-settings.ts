@@ -2,26 +2,23 @@ import type {
   BookingSettings,
   UpdateBookingSettingsRequest,
 } from '@dayline/core';
-import {
-  selectBookingSettings,
-  updateBookingSettings,
-} from '../../models/schedule/booking-settings';
+import { updateBookingSettings } from '../../models/schedule/booking-settings';
 import type { ShopContext } from '../context';
+import { requireBookingSettings } from '../lookups';
 import { withShopLock } from '../shop-lock';
 
-export function getBookingSettings({
-  database,
-  shop,
-}: ShopContext): Promise<BookingSettings> {
-  return selectBookingSettings(database, shop.id);
+export function getBookingSettings(
+  context: ShopContext,
+): Promise<BookingSettings> {
+  return requireBookingSettings(context);
 }
 
 export function editBookingSettings(
   context: ShopContext,
   changes: UpdateBookingSettingsRequest,
 ): Promise<BookingSettings> {
-  return withShopLock(context, async ({ database, shop }) => {
-    const settings = await selectBookingSettings(database, shop.id);
-    return updateBookingSettings(database, { ...settings, ...changes });
+  return withShopLock(context, async (context) => {
+    const settings = await requireBookingSettings(context);
+    return updateBookingSettings(context.database, { ...settings, ...changes });
   });
 }

@@ -1,4 +1,6 @@
+import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { deleteShop } from '../../models/shops';
 import {
   createBooking,
   createPendingBooking,
@@ -7,7 +9,7 @@ import {
 import { readBody } from '../../test/client';
 import { postPhoto } from '../../test/photos';
 import { createSamples } from '../../test/route-samples';
-import { queueAtShopLock } from '../../test/shop-lock';
+import { queueAtLock, queueAtShopLock } from '../../test/shop-lock';
 import { createShop } from '../../test/shops';
 import { dumpDatabase, listPhotoFiles, setClock } from '../../test/test-server';
 import { toInstant, TODAY } from '../../test/time';
@@ -79,6 +81,23 @@ describe('deleting a shop', () => {
 
     expect(responses).toMatchObject([{ status: 204 }, { status: 403 }]);
   });
+
+  it.each(['/booking-settings', '/booking-conflicts', '/preview'])(
+    'makes a GET %s in progress answer 404',
+    async (path) => {
+      const shop = await createShop();
+
+      const [response] = await queueAtLock(
+        async (transaction) => {
+          await transaction.execute(sql`lock table booking_settings`);
+          await deleteShop(transaction, shop.id);
+        },
+        [shop.owner.get(path)],
+      );
+
+      expect(response.status).toBe(404);
+    },
+  );
 
   it('leaves no file of an upload that waits for the lock', async () => {
     const shop = await createShop();
