@@ -39,7 +39,7 @@ export const photoRoutes: Route[] = [
   defineShopRoute('staff', {
     method: 'put',
     path: '/photos/order',
-    summary: 'Reorder photos of one kind, and list that kind',
+    summary: 'Reorder photos within their kinds, and list those kinds',
     body: reorderSchema,
     response: createListSchema(photoSchema),
     handle: (context, { body }) => reorderPhotos(context, body),

@@ -1,7 +1,6 @@
 import {
   ApiError,
   applyOrder,
-  createFieldError,
   getPhotoUrls,
   PHOTO_LIMITS,
   toSinglePage,
@@ -106,11 +105,14 @@ export function reorderPhotos(
     requireIds('Photo', ids, photos);
     const movedPhotos = photos.filter(({ id }) => ids.includes(id));
     for (const photo of movedPhotos) requireTargetAccess(membership, photo);
-    const kind = requireSingleKind(movedPhotos);
 
-    const photosOfKind = photos.filter((photo) => photo.kind === kind);
-    await updatePhotoOrder(database, applyOrder(photosOfKind, ids));
-    return listPhotos(context, { kind });
+    const kinds = new Set(movedPhotos.map(({ kind }) => kind));
+    for (const kind of kinds) {
+      const photosOfKind = photos.filter((photo) => photo.kind === kind);
+      await updatePhotoOrder(database, applyOrder(photosOfKind, ids));
+    }
+    const { items } = await listPhotos(context, {});
+    return toSinglePage(items.filter(({ kind }) => kinds.has(kind)));
   });
 }
 
@@ -177,18 +179,6 @@ function requireTargetAccess(
   } else {
     requireRole(member, 'manager');
   }
-}
-
-function requireSingleKind(photos: StoredPhoto[]): PhotoKind {
-  const kinds = new Set(photos.map(({ kind }) => kind));
-  const [kind] = kinds;
-  if (!kind || kinds.size > 1) {
-    throw createFieldError(
-      'ids',
-      `ids must name photos of 1 kind, received ${kinds.size} kinds`,
-    );
-  }
-  return kind;
 }
 
 function addUrls(photo: StoredPhoto): Photo {
