@@ -102,6 +102,13 @@ export function deleteUnusedInvitesBySender(
   return deleteUnusedInvites(database, shopId, condition);
 }
 
+export function deleteUnusedManagerInvites(
+  database: Database,
+  shopId: string,
+): Promise<void> {
+  return deleteUnusedInvites(database, shopId, eq(invites.role, 'manager'));
+}
+
 function findInviteWhere(
   database: Database,
   condition: SQL | undefined,

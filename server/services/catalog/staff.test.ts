@@ -251,4 +251,14 @@ describe('deleting a staff member', () => {
     );
     expect(memberships).toMatchObject([{ role: 'manager', staffId: null }]);
   });
+
+  it('does not let a manager remove an owner', async () => {
+    const shop = await createShop();
+    const manager = await addMember(shop, 'manager');
+
+    await manager.delete(`/staff/${shop.owner.staffId}`);
+
+    const memberships = await readItems(shop.owner.account.get('/memberships'));
+    expect(memberships).toMatchObject([{ role: 'owner', staffId: null }]);
+  });
 });

@@ -14,7 +14,10 @@ import {
   type UpdateMembershipRequest,
 } from '@dayline/core';
 import type { Database } from '../../models/database';
-import { deleteUnusedInvitesBySender } from '../../models/invites';
+import {
+  deleteUnusedInvitesBySender,
+  deleteUnusedManagerInvites,
+} from '../../models/invites';
 import {
   deleteMembership,
   selectTeamMembers,
@@ -93,6 +96,7 @@ export async function endMembership(
   const { id, role, staffId } = membership;
   if (role === 'owner') await releaseOwnership(database, membership);
   if (staffId) await deactivateStaffMember(database, staffId);
+  await revokeInvites(database, membership);
   await deleteMembership(database, id);
 }
 
@@ -116,10 +120,23 @@ async function changeRole(
     await releaseOwnership(database, teamMember);
   }
   if (role === 'staff') {
-    await deleteUnusedInvitesBySender(database, shopId, id);
+    await revokeInvites(database, teamMember);
     staffId ??= await createStaffMemberForUser(database, shopId, teamMember);
   }
   await updateMembership(database, id, { role, staffId });
+}
+
+/**
+ * For a member who is about to lose the right to invite. They have seen every
+ * code, so any invite for the manager role would give them that right back.
+ */
+async function revokeInvites(
+  database: Database,
+  { id, shopId, role }: Membership,
+): Promise<void> {
+  if (role === 'staff') return;
+  await deleteUnusedInvitesBySender(database, shopId, id);
+  await deleteUnusedManagerInvites(database, shopId);
 }
 
 /** Checks that another owner remains, and makes `ownerId` name one of those. */
