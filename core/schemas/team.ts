@@ -3,7 +3,6 @@ import { membershipSchema, ROLES } from './account';
 import { clientIdSchema, idSchema, timestampSchema } from './fields';
 
 export const INVITE_ROLES = ['manager', 'staff'] as const;
-export type InviteRole = (typeof INVITE_ROLES)[number];
 
 /** A membership as the shop's owners and managers see it, with its user's details. */
 export const teamMemberSchema = membershipSchema.extend({

@@ -2,14 +2,15 @@ import { fileURLToPath } from 'node:url';
 import type { Shop } from '@dayline/core';
 import type { Database } from '@dayline/server/models/database';
 import type { PhotoStorage } from '@dayline/server/adapters/photo-storage';
-import { insertPhoto } from '@dayline/server/models/photos';
-import { staffMembers } from '@dayline/server/models/tables/catalog';
+import {
+  insertPhoto,
+  updateMissingProfilePhoto,
+} from '@dayline/server/models/photos';
 import { writePhotoFiles } from '@dayline/server/services/photos/files';
 import {
   encodeImage,
   type EncodedImage,
 } from '@dayline/server/services/photos/image';
-import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { getByName } from './get-by-name';
 import type { Salon } from './salon';
@@ -119,10 +120,7 @@ export async function insertPhotos(
       createdAt: shop.createdAt,
     });
     if (kind === 'staff' && targetId) {
-      await database
-        .update(staffMembers)
-        .set({ photoId: photo.id })
-        .where(eq(staffMembers.id, targetId));
+      await updateMissingProfilePhoto(database, targetId, photo.id);
     }
   }
 }

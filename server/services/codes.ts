@@ -25,6 +25,14 @@ export function generateCode(): string {
   ).join('');
 }
 
+export async function generateUnusedCode(
+  findByCode: (code: string) => Promise<object | undefined>,
+): Promise<string> {
+  let code = generateCode();
+  while (await findByCode(code)) code = generateCode();
+  return code;
+}
+
 /**
  * Runs `findByCode` and counts an undefined result as a wrong guess of the
  * caller's IP address. Past the limit it throws `rate_limited` for a right code

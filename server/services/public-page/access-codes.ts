@@ -14,7 +14,7 @@ import {
   selectAccessCodes,
   updateAccessCode,
 } from '../../models/public-page/access-codes';
-import { generateCode } from '../codes';
+import { generateUnusedCode } from '../codes';
 import type { ShopContext } from '../context';
 import { createNotFoundError } from '../lookups';
 import { Creation } from '../results';
@@ -39,7 +39,11 @@ export function createAccessCode(
     if (existing) return new Creation(existing, { isRepeat: true });
 
     if (request.code) await requireUnusedCode(context, request.code);
-    const code = request.code ?? (await generateUnusedCode(context));
+    const code =
+      request.code ??
+      (await generateUnusedCode((candidate) =>
+        findAccessCodeByCode(database, shop.id, candidate),
+      ));
     return new Creation(
       await insertAccessCode(database, { ...request, shopId: shop.id, code }),
     );
@@ -70,15 +74,4 @@ async function requireUnusedCode(
   if (await findAccessCodeByCode(database, shop.id, code)) {
     throw new ApiError('code_taken', `The shop already has code "${code}"`);
   }
-}
-
-async function generateUnusedCode({
-  database,
-  shop,
-}: ShopContext): Promise<string> {
-  let code = generateCode();
-  while (await findAccessCodeByCode(database, shop.id, code)) {
-    code = generateCode();
-  }
-  return code;
 }

@@ -8,7 +8,6 @@ import {
   type Invite,
   type List,
 } from '@dayline/core';
-import type { Database } from '../../models/database';
 import {
   deleteInvite,
   deleteUnusedInvitesByStaff,
@@ -18,7 +17,7 @@ import {
   selectUnexpiredInvites,
 } from '../../models/invites';
 import { findMembershipByStaff } from '../../models/memberships';
-import { generateCode } from '../codes';
+import { generateUnusedCode } from '../codes';
 import type { ShopContext } from '../context';
 import { requireInvite, requireStaffMember } from '../lookups';
 import { Creation } from '../results';
@@ -53,7 +52,9 @@ export function createInvite(
     const invite = await insertInvite(database, {
       ...request,
       shopId: shop.id,
-      code: await generateUnusedCode(database),
+      code: await generateUnusedCode((code) =>
+        findInviteByCode(database, code),
+      ),
       senderMembershipId: membership.id,
       expiresAt: toTimestamp(clock.getNowMs() + INVITE_LIFETIME_MS),
     });
@@ -90,10 +91,4 @@ async function requireStaffWithoutAccount(
       `staffId ${staffId} already belongs to a membership`,
     );
   }
-}
-
-async function generateUnusedCode(database: Database): Promise<string> {
-  let code = generateCode();
-  while (await findInviteByCode(database, code)) code = generateCode();
-  return code;
 }
