@@ -1,11 +1,10 @@
 import type { StaffMember } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Switch } from '@/components/controls/switch';
 import { RowIcon } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
-import { SectionHeader } from '@/components/layout/section-header';
+import { Section } from '@/components/layout/section';
 import { useSetStaffActive } from '@/hooks/data/staff';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
@@ -23,8 +22,7 @@ export function WorkSection({
   const navigation = useStackNavigation();
   const staffId = staffMember.id;
   return (
-    <View>
-      <SectionHeader title="Work" />
+    <Section title="Work">
       <RowGroup>
         {canManage && <ActiveRow staffMember={staffMember} />}
         <HoursRow staffId={staffId} />
@@ -35,7 +33,7 @@ export function WorkSection({
         />
         <WorkPhotosRow staffId={staffId} />
       </RowGroup>
-    </View>
+    </Section>
   );
 }
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ButtonPair } from '@/components/controls/button-pair';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryView } from '@/components/feedback/query-view';
 import { Skeleton } from '@/components/feedback/skeleton';
@@ -6,11 +7,10 @@ import { RowGroup } from '@/components/layout/card';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { SectionHeader } from '@/components/layout/section-header';
+import { Section } from '@/components/layout/section';
 import { useSheet } from '@/hooks/use-sheet';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import type { ScreenProps } from '@/navigation/types';
-import { ButtonPair } from '@/components/controls/button-pair';
 import { InviteRow } from './invites/invite-row';
 import { InviteSheet } from './invites/invite-sheet';
 import { MemberSheet } from './members/member-sheet';
@@ -92,14 +92,13 @@ function TeamLists({ team }: { team: Team }): ReactNode {
         ))}
       </RowGroup>
       {hasInvites && (
-        <>
-          <SectionHeader title="Open invites" />
+        <Section title="Open invites">
           <RowGroup>
             {team.invites.map((invite) => (
               <InviteRow key={invite.id} invite={invite} />
             ))}
           </RowGroup>
-        </>
+        </Section>
       )}
       {!hasInvites && people.length === 1 && (
         <EmptyState

@@ -1,11 +1,10 @@
 import { countDates, formatCount, type DayOff } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { IconCircle } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
-import { SectionHeader } from '@/components/layout/section-header';
+import { Section } from '@/components/layout/section';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
@@ -40,23 +39,22 @@ export function DayOffList({
   }
 
   return (
-    <View>
-      <SectionHeader
-        title="Days off"
-        trailing={
-          !isReadOnly && (
-            <Button
-              variant="text"
-              size="small"
-              label="Add"
-              accessibilityLabel="Add day off"
-              requiresNetwork
-              onPress={openEditor}
-              style={styles.addButton}
-            />
-          )
-        }
-      />
+    <Section
+      title="Days off"
+      trailing={
+        !isReadOnly && (
+          <Button
+            variant="text"
+            size="small"
+            label="Add"
+            accessibilityLabel="Add day off"
+            requiresNetwork
+            onPress={openEditor}
+            style={styles.addButton}
+          />
+        )
+      }
+    >
       <RowGroup>
         {listedDaysOff.map((dayOff) => {
           const isInherited = dayOff.staffId !== staffId;
@@ -81,7 +79,7 @@ export function DayOffList({
           />
         )}
       </RowGroup>
-    </View>
+    </Section>
   );
 }
 
