@@ -1,5 +1,5 @@
 import type { Role, StaffMember } from '@dayline/core';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
 import { Text } from '@/components/display/text';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
@@ -8,6 +8,7 @@ import { Sheet } from '@/components/sheets/sheet';
 import { useHasUpcomingBookings } from '@/hooks/data/bookings';
 import { useDeleteStaffMember, useSetStaffActive } from '@/hooks/data/staff';
 import { useTeamMembers } from '@/hooks/data/team';
+import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { useColors } from '@/theme';
@@ -71,7 +72,11 @@ export function DeleteStaffSheet({
 
 /** Says what a delete does to the account of `staffId`, if they have one. */
 function useAccessNote(staffId: string): string | undefined {
+  const { membership } = useCurrentShop();
   const { data: teamMembers } = useTeamMembers();
+  if (staffId === membership.staffId) {
+    return "You keep your role, but can't link a new staff profile to your account.";
+  }
   if (!teamMembers) {
     return 'If they have the Staff role, they will also lose their access to this shop.';
   }

@@ -1,13 +1,23 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { openMyProfile, openStaffEditor } from '@/test/open-staff-profile';
-import { fillField, pressControl, toggleSwitch } from '@/test/render-app';
+import {
+  fillField,
+  pressControl,
+  setOnline,
+  toggleSwitch,
+} from '@/test/render-app';
 
 const TOMORROW_AT_TEN = '2027-06-08T14:00:00.000Z';
 
 async function saveProfile() {
   await pressControl('Save');
   await screen.findByText('Profile saved');
+}
+
+async function refetchQueries(device) {
+  await setOnline(device, false);
+  await setOnline(device, true);
 }
 
 describe('a new person', () => {
@@ -58,6 +68,60 @@ describe('a stored person', () => {
       title: 'Colorist',
       bio: 'Loves curls.',
     });
+  });
+
+  it('keeps a service that a refetch added when another is cleared', async () => {
+    const shop = createOpenShop();
+    const { device } = await openStaffEditor(shop, /^Maya/);
+    const perm = shop.addService({ name: 'Perm' });
+    await refetchQueries(device);
+    await screen.findByRole('checkbox', { name: 'Perm', checked: true });
+
+    await pressControl('Cut and finish', 'checkbox');
+    await saveProfile();
+
+    expect(perm.staffIds).toEqual([shop.staff[0].id]);
+  });
+
+  it('keeps a new service that the list of services failed to load', async () => {
+    const shop = createOpenShop();
+    const { server, device } = await openStaffEditor(shop, /^Maya/);
+    const perm = shop.addService({ name: 'Perm' });
+    shop.staff[0].bio = 'Loves curls.';
+    server.failRoute('GET /shops/:id/services');
+    await refetchQueries(device);
+    await screen.findByDisplayValue('Loves curls.');
+
+    await pressControl('Cut and finish', 'checkbox');
+    await saveProfile();
+
+    expect(perm.staffIds).toEqual([shop.staff[0].id]);
+  });
+
+  it('keeps the edited fields when a refetch changes them', async () => {
+    const shop = createOpenShop();
+    const { device } = await openStaffEditor(shop, /^Maya/);
+    await fillField('Title', 'Colorist');
+    await pressControl('Cut and finish', 'checkbox');
+
+    Object.assign(shop.staff[0], { title: 'Barber', bio: 'Loves curls.' });
+    await refetchQueries(device);
+
+    await screen.findByDisplayValue('Loves curls.');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Colorist');
+    expect(screen.getByRole('checkbox')).not.toBeChecked();
+  });
+
+  it('closes without a question after a service is cleared and selected again', async () => {
+    const shop = createOpenShop();
+    shop.addService({ name: 'Perm' });
+    await openStaffEditor(shop, /^Maya/);
+
+    await pressControl('Cut and finish', 'checkbox');
+    await pressControl('Cut and finish', 'checkbox');
+    await pressControl('Back');
+
+    expect(await screen.findByText('Add a person')).toBeOnTheScreen();
   });
 
   it('keeps text typed during a save for the next one', async () => {
@@ -181,6 +245,14 @@ describe('deleting', () => {
     await openDeleteSheet(shop);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('warns the user that their own cannot be replaced', async () => {
+    await openStaffEditor(createOpenShop(), /^Maya/);
+
+    await pressControl('Delete staff member');
+
+    expect(await screen.findByText(/You keep your role/)).toBeOnTheScreen();
   });
 
   it('lists the upcoming bookings that block it', async () => {

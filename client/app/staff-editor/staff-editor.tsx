@@ -19,9 +19,8 @@ export function StaffEditorScreen({
     staffMember: useStaffMember(staffId),
     services: useServices(),
   });
-  const header = (
-    <StackHeader title={isNew ? 'New staff member' : 'Staff profile'} />
-  );
+  const name = query.data?.staffMember?.displayName ?? 'Staff profile';
+  const header = <StackHeader title={isNew ? 'New staff member' : name} />;
 
   if (query.data && (isNew || query.data.staffMember)) {
     return <StaffForm header={header} query={query} {...query.data} />;

@@ -94,27 +94,34 @@ function ServiceChips({
   selectedIds,
   onChange,
 }: ServiceChipsProps): ReactNode {
+  /** Keeps the order of `services`, as the server does, so that two toggles leave the form unchanged. */
+  function toggleService(serviceId: string): void {
+    const newIds = selectedIds.includes(serviceId)
+      ? selectedIds.filter((id) => id !== serviceId)
+      : [...selectedIds, serviceId];
+    const allIds = services.map(({ id }) => id);
+    onChange(
+      newIds.sort(
+        (first, second) => allIds.indexOf(first) - allIds.indexOf(second),
+      ),
+    );
+  }
+
   if (services.length === 0) {
     return <Text variant="detail">Your shop has no services yet.</Text>;
   }
   return (
     <>
       <ChipGroup role="group" label="Services">
-        {services.map(({ id, name, active }) => {
-          const isSelected = selectedIds.includes(id);
-          const otherIds = selectedIds.filter((otherId) => otherId !== id);
-          return (
-            <Chip
-              key={id}
-              role="checkbox"
-              label={active ? name : `${name} (off)`}
-              isSelected={isSelected}
-              onPress={() =>
-                onChange(isSelected ? otherIds : [...otherIds, id])
-              }
-            />
-          );
-        })}
+        {services.map(({ id, name, active }) => (
+          <Chip
+            key={id}
+            role="checkbox"
+            label={active ? name : `${name} (off)`}
+            isSelected={selectedIds.includes(id)}
+            onPress={() => toggleService(id)}
+          />
+        ))}
       </ChipGroup>
       {selectedIds.length === 0 && (
         <Notice

@@ -1,11 +1,10 @@
 import {
-  createStaffMemberSchema,
   hasMinimumRole,
   type CreateStaffMemberRequest,
   type Service,
   type StaffMember,
 } from '@dayline/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
 import { Notice } from '@/components/feedback/notice';
 import type { QueryFreshness } from '@/components/feedback/stale-data-banner';
@@ -18,12 +17,13 @@ import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
-import { submitForm, useZodForm } from '@/hooks/use-zod-form';
+import { submitForm } from '@/hooks/use-zod-form';
 import { AccessSection } from '../team/access-section';
 import { DeleteStaffSheet } from './delete-staff-sheet';
 import { PortraitPicker } from './portrait/portrait-picker';
 import { UNSENT_PORTRAIT_WORDING, usePortrait } from './portrait/use-portrait';
 import { StaffFields } from './staff-fields';
+import { useStaffForm } from './use-staff-form';
 import { WorkSection } from './work-section';
 
 interface StaffFormProps {
@@ -44,39 +44,41 @@ export function StaffForm({
   const navigation = useStackNavigation();
   const { openSheet } = useSheet();
   const showToast = useShowToast();
-  const [originalMember, setOriginalMember] = useState(staffMember);
-  const saveStaffMember = useSaveStaffMember(originalMember);
+  const saveStaffMember = useSaveStaffMember(staffMember);
   const portrait = usePortrait(staffMember);
-  const form = useZodForm(createStaffMemberSchema, getInitialValues());
+  const form = useStaffForm(staffMember, services);
   const { isDirty } = form.formState;
+  const hasUnsavedEdits = isDirty || portrait.unsentUri !== null;
   const { allowLeaving } = useDiscardGuard(
-    isDirty || portrait.unsentUri !== null,
+    hasUnsavedEdits,
     isDirty ? undefined : UNSENT_PORTRAIT_WORDING,
   );
 
-  function getInitialValues(): CreateStaffMemberRequest {
-    const { displayName = '', title = '', bio = '' } = staffMember ?? {};
+  function filterServiceIds(serviceIds: string[] = []): string[] | undefined {
     // The server answers 403 to `serviceIds` from the staff role.
-    if (!canManage) return { displayName, title, bio };
-    const serviceIds =
-      staffMember?.serviceIds ??
-      services.filter(({ active }) => active).map(({ id }) => id);
-    return { displayName, title, bio, serviceIds };
+    if (!canManage) return undefined;
+    // A service that was deleted while the form was open has no chip to clear it with.
+    return serviceIds.filter(
+      (serviceId) =>
+        staffMember?.serviceIds.includes(serviceId) ||
+        services.some(({ id }) => id === serviceId),
+    );
   }
 
-  function submit(): void {
+  function submitProfile(): void {
     const sentValues = form.getValues();
     submitForm(form, (request) =>
-      saveStaffMember.save(omitDeletedServices(request, services), {
-        onRetry: submit,
-        onSuccess(savedMember) {
-          // The editor stays on the stored person in case their photo fails to upload.
-          form.reset(sentValues, { keepValues: true });
-          setOriginalMember({ ...savedMember, ...sentValues });
-          navigation.setParams({ staffId: savedMember.id });
-          portrait.sendUnsentPhoto(savedMember, () => finishSave(sentValues));
+      saveStaffMember.save(
+        { ...request, serviceIds: filterServiceIds(request.serviceIds) },
+        {
+          onRetry: submitProfile,
+          onSuccess(savedMember) {
+            // The editor stays on the stored person in case their photo fails to upload.
+            navigation.setParams({ staffId: savedMember.id });
+            portrait.sendUnsentPhoto(savedMember, () => finishSave(sentValues));
+          },
         },
-      }),
+      ),
     );
   }
 
@@ -104,7 +106,7 @@ export function StaffForm({
           label="Save"
           isLoading={saveStaffMember.isSaving || portrait.isBusy}
           requiresNetwork
-          onPress={submit}
+          onPress={submitProfile}
         />
       }
       query={query}
@@ -134,7 +136,10 @@ export function StaffForm({
         )}
         {staffMember && canManage && (
           <>
-            <AccessSection staffMember={staffMember} />
+            <AccessSection
+              staffMember={staffMember}
+              hasUnsavedEdits={hasUnsavedEdits}
+            />
             <Button
               variant="dangerTinted"
               size="small"
@@ -155,15 +160,4 @@ export function StaffForm({
       </ScrollContent>
     </Screen>
   );
-}
-
-/** A service that was deleted while the form was open has no chip to clear it with. */
-function omitDeletedServices(
-  request: CreateStaffMemberRequest,
-  services: Service[],
-): CreateStaffMemberRequest {
-  const serviceIds = request.serviceIds?.filter((serviceId) =>
-    services.some(({ id }) => id === serviceId),
-  );
-  return { ...request, serviceIds };
 }

@@ -40,6 +40,6 @@ function useHoursStatus(staffId: string): string | undefined {
   if (!hours || !daysOff) return undefined;
   if (findDayOff(daysOff, staffId, today)) return 'Away today';
   return hours.some((range) => range.staffId === staffId)
-    ? 'Own week'
+    ? 'Own hours'
     : 'Shop hours';
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { addTeamMember } from '@/test/fake-server/team-routes';
 import { openStaff } from '@/test/open-team';
-import { pressControl } from '@/test/render-app';
+import { fillField, pressControl } from '@/test/render-app';
 
 const TEN_AM = '2027-06-07T10:00:00-04:00';
 
@@ -73,6 +73,17 @@ describe('changing a role', () => {
     expect(screen.getByText(/add another owner first/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Role/ })).toBeNull();
   });
+});
+
+it("withholds the user's own role change and leaving while the editor has unsaved edits", async () => {
+  await openAccessSection(createTeam({ memberRole: 'owner' }).shop, 'Maya');
+
+  await fillField('Title', 'Colorist');
+
+  expect(await screen.findAllByText('Save your changes first.')).toHaveLength(
+    2,
+  );
+  expect(screen.queryByRole('button', { name: /^(Role|Leave)/ })).toBeNull();
 });
 
 describe('as a manager', () => {

@@ -27,7 +27,7 @@ export function ChangeRoleSheet({ member, name }: MemberProps): ReactNode {
   const form = useZodForm(updateMembershipSchema, { role: member.role });
   const role = useWatch({ control: form.control, name: 'role' });
   const [isConfirming, setIsConfirming] = useState(false);
-  const isUser = member.id === membership.id;
+  const isCurrentUser = member.id === membership.id;
 
   function saveRole(newRole: Role, onRetry?: () => void): void {
     changeRole.save(newRole, {
@@ -44,7 +44,7 @@ export function ChangeRoleSheet({ member, name }: MemberProps): ReactNode {
   function submitRole(): void {
     submitForm(form, (request) => {
       // Nobody can raise their own role, so any change of it is a demotion.
-      if (isUser || request.role === 'owner') {
+      if (isCurrentUser || request.role === 'owner') {
         setIsConfirming(true);
       } else {
         saveRole(request.role, submitRole);
@@ -55,15 +55,15 @@ export function ChangeRoleSheet({ member, name }: MemberProps): ReactNode {
   if (isConfirming) {
     return (
       <ConfirmSheet
-        title={isUser ? 'Lower your own role?' : 'Add an owner?'}
+        title={isCurrentUser ? 'Lower your own role?' : 'Add an owner?'}
         message={
-          isUser
+          isCurrentUser
             ? describeOwnDemotion(role)
             : `${name} will be able to do everything you can, including removing you and deleting the shop.`
         }
         action={{
-          variant: isUser ? 'danger' : 'primary',
-          label: isUser ? 'Lower my role' : 'Make owner',
+          variant: isCurrentUser ? 'danger' : 'primary',
+          label: isCurrentUser ? 'Lower my role' : 'Make owner',
           isLoading: changeRole.isSaving,
           requiresNetwork: true,
           onPress: () => saveRole(role),
@@ -88,7 +88,7 @@ export function ChangeRoleSheet({ member, name }: MemberProps): ReactNode {
       <FormField
         control={form.control}
         name="role"
-        label={isUser ? 'What can you do?' : `What can ${name} do?`}
+        label={isCurrentUser ? 'What can you do?' : `What can ${name} do?`}
       >
         {({ value, onChange }) => (
           <RoleOptions

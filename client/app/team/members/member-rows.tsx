@@ -12,16 +12,32 @@ import { ChangeRoleSheet } from './change-role-sheet';
 import type { MemberProps } from './member-props';
 import { RemoveMemberSheet } from './remove-member-sheet';
 
-export function MemberRows({ member, name }: MemberProps): ReactNode {
+interface MemberRowsProps extends MemberProps {
+  /** Whether the Staff editor around the rows has unsaved edits. */
+  hasUnsavedEdits?: boolean;
+}
+
+export function MemberRows({
+  member,
+  name,
+  hasUnsavedEdits = false,
+}: MemberRowsProps): ReactNode {
   const { membership } = useCurrentShop();
   const { openSheet, closeSheet } = useSheet();
   const { data: members = [] } = useTeamMembers();
-  const isUser = member.id === membership.id;
+  const isCurrentUser = member.id === membership.id;
   const canManage = canManageRole(membership, member.role);
-  const canChangeRole = canManage && !isLastOwner(members, member.id);
-  const roleNote = canManage
-    ? 'To change it, add another owner first.'
-    : 'Only an owner can change it.';
+  // Leaving or a lower role closes the editor without its discard guard.
+  const unsavedNote =
+    isCurrentUser && hasUnsavedEdits ? 'Save your changes first.' : undefined;
+  const roleNote = describeRoleRestriction() ?? unsavedNote;
+
+  function describeRoleRestriction(): string | null {
+    if (!canManage) return 'Only an owner can change it.';
+    return isLastOwner(members, member.id)
+      ? 'To change it, add another owner first.'
+      : null;
+  }
 
   function openRoleSheet(): void {
     openSheet(<ChangeRoleSheet member={member} name={name} />);
@@ -29,7 +45,7 @@ export function MemberRows({ member, name }: MemberProps): ReactNode {
 
   function openRemovalSheet(): void {
     openSheet(
-      isUser ? (
+      isCurrentUser ? (
         <LeaveShopSheet />
       ) : (
         <RemoveMemberSheet member={member} name={name} onDone={closeSheet} />
@@ -46,18 +62,19 @@ export function MemberRows({ member, name }: MemberProps): ReactNode {
       />
       <Row
         title="Role"
-        subtitle={canChangeRole ? undefined : roleNote}
+        subtitle={roleNote}
         value={LABEL_BY_ROLE[member.role]}
         leading={<RowIcon icon="shield" tone="violet" />}
         requiresNetwork
-        onPress={canChangeRole ? openRoleSheet : undefined}
+        onPress={roleNote ? undefined : openRoleSheet}
       />
       {canManage && (
         <Row
-          title={isUser ? 'Leave shop' : 'Remove from shop'}
+          title={isCurrentUser ? 'Leave shop' : 'Remove from shop'}
+          subtitle={unsavedNote}
           leading={<RowIcon icon="user-minus" tone="danger" />}
           requiresNetwork
-          onPress={openRemovalSheet}
+          onPress={unsavedNote ? undefined : openRemovalSheet}
         />
       )}
     </RowGroup>
