@@ -47,6 +47,16 @@ it('omits the staff rows for an owner with no staff member', async () => {
   expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
 });
 
+it('tells an inactive staff member that they take no bookings', async () => {
+  const shop = createOpenShop();
+  shop.membership.role = 'staff';
+  shop.staff[0].active = false;
+
+  await openMyProfile(shop);
+
+  expect(screen.getByText('Not taking bookings')).toBeOnTheScreen();
+});
+
 it('offers Sign out when the profile fails to load', async () => {
   const shop = createOpenShop();
   shop.membership.role = 'staff';

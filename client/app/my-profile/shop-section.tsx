@@ -5,6 +5,7 @@ import { Row } from '@/components/layout/row';
 import { useStaffMember } from '@/hooks/data/staff';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { HoursRow, WorkPhotosRow } from '../staff-editor/work-rows';
+import { getBookingWarning } from '../team/booking-warning';
 
 /** The rows of the user's own staff member in the open shop. */
 export function ShopSection({ staffId }: { staffId: string }): ReactNode {
@@ -16,7 +17,8 @@ export function ShopSection({ staffId }: { staffId: string }): ReactNode {
         title="Staff profile"
         subtitle={
           staffMember
-            ? `Customers see you as ${staffMember.displayName}`
+            ? (getBookingWarning(staffMember) ??
+              `Customers see you as ${staffMember.displayName}`)
             : 'What customers see'
         }
         leading={<RowIcon icon="scissors" />}

@@ -14,7 +14,7 @@ export const useStyles = createStyles(() => ({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  warning: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   shrinkingText: { flexShrink: 1 },
   skeletonLines: { flex: 1, gap: spacing.sm },
 }));

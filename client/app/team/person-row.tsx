@@ -10,6 +10,7 @@ import { SkeletonBlock } from '@/components/feedback/skeleton';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { LABEL_BY_ROLE } from '@/services/role-labels';
 import { radius, useColors } from '@/theme';
+import { getBookingWarning } from './booking-warning';
 import type { Person } from './people';
 import { useStyles } from './person-row-styles';
 import { TONE_BY_ROLE } from './roles';
@@ -23,9 +24,10 @@ interface PersonRowProps {
 
 export function PersonRow({ person, onPress }: PersonRowProps): ReactNode {
   const styles = useStyles();
-  const noteColor = useColors().tones.warning.foreground;
+  const warningColor = useColors().tones.warning.foreground;
   const { membership } = useCurrentShop();
   const { name, staffMember, member } = person;
+  const warning = staffMember && getBookingWarning(staffMember);
   const details = [
     member?.id === membership.id && 'You',
     staffMember ? staffMember.title : 'Not on the schedule',
@@ -46,15 +48,16 @@ export function PersonRow({ person, onPress }: PersonRowProps): ReactNode {
             {details.join(' · ')}
           </Text>
         )}
-        {staffMember?.active === false && (
-          <View style={styles.note}>
-            <Icon name="pause-circle" size={14} color={noteColor} />
+        {warning && (
+          <View style={styles.warning}>
+            <Icon name="alert-triangle" size={14} color={warningColor} />
             <Text
               variant="caption"
-              color={noteColor}
+              weight="medium"
+              color={warningColor}
               style={styles.shrinkingText}
             >
-              Not taking bookings
+              {warning}
             </Text>
           </View>
         )}

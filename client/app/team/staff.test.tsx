@@ -42,6 +42,16 @@ it('marks an inactive staff member', async () => {
   expect(await findPersonRow('Priya')).toHaveTextContent(/Not taking bookings/);
 });
 
+it('marks a staff member with no services', async () => {
+  const shop = createOpenShop();
+  addTeamMember(shop, { displayName: 'Theo' });
+
+  await openStaff(shop);
+
+  expect(await findPersonRow('Theo')).toHaveTextContent(/no services/);
+  expect(await findPersonRow('Maya')).not.toHaveTextContent(/no services/);
+});
+
 it('removes a manager who has no staff member', async () => {
   const shop = createOpenShop();
   shop.addMembership({ role: 'manager', displayName: 'Dana' });

@@ -30,8 +30,8 @@ export function InviteCodeSheet({ invite }: { invite: Invite }): ReactNode {
         detail={`Works once, until ${formatExpiry(invite, formatter)}`}
       />
       <Text variant="detail" align="center">
-        They sign in to Dayline with their own email, then tap "Enter invite
-        code".
+        They sign in to Dayline with their own email, then tap “Enter invite
+        code”.
       </Text>
     </Sheet>
   );
