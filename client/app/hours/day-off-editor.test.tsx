@@ -147,6 +147,20 @@ it('removes a deleted day off before the refetch', async () => {
   expect(await screen.findByText('No days off planned')).toBeOnTheScreen();
 });
 
+it('closes on Retry after a lost response to a delete', async () => {
+  const shop = createOpenShop();
+  shop.addDayOff({ startDate: '2027-07-05', label: 'Training' });
+  shop.server.loseNextResponse('DELETE /shops/:id/days-off/:id');
+  await openHours(shop);
+  await pressControl(/Training/);
+  await pressControl('Delete day off');
+  await pressControl('Delete');
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('Day off deleted')).toBeOnTheScreen();
+});
+
 it('asks before closing with a picked date', async () => {
   await openHours(createOpenShop());
   await pressControl('Add day off');

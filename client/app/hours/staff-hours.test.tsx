@@ -69,21 +69,38 @@ describe('the week', () => {
       /9:00 AM – 6:00 PM/,
     );
   });
+});
 
-  it("counts only this person's conflicts after a save", async () => {
+describe('the conflicts', () => {
+  /** Maya's booking with Nora and Theo's with Leo then conflict. */
+  async function saveTuesdayOff() {
     const shop = createOpenShop();
-    const theo = shop.addStaffMember({ displayName: 'Theo' });
-    shop.addDayOff({ staffId: theo.id, startDate: '2027-06-08' });
-    shop.addBooking({ staffId: theo.id, startAt: TUESDAY_AT_TEN });
-    shop.addBooking({ startAt: TUESDAY_AT_TEN });
+    const { id: staffId } = shop.addStaffMember({ displayName: 'Theo' });
+    const startAt = TUESDAY_AT_TEN;
+    shop.addDayOff({ staffId, startDate: '2027-06-08' });
+    shop.addBooking({ staffId, startAt, customerName: 'Leo Park' });
+    shop.addBooking({ startAt, customerName: 'Nora Whitfield' });
     await openPersonalHours(shop);
-
     await toggleSwitch('Same as the shop');
     await toggleSwitch('Tuesday');
     await pressControl('Save');
+  }
 
-    await screen.findByText('Hours saved. 1 booking needs a new time.');
-    expect(await screen.findByText(/^1 booking outside/)).toBeOnTheScreen();
+  it('are counted for this person only', async () => {
+    await saveTuesdayOff();
+
+    expect(
+      await screen.findByText('Hours saved. 1 booking needs a new time.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('are listed for this person only', async () => {
+    await saveTuesdayOff();
+
+    await pressControl('1 booking outside these hours');
+
+    expect(await screen.findByText('Nora Whitfield')).toBeOnTheScreen();
+    expect(screen.queryByText('Leo Park')).toBeNull();
   });
 });
 

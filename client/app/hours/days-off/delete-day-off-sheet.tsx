@@ -30,6 +30,7 @@ export function DeleteDayOffSheet({
         onPress: () =>
           save(id, {
             onSuccess: onDeleted,
+            onRefusal: { not_found: onDeleted },
             failureMessage: "Couldn't delete this day off.",
           }),
       }}

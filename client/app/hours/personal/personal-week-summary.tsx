@@ -24,7 +24,7 @@ export function PersonalWeekSummary({
     <>
       <RowGroup>
         <Row
-          title={usesShopHours ? 'Same as the shop' : 'Your own week'}
+          title={usesShopHours ? 'Same as the shop' : 'Your own hours'}
           subtitle="Ask an owner or a manager to change your hours or days off."
           leading={<Avatar name={displayName} photoId={photoId} />}
         />
