@@ -25,6 +25,15 @@ describe('publishing', () => {
     expect(shop.profile.status).toBe('draft');
   });
 
+  it('offers Unpublish when the setup steps fail to load', async () => {
+    const shop = createOpenShop();
+    shop.server.failRoute('GET /shops/:id/setup');
+
+    await openManageShop(shop);
+
+    expect(await screen.findByText('Unpublish')).toBeOnTheScreen();
+  });
+
   it('publishes a draft whose setup is complete', async () => {
     const shop = createOpenShop();
     shop.addPhoto();

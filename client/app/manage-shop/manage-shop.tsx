@@ -1,17 +1,13 @@
-import { isSetupComplete } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { IconCircle } from '@/components/display/icon-circle';
 import { Text } from '@/components/display/text';
-import { QueryView } from '@/components/feedback/query-view';
-import { ListSkeleton } from '@/components/feedback/skeleton';
 import { RowGroup } from '@/components/layout/card';
 import { StackHeader } from '@/components/layout/header';
 import { Row } from '@/components/layout/row';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { SectionHeader } from '@/components/layout/section-header';
-import { combineQueries } from '@/hooks/data/loadable';
-import { useSelectedShop, useSetup } from '@/hooks/data/shops';
+import { Section } from '@/components/layout/section';
+import { useSelectedShop } from '@/hooks/data/shops';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useSheet } from '@/hooks/use-sheet';
 import { DeleteShopSheet } from './delete-shop-sheet';
@@ -20,27 +16,19 @@ import { TransferSheet } from './transfer-sheet';
 
 export function ManageShopScreen(): ReactNode {
   const { role } = useCurrentShop().membership;
-  const query = combineQueries({ shop: useSelectedShop(), setup: useSetup() });
+  const query = useSelectedShop();
   return (
     <Screen header={<StackHeader title="Manage shop" />} query={query}>
-      <QueryView
-        query={query}
-        subject="your shop"
-        skeleton={<ListSkeleton rowCount={3} />}
-      >
-        {({ setup }) => (
-          <ScrollContent onRefresh={query.refetch}>
-            <PublishingCard canPublish={isSetupComplete(setup)} />
-            {role === 'owner' ? (
-              <OwnerRows />
-            ) : (
-              <Text variant="caption" align="center">
-                Only an owner can transfer or delete this shop.
-              </Text>
-            )}
-          </ScrollContent>
+      <ScrollContent onRefresh={query.refetch}>
+        <PublishingCard />
+        {role === 'owner' ? (
+          <OwnerRows />
+        ) : (
+          <Text variant="caption" align="center">
+            Only an owner can transfer or delete this shop.
+          </Text>
         )}
-      </QueryView>
+      </ScrollContent>
     </Screen>
   );
 }
@@ -48,8 +36,7 @@ export function ManageShopScreen(): ReactNode {
 function OwnerRows(): ReactNode {
   const { openSheet } = useSheet();
   return (
-    <>
-      <SectionHeader title="Owners only" />
+    <Section title="Owners only">
       <RowGroup>
         <Row
           title="Transfer ownership"
@@ -66,6 +53,6 @@ function OwnerRows(): ReactNode {
           onPress={() => openSheet(<DeleteShopSheet />)}
         />
       </RowGroup>
-    </>
+    </Section>
   );
 }

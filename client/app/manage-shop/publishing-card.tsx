@@ -1,11 +1,11 @@
-import type { ShopVisibility } from '@dayline/core';
+import { isSetupComplete, type ShopVisibility } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { IconCircle } from '@/components/display/icon-circle';
 import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';
-import { usePublishShop } from '@/hooks/data/shops';
+import { usePublishShop, useSetup } from '@/hooks/data/shops';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
@@ -19,12 +19,7 @@ const AUDIENCE_BY_VISIBILITY: Record<ShopVisibility, string> = {
   private: 'anyone with an access code',
 };
 
-interface PublishingProps {
-  /** Whether every setup step is done. */
-  canPublish: boolean;
-}
-
-export function PublishingCard({ canPublish }: PublishingProps): ReactNode {
+export function PublishingCard(): ReactNode {
   const styles = useStyles();
   const { status, visibility } = useCurrentShop().shop;
   if (status === 'suspended') return <ShopStatusNotice />;
@@ -48,16 +43,17 @@ export function PublishingCard({ canPublish }: PublishingProps): ReactNode {
           ? `Right now ${effect}. Unpublish to take a break.`
           : `Only your team can see this shop. Once you publish, ${effect}.`}
       </Text>
-      <PublishingButton canPublish={canPublish} />
+      <PublishingButton />
     </Card>
   );
 }
 
-function PublishingButton({ canPublish }: PublishingProps): ReactNode {
+function PublishingButton(): ReactNode {
   const navigation = useStackNavigation();
   const { status } = useCurrentShop().shop;
   const { openSheet } = useSheet();
   const showToast = useShowToast();
+  const { data: setup } = useSetup();
   const publishShop = usePublishShop();
 
   if (status === 'published') {
@@ -71,7 +67,8 @@ function PublishingButton({ canPublish }: PublishingProps): ReactNode {
       />
     );
   }
-  if (!canPublish) {
+  // Until `setup` has loaded, the server refuses an incomplete one.
+  if (setup && !isSetupComplete(setup)) {
     return (
       <Button
         size="small"
