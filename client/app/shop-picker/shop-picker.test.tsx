@@ -16,6 +16,15 @@ it('lists a shop with the role and the number of requests', async () => {
   expect(row).toHaveTextContent(/Owner.*1 request/);
 });
 
+it('marks a suspended shop', async () => {
+  const shop = createOpenShop();
+  shop.profile.status = 'suspended';
+
+  await openShopPicker(shop);
+
+  expect(await screen.findByText('Owner · Suspended')).toBeOnTheScreen();
+});
+
 it('loads the shops on Try again after a failure', async () => {
   const shop = createOpenShop();
   const restoreRoute = shop.server.failRoute('GET /memberships');

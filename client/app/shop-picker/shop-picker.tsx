@@ -94,7 +94,11 @@ function MembershipRow({
 }: MembershipRowProps): ReactNode {
   const colors = useColors();
   const { shopName, shopStatus, role, pendingCount } = membership;
-  const details = [LABEL_BY_ROLE[role], shopStatus === 'draft' && 'Draft'];
+  const details = [
+    LABEL_BY_ROLE[role],
+    shopStatus === 'draft' && 'Draft',
+    shopStatus === 'suspended' && 'Suspended',
+  ];
   return (
     <Row
       title={shopName}
