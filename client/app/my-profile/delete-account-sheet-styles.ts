@@ -1,7 +1,6 @@
 import { createStyles, spacing } from '@/theme';
 
 export const useStyles = createStyles(() => ({
-  skeleton: { paddingHorizontal: 0, paddingVertical: 0 },
-  consequence: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  consequence: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   consequenceText: { flex: 1 },
 }));

@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { Avatar } from '@/components/display/avatar';
-import { Icon, type IconName } from '@/components/display/icon';
+import type { IconName } from '@/components/display/icon';
+import { RowIcon } from '@/components/display/icon-circle';
 import { Text } from '@/components/display/text';
-import { QueryView } from '@/components/feedback/query-view';
-import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
+import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
+import { LoadingSheet } from '@/components/sheets/loading-sheet';
 import { Sheet } from '@/components/sheets/sheet';
 import {
   useDeleteAccount,
@@ -20,8 +21,9 @@ import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useColors } from '@/theme';
 import { useStyles } from './delete-account-sheet-styles';
 
+const TITLE = 'Delete your account?';
+
 const CONSEQUENCES: { icon: IconName; text: string }[] = [
-  { icon: 'trash-2', text: "Your account is deleted. This can't be undone." },
   {
     icon: 'users',
     text: 'You leave every shop you work in. Each keeps your staff profile and its bookings.',
@@ -33,76 +35,54 @@ const CONSEQUENCES: { icon: IconName; text: string }[] = [
 ];
 
 export function DeleteAccountSheet(): ReactNode {
-  const styles = useStyles();
-  const { closeSheet } = useSheet();
   const query = useLastOwnerMemberships();
+  if (!query.data)
+    return <LoadingSheet title={TITLE} query={query} subject="your shops" />;
+  if (query.data.length === 0) return <ConfirmDeleteSheet />;
+  return <BlockedDeleteSheet memberships={query.data} />;
+}
+
+function ConfirmDeleteSheet(): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
   const { save, isSaving } = useDeleteAccount();
-
-  function deleteAccount(): void {
-    save(undefined, { failureMessage: "Couldn't delete your account." });
-  }
-
   return (
-    <Sheet
-      title="Delete your account?"
-      footer={
-        <>
-          {query.data?.length === 0 && (
-            <Button
-              variant="danger"
-              label="Delete account"
-              isLoading={isSaving}
-              requiresNetwork
-              onPress={deleteAccount}
-            />
-          )}
-          <Button variant="outline" label="Keep account" onPress={closeSheet} />
-        </>
-      }
+    <ConfirmSheet
+      title={TITLE}
+      message="This can't be undone."
+      action={{
+        label: 'Delete account',
+        isLoading: isSaving,
+        requiresNetwork: true,
+        onPress: () =>
+          save(undefined, { failureMessage: "Couldn't delete your account." }),
+      }}
+      cancelLabel="Keep account"
     >
-      <QueryView
-        query={query}
-        subject="your shops"
-        skeleton={
-          <Skeleton style={styles.skeleton}>
-            {CONSEQUENCES.map(({ icon }) => (
-              <SkeletonBlock key={icon} height={40} />
-            ))}
-          </Skeleton>
-        }
-      >
-        {(memberships) =>
-          memberships.length === 0 ? (
-            <ConsequenceList />
-          ) : (
-            <BlockingShopList memberships={memberships} />
-          )
-        }
-      </QueryView>
-    </Sheet>
+      {CONSEQUENCES.map(({ icon, text }) => (
+        <View key={icon} style={styles.consequence}>
+          <RowIcon icon={icon} tone="danger" />
+          <Text
+            variant="detail"
+            color={colors.body}
+            style={styles.consequenceText}
+          >
+            {text}
+          </Text>
+        </View>
+      ))}
+    </ConfirmSheet>
   );
 }
 
-function ConsequenceList(): ReactNode {
-  const styles = useStyles();
-  const colors = useColors();
-  return CONSEQUENCES.map(({ icon, text }) => (
-    <View key={icon} style={styles.consequence}>
-      <Icon name={icon} />
-      <Text color={colors.body} style={styles.consequenceText}>
-        {text}
-      </Text>
-    </View>
-  ));
-}
-
-function BlockingShopList({
+function BlockedDeleteSheet({
   memberships,
 }: {
   memberships: MembershipSummary[];
 }): ReactNode {
   const colors = useColors();
   const navigation = useStackNavigation();
+  const { closeSheet } = useSheet();
   const { shopId: openShopId, selectShop } = useSession();
 
   function openShop(shopId: string): void {
@@ -114,11 +94,15 @@ function BlockingShopList({
   }
 
   return (
-    <>
+    <Sheet
+      title="You're the only owner"
+      footer={
+        <Button variant="outline" label="Keep account" onPress={closeSheet} />
+      }
+    >
       <Text color={colors.body}>
-        You're the only owner of{' '}
-        {memberships.length === 1 ? 'this shop' : 'these shops'}. First transfer
-        ownership or delete the shop, under Manage shop on its Shop tab.
+        Before you delete your account, transfer or delete{' '}
+        {memberships.length === 1 ? 'this shop' : 'these shops'} in Manage shop.
       </Text>
       <RowGroup>
         {memberships.map(({ shopId, shopName }) => (
@@ -133,6 +117,6 @@ function BlockingShopList({
           />
         ))}
       </RowGroup>
-    </>
+    </Sheet>
   );
 }

@@ -38,12 +38,12 @@ export function NameSheet({ user, staffMember }: NameSheetProps): ReactNode {
     field: { value: isSwitchOn, onChange: setSwitchOn },
   } = useController({ control: form.control, name: 'renamesStaffMember' });
 
-  function submit(): void {
+  function submitName(): void {
     submitForm(form, ({ displayName, renamesStaffMember }) =>
       save(
         { displayName, staffMember: renamesStaffMember ? staffMember : null },
         {
-          onRetry: submit,
+          onRetry: submitName,
           onSuccess() {
             closeSheet();
             showToast({ kind: 'success', message: 'Name saved' });
@@ -62,7 +62,7 @@ export function NameSheet({ user, staffMember }: NameSheetProps): ReactNode {
           label="Save"
           isLoading={isSaving}
           requiresNetwork
-          onPress={submit}
+          onPress={submitName}
         />
       }
     >
@@ -75,7 +75,7 @@ export function NameSheet({ user, staffMember }: NameSheetProps): ReactNode {
         autoCapitalize="words"
         autoComplete="name"
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitName}
       />
       {staffMember && (
         <Row

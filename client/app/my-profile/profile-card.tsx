@@ -14,6 +14,7 @@ import {
   UNSENT_PORTRAIT_WORDING,
   usePortrait,
 } from '../staff-editor/portrait/use-portrait';
+import { TONE_BY_ROLE } from '../team/roles';
 import { useStyles } from './profile-card-styles';
 
 interface ProfileCardProps {
@@ -47,7 +48,10 @@ export function ProfileCard({
       </View>
       {membership && (
         <View style={styles.membership}>
-          <Badge tone="primary" label={LABEL_BY_ROLE[membership.role]} />
+          <Badge
+            tone={TONE_BY_ROLE[membership.role]}
+            label={LABEL_BY_ROLE[membership.role]}
+          />
           <Text
             variant="label"
             weight="medium"
