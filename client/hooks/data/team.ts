@@ -28,7 +28,7 @@ export function useChangeRole(membershipId: string): SaveAction<Role, void> {
   return useSave(async (role) => {
     const member = await api.updateMembership(shopId, membershipId, { role });
     if (membershipId === membership.id && role === 'staff') {
-      // Reopening drops the screens and the data of a manager, whose refetch would answer 403.
+      // `cacheRole` re-renders too late: a manager's screen would first refetch, get 403 and close the shop.
       closeShop(runtime, shopId);
       selectShop(shopId);
     } else {
