@@ -83,7 +83,7 @@ test('a stored person', async ({ page, backend }) => {
 test('deleting', async ({ page, backend }) => {
   await openOwnEditor(page, await createEmptyShop(backend));
   await pressControl(page, 'Delete staff member');
-  await expect(getVisibleText(page, 'stays an owner')).toBeVisible();
+  await expect(getVisibleText(page, 'You keep your role')).toBeVisible();
   await captureScreen(page, 'staff-editor', 'delete');
 });
 
