@@ -153,7 +153,7 @@ test('an owner transfers the shop and leaves it', async ({ page, backend }) => {
   await test.step('transfers', async () => {
     await openShopRow(page, owner, 'Manage shop');
     await pressControl(page, /^Transfer ownership/);
-    await pressControl(page, /^jonas/i);
+    await pressControl(page, /^Team member/);
     await pressControl(page, 'Transfer shop');
     await expect(getVisibleText(page, 'now owns the shop')).toBeVisible();
   });
