@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useLayoutEffect } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -18,6 +19,19 @@ export function useZodForm<Input extends FieldValues, Output>(
     resolver: zodResolver(schema, { error: describeIssue }),
     defaultValues,
   });
+}
+
+/**
+ * Makes each unedited field follow `storedValues`, which must be memoized. They
+ * can start as an old cached copy, and saving that would undo a colleague's edit.
+ */
+export function useStoredValues<Input extends FieldValues, Output>(
+  { reset }: UseFormReturn<Input, unknown, Output>,
+  storedValues: NoInfer<Input> | null | undefined,
+): void {
+  useLayoutEffect(() => {
+    if (storedValues) reset(storedValues, { keepDirtyValues: true });
+  }, [storedValues, reset]);
 }
 
 /** Calls `onValid` with the parsed values, or moves to the first invalid field. */

@@ -32,7 +32,7 @@ export type StackParams = {
   Staff: undefined;
   StaffEditor: { staffId?: string };
   StaffHours: { staffId: string };
-  Photos: undefined;
+  Photos: { kind: PhotoKind } | undefined;
   WorkPhotos: { staffId: string };
   PhotoOrder: { kind: PhotoKind; targetId?: string };
   BookingSettings: undefined;

@@ -3,7 +3,7 @@ import { createOpenShop } from '@/test/create-shop';
 import { FakeServer } from '@/test/fake-server/fake-server';
 import { chooseFromLibrary } from '@/test/open-photos';
 import { openServices } from '@/test/open-services';
-import { fillField, pressControl } from '@/test/render-app';
+import { fillField, pressControl, setOnline } from '@/test/render-app';
 
 async function fillNewService(shop) {
   await openServices(shop);
@@ -252,4 +252,20 @@ it("keeps a colleague's change to another field", async () => {
   await saveService();
 
   expect(shop.services).toMatchObject([{ priceMinor: 6000, durationMin: 45 }]);
+});
+
+it('keeps a performer whom a colleague added after the list was cached', async () => {
+  const shop = createOpenShop();
+  const theo = shop.addStaffMember({ displayName: 'Theo' });
+  const { device } = await openServices(shop);
+  await pressControl(/^Cut and finish/);
+  await setOnline(device, false);
+  shop.services[0].staffIds.push(theo.id);
+  await setOnline(device, true);
+  await screen.findByRole('checkbox', { name: 'Theo', checked: true });
+  await pressControl('Maya', 'checkbox');
+
+  await saveService();
+
+  expect(shop.services[0].staffIds).toEqual([theo.id]);
 });

@@ -11,6 +11,7 @@ import { Notice } from '@/components/feedback/notice';
 import { FormField } from '@/components/forms/form-field';
 import { SelectField } from '@/components/forms/select-field';
 import { TextField } from '@/components/forms/text-field';
+import { toggleId } from '@/components/forms/toggle-id';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useColors } from '@/theme';
@@ -127,14 +128,6 @@ function StaffChips({
   selectedIds,
   onChange,
 }: StaffChipsProps): ReactNode {
-  function toggleMember(staffId: string): void {
-    onChange(
-      selectedIds.includes(staffId)
-        ? selectedIds.filter((id) => id !== staffId)
-        : [...selectedIds, staffId],
-    );
-  }
-
   return (
     <>
       <ChipGroup role="group" label="Who performs it">
@@ -146,7 +139,7 @@ function StaffChips({
             avatarName={displayName}
             avatarPhotoId={photoId}
             isSelected={selectedIds.includes(id)}
-            onPress={() => toggleMember(id)}
+            onPress={() => onChange(toggleId(selectedIds, id, staff))}
           />
         ))}
       </ChipGroup>

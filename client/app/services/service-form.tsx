@@ -1,5 +1,5 @@
 import type { Service, StaffMember } from '@dayline/core';
-import { useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { UNSENT_PHOTO_WORDING, useAddPhoto } from '@/app/photos/use-add-photo';
 import { Button } from '@/components/controls/button';
 import type { QueryFreshness } from '@/components/feedback/stale-data-banner';
@@ -11,7 +11,7 @@ import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
-import { submitForm, useZodForm } from '@/hooks/use-zod-form';
+import { submitForm, useStoredValues, useZodForm } from '@/hooks/use-zod-form';
 import { DeleteServiceSheet } from './delete-service-sheet';
 import { ServiceFields } from './service-fields';
 import {
@@ -39,12 +39,16 @@ export function ServiceForm({
   const navigation = useStackNavigation();
   const { openSheet } = useSheet();
   const showToast = useShowToast();
-  const [originalService, setOriginalService] = useState(service);
-  const saveService = useSaveService(originalService);
+  const saveService = useSaveService(service);
+  const storedValues = useMemo(
+    () => service && getServiceValues(service, currency),
+    [service, currency],
+  );
   const form = useZodForm(
     createServiceFormSchema(currency),
-    service ? getServiceValues(service, currency) : getNewServiceValues(staff),
+    storedValues ?? getNewServiceValues(staff),
   );
+  useStoredValues(form, storedValues);
   const addPhotoFlow = useAddPhoto({ kind: 'service', targetId: service?.id });
   const hasUnsentPhoto = addPhotoFlow.pendingUpload !== null;
   const { isDirty } = form.formState;
@@ -71,7 +75,6 @@ export function ServiceForm({
 
   function continueEditing(savedService: Service): void {
     form.reset(getServiceValues(savedService, currency));
-    setOriginalService(savedService);
     navigation.setParams({ serviceId: savedService.id });
   }
 

@@ -77,5 +77,5 @@ it('closes without asking when nothing was edited', async () => {
 
   await pressControl('Close');
 
-  expect(await screen.findByText('Switch shop')).toBeOnTheScreen();
+  expect(await screen.findByText('Manage shop')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { shopProfileSchema, type ShopProfile } from '@dayline/core';
-import { useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Button } from '@/components/controls/button';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
@@ -9,7 +9,7 @@ import { ScrollContent } from '@/components/layout/scroll-content';
 import { useUpdateShop } from '@/hooks/data/shops';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useShowToast } from '@/hooks/use-show-toast';
-import { submitForm, useZodForm } from '@/hooks/use-zod-form';
+import { submitForm, useStoredValues, useZodForm } from '@/hooks/use-zod-form';
 import type { ScreenProps } from '@/navigation/types';
 import { ShopProfileFields } from './shop-profile-fields';
 
@@ -18,12 +18,13 @@ export function ShopProfileEditorScreen({
 }: ScreenProps<'ShopProfileEditor'>): ReactNode {
   const { shop } = useCurrentShop();
   const showToast = useShowToast();
-  const [originalShop] = useState(shop);
-  const updateShop = useUpdateShop(originalShop);
-  const form = useZodForm(shopProfileSchema, {
-    ...shop,
-    phone: shop.phone ?? '',
-  });
+  const updateShop = useUpdateShop(shop);
+  const storedValues = useMemo(
+    () => ({ ...shop, phone: shop.phone ?? '' }),
+    [shop],
+  );
+  const form = useZodForm(shopProfileSchema, storedValues);
+  useStoredValues(form, storedValues);
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
   function showFieldError(name: keyof ShopProfile, message: string): void {

@@ -12,6 +12,7 @@ import { Notice } from '@/components/feedback/notice';
 import { FieldFrame } from '@/components/forms/field-frame';
 import { FormField } from '@/components/forms/form-field';
 import { TextField } from '@/components/forms/text-field';
+import { toggleId } from '@/components/forms/toggle-id';
 
 interface StaffFieldsProps {
   control: Control<CreateStaffMemberRequest, unknown, unknown>;
@@ -95,18 +96,6 @@ function ServiceChips({
   onChange,
 }: ServiceChipsProps): ReactNode {
   /** Keeps the order of `services`, as the server does, so that two toggles leave the form unchanged. */
-  function toggleService(serviceId: string): void {
-    const newIds = selectedIds.includes(serviceId)
-      ? selectedIds.filter((id) => id !== serviceId)
-      : [...selectedIds, serviceId];
-    const allIds = services.map(({ id }) => id);
-    onChange(
-      newIds.sort(
-        (first, second) => allIds.indexOf(first) - allIds.indexOf(second),
-      ),
-    );
-  }
-
   if (services.length === 0) {
     return <Text variant="detail">Your shop has no services yet.</Text>;
   }
@@ -119,7 +108,7 @@ function ServiceChips({
             role="checkbox"
             label={active ? name : `${name} (off)`}
             isSelected={selectedIds.includes(id)}
-            onPress={() => toggleService(id)}
+            onPress={() => onChange(toggleId(selectedIds, id, services))}
           />
         ))}
       </ChipGroup>

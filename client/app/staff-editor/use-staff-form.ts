@@ -4,26 +4,24 @@ import {
   type Service,
   type StaffMember,
 } from '@dayline/core';
-import { useLayoutEffect } from 'react';
+import { useMemo } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { useZodForm } from '@/hooks/use-zod-form';
+import { useStoredValues, useZodForm } from '@/hooks/use-zod-form';
 
-/** The form of `staffMember`, or of a new person for null. A field with no edits follows `staffMember`, which may start as a stale copy. */
+/** The form of `staffMember`, or of a new person for null. */
 export function useStaffForm(
   staffMember: StaffMember | null,
   services: Service[],
 ): UseFormReturn<CreateStaffMemberRequest, unknown, CreateStaffMemberRequest> {
+  const storedValues = useMemo(
+    () => staffMember && getStaffValues(staffMember),
+    [staffMember],
+  );
   const form = useZodForm(
     createStaffMemberSchema,
-    staffMember ? getStaffValues(staffMember) : getNewStaffValues(services),
+    storedValues ?? getNewStaffValues(services),
   );
-  const { reset } = form;
-
-  useLayoutEffect(() => {
-    if (staffMember)
-      reset(getStaffValues(staffMember), { keepDirtyValues: true });
-  }, [staffMember, reset]);
-
+  useStoredValues(form, storedValues);
   return form;
 }
 

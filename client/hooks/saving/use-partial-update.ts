@@ -3,8 +3,8 @@ import { getChangedFields } from './changed-fields';
 
 /**
  * Returns an update that sends only the fields that the user changed, so that
- * a concurrent edit of the others is kept. `original` is the entity that the
- * form was filled from, not its latest version.
+ * a concurrent edit of the others is kept. `original` is the version that
+ * the form's unedited fields show.
  */
 export function usePartialUpdate<Values extends object, Entity>(
   updateEntity: (id: string, changes: Partial<Values>) => Promise<Entity>,

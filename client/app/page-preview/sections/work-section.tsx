@@ -21,7 +21,7 @@ export function WorkSection({ page }: { page: PublicPage }): ReactNode {
         action={{
           label: 'Go to Photos',
           variant: 'outline',
-          onPress: () => navigation.navigate('Photos'),
+          onPress: () => navigation.navigate('Photos', { kind: 'work' }),
         }}
       />
     );

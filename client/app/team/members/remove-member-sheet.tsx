@@ -15,7 +15,7 @@ interface RemoveMemberSheetProps extends MemberProps {
 }
 
 export function RemoveMemberSheet({
-  member: { id, staffId },
+  member: { id, role, staffId },
   name,
   onDone,
 }: RemoveMemberSheetProps): ReactNode {
@@ -47,14 +47,17 @@ export function RemoveMemberSheet({
       </Sheet>
     );
   }
+  const sentences = [
+    staffId
+      ? `${name} will lose access right away and stop taking new bookings. Their profile and bookings stay.`
+      : `${name} will lose access right away.`,
+    role !== 'staff' &&
+      'Their open invites, and any for a manager, stop working.',
+  ];
   return (
     <ConfirmSheet
       title="Remove from this shop?"
-      message={
-        staffId
-          ? `${name} will lose access right away and stop taking new bookings. Their profile and bookings stay.`
-          : `${name} will lose access right away.`
-      }
+      message={sentences.filter(Boolean).join(' ')}
       action={{
         label: 'Remove',
         isLoading: removeMember.isSaving,
