@@ -8,10 +8,9 @@ import { RowIcon } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { useStyles as useRowStyles } from '@/components/layout/row-styles';
-import { SectionHeader } from '@/components/layout/section-header';
+import { Section } from '@/components/layout/section';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSheet } from '@/hooks/use-sheet';
-import { useStyles } from './visibility-options-styles';
 import { VisibilitySheet } from './visibility-sheet';
 
 const TITLE = 'Who can see your page';
@@ -43,10 +42,8 @@ export function VisibilityOptions({
 }: {
   visibility: ShopVisibility;
 }): ReactNode {
-  const styles = useStyles();
   return (
-    <View style={styles.section}>
-      <SectionHeader title={TITLE} />
+    <Section title={TITLE}>
       <View role="radiogroup" aria-label={TITLE}>
         <RowGroup>
           {VISIBILITY_OPTIONS.map((option) => (
@@ -58,7 +55,7 @@ export function VisibilityOptions({
           ))}
         </RowGroup>
       </View>
-    </View>
+    </Section>
   );
 }
 
