@@ -4,7 +4,7 @@ import {
   MS_PER_MINUTE,
   toTimestamp,
 } from '@dayline/core';
-import { closeSetupChecklist, launchApp } from '../support/app';
+import { launchApp } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { reloadOffline, waitForOfflineData } from '../support/offline';
 import { createEmptyShop } from '../support/shops';
@@ -73,7 +73,7 @@ test('stores a busy shop in under 1 MB', async ({ page, backend }) => {
   await page.addInitScript(markStorageAccess);
 
   await reloadOffline(page);
-  await closeSetupChecklist(page);
+  await page.getByTestId('tab-Today').waitFor();
 
   const { byteCount, restoreMs } = await page.evaluate(() => ({
     byteCount: new Blob(Object.entries(localStorage).flat()).size,
