@@ -145,15 +145,22 @@ test('losing the last time of a day', async ({ page, backend }) => {
   await captureWithText(page, 'Keep editing', 'discard');
 });
 
-test('with nothing to book', async ({ page, backend }) => {
+test('with no service', async ({ page, backend }) => {
   const account = await createEmptyShop(backend);
   await openInDraftShop(page, account);
   await captureWithText(page, 'Go to services', 'no-service');
+});
 
+test('with no hours', async ({ page, backend }) => {
+  const account = await createEmptyShop(backend);
   await addService(account);
   await openInDraftShop(page, account);
   await captureWithText(page, 'Set opening hours', 'no-hours');
+});
 
+test('with no free time', async ({ page, backend }) => {
+  const account = await createEmptyShop(backend);
+  await addService(account);
   await account.api.replaceHours(account.shopId, {
     staffId: null,
     ranges: [{ weekday: 1, openMin: 540, closeMin: 570 }],

@@ -2,6 +2,7 @@ import { getVisibleText, launchApp, pressControl } from '../support/app';
 import { captureCrowdedScreen, captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
+import { waitForOfflineData } from '../support/offline';
 import { renderSamplePhotos } from '../support/photo-library';
 import {
   createCrowdedShop,
@@ -52,7 +53,9 @@ test('finishing and publishing', async ({ page, backend }) => {
     { kind: 'shop' },
     new Blob([photo]),
   );
+  await waitForOfflineData(page);
   await page.reload();
+  await pressControl(page, /Finish setup/);
   await expect(getVisibleText(page, 'Ready to publish')).toBeVisible();
   await captureScreen(page, 'setup-checklist', 'complete');
 
