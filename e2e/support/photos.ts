@@ -1,6 +1,6 @@
 import type { UploadPhotoRequest } from '@dayline/core';
 import { expect, type Page } from '@playwright/test';
-import { openShopTab, pressControl } from './app';
+import { openShopRow, pressControl } from './app';
 import type { Backend } from './backend';
 import { renderSamplePhotos } from './photo-library';
 import { createCrowdedShop, createLongName, type ShopAccount } from './shops';
@@ -21,8 +21,7 @@ export async function openPhotos(
   page: Page,
   account: ShopAccount,
 ): Promise<void> {
-  await openShopTab(page, account);
-  await pressControl(page, /^Photos/);
+  await openShopRow(page, account, /^Photos/);
 }
 
 /** Opens the work photos of 12 staff with 80-character names and 200-character captions. */

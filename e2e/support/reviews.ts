@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { CreateReviewRequest, Review } from '@dayline/core';
 import type { Page } from '@playwright/test';
-import { openShopTab, pressControl } from './app';
+import { openShopRow, openShopTab, pressControl } from './app';
 import { signIn, type Backend } from './backend';
 import type { ShopAccount } from './shops';
 
@@ -37,8 +37,7 @@ export async function openReviews(
   page: Page,
   account: ShopAccount,
 ): Promise<void> {
-  await openShopTab(page, account);
-  await pressControl(page, /^Reviews/);
+  await openShopRow(page, account, /^Reviews/);
 }
 
 export async function openPreview(

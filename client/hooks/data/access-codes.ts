@@ -1,8 +1,7 @@
 import type { AccessCode, CreateAccessCodeRequest } from '@dayline/core';
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { getShopKey } from '@/services/query-keys';
-import { useSave, type SaveAction } from '../use-save';
-import { upsertItem } from '../saving/upsert-item';
+import { type UseQueryResult } from '@tanstack/react-query';
+import { useSaveItem } from '../saving/use-save-item';
+import { type SaveAction } from '../use-save';
 import { useIdempotentCreate } from '../saving/use-idempotent-create';
 import { useShopApi, useShopList } from './use-shop-api';
 
@@ -20,7 +19,7 @@ export function useSaveAccessCode(
     createEntity: (request) => api.createAccessCode(shopId, request),
     updateEntity: ({ id }, values) => api.updateAccessCode(shopId, id, values),
   });
-  return useAccessCodeWrite((values) =>
+  return useSaveItem(['access-codes'], (values) =>
     original
       ? api.updateAccessCode(shopId, original.id, { label: values.label })
       : createCode(values),
@@ -31,22 +30,7 @@ export function useSetAccessCodeActive(
   accessCodeId: string,
 ): SaveAction<boolean, AccessCode> {
   const { api, shopId } = useShopApi();
-  return useAccessCodeWrite((active) =>
+  return useSaveItem(['access-codes'], (active) =>
     api.updateAccessCode(shopId, accessCodeId, { active }),
   );
-}
-
-/** Like `useSave`, and `useAccessCodes` lists the server's answer without waiting for the refetch. */
-function useAccessCodeWrite<Input>(
-  sendRequest: (input: Input) => Promise<AccessCode>,
-): SaveAction<Input, AccessCode> {
-  const queryClient = useQueryClient();
-  return useSave(async (input) => {
-    const accessCode = await sendRequest(input);
-    queryClient.setQueryData<AccessCode[]>(
-      getShopKey(accessCode.shopId, 'access-codes'),
-      (accessCodes) => accessCodes && upsertItem(accessCodes, accessCode),
-    );
-    return accessCode;
-  });
 }

@@ -14,6 +14,7 @@ import {
 import type { LocalPhoto } from '@/services/dependencies';
 import { getShopKey } from '@/services/query-keys';
 import { useDeleteItem } from '../saving/use-delete-item';
+import { useSaveItem } from '../saving/use-save-item';
 import { useRuntime } from '../use-runtime';
 import { useSave, type SaveAction } from '../use-save';
 import { upsertItem } from '../saving/upsert-item';
@@ -81,13 +82,11 @@ export function useUploadPhoto(): (upload: PhotoUpload) => Promise<Photo> {
 
 export function useUpdatePhoto(
   photoId: string,
-): SaveAction<UpdatePhotoRequest, void> {
+): SaveAction<UpdatePhotoRequest, Photo> {
   const { api, shopId } = useShopApi();
-  const updateCachedPhotos = useUpdateCachedPhotos();
-  return useSave(async (request) => {
-    const photo = await api.updatePhoto(shopId, photoId, request);
-    updateCachedPhotos((photos) => upsertItem(photos, photo));
-  });
+  return useSaveItem(['photos'], (request) =>
+    api.updatePhoto(shopId, photoId, request),
+  );
 }
 
 export function usePhotoOrder(photos: Photo[]): Reordering<Photo> {
@@ -106,17 +105,12 @@ export function useSetCoverPhoto(): SaveAction<string, void> {
 
 export function useSetProfilePhoto(): SaveAction<
   { staffId: string; photoId: string },
-  void
+  StaffMember
 > {
   const { api, shopId } = useShopApi();
-  const queryClient = useQueryClient();
-  return useSave(async ({ staffId, photoId }) => {
-    const member = await api.updateStaffMember(shopId, staffId, { photoId });
-    queryClient.setQueryData<StaffMember[]>(
-      getShopKey(shopId, 'staff'),
-      (staff) => staff && upsertItem(staff, member),
-    );
-  });
+  return useSaveItem(['staff'], ({ staffId, photoId }) =>
+    api.updateStaffMember(shopId, staffId, { photoId }),
+  );
 }
 
 export function useDeletePhoto(): SaveAction<string, void> {

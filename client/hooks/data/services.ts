@@ -2,8 +2,8 @@ import type { CreateServiceRequest, Service } from '@dayline/core';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
 import { useDeleteItem } from '../saving/use-delete-item';
-import { useSave, type SaveAction } from '../use-save';
-import { upsertItem } from '../saving/upsert-item';
+import { useSaveItem } from '../saving/use-save-item';
+import { type SaveAction } from '../use-save';
 import { useIdempotentCreate } from '../saving/use-idempotent-create';
 import { usePartialUpdate } from '../saving/use-partial-update';
 import { useReorder, type Reordering } from '../saving/use-reorder';
@@ -26,7 +26,7 @@ export function useSaveService(
   const updateService = usePartialUpdate<CreateServiceRequest, Service>(
     (id, changes) => api.updateService(shopId, id, changes),
   );
-  return useServiceWrite((values) =>
+  return useSaveItem(['services'], (values) =>
     original ? updateService(original, values) : createService(values),
   );
 }
@@ -35,7 +35,7 @@ export function useSetServiceActive(
   serviceId: string,
 ): SaveAction<boolean, Service> {
   const { api, shopId } = useShopApi();
-  return useServiceWrite((active) =>
+  return useSaveItem(['services'], (active) =>
     api.updateService(shopId, serviceId, { active }),
   );
 }
@@ -53,19 +53,4 @@ export function useServiceOrder(): Reordering<Service> {
 export function useDeleteService(): SaveAction<string, void> {
   const { api } = useShopApi();
   return useDeleteItem(['services'], api.deleteService);
-}
-
-/** Like `useSave`, and `useServices` lists the server's answer without waiting for the refetch. */
-function useServiceWrite<Input>(
-  sendRequest: (input: Input) => Promise<Service>,
-): SaveAction<Input, Service> {
-  const queryClient = useQueryClient();
-  return useSave(async (input) => {
-    const service = await sendRequest(input);
-    queryClient.setQueryData<Service[]>(
-      getShopKey(service.shopId, 'services'),
-      (services) => services && upsertItem(services, service),
-    );
-    return service;
-  });
 }

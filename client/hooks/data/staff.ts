@@ -1,13 +1,12 @@
 import type { CreateStaffMemberRequest, StaffMember } from '@dayline/core';
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { LocalPhoto } from '@/services/dependencies';
-import { getShopKey } from '@/services/query-keys';
 import { useDeleteItem } from '../saving/use-delete-item';
-import { useSave, type SaveAction } from '../use-save';
+import { useSaveItem } from '../saving/use-save-item';
+import { type SaveAction } from '../use-save';
 import type { Loadable } from './loadable';
 import { useUploadPhoto } from './photos';
-import { upsertItem } from '../saving/upsert-item';
 import { useIdempotentCreate } from '../saving/use-idempotent-create';
 import { usePartialUpdate } from '../saving/use-partial-update';
 import { useShopApi, useShopList } from './use-shop-api';
@@ -54,7 +53,7 @@ export function useSaveStaffMember(
     CreateStaffMemberRequest,
     StaffMember
   >((id, changes) => api.updateStaffMember(shopId, id, changes));
-  return useStaffWrite((values) =>
+  return useSaveItem(['staff'], (values) =>
     original ? updateStaffMember(original, values) : createStaffMember(values),
   );
 }
@@ -63,7 +62,7 @@ export function useSetStaffActive(
   staffId: string,
 ): SaveAction<boolean, StaffMember> {
   const { api, shopId } = useShopApi();
-  return useStaffWrite((active) =>
+  return useSaveItem(['staff'], (active) =>
     api.updateStaffMember(shopId, staffId, { active }),
   );
 }
@@ -75,7 +74,7 @@ export function useSavePortrait(): SaveAction<PortraitChange, StaffMember> {
   // Outlives a failed attempt, which may have stored a photo or changed `photoId`.
   const [portraitIds] = useState(() => new Set<string | null>());
 
-  return useStaffWrite(async ({ staffMember, portrait }) => {
+  return useSaveItem(['staff'], async ({ staffMember, portrait }) => {
     const target = { kind: 'staff', targetId: staffMember.id } as const;
     const photoId =
       portrait && (await uploadPhoto({ ...portrait, ...target })).id;
@@ -97,19 +96,4 @@ export function useSavePortrait(): SaveAction<PortraitChange, StaffMember> {
 export function useDeleteStaffMember(): SaveAction<string, void> {
   const { api } = useShopApi();
   return useDeleteItem(['staff'], api.deleteStaffMember);
-}
-
-/** Like `useSave`, and `useStaff` lists the server's answer without waiting for the refetch. */
-function useStaffWrite<Input>(
-  sendRequest: (input: Input) => Promise<StaffMember>,
-): SaveAction<Input, StaffMember> {
-  const queryClient = useQueryClient();
-  return useSave(async (input) => {
-    const staffMember = await sendRequest(input);
-    queryClient.setQueryData<StaffMember[]>(
-      getShopKey(staffMember.shopId, 'staff'),
-      (staff) => staff && upsertItem(staff, staffMember),
-    );
-    return staffMember;
-  });
 }
