@@ -1,10 +1,10 @@
 import { ApiError, toTimestamp } from '@dayline/core';
 import axios, { AxiosError } from 'axios';
-import { randomUUID } from 'node:crypto';
 import { accessCodeRoutes } from './access-code-routes';
 import { accountRoutes, signInRoutes } from './account-routes';
 import { bookingRoutes } from './booking-routes';
 import { FakeShop } from './fake-shop';
+import { createId } from './ids';
 import { pageRoutes } from './page-routes';
 import { photoRoutes } from './photo-routes';
 import { shopRoutes } from './shop-routes';
@@ -37,7 +37,7 @@ const routes = {
 export class FakeServer {
   nowMs = Date.parse(DEFAULT_NOW);
   user = {
-    id: randomUUID(),
+    id: createId(),
     email: 'maya@juniper.example',
     displayName: '',
     createdAt: DEFAULT_NOW,
@@ -56,7 +56,7 @@ export class FakeServer {
   }
 
   createSession() {
-    this.token = randomUUID();
+    this.token = createId();
     return this.token;
   }
 
