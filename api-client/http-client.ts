@@ -1,11 +1,11 @@
-import { ApiError, errorResponseSchema } from '@dayline/core';
+import { ApiError, ERROR_CODES, type ErrorResponse } from '@dayline/core';
 import axios, {
   isAxiosError,
   type AxiosAdapter,
   type AxiosRequestConfig,
 } from 'axios';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 export type HttpAdapter = AxiosAdapter;
 
@@ -18,7 +18,11 @@ export interface HttpClientOptions {
 
 /** Each method resolves to the response body, or throws `ApiError` or `NetworkError`. */
 export interface HttpClient {
-  get<Result>(path: string, query?: object): Promise<Result>;
+  get<Result>(
+    path: string,
+    query?: object,
+    config?: AxiosRequestConfig,
+  ): Promise<Result>;
   post<Result>(
     path: string,
     body?: object,
@@ -61,7 +65,8 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
   }
 
   return {
-    get: (url, params) => sendRequest({ method: 'get', url, params }),
+    get: (url, params, config) =>
+      sendRequest({ ...config, method: 'get', url, params }),
     post: (url, data, config) =>
       sendRequest({ ...config, method: 'post', url, data }),
     put: (url, data) => sendRequest({ method: 'put', url, data }),
@@ -77,13 +82,15 @@ export function createAuthorizationHeaders(
 }
 
 function translateError(error: unknown): unknown {
-  if (!isAxiosError(error)) return error;
-  const body = errorResponseSchema.safeParse(error.response?.data);
-  if (!body.success) return new NetworkError(error.message);
+  if (!isAxiosError<ErrorResponse | null>(error)) return error;
+  const body = error.response?.data;
+  if (!body || !ERROR_CODES.includes(body.code)) {
+    return new NetworkError(error.message);
+  }
 
   const retryAfter = Number(error.response?.headers['retry-after']);
-  return new ApiError(body.data.code, body.data.message, {
-    fieldErrors: body.data.fieldErrors,
+  return new ApiError(body.code, body.message, {
+    fieldErrors: body.fieldErrors,
     retryAfterSeconds: Number.isNaN(retryAfter) ? undefined : retryAfter,
   });
 }

@@ -1,30 +1,55 @@
 import { createHttpClient, type HttpClientOptions } from './http-client';
 import { createAccountApi, type AccountApi } from './resources/account';
 import { createBookingsApi, type BookingsApi } from './resources/bookings';
+import {
+  createConversationsApi,
+  type ConversationsApi,
+} from './resources/conversations';
+import {
+  createCustomerBookingsApi,
+  type CustomerBookingsApi,
+} from './resources/customer-bookings';
 import { createHoursApi, type HoursApi } from './resources/hours';
 import { createPhotosApi, type PhotosApi } from './resources/photos';
 import {
   createPublicContentApi,
   type PublicContentApi,
 } from './resources/public-content';
+import {
+  createPublicShopsApi,
+  type PublicShopsApi,
+} from './resources/public-shops';
 import { createReviewsApi, type ReviewsApi } from './resources/reviews';
 import { createServicesApi, type ServicesApi } from './resources/services';
 import { createShopsApi, type ShopsApi } from './resources/shops';
 import { createStaffApi, type StaffApi } from './resources/staff';
 import { createTeamApi, type TeamApi } from './resources/team';
 
+export { ChatClient } from './chat/chat-client';
+export type { ChatThread } from './chat/chat-thread';
+export { listThreadRows, type ThreadRow } from './chat/thread-rows';
+export type { OutgoingMessage, ThreadState } from './chat/thread-state';
 export {
   createAuthorizationHeaders,
   NetworkError,
   type HttpAdapter,
 } from './http-client';
+export {
+  LiveConnection,
+  type ConnectionEvent,
+  type SocketFactory,
+} from './live-connection';
 export type { UploadFile } from './resources/photos';
+export type { PageLocator } from './resources/public-shops';
 
 export type ApiClient = AccountApi &
   BookingsApi &
+  ConversationsApi &
+  CustomerBookingsApi &
   HoursApi &
   PhotosApi &
   PublicContentApi &
+  PublicShopsApi &
   ReviewsApi &
   ServicesApi &
   ShopsApi &
@@ -36,9 +61,12 @@ export function createApiClient(options: HttpClientOptions): ApiClient {
   return {
     ...createAccountApi(http),
     ...createBookingsApi(http),
+    ...createConversationsApi(http),
+    ...createCustomerBookingsApi(http),
     ...createHoursApi(http),
     ...createPhotosApi(http),
     ...createPublicContentApi(http),
+    ...createPublicShopsApi(http),
     ...createReviewsApi(http),
     ...createServicesApi(http),
     ...createShopsApi(http),

@@ -1,33 +1,6 @@
-import { z } from 'zod';
+/** This module imports no schema, which keeps zod out of the booking site's first download. */
 
-const errorCodeSchema = z.enum([
-  'invalid_request',
-  'unauthenticated',
-  'forbidden',
-  'access_code_required',
-  'not_found',
-  'slot_taken',
-  'invalid_transition',
-  'setup_incomplete',
-  'has_future_bookings',
-  'has_bookings',
-  'last_owner',
-  'already_member',
-  'code_taken',
-  'payload_too_large',
-  'invalid_code',
-  'outside_window',
-  'booking_not_allowed',
-  'review_not_allowed',
-  'photo_limit_reached',
-  'invalid_file',
-  'rate_limited',
-  'internal_error',
-  'unavailable',
-]);
-export type ErrorCode = z.infer<typeof errorCodeSchema>;
-
-const HTTP_STATUS_BY_CODE: Record<ErrorCode, number> = {
+const HTTP_STATUS_BY_CODE = {
   invalid_request: 400,
   unauthenticated: 401,
   forbidden: 403,
@@ -44,6 +17,7 @@ const HTTP_STATUS_BY_CODE: Record<ErrorCode, number> = {
   payload_too_large: 413,
   invalid_code: 422,
   outside_window: 422,
+  cutoff_passed: 422,
   booking_not_allowed: 422,
   review_not_allowed: 422,
   photo_limit_reached: 422,
@@ -53,12 +27,14 @@ const HTTP_STATUS_BY_CODE: Record<ErrorCode, number> = {
   unavailable: 503,
 };
 
-export const errorResponseSchema = z.object({
-  code: errorCodeSchema,
-  message: z.string(),
-  fieldErrors: z.record(z.string(), z.array(z.string())).optional(),
-});
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+export type ErrorCode = keyof typeof HTTP_STATUS_BY_CODE;
+export const ERROR_CODES = Object.keys(HTTP_STATUS_BY_CODE) as ErrorCode[];
+
+export interface ErrorResponse {
+  code: ErrorCode;
+  message: string;
+  fieldErrors?: FieldErrors;
+}
 
 /** Technical messages by top-level request field. */
 export type FieldErrors = Record<string, string[]>;
@@ -92,6 +68,11 @@ export class ApiError extends Error {
 
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
+}
+
+/** Tells whether the server refused the request, so that sending it again would not help. */
+export function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && error.status < 500;
 }
 
 /** Creates the `invalid_request` error for a field that only stored data can refute. */

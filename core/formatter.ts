@@ -19,6 +19,8 @@ export interface FormatterOptions {
 
 /** The examples are for en-US. */
 const DATE_STYLES = {
+  /** Friday, January 8, 2027 */
+  long: { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' },
   /** Friday, Jan 8 */
   heading: { weekday: 'long', month: 'short', day: 'numeric' },
   /** Fri, Jan 8 */

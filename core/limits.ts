@@ -29,11 +29,12 @@ export const LENGTH_BOUNDS = {
   label: { min: 0, max: 80 },
   /** An address, a caption, a note prompt or a search. */
   line: { min: 0, max: 200 },
-  /** A description, a bio, a note, a reason, a review or a reply. */
+  /** A description, a bio, a note, a reason, a message, a review or a reply. */
   paragraph: { min: 0, max: 2000 },
   phone: { min: 0, max: 32 },
   email: { min: 0, max: 254 },
   clientId: { min: 1, max: 100 },
+  deviceToken: { min: 1, max: 512 },
   accessCode: { min: 6, max: 12 },
   /** An invite or access code as someone enters it. */
   enteredCode: { min: 1, max: 64 },
@@ -46,6 +47,10 @@ export const DEFAULT_PAGE_SIZE = 50;
 export const MIN_DATE = '2000-01-01';
 export const MAX_DATE = '2099-12-31';
 export const MAX_JSON_BODY_BYTES = 100 * 1024;
+export const MAX_FRAME_BYTES = 64 * 1024;
+
+/** Upcoming bookings with source `customer`, of one customer at one shop. */
+export const MAX_UPCOMING_CUSTOMER_BOOKINGS = 10;
 
 export const PHOTO_LIMITS = {
   maxBytes: 10 * 1024 * 1024,

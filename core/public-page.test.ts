@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildPublicPage, getPageAccess } from './public-page';
-import { getPhotoUrls } from './schemas/photo';
+import { DEFAULT_BOOKING_SETTINGS } from './schemas/booking-settings';
+import { getPhotoUrls } from './urls';
 import { SERVICE_ID, STAFF_ID } from './test/schema-fixtures';
 
 const SHOP_ID = '5d1c8f60-2e7b-4a39-8c04-91b6e3a7d2f5';
@@ -55,6 +56,7 @@ function createPhoto(kind, targetId) {
 function buildPage(content) {
   return buildPublicPage({
     shop: PUBLIC_SHOP,
+    bookingSettings: DEFAULT_BOOKING_SETTINGS,
     services: [SERVICE],
     staff: [STAFF_MEMBER, INACTIVE_STAFF_MEMBER],
     hours: [],

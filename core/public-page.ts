@@ -17,6 +17,7 @@ export const PAGE_REVIEW_COUNT = 10;
 
 interface ShopContent {
   shop: Shop;
+  bookingSettings: PublicPage['bookingSettings'];
   services: Service[];
   staff: StaffMember[];
   hours: Omit<HoursRange, 'id' | 'shopId'>[];
@@ -59,6 +60,7 @@ export function buildPublicPage(content: ShopContent): PublicPage {
 
   return publicPageSchema.parse({
     shop: content.shop,
+    bookingSettings: content.bookingSettings,
     services,
     staff,
     hours: content.hours.filter(({ staffId }) => staffId === null),

@@ -1,11 +1,13 @@
-import type {
-  List,
-  MembershipSummary,
-  SendCodeRequest,
-  Session,
-  UpdateUserRequest,
-  User,
-  VerifyCodeRequest,
+import {
+  getUnsubscribePath,
+  type Device,
+  type List,
+  type MembershipSummary,
+  type SendCodeRequest,
+  type Session,
+  type UpdateUserRequest,
+  type User,
+  type VerifyCodeRequest,
 } from '@dayline/core';
 import type { HttpClient } from '../http-client';
 
@@ -17,6 +19,11 @@ export interface AccountApi {
   updateUser(request: UpdateUserRequest): Promise<User>;
   deleteUser(): Promise<void>;
   listMemberships(): Promise<List<MembershipSummary>>;
+  /** Lists the device of this session: at most one. */
+  listDevices(): Promise<List<Device>>;
+  registerDevice(device: Device): Promise<void>;
+  deleteDevice(): Promise<void>;
+  unsubscribeUser(unsubscribeToken: string): Promise<void>;
 }
 
 export function createAccountApi(http: HttpClient): AccountApi {
@@ -28,5 +35,10 @@ export function createAccountApi(http: HttpClient): AccountApi {
     updateUser: (request) => http.patch('/me', request),
     deleteUser: () => http.delete('/me'),
     listMemberships: () => http.get('/memberships'),
+    listDevices: () => http.get('/devices'),
+    registerDevice: (device) => http.post('/devices', device),
+    deleteDevice: () => http.delete('/devices'),
+    unsubscribeUser: (unsubscribeToken) =>
+      http.post(getUnsubscribePath(unsubscribeToken)),
   };
 }

@@ -1,10 +1,12 @@
-import type {
-  List,
-  Photo,
-  PhotoQuery,
-  ReorderRequest,
-  UpdatePhotoRequest,
-  UploadPhotoRequest,
+import {
+  type List,
+  type MessagePhoto,
+  type Photo,
+  type PhotoQuery,
+  type ReorderRequest,
+  type UpdatePhotoRequest,
+  type UploadMessagePhotoRequest,
+  type UploadPhotoRequest,
 } from '@dayline/core';
 import type { HttpClient } from '../http-client';
 
@@ -30,6 +32,12 @@ export interface PhotosApi {
     file: UploadFile,
     onProgress?: (progress: number) => void,
   ): Promise<Photo>;
+  /** For either side of the conversation. */
+  uploadMessagePhoto(
+    shopId: string,
+    request: UploadMessagePhotoRequest,
+    file: UploadFile,
+  ): Promise<MessagePhoto>;
   updatePhoto(
     shopId: string,
     photoId: string,
@@ -43,10 +51,9 @@ export function createPhotosApi(http: HttpClient): PhotosApi {
   return {
     listPhotos: (shopId, query) => http.get(`/shops/${shopId}/photos`, query),
     uploadPhoto: (shopId, request, file, onProgress) =>
-      http.post(`/shops/${shopId}/photos`, createFormData(request, file), {
-        timeout: UPLOAD_TIMEOUT_MS,
-        onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
-      }),
+      postPhoto(http, shopId, createFormData(request, file), onProgress),
+    uploadMessagePhoto: (shopId, request, file) =>
+      postPhoto(http, shopId, createFormData(request, file)),
     updatePhoto: (shopId, photoId, request) =>
       http.patch(`/shops/${shopId}/photos/${photoId}`, request),
     reorderPhotos: (shopId, request) =>
@@ -56,8 +63,20 @@ export function createPhotosApi(http: HttpClient): PhotosApi {
   };
 }
 
+function postPhoto<Result>(
+  http: HttpClient,
+  shopId: string,
+  formData: FormData,
+  onProgress?: (progress: number) => void,
+): Promise<Result> {
+  return http.post(`/shops/${shopId}/photos`, formData, {
+    timeout: UPLOAD_TIMEOUT_MS,
+    onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+  });
+}
+
 function createFormData(
-  request: UploadPhotoRequest,
+  request: UploadPhotoRequest | UploadMessagePhotoRequest,
   file: UploadFile,
 ): FormData {
   const formData = new FormData();

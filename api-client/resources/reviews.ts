@@ -1,5 +1,4 @@
 import type {
-  CreateReviewRequest,
   List,
   Review,
   ReviewQuery,
@@ -19,11 +18,6 @@ export interface ReviewsApi {
     reviewId: string,
     request: UpdateReviewRequest,
   ): Promise<Review>;
-  /** For the customer of the booking. */
-  createReview(
-    bookingId: string,
-    request: CreateReviewRequest,
-  ): Promise<Review>;
 }
 
 export function createReviewsApi(http: HttpClient): ReviewsApi {
@@ -32,7 +26,5 @@ export function createReviewsApi(http: HttpClient): ReviewsApi {
     getReviewSummary: (shopId) => http.get(`/shops/${shopId}/reviews/summary`),
     updateReview: (shopId, reviewId, request) =>
       http.patch(`/shops/${shopId}/reviews/${reviewId}`, request),
-    createReview: (bookingId, request) =>
-      http.post(`/customer/bookings/${bookingId}/review`, request),
   };
 }

@@ -7,6 +7,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { iconFontAssets } from '@/components/display/icon';
+import { useLiveConnection } from '@/hooks/use-live-connection';
 import { useRefetchTriggers } from '@/hooks/use-refetch-triggers';
 import { RuntimeContext } from '@/hooks/use-runtime';
 import { NavigationRoot } from '@/navigation/navigation-root';
@@ -31,6 +32,7 @@ export function App({
   });
 
   useRefetchTriggers(runtime.network);
+  useLiveConnection(runtime);
   useEffect(() => {
     void restoreRuntime(runtime).then(() => setIsRestored(true));
   }, [runtime]);

@@ -1,8 +1,8 @@
-import { ApiError, type ErrorCode } from '@dayline/core';
+import { ApiError, isRefusal, type ErrorCode } from '@dayline/core';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { isAccessError } from '@/services/access';
-import { describeError, isRefusal } from '@/services/error-messages';
+import { describeError } from '@/services/error-messages';
 import { playErrorHaptic, playSuccessHaptic } from '@/services/haptics';
 import { invalidateAfterSave } from '@/services/query-client';
 import type { Toast } from '@/stores/toast-store';

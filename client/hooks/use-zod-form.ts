@@ -1,3 +1,4 @@
+import { describeIssue } from '@dayline/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLayoutEffect } from 'react';
 import {
@@ -8,7 +9,6 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { playErrorHaptic } from '@/services/haptics';
-import { describeIssue } from '@/services/validation-messages';
 
 /** Creates a form that one of core's schemas validates, with messages in the users' words. */
 export function useZodForm<Input extends FieldValues, Output>(

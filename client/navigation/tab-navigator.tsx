@@ -20,6 +20,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 const ICON_BY_TAB: Record<keyof TabParams, IconName> = {
   Today: 'home',
   Bookings: 'calendar',
+  Messages: 'message-circle',
   Shop: 'grid',
   Profile: 'user',
 };

@@ -10,6 +10,7 @@ export type TabParams = {
   Today: undefined;
   /** `requests` lists every pending booking, overdue ones included. */
   Bookings: { preset?: 'requests' } | undefined;
+  Messages: undefined;
   Shop: undefined;
   Profile: undefined;
 };
@@ -44,6 +45,7 @@ export type StackParams = {
   /** With neither id, lists the whole shop's. */
   UpcomingBookings: { serviceId?: string; staffId?: string };
   BookingDetail: { bookingId: string };
+  Thread: { conversationId: string; bookingId: string };
   BookingCustomerEditor: { bookingId: string };
   /** Null lists the whole shop's. */
   BookingConflicts: { staffId: string | null };

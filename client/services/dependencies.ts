@@ -1,4 +1,8 @@
-import type { HttpAdapter, UploadFile } from '@dayline/api-client';
+import {
+  type HttpAdapter,
+  type SocketFactory,
+  type UploadFile,
+} from '@dayline/api-client';
 import type { ComponentType, Ref } from 'react';
 
 /** Everything that a test or a browser must replace. An entry point passes it to `App`. */
@@ -8,6 +12,8 @@ export interface AppDependencies extends DeviceServices {
   appVersion: string;
   /** Replaces the network transport of the API client. */
   httpAdapter?: HttpAdapter;
+  /** Replaces the global `WebSocket`. */
+  createSocket?: SocketFactory;
 }
 
 export interface DeviceServices {

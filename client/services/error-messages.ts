@@ -1,7 +1,7 @@
 import { NetworkError } from '@dayline/api-client';
 import {
   ApiError,
-  formatDuration,
+  appendRetryDelay,
   PHOTO_LIMITS,
   type ErrorCode,
 } from '@dayline/core';
@@ -24,6 +24,7 @@ const MESSAGE_BY_CODE: Record<ErrorCode, string> = {
   payload_too_large: 'That file is too large. Choose a smaller one.',
   invalid_code: "That code isn't right, or it has expired.",
   outside_window: 'That time is outside your booking window.',
+  cutoff_passed: "It's too late to change this booking.",
   booking_not_allowed: "This shop can't take new bookings right now.",
   review_not_allowed: "This booking can't be reviewed.",
   photo_limit_reached: `You've reached the limit of ${PHOTO_LIMITS.maxCountPerKind} photos. Delete one to add another.`,
@@ -38,12 +39,5 @@ export function describeError(error: unknown): string {
   if (error instanceof NetworkError)
     return "We couldn't reach Dayline. Check your connection.";
   if (!(error instanceof ApiError)) return 'Something went wrong.';
-  const message = MESSAGE_BY_CODE[error.code];
-  if (error.retryAfterSeconds === undefined) return message;
-  return `${message} Try again in ${formatDuration(Math.ceil(error.retryAfterSeconds / 60))}.`;
-}
-
-/** Tells whether the server refused the request, so that sending it again would not help. */
-export function isRefusal(error: unknown): boolean {
-  return error instanceof ApiError && error.status < 500;
+  return appendRetryDelay(MESSAGE_BY_CODE[error.code], error);
 }

@@ -1,6 +1,6 @@
 import { NetworkError } from '@dayline/api-client';
+import { isRefusal } from '@dayline/core';
 import { QueryClient } from '@tanstack/react-query';
-import { isRefusal } from './error-messages';
 
 const STALE_TIME_MS = 15_000;
 const RECOVERY_INTERVAL_MS = 10_000;

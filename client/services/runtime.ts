@@ -1,5 +1,11 @@
-import { createApiClient, type ApiClient } from '@dayline/api-client';
+import {
+  ChatClient,
+  createApiClient,
+  LiveConnection,
+  type ApiClient,
+} from '@dayline/api-client';
 import type { QueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { createSessionStore, type SessionStore } from '@/stores/session-store';
 import { createToastStore, type ToastStore } from '@/stores/toast-store';
 import { watchAccess } from './access';
@@ -11,6 +17,8 @@ import { createQueryClient } from './query-client';
 /** The dependencies and the long-lived objects that one `App` builds from them. */
 export interface Runtime extends AppDependencies {
   api: ApiClient;
+  connection: LiveConnection;
+  chat: ChatClient;
   queryClient: QueryClient;
   sessionStore: SessionStore;
   toastStore: ToastStore;
@@ -24,9 +32,27 @@ export function createRuntime(dependencies: AppDependencies): Runtime {
     adapter: dependencies.httpAdapter,
     getToken: () => sessionStore.getState().token,
   });
+  const connection = new LiveConnection(
+    dependencies.apiUrl,
+    dependencies.createSocket,
+  );
+  const chat = new ChatClient({
+    api,
+    connection,
+    side: 'shop',
+    createClientId: randomUUID,
+  });
   const queryClient = createQueryClient();
   watchAccess({ queryClient, sessionStore, toastStore });
-  return { ...dependencies, api, queryClient, sessionStore, toastStore };
+  return {
+    ...dependencies,
+    api,
+    connection,
+    chat,
+    queryClient,
+    sessionStore,
+    toastStore,
+  };
 }
 
 /** Restores the previous launch's session and offline data, and erases any that no session owns. */

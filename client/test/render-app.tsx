@@ -23,6 +23,7 @@ export function createDependencies(
     apiUrl: 'https://dayline.example',
     appVersion,
     httpAdapter: server.handleRequest,
+    createSocket: server.sockets.createSocket,
   };
 }
 

@@ -4,9 +4,6 @@ import { normalizeCode } from './code';
 import { clientIdSchema, idSchema, labelSchema } from './fields';
 import { reportRule } from './validation';
 
-/** The request header in which a customer sends the code of a private shop. */
-export const ACCESS_CODE_HEADER = 'X-Access-Code';
-
 const accessCodeFieldsSchema = z.object({
   label: labelSchema,
   code: z

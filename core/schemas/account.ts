@@ -11,6 +11,10 @@ export const userSchema = z.object({
   email: z.string(),
   /** Empty until the user gives a name. */
   displayName: z.string(),
+  /** Whether the user, as a team member, is emailed about bookings, messages and reviews. */
+  emailNotifications: z.boolean(),
+  /** Whether the user, as a customer, is emailed reminders and review invitations. */
+  reminderEmails: z.boolean(),
   createdAt: timestampSchema,
 });
 export type User = z.infer<typeof userSchema>;
@@ -27,7 +31,10 @@ export type VerifyCodeRequest = z.infer<typeof verifyCodeSchema>;
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
-export const updateUserSchema = z.object({ displayName: nameSchema }).partial();
+export const updateUserSchema = userSchema
+  .pick({ emailNotifications: true, reminderEmails: true })
+  .extend({ displayName: nameSchema })
+  .partial();
 export type UpdateUserRequest = z.infer<typeof updateUserSchema>;
 
 export const membershipSchema = z.object({
@@ -46,5 +53,7 @@ export const membershipSummarySchema = membershipSchema.extend({
   shopStatus: z.enum(SHOP_STATUSES),
   /** Pending bookings that this member may see. */
   pendingCount: z.int(),
+  /** Conversations that this member may see and that have an unread message. */
+  unreadConversationCount: z.int(),
 });
 export type MembershipSummary = z.infer<typeof membershipSummarySchema>;

@@ -44,6 +44,8 @@ export const bookingSchema = z.object({
   status: bookingStatusSchema,
   statusReason: z.string().nullable(),
   source: z.enum(BOOKING_SOURCES),
+  /** Null unless the booking has a `customerId`. */
+  conversationId: idSchema.nullable(),
   updatedAt: timestampSchema,
 });
 export type Booking = z.infer<typeof bookingSchema>;

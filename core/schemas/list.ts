@@ -28,6 +28,7 @@ export const pageQuerySchema = z.object({
     DEFAULT_PAGE_SIZE,
   ),
 });
+export type PageQuery = z.infer<typeof pageQuerySchema>;
 
 /** `applyOrder` defines what `ids` does to a list. */
 export const reorderSchema = z.object({ ids: idListSchema });

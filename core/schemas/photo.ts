@@ -53,10 +53,3 @@ export type UploadPhotoRequest = z.infer<typeof uploadPhotoSchema>;
 
 export const updatePhotoSchema = z.object({ caption: lineSchema }).partial();
 export type UpdatePhotoRequest = z.infer<typeof updatePhotoSchema>;
-
-export function getPhotoUrls(
-  photoId: string,
-): Pick<Photo, 'url' | 'thumbnailUrl'> {
-  const url = `/photos/${photoId}`;
-  return { url, thumbnailUrl: `${url}/thumbnail` };
-}

@@ -1,5 +1,6 @@
 /** What customers may see. Each schema picks its fields, so a new private field stays private. */
 import { z } from 'zod';
+import { bookingSettingsSchema } from './booking-settings';
 import { dayOffSchema } from './day-off';
 import { lineSchema } from './fields';
 import { weeklyRangeSchema } from './hours';
@@ -15,7 +16,7 @@ export const slugSchema = z
   .toLowerCase()
   .regex(/^[a-z0-9-]{1,80}$/);
 
-const publicShopSchema = shopSchema.pick({
+export const publicShopSchema = shopSchema.pick({
   id: true,
   slug: true,
   name: true,
@@ -26,6 +27,14 @@ const publicShopSchema = shopSchema.pick({
   currency: true,
   countryCode: true,
   phone: true,
+});
+
+export const publicBookingSettingsSchema = bookingSettingsSchema.pick({
+  leadTimeMin: true,
+  advanceDays: true,
+  confirmMode: true,
+  cancelCutoffHours: true,
+  notePrompt: true,
 });
 
 const publicServiceSchema = serviceSchema.pick({
@@ -46,6 +55,7 @@ const publicStaffMemberSchema = staffMemberSchema.pick({
   bio: true,
   photoId: true,
 });
+export type PublicStaffMember = z.infer<typeof publicStaffMemberSchema>;
 
 const publicPhotoSchema = photoSchema.pick({
   id: true,
@@ -76,6 +86,7 @@ export type PublicReview = z.infer<typeof publicReviewSchema>;
 
 export const publicPageSchema = z.object({
   shop: publicShopSchema,
+  bookingSettings: publicBookingSettingsSchema,
   /** Those that someone can be booked for, in the shop's order. */
   services: z.array(publicServiceSchema),
   /** Active staff members. */

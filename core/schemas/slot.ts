@@ -9,23 +9,28 @@ import {
 } from './fields';
 import { reportRule } from './validation';
 
-export const slotQuerySchema = z
-  .object({
-    serviceId: idSchema,
-    from: dateSchema,
-    to: dateSchema,
-    /** Omitted for Anyone. */
-    staffId: idSchema.optional(),
-    /** Defaults to the party size of `excludeBookingId`, or else 1. */
-    partySize: createQueryIntegerSchema(INTEGER_BOUNDS.partySize).optional(),
-    /** The booking that is being rescheduled: its time counts as free and its terms apply. */
-    excludeBookingId: idSchema.optional(),
-  })
+export const slotDatesQuerySchema = z
+  .object({ from: dateSchema, to: dateSchema })
   .refine(({ from, to }) => from <= to, reportRule('date_order', 'to'))
   .refine(
     ({ from, to }) => countDates(from, to) <= MAX_SLOT_RANGE_DAYS,
     reportRule('slot_range', 'to'),
   );
+export type SlotDatesQuery = z.infer<typeof slotDatesQuerySchema>;
+
+export const publicSlotQuerySchema = slotDatesQuerySchema.safeExtend({
+  serviceId: idSchema,
+  /** Omitted for Anyone. */
+  staffId: idSchema.optional(),
+  /** Defaults to the party size of `excludeBookingId`, or else 1. */
+  partySize: createQueryIntegerSchema(INTEGER_BOUNDS.partySize).optional(),
+});
+export type PublicSlotQuery = z.infer<typeof publicSlotQuerySchema>;
+
+export const slotQuerySchema = publicSlotQuerySchema.safeExtend({
+  /** The booking that is being rescheduled: its time counts as free and its terms apply. */
+  excludeBookingId: idSchema.optional(),
+});
 export type SlotQuery = z.infer<typeof slotQuerySchema>;
 
 const slotSchema = z.object({

@@ -31,6 +31,7 @@ const MESSAGE_BY_RULE = {
   reason_required: 'is required for status declined and cancelled_by_shop',
   target_required: 'is required for kind service and staff',
   target_forbidden: 'must be omitted for kind shop',
+  content_required: 'must not be empty when photoId is omitted',
   code_characters: 'must hold only ASCII letters, digits and hyphens',
 };
 export type ValidationRule = keyof typeof MESSAGE_BY_RULE;

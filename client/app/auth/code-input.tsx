@@ -1,8 +1,7 @@
-import { SIGN_IN_CODE } from '@dayline/core';
+import { getNextCode, SIGN_IN_CODE } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { Text } from '@/components/display/text';
-import { getNextCode } from './code-entry';
 import { useStyles } from './code-input-styles';
 
 const { digitCount } = SIGN_IN_CODE;

@@ -1,4 +1,4 @@
-import { SIGN_IN_CODE } from '@dayline/core';
+import { isCodeComplete, SIGN_IN_CODE } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
@@ -8,7 +8,6 @@ import { useSignIn } from '@/hooks/data/account';
 import { describeError } from '@/services/error-messages';
 import { useColors } from '@/theme';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
-import { isCodeComplete } from './code-entry';
 import { CodeInput } from './code-input';
 import { ResendCode } from './resend-code';
 import { useStyles } from './step-styles';

@@ -1,4 +1,4 @@
-import { describeIssue } from '@/services/validation-messages';
+import { describeIssue } from '@dayline/core';
 import {
   createServiceFormSchema,
   getNewServiceValues,

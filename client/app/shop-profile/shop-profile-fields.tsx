@@ -1,11 +1,14 @@
-import { SHOP_CATEGORIES, type ShopProfile } from '@dayline/core';
+import {
+  LABEL_BY_CATEGORY,
+  SHOP_CATEGORIES,
+  type ShopProfile,
+} from '@dayline/core';
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { Chip } from '@/components/controls/chip';
 import { ChipGroup } from '@/components/controls/chip-group';
 import { FormField } from '@/components/forms/form-field';
 import { TextField } from '@/components/forms/text-field';
-import { LABEL_BY_CATEGORY } from './categories';
 import { RegionFields, type RegionFieldsProps } from './region-fields';
 
 /** The fields of `shopProfileSchema`, for the form of the enclosing `FormProvider`. */

@@ -1,3 +1,4 @@
+import { describeOpenStatus, LABEL_BY_CATEGORY } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { RowIcon } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
@@ -11,8 +12,6 @@ import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
-import { LABEL_BY_CATEGORY } from '../shop-profile/categories';
-import { describeOpenStatus } from './hours-summary';
 
 /** Each row works before its value has loaded, so one failed request hides no screen. */
 export function ShopRows(): ReactNode {

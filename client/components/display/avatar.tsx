@@ -1,14 +1,11 @@
-import { getPhotoUrls } from '@dayline/core';
+import { getAvatarTone, getInitials, getPhotoUrls } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { useColors, type Tone } from '@/theme';
+import { useColors } from '@/theme';
 import { useStyles } from './avatar-styles';
 import { TintedCircle } from './icon-circle';
 import { PhotoImage } from './photo-image';
 import { Text } from './text';
 
-/** Without `primary`, whose tint is also a selected chip's. */
-const AVATAR_TONES: Tone[] = ['blue', 'warning', 'violet', 'pink'];
-const CHECKSUM_MODULUS = 1009;
 const MIN_SIZE_FOR_TWO_INITIALS = 40;
 
 interface AvatarProps {
@@ -42,20 +39,4 @@ export function Avatar({ name, photoId, size = 40 }: AvatarProps): ReactNode {
       )}
     </TintedCircle>
   );
-}
-
-function getInitials(name: string, maxCount: number): string {
-  const words = name.trim().split(/\s+/).slice(0, maxCount);
-  return words
-    .map(([firstCharacter]) => firstCharacter)
-    .join('')
-    .toUpperCase();
-}
-
-function getAvatarTone(name: string): Tone {
-  const checksum = [...name].reduce(
-    (sum, character) => (sum * 2 + character.charCodeAt(0)) % CHECKSUM_MODULUS,
-    0,
-  );
-  return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'neutral';
 }

@@ -1,12 +1,12 @@
 import type { ApiClient } from '@dayline/api-client';
 import {
   bookingCustomerSchema,
+  isRefusal,
   type BookingCustomer,
   type BookingDetail,
   type CreateBookingRequest,
   type RescheduleRequest,
 } from '@dayline/core';
-import { isRefusal } from '@/services/error-messages';
 import type { SaveAction } from '../use-save';
 import { useSaveBooking } from './bookings';
 import { useIdempotentCreate } from '../saving/use-idempotent-create';

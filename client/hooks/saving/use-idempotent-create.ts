@@ -1,6 +1,6 @@
+import { isRefusal } from '@dayline/core';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
-import { isRefusal } from '@/services/error-messages';
 import { hasChangedFields } from './changed-fields';
 
 interface EntityRequests<Values, Entity> {

@@ -4,6 +4,7 @@ import { accessCodeRoutes } from './access-code-routes';
 import { accountRoutes, signInRoutes } from './account-routes';
 import { bookingRoutes } from './booking-routes';
 import { FakeShop } from './fake-shop';
+import { FakeSockets } from './fake-sockets';
 import { createId } from './ids';
 import { pageRoutes } from './page-routes';
 import { photoRoutes } from './photo-routes';
@@ -40,11 +41,16 @@ export class FakeServer {
     id: createId(),
     email: 'maya@juniper.example',
     displayName: '',
+    emailNotifications: true,
+    reminderEmails: true,
     createdAt: DEFAULT_NOW,
   };
   sentCode = null;
   token = null;
   shops: FakeShop[] = [];
+  sockets = new FakeSockets();
+  /** The push token of the session. */
+  device = null;
   /** Every request so far, as `{ route, query, body }`. */
   requests = [];
   private interceptors = new Map();

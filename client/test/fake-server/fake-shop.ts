@@ -170,6 +170,7 @@ export class FakeShop {
       status: 'confirmed',
       statusReason: null,
       source: 'shop',
+      conversationId: null,
       updatedAt: this.server.getTimestamp(),
       events: [],
       ...fields,

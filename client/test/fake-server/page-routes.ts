@@ -56,6 +56,7 @@ export const pageRoutes = {
     page: buildPublicPage({
       ...shop,
       shop: shop.profile,
+      bookingSettings: shop.settings,
       reviews: shop.reviews
         .filter(({ hidden }) => !hidden)
         .slice(0, PAGE_REVIEW_COUNT),

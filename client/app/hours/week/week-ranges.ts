@@ -1,4 +1,5 @@
 import {
+  describeIssue,
   intersectRanges,
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
@@ -7,7 +8,6 @@ import {
   type MinuteRange,
   type WeeklyRange,
 } from '@dayline/core';
-import { describeIssue } from '@/services/validation-messages';
 
 const DEFAULT_RANGE: MinuteRange = {
   openMin: 9 * MINUTES_PER_HOUR,

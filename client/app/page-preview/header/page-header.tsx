@@ -1,7 +1,11 @@
-import { formatCount, type PublicPage, type Rating } from '@dayline/core';
+import {
+  describeOpenStatus,
+  formatCount,
+  type PublicPage,
+  type Rating,
+} from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { describeOpenStatus } from '@/app/shop/hours-summary';
 import { RatingStars } from '@/components/display/rating-stars';
 import { Text } from '@/components/display/text';
 import { useFormatter } from '@/hooks/use-formatter';

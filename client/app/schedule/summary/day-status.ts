@@ -1,11 +1,11 @@
 import {
   addDays,
+  describeOpenStatus,
   getShopRanges,
   listDates,
   type Formatter,
   type Schedule,
 } from '@dayline/core';
-import { describeOpenStatus } from '@/app/shop/hours-summary';
 import type { IconName } from '@/components/display/icon';
 import type { Now } from '@/hooks/use-now';
 import type { DaySchedule } from '../use-day-schedule';

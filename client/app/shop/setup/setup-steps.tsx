@@ -1,6 +1,8 @@
 import {
+  describeOpenWeekdays,
   formatCount,
   formatDuration,
+  LABEL_BY_CATEGORY,
   type HoursRange,
   type Photo,
   type Service,
@@ -12,8 +14,6 @@ import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
-import { LABEL_BY_CATEGORY } from '../../shop-profile/categories';
-import { describeOpenWeekdays } from '../hours-summary';
 import { SetupStepRow } from './setup-step-row';
 
 interface SetupStepsProps {

@@ -1,4 +1,4 @@
-import type { SlotDay } from '@dayline/core';
+import { groupSlots, type SlotDay } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
 import { useCurrentShop } from '@/hooks/use-current-shop';
@@ -9,7 +9,6 @@ import type { SlotPickerState } from '../use-slot-picker';
 import { describeClosure } from './closure';
 import { useStyles } from './day-times-styles';
 import { SlotGrid } from './slot-grid';
-import { groupSlots } from './slot-groups';
 import { UnavailableDay } from './unavailable-day';
 
 interface DayTimesProps {

@@ -1,9 +1,6 @@
-import {
-  getValidationRule,
-  MAX_RANGES_PER_WEEKDAY,
-  type ValidationRule,
-} from '@dayline/core';
 import type { z } from 'zod';
+import { MAX_RANGES_PER_WEEKDAY } from '../limits';
+import { getValidationRule, type ValidationRule } from '../schemas/validation';
 
 const DEFAULT_MESSAGE = 'Check this and try again.';
 

@@ -1,4 +1,5 @@
-import { Formatter } from '@dayline/core';
+import { describe, expect, it } from 'vitest';
+import { Formatter } from '../formatter';
 import { describeOpenStatus, describeOpenWeekdays } from './hours-summary';
 
 const MONDAY = '2027-06-07';

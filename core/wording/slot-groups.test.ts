@@ -1,3 +1,4 @@
+import { expect, it } from 'vitest';
 import { groupSlots } from './slot-groups';
 
 /** Daylight saving starts in New York on this date. */

@@ -1,4 +1,5 @@
-import { extractDigits, SIGN_IN_CODE } from '@dayline/core';
+import { SIGN_IN_CODE } from './limits';
+import { extractDigits } from './phone';
 
 const { digitCount } = SIGN_IN_CODE;
 

@@ -1,10 +1,7 @@
-import {
-  getShopRanges,
-  listWeekdays,
-  type Formatter,
-  type Schedule,
-  type WallClock,
-} from '@dayline/core';
+import type { Formatter } from '../formatter';
+import { getShopRanges, type Schedule } from '../scheduling/working-hours';
+import { listWeekdays } from '../time/calendar-date';
+import type { WallClock } from '../time/timezone';
 
 /** Two consecutive days read better as a list: "Sat, Sun". */
 const MIN_DAY_COUNT_FOR_RANGE = 3;

@@ -1,9 +1,6 @@
-import {
-  MINUTES_PER_HOUR,
-  resolveZonedDay,
-  toInstantMs,
-  type Slot,
-} from '@dayline/core';
+import type { Slot } from '../schemas/slot';
+import { MINUTES_PER_HOUR } from '../time/calendar-date';
+import { resolveZonedDay, toInstantMs } from '../time/timezone';
 
 const DAY_PERIODS = [
   { title: 'Morning', startHour: 0, endHour: 12 },

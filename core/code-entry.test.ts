@@ -1,3 +1,4 @@
+import { expect, it } from 'vitest';
 import { getNextCode } from './code-entry';
 
 it('keeps only the digits of pasted text', () => {

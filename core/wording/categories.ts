@@ -1,4 +1,4 @@
-import type { ShopCategory } from '@dayline/core';
+import type { ShopCategory } from '../schemas/shop';
 
 export const LABEL_BY_CATEGORY: Record<ShopCategory, string> = {
   beauty: 'Beauty',

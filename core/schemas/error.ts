@@ -1,0 +1,8 @@
+import { z } from 'zod';
+import { ERROR_CODES } from '../errors';
+
+export const errorResponseSchema = z.object({
+  code: z.enum(ERROR_CODES),
+  message: z.string(),
+  fieldErrors: z.record(z.string(), z.array(z.string())).optional(),
+});
