@@ -19,3 +19,4 @@ await build({
   external: libraryNames,
 });
 await cp('migrations', 'dist/migrations', { recursive: true });
+await cp('../web/dist', 'dist/site', { recursive: true });

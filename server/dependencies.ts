@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { createSmtpMailer, type Mailer } from './adapters/mailer';
@@ -25,6 +26,8 @@ export interface ServerDependencies {
   codeLimiters: CodeLimiters;
   mailer: Mailer;
   photoStorage: PhotoStorage;
+  /** The output directory of the booking site's build. */
+  siteDirectory: string;
   clock: Clock;
   logger: Logger;
 }
@@ -42,6 +45,8 @@ export async function createDependencies(
     clock: { getNowMs: Date.now },
     mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
     photoStorage,
+    // `npm run build` copies the site beside the server's bundle.
+    siteDirectory: join(import.meta.dirname, 'site'),
     database,
     pool,
     codeLimiters: createCodeLimiters(pool),

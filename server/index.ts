@@ -3,6 +3,8 @@ import type { Server } from 'node:http';
 import { pino } from 'pino';
 import { createApp } from './app';
 import { createDependencies } from './dependencies';
+import { startJobWorker } from './jobs/worker';
+import { startSocketServer } from './realtime/socket-server';
 import { readSettings } from './settings';
 
 async function startServer(): Promise<void> {
@@ -10,25 +12,32 @@ async function startServer(): Promise<void> {
   const logger = pino();
   const dependencies = await createDependencies(settings, logger);
 
+  const socketServer = await startSocketServer(dependencies);
   const server = createApp(dependencies).listen(settings.port);
+  server.on('upgrade', socketServer.handleUpgrade);
   await once(server, 'listening').catch((cause: Error) => {
     throw new Error(`PORT ${settings.port} is not usable: ${cause.message}`);
   });
+  const jobWorker = await startJobWorker(dependencies);
   logger.info({ port: settings.port }, 'listening');
 
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => drainServer(server));
-  }
-  await once(server, 'close');
+  await new Promise((resolve) =>
+    process.on('SIGINT', resolve).on('SIGTERM', resolve),
+  );
+  await Promise.all([
+    drainServer(server),
+    socketServer.stop(),
+    jobWorker.stop(),
+  ]);
   await dependencies.pool.end();
 }
 
-function drainServer(server: Server): void {
+async function drainServer(server: Server): Promise<void> {
   // `close` ends only idle connections, and a proxy can keep one busy forever.
   server.prependListener('request', (_request, response) => {
     response.setHeader('Connection', 'close');
   });
-  server.close();
+  await once(server.close(), 'close');
 }
 
 startServer().catch((error: Error) => {

@@ -61,7 +61,9 @@ export function findTeamMember(
 export function selectMembershipsByUser(
   database: Database,
   userId: string,
-): Promise<Omit<MembershipSummary, 'pendingCount'>[]> {
+): Promise<
+  Omit<MembershipSummary, 'pendingCount' | 'unreadConversationCount'>[]
+> {
   return database
     .select({
       ...membershipColumns,

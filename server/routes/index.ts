@@ -6,11 +6,14 @@ import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { bookingSettingsRoutes } from './booking-settings';
 import { bookingRoutes } from './bookings';
+import { conversationRoutes } from './conversations';
+import { customerBookingRoutes } from './customer-bookings';
 import { dayOffRoutes } from './days-off';
 import { healthRoutes } from './health';
 import { hoursRoutes } from './hours';
 import { inviteRoutes } from './invites';
 import { membershipRoutes } from './memberships';
+import { notificationRoutes } from './notifications';
 import { photoRoutes } from './photos';
 import { publicPageRoutes } from './public-page';
 import { reviewRoutes } from './reviews';
@@ -38,6 +41,9 @@ export const routes: Route[] = [
   ...reviewRoutes,
   ...accessCodeRoutes,
   ...publicPageRoutes,
+  ...customerBookingRoutes,
+  ...conversationRoutes,
+  ...notificationRoutes,
   definePublicRoute({
     method: 'get',
     path: '/openapi.json',

@@ -5,13 +5,9 @@ import {
   timestampSchema,
   toTimestamp,
   type List,
+  type PageQuery,
 } from '@dayline/core';
 import { z } from 'zod';
-
-export interface PageQuery {
-  cursor?: string;
-  limit: number;
-}
 
 interface PageSource<Item, SortKey> {
   sortKeySchema: z.ZodType<SortKey>;

@@ -10,6 +10,7 @@ import { pino } from 'pino';
 import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
 import { createApp } from '../app';
 import { createDependencies } from '../dependencies';
+import { startSocketServer } from '../realtime/socket-server';
 import { readSettings } from '../settings';
 import { REQUIRED_ENVIRONMENT } from './environment';
 import { createTestDatabase } from './test-database';
@@ -22,7 +23,7 @@ export const logLines = [];
 
 let nowMs;
 let testDatabase;
-let httpServer;
+let mainServer;
 
 export function setClock(timestamp) {
   nowMs = Date.parse(timestamp);
@@ -38,9 +39,9 @@ export async function startSecondServer(settings = {}) {
     ...dependencies.settings,
     ...settings,
   });
-  const secondServer = await listen(secondDependencies);
-  onTestFinished(() => stopServer(secondServer, secondDependencies));
-  return getUrl(secondServer);
+  const secondServer = await startServer(secondDependencies);
+  onTestFinished(secondServer.stop);
+  return secondServer.url;
 }
 
 export async function executeSql(statement, values) {
@@ -79,19 +80,19 @@ async function createTestDependencies(settings) {
   };
 }
 
-async function listen(serverDependencies) {
+async function startServer(serverDependencies) {
+  const socketServer = await startSocketServer(serverDependencies);
   const server = createApp(serverDependencies).listen(0, '127.0.0.1');
+  server.on('upgrade', socketServer.handleUpgrade);
   await once(server, 'listening');
-  return server;
-}
 
-function getUrl(server) {
-  return `http://127.0.0.1:${server.address().port}`;
-}
-
-async function stopServer(server, { pool }) {
-  await once(server.close(), 'close');
-  await pool.end();
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    async stop() {
+      await Promise.all([once(server.close(), 'close'), socketServer.stop()]);
+      await serverDependencies.pool.end();
+    },
+  };
 }
 
 beforeAll(async () => {
@@ -104,8 +105,8 @@ beforeAll(async () => {
       RATE_LIMIT_PER_MINUTE: '1000000',
     }),
   );
-  httpServer = await listen(dependencies);
-  serverUrl = getUrl(httpServer);
+  mainServer = await startServer(dependencies);
+  serverUrl = mainServer.url;
 });
 
 beforeEach(async () => {
@@ -124,7 +125,7 @@ beforeEach(async () => {
 });
 
 afterAll(async () => {
-  await stopServer(httpServer, dependencies);
+  await mainServer.stop();
   await testDatabase.drop();
   await rm(dependencies.settings.photoDirectory, { recursive: true });
 });

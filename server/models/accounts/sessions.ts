@@ -7,6 +7,7 @@ import { shopColumns } from '../shops';
 import { sessions, users } from '../tables/accounts';
 import { memberships } from '../tables/memberships';
 import { shops } from '../tables/shops';
+import { userColumns } from './users';
 
 export interface Caller {
   tokenHash: string;
@@ -29,7 +30,7 @@ const getCallerQuery = definePreparedQuery((database) =>
     .select({
       tokenHash: sessions.tokenHash,
       lastUsedAt: sessions.lastUsedAt,
-      user: users,
+      user: userColumns,
       membership: membershipColumns,
       shop: shopColumns,
     })

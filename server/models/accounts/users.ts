@@ -6,6 +6,15 @@ import { users } from '../tables/accounts';
 import { bookingEvents, bookings } from '../tables/bookings';
 import { invites, memberships } from '../tables/memberships';
 
+export const userColumns = {
+  id: users.id,
+  email: users.email,
+  displayName: users.displayName,
+  emailNotifications: users.emailNotifications,
+  reminderEmails: users.reminderEmails,
+  createdAt: users.createdAt,
+};
+
 /**
  * Returns the user with `email`, created at `createdAt` if there was none.
  * The user cannot be deleted until the caller's transaction ends.
@@ -21,7 +30,7 @@ export async function upsertUser(
     .values({ email, createdAt })
     .onConflictDoNothing();
   const user = await database
-    .select()
+    .select(userColumns)
     .from(users)
     .where(eq(users.email, email))
     .for('key share')
@@ -79,7 +88,7 @@ export function updateUser(database: Database, user: User): Promise<User> {
     .update(users)
     .set(user)
     .where(eq(users.id, user.id))
-    .returning()
+    .returning(userColumns)
     .then(getOnlyRow);
 }
 

@@ -15,6 +15,7 @@ import {
   sql,
   type SQL,
 } from 'drizzle-orm';
+import { openConversationId } from '../chat/booking-conversation';
 import { getOnlyRow, getOptionalRow, type Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
 import { bookings } from '../tables/bookings';
@@ -61,6 +62,7 @@ const bookingColumns = {
   status: bookings.status,
   statusReason: bookings.statusReason,
   source: bookings.source,
+  conversationId: openConversationId,
   updatedAt: bookings.updatedAt,
 };
 

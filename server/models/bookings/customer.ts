@@ -10,9 +10,9 @@ export function selectCustomerBookings(
   shopId: string,
   customerId: string,
   filter: BookingFilter,
-): Promise<Pick<Booking, 'id' | 'status'>[]> {
+): Promise<(typeof bookings.$inferSelect)[]> {
   return database
-    .select({ id: bookings.id, status: bookings.status })
+    .select()
     .from(bookings)
     .where(
       and(matchesFilter(shopId, filter), eq(bookings.customerId, customerId)),

@@ -1,7 +1,10 @@
+import { DEVICE_PLATFORMS } from '@dayline/core';
 import {
   bigint,
+  boolean,
   index,
   integer,
+  pgEnum,
   pgTable,
   text,
   uuid,
@@ -12,6 +15,13 @@ export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
   email: text().notNull().unique(),
   displayName: text().notNull().default(''),
+  emailNotifications: boolean().notNull().default(true),
+  reminderEmails: boolean().notNull().default(true),
+  /** In the link of an email. It allows only turning `reminderEmails` off. */
+  unsubscribeToken: uuid()
+    .notNull()
+    .defaultRandom()
+    .unique('users_unsubscribe_token_unique'),
   createdAt: isoTimestamp().notNull(),
 });
 
@@ -26,6 +36,17 @@ export const sessions = pgTable(
   },
   (table) => [index('sessions_user_index').on(table.userId)],
 );
+
+export const devicePlatform = pgEnum('device_platform', DEVICE_PLATFORMS);
+
+/** One per session, so that signing out deletes it. */
+export const deviceTokens = pgTable('device_tokens', {
+  sessionTokenHash: text()
+    .primaryKey()
+    .references(() => sessions.tokenHash, { onDelete: 'cascade' }),
+  token: text().notNull().unique(),
+  platform: devicePlatform().notNull(),
+});
 
 export const signInCodes = pgTable('sign_in_codes', {
   email: text().primaryKey(),

@@ -38,6 +38,7 @@ export async function listOwnMemberships({
     memberships.map((membership) => ({
       ...membership,
       pendingCount: sumVisibleCounts(membership, pendingCounts),
+      unreadConversationCount: 0,
     })),
   );
 }

@@ -19,6 +19,7 @@ import {
   upsertSignInCode,
 } from '../../models/accounts/sign-in-codes';
 import { upsertUser } from '../../models/accounts/users';
+import { publishLiveEvent } from '../../models/live-events';
 import { hashSecret } from '../access';
 import type { RequestContext, UserContext } from '../context';
 import { withQuotas } from '../rate-limit';
@@ -74,8 +75,14 @@ export async function verifySignInCode(
   });
 }
 
-export function signOut({ database, tokenHash }: UserContext): Promise<void> {
-  return deleteSession(database, tokenHash);
+export function signOut({ pool, user, tokenHash }: UserContext): Promise<void> {
+  return withTransaction(pool, async (database) => {
+    await deleteSession(database, tokenHash);
+    await publishLiveEvent(database, {
+      type: 'session.ended',
+      userId: user.id,
+    });
+  });
 }
 
 function generateCode(): string {

@@ -4,6 +4,7 @@ import {
   unlinkCustomerBookings,
 } from '../../models/bookings/customer';
 import { withTransaction } from '../../models/database';
+import { publishLiveEvent } from '../../models/live-events';
 import { selectMembershipsByUser } from '../../models/memberships';
 import { acquireShopLock } from '../../models/shops';
 import {
@@ -44,6 +45,7 @@ async function attemptRemoval(context: UserContext): Promise<boolean> {
   const now = toTimestamp(clock.getNowMs());
   await unlinkCustomerBookings(database, user.id, now);
   await deleteUser(database, user.id);
+  await publishLiveEvent(database, { type: 'session.ended', userId: user.id });
   return true;
 }
 

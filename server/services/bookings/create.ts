@@ -7,10 +7,11 @@ import {
   findBookingIdByClientId,
   insertBooking,
 } from '../../models/bookings/bookings';
-import { insertBookingEvent } from '../../models/bookings/events';
+import { insertConversation } from '../../models/chat/booking-conversation';
 import type { ShopContext } from '../context';
 import { Creation } from '../results';
 import { withShopLock } from '../shop-lock';
+import { recordBookingChange } from './changes';
 import { resolveCustomerId } from './customer';
 import { getBookingDetail } from './read';
 import { assignSlot } from './slots';
@@ -20,7 +21,7 @@ export function createBooking(
   request: CreateBookingRequest,
 ): Promise<Creation<BookingDetail>> {
   return withShopLock(context, async (context) => {
-    const { database, shop, user, clock } = context;
+    const { database, shop, clock } = context;
     const { clientId, partySize = 1 } = request;
     const existingId =
       clientId && (await findBookingIdByClientId(database, shop.id, clientId));
@@ -30,8 +31,7 @@ export function createBooking(
     }
     const assignment = await assignSlot(context, { ...request, partySize });
 
-    const now = toTimestamp(clock.getNowMs());
-    const bookingId = await insertBooking(database, {
+    const fields = {
       ...assignment,
       shopId: shop.id,
       clientId,
@@ -44,14 +44,11 @@ export function createBooking(
       currency: shop.currency,
       status: 'confirmed',
       source: 'shop',
-      updatedAt: now,
-    });
-    await insertBookingEvent(database, {
-      bookingId,
-      toStatus: 'confirmed',
-      actorId: user.id,
-      at: now,
-    });
-    return new Creation(await getBookingDetail(context, bookingId));
+      updatedAt: toTimestamp(clock.getNowMs()),
+    } as const;
+    const booking = { ...fields, id: await insertBooking(database, fields) };
+    await insertConversation(database, booking);
+    await recordBookingChange(context, { before: null, after: booking });
+    return new Creation(await getBookingDetail(context, booking.id));
   });
 }

@@ -6,8 +6,13 @@ import {
 } from '@dayline/core';
 import { updateBooking } from '../../models/bookings/bookings';
 import { upsertUser } from '../../models/accounts/users';
+import {
+  closeConversation,
+  insertConversation,
+} from '../../models/chat/booking-conversation';
 import type { ShopContext } from '../context';
 import { withShopLock } from '../shop-lock';
+import { publishBookingUpdate } from './changes';
 import { getBookingDetail } from './read';
 import { requireBooking } from './visibility';
 
@@ -38,6 +43,12 @@ export function editBookingCustomer(
       customerId,
       updatedAt: toTimestamp(clock.getNowMs()),
     });
+    const after = { ...booking, customerId };
+    if (customerId !== booking.customerId) {
+      await closeConversation(database, bookingId);
+      await insertConversation(database, after);
+    }
+    await publishBookingUpdate(database, { before: booking, after });
     return getBookingDetail(context, bookingId);
   });
 }

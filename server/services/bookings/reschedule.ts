@@ -6,9 +6,9 @@ import {
   type RescheduleRequest,
 } from '@dayline/core';
 import { updateBooking } from '../../models/bookings/bookings';
-import { insertBookingEvent } from '../../models/bookings/events';
 import type { ShopContext } from '../context';
 import { withShopLock } from '../shop-lock';
+import { recordBookingChange } from './changes';
 import { getBookingDetail } from './read';
 import { assignSlot } from './slots';
 import { requireBooking } from './visibility';
@@ -19,7 +19,7 @@ export function rescheduleBooking(
   request: RescheduleRequest,
 ): Promise<BookingDetail> {
   return withShopLock(context, async (context) => {
-    const { database, user, clock } = context;
+    const { database, clock } = context;
     const booking = await requireBooking(context, bookingId);
     if (!isActiveStatus(booking.status)) {
       throw new ApiError(
@@ -44,14 +44,9 @@ export function rescheduleBooking(
 
     const now = toTimestamp(clock.getNowMs());
     await updateBooking(database, bookingId, { ...assignment, updatedAt: now });
-    await insertBookingEvent(database, {
-      bookingId,
-      fromStatus: booking.status,
-      toStatus: booking.status,
-      fromStartAt: booking.startAt,
-      toStartAt: assignment.startAt,
-      actorId: user.id,
-      at: now,
+    await recordBookingChange(context, {
+      before: booking,
+      after: { ...booking, ...assignment },
     });
     return getBookingDetail(context, bookingId);
   });

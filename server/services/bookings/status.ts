@@ -2,14 +2,13 @@ import {
   ApiError,
   isTransitionAllowed,
   toTimestamp,
-  type Booking,
   type BookingDetail,
   type ChangeStatusRequest,
 } from '@dayline/core';
 import { updateBooking } from '../../models/bookings/bookings';
-import { insertBookingEvent } from '../../models/bookings/events';
 import type { ShopContext, UserContext } from '../context';
 import { withShopLock } from '../shop-lock';
+import { recordBookingChange, type BookingState } from './changes';
 import { getBookingDetail } from './read';
 import { requireBooking } from './visibility';
 
@@ -37,21 +36,17 @@ export function changeBookingStatus(
 
 /** Writes an allowed status move with its event. Call it under the shop's lock. */
 export async function recordStatusChange(
-  { database, user, clock }: UserContext,
-  booking: Pick<Booking, 'id' | 'status'>,
+  context: UserContext,
+  booking: BookingState,
   { status, reason }: ChangeStatusRequest,
 ): Promise<void> {
-  const now = toTimestamp(clock.getNowMs());
-  await updateBooking(database, booking.id, {
+  await updateBooking(context.database, booking.id, {
     status,
     statusReason: reason || null,
-    updatedAt: now,
+    updatedAt: toTimestamp(context.clock.getNowMs()),
   });
-  await insertBookingEvent(database, {
-    bookingId: booking.id,
-    fromStatus: booking.status,
-    toStatus: status,
-    actorId: user.id,
-    at: now,
+  await recordBookingChange(context, {
+    before: booking,
+    after: { ...booking, status },
   });
 }

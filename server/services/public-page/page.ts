@@ -2,6 +2,7 @@ import {
   buildPublicPage,
   getPageAccess,
   getPhotoUrls,
+  getShopPath,
   PAGE_REVIEW_COUNT,
   summarizeReviews,
   toWallClock,
@@ -24,10 +25,14 @@ export async function getPublicPage(
 ): Promise<PublicPage> {
   const { database, shop, clock } = context;
   const today = toWallClock(clock.getNowMs(), shop.timezone).date;
-  const { hours, daysOff } = await requireShopCalendar(context, today);
+  const { hours, daysOff, settings } = await requireShopCalendar(
+    context,
+    today,
+  );
   const photos = await selectPhotos(database, shop.id, {});
   return buildPublicPage({
     shop,
+    bookingSettings: settings,
     services: await selectServices(database, shop.id),
     staff: await selectStaff(database, shop.id),
     hours,
@@ -48,6 +53,6 @@ export async function getPreview(context: ShopContext): Promise<ShopPreview> {
   return {
     access: getPageAccess(shop, await selectAccessCodes(database, shop.id)),
     page: await getPublicPage(context),
-    bookingUrl: `${settings.publicUrl}/book/${shop.slug}`,
+    bookingUrl: settings.publicUrl + getShopPath(shop.slug),
   };
 }

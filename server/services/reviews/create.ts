@@ -13,13 +13,15 @@ import { insertReview } from '../../models/public-page/reviews';
 import { acquireShopLock } from '../../models/shops';
 import type { UserContext } from '../context';
 import { createNotFoundError } from '../lookups';
+import { enqueueReviewNotifications } from '../notifications/enqueue';
 import { Creation } from '../results';
 
 export async function createReview(
-  { database, pool, user, clock }: UserContext,
+  context: UserContext,
   bookingId: string,
   request: CreateReviewRequest,
 ): Promise<Creation<Review>> {
+  const { database, pool, user, clock } = context;
   const { shopId } = await requireOwnBooking(database, user.id, bookingId);
   return withTransaction(pool, async (database) => {
     await acquireShopLock(database, shopId);
@@ -44,6 +46,7 @@ export async function createReview(
         `Booking ${bookingId} already has a review`,
       );
     }
+    await enqueueReviewNotifications({ ...context, database }, review);
     return new Creation(review);
   });
 }

@@ -2,6 +2,7 @@ import {
   summarizeReviews,
   toPublicReview,
   type List,
+  type PageQuery,
   type PublicReview,
   type Review,
   type ReviewQuery,
@@ -13,7 +14,7 @@ import {
   type ReviewFilter,
 } from '../../models/public-page/reviews';
 import type { PageContext, ShopContext } from '../context';
-import { loadPage, timeSortKeySchema, type PageQuery } from '../paging';
+import { loadPage, timeSortKeySchema } from '../paging';
 
 const FILTER_BY_STATE = {
   unanswered: { hidden: false, hasReply: false },

@@ -1,0 +1,54 @@
+/** What follows every write to a booking, in the same transaction. */
+import { toTimestamp, type Booking } from '@dayline/core';
+import { insertBookingEvent } from '../../models/bookings/events';
+import type { Database } from '../../models/database';
+import { publishLiveEvent } from '../../models/live-events';
+import type { UserContext } from '../context';
+import { enqueueBookingNotifications } from '../notifications/enqueue';
+
+export type BookingState = Pick<
+  Booking,
+  'id' | 'shopId' | 'staffId' | 'customerId' | 'status' | 'startAt'
+>;
+
+/** A creation if `before` is null, a reschedule if the status stays, and otherwise a status move. */
+export interface BookingChange {
+  before: BookingState | null;
+  after: BookingState;
+}
+
+/** Logs `change` as an event of `context.user`, and tells everyone whom it concerns. */
+export async function recordBookingChange(
+  context: UserContext,
+  change: BookingChange,
+): Promise<void> {
+  const { database, user, clock } = context;
+  const { before, after } = change;
+  const isReschedule = before?.status === after.status;
+  await insertBookingEvent(database, {
+    bookingId: after.id,
+    fromStatus: before?.status,
+    toStatus: after.status,
+    fromStartAt: isReschedule ? before.startAt : null,
+    toStartAt: isReschedule ? after.startAt : null,
+    actorId: user.id,
+    at: toTimestamp(clock.getNowMs()),
+  });
+  await publishBookingUpdate(database, change);
+  await enqueueBookingNotifications(context, change);
+}
+
+/** Reaches those who could see the booking before the change too, so that it leaves their screens. */
+export function publishBookingUpdate(
+  database: Database,
+  { before, after }: BookingChange,
+): Promise<void> {
+  const states = before ? [before, after] : [after];
+  return publishLiveEvent(database, {
+    type: 'booking.updated',
+    shopId: after.shopId,
+    bookingId: after.id,
+    staffIds: states.map(({ staffId }) => staffId),
+    customerIds: states.flatMap(({ customerId }) => customerId ?? []),
+  });
+}
