@@ -13,10 +13,11 @@ function restrictImports({ files, workspaces, forbidden = [] }) {
   const patterns = [
     {
       group: ['@dayline/*', ...workspaces.map((name) => `!@dayline/${name}`)],
-      message: 'Imports go one way: client → api-client → core ← server.',
+      message:
+        'Imports go one way: client and web → api-client → core ← server.',
     },
     {
-      regex: '^(\\.\\./)+(api-client|bench|client|core|e2e|server)(/|$)',
+      regex: '^(\\.\\./)+(api-client|bench|client|core|e2e|server|web)(/|$)',
       message: 'Import another workspace by its package name.',
     },
     {
@@ -51,7 +52,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{client,dev}/**/*.{ts,tsx}'],
+    files: ['{client,dev,web}/**/*.{ts,tsx}'],
     extends: [reactHooks.configs.flat.recommended],
   },
   {
@@ -115,11 +116,11 @@ export default defineConfig(
     ],
   }),
   restrictImports({
-    files: ['client/**'],
+    files: ['{client,web}/**'],
     workspaces: ['api-client', 'core'],
   }),
   restrictImports({
-    files: ['client/{app,components}/**'],
+    files: ['client/{app,components}/**', 'web/{pages,components}/**'],
     workspaces: ['core'],
   }),
 );

@@ -19,6 +19,7 @@ export default defineConfig({
       })),
       'api-client',
       'server',
+      'web',
       'dev',
     ],
   },

@@ -49,10 +49,11 @@ export async function startSmtpInbox(
   };
 }
 
-/** Returns the code in the subject of the newest email to `address`. */
+/** Returns the code in the subject of the newest sign-in email to `address`. */
 export function readSignInCode(inbox: SmtpInbox, address: string): string {
   const email = inbox.emails
     .filter(({ recipients }) => recipients.includes(address))
+    .filter(({ subject }) => subject.endsWith('sign-in code'))
     .at(-1);
   const code = email?.subject.match(/\d{6}/)?.[0];
   if (!code) throw new Error(`No sign-in code was sent to ${address}`);

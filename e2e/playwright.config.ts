@@ -15,7 +15,7 @@ function findChromium(): string {
 }
 
 export default defineConfig({
-  globalSetup: './support/export-preview.ts',
+  globalSetup: './support/build-apps.ts',
   forbidOnly: true,
   fullyParallel: true,
   timeout: 120_000,

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -14,6 +15,8 @@ import {
   createDependencies,
   type ServerDependencies,
 } from '@dayline/server/dependencies';
+import { startJobWorker } from '@dayline/server/jobs/worker';
+import { startSocketServer } from '@dayline/server/realtime/socket-server';
 import { readSettings } from '@dayline/server/settings';
 import { createTestDatabase } from '@dayline/server/test/test-database';
 import express from 'express';
@@ -25,6 +28,8 @@ export const NOW = '2027-01-08T18:42:00.000Z';
 export interface Backend {
   /** The origin of the API and of the browser preview. */
   url: string;
+  /** The same server's `PUBLIC_URL`, where the booking site has the root path. */
+  siteUrl: string;
   dependencies: ServerDependencies;
   inbox: SmtpInbox;
   stop(): Promise<void>;
@@ -37,13 +42,13 @@ export interface Account {
 
 /** Starts the real server on an empty database of its own, sending real email to a local inbox. */
 export async function startBackend(): Promise<Backend> {
-  const previewDirectory = process.env.PREVIEW_DIRECTORY;
-  if (!previewDirectory) throw new Error('PREVIEW_DIRECTORY is not set');
+  const buildDirectory = process.env.BUILD_DIRECTORY;
+  if (!buildDirectory) throw new Error('BUILD_DIRECTORY is not set');
 
-  const host = express().use(express.static(previewDirectory));
-  const server = host.listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const previewServer = await startHttpServer();
+  const siteServer = await startHttpServer();
+  const servers = [previewServer, siteServer];
+  const siteUrl = getUrl(siteServer);
 
   const testDatabase = await createTestDatabase();
   const inbox = await startSmtpInbox();
@@ -51,25 +56,43 @@ export async function startBackend(): Promise<Backend> {
     DATABASE_URL: testDatabase.url,
     SMTP_URL: inbox.url,
     MAIL_FROM: 'Dayline <hello@dayline.example>',
-    PUBLIC_URL: url,
+    PUBLIC_URL: siteUrl,
     PHOTO_DIRECTORY: await mkdtemp(join(tmpdir(), 'dayline-photos-')),
   });
   const dependencies = {
     ...(await createDependencies(settings, pino({ level: 'error' }))),
+    siteDirectory: join(buildDirectory, 'site'),
     clock: { getNowMs: (): number => Date.parse(NOW) },
   };
-  host.use(createApp(dependencies));
+  const app = createApp(dependencies);
+  const servePreview = express.static(join(buildDirectory, 'preview'));
+  previewServer.on('request', express().use(servePreview, app));
+  siteServer.on('request', app);
+  const socketServer = await startSocketServer(dependencies);
+  for (const server of servers)
+    server.on('upgrade', socketServer.handleUpgrade);
+  const jobWorker = await startJobWorker(dependencies);
 
   async function stop(): Promise<void> {
-    server.close();
-    server.closeAllConnections();
+    for (const server of servers) server.close().closeAllConnections();
+    await Promise.all([socketServer.stop(), jobWorker.stop()]);
     await dependencies.pool.end();
     await testDatabase.drop();
     await inbox.close();
     await rm(settings.photoDirectory, { recursive: true });
   }
 
-  return { url, dependencies, inbox, stop };
+  return { url: getUrl(previewServer), siteUrl, dependencies, inbox, stop };
+}
+
+async function startHttpServer(): Promise<Server> {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return server;
+}
+
+function getUrl(server: Server): string {
+  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 }
 
 /** Signs in over HTTP, for a test that arranges data or starts past the Sign in screen. */

@@ -4,7 +4,7 @@ import { darkColors, lightColors } from '../../client/theme/colors';
 import { MAX_FONT_SCALE } from '../../client/theme/metrics';
 import { pressControl } from './app';
 
-const SCREENSHOT_DIRECTORY = fileURLToPath(
+export const SCREENSHOT_DIRECTORY = fileURLToPath(
   new URL('../../screenshots', import.meta.url),
 );
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 693 };
@@ -114,7 +114,7 @@ async function writeScreenshot(page: Page, nameParts: string[]): Promise<void> {
   });
 }
 
-async function waitForPaint(page: Page): Promise<void> {
+export async function waitForPaint(page: Page): Promise<void> {
   await page.evaluate(async () => {
     await new Promise(requestAnimationFrame);
     await new Promise((resolve) => requestIdleCallback(resolve));

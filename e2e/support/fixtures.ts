@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest, type Page } from '@playwright/test';
 import { NOW, startBackend, type Backend } from './backend';
 
 /** Those of a phone with a notch and a home bar. */
@@ -7,12 +7,15 @@ const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 const EXPECTED_ERROR_PREFIXES = [
   // Chromium logs every refused or aborted request, which tests cause on purpose.
   'Failed to load resource',
+  'WebSocket connection to',
   // The action sheet library listens for Android's back button on every platform.
   'BackHandler is not supported on web',
 ];
 
 interface Fixtures {
   backend: Backend;
+  /** A customer's browser at the booking site, sharing no storage with `page`. */
+  sitePage: Page;
   /** The start of one more console error that a test causes on purpose. */
   expectedErrorPrefix: string | null;
 }
@@ -30,17 +33,7 @@ export const test = baseTest.extend<Fixtures>({
   baseURL: ({ backend }, use) => use(backend.url),
 
   page: async ({ page, context, expectedErrorPrefix }, use) => {
-    const isExpectedError = (message: string): boolean =>
-      [...EXPECTED_ERROR_PREFIXES, expectedErrorPrefix].some(
-        (prefix) => prefix !== null && message.startsWith(prefix),
-      );
-    const errorMessages: string[] = [];
-    page.on('pageerror', (error) => errorMessages.push(error.message));
-    page.on('console', (message) => {
-      if (message.type() === 'error' && !isExpectedError(message.text())) {
-        errorMessages.push(message.text());
-      }
-    });
+    const errorMessages = collectErrors(page, expectedErrorPrefix);
     const devTools = await context.newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', {
       insets: SAFE_AREA_INSETS,
@@ -48,9 +41,38 @@ export const test = baseTest.extend<Fixtures>({
     await page.clock.setSystemTime(NOW);
 
     await use(page);
+    expect(errorMessages).toEqual([]);
+  },
 
+  sitePage: async ({ browser, backend, expectedErrorPrefix }, use) => {
+    const context = await browser.newContext({ baseURL: backend.siteUrl });
+    const page = await context.newPage();
+    const errorMessages = collectErrors(page, expectedErrorPrefix);
+    await page.clock.setSystemTime(NOW);
+
+    await use(page);
+    await context.close();
     expect(errorMessages).toEqual([]);
   },
 });
+
+/** Returns the array to which each unexpected error of `page` is appended. */
+function collectErrors(
+  page: Page,
+  expectedErrorPrefix: string | null,
+): string[] {
+  const isExpectedError = (message: string): boolean =>
+    [...EXPECTED_ERROR_PREFIXES, expectedErrorPrefix].some(
+      (prefix) => prefix !== null && message.startsWith(prefix),
+    );
+  const errorMessages: string[] = [];
+  page.on('pageerror', (error) => errorMessages.push(error.message));
+  page.on('console', (message) => {
+    if (message.type() === 'error' && !isExpectedError(message.text())) {
+      errorMessages.push(message.text());
+    }
+  });
+  return errorMessages;
+}
 
 export { expect };

@@ -4,6 +4,7 @@ import {
   bookingEvents,
   bookings,
 } from '@dayline/server/models/tables/bookings';
+import { conversations } from '@dayline/server/models/tables/chat';
 import { sql, type Table } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Salon } from '../salon';
@@ -17,6 +18,17 @@ export async function insertBookings(
   await insertRows(database, users, userRows);
   await insertRows(database, bookings, bookingRows);
   await insertRows(database, bookingEvents, eventRows);
+  await insertRows(
+    database,
+    conversations,
+    bookingRows
+      .filter(({ customerId }) => customerId)
+      .map(({ id, shopId, customerId }) => ({
+        bookingId: id,
+        shopId,
+        customerId,
+      })),
+  );
   return bookingRows;
 }
 

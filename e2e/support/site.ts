@@ -1,0 +1,80 @@
+/** Helpers for the `sitePage` fixture. */
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import type { Account } from './backend';
+import { SCREENSHOT_DIRECTORY, waitForPaint } from './capture';
+
+/** The last is the fixture's default, so a capture leaves the page as it found it. */
+const VARIANTS = [
+  { width: 1280, height: 800, colorScheme: 'light' },
+  { width: 390, height: 844, colorScheme: 'dark' },
+  { width: 390, height: 844, colorScheme: 'light' },
+] as const;
+
+/** Opens `path` in the session of `account`. */
+export async function openSiteAs(
+  page: Page,
+  { token }: Account,
+  path: string,
+): Promise<void> {
+  await page.goto('/health');
+  await page.evaluate(
+    (session) => localStorage.setItem('session', session),
+    JSON.stringify({ state: { token }, version: 0 }),
+  );
+  await page.goto(path);
+}
+
+export async function expectNoAxeViolations(page: Page): Promise<void> {
+  // Legacy mode opens no second page, which only cross-origin frames need.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .analyze();
+  const descriptions = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
+  );
+  expect(descriptions).toEqual([]);
+}
+
+/**
+ * Writes `screenshots/site-<pageName>--<state>--<width>-<scheme>.png` and checks
+ * each with axe. Wait for the state before calling it.
+ */
+export async function captureSitePage(
+  page: Page,
+  pageName: string,
+  state: string,
+  { fullPage } = { fullPage: false },
+): Promise<void> {
+  for (const { width, height, colorScheme } of VARIANTS) {
+    await page.setViewportSize({ width, height });
+    await page.emulateMedia({ colorScheme });
+    if (fullPage) await fitViewportToPage(page, width);
+    await waitForPaint(page);
+    await page.waitForFunction(areVisibleImagesLoaded);
+    await page.screenshot({
+      path: `${SCREENSHOT_DIRECTORY}/site-${pageName}--${state}--${width}-${colorScheme}.png`,
+      animations: 'disabled',
+    });
+    await expectNoAxeViolations(page);
+    await page.setViewportSize({ width, height });
+  }
+}
+
+/** Playwright's `fullPage` would leave a pinned footer in the middle and lazy images unloaded. */
+async function fitViewportToPage(page: Page, width: number): Promise<void> {
+  const height = await page.evaluate(
+    () => document.documentElement.scrollHeight,
+  );
+  await page.setViewportSize({ width, height });
+}
+
+/** Runs in the page. */
+function areVisibleImagesLoaded(): boolean {
+  return [...document.images].every((image) => {
+    const { top, left } = image.getBoundingClientRect();
+    const isVisible =
+      image.checkVisibility() && top < innerHeight && left < innerWidth;
+    return image.complete || !isVisible;
+  });
+}

@@ -1,0 +1,45 @@
+import { useId, type ReactNode } from 'react';
+import styles from './chip-group.module.css';
+
+interface ChipOption<Value> {
+  value: Value;
+  label: string;
+  /** An avatar before the label. */
+  leading?: ReactNode;
+}
+
+interface ChipGroupProps<Value> {
+  label: string;
+  options: ChipOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A single choice. The row scrolls across the page's gutters on a phone, and wraps on a desktop. */
+export function ChipGroup<Value extends string | undefined>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipGroupProps<Value>): ReactNode {
+  const name = useId();
+  return (
+    <div role="radiogroup" aria-label={label} className={styles.group}>
+      {options.map((option) => (
+        <label key={option.value ?? ''} className={styles.chip}>
+          <input
+            type="radio"
+            name={name}
+            checked={option.value === value}
+            onChange={() => onChange(option.value)}
+            className="covering-input"
+          />
+          {Boolean(option.leading) && (
+            <span className={styles.leading}>{option.leading}</span>
+          )}
+          <span className={styles.label}>{option.label}</span>
+        </label>
+      ))}
+    </div>
+  );
+}

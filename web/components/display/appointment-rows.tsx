@@ -1,0 +1,54 @@
+import type { CustomerBooking } from '@dayline/core';
+import { Calendar, MapPin, Scissors } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useFormatter } from '@/hooks/use-formatter';
+import { getForeignTimezoneName } from '@/services/timezone-name';
+import { DetailRow } from './detail-list';
+
+/** A booking, or as much of one as has been chosen. */
+interface Appointment extends Pick<
+  CustomerBooking,
+  'shop' | 'serviceName' | 'staffName' | 'priceMinor' | 'currency' | 'partySize'
+> {
+  startAt?: string;
+  endAt?: string;
+}
+
+/** When, what and where, as rows of a `DetailList`. */
+export function AppointmentRows({
+  appointment,
+}: {
+  appointment: Appointment;
+}): ReactNode {
+  const { shop, startAt, endAt, partySize } = appointment;
+  const formatter = useFormatter(shop.timezone);
+  const price = formatter.formatPrice(
+    appointment.priceMinor,
+    appointment.currency,
+  );
+  const timezoneName = getForeignTimezoneName(shop.timezone);
+
+  return (
+    <>
+      {startAt && endAt && (
+        <DetailRow
+          icon={Calendar}
+          title={formatter.formatDate(formatter.getDate(startAt), 'long')}
+        >
+          {formatter.formatTimeRange(startAt, endAt)}
+          {timezoneName && ` ${timezoneName}`}
+        </DetailRow>
+      )}
+      <DetailRow
+        icon={Scissors}
+        title={`${appointment.serviceName} · ${price}`}
+      >
+        with {appointment.staffName}
+        {partySize > 1 && ` · ${partySize} people`}
+      </DetailRow>
+      <DetailRow icon={MapPin} title={shop.name}>
+        {shop.addressText}
+      </DetailRow>
+    </>
+  );
+}

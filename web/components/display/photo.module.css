@@ -1,0 +1,4 @@
+:where(.photo) {
+  background: var(--fill);
+  object-fit: cover;
+}

@@ -1,0 +1,15 @@
+.notice {
+  display: flex;
+  gap: var(--space-3);
+  padding: var(--space-3) var(--space-4);
+  border-radius: var(--radius-control);
+  background: var(--tone-tint);
+  color: var(--tone);
+  font: var(--text-detail);
+  text-align: start;
+  white-space: pre-line;
+}
+
+.notice strong {
+  color: inherit;
+}
