@@ -1,0 +1,5 @@
+.alternatives {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+}
