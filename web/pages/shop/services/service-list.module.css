@@ -1,0 +1,58 @@
+.row {
+  position: relative;
+  display: flex;
+  align-items: center;
+  gap: var(--space-4);
+  padding: var(--space-3) 0;
+}
+
+.row + .row {
+  border-top: 1px solid var(--border);
+}
+
+.texts {
+  flex: 1;
+  min-width: 0;
+}
+
+.name {
+  color: var(--heading);
+  font: var(--text-row);
+  text-align: start;
+}
+
+/* Extends the button over the row. */
+.name::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+}
+
+.name:active {
+  color: var(--primary);
+}
+
+@media (hover: hover) {
+  .name:hover {
+    color: var(--primary);
+  }
+}
+
+.description {
+  overflow: hidden;
+  color: var(--secondary);
+  font: var(--text-detail);
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.book {
+  position: relative;
+  flex: none;
+}
+
+@media (width >= 900px) {
+  .row {
+    padding: var(--space-4) 0;
+  }
+}

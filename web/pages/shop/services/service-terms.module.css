@@ -1,0 +1,5 @@
+.terms {
+  color: var(--secondary);
+  font: var(--text-detail);
+  font-variant-numeric: tabular-nums;
+}
