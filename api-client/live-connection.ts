@@ -130,6 +130,7 @@ export class LiveConnection {
   }
 
   private emitEvent(event: ConnectionEvent): void {
-    for (const listener of this.listeners) listener(event);
+    // A copy, so that a listener which is added meanwhile does not get this event.
+    for (const listener of [...this.listeners]) listener(event);
   }
 }

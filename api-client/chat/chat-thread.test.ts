@@ -1,0 +1,157 @@
+import { ApiError } from '@dayline/core';
+import { beforeEach, expect, it, vi } from 'vitest';
+import { NetworkError } from '../http-client';
+import {
+  createFakeChat,
+  createMessage,
+  flushPromises,
+} from '../test/fake-chat';
+
+beforeEach(() => {
+  vi.useFakeTimers();
+  return () => vi.useRealTimers();
+});
+
+function createMessages(...indexes) {
+  return indexes.map((index) => createMessage(index));
+}
+
+async function openThread(storedMessages) {
+  const fake = createFakeChat(storedMessages);
+  const stopViewing = fake.thread.startViewing();
+  await flushPromises();
+  return { ...fake, stopViewing };
+}
+
+it('starts with the latest page', async () => {
+  const { listTexts } = await openThread(createMessages(1, 2, 3));
+
+  expect(listTexts()).toEqual(['2', '3']);
+});
+
+it('prepends an older page', async () => {
+  const { thread, listTexts } = await openThread(createMessages(1, 2, 3));
+
+  await thread.loadOlderPage();
+
+  expect(listTexts()).toEqual(['1', '2', '3']);
+});
+
+it('holds a message once that both a page and a frame deliver', async () => {
+  const { receiveFrame, listTexts } = await openThread(createMessages(1));
+
+  receiveFrame('message.new', createMessage(1));
+
+  expect(listTexts()).toEqual(['1']);
+});
+
+it('ignores a message of another conversation', async () => {
+  const { receiveFrame, listTexts } = await openThread([]);
+
+  receiveFrame('message.new', createMessage(1, { conversationId: 'other' }));
+
+  expect(listTexts()).toEqual([]);
+});
+
+it('loads every missed page after a reconnect', async () => {
+  const storedMessages = createMessages(1);
+  const { reopenSocket, listTexts } = await openThread(storedMessages);
+  storedMessages.push(...createMessages(2, 3, 4, 5));
+
+  reopenSocket();
+  await flushPromises();
+
+  expect(listTexts()).toEqual(['1', '2', '3', '4', '5']);
+});
+
+it('loads a missed message although a later one arrived first', async () => {
+  const storedMessages = createMessages(1);
+  const fake = await openThread(storedMessages);
+  storedMessages.push(...createMessages(2, 3));
+
+  fake.reopenSocket();
+  fake.receiveFrame('message.new', createMessage(3));
+  await flushPromises();
+
+  expect(fake.listTexts()).toEqual(['1', '2', '3']);
+});
+
+it('leaves no gap between an early frame and the first page', async () => {
+  const fake = createFakeChat(createMessages(1, 2, 3, 4));
+  fake.receiveFrame('message.new', createMessage(1));
+
+  await fake.thread.loadNewMessages();
+  await fake.thread.loadOlderPage();
+
+  expect(fake.listTexts()).toEqual(['1', '2', '3', '4']);
+});
+
+it('loads nothing after a reconnect while nobody views the thread', async () => {
+  const { api, stopViewing, reopenSocket } = await openThread([]);
+  stopViewing();
+
+  reopenSocket();
+  await flushPromises();
+
+  expect(api.listMessages).toHaveBeenCalledOnce();
+});
+
+it('keeps its messages when a catch-up fails', async () => {
+  const { api, thread, listTexts } = await openThread(createMessages(1));
+  api.listMessages.mockRejectedValue(new NetworkError());
+
+  await thread.loadNewMessages();
+
+  expect(listTexts()).toEqual(['1']);
+});
+
+it('erases its messages when the user may no longer see them', async () => {
+  const { api, thread, listTexts } = await openThread(createMessages(1));
+  api.listMessages.mockRejectedValue(new ApiError('not_found', ''));
+
+  await thread.loadNewMessages();
+
+  expect(listTexts()).toEqual([]);
+});
+
+it("reports the other side's last message as read", async () => {
+  const storedMessages = [
+    createMessage(1),
+    createMessage(2, { senderSide: 'shop' }),
+  ];
+  const { thread, sentFrames } = await openThread(storedMessages);
+
+  thread.markRead();
+
+  expect(sentFrames).toMatchObject([
+    {
+      type: 'message.read',
+      data: { side: 'shop', readAt: storedMessages[0].createdAt },
+    },
+  ]);
+});
+
+it('reports nothing that is already read', async () => {
+  const { thread, receiveFrame, sentFrames } = await openThread(
+    createMessages(1),
+  );
+  const { conversationId, createdAt: readAt } = createMessage(1);
+  receiveFrame('message.read', { conversationId, side: 'shop', readAt });
+  // This response has an older read position.
+  await thread.loadNewMessages();
+
+  thread.markRead();
+
+  expect(sentFrames).toEqual([]);
+});
+
+it.each([
+  ['shop-1', []],
+  ['shop-2', ['1']],
+])('after eraseThreads(%s) holds %j', async (shopId, expectedTexts) => {
+  const { chat, listTexts } = await openThread(createMessages(1));
+
+  chat.eraseThreads(shopId);
+
+  expect(listTexts()).toEqual(expectedTexts);
+});
