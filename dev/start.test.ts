@@ -61,6 +61,14 @@ describe('while it runs', () => {
     expect(await response.text()).toContain('<title>Dayline');
   });
 
+  it('serves the booking site at the address that it prints', async () => {
+    const [, url] = await command.waitForOutput(/Booking site +(\S+)/);
+
+    const response = await fetch(`${url}/book/juniper-studio`);
+
+    expect(await response.text()).toContain('<title>Juniper Studio');
+  });
+
   it('prints a sign-in code that the API accepts', async () => {
     const email = TEST_LOGINS.owner;
     await postJson(`${command.apiUrl}/auth/code`, { email });

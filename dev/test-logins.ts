@@ -6,4 +6,6 @@ export const TEST_LOGINS = {
   staff: 'theo@juniper.example',
   /** Has no shop, so it lands on Create shop. */
   newOwner: 'alex@fern.example',
+  /** For the booking site. Has bookings and a conversation at the sample salon. */
+  customer: 'nora.whitfield@mail.example',
 } as const;

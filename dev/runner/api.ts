@@ -4,6 +4,8 @@ import {
   createDependencies,
   type ServerDependencies,
 } from '@dayline/server/dependencies';
+import { startJobWorker } from '@dayline/server/jobs/worker';
+import { startSocketServer } from '@dayline/server/realtime/socket-server';
 import type { Settings } from '@dayline/server/settings';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
@@ -28,12 +30,18 @@ export function createDevApp(dependencies: ServerDependencies): Express {
 }
 
 /** Prepares the database, then listens on every interface, so that a phone can connect. */
-export async function startApi(settings: Settings): Promise<void> {
+export async function startApi(
+  settings: Settings,
+  siteDirectory: string,
+): Promise<void> {
   await createDatabaseIfMissing(settings.databaseUrl);
-  const dependencies = await createDependencies(
-    settings,
-    pino({ level: 'warn' }),
-  );
+  const dependencies = {
+    ...(await createDependencies(settings, pino({ level: 'warn' }))),
+    siteDirectory,
+  };
   await seedDatabaseIfEmpty(dependencies);
-  await once(createDevApp(dependencies).listen(settings.port), 'listening');
+  const { handleUpgrade } = await startSocketServer(dependencies);
+  const server = createDevApp(dependencies).listen(settings.port);
+  await once(server.on('upgrade', handleUpgrade), 'listening');
+  await startJobWorker(dependencies);
 }

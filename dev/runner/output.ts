@@ -12,7 +12,8 @@ Dayline is running. Ctrl-C stops it.
 
   Phone            ${expoGoUrl}
   Browser preview  http://localhost:${metroPort}
-  API              ${publicUrl}
+  Booking site     ${publicUrl}
+  API              ${publicUrl}/openapi.json
 
 Sign in with one of these. Its code appears below.
 
@@ -20,6 +21,7 @@ Sign in with one of these. Its code appears below.
   Manager          ${TEST_LOGINS.manager}
   Staff member     ${TEST_LOGINS.staff}
   No shop yet      ${TEST_LOGINS.newOwner}
+  Customer (site)  ${TEST_LOGINS.customer}
 
 Scan to open in Expo Go, on the same network:
 

@@ -125,17 +125,22 @@ export async function insertPhotos(
   }
 }
 
-/** Rasterizes the drawing and encodes it as the server encodes an upload. */
+/** Rasterizes a drawing in `artwork/` and encodes it as the server encodes an upload. */
+export async function encodeArtwork(fileName: string): Promise<EncodedImage> {
+  const url = new URL(`artwork/${fileName}`, import.meta.url);
+  const file = await sharp(fileURLToPath(url))
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+  return encodeImage(file);
+}
+
 async function renderArtwork(
   artwork: Artwork,
   shop: Shop,
   targetId: string | null,
 ): Promise<RenderedArtwork> {
-  const url = new URL(`artwork/${artwork.fileName}`, import.meta.url);
-  const file = await sharp(fileURLToPath(url))
-    .png({ compressionLevel: 0 })
-    .toBuffer();
-  return { ...artwork, shop, targetId, image: await encodeImage(file) };
+  const image = await encodeArtwork(artwork.fileName);
+  return { ...artwork, shop, targetId, image };
 }
 
 function getTargetId(

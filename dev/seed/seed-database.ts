@@ -1,6 +1,7 @@
 import type { ServerDependencies } from '@dayline/server/dependencies';
 import { withTransaction } from '@dayline/server/models/database';
 import { insertBookings } from './bookings/insert-bookings';
+import { insertMessages } from './conversations';
 import { insertOpenInvite } from './invite';
 import { insertPhotos, renderArtworks } from './photos';
 import { insertPrivateShop } from './private-shop';
@@ -24,5 +25,6 @@ export async function seedDatabase(
     await insertReviews(transaction, salon, bookingRows);
     // Last, because a rollback does not remove files.
     await insertPhotos(transaction, photoStorage, artworks);
+    await insertMessages(transaction, photoStorage, salon, bookingRows);
   });
 }
