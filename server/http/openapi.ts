@@ -85,12 +85,13 @@ function describePathParameters({ path }: Route): z.ZodObject {
   );
 }
 
-/** Every file is a photo, which takes the access code of its shop. */
+/** A photo takes the access code of its shop too. */
 function describeHeaders({
   needsAccessCode,
   fileType,
 }: Route): z.ZodObject | undefined {
-  return needsAccessCode || fileType ? accessCodeHeaderSchema : undefined;
+  const isPhoto = fileType?.startsWith('image/');
+  return needsAccessCode || isPhoto ? accessCodeHeaderSchema : undefined;
 }
 
 function describeBody({

@@ -2,6 +2,7 @@ import type { Role } from '@dayline/core';
 import type { z } from 'zod';
 import { requireMembership, requireUser } from '../services/access';
 import type {
+  CustomerContext,
   PageContext,
   RequestContext,
   ShopContext,
@@ -89,6 +90,26 @@ export function definePageRoute<Query, Body, Result>(
     async execute(context, readInput) {
       const pageContext = await requirePageAccess(context);
       return definition.handle(pageContext, await readInput(definition));
+    },
+  };
+}
+
+/** Defines a route like `definePageRoute`, whose caller must also be signed in. */
+export function defineCustomerRoute<Query, Body, Result>(
+  definition: RouteDefinition<CustomerContext, Query, Body, Result>,
+): Route {
+  return {
+    ...definition,
+    path: `/public/shops/:slug${definition.path}`,
+    access: 'user',
+    needsAccessCode: true,
+    async execute(context, readInput) {
+      const userContext = requireUser(context);
+      const { shop } = await requirePageAccess(context);
+      return definition.handle(
+        { ...userContext, shop },
+        await readInput(definition),
+      );
     },
   };
 }

@@ -13,6 +13,13 @@ export interface RequestContext extends ServerDependencies {
   accessCode: string;
 }
 
+/** The first parameter of code that serves both a shop's team and its customers, after their access check. */
+export interface ShopScopedContext extends RequestContext {
+  shop: Shop;
+  /** Absent when the caller acts as a customer, even if they belong to the shop. */
+  membership?: Membership;
+}
+
 /** The first parameter of a use case of a shop's public page. Only `requirePageAccess` creates it. */
 export interface PageContext extends RequestContext {
   shop: Shop;
@@ -23,6 +30,9 @@ export interface UserContext extends RequestContext {
   user: User;
   tokenHash: string;
 }
+
+/** The first parameter of a use case for a signed-in user who may see the shop's page. */
+export type CustomerContext = PageContext & UserContext;
 
 /**
  * The first parameter of a use case for a shop's team. Only `requireMembership`

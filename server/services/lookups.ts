@@ -22,7 +22,7 @@ import {
 } from '../models/schedule/shop-calendar';
 import { findService, selectServices } from '../models/services';
 import { findStaffMember, selectStaff } from '../models/staff';
-import type { PageContext, ShopContext } from './context';
+import type { ShopContext, ShopScopedContext } from './context';
 
 export function createNotFoundError(entityName: string, id: string): ApiError {
   return new ApiError('not_found', `${entityName} ${id} does not exist`);
@@ -30,7 +30,7 @@ export function createNotFoundError(entityName: string, id: string): ApiError {
 
 /** A read holds no lock, so its shop can be deleted after the access check. */
 export async function requireShopCalendar(
-  { database, shop }: PageContext | ShopContext,
+  { database, shop }: ShopScopedContext,
   fromDate: string,
 ): Promise<ShopCalendar> {
   const calendar = await findShopCalendar(database, shop.id, fromDate);
@@ -41,14 +41,14 @@ export async function requireShopCalendar(
 export async function requireBookingSettings({
   database,
   shop,
-}: ShopContext): Promise<BookingSettings> {
+}: ShopScopedContext): Promise<BookingSettings> {
   const settings = await findBookingSettings(database, shop.id);
   if (!settings) throw createNotFoundError('Shop', shop.id);
   return settings;
 }
 
 export async function requireService(
-  { database, shop }: ShopContext,
+  { database, shop }: ShopScopedContext,
   serviceId: string,
 ): Promise<Service> {
   const service = await findService(database, shop.id, serviceId);

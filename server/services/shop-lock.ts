@@ -2,15 +2,33 @@ import type { Role } from '@dayline/core';
 import { withTransaction } from '../models/database';
 import { findCaller } from '../models/accounts/sessions';
 import { acquireShopLock } from '../models/shops';
-import { requireMembership } from './access';
-import type { ShopContext } from './context';
+import { requireMembership, requireUser } from './access';
+import type { ShopContext, UserContext } from './context';
 
 /**
- * Runs `work` in one transaction that holds the shop's advisory lock. Its
- * context has the transaction as `database`, and the shop and the membership as
- * they are under the lock. Name it `context`, so that it shadows the outer one:
- * a query on the pool could wait forever, as requests that queue for the lock
- * hold every connection.
+ * Runs `work` in one transaction that holds the advisory lock of `shopId`. Its
+ * context has the transaction as `database`, and the caller as they are under
+ * the lock. Name it `context`, so that it shadows the outer one: a query on the
+ * pool could wait forever, as requests that queue for the lock hold every connection.
+ *
+ * Only the session is checked again. Any other access can have ended during the wait too.
+ */
+export function withShopTransaction<Result>(
+  context: UserContext,
+  shopId: string,
+  work: (lockedContext: UserContext) => Promise<Result>,
+): Promise<Result> {
+  const { pool, tokenHash } = context;
+  return withTransaction(pool, async (database) => {
+    await acquireShopLock(database, shopId);
+    const caller = (await findCaller(database, tokenHash, shopId)) ?? null;
+    return work(requireUser({ ...context, database, caller }));
+  });
+}
+
+/**
+ * Runs a member's `work` in `withShopTransaction`, with the shop and the
+ * membership as they are under the lock.
  *
  * A caller who is demoted below `minimumRole` during the wait is refused. It
  * defaults to their role before the wait, on which earlier checks relied.
@@ -20,12 +38,7 @@ export function withShopLock<Result>(
   work: (lockedContext: ShopContext) => Promise<Result>,
   minimumRole: Role = context.membership.role,
 ): Promise<Result> {
-  const { pool, shop, tokenHash } = context;
-  return withTransaction(pool, async (database) => {
-    await acquireShopLock(database, shop.id);
-    const caller = (await findCaller(database, tokenHash, shop.id)) ?? null;
-    return work(
-      requireMembership({ ...context, database, caller }, minimumRole),
-    );
-  });
+  return withShopTransaction(context, context.shop.id, (context) =>
+    work(requireMembership(context, minimumRole)),
+  );
 }

@@ -8,6 +8,7 @@ import {
   gt,
   gte,
   inArray,
+  isNull,
   lt,
   lte,
   ne,
@@ -18,7 +19,7 @@ import {
 import { openConversationId } from '../chat/booking-conversation';
 import { getOnlyRow, getOptionalRow, type Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
-import { bookings } from '../tables/bookings';
+import { bookingEvents, bookings } from '../tables/bookings';
 import { staffMembers } from '../tables/catalog';
 import { matchesFilter, type BookingFilter } from './filter';
 
@@ -27,11 +28,18 @@ type NewBooking = typeof bookings.$inferInsert;
 /** A booking's position in a list; `id` orders the bookings that share a start. */
 type BookingSortKey = [startAt: string, id: string];
 
-interface BookingPage {
+export interface BookingPage {
   order: 'asc' | 'desc';
   limit: number;
   /** The last booking of the previous page. */
   after?: BookingSortKey;
+}
+
+/** Identifies the request that created a booking. */
+interface CreationKey {
+  clientId: string;
+  source: Booking['source'];
+  creatorId: string;
 }
 
 export interface PendingCount {
@@ -40,7 +48,7 @@ export interface PendingCount {
   bookingCount: number;
 }
 
-const bookingColumns = {
+export const bookingColumns = {
   id: bookings.id,
   shopId: bookings.shopId,
   serviceId: bookings.serviceId,
@@ -151,15 +159,30 @@ export function findBooking(
     .then(getOptionalRow);
 }
 
+const getClientIdQuery = definePreparedQuery((database) =>
+  database
+    .select({ id: bookings.id })
+    .from(bookings)
+    .innerJoin(bookingEvents, eq(bookingEvents.bookingId, bookings.id))
+    .where(
+      and(
+        eq(bookings.shopId, sql.placeholder('shopId')),
+        eq(bookings.clientId, sql.placeholder('clientId')),
+        eq(bookings.source, sql.placeholder('source')),
+        isNull(bookingEvents.fromStatus),
+        eq(bookingEvents.actorId, sql.placeholder('creatorId')),
+      ),
+    )
+    .prepare('find_booking_id_by_client_id'),
+);
+
 export async function findBookingIdByClientId(
   database: Database,
   shopId: string,
-  clientId: string,
+  key: CreationKey,
 ): Promise<string | undefined> {
-  const row = await database
-    .select({ id: bookings.id })
-    .from(bookings)
-    .where(and(eq(bookings.shopId, shopId), eq(bookings.clientId, clientId)))
+  const row = await getClientIdQuery(database)
+    .execute({ shopId, ...key })
     .then(getOptionalRow);
   return row?.id;
 }
@@ -179,7 +202,7 @@ export async function updateBooking(
  * Equal to comparing the row `(startAt, id)`. The planner would take that and a
  * filter's own bound as independent, expect too few rows, and sort them all.
  */
-function isAfter(
+export function isAfter(
   [startAt, id]: BookingSortKey,
   order: BookingPage['order'],
 ): SQL | undefined {

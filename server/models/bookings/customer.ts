@@ -1,9 +1,61 @@
 /** The bookings that one user holds as a customer. */
-import type { Booking } from '@dayline/core';
-import { and, eq } from 'drizzle-orm';
+import type {
+  Booking,
+  BookingSettings,
+  CustomerBooking,
+  CustomerBookingQuery,
+  Shop,
+} from '@dayline/core';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  getTableColumns,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { getOptionalRow, type Database } from '../database';
+import { definePreparedQuery } from '../prepared-query';
+import { shopColumns } from '../shops';
+import { users } from '../tables/accounts';
 import { bookings } from '../tables/bookings';
-import { matchesFilter, type BookingFilter } from './filter';
+import { staffMembers } from '../tables/catalog';
+import { conversations } from '../tables/chat';
+import { reviews } from '../tables/reviews';
+import { bookingSettings, shops } from '../tables/shops';
+import { bookingColumns, isAfter, type BookingPage } from './bookings';
+import { isUpcoming, matchesFilter, type BookingFilter } from './filter';
+
+/** Holds more than the customer may see. */
+export interface StoredCustomerBooking
+  extends Booking, Pick<CustomerBooking, 'unreadCount' | 'review'> {
+  shop: Shop;
+  bookingSettings: BookingSettings;
+}
+
+interface PeriodFilter extends Pick<CustomerBookingQuery, 'period'> {
+  nowMs: number;
+}
+
+const customerBookingColumns = {
+  ...bookingColumns,
+  shop: shopColumns,
+  bookingSettings: getTableColumns(bookingSettings),
+  unreadCount: sql<number>`coalesce((
+    select ${conversations.customerUnreadCount} from ${conversations}
+    where ${conversations.bookingId} = ${bookings.id}
+      and ${conversations.customerId} is not null
+  ), 0)`,
+  review: {
+    id: reviews.id,
+    rating: reviews.rating,
+    text: reviews.text,
+    reply: reviews.reply,
+    repliedAt: reviews.repliedAt,
+    createdAt: reviews.createdAt,
+  },
+};
 
 export function selectCustomerBookings(
   database: Database,
@@ -31,17 +83,75 @@ export async function unlinkCustomerBookings(
     .where(eq(bookings.customerId, customerId));
 }
 
-export type CustomerBooking = Pick<Booking, 'shopId' | 'status'>;
+/** Selects the bookings of `customerId` at every shop. */
+export function selectCustomerBookingPage(
+  database: Database,
+  customerId: string,
+  filter: PeriodFilter,
+  { order, limit, after }: BookingPage,
+): Promise<StoredCustomerBooking[]> {
+  const sortBy = order === 'asc' ? asc : desc;
+  return database
+    .select(customerBookingColumns)
+    .from(bookings)
+    .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
+    .innerJoin(shops, eq(shops.id, bookings.shopId))
+    .innerJoin(bookingSettings, eq(bookingSettings.shopId, bookings.shopId))
+    .leftJoin(reviews, eq(reviews.bookingId, bookings.id))
+    .where(
+      and(
+        eq(bookings.customerId, customerId),
+        matchesPeriod(filter),
+        after && isAfter(after, order),
+      ),
+    )
+    .orderBy(sortBy(bookings.startAt), sortBy(bookings.id))
+    .limit(limit);
+}
+
+const getCustomerBookingQuery = definePreparedQuery((database) =>
+  database
+    .select(customerBookingColumns)
+    .from(bookings)
+    .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
+    .innerJoin(shops, eq(shops.id, bookings.shopId))
+    .innerJoin(bookingSettings, eq(bookingSettings.shopId, bookings.shopId))
+    .leftJoin(reviews, eq(reviews.bookingId, bookings.id))
+    .where(
+      and(
+        eq(bookings.customerId, sql.placeholder('customerId')),
+        eq(bookings.id, sql.placeholder('bookingId')),
+      ),
+    )
+    .prepare('find_customer_booking'),
+);
 
 /** Finds a booking of `customerId` at any shop. */
 export function findCustomerBooking(
   database: Database,
   customerId: string,
   bookingId: string,
-): Promise<CustomerBooking | undefined> {
-  return database
-    .select({ shopId: bookings.shopId, status: bookings.status })
-    .from(bookings)
-    .where(and(eq(bookings.customerId, customerId), eq(bookings.id, bookingId)))
+): Promise<StoredCustomerBooking | undefined> {
+  return getCustomerBookingQuery(database)
+    .execute({ customerId, bookingId })
     .then(getOptionalRow);
+}
+
+/** Sets the `displayName` of the customer's account, unless it has one. */
+export async function updateMissingDisplayName(
+  database: Database,
+  customerId: string,
+  displayName: string,
+): Promise<void> {
+  await database
+    .update(users)
+    .set({ displayName })
+    .where(and(eq(users.id, customerId), eq(users.displayName, '')));
+}
+
+function matchesPeriod({ period, nowMs }: PeriodFilter): SQL | undefined {
+  if (!period) return undefined;
+  return period === 'upcoming'
+    ? isUpcoming(nowMs)
+    : sql`not ${isUpcoming(nowMs)}`;
 }

@@ -65,7 +65,7 @@ export function matchesFilter(
   );
 }
 
-function isUpcoming(nowMs: number): SQL | undefined {
+export function isUpcoming(nowMs: number): SQL | undefined {
   return and(
     inArray(bookings.status, ACTIVE_STATUSES),
     gt(bookings.endAt, toTimestamp(nowMs)),

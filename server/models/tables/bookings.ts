@@ -65,7 +65,10 @@ export const bookings = pgTable(
   },
   (table) => [
     unique('bookings_shop_key').on(table.shopId, table.id),
-    unique('bookings_client_id_unique').on(table.shopId, table.clientId),
+    // Not unique, since two users can choose the same `clientId`.
+    index('bookings_client_id_index')
+      .on(table.shopId, table.clientId)
+      .where(isNotNull(table.clientId)),
     index('bookings_start_index').on(table.shopId, table.startAt, table.id),
     index('bookings_staff_index').on(table.staffId, table.startAt, table.id),
     index('bookings_service_index').on(
@@ -84,7 +87,7 @@ export const bookings = pgTable(
       .on(table.shopId, table.startAt, table.id)
       .where(inArray(table.status, ACTIVE_STATUSES).inlineParams()),
     index('bookings_customer_index')
-      .on(table.customerId)
+      .on(table.customerId, table.startAt, table.id)
       .where(isNotNull(table.customerId)),
     index('bookings_search_index').using(
       'gin',

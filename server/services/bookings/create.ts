@@ -1,5 +1,6 @@
 import {
   toTimestamp,
+  type Booking,
   type BookingDetail,
   type CreateBookingRequest,
 } from '@dayline/core';
@@ -8,7 +9,7 @@ import {
   insertBooking,
 } from '../../models/bookings/bookings';
 import { insertConversation } from '../../models/chat/booking-conversation';
-import type { ShopContext } from '../context';
+import type { ShopContext, ShopScopedContext, UserContext } from '../context';
 import { Creation } from '../results';
 import { withShopLock } from '../shop-lock';
 import { recordBookingChange } from './changes';
@@ -16,39 +17,59 @@ import { resolveCustomerId } from './customer';
 import { getBookingDetail } from './read';
 import { assignSlot } from './slots';
 
+type NewBooking = CreateBookingRequest &
+  Pick<Booking, 'customerId' | 'source' | 'status'>;
+
 export function createBooking(
   context: ShopContext,
   request: CreateBookingRequest,
 ): Promise<Creation<BookingDetail>> {
   return withShopLock(context, async (context) => {
-    const { database, shop, clock } = context;
-    const { clientId, partySize = 1 } = request;
-    const existingId =
-      clientId && (await findBookingIdByClientId(database, shop.id, clientId));
+    const existingId = await findRepeatedBookingId(context, 'shop', request);
     if (existingId) {
       const existing = await getBookingDetail(context, existingId);
       return new Creation(existing, { isRepeat: true });
     }
-    const assignment = await assignSlot(context, { ...request, partySize });
 
-    const fields = {
-      ...assignment,
-      shopId: shop.id,
-      clientId,
+    const bookingId = await recordNewBooking(context, {
+      ...request,
       customerId: await resolveCustomerId(context, request.customerEmail),
-      customerName: request.customerName,
-      customerPhone: request.customerPhone,
-      customerEmail: request.customerEmail,
-      note: request.note,
-      partySize,
-      currency: shop.currency,
-      status: 'confirmed',
       source: 'shop',
-      updatedAt: toTimestamp(clock.getNowMs()),
-    } as const;
-    const booking = { ...fields, id: await insertBooking(database, fields) };
-    await insertConversation(database, booking);
-    await recordBookingChange(context, { before: null, after: booking });
-    return new Creation(await getBookingDetail(context, booking.id));
+      status: 'confirmed',
+    });
+    return new Creation(await getBookingDetail(context, bookingId));
   });
+}
+
+/** A `clientId` repeats only a request of the same user with the same `source`. */
+export async function findRepeatedBookingId(
+  { database, shop, user }: ShopScopedContext & UserContext,
+  source: Booking['source'],
+  { clientId }: Pick<CreateBookingRequest, 'clientId'>,
+): Promise<string | undefined> {
+  if (!clientId) return undefined;
+  return findBookingIdByClientId(database, shop.id, {
+    clientId,
+    source,
+    creatorId: user.id,
+  });
+}
+
+/** Writes a booking with its conversation and event, and returns its id. Call it under the shop's lock. */
+export async function recordNewBooking(
+  context: ShopScopedContext & UserContext,
+  newBooking: NewBooking,
+): Promise<string> {
+  const { database, shop, clock } = context;
+  const fields = {
+    ...newBooking,
+    ...(await assignSlot(context, newBooking)),
+    shopId: shop.id,
+    currency: shop.currency,
+    updatedAt: toTimestamp(clock.getNowMs()),
+  };
+  const booking = { ...fields, id: await insertBooking(database, fields) };
+  await insertConversation(database, booking);
+  await recordBookingChange(context, { before: null, after: booking });
+  return booking.id;
 }

@@ -2,11 +2,12 @@ import {
   ApiError,
   isActiveStatus,
   toTimestamp,
+  type Booking,
   type BookingDetail,
   type RescheduleRequest,
 } from '@dayline/core';
 import { updateBooking } from '../../models/bookings/bookings';
-import type { ShopContext } from '../context';
+import type { ShopContext, ShopScopedContext, UserContext } from '../context';
 import { withShopLock } from '../shop-lock';
 import { recordBookingChange } from './changes';
 import { getBookingDetail } from './read';
@@ -19,35 +20,42 @@ export function rescheduleBooking(
   request: RescheduleRequest,
 ): Promise<BookingDetail> {
   return withShopLock(context, async (context) => {
-    const { database, clock } = context;
     const booking = await requireBooking(context, bookingId);
-    if (!isActiveStatus(booking.status)) {
-      throw new ApiError(
-        'invalid_transition',
-        `A booking with status ${booking.status} cannot be rescheduled`,
-      );
-    }
-    const { serviceId = booking.serviceId, staffId = booking.staffId } =
-      request;
-    const assignment = await assignSlot(context, {
-      ...request,
-      serviceId,
-      staffId: staffId ?? undefined,
-      partySize: booking.partySize,
-      rescheduledBooking: booking,
-    });
-    const isUnchanged =
-      assignment.startAt === booking.startAt &&
-      assignment.staffId === booking.staffId &&
-      assignment.serviceId === booking.serviceId;
-    if (isUnchanged) return getBookingDetail(context, bookingId);
-
-    const now = toTimestamp(clock.getNowMs());
-    await updateBooking(database, bookingId, { ...assignment, updatedAt: now });
-    await recordBookingChange(context, {
-      before: booking,
-      after: { ...booking, ...assignment },
-    });
+    await recordReschedule(context, booking, request);
     return getBookingDetail(context, bookingId);
+  });
+}
+
+/** Moves `booking` to a free slot and writes the event. Call it under the shop's lock. */
+export async function recordReschedule(
+  context: ShopScopedContext & UserContext,
+  booking: Booking,
+  request: RescheduleRequest,
+): Promise<void> {
+  const { database, clock } = context;
+  if (!isActiveStatus(booking.status)) {
+    throw new ApiError(
+      'invalid_transition',
+      `A booking with status ${booking.status} cannot be rescheduled`,
+    );
+  }
+  const { serviceId = booking.serviceId, staffId = booking.staffId } = request;
+  const assignment = await assignSlot(context, {
+    ...request,
+    serviceId,
+    staffId: staffId ?? undefined,
+    rescheduledBooking: booking,
+  });
+  const isUnchanged =
+    assignment.startAt === booking.startAt &&
+    assignment.staffId === booking.staffId &&
+    assignment.serviceId === booking.serviceId;
+  if (isUnchanged) return;
+
+  const now = toTimestamp(clock.getNowMs());
+  await updateBooking(database, booking.id, { ...assignment, updatedAt: now });
+  await recordBookingChange(context, {
+    before: booking,
+    after: { ...booking, ...assignment },
   });
 }

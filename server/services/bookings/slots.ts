@@ -2,6 +2,7 @@
 import {
   ApiError,
   assignStaff,
+  canActForStaff,
   getBookingTerms,
   getDateInterval,
   getRescheduledTerms,
@@ -15,15 +16,17 @@ import {
   type Booking,
   type BookingTerms,
   type BookingWindow,
+  type Shop,
+  type SlotDatesQuery,
   type SlotList,
   type SlotQuery,
   type SlotRuleInput,
 } from '@dayline/core';
 import { selectOccupyingBookings } from '../../models/bookings/scheduled';
 import { requireStaffAccess } from '../access';
-import type { ShopContext } from '../context';
+import type { ShopContext, ShopScopedContext } from '../context';
 import { requireIds, requireService, requireShopCalendar } from '../lookups';
-import { getVisibleStaffIds, requireBooking } from './visibility';
+import { requireBooking } from './visibility';
 
 /** A booking that starts this long before a day cannot reach into it. */
 const MAX_OCCUPIED_MS =
@@ -34,7 +37,8 @@ interface SlotCriteria {
   serviceId: string;
   /** Omitted for Anyone. */
   staffId?: string;
-  partySize: number;
+  /** Defaults to that of `rescheduledBooking`, or else 1. */
+  partySize?: number;
   /** Its time counts as free, and it keeps its terms unless the service changes. */
   rescheduledBooking?: Booking;
 }
@@ -53,21 +57,29 @@ interface Availability {
 /** The fields of a booking that follow from its slot. */
 interface SlotAssignment extends BookingTerms {
   staffId: string;
+  partySize: number;
   startAt: string;
   endAt: string;
 }
 
 export async function listAvailableSlots(
   context: ShopContext,
-  { from, to, excludeBookingId, ...query }: SlotQuery,
+  { excludeBookingId, ...query }: SlotQuery,
 ): Promise<SlotList> {
   const rescheduledBooking = excludeBookingId
     ? await requireBooking(context, excludeBookingId)
     : undefined;
-  const partySize = query.partySize ?? rescheduledBooking?.partySize ?? 1;
+  return listFreeSlots(context, { ...query, rescheduledBooking });
+}
+
+/** Lists the starts outside the booking window too. */
+export async function listFreeSlots(
+  context: ShopScopedContext,
+  { from, to, ...criteria }: SlotCriteria & SlotDatesQuery,
+): Promise<SlotList> {
   const { ruleInput, bookingWindow } = await loadAvailability(
     context,
-    { ...query, partySize, rescheduledBooking },
+    criteria,
     { from, to },
   );
   return { days: listSlots(ruleInput, { from, to, bookingWindow }) };
@@ -75,16 +87,11 @@ export async function listAvailableSlots(
 
 /** Checks that `request.startAt` can be booked and picks who takes it. Call it under the shop's lock. */
 export async function assignSlot(
-  context: ShopContext,
+  context: ShopScopedContext,
   request: SlotRequest,
 ): Promise<SlotAssignment> {
   const { shop } = context;
-  if (shop.status === 'suspended') {
-    throw new ApiError(
-      'booking_not_allowed',
-      'A shop with status suspended cannot create or reschedule bookings',
-    );
-  }
+  requireUnsuspendedShop(shop);
   const startMs = Date.parse(request.startAt);
   const { date } = toWallClock(startMs, shop.timezone);
   const { ruleInput, bookingWindow, terms } = await loadAvailability(
@@ -93,45 +100,59 @@ export async function assignSlot(
     { from: date, to: date },
   );
 
+  const { partySize } = ruleInput;
   const staffId = assignStaff(ruleInput, startMs);
   if (!staffId) {
     throw new ApiError(
       'slot_taken',
-      `startAt ${request.startAt} is not a free slot for partySize ${request.partySize}`,
+      `startAt ${request.startAt} is not a free slot for partySize ${partySize}`,
     );
   }
   if (!request.overrideWindow && isOutsideWindow(startMs, bookingWindow)) {
+    const { leadTimeMin, advanceDays } = bookingWindow;
     throw new ApiError(
       'outside_window',
-      `startAt ${request.startAt} is outside the booking window and overrideWindow is not true`,
+      `startAt ${request.startAt} is outside the window of leadTimeMin ${leadTimeMin} and advanceDays ${advanceDays}; only the team can send overrideWindow`,
     );
   }
   return {
     ...terms,
     staffId,
+    partySize,
     startAt: toTimestamp(startMs),
     endAt: toTimestamp(startMs + terms.durationMin * MS_PER_MINUTE),
   };
 }
 
+export function requireUnsuspendedShop({ status }: Shop): void {
+  if (status === 'suspended') {
+    throw new ApiError(
+      'booking_not_allowed',
+      'A shop with status suspended cannot create or reschedule bookings',
+    );
+  }
+}
+
 async function loadAvailability(
-  context: ShopContext,
-  { serviceId, staffId, partySize, rescheduledBooking }: SlotCriteria,
-  { from, to }: { from: string; to: string },
+  context: ShopScopedContext,
+  criteria: SlotCriteria,
+  { from, to }: SlotDatesQuery,
 ): Promise<Availability> {
   const { database, shop, membership, clock } = context;
   const { timezone } = shop;
+  const { serviceId, staffId, rescheduledBooking } = criteria;
+  const partySize = criteria.partySize ?? rescheduledBooking?.partySize ?? 1;
   const service = await requireService(context, serviceId);
   const calendar = await requireShopCalendar(context, from);
   if (staffId) {
     requireIds('Staff member', [staffId], calendar.staff);
-    requireStaffAccess(membership, staffId);
+    if (membership) requireStaffAccess(membership, staffId);
   }
 
-  const visibleStaffIds = getVisibleStaffIds(membership, staffId);
   const staffIds = listBookableStaff(service, calendar.staff)
     .map((staffMember) => staffMember.id)
-    .filter((id) => !visibleStaffIds || visibleStaffIds.includes(id));
+    .filter((id) => !staffId || id === staffId)
+    .filter((id) => !membership || canActForStaff(membership, id));
   const bookings = await selectOccupyingBookings(database, shop.id, staffIds, {
     startMs: getDateInterval(from, timezone).startMs - MAX_OCCUPIED_MS,
     endMs: getDateInterval(to, timezone).endMs,

@@ -11,8 +11,10 @@ import {
   incrementAccessCodeUses,
 } from '../../models/public-page/access-codes';
 import { findPublishedShop } from '../../models/public-page/shops';
+import { requireUserLock } from '../accounts/user-lock';
 import { withGuessLimit } from '../codes';
-import type { PageContext, RequestContext } from '../context';
+import type { CustomerContext, PageContext, RequestContext } from '../context';
+import { withShopTransaction } from '../shop-lock';
 
 export async function requirePageAccess(
   context: RequestContext,
@@ -22,16 +24,39 @@ export async function requirePageAccess(
   return { ...context, shop };
 }
 
+/** Runs a customer's `work` in `withShopTransaction`, if they may still see the page under the lock. */
+export function withPageLock<Result>(
+  context: CustomerContext,
+  work: (lockedContext: CustomerContext) => Promise<Result>,
+): Promise<Result> {
+  const checkedShop = context.shop;
+  return withShopTransaction(context, checkedShop.id, async (context) => {
+    const { database, user } = context;
+    // Deleting an account locks only the shops that already reference it.
+    await requireUserLock(database, user.id);
+    const shop = await requirePublishedShop(context);
+    // A new shop can take the slug of a deleted one.
+    if (shop.id !== checkedShop.id) throw createUnknownSlugError();
+
+    if (shop.visibility === 'private') {
+      // `withGuessLimit` cannot run here, so only a code that has passed it is looked up.
+      const accessCode =
+        checkedShop.visibility === 'private'
+          ? await findAccessCodeByCode(database, shop.id, context.accessCode)
+          : undefined;
+      if (!accessCode?.active) throw createCodeRequiredError();
+    }
+    return work({ ...context, shop });
+  });
+}
+
 export async function requireActiveCode(
   context: RequestContext,
   shopId: string,
 ): Promise<void> {
   const { accessCode } = context;
   if (!accessCode || !(await findActiveCode(context, shopId, accessCode))) {
-    throw new ApiError(
-      'access_code_required',
-      `The ${ACCESS_CODE_HEADER} header holds no active code of this private shop`,
-    );
+    throw createCodeRequiredError();
   }
 }
 
@@ -52,7 +77,7 @@ async function requirePublishedShop({
   slug,
 }: RequestContext): Promise<Shop> {
   const shop = slug && (await findPublishedShop(database, slug));
-  if (!shop) throw new ApiError('not_found', 'slug names no published shop');
+  if (!shop) throw createUnknownSlugError();
   return shop;
 }
 
@@ -66,4 +91,15 @@ async function findActiveCode(
     findAccessCodeByCode(database, shopId, code),
   );
   return accessCode?.active ? accessCode : undefined;
+}
+
+function createUnknownSlugError(): ApiError {
+  return new ApiError('not_found', 'slug names no published shop');
+}
+
+function createCodeRequiredError(): ApiError {
+  return new ApiError(
+    'access_code_required',
+    `The ${ACCESS_CODE_HEADER} header holds no active code of this private shop`,
+  );
 }

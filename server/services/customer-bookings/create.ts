@@ -1,0 +1,68 @@
+import {
+  ApiError,
+  MAX_UPCOMING_CUSTOMER_BOOKINGS,
+  type CreateCustomerBookingRequest,
+  type CustomerBooking,
+} from '@dayline/core';
+import {
+  selectCustomerBookings,
+  updateMissingDisplayName,
+} from '../../models/bookings/customer';
+import { findRepeatedBookingId, recordNewBooking } from '../bookings/create';
+import type { CustomerContext } from '../context';
+import { requireBookingSettings } from '../lookups';
+import { withPageLock } from '../public-page/access';
+import { Creation } from '../results';
+import { getCustomerBooking } from './read';
+
+export function createCustomerBooking(
+  context: CustomerContext,
+  request: CreateCustomerBookingRequest,
+): Promise<Creation<CustomerBooking>> {
+  return withPageLock(context, async (context) => {
+    const { database, user } = context;
+    const existingId = await findRepeatedBookingId(
+      context,
+      'customer',
+      request,
+    );
+    if (existingId) {
+      const existing = await getCustomerBooking(context, existingId);
+      return new Creation(existing, { isRepeat: true });
+    }
+    await requireBelowBookingLimit(context);
+
+    const { confirmMode } = await requireBookingSettings(context);
+    const bookingId = await recordNewBooking(context, {
+      ...request,
+      customerId: user.id,
+      customerEmail: user.email,
+      source: 'customer',
+      status: confirmMode === 'auto' ? 'confirmed' : 'pending',
+    });
+    if (!user.displayName) {
+      await updateMissingDisplayName(database, user.id, request.customerName);
+    }
+    return new Creation(await getCustomerBooking(context, bookingId));
+  });
+}
+
+async function requireBelowBookingLimit({
+  database,
+  shop,
+  user,
+  clock,
+}: CustomerContext): Promise<void> {
+  const bookings = await selectCustomerBookings(database, shop.id, user.id, {
+    upcomingAtMs: clock.getNowMs(),
+  });
+  const bookingCount = bookings.filter(
+    ({ source }) => source === 'customer',
+  ).length;
+  if (bookingCount >= MAX_UPCOMING_CUSTOMER_BOOKINGS) {
+    throw new ApiError(
+      'booking_not_allowed',
+      `The limit of ${MAX_UPCOMING_CUSTOMER_BOOKINGS} upcoming self-made bookings per customer and shop is reached`,
+    );
+  }
+}

@@ -1,0 +1,39 @@
+import type { PublicSlotQuery, SlotDatesQuery, SlotList } from '@dayline/core';
+import { listFreeSlots, requireUnsuspendedShop } from '../bookings/slots';
+import type { PageContext, UserContext } from '../context';
+import { requireChangeAllowed } from './changes';
+import { requireOwnBooking } from './ownership';
+
+export async function listPublicSlots(
+  context: PageContext,
+  query: PublicSlotQuery,
+): Promise<SlotList> {
+  return omitOutsideWindow(await listFreeSlots(context, query));
+}
+
+/** Refuses a booking that cannot be rescheduled, so that every listed start can be saved. */
+export async function listRescheduleSlots(
+  context: UserContext,
+  bookingId: string,
+  dates: SlotDatesQuery,
+): Promise<SlotList> {
+  const booking = await requireOwnBooking(context, bookingId);
+  const { shop, serviceId, staffId } = booking;
+  requireChangeAllowed(context, booking, 'reschedule');
+  requireUnsuspendedShop(shop);
+  return omitOutsideWindow(
+    await listFreeSlots(
+      { ...context, shop },
+      { ...dates, serviceId, staffId, rescheduledBooking: booking },
+    ),
+  );
+}
+
+function omitOutsideWindow({ days }: SlotList): SlotList {
+  return {
+    days: days.map((day) => ({
+      ...day,
+      slots: day.slots.filter((slot) => !slot.outsideWindow),
+    })),
+  };
+}
