@@ -1,4 +1,5 @@
 import { toDialString, type Booking } from '@dayline/core';
+import { useBookingNavigation } from './use-booking-navigation';
 import { useCurrentShop } from './use-current-shop';
 import { useRuntime } from './use-runtime';
 import { useShowToast } from './use-show-toast';
@@ -6,16 +7,18 @@ import { useShowToast } from './use-show-toast';
 /** An action is null when the booking has no contact detail for it. */
 interface ContactActions {
   callCustomer: (() => void) | null;
-  /** Opens the SMS app, or the mail app when there is no phone number. */
+  /** Opens the booking's thread, or the SMS app when it has none. */
   messageCustomer: (() => void) | null;
 }
 
 export function useContactActions({
+  id: bookingId,
   customerPhone,
-  customerEmail,
+  conversationId,
 }: Booking): ContactActions {
   const { links } = useRuntime();
   const { shop } = useCurrentShop();
+  const { openThread } = useBookingNavigation(bookingId);
   const showToast = useShowToast();
 
   function openUrl(url: string): void {
@@ -27,17 +30,16 @@ export function useContactActions({
     );
   }
 
-  if (customerPhone) {
-    const dialString = toDialString(customerPhone, shop.countryCode);
-    return {
-      callCustomer: () => openUrl(`tel:${dialString}`),
-      messageCustomer: () => openUrl(`sms:${dialString}`),
-    };
+  function createPhoneAction(scheme: 'tel' | 'sms'): (() => void) | null {
+    if (!customerPhone) return null;
+    return () =>
+      openUrl(`${scheme}:${toDialString(customerPhone, shop.countryCode)}`);
   }
+
   return {
-    callCustomer: null,
-    messageCustomer: customerEmail
-      ? () => openUrl(`mailto:${customerEmail}`)
-      : null,
+    callCustomer: createPhoneAction('tel'),
+    messageCustomer: conversationId
+      ? () => openThread(conversationId)
+      : createPhoneAction('sms'),
   };
 }

@@ -10,6 +10,7 @@ import { DayOffEditorScreen } from '@/app/hours/day-off-editor';
 import { HoursScreen } from '@/app/hours/hours';
 import { StaffHoursScreen } from '@/app/hours/staff-hours';
 import { ManageShopScreen } from '@/app/manage-shop/manage-shop';
+import { ThreadScreen } from '@/app/messages/thread';
 import { PagePreviewScreen } from '@/app/page-preview/page-preview';
 import { PhotoOrderScreen } from '@/app/photos/photo-order';
 import { PhotosScreen } from '@/app/photos/photos';
@@ -36,6 +37,7 @@ export const memberScreens: ReactElement = (
       options={{ animation: 'fade' }}
     />
     <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+    <Stack.Screen name="Thread" component={ThreadScreen} />
     <Stack.Screen name="BookingConflicts" component={BookingConflictsScreen} />
     <Stack.Screen name="UpcomingBookings" component={UpcomingBookingsScreen} />
     <Stack.Screen name="ClassAttendees" component={ClassAttendeesScreen} />

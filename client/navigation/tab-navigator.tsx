@@ -4,6 +4,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BookingsScreen } from '@/app/bookings/bookings';
+import { MessagesScreen } from '@/app/messages/messages';
 import { MyProfileScreen } from '@/app/my-profile/my-profile';
 import { TodayScreen } from '@/app/schedule/today';
 import { ShopScreen } from '@/app/shop/shop';
@@ -73,6 +74,13 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactNode {
         name="Bookings"
         component={BookingsScreen}
         options={{ tabBarBadge: membership.pendingCount || undefined }}
+      />
+      <Tab.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={{
+          tabBarBadge: membership.unreadConversationCount || undefined,
+        }}
       />
       {canManageShop ? (
         <Tab.Screen name="Shop" component={ShopScreen} />

@@ -1,4 +1,3 @@
-import type { PublicPhoto } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -6,27 +5,30 @@ import { Text } from '@/components/display/text';
 import { useColors } from '@/theme';
 import { MediaOverlay } from './media-overlay';
 import { useStyles } from './photo-viewer-styles';
-import { ZoomablePhoto } from './zoom/zoomable-photo';
+import { ZoomablePhoto, type ViewablePhoto } from './zoom/zoomable-photo';
 
 /** The visible page and one on each side; a full-size photo is 12 MB in memory. */
 const MOUNTED_PAGE_COUNT = 3;
 
-interface PhotoViewerProps {
-  photos: PublicPhoto[];
+interface PhotoViewerProps<Photo> {
+  photos: Photo[];
   initialIndex: number;
+  /** Replaces "Photo 1 of 3". */
+  title?: string;
   /** Returns the line above the caption, such as whose photo it is. */
-  getHeading?: (photo: PublicPhoto) => string | undefined;
+  getHeading?: (photo: Photo) => string | undefined;
   /** Renders the controls for the visible photo. */
-  renderFooter?: (photo: PublicPhoto) => ReactNode;
+  renderFooter?: (photo: Photo) => ReactNode;
 }
 
 /** Shows one photo at full size. A swipe moves to its neighbour. Show it with `openSheet`. */
-export function PhotoViewer({
+export function PhotoViewer<Photo extends ViewablePhoto>({
   photos,
   initialIndex,
+  title,
   getHeading,
   renderFooter,
-}: PhotoViewerProps): ReactNode {
+}: PhotoViewerProps<Photo>): ReactNode {
   const { width } = useSafeAreaFrame();
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [zoomingIndex, setZoomingIndex] = useState<number | null>(null);
@@ -42,7 +44,7 @@ export function PhotoViewer({
 
   return (
     <MediaOverlay
-      title={`Photo ${currentIndex + 1} of ${photos.length}`}
+      title={title ?? `Photo ${currentIndex + 1} of ${photos.length}`}
       footer={currentPhoto && renderFooter?.(currentPhoto)}
     >
       <FlatList

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import type { Tone } from '@/theme';
 import { Badge } from './badge';
 
+type BookingState = Pick<Booking, 'status' | 'startAt'>;
+
 export interface StatusAppearance {
   label: string;
   tone: Tone;
@@ -20,7 +22,7 @@ export const APPEARANCE_BY_STATUS: Record<BookingStatus, StatusAppearance> = {
 
 /** A request whose start has passed stays pending, and reads Overdue. */
 export function getStatusAppearance(
-  booking: Booking,
+  booking: BookingState,
   nowMs: number,
 ): StatusAppearance {
   const isOverdue =
@@ -31,7 +33,7 @@ export function getStatusAppearance(
 }
 
 interface StatusBadgeProps {
-  booking: Booking;
+  booking: BookingState;
   nowMs: number;
 }
 

@@ -8,8 +8,10 @@ import { usePhotoSource } from '@/hooks/use-photo-source';
 import { useZoomGesture, type ZoomOptions } from './use-zoom-gesture';
 import { useStyles } from './zoomable-photo-styles';
 
+export type ViewablePhoto = Omit<PublicPhoto, 'kind' | 'targetId'>;
+
 interface ZoomablePhotoProps extends ZoomOptions {
-  photo: PublicPhoto;
+  photo: ViewablePhoto;
 }
 
 export function ZoomablePhoto(props: ZoomablePhotoProps): ReactNode {

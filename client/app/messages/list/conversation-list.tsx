@@ -1,0 +1,66 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+import { EmptyState } from '@/components/feedback/empty-state';
+import { NextPageFooter } from '@/components/feedback/next-page-footer';
+import { useRefreshControl } from '@/components/feedback/use-refresh-control';
+import { useContentStyle } from '@/components/layout/scroll-content';
+import type { ConversationPages } from '@/hooks/data/conversations';
+import { useNextPageRequest } from '@/hooks/data/use-next-page-request';
+import { useNow } from '@/hooks/use-now';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import { ConversationCard } from './conversation-card';
+import { useStyles } from './conversation-list-styles';
+
+export function ConversationList({
+  query,
+}: {
+  query: UseInfiniteQueryResult<ConversationPages>;
+}): ReactNode {
+  const styles = useStyles();
+  const contentStyle = useContentStyle();
+  const refreshControl = useRefreshControl(query.refetch);
+  const requestNextPage = useNextPageRequest(query);
+  const { today } = useNow();
+
+  return (
+    <FlatList
+      testID="conversation-list"
+      data={query.data?.pages.flatMap((page) => page.items)}
+      renderItem={({ item: conversation }) => (
+        <View style={styles.item}>
+          <ConversationCard conversation={conversation} today={today} />
+        </View>
+      )}
+      ListEmptyComponent={NoConversations}
+      ListFooterComponent={
+        query.hasNextPage ? (
+          <NextPageFooter
+            subject="conversations"
+            hasFailed={query.isError && !query.isFetching}
+            onRetry={() => void query.fetchNextPage()}
+          />
+        ) : null
+      }
+      onEndReached={query.hasNextPage ? requestNextPage : undefined}
+      refreshControl={refreshControl}
+      contentContainerStyle={[contentStyle, styles.content]}
+    />
+  );
+}
+
+function NoConversations(): ReactNode {
+  const navigation = useStackNavigation();
+  return (
+    <EmptyState
+      icon="message-circle"
+      title="No messages yet"
+      message="Customers can write to you from their booking. To write first, open a booking that has an email address and tap Message."
+      action={{
+        label: 'Go to Bookings',
+        icon: 'calendar',
+        onPress: () => navigation.navigate('Tabs', { screen: 'Bookings' }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { QueryView } from '@/components/feedback/query-view';
+import { TabHeader } from '@/components/layout/header';
+import { Screen } from '@/components/layout/screen';
+import { useConversationPages } from '@/hooks/data/conversations';
+import { ConversationList } from './list/conversation-list';
+import { ConversationListSkeleton } from './list/conversation-list-skeleton';
+
+export function MessagesScreen(): ReactNode {
+  const query = useConversationPages();
+  return (
+    <Screen
+      header={<TabHeader title="Messages" />}
+      // The list's footer reports a later page that is loading or failed.
+      query={{
+        dataUpdatedAt: query.dataUpdatedAt,
+        isFetching: query.isRefetching,
+        error: query.isRefetchError ? query.error : null,
+      }}
+    >
+      <QueryView
+        query={query}
+        subject="your messages"
+        skeleton={<ConversationListSkeleton />}
+      >
+        {() => <ConversationList query={query} />}
+      </QueryView>
+    </Screen>
+  );
+}
