@@ -23,6 +23,7 @@ import {
   updateBookingSchema,
 } from '@dayline/core';
 import { getRow } from './fake-shop';
+import { slicePage } from './pages';
 import { isUpcoming } from './upcoming';
 
 export function listVisibleBookings(shop) {
@@ -120,16 +121,12 @@ export const bookingRoutes = {
       matchesQuery(booking, request, shop),
     );
     if (request.order === 'desc') matches.reverse();
-    const startIndex = Number(request.cursor ?? 0);
-    const endIndex = startIndex + request.limit;
-    return {
-      items: matches
-        .slice(startIndex, endIndex)
-        .map((booking) =>
-          request.includeEvents ? booking : { ...booking, events: undefined },
-        ),
-      nextCursor: endIndex < matches.length ? String(endIndex) : null,
-    };
+    return slicePage(
+      matches.map((booking) =>
+        request.includeEvents ? booking : { ...booking, events: undefined },
+      ),
+      request,
+    );
   },
 
   'POST /shops/:id/bookings': ({ shop, body }) => {
@@ -141,11 +138,14 @@ export const bookingRoutes = {
   'GET /shops/:id/bookings/:id': ({ shop, id }) =>
     getRow(listVisibleBookings(shop), id),
 
-  'PATCH /shops/:id/bookings/:id': ({ shop, id, body }) =>
-    Object.assign(
-      getRow(shop.bookings, id),
-      parseRequest(updateBookingSchema, body),
-    ),
+  'PATCH /shops/:id/bookings/:id': ({ shop, id, body }) => {
+    const booking = getRow(shop.bookings, id);
+    const previousEmail = booking.customerEmail;
+    Object.assign(booking, parseRequest(updateBookingSchema, body));
+    if (booking.customerEmail !== previousEmail)
+      shop.replaceConversation(booking);
+    return booking;
+  },
 
   'POST /shops/:id/bookings/:id/status': ({ server, shop, id, body }) => {
     const { status: toStatus, reason } = parseRequest(changeStatusSchema, body);

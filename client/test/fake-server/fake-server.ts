@@ -3,6 +3,7 @@ import axios, { AxiosError } from 'axios';
 import { accessCodeRoutes } from './access-code-routes';
 import { accountRoutes, signInRoutes } from './account-routes';
 import { bookingRoutes } from './booking-routes';
+import { chatRoutes, listenForChatFrames } from './chat-routes';
 import { FakeShop } from './fake-shop';
 import { FakeSockets } from './fake-sockets';
 import { createId } from './ids';
@@ -29,6 +30,7 @@ const routes = {
   ...pageRoutes,
   ...accessCodeRoutes,
   ...bookingRoutes,
+  ...chatRoutes,
 };
 
 /**
@@ -56,6 +58,10 @@ export class FakeServer {
   private interceptors = new Map();
   private routesLosingResponse = new Set();
   private createdRowByClientId = new Map();
+
+  constructor() {
+    listenForChatFrames(this);
+  }
 
   getTimestamp() {
     return toTimestamp(this.nowMs);
@@ -111,7 +117,9 @@ export class FakeServer {
 
   private async callRoute({ method, baseURL, url, headers, params, data }) {
     const route = `${method.toUpperCase()} ${url.replace(ID_PATTERN, ':id')}`;
-    const [shopId, id] = url.match(ID_PATTERN) ?? [];
+    const ids = url.match(ID_PATTERN) ?? [];
+    const shopId = url.startsWith('/shops/') ? ids.shift() : undefined;
+    const [id] = ids;
     const query = Object.fromEntries(
       new URL(axios.getUri({ baseURL, url, params })).searchParams,
     );

@@ -5,6 +5,7 @@ import {
   MS_PER_MINUTE,
   toTimestamp,
 } from '@dayline/core';
+import { FakeConversation } from './fake-conversation';
 import { createId } from './ids';
 
 const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
@@ -31,6 +32,7 @@ export class FakeShop {
   daysOff = [];
   photos = [];
   bookings = [];
+  conversations: FakeConversation[] = [];
   /** The user's own `membership` is the first. */
   memberships = [];
   invites = [];
@@ -176,7 +178,24 @@ export class FakeShop {
       ...fields,
     });
     this.addEvent(booking, { fromStatus: null });
+    if (booking.customerEmail) this.replaceConversation(booking);
     return booking;
+  }
+
+  /** Closes the conversation of `booking`, and starts one for its `customerEmail` if it has one. */
+  replaceConversation(booking) {
+    if (booking.conversationId) this.getConversation(booking).customerId = null;
+    Object.assign(booking, { customerId: null, conversationId: null });
+    if (!booking.customerEmail) return;
+
+    booking.customerId = createId();
+    const conversation = new FakeConversation(this.server, booking);
+    this.conversations.push(conversation);
+    booking.conversationId = conversation.id;
+  }
+
+  getConversation(booking) {
+    return getRow(this.conversations, booking.conversationId);
   }
 
   /** Logs a change that `booking` already shows. */

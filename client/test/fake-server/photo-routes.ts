@@ -4,6 +4,7 @@ import {
   reorderSchema,
   toSinglePage,
   updatePhotoSchema,
+  uploadMessagePhotoSchema,
   uploadPhotoSchema,
 } from '@dayline/core';
 import { deleteRow, getRow } from './fake-shop';
@@ -11,6 +12,10 @@ import { deleteRow, getRow } from './fake-shop';
 export const photoRoutes = {
   'GET /shops/:id/photos': ({ shop }) => toSinglePage(shop.photos),
   'POST /shops/:id/photos': ({ shop, body }) => {
+    if (body.kind === 'message') {
+      const { targetId } = parseRequest(uploadMessagePhotoSchema, body);
+      return getRow(shop.conversations, targetId).addPhoto({ file: body.file });
+    }
     const photo = shop.addPhoto({
       ...parseRequest(uploadPhotoSchema, body),
       file: body.file,
