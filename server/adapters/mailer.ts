@@ -9,11 +9,19 @@ const BAD_ADDRESS_REPLY_CODES = [501, 550, 551, 553, 556];
 /** The mail server refuses the address for good, so a retry cannot help. */
 export class RecipientRejectedError extends Error {}
 
+export interface Attachment {
+  filename: string;
+  contentType: string;
+  content: string;
+}
+
 export interface Email {
   to: string;
   subject: string;
   text: string;
   html: string;
+  headers?: Record<string, string>;
+  attachments?: Attachment[];
 }
 
 export interface Mailer {
@@ -32,19 +40,19 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
       await transport
         .sendMail({ from, ...email })
         .catch((error: NodemailerError) => {
-          throw isBadAddressReply(error)
-            ? new RecipientRejectedError(error.message)
-            : error;
+          throw toMailerError(error);
         });
     },
   };
 }
 
-function isBadAddressReply({
-  command,
-  responseCode = 0,
-}: NodemailerError): boolean {
-  return (
-    command === 'RCPT TO' && BAD_ADDRESS_REPLY_CODES.includes(responseCode)
-  );
+function toMailerError(error: NodemailerError): Error {
+  const { command, responseCode = 0 } = error;
+  if (command === 'RCPT TO' && BAD_ADDRESS_REPLY_CODES.includes(responseCode)) {
+    return new RecipientRejectedError(error.message);
+  }
+  // The text of this reply can quote the email, which must stay out of logs.
+  return command === 'DATA'
+    ? new Error(`The server at SMTP_URL answered DATA with ${responseCode}`)
+    : error;
 }

@@ -1,4 +1,9 @@
-import type { Membership, Shop, User } from '@dayline/core';
+import {
+  MS_PER_DAY,
+  type Membership,
+  type Shop,
+  type User,
+} from '@dayline/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { getOptionalRow, type Database } from '../database';
 import { membershipColumns } from '../memberships';
@@ -8,6 +13,8 @@ import { sessions, users } from '../tables/accounts';
 import { memberships } from '../tables/memberships';
 import { shops } from '../tables/shops';
 import { userColumns } from './users';
+
+export const SESSION_IDLE_TIMEOUT_MS = 90 * MS_PER_DAY;
 
 export interface Caller {
   tokenHash: string;
@@ -57,6 +64,19 @@ export function findCaller(
   return getCallerQuery(database)
     .execute({ tokenHash, shopId })
     .then(getOptionalRow);
+}
+
+/** Tells whether the session exists, and blocks its deletion until `transaction` ends. */
+export async function acquireSessionLock(
+  transaction: Database,
+  tokenHash: string,
+): Promise<boolean> {
+  const rows = await transaction
+    .select({ userId: sessions.userId })
+    .from(sessions)
+    .where(eq(sessions.tokenHash, tokenHash))
+    .for('key share');
+  return rows.length > 0;
 }
 
 export async function updateSessionUse(

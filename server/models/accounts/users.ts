@@ -92,6 +92,19 @@ export function updateUser(database: Database, user: User): Promise<User> {
     .then(getOnlyRow);
 }
 
+/** Turns `reminderEmails` off, and tells whether a user has `unsubscribeToken`. */
+export async function disableReminderEmails(
+  database: Database,
+  unsubscribeToken: string,
+): Promise<boolean> {
+  const rows = await database
+    .update(users)
+    .set({ reminderEmails: false })
+    .where(eq(users.unsubscribeToken, unsubscribeToken))
+    .returning({ id: users.id });
+  return rows.length > 0;
+}
+
 /** Also deletes the user's sessions and clears them from booking events. */
 export async function deleteUser(
   database: Database,
