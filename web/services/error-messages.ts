@@ -17,6 +17,8 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string>> = {
     "It's too late to change this booking online. Message the shop instead.",
   booking_not_allowed: "This can't be done online. Please contact the shop.",
   review_not_allowed: "This visit can't be reviewed.",
+  last_owner:
+    "You're the only owner of a shop. In the Dayline app, transfer or delete that shop first.",
   invalid_code: "That code isn't right, or it has expired.",
   payload_too_large: 'That photo is too large. Choose a smaller one.',
   invalid_file: "That file isn't a photo we can use. Choose another one.",

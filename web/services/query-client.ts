@@ -1,7 +1,7 @@
 import { NetworkError } from '@dayline/api-client';
 import { hasErrorCode } from '@dayline/core';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
-import { endSession, useSessionStore } from '@/stores/session-store';
+import { endSession, subscribeToToken } from '@/stores/session-store';
 import { getAccountKey } from './query-keys';
 
 const STALE_TIME_MS = 15_000;
@@ -23,11 +23,10 @@ export const queryClient: QueryClient = new QueryClient({
   },
 });
 
-function endRefusedSession(error: Error): void {
+export function endRefusedSession(error: Error): void {
   if (hasErrorCode(error, 'unauthenticated')) endSession();
 }
 
-useSessionStore.subscribe(({ token }, previousSession) => {
-  if (token === previousSession.token) return;
-  queryClient.removeQueries({ queryKey: getAccountKey() });
-});
+subscribeToToken(() =>
+  queryClient.removeQueries({ queryKey: getAccountKey() }),
+);

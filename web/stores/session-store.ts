@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
+import { eraseChatDrafts } from './chat-draft-store';
 
 const STORAGE_KEY = 'session';
 
@@ -16,6 +17,15 @@ export function startSession(token: string): void {
 export function endSession(): void {
   useSessionStore.setState({ token: null });
 }
+
+/** Calls `listener` whenever a session starts or ends. */
+export function subscribeToToken(listener: () => void): void {
+  useSessionStore.subscribe(({ token }, previousSession) => {
+    if (token !== previousSession.token) listener();
+  });
+}
+
+subscribeToToken(eraseChatDrafts);
 
 // Signing in or out in one tab applies to the others.
 addEventListener('storage', ({ key }) => {

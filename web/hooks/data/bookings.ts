@@ -1,14 +1,36 @@
-import type { CustomerBooking } from '@dayline/core';
+import type {
+  CreateReviewRequest,
+  CustomerBooking,
+  CustomerBookingQuery,
+  Review,
+} from '@dayline/core';
 import {
+  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
+  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useParams } from 'react-router';
 import { api } from '@/services/api';
 import { getAccountKey } from '@/services/query-keys';
+
+const PAGE_SIZE = 20;
+
+export function useBookingList(
+  period: CustomerBookingQuery['period'],
+): UseInfiniteQueryResult<CustomerBooking[]> {
+  return useInfiniteQuery({
+    queryKey: getAccountKey('booking', { period }),
+    queryFn: ({ pageParam: cursor }) =>
+      api.listCustomerBookings({ period, cursor, limit: PAGE_SIZE }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: ({ pages }) => pages.flatMap(({ items }) => items),
+  });
+}
 
 /** Loads the booking that the address names. */
 export function useBookingQuery(): UseQueryResult<CustomerBooking> {
@@ -30,5 +52,33 @@ export function useBookingMutation<Input>(
       queryClient.setQueryData(getAccountKey('booking', booking.id), booking),
     // A refusal also refreshes: it usually means that someone else changed the data.
     onSettled: () => void queryClient.invalidateQueries(),
+  });
+}
+
+export function useCancelBooking(
+  bookingId: string,
+): UseMutationResult<CustomerBooking, Error, void> {
+  return useBookingMutation(() => api.cancelCustomerBooking(bookingId));
+}
+
+/** Stays pending until the booking is reloaded, which also finds a review whose response was lost. */
+export function useCreateReview(
+  bookingId: string,
+): UseMutationResult<Review, Error, CreateReviewRequest> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (request) => api.createReview(bookingId, request),
+    onSettled: () => queryClient.invalidateQueries(),
+  });
+}
+
+export function useCalendarFile({
+  id,
+  startAt,
+  updatedAt,
+}: CustomerBooking): UseQueryResult<Blob> {
+  return useQuery({
+    queryKey: getAccountKey('calendar-file', id, startAt, updatedAt),
+    queryFn: () => api.downloadCalendarEvent(id),
   });
 }

@@ -1,10 +1,77 @@
+import type { CustomerBooking } from '@dayline/core';
+import { StickyNote } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { AppointmentRows } from '@/components/display/appointment-rows';
+import { DetailList, DetailRow } from '@/components/display/detail-list';
+import { QueryView } from '@/components/feedback/query-view';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
 import { Page } from '@/components/layout/page';
+import { SplitLayout } from '@/components/layout/split-layout';
+import { useBookingQuery } from '@/hooks/data/bookings';
+import { BOOKINGS_PATH } from '@/navigation/paths';
+import { BookingActions } from './detail/booking-actions';
+import { OwnReview } from './detail/own-review';
+import { ShopLink } from './detail/shop-link';
+import { ShopQuote } from './detail/shop-quote';
+import { StatusHeading, StatusHeadingSkeleton } from './detail/status-heading';
 
 export default function BookingDetailPage(): ReactNode {
   return (
-    <Page title="BookingDetailPage" backPath="/">
-      {null}
+    <Page title="Your booking" backPath={BOOKINGS_PATH}>
+      <QueryView
+        query={useBookingQuery()}
+        subject="your booking"
+        skeleton={<BookingSkeleton />}
+      >
+        {(booking) => <BookingDetail booking={booking} />}
+      </QueryView>
     </Page>
+  );
+}
+
+function BookingDetail({ booking }: { booking: CustomerBooking }): ReactNode {
+  const { shop, statusReason, note, review } = booking;
+  return (
+    <SplitLayout
+      actions={
+        <>
+          <BookingActions booking={booking} />
+          <ShopLink shop={shop} />
+        </>
+      }
+    >
+      <StatusHeading booking={booking} />
+      {statusReason && (
+        <ShopQuote title="The shop's reason" text={statusReason} />
+      )}
+      <DetailList>
+        <AppointmentRows appointment={booking} />
+        {note && (
+          <DetailRow icon={StickyNote} title="Your note">
+            {note}
+          </DetailRow>
+        )}
+      </DetailList>
+      {review && <OwnReview review={review} shop={shop} />}
+    </SplitLayout>
+  );
+}
+
+function BookingSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SplitLayout
+        actions={
+          <>
+            <SkeletonBlock height={52} />
+            <SkeletonBlock height={52} />
+            <SkeletonBlock height={44} />
+          </>
+        }
+      >
+        <StatusHeadingSkeleton />
+        <SkeletonBlock height={204} />
+      </SplitLayout>
+    </Skeleton>
   );
 }

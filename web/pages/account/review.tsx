@@ -1,10 +1,105 @@
+import {
+  createReviewSchema,
+  getBookingPath,
+  type CustomerBooking,
+} from '@dayline/core';
 import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { Navigate, useParams } from 'react-router';
+import { Button } from '@/components/controls/button';
+import { TextAreaField } from '@/components/controls/text-field';
+import { Avatar } from '@/components/display/avatar';
+import { ErrorNotice } from '@/components/feedback/notice';
+import { QueryView } from '@/components/feedback/query-view';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
+import { DiscardGuard } from '@/components/layout/discard-guard';
 import { Page } from '@/components/layout/page';
+import { useBookingQuery, useCreateReview } from '@/hooks/data/bookings';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useZodForm } from '@/hooks/use-zod-form';
+import { canReview } from './booking-state';
+import { RatingInput } from './rating-input';
+import styles from './review.module.css';
 
 export default function ReviewPage(): ReactNode {
+  const bookingPath = getBookingPath(useParams().bookingId ?? '');
   return (
-    <Page title="ReviewPage" backPath="/">
-      {null}
+    <Page title="Write a review" backPath={bookingPath} isNarrow>
+      <QueryView
+        query={useBookingQuery()}
+        subject="your booking"
+        skeleton={<ReviewSkeleton />}
+      >
+        {(booking) =>
+          canReview(booking) ? (
+            <ReviewForm booking={booking} />
+          ) : (
+            // The booking's page shows the review, or the status that allows none.
+            <Navigate to={bookingPath} replace />
+          )
+        }
+      </QueryView>
     </Page>
+  );
+}
+
+function ReviewForm({ booking }: { booking: CustomerBooking }): ReactNode {
+  const { shop } = booking;
+  const formatter = useFormatter(shop.timezone);
+  const createReview = useCreateReview(booking.id);
+  const { control, register, handleSubmit, formState } = useZodForm(
+    createReviewSchema,
+    { rating: 0, text: '' },
+  );
+
+  return (
+    <form
+      noValidate
+      onSubmit={handleSubmit((request) => createReview.mutate(request))}
+      className={styles.form}
+    >
+      <div className={styles.visit}>
+        <Avatar name={shop.name} size={64} />
+        <h2 className={styles.question}>How was your visit to {shop.name}?</h2>
+        <p>
+          {booking.serviceName} with {booking.staffName} ·{' '}
+          {formatter.formatDate(formatter.getDate(booking.startAt), 'medium')}
+        </p>
+      </div>
+      <Controller
+        control={control}
+        name="rating"
+        render={({ field, fieldState }) => (
+          <RatingInput {...field} isInvalid={fieldState.invalid} />
+        )}
+      />
+      <TextAreaField
+        label="Your review"
+        isOptional
+        rows={5}
+        placeholder="What should others know?"
+        hint="It appears on the shop's page with your first name and initial, and can't be edited later."
+        error={formState.errors.text?.message}
+        {...register('text')}
+      />
+      <ErrorNotice error={createReview.error} />
+      <Button type="submit" requiresNetwork isBusy={createReview.isPending}>
+        Post review
+      </Button>
+      {formState.isDirty && <DiscardGuard subject="your review" />}
+    </form>
+  );
+}
+
+function ReviewSkeleton(): ReactNode {
+  return (
+    <Skeleton className={styles.form}>
+      <div className={styles.visit}>
+        <SkeletonBlock width={64} height={64} borderRadius="50%" />
+      </div>
+      <SkeletonBlock height={132} />
+      <SkeletonBlock height={216} />
+      <SkeletonBlock height={52} />
+    </Skeleton>
   );
 }

@@ -1,0 +1,32 @@
+import type { BookingStatus } from '@dayline/core';
+import type { ReactNode } from 'react';
+import type { Tone } from '@/theme/tone';
+import styles from './status-badge.module.css';
+
+const LABEL_BY_STATUS: Record<BookingStatus, string> = {
+  pending: 'Awaiting shop',
+  confirmed: 'Confirmed',
+  declined: 'Declined',
+  cancelled_by_shop: 'Cancelled by shop',
+  cancelled_by_customer: 'Cancelled',
+  completed: 'Completed',
+  no_show: 'Missed',
+};
+
+export const TONE_BY_STATUS: Record<BookingStatus, Tone> = {
+  pending: 'warning',
+  confirmed: 'success',
+  declined: 'neutral',
+  cancelled_by_shop: 'neutral',
+  cancelled_by_customer: 'neutral',
+  completed: 'indigo',
+  no_show: 'danger',
+};
+
+export function StatusBadge({ status }: { status: BookingStatus }): ReactNode {
+  return (
+    <span data-tone={TONE_BY_STATUS[status]} className={styles.badge}>
+      {LABEL_BY_STATUS[status]}
+    </span>
+  );
+}

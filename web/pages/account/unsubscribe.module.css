@@ -1,0 +1,5 @@
+.actions {
+  display: grid;
+  justify-items: center;
+  gap: var(--space-4);
+}
