@@ -30,15 +30,23 @@ export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByTestId(`tab-${name}`).click();
 }
 
-/** Launches the app and opens the Shop tab, past the checklist that a draft shop opens on. */
-export async function openShopTab(
+/** Launches the app and opens `tabName`, past the checklist that a draft shop opens on. */
+export async function launchAppOnTab(
   page: Page,
   account: ShopAccount,
+  tabName: string,
 ): Promise<void> {
   const { status } = await account.api.getShop(account.shopId);
   await launchApp(page, account);
   if (status === 'draft') await closeSetupChecklist(page);
-  await openTab(page, 'Shop');
+  await openTab(page, tabName);
+}
+
+export async function openShopTab(
+  page: Page,
+  account: ShopAccount,
+): Promise<void> {
+  await launchAppOnTab(page, account, 'Shop');
 }
 
 export async function openShopRow(

@@ -1,16 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
-import { closeSetupChecklist, launchApp, openTab } from './app';
+import { launchAppOnTab } from './app';
 import type { ShopAccount } from './shops';
 
-/** Launches the app on the Bookings tab, past the checklist that a draft shop opens on. */
 export async function openBookings(
   page: Page,
   account: ShopAccount,
 ): Promise<void> {
-  const shop = await account.api.getShop(account.shopId);
-  await launchApp(page, account);
-  if (shop.status === 'draft') await closeSetupChecklist(page);
-  await openTab(page, 'Bookings');
+  await launchAppOnTab(page, account, 'Bookings');
 }
 
 /** Finds the first row of a list of bookings whose customer's name starts with `namePrefix`. */

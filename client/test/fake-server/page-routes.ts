@@ -7,6 +7,7 @@ import {
   updateReviewSchema,
 } from '@dayline/core';
 import { getRow } from './fake-shop';
+import { slicePage } from './pages';
 
 /** Adds a completed booking and its review: by default 5 stars, visible and with no reply. */
 export function addReview(
@@ -68,13 +69,9 @@ export const pageRoutes = {
   'GET /shops/:id/reviews/summary': ({ shop }) => getSummary(shop),
 
   'GET /shops/:id/reviews': ({ shop, query }) => {
-    const { cursor = 0, limit, ...filters } = reviewQuerySchema.parse(query);
+    const { cursor, limit, ...filters } = reviewQuerySchema.parse(query);
     const reviews = shop.reviews.filter((row) => matchesQuery(row, filters));
-    const endIndex = Number(cursor) + limit;
-    return {
-      items: reviews.slice(Number(cursor), endIndex),
-      nextCursor: endIndex < reviews.length ? String(endIndex) : null,
-    };
+    return slicePage(reviews, { cursor, limit });
   },
 
   'PATCH /shops/:id/reviews/:id': ({ server, shop, id, body }) => {
