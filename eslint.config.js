@@ -96,12 +96,24 @@ export default defineConfig(
     ],
   }),
   restrictImports({
+    files: ['server/{jobs,realtime}/**'],
+    workspaces: ['core'],
+    forbidden: [
+      {
+        regex: '/(models|routes|http)/|^drizzle-orm|^pg$',
+        message:
+          'A job or a socket calls a service, and the service calls the models.',
+      },
+    ],
+  }),
+  restrictImports({
     files: ['server/services/**'],
     workspaces: ['core'],
     forbidden: [
       {
-        regex: '/(routes|http)/|^express$|^drizzle-orm|^pg$',
-        message: 'A service knows no HTTP, and its queries are in models/.',
+        regex: '/(routes|http|realtime|jobs)/|^(express|ws|pg)$|^drizzle-orm',
+        message:
+          'A service knows none of its callers, and its queries are in models/.',
       },
     ],
   }),
@@ -110,7 +122,7 @@ export default defineConfig(
     workspaces: ['core'],
     forbidden: [
       {
-        regex: '/(routes|http|services)/',
+        regex: '/(routes|http|realtime|jobs|services)/',
         message: 'A model must not import the layers that call it.',
       },
     ],

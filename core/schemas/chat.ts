@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { bookingSchema } from './booking';
 import { clientIdSchema, idSchema, timestampSchema } from './fields';
 import { pageQuerySchema } from './list';
-import { photoSchema } from './photo';
+import { photoSchema, uploadPhotoSchema } from './photo';
 
 /** The team is one side: a message that one member has read is read for all of them. */
 export const CHAT_SIDES = ['customer', 'shop'] as const;
@@ -23,6 +23,17 @@ export const uploadMessagePhotoSchema = z.object({
 export type UploadMessagePhotoRequest = z.infer<
   typeof uploadMessagePhotoSchema
 >;
+
+/** The shop's photo route takes gallery photos and chat images. */
+export const uploadAnyPhotoSchema = z.discriminatedUnion('kind', [
+  uploadPhotoSchema,
+  uploadMessagePhotoSchema,
+]);
+
+export const anyPhotoSchema = z.discriminatedUnion('kind', [
+  photoSchema,
+  messagePhotoSchema,
+]);
 
 export const messageSchema = z.object({
   id: idSchema,

@@ -12,7 +12,7 @@ import { reportRule } from './validation';
 
 const participantSchema = z.object({
   conversationId: idSchema,
-  /** Matters only to a team member who is also the booking's customer, and then defaults to `customer`. */
+  /** Defaults to the user's side; for a team member who is also the booking's customer, to `customer`. */
   side: z.enum(CHAT_SIDES).optional(),
 });
 

@@ -1,10 +1,16 @@
 /** Events between server processes. They hold no content, and each process decides who may see one. */
+import { on } from 'node:events';
+import type { ChatSide } from '@dayline/core';
 import { sql } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
 import type { Database } from './database';
 
-export const LIVE_EVENT_CHANNEL = 'live_events';
+const LIVE_EVENT_CHANNEL = 'live_events';
+const RESPONSE_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
-interface BookingUpdatedEvent {
+export interface BookingUpdatedEvent {
   type: 'booking.updated';
   shopId: string;
   bookingId: string;
@@ -13,13 +19,39 @@ interface BookingUpdatedEvent {
   customerIds: string[];
 }
 
+interface NewMessageEvent {
+  type: 'message.new';
+  conversationId: string;
+  messageId: string;
+  /** The message was sent again, so the event is for its sender alone. */
+  isRepeat: boolean;
+}
+
+/** The user has read the conversation for `side`, up to the message. */
+interface MessageReadEvent {
+  type: 'message.read';
+  conversationId: string;
+  messageId: string;
+  userId: string;
+  side: ChatSide;
+}
+
+export type ChatEvent = NewMessageEvent | MessageReadEvent;
+
 /** Some sessions of the user have been deleted. */
 interface SessionEndedEvent {
   type: 'session.ended';
   userId: string;
 }
 
-export type LiveEvent = BookingUpdatedEvent | SessionEndedEvent;
+export type LiveEvent = BookingUpdatedEvent | ChatEvent | SessionEndedEvent;
+
+interface EventConnection {
+  database: Database;
+  /** In commit order. It throws once the connection is lost or its signal aborts. */
+  events: AsyncIterable<LiveEvent>;
+  close(): Promise<void>;
+}
 
 /** PostgreSQL delivers `event` when the transaction of `database` commits. */
 export async function publishLiveEvent(
@@ -29,4 +61,42 @@ export async function publishLiveEvent(
   await database.execute(
     sql`select pg_notify(${LIVE_EVENT_CHANNEL}, ${JSON.stringify(event)})`,
   );
+}
+
+/** Opens a connection outside the pool that listens for the events of every process. */
+export async function openEventConnection(
+  databaseUrl: string,
+  signal: AbortSignal,
+): Promise<EventConnection> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    application_name: LIVE_EVENT_CHANNEL,
+    connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
+    query_timeout: RESPONSE_TIMEOUT_MS,
+    // An idle connection would never notice that its peer is gone.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+  });
+  // `notifications` throws the first error. A second one without a listener would end the process.
+  client.on('error', () => undefined);
+  const notifications = on(client, 'notification', { signal });
+
+  async function close(): Promise<void> {
+    await notifications.return?.();
+    await client.end();
+  }
+
+  async function* readEvents(): AsyncIterable<LiveEvent> {
+    for await (const [{ payload }] of notifications) yield JSON.parse(payload);
+  }
+
+  try {
+    await client.connect();
+    await client.query(`listen ${LIVE_EVENT_CHANNEL}`);
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  const database = drizzle({ client, casing: 'snake_case' });
+  return { database, events: readEvents(), close };
 }

@@ -1,6 +1,7 @@
 import type { Membership, MembershipSummary, TeamMember } from '@dayline/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { getOnlyRow, getOptionalRow, type Database } from './database';
+import { definePreparedQuery } from './prepared-query';
 import { users } from './tables/accounts';
 import { memberships } from './tables/memberships';
 import { shops } from './tables/shops';
@@ -76,15 +77,41 @@ export function selectMembershipsByUser(
     .orderBy(memberships.creationOrder);
 }
 
+const getMembershipsQuery = definePreparedQuery((database) =>
+  database
+    .select(membershipColumns)
+    .from(memberships)
+    .where(eq(memberships.shopId, sql.placeholder('shopId')))
+    .prepare('select_memberships'),
+);
+
+export function selectMemberships(
+  database: Database,
+  shopId: string,
+): Promise<Membership[]> {
+  return getMembershipsQuery(database).execute({ shopId });
+}
+
+const getMembershipByUserQuery = definePreparedQuery((database) =>
+  database
+    .select(membershipColumns)
+    .from(memberships)
+    .where(
+      and(
+        eq(memberships.shopId, sql.placeholder('shopId')),
+        eq(memberships.userId, sql.placeholder('userId')),
+      ),
+    )
+    .prepare('find_membership_by_user'),
+);
+
 export function findMembershipByUser(
   database: Database,
   shopId: string,
   userId: string,
 ): Promise<Membership | undefined> {
-  return database
-    .select(membershipColumns)
-    .from(memberships)
-    .where(and(eq(memberships.shopId, shopId), eq(memberships.userId, userId)))
+  return getMembershipByUserQuery(database)
+    .execute({ shopId, userId })
     .then(getOptionalRow);
 }
 

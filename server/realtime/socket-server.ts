@@ -1,7 +1,25 @@
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
-import { WebSocketServer } from 'ws';
+import { ApiError, MAX_FRAME_BYTES, SOCKET_PATH } from '@dayline/core';
+import { WebSocketServer, type WebSocket } from 'ws';
 import type { ServerDependencies } from '../dependencies';
+import { hasSession } from '../services/access';
+import { reportError } from '../services/errors';
+import { ClientSocket } from './client-socket';
+import { startEventListener } from './event-listener';
+import type { SocketSession } from './session';
+import { SocketRegistry } from './socket-registry';
+import { authenticateUpgrade, refuseUpgrade } from './upgrade';
+
+const SERVER_OPTIONS = {
+  noServer: true,
+  clientTracking: false,
+  maxPayload: MAX_FRAME_BYTES,
+  // One frame per turn of the event loop, so that a burst cannot hold up other sockets.
+  allowSynchronousEvents: false,
+  // In ms. A client that never answers the close frame must not delay a shutdown.
+  closeTimeout: 1000,
+};
 
 export interface SocketServer {
   /** The listener for an HTTP server's `upgrade` event. */
@@ -17,11 +35,53 @@ export interface SocketServer {
 export async function startSocketServer(
   dependencies: ServerDependencies,
 ): Promise<SocketServer> {
-  void dependencies;
-  const server = new WebSocketServer({ noServer: true });
+  const { database, logger } = dependencies;
+  const server = new WebSocketServer(SERVER_OPTIONS);
+  const registry = new SocketRegistry();
+  const listener = await startEventListener(dependencies, registry);
+
+  async function acceptUpgrade(
+    request: IncomingMessage,
+    stream: Duplex,
+    head: Buffer,
+  ): Promise<void> {
+    const session = await authenticateUpgrade(dependencies, request);
+    if (!listener.isListening()) {
+      throw new ApiError(
+        'unavailable',
+        'The LISTEN connection to PostgreSQL is closed',
+      );
+    }
+    server.handleUpgrade(request, stream, head, (webSocket) =>
+      registerSocket(webSocket, session),
+    );
+  }
+
+  function registerSocket(webSocket: WebSocket, session: SocketSession): void {
+    const socket = new ClientSocket(dependencies, webSocket, session);
+    registry.addSocket(socket);
+    // A `session.ended` event during the upgrade found no socket to close.
+    hasSession(database, session.tokenHash).then(
+      (isActive) => {
+        if (!isActive) socket.close('unauthenticated');
+      },
+      () => socket.close('unavailable'),
+    );
+  }
+
   return {
-    handleUpgrade: (request, socket, head) =>
-      server.handleUpgrade(request, socket, head, () => undefined),
-    stop: async () => server.clients.forEach((socket) => socket.terminate()),
+    handleUpgrade(request, stream, head) {
+      // Node has removed its own listener, and an unhandled reset would end the process.
+      stream.on('error', () => stream.destroy());
+      acceptUpgrade(request, stream, head).catch((error: Error) =>
+        refuseUpgrade(
+          stream,
+          reportError(logger, error, { path: SOCKET_PATH }),
+        ),
+      );
+    },
+    async stop() {
+      await Promise.all([listener.stop(), registry.closeSockets('shutdown')]);
+    },
   };
 }

@@ -1,12 +1,20 @@
 import {
+  anyPhotoSchema,
   createListSchema,
   photoQuerySchema,
   photoSchema,
   reorderSchema,
   updatePhotoSchema,
-  uploadPhotoSchema,
+  uploadAnyPhotoSchema,
 } from '@dayline/core';
-import { definePublicRoute, defineShopRoute, type Route } from '../http/route';
+import {
+  definePublicRoute,
+  defineShopRoute,
+  defineUserRoute,
+  type Route,
+} from '../http/route';
+import { requireMembership } from '../services/access';
+import { uploadMessagePhoto } from '../services/chat/photos';
 import { downloadPhoto } from '../services/photos/download';
 import {
   editPhoto,
@@ -26,15 +34,18 @@ export const photoRoutes: Route[] = [
     response: createListSchema(photoSchema),
     handle: (context, { query }) => listPhotos(context, query),
   }),
-  defineShopRoute('staff', {
+  defineUserRoute({
     method: 'post',
-    path: '/photos',
-    summary: 'Upload a photo',
-    body: uploadPhotoSchema,
+    path: '/shops/:shopId/photos',
+    summary: 'Upload a photo as a member, or a chat image as a participant',
+    body: uploadAnyPhotoSchema,
     isMultipart: true,
-    response: photoSchema,
+    response: anyPhotoSchema,
     isCreation: true,
-    handle: (context, { body, file }) => uploadPhoto(context, body, file),
+    handle: (context, { body, file }) =>
+      body.kind === 'message'
+        ? uploadMessagePhoto(context, body, file)
+        : uploadPhoto(requireMembership(context, 'staff'), body, file),
   }),
   defineShopRoute('staff', {
     method: 'put',

@@ -16,6 +16,7 @@ import {
   updateSessionUse,
   type Caller,
 } from '../models/accounts/sessions';
+import type { Database } from '../models/database';
 import type { RequestContext, ShopContext, UserContext } from './context';
 
 const SESSION_IDLE_TIMEOUT_MS = 90 * MS_PER_DAY;
@@ -43,6 +44,13 @@ export async function identifyCaller(
     await updateSessionUse(database, caller.tokenHash, toTimestamp(nowMs));
   }
   return caller;
+}
+
+export async function hasSession(
+  database: Database,
+  tokenHash: string,
+): Promise<boolean> {
+  return (await findCaller(database, tokenHash, null)) !== undefined;
 }
 
 export function requireUser(context: RequestContext): UserContext {

@@ -16,9 +16,14 @@ interface PageSource<Item, SortKey> {
   selectItems(page: { limit: number; after?: SortKey }): Promise<Item[]>;
 }
 
-/** The sort key of a list by time. It is converted to UTC, since PostgreSQL refuses some offsets. */
+/** PostgreSQL refuses some offsets that `timestampSchema` accepts. */
+export function convertToUtc(timestamp: string): string {
+  return toTimestamp(Date.parse(timestamp));
+}
+
+/** The sort key of a list by time. */
 export const timeSortKeySchema = z.tuple([
-  timestampSchema.transform((timestamp) => toTimestamp(Date.parse(timestamp))),
+  timestampSchema.transform(convertToUtc),
   idSchema,
 ]);
 
@@ -45,7 +50,7 @@ function encodeCursor(sortKey: string[]): string {
   return Buffer.from(sortKey.join(' ')).toString('base64url');
 }
 
-function decodeCursor<SortKey>(
+export function decodeCursor<SortKey>(
   cursor: string,
   sortKeySchema: z.ZodType<SortKey>,
 ): SortKey {

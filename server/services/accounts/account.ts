@@ -7,10 +7,8 @@ import {
   type UpdateUserRequest,
   type User,
 } from '@dayline/core';
-import {
-  selectPendingCounts,
-  type PendingCount,
-} from '../../models/bookings/bookings';
+import { selectPendingCounts } from '../../models/bookings/bookings';
+import { selectUnreadCounts } from '../../models/chat/conversations';
 import { withTransaction } from '../../models/database';
 import { selectMembershipsByUser } from '../../models/memberships';
 import { updateUser } from '../../models/accounts/users';
@@ -34,21 +32,31 @@ export async function listOwnMemberships({
   const memberships = await selectMembershipsByUser(database, user.id);
   const shopIds = memberships.map((membership) => membership.shopId);
   const pendingCounts = await selectPendingCounts(database, shopIds);
+  const unreadCounts = await selectUnreadCounts(database, shopIds);
   return toSinglePage(
     memberships.map((membership) => ({
       ...membership,
-      pendingCount: sumVisibleCounts(membership, pendingCounts),
-      unreadConversationCount: 0,
+      pendingCount: sumVisibleCounts(
+        membership,
+        pendingCounts,
+        (row) => row.bookingCount,
+      ),
+      unreadConversationCount: sumVisibleCounts(
+        membership,
+        unreadCounts,
+        (row) => row.conversationCount,
+      ),
     })),
   );
 }
 
-function sumVisibleCounts(
+function sumVisibleCounts<Row extends { shopId: string; staffId: string }>(
   membership: Membership,
-  pendingCounts: PendingCount[],
+  rows: Row[],
+  getCount: (row: Row) => number,
 ): number {
-  return pendingCounts
+  return rows
     .filter(({ shopId }) => shopId === membership.shopId)
     .filter(({ staffId }) => canActForStaff(membership, staffId))
-    .reduce((sum, { bookingCount }) => sum + bookingCount, 0);
+    .reduce((sum, row) => sum + getCount(row), 0);
 }

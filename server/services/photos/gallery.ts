@@ -4,7 +4,6 @@ import {
   getPhotoUrls,
   PHOTO_LIMITS,
   toSinglePage,
-  toTimestamp,
   type List,
   type Member,
   type Photo,
@@ -36,8 +35,8 @@ import {
 } from '../lookups';
 import { Creation } from '../results';
 import { withShopLock } from '../shop-lock';
-import { deletePhotoFiles, writePhotoFiles } from './files';
-import { encodeImage } from './image';
+import { deletePhotoFiles } from './files';
+import { storeUpload } from './upload';
 
 interface PhotoTarget {
   kind: PhotoKind;
@@ -57,28 +56,10 @@ export async function uploadPhoto(
   request: UploadPhotoRequest,
   file: Buffer,
 ): Promise<Creation<Photo>> {
-  const { photoStorage, membership, clock } = context;
-  requireTargetAccess(membership, request);
-  const image = await encodeImage(file);
-  const newPhoto = {
-    ...request,
-    objectKey: await writePhotoFiles(photoStorage, image),
-    width: image.width,
-    height: image.height,
-    createdAt: toTimestamp(clock.getNowMs()),
-  };
-
-  try {
-    const creation = await createPhoto(context, newPhoto);
-    if (creation.isRepeat) await deletePhotoFiles(photoStorage, [newPhoto]);
-    return creation;
-  } catch (error) {
-    // Only a refusal proves that there is no row: a lost connection can hide a commit.
-    if (error instanceof ApiError) {
-      await deletePhotoFiles(photoStorage, [newPhoto]);
-    }
-    throw error;
-  }
+  requireTargetAccess(context.membership, request);
+  return storeUpload(context, file, (image) =>
+    createPhoto(context, { ...request, ...image }),
+  );
 }
 
 export function editPhoto(

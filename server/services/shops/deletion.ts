@@ -1,3 +1,4 @@
+import { selectMessagePhotos } from '../../models/chat/message-photos';
 import { selectPhotos } from '../../models/photos';
 import { deleteShop } from '../../models/shops';
 import { requireNoUpcomingBookings } from '../bookings/upcoming';
@@ -8,11 +9,12 @@ import { withShopLock } from '../shop-lock';
 export async function removeShop(context: ShopContext): Promise<void> {
   const deletedPhotos = await withShopLock(context, async (context) => {
     const { database, shop } = context;
-    const photos = await selectPhotos(database, shop.id, {});
     await requireNoUpcomingBookings(context, `delete shop ${shop.id}`);
 
+    const photos = await selectPhotos(database, shop.id, {});
+    const messagePhotos = await selectMessagePhotos(database, shop.id);
     await deleteShop(database, shop.id);
-    return photos;
+    return [...photos, ...messagePhotos];
   });
   await deletePhotoFiles(context.photoStorage, deletedPhotos);
 }

@@ -1,0 +1,53 @@
+import type { MessagePhoto, UploadMessagePhotoRequest } from '@dayline/core';
+import {
+  findMessagePhotoByClientId,
+  insertMessagePhoto,
+  toMessagePhoto,
+  type NewMessagePhoto,
+} from '../../models/chat/message-photos';
+import { withTransaction } from '../../models/database';
+import { acquireShopLock } from '../../models/shops';
+import type { UserContext } from '../context';
+import { storeUpload } from '../photos/upload';
+import { Creation } from '../results';
+import { requireOpenConversation, requireParticipant } from './participants';
+
+export async function uploadMessagePhoto(
+  context: UserContext,
+  { targetId: conversationId, clientId }: UploadMessagePhotoRequest,
+  file: Buffer,
+): Promise<Creation<MessagePhoto>> {
+  const { conversation } = await requireParticipant(context, {
+    conversationId,
+  });
+  return storeUpload(context, file, (image) =>
+    withTransaction(context.pool, async (database) => {
+      // Deleting the shop lists the files to delete under this lock.
+      await acquireShopLock(database, conversation.shopId);
+      const newPhoto = { ...image, conversationId, clientId };
+      return createMessagePhoto({ ...context, database }, newPhoto);
+    }),
+  );
+}
+
+async function createMessagePhoto(
+  context: UserContext,
+  newPhoto: NewMessagePhoto,
+): Promise<Creation<MessagePhoto>> {
+  const { database } = context;
+  const { conversationId, clientId } = newPhoto;
+  const { conversation } = await requireParticipant(context, {
+    conversationId,
+  });
+  const { shopId } = conversation;
+  const existing =
+    clientId &&
+    (await findMessagePhotoByClientId(database, conversationId, clientId));
+  if (existing) {
+    return new Creation(toMessagePhoto(existing, shopId), { isRepeat: true });
+  }
+
+  requireOpenConversation(conversation);
+  const photo = await insertMessagePhoto(database, newPhoto);
+  return new Creation(toMessagePhoto(photo, shopId));
+}
