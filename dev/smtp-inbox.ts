@@ -1,13 +1,22 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { simpleParser } from 'mailparser';
+import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+
+interface ReceivedAttachment {
+  filename: string;
+  contentType: string;
+  text: string;
+}
 
 export interface ReceivedEmail {
   recipients: string[];
   subject: string;
   text: string;
   html: string;
+  /** Unfolded but not decoded, by lower-case name. */
+  headers: Record<string, string>;
+  attachments: ReceivedAttachment[];
 }
 
 export interface SmtpInbox {
@@ -27,11 +36,11 @@ export async function startSmtpInbox(
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onData(stream, session, callback) {
-      simpleParser(stream).then(({ subject = '', text = '', html }) => {
+      simpleParser(stream).then((parsedMail) => {
         const recipients = session.envelope.rcptTo.map(
           ({ address }) => address,
         );
-        const email = { recipients, subject, text, html: html || '' };
+        const email = toReceivedEmail(parsedMail, recipients);
         emails.push(email);
         onEmail?.(email);
         callback();
@@ -46,6 +55,29 @@ export async function startSmtpInbox(
     url: `smtp://127.0.0.1:${port}`,
     emails,
     close: () => new Promise((resolve) => smtpServer.close(() => resolve())),
+  };
+}
+
+function toReceivedEmail(
+  { subject = '', text = '', html, headerLines, attachments }: ParsedMail,
+  recipients: string[],
+): ReceivedEmail {
+  return {
+    recipients,
+    subject,
+    text,
+    html: html || '',
+    headers: Object.fromEntries(
+      headerLines.map(({ key, line }) => [
+        key,
+        line.slice(`${key}:`.length).replaceAll('\r\n', '').trim(),
+      ]),
+    ),
+    attachments: attachments.map(({ filename = '', contentType, content }) => ({
+      filename,
+      contentType,
+      text: content.toString(),
+    })),
   };
 }
 

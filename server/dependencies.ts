@@ -1,14 +1,17 @@
 import { join } from 'node:path';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type { RateLimiterAbstract } from 'rate-limiter-flexible';
 import { createSmtpMailer, type Mailer } from './adapters/mailer';
 import {
   createPhotoStorage,
   type PhotoStorage,
 } from './adapters/photo-storage';
+import { createGorushGateway, type PushGateway } from './adapters/push-gateway';
 import { openDatabase, type Database } from './models/database';
 import {
   createCodeLimiters,
+  createRequestLimiter,
   type CodeLimiters,
 } from './models/accounts/rate-limits';
 import type { Settings } from './settings';
@@ -24,7 +27,11 @@ export interface ServerDependencies {
   /** The connections of `database`, for `withTransaction`. */
   pool: Pool;
   codeLimiters: CodeLimiters;
+  /** Counts the requests and socket frames of this process. */
+  requestLimiter: RateLimiterAbstract;
   mailer: Mailer;
+  /** Null without `PUSH_GATEWAY_URL`. */
+  pushGateway: PushGateway | null;
   photoStorage: PhotoStorage;
   /** The output directory of the booking site's build. */
   siteDirectory: string;
@@ -44,11 +51,15 @@ export async function createDependencies(
     logger,
     clock: { getNowMs: Date.now },
     mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
+    pushGateway: settings.pushGatewayUrl
+      ? createGorushGateway(settings.pushGatewayUrl, settings.pushIosTopic)
+      : null,
     photoStorage,
     // `npm run build` copies the site beside the server's bundle.
     siteDirectory: join(import.meta.dirname, 'site'),
     database,
     pool,
     codeLimiters: createCodeLimiters(pool),
+    requestLimiter: createRequestLimiter(settings.rateLimitPerMinute),
   };
 }

@@ -9,6 +9,12 @@ const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(1).max(65_535).default(4000),
   TRUST_PROXY: z.coerce.number().int().min(0).optional(),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
+  PUSH_GATEWAY_URL: z
+    .url({ protocol: /^https?$/ })
+    // `fetch` refuses such a URL, with an error that quotes the password.
+    .refine((url) => !url.includes('@'), 'Must not hold credentials')
+    .optional(),
+  PUSH_IOS_TOPIC: z.string().min(1).default('com.dayline.app'),
 });
 
 export interface Settings {
@@ -21,6 +27,9 @@ export interface Settings {
   /** The number of proxies in front that set `X-Forwarded-For`. */
   trustedProxyCount: number;
   rateLimitPerMinute: number;
+  pushGatewayUrl: string | null;
+  /** The bundle identifier of the iOS app. */
+  pushIosTopic: string;
 }
 
 export function readSettings(environment: NodeJS.Dict<string>): Settings {
@@ -36,6 +45,8 @@ export function readSettings(environment: NodeJS.Dict<string>): Settings {
     trustedProxyCount:
       values.TRUST_PROXY ?? (publicUrl.protocol === 'https:' ? 1 : 0),
     rateLimitPerMinute: values.RATE_LIMIT_PER_MINUTE,
+    pushGatewayUrl: values.PUSH_GATEWAY_URL?.replace(/\/$/, '') ?? null,
+    pushIosTopic: values.PUSH_IOS_TOPIC,
   };
 }
 

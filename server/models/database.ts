@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { MIGRATIONS_DIRECTORY } from '../migrations-directory';
@@ -103,6 +104,7 @@ async function applyMigrations(databaseUrl: string): Promise<void> {
     await migrate(drizzle({ client }), {
       migrationsFolder: MIGRATIONS_DIRECTORY,
     });
+    await migrateJobQueue({ connectionString: databaseUrl });
   } finally {
     await client.end();
   }

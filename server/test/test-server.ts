@@ -118,6 +118,7 @@ beforeEach(async () => {
     delete from users;
     delete from sign_in_codes;
     delete from rate_limits;
+    select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs;
   `);
   for (const objectKey of await listPhotoFiles()) {
     await dependencies.photoStorage.deleteObject(objectKey);

@@ -1,7 +1,7 @@
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@dayline/core';
 import { and, eq, getTableName, gt } from 'drizzle-orm';
 import type { Pool } from 'pg';
-import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterPostgres } from 'rate-limiter-flexible';
 import { getOptionalRow, type Database } from '../database';
 import { rateLimits } from '../tables/accounts';
 
@@ -80,5 +80,16 @@ function createLimiter(
     keyPrefix: name,
     points: maxCount,
     duration: windowMin * 60,
+  });
+}
+
+/** Counts in memory, so that a request costs no extra query. */
+export function createRequestLimiter(
+  requestsPerMinute: number,
+): RateLimiterMemory {
+  return new RateLimiterMemory({
+    keyPrefix: 'RATE_LIMIT_PER_MINUTE',
+    points: requestsPerMinute,
+    duration: 60,
   });
 }

@@ -4,6 +4,7 @@ import { union } from 'drizzle-orm/pg-core';
 import { getOnlyRow, getOptionalRow, type Database } from '../database';
 import { users } from '../tables/accounts';
 import { bookingEvents, bookings } from '../tables/bookings';
+import { conversations, messages } from '../tables/chat';
 import { invites, memberships } from '../tables/memberships';
 
 export const userColumns = {
@@ -79,6 +80,11 @@ export async function selectShopIdsByUser(
       .from(bookingEvents)
       .innerJoin(bookings, eq(bookings.id, bookingEvents.bookingId))
       .where(eq(bookingEvents.actorId, userId)),
+    database
+      .select({ shopId: conversations.shopId })
+      .from(messages)
+      .innerJoin(conversations, eq(conversations.id, messages.conversationId))
+      .where(eq(messages.senderId, userId)),
   );
   return rows.map((row) => row.shopId);
 }

@@ -1,5 +1,5 @@
 import type { Booking, BookingEvent, Shop } from '@dayline/core';
-import { eq } from 'drizzle-orm';
+import { eq, isNotNull } from 'drizzle-orm';
 import { findBooking } from '../bookings/bookings';
 import { selectBookingEvents } from '../bookings/events';
 import { getOptionalRow, type Database } from '../database';
@@ -14,7 +14,7 @@ export interface BookingSnapshot {
   booking: Booking;
   /** Oldest first. */
   events: BookingEvent[];
-  reviewId: string | null;
+  hasReview: boolean;
 }
 
 export async function findBookingSnapshot(
@@ -22,7 +22,10 @@ export async function findBookingSnapshot(
   bookingId: string,
 ): Promise<BookingSnapshot | undefined> {
   const row = await database
-    .select({ shop: shopColumns, reviewId: reviews.id })
+    .select({
+      shop: shopColumns,
+      hasReview: isNotNull(reviews.id).mapWith(Boolean),
+    })
     .from(bookings)
     .innerJoin(shops, eq(shops.id, bookings.shopId))
     .leftJoin(reviews, eq(reviews.bookingId, bookings.id))

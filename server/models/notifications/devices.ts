@@ -4,7 +4,11 @@ import { acquireAdvisoryLock, type Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
 import { deviceTokens, sessions } from '../tables/accounts';
 
-export type SessionDevice = typeof deviceTokens.$inferSelect;
+type SessionDevice = typeof deviceTokens.$inferSelect;
+
+export interface UserDevice extends SessionDevice {
+  userId: string;
+}
 
 const deviceColumns = {
   token: deviceTokens.token,
@@ -41,7 +45,11 @@ export function selectDevicesBySession(
 
 const getDevicesQuery = definePreparedQuery((database) =>
   database
-    .select({ ...deviceColumns, sessionTokenHash: sessions.tokenHash })
+    .select({
+      ...deviceColumns,
+      sessionTokenHash: sessions.tokenHash,
+      userId: sessions.userId,
+    })
     .from(deviceTokens)
     .innerJoin(sessions, eq(sessions.tokenHash, deviceTokens.sessionTokenHash))
     .where(
@@ -58,7 +66,7 @@ export function selectDevicesByUsers(
   database: Database,
   userIds: string[],
   usedAfter: string,
-): Promise<SessionDevice[]> {
+): Promise<UserDevice[]> {
   return getDevicesQuery(database).execute({ userIds, usedAfter });
 }
 

@@ -1,26 +1,141 @@
 /** Each function runs in the transaction that causes the notification. */
-import type { Message, Review } from '@dayline/core';
+import {
+  isActiveStatus,
+  MS_PER_DAY,
+  MS_PER_MINUTE,
+  type BookingEvent,
+  type Message,
+  type Review,
+} from '@dayline/core';
 import type { ServerDependencies } from '../../dependencies';
-import type { BookingChange } from '../bookings/changes';
+import { selectBookingEvents } from '../../models/bookings/events';
+import { findBooking } from '../../models/bookings/bookings';
+import { getOnlyRow } from '../../models/database';
+import { insertJobs, type Job } from '../../models/notifications/jobs';
+import { findConversationState } from '../../models/notifications/unread-messages';
+import type { BookingChange, BookingState } from '../bookings/changes';
 import type { UserContext } from '../context';
+import { listTeamRecipients } from './recipients';
+import { createTeamJobs, createTeamPushJobs } from './team-jobs';
 
+const REMINDER_LEAD_MS = MS_PER_DAY;
+const UNREAD_EMAIL_DELAY_MS = 5 * MS_PER_MINUTE;
+
+/** Call it after the change has been logged as the booking's last event. */
 export async function enqueueBookingNotifications(
   context: UserContext,
-  change: BookingChange,
+  { after: booking }: BookingChange,
 ): Promise<void> {
-  void [context, change];
+  const { database, user } = context;
+  const actorSide = user.id === booking.customerId ? 'customer' : 'shop';
+  const recipients = (
+    await listTeamRecipients(database, booking, user.id)
+  ).filter(
+    ({ staffId }) => actorSide === 'customer' || staffId === booking.staffId,
+  );
+  if (recipients.length === 0 && !booking.customerId) return;
+
+  const events = await selectBookingEvents(database, booking.shopId, [
+    booking.id,
+  ]);
+  const eventId = getLastEventId(events);
+  const teamJobs = await createTeamJobs(context, {
+    recipients,
+    bookingId: booking.id,
+    topic: { type: 'booking_event', eventId, actorSide },
+  });
+  const customerJobs = createCustomerJobs(context, booking, eventId);
+  await insertJobs(database, [...customerJobs, ...teamJobs]);
+}
+
+/** Gives an added or corrected email address the confirmation and reminder of an upcoming booking. */
+export async function enqueueNewCustomerNotifications(
+  context: ServerDependencies,
+  booking: BookingState,
+): Promise<void> {
+  const { database, clock } = context;
+  const hasStarted = Date.parse(booking.startAt) <= clock.getNowMs();
+  if (hasStarted || !isActiveStatus(booking.status)) return;
+
+  const events = await selectBookingEvents(database, booking.shopId, [
+    booking.id,
+  ]);
+  const eventId = getLastEventId(
+    events.filter(({ fromStatus, toStatus }) => fromStatus !== toStatus),
+  );
+  await insertJobs(database, createCustomerJobs(context, booking, eventId));
 }
 
 export async function enqueueMessageNotifications(
   context: ServerDependencies,
   message: Message,
 ): Promise<void> {
-  void [context, message];
+  const { conversationId, senderId, createdAt } = message;
+  const recipientSide = message.senderSide === 'shop' ? 'customer' : 'shop';
+  const needsPush = recipientSide === 'shop' && context.pushGateway !== null;
+  await insertJobs(context.database, [
+    ...(needsPush ? await createMessagePushJobs(context, message) : []),
+    {
+      task: 'check_unread_message',
+      payload: { conversationId, senderId, recipientSide, createdAt },
+      delayMs: UNREAD_EMAIL_DELAY_MS,
+    },
+  ]);
 }
 
 export async function enqueueReviewNotifications(
   context: UserContext,
-  review: Review,
+  { id: reviewId, shopId, bookingId }: Review,
 ): Promise<void> {
-  void [context, review];
+  const { database, user } = context;
+  const booking = await findBooking(database, shopId, bookingId);
+  if (!booking) return;
+  const jobs = await createTeamJobs(context, {
+    recipients: await listTeamRecipients(database, booking, user.id),
+    bookingId,
+    topic: { type: 'review', reviewId },
+  });
+  await insertJobs(database, jobs);
+}
+
+function getLastEventId(events: BookingEvent[]): string {
+  return getOnlyRow(events.slice(-1)).id;
+}
+
+/** Creates the email about `eventId`, and the reminder unless its time has passed. */
+function createCustomerJobs(
+  { clock }: ServerDependencies,
+  { id: bookingId, customerId: userId, status, startAt }: BookingState,
+  eventId: string,
+): Job[] {
+  if (!userId) return [];
+  const eventJob: Job = {
+    task: 'send_customer_email',
+    payload: { userId, bookingId, topic: { type: 'booking_event', eventId } },
+  };
+  const delayMs = Date.parse(startAt) - REMINDER_LEAD_MS - clock.getNowMs();
+  if (status !== 'confirmed' || delayMs <= 0) return [eventJob];
+
+  const reminderJob: Job = {
+    task: 'send_customer_email',
+    payload: { userId, bookingId, topic: { type: 'reminder', startAt } },
+    delayMs,
+    key: `reminder:${bookingId}`,
+  };
+  return [eventJob, reminderJob];
+}
+
+async function createMessagePushJobs(
+  context: ServerDependencies,
+  { conversationId, senderId, createdAt }: Message,
+): Promise<Job[]> {
+  const { database } = context;
+  const conversation = await findConversationState(database, conversationId);
+  if (!conversation) return [];
+  const { booking } = conversation;
+  return createTeamPushJobs(context, {
+    recipients: await listTeamRecipients(database, booking, senderId),
+    bookingId: booking.id,
+    topic: { type: 'messages', conversationId, lastMessageAt: createdAt },
+  });
 }

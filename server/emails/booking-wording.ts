@@ -1,0 +1,122 @@
+/** The parts that the customer's and the team's notifications share. Dates are absolute, since delivery can be late. */
+import {
+  formatCount,
+  Formatter,
+  formatTimezoneName,
+  type BookingEvent,
+  type BookingStatus,
+  type Shop,
+} from '@dayline/core';
+import type { BookingSnapshot } from '../models/notifications/booking-snapshot';
+import type {
+  UnreadMessage,
+  UnreadMessages,
+} from '../models/notifications/unread-messages';
+import type { BookingCard, LabeledText } from './content';
+import { toSingleLine } from './single-line';
+import { TONES } from './theme';
+
+const STATUS_BADGES: Record<BookingStatus, BookingCard['status']> = {
+  pending: { label: 'Awaiting confirmation', tone: TONES.amber },
+  confirmed: { label: 'Confirmed', tone: TONES.emerald },
+  completed: { label: 'Completed', tone: TONES.indigo },
+  no_show: { label: 'No-show', tone: TONES.red },
+  declined: { label: 'Declined', tone: TONES.grey },
+  cancelled_by_shop: { label: 'Cancelled', tone: TONES.grey },
+  cancelled_by_customer: { label: 'Cancelled', tone: TONES.grey },
+};
+
+const MONTH_FORMAT = new Intl.DateTimeFormat('en', {
+  month: 'short',
+  timeZone: 'UTC',
+});
+
+/** The new status, `moved` for a new start, or `updated` for only a new service or staff member. */
+export type ChangeKind = BookingStatus | 'moved' | 'updated';
+
+export function getChangeKind(event: BookingEvent): ChangeKind {
+  if (event.fromStatus !== event.toStatus) return event.toStatus;
+  return event.fromStartAt === event.toStartAt ? 'updated' : 'moved';
+}
+
+/** "Sat, Jan 9, 11:00 AM" */
+export function formatShopTime(shop: Shop, timestamp: string): string {
+  const formatter = createFormatter(shop);
+  const date = formatter.formatDate(formatter.getDate(timestamp), 'medium');
+  return `${date}, ${formatter.formatTime(timestamp)}`;
+}
+
+/** Leaves out each label that has no text. */
+export function toLabeledTexts(
+  textByLabel: Record<string, string | null>,
+): LabeledText[] {
+  return Object.entries(textByLabel).flatMap(([label, text]) =>
+    text ? [{ label, text }] : [],
+  );
+}
+
+export function createBookingCard(
+  { shop, booking }: BookingSnapshot,
+  contactRows: Record<string, string | null>,
+): BookingCard {
+  const { startAt, endAt, partySize } = booking;
+  const formatter = createFormatter(shop);
+  const date = formatter.getDate(startAt);
+  const utcMidnight = new Date(date);
+  return {
+    month: MONTH_FORMAT.format(utcMidnight),
+    dayOfMonth: utcMidnight.getUTCDate(),
+    date: formatter.formatDate(date, 'long'),
+    time: formatter.formatTimeRange(startAt, endAt),
+    timezoneName: formatTimezoneName(shop.timezone, Date.parse(startAt)),
+    status: STATUS_BADGES[booking.status],
+    rows: toLabeledTexts({
+      Service: booking.serviceName,
+      With: booking.staffName,
+      Party: partySize > 1 ? `${partySize} people` : null,
+      Price: formatter.formatPrice(booking.priceMinor, booking.currency),
+      ...contactRows,
+    }).map(({ label, text }) => ({ label, text: toSingleLine(text) })),
+  };
+}
+
+export function describeMessage({ text, photoId }: UnreadMessage): string {
+  return photoId ? `📷 ${text || 'Photo'}` : text;
+}
+
+/** `sideName` names the customer or the shop. */
+export function describeUnreadMessages(
+  shop: Shop,
+  sideName: string,
+  { messages, totalCount }: UnreadMessages,
+): {
+  subject: string;
+  heading: string;
+  summary: string;
+  quotes: LabeledText[];
+} {
+  const heading =
+    totalCount === 1 ? 'New message' : `${totalCount} new messages`;
+  const summary = `You have ${formatCount(totalCount, 'unread message')} from ${sideName} about this booking.`;
+  return {
+    subject: `${heading} from ${sideName}`,
+    heading,
+    summary:
+      totalCount > messages.length
+        ? `${summary} Here are the latest ${messages.length}.`
+        : summary,
+    quotes: messages.map((message) => ({
+      label: `${message.senderName || sideName} · ${formatShopTime(shop, message.createdAt)}`,
+      text: describeMessage(message),
+    })),
+  };
+}
+
+/** The reader's locale is unknown, so formats follow the shop's country. */
+function createFormatter({ countryCode, timezone }: Shop): Formatter {
+  return new Formatter({
+    locale: `en-${countryCode ?? 'US'}`,
+    uses24HourClock: null,
+    timezone,
+  });
+}

@@ -1,0 +1,206 @@
+import {
+  formatCount,
+  formatPhone,
+  INTEGER_BOUNDS,
+  type BookingEvent,
+  type ChatSide,
+  type PushData,
+  type Review,
+} from '@dayline/core';
+import type { Push } from '../adapters/push-gateway';
+import type { BookingSnapshot } from '../models/notifications/booking-snapshot';
+import type { UnreadMessages } from '../models/notifications/unread-messages';
+import {
+  createBookingCard,
+  describeMessage,
+  describeUnreadMessages,
+  formatShopTime,
+  getChangeKind,
+  toLabeledTexts,
+  type ChangeKind,
+} from './booking-wording';
+import type { EmailContent } from './content';
+import { TONES } from './theme';
+
+/** In code points. APNs and FCM refuse a payload over 4 KB. */
+const MAX_PUSH_MESSAGE_LENGTH = 240;
+
+const ACTION_LABELS: Record<PushData['subject'], string> = {
+  booking: 'Open in Dayline',
+  message: 'Reply in Dayline',
+  review: 'Reply in Dayline',
+};
+
+/** What the team is told, from which both the email and the push are built. */
+export interface TeamNotification extends Pick<
+  EmailContent,
+  'subject' | 'heading' | 'summary' | 'stars' | 'quotes'
+> {
+  snapshot: BookingSnapshot;
+  pushTitle: string;
+  pushMessage: string;
+  data: PushData;
+}
+
+export function describeEventToTeam(
+  snapshot: BookingSnapshot,
+  event: BookingEvent,
+  actorSide: ChatSide,
+): TeamNotification {
+  const { shop, booking } = snapshot;
+  const { heading, predicate } = createHeadlines(snapshot, event)[
+    getChangeKind(event)
+  ];
+  const actorName =
+    actorSide === 'customer' ? booking.customerName : event.actorName;
+  const time = formatShopTime(shop, booking.startAt);
+  return {
+    snapshot,
+    subject: `${heading}: ${booking.customerName}, ${time}`,
+    heading,
+    summary: `${actorName ?? 'A colleague'} ${predicate}.`,
+    quotes: toLabeledTexts({
+      Reason: booking.statusReason,
+      Note: booking.note,
+    }),
+    pushTitle: heading,
+    pushMessage: `${booking.customerName} · ${time} · ${booking.serviceName} with ${booking.staffName}`,
+    data: { subject: 'booking', shopId: shop.id, bookingId: booking.id },
+  };
+}
+
+export function describeMessagesToTeam(
+  snapshot: BookingSnapshot,
+  conversationId: string,
+  unreadMessages: UnreadMessages,
+): TeamNotification {
+  const { shop, booking } = snapshot;
+  return {
+    snapshot,
+    ...describeUnreadMessages(shop, booking.customerName, unreadMessages),
+    pushTitle: booking.customerName,
+    pushMessage: describeMessage(unreadMessages.lastMessage),
+    data: {
+      subject: 'message',
+      shopId: shop.id,
+      bookingId: booking.id,
+      conversationId,
+    },
+  };
+}
+
+export function describeReview(
+  snapshot: BookingSnapshot,
+  { rating, text }: Review,
+): TeamNotification {
+  const { shop, booking } = snapshot;
+  const stars = '★'.repeat(rating).padEnd(INTEGER_BOUNDS.rating.max, '☆');
+  return {
+    snapshot,
+    subject: `New ${rating}-star review from ${booking.customerName}`,
+    heading: 'New review',
+    summary: `${booking.customerName} gave this visit ${formatCount(rating, 'star')}.`,
+    stars,
+    quotes: toLabeledTexts({ Review: text }),
+    pushTitle: 'New review',
+    pushMessage: `${stars} ${booking.customerName}\n${text}`.trim(),
+    data: { subject: 'review', shopId: shop.id, bookingId: booking.id },
+  };
+}
+
+export function toTeamEmailContent(
+  publicUrl: string,
+  notification: TeamNotification,
+): EmailContent {
+  const { snapshot, subject, heading, summary, stars, quotes, data } =
+    notification;
+  const { shop, booking } = snapshot;
+  const { customerName, customerPhone } = booking;
+  return {
+    tone: TONES.emerald,
+    subject: `${subject} · ${shop.name}`,
+    senderName: shop.name,
+    heading,
+    summary,
+    stars,
+    quotes,
+    bookingCard: createBookingCard(snapshot, {
+      Customer: customerName,
+      Phone: customerPhone && formatPhone(customerPhone, shop.countryCode),
+    }),
+    action: {
+      label: ACTION_LABELS[data.subject],
+      url: `${publicUrl}/open?${new URLSearchParams(data)}`,
+    },
+    footnote: `You get this email as part of the ${shop.name} team. You can turn it off under My profile in Dayline.`,
+  };
+}
+
+export function toPush({
+  snapshot,
+  pushTitle,
+  pushMessage,
+  data,
+}: TeamNotification): Push {
+  const excerpt = [...pushMessage].slice(0, MAX_PUSH_MESSAGE_LENGTH).join('');
+  return {
+    title: `${pushTitle} · ${snapshot.shop.name}`,
+    message: excerpt === pushMessage ? pushMessage : `${excerpt}…`,
+    data,
+  };
+}
+
+/** A `predicate` follows the actor's name in a sentence. */
+function createHeadlines(
+  { shop, booking }: BookingSnapshot,
+  event: BookingEvent,
+): Record<ChangeKind, { heading: string; predicate: string }> {
+  const previousTime = formatShopTime(
+    shop,
+    event.fromStartAt ?? booking.startAt,
+  );
+  const wasPending = event.fromStatus === 'pending';
+  const cancellation = {
+    heading: 'Booking cancelled',
+    predicate: 'cancelled this booking',
+  };
+  return {
+    pending: {
+      heading: 'New request',
+      predicate:
+        'asked for this time and is waiting for you to confirm or decline',
+    },
+    confirmed: wasPending
+      ? { heading: 'Request confirmed', predicate: 'confirmed this request' }
+      : { heading: 'New booking', predicate: 'made this booking' },
+    moved: wasPending
+      ? {
+          heading: 'Request moved',
+          predicate: `moved this request from ${previousTime}`,
+        }
+      : {
+          heading: 'Booking moved',
+          predicate: `moved this booking from ${previousTime}`,
+        },
+    updated: {
+      heading: 'Booking updated',
+      predicate: `changed this booking. It is now ${booking.serviceName} with ${booking.staffName}`,
+    },
+    declined: {
+      heading: 'Request declined',
+      predicate: 'declined this request',
+    },
+    cancelled_by_shop: cancellation,
+    cancelled_by_customer: wasPending
+      ? { heading: 'Request withdrawn', predicate: 'withdrew this request' }
+      : cancellation,
+    completed: {
+      heading: 'Booking completed',
+      predicate: 'marked this booking as completed',
+    },
+    no_show: {
+      heading: 'No-show',
+      predicate: 'marked this booking as a no-show',
+    },
+  };
+}

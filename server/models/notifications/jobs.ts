@@ -1,0 +1,105 @@
+/** The queue is graphile-worker's. A payload holds no text or address, so each job reads the current ones. */
+import type { ChatSide } from '@dayline/core';
+import { sql } from 'drizzle-orm';
+import type { Database } from '../database';
+import { definePreparedQuery } from '../prepared-query';
+
+/** The messages up to `lastMessageAt` that are unread when the job runs. */
+export interface MessagesTopic {
+  type: 'messages';
+  conversationId: string;
+  lastMessageAt: string;
+}
+
+export type CustomerTopic =
+  | { type: 'booking_event'; eventId: string }
+  | { type: 'reminder'; startAt: string }
+  | MessagesTopic;
+
+export type TeamTopic =
+  | { type: 'booking_event'; eventId: string; actorSide: ChatSide }
+  | { type: 'review'; reviewId: string }
+  | MessagesTopic;
+
+export interface CustomerEmailPayload {
+  userId: string;
+  bookingId: string;
+  topic: CustomerTopic;
+}
+
+export interface TeamEmailPayload {
+  userId: string;
+  bookingId: string;
+  topic: TeamTopic;
+}
+
+export interface TeamPushPayload extends TeamEmailPayload {
+  sessionTokenHash: string;
+}
+
+export interface UnreadCheckPayload {
+  conversationId: string;
+  senderId: string | null;
+  recipientSide: ChatSide;
+  createdAt: string;
+}
+
+export interface PayloadByTask {
+  send_customer_email: CustomerEmailPayload;
+  send_team_email: TeamEmailPayload;
+  send_team_push: TeamPushPayload;
+  check_unread_message: UnreadCheckPayload;
+}
+
+interface TaskJob<Task extends keyof PayloadByTask> {
+  task: Task;
+  payload: PayloadByTask[Task];
+  /** Relative, since the server's clock need not be PostgreSQL's. */
+  delayMs?: number;
+  /** The job replaces a waiting one that has the same key. */
+  key?: string;
+  /** Lower runs first. The default is 0. */
+  priority?: number;
+}
+
+export type Job =
+  | TaskJob<'send_customer_email'>
+  | TaskJob<'send_team_email'>
+  | TaskJob<'send_team_push'>
+  | TaskJob<'check_unread_message'>;
+
+const getInsertQuery = definePreparedQuery((database) =>
+  database
+    .select({
+      job: sql`graphile_worker.add_job(
+        identifier => task,
+        payload => payload,
+        run_at => now() + "delayMs" * interval '1 millisecond',
+        job_key => key,
+        priority => priority
+      )`,
+    })
+    .from(
+      sql`json_to_recordset(${sql.placeholder('jobs')})
+        as (task text, payload json, "delayMs" bigint, key text, priority int)`,
+    )
+    .prepare('insert_jobs'),
+);
+
+export async function insertJobs(
+  database: Database,
+  jobs: Job[],
+): Promise<void> {
+  if (jobs.length === 0) return;
+  await getInsertQuery(database).execute({ jobs: JSON.stringify(jobs) });
+}
+
+/** Frees the jobs that a stopped worker pool still holds. */
+export async function unlockJobs(
+  database: Database,
+  workerPoolId: string,
+): Promise<void> {
+  await database.execute(
+    sql`select graphile_worker.force_unlock_workers(array[${workerPoolId}])`,
+  );
+}

@@ -1,0 +1,48 @@
+/** One job for each address and each device, so that a retry repeats nothing for the others. */
+import type { ServerDependencies } from '../../dependencies';
+import type { Job, TeamTopic } from '../../models/notifications/jobs';
+import type { TeamRecipient } from '../../models/notifications/recipients';
+import { listPushDevices } from './recipients';
+
+/** Ahead of email, so that a backlog from an SMTP outage does not delay a push. */
+const PUSH_PRIORITY = -1;
+
+export interface TeamDelivery {
+  recipients: TeamRecipient[];
+  bookingId: string;
+  topic: TeamTopic;
+}
+
+export async function createTeamJobs(
+  dependencies: ServerDependencies,
+  delivery: TeamDelivery,
+): Promise<Job[]> {
+  const pushJobs = await createTeamPushJobs(dependencies, delivery);
+  return [...pushJobs, ...createTeamEmailJobs(delivery)];
+}
+
+export function createTeamEmailJobs({
+  recipients,
+  bookingId,
+  topic,
+}: TeamDelivery): Job[] {
+  return recipients
+    .filter(({ emailNotifications }) => emailNotifications)
+    .map(({ userId }) => ({
+      task: 'send_team_email',
+      payload: { userId, bookingId, topic },
+    }));
+}
+
+export async function createTeamPushJobs(
+  dependencies: ServerDependencies,
+  { recipients, bookingId, topic }: TeamDelivery,
+): Promise<Job[]> {
+  const userIds = recipients.map(({ userId }) => userId);
+  const devices = await listPushDevices(dependencies, userIds);
+  return devices.map(({ userId, sessionTokenHash }) => ({
+    task: 'send_team_push',
+    payload: { userId, sessionTokenHash, bookingId, topic },
+    priority: PUSH_PRIORITY,
+  }));
+}

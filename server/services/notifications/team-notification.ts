@@ -1,0 +1,111 @@
+import { DeadTokenError } from '../../adapters/push-gateway';
+import type { ServerDependencies } from '../../dependencies';
+import { renderEmail } from '../../emails/render-email';
+import {
+  describeEventToTeam,
+  describeMessagesToTeam,
+  describeReview,
+  toPush,
+  toTeamEmailContent,
+  type TeamNotification,
+} from '../../emails/team-wording';
+import {
+  findBookingSnapshot,
+  type BookingSnapshot,
+} from '../../models/notifications/booking-snapshot';
+import { deleteDeviceByToken } from '../../models/notifications/devices';
+import type {
+  TeamEmailPayload,
+  TeamPushPayload,
+  TeamTopic,
+} from '../../models/notifications/jobs';
+import type { TeamRecipient } from '../../models/notifications/recipients';
+import { findUnreadMessages } from '../../models/notifications/unread-messages';
+import { findReview } from '../../models/public-page/reviews';
+import { findCurrentEvent } from './current-event';
+import { deliverEmail } from './deliver-email';
+import { listPushDevices, listTeamRecipients } from './recipients';
+
+interface AddressedNotification extends TeamNotification {
+  recipient: TeamRecipient;
+}
+
+export async function sendTeamEmail(
+  dependencies: ServerDependencies,
+  payload: TeamEmailPayload,
+): Promise<void> {
+  const notification = await findNotification(dependencies, payload);
+  if (!notification?.recipient.emailNotifications) return;
+
+  const { userId, email } = notification.recipient;
+  const content = toTeamEmailContent(
+    dependencies.settings.publicUrl,
+    notification,
+  );
+  await deliverEmail(dependencies, userId, renderEmail(email, content));
+}
+
+export async function sendTeamPush(
+  dependencies: ServerDependencies,
+  payload: TeamPushPayload,
+): Promise<void> {
+  const { database, pushGateway, logger } = dependencies;
+  const { userId } = payload;
+  const device = (await listPushDevices(dependencies, [userId])).find(
+    ({ sessionTokenHash }) => sessionTokenHash === payload.sessionTokenHash,
+  );
+  if (!pushGateway || !device) return;
+  const notification = await findNotification(dependencies, payload);
+  if (!notification) return;
+
+  try {
+    await pushGateway.sendPush(device, toPush(notification));
+  } catch (error) {
+    if (!(error instanceof DeadTokenError)) throw error;
+    await deleteDeviceByToken(database, device.token);
+    logger.warn({ userId, reason: error.message }, 'device token deleted');
+  }
+}
+
+/** Finds nothing if the user may no longer see the booking, or the topic is out of date. */
+async function findNotification(
+  dependencies: ServerDependencies,
+  { userId, bookingId, topic }: TeamEmailPayload,
+): Promise<AddressedNotification | undefined> {
+  const { database } = dependencies;
+  const snapshot = await findBookingSnapshot(database, bookingId);
+  if (!snapshot) return undefined;
+  const recipients = await listTeamRecipients(database, snapshot.booking);
+  const recipient = recipients.find((member) => member.userId === userId);
+  if (!recipient) return undefined;
+  const notification = await composeNotification(dependencies, snapshot, topic);
+  return notification && { ...notification, recipient };
+}
+
+async function composeNotification(
+  { database, clock }: ServerDependencies,
+  snapshot: BookingSnapshot,
+  topic: TeamTopic,
+): Promise<TeamNotification | undefined> {
+  switch (topic.type) {
+    case 'booking_event': {
+      const event = findCurrentEvent(snapshot, topic.eventId, clock.getNowMs());
+      return event && describeEventToTeam(snapshot, event, topic.actorSide);
+    }
+    case 'messages': {
+      const messages = await findUnreadMessages(database, topic, 'shop');
+      return (
+        messages &&
+        describeMessagesToTeam(snapshot, topic.conversationId, messages)
+      );
+    }
+    case 'review': {
+      const review = await findReview(
+        database,
+        snapshot.shop.id,
+        topic.reviewId,
+      );
+      return review && describeReview(snapshot, review);
+    }
+  }
+}
