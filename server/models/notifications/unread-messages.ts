@@ -50,7 +50,7 @@ const getConversationStateQuery = definePreparedQuery((database) =>
     .from(conversations)
     .innerJoin(bookings, eq(bookings.id, conversations.bookingId))
     .where(eq(conversations.id, sql.placeholder('conversationId')))
-    .prepare('find_conversation_state'),
+    .prepare('find_notified_conversation'),
 );
 
 export function findConversationState(

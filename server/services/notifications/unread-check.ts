@@ -52,7 +52,7 @@ async function createEmailJobs(
     const recipients = await listTeamRecipients(database, booking, senderId);
     return createTeamEmailJobs({ recipients, bookingId, topic });
   }
-  if (!userId) return [];
+  if (!userId || userId === senderId) return [];
   return [
     { task: 'send_customer_email', payload: { userId, bookingId, topic } },
   ];
