@@ -1,4 +1,5 @@
 /** Ends cached data with the session, the membership or the role that allowed it. */
+import type { ChatClient } from '@dayline/api-client';
 import {
   ApiError,
   hasErrorCode,
@@ -20,6 +21,7 @@ import { getKeyShopId } from './query-keys';
 
 /** The part of `Runtime` that this module needs. */
 interface AccessState {
+  chat: ChatClient;
   queryClient: QueryClient;
   sessionStore: SessionStore;
   toastStore: ToastStore;
@@ -40,11 +42,12 @@ export function isAccessError(error: unknown): boolean {
   );
 }
 
-function watchSession({ queryClient, sessionStore }: AccessState): void {
+function watchSession({ chat, queryClient, sessionStore }: AccessState): void {
   sessionStore.subscribe(({ token }, previousSession) => {
     if (token === previousSession.token) return;
     // This also cancels the queries in flight, so they report no late 401.
     queryClient.clear();
+    chat.eraseThreads();
     if (token === null) clearImageCache();
   });
 }
@@ -74,7 +77,7 @@ function watchMemberships(state: AccessState): void {
         const error = new ApiError('forbidden', `Not a member of ${shopId}`);
         handleError(state, error, shopId);
       } else if (!haveSameVisibility(previousMembership, membership)) {
-        eraseShopData(queryClient, shopId);
+        eraseShopData(state, shopId);
       }
     }
   });
@@ -114,7 +117,7 @@ function watchMutations(state: AccessState): void {
       return;
     }
     if (shopId !== null && !findCachedMembership(queryClient, shopId)) {
-      eraseShopData(queryClient, shopId);
+      eraseShopData(state, shopId);
     }
     if (action.type === 'error') handleError(state, action.error, shopId);
   });

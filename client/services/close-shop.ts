@@ -1,11 +1,13 @@
+import type { ChatClient } from '@dayline/api-client';
 import type { QueryClient } from '@tanstack/react-query';
 import type { SessionStore } from '@/stores/session-store';
 import { getCachedMemberships } from './cached-memberships';
 import { clearImageCache } from './image-cache';
 import { getShopKey, MEMBERSHIPS_KEY } from './query-keys';
 
-/** The part of `Runtime` that `closeShop` needs. */
+/** The part of `Runtime` that this module needs. */
 interface ShopState {
+  chat: ChatClient;
   queryClient: QueryClient;
   sessionStore: SessionStore;
 }
@@ -14,20 +16,21 @@ interface ShopState {
  * Erases the cached data and membership of a shop that the user left, deleted
  * or lost access to. If that shop is open, the app returns to Shop picker.
  */
-export function closeShop(
-  { queryClient, sessionStore }: ShopState,
-  shopId: string,
-): void {
-  const session = sessionStore.getState();
+export function closeShop(state: ShopState, shopId: string): void {
+  const session = state.sessionStore.getState();
   if (session.shopId === shopId) session.selectShop(null);
-  eraseShopData(queryClient, shopId);
-  dropMembership(queryClient, shopId);
+  eraseShopData(state, shopId);
+  dropMembership(state.queryClient, shopId);
 }
 
 /** AsyncStorage follows the query cache, so this erases the offline data too. */
-export function eraseShopData(queryClient: QueryClient, shopId: string): void {
+export function eraseShopData(
+  { chat, queryClient }: ShopState,
+  shopId: string,
+): void {
   queryClient.removeQueries({ queryKey: getShopKey(shopId) });
   queryClient.getMutationCache().clear();
+  chat.eraseThreads(shopId);
   clearImageCache();
 }
 

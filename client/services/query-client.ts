@@ -1,6 +1,11 @@
 import { NetworkError } from '@dayline/api-client';
 import { isRefusal } from '@dayline/core';
-import { QueryClient } from '@tanstack/react-query';
+import {
+  QueryClient,
+  type Query,
+  type QueryFilters,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 const STALE_TIME_MS = 15_000;
 const RECOVERY_INTERVAL_MS = 10_000;
@@ -30,7 +35,39 @@ export function getRecoveryInterval(error: Error | null): number | false {
 /** Skips the queries with `meta.isBackground`, unless a response from before the save is on its way. */
 export function invalidateAfterSave(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({
-    predicate: ({ meta, state }) =>
-      !meta?.isBackground || state.fetchStatus === 'fetching',
+    predicate: (query) => !isIdleBackgroundQuery(query),
   });
+}
+
+export function isIdleBackgroundQuery({ meta, state }: Query): boolean {
+  return Boolean(meta?.isBackground) && state.fetchStatus !== 'fetching';
+}
+
+/** Like `invalidateQueries`, which alone would accept the response in flight of a first load or an inactive query. */
+export async function refreshQueries(
+  queryClient: QueryClient,
+  filters: QueryFilters,
+): Promise<void> {
+  // Cancelling changes the state that `filters` may depend on.
+  const queries = new Set(queryClient.getQueryCache().findAll(filters));
+  const predicate = (query: Query): boolean => queries.has(query);
+  await queryClient.cancelQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate });
+}
+
+/** Edits the loaded queries under `queryKey`. Unlike `setQueriesData`, it makes none of them fresher. */
+export function patchQueries<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  updateData: (data: Data, queryKey: QueryKey) => Data,
+): void {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    const { dataUpdatedAt, isInvalidated } = query.state;
+    queryClient.setQueryData<Data>(
+      query.queryKey,
+      (data) => data && updateData(data, query.queryKey),
+      { updatedAt: dataUpdatedAt },
+    );
+    if (isInvalidated) query.invalidate();
+  }
 }

@@ -15,3 +15,8 @@ export function getShopKey(
 export function getKeyShopId([scope, shopId]: QueryKey): string | null {
   return scope === 'shop' && typeof shopId === 'string' ? shopId : null;
 }
+
+/** Returns the first of the `parts` that `getShopKey` put in `queryKey`. */
+export function getKeyName(queryKey: QueryKey): unknown {
+  return queryKey[2];
+}

@@ -43,7 +43,7 @@ export function createRuntime(dependencies: AppDependencies): Runtime {
     createClientId: randomUUID,
   });
   const queryClient = createQueryClient();
-  watchAccess({ queryClient, sessionStore, toastStore });
+  watchAccess({ chat, queryClient, sessionStore, toastStore });
   return {
     ...dependencies,
     api,

@@ -11,6 +11,7 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { patchQueries } from '@/services/query-client';
 import { getShopKey } from '@/services/query-keys';
 import { useShopApi } from './use-shop-api';
 
@@ -75,21 +76,27 @@ export function cacheDayBooking(
   booking: BookingDetail,
   date: string,
 ): void {
-  const dayQueries = queryClient
-    .getQueryCache()
-    .findAll({ queryKey: getShopKey(booking.shopId, 'day-bookings') });
-  for (const { queryKey, state } of dayQueries) {
-    const addedBookings = getKeyDate(queryKey) === date ? [booking] : [];
-    queryClient.setQueryData<BookingDetail[]>(
-      queryKey,
-      (bookings) =>
-        bookings
-          ?.filter(({ id }) => id !== booking.id)
-          .concat(addedBookings)
-          .sort(compareBookings),
-      { updatedAt: state.dataUpdatedAt },
-    );
-  }
+  patchQueries<BookingDetail[]>(
+    queryClient,
+    getShopKey(booking.shopId, 'day-bookings'),
+    (bookings, queryKey) =>
+      bookings
+        .filter(({ id }) => id !== booking.id)
+        .concat(getKeyDate(queryKey) === date ? [booking] : [])
+        .sort(compareBookings),
+  );
+}
+
+export function removeDayBooking(
+  queryClient: QueryClient,
+  shopId: string,
+  bookingId: string,
+): void {
+  patchQueries<BookingDetail[]>(
+    queryClient,
+    getShopKey(shopId, 'day-bookings'),
+    (bookings) => bookings.filter(({ id }) => id !== bookingId),
+  );
 }
 
 /** Removes the cached days before `today` that no screen shows. */

@@ -28,7 +28,7 @@ import {
   type CachedList,
 } from './cached-list';
 
-const FUTURE_DAY_COUNT = 7;
+export const FUTURE_DAY_COUNT = 7;
 const BACKGROUND_INTERVAL_MS = 15 * MS_PER_MINUTE;
 
 /** A later day is on no screen while online, so neither a save nor navigation refetches it. */

@@ -13,7 +13,7 @@ import {
 import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import { findCachedMembership } from '../cached-memberships';
-import { getKeyShopId, getShopKey } from '../query-keys';
+import { getKeyName, getKeyShopId, getShopKey } from '../query-keys';
 
 /** Android stores a value of more than about 2 MB, and then cannot read it. */
 const MAX_ENTRY_BYTES = 1_500_000;
@@ -92,7 +92,7 @@ export function serializeQueries(
 function findSchema(queryKey: QueryKey): z.ZodType | undefined {
   return getKeyShopId(queryKey) === null
     ? SCHEMA_BY_ACCOUNT_QUERY.get(queryKey[0])
-    : SCHEMA_BY_SHOP_QUERY.get(queryKey[2]);
+    : SCHEMA_BY_SHOP_QUERY.get(getKeyName(queryKey));
 }
 
 /** Days come last: the open shop's, earliest first, and then those of other shops. */
