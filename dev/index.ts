@@ -7,6 +7,7 @@ import type { AppDependencies } from '@/services/dependencies';
 import { createDeviceServices } from '@/services/device';
 import appConfig from '@/app.json';
 import { createBrowserServices } from './browser-services';
+import './preview.css';
 
 /** The API runs on the machine that served the bundle: on `EXPO_PUBLIC_API_PORT`, or else on the same port. */
 function getApiUrl(bundleHost: string): string {

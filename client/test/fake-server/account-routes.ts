@@ -1,6 +1,7 @@
 import {
   ApiError,
   createShopSchema,
+  deviceSchema,
   isLastOwner,
   parseRequest,
   sendCodeSchema,
@@ -10,6 +11,7 @@ import {
 } from '@dayline/core';
 import { randomInt } from 'node:crypto';
 import { listVisibleBookings } from './booking-routes';
+import { countUnreadConversations } from './chat-routes';
 
 export const signInRoutes = {
   'POST /auth/code': ({ server, body }) => {
@@ -28,6 +30,7 @@ export const signInRoutes = {
 export const accountRoutes = {
   'POST /auth/sign-out': ({ server }) => {
     server.token = null;
+    server.device = null;
   },
 
   'GET /me': ({ server }) => server.user,
@@ -60,8 +63,20 @@ export const accountRoutes = {
         pendingCount: listVisibleBookings(shop).filter(
           ({ status }) => status === 'pending',
         ).length,
+        unreadConversationCount: countUnreadConversations(shop),
       })),
     ),
+
+  'GET /devices': ({ server }) =>
+    toSinglePage(server.device ? [server.device] : []),
+
+  'POST /devices': ({ server, body }) => {
+    server.device = parseRequest(deviceSchema, body);
+  },
+
+  'DELETE /devices': ({ server }) => {
+    server.device = null;
+  },
 
   'POST /shops': ({ server, body }) =>
     server.addShop({ ...parseRequest(createShopSchema, body), status: 'draft' })
