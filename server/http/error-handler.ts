@@ -1,9 +1,17 @@
 import { ApiError, createFieldError, MAX_JSON_BODY_BYTES } from '@dayline/core';
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { isConnectionError, unwrapQueryError } from '../models/database-errors';
 
-export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+type ErrorBodySender = (
+  response: Response,
+  apiError: ApiError,
+) => Promise<void> | void;
+
+export function createErrorHandler(
+  logger: Logger,
+  sendBody: ErrorBodySender = sendJsonBody,
+): ErrorRequestHandler {
   return (thrownError: Error, request, response, next) => {
     if (response.headersSent) return next(thrownError);
 
@@ -16,8 +24,12 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (apiError.retryAfterSeconds !== undefined) {
       response.set('Retry-After', String(apiError.retryAfterSeconds));
     }
-    response.status(apiError.status).json(apiError.toResponse());
+    return sendBody(response.status(apiError.status), apiError);
   };
+}
+
+function sendJsonBody(response: Response, apiError: ApiError): void {
+  response.json(apiError.toResponse());
 }
 
 function toApiError(error: Error): ApiError {

@@ -61,7 +61,7 @@ function describeRoute(route: Route): RouteConfig {
     method: route.method,
     path: route.path.replace(PATH_PARAMETER, '{$1}'),
     summary: route.summary,
-    description: DESCRIPTION_BY_ACCESS[route.access],
+    description: describeAccess(route),
     security: route.access === 'public' ? [] : [{ [SECURITY_SCHEME]: [] }],
     request: {
       params: describePathParameters(route),
@@ -71,6 +71,15 @@ function describeRoute(route: Route): RouteConfig {
     },
     responses: { ...describeSuccess(route), default: ERROR_RESPONSE },
   };
+}
+
+function describeAccess({
+  access,
+  needsAccessCode,
+}: Route): string | undefined {
+  const description = DESCRIPTION_BY_ACCESS[access];
+  if (!needsAccessCode) return description;
+  return `${description ?? 'For anyone.'} The shop must be published, and a private one needs an active access code.`;
 }
 
 function describePathParameters({ path }: Route): z.ZodObject {

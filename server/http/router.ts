@@ -1,37 +1,17 @@
-import {
-  ACCESS_CODE_HEADER,
-  idSchema,
-  normalizeCode,
-  slugSchema,
-} from '@dayline/core';
-import { Router, type Request, type Response } from 'express';
-import { RateLimiterMemory } from 'rate-limiter-flexible';
-import type { ServerDependencies } from '../dependencies';
-import { identifyCaller } from '../services/access';
-import type { RequestContext } from '../services/context';
-import { consumeRateLimit } from '../services/rate-limit';
+import { Router, type Response } from 'express';
 import { Creation, FileContent } from '../services/results';
+import type { ContextLoader } from './request-context';
 import { readRouteInput } from './route-input';
 import type { Route } from './route';
 
 export function createRouter(
   routes: Route[],
-  dependencies: ServerDependencies,
+  loadContext: ContextLoader,
 ): Router {
-  const requestLimiter = new RateLimiterMemory({
-    keyPrefix: 'RATE_LIMIT_PER_MINUTE',
-    points: dependencies.settings.rateLimitPerMinute,
-    duration: 60,
-  });
-
   const router = Router();
   for (const route of routes) {
     router[route.method](route.path, async (request, response) => {
-      const context = await createRequestContext(request, dependencies);
-      await consumeRateLimit(
-        requestLimiter,
-        context.caller?.user.id ?? context.ipAddress,
-      );
+      const context = await loadContext(request);
       const result = await route.execute(context, (contract) =>
         readRouteInput(contract, request, response),
       );
@@ -39,22 +19,6 @@ export function createRouter(
     });
   }
   return router;
-}
-
-async function createRequestContext(
-  request: Request,
-  dependencies: ServerDependencies,
-): Promise<RequestContext> {
-  const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
-  const shopId =
-    idSchema.optional().safeParse(request.params.shopId).data ?? null;
-  return {
-    ...dependencies,
-    ipAddress: request.ip ?? '',
-    caller: token ? await identifyCaller(dependencies, token, shopId) : null,
-    slug: slugSchema.optional().safeParse(request.params.slug).data ?? null,
-    accessCode: normalizeCode(request.get(ACCESS_CODE_HEADER) ?? ''),
-  };
 }
 
 function sendResult(response: Response, result: unknown): void {

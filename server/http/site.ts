@@ -1,31 +1,64 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { Router } from 'express';
+import { Router, type RequestHandler, type Response } from 'express';
 import serveCompressedFiles from 'express-static-gzip';
 import type { ServerDependencies } from '../dependencies';
+import {
+  getShopMetadata,
+  type PageMetadata,
+} from '../services/public-page/metadata';
+import { createErrorHandler } from './error-handler';
+import { renderPageHtml } from './page-html';
+import type { ContextLoader } from './request-context';
 
-const PAGE_PATHS = [
-  '/',
-  '/book/:slug{/*step}',
-  '/account{/*page}',
-  '/unsubscribe/:token',
-];
+const UNINDEXED_PATHS = ['/account{/*page}', '/open', '/unsubscribe/:token'];
 
-export function createSiteRouter({
-  siteDirectory,
-}: ServerDependencies): Router {
+/** The build puts a hash of each asset's content in its name, so a browser can keep it. */
+export function createAssetHandler(siteDirectory: string): RequestHandler {
+  return serveCompressedFiles(join(siteDirectory, 'assets'), {
+    enableBrotli: true,
+    orderPreference: ['br'],
+    index: false,
+    serveStatic: { immutable: true, maxAge: '1y' },
+  });
+}
+
+/**
+ * Answers with the site's one HTML file, for an error too. The site then routes
+ * the path, calls the API and shows its own not-found or failure page.
+ */
+export function createSiteRouter(
+  { siteDirectory, settings, logger }: ServerDependencies,
+  loadContext: ContextLoader,
+): Router {
+  const searchMetadata: PageMetadata = {
+    title: 'Book an appointment',
+    description: 'Find a local salon, spa or studio and book a time online.',
+    url: `${settings.publicUrl}/`,
+  };
+
+  async function sendPage(
+    response: Response,
+    metadata: PageMetadata | null = null,
+  ): Promise<void> {
+    const template = await readFile(join(siteDirectory, 'index.html'), 'utf8');
+    response.set('Cache-Control', 'no-cache');
+    response.send(renderPageHtml(template, metadata));
+  }
+
   return Router()
-    .use(
-      '/assets',
-      serveCompressedFiles(join(siteDirectory, 'assets'), {
-        enableBrotli: true,
-        orderPreference: ['br'],
-        index: false,
-        serveStatic: { immutable: true, maxAge: '1y' },
-      }),
-    )
-    .get(PAGE_PATHS, async (_request, response) => {
-      response.set('Cache-Control', 'no-cache');
-      response.send(await readFile(join(siteDirectory, 'index.html'), 'utf8'));
-    });
+    .get('/', (_request, response) => sendPage(response, searchMetadata))
+    .get('/book/:slug{/*step}', async (request, response) => {
+      const context = await loadContext(request);
+      await sendPage(response, await getShopMetadata(context));
+    })
+    .get(UNINDEXED_PATHS, (_request, response) => sendPage(response))
+    .use((request, response, next) => {
+      const isNavigation =
+        ['GET', 'HEAD'].includes(request.method) &&
+        request.accepts('json', 'html') === 'html';
+      response.vary('Accept');
+      return isNavigation ? sendPage(response.status(404)) : next();
+    })
+    .use(createErrorHandler(logger, (response) => sendPage(response)));
 }

@@ -7,6 +7,8 @@ export interface RequestContext extends ServerDependencies {
   ipAddress: string;
   /** Null without a valid session token. */
   caller: Caller | null;
+  /** The `:shopId` of the path; null when it has none or a malformed one. */
+  shopId: string | null;
   /** The `:slug` of the path; null when it has none or a malformed one. */
   slug: string | null;
   /** The normalized `X-Access-Code` header; empty when there is none. */

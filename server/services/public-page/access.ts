@@ -72,7 +72,7 @@ export async function enterAccessCode(
   await incrementAccessCodeUses(context.database, accessCode.id);
 }
 
-async function requirePublishedShop({
+export async function requirePublishedShop({
   database,
   slug,
 }: RequestContext): Promise<Shop> {

@@ -17,11 +17,11 @@ import {
 } from '../../models/public-page/reviews';
 import { selectServices } from '../../models/services';
 import { selectStaff } from '../../models/staff';
-import type { PageContext, ShopContext } from '../context';
+import type { ShopContext, ShopScopedContext } from '../context';
 import { requireShopCalendar } from '../lookups';
 
 export async function getPublicPage(
-  context: PageContext | ShopContext,
+  context: ShopScopedContext,
 ): Promise<PublicPage> {
   const { database, shop, clock } = context;
   const today = toWallClock(clock.getNowMs(), shop.timezone).date;
