@@ -2,7 +2,6 @@ import { ApiError, MAX_JSON_BODY_BYTES } from '@dayline/core';
 import express, { type Express } from 'express';
 import type { ServerDependencies } from './dependencies';
 import { createErrorHandler } from './http/error-handler';
-import { createContextLoader } from './http/request-context';
 import { createRouter } from './http/router';
 import { createSecurityHeaders } from './http/security-headers';
 import { createAssetHandler, createSiteRouter } from './http/site';
@@ -10,15 +9,14 @@ import { routes } from './routes';
 
 export function createApp(dependencies: ServerDependencies): Express {
   const { settings, siteDirectory, logger } = dependencies;
-  const loadContext = createContextLoader(dependencies);
   const app = express();
   app.set('trust proxy', settings.trustedProxyCount);
   app.set('etag', false);
   app.use(createSecurityHeaders(settings.publicUrl));
   app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
-  app.use(createRouter(routes, loadContext));
+  app.use(createRouter(routes, dependencies));
   app.use('/assets', createAssetHandler(siteDirectory));
-  app.use(createSiteRouter(dependencies, loadContext));
+  app.use(createSiteRouter(dependencies));
   app.use(({ method, path }) => {
     throw new ApiError('not_found', `No route matches ${method} ${path}`);
   });

@@ -1,7 +1,7 @@
 import { ApiError, createFieldError, MAX_JSON_BODY_BYTES } from '@dayline/core';
 import type { ErrorRequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
-import { isConnectionError, unwrapQueryError } from '../models/database-errors';
+import { reportError } from '../services/errors';
 
 type ErrorBodySender = (
   response: Response,
@@ -15,12 +15,9 @@ export function createErrorHandler(
   return (thrownError: Error, request, response, next) => {
     if (response.headersSent) return next(thrownError);
 
-    const error = unwrapQueryError(thrownError);
-    const apiError = toApiError(error);
-    if (apiError.status >= 500) {
-      const { method, path } = request;
-      logger.error({ method, path, stack: error.stack }, 'request failed');
-    }
+    const { method, path } = request;
+    const error = convertExpressError(thrownError);
+    const apiError = reportError(logger, error, { method, path });
     if (apiError.retryAfterSeconds !== undefined) {
       response.set('Retry-After', String(apiError.retryAfterSeconds));
     }
@@ -32,7 +29,7 @@ function sendJsonBody(response: Response, apiError: ApiError): void {
   response.json(apiError.toResponse());
 }
 
-function toApiError(error: Error): ApiError {
+function convertExpressError(error: Error): Error {
   if (error instanceof ApiError) return error;
 
   // Express and its body parser give their errors an HTTP status.
@@ -46,8 +43,5 @@ function toApiError(error: Error): ApiError {
   if (status < 500) {
     return createFieldError('body', `Malformed request: ${error.message}`);
   }
-  if (isConnectionError(error)) {
-    return new ApiError('unavailable', 'PostgreSQL is unreachable');
-  }
-  return new ApiError('internal_error', 'Unexpected server error');
+  return error;
 }

@@ -17,9 +17,9 @@ describe('the OpenAPI document', () => {
 
     expect(parameters).toMatchObject([
       { name: 'shopId', in: 'path', required: true },
-      { name: 'serviceId', in: 'query', required: true },
       { name: 'from', in: 'query', required: true },
       { name: 'to', in: 'query', required: true },
+      { name: 'serviceId', in: 'query', required: true },
       { name: 'staffId', in: 'query', required: false },
       { name: 'partySize', in: 'query', required: false },
       { name: 'excludeBookingId', in: 'query', required: false },
@@ -37,6 +37,19 @@ describe('the OpenAPI document', () => {
       pathParameter,
       { name: 'X-Access-Code', in: 'header', required: false },
     ]);
+  });
+
+  it('lists no access code header for a calendar file', () => {
+    const { parameters } = paths['/customer/bookings/{id}/calendar.ics'].get;
+
+    expect(parameters).toMatchObject([{ name: 'id' }]);
+  });
+
+  it('asks for both a token and an access code to book as a customer', () => {
+    expect(paths['/public/shops/{slug}/bookings'].post).toMatchObject({
+      security: [{ sessionToken: [] }],
+      parameters: [{ name: 'slug' }, { name: 'X-Access-Code' }],
+    });
   });
 
   it('gives the bounds of a body field', () => {
@@ -61,7 +74,7 @@ describe('the OpenAPI document', () => {
     const { content } = paths['/shops/{shopId}/photos'].post.requestBody;
 
     expect(content['multipart/form-data'].schema.allOf).toMatchObject([
-      { required: ['kind'] },
+      { oneOf: [{ required: ['kind'] }, { required: ['kind', 'targetId'] }] },
       { required: ['file'], properties: { file: { format: 'binary' } } },
     ]);
   });

@@ -1,17 +1,18 @@
 import { Router, type Response } from 'express';
+import type { ServerDependencies } from '../dependencies';
 import { Creation, FileContent } from '../services/results';
-import type { ContextLoader } from './request-context';
+import { admitRequest } from './request-context';
 import { readRouteInput } from './route-input';
 import type { Route } from './route';
 
 export function createRouter(
   routes: Route[],
-  loadContext: ContextLoader,
+  dependencies: ServerDependencies,
 ): Router {
   const router = Router();
   for (const route of routes) {
     router[route.method](route.path, async (request, response) => {
-      const context = await loadContext(request);
+      const context = await admitRequest(request, dependencies);
       const result = await route.execute(context, (contract) =>
         readRouteInput(contract, request, response),
       );

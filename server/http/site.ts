@@ -9,7 +9,7 @@ import {
 } from '../services/public-page/metadata';
 import { createErrorHandler } from './error-handler';
 import { renderPageHtml } from './page-html';
-import type { ContextLoader } from './request-context';
+import { admitRequest } from './request-context';
 
 const UNINDEXED_PATHS = ['/account{/*page}', '/open', '/unsubscribe/:token'];
 
@@ -27,10 +27,8 @@ export function createAssetHandler(siteDirectory: string): RequestHandler {
  * Answers with the site's one HTML file, for an error too. The site then routes
  * the path, calls the API and shows its own not-found or failure page.
  */
-export function createSiteRouter(
-  { siteDirectory, settings, logger }: ServerDependencies,
-  loadContext: ContextLoader,
-): Router {
+export function createSiteRouter(dependencies: ServerDependencies): Router {
+  const { siteDirectory, settings, logger } = dependencies;
   const searchMetadata: PageMetadata = {
     title: 'Book an appointment',
     description: 'Find a local salon, spa or studio and book a time online.',
@@ -49,7 +47,7 @@ export function createSiteRouter(
   return Router()
     .get('/', (_request, response) => sendPage(response, searchMetadata))
     .get('/book/:slug{/*step}', async (request, response) => {
-      const context = await loadContext(request);
+      const context = await admitRequest(request, dependencies);
       await sendPage(response, await getShopMetadata(context));
     })
     .get(UNINDEXED_PATHS, (_request, response) => sendPage(response))

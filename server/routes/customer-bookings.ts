@@ -20,6 +20,8 @@ import {
 } from '../services/customer-bookings/changes';
 import { createCustomerBooking } from '../services/customer-bookings/create';
 import {
+  CALENDAR_CONTENT_TYPE,
+  downloadCalendarEvent,
   getCustomerBooking,
   listCustomerBookings,
 } from '../services/customer-bookings/read';
@@ -68,6 +70,13 @@ export const customerBookingRoutes: Route[] = [
     query: slotDatesQuerySchema,
     response: slotListSchema,
     handle: (context, { id, query }) => listRescheduleSlots(context, id, query),
+  }),
+  defineUserRoute({
+    method: 'get',
+    path: '/customer/bookings/:id/calendar.ics',
+    summary: 'Download a booking as an iCalendar event',
+    fileType: CALENDAR_CONTENT_TYPE,
+    handle: (context, { id }) => downloadCalendarEvent(context, id),
   }),
   defineUserRoute({
     method: 'post',

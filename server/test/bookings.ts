@@ -67,9 +67,13 @@ export function getSlots(shop, query = {}, member = shop.owner) {
   });
 }
 
-/** Returns the starts of `getSlots` as wall-clock times, such as "09:00". */
-export async function listSlotTimes(shop, query, member) {
-  const { days } = await readBody(getSlots(shop, query, member));
+export function listSlotTimes(shop, query, member) {
+  return readSlotTimes(getSlots(shop, query, member));
+}
+
+/** Returns the starts that `request` lists as wall-clock times, such as "09:00". */
+export async function readSlotTimes(request) {
+  const { days } = await readBody(request);
   return days
     .flatMap((day) => day.slots)
     .map((slot) => timeFormat.format(new Date(slot.startAt)));

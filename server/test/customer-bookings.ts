@@ -1,4 +1,5 @@
 import { signIn } from './accounts';
+import { createBooking } from './bookings';
 import { readBody } from './client';
 import { toInstant } from './time';
 
@@ -12,10 +13,19 @@ export function postCustomerBooking(shop, customer, fields = {}) {
   });
 }
 
+export function createCustomerBooking(shop, customer, fields) {
+  return readBody(postCustomerBooking(shop, customer, fields));
+}
+
+/** Has the team enter a booking with the email address of `customer`. */
+export function createLinkedBooking(shop, customer, fields = {}) {
+  return createBooking(shop, { customerEmail: customer.user.email, ...fields });
+}
+
 /** Returns a new `customer`, the `booking` that they made and its `path`. */
 export async function bookAsNewCustomer(shop, fields) {
   const customer = await signIn();
-  const booking = await readBody(postCustomerBooking(shop, customer, fields));
+  const booking = await createCustomerBooking(shop, customer, fields);
   return { customer, booking, path: `/customer/bookings/${booking.id}` };
 }
 

@@ -39,6 +39,11 @@ export function getPublic(path, code) {
   return code ? request.set(ACCESS_CODE_HEADER, code) : request;
 }
 
+/** Requests `path` with the `Accept` header of a browser's navigation. */
+export function getHtml(path, client = createClient()) {
+  return client.get(path).accept('text/html,application/xhtml+xml,*/*;q=0.8');
+}
+
 export function enterCode(shop, code, client = createClient()) {
   return client.post(`${shop.pagePath}/access`, { code });
 }

@@ -11,6 +11,7 @@ import {
   insertConversation,
 } from '../../models/chat/booking-conversation';
 import type { ShopContext } from '../context';
+import { enqueueNewCustomerNotifications } from '../notifications/enqueue';
 import { withShopLock } from '../shop-lock';
 import { publishBookingUpdate } from './changes';
 import { getBookingDetail } from './read';
@@ -47,6 +48,7 @@ export function editBookingCustomer(
     if (customerId !== booking.customerId) {
       await closeConversation(database, bookingId);
       await insertConversation(database, after);
+      await enqueueNewCustomerNotifications(context, after);
     }
     await publishBookingUpdate(database, { before: booking, after });
     return getBookingDetail(context, bookingId);

@@ -9,8 +9,12 @@ import {
   type StoredCustomerBooking,
 } from '../../models/bookings/customer';
 import type { UserContext } from '../context';
+import { renderCalendarEvent } from '../notifications/calendar-event';
 import { loadPage, timeSortKeySchema } from '../paging';
+import { FileContent } from '../results';
 import { requireOwnBooking } from './ownership';
+
+export const CALENDAR_CONTENT_TYPE = 'text/calendar';
 
 export async function getCustomerBooking(
   context: UserContext,
@@ -32,6 +36,18 @@ export async function listCustomerBookings(
     getSortKey: ({ startAt, id }) => [startAt, id],
   });
   return { items: items.map(toCustomerBooking), nextCursor };
+}
+
+export async function downloadCalendarEvent(
+  context: UserContext,
+  bookingId: string,
+): Promise<FileContent> {
+  await requireOwnBooking(context, bookingId);
+  return new FileContent({
+    content: Buffer.from(await renderCalendarEvent(context, bookingId)),
+    contentType: CALENDAR_CONTENT_TYPE,
+    cacheControl: 'no-store',
+  });
 }
 
 /** Parsing drops the fields that the customer may not see. */
