@@ -12,6 +12,7 @@ describe('readSettings', () => {
       port: 4000,
       trustedProxyCount: 0,
       rateLimitPerMinute: 1200,
+      pushGatewayUrl: null,
     });
   });
 
@@ -31,6 +32,8 @@ describe('readSettings', () => {
     ['PORT', '70000'],
     ['TRUST_PROXY', 'true'],
     ['RATE_LIMIT_PER_MINUTE', '0'],
+    ['PUSH_GATEWAY_URL', 'push.invalid:8088'],
+    ['PUSH_GATEWAY_URL', 'https://dayline:secret@push.invalid'],
   ])('names %s when it is "%s"', (name, value) => {
     expect(() => readSettingsWith({ [name]: value })).toThrow(
       `${name} is invalid`,
@@ -45,6 +48,14 @@ describe('readSettings', () => {
         message: expect.not.stringContaining('secret'),
       }),
     );
+  });
+
+  it('keeps the path of PUSH_GATEWAY_URL, without a trailing slash', () => {
+    const settings = readSettingsWith({
+      PUSH_GATEWAY_URL: 'http://push.invalid/gorush/',
+    });
+
+    expect(settings.pushGatewayUrl).toBe('http://push.invalid/gorush');
   });
 
   it('trusts one proxy when PUBLIC_URL is https', () => {

@@ -5,19 +5,25 @@ import { createSmtpMailer, RecipientRejectedError } from './mailer';
 
 const EMAIL = { to: 'mia@example.com', subject: 'Hi', text: 'Hi', html: 'Hi' };
 
-/** Returns a mailer whose server answers every RCPT TO with `responseCode`. */
-async function createRefusedMailer(responseCode) {
+async function createMailer(smtpHandlers) {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    onRcptTo: (_address, _session, callback) =>
-      callback(Object.assign(new Error('Refused'), { responseCode })),
+    ...smtpHandlers,
   });
   const server = smtpServer.listen(0, '127.0.0.1');
   onTestFinished(() => smtpServer.close());
   await once(server, 'listening');
   const smtpUrl = `smtp://127.0.0.1:${server.address().port}`;
   return createSmtpMailer(smtpUrl, 'hello@example.com');
+}
+
+/** Returns a mailer whose server answers every RCPT TO with `responseCode`. */
+function createRefusedMailer(responseCode) {
+  return createMailer({
+    onRcptTo: (_address, _session, callback) =>
+      callback(Object.assign(new Error('Refused'), { responseCode })),
+  });
 }
 
 it('reports an unknown mailbox as a rejected recipient', async () => {
@@ -38,3 +44,14 @@ it.each([451, 554])(
     );
   },
 );
+
+it('drops the text of a reply that can quote the email', async () => {
+  const mailer = await createMailer({
+    onData: (stream, _session, callback) =>
+      stream.resume().on('end', () => callback(new Error('Spam: Hi'))),
+  });
+
+  await expect(mailer.sendEmail(EMAIL)).rejects.toThrow(
+    /^The server at SMTP_URL answered DATA with 450$/,
+  );
+});

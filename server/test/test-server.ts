@@ -1,6 +1,7 @@
 /**
  * Gives each test file that imports it a running server on its own database,
- * emptied before each test. Only the clock and the mailer are stand-ins.
+ * emptied before each test. Only the clock, the mailer and the site's build are
+ * stand-ins, and jobs wait for `runJobs`.
  */
 import { once } from 'node:events';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
@@ -71,6 +72,7 @@ async function createTestDependencies(settings) {
   const logger = pino({}, { write: (line) => logLines.push(line) });
   return {
     ...(await createDependencies(settings, logger)),
+    siteDirectory: join(import.meta.dirname, 'site'),
     clock: { getNowMs: () => nowMs },
     mailer: {
       async sendEmail(email) {

@@ -8,8 +8,8 @@ import {
 } from '../../test/bookings';
 import { parseCalendarEvent } from '../../test/calendar';
 import { readBody } from '../../test/client';
+import { bookAsNewCustomer, editSettings } from '../../test/customer-bookings';
 import {
-  bookOnSite,
   CUSTOMER_EMAIL,
   findEmailTo,
   listAddresses,
@@ -40,10 +40,8 @@ async function createAnnouncedBooking() {
 
 async function createRequest() {
   const shop = await createPublishedShop();
-  await readBody(
-    shop.owner.patch('/booking-settings', { confirmMode: 'manual' }),
-  );
-  return { shop, ...(await bookOnSite(shop)) };
+  await editSettings(shop, { confirmMode: 'manual' });
+  return { shop, ...(await bookAsNewCustomer(shop)) };
 }
 
 function moveBooking({ shop, booking }, time) {
