@@ -4,10 +4,12 @@ import { Agent } from 'node:http';
 import { createServer } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { signIn } from './test/accounts';
 import { createClient } from './test/client';
 import { REQUIRED_ENVIRONMENT } from './test/environment';
 import { POLL_OPTIONS, runDuringLockWait } from './test/shop-lock';
 import { createEmptyShop } from './test/shops';
+import { openSocket } from './test/socket';
 import { dependencies, setClock } from './test/test-server';
 
 async function occupyPort() {
@@ -97,5 +99,31 @@ describe('SIGTERM during a request', () => {
     const response = await client.get('/health').agent(agent);
 
     expect(response.headers.connection).toBe('close');
+  });
+});
+
+describe('SIGTERM with an open socket', () => {
+  async function openSocketOnProcess() {
+    setClock(new Date().toISOString());
+    const account = await signIn();
+    const { child, exitCode, url } = await startServerProcess();
+    return { child, exitCode, socket: await openSocket(account, { url }) };
+  }
+
+  it('closes the socket with 1001', async () => {
+    const { child, socket } = await openSocketOnProcess();
+
+    child.kill('SIGTERM');
+
+    expect(await socket.closeCode).toBe(1001);
+  });
+
+  it('exits with 0 although the client never answers the close frame', async () => {
+    const { child, exitCode, socket } = await openSocketOnProcess();
+    socket.webSocket.pause();
+
+    child.kill('SIGTERM');
+
+    expect(await exitCode).toBe(0);
   });
 });

@@ -1,6 +1,7 @@
 import type { ServerFrame } from '@dayline/core';
 import type { WebSocket } from 'ws';
 import type { ServerDependencies } from '../dependencies';
+import { hasSession } from '../services/access';
 import { handleFrame } from './frames';
 import type { SocketSession } from './session';
 
@@ -23,7 +24,7 @@ export class ClientSocket {
   readonly finished: Promise<void>;
   private readonly dependencies: ServerDependencies;
   private readonly webSocket: WebSocket;
-  private lastFrame: Promise<void> = Promise.resolve();
+  private lastTask: Promise<void>;
   private pendingFrameCount = 0;
   private isResponsive = true;
   private isClosedByServer = false;
@@ -36,6 +37,7 @@ export class ClientSocket {
     this.dependencies = dependencies;
     this.webSocket = webSocket;
     this.session = session;
+    this.lastTask = this.checkSession();
 
     // ws closes the socket itself, with code 1009 for a frame over the limit.
     webSocket.on('error', () => undefined);
@@ -49,7 +51,7 @@ export class ClientSocket {
     this.finished = new Promise((resolve) => {
       webSocket.on('close', () => {
         clearInterval(pingTimer);
-        resolve(this.lastFrame);
+        resolve(this.lastTask);
       });
     });
   }
@@ -69,13 +71,24 @@ export class ClientSocket {
     this.webSocket.close(CLOSE_CODE_BY_REASON[reason], reason);
   }
 
+  /** A `session.ended` event during the upgrade found no socket to close. */
+  private async checkSession(): Promise<void> {
+    const { database } = this.dependencies;
+    try {
+      const isActive = await hasSession(database, this.session.tokenHash);
+      if (!isActive) this.close('unauthenticated');
+    } catch {
+      this.close('unavailable');
+    }
+  }
+
   /** Reading pauses until the queue is empty, so TCP holds back a client that sends too fast. */
   private enqueueFrame(text: string | null): void {
     // A pong can be waiting behind the frames that have not been read.
     this.isResponsive = true;
     this.pendingFrameCount += 1;
     this.webSocket.pause();
-    this.lastFrame = this.lastFrame.then(async () => {
+    this.lastTask = this.lastTask.then(async () => {
       if (!this.isClosedByServer) {
         const answer = await handleFrame(this.dependencies, this.session, text);
         if (answer) this.sendFrame(answer);

@@ -7,7 +7,7 @@ import {
 } from '../services/live-events';
 import type { SocketRegistry } from './socket-registry';
 
-const RECONNECT_DELAY_MS = 500;
+const RECONNECT_DELAY_MS = 1000;
 
 export interface EventListener {
   isListening(): boolean;
@@ -23,6 +23,7 @@ export async function startEventListener(
   dependencies: ServerDependencies,
   registry: SocketRegistry,
 ): Promise<EventListener> {
+  const { logger } = dependencies;
   const abortController = new AbortController();
   const { signal } = abortController;
   let subscription: Subscription | null = await subscribeToLiveEvents(
@@ -30,29 +31,33 @@ export async function startEventListener(
     signal,
   );
 
-  async function deliverEvents(): Promise<void> {
-    if (!subscription) {
-      await setTimeout(RECONNECT_DELAY_MS, undefined, { signal });
-      subscription = await subscribeToLiveEvents(dependencies, signal);
-      dependencies.logger.info('live events restored');
-    }
-    await subscription.deliverEvents(registry);
+  function handleFailure(error: Error): void {
+    subscription = null;
+    if (signal.aborted) return;
+    logger.warn({ reason: describeError(error) }, 'LISTEN interrupted');
+    void registry.closeSockets('unavailable');
   }
 
-  async function closeSubscription(error: Error): Promise<void> {
-    if (!subscription) return;
-    const { close } = subscription;
-    subscription = null;
-    if (!signal.aborted) {
-      const reason = describeError(error);
-      dependencies.logger.warn({ reason }, 'live events interrupted');
-      void registry.closeSockets('unavailable');
-    }
-    await close();
+  async function renewSubscription(): Promise<void> {
+    await setTimeout(RECONNECT_DELAY_MS, undefined, { signal });
+    subscription = await subscribeToLiveEvents(dependencies, signal);
+    logger.info('LISTEN restored');
+  }
+
+  function logRenewalFailure(error: Error): void {
+    if (signal.aborted) return;
+    logger.warn({ reason: describeError(error) }, 'LISTEN failed');
   }
 
   async function listenUntilStopped(): Promise<void> {
-    while (!signal.aborted) await deliverEvents().catch(closeSubscription);
+    while (subscription) {
+      const { deliverEvents, close } = subscription;
+      await deliverEvents(registry).catch(handleFailure);
+      await close();
+      while (!subscription && !signal.aborted) {
+        await renewSubscription().catch(logRenewalFailure);
+      }
+    }
   }
 
   const stopped = listenUntilStopped();

@@ -11,6 +11,7 @@ import type { ServerDependencies } from '../dependencies';
 import { markMessagesRead } from '../services/chat/receipts';
 import { sendMessage } from '../services/chat/send';
 import { reportError } from '../services/errors';
+import { consumeRateLimit } from '../services/rate-limit';
 import { requireSession, type SocketSession } from './session';
 
 /** Looser than `clientFrameSchema`, so that an invalid frame's error still names its message. */
@@ -39,6 +40,7 @@ async function executeFrame(
   session: SocketSession,
   input: unknown,
 ): Promise<ServerFrame | undefined> {
+  await consumeRateLimit(dependencies.requestLimiter, session.user.id);
   if (input === undefined) {
     throw createFieldError(
       'body',

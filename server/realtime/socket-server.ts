@@ -1,13 +1,11 @@
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { ApiError, MAX_FRAME_BYTES, SOCKET_PATH } from '@dayline/core';
-import { WebSocketServer, type WebSocket } from 'ws';
+import { WebSocketServer } from 'ws';
 import type { ServerDependencies } from '../dependencies';
-import { hasSession } from '../services/access';
 import { reportError } from '../services/errors';
 import { ClientSocket } from './client-socket';
 import { startEventListener } from './event-listener';
-import type { SocketSession } from './session';
 import { SocketRegistry } from './socket-registry';
 import { authenticateUpgrade, refuseUpgrade } from './upgrade';
 
@@ -35,7 +33,7 @@ export interface SocketServer {
 export async function startSocketServer(
   dependencies: ServerDependencies,
 ): Promise<SocketServer> {
-  const { database, logger } = dependencies;
+  const { logger } = dependencies;
   const server = new WebSocketServer(SERVER_OPTIONS);
   const registry = new SocketRegistry();
   const listener = await startEventListener(dependencies, registry);
@@ -53,19 +51,7 @@ export async function startSocketServer(
       );
     }
     server.handleUpgrade(request, stream, head, (webSocket) =>
-      registerSocket(webSocket, session),
-    );
-  }
-
-  function registerSocket(webSocket: WebSocket, session: SocketSession): void {
-    const socket = new ClientSocket(dependencies, webSocket, session);
-    registry.addSocket(socket);
-    // A `session.ended` event during the upgrade found no socket to close.
-    hasSession(database, session.tokenHash).then(
-      (isActive) => {
-        if (!isActive) socket.close('unauthenticated');
-      },
-      () => socket.close('unavailable'),
+      registry.addSocket(new ClientSocket(dependencies, webSocket, session)),
     );
   }
 

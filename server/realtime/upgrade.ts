@@ -3,6 +3,7 @@ import { STATUS_CODES, type IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { ApiError, SOCKET_PATH } from '@dayline/core';
 import type { ServerDependencies } from '../dependencies';
+import { consumeRateLimit } from '../services/rate-limit';
 import { requireSession, type SocketSession } from './session';
 
 export async function authenticateUpgrade(
@@ -15,6 +16,7 @@ export async function authenticateUpgrade(
   }
   const token = new URLSearchParams(query).get('token') ?? '';
   const session = await requireSession(dependencies, token);
+  await consumeRateLimit(dependencies.requestLimiter, session.user.id);
   return session;
 }
 

@@ -4,7 +4,6 @@ import {
   ApiError,
   canActForStaff,
   hasMinimumRole,
-  MS_PER_DAY,
   MS_PER_MINUTE,
   toTimestamp,
   type Member,
@@ -13,13 +12,12 @@ import {
 import type { ServerDependencies } from '../dependencies';
 import {
   findCaller,
+  SESSION_IDLE_TIMEOUT_MS,
   updateSessionUse,
   type Caller,
 } from '../models/accounts/sessions';
 import type { Database } from '../models/database';
 import type { RequestContext, ShopContext, UserContext } from './context';
-
-const SESSION_IDLE_TIMEOUT_MS = 90 * MS_PER_DAY;
 
 /** `lastUsedAt` is written at most this often, so that a read stays a read. */
 const SESSION_USE_RESOLUTION_MS = 60 * MS_PER_MINUTE;

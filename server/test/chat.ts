@@ -45,7 +45,11 @@ export async function sendOnSocket(socket, conversation, fields = {}) {
 
 /** Does `sendOnSocket` on a new socket of `account`. */
 export async function sendMessage(account, conversation, fields) {
-  return sendOnSocket(await openSocket(account), conversation, fields);
+  const socket = await openSocket(account);
+  const data = await sendOnSocket(socket, conversation, fields);
+  // A parallel send with the same clientId can be acknowledged while this one still runs.
+  await socket.waitForPong();
+  return data;
 }
 
 export async function sendMessages(account, conversation, count) {

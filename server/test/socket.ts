@@ -64,14 +64,19 @@ export async function openSocket({ token }, options) {
   };
 }
 
-/** Returns the `data` of each frame of `type`, once every event so far has reached a socket of the main server. */
-export async function listReceivedData(socket, type) {
-  await socket.waitForPong();
+/** Resolves once the main server has delivered every event so far. */
+export async function waitForDeliveries() {
   // Events are delivered in order, so this sign-out closes its socket after all of them.
   const account = await signIn();
-  const { closeCode } = await openSocket(account);
+  const socket = await openSocket(account);
+  await socket.waitForPong();
   await readBody(account.post('/auth/sign-out'));
-  await closeCode;
+  await socket.closeCode;
+}
+
+/** Returns the `data` of each frame of `type` that the events so far have caused. */
+export async function listReceivedData(socket, type) {
+  await waitForDeliveries();
   await socket.waitForPong();
   return socket.frames
     .filter((frame) => frame.type === type)

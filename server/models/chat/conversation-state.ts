@@ -9,6 +9,7 @@ import { conversations, messages } from '../tables/chat';
 export interface ConversationState {
   id: string;
   shopId: string;
+  bookingId: string;
   customerId: string | null;
   /** The staff member who has the booking now. */
   staffId: string;
@@ -38,6 +39,7 @@ const getStateQuery = definePreparedQuery((database) =>
     .select({
       id: conversations.id,
       shopId: conversations.shopId,
+      bookingId: conversations.bookingId,
       customerId: conversations.customerId,
       staffId: bookings.staffId,
       lastMessageAt: conversations.lastMessageAt,

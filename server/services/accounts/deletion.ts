@@ -12,6 +12,7 @@ import {
   deleteUser,
   selectShopIdsByUser,
 } from '../../models/accounts/users';
+import { publishBookingUpdate } from '../bookings/changes';
 import { recordStatusChange } from '../bookings/status';
 import type { UserContext } from '../context';
 import { endMembership } from '../team/memberships';
@@ -41,12 +42,27 @@ async function attemptRemoval(context: UserContext): Promise<boolean> {
   for (const membership of await selectMembershipsByUser(database, user.id)) {
     await endMembership(database, membership);
   }
-  for (const shopId of shopIds) await cancelUpcomingBookings(context, shopId);
+  for (const shopId of shopIds) {
+    await cancelUpcomingBookings(context, shopId);
+    await publishUnlinkedBookings(context, shopId);
+  }
   const now = toTimestamp(clock.getNowMs());
   await unlinkCustomerBookings(database, user.id, now);
   await deleteUser(database, user.id);
   await publishLiveEvent(database, { type: 'session.ended', userId: user.id });
   return true;
+}
+
+/** Every booking of the user loses its account, which closes its conversation. */
+async function publishUnlinkedBookings(
+  { database, user }: UserContext,
+  shopId: string,
+): Promise<void> {
+  const bookings = await selectCustomerBookings(database, shopId, user.id, {});
+  for (const before of bookings) {
+    const after = { ...before, customerId: null };
+    await publishBookingUpdate(database, { before, after });
+  }
 }
 
 async function cancelUpcomingBookings(

@@ -1,0 +1,70 @@
+import { once } from 'node:events';
+import { describe, expect, it } from 'vitest';
+import { signIn } from '../test/accounts';
+import { readBody } from '../test/client';
+import { startDatabaseProxy } from '../test/database-proxy';
+import { createWebSocket, requestUpgrade } from '../test/socket';
+import { dependencies, logLines, startSecondServer } from '../test/test-server';
+
+describe('an upgrade', () => {
+  it.each(['/ws', '/ws?token=', '/ws?token=unknown', '/ws?token=%00%ff'])(
+    'to %s fails with 401',
+    async (path) => {
+      expect(await requestUpgrade(path)).toMatchObject({
+        status: 401,
+        body: { code: 'unauthenticated' },
+      });
+    },
+  );
+
+  it('fails with 401 after sign-out', async () => {
+    const account = await signIn();
+    await readBody(account.post('/auth/sign-out'));
+
+    const response = await requestUpgrade(`/ws?token=${account.token}`);
+
+    expect(response.status).toBe(401);
+  });
+
+  it('to another path fails with 404', async () => {
+    const { token } = await signIn();
+
+    const response = await requestUpgrade(`/socket?token=${token}`);
+
+    expect(response.status).toBe(404);
+  });
+
+  it('past RATE_LIMIT_PER_MINUTE fails with 429 and Retry-After', async () => {
+    const url = await startSecondServer({ rateLimitPerMinute: 1 });
+    const { token } = await signIn();
+    await requestUpgrade(`/ws?token=${token}`, { url });
+
+    const response = await requestUpgrade(`/ws?token=${token}`, { url });
+
+    expect(response.status).toBe(429);
+    expect(response.headers).toHaveProperty('retry-after');
+  });
+
+  it('that its client resets leaves the server running', async () => {
+    const webSocket = createWebSocket('/ws?token=unknown', {
+      finishRequest: (request) =>
+        request.end(() => request.socket.resetAndDestroy()),
+    });
+    await once(webSocket, 'error');
+
+    expect((await requestUpgrade('/ws')).status).toBe(401);
+  });
+
+  it('during a database outage fails with 503 and logs no token', async () => {
+    const proxy = await startDatabaseProxy(dependencies.settings.databaseUrl);
+    const url = await startSecondServer({ databaseUrl: proxy.url });
+    const { token } = await signIn();
+    proxy.startOutage();
+
+    const response = await requestUpgrade(`/ws?token=${token}`, { url });
+
+    expect(response.status).toBe(503);
+    expect(logLines.join()).toContain('"path":"/ws"');
+    expect(logLines.join()).not.toContain(token);
+  });
+});
