@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
@@ -7,7 +8,6 @@ import {
 } from '@/components/feedback/skeleton';
 import { radius, TOUCH_TARGET } from '@/theme';
 import { DAY_TILE_HEIGHT } from './days/day-tile-styles';
-import { DAYS_PER_WEEK } from './days/week';
 import { useStyles } from './slot-picker-skeleton-styles';
 import { SlotGridPlaceholder } from './times/slot-grid';
 

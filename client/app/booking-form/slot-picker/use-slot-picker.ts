@@ -1,6 +1,8 @@
 import {
   getBookingTerms,
   getRescheduledTerms,
+  getWeek,
+  resolveStaffMember,
   type Booking,
   type BookingTerms,
   type SlotDay,
@@ -12,7 +14,6 @@ import { useSlots, type SlotCriteria } from '@/hooks/data/slots';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import type { BookableService, Catalog } from '../use-catalog';
-import { getWeek } from './days/week';
 
 export interface PartyTerms extends BookingTerms {
   partySize: number;
@@ -91,7 +92,7 @@ export function useSlotPicker({
   const service =
     catalog.services.find(({ id }) => id === selection.serviceId) ??
     defaultService;
-  const staffMember = resolveStaffMember(service, selection.staffId);
+  const staffMember = resolveStaffMember(service.staff, selection.staffId);
   const terms = getTerms(service);
   const criteria = {
     serviceId: service.id,
@@ -127,14 +128,6 @@ export function useSlotPicker({
     getTerms,
     changeSelection,
   };
-}
-
-/** A service's only staff member is always selected; a `staffId` that does not perform it gives Anyone. */
-function resolveStaffMember(
-  { staff }: BookableService,
-  staffId: string | null,
-): StaffMember | null {
-  return staff.find(({ id }) => staff.length === 1 || id === staffId) ?? null;
 }
 
 /** Anyone matches too, since the server could assign the same person again. */

@@ -1,4 +1,4 @@
-import { addDays } from '@dayline/core';
+import { addDays, DAYS_PER_WEEK } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MonthCalendar } from '@/components/calendar/month-calendar';
@@ -11,7 +11,6 @@ import { useNow } from '@/hooks/use-now';
 import { useSheet } from '@/hooks/use-sheet';
 import { useColors } from '@/theme';
 import { useStyles } from './day-picker-styles';
-import { DAYS_PER_WEEK } from './week';
 import { WeekPager } from './week-pager';
 
 interface DayPickerProps {

@@ -1,4 +1,4 @@
-import type { SlotDay } from '@dayline/core';
+import { formatDayLabel, type SlotDay } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useChoiceTileStyles } from '@/components/controls/choice-tile-styles';
@@ -29,11 +29,6 @@ export function DayTile({
   const isUnavailable = day?.slots.length === 0;
   const isClosed = day?.closed === true;
   const hasNoFreeTimes = isUnavailable && !isClosed;
-  const labelParts = [
-    formatter.formatDate(date, 'heading'),
-    isClosed && 'closed',
-    hasNoFreeTimes && 'no free times',
-  ];
 
   function getTextColor(defaultColor: string): string {
     if (isSelected) return colors.onPrimary;
@@ -43,7 +38,7 @@ export function DayTile({
   return (
     <Touchable
       role="radio"
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={formatDayLabel(date, day, formatter)}
       aria-checked={isSelected}
       onPress={() => onPress()}
       style={styles.cell}

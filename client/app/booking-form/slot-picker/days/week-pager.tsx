@@ -1,9 +1,8 @@
-import { addDays, listDates } from '@dayline/core';
+import { addDays, DAYS_PER_WEEK, getWeek, listDates } from '@dayline/core';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSlots, type SlotCriteria } from '@/hooks/data/slots';
 import { DayTile } from './day-tile';
-import { DAYS_PER_WEEK, getWeek } from './week';
 import { useStyles } from './week-pager-styles';
 
 interface WeekProps {

@@ -1,4 +1,4 @@
-import { formatCount, splitDayPeriod, type Slot } from '@dayline/core';
+import { getSlotLabels, type Slot } from '@dayline/core';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useChoiceTileStyles } from '@/components/controls/choice-tile-styles';
@@ -65,18 +65,17 @@ function SlotTile({
     () => formatter.formatTime(startAt),
     [formatter, startAt],
   );
-  const hasSeatCount = showsSeats && !isCurrent;
-  const labelParts = [
+  const { label, digits, caption } = getSlotLabels({
     time,
-    isCurrent && 'current time',
-    hasSeatCount && `${formatCount(availableSeats, 'seat')} left`,
-  ];
+    isCurrent,
+    seatCount: showsSeats ? availableSeats : null,
+  });
   const color = isSelected ? colors.onPrimary : undefined;
 
   return (
     <Touchable
       role="radio"
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={label}
       aria-checked={isSelected}
       disabled={isCurrent}
       onPress={() => onPress()}
@@ -89,11 +88,11 @@ function SlotTile({
       ]}
     >
       <Text weight="medium" color={color} isTabular isDense>
-        {splitDayPeriod(time).digits}
+        {digits}
       </Text>
-      {(isCurrent || hasSeatCount) && (
+      {caption !== null && (
         <Text variant="caption" color={color} isDense>
-          {isCurrent ? 'Current' : `${availableSeats} left`}
+          {caption}
         </Text>
       )}
     </Touchable>

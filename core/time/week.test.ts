@@ -1,3 +1,4 @@
+import { expect, it } from 'vitest';
 import { getWeek } from './week';
 
 const TODAY = '2027-01-08';

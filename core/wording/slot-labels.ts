@@ -1,0 +1,45 @@
+import { formatCount, splitDayPeriod, type Formatter } from '../formatter';
+import type { SlotDay } from '../schemas/slot';
+
+/** Names a day tile for a screen reader. `day` is undefined until the slots have loaded. */
+export function formatDayLabel(
+  date: string,
+  day: SlotDay | undefined,
+  formatter: Formatter,
+): string {
+  const label = formatter.formatDate(date, 'heading');
+  if (day?.closed) return `${label}, closed`;
+  return day?.slots.length === 0 ? `${label}, no free times` : label;
+}
+
+interface SlotTile {
+  /** The formatted start, such as "9:30 AM". */
+  time: string;
+  /** Whether the booking that is being rescheduled starts here. */
+  isCurrent: boolean;
+  /** Null for a service that takes one person. */
+  seatCount: number | null;
+}
+
+interface SlotLabels {
+  /** For a screen reader. */
+  label: string;
+  digits: string;
+  caption: string | null;
+}
+
+export function getSlotLabels({
+  time,
+  isCurrent,
+  seatCount,
+}: SlotTile): SlotLabels {
+  const { digits } = splitDayPeriod(time);
+  if (isCurrent)
+    return { label: `${time}, current time`, digits, caption: 'Current' };
+  if (seatCount === null) return { label: time, digits, caption: null };
+  return {
+    label: `${time}, ${formatCount(seatCount, 'seat')} left`,
+    digits,
+    caption: `${seatCount} left`,
+  };
+}
