@@ -28,3 +28,18 @@ export async function stallRequests(
     },
   );
 }
+
+/** Lets the server handle the next request to a matching path, and then drops its response. */
+export async function dropNextResponse(
+  page: Page,
+  pathPattern: RegExp,
+): Promise<void> {
+  await page.route(
+    (url) => pathPattern.test(url.pathname),
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+}

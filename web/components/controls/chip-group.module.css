@@ -1,4 +1,5 @@
 .group {
+  position: relative;
   display: flex;
   gap: var(--space-2);
   margin: calc(-1 * var(--space-1)) calc(-1 * var(--gutter));

@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from 'react';
+import { useEffect, useId, useRef, type ReactNode } from 'react';
 import styles from './chip-group.module.css';
 
 interface ChipOption<Value> {
@@ -23,8 +23,24 @@ export function ChipGroup<Value extends string | undefined>({
   onChange,
 }: ChipGroupProps<Value>): ReactNode {
   const name = useId();
+  const groupRef = useRef<HTMLDivElement>(null);
+
+  // `scrollIntoView` would also scroll the page.
+  useEffect(() => {
+    const group = groupRef.current;
+    const chip = group?.querySelector<HTMLElement>('label:has(:checked)');
+    if (!group || !chip) return;
+    group.scrollLeft =
+      chip.offsetLeft - (group.clientWidth - chip.offsetWidth) / 2;
+  }, []);
+
   return (
-    <div role="radiogroup" aria-label={label} className={styles.group}>
+    <div
+      ref={groupRef}
+      role="radiogroup"
+      aria-label={label}
+      className={styles.group}
+    >
       {options.map((option) => (
         <label key={option.value ?? ''} className={styles.chip}>
           <input

@@ -1,4 +1,8 @@
-import type { CustomerBooking } from '@dayline/core';
+import {
+  MS_PER_MINUTE,
+  toTimestamp,
+  type CustomerBooking,
+} from '@dayline/core';
 import { Calendar, MapPin, Scissors } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -8,10 +12,15 @@ import { DetailRow } from './detail-list';
 /** A booking, or as much of one as has been chosen. */
 interface Appointment extends Pick<
   CustomerBooking,
-  'shop' | 'serviceName' | 'staffName' | 'priceMinor' | 'currency' | 'partySize'
+  | 'shop'
+  | 'serviceName'
+  | 'staffName'
+  | 'priceMinor'
+  | 'currency'
+  | 'partySize'
+  | 'durationMin'
 > {
-  startAt?: string;
-  endAt?: string;
+  startAt: string | null;
 }
 
 /** When, what and where, as rows of a `DetailList`. */
@@ -20,7 +29,7 @@ export function AppointmentRows({
 }: {
   appointment: Appointment;
 }): ReactNode {
-  const { shop, startAt, endAt, partySize } = appointment;
+  const { shop, startAt, durationMin, partySize } = appointment;
   const formatter = useFormatter(shop.timezone);
   const price = formatter.formatPrice(
     appointment.priceMinor,
@@ -30,12 +39,15 @@ export function AppointmentRows({
 
   return (
     <>
-      {startAt && endAt && (
+      {startAt && (
         <DetailRow
           icon={Calendar}
           title={formatter.formatDate(formatter.getDate(startAt), 'long')}
         >
-          {formatter.formatTimeRange(startAt, endAt)}
+          {formatter.formatTimeRange(
+            startAt,
+            toTimestamp(Date.parse(startAt) + durationMin * MS_PER_MINUTE),
+          )}
           {timezoneName && ` ${timezoneName}`}
         </DetailRow>
       )}

@@ -1,15 +1,91 @@
-import type { PublicSlotQuery, SlotList } from '@dayline/core';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  MAX_SLOT_RANGE_DAYS,
+  type PublicSlotQuery,
+  type SlotDatesQuery,
+  type SlotList,
+} from '@dayline/core';
+import {
+  useQuery,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { api } from '@/services/api';
-import { getShopKey } from '@/services/query-keys';
+import { getAccountKey, getShopKey } from '@/services/query-keys';
 import { usePageLocator } from './shop-page';
 
-export function usePublicSlots(
-  query: PublicSlotQuery,
-): UseQueryResult<SlotList> {
+/** The free times of one service or one booking, for any dates. */
+export interface SlotSource {
+  queryKey: QueryKey;
+  listSlots: (dates: SlotDatesQuery) => Promise<SlotList>;
+}
+
+export function usePublicSlotSource(
+  criteria: Omit<PublicSlotQuery, 'from' | 'to'>,
+): SlotSource {
   const locator = usePageLocator();
+  return {
+    queryKey: getShopKey(locator.slug, 'slots', criteria),
+    listSlots: (dates) =>
+      api.listPublicSlots(locator, { ...criteria, ...dates }),
+  };
+}
+
+export function getRescheduleSlotSource(bookingId: string): SlotSource {
+  return {
+    queryKey: getAccountKey('booking', bookingId, 'slots'),
+    listSlots: (dates) => api.listRescheduleSlots(bookingId, dates),
+  };
+}
+
+export function useSlots(
+  source: SlotSource,
+  dates: SlotDatesQuery,
+): UseQueryResult<SlotList> {
+  return useQuery(getQueryOptions(source, dates));
+}
+
+export function usePublicSlots({
+  from,
+  to,
+  ...criteria
+}: PublicSlotQuery): UseQueryResult<SlotList> {
+  return useSlots(usePublicSlotSource(criteria), { from, to });
+}
+
+/** Finds the first of `dates` that has a free time, or null. It asks for one week first, which usually has one. */
+export function useFirstFreeDate(
+  source: SlotSource,
+  dates: SlotDatesQuery,
+  { enabled } = { enabled: true },
+): UseQueryResult<string | null> {
   return useQuery({
-    queryKey: getShopKey(locator.slug, 'slots', query),
-    queryFn: () => api.listPublicSlots(locator, query),
+    queryKey: [...source.queryKey, 'first-free-date', dates],
+    enabled,
+    async queryFn({ client }) {
+      let from = dates.from;
+      let to = addDays(from, DAYS_PER_WEEK - 1);
+      while (from <= dates.to) {
+        const { days } = await client.fetchQuery(
+          getQueryOptions(source, { from, to }),
+        );
+        const freeDay = days.find(({ slots }) => slots.length > 0);
+        if (freeDay) return freeDay.date;
+        from = addDays(to, 1);
+        to = addDays(to, MAX_SLOT_RANGE_DAYS);
+      }
+      return null;
+    },
   });
+}
+
+function getQueryOptions(
+  source: SlotSource,
+  dates: SlotDatesQuery,
+): { queryKey: QueryKey; queryFn: () => Promise<SlotList> } {
+  return {
+    queryKey: [...source.queryKey, dates],
+    queryFn: () => source.listSlots(dates),
+  };
 }

@@ -1,10 +1,113 @@
+import { formatDuration } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { Page } from '@/components/layout/page';
+import { Link, Navigate, useLocation, useNavigate } from 'react-router';
+import { Button } from '@/components/controls/button';
+import { Stepper } from '@/components/controls/stepper';
+import { Notice } from '@/components/feedback/notice';
+import { usePublicPage } from '@/hooks/data/shop-page';
+import { useFormatter } from '@/hooks/use-formatter';
+import { BOOKINGS_PATH, getNewBookingPath } from '@/navigation/paths';
+import { useHasOpenAttempt } from '@/stores/booking-draft-store';
+import { getStepPath, getTotalPriceMinor, type Choice } from './choice';
+import { PickerFooter, SlotTakenNotice } from './slot-picker/picker-footer';
+import { SlotPicker } from './slot-picker/slot-picker';
+import { StaffChips } from './staff-chips';
+import { StepPage } from './step-page';
+import { useChoice, useChoiceSlots } from './use-choice';
+import styles from './time-step.module.css';
 
 export default function TimeStep(): ReactNode {
+  const { search } = useLocation();
+  const choice = useChoice();
+  if (!choice)
+    return <Navigate to={{ pathname: '../services', search }} replace />;
+  return <TimePage choice={choice} />;
+}
+
+function TimePage({ choice }: { choice: Choice }): ReactNode {
+  const { shop } = usePublicPage();
+  const formatter = useFormatter(shop.timezone);
+  const navigate = useNavigate();
+  const picker = useChoiceSlots(choice);
+  const { service, staffMember } = choice;
+  const unitPrice = formatter.formatPrice(service.priceMinor, shop.currency);
+  const totalPrice = formatter.formatPrice(
+    getTotalPriceMinor(choice),
+    shop.currency,
+  );
+  // A service's only staff member is no preference that should narrow the list of services.
+  const preferredStaffId =
+    service.staffIds.length > 1 ? staffMember?.id : undefined;
+
+  function changeChoice(changes: Partial<Choice>): void {
+    const path = getStepPath(shop.slug, 'time', { ...choice, ...changes });
+    void navigate(path, {
+      replace: true,
+      preventScrollReset: true,
+      flushSync: true,
+    });
+  }
+
   return (
-    <Page title="TimeStep" backPath="/">
-      {null}
-    </Page>
+    <StepPage
+      step="time"
+      title="Choose a time"
+      backPath={getNewBookingPath(shop.slug, { staffId: preferredStaffId })}
+      choice={{ ...choice, startAt: picker.startAt }}
+      footer={
+        <>
+          {picker.isSelectionLost && <LostSelectionNotice />}
+          <PickerFooter
+            picker={picker}
+            serviceName={service.name}
+            price={totalPrice}
+            placeholder={formatDuration(service.durationMin)}
+          >
+            <Button
+              disabled={!picker.startAt}
+              onClick={() =>
+                void navigate(getStepPath(shop.slug, 'details', choice))
+              }
+            >
+              Continue
+            </Button>
+          </PickerFooter>
+        </>
+      }
+    >
+      <StaffChips
+        choice={choice}
+        onChange={(staffMember) => changeChoice({ staffMember, startAt: null })}
+      />
+      {service.capacity > 1 && (
+        <Stepper
+          label="How many people"
+          hint={`${unitPrice} each, up to ${service.capacity}`}
+          value={choice.partySize}
+          min={1}
+          max={service.capacity}
+          onChange={(partySize) => changeChoice({ partySize, startAt: null })}
+        />
+      )}
+      <SlotPicker
+        picker={picker}
+        showsSeats={service.capacity > 1}
+        onChange={changeChoice}
+      />
+    </StepPage>
+  );
+}
+
+/** After a lost response, the customer's own booking may be what took the time. */
+function LostSelectionNotice(): ReactNode {
+  const { shop } = usePublicPage();
+  if (!useHasOpenAttempt(shop.id)) return <SlotTakenNotice />;
+  return (
+    <Notice tone="warning">
+      That time is now taken, so your last try may have gone through.{' '}
+      <Link to={BOOKINGS_PATH} className={styles.link}>
+        Check your bookings
+      </Link>
+    </Notice>
   );
 }

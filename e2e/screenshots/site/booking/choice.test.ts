@@ -1,0 +1,108 @@
+import {
+  createBookableShop,
+  occupyDay,
+  occupySlot,
+} from '../../../support/bookable-shop';
+import { expect, test } from '../../../support/fixtures';
+import { failRequests, stallRequests } from '../../../support/network';
+import { addSamplePhotos } from '../../../support/photos';
+import { createCrowdedShop, createSeededShop } from '../../../support/shops';
+import { captureSitePage } from '../../../support/site';
+import {
+  chooseService,
+  chooseTime,
+  getOption,
+} from '../../../support/site-booking';
+
+async function expectNoOverflow(page) {
+  await page.setViewportSize({ width: 320, height: 640 });
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(
+    320,
+  );
+}
+
+test('sample salon', async ({ sitePage, backend }) => {
+  await createSeededShop(backend);
+  await sitePage.goto('/book/juniper-studio/services');
+  await sitePage.getByText('Choose a service').waitFor();
+  await captureSitePage(sitePage, 'services', 'default');
+
+  await chooseService(sitePage, 'Cut and finish');
+  await getOption(sitePage, 'Thursday').check();
+  await sitePage.getByRole('radio', { name: /AM$/ }).last().check();
+  await captureSitePage(sitePage, 'time', 'default');
+
+  await sitePage.getByRole('button', { name: 'Choose a date' }).click();
+  await sitePage.getByLabel('Sunday, Jan 24, closed').waitFor();
+  await captureSitePage(sitePage, 'time', 'month');
+});
+
+test('services of one person, and none', async ({ sitePage, backend }) => {
+  const shop = await createBookableShop(backend);
+  await sitePage.goto(`/book/${shop.slug}/services?staff=${shop.theoId}`);
+  await sitePage.getByText('With Theo').waitFor();
+  await captureSitePage(sitePage, 'services', 'one-person');
+
+  await shop.api.deleteService(shop.shopId, shop.haircutId);
+  await shop.api.deleteService(shop.shopId, shop.classId);
+  await sitePage.goto(shop.timePath);
+  await sitePage.getByText('That service is no longer offered').waitFor();
+  await captureSitePage(sitePage, 'services', 'empty');
+});
+
+test('unavailable times', async ({ sitePage, backend }) => {
+  const shop = await createBookableShop(backend);
+  await occupySlot(shop);
+  await occupyDay(shop, '2027-01-09');
+  await sitePage.goto(shop.detailsPath);
+  await sitePage.getByText('That time was just taken').waitFor();
+  await captureSitePage(sitePage, 'time', 'taken');
+
+  await getOption(sitePage, 'Saturday').check();
+  await sitePage.getByText('Next free day:').waitFor();
+  await captureSitePage(sitePage, 'time', 'full');
+
+  await getOption(sitePage, 'Sunday').check();
+  await sitePage.getByText('Next free day:').waitFor();
+  await captureSitePage(sitePage, 'time', 'closed');
+});
+
+test('times that do not load', async ({ sitePage, backend }) => {
+  const shop = await createBookableShop(backend);
+  await stallRequests(sitePage, 'GET', /slots$/);
+  await sitePage.goto(shop.timePath);
+  await getOption(sitePage, 'Anyone').waitFor();
+  await captureSitePage(sitePage, 'time', 'loading');
+
+  await failRequests(sitePage, 'GET', /slots$/);
+  await sitePage.reload();
+  await sitePage.getByText("Couldn't load the free times").waitFor();
+  await captureSitePage(sitePage, 'time', 'load-failed');
+});
+
+test('crowded', async ({ sitePage, backend }) => {
+  const account = await createCrowdedShop(backend);
+  await addSamplePhotos(account, [{ kind: 'shop' }]);
+  const { slug } = await account.api.publishShop(account.shopId);
+  await sitePage.goto(`/book/${slug}/services`);
+  await sitePage.getByRole('link', { name: /^Book / }).click();
+  await getOption(sitePage, 'Stylist 7').check();
+  await getOption(sitePage, '12:00 PM').check();
+  await captureSitePage(sitePage, 'time', 'crowded');
+  await expectNoOverflow(sitePage);
+
+  await chooseTime(sitePage);
+  await captureSitePage(sitePage, 'details', 'crowded');
+  await expectNoOverflow(sitePage);
+});
+
+test.describe(() => {
+  test.use({ timezoneId: 'Europe/Berlin' });
+
+  test('a class, seen from another timezone', async ({ sitePage, backend }) => {
+    const { slug, classId } = await createBookableShop(backend);
+    await sitePage.goto(`/book/${slug}/time?service=${classId}&party=2`);
+    await getOption(sitePage, '2:00 PM').check();
+    await captureSitePage(sitePage, 'time', 'class');
+  });
+});

@@ -1,0 +1,86 @@
+import { MAX_UPCOMING_CUSTOMER_BOOKINGS } from '@dayline/core';
+import {
+  bookHaircut,
+  createBookableShop,
+  CUSTOMER,
+  openDetailsSignedIn,
+} from '../../../support/bookable-shop';
+import { expect, test } from '../../../support/fixtures';
+import { dropNextResponse, stallRequests } from '../../../support/network';
+import { captureSitePage } from '../../../support/site';
+import { fillDetails, getSubmitButton } from '../../../support/site-booking';
+
+const CREATE_PATH = /^\/public\/.*\/bookings$/;
+
+test('signed out', async ({ sitePage, backend }) => {
+  await sitePage.goto((await createBookableShop(backend)).detailsPath);
+  await sitePage.getByLabel('Name').waitFor();
+  await captureSitePage(sitePage, 'details', 'default', { fullPage: true });
+
+  await getSubmitButton(sitePage).click();
+  await expect(sitePage.getByLabel('Name')).toBeFocused();
+  await captureSitePage(sitePage, 'details', 'invalid');
+
+  await fillDetails(sitePage, CUSTOMER);
+  await getSubmitButton(sitePage).click();
+  await sitePage.getByLabel('Sign-in code').waitFor();
+  await captureSitePage(sitePage, 'details', 'code');
+});
+
+test('signed in', async ({ sitePage, backend }) => {
+  const shop = await createBookableShop(backend, { confirmMode: 'manual' });
+  await openDetailsSignedIn(sitePage, backend, shop);
+  await captureSitePage(sitePage, 'details', 'request', { fullPage: true });
+
+  await sitePage.context().setOffline(true);
+  await expect(getSubmitButton(sitePage)).toBeDisabled();
+  await captureSitePage(sitePage, 'details', 'offline');
+});
+
+test('slow server', async ({ sitePage, backend }) => {
+  await openDetailsSignedIn(
+    sitePage,
+    backend,
+    await createBookableShop(backend),
+  );
+  await stallRequests(sitePage, 'POST', CREATE_PATH);
+  await getSubmitButton(sitePage).click();
+  await expect(getSubmitButton(sitePage)).toHaveAttribute('aria-busy', 'true');
+  await captureSitePage(sitePage, 'details', 'saving');
+
+  await stallRequests(sitePage, 'GET', /^\/me$/);
+  await sitePage.reload();
+  await sitePage.getByText('Pay at the shop').waitFor();
+  await captureSitePage(sitePage, 'details', 'loading');
+});
+
+test('lost response', async ({ sitePage, backend }) => {
+  await openDetailsSignedIn(
+    sitePage,
+    backend,
+    await createBookableShop(backend),
+  );
+  await dropNextResponse(sitePage, CREATE_PATH);
+  await getSubmitButton(sitePage).click();
+  await sitePage.getByRole('alert').waitFor();
+  await captureSitePage(sitePage, 'details', 'save-failed');
+
+  await sitePage.getByLabel('Phone').fill(CUSTOMER.phone);
+  await getSubmitButton(sitePage).click();
+  await sitePage.getByRole('dialog').waitFor();
+  await captureSitePage(sitePage, 'details', 'earlier-booking');
+});
+
+test('booking limit', async ({ sitePage, backend }) => {
+  const shop = await createBookableShop(backend);
+  const customer = await openDetailsSignedIn(sitePage, backend, shop);
+  for (let index = 0; index < MAX_UPCOMING_CUSTOMER_BOOKINGS; index++) {
+    const startAt = new Date(Date.UTC(2027, 0, 12, 17 + index)).toISOString();
+    await bookHaircut(customer, shop, startAt);
+  }
+
+  await getSubmitButton(sitePage).click();
+
+  await sitePage.getByText('You already have 10 upcoming bookings').waitFor();
+  await captureSitePage(sitePage, 'details', 'limit-reached');
+});

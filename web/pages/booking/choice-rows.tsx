@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { AppointmentRows } from '@/components/display/appointment-rows';
+import { usePublicPage } from '@/hooks/data/shop-page';
+import { getTotalPriceMinor, type Choice } from './choice';
+
+export function ChoiceRows({ choice }: { choice: Choice }): ReactNode {
+  const { shop } = usePublicPage();
+  const { service, staffMember, partySize, startAt } = choice;
+
+  return (
+    <AppointmentRows
+      appointment={{
+        startAt,
+        durationMin: service.durationMin,
+        shop,
+        serviceName: service.name,
+        staffName: staffMember?.displayName ?? 'anyone available',
+        priceMinor: getTotalPriceMinor(choice),
+        currency: shop.currency,
+        partySize,
+      }}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+/** What the customer has chosen so far. It lives in the address, so a reload, Back or a shared link keeps it. */
+import {
+  dateSchema,
+  getShopPath,
+  resolveStaffMember,
+  timestampSchema,
+  toTimestamp,
+  toWallClock,
+  type PublicPage,
+  type PublicService,
+  type PublicStaffMember,
+} from '@dayline/core';
+import type { SlotSelection } from './slot-picker/use-slot-picker';
+
+export const BOOKING_STEPS = ['services', 'time', 'details'] as const;
+export type BookingStep = (typeof BOOKING_STEPS)[number];
+
+export interface Choice extends SlotSelection {
+  service: PublicService;
+  /** Null for Anyone. */
+  staffMember: PublicStaffMember | null;
+  partySize: number;
+}
+
+export interface CompleteChoice extends Choice {
+  startAt: string;
+}
+
+export function listServiceStaff(
+  { staff }: PublicPage,
+  service: PublicService,
+): PublicStaffMember[] {
+  return staff.filter(({ id }) => service.staffIds.includes(id));
+}
+
+/** Returns null unless `query` names a service of `page`. Any other invalid value gets its default. */
+export function parseChoice(
+  query: URLSearchParams,
+  page: PublicPage,
+): Choice | null {
+  const service = page.services.find(({ id }) => id === query.get('service'));
+  if (!service) return null;
+
+  const staffId = query.get('staff');
+  const isStaffValid = staffId === null || service.staffIds.includes(staffId);
+  const partySize = Number(query.get('party') ?? 1);
+  const isPartySizeValid =
+    Number.isInteger(partySize) &&
+    partySize >= 1 &&
+    partySize <= service.capacity;
+  const { date, startAt } = parseSelection(query, page.shop.timezone);
+
+  return {
+    service,
+    staffMember: resolveStaffMember(listServiceStaff(page, service), staffId),
+    partySize: isPartySizeValid ? partySize : 1,
+    date,
+    // Without a start the flow opens on the time step, which shows the replaced values.
+    startAt: isStaffValid && isPartySizeValid ? startAt : null,
+  };
+}
+
+function parseSelection(
+  query: URLSearchParams,
+  timezone: string,
+): SlotSelection {
+  const { data: timestamp } = timestampSchema.safeParse(query.get('start'));
+  if (!timestamp) {
+    const { data: date = null } = dateSchema.safeParse(query.get('date'));
+    return { date, startAt: null };
+  }
+  const startMs = Date.parse(timestamp);
+  return {
+    date: toWallClock(startMs, timezone).date,
+    startAt: toTimestamp(startMs),
+  };
+}
+
+export function getStepPath(
+  slug: string,
+  step: BookingStep,
+  { service, staffMember, partySize, date, startAt }: Choice,
+): string {
+  const query = new URLSearchParams({ service: service.id });
+  if (staffMember) query.set('staff', staffMember.id);
+  if (partySize > 1) query.set('party', String(partySize));
+  if (startAt) query.set('start', startAt);
+  else if (date) query.set('date', date);
+  return `${getShopPath(slug)}/${step}?${query}`;
+}
+
+export function getTotalPriceMinor({ service, partySize }: Choice): number {
+  return service.priceMinor * partySize;
+}

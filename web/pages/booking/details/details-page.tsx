@@ -1,0 +1,100 @@
+import { hasErrorCode, MAX_UPCOMING_CUSTOMER_BOOKINGS } from '@dayline/core';
+import { useId, type ReactNode } from 'react';
+import { Navigate, useLocation } from 'react-router';
+import { Button } from '@/components/controls/button';
+import { DetailList } from '@/components/display/detail-list';
+import { ErrorNotice, Notice } from '@/components/feedback/notice';
+import { usePublicPage } from '@/hooks/data/shop-page';
+import { useHasOpenAttempt } from '@/stores/booking-draft-store';
+import { CodeForm } from '../../sign-in/code-form';
+import { getStepPath, type CompleteChoice } from '../choice';
+import { ChoiceRows } from '../choice-rows';
+import { StepPage } from '../step-page';
+import { useChoiceSlots } from '../use-choice';
+import { BookingTerms } from './booking-terms';
+import { DetailsForm } from './details-form';
+import { EarlierBookingDialog } from './earlier-booking-dialog';
+import { useSubmission } from './use-submission';
+import styles from './details-page.module.css';
+
+export function DetailsPage({ choice }: { choice: CompleteChoice }): ReactNode {
+  const { shop, bookingSettings } = usePublicPage();
+  const { pathname, search } = useLocation();
+  const formId = useId();
+  const submission = useSubmission(choice);
+  const { isSelectionLost } = useChoiceSlots(choice);
+  const hasOpenAttempt = useHasOpenAttempt(shop.id);
+  const submitLabel =
+    bookingSettings.confirmMode === 'auto' ? 'Confirm booking' : 'Send request';
+
+  if (submission.codeEmail) {
+    // A link to the current address replaces its history entry, which drops `codeEmail`.
+    return (
+      <StepPage
+        step="details"
+        title="Enter your code"
+        backPath={pathname + search}
+        choice={choice}
+      >
+        <CodeForm
+          email={submission.codeEmail}
+          submitLabel={submitLabel}
+          isFinishing={submission.isBusy}
+          onSignedIn={submission.sendBooking}
+          onChangeEmail={submission.closeCodeStep}
+        />
+      </StepPage>
+    );
+  }
+  // During an attempt, the customer's own booking may be what took the time.
+  if (isSelectionLost && !hasOpenAttempt && !submission.isBusy) {
+    return <Navigate to={getStepPath(shop.slug, 'time', choice)} replace />;
+  }
+
+  return (
+    <StepPage
+      step="details"
+      title="Your details"
+      backPath={getStepPath(shop.slug, 'time', choice)}
+      choice={choice}
+      footer={
+        <>
+          <SubmissionError error={submission.error} />
+          <Button
+            type="submit"
+            form={formId}
+            isBusy={submission.isBusy}
+            requiresNetwork
+          >
+            {submitLabel}
+          </Button>
+        </>
+      }
+    >
+      <div className={styles.phoneOnly}>
+        <DetailList>
+          <ChoiceRows choice={choice} />
+        </DetailList>
+      </div>
+      <DetailsForm id={formId} onSubmit={submission.submitDetails} />
+      <BookingTerms choice={choice} />
+      {submission.earlierBooking && (
+        <EarlierBookingDialog
+          booking={submission.earlierBooking}
+          submission={submission}
+        />
+      )}
+    </StepPage>
+  );
+}
+
+function SubmissionError({ error }: { error: Error | null }): ReactNode {
+  if (!hasErrorCode(error, 'booking_not_allowed'))
+    return <ErrorNotice error={error} />;
+  return (
+    <Notice tone="danger">
+      You already have {MAX_UPCOMING_CUSTOMER_BOOKINGS} upcoming bookings here,
+      the most you can make online. Cancel one or contact the shop.
+    </Notice>
+  );
+}

@@ -1,0 +1,91 @@
+import { addDays } from '@dayline/core';
+import { CalendarClock, CalendarX, Clock, Moon } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/controls/button';
+import { EmptyState } from '@/components/feedback/empty-state';
+import { Notice } from '@/components/feedback/notice';
+import { useFirstFreeDate } from '@/hooks/data/slots';
+import { useFormatter } from '@/hooks/use-formatter';
+import type { DayStatus } from './bookable-dates';
+import type { SlotPickerState } from './use-slot-picker';
+
+const EXPLANATION_BY_STATUS = {
+  closed: {
+    icon: Moon,
+    title: 'Closed',
+    message: "The shop is closed or the person you'd see is off.",
+  },
+  full: {
+    icon: CalendarX,
+    title: 'Fully booked',
+    message: "There's no room left on this day.",
+  },
+  too_soon: {
+    icon: Clock,
+    title: 'No times left',
+    message: 'Nothing more can be booked online for this day.',
+  },
+  too_far: {
+    icon: CalendarClock,
+    title: 'No times yet',
+    message: 'This is as far ahead as the shop takes bookings.',
+  },
+};
+
+interface NextFreeDayProps {
+  picker: SlotPickerState;
+  date: string;
+  onSelectDate: (date: string) => void;
+}
+
+/** Says why `date` has no time to pick, and offers the next day that has one. */
+export function UnavailableDay({
+  status,
+  ...props
+}: NextFreeDayProps & { status: Exclude<DayStatus, 'free'> }): ReactNode {
+  return (
+    <EmptyState tone="neutral" {...EXPLANATION_BY_STATUS[status]}>
+      {status !== 'too_far' && <NextFreeDay {...props} />}
+    </EmptyState>
+  );
+}
+
+function NextFreeDay({
+  picker: { source, timezone, today, lastDate },
+  date,
+  onSelectDate,
+}: NextFreeDayProps): ReactNode {
+  const formatter = useFormatter(timezone);
+  const {
+    data: freeDate,
+    isFetching,
+    refetch,
+  } = useFirstFreeDate(source, { from: addDays(date, 1), to: lastDate });
+
+  if (freeDate === undefined) {
+    return (
+      <Button
+        variant="tinted"
+        isBusy={isFetching}
+        requiresNetwork
+        onClick={() => void refetch()}
+      >
+        Find the next free day
+      </Button>
+    );
+  }
+  if (freeDate === null) {
+    return (
+      <Notice tone="neutral">
+        No later day is free through{' '}
+        {formatter.formatDate(lastDate, 'shortWithYear')}, the last that can be
+        booked for now.
+      </Notice>
+    );
+  }
+  return (
+    <Button variant="tinted" onClick={() => onSelectDate(freeDate)}>
+      Next free day: {formatter.formatRelativeDate(freeDate, today)}
+    </Button>
+  );
+}

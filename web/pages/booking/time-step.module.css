@@ -1,0 +1,4 @@
+.link {
+  font-weight: 600;
+  text-decoration: underline;
+}

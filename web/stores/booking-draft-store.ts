@@ -1,0 +1,63 @@
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { createClientId } from '@/services/client-id';
+
+export interface TypedDetails {
+  customerName: string;
+  customerPhone?: string | null;
+  note?: string;
+  email: string;
+}
+
+interface BookingDraft {
+  details?: TypedDetails;
+  /** Of the open attempt: one that was sent, and whose outcome the customer has not seen. */
+  clientId?: string;
+}
+
+/** What a booking needs beyond its address, by shop id. It lasts as long as the tab. */
+const useDraftStore = create(
+  persist<Partial<Record<string, BookingDraft>>>(() => ({}), {
+    name: 'booking-drafts',
+    storage: createJSONStorage(() => sessionStorage),
+  }),
+);
+
+function updateDraft(shopId: string, changes: BookingDraft): void {
+  useDraftStore.setState((drafts) => ({
+    [shopId]: { ...drafts[shopId], ...changes },
+  }));
+}
+
+export function getTypedDetails(shopId: string): TypedDetails | undefined {
+  return useDraftStore.getState()[shopId]?.details;
+}
+
+export function storeTypedDetails(shopId: string, details: TypedDetails): void {
+  updateDraft(shopId, { details });
+}
+
+export function useHasOpenAttempt(shopId: string): boolean {
+  return useDraftStore((drafts) => drafts[shopId]?.clientId !== undefined);
+}
+
+/** Returns the `clientId` of the open attempt, which it starts if there is none. */
+export function openAttempt(shopId: string): string {
+  const clientId =
+    useDraftStore.getState()[shopId]?.clientId ?? createClientId();
+  updateDraft(shopId, { clientId });
+  return clientId;
+}
+
+export function closeAttempt(shopId: string): void {
+  updateDraft(shopId, { clientId: undefined });
+}
+
+export function clearDraft(shopId: string): void {
+  useDraftStore.setState({ [shopId]: undefined });
+}
+
+/** For a user who leaves on purpose. A session that only expired keeps its drafts. */
+export function eraseBookingDrafts(): void {
+  useDraftStore.setState({}, true);
+}
