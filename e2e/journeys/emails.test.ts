@@ -1,0 +1,56 @@
+import { parseCalendarEvent } from '@dayline/server/test/calendar';
+import {
+  createRequestScenario,
+  skipJobDelays,
+  waitForEmail,
+} from '../support/emails';
+import { expect, test } from '../support/fixtures';
+
+async function confirmRequest(backend, profile) {
+  const scenario = await createRequestScenario(backend, profile);
+  const { owner, booking } = scenario;
+  await owner.api.changeBookingStatus(owner.shopId, booking.id, {
+    status: 'confirmed',
+  });
+  return scenario;
+}
+
+for (const name of [
+  '<b>"Zoë"</b>; Hair, Nails & Co',
+  '=?utf-8?Q?Other=0D=0AShop?=',
+]) {
+  test(`the shop name ${name} stays text in every part of an email`, async ({
+    backend,
+    page,
+  }) => {
+    await confirmRequest(backend, { name });
+
+    const email = await waitForEmail(backend, /^Confirmed/);
+    await page.setContent(email.html);
+
+    expect(email.subject).toContain(name);
+    expect(email.text).toContain(name);
+    await expect(page.getByText(name, { exact: true })).toBeVisible();
+    expect(email.attachments).toMatchObject([{ contentType: 'text/calendar' }]);
+    expect(parseCalendarEvent(email.attachments[0].text).summary).toContain(
+      name,
+    );
+  });
+}
+
+test('a mail client unsubscribes with the headers of a reminder', async ({
+  backend,
+  request,
+}) => {
+  const { customer } = await confirmRequest(backend);
+  await skipJobDelays(backend);
+  const { headers } = await waitForEmail(backend, /^Reminder/);
+
+  await request.post(headers['list-unsubscribe'].slice(1, -1), {
+    form: Object.fromEntries(
+      new URLSearchParams(headers['list-unsubscribe-post']),
+    ),
+  });
+
+  expect(await customer.api.getUser()).toMatchObject({ reminderEmails: false });
+});

@@ -1,0 +1,165 @@
+import { SCREENSHOT_DIRECTORY } from '../support/capture';
+import { sendMessages } from '../support/chat';
+import {
+  createRequestScenario,
+  skipJobDelays,
+  waitForEmail,
+} from '../support/emails';
+import { expect, test as baseTest } from '../support/fixtures';
+import { createLongName } from '../support/shops';
+
+const WIDTHS = [390, 1280];
+const REASON = 'Maya is away that day. Sorry! She has time on Thursday.';
+
+const test = baseTest.extend({
+  /** Writes `screenshots/email-<name>--<width>.png`. */
+  captureEmail: ({ backend, page }, use) =>
+    use(async (name, subjectPattern) => {
+      const { html } = await waitForEmail(backend, subjectPattern);
+      await page.setContent(html);
+      for (const width of WIDTHS) {
+        await page.setViewportSize({ width, height: 844 });
+        await page.screenshot({
+          path: `${SCREENSHOT_DIRECTORY}/email-${name}--${width}.png`,
+          fullPage: true,
+        });
+        await expect(page.locator('html')).toHaveJSProperty(
+          'scrollWidth',
+          width,
+        );
+      }
+    }),
+});
+
+function changeStatus({ owner, booking }, status, reason) {
+  return owner.api.changeBookingStatus(owner.shopId, booking.id, {
+    status,
+    reason,
+  });
+}
+
+function rescheduleBooking({ owner, booking }, request) {
+  return owner.api.rescheduleBooking(owner.shopId, booking.id, request);
+}
+
+async function createConfirmedScenario(backend) {
+  const scenario = await createRequestScenario(backend);
+  await changeStatus(scenario, 'confirmed');
+  return scenario;
+}
+
+async function createPastScenario(backend) {
+  const scenario = await createConfirmedScenario(backend);
+  await rescheduleBooking(scenario, {
+    startAt: '2027-01-08T09:00:00-08:00',
+    overrideWindow: true,
+  });
+  return scenario;
+}
+
+test('sign-in, request and decline', async ({ backend, captureEmail }) => {
+  const scenario = await createRequestScenario(backend);
+  await captureEmail('sign-in', /sign-in code$/);
+  await captureEmail('customer-requested', /^Requested/);
+  await captureEmail('team-request', /^New request/);
+
+  await changeStatus(scenario, 'declined', REASON);
+  await captureEmail('customer-declined', /^Declined/);
+});
+
+test('confirmation and reminder', async ({ backend, captureEmail }) => {
+  await createConfirmedScenario(backend);
+  await captureEmail('customer-confirmed', /^Confirmed/);
+
+  await skipJobDelays(backend);
+  await captureEmail('customer-reminder', /^Reminder/);
+});
+
+test('changes by the shop', async ({ backend, captureEmail }) => {
+  const scenario = await createConfirmedScenario(backend);
+  const { owner, booking } = scenario;
+  const startAt = '2027-01-14T15:30:00-08:00';
+  await rescheduleBooking(scenario, { startAt });
+  await captureEmail('customer-moved', /^Moved/);
+
+  const { id: staffId } = await owner.api.createStaffMember(owner.shopId, {
+    displayName: 'Theo',
+    serviceIds: [booking.serviceId],
+  });
+  await rescheduleBooking(scenario, { startAt, staffId });
+  await captureEmail('customer-updated', /^Updated/);
+
+  await changeStatus(
+    scenario,
+    'cancelled_by_shop',
+    'We’re closed for repairs. Sorry!',
+  );
+  await captureEmail('customer-cancelled', /^Cancelled/);
+});
+
+test('changes by the customer', async ({ backend, captureEmail }) => {
+  const { owner, customer, booking } = await createRequestScenario(backend);
+  await customer.api.cancelCustomerBooking(booking.id);
+  await captureEmail('customer-withdrawn', /^Cancelled/);
+  await captureEmail('team-withdrawn', /^Request withdrawn/);
+
+  await owner.api.updateBookingSettings(owner.shopId, { confirmMode: 'auto' });
+  const { shop, serviceId, startAt, customerName } = booking;
+  const { id } = await customer.api.createCustomerBooking(shop, {
+    serviceId,
+    startAt,
+    customerName,
+  });
+  await captureEmail('team-booking', /^New booking/);
+
+  await customer.api.rescheduleCustomerBooking(id, {
+    startAt: '2027-01-14T15:30:00-08:00',
+  });
+  await captureEmail('team-moved', /^Booking moved/);
+
+  await customer.api.cancelCustomerBooking(id);
+  await captureEmail('team-cancelled', /^Booking cancelled/);
+});
+
+test('review', async ({ backend, captureEmail }) => {
+  const scenario = await createPastScenario(backend);
+  await changeStatus(scenario, 'completed');
+  await captureEmail('customer-review-invitation', /^How was your visit/);
+
+  await scenario.customer.api.createReview(scenario.booking.id, {
+    rating: 4,
+    text: 'Maya listened, and the cut is just what I asked for. I waited a few minutes.',
+  });
+  await captureEmail('team-review', /^New 4-star review/);
+});
+
+test('no-show', async ({ backend, captureEmail }) => {
+  await changeStatus(await createPastScenario(backend), 'no_show');
+  await captureEmail('customer-no-show', /^Missed/);
+});
+
+test('unread messages', async ({ backend, captureEmail }) => {
+  const { owner, customer, booking } = await createConfirmedScenario(backend);
+  await sendMessages(backend, customer, booking.conversationId, [
+    'Is there parking nearby?',
+    'I might be five minutes late.',
+  ]);
+  await skipJobDelays(backend);
+  await captureEmail('team-messages', /^2 new messages from Ava/);
+
+  await sendMessages(backend, owner, booking.conversationId, [
+    'Yes, there are two spaces behind the studio.\nSee you Tuesday!',
+  ]);
+  await skipJobDelays(backend);
+  await captureEmail('customer-message', /^New message from Juniper/);
+});
+
+test('crowded', async ({ backend, captureEmail }) => {
+  await createRequestScenario(
+    backend,
+    { name: createLongName('Salon'), addressText: createLongName('1800') },
+    `Like this one: https://example.com/${'photo'.repeat(30)}`,
+  );
+  await captureEmail('customer-crowded', /^Requested/);
+  await captureEmail('team-crowded', /^New request/);
+});
