@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LENGTH_BOUNDS } from '../limits';
-import { normalizeCode } from './code';
+import { normalizeCode } from '../normalize-code';
 import { clientIdSchema, idSchema, labelSchema } from './fields';
 import { reportRule } from './validation';
 

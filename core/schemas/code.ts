@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { LENGTH_BOUNDS } from '../limits';
+import { normalizeCode } from '../normalize-code';
 import { createTextSchema } from './fields';
 
-/** Invite and access codes ignore case and spaces. They are stored and compared in this form. */
-export function normalizeCode(code: string): string {
-  return code.replace(/\s/g, '').toUpperCase();
-}
+export { normalizeCode } from '../normalize-code';
 
 /** The body that redeems an invite or enters an access code. */
 export const enterCodeSchema = z.object({

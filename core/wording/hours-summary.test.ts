@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { Formatter } from '../formatter';
-import { describeOpenStatus, describeOpenWeekdays } from './hours-summary';
+import {
+  describeDayHours,
+  describeOpenStatus,
+  describeOpenWeekdays,
+  describePageOpenStatus,
+} from './hours-summary';
 
 const MONDAY = '2027-06-07';
 const timezone = 'America/New_York';
@@ -86,4 +91,51 @@ describe('describeOpenWeekdays', () => {
       );
     },
   );
+});
+
+describe('describePageOpenStatus', () => {
+  function describePageAt(hour, daysOff = []) {
+    const hours = [{ weekday: 1, openMin: 540, closeMin: 1440 }];
+    const now = { date: MONDAY, minuteOfDay: hour * 60 };
+    return describePageOpenStatus(
+      { shop: { timezone }, hours, daysOff },
+      now,
+      formatter,
+    );
+  }
+
+  it('separates the first word of an open shop', () => {
+    expect(describePageAt(10)).toEqual({
+      isOpen: true,
+      firstWord: 'Open',
+      remainder: 'until midnight',
+    });
+  });
+
+  it('is not open before the open time', () => {
+    expect(describePageAt(8)).toMatchObject({
+      isOpen: false,
+      firstWord: 'Opens',
+    });
+  });
+
+  it('is not open on a day off', () => {
+    const dayOff = { startDate: MONDAY, endDate: MONDAY };
+
+    expect(describePageAt(10, [dayOff]).isOpen).toBe(false);
+  });
+});
+
+describe('describeDayHours', () => {
+  const hours = [createRange(9, 12), createRange(13, 24)];
+
+  it('writes each range on its own line', () => {
+    expect(describeDayHours(hours, 1, formatter)).toMatch(
+      /^9:00\sAM – 12:00\sPM\n1:00\sPM – Midnight$/,
+    );
+  });
+
+  it('says Closed for a weekday with no range', () => {
+    expect(describeDayHours(hours, 2, formatter)).toBe('Closed');
+  });
 });

@@ -1,6 +1,12 @@
 import type { Formatter } from '../formatter';
-import { getShopRanges, type Schedule } from '../scheduling/working-hours';
-import { listWeekdays } from '../time/calendar-date';
+import {
+  getShopRanges,
+  type MinuteRange,
+  type Schedule,
+} from '../scheduling/working-hours';
+import type { WeeklyRange } from '../schemas/hours';
+import type { PublicPage } from '../schemas/public-page';
+import { listWeekdays, MINUTES_PER_DAY } from '../time/calendar-date';
 import type { WallClock } from '../time/timezone';
 
 /** Two consecutive days read better as a list: "Sat, Sun". */
@@ -24,6 +30,59 @@ export function describeOpenStatus(
   );
   const { closeMin } = adjacentRange ?? range;
   return `Open until ${formatter.formatShortTime(closeMin)}`;
+}
+
+/** The open status in two parts, since a page colours the first word. */
+interface PageOpenStatus {
+  isOpen: boolean;
+  firstWord: string;
+  remainder: string;
+}
+
+export function describePageOpenStatus(
+  page: PublicPage,
+  now: WallClock,
+  formatter: Formatter,
+): PageOpenStatus {
+  const schedule = {
+    timezone: page.shop.timezone,
+    hours: page.hours.map((range) => ({ ...range, staffId: null })),
+    daysOff: page.daysOff.map((dayOff) => ({ ...dayOff, staffId: null })),
+  };
+  const status = describeOpenStatus(schedule, now, formatter);
+  const [firstWord = '', ...otherWords] = status.split(' ');
+  return {
+    isOpen: firstWord === 'Open',
+    firstWord,
+    remainder: otherWords.join(' '),
+  };
+}
+
+/** Names the end of the day, which a clock shows the same as its start. */
+export function formatRangeTime(
+  formatter: Formatter,
+  minuteOfDay: number,
+): string {
+  return minuteOfDay === MINUTES_PER_DAY
+    ? 'Midnight'
+    : formatter.formatMinuteOfDay(minuteOfDay);
+}
+
+/** "9:00 AM – 6:00 PM" */
+export function formatRange(formatter: Formatter, range: MinuteRange): string {
+  return `${formatRangeTime(formatter, range.openMin)} – ${formatRangeTime(formatter, range.closeMin)}`;
+}
+
+/** One line for each range of `weekday`, or "Closed". */
+export function describeDayHours(
+  hours: WeeklyRange[],
+  weekday: number,
+  formatter: Formatter,
+): string {
+  const lines = hours
+    .filter((range) => range.weekday === weekday)
+    .map((range) => formatRange(formatter, range));
+  return lines.join('\n') || 'Closed';
 }
 
 /** "Every day", "Mon to Sat" or "Mon to Wed, Fri" */

@@ -1,4 +1,4 @@
-import { listWeekdays, type WeeklyRange } from '@dayline/core';
+import { formatRange, listWeekdays, type WeeklyRange } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/display/text';
@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/layout/card';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRuntime } from '@/hooks/use-runtime';
 import { ShopHoursNote } from '../week/shop-hours-note';
-import { formatRange, PERSONAL_WEEK_LABELS } from '../week/week-labels';
+import { PERSONAL_WEEK_LABELS } from '../week/week-labels';
 import { selectDay } from '../week/week-ranges';
 import { useStyles } from './week-table-styles';
 

@@ -1,4 +1,4 @@
-import type { MinuteRange, WeeklyRange } from '@dayline/core';
+import { formatRange, type MinuteRange, type WeeklyRange } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/controls/icon-button';
@@ -12,7 +12,6 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useColors } from '@/theme';
 import { useStyles } from './day-ranges-styles';
-import { formatRange } from './week-labels';
 import { mergeRanges, proposeTwoRanges } from './week-ranges';
 
 interface DayRangesProps {

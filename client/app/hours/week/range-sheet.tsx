@@ -1,4 +1,5 @@
 import {
+  formatRangeTime,
   MINUTES_PER_DAY,
   type MinuteRange,
   type WeeklyRange,
@@ -16,7 +17,7 @@ import { useSheet } from '@/hooks/use-sheet';
 import { useColors } from '@/theme';
 import { useStyles } from './range-sheet-styles';
 import { TimePicker } from './time-picker';
-import { formatRanges, formatRangeTime, type WeekLabels } from './week-labels';
+import { formatRanges, type WeekLabels } from './week-labels';
 import {
   findErrorMessage,
   listOpenWeekdays,

@@ -1,5 +1,5 @@
 import {
-  describeOpenStatus,
+  describePageOpenStatus,
   formatCount,
   type PublicPage,
   type Rating,
@@ -74,21 +74,19 @@ function OpenStatus({ page }: { page: PublicPage }): ReactNode {
   const colors = useColors();
   const formatter = useFormatter();
   const { today, minuteOfDay } = useNow();
-  const schedule = {
-    timezone: page.shop.timezone,
-    hours: page.hours.map((range) => ({ ...range, staffId: null })),
-    daysOff: page.daysOff.map((dayOff) => ({ ...dayOff, staffId: null })),
-  };
   const now = { date: today, minuteOfDay };
-  const status = describeOpenStatus(schedule, now, formatter);
-  const [firstWord, ...otherWords] = status.split(' ');
-  const tone = firstWord === 'Open' ? 'primary' : 'warning';
+  const { isOpen, firstWord, remainder } = describePageOpenStatus(
+    page,
+    now,
+    formatter,
+  );
+  const tone = isOpen ? 'primary' : 'warning';
   return (
     <IconLine icon="clock">
       <Text variant="label" color={colors.tones[tone].foreground}>
         {firstWord}
       </Text>{' '}
-      {otherWords.join(' ')}
+      {remainder}
     </IconLine>
   );
 }

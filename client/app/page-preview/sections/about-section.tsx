@@ -1,4 +1,5 @@
 import {
+  describeDayHours,
   formatPhone,
   getWeekday,
   listWeekdays,
@@ -7,8 +8,6 @@ import {
 } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatRange } from '@/app/hours/week/week-labels';
-import { selectDay } from '@/app/hours/week/week-ranges';
 import { FoldedText } from '@/components/display/folded-text';
 import { Text } from '@/components/display/text';
 import { TimezoneNote } from '@/components/display/timezone-note';
@@ -64,16 +63,13 @@ function WeekHours({ hours }: { hours: WeeklyRange[] }): ReactNode {
 
   return listWeekdays(firstWeekday).map((weekday) => {
     const variant = weekday === getWeekday(today) ? 'label' : 'detail';
-    const rangeTexts = selectDay(hours, weekday).map((range) =>
-      formatRange(formatter, range),
-    );
     return (
       <View key={weekday} accessible style={styles.day}>
         <Text variant={variant}>
           {formatter.formatWeekday(weekday, 'weekday')}
         </Text>
         <Text variant={variant} align="right" isTabular style={styles.ranges}>
-          {rangeTexts.join('\n') || 'Closed'}
+          {describeDayHours(hours, weekday, formatter)}
         </Text>
       </View>
     );
