@@ -72,6 +72,10 @@ export const router: DataRouter = createBrowserRouter([
         path: 'unsubscribe/:token',
         lazy: loadLazily(() => import('@/pages/account/unsubscribe')),
       },
+      {
+        path: 'open',
+        lazy: loadLazily(() => import('@/pages/open-app/open-app')),
+      },
       { path: '*', Component: NotFoundPage },
     ],
   },

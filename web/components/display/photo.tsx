@@ -1,7 +1,13 @@
 import clsx from 'clsx';
-import { useCallback, type ComponentProps, type ReactNode } from 'react';
+import {
+  useLayoutEffect,
+  useRef,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
 import { usePhotoFile } from '@/hooks/data/photos';
 import { usePageLocator } from '@/hooks/data/shop-page';
+import { useHasNearedViewport } from '@/hooks/use-has-neared-viewport';
 import styles from './photo.module.css';
 
 interface PhotoProps extends Omit<ComponentProps<'img'>, 'src' | 'ref'> {
@@ -35,20 +41,25 @@ export function ProtectedPhoto({
   className,
   ...imageProps
 }: PhotoProps): ReactNode {
-  const { data: file } = usePhotoFile(url, usePageLocator().accessCode);
-  const showFile = useCallback(
-    (image: HTMLImageElement) => {
-      if (!file) return;
-      const objectUrl = URL.createObjectURL(file);
-      image.src = objectUrl;
-      return () => URL.revokeObjectURL(objectUrl);
-    },
-    [file],
-  );
+  const imageRef = useRef<HTMLImageElement>(null);
+  const { accessCode } = usePageLocator();
+  const hasNearedViewport = useHasNearedViewport(imageRef);
+  const { data: file } = usePhotoFile(url, accessCode, hasNearedViewport);
+
+  useLayoutEffect(() => {
+    const image = imageRef.current;
+    if (!image || !file) return;
+    const objectUrl = URL.createObjectURL(file);
+    image.src = objectUrl;
+    return () => {
+      image.removeAttribute('src');
+      URL.revokeObjectURL(objectUrl);
+    };
+  }, [file]);
+
   return (
     <img
-      key={url}
-      ref={showFile}
+      ref={imageRef}
       alt={file ? alt : ''}
       className={clsx(styles.photo, className)}
       {...imageProps}

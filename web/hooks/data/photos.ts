@@ -6,10 +6,12 @@ import { getAccountKey } from '@/services/query-keys';
 export function usePhotoFile(
   url: string,
   accessCode: string | undefined,
+  isEnabled: boolean,
 ): UseQueryResult<Blob> {
   return useQuery({
     queryKey: getAccountKey('photo', url),
     queryFn: () => api.downloadPhoto(url, accessCode),
+    enabled: isEnabled,
     staleTime: Infinity,
   });
 }

@@ -1,13 +1,5 @@
-.grid {
-  display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(45%, 180px), 1fr));
-  gap: var(--space-2);
-}
-
-.grid > li {
+.item {
   position: relative;
-  aspect-ratio: 1;
-  border-radius: var(--radius-control);
 }
 
 /* The list item sets the size, so that a photo shifts nothing when it loads. */

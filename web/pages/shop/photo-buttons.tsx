@@ -10,19 +10,18 @@ interface PhotoButtonsProps extends ComponentProps<'ul'> {
   isFullSize?: boolean;
 }
 
-/** Photos that open the lightbox. They form a grid, unless `className` lays them out. */
+/** Photos that open the lightbox. `className` lays out the list and sizes its items. */
 export function PhotoButtons({
   photos,
   isFullSize = false,
-  className = styles.grid,
   ...listProps
 }: PhotoButtonsProps): ReactNode {
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   return (
     <>
-      <ul className={className} {...listProps}>
+      <ul {...listProps}>
         {photos.map((photo, index) => (
-          <li key={photo.id}>
+          <li key={photo.id} className={styles.item}>
             <button
               type="button"
               aria-label={photo.caption || `Photo ${index + 1}`}

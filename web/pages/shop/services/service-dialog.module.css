@@ -2,6 +2,18 @@
   white-space: pre-line;
 }
 
+.photos {
+  display: flex;
+  gap: var(--space-2);
+  overflow-x: auto;
+}
+
+.photos > li {
+  flex: 1 0 44%;
+  aspect-ratio: 3 / 2;
+  border-radius: var(--radius-control);
+}
+
 .staff {
   display: flex;
   flex-wrap: wrap;

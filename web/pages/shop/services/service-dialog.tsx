@@ -28,7 +28,13 @@ export function ServiceDialog({
       {service.description && (
         <p className={styles.description}>{service.description}</p>
       )}
-      {photos.length > 0 && <PhotoButtons photos={photos} />}
+      {photos.length > 0 && (
+        <PhotoButtons
+          photos={photos}
+          isFullSize={photos.length === 1}
+          className={styles.photos}
+        />
+      )}
       <h3>With</h3>
       <ul className={styles.staff}>
         {staff.map(({ id, displayName, photoId }) => (

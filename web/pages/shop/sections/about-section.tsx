@@ -1,0 +1,87 @@
+import { describeDayHours, getWeekday, listWeekdays } from '@dayline/core';
+import { CalendarOff, Globe, MapPin, Phone } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { DetailList, DetailRow } from '@/components/display/detail-list';
+import { usePublicPage } from '@/hooks/data/shop-page';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useNow } from '@/hooks/use-now';
+import { getForeignTimezoneName } from '@/services/timezone-name';
+import { FoldedText } from '../folded-text';
+import { IconLine } from '../icon-line';
+import { getPhoneUrl } from './phone-url';
+import styles from './about-section.module.css';
+
+const MONDAY = 1;
+
+export function AboutSection(): ReactNode {
+  const { description, addressText, phone } = usePublicPage().shop;
+  return (
+    <div className={styles.about}>
+      <FoldedText text={description} />
+      <OpeningHours />
+      {(addressText || phone) && (
+        <div className={styles.group}>
+          <h3>Contact</h3>
+          <DetailList>
+            {addressText && <DetailRow icon={MapPin} title={addressText} />}
+            {phone && (
+              <DetailRow
+                icon={Phone}
+                title={
+                  <a href={getPhoneUrl(phone)} className={styles.phone}>
+                    {phone}
+                  </a>
+                }
+              />
+            )}
+          </DetailList>
+        </div>
+      )}
+    </div>
+  );
+}
+
+function OpeningHours(): ReactNode {
+  const { shop, hours, daysOff } = usePublicPage();
+  const formatter = useFormatter(shop.timezone);
+  const { today } = useNow(shop.timezone);
+  const timezoneName = getForeignTimezoneName(shop.timezone);
+  const isDayOff = daysOff.some(
+    ({ startDate, endDate }) => startDate <= today && today <= endDate,
+  );
+  return (
+    <div className={styles.group}>
+      <h3>Opening hours</h3>
+      <dl>
+        {listWeekdays(MONDAY).map((weekday) => {
+          const isToday = weekday === getWeekday(today);
+          return (
+            <div
+              key={weekday}
+              aria-current={isToday && 'date'}
+              className={styles.day}
+            >
+              <dt>
+                {formatter.formatWeekday(weekday, 'weekday')}
+                {isToday && <span className={styles.todayBadge}>Today</span>}
+              </dt>
+              <dd>
+                {isToday && isDayOff
+                  ? 'Closed'
+                  : describeDayHours(hours, weekday, formatter)}
+              </dd>
+            </div>
+          );
+        })}
+      </dl>
+      {daysOff.map(({ startDate, endDate }, index) => (
+        <IconLine key={index} icon={CalendarOff}>
+          Closed {formatter.formatDateRange(startDate, endDate, today)}
+        </IconLine>
+      ))}
+      {timezoneName && (
+        <IconLine icon={Globe}>Times are in {timezoneName}</IconLine>
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,42 @@
+import { getShopPath } from '@dayline/core';
+import type { ReactNode } from 'react';
+import { useMatch } from 'react-router';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
+import { Page } from '@/components/layout/page';
+import { usePageLocator } from '@/hooks/data/shop-page';
+import { ShopFrame } from './shop-frame';
+
+const ROW_COUNT = 5;
+
+/** In the shape of the shop's page, or of a booking step. */
+export function ShopSkeleton(): ReactNode {
+  const { slug } = usePageLocator();
+  const isShopPage = useMatch(getShopPath(':slug')) !== null;
+  const columnsProps = {
+    aside: <SkeletonBlock height={180} />,
+    footer: <SkeletonBlock height={52} />,
+    children: (
+      <Skeleton>
+        {Array.from({ length: ROW_COUNT }, (_, index) => (
+          <SkeletonBlock key={index} height={64} />
+        ))}
+      </Skeleton>
+    ),
+  };
+
+  if (!isShopPage)
+    return <Page title="Book" backPath={getShopPath(slug)} {...columnsProps} />;
+  return (
+    <ShopFrame
+      documentTitle="Book"
+      cover={<SkeletonBlock height="100%" borderRadius={0} />}
+      summary={
+        <>
+          <SkeletonBlock width={220} height={32} />
+          <SkeletonBlock width={280} height={40} />
+        </>
+      }
+      {...columnsProps}
+    />
+  );
+}
