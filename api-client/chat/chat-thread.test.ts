@@ -105,6 +105,27 @@ it('keeps its messages when a catch-up fails', async () => {
   expect(listTexts()).toEqual(['1']);
 });
 
+it('retries a failed load after 10 seconds', async () => {
+  const { api, thread, listTexts } = createFakeChat(createMessages(1));
+  api.listMessages.mockRejectedValueOnce(new NetworkError());
+
+  thread.startViewing();
+  await vi.advanceTimersByTimeAsync(10_000);
+
+  expect(listTexts()).toEqual(['1']);
+});
+
+it('retries a failed older page after a reconnect', async () => {
+  const fake = await openThread(createMessages(1, 2, 3));
+  fake.api.listMessages.mockRejectedValueOnce(new NetworkError());
+  await fake.thread.loadOlderPage();
+
+  fake.reopenSocket();
+  await flushPromises();
+
+  expect(fake.listTexts()).toEqual(['1', '2', '3']);
+});
+
 it('erases its messages when the user may no longer see them', async () => {
   const { api, thread, listTexts } = await openThread(createMessages(1));
   api.listMessages.mockRejectedValue(new ApiError('not_found', ''));

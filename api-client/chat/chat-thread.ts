@@ -1,6 +1,7 @@
 import {
   hasErrorCode,
   INTEGER_BOUNDS,
+  isRefusal,
   type MessagePage,
   type MessageQuery,
 } from '@dayline/core';
@@ -16,6 +17,8 @@ import {
   INITIAL_THREAD_STATE,
   type ThreadState,
 } from './thread-state';
+
+const RETRY_DELAY_MS = 10_000;
 
 export interface ThreadContext extends ChatOptions {
   shopId: string;
@@ -37,6 +40,7 @@ export class ChatThread {
   private caughtUpAt: string | undefined;
   /** Loads run in turn, so that each starts from the result of the previous one. */
   private lastLoad: Promise<void> = Promise.resolve();
+  private retryTimer?: ReturnType<typeof setTimeout>;
 
   constructor(context: ThreadContext) {
     this.context = context;
@@ -49,15 +53,13 @@ export class ChatThread {
     void this.loadNewMessages();
     return () => {
       this.viewerCount -= 1;
+      if (this.viewerCount === 0) clearTimeout(this.retryTimer);
     };
   }
 
   loadNewMessages(): Promise<void> {
     this.lastLoad = this.lastLoad.then(() =>
-      this.catchUp().catch((loadError: Error) => {
-        if (hasErrorCode(loadError, 'not_found')) this.eraseMessages();
-        this.store.setState({ loadError });
-      }),
+      this.catchUp().catch((error: Error) => this.handleLoadError(error)),
     );
     return this.lastLoad;
   }
@@ -99,6 +101,8 @@ export class ChatThread {
     const { conversationId } = this.context;
     if (event.type === 'connected') {
       if (this.viewerCount > 0) void this.loadNewMessages();
+      if (this.store.getState().olderPage === 'failed')
+        void this.loadOlderPage();
       this.outbox.retryUndeliveredMessages();
     }
     if (
@@ -116,7 +120,15 @@ export class ChatThread {
     }
   }
 
+  private handleLoadError(loadError: Error): void {
+    if (hasErrorCode(loadError, 'not_found')) this.eraseMessages();
+    this.store.setState({ loadError });
+    if (isRefusal(loadError) || this.viewerCount === 0) return;
+    this.retryTimer = setTimeout(() => this.loadNewMessages(), RETRY_DELAY_MS);
+  }
+
   private async catchUp(): Promise<void> {
+    clearTimeout(this.retryTimer);
     this.store.setState({ loadError: null });
     if (this.caughtUpAt === undefined) return this.loadLatestPage();
 

@@ -55,14 +55,16 @@ export function listThreadRows(
     const date = formatter.getDate(message.createdAt);
     if (date !== previousDate) rows.push({ kind: 'day', key: date, date });
     previousDate = date;
+    const isOwn = message.senderSide === side;
     const receipt = hasRead(state, otherSide, message.createdAt)
       ? 'read'
       : 'sent';
     rows.push({
       kind: 'message',
-      key: message.id,
+      // An own message keeps the key that it had while outgoing.
+      key: isOwn ? message.clientId : message.id,
       message,
-      isOwn: message.senderSide === side,
+      isOwn,
       endsGroup: !areGrouped(message, messages[index + 1], formatter),
       receipt: message === lastOwnMessage ? receipt : null,
     });
