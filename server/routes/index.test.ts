@@ -21,6 +21,11 @@ function isPartialUpdate(route) {
   return route.method === 'patch' && route.body.safeParse({}).success;
 }
 
+function takesClientId({ body }) {
+  // The photo upload's body is a union.
+  return (body?.options?.[0] ?? body)?.shape.clientId;
+}
+
 describe('responses', () => {
   it.each(selectCases((route) => route.response))(
     '%s answers with exactly the fields of its schema',
@@ -113,43 +118,38 @@ describe('input', () => {
   );
 });
 
-describe.each(selectCases((route) => route.body?.shape.clientId))(
-  'the clientId of %s',
-  (_, route) => {
-    function sendWithClientId(samples) {
-      const input = { ...getSampleInput(samples, route), clientId: 'form-1' };
-      return sendSample(samples, route, { input });
-    }
+describe.each(selectCases(takesClientId))('the clientId of %s', (_, route) => {
+  function sendWithClientId(samples) {
+    const input = { ...getSampleInput(samples, route), clientId: 'form-1' };
+    return sendSample(samples, route, { input });
+  }
 
-    it('makes a repeat return the first result and store nothing', async () => {
-      const samples = await createSamples();
-      const first = await sendWithClientId(samples);
-      const dumpBefore = await dumpDatabase();
+  it('makes a repeat return the first result and store nothing', async () => {
+    const samples = await createSamples();
+    const first = await sendWithClientId(samples);
+    const dumpBefore = await dumpDatabase();
 
-      const repeat = await sendWithClientId(samples);
+    const repeat = await sendWithClientId(samples);
 
-      expect(repeat.status).toBe(200);
-      expect(repeat.body).toEqual(first.body);
-      expect(await dumpDatabase()).toEqual(dumpBefore);
-    });
+    expect(repeat.status).toBe(200);
+    expect(repeat.body).toEqual(first.body);
+    expect(await dumpDatabase()).toEqual(dumpBefore);
+  });
 
-    it('creates one entity for parallel requests', async () => {
-      const samples = await createSamples();
+  it('creates one entity for parallel requests', async () => {
+    const samples = await createSamples();
 
-      const responses = await sendInParallel(8, () =>
-        sendWithClientId(samples),
-      );
+    const responses = await sendInParallel(8, () => sendWithClientId(samples));
 
-      expect(countStatuses(responses)).toEqual({ 200: 7, 201: 1 });
-      expect(new Set(responses.map(({ body }) => body.id)).size).toBe(1);
-    });
+    expect(countStatuses(responses)).toEqual({ 200: 7, 201: 1 });
+    expect(new Set(responses.map(({ body }) => body.id)).size).toBe(1);
+  });
 
-    it('does not collide with that of another shop or owner', async () => {
-      await sendWithClientId(await createSamples());
+  it('does not collide with that of another shop or owner', async () => {
+    await sendWithClientId(await createSamples());
 
-      const response = await sendWithClientId(await createSamples());
+    const response = await sendWithClientId(await createSamples());
 
-      expect(response.status).toBe(201);
-    });
-  },
-);
+    expect(response.status).toBe(201);
+  });
+});

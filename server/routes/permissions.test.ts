@@ -79,7 +79,22 @@ const PERMISSION_TABLE = `
   GET /public/shops/:slug                     | 200   | 200     | 200   | 200       | 200        | 200      | 200
   POST /public/shops/:slug/access             | 204   | 204     | 204   | 204       | 204        | 204      | 204
   GET /public/shops/:slug/reviews             | 200   | 200     | 200   | 200       | 200        | 200      | 200
+  GET /public/shops/:slug/slots               | 200   | 200     | 200   | 200       | 200        | 200      | 200
+  POST /public/shops/:slug/bookings           | 201   | 201     | 201   | 201       | 201        | 201      | 401
+  GET /customer/bookings                      | 200   | 200     | 200   | 200       | 200        | 200      | 401
+  GET /customer/bookings/:id                  | 404   | 404     | 404   | 404       | 404        | 200      | 401
+  GET /customer/bookings/:id/slots            | 404   | 404     | 404   | 404       | 404        | 200      | 401
+  GET /customer/bookings/:id/calendar.ics     | 404   | 404     | 404   | 404       | 404        | 200      | 401
+  POST /customer/bookings/:id/cancel          | 404   | 404     | 404   | 404       | 404        | 200      | 401
+  POST /customer/bookings/:id/reschedule      | 404   | 404     | 404   | 404       | 404        | 200      | 401
   POST /customer/bookings/:id/review          | 404   | 404     | 404   | 404       | 404        | 201      | 401
+  GET /shops/:shopId/conversations            | 200   | 200     | 200   | 200       | 403        | 403      | 401
+  GET /shops/:shopId/conversations/:id        | 200   | 200     | 200   | 404       | 403        | 403      | 401
+  GET /conversations/:id/messages             | 200   | 200     | 200   | 404       | 404        | 200      | 401
+  GET /devices                                | 200   | 200     | 200   | 200       | 200        | 200      | 401
+  POST /devices                               | 204   | 204     | 204   | 204       | 204        | 204      | 401
+  DELETE /devices                             | 204   | 204     | 204   | 204       | 204        | 204      | 401
+  POST /unsubscribe/:id                       | 204   | 204     | 204   | 204       | 204        | 204      | 204
 `;
 
 const CREATE_CALLER_BY_NAME = {

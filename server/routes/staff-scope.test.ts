@@ -1,14 +1,20 @@
 import { describe, expect, it } from 'vitest';
 import { createBooking, createPendingBooking } from '../test/bookings';
+import { createConversation, sendMessage } from '../test/chat';
 import { createSamples, sendSample, toRouteCases } from '../test/route-samples';
 import { executeSql } from '../test/test-server';
 import { toInstant } from '../test/time';
 import { routes } from '.';
 
-/** Gives the owner a request tomorrow, and a booking that conflicts with today's day off. */
+/** Gives the owner a request tomorrow, an unread message, and a booking that conflicts with today's day off. */
 async function addColleagueBookings(shop) {
   const { staffId } = shop;
   await createPendingBooking(shop, { staffId });
+  const conversation = await createConversation({
+    shop,
+    startAt: toInstant('09:00'),
+  });
+  await sendMessage(conversation.customer, conversation);
   const { id } = await createBooking(shop, {
     staffId,
     startAt: toInstant('11:00'),

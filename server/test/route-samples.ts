@@ -1,7 +1,9 @@
 /** One valid request for every route, so that a test can cover the whole route table. */
 import { requestCode } from './accounts';
-import { cancelBooking, createBooking } from './bookings';
+import { cancelBooking } from './bookings';
+import { createConversation, sendMessage } from './chat';
 import { createClient } from './client';
+import { editSettings } from './customer-bookings';
 import { JPEG_FILE } from './images';
 import { createPhoto } from './photos';
 import {
@@ -19,14 +21,11 @@ import {
   SHOP_PROFILE,
 } from './shops';
 import { createInvite } from './team';
+import { executeSql } from './test-server';
 import { TODAY, toInstant, TOMORROW } from './time';
 
 /** These refuse the shop's owner, so the customer sends their samples. */
-const CUSTOMER_ROUTE_NAMES = [
-  'DELETE /me',
-  'POST /invites/redeem',
-  'POST /customer/bookings/:id/review',
-];
+const CUSTOMER_ROUTE_NAME = /DELETE \/me|\/invites\/redeem|\/customer\//;
 
 export function getRouteName({ method, path }) {
   return `${method.toUpperCase()} ${path}`;
@@ -44,7 +43,7 @@ export function isShopRoute(route) {
 /**
  * Creates a published shop in which every list has an item. The sample booking,
  * photo, staff member and membership are those of `member`, who has the staff
- * role. `customer` holds a completed booking with no review.
+ * role. `customer` holds that booking, and a completed one with no review.
  */
 export async function createSamples({ method } = {}) {
   const shop = await createPublishedShop();
@@ -53,7 +52,20 @@ export async function createSamples({ method } = {}) {
   const visit = await createVisit(shop);
   const review = await createReview(shop);
   const startAt = toInstant('10:00', TODAY);
-  const booking = await createBooking(shop, { staffId, startAt });
+  const { customer } = visit;
+  const conversation = await createConversation({
+    shop,
+    customer,
+    staffId,
+    startAt,
+  });
+  const { booking } = conversation;
+  await sendMessage(customer, conversation);
+  await editSettings(shop, { cancelCutoffHours: 0 });
+  const [{ unsubscribe_token: unsubscribeToken }] = await executeSql(
+    'select unsubscribe_token from users where id = $1',
+    [customer.user.id],
+  );
   // An upcoming booking blocks the deletion of its shop, service and staff member.
   if (method === 'delete') await cancelBooking(shop, booking);
   const dayOff = await createDayOff(shop, { startDate: TODAY, endDate: TODAY });
@@ -64,13 +76,15 @@ export async function createSamples({ method } = {}) {
   return {
     shop,
     member,
-    customer: visit.customer,
+    customer,
+    completedBookingId: visit.booking.id,
     inviteCode: invite.code,
     signInCode: await requestCode(member.user.email),
     idByCollection: {
       'access-codes': accessCode.id,
       bookings: booking.id,
-      'customer/bookings': visit.booking.id,
+      conversations: conversation.id,
+      'customer/bookings': booking.id,
       'days-off': dayOff.id,
       invites: invite.id,
       memberships: member.membershipId,
@@ -78,6 +92,7 @@ export async function createSamples({ method } = {}) {
       reviews: review.id,
       services: shop.serviceId,
       staff: staffId,
+      unsubscribe: unsubscribeToken,
     },
   };
 }
@@ -132,20 +147,42 @@ export function getSampleInput(samples, route) {
     'GET /public/shops': { q: 'Studio' },
     'POST /public/shops/:slug/access': { code: ACCESS_CODE },
     'GET /public/shops/:slug/reviews': { limit: 10 },
+    'GET /public/shops/:slug/slots': {
+      serviceId,
+      staffId,
+      from: TODAY,
+      to: TOMORROW,
+    },
+    'POST /public/shops/:slug/bookings': {
+      serviceId,
+      startAt,
+      customerName: 'Ben',
+    },
+    'GET /customer/bookings': { period: 'upcoming' },
+    'GET /customer/bookings/:id/slots': { from: TODAY, to: TOMORROW },
+    'POST /customer/bookings/:id/reschedule': { startAt },
     'POST /customer/bookings/:id/review': { rating: 4 },
+    'GET /shops/:shopId/conversations': { limit: 10 },
+    'GET /conversations/:id/messages': { limit: 10 },
+    'POST /devices': { token: 'device-1', platform: 'ios' },
   };
   return inputByRouteName[getRouteName(route)];
 }
 
+function getSampleId({ completedBookingId, idByCollection }, { path }) {
+  if (path.endsWith('/:id/review')) return completedBookingId;
+  return idByCollection[path.match(/\/([\w/-]+)\/:id/)?.[1]];
+}
+
 /** Sends the sample request of `route`, with any part replaced by `overrides`. */
 export function sendSample(samples, route, overrides = {}) {
-  const { shop, customer, idByCollection } = samples;
-  const isCustomerRoute = CUSTOMER_ROUTE_NAMES.includes(getRouteName(route));
+  const { shop, customer } = samples;
+  const isCustomerRoute = CUSTOMER_ROUTE_NAME.test(getRouteName(route));
   const {
     token = isCustomerRoute ? customer.token : shop.owner.token,
     shopId = shop.id,
     input = getSampleInput(samples, route),
-    id = idByCollection[route.path.match(/\/([\w/-]+)\/:id/)?.[1]],
+    id = getSampleId(samples, route),
   } = overrides;
   const path = route.path
     .replace(':shopId', shopId)
