@@ -14,6 +14,8 @@ export async function launchApp(
     ({ token, shopId }) => {
       localStorage.setItem('session-token', token);
       if (shopId) localStorage.setItem('current-shop-id', shopId);
+      // A returning user has answered the offer of push notifications.
+      localStorage['push-choice'] ??= 'off';
     },
     { token: session.token, shopId: session.shopId },
   );
