@@ -71,6 +71,22 @@ export function selectCustomerBookings(
     );
 }
 
+export function countSelfMadeBookings(
+  database: Database,
+  shopId: string,
+  customerId: string,
+  filter: BookingFilter,
+): Promise<number> {
+  return database.$count(
+    bookings,
+    and(
+      matchesFilter(shopId, filter),
+      eq(bookings.customerId, customerId),
+      eq(bookings.source, 'customer'),
+    ),
+  );
+}
+
 /** Clears the account and its email address from the bookings of every shop. */
 export async function unlinkCustomerBookings(
   database: Database,

@@ -1,6 +1,7 @@
 import type { BookingSettings } from '@dayline/core';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { getOnlyRow, getOptionalRow, type Database } from '../database';
+import { definePreparedQuery } from '../prepared-query';
 import { bookingSettings } from '../tables/shops';
 
 export async function insertBookingSettings(
@@ -10,15 +11,19 @@ export async function insertBookingSettings(
   await database.insert(bookingSettings).values(settings);
 }
 
+const getSettingsQuery = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(bookingSettings)
+    .where(eq(bookingSettings.shopId, sql.placeholder('shopId')))
+    .prepare('find_booking_settings'),
+);
+
 export function findBookingSettings(
   database: Database,
   shopId: string,
 ): Promise<BookingSettings | undefined> {
-  return database
-    .select()
-    .from(bookingSettings)
-    .where(eq(bookingSettings.shopId, shopId))
-    .then(getOptionalRow);
+  return getSettingsQuery(database).execute({ shopId }).then(getOptionalRow);
 }
 
 export function updateBookingSettings(

@@ -5,7 +5,7 @@ import {
   type CustomerBooking,
 } from '@dayline/core';
 import {
-  selectCustomerBookings,
+  countSelfMadeBookings,
   updateMissingDisplayName,
 } from '../../models/bookings/customer';
 import { findRepeatedBookingId, recordNewBooking } from '../bookings/create';
@@ -53,12 +53,9 @@ async function requireBelowBookingLimit({
   user,
   clock,
 }: CustomerContext): Promise<void> {
-  const bookings = await selectCustomerBookings(database, shop.id, user.id, {
+  const bookingCount = await countSelfMadeBookings(database, shop.id, user.id, {
     upcomingAtMs: clock.getNowMs(),
   });
-  const bookingCount = bookings.filter(
-    ({ source }) => source === 'customer',
-  ).length;
   if (bookingCount >= MAX_UPCOMING_CUSTOMER_BOOKINGS) {
     throw new ApiError(
       'booking_not_allowed',
