@@ -32,6 +32,8 @@ export interface Backend {
   siteUrl: string;
   dependencies: ServerDependencies;
   inbox: SmtpInbox;
+  /** Moves the server's clock, which otherwise stays at `NOW`. */
+  setClock(timestamp: string): void;
   stop(): Promise<void>;
 }
 
@@ -59,10 +61,11 @@ export async function startBackend(): Promise<Backend> {
     PUBLIC_URL: siteUrl,
     PHOTO_DIRECTORY: await mkdtemp(join(tmpdir(), 'dayline-photos-')),
   });
+  let now = NOW;
   const dependencies = {
     ...(await createDependencies(settings, pino({ level: 'error' }))),
     siteDirectory: join(buildDirectory, 'site'),
-    clock: { getNowMs: (): number => Date.parse(NOW) },
+    clock: { getNowMs: (): number => Date.parse(now) },
   };
   const app = createApp(dependencies);
   const servePreview = express.static(join(buildDirectory, 'preview'));
@@ -82,7 +85,16 @@ export async function startBackend(): Promise<Backend> {
     await rm(settings.photoDirectory, { recursive: true });
   }
 
-  return { url: getUrl(previewServer), siteUrl, dependencies, inbox, stop };
+  return {
+    url: getUrl(previewServer),
+    siteUrl,
+    dependencies,
+    inbox,
+    setClock(timestamp) {
+      now = timestamp;
+    },
+    stop,
+  };
 }
 
 async function startHttpServer(): Promise<Server> {
