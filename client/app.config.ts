@@ -13,5 +13,13 @@ export default function createConfig({
       `API_URL "${apiUrl}" must be the server's origin, such as https://dayline.example.com`,
     );
   }
-  return { ...config, extra: { apiUrl: new URL(apiUrl).origin } };
+  return {
+    ...config,
+    android: {
+      ...config.android,
+      // The path of the Firebase project's file. Without it, Android gets no push token.
+      googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    },
+    extra: { apiUrl: new URL(apiUrl).origin },
+  };
 }

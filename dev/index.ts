@@ -7,7 +7,12 @@ import type { AppDependencies } from '@/services/dependencies';
 import { createDeviceServices } from '@/services/device';
 import appConfig from '@/app.json';
 import { createBrowserServices } from './browser-services';
+import { FakePush } from './fake-push';
 import './preview.css';
+
+const fakePush = new FakePush();
+// For the debugger's console and for browser tests.
+Object.assign(globalThis, { fakePush });
 
 /** The API runs on the machine that served the bundle: on `EXPO_PUBLIC_API_PORT`, or else on the same port. */
 function getApiUrl(bundleHost: string): string {
@@ -21,13 +26,19 @@ function createDependencies(): AppDependencies {
     return {
       apiUrl: getApiUrl(location.host),
       appVersion,
+      push: fakePush,
       ...createBrowserServices(),
     };
   }
   const hostUri = Constants.expoConfig?.hostUri;
   if (!hostUri)
     throw new Error('hostUri is missing. Start with `npm run dev`.');
-  return { apiUrl: getApiUrl(hostUri), appVersion, ...createDeviceServices() };
+  return {
+    apiUrl: getApiUrl(hostUri),
+    appVersion,
+    push: fakePush,
+    ...createDeviceServices(),
+  };
 }
 
 const dependencies = createDependencies();

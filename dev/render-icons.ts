@@ -5,6 +5,7 @@ import sharp from 'sharp';
 const TRANSPARENT_ICON_NAMES = [
   'adaptive-icon-foreground',
   'adaptive-icon-monochrome',
+  'notification-icon',
   'splash-icon',
 ];
 

@@ -6,10 +6,12 @@ import {
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+import { useDeviceSync } from '@/hooks/data/push';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useColors } from '@/theme';
 import { CurrentShopProvider } from './current-shop-provider';
 import { RootNavigator } from './root-navigator';
+import { useIncomingTargets } from './use-incoming-targets';
 
 export function NavigationRoot(): ReactNode {
   const { queryClient } = useRuntime();
@@ -26,6 +28,9 @@ export function NavigationRoot(): ReactNode {
       notification: colors.alert,
     },
   };
+
+  useDeviceSync();
+  useIncomingTargets();
 
   // Tabs and covered screens stay mounted, so returning to one would not refetch by itself.
   function refetchStaleQueries(): void {

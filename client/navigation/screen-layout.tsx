@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SheetHost } from '@/components/sheets/sheet-host';
+import { TargetOpener } from './target-opener';
 
 /**
  * Each screen has its own gesture root and safe area, because a modal screen on
@@ -15,7 +16,10 @@ export function renderScreenLayout({
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <SheetHost>{children}</SheetHost>
+        <SheetHost>
+          {children}
+          <TargetOpener />
+        </SheetHost>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -157,3 +157,28 @@ it('keeps the data when an owner becomes a manager', async () => {
 
   expect(queryClient.getQueryData(JUNIPER_KEY)).toEqual([]);
 });
+
+it.each([
+  ['sign-out', ({ getSession }) => getSession().endSession()],
+  [
+    'a 403',
+    ({ queryClient }) =>
+      startQuery(queryClient)(() => Promise.reject(FORBIDDEN)),
+  ],
+  [
+    'a narrower role',
+    ({ queryClient }) =>
+      queryClient.setQueryData(MEMBERSHIPS_KEY, [
+        { ...juniperMembership, role: 'staff' },
+        fernMembership,
+      ]),
+  ],
+])('erases the chat threads on %s', async (_name, endAccess) => {
+  const runtime = await startRuntime();
+  const { store } = runtime.chat.getThread('juniper', 'conversation');
+  store.setState({ messages: [{ text: 'Running late' }] });
+
+  await endAccess(runtime);
+
+  expect(store.getState().messages).toEqual([]);
+});

@@ -10,6 +10,7 @@ export interface AppDependencies extends DeviceServices {
   apiUrl: string;
   /** Offline data that another version stored is discarded. */
   appVersion: string;
+  push: PushService;
   /** Replaces the network transport of the API client. */
   httpAdapter?: HttpAdapter;
   /** Replaces the global `WebSocket`. */
@@ -58,6 +59,28 @@ export interface LinkService {
   /** Rejects when no app handles `url`. */
   openUrl(url: string): Promise<unknown>;
   openSettings(): Promise<void>;
+  /** Calls `handler` with each URL that opens the app, and once with the one that launched it. Returns the unsubscribe function. */
+  onReceive(handler: (url: string) => void): () => void;
+}
+
+export interface PushService {
+  /** Asks for the permission if the system still allows asking. Resolves to the phone's token, or to null if refused. */
+  register(): Promise<string | null>;
+  /** Gives up the token, and removes the notifications that the phone shows. */
+  unregister(): Promise<void>;
+  /** Never asks. */
+  hasPermission(): Promise<boolean>;
+  /** Also calls `handler` once for the tap that launched the app. Returns the unsubscribe function. */
+  onReceive(handler: (push: ReceivedPush) => void): () => void;
+  /** Calls `handler` when the system replaces the token that `register` gave. Returns the unsubscribe function. */
+  onTokenChange(handler: () => void): () => void;
+}
+
+export interface ReceivedPush {
+  /** To be parsed with core's `pushDataSchema`. */
+  data: unknown;
+  /** False for a push that arrives while the app is in the foreground. */
+  isTapped: boolean;
 }
 
 /** Each method also resolves when the user closes the system's dialog. */

@@ -7,11 +7,13 @@ import {
 import type { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { createSessionStore, type SessionStore } from '@/stores/session-store';
+import { createTargetStore, type TargetStore } from '@/stores/target-store';
 import { createToastStore, type ToastStore } from '@/stores/toast-store';
 import { watchAccess } from './access';
 import type { AppDependencies } from './dependencies';
 import { clearImageCache } from './image-cache';
 import { persistOfflineData, restoreOfflineData } from './offline/storage';
+import { PushRegistration } from './push-registration';
 import { createQueryClient } from './query-client';
 
 /** The dependencies and the long-lived objects that one `App` builds from them. */
@@ -19,8 +21,10 @@ export interface Runtime extends AppDependencies {
   api: ApiClient;
   connection: LiveConnection;
   chat: ChatClient;
+  pushRegistration: PushRegistration;
   queryClient: QueryClient;
   sessionStore: SessionStore;
+  targetStore: TargetStore;
   toastStore: ToastStore;
 }
 
@@ -49,8 +53,10 @@ export function createRuntime(dependencies: AppDependencies): Runtime {
     api,
     connection,
     chat,
+    pushRegistration: new PushRegistration(api, dependencies.push),
     queryClient,
     sessionStore,
+    targetStore: createTargetStore(),
     toastStore,
   };
 }

@@ -13,6 +13,7 @@ function FakeViewfinder({ ref, onReady }: ViewfinderProps) {
 export function createFakeDevice({ clock, token, locale, isOnline = true }) {
   let storedToken = token;
   const networkListeners = new Set<(isOnline: boolean) => void>();
+  const urlHandlers = new Set<(url: string) => void>();
 
   const services = {
     clock,
@@ -44,6 +45,10 @@ export function createFakeDevice({ clock, token, locale, isOnline = true }) {
     links: {
       openUrl: jest.fn().mockResolvedValue(true),
       openSettings: jest.fn().mockResolvedValue(undefined),
+      onReceive(handler) {
+        urlHandlers.add(handler);
+        return () => urlHandlers.delete(handler);
+      },
     },
     sharing: {
       shareText: jest.fn().mockResolvedValue(undefined),
@@ -65,5 +70,9 @@ export function createFakeDevice({ clock, token, locale, isOnline = true }) {
     networkListeners.forEach((listener) => listener(isNowOnline));
   }
 
-  return { ...services, setOnline };
+  function receiveUrl(url: string) {
+    urlHandlers.forEach((handler) => handler(url));
+  }
+
+  return { ...services, setOnline, receiveUrl };
 }

@@ -9,19 +9,27 @@ import {
 } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { App } from '@/app/app';
+import { FakePush } from '../../dev/fake-push';
 import { createFakeDevice } from './fake-device';
 import { FakeServer } from './fake-server/fake-server';
 
 /** The dependencies of an app on a fake phone, signed out unless `token` is given. */
 export function createDependencies(
   server,
-  { token = null, locale = {}, isOnline = true, appVersion = '1.0.0' } = {},
+  {
+    token = null,
+    locale = {},
+    isOnline = true,
+    appVersion = '1.0.0',
+    push = new FakePush(),
+  } = {},
 ) {
   const clock = { getNowMs: () => server.nowMs };
   return {
     ...createFakeDevice({ clock, token, locale, isOnline }),
     apiUrl: 'https://dayline.example',
     appVersion,
+    push,
     httpAdapter: server.handleRequest,
     createSocket: server.sockets.createSocket,
   };

@@ -4,6 +4,8 @@ import { QueryView } from '@/components/feedback/query-view';
 import { TabHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import type { TabScreenProps } from '@/navigation/types';
+import { PushOffer } from '../notifications/push-offer';
+import { useStyles } from './bookings-styles';
 import { DEFAULT_FILTERS, serializeFilters } from './filters/booking-filters';
 import { FilterBar } from './filters/filter-bar';
 import { useBookingFilters } from './filters/use-booking-filters';
@@ -17,6 +19,7 @@ export function BookingsScreen({
   navigation,
   route,
 }: TabScreenProps<'Bookings'>): ReactNode {
+  const styles = useStyles();
   const { filters, appliedFilters, updateFilters } = useBookingFilters({
     navigation,
     route,
@@ -77,6 +80,7 @@ export function BookingsScreen({
             key={serializeFilters(appliedFilters)}
             query={query}
             cachedList={cachedList}
+            header={<PushOffer style={styles.pushOffer} />}
             emptyState={
               partialRange ? (
                 <EmptyPartialList dates={partialRange} />

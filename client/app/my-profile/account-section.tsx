@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { RowIcon } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
+import { Section } from '@/components/layout/section';
 import { useSheet } from '@/hooks/use-sheet';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { SignOutSheet } from '../auth/sign-out-sheet';
@@ -26,31 +27,33 @@ export function AccountSection({
   const { openSheet } = useSheet();
   return (
     <>
-      <RowGroup>
-        {user && (
+      <Section title="Account">
+        <RowGroup>
+          {user && (
+            <Row
+              title="Account name"
+              value={user.displayName || 'Add'}
+              leading={<RowIcon icon="user" tone="violet" />}
+              requiresNetwork
+              onPress={() =>
+                openSheet(<NameSheet user={user} staffMember={staffMember} />)
+              }
+            />
+          )}
+          {hasOpenShop && (
+            <Row
+              title="Switch shop"
+              leading={<RowIcon icon="repeat" tone="indigo" />}
+              onPress={() => navigation.navigate('ShopPicker')}
+            />
+          )}
           <Row
-            title="Account name"
-            value={user.displayName || 'Add'}
-            leading={<RowIcon icon="user" tone="violet" />}
-            requiresNetwork
-            onPress={() =>
-              openSheet(<NameSheet user={user} staffMember={staffMember} />)
-            }
+            title="Sign out"
+            leading={<RowIcon icon="log-out" tone="neutral" />}
+            onPress={() => openSheet(<SignOutSheet />)}
           />
-        )}
-        {hasOpenShop && (
-          <Row
-            title="Switch shop"
-            leading={<RowIcon icon="repeat" tone="indigo" />}
-            onPress={() => navigation.navigate('ShopPicker')}
-          />
-        )}
-        <Row
-          title="Sign out"
-          leading={<RowIcon icon="log-out" tone="neutral" />}
-          onPress={() => openSheet(<SignOutSheet />)}
-        />
-      </RowGroup>
+        </RowGroup>
+      </Section>
       <RowGroup>
         {hasOpenShop && (
           <Row

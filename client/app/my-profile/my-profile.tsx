@@ -9,6 +9,7 @@ import { useUser } from '@/hooks/data/account';
 import { combineQueries, type Loadable } from '@/hooks/data/loadable';
 import { useStaffMember } from '@/hooks/data/staff';
 import { CurrentShopContext } from '@/hooks/use-current-shop';
+import { NotificationsSection } from '../notifications/notifications-section';
 import { AccountSection } from './account-section';
 import { MyProfileSkeleton } from './my-profile-skeleton';
 import { ProfileCard } from './profile-card';
@@ -66,6 +67,7 @@ function Profile({ query, membership }: ProfileProps): ReactNode {
         </QueryView>
         {/* The rows do not wait for the query, so that Sign out works when it fails. */}
         {membership?.staffId && <ShopSection staffId={membership.staffId} />}
+        <NotificationsSection user={query.data?.user} />
         <AccountSection
           user={query.data?.user}
           staffMember={staffMember}

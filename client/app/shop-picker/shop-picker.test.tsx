@@ -16,6 +16,19 @@ it('lists a shop with the role and the number of requests', async () => {
   expect(row).toHaveTextContent(/Owner.*1 request/);
 });
 
+it('counts the unread conversations of a shop', async () => {
+  const shop = createOpenShop();
+  const booking = shop.addBooking({
+    startAt: '2027-06-07T10:00:00-04:00',
+    customerEmail: 'nora@example.com',
+  });
+  shop.getConversation(booking).addMessage({ text: 'Running late' });
+
+  await openShopPicker(shop);
+
+  expect(await screen.findByText('Owner · 1 unread')).toBeOnTheScreen();
+});
+
 it('marks a suspended shop', async () => {
   const shop = createOpenShop();
   shop.profile.status = 'suspended';

@@ -93,11 +93,13 @@ function MembershipRow({
   onPress,
 }: MembershipRowProps): ReactNode {
   const colors = useColors();
-  const { shopName, shopStatus, role, pendingCount } = membership;
+  const { shopName, shopStatus, role, pendingCount, unreadConversationCount } =
+    membership;
   const details = [
     LABEL_BY_ROLE[role],
     shopStatus === 'draft' && 'Draft',
     shopStatus === 'suspended' && 'Suspended',
+    unreadConversationCount > 0 && `${unreadConversationCount}\u00a0unread`,
   ];
   return (
     <Row

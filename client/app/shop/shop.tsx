@@ -18,6 +18,7 @@ import { useCurrentShop } from '@/hooks/use-current-shop';
 import type { TabScreenProps } from '@/navigation/types';
 import { describeError } from '@/services/error-messages';
 import { TOUCH_TARGET } from '@/theme';
+import { PushOffer } from '../notifications/push-offer';
 import { ShopCard } from './shop-card';
 import { ShopRows } from './shop-rows';
 import { ShopStatusNotice } from './shop-status-notice';
@@ -73,6 +74,7 @@ export function ShopScreen({ navigation }: TabScreenProps<'Shop'>): ReactNode {
         )}
         <ShopCard />
         <ShopStatusNotice />
+        <PushOffer />
         <ShopRows />
         <TimezoneNote />
       </ScrollContent>

@@ -68,6 +68,14 @@ export function useChangeName(): SaveAction<NameChange, void> {
   });
 }
 
+export function useSaveEmailNotifications(): SaveAction<boolean, void> {
+  const { api, queryClient } = useRuntime();
+  return useSave(async (emailNotifications) => {
+    const user = await api.updateUser({ emailNotifications });
+    queryClient.setQueryData(USER_KEY, user);
+  });
+}
+
 export function useSendCode(): SaveAction<SendCodeRequest, void> {
   return useSave(useRuntime().api.sendCode);
 }

@@ -1,6 +1,6 @@
-import { openSettings, openURL } from 'expo-linking';
 import type { DeviceServices } from '../dependencies';
 import { camera } from './camera';
+import { links } from './links';
 import { readDeviceLocale } from './locale';
 import { createNetworkMonitor } from './network';
 import { photoEncoder } from './photo-encoder';
@@ -15,7 +15,7 @@ export function createDeviceServices(): DeviceServices {
     locale: readDeviceLocale(),
     tokenStorage,
     network: createNetworkMonitor(),
-    links: { openUrl: openURL, openSettings },
+    links,
     sharing,
     photoLibrary,
     camera,

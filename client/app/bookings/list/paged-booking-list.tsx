@@ -16,12 +16,14 @@ interface PagedBookingListProps {
   /** Shown in place of the pages of `query`. */
   cachedList?: CachedList;
   emptyState: ReactElement;
+  header?: ReactElement;
 }
 
 export function PagedBookingList({
   query,
   cachedList,
   emptyState,
+  header,
 }: PagedBookingListProps): ReactNode {
   const { data, isError, isFetching } = query;
   const { nowMs } = useNow();
@@ -53,6 +55,7 @@ export function PagedBookingList({
         />
       )}
       emptyState={emptyState}
+      header={header}
       footer={
         isPartial && bookings.length > 0 ? (
           <NextPageFooter

@@ -1,0 +1,107 @@
+import type { User } from '@dayline/core';
+import { useState, type ReactNode } from 'react';
+import { Switch } from '@/components/controls/switch';
+import { RowIcon } from '@/components/display/icon-circle';
+import { RowGroup } from '@/components/layout/card';
+import { Row } from '@/components/layout/row';
+import { Section } from '@/components/layout/section';
+import { useSaveEmailNotifications } from '@/hooks/data/account';
+import { usePushStatus } from '@/hooks/data/push';
+import { usePushSwitch } from './use-push-switch';
+
+/** `user` is undefined until it has loaded. */
+export function NotificationsSection({
+  user,
+}: {
+  user: User | undefined;
+}): ReactNode {
+  return (
+    <Section title="Notifications">
+      <RowGroup>
+        <PushRow />
+        {user && <EmailRow user={user} />}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function PushRow(): ReactNode {
+  const status = usePushStatus();
+  const { changePush, isSaving } = usePushSwitch();
+  return (
+    <SwitchRow
+      title="Push notifications"
+      subtitle={
+        status === 'blocked'
+          ? "Not allowed in this phone's Settings"
+          : 'Bookings, messages and reviews, on this phone'
+      }
+      leading={
+        status === 'blocked' ? (
+          <RowIcon icon="bell-off" tone="warning" />
+        ) : (
+          <RowIcon icon="bell" />
+        )
+      }
+      savedValue={status === 'on'}
+      isSaving={isSaving}
+      onChange={changePush}
+    />
+  );
+}
+
+function EmailRow({ user }: { user: User }): ReactNode {
+  const { save, isSaving } = useSaveEmailNotifications();
+  return (
+    <SwitchRow
+      title="Email"
+      subtitle="Bookings, reviews and messages you haven't read"
+      leading={<RowIcon icon="mail" tone="blue" />}
+      savedValue={user.emailNotifications}
+      isSaving={isSaving}
+      onChange={(isOn) =>
+        save(isOn, {
+          failureMessage: `Couldn't turn ${isOn ? 'on' : 'off'} emails.`,
+        })
+      }
+    />
+  );
+}
+
+interface SwitchRowProps {
+  title: string;
+  subtitle: string;
+  leading: ReactNode;
+  savedValue: boolean;
+  isSaving: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** The switch moves at once, and returns to `savedValue` if the save does not change that. */
+function SwitchRow({
+  savedValue,
+  isSaving,
+  onChange,
+  ...rowProps
+}: SwitchRowProps): ReactNode {
+  const [requestedValue, setRequestedValue] = useState(savedValue);
+
+  function requestValue(value: boolean): void {
+    if (isSaving) return;
+    setRequestedValue(value);
+    onChange(value);
+  }
+
+  return (
+    <Row
+      {...rowProps}
+      trailing={
+        <Switch
+          label={rowProps.title}
+          value={isSaving ? requestedValue : savedValue}
+          onChange={requestValue}
+        />
+      }
+    />
+  );
+}
