@@ -14,7 +14,10 @@ import {
   type Route,
 } from '../http/route';
 import { requireMembership } from '../services/access';
-import { uploadMessagePhoto } from '../services/chat/photos';
+import {
+  requireUploadAccess,
+  uploadMessagePhoto,
+} from '../services/chat/photos';
 import { downloadPhoto } from '../services/photos/download';
 import {
   editPhoto,
@@ -25,6 +28,20 @@ import {
 } from '../services/photos/gallery';
 import { IMAGE_CONTENT_TYPE } from '../services/photos/image';
 
+const uploadRoute = defineUserRoute({
+  method: 'post',
+  path: '/shops/:shopId/photos',
+  summary: 'Upload a photo as a member, or a chat image as a participant',
+  body: uploadAnyPhotoSchema,
+  isMultipart: true,
+  response: anyPhotoSchema,
+  isCreation: true,
+  handle: (context, { body, file }) =>
+    body.kind === 'message'
+      ? uploadMessagePhoto(context, body, file)
+      : uploadPhoto(requireMembership(context, 'staff'), body, file),
+});
+
 export const photoRoutes: Route[] = [
   defineShopRoute('staff', {
     method: 'get',
@@ -34,19 +51,14 @@ export const photoRoutes: Route[] = [
     response: createListSchema(photoSchema),
     handle: (context, { query }) => listPhotos(context, query),
   }),
-  defineUserRoute({
-    method: 'post',
-    path: '/shops/:shopId/photos',
-    summary: 'Upload a photo as a member, or a chat image as a participant',
-    body: uploadAnyPhotoSchema,
-    isMultipart: true,
-    response: anyPhotoSchema,
-    isCreation: true,
-    handle: (context, { body, file }) =>
-      body.kind === 'message'
-        ? uploadMessagePhoto(context, body, file)
-        : uploadPhoto(requireMembership(context, 'staff'), body, file),
-  }),
+  {
+    ...uploadRoute,
+    // Access depends on the body's `kind`, but a stranger is refused before their file is read.
+    async execute(context, readInput) {
+      await requireUploadAccess(context);
+      return uploadRoute.execute(context, readInput);
+    },
+  },
   defineShopRoute('staff', {
     method: 'put',
     path: '/photos/order',
@@ -72,7 +84,8 @@ export const photoRoutes: Route[] = [
   definePublicRoute({
     method: 'get',
     path: '/photos/:id',
-    summary: "Download a photo as a member or with access to its shop's page",
+    summary:
+      "Download a photo as a member or with access to its shop's page, or a chat image as a participant",
     fileType: IMAGE_CONTENT_TYPE,
     handle: (context, { id }) => downloadPhoto(context, id, 'full'),
   }),

@@ -64,6 +64,21 @@ export function findConversationState(
     .then(getOptionalRow);
 }
 
+export async function hasConversation(
+  database: Database,
+  shopId: string,
+  customerId: string,
+): Promise<boolean> {
+  const conversationCount = await database.$count(
+    conversations,
+    and(
+      eq(conversations.shopId, shopId),
+      eq(conversations.customerId, customerId),
+    ),
+  );
+  return conversationCount > 0;
+}
+
 /** Also counts the message as unread for the side opposite `senderSide`. */
 export async function updateLastMessageAt(
   database: Database,

@@ -1,4 +1,5 @@
 import type { MessagePhoto, UploadMessagePhotoRequest } from '@dayline/core';
+import { hasConversation } from '../../models/chat/conversation-state';
 import {
   findMessagePhotoByClientId,
   insertMessagePhoto,
@@ -7,10 +8,21 @@ import {
 } from '../../models/chat/message-photos';
 import { withTransaction } from '../../models/database';
 import { acquireShopLock } from '../../models/shops';
-import type { UserContext } from '../context';
+import { requireMembership, requireUser } from '../access';
+import type { RequestContext, UserContext } from '../context';
+import { createNotFoundError } from '../lookups';
 import { storeUpload } from '../photos/upload';
 import { Creation } from '../results';
 import { requireOpenConversation, requireParticipant } from './participants';
+
+/** Admits the shop's members, and the customers who have a conversation with it. */
+export async function requireUploadAccess(
+  context: RequestContext,
+): Promise<void> {
+  const { database, user, shopId } = requireUser(context);
+  if (shopId && (await hasConversation(database, shopId, user.id))) return;
+  requireMembership(context, 'staff');
+}
 
 export async function uploadMessagePhoto(
   context: UserContext,
@@ -20,6 +32,9 @@ export async function uploadMessagePhoto(
   const { conversation } = await requireParticipant(context, {
     conversationId,
   });
+  if (conversation.shopId !== context.shopId) {
+    throw createNotFoundError('Conversation', conversationId);
+  }
   return storeUpload(context, file, (image) =>
     withTransaction(context.pool, async (database) => {
       // Deleting the shop lists the files to delete under this lock.
