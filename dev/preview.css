@@ -2,3 +2,8 @@
 textarea {
   field-sizing: content;
 }
+
+/* Scroll anchoring moves an inverted list the wrong way. */
+[data-testid='message-list'] {
+  overflow-anchor: none;
+}

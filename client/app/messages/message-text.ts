@@ -1,4 +1,10 @@
-import { addDays, type Formatter, type Message } from '@dayline/core';
+import {
+  addDays,
+  hasErrorCode,
+  type Formatter,
+  type Message,
+} from '@dayline/core';
+import { describeError } from '@/services/error-messages';
 
 /** Returns the name of the team member who sent `message`; null for the customer and for `userId`. */
 export function getColleagueName(
@@ -25,4 +31,10 @@ export function formatMessageAge(
   if (date === today) return formatter.formatTime(createdAt);
   if (date === addDays(today, -1)) return 'Yesterday';
   return formatter.formatDateRange(date, date, today);
+}
+
+export function describeSendError(error: Error): string {
+  return hasErrorCode(error, 'booking_not_allowed')
+    ? 'This conversation is closed.'
+    : describeError(error);
 }

@@ -2,6 +2,7 @@ import {
   listThreadRows,
   type ChatThread,
   type ThreadRow,
+  type ThreadState,
 } from '@dayline/api-client';
 import { useFocusEffect } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
@@ -21,6 +22,10 @@ export type {
 export function useChatThread(conversationId: string): ChatThread {
   const { shop } = useCurrentShop();
   return useRuntime().chat.getThread(shop.id, conversationId);
+}
+
+export function countFailedMessages({ outgoingMessages }: ThreadState): number {
+  return outgoingMessages.filter(({ error }) => error !== null).length;
 }
 
 /** Newest first, for an inverted list. A change of the draft does not render the caller. */

@@ -17,6 +17,7 @@ export const useStyles = createStyles((colors) => ({
   fill: { flex: 1 },
   booking: { flexDirection: 'row', paddingBottom: spacing.xs },
   service: { flexShrink: 1 },
+  date: { flexShrink: 0 },
   unreadAge: { fontFamily: fonts.semibold, color: colors.primary },
   unreadPreview: { fontFamily: fonts.semibold, color: colors.heading },
   failedPreview: { color: colors.danger },

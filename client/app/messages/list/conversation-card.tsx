@@ -7,7 +7,7 @@ import { Avatar } from '@/components/display/avatar';
 import { Icon } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';
-import { useChatThread } from '@/hooks/data/chat-thread';
+import { countFailedMessages, useChatThread } from '@/hooks/data/chat-thread';
 import { useBookingNavigation } from '@/hooks/use-booking-navigation';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -31,9 +31,8 @@ export const ConversationCard = memo(function ConversationCard({
   const formatter = useFormatter();
   const { membership } = useCurrentShop();
   const { openThread } = useBookingNavigation(bookingId);
-  const hasFailedMessage = useStore(useChatThread(id).store, (state) =>
-    state.outgoingMessages.some(({ error }) => error !== null),
-  );
+  const { store } = useChatThread(id);
+  const hasFailedMessage = useStore(store, countFailedMessages) > 0;
   if (!lastMessage) return null;
 
   const isUnread = unreadCount > 0;
@@ -84,7 +83,7 @@ export const ConversationCard = memo(function ConversationCard({
             >
               {booking.serviceName}
             </Text>
-            <Text variant="caption" isDense>
+            <Text variant="caption" isDense style={styles.date}>
               {` · ${bookingDate}`}
             </Text>
           </View>
@@ -95,6 +94,7 @@ export const ConversationCard = memo(function ConversationCard({
             <Text
               variant="detail"
               color={colors.body}
+              isDense
               numberOfLines={1}
               style={[
                 styles.fill,

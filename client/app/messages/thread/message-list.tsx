@@ -17,6 +17,7 @@ import { useNow } from '@/hooks/use-now';
 import { useStyles } from './message-list-styles';
 import { MessageRow } from './message-row';
 import { OutgoingRow } from './outgoing-row';
+import { useFailureFeedback } from './use-failure-feedback';
 
 /** Within this distance of the latest message, the list follows new ones. */
 const FOLLOW_DISTANCE = 120;
@@ -38,6 +39,7 @@ export function MessageList({
   const [isFollowing, setIsFollowing] = useState(true);
 
   useMarkRead(thread);
+  useFailureFeedback(thread);
   useEffect(
     () =>
       thread.store.subscribe(({ outgoingMessages }, previousState) => {
@@ -56,7 +58,7 @@ export function MessageList({
         testID="message-list"
         inverted
         data={rows}
-        renderItem={({ item: row }) => {
+        renderItem={({ item: row, index }) => {
           switch (row.kind) {
             case 'day':
               return <DaySeparator date={row.date} />;
@@ -64,6 +66,7 @@ export function MessageList({
               return (
                 <MessageRow
                   row={row}
+                  previousRow={rows[index + 1]}
                   customerName={conversation.booking.customerName}
                 />
               );

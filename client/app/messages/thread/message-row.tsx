@@ -20,20 +20,37 @@ const MAX_ASPECT_RATIO = 2;
 
 interface MessageRowProps {
   row: Extract<ThreadRow, { kind: 'message' }>;
+  /** The row above it on screen. */
+  previousRow: ThreadRow | undefined;
   customerName: string;
 }
 
-export function MessageRow({ row, customerName }: MessageRowProps): ReactNode {
+export function MessageRow({
+  row,
+  previousRow,
+  customerName,
+}: MessageRowProps): ReactNode {
   const { message, isOwn, endsGroup, receipt } = row;
   const styles = useStyles();
   const formatter = useFormatter();
   const { membership } = useCurrentShop();
   const colleagueName = getColleagueName(message, membership.userId);
   const senderName = isOwn ? (colleagueName ?? 'You') : customerName;
+  const startsGroup = previousRow?.kind !== 'message' || previousRow.endsGroup;
   const time = formatter.formatTime(message.createdAt);
 
   return (
     <View style={[styles.row, isOwn && styles.ownRow]}>
+      {startsGroup && colleagueName !== null && (
+        <Text
+          variant="caption"
+          weight="semibold"
+          numberOfLines={1}
+          style={styles.senderName}
+        >
+          {colleagueName}
+        </Text>
+      )}
       {message.photo && (
         <PhotoBubble photo={message.photo} senderName={senderName} />
       )}
@@ -41,21 +58,9 @@ export function MessageRow({ row, customerName }: MessageRowProps): ReactNode {
         <TextBubble text={message.text} senderName={senderName} isOwn={isOwn} />
       )}
       {endsGroup && (
-        <View style={styles.caption}>
-          {colleagueName !== null && (
-            <Text
-              variant="caption"
-              weight="semibold"
-              numberOfLines={1}
-              style={styles.senderName}
-            >
-              {colleagueName}
-            </Text>
-          )}
-          <Text variant="caption">
-            {receipt ? `${LABEL_BY_RECEIPT[receipt]} ${time}` : time}
-          </Text>
-        </View>
+        <Text variant="caption" style={styles.caption}>
+          {receipt ? `${LABEL_BY_RECEIPT[receipt]} ${time}` : time}
+        </Text>
       )}
     </View>
   );

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { Text } from '@/components/display/text';
 import type { ChatThread, OutgoingMessage } from '@/hooks/data/chat-thread';
-import { describeError } from '@/services/error-messages';
 import { useColors } from '@/theme';
+import { describeSendError } from '../message-text';
 import { useStyles } from './row-styles';
 import { TextBubble } from './text-bubble';
 
@@ -44,13 +44,14 @@ export function OutgoingRow({
             color={colors.danger}
             style={styles.failure}
           >
-            Not sent. {describeError(error)}
+            {`Not sent.\n${describeSendError(error)}`}
           </Text>
           <View style={styles.actions}>
             <Button
               variant="outline"
               size="small"
               label="Delete"
+              style={styles.action}
               onPress={() => thread.outbox.discardMessage(clientId)}
             />
             {canRetry && (
@@ -59,6 +60,7 @@ export function OutgoingRow({
                 size="small"
                 icon="rotate-cw"
                 label="Retry"
+                style={styles.action}
                 requiresNetwork
                 onPress={() => thread.outbox.retryMessage(clientId)}
               />
@@ -66,9 +68,9 @@ export function OutgoingRow({
           </View>
         </>
       ) : (
-        <View style={styles.caption}>
-          <Text variant="caption">Sending…</Text>
-        </View>
+        <Text variant="caption" style={styles.caption}>
+          Sending…
+        </Text>
       )}
     </View>
   );

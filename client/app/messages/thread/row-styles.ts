@@ -5,14 +5,9 @@ export const useStyles = createStyles(() => ({
   ownRow: { alignItems: 'flex-end' },
   photo: { width: 220, borderRadius: radius.card },
   unsentPhoto: { aspectRatio: 1, opacity: 0.6 },
-  caption: {
-    flexDirection: 'row',
-    gap: 6,
-    maxWidth: '100%',
-    paddingHorizontal: spacing.xs,
-    paddingBottom: spacing.sm,
-  },
-  senderName: { flexShrink: 1 },
+  caption: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
+  senderName: { maxWidth: '82%', paddingHorizontal: spacing.xs },
   failure: { paddingHorizontal: spacing.xs },
   actions: { flexDirection: 'row', gap: spacing.sm, paddingBottom: spacing.sm },
+  action: { paddingHorizontal: spacing.lg },
 }));
