@@ -74,7 +74,10 @@ export class FakeConversation {
       return;
     }
     if (this.customerId === null) {
-      throw new ApiError('not_found', `Conversation ${this.id} is closed`);
+      throw new ApiError(
+        'booking_not_allowed',
+        `Conversation ${this.id} is closed`,
+      );
     }
     const photo = this.photos.find(({ id }) => id === photoId) ?? null;
     this.addShopMessage({ clientId, text, photo });
