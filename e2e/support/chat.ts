@@ -9,11 +9,13 @@ import {
   type SendMessageRequest,
   type ServerFrame,
 } from '@dayline/core';
-import type { Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { WebSocket } from 'ws';
 import { launchAppOnTab } from './app';
-import type { Account, Backend } from './backend';
-import type { ShopAccount } from './shops';
+import { signIn, type Account, type Backend } from './backend';
+import { createCrowdedShop, createLongName, type ShopAccount } from './shops';
+
+const SCROLL_STEP_TIMEOUT_MS = 1000;
 
 /** Text, or a photo from `uploadMessagePhoto`. */
 type MessageContent = string | Pick<SendMessageRequest, 'photoId' | 'text'>;
@@ -29,6 +31,36 @@ export async function findConversation(
   );
   if (!conversation) throw new Error(`${customerName} has no conversation`);
   return conversation;
+}
+
+/** Gives the first upcoming booking that the shop entered `customerEmail`, and returns its new conversation. */
+export async function startConversation(
+  { api, shopId }: ShopAccount,
+  customerEmail: string,
+): Promise<Conversation> {
+  const { items } = await api.listBookings(shopId, { upcoming: true });
+  const booking = items.find(({ source }) => source === 'shop');
+  if (!booking) throw new Error(`Shop ${shopId} entered no upcoming booking`);
+  const { conversationId } = await api.updateBooking(shopId, booking.id, {
+    customerEmail,
+  });
+  if (!conversationId)
+    throw new Error(`Booking ${booking.id} has no conversationId`);
+  return api.getConversation(shopId, conversationId);
+}
+
+/** Creates the crowded shop with one conversation of long unread messages from Alexandria. */
+export async function createCrowdedConversation(
+  backend: Backend,
+): Promise<ShopAccount> {
+  const email = 'alexandria@mail.example';
+  const account = await createCrowdedShop(backend);
+  const { id } = await startConversation(account, email);
+  await sendMessages(backend, await signIn(backend, email), id, [
+    ...Array<string>(11).fill(createLongName('Please ask')),
+    `https://photos.example/${'a1b2c3'.repeat(6)}`,
+  ]);
+  return account;
 }
 
 /** Sends `contents` in order as `sender`, who can be on either side. Resolves once all are stored. */
@@ -109,4 +141,17 @@ export async function openThread(
     .getByRole('button', { name: new RegExp(`^${namePrefix}`) })
     .first()
     .click();
+}
+
+/** Scrolls the app's thread towards its start until `target` shows. The list adds rows as it scrolls. */
+export async function scrollThreadTo(
+  page: Page,
+  target: Locator,
+): Promise<void> {
+  await expect(async () => {
+    await page.getByTestId('message-list').evaluate((list) => {
+      list.scrollTop = list.scrollHeight;
+    });
+    await expect(target).toBeInViewport({ timeout: SCROLL_STEP_TIMEOUT_MS });
+  }).toPass();
 }
