@@ -1,32 +1,26 @@
-import { data as iso4217Currencies } from 'currency-codes';
+export { CURRENCIES, isValidCurrency } from './currencies';
 
-export interface Currency {
-  code: string;
-  name: string;
-  /** Decimals of the minor unit by ISO 4217, which differs from what `Intl` displays. */
-  decimalCount: number;
-}
+const DEFAULT_DECIMAL_COUNT = 2;
 
-export const CURRENCIES: Currency[] = iso4217Currencies.map((record) => ({
-  code: record.code,
-  name: record.currency,
-  decimalCount: record.digits,
-}));
+/** A test compares these with the currency-codes package, which would add 5 KB to the booking site's first download. */
+const DECIMAL_COUNT_EXCEPTIONS = [
+  {
+    decimalCount: 0,
+    currencyCodes:
+      'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX UYI VND VUV XAF XAG XAU XBA XBB XBC XBD XDR XOF XPD XPF XPT XSU XTS XUA XXX'.split(
+        ' ',
+      ),
+  },
+  { decimalCount: 3, currencyCodes: 'BHD IQD JOD KWD LYD OMR TND'.split(' ') },
+  { decimalCount: 4, currencyCodes: 'CLF UYW'.split(' ') },
+];
 
-const currencyByCode = new Map(
-  CURRENCIES.map((currency) => [currency.code, currency]),
-);
-
-export function isValidCurrency(currencyCode: string): boolean {
-  return currencyByCode.has(currencyCode);
-}
-
+/** Returns the decimals of the minor unit by ISO 4217, which differs from what `Intl` displays. */
 export function getDecimalCount(currencyCode: string): number {
-  const currency = currencyByCode.get(currencyCode);
-  if (!currency) {
-    throw new Error(`currencyCode "${currencyCode}" is not in ISO 4217`);
-  }
-  return currency.decimalCount;
+  const exception = DECIMAL_COUNT_EXCEPTIONS.find(({ currencyCodes }) =>
+    currencyCodes.includes(currencyCode),
+  );
+  return exception?.decimalCount ?? DEFAULT_DECIMAL_COUNT;
 }
 
 export function toMajorUnits(priceMinor: number, currencyCode: string): number {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LENGTH_BOUNDS } from '../limits';
-import { isValidCurrency } from '../money';
+import { isValidCurrency } from '../currencies';
 import { isValidCountryCode } from '../phone';
 import { isValidTimezone } from '../time/timezone';
 import {

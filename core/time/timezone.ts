@@ -1,14 +1,13 @@
 /**
- * The only conversions between instants and a timezone's wall clock.
+ * The only conversion from a timezone's wall clock to instants.
  *
  * Near a daylight-saving transition, date-fns-tz's `fromZonedTime` and
  * `getTimezoneOffset` return wrong values, and its formatted time is wrong
  * while the process's own timezone is in a gap. Its formatted offset is
- * correct, so both directions are built on that alone.
+ * correct, so the conversion is built on that alone.
  */
 import { formatInTimeZone } from 'date-fns-tz';
 import {
-  getUtcDate,
   getUtcMidnightMs,
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
@@ -16,14 +15,12 @@ import {
   MS_PER_MINUTE,
 } from './calendar-date';
 import type { Interval } from './interval';
+import { toWallClock } from './wall-clock';
+
+export { toWallClock, type WallClock } from './wall-clock';
 
 const MAX_CACHED_OFFSETS = 10_000;
 const offsetCache = new Map<string, number>();
-
-export interface WallClock {
-  date: string;
-  minuteOfDay: number;
-}
 
 /** One date's UTC offsets, resolved once so that each conversion is arithmetic. */
 export interface ZonedDay {
@@ -61,14 +58,6 @@ function computeUtcOffsetMs(instantMs: number, timezone: string): number {
   const hours = Number(offset.slice(1, 3));
   const minutes = Number(offset.slice(4, 6));
   return sign * (hours * MINUTES_PER_HOUR + minutes) * MS_PER_MINUTE;
-}
-
-export function toWallClock(instantMs: number, timezone: string): WallClock {
-  const wallClockMs = instantMs + getUtcOffsetMs(instantMs, timezone);
-  return {
-    date: getUtcDate(wallClockMs),
-    minuteOfDay: Math.floor((wallClockMs % MS_PER_DAY) / MS_PER_MINUTE),
-  };
 }
 
 export function resolveZonedDay(date: string, timezone: string): ZonedDay {
