@@ -35,7 +35,10 @@ export function MessageList({ thread, shop }: MessageListProps): ReactNode {
   // Only the rows after this message are in the live region, so an older page is not read aloud.
   const [lastInitialMessageId] = useState(messages.at(-1)?.id);
   const firstNewIndex =
-    rows.findIndex(({ key }) => key === lastInitialMessageId) + 1;
+    rows.findIndex(
+      (row) =>
+        row.kind === 'message' && row.message.id === lastInitialMessageId,
+    ) + 1;
 
   function renderRow(row: ThreadRow): ReactNode {
     switch (row.kind) {
