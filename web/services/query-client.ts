@@ -1,10 +1,11 @@
 import { NetworkError } from '@dayline/api-client';
-import { hasErrorCode } from '@dayline/core';
+import { hasErrorCode, isRefusal } from '@dayline/core';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { endSession, subscribeToToken } from '@/stores/session-store';
 import { getAccountKey } from './query-keys';
 
 const STALE_TIME_MS = 15_000;
+const RECOVERY_INTERVAL_MS = 10_000;
 
 export const queryClient: QueryClient = new QueryClient({
   queryCache: new QueryCache({ onError: endRefusedSession }),
@@ -21,6 +22,15 @@ export const queryClient: QueryClient = new QueryClient({
     },
     mutations: { networkMode: 'always' },
   },
+});
+
+queryClient.setQueryDefaults(getAccountKey('booking'), {
+  // A failed refresh leaves an old status on screen, with no Try again.
+  refetchInterval: ({ state: { data, error } }) =>
+    data !== undefined &&
+    error !== null &&
+    !isRefusal(error) &&
+    RECOVERY_INTERVAL_MS,
 });
 
 export function endRefusedSession(error: Error): void {

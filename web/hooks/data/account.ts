@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { api } from '@/services/api';
 import { getAccountKey } from '@/services/query-keys';
+import { eraseBookingDrafts } from '@/stores/booking-draft-store';
 import { endSession, useSessionStore } from '@/stores/session-store';
 
 export function useIsSignedIn(): boolean {
@@ -41,19 +42,19 @@ export function useUpdateUser(): UseMutationResult<
 export function useSignOut(): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: () => api.signOut(),
-    onSettled: endSession,
+    onSettled: eraseSessionAndDrafts,
   });
 }
 
 /** `onDeleted` is also called if the closed socket has ended the session, and unmounted the caller, first. */
 export function useDeleteAccount(
-  onDeleted: () => void,
+  onDeleted: () => void | Promise<void>,
 ): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: () => api.deleteUser(),
-    onSuccess: () => {
-      onDeleted();
-      endSession();
+    onSuccess: async () => {
+      await onDeleted();
+      eraseSessionAndDrafts();
     },
   });
 }
@@ -65,4 +66,10 @@ export function useUnsubscribe(): UseMutationResult<void, Error, string> {
     onSuccess: () =>
       queryClient.invalidateQueries({ queryKey: getAccountKey('user') }),
   });
+}
+
+/** A session that merely expires keeps the booking drafts, since the customer signs in again to finish them. */
+function eraseSessionAndDrafts(): void {
+  eraseBookingDrafts();
+  endSession();
 }

@@ -41,6 +41,13 @@
   flex: 1;
 }
 
+.names > * {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
 .statusBar {
   flex-wrap: wrap;
   justify-content: space-between;
@@ -50,6 +57,12 @@
 .time {
   color: var(--heading);
   font-weight: 500;
+}
+
+.timezone {
+  display: block;
+  color: var(--secondary);
+  font: var(--text-caption);
 }
 
 .actions {

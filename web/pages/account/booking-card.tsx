@@ -32,15 +32,21 @@ export function BookingCard({
           <Avatar name={shop.name} size={44} />
           <div className={styles.names}>
             <h3>{booking.serviceName}</h3>
-            {shop.name} · with {booking.staffName}
+            <p>
+              {shop.name} · with {booking.staffName}
+            </p>
           </div>
           <ChevronRight size={20} />
         </div>
         <div className={styles.statusBar}>
           <time dateTime={booking.startAt} className={styles.time}>
             <Calendar size={16} />
-            {formatter.formatDateTime(booking.startAt, today)}{' '}
-            {getForeignTimezoneName(shop.timezone)}
+            <span>
+              {formatter.formatDateTime(booking.startAt, today)}{' '}
+              <span className={styles.timezone}>
+                {getForeignTimezoneName(shop.timezone)}
+              </span>
+            </span>
           </time>
           <StatusBadge status={booking.status} />
         </div>

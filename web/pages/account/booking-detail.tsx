@@ -11,7 +11,7 @@ import { useBookingQuery } from '@/hooks/data/bookings';
 import { BOOKINGS_PATH } from '@/navigation/paths';
 import { BookingActions } from './detail/booking-actions';
 import { OwnReview } from './detail/own-review';
-import { ShopLink } from './detail/shop-link';
+import { ShopLinks } from './detail/shop-links';
 import { ShopQuote } from './detail/shop-quote';
 import { StatusHeading, StatusHeadingSkeleton } from './detail/status-heading';
 
@@ -36,7 +36,7 @@ function BookingDetail({ booking }: { booking: CustomerBooking }): ReactNode {
       actions={
         <>
           <BookingActions booking={booking} />
-          <ShopLink shop={shop} />
+          <ShopLinks shop={shop} />
         </>
       }
     >

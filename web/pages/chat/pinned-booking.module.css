@@ -40,6 +40,13 @@
   justify-content: space-between;
 }
 
+/* The icon gives its room to the text. */
+@media (width < 360px) {
+  .pinned > :first-child {
+    display: none;
+  }
+}
+
 @media (width >= 900px) {
   .pinned {
     display: none;

@@ -1,8 +1,4 @@
-import {
-  getBookingPath,
-  isActiveStatus,
-  type CustomerBooking,
-} from '@dayline/core';
+import { getBookingPath, type CustomerBooking } from '@dayline/core';
 import { MessageCircle, RotateCw, Star } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { ButtonLink } from '@/components/controls/button';
@@ -52,7 +48,7 @@ export function BookingActions({
           </span>
         )}
       </ButtonLink>
-      {isActiveStatus(status) && <ChangeActions booking={booking} />}
+      {(status === 'pending' || !isPast) && <ChangeActions booking={booking} />}
     </>
   );
 }

@@ -15,6 +15,8 @@ export function DeleteAccountDialog({
   const deleteAccount = useDeleteAccount(() =>
     navigate(SETTINGS_PATH, {
       replace: true,
+      // The state must render before the session ends, or Sign in would flash.
+      flushSync: true,
       state: { isAccountDeleted: true },
     }),
   );

@@ -1,14 +1,14 @@
 import { addDays } from '@dayline/core';
-import { pressControl } from '../../support/app';
-import { expect } from '../../support/fixtures';
-import { expectNoAxeViolations, openSiteAs } from '../../support/site';
+import { pressControl } from '../../../support/app';
+import { expect } from '../../../support/fixtures';
+import { expectNoAxeViolations, openSiteAs } from '../../../support/site';
 import {
   bookAsCustomer,
   createPastVisit,
   createSalon,
   test,
-} from '../../support/site-account';
-import { sendAsShop } from '../../support/site-chat';
+} from '../../../support/site-account';
+import { sendAsShop } from '../../../support/site-chat';
 
 function getCards(page, sectionName) {
   return page.getByRole('region', { name: sectionName }).getByRole('listitem');
@@ -43,7 +43,7 @@ test("gives the time in the shop's timezone", async ({ sitePage, backend }) => {
 
 test('loads the next page of past bookings', async ({ sitePage, salon }) => {
   for (let index = 0; index < 21; index++) {
-    await createPastVisit(salon, addDays('2026-12-01', index));
+    await createPastVisit(salon, addDays('2027-01-04', -7 * index));
   }
   await openSiteAs(sitePage, salon.customer, '/account');
 

@@ -1,18 +1,18 @@
 import { PHOTO_LIMITS } from '@dayline/core';
-import { fillField, pressControl } from '../../support/app';
-import { expect } from '../../support/fixtures';
-import { failRequests } from '../../support/network';
+import { fillField, pressControl } from '../../../support/app';
+import { expect } from '../../../support/fixtures';
+import { failRequests } from '../../../support/network';
 import {
   bookAsCustomer,
   MARKUP_TEXT,
   openBookingPage,
   test,
-} from '../../support/site-account';
+} from '../../../support/site-account';
 import {
   choosePhoto,
   getConversation,
   sendText,
-} from '../../support/site-chat';
+} from '../../../support/site-chat';
 
 function getComposer(page) {
   return page.getByRole('textbox', { name: 'Message' });

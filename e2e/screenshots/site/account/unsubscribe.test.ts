@@ -1,17 +1,14 @@
-import { pressControl } from '../../support/app';
-import { signIn } from '../../support/backend';
-import { failRequests } from '../../support/network';
-import {
-  CUSTOMER_EMAIL,
-  openUnsubscribePage,
-  test,
-} from '../../support/site-account';
-import { createStateCapturer } from '../../support/site-states';
+import { pressControl } from '../../../support/app';
+import { signIn } from '../../../support/backend';
+import { CUSTOMER } from '../../../support/bookable-shop';
+import { failRequests } from '../../../support/network';
+import { openUnsubscribePage, test } from '../../../support/site-account';
+import { createStateCapturer } from '../../../support/site-states';
 
 const captureState = createStateCapturer('unsubscribe');
 
 test('unsubscribing', async ({ sitePage, backend }) => {
-  await signIn(backend, CUSTOMER_EMAIL);
+  await signIn(backend, CUSTOMER.email);
   await openUnsubscribePage(sitePage, backend);
   await captureState(sitePage.getByRole('button'), 'default');
 

@@ -1,7 +1,7 @@
-import { fillField, pressControl } from '../../support/app';
-import { expect } from '../../support/fixtures';
-import { failRequests } from '../../support/network';
-import { expectNoAxeViolations, openSiteAs } from '../../support/site';
+import { fillField, pressControl } from '../../../support/app';
+import { expect } from '../../../support/fixtures';
+import { failRequests } from '../../../support/network';
+import { expectNoAxeViolations, openSiteAs } from '../../../support/site';
 import {
   bookAsCustomer,
   confirmAction,
@@ -9,7 +9,7 @@ import {
   openBookingPage,
   openUnsubscribePage,
   test,
-} from '../../support/site-account';
+} from '../../../support/site-account';
 
 const SETTINGS_PATH = '/account/settings';
 

@@ -1,14 +1,14 @@
-import { pressControl } from '../../support/app';
-import { expect } from '../../support/fixtures';
-import { failRequests } from '../../support/network';
-import { expectNoAxeViolations } from '../../support/site';
+import { pressControl } from '../../../support/app';
+import { expect } from '../../../support/fixtures';
+import { dropNextResponse, failRequests } from '../../../support/network';
+import { expectNoAxeViolations } from '../../../support/site';
 import {
   bookAsCustomer,
   createPastVisit,
   expectHeading,
   openBookingPage,
   test,
-} from '../../support/site-account';
+} from '../../../support/site-account';
 
 const REVIEW_TEXT = 'Just the <b>cut</b> I asked for.';
 
@@ -65,6 +65,15 @@ test('keeps the review after a failed post', async ({ sitePage, salon }) => {
   await pressControl(sitePage, 'Post review');
   await expect(sitePage.getByRole('alert')).toBeVisible();
   await sitePage.unrouteAll();
+
+  await pressControl(sitePage, 'Post review');
+
+  await expect(getOwnReview(sitePage)).toContainText(REVIEW_TEXT);
+});
+
+test('shows a review whose response was lost', async ({ sitePage, salon }) => {
+  await writeReview(sitePage, salon);
+  await dropNextResponse(sitePage, /\/review$/);
 
   await pressControl(sitePage, 'Post review');
 

@@ -1,15 +1,15 @@
-import { pressControl } from '../../support/app';
-import { failRequests, stallRequests } from '../../support/network';
+import { pressControl } from '../../../support/app';
+import { failRequests, stallRequests } from '../../../support/network';
 import {
   createPastVisit,
   lengthenNames,
   openBookingPage,
   test,
-} from '../../support/site-account';
+} from '../../../support/site-account';
 import {
   captureCrowdedPage,
   createStateCapturer,
-} from '../../support/site-states';
+} from '../../../support/site-states';
 
 const captureState = createStateCapturer('write-review');
 

@@ -1,8 +1,8 @@
 import { getBookingPath } from '@dayline/core';
-import { pressControl } from '../../support/app';
-import { signIn } from '../../support/backend';
-import { failRequests, stallRequests } from '../../support/network';
-import { openSiteAs } from '../../support/site';
+import { pressControl } from '../../../support/app';
+import { signIn } from '../../../support/backend';
+import { failRequests, stallRequests } from '../../../support/network';
+import { openSiteAs } from '../../../support/site';
 import {
   bookAsCustomer,
   confirmAction,
@@ -12,12 +12,12 @@ import {
   openBookingPage,
   requestAsCustomer,
   test,
-} from '../../support/site-account';
-import { sendAsShop } from '../../support/site-chat';
+} from '../../../support/site-account';
+import { sendAsShop } from '../../../support/site-chat';
 import {
   captureCrowdedPage,
   createStateCapturer,
-} from '../../support/site-states';
+} from '../../../support/site-states';
 
 const BOOKING_PATTERN = /^\/customer\/bookings\//;
 const captureState = createStateCapturer('booking');
@@ -58,7 +58,7 @@ test('pending, then declined', async ({ sitePage, backend, salon }) => {
 
   await salon.api.changeBookingStatus(salon.shopId, booking.id, {
     status: 'declined',
-    reason: 'Maya is at a training that morning. The afternoon is open.',
+    reason: 'Theo is at a training that morning. The afternoon is open.',
   });
   await captureState(sitePage.getByText('Request declined'), 'declined');
 });
@@ -75,7 +75,7 @@ test('after the cutoff, then cancelled by the shop', async ({
 
   await salon.api.changeBookingStatus(salon.shopId, booking.id, {
     status: 'cancelled_by_shop',
-    reason: 'Maya is unwell today. We are sorry!',
+    reason: 'Theo is unwell today. We are sorry!',
   });
   await captureState(sitePage.getByText('had to cancel'), 'cancelled-by-shop');
 });
@@ -111,7 +111,7 @@ test('completed, then reviewed', async ({ sitePage, salon }) => {
 
   const review = await salon.customer.api.createReview(visit.id, {
     rating: 5,
-    text: 'Maya listened, and the cut is just what I asked for.',
+    text: 'Theo listened, and the cut is just what I asked for.',
   });
   await salon.api.updateReview(salon.shopId, review.id, {
     reply: 'Thank you, Nora. See you in the spring!',

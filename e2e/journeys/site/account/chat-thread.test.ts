@@ -1,17 +1,17 @@
-import { pressControl } from '../../support/app';
-import { expect } from '../../support/fixtures';
-import { expectNoAxeViolations } from '../../support/site';
+import { pressControl } from '../../../support/app';
+import { expect } from '../../../support/fixtures';
+import { expectNoAxeViolations } from '../../../support/site';
 import {
   bookAsCustomer,
   openBookingPage,
   test,
-} from '../../support/site-account';
+} from '../../../support/site-account';
 import {
   getConversation,
   readAsShop,
   sendAsShop,
   sendText,
-} from '../../support/site-chat';
+} from '../../../support/site-chat';
 
 let booking;
 

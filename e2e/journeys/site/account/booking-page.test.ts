@@ -1,21 +1,21 @@
 import { readFile } from 'node:fs/promises';
 import { getBookingPath } from '@dayline/core';
 import { readSignInCode } from '@dayline/dev/smtp-inbox';
-import { fillField, pressControl } from '../../support/app';
-import { signIn } from '../../support/backend';
-import { expect } from '../../support/fixtures';
-import { failRequests } from '../../support/network';
-import { expectNoAxeViolations, openSiteAs } from '../../support/site';
+import { fillField, pressControl } from '../../../support/app';
+import { signIn } from '../../../support/backend';
+import { CUSTOMER } from '../../../support/bookable-shop';
+import { expect } from '../../../support/fixtures';
+import { dropNextResponse, failRequests } from '../../../support/network';
+import { expectNoAxeViolations, openSiteAs } from '../../../support/site';
 import {
   bookAsCustomer,
   confirmAction,
-  CUSTOMER_EMAIL,
   expectHeading,
   MARKUP_TEXT,
   openBookingPage,
   requestAsCustomer,
   test,
-} from '../../support/site-account';
+} from '../../../support/site-account';
 
 test('passes axe', async ({ sitePage, salon }) => {
   await openBookingPage(sitePage, salon, await bookAsCustomer(salon));
@@ -98,6 +98,19 @@ test('cancels a booking by keyboard', async ({ sitePage, salon }) => {
   await expectHeading(sitePage, 'Booking cancelled');
 });
 
+test('shows a cancellation whose response was lost', async ({
+  sitePage,
+  salon,
+}) => {
+  await dropNextResponse(sitePage, /\/cancel$/);
+  await openBookingPage(sitePage, salon, await bookAsCustomer(salon));
+
+  await confirmAction(sitePage, 'Cancel booking');
+
+  await expectHeading(sitePage, 'Booking cancelled');
+  await expect(sitePage.getByRole('dialog')).toBeHidden();
+});
+
 test('returns the focus to Cancel booking after Escape', async ({
   sitePage,
   salon,
@@ -173,13 +186,13 @@ test("opens another account's booking after signing in with its email", async ({
   );
 
   await pressControl(sitePage, 'Sign in with another email');
-  await fillField(sitePage, 'Email', CUSTOMER_EMAIL);
+  await fillField(sitePage, 'Email', CUSTOMER.email);
   await sitePage.keyboard.press('Enter');
   await expectHeading(sitePage, 'Check your email');
   await fillField(
     sitePage,
     'Sign-in code',
-    readSignInCode(backend.inbox, CUSTOMER_EMAIL),
+    readSignInCode(backend.inbox, CUSTOMER.email),
   );
 
   await expectHeading(sitePage, "You're booked");
