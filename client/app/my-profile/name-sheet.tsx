@@ -14,6 +14,7 @@ import { useShowToast } from '@/hooks/use-show-toast';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';
 
 const nameFormSchema = updateUserSchema
+  .pick({ displayName: true })
   .required()
   .extend({ renamesStaffMember: z.boolean() });
 
