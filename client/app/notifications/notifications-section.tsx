@@ -7,7 +7,11 @@ import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
 import { useSaveEmailNotifications } from '@/hooks/data/account';
 import { usePushStatus } from '@/hooks/data/push';
+import { useScaledWindowSize } from '@/hooks/use-scaled-window-size';
 import { usePushSwitch } from './use-push-switch';
+
+/** In a narrower window, the text needs the icon's space. */
+const MIN_WIDTH_WITH_ICON = 340;
 
 /** `user` is undefined until it has loaded. */
 export function NotificationsSection({
@@ -55,7 +59,7 @@ function EmailRow({ user }: { user: User }): ReactNode {
   return (
     <SwitchRow
       title="Email"
-      subtitle="Bookings, reviews and messages you haven't read"
+      subtitle="Bookings, unread messages and reviews"
       leading={<RowIcon icon="mail" tone="blue" />}
       savedValue={user.emailNotifications}
       isSaving={isSaving}
@@ -79,11 +83,13 @@ interface SwitchRowProps {
 
 /** The switch moves at once, and returns to `savedValue` if the save does not change that. */
 function SwitchRow({
+  leading,
   savedValue,
   isSaving,
   onChange,
   ...rowProps
 }: SwitchRowProps): ReactNode {
+  const { width } = useScaledWindowSize();
   const [requestedValue, setRequestedValue] = useState(savedValue);
 
   function requestValue(value: boolean): void {
@@ -95,6 +101,7 @@ function SwitchRow({
   return (
     <Row
       {...rowProps}
+      leading={width >= MIN_WIDTH_WITH_ICON && leading}
       trailing={
         <Switch
           label={rowProps.title}
