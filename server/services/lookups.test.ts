@@ -15,8 +15,11 @@ import { dumpDatabase } from '../test/test-server';
 /** Lists the fields of the body or the query of `route` that name entities. */
 function listIdFields({ body, query }) {
   const schema = body ?? query;
-  const fields = schema ? Object.keys(schema.shape) : [];
-  return fields.filter(
+  const objectSchemas = schema?.options ?? (schema ? [schema] : []);
+  const fields = new Set(
+    objectSchemas.flatMap(({ shape }) => Object.keys(shape)),
+  );
+  return [...fields].filter(
     (field) => /(^i|I)ds?$/.test(field) && field !== 'clientId',
   );
 }
