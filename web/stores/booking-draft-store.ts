@@ -13,6 +13,8 @@ interface BookingDraft {
   details?: TypedDetails;
   /** Of the open attempt: one that was sent, and whose outcome the customer has not seen. */
   clientId?: string;
+  /** The start of the last booking that this tab made. */
+  bookedStartAt?: string;
 }
 
 /** What a booking needs beyond its address, by shop id. It lasts as long as the tab. */
@@ -53,8 +55,13 @@ export function closeAttempt(shopId: string): void {
   updateDraft(shopId, { clientId: undefined });
 }
 
-export function clearDraft(shopId: string): void {
-  useDraftStore.setState({ [shopId]: undefined });
+/** Clears the details and the attempt of a draft that became a booking. */
+export function completeDraft(shopId: string, bookedStartAt: string): void {
+  useDraftStore.setState({ [shopId]: { bookedStartAt } });
+}
+
+export function useBookedStartAt(shopId: string): string | undefined {
+  return useDraftStore((drafts) => drafts[shopId]?.bookedStartAt);
 }
 
 /** For a user who leaves on purpose. A session that only expired keeps its drafts. */

@@ -6,7 +6,7 @@
   align-items: center;
   justify-content: center;
   min-height: var(--touch-target);
-  padding: 6px 0;
+  padding: var(--space-1) 0;
   border: 1px solid var(--border);
   border-radius: var(--radius-small);
   background: var(--card);
@@ -14,6 +14,7 @@
   font: var(--text-row);
   font-variant-numeric: tabular-nums;
   font-weight: 500;
+  line-height: 1.2;
   white-space: nowrap;
 }
 
@@ -24,6 +25,7 @@
 .content small {
   color: var(--caption-color);
   font: var(--text-caption);
+  line-height: inherit;
 }
 
 @media (hover: hover) {
@@ -41,6 +43,14 @@
   border-color: transparent;
   background: var(--fill);
   color: var(--neutral);
+}
+
+/* In the dark, --fill is lighter than --card and would stand out. */
+@media (prefers-color-scheme: dark) {
+  .muted {
+    background: var(--surface);
+    color: var(--secondary);
+  }
 }
 
 .tile:has(:checked) {

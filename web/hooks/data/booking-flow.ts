@@ -24,9 +24,14 @@ import { usePageLocator } from './shop-page';
 const RECENT_BOOKING_COUNT = 10;
 
 /** Loads what the signed-in user entered when they last booked. */
-export function useAccountDetails(): UseQueryResult<TypedDetails> {
+export function useAccountDetails({
+  enabled,
+}: {
+  enabled: boolean;
+}): UseQueryResult<TypedDetails> {
   return useQuery({
     queryKey: getAccountKey('details'),
+    enabled,
     // A form reads its default values once, so they must not come from an old cache entry.
     gcTime: 0,
     async queryFn() {
@@ -70,6 +75,7 @@ export function useCreateBooking(
     try {
       return await api.createCustomerBooking(locator, { ...request, clientId });
     } catch (error) {
+      // The server looks for the `clientId` before it checks the slot, so nothing was booked.
       if (isSlotRefusal(error)) {
         closeAttempt(shopId);
         void queryClient.resetQueries({

@@ -17,13 +17,14 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { BOOKINGS_PATH } from '@/navigation/paths';
 import { describeRescheduleRefusal } from './reschedule-refusal';
-import { PickerFooter, SlotTakenNotice } from './slot-picker/picker-footer';
+import { SlotTakenNotice } from './slot-picker/lost-slot-notice';
 import { SlotGridSkeleton } from './slot-picker/slot-grid';
 import { SlotPicker } from './slot-picker/slot-picker';
 import {
   useSlotPicker,
   type SlotSelection,
 } from './slot-picker/use-slot-picker';
+import { SummaryFooter } from './summary-footer';
 
 const TITLE = 'Reschedule';
 
@@ -31,7 +32,11 @@ export default function ReschedulePage(): ReactNode {
   const bookingQuery = useBookingQuery();
   if (bookingQuery.data) return <RescheduleForm booking={bookingQuery.data} />;
   return (
-    <Page title={TITLE} backPath={BOOKINGS_PATH}>
+    <Page
+      title={TITLE}
+      backPath={BOOKINGS_PATH}
+      aside={bookingQuery.isPending && <SkeletonBlock height={200} />}
+    >
       <QueryView
         query={bookingQuery}
         subject="your booking"
@@ -68,7 +73,8 @@ function RescheduleForm({ booking }: { booking: CustomerBooking }): ReactNode {
     nowMs,
     picker.dayQuery.error,
   );
-  const isSlotTaken = picker.isSelectionLost || isSlotRefusal(reschedule.error);
+  const isSlotTaken =
+    picker.lostStartAt !== null || isSlotRefusal(reschedule.error);
   const { startAt } = picker;
 
   // Also true once a refetch shows that a request with a lost response succeeded.
@@ -117,11 +123,14 @@ function RescheduleForm({ booking }: { booking: CustomerBooking }): ReactNode {
           ) : (
             <ErrorNotice error={reschedule.error} />
           )}
-          <PickerFooter
-            picker={picker}
+          <SummaryFooter
             serviceName={booking.serviceName}
             price={formatter.formatPrice(booking.priceMinor, booking.currency)}
-            placeholder="Choose a new time"
+            detail={
+              startAt
+                ? formatter.formatDateTime(startAt, today)
+                : 'Choose a new time'
+            }
           >
             <Button
               disabled={!startAt}
@@ -131,7 +140,7 @@ function RescheduleForm({ booking }: { booking: CustomerBooking }): ReactNode {
             >
               Move booking
             </Button>
-          </PickerFooter>
+          </SummaryFooter>
         </>
       }
     >
@@ -145,6 +154,7 @@ function RescheduleForm({ booking }: { booking: CustomerBooking }): ReactNode {
       </DetailList>
       <SlotPicker
         picker={picker}
+        staffName={booking.staffName}
         showsSeats={false}
         currentStartAt={booking.startAt}
         onChange={changeSelection}

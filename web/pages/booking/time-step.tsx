@@ -1,20 +1,18 @@
 import { formatDuration } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { Link, Navigate, useLocation, useNavigate } from 'react-router';
+import { Navigate, useLocation, useNavigate } from 'react-router';
 import { Button } from '@/components/controls/button';
 import { Stepper } from '@/components/controls/stepper';
-import { Notice } from '@/components/feedback/notice';
 import { usePublicPage } from '@/hooks/data/shop-page';
 import { useFormatter } from '@/hooks/use-formatter';
-import { BOOKINGS_PATH, getNewBookingPath } from '@/navigation/paths';
-import { useHasOpenAttempt } from '@/stores/booking-draft-store';
+import { getNewBookingPath } from '@/navigation/paths';
 import { getStepPath, getTotalPriceMinor, type Choice } from './choice';
-import { PickerFooter, SlotTakenNotice } from './slot-picker/picker-footer';
+import { LostSlotNotice } from './slot-picker/lost-slot-notice';
 import { SlotPicker } from './slot-picker/slot-picker';
 import { StaffChips } from './staff-chips';
 import { StepPage } from './step-page';
+import { SummaryFooter } from './summary-footer';
 import { useChoice, useChoiceSlots } from './use-choice';
-import styles from './time-step.module.css';
 
 export default function TimeStep(): ReactNode {
   const { search } = useLocation();
@@ -56,12 +54,17 @@ function TimePage({ choice }: { choice: Choice }): ReactNode {
       choice={{ ...choice, startAt: picker.startAt }}
       footer={
         <>
-          {picker.isSelectionLost && <LostSelectionNotice />}
-          <PickerFooter
-            picker={picker}
+          {picker.lostStartAt && (
+            <LostSlotNotice shopId={shop.id} startAt={picker.lostStartAt} />
+          )}
+          <SummaryFooter
             serviceName={service.name}
             price={totalPrice}
-            placeholder={formatDuration(service.durationMin)}
+            detail={
+              picker.startAt
+                ? formatter.formatDateTime(picker.startAt, picker.today)
+                : formatDuration(service.durationMin)
+            }
           >
             <Button
               disabled={!picker.startAt}
@@ -71,7 +74,7 @@ function TimePage({ choice }: { choice: Choice }): ReactNode {
             >
               Continue
             </Button>
-          </PickerFooter>
+          </SummaryFooter>
         </>
       }
     >
@@ -91,23 +94,10 @@ function TimePage({ choice }: { choice: Choice }): ReactNode {
       )}
       <SlotPicker
         picker={picker}
+        staffName={staffMember?.displayName}
         showsSeats={service.capacity > 1}
         onChange={changeChoice}
       />
     </StepPage>
-  );
-}
-
-/** After a lost response, the customer's own booking may be what took the time. */
-function LostSelectionNotice(): ReactNode {
-  const { shop } = usePublicPage();
-  if (!useHasOpenAttempt(shop.id)) return <SlotTakenNotice />;
-  return (
-    <Notice tone="warning">
-      That time is now taken, so your last try may have gone through.{' '}
-      <Link to={BOOKINGS_PATH} className={styles.link}>
-        Check your bookings
-      </Link>
-    </Notice>
   );
 }

@@ -21,7 +21,7 @@ export function BookingTerms({
     <DetailList isPlain>
       {bookingSettings.confirmMode === 'manual' && (
         <DetailRow icon={Hourglass} title="The shop confirms each request">
-          We'll hold your time and email you their answer.
+          Your time is held until they answer.
         </DetailRow>
       )}
       {priceMinor > 0 && (

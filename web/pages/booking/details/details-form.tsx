@@ -1,9 +1,8 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { TextAreaField, TextField } from '@/components/controls/text-field';
 import { QueryView } from '@/components/feedback/query-view';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
-import { useIsSignedIn } from '@/hooks/data/account';
-import { useAccountDetails } from '@/hooks/data/booking-flow';
 import { usePublicPage } from '@/hooks/data/shop-page';
 import { useZodForm } from '@/hooks/use-zod-form';
 import {
@@ -16,20 +15,25 @@ import { AccountRow } from './account-row';
 import { detailsSchema } from './booking-request';
 import styles from './details-form.module.css';
 
-interface DetailsFormProps {
+interface FormProps {
   /** For the `form` attribute of the submit button, which is in the page's footer. */
   id: string;
   onSubmit: (details: TypedDetails) => void;
 }
 
-export function DetailsForm(props: DetailsFormProps): ReactNode {
-  return useIsSignedIn() ? <PrefilledForm {...props} /> : <Form {...props} />;
+interface DetailsFormProps extends FormProps {
+  /** Null while nobody is signed in. */
+  accountQuery: UseQueryResult<TypedDetails> | null;
 }
 
-function PrefilledForm(props: DetailsFormProps): ReactNode {
+export function DetailsForm({
+  accountQuery,
+  ...props
+}: DetailsFormProps): ReactNode {
+  if (!accountQuery) return <Form {...props} />;
   return (
     <QueryView
-      query={useAccountDetails()}
+      query={accountQuery}
       subject="your details"
       skeleton={
         <Skeleton className={styles.form}>
@@ -48,7 +52,7 @@ function Form({
   id,
   account,
   onSubmit,
-}: DetailsFormProps & { account?: TypedDetails }): ReactNode {
+}: FormProps & { account?: TypedDetails }): ReactNode {
   const { shop, bookingSettings } = usePublicPage();
   const typedDetails = getTypedDetails(shop.id);
   const {

@@ -4,12 +4,20 @@ import { Navigate, useLocation } from 'react-router';
 import { Button } from '@/components/controls/button';
 import { DetailList } from '@/components/display/detail-list';
 import { ErrorNotice, Notice } from '@/components/feedback/notice';
+import { useIsSignedIn } from '@/hooks/data/account';
+import { useAccountDetails } from '@/hooks/data/booking-flow';
 import { usePublicPage } from '@/hooks/data/shop-page';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useHasOpenAttempt } from '@/stores/booking-draft-store';
 import { CodeForm } from '../../sign-in/code-form';
-import { getStepPath, type CompleteChoice } from '../choice';
+import {
+  getStepPath,
+  getTotalPriceMinor,
+  type CompleteChoice,
+} from '../choice';
 import { ChoiceRows } from '../choice-rows';
 import { StepPage } from '../step-page';
+import { SummaryFooter } from '../summary-footer';
 import { useChoiceSlots } from '../use-choice';
 import { BookingTerms } from './booking-terms';
 import { DetailsForm } from './details-form';
@@ -20,10 +28,15 @@ import styles from './details-page.module.css';
 export function DetailsPage({ choice }: { choice: CompleteChoice }): ReactNode {
   const { shop, bookingSettings } = usePublicPage();
   const { pathname, search } = useLocation();
+  const formatter = useFormatter(shop.timezone);
   const formId = useId();
   const submission = useSubmission(choice);
-  const { isSelectionLost } = useChoiceSlots(choice);
+  const { lostStartAt } = useChoiceSlots(choice);
   const hasOpenAttempt = useHasOpenAttempt(shop.id);
+  const isSignedIn = useIsSignedIn();
+  const accountQuery = useAccountDetails({
+    enabled: isSignedIn && !submission.codeEmail,
+  });
   const submitLabel =
     bookingSettings.confirmMode === 'auto' ? 'Confirm booking' : 'Send request';
 
@@ -40,14 +53,14 @@ export function DetailsPage({ choice }: { choice: CompleteChoice }): ReactNode {
           email={submission.codeEmail}
           submitLabel={submitLabel}
           isFinishing={submission.isBusy}
-          onSignedIn={submission.sendBooking}
+          onSignedIn={submission.finishCodeStep}
           onChangeEmail={submission.closeCodeStep}
         />
       </StepPage>
     );
   }
   // During an attempt, the customer's own booking may be what took the time.
-  if (isSelectionLost && !hasOpenAttempt && !submission.isBusy) {
+  if (lostStartAt && !hasOpenAttempt && !submission.isBusy) {
     return <Navigate to={getStepPath(shop.slug, 'time', choice)} replace />;
   }
 
@@ -60,14 +73,24 @@ export function DetailsPage({ choice }: { choice: CompleteChoice }): ReactNode {
       footer={
         <>
           <SubmissionError error={submission.error} />
-          <Button
-            type="submit"
-            form={formId}
-            isBusy={submission.isBusy}
-            requiresNetwork
+          <SummaryFooter
+            serviceName={choice.service.name}
+            price={formatter.formatPrice(
+              getTotalPriceMinor(choice),
+              shop.currency,
+            )}
+            detail="Nothing to pay now"
           >
-            {submitLabel}
-          </Button>
+            <Button
+              type="submit"
+              form={formId}
+              disabled={isSignedIn && !accountQuery.data}
+              isBusy={submission.isBusy}
+              requiresNetwork
+            >
+              {submitLabel}
+            </Button>
+          </SummaryFooter>
         </>
       }
     >
@@ -76,7 +99,11 @@ export function DetailsPage({ choice }: { choice: CompleteChoice }): ReactNode {
           <ChoiceRows choice={choice} />
         </DetailList>
       </div>
-      <DetailsForm id={formId} onSubmit={submission.submitDetails} />
+      <DetailsForm
+        id={formId}
+        accountQuery={isSignedIn ? accountQuery : null}
+        onSubmit={submission.submitDetails}
+      />
       <BookingTerms choice={choice} />
       {submission.earlierBooking && (
         <EarlierBookingDialog

@@ -3,14 +3,15 @@ import {
   hasErrorCode,
   type CustomerBooking,
 } from '@dayline/core';
+import { useState } from 'react';
 import { useNavigate } from 'react-router';
 import { useIsSignedIn } from '@/hooks/data/account';
 import { isSlotRefusal, useCreateBooking } from '@/hooks/data/booking-flow';
 import { usePublicPage } from '@/hooks/data/shop-page';
 import { useSendCode } from '@/hooks/data/sign-in';
 import {
-  clearDraft,
   closeAttempt,
+  completeDraft,
   getTypedDetails,
   storeTypedDetails,
   type TypedDetails,
@@ -28,8 +29,8 @@ export interface Submission {
   earlierBooking: CustomerBooking | null;
   /** Books, or first sends a code if nobody is signed in. */
   submitDetails: (details: TypedDetails) => void;
-  /** Books with the submitted details. */
-  sendBooking: () => void;
+  /** Books with the submitted details, once the code has started a session. */
+  finishCodeStep: () => void;
   sendSecondBooking: () => void;
   openBooking: (booking: CustomerBooking) => Promise<void>;
   dismissEarlierBooking: () => void;
@@ -42,6 +43,8 @@ export function useSubmission(choice: CompleteChoice): Submission {
   const navigate = useNavigate();
   const isSignedIn = useIsSignedIn();
   const { codeEmail, setCodeEmail } = useCodeEmail();
+  // Keeps the code step on screen while its booking is being sent.
+  const [verifiedEmail, setVerifiedEmail] = useState<string | null>(null);
   const sendCode = useSendCode();
   const createBooking = useCreateBooking(shop.id);
 
@@ -59,7 +62,7 @@ export function useSubmission(choice: CompleteChoice): Submission {
   function sendBooking(): void {
     const { data: details } = detailsSchema.safeParse(getTypedDetails(shop.id));
     // A restored tab can have its history but not its storage.
-    if (!details) return setCodeEmail(null);
+    if (!details) return setVerifiedEmail(null);
 
     const { email, ...customer } = details;
     const request = {
@@ -72,20 +75,25 @@ export function useSubmission(choice: CompleteChoice): Submission {
     createBooking.mutate(request, {
       onSuccess(booking) {
         if (matchesRequest(booking, request)) void openBooking(booking);
-        else if (codeEmail) setCodeEmail(null);
+        else setVerifiedEmail(null);
       },
       onError(error) {
         if (isSlotRefusal(error)) {
           void navigate(getStepPath(shop.slug, 'time', choice), {
             replace: true,
           });
-        } else if (hasErrorCode(error, 'unauthenticated')) {
-          requestCode(email);
-        } else if (codeEmail) {
-          setCodeEmail(null);
+          return;
         }
+        setVerifiedEmail(null);
+        if (hasErrorCode(error, 'unauthenticated')) requestCode(email);
       },
     });
+  }
+
+  function finishCodeStep(): void {
+    setVerifiedEmail(codeEmail);
+    setCodeEmail(null);
+    sendBooking();
   }
 
   function sendSecondBooking(): void {
@@ -94,13 +102,13 @@ export function useSubmission(choice: CompleteChoice): Submission {
   }
 
   // The draft goes last, so that a reload during the navigation still has the `clientId`.
-  async function openBooking({ id }: CustomerBooking): Promise<void> {
+  async function openBooking({ id, startAt }: CustomerBooking): Promise<void> {
     await navigate(getBookingPath(id), {
       replace: true,
       state: { isNew: true },
       flushSync: true,
     });
-    clearDraft(shop.id);
+    completeDraft(shop.id, startAt);
   }
 
   const { data: booking, variables: request } = createBooking;
@@ -108,12 +116,12 @@ export function useSubmission(choice: CompleteChoice): Submission {
   const isBusy = sendCode.isPending || createBooking.isPending || isBooked;
 
   return {
-    codeEmail: !isSignedIn || isBusy ? codeEmail : null,
+    codeEmail: isSignedIn ? verifiedEmail : codeEmail,
     isBusy,
     error: createBooking.error ?? sendCode.error,
     earlierBooking: booking && !isBooked ? booking : null,
     submitDetails,
-    sendBooking,
+    finishCodeStep,
     sendSecondBooking,
     openBooking,
     dismissEarlierBooking: createBooking.reset,

@@ -11,6 +11,8 @@ import styles from './slot-picker.module.css';
 
 interface SlotPickerProps {
   picker: SlotPickerState;
+  /** Omitted for Anyone. */
+  staffName?: string;
   showsSeats: boolean;
   /** The start of the booking that is being rescheduled. */
   currentStartAt?: string;
@@ -19,6 +21,7 @@ interface SlotPickerProps {
 
 export function SlotPicker({
   picker,
+  staffName,
   onChange,
   ...gridProps
 }: SlotPickerProps): ReactNode {
@@ -56,6 +59,7 @@ export function SlotPicker({
               picker={picker}
               date={day.date}
               status={status}
+              staffName={staffName}
               onSelectDate={selectDate}
             />
           );

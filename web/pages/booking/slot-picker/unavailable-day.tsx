@@ -13,7 +13,7 @@ const EXPLANATION_BY_STATUS = {
   closed: {
     icon: Moon,
     title: 'Closed',
-    message: "The shop is closed or the person you'd see is off.",
+    message: "This service isn't offered on this day.",
   },
   full: {
     icon: CalendarX,
@@ -38,13 +38,28 @@ interface NextFreeDayProps {
   onSelectDate: (date: string) => void;
 }
 
+interface UnavailableDayProps extends NextFreeDayProps {
+  status: Exclude<DayStatus, 'free'>;
+  staffName?: string;
+}
+
 /** Says why `date` has no time to pick, and offers the next day that has one. */
 export function UnavailableDay({
   status,
+  staffName,
   ...props
-}: NextFreeDayProps & { status: Exclude<DayStatus, 'free'> }): ReactNode {
+}: UnavailableDayProps): ReactNode {
+  // The shop itself may be open.
+  const explanation =
+    status === 'closed' && staffName
+      ? {
+          icon: Moon,
+          title: 'Day off',
+          message: `${staffName} isn't working on this day.`,
+        }
+      : EXPLANATION_BY_STATUS[status];
   return (
-    <EmptyState tone="neutral" {...EXPLANATION_BY_STATUS[status]}>
+    <EmptyState tone="neutral" {...explanation}>
       {status !== 'too_far' && <NextFreeDay {...props} />}
     </EmptyState>
   );

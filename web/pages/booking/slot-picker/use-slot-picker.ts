@@ -37,8 +37,8 @@ export interface SlotPickerState extends BookableDates {
   };
   /** Null unless the loaded slots offer the selected start. */
   startAt: string | null;
-  /** Whether a start was selected that the loaded slots do not offer. */
-  isSelectionLost: boolean;
+  /** The selected start, if the loaded slots do not offer it. */
+  lostStartAt: string | null;
 }
 
 /** Loads what `SlotPicker` shows for `selection`. */
@@ -81,6 +81,6 @@ export function useSlotPicker(
     weekDays,
     dayQuery: { data: day, error, refetch },
     startAt: slot?.startAt ?? null,
-    isSelectionLost: selection.startAt !== null && day !== undefined && !slot,
+    lostStartAt: day && !slot ? selection.startAt : null,
   };
 }

@@ -1,11 +1,18 @@
 .footer {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr) auto;
+  display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: var(--space-3);
+  gap: var(--space-2) var(--space-3);
 }
 
+.footer > button {
+  flex-grow: 1;
+}
+
+/* Takes the spare width, unless the button wraps to a row of its own. */
 .summary {
+  flex: 1000 1 8rem;
+  min-width: 0;
   color: var(--secondary);
   font: var(--text-detail);
 }
@@ -23,10 +30,6 @@
 }
 
 @media (width >= 900px) {
-  .footer {
-    grid-template-columns: 1fr;
-  }
-
   .summary {
     display: none;
   }

@@ -1,0 +1,104 @@
+import {
+  createBookableShop,
+  listShopBookings,
+  MONDAY_START_AT,
+  openDetailsSignedIn,
+} from '../../../support/bookable-shop';
+import { expect, test } from '../../../support/fixtures';
+import { dropNextResponse } from '../../../support/network';
+import {
+  chooseTime,
+  getSubmitButton,
+  waitForBookingPage,
+} from '../../../support/site-booking';
+
+async function bookWithoutResponse(page, backend) {
+  const shop = await createBookableShop(backend);
+  await openDetailsSignedIn(page, backend, shop);
+  await dropNextResponse(page, /^\/public\/.*\/bookings$/);
+  await getSubmitButton(page).click();
+  await page.getByText("We couldn't reach Dayline").waitFor();
+  return shop;
+}
+
+async function submitAnotherTime(page) {
+  await page.getByRole('link', { name: 'Back' }).click();
+  await chooseTime(page, { time: '3:00 PM' });
+  await getSubmitButton(page).click();
+}
+
+test('a retry books once', async ({ sitePage, backend }) => {
+  const shop = await bookWithoutResponse(sitePage, backend);
+
+  await getSubmitButton(sitePage).click();
+
+  await waitForBookingPage(sitePage);
+  expect(await listShopBookings(shop)).toHaveLength(1);
+});
+
+test('a retry after a reload books once', async ({ sitePage, backend }) => {
+  const shop = await bookWithoutResponse(sitePage, backend);
+
+  await sitePage.reload();
+  await sitePage.getByLabel('Name').press('Enter');
+
+  await waitForBookingPage(sitePage);
+  expect(await listShopBookings(shop)).toHaveLength(1);
+});
+
+test('the time step says that the booking may exist', async ({
+  sitePage,
+  backend,
+}) => {
+  await bookWithoutResponse(sitePage, backend);
+
+  await sitePage.getByRole('link', { name: 'Back' }).click();
+
+  await expect(
+    sitePage.getByText('your last try may have gone through'),
+  ).toBeVisible();
+});
+
+test('another time reports the first booking and adds none', async ({
+  sitePage,
+  backend,
+}) => {
+  const shop = await bookWithoutResponse(sitePage, backend);
+
+  await submitAnotherTime(sitePage);
+
+  await expect(sitePage.getByRole('dialog')).toContainText('10:00 AM');
+  await sitePage.getByRole('button', { name: 'View this booking' }).click();
+  await waitForBookingPage(sitePage);
+  expect(await listShopBookings(shop)).toMatchObject([
+    { startAt: MONDAY_START_AT },
+  ]);
+});
+
+test('another time is booked too once the customer asks for both', async ({
+  sitePage,
+  backend,
+}) => {
+  const shop = await bookWithoutResponse(sitePage, backend);
+  await submitAnotherTime(sitePage);
+
+  await sitePage.getByRole('button', { name: 'Make a second booking' }).click();
+
+  await waitForBookingPage(sitePage);
+  expect(await listShopBookings(shop)).toHaveLength(2);
+});
+
+test('a retry books anew if the first booking was cancelled', async ({
+  sitePage,
+  backend,
+}) => {
+  const shop = await bookWithoutResponse(sitePage, backend);
+  const [{ id }] = await listShopBookings(shop);
+  await shop.api.changeBookingStatus(shop.shopId, id, {
+    status: 'cancelled_by_customer',
+  });
+
+  await getSubmitButton(sitePage).click();
+
+  await expect(sitePage.getByText("You're booked")).toBeVisible();
+});
