@@ -73,28 +73,31 @@ fieldset {
   border: 0;
 }
 
-a {
-  color: inherit;
-  text-decoration: none;
-}
+/* A layer loses to every other rule, also to a `:where` with no specificity. */
+@layer reset {
+  a {
+    color: inherit;
+    text-decoration: none;
+  }
 
-button,
-input,
-textarea,
-select {
-  color: inherit;
-  font: inherit;
-}
+  button,
+  input,
+  textarea,
+  select {
+    color: inherit;
+    font: inherit;
+  }
 
-button {
-  padding: 0;
-  border: 0;
-  background: none;
-  cursor: pointer;
-}
+  button {
+    padding: 0;
+    border: 0;
+    background: none;
+    cursor: pointer;
+  }
 
-button:disabled {
-  cursor: default;
+  button:disabled {
+    cursor: default;
+  }
 }
 
 img,

@@ -46,14 +46,6 @@ export function useSlots(
   return useQuery(getQueryOptions(source, dates));
 }
 
-export function usePublicSlots({
-  from,
-  to,
-  ...criteria
-}: PublicSlotQuery): UseQueryResult<SlotList> {
-  return useSlots(usePublicSlotSource(criteria), { from, to });
-}
-
 /** Finds the first of `dates` that has a free time, or null. It asks for one week first, which usually has one. */
 export function useFirstFreeDate(
   source: SlotSource,

@@ -15,6 +15,7 @@
   min-width: 0;
   color: var(--secondary);
   font: var(--text-detail);
+  text-wrap: balance;
 }
 
 .title {
