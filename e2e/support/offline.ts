@@ -50,5 +50,5 @@ export async function restoreNetwork(page: Page): Promise<void> {
 
 function getPreviewPath({ pathname }: URL): string {
   const filePath = pathname === '/' ? 'index.html' : pathname;
-  return join(process.env.PREVIEW_DIRECTORY ?? '', filePath);
+  return join(process.env.BUILD_DIRECTORY ?? '', 'preview', filePath);
 }
