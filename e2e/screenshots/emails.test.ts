@@ -9,7 +9,7 @@ import { expect, test as baseTest } from '../support/fixtures';
 import { createLongName } from '../support/shops';
 
 const WIDTHS = [390, 1280];
-const REASON = 'Maya is away that day. Sorry! She has time on Thursday.';
+const REASON = 'Theo is away that day. Sorry! He has time on Thursday.';
 
 const test = baseTest.extend({
   /** Writes `screenshots/email-<name>--<width>.png`. */
@@ -77,16 +77,15 @@ test('confirmation and reminder', async ({ backend, captureEmail }) => {
 
 test('changes by the shop', async ({ backend, captureEmail }) => {
   const scenario = await createConfirmedScenario(backend);
-  const { owner, booking } = scenario;
   const startAt = '2027-01-14T15:30:00-08:00';
   await rescheduleBooking(scenario, { startAt });
   await captureEmail('customer-moved', /^Moved/);
 
-  const { id: staffId } = await owner.api.createStaffMember(owner.shopId, {
-    displayName: 'Theo',
-    serviceIds: [booking.serviceId],
+  await rescheduleBooking(scenario, {
+    startAt,
+    serviceId: scenario.owner.classId,
+    staffId: null,
   });
-  await rescheduleBooking(scenario, { startAt, staffId });
   await captureEmail('customer-updated', /^Updated/);
 
   await changeStatus(
@@ -128,7 +127,7 @@ test('review', async ({ backend, captureEmail }) => {
 
   await scenario.customer.api.createReview(scenario.booking.id, {
     rating: 4,
-    text: 'Maya listened, and the cut is just what I asked for. I waited a few minutes.',
+    text: 'Theo listened, and the cut is just what I asked for. I waited a few minutes.',
   });
   await captureEmail('team-review', /^New 4-star review/);
 });
@@ -145,10 +144,10 @@ test('unread messages', async ({ backend, captureEmail }) => {
     'I might be five minutes late.',
   ]);
   await skipJobDelays(backend);
-  await captureEmail('team-messages', /^2 new messages from Ava/);
+  await captureEmail('team-messages', /^2 new messages from Nora/);
 
   await sendMessages(backend, owner, booking.conversationId, [
-    'Yes, there are two spaces behind the studio.\nSee you Tuesday!',
+    'Yes, there are two spaces behind the studio.\nSee you Monday!',
   ]);
   await skipJobDelays(backend);
   await captureEmail('customer-message', /^New message from Juniper/);

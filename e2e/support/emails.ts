@@ -1,59 +1,40 @@
-import {
-  listWeekdays,
-  type CreateShopRequest,
-  type CustomerBooking,
-} from '@dayline/core';
+import type { CustomerBooking, UpdateShopRequest } from '@dayline/core';
 import type { ReceivedEmail } from '@dayline/dev/smtp-inbox';
 import { expect } from '@playwright/test';
 import { signIn, type Account, type Backend } from './backend';
-import { addSamplePhotos } from './photos';
-import { createEmptyShop, type ShopAccount } from './shops';
+import {
+  createBookableShop,
+  CUSTOMER,
+  MONDAY_START_AT,
+  type BookableShop,
+} from './bookable-shop';
 
 interface RequestScenario {
-  owner: ShopAccount;
+  owner: BookableShop;
   customer: Account;
   booking: CustomerBooking;
 }
 
-/** Publishes a shop with `profile`, where a customer then requests Tuesday at 11:00. */
+/** Publishes a shop with `profile`, where `CUSTOMER` then requests a haircut with Theo. */
 export async function createRequestScenario(
   backend: Backend,
-  profile: Partial<CreateShopRequest> = {},
-  note = 'Going a little shorter this time. I’ll bring a photo.',
+  profile: UpdateShopRequest = {},
+  note = CUSTOMER.note,
 ): Promise<RequestScenario> {
-  const owner = await createEmptyShop(backend, {
-    phone: '503 555 0142',
+  const owner = await createBookableShop(backend, { confirmMode: 'manual' });
+  await owner.api.updateShop(owner.shopId, {
+    phone: '503 555 0187',
     ...profile,
   });
-  const { api, shopId } = owner;
-  const service = await api.createService(shopId, {
-    name: 'Cut and finish',
-    priceMinor: 6500,
-    durationMin: 60,
-    capacity: 1,
-    bufferMin: 0,
-    staffIds: (await api.listStaff(shopId)).items.map(({ id }) => id),
-  });
-  await api.replaceHours(shopId, {
-    staffId: null,
-    ranges: listWeekdays(0).map((weekday) => ({
-      weekday,
-      openMin: 540,
-      closeMin: 1080,
-    })),
-  });
-  await api.updateBookingSettings(shopId, { confirmMode: 'manual' });
-  await addSamplePhotos(owner, [{ kind: 'shop' }]);
-  const { slug } = await api.publishShop(shopId);
-
-  const customer = await signIn(backend, 'ava@example.com');
+  const customer = await signIn(backend, CUSTOMER.email);
   const booking = await customer.api.createCustomerBooking(
-    { slug },
+    { slug: owner.slug },
     {
-      serviceId: service.id,
-      startAt: '2027-01-12T11:00:00-08:00',
-      customerName: 'Ava Chen',
-      customerPhone: '503 555 0187',
+      serviceId: owner.haircutId,
+      staffId: owner.theoId,
+      startAt: MONDAY_START_AT,
+      customerName: CUSTOMER.name,
+      customerPhone: CUSTOMER.phone,
       note,
     },
   );

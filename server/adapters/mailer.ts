@@ -38,12 +38,24 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   return {
     async sendEmail(email) {
       await transport
-        .sendMail({ from, ...email })
+        .sendMail({
+          from,
+          ...email,
+          subject: escapeEncodedWords(email.subject),
+        })
         .catch((error: NodemailerError) => {
           throw toMailerError(error);
         });
     },
   };
+}
+
+/**
+ * nodemailer sends an ASCII subject as it is, so a mail client would decode a
+ * name such as "=?utf-8?Q?a?=" (RFC 2047). An invisible word joiner prevents that.
+ */
+function escapeEncodedWords(subject: string): string {
+  return subject.replaceAll('=?', '=\u2060?');
 }
 
 function toMailerError(error: NodemailerError): Error {

@@ -3,6 +3,7 @@ import {
   formatCount,
   Formatter,
   formatTimezoneName,
+  SCHEDULED_STATUSES,
   type BookingEvent,
   type BookingStatus,
   type Shop,
@@ -31,6 +32,9 @@ const MONTH_FORMAT = new Intl.DateTimeFormat('en', {
   timeZone: 'UTC',
 });
 
+/** By locale and timezone, since constructing one is slow. */
+const formatters = new Map<string, Formatter>();
+
 /** The new status, `moved` for a new start, or `updated` for only a new service or staff member. */
 export type ChangeKind = BookingStatus | 'moved' | 'updated';
 
@@ -41,7 +45,7 @@ export function getChangeKind(event: BookingEvent): ChangeKind {
 
 /** "Sat, Jan 9, 11:00 AM" */
 export function formatShopTime(shop: Shop, timestamp: string): string {
-  const formatter = createFormatter(shop);
+  const formatter = getFormatter(shop);
   const date = formatter.formatDate(formatter.getDate(timestamp), 'medium');
   return `${date}, ${formatter.formatTime(timestamp)}`;
 }
@@ -60,15 +64,16 @@ export function createBookingCard(
   contactRows: Record<string, string | null>,
 ): BookingCard {
   const { startAt, endAt, partySize } = booking;
-  const formatter = createFormatter(shop);
+  const formatter = getFormatter(shop);
   const date = formatter.getDate(startAt);
   const utcMidnight = new Date(date);
   return {
     month: MONTH_FORMAT.format(utcMidnight),
     dayOfMonth: utcMidnight.getUTCDate(),
-    date: formatter.formatDate(date, 'long'),
+    date: formatter.formatDate(date, 'mediumWithYear'),
     time: formatter.formatTimeRange(startAt, endAt),
     timezoneName: formatTimezoneName(shop.timezone, Date.parse(startAt)),
+    isCancelled: !SCHEDULED_STATUSES.includes(booking.status),
     status: STATUS_BADGES[booking.status],
     rows: toLabeledTexts({
       Service: booking.serviceName,
@@ -113,10 +118,12 @@ export function describeUnreadMessages(
 }
 
 /** The reader's locale is unknown, so formats follow the shop's country. */
-function createFormatter({ countryCode, timezone }: Shop): Formatter {
-  return new Formatter({
-    locale: `en-${countryCode ?? 'US'}`,
-    uses24HourClock: null,
-    timezone,
-  });
+function getFormatter({ countryCode, timezone }: Shop): Formatter {
+  const locale = `en-${countryCode ?? 'US'}`;
+  const key = `${locale} ${timezone}`;
+  const formatter =
+    formatters.get(key) ??
+    new Formatter({ locale, uses24HourClock: null, timezone });
+  formatters.set(key, formatter);
+  return formatter;
 }

@@ -18,6 +18,8 @@ export interface BookingCard {
   date: string;
   time: string;
   timezoneName: string;
+  /** Declined or cancelled, so its time is struck through. */
+  isCancelled: boolean;
   status: { label: string; tone: Tone };
   rows: LabeledText[];
 }

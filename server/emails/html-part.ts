@@ -1,7 +1,7 @@
 /** Mail clients reliably support only tables and inline styles. */
 import escapeHtml from 'escape-html';
 import type { BookingCard, EmailContent, LabeledText, Link } from './content';
-import { COLORS, FONT_FAMILY, TEXT_STYLES, type Tone } from './theme';
+import { COLORS, FONT_FAMILY, TEXT_STYLES, TONES, type Tone } from './theme';
 
 export function renderHtmlPart(content: EmailContent): string {
   const column = renderTable(
@@ -89,7 +89,9 @@ function renderBookingCard(card: BookingCard, tone: Tone): string {
   );
 }
 
-function renderSchedule(card: BookingCard, { color, tint }: Tone): string {
+function renderSchedule(card: BookingCard, tone: Tone): string {
+  const { color, tint } = card.isCancelled ? TONES.grey : tone;
+  const decoration = card.isCancelled ? ';text-decoration:line-through' : '';
   const dateTile = renderTable(
     `background:${tint};border-radius:12px;font-weight:700;text-align:center;color:${color}`,
     `<td style="padding-top:10px;font-size:12px;line-height:16px;letter-spacing:1px;text-transform:uppercase">${escapeHtml(card.month)}</td>`,
@@ -99,8 +101,8 @@ function renderSchedule(card: BookingCard, { color, tint }: Tone): string {
     '',
     `<td width="60" valign="top">${dateTile}</td>
 <td style="padding-left:12px">
-${renderParagraph(TEXT_STYLES.row, card.date)}
-${renderParagraph(TEXT_STYLES.detail, card.time)}
+${renderParagraph(TEXT_STYLES.row + decoration, card.date)}
+${renderParagraph(TEXT_STYLES.detail + decoration, card.time)}
 ${renderParagraph(TEXT_STYLES.secondary, card.timezoneName)}
 </td>`,
   );

@@ -1,8 +1,9 @@
 import type { Booking, BookingEvent, Shop } from '@dayline/core';
-import { eq, isNotNull } from 'drizzle-orm';
+import { eq, isNotNull, sql } from 'drizzle-orm';
 import { findBooking } from '../bookings/bookings';
 import { selectBookingEvents } from '../bookings/events';
 import { getOptionalRow, type Database } from '../database';
+import { definePreparedQuery } from '../prepared-query';
 import { shopColumns } from '../shops';
 import { bookings } from '../tables/bookings';
 import { reviews } from '../tables/reviews';
@@ -17,11 +18,8 @@ export interface BookingSnapshot {
   hasReview: boolean;
 }
 
-export async function findBookingSnapshot(
-  database: Database,
-  bookingId: string,
-): Promise<BookingSnapshot | undefined> {
-  const row = await database
+const getBookingShopQuery = definePreparedQuery((database) =>
+  database
     .select({
       shop: shopColumns,
       hasReview: isNotNull(reviews.id).mapWith(Boolean),
@@ -29,7 +27,16 @@ export async function findBookingSnapshot(
     .from(bookings)
     .innerJoin(shops, eq(shops.id, bookings.shopId))
     .leftJoin(reviews, eq(reviews.bookingId, bookings.id))
-    .where(eq(bookings.id, bookingId))
+    .where(eq(bookings.id, sql.placeholder('bookingId')))
+    .prepare('find_shop_by_booking'),
+);
+
+export async function findBookingSnapshot(
+  database: Database,
+  bookingId: string,
+): Promise<BookingSnapshot | undefined> {
+  const row = await getBookingShopQuery(database)
+    .execute({ bookingId })
     .then(getOptionalRow);
   if (!row) return undefined;
 

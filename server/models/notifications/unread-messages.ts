@@ -1,8 +1,6 @@
-import type { Booking, ChatSide, Message } from '@dayline/core';
+import type { ChatSide, Message } from '@dayline/core';
 import { and, desc, eq, gt, isNull, lt, lte, ne, or, sql } from 'drizzle-orm';
-import { getOptionalRow, type Database } from '../database';
-import { definePreparedQuery } from '../prepared-query';
-import { bookings } from '../tables/bookings';
+import type { Database } from '../database';
 import { conversations, messages } from '../tables/chat';
 import { messageEmailCursors } from '../tables/notifications';
 import type { MessagesTopic, UnreadCheckPayload } from './jobs';
@@ -13,13 +11,6 @@ const READ_AT_COLUMNS = {
   customer: conversations.customerReadAt,
   shop: conversations.shopReadAt,
 };
-
-export interface ConversationState {
-  /** Its `customerId` is the conversation's, so it is null for a closed one. */
-  booking: Pick<Booking, 'id' | 'shopId' | 'staffId' | 'customerId'>;
-  lastMessageAt: string | null;
-  readAtBySide: Record<ChatSide, string | null>;
-}
 
 export interface UnreadMessage extends Pick<
   Message,
@@ -33,33 +24,6 @@ export interface UnreadMessages {
   messages: UnreadMessage[];
   lastMessage: UnreadMessage;
   totalCount: number;
-}
-
-const getConversationStateQuery = definePreparedQuery((database) =>
-  database
-    .select({
-      booking: {
-        id: bookings.id,
-        shopId: bookings.shopId,
-        staffId: bookings.staffId,
-        customerId: conversations.customerId,
-      },
-      lastMessageAt: conversations.lastMessageAt,
-      readAtBySide: READ_AT_COLUMNS,
-    })
-    .from(conversations)
-    .innerJoin(bookings, eq(bookings.id, conversations.bookingId))
-    .where(eq(conversations.id, sql.placeholder('conversationId')))
-    .prepare('find_notified_conversation'),
-);
-
-export function findConversationState(
-  database: Database,
-  conversationId: string,
-): Promise<ConversationState | undefined> {
-  return getConversationStateQuery(database)
-    .execute({ conversationId })
-    .then(getOptionalRow);
 }
 
 /** Finds nothing if `side` has read all messages of the topic. */

@@ -8,11 +8,11 @@ import {
   type Review,
 } from '@dayline/core';
 import type { ServerDependencies } from '../../dependencies';
-import { selectBookingEvents } from '../../models/bookings/events';
 import { findBooking } from '../../models/bookings/bookings';
+import { selectBookingEvents } from '../../models/bookings/events';
+import { findConversationState } from '../../models/chat/conversation-state';
 import { getOnlyRow } from '../../models/database';
 import { insertJobs, type Job } from '../../models/notifications/jobs';
-import { findConversationState } from '../../models/notifications/unread-messages';
 import type { BookingChange, BookingState } from '../bookings/changes';
 import type { UserContext } from '../context';
 import { listTeamRecipients } from './recipients';
@@ -132,10 +132,9 @@ async function createMessagePushJobs(
   const { database } = context;
   const conversation = await findConversationState(database, conversationId);
   if (!conversation) return [];
-  const { booking } = conversation;
   return createTeamPushJobs(context, {
-    recipients: await listTeamRecipients(database, booking, senderId),
-    bookingId: booking.id,
+    recipients: await listTeamRecipients(database, conversation, senderId),
+    bookingId: conversation.bookingId,
     topic: { type: 'messages', conversationId, lastMessageAt: createdAt },
   });
 }

@@ -1,4 +1,8 @@
 import type { ServerDependencies } from '../../dependencies';
+import {
+  findConversationState,
+  type ConversationState,
+} from '../../models/chat/conversation-state';
 import { withTransaction, type Database } from '../../models/database';
 import {
   insertJobs,
@@ -6,11 +10,7 @@ import {
   type MessagesTopic,
   type UnreadCheckPayload,
 } from '../../models/notifications/jobs';
-import {
-  advanceEmailCursor,
-  findConversationState,
-  type ConversationState,
-} from '../../models/notifications/unread-messages';
+import { advanceEmailCursor } from '../../models/notifications/unread-messages';
 import { listTeamRecipients } from './recipients';
 import { createTeamEmailJobs } from './team-jobs';
 
@@ -43,13 +43,17 @@ export function checkUnreadMessage(
 
 async function createEmailJobs(
   database: Database,
-  { booking }: ConversationState,
+  conversation: ConversationState,
   { recipientSide, senderId }: UnreadCheckPayload,
   topic: MessagesTopic,
 ): Promise<Job[]> {
-  const { id: bookingId, customerId: userId } = booking;
+  const { bookingId, customerId: userId } = conversation;
   if (recipientSide === 'shop') {
-    const recipients = await listTeamRecipients(database, booking, senderId);
+    const recipients = await listTeamRecipients(
+      database,
+      conversation,
+      senderId,
+    );
     return createTeamEmailJobs({ recipients, bookingId, topic });
   }
   if (!userId || userId === senderId) return [];
