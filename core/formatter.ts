@@ -6,7 +6,7 @@ import {
   MINUTES_PER_HOUR,
   MS_PER_MINUTE,
 } from './time/calendar-date';
-import { toWallClock } from './time/timezone';
+import { toWallClock } from './time/wall-clock';
 
 export interface FormatterOptions {
   /** The viewer's BCP 47 language tag. */

@@ -1,5 +1,3 @@
-export { CURRENCIES, isValidCurrency } from './currencies';
-
 const DEFAULT_DECIMAL_COUNT = 2;
 
 /** A test compares these with the currency-codes package, which would add 5 KB to the booking site's first download. */

@@ -19,9 +19,9 @@ import {
   isInGap,
   resolveZonedDay,
   toInstantMs,
-  toWallClock,
   type ZonedDay,
 } from '../time/timezone';
+import { toWallClock } from '../time/wall-clock';
 import { isOutsideWindow, type BookingWindow } from './booking-window';
 import {
   getShopRanges,

@@ -3,8 +3,6 @@ import { LENGTH_BOUNDS } from '../limits';
 import { normalizeCode } from '../normalize-code';
 import { createTextSchema } from './fields';
 
-export { normalizeCode } from '../normalize-code';
-
 /** The body that redeems an invite or enters an access code. */
 export const enterCodeSchema = z.object({
   code: createTextSchema(LENGTH_BOUNDS.enteredCode).overwrite(normalizeCode),

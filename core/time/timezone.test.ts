@@ -14,8 +14,8 @@ import {
   isValidTimezone,
   resolveZonedDay,
   toInstantMs,
-  toWallClock,
 } from './timezone';
+import { toWallClock } from './wall-clock';
 
 const RUN_OPTIONS = { seed: 20270314, numRuns: 1000 };
 

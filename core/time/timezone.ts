@@ -17,8 +17,6 @@ import {
 import type { Interval } from './interval';
 import { toWallClock } from './wall-clock';
 
-export { toWallClock, type WallClock } from './wall-clock';
-
 const MAX_CACHED_OFFSETS = 10_000;
 const offsetCache = new Map<string, number>();
 

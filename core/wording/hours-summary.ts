@@ -7,7 +7,7 @@ import {
 import type { WeeklyRange } from '../schemas/hours';
 import type { PublicPage } from '../schemas/public-page';
 import { listWeekdays, MINUTES_PER_DAY } from '../time/calendar-date';
-import type { WallClock } from '../time/timezone';
+import type { WallClock } from '../time/wall-clock';
 
 /** Two consecutive days read better as a list: "Sat, Sun". */
 const MIN_DAY_COUNT_FOR_RANGE = 3;
