@@ -18,7 +18,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useOutletContext, useParams } from 'react-router';
+import { useLocation, useOutletContext, useParams } from 'react-router';
 import { api } from '@/services/api';
 import { getShopKey } from '@/services/query-keys';
 import { storeAccessCode, useAccessCode } from '@/stores/access-code-store';
@@ -42,6 +42,12 @@ export function usePublicPageQuery(): UseQueryResult<PublicPage | null> {
     ...(locator.accessCode && { staleTime: 0, gcTime: 0 }),
   });
   const { refetch } = query;
+  const { pathname } = useLocation();
+
+  // The booking steps share the loaded page, so each checks the code too.
+  useEffect(() => {
+    if (locator.accessCode) void refetch({ cancelRefetch: false });
+  }, [locator.accessCode, pathname, refetch]);
 
   // A request for slots or reviews may be the first to find the code deactivated.
   useEffect(

@@ -17,6 +17,7 @@
   display: flex;
   flex-direction: column;
   gap: var(--space-2);
+  text-wrap: balance;
 }
 
 .title {

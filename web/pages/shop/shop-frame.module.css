@@ -61,4 +61,8 @@
     margin: var(--space-6) var(--gutter);
     border-radius: var(--radius-card);
   }
+
+  .cover:has([data-plain-cover]) {
+    height: 220px;
+  }
 }

@@ -32,6 +32,7 @@ export function ShopSkeleton(): ReactNode {
       cover={<SkeletonBlock height="100%" borderRadius={0} />}
       summary={
         <>
+          <h1 className="visually-hidden">Book an appointment</h1>
           <SkeletonBlock width={220} height={32} />
           <SkeletonBlock width={280} height={40} />
         </>

@@ -9,6 +9,6 @@ export function useBookingPrefetch(): void {
 }
 
 function prefetchTimeStep(): void {
-  // Browsers cache a failed import, and the route reports it when the step opens.
+  // A browser may cache a failed import until a reload. The step's route reports a failure.
   if (navigator.onLine) import('@/pages/booking/time-step').catch(() => null);
 }

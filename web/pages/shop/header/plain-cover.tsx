@@ -7,6 +7,7 @@ export function PlainCover({ shopName }: { shopName: string }): ReactNode {
   return (
     <div
       aria-hidden
+      data-plain-cover
       data-tone={getAvatarTone(shopName)}
       className={styles.cover}
     >

@@ -5,7 +5,7 @@ import { QueryView } from '@/components/feedback/query-view';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
 import { Dialog } from '@/components/layout/dialog';
 import { usePublicPage, usePublicReviews } from '@/hooks/data/shop-page';
-import { RatingLine } from '../header/rating-line';
+import { RatingSummary } from './rating-summary';
 import { ReviewList } from './review-list';
 
 const PREVIEW_COUNT = 4;
@@ -16,7 +16,7 @@ export function ReviewsSection(): ReactNode {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <>
-      <RatingLine rating={rating} />
+      <RatingSummary />
       <ReviewList reviews={reviews.slice(0, PREVIEW_COUNT)} />
       {rating.count > PREVIEW_COUNT && (
         <Button
@@ -30,7 +30,7 @@ export function ReviewsSection(): ReactNode {
       )}
       {isDialogOpen && (
         <Dialog title="All reviews" onClose={() => setIsDialogOpen(false)}>
-          <RatingLine rating={rating} />
+          <RatingSummary />
           <AllReviews />
         </Dialog>
       )}

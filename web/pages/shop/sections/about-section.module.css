@@ -3,6 +3,13 @@
   gap: var(--space-6);
 }
 
+.groups {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 280px), 1fr));
+  align-items: start;
+  gap: var(--space-6) var(--space-12);
+}
+
 .group {
   display: grid;
   gap: var(--space-2);

@@ -18,25 +18,27 @@ export function AboutSection(): ReactNode {
   return (
     <div className={styles.about}>
       <FoldedText text={description} />
-      <OpeningHours />
-      {(addressText || phone) && (
-        <div className={styles.group}>
-          <h3>Contact</h3>
-          <DetailList>
-            {addressText && <DetailRow icon={MapPin} title={addressText} />}
-            {phone && (
-              <DetailRow
-                icon={Phone}
-                title={
-                  <a href={getPhoneUrl(phone)} className={styles.phone}>
-                    {phone}
-                  </a>
-                }
-              />
-            )}
-          </DetailList>
-        </div>
-      )}
+      <div className={styles.groups}>
+        <OpeningHours />
+        {(addressText || phone) && (
+          <div className={styles.group}>
+            <h3>Contact</h3>
+            <DetailList>
+              {addressText && <DetailRow icon={MapPin} title={addressText} />}
+              {phone && (
+                <DetailRow
+                  icon={Phone}
+                  title={
+                    <a href={getPhoneUrl(phone)} className={styles.phone}>
+                      {phone}
+                    </a>
+                  }
+                />
+              )}
+            </DetailList>
+          </div>
+        )}
+      </div>
     </div>
   );
 }

@@ -72,17 +72,12 @@ function listSections({
 }
 
 function NoServices(): ReactNode {
-  const { phone } = usePublicPage().shop;
   return (
     <EmptyState
       icon={Scissors}
       titleTag="h3"
       title="Nothing to book online right now"
-      message={
-        phone
-          ? `Call the shop on ${phone}, or check back soon.`
-          : 'Check back soon.'
-      }
+      message="Check back soon, or ask the shop directly."
     />
   );
 }

@@ -39,11 +39,13 @@
 }
 
 .description {
+  display: -webkit-box;
+  margin-top: 2px;
   overflow: hidden;
   color: var(--secondary);
   font: var(--text-detail);
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 
 .book {
