@@ -1,13 +1,6 @@
-import { Logger, type RunnerOptions, type Task } from 'graphile-worker';
+import { Logger, type RunnerOptions } from 'graphile-worker';
 import type { ServerDependencies } from '../dependencies';
-import { unwrapQueryError } from '../models/database-errors';
-import type { Job } from '../models/notifications/jobs';
-import { sendCustomerEmail } from '../services/notifications/customer-email';
-import {
-  sendTeamEmail,
-  sendTeamPush,
-} from '../services/notifications/team-notification';
-import { checkUnreadMessage } from '../services/notifications/unread-check';
+import { createTaskList } from '../services/notifications/tasks';
 
 const CONCURRENT_JOB_COUNT = 4;
 
@@ -23,15 +16,9 @@ export function createRunnerOptions(
   dependencies: ServerDependencies,
 ): RunnerOptions {
   const { pool, logger } = dependencies;
-  const taskList: Record<Job['task'], Task> = {
-    send_customer_email: createTask(dependencies, sendCustomerEmail),
-    send_team_email: createTask(dependencies, sendTeamEmail),
-    send_team_push: createTask(dependencies, sendTeamPush),
-    check_unread_message: createTask(dependencies, checkUnreadMessage),
-  };
   return {
     pgPool: pool,
-    taskList,
+    taskList: createTaskList(dependencies),
     parsedCronItems: [],
     concurrency: CONCURRENT_JOB_COUNT,
     noHandleSignals: true,
@@ -41,15 +28,4 @@ export function createRunnerOptions(
     // Without batching nothing awaits the write of a job's result, so its failure would end the process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
-}
-
-/** The queue logs and stores the error that a task throws. */
-function createTask<Payload>(
-  dependencies: ServerDependencies,
-  runJob: (dependencies: ServerDependencies, payload: Payload) => Promise<void>,
-): Task {
-  return (payload) =>
-    runJob(dependencies, payload as Payload).catch((error: Error) => {
-      throw unwrapQueryError(error);
-    });
 }

@@ -2,8 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { run, type WorkerEvents } from 'graphile-worker';
 import type { ServerDependencies } from '../dependencies';
-import { unwrapQueryError } from '../models/database-errors';
-import { unlockJobs } from '../models/notifications/jobs';
+import { resumeInterruptedJobs } from '../services/notifications/tasks';
 import { createRunnerOptions } from './runner-options';
 
 const RESTART_DELAY_MS = 1000;
@@ -34,12 +33,11 @@ async function superviseRunner(
   dependencies: ServerDependencies,
   signal: AbortSignal,
 ): Promise<void> {
-  const { database, logger } = dependencies;
   const stopRequest = once(signal, 'abort');
   let workerPoolId: string | undefined;
 
   async function runUntilExit(): Promise<void> {
-    if (workerPoolId) await unlockJobs(database, workerPoolId);
+    if (workerPoolId) await resumeInterruptedJobs(dependencies, workerPoolId);
     const events: WorkerEvents = new EventEmitter();
     events.on('pool:create', ({ workerPool }) => {
       workerPoolId = workerPool.id;
@@ -52,10 +50,7 @@ async function superviseRunner(
 
   while (!signal.aborted) {
     await runUntilExit().catch((error: Error) => {
-      logger.error(
-        { reason: unwrapQueryError(error).message },
-        'job runner failed',
-      );
+      dependencies.logger.error({ reason: error.message }, 'job runner failed');
     });
     await setTimeout(RESTART_DELAY_MS, null, { signal }).catch(() => null);
   }

@@ -44,7 +44,7 @@ export interface UnreadCheckPayload {
   createdAt: string;
 }
 
-export interface PayloadByTask {
+interface PayloadByTask {
   send_customer_email: CustomerEmailPayload;
   send_team_email: TeamEmailPayload;
   send_team_push: TeamPushPayload;

@@ -7,7 +7,7 @@ import { listPushDevices } from './recipients';
 /** Ahead of email, so that a backlog from an SMTP outage does not delay a push. */
 const PUSH_PRIORITY = -1;
 
-export interface TeamDelivery {
+interface TeamDelivery {
   recipients: TeamRecipient[];
   bookingId: string;
   topic: TeamTopic;
