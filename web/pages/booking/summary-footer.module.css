@@ -9,13 +9,17 @@
   flex-grow: 1;
 }
 
+/* Makes room for the spinner, which would otherwise wrap the row. */
+.footer > button[aria-busy='true'] {
+  padding-inline: 11px;
+}
+
 /* Takes the spare width, unless the button wraps to a row of its own. */
 .summary {
   flex: 1000 1 8rem;
   min-width: 0;
   color: var(--secondary);
   font: var(--text-detail);
-  text-wrap: balance;
 }
 
 .title {
@@ -28,6 +32,12 @@
 .serviceName {
   overflow: hidden;
   text-overflow: ellipsis;
+}
+
+@media (width < 360px) {
+  .summary {
+    font: var(--text-caption);
+  }
 }
 
 @media (width >= 900px) {
