@@ -1,6 +1,7 @@
 .cover {
   --stripe-width: 44px;
-  --stripe: color-mix(in srgb, var(--tone) 30%, var(--tone-tint));
+  --stripe: color-mix(in srgb, var(--tone) 42%, var(--tone-tint));
+  --light-stripe: color-mix(in srgb, var(--tone) 20%, var(--tone-tint));
 
   display: grid;
   grid-template-rows: auto 1fr;
@@ -14,8 +15,8 @@
   content: '';
   width: 100%;
   height: var(--stripe-width);
-  background: linear-gradient(90deg, var(--stripe) 50%, var(--surface) 50%) 0 /
-    calc(2 * var(--stripe-width));
+  background: linear-gradient(90deg, var(--stripe) 50%, var(--light-stripe) 50%)
+    0 / calc(2 * var(--stripe-width));
   mask:
     radial-gradient(closest-side, var(--media) 97%, transparent) 0 /
       var(--stripe-width),

@@ -18,7 +18,7 @@
   min-height: 48px;
   color: var(--secondary);
   font: var(--text-body);
-  font-size: 0.9375rem;
+  font-size: clamp(0.8125rem, 4vw, 0.9375rem);
   font-weight: 500;
 }
 
