@@ -4,6 +4,7 @@ import {
   LiveConnection,
   type ConnectionEvent,
 } from '@dayline/api-client';
+import { hasErrorCode } from '@dayline/core';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { subscribeToToken, useSessionStore } from '@/stores/session-store';
 import { api } from './api';
@@ -70,7 +71,14 @@ async function refreshBookings(): Promise<void> {
     { queryKey, fetchStatus: 'fetching' },
     options,
   );
-  await queryClient.invalidateQueries({ queryKey }, options);
+  await queryClient.invalidateQueries(
+    {
+      queryKey,
+      // Reloading a missing booking would replace its explanation with a skeleton.
+      predicate: ({ state }) => !hasErrorCode(state.error, 'not_found'),
+    },
+    options,
+  );
 }
 
 /** The server closes the socket of an ended session, and a browser hides the 401 of the next handshake. */

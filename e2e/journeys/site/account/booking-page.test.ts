@@ -105,7 +105,10 @@ test('shows a cancellation whose response was lost', async ({
   await dropNextResponse(sitePage, /\/cancel$/);
   await openBookingPage(sitePage, salon, await bookAsCustomer(salon));
 
-  await confirmAction(sitePage, 'Cancel booking');
+  await Promise.all([
+    sitePage.waitForEvent('requestfailed'),
+    confirmAction(sitePage, 'Cancel booking'),
+  ]);
 
   await expectHeading(sitePage, 'Booking cancelled');
   await expect(sitePage.getByRole('dialog')).toBeHidden();

@@ -3,6 +3,7 @@ import { expect } from '../../../support/fixtures';
 import { expectNoAxeViolations } from '../../../support/site';
 import {
   bookAsCustomer,
+  expectHeading,
   openBookingPage,
   test,
 } from '../../../support/site-account';
@@ -145,6 +146,19 @@ test('shows and reads a missed message after a reconnect', async ({
 
   await expect(getMessage(sitePage, 'See you at 3')).toBeVisible();
   await expect.poll(() => readUnreadCount(salon)).toBe(0);
+});
+
+test('leaves the thread when the server ends the session', async ({
+  sitePage,
+  salon,
+}) => {
+  await openChat(sitePage, salon);
+  await sendText(sitePage, 'On my way!');
+  await expect(sitePage.getByText('· Sent')).toBeVisible();
+
+  await salon.customer.api.signOut();
+
+  await expectHeading(sitePage, 'Sign in');
 });
 
 test('loads an older page without moving the messages', async ({

@@ -75,7 +75,10 @@ test('shows a review whose response was lost', async ({ sitePage, salon }) => {
   await writeReview(sitePage, salon);
   await dropNextResponse(sitePage, /\/review$/);
 
-  await pressControl(sitePage, 'Post review');
+  await Promise.all([
+    sitePage.waitForEvent('requestfailed'),
+    pressControl(sitePage, 'Post review'),
+  ]);
 
   await expect(getOwnReview(sitePage)).toContainText(REVIEW_TEXT);
 });

@@ -21,7 +21,7 @@ test('upcoming and past', async ({ sitePage, backend, salon }) => {
     name: 'Fern Spa',
     timezone: 'America/Denver',
   });
-  await spa.api.updateService(spa.shopId, spa.serviceId, {
+  await spa.api.updateService(spa.shopId, spa.haircutId, {
     name: 'Deep tissue massage',
   });
   await requestAsCustomer(spa);
