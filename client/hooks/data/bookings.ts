@@ -9,7 +9,6 @@ import {
   type List,
 } from '@dayline/core';
 import {
-  useInfiniteQuery,
   useQuery,
   useQueryClient,
   type InfiniteData,
@@ -25,7 +24,7 @@ import { useFormatter } from '../use-formatter';
 import { useSave, type SaveAction } from '../use-save';
 import { cacheDayBooking } from './day-bookings';
 import type { Loadable } from './loadable';
-import { useShopApi, useShopList } from './use-shop-api';
+import { useShopApi, useShopList, useShopPages } from './use-shop-api';
 
 export type BookingPages = InfiniteData<List<BookingDetail>>;
 
@@ -62,13 +61,9 @@ export function useBookingPages(
   query: Partial<BookingQuery>,
 ): UseInfiniteQueryResult<BookingPages> {
   const { api, shopId } = useShopApi();
-  return useInfiniteQuery({
-    queryKey: getShopKey(shopId, 'booking-pages', query),
-    queryFn: ({ pageParam: cursor }: { pageParam: string | undefined }) =>
-      api.listBookingDetails(shopId, { ...query, cursor }),
-    initialPageParam: undefined,
-    getNextPageParam: (lastPage) => lastPage.nextCursor,
-  });
+  return useShopPages(['booking-pages', query], (cursor) =>
+    api.listBookingDetails(shopId, { ...query, cursor }),
+  );
 }
 
 /** Shares its request with the list of those bookings, so the two cannot disagree. */

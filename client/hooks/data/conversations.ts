@@ -1,6 +1,5 @@
 import type { Conversation, List } from '@dayline/core';
 import {
-  useInfiniteQuery,
   useQuery,
   useQueryClient,
   type InfiniteData,
@@ -8,19 +7,15 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
-import { useShopApi } from './use-shop-api';
+import { useShopApi, useShopPages } from './use-shop-api';
 
 export type ConversationPages = InfiniteData<List<Conversation>>;
 
 export function useConversationPages(): UseInfiniteQueryResult<ConversationPages> {
   const { api, shopId } = useShopApi();
-  return useInfiniteQuery({
-    queryKey: getShopKey(shopId, 'conversations', 'pages'),
-    queryFn: ({ pageParam: cursor }: { pageParam: string | undefined }) =>
-      api.listConversations(shopId, { cursor }),
-    initialPageParam: undefined,
-    getNextPageParam: (lastPage) => lastPage.nextCursor,
-  });
+  return useShopPages(['conversations', 'pages'], (cursor) =>
+    api.listConversations(shopId, { cursor }),
+  );
 }
 
 /** Starts with the conversation's copy in the list, so that its header shows at once. */

@@ -6,7 +6,6 @@ import type {
   UpdateReviewRequest,
 } from '@dayline/core';
 import {
-  useInfiniteQuery,
   useQuery,
   useQueryClient,
   type InfiniteData,
@@ -16,7 +15,7 @@ import {
 } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
 import { useSave, type SaveAction } from '../use-save';
-import { useShopApi } from './use-shop-api';
+import { useShopApi, useShopPages } from './use-shop-api';
 
 export type ReviewFilters = Pick<ReviewQuery, 'state' | 'rating'>;
 export type ReviewPages = InfiniteData<List<Review>>;
@@ -33,13 +32,9 @@ export function useReviewPages(
   filters: ReviewFilters,
 ): UseInfiniteQueryResult<ReviewPages> {
   const { api, shopId } = useShopApi();
-  return useInfiniteQuery({
-    queryKey: getShopKey(shopId, 'review-pages', filters),
-    queryFn: ({ pageParam: cursor }: { pageParam: string | undefined }) =>
-      api.listReviews(shopId, { ...filters, cursor }),
-    initialPageParam: undefined,
-    getNextPageParam: (lastPage) => lastPage.nextCursor,
-  });
+  return useShopPages(['review-pages', filters], (cursor) =>
+    api.listReviews(shopId, { ...filters, cursor }),
+  );
 }
 
 export function useUpdateReview(

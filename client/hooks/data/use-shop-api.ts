@@ -1,6 +1,12 @@
 import type { ApiClient } from '@dayline/api-client';
 import type { List } from '@dayline/core';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
 import { useCurrentShop } from '../use-current-shop';
 import { useRuntime } from '../use-runtime';
@@ -23,5 +29,20 @@ export function useShopList<Item>(
   return useQuery({
     queryKey: getShopKey(shopId, ...keyParts),
     queryFn: async () => (await loadList(shopId)).items,
+  });
+}
+
+/** Loads a list page by page, cached under the current shop and `keyParts`. */
+export function useShopPages<Item>(
+  keyParts: unknown[],
+  loadPage: (cursor: string | undefined) => Promise<List<Item>>,
+): UseInfiniteQueryResult<InfiniteData<List<Item>>> {
+  const { shopId } = useShopApi();
+  return useInfiniteQuery({
+    queryKey: getShopKey(shopId, ...keyParts),
+    queryFn: ({ pageParam: cursor }: { pageParam: string | undefined }) =>
+      loadPage(cursor),
+    initialPageParam: undefined,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
   });
 }
