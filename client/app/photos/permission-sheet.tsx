@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
-import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
-import { useRuntime } from '@/hooks/use-runtime';
-import { useSheet } from '@/hooks/use-sheet';
+import { OpenSettingsSheet } from '@/components/sheets/open-settings-sheet';
 
 type Permission = 'camera' | 'library';
 
@@ -12,12 +10,12 @@ const WORDING_BY_PERMISSION: Record<
   camera: {
     title: 'Allow camera access',
     message:
-      'Dayline needs the camera to take photos of your shop, team and work. Turn on camera access in Settings, then come back.',
+      'Dayline needs the camera to take photos for your shop page and messages. Turn on camera access in Settings, then come back.',
   },
   library: {
     title: 'Allow photo access',
     message:
-      'Dayline needs your photo library to add photos of your shop, team and work. Only the ones you choose are uploaded. Turn on photo access in Settings, then come back.',
+      'Dayline needs your photo library to add photos to your shop page and messages. Only the ones you choose are uploaded. Turn on photo access in Settings, then come back.',
   },
 };
 
@@ -26,20 +24,5 @@ export function PermissionSheet({
 }: {
   permission: Permission;
 }): ReactNode {
-  const { links } = useRuntime();
-  const { closeSheet } = useSheet();
-  return (
-    <ConfirmSheet
-      {...WORDING_BY_PERMISSION[permission]}
-      action={{
-        label: 'Open settings',
-        variant: 'primary',
-        onPress: () => {
-          closeSheet();
-          void links.openSettings();
-        },
-      }}
-      cancelLabel="Not now"
-    />
-  );
+  return <OpenSettingsSheet {...WORDING_BY_PERMISSION[permission]} />;
 }
