@@ -2,8 +2,3 @@
 textarea {
   field-sizing: content;
 }
-
-/* Scroll anchoring moves an inverted list the wrong way. */
-[data-testid='message-list'] {
-  overflow-anchor: none;
-}

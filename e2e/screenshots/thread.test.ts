@@ -56,8 +56,10 @@ test('reading', async ({ page, backend }) => {
   await pressControl(page, `${CUSTOMER_NAME}: Photo`);
   await expect(page.getByTestId('photo-pager').locator('img')).toHaveCount(2);
   await captureScreen(page, 'thread', 'photo');
+});
 
-  await pressControl(page, 'Close');
+test('offline', async ({ page, backend }) => {
+  await openSeededThread(page, await createSeededShop(backend));
   await page.context().setOffline(true);
   await expect(getVisibleText(page, "You're offline.")).toBeVisible();
   await captureScreen(page, 'thread', 'offline');
