@@ -2,11 +2,11 @@ import { Phone } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { ButtonLink } from '@/components/controls/button';
 import { usePublicPage } from '@/hooks/data/shop-page';
+import { getPhoneUrl } from '@/services/phone-url';
 import { BookingBar } from './booking-panel/booking-bar';
 import { BookingPolicies } from './booking-panel/booking-policies';
 import { CoverGallery } from './header/cover-gallery';
 import { ShopSummary } from './header/shop-summary';
-import { getPhoneUrl } from './sections/phone-url';
 import { ShopSections } from './sections/shop-sections';
 import { ShopFrame } from './shop-frame';
 

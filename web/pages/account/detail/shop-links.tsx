@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { Avatar } from '@/components/display/avatar';
 import { IconCircle } from '@/components/display/icon-circle';
-import { getPhoneUrl } from '@/pages/shop/sections/phone-url';
+import { getPhoneUrl } from '@/services/phone-url';
 import styles from './shop-links.module.css';
 
 export function ShopLinks({ shop }: Pick<CustomerBooking, 'shop'>): ReactNode {

@@ -5,10 +5,10 @@ import { DetailList, DetailRow } from '@/components/display/detail-list';
 import { usePublicPage } from '@/hooks/data/shop-page';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
+import { getPhoneUrl } from '@/services/phone-url';
 import { getForeignTimezoneName } from '@/services/timezone-name';
 import { FoldedText } from '../folded-text';
 import { IconLine } from '../icon-line';
-import { getPhoneUrl } from './phone-url';
 import styles from './about-section.module.css';
 
 const MONDAY = 1;
