@@ -23,18 +23,20 @@ interface Appointment extends Pick<
   startAt: string | null;
 }
 
+interface AppointmentRowsProps {
+  appointment: Appointment;
+  /** Adds where to pay, unless the appointment is free. */
+  showsPayment?: boolean;
+}
+
 /** When, what and where, as rows of a `DetailList`. */
 export function AppointmentRows({
   appointment,
-}: {
-  appointment: Appointment;
-}): ReactNode {
-  const { shop, startAt, durationMin, partySize } = appointment;
+  showsPayment = false,
+}: AppointmentRowsProps): ReactNode {
+  const { shop, startAt, durationMin, partySize, priceMinor } = appointment;
   const formatter = useFormatter(shop.timezone);
-  const price = formatter.formatPrice(
-    appointment.priceMinor,
-    appointment.currency,
-  );
+  const price = formatter.formatPrice(priceMinor, appointment.currency);
   const timezoneName = getForeignTimezoneName(shop.timezone);
 
   return (
@@ -57,6 +59,7 @@ export function AppointmentRows({
       >
         with {appointment.staffName}
         {partySize > 1 && ` · ${partySize} people`}
+        {showsPayment && priceMinor > 0 && ' · pay at the shop'}
       </DetailRow>
       <DetailRow icon={MapPin} title={shop.name}>
         {shop.addressText}
