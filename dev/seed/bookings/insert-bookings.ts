@@ -23,9 +23,10 @@ export async function insertBookings(
     conversations,
     bookingRows
       .filter(({ customerId }) => customerId)
-      .map(({ id, shopId, customerId }) => ({
+      .map(({ id, shopId, staffId, customerId }) => ({
         bookingId: id,
         shopId,
+        staffId,
         customerId,
       })),
   );

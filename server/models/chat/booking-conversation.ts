@@ -18,13 +18,14 @@ export async function insertConversation(
   {
     id: bookingId,
     shopId,
+    staffId,
     customerId,
-  }: Pick<Booking, 'id' | 'shopId' | 'customerId'>,
+  }: Pick<Booking, 'id' | 'shopId' | 'staffId' | 'customerId'>,
 ): Promise<void> {
   if (!customerId) return;
   await database
     .insert(conversations)
-    .values({ bookingId, shopId, customerId });
+    .values({ bookingId, shopId, staffId, customerId });
 }
 
 export async function closeConversation(

@@ -3,7 +3,6 @@ import type { ChatSide, MessagePage } from '@dayline/core';
 import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import { getOptionalRow, type Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
-import { bookings } from '../tables/bookings';
 import { conversations, messages } from '../tables/chat';
 
 export interface ConversationState {
@@ -41,7 +40,7 @@ const getStateQuery = definePreparedQuery((database) =>
       shopId: conversations.shopId,
       bookingId: conversations.bookingId,
       customerId: conversations.customerId,
-      staffId: bookings.staffId,
+      staffId: conversations.staffId,
       lastMessageAt: conversations.lastMessageAt,
       readAtBySide: {
         customer: conversations.customerReadAt,
@@ -49,7 +48,6 @@ const getStateQuery = definePreparedQuery((database) =>
       },
     })
     .from(conversations)
-    .innerJoin(bookings, eq(bookings.id, conversations.bookingId))
     .where(eq(conversations.id, sql.placeholder('conversationId')))
     .prepare('find_conversation_state'),
 );

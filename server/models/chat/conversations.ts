@@ -81,18 +81,17 @@ export function selectUnreadCounts(
   return database
     .select({
       shopId: conversations.shopId,
-      staffId: bookings.staffId,
+      staffId: conversations.staffId,
       conversationCount: count(),
     })
     .from(conversations)
-    .innerJoin(bookings, eq(bookings.id, conversations.bookingId))
     .where(
       and(
         inArray(conversations.shopId, shopIds),
         sql`${conversations.shopUnreadCount} > 0`,
       ),
     )
-    .groupBy(conversations.shopId, bookings.staffId);
+    .groupBy(conversations.shopId, conversations.staffId);
 }
 
 async function selectMatchingConversations(
@@ -117,7 +116,7 @@ async function selectMatchingConversations(
     .where(
       and(
         eq(conversations.shopId, shopId),
-        staffIds && inArray(bookings.staffId, staffIds),
+        staffIds && inArray(conversations.staffId, staffIds),
         condition,
       ),
     )

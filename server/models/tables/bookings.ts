@@ -65,6 +65,7 @@ export const bookings = pgTable(
   },
   (table) => [
     unique('bookings_shop_key').on(table.shopId, table.id),
+    unique('bookings_staff_key').on(table.id, table.staffId),
     // Not unique, since two users can choose the same `clientId`.
     index('bookings_client_id_index')
       .on(table.shopId, table.clientId)

@@ -25,6 +25,8 @@ export const conversations = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     shopId: uuid().notNull(),
     bookingId: uuid().notNull(),
+    /** A copy of the booking's, for `conversations_staff_index`. Its foreign key keeps it current. */
+    staffId: uuid().notNull(),
     /** Null for a closed conversation, which only the team can read. */
     customerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     lastMessageAt: isoTimestamp(),
@@ -42,12 +44,22 @@ export const conversations = pgTable(
     index('conversations_recent_index')
       .on(table.shopId, table.lastMessageAt, table.id)
       .where(isNotNull(table.lastMessageAt)),
+    index('conversations_staff_index')
+      .on(table.shopId, table.staffId, table.lastMessageAt, table.id)
+      .where(isNotNull(table.lastMessageAt)),
     index('conversations_unread_index')
       .on(table.shopId)
       .where(sql`shop_unread_count > 0`),
     referenceWithinShop(table.shopId, table.bookingId, bookings).onDelete(
       'cascade',
     ),
+    foreignKey({
+      name: 'staff_id_matches_booking',
+      columns: [table.bookingId, table.staffId],
+      foreignColumns: [bookings.id, bookings.staffId],
+    })
+      .onUpdate('cascade')
+      .onDelete('cascade'),
   ],
 );
 

@@ -1,12 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { acquireConversationLock } from '../../models/chat/conversation-state';
-import { cancelBooking } from '../../test/bookings';
+import { cancelBooking, postReschedule } from '../../test/bookings';
 import {
   createConversation,
   listMessages,
   patchCustomerEmail,
 } from '../../test/chat';
 import { queueAtLock } from '../../test/shop-lock';
+import { addMember } from '../../test/shops';
 import { dependencies } from '../../test/test-server';
 import { sendMessage } from './send';
 
@@ -68,6 +69,19 @@ describe.each([
 
     expect([response.ok, result]).toEqual([true, expectedCode]);
   });
+});
+
+it('a reassignment waits for a message in progress', async () => {
+  const conversation = await createConversation();
+  const { shop, booking } = conversation;
+  const { staffId } = await addMember(shop, 'staff');
+
+  const [result, response] = await queueAtConversationLock(conversation, [
+    createSendRequest(conversation),
+    postReschedule(shop, booking, { startAt: booking.startAt, staffId }),
+  ]);
+
+  expect([result, response.ok]).toEqual(['sent', true]);
 });
 
 it("the team keeps a deleted account's messages, with no senderId", async () => {
