@@ -14,7 +14,7 @@ async function startServer(): Promise<void> {
 
   const socketServer = await startSocketServer(dependencies);
   const server = createApp(dependencies).listen(settings.port);
-  server.on('upgrade', socketServer.handleUpgrade);
+  socketServer.handleUpgrades(server);
   await once(server, 'listening').catch((cause: Error) => {
     throw new Error(`PORT ${settings.port} is not usable: ${cause.message}`);
   });

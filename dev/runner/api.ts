@@ -40,8 +40,9 @@ export async function startApi(
     siteDirectory,
   };
   await seedDatabaseIfEmpty(dependencies);
-  const { handleUpgrade } = await startSocketServer(dependencies);
+  const socketServer = await startSocketServer(dependencies);
   const server = createDevApp(dependencies).listen(settings.port);
-  await once(server.on('upgrade', handleUpgrade), 'listening');
+  socketServer.handleUpgrades(server);
+  await once(server, 'listening');
   await startJobWorker(dependencies);
 }

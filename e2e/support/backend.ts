@@ -72,8 +72,7 @@ export async function startBackend(): Promise<Backend> {
   previewServer.on('request', express().use(servePreview, app));
   siteServer.on('request', app);
   const socketServer = await startSocketServer(dependencies);
-  for (const server of servers)
-    server.on('upgrade', socketServer.handleUpgrade);
+  for (const server of servers) socketServer.handleUpgrades(server);
   const jobWorker = await startJobWorker(dependencies);
 
   async function stop(): Promise<void> {

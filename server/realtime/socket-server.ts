@@ -1,4 +1,4 @@
-import type { IncomingMessage } from 'node:http';
+import type { IncomingMessage, Server } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { ApiError, MAX_FRAME_BYTES, SOCKET_PATH } from '@dayline/core';
 import { WebSocketServer } from 'ws';
@@ -7,7 +7,12 @@ import { reportError } from '../services/errors';
 import { ClientSocket } from './client-socket';
 import { startEventListener } from './event-listener';
 import { SocketRegistry } from './socket-registry';
-import { authenticateUpgrade, refuseUpgrade } from './upgrade';
+import {
+  authenticateUpgrade,
+  ignoreUpgrade,
+  isSocketRequest,
+  refuseUpgrade,
+} from './upgrade';
 
 const SERVER_OPTIONS = {
   noServer: true,
@@ -20,12 +25,8 @@ const SERVER_OPTIONS = {
 };
 
 export interface SocketServer {
-  /** The listener for an HTTP server's `upgrade` event. */
-  handleUpgrade: (
-    request: IncomingMessage,
-    socket: Duplex,
-    head: Buffer,
-  ) => void;
+  /** Handles the upgrade requests of `httpServer`. */
+  handleUpgrades(httpServer: Server): void;
   /** Closes every socket and the LISTEN connection. */
   stop(): Promise<void>;
 }
@@ -55,16 +56,27 @@ export async function startSocketServer(
     );
   }
 
+  function handleSocketRequest(
+    request: IncomingMessage,
+    stream: Duplex,
+    head: Buffer,
+  ): void {
+    // Node has removed its own listener, and an unhandled reset would end the process.
+    stream.on('error', () => stream.destroy());
+    acceptUpgrade(request, stream, head).catch((error: Error) =>
+      refuseUpgrade(stream, reportError(logger, error, { path: SOCKET_PATH })),
+    );
+  }
+
   return {
-    handleUpgrade(request, stream, head) {
-      // Node has removed its own listener, and an unhandled reset would end the process.
-      stream.on('error', () => stream.destroy());
-      acceptUpgrade(request, stream, head).catch((error: Error) =>
-        refuseUpgrade(
-          stream,
-          reportError(logger, error, { path: SOCKET_PATH }),
-        ),
-      );
+    handleUpgrades(httpServer) {
+      httpServer.on('upgrade', (request, stream, head) => {
+        if (isSocketRequest(request)) {
+          handleSocketRequest(request, stream, head);
+        } else {
+          ignoreUpgrade(httpServer, request, stream, head);
+        }
+      });
     },
     async stop() {
       await Promise.all([listener.stop(), registry.closeSockets('shutdown')]);

@@ -68,3 +68,15 @@ describe('an upgrade', () => {
     expect(logLines.join()).not.toContain(token);
   });
 });
+
+describe('an API request that offers an upgrade to HTTP/2', () => {
+  it('is answered over HTTP/1.1', async () => {
+    const account = await signIn();
+
+    const response = await account
+      .patch('/me', { displayName: 'Zoë' })
+      .set({ Connection: 'Upgrade', Upgrade: 'h2c' });
+
+    expect(response.body.displayName).toBe('Zoë');
+  });
+});

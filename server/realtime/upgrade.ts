@@ -1,19 +1,21 @@
 /** The HTTP request that opens a socket. Its URL holds the token, so no log or error may quote it. */
-import { STATUS_CODES, type IncomingMessage } from 'node:http';
+import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http';
 import type { Duplex } from 'node:stream';
-import { ApiError, SOCKET_PATH } from '@dayline/core';
+import { SOCKET_PATH, type ApiError } from '@dayline/core';
 import type { ServerDependencies } from '../dependencies';
 import { consumeRateLimit } from '../services/rate-limit';
 import { requireSession, type SocketSession } from './session';
+
+export function isSocketRequest({ url = '' }: IncomingMessage): boolean {
+  const [path] = url.split('?');
+  return path === SOCKET_PATH;
+}
 
 export async function authenticateUpgrade(
   dependencies: ServerDependencies,
   { url = '' }: IncomingMessage,
 ): Promise<SocketSession> {
-  const [path, query] = url.split('?');
-  if (path !== SOCKET_PATH) {
-    throw new ApiError('not_found', `Only ${SOCKET_PATH} takes an upgrade`);
-  }
+  const [, query] = url.split('?');
   const token = new URLSearchParams(query).get('token') ?? '';
   const session = await requireSession(dependencies, token);
   await consumeRateLimit(dependencies.requestLimiter, session.user.id);
@@ -32,4 +34,24 @@ export function refuseUpgrade(stream: Duplex, error: ApiError): void {
   ];
   if (retryAfterSeconds) lines.push(`Retry-After: ${retryAfterSeconds}`);
   stream.end([...lines, '', body].join('\r\n'), () => stream.destroy());
+}
+
+/**
+ * Has `server` parse `request` again, without its Upgrade header. Node takes any
+ * request with that header for an upgrade, and `curl --http2` and Java's
+ * HttpClient send `Upgrade: h2c` with ordinary requests.
+ */
+export function ignoreUpgrade(
+  server: Server,
+  { method, url, httpVersion, headers }: IncomingMessage,
+  stream: Duplex,
+  head: Buffer,
+): void {
+  const lines = [`${method} ${url} HTTP/${httpVersion}`];
+  for (const [name, value] of Object.entries(headers)) {
+    if (name !== 'upgrade') lines.push(`${name}: ${value}`);
+  }
+  const headerBytes = Buffer.from(`${lines.join('\r\n')}\r\n\r\n`, 'latin1');
+  stream.unshift(Buffer.concat([headerBytes, head]));
+  server.emit('connection', stream);
 }

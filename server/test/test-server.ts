@@ -85,7 +85,7 @@ async function createTestDependencies(settings) {
 async function startServer(serverDependencies) {
   const socketServer = await startSocketServer(serverDependencies);
   const server = createApp(serverDependencies).listen(0, '127.0.0.1');
-  server.on('upgrade', socketServer.handleUpgrade);
+  socketServer.handleUpgrades(server);
   await once(server, 'listening');
 
   return {
