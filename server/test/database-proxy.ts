@@ -9,6 +9,7 @@ const DEFAULT_POSTGRESQL_PORT = 5432;
 export async function startDatabaseProxy(databaseUrl) {
   const target = new URL(databaseUrl);
   let dropPattern = null;
+  let isStalled = false;
 
   const server = createServer((socket) => {
     const upstream = connect(
@@ -17,6 +18,7 @@ export async function startDatabaseProxy(databaseUrl) {
     );
     socket.on('data', (chunk) => {
       if (dropPattern?.test(chunk.toString())) socket.destroy();
+      if (isStalled) upstream.unpipe(socket);
     });
     pipeline(socket, upstream, socket, () => upstream.destroy());
   });
@@ -33,6 +35,10 @@ export async function startDatabaseProxy(databaseUrl) {
     },
     endOutage() {
       dropPattern = null;
+    },
+    /** Keeps each connection open, but forwards no response to its next message. */
+    stallResponses() {
+      isStalled = true;
     },
   };
 }
