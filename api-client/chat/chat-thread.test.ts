@@ -76,6 +76,20 @@ it('loads a missed message although a later one arrived first', async () => {
   expect(fake.listTexts()).toEqual(['1', '2', '3']);
 });
 
+it('keeps the messages of a thread that started empty after a reconnect', async () => {
+  const storedMessages = [];
+  const fake = await openThread(storedMessages);
+  for (const message of createMessages(1, 2, 3)) {
+    storedMessages.push(message);
+    fake.receiveFrame('message.new', message);
+  }
+
+  fake.reopenSocket();
+  await flushPromises();
+
+  expect(fake.listTexts()).toEqual(['1', '2', '3']);
+});
+
 it('leaves no gap between an early frame and the first page', async () => {
   const fake = createFakeChat(createMessages(1, 2, 3, 4));
   fake.receiveFrame('message.new', createMessage(1));

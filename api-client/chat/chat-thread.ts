@@ -2,6 +2,7 @@ import {
   hasErrorCode,
   INTEGER_BOUNDS,
   isRefusal,
+  toTimestamp,
   type MessagePage,
   type MessageQuery,
 } from '@dayline/core';
@@ -145,7 +146,7 @@ export class ChatThread {
   private async loadLatestPage(): Promise<void> {
     const { items, nextCursor } = await this.loadPage({});
     const pageStartAt = items[0]?.createdAt ?? '';
-    this.caughtUpAt = items.at(-1)?.createdAt;
+    this.caughtUpAt = items.at(-1)?.createdAt ?? toTimestamp(0);
     this.store.setState(({ messages }) => ({
       isLoaded: true,
       // An earlier frame may be separated from the page by missed messages.

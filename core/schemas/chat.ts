@@ -52,10 +52,13 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
+/** Wider than `timestampSchema`, since a client that has seen no message can send the epoch. */
+const messageBoundSchema = z.iso.datetime({ offset: true });
+
 /** With neither bound, selects the latest page. `cursor` continues in the same direction. */
 export const messageQuerySchema = pageQuerySchema.extend({
-  before: timestampSchema.optional(),
-  after: timestampSchema.optional(),
+  before: messageBoundSchema.optional(),
+  after: messageBoundSchema.optional(),
 });
 export type MessageQuery = z.infer<typeof messageQuerySchema>;
 

@@ -66,6 +66,16 @@ describe('GET /conversations/:id/messages', () => {
     expect(await readPageIndexes({ after })).toEqual([[4]]);
   });
 
+  it.each([
+    { after: '1970-01-01T00:00:00.000Z' },
+    { after: '0000-01-01T00:00:00Z' },
+    { before: '9999-12-31T23:59:59-23:00' },
+  ])('selects every message for %j', async (bound) => {
+    expect(await readPageIndexes({ ...bound, limit: 5 })).toEqual([
+      [0, 1, 2, 3, 4],
+    ]);
+  });
+
   it('names a malformed cursor', async () => {
     const response = await getMessages(conversation.customer, conversation, {
       cursor: 'page-2',

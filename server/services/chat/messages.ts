@@ -1,13 +1,16 @@
 import {
   timestampSchema,
+  toTimestamp,
   type MessagePage,
   type MessageQuery,
 } from '@dayline/core';
 import { z } from 'zod';
 import { selectMessages, toMessage } from '../../models/chat/messages';
 import type { UserContext } from '../context';
-import { convertToUtc, decodeCursor, loadPage } from '../paging';
+import { decodeCursor, loadPage } from '../paging';
 import { requireParticipant } from './participants';
+
+const MAX_BOUND_MS = Date.parse('9999-12-31');
 
 /** It holds the direction, so that a request needs no other parameter beside its cursor. */
 const sortKeySchema = z.tuple([z.enum(['before', 'after']), timestampSchema]);
@@ -32,8 +35,8 @@ export async function listMessages(
       selectMessages(context.database, conversationId, {
         order: direction === 'after' ? 'asc' : 'desc',
         limit,
-        before: before && convertToUtc(before),
-        after: after && convertToUtc(after),
+        before: before && clampBound(before),
+        after: after && clampBound(after),
       }),
     getSortKey: ({ message }) => [direction, message.createdAt],
   });
@@ -48,4 +51,9 @@ function getPageBounds({ before, after, cursor }: MessageQuery): PageBounds {
   if (!cursor) return { direction: after ? 'after' : 'before', before, after };
   const [direction, createdAt] = decodeCursor(cursor, sortKeySchema);
   return { direction, before, after, [direction]: createdAt };
+}
+
+/** Returns `bound` in UTC, within the years that PostgreSQL can parse. */
+function clampBound(bound: string): string {
+  return toTimestamp(Math.min(Math.max(Date.parse(bound), 0), MAX_BOUND_MS));
 }
