@@ -145,6 +145,32 @@ describe('a refusal by the API', () => {
   );
 });
 
+describe('a failed download', () => {
+  function downloadBlob() {
+    // The default adapter of Node has no blob responses.
+    const config = { responseType: 'blob', adapter: 'fetch' };
+    return createClient().get('/photos/1', {}, config);
+  }
+
+  it('throws ApiError for a refusal', async () => {
+    const body = { code: 'not_found', message: 'Photo 1 does not exist' };
+    server.on('request', (_request, response) => sendJson(response, 404, body));
+
+    await expect(downloadBlob()).rejects.toMatchObject({
+      name: 'ApiError',
+      ...body,
+    });
+  });
+
+  it("throws NetworkError for a proxy's error page", async () => {
+    server.on('request', (_request, response) =>
+      response.writeHead(502).end('<h1>Bad Gateway</h1>'),
+    );
+
+    await expect(downloadBlob()).rejects.toBeInstanceOf(NetworkError);
+  });
+});
+
 describe('no answer from the API', () => {
   it.each([
     ['a dropped connection', (response) => response.destroy()],

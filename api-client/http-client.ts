@@ -60,7 +60,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
       }
       return data;
     } catch (error) {
-      throw translateError(error);
+      throw await translateError(error);
     }
   }
 
@@ -81,9 +81,11 @@ export function createAuthorizationHeaders(
   return token === null ? {} : { Authorization: `Bearer ${token}` };
 }
 
-function translateError(error: unknown): unknown {
-  if (!isAxiosError<ErrorResponse | null>(error)) return error;
-  const body = error.response?.data;
+async function translateError(error: unknown): Promise<unknown> {
+  if (!isAxiosError<ErrorResponse | Blob | null>(error)) return error;
+  const data = error.response?.data;
+  // With `responseType: 'blob'`, the body of an error is a Blob too.
+  const body = data instanceof Blob ? await parseErrorBlob(data) : data;
   if (!body || !ERROR_CODES.includes(body.code)) {
     return new NetworkError(error.message);
   }
@@ -93,4 +95,13 @@ function translateError(error: unknown): unknown {
     fieldErrors: body.fieldErrors,
     retryAfterSeconds: Number.isNaN(retryAfter) ? undefined : retryAfter,
   });
+}
+
+/** Returns null if `blob` is not JSON. */
+async function parseErrorBlob(blob: Blob): Promise<ErrorResponse | null> {
+  try {
+    return JSON.parse(await blob.text());
+  } catch {
+    return null;
+  }
 }
