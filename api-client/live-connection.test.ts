@@ -92,6 +92,15 @@ it('opens no socket after disconnect', () => {
   expect(sockets).toHaveLength(1);
 });
 
+it('closes a socket again whose handshake completes after disconnect', () => {
+  const { connection, sockets, openSocket } = createFakeConnection();
+  connection.disconnect();
+
+  openSocket();
+
+  expect(sockets[0].close).toHaveBeenCalledTimes(2);
+});
+
 it('drops a frame while the socket is connecting', () => {
   const { connection, sentFrames } = createFakeConnection();
 

@@ -113,10 +113,13 @@ export class LiveConnection {
 
   private closeSocket(): void {
     clearTimeout(this.timer);
-    if (this.socket) {
+    const { socket } = this;
+    if (socket) {
       // A dead socket can report its close minutes later.
-      this.socket.onopen = this.socket.onmessage = this.socket.onclose = null;
-      this.socket.close();
+      socket.onmessage = socket.onclose = null;
+      // React Native on Android ignores `close` during the handshake.
+      socket.onopen = () => socket.close();
+      socket.close();
       this.socket = null;
     }
     if (!this.isConnected) return;
