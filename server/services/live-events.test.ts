@@ -162,6 +162,8 @@ describe('an ended session', () => {
     const conversation = await createConversation();
     const { customer } = conversation;
     const socket = await openSocket(customer);
+    // The session check that follows the upgrade would close the socket.
+    await socket.waitForPong();
     await executeSql(`delete from sessions where user_id = $1`, [
       customer.user.id,
     ]);
