@@ -39,8 +39,12 @@ export function storeTypedDetails(shopId: string, details: TypedDetails): void {
   updateDraft(shopId, { details });
 }
 
+export function hasOpenAttempt(shopId: string): boolean {
+  return useDraftStore.getState()[shopId]?.clientId !== undefined;
+}
+
 export function useHasOpenAttempt(shopId: string): boolean {
-  return useDraftStore((drafts) => drafts[shopId]?.clientId !== undefined);
+  return useDraftStore(() => hasOpenAttempt(shopId));
 }
 
 /** Returns the `clientId` of the open attempt, which it starts if there is none. */

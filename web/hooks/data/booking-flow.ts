@@ -1,6 +1,7 @@
 import {
   hasErrorCode,
   isActiveStatus,
+  isRefusal,
   type CreateCustomerBookingRequest,
   type CustomerBooking,
   type CustomerRescheduleRequest,
@@ -15,6 +16,7 @@ import { api } from '@/services/api';
 import { getAccountKey, getShopKey } from '@/services/query-keys';
 import {
   closeAttempt,
+  hasOpenAttempt,
   openAttempt,
   type TypedDetails,
 } from '@/stores/booking-draft-store';
@@ -71,11 +73,13 @@ export function useCreateBooking(
   async function sendRequest(
     request: CreateCustomerBookingRequest,
   ): Promise<CustomerBooking> {
+    const isRetry = hasOpenAttempt(shopId);
     const clientId = openAttempt(shopId);
     try {
       return await api.createCustomerBooking(locator, { ...request, clientId });
     } catch (error) {
-      // The server looks for the `clientId` before it checks the slot, so nothing was booked.
+      if (isRefusal(error) && !isRetry) closeAttempt(shopId);
+      // The server looks for the `clientId` before it checks the slot, so no earlier request booked either.
       if (isSlotRefusal(error)) {
         closeAttempt(shopId);
         void queryClient.resetQueries({

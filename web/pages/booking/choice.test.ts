@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { getStepPath, parseChoice } from './choice';
+import { describeReplacedValue, getStepPath, parseChoice } from './choice';
 
 const START_AT = '2027-01-10T02:00:00.000Z';
 const PAGE = {
@@ -77,4 +77,15 @@ it("converts a start with an offset to the API's format", () => {
     parseQuery({ service: 'class', start: '2027-01-09T18:00:00-08:00' })
       .startAt,
   ).toBe(START_AT);
+});
+
+it.each([
+  [{ staff: 'imani' }, 'The person you chose no longer offers this service.'],
+  [{ party: '5' }, 'This service takes up to 4 people.'],
+  [{ staff: 'theo', party: '4' }, null],
+  [{ service: 'fade' }, null],
+])('describes the replaced value of %o as %s', (values, expected) => {
+  const query = new URLSearchParams({ service: 'class', ...values });
+
+  expect(describeReplacedValue(query, parseQuery(query))).toBe(expected);
 });

@@ -1,6 +1,7 @@
 /** What the customer has chosen so far. It lives in the address, so a reload, Back or a shared link keeps it. */
 import {
   dateSchema,
+  formatCount,
   getShopPath,
   resolveStaffMember,
   timestampSchema,
@@ -74,6 +75,18 @@ function parseSelection(
     date: toWallClock(startMs, timezone).date,
     startAt: toTimestamp(startMs),
   };
+}
+
+/** Says why `choice`, parsed from `query`, has another staff member or party size. Returns null if it does not. */
+export function describeReplacedValue(
+  query: URLSearchParams,
+  { service, staffMember }: Choice,
+): string | null {
+  if (query.has('staff') && query.get('staff') !== staffMember?.id)
+    return 'The person you chose no longer offers this service.';
+  if (Number(query.get('party')) > service.capacity)
+    return `This service takes up to ${formatCount(service.capacity, 'person', 'people')}.`;
+  return null;
 }
 
 export function getStepPath(

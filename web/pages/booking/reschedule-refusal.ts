@@ -5,19 +5,25 @@ import {
   type CustomerBooking,
 } from '@dayline/core';
 
-/**
- * Says why the customer may not move `booking`, or returns null if they may.
- * `slotsError` adds what only the server knows, such as that the shop is suspended.
- */
+/** What only the request for slots reveals. */
+interface SlotsOutcome {
+  /** Is `booking_not_allowed` for a suspended shop. */
+  error: Error | null;
+  /** Whether no bookable date has a slot, as for a deactivated service or staff member. */
+  isEmpty: boolean;
+}
+
+/** Says why the customer may not move `booking`, or returns null if they may. */
 export function describeRescheduleRefusal(
   booking: CustomerBooking,
   nowMs: number,
-  slotsError: Error | null,
+  slots: SlotsOutcome,
 ): string | null {
   const shopName = booking.shop.name;
   const { cancelCutoffHours } = booking.bookingSettings;
   const refusal = getRescheduleRefusal(booking, nowMs);
-  const serverRefusal = slotsError instanceof ApiError ? slotsError.code : null;
+  const serverRefusal =
+    slots.error instanceof ApiError ? slots.error.code : null;
 
   switch (refusal ?? serverRefusal) {
     case 'invalid_transition':
@@ -31,6 +37,8 @@ export function describeRescheduleRefusal(
         ? `${shopName} has confirmed this time, so ask them for another one.`
         : `${shopName} isn't taking online bookings right now.`;
     default:
-      return null;
+      return slots.isEmpty
+        ? `${shopName} has no other time for this service with ${booking.staffName}.`
+        : null;
   }
 }

@@ -12,12 +12,12 @@ import { SkeletonBlock } from '@/components/feedback/skeleton';
 import { Page } from '@/components/layout/page';
 import { isSlotRefusal, useRescheduleBooking } from '@/hooks/data/booking-flow';
 import { useBookingQuery } from '@/hooks/data/bookings';
-import { getRescheduleSlotSource } from '@/hooks/data/slots';
+import { getRescheduleSlotSource, useFirstFreeDate } from '@/hooks/data/slots';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { BOOKINGS_PATH } from '@/navigation/paths';
 import { describeRescheduleRefusal } from './reschedule-refusal';
-import { SlotTakenNotice } from './slot-picker/lost-slot-notice';
+import { SlotTakenNotice } from './slot-picker/slot-taken-notice';
 import { SlotGridSkeleton } from './slot-picker/slot-grid';
 import { SlotPicker } from './slot-picker/slot-picker';
 import {
@@ -66,15 +66,17 @@ function RescheduleForm({ booking }: { booking: CustomerBooking }): ReactNode {
     booking,
     selection,
   );
+  const { data: firstFreeDate } = useFirstFreeDate(picker.source, {
+    from: today,
+    to: picker.lastDate,
+  });
   const reschedule = useRescheduleBooking(booking.id);
   const bookingPath = getBookingPath(booking.id);
-  const refusal = describeRescheduleRefusal(
-    booking,
-    nowMs,
-    picker.dayQuery.error,
-  );
-  const isSlotTaken =
-    picker.lostStartAt !== null || isSlotRefusal(reschedule.error);
+  const refusal = describeRescheduleRefusal(booking, nowMs, {
+    error: picker.dayQuery.error,
+    isEmpty: firstFreeDate === null,
+  });
+  const isSlotTaken = picker.isStartLost || isSlotRefusal(reschedule.error);
   const { startAt } = picker;
 
   // Also true once a refetch shows that a request with a lost response succeeded.

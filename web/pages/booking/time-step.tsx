@@ -7,11 +7,11 @@ import { usePublicPage } from '@/hooks/data/shop-page';
 import { useFormatter } from '@/hooks/use-formatter';
 import { getNewBookingPath } from '@/navigation/paths';
 import { getStepPath, getTotalPriceMinor, type Choice } from './choice';
-import { LostSlotNotice } from './slot-picker/lost-slot-notice';
 import { SlotPicker } from './slot-picker/slot-picker';
-import { StaffChips } from './staff-chips';
 import { StepPage } from './step-page';
 import { SummaryFooter } from './summary-footer';
+import { ChoiceNotice } from './time/choice-notice';
+import { StaffChips } from './time/staff-chips';
 import { useChoice, useChoiceSlots } from './use-choice';
 
 export default function TimeStep(): ReactNode {
@@ -54,9 +54,7 @@ function TimePage({ choice }: { choice: Choice }): ReactNode {
       choice={{ ...choice, startAt: picker.startAt }}
       footer={
         <>
-          {picker.lostStartAt && (
-            <LostSlotNotice shopId={shop.id} startAt={picker.lostStartAt} />
-          )}
+          <ChoiceNotice choice={choice} isStartLost={picker.isStartLost} />
           <SummaryFooter
             serviceName={service.name}
             price={totalPrice}

@@ -127,17 +127,36 @@ test('a party books seats in a class at the total price', async ({
   ]);
 });
 
-test('Back from a new booking skips the form, and says who took the time', async ({
+for (const staffName of ['Theo', 'Anyone']) {
+  test(`Back from a new booking with ${staffName} says that the time is booked`, async ({
+    sitePage,
+    backend,
+  }) => {
+    const shop = await createBookableShop(backend);
+    await sitePage.goto(`/book/${shop.slug}/services`);
+    await bookOnSite(sitePage, backend, { ...MONDAY_HAIRCUT, staffName });
+
+    await sitePage.goBack();
+
+    await expect(
+      sitePage.getByText('You already took this time'),
+    ).toBeVisible();
+  });
+}
+
+test('a staff member who left during the booking is reported', async ({
   sitePage,
   backend,
 }) => {
   const shop = await createBookableShop(backend);
-  await sitePage.goto(`/book/${shop.slug}/services`);
-  await bookOnSite(sitePage, backend, { ...MONDAY_HAIRCUT, staffName: 'Theo' });
+  await openDetailsSignedIn(sitePage, backend, shop);
+  await shop.api.updateStaffMember(shop.shopId, shop.theoId, { active: false });
 
-  await sitePage.goBack();
+  await getSubmitButton(sitePage).click();
 
-  await expect(sitePage.getByText('You already took this time')).toBeVisible();
+  await expect(
+    sitePage.getByText('no longer offers this service'),
+  ).toBeVisible();
 });
 
 test('the next booking starts from an empty draft', async ({

@@ -5,17 +5,20 @@ import {
   openDetailsSignedIn,
 } from '../../../support/bookable-shop';
 import { expect, test } from '../../../support/fixtures';
-import { dropNextResponse } from '../../../support/network';
+import { dropNextResponse, stallRequests } from '../../../support/network';
 import {
   chooseTime,
+  getOption,
   getSubmitButton,
   waitForBookingPage,
 } from '../../../support/site-booking';
 
+const CREATE_PATH = /^\/public\/.*\/bookings$/;
+
 async function bookWithoutResponse(page, backend) {
   const shop = await createBookableShop(backend);
   await openDetailsSignedIn(page, backend, shop);
-  await dropNextResponse(page, /^\/public\/.*\/bookings$/);
+  await dropNextResponse(page, CREATE_PATH);
   await getSubmitButton(page).click();
   await page.getByText("We couldn't reach Dayline").waitFor();
   return shop;
@@ -54,9 +57,41 @@ test('the time step says that the booking may exist', async ({
 
   await sitePage.getByRole('link', { name: 'Back' }).click();
 
-  await expect(
-    sitePage.getByText('your last try may have gone through'),
-  ).toBeVisible();
+  await expect(sitePage.getByText('may have gone through')).toBeVisible();
+});
+
+test('Back before the response says that the booking may exist', async ({
+  sitePage,
+  backend,
+}) => {
+  await openDetailsSignedIn(
+    sitePage,
+    backend,
+    await createBookableShop(backend),
+  );
+  await stallRequests(sitePage, 'POST', CREATE_PATH);
+  await getSubmitButton(sitePage).click();
+  await expect(getSubmitButton(sitePage)).toHaveAttribute('aria-busy', 'true');
+
+  await sitePage.getByRole('link', { name: 'Back' }).click();
+
+  await expect(sitePage.getByText('may have gone through')).toBeVisible();
+});
+
+test('a refused request is not reported as a possible booking', async ({
+  sitePage,
+  backend,
+}) => {
+  const shop = await createBookableShop(backend);
+  const customer = await openDetailsSignedIn(sitePage, backend, shop);
+  await customer.api.signOut();
+  await getSubmitButton(sitePage).click();
+  await sitePage.getByLabel('Sign-in code').waitFor();
+
+  await sitePage.goto(shop.timePath);
+
+  await getOption(sitePage, '2:00 PM').waitFor();
+  await expect(sitePage.getByText('may have gone through')).toBeHidden();
 });
 
 test('another time reports the first booking and adds none', async ({

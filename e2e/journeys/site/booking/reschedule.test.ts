@@ -84,3 +84,18 @@ test('a suspended shop offers no new time', async ({ sitePage, backend }) => {
     sitePage.getByText("isn't taking online bookings"),
   ).toBeVisible();
 });
+
+test('a deactivated service leads to the messages', async ({
+  sitePage,
+  backend,
+}) => {
+  const shop = await createBookableShop(backend);
+
+  await openReschedule(sitePage, backend, shop, () =>
+    shop.api.updateService(shop.shopId, shop.haircutId, { active: false }),
+  );
+
+  await expect(
+    sitePage.getByRole('link', { name: 'Message the shop' }),
+  ).toBeVisible();
+});

@@ -31,7 +31,7 @@ export function DetailsPage({ choice }: { choice: CompleteChoice }): ReactNode {
   const formatter = useFormatter(shop.timezone);
   const formId = useId();
   const submission = useSubmission(choice);
-  const { lostStartAt } = useChoiceSlots(choice);
+  const { isStartLost } = useChoiceSlots(choice);
   const hasOpenAttempt = useHasOpenAttempt(shop.id);
   const isSignedIn = useIsSignedIn();
   const accountQuery = useAccountDetails({
@@ -60,7 +60,7 @@ export function DetailsPage({ choice }: { choice: CompleteChoice }): ReactNode {
     );
   }
   // During an attempt, the customer's own booking may be what took the time.
-  if (lostStartAt && !hasOpenAttempt && !submission.isBusy) {
+  if (isStartLost && !hasOpenAttempt && !submission.isBusy) {
     return <Navigate to={getStepPath(shop.slug, 'time', choice)} replace />;
   }
 

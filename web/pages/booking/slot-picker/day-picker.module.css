@@ -15,6 +15,13 @@
   font-weight: 400;
 }
 
+/* Some locales, such as pt-PT, do not abbreviate a weekday. */
+.day small {
+  max-width: 100%;
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+
 .free {
   font-weight: 600;
 }

@@ -18,6 +18,12 @@
   text-align: center;
 }
 
+.grid .caption {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
 .date {
   border-radius: var(--radius-control);
   color: var(--heading);

@@ -37,8 +37,8 @@ export interface SlotPickerState extends BookableDates {
   };
   /** Null unless the loaded slots offer the selected start. */
   startAt: string | null;
-  /** The selected start, if the loaded slots do not offer it. */
-  lostStartAt: string | null;
+  /** Whether a start is selected that the loaded slots do not offer. */
+  isStartLost: boolean;
 }
 
 /** Loads what `SlotPicker` shows for `selection`. */
@@ -81,6 +81,6 @@ export function useSlotPicker(
     weekDays,
     dayQuery: { data: day, error, refetch },
     startAt: slot?.startAt ?? null,
-    lostStartAt: day && !slot ? selection.startAt : null,
+    isStartLost: Boolean(selection.startAt && day && !slot),
   };
 }

@@ -1,4 +1,5 @@
 .link {
   font-weight: 600;
   text-decoration: underline;
+  white-space: nowrap;
 }

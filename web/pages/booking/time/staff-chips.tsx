@@ -5,15 +5,15 @@ import { ChipGroup } from '@/components/controls/chip-group';
 import { Avatar } from '@/components/display/avatar';
 import { IconCircle } from '@/components/display/icon-circle';
 import { usePublicPage } from '@/hooks/data/shop-page';
-import { listServiceStaff, type Choice } from './choice';
-import { PickerSection } from './slot-picker/picker-section';
+import { listServiceStaff, type Choice } from '../choice';
+import { PickerSection } from '../slot-picker/picker-section';
 
 const AVATAR_SIZE = 30;
 
 const ANYONE_OPTION = {
   value: undefined,
   label: 'Anyone',
-  leading: <IconCircle icon={Users} tone="neutral" size={AVATAR_SIZE} />,
+  leading: <IconCircle icon={Users} tone="blue" size={AVATAR_SIZE} />,
 };
 
 interface StaffChipsProps {
