@@ -5,9 +5,9 @@ import { Button } from '@/components/controls/button';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { NextPageButton } from '@/components/feedback/next-page-button';
 import { QueryView } from '@/components/feedback/query-view';
-import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
+import { Skeleton } from '@/components/feedback/skeleton';
 import { useShopSearch, type ShopFilters } from '@/hooks/data/shop-search';
-import { ShopCard } from './shop-card';
+import { ShopCard, ShopCardSkeleton } from './shop-card';
 import styles from './search-results.module.css';
 
 const SKELETON_CARD_COUNT = 3;
@@ -22,6 +22,9 @@ export function SearchResults({
   onClear,
 }: SearchResultsProps): ReactNode {
   const query = useShopSearch(filters);
+  const heading = (
+    <h2>{filters.q ? `Results for “${filters.q}”` : 'Browse shops'}</h2>
+  );
   return (
     <>
       <p role="status" className="visually-hidden">
@@ -31,11 +34,14 @@ export function SearchResults({
         query={query}
         subject="the shops"
         skeleton={
-          <Skeleton className={styles.grid}>
-            {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
-              <SkeletonBlock key={index} height={310} />
-            ))}
-          </Skeleton>
+          <>
+            {heading}
+            <Skeleton className={styles.grid}>
+              {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+                <ShopCardSkeleton key={index} />
+              ))}
+            </Skeleton>
+          </>
         }
       >
         {(shops) =>
@@ -43,9 +49,7 @@ export function SearchResults({
             <NoResults filters={filters} onClear={onClear} />
           ) : (
             <>
-              <h2>
-                {filters.q ? `Results for “${filters.q}”` : 'Browse shops'}
-              </h2>
+              {heading}
               <ul className={styles.grid}>
                 {shops.map((shop) => (
                   <ShopCard key={shop.id} shop={shop} />

@@ -30,6 +30,17 @@
   padding-bottom: var(--space-12);
 }
 
+/* Leaves room for the results of a search on the first screen. */
+@media (width < 900px) {
+  .compact {
+    padding-bottom: var(--space-6);
+  }
+
+  .compact > svg {
+    display: none;
+  }
+}
+
 @media (width >= 900px) {
   .heroContent {
     grid-template-columns: minmax(0, 1fr) 44%;

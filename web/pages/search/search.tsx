@@ -1,4 +1,5 @@
 import { LABEL_BY_CATEGORY } from '@dayline/core';
+import clsx from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { useSearchParams } from 'react-router';
 import { ChipGroup } from '@/components/controls/chip-group';
@@ -44,7 +45,7 @@ export default function SearchPage(): ReactNode {
       <SiteHeader />
       <Main documentTitle="Find a shop">
         <div className={styles.hero}>
-          <div className={styles.heroContent}>
+          <div className={clsx(styles.heroContent, q && styles.compact)}>
             <div className={styles.introduction}>
               <h1 className={styles.title}>Make time for yourself</h1>
               <p>Find a salon, studio or spa and book online in a minute.</p>

@@ -7,6 +7,7 @@ import { MapPin } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { Photo } from '@/components/display/photo';
+import { SkeletonBlock } from '@/components/feedback/skeleton';
 import { PlainCover } from '../shop/header/plain-cover';
 import { RatingLine } from '../shop/header/rating-line';
 import { IconLine } from '../shop/icon-line';
@@ -19,6 +20,7 @@ export function ShopCard({ shop }: { shop: ShopListing }): ReactNode {
         {shop.cover ? (
           <Photo
             url={shop.cover.thumbnailUrl}
+            srcSet={`${shop.cover.url} 2x`}
             alt=""
             className={styles.photo}
           />
@@ -41,5 +43,20 @@ export function ShopCard({ shop }: { shop: ShopListing }): ReactNode {
         )}
       </div>
     </li>
+  );
+}
+
+export function ShopCardSkeleton(): ReactNode {
+  return (
+    <div className={styles.card}>
+      <div className={styles.cover}>
+        <SkeletonBlock height="100%" borderRadius={0} />
+      </div>
+      <div className={styles.texts}>
+        <SkeletonBlock width="45%" height={22} />
+        <SkeletonBlock width="65%" height={20} />
+        <SkeletonBlock width="55%" height={20} />
+      </div>
+    </div>
   );
 }
