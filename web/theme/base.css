@@ -22,6 +22,7 @@ body {
   display: flex;
   flex-direction: column;
   min-height: 100dvh;
+  padding: 0 env(safe-area-inset-right) 0 env(safe-area-inset-left);
 }
 
 h1,

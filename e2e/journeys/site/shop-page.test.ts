@@ -98,6 +98,31 @@ test.describe('the sample salon', () => {
     await expect(reviews.nth(20)).toBeVisible();
   });
 
+  test('keeps Close in view at the end of a long dialog', async ({
+    sitePage,
+  }) => {
+    await sitePage.getByRole('button', { name: /^See all/ }).click();
+
+    await sitePage.getByText('Show more reviews').scrollIntoViewIfNeeded();
+
+    await expect(
+      sitePage.getByRole('button', { name: 'Close' }),
+    ).toBeInViewport();
+  });
+
+  test("stays clear of a phone's notch in landscape", async ({ sitePage }) => {
+    const insets = { left: 47, right: 47 };
+    const devTools = await sitePage.context().newCDPSession(sitePage);
+    await sitePage.setViewportSize({ width: 844, height: 390 });
+
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+
+    const heading = sitePage.getByRole('heading', { level: 1 });
+    await expect
+      .poll(async () => (await heading.boundingBox()).x)
+      .toBeGreaterThanOrEqual(insets.left);
+  });
+
   test('shows the lowest price when the next free time fails to load', async ({
     sitePage,
   }) => {

@@ -24,6 +24,10 @@
   font-weight: 500;
 }
 
+.chip:active {
+  filter: brightness(0.94);
+}
+
 .chip:has(:checked) {
   border-color: var(--primary);
   background: var(--primary-tint);
@@ -43,5 +47,11 @@
 @media (width >= 900px) {
   .group {
     flex-wrap: wrap;
+  }
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  .group {
+    scroll-behavior: smooth;
   }
 }

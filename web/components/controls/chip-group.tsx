@@ -25,14 +25,13 @@ export function ChipGroup<Value extends string | undefined>({
   const name = useId();
   const groupRef = useRef<HTMLDivElement>(null);
 
-  // `scrollIntoView` would also scroll the page.
   useEffect(() => {
     const group = groupRef.current;
-    const chip = group?.querySelector<HTMLElement>('label:has(:checked)');
-    if (!group || !chip) return;
-    group.scrollLeft =
-      chip.offsetLeft - (group.clientWidth - chip.offsetWidth) / 2;
-  }, []);
+    if (!group) return;
+    const observer = new ResizeObserver(() => centerCheckedChip(group));
+    observer.observe(group);
+    return () => observer.disconnect();
+  }, [value]);
 
   return (
     <div
@@ -58,4 +57,12 @@ export function ChipGroup<Value extends string | undefined>({
       ))}
     </div>
   );
+}
+
+/** `scrollIntoView` would also scroll the page. */
+function centerCheckedChip(group: HTMLElement): void {
+  const chip = group.querySelector<HTMLElement>('label:has(:checked)');
+  if (!chip) return;
+  group.scrollLeft =
+    chip.offsetLeft - (group.clientWidth - chip.offsetWidth) / 2;
 }

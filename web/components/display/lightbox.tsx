@@ -49,11 +49,6 @@ export function Lightbox({
     <Modal
       aria-label="Photo viewer"
       onClose={onClose}
-      // React bubbles `cancel`, which would also close a dialog that opened this one.
-      onCancel={(event) => {
-        event.stopPropagation();
-        onClose();
-      }}
       onKeyDown={handleKeyDown}
       className={styles.lightbox}
     >

@@ -7,6 +7,9 @@
   border-radius: var(--radius-sheet);
   background: var(--card);
   color: var(--body);
+  overscroll-behavior: contain;
+  /* Keeps a focused control clear of the title bar. */
+  scroll-padding-top: 80px;
   animation: enter 200ms ease-out;
 }
 
@@ -14,15 +17,19 @@
   display: flex;
   flex-direction: column;
   gap: var(--space-3);
-  padding: var(--space-4) var(--gutter)
+  padding: var(--space-1) var(--gutter)
     max(var(--space-6), env(safe-area-inset-bottom));
 }
 
 .titleBar {
+  position: sticky;
+  top: 0;
+  z-index: 1;
   display: flex;
   align-items: center;
   justify-content: space-between;
-  margin-right: calc(-1 * var(--space-3));
+  padding: var(--space-4) var(--space-3) var(--space-2) var(--gutter);
+  background: inherit;
 }
 
 @media (width < 900px) {

@@ -1,5 +1,5 @@
 import { X } from 'lucide-react';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { IconButton } from '../controls/icon-button';
 import { Modal } from './modal';
 import styles from './dialog.module.css';
@@ -14,13 +14,11 @@ interface DialogProps {
 export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
   return (
     <Modal aria-label={title} onClose={onClose} className={styles.dialog}>
-      <div className={styles.content}>
-        <div className={styles.titleBar}>
-          <h2>{title}</h2>
-          <IconButton icon={X} label="Close" onClick={onClose} />
-        </div>
-        {children}
+      <div className={styles.titleBar}>
+        <h2>{title}</h2>
+        <IconButton icon={X} label="Close" onClick={onClose} />
       </div>
+      <div className={styles.content}>{children}</div>
     </Modal>
   );
 }

@@ -24,7 +24,11 @@ export function Modal({ onClose, ...dialogProps }: ModalProps): ReactNode {
   return (
     <dialog
       ref={dialogRef}
-      onCancel={onClose}
+      // React bubbles `cancel`, which would also close a dialog that opened this one.
+      onCancel={(event) => {
+        event.stopPropagation();
+        onClose();
+      }}
       onClick={({ target, currentTarget }) => {
         if (target === currentTarget) onClose();
       }}
