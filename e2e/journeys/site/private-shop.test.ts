@@ -1,3 +1,4 @@
+import { CUSTOMER } from '../../support/bookable-shop';
 import { expect, test } from '../../support/fixtures';
 import { addSamplePhotos } from '../../support/photos';
 import {
@@ -8,6 +9,7 @@ import {
 } from '../../support/shop-page';
 import { createPrivateShop } from '../../support/shops';
 import { expectNoAxeViolations } from '../../support/site';
+import { bookOnSite } from '../../support/site-booking';
 
 let account;
 
@@ -25,6 +27,16 @@ async function openShop(page) {
   await enterAccessCode(page, ACCESS_CODE);
   await expect(page.getByText(/^Today, /)).toBeVisible();
   await expect(page.locator('img[src^="blob:"]')).toBeVisible();
+}
+
+async function bookBridalTrial(page, backend) {
+  await openShop(page);
+  await bookOnSite(page, backend, {
+    name: CUSTOMER.name,
+    email: CUSTOMER.email,
+    serviceName: 'Bridal trial',
+    day: 'Sunday',
+  });
 }
 
 async function returnToTab(page) {
@@ -48,6 +60,15 @@ test('a code typed in lower case with a wide space is remembered', async ({
   await sitePage.reload();
 
   await expect(getShopName(sitePage)).toBeVisible();
+});
+
+test('a customer with the code books', async ({ sitePage, backend }) => {
+  await bookBridalTrial(sitePage, backend);
+
+  const { items } = await account.api.listBookings(account.shopId, {});
+  expect(items).toContainEqual(
+    expect.objectContaining({ customerEmail: CUSTOMER.email }),
+  );
 });
 
 test('a refused code stays in the field, above the reason', async ({
