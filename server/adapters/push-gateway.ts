@@ -3,6 +3,9 @@ import { z } from 'zod';
 
 const GATEWAY_TIMEOUT_MS = 8000;
 
+/** The app's `defaultChannel`. In the foreground, expo-notifications uses it only if the push names it. */
+const ANDROID_CHANNEL_ID = 'default';
+
 /** How APNs and then FCM say that a token will never work. gorush passes on only this text. */
 const DEAD_TOKEN_ERRORS = [
   'Unregistered',
@@ -70,7 +73,10 @@ function toNotification(
 ): object {
   const notification = { ...push, tokens: [token], priority: 'high' };
   // On Android, `topic` would broadcast to the subscribers of an FCM topic.
-  if (platform === 'android') return { ...notification, platform: 2 };
+  if (platform === 'android') {
+    const data = { ...push.data, channelId: ANDROID_CHANNEL_ID };
+    return { ...notification, platform: 2, data };
+  }
   return {
     ...notification,
     platform: 1,
