@@ -1,3 +1,4 @@
+import { sql, type Placeholder } from 'drizzle-orm';
 import type { Database } from './database';
 
 /**
@@ -14,4 +15,13 @@ export function definePreparedQuery<Query>(
     queries.set(database, query);
     return query;
   };
+}
+
+/** Returns the `values` of a prepared insert: each column takes the parameter of its own name. */
+export function createPlaceholders<Name extends string>(
+  columnNames: Name[],
+): Record<Name, Placeholder> {
+  return Object.fromEntries(
+    columnNames.map((name) => [name, sql.placeholder<string>(name)]),
+  ) as Record<Name, Placeholder>;
 }

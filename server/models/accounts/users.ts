@@ -2,6 +2,7 @@ import type { User } from '@dayline/core';
 import { eq } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { getOnlyRow, getOptionalRow, type Database } from '../database';
+import { createPlaceholders, definePreparedQuery } from '../prepared-query';
 import { users } from '../tables/accounts';
 import { bookingEvents, bookings } from '../tables/bookings';
 import { conversations, messages } from '../tables/chat';
@@ -16,6 +17,23 @@ export const userColumns = {
   createdAt: users.createdAt,
 };
 
+const getInsertQuery = definePreparedQuery((database) =>
+  database
+    .insert(users)
+    .values(createPlaceholders(['email', 'createdAt']))
+    .onConflictDoNothing()
+    .prepare('insert_user'),
+);
+
+const getUserByEmailQuery = definePreparedQuery((database) =>
+  database
+    .select(userColumns)
+    .from(users)
+    .where(eq(users.email, sql.placeholder('email')))
+    .for('key share')
+    .prepare('find_user_by_email'),
+);
+
 /**
  * Returns the user with `email`, created at `createdAt` if there was none.
  * The user cannot be deleted until the caller's transaction ends.
@@ -26,15 +44,9 @@ export async function upsertUser(
   createdAt: string,
 ): Promise<User> {
   // DO UPDATE would return the row at once, but its row lock can deadlock two shops' transactions.
-  await database
-    .insert(users)
-    .values({ email, createdAt })
-    .onConflictDoNothing();
-  const user = await database
-    .select(userColumns)
-    .from(users)
-    .where(eq(users.email, email))
-    .for('key share')
+  await getInsertQuery(database).execute({ email, createdAt });
+  const user = await getUserByEmailQuery(database)
+    .execute({ email })
     .then(getOptionalRow);
   // There is no row if the user was deleted between the two statements.
   return user ?? upsertUser(database, email, createdAt);

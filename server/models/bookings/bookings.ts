@@ -18,7 +18,7 @@ import {
 } from 'drizzle-orm';
 import { openConversationId } from '../chat/booking-conversation';
 import { getOnlyRow, getOptionalRow, type Database } from '../database';
-import { definePreparedQuery } from '../prepared-query';
+import { createPlaceholders, definePreparedQuery } from '../prepared-query';
 import { bookingEvents, bookings } from '../tables/bookings';
 import { staffMembers } from '../tables/catalog';
 import { matchesFilter, type BookingFilter } from './filter';
@@ -74,15 +74,51 @@ export const bookingColumns = {
   updatedAt: bookings.updatedAt,
 };
 
+const getInsertQuery = definePreparedQuery((database) =>
+  database
+    .insert(bookings)
+    .values(
+      createPlaceholders([
+        'shopId',
+        'clientId',
+        'serviceId',
+        'serviceName',
+        'staffId',
+        'customerId',
+        'customerName',
+        'customerPhone',
+        'customerEmail',
+        'startAt',
+        'endAt',
+        'durationMin',
+        'bufferMin',
+        'partySize',
+        'priceMinor',
+        'currency',
+        'note',
+        'status',
+        'source',
+        'updatedAt',
+      ]),
+    )
+    .returning({ id: bookings.id })
+    .prepare('insert_booking'),
+);
+
 /** Returns the id of the new booking. */
 export async function insertBooking(
   database: Database,
-  booking: NewBooking,
+  booking: Omit<NewBooking, 'id' | 'statusReason'>,
 ): Promise<string> {
-  const { id } = await database
-    .insert(bookings)
-    .values(booking)
-    .returning({ id: bookings.id })
+  const { id } = await getInsertQuery(database)
+    .execute({
+      clientId: null,
+      customerId: null,
+      customerPhone: null,
+      customerEmail: null,
+      note: '',
+      ...booking,
+    })
     .then(getOnlyRow);
   return id;
 }
@@ -196,6 +232,26 @@ export async function updateBooking(
     .update(bookings)
     .set(changes)
     .where(eq(bookings.id, bookingId));
+}
+
+const getStatusUpdateQuery = definePreparedQuery((database) =>
+  database
+    .update(bookings)
+    .set({
+      status: sql`${sql.placeholder('status')}`,
+      statusReason: sql`${sql.placeholder('statusReason')}`,
+      updatedAt: sql`${sql.placeholder('updatedAt')}`,
+    })
+    .where(eq(bookings.id, sql.placeholder('bookingId')))
+    .prepare('update_booking_status'),
+);
+
+export async function updateBookingStatus(
+  database: Database,
+  bookingId: string,
+  changes: Pick<Booking, 'status' | 'statusReason' | 'updatedAt'>,
+): Promise<void> {
+  await getStatusUpdateQuery(database).execute({ bookingId, ...changes });
 }
 
 /**

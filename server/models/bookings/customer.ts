@@ -1,21 +1,26 @@
 /** The bookings that one user holds as a customer. */
-import type {
-  Booking,
-  BookingSettings,
-  CustomerBooking,
-  CustomerBookingQuery,
-  Shop,
+import {
+  ACTIVE_STATUSES,
+  toTimestamp,
+  type Booking,
+  type BookingSettings,
+  type CustomerBooking,
+  type CustomerBookingQuery,
+  type Shop,
 } from '@dayline/core';
 import {
   and,
   asc,
+  count,
   desc,
   eq,
   getTableColumns,
+  gt,
+  inArray,
   sql,
   type SQL,
 } from 'drizzle-orm';
-import { getOptionalRow, type Database } from '../database';
+import { getOnlyRow, getOptionalRow, type Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
 import { shopColumns } from '../shops';
 import { users } from '../tables/accounts';
@@ -71,20 +76,33 @@ export function selectCustomerBookings(
     );
 }
 
-export function countSelfMadeBookings(
+const getSelfMadeCountQuery = definePreparedQuery((database) =>
+  database
+    .select({ bookingCount: count() })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.shopId, sql.placeholder('shopId')),
+        eq(bookings.customerId, sql.placeholder('customerId')),
+        eq(bookings.source, 'customer'),
+        inArray(bookings.status, ACTIVE_STATUSES),
+        gt(bookings.endAt, sql.placeholder('now')),
+      ),
+    )
+    .prepare('count_self_made_bookings'),
+);
+
+/** Counts only the bookings that are upcoming at `nowMs`. */
+export async function countSelfMadeBookings(
   database: Database,
   shopId: string,
   customerId: string,
-  filter: BookingFilter,
+  nowMs: number,
 ): Promise<number> {
-  return database.$count(
-    bookings,
-    and(
-      matchesFilter(shopId, filter),
-      eq(bookings.customerId, customerId),
-      eq(bookings.source, 'customer'),
-    ),
-  );
+  const { bookingCount } = await getSelfMadeCountQuery(database)
+    .execute({ shopId, customerId, now: toTimestamp(nowMs) })
+    .then(getOnlyRow);
+  return bookingCount;
 }
 
 /** Clears the account and its email address from the bookings of every shop. */

@@ -1,21 +1,39 @@
 import type { BookingEvent } from '@dayline/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database';
-import { definePreparedQuery } from '../prepared-query';
+import { createPlaceholders, definePreparedQuery } from '../prepared-query';
 import { users } from '../tables/accounts';
 import { bookingEvents } from '../tables/bookings';
 import { staffMembers } from '../tables/catalog';
 import { memberships } from '../tables/memberships';
 
-const actorName = sql<string | null>`coalesce(
+/** A column for a query that joins `users` with their staff member. */
+export const actorName = sql<string | null>`coalesce(
   ${staffMembers.displayName}, nullif(${users.displayName}, '')
 )`;
 
+const getInsertQuery = definePreparedQuery((database) =>
+  database
+    .insert(bookingEvents)
+    .values(
+      createPlaceholders([
+        'bookingId',
+        'fromStatus',
+        'toStatus',
+        'fromStartAt',
+        'toStartAt',
+        'actorId',
+        'at',
+      ]),
+    )
+    .prepare('insert_booking_event'),
+);
+
 export async function insertBookingEvent(
   database: Database,
-  event: typeof bookingEvents.$inferInsert,
+  event: Omit<BookingEvent, 'id' | 'actorName'>,
 ): Promise<void> {
-  await database.insert(bookingEvents).values(event);
+  await getInsertQuery(database).execute(event);
 }
 
 const getEventsQuery = definePreparedQuery((database) =>

@@ -27,7 +27,7 @@ export async function recordBookingChange(
   const isReschedule = before?.status === after.status;
   await insertBookingEvent(database, {
     bookingId: after.id,
-    fromStatus: before?.status,
+    fromStatus: before?.status ?? null,
     toStatus: after.status,
     fromStartAt: isReschedule ? before.startAt : null,
     toStartAt: isReschedule ? after.startAt : null,

@@ -5,7 +5,7 @@ import {
   type BookingDetail,
   type ChangeStatusRequest,
 } from '@dayline/core';
-import { updateBooking } from '../../models/bookings/bookings';
+import { updateBookingStatus } from '../../models/bookings/bookings';
 import type { ShopContext, UserContext } from '../context';
 import { withShopLock } from '../shop-lock';
 import { recordBookingChange, type BookingState } from './changes';
@@ -40,7 +40,7 @@ export async function recordStatusChange(
   booking: BookingState,
   { status, reason }: ChangeStatusRequest,
 ): Promise<void> {
-  await updateBooking(context.database, booking.id, {
+  await updateBookingStatus(context.database, booking.id, {
     status,
     statusReason: reason || null,
     updatedAt: toTimestamp(context.clock.getNowMs()),

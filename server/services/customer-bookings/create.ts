@@ -53,9 +53,12 @@ async function requireBelowBookingLimit({
   user,
   clock,
 }: CustomerContext): Promise<void> {
-  const bookingCount = await countSelfMadeBookings(database, shop.id, user.id, {
-    upcomingAtMs: clock.getNowMs(),
-  });
+  const bookingCount = await countSelfMadeBookings(
+    database,
+    shop.id,
+    user.id,
+    clock.getNowMs(),
+  );
   if (bookingCount >= MAX_UPCOMING_CUSTOMER_BOOKINGS) {
     throw new ApiError(
       'booking_not_allowed',
