@@ -96,6 +96,22 @@ test('changes by the shop', async ({ backend, captureEmail }) => {
   await captureEmail('customer-cancelled', /^Cancelled/);
 });
 
+test('a change that an SMTP outage delayed', async ({
+  backend,
+  captureEmail,
+}) => {
+  const { mailer } = backend.dependencies;
+  const { sendEmail } = mailer;
+  const scenario = await createRequestScenario(backend);
+  mailer.sendEmail = () => Promise.reject(new Error('SMTP is down'));
+  await changeStatus(scenario, 'confirmed');
+  await rescheduleBooking(scenario, { startAt: '2027-01-14T15:30:00-08:00' });
+
+  mailer.sendEmail = sendEmail;
+  await skipJobDelays(backend);
+  await captureEmail('customer-superseded', /^Confirmed/);
+});
+
 test('changes by the customer', async ({ backend, captureEmail }) => {
   const { owner, customer, booking } = await createRequestScenario(backend);
   await customer.api.cancelCustomerBooking(booking.id);

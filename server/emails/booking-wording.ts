@@ -3,12 +3,13 @@ import {
   formatCount,
   Formatter,
   formatTimezoneName,
+  isActiveStatus,
   SCHEDULED_STATUSES,
-  type BookingEvent,
   type BookingStatus,
   type Shop,
 } from '@dayline/core';
 import type { BookingSnapshot } from '../models/notifications/booking-snapshot';
+import type { ChangeTopic } from '../models/notifications/jobs';
 import type {
   UnreadMessage,
   UnreadMessages,
@@ -38,9 +39,25 @@ const formatters = new Map<string, Formatter>();
 /** The new status, `moved` for a new start, or `updated` for only a new service or staff member. */
 export type ChangeKind = BookingStatus | 'moved' | 'updated';
 
-export function getChangeKind(event: BookingEvent): ChangeKind {
-  if (event.fromStatus !== event.toStatus) return event.toStatus;
-  return event.fromStartAt === event.toStartAt ? 'updated' : 'moved';
+export function getChangeKind({ before, after }: ChangeTopic): ChangeKind {
+  if (before?.status !== after.status) return after.status;
+  return before.startAt === after.startAt ? 'updated' : 'moved';
+}
+
+/**
+ * Gives the booking's current state if `change` is no longer its last. Retries
+ * reorder notifications, so a confirmation can arrive after the cancellation.
+ */
+export function describeLaterChange(
+  { shop, booking }: BookingSnapshot,
+  change: ChangeTopic,
+): string | undefined {
+  if (booking.changeCount === change.after.changeCount) return undefined;
+  const status = STATUS_BADGES[booking.status].label.toLowerCase();
+  const state = isActiveStatus(booking.status)
+    ? `${status} for ${formatShopTime(shop, booking.startAt)}`
+    : `marked as ${status}`;
+  return `This booking has since changed. It is now ${state}.`;
 }
 
 /** "Sat, Jan 9, 11:00 AM" */

@@ -20,7 +20,7 @@ const EVENT_STATUSES: Record<BookingStatus, ICalEventStatus> = {
 
 export function renderCalendarFile(
   { publicUrl, mailFrom }: Settings,
-  { shop, booking, events }: BookingSnapshot,
+  { shop, booking }: BookingSnapshot,
 ): Attachment {
   const status = EVENT_STATUSES[booking.status];
   // REQUEST would show Accept and Decline buttons that do not reach the shop.
@@ -36,7 +36,7 @@ export function renderCalendarFile(
   });
   calendar.createEvent({
     id: booking.id,
-    sequence: events.filter(({ fromStatus }) => fromStatus !== null).length,
+    sequence: booking.changeCount,
     stamp: booking.updatedAt,
     start: booking.startAt,
     end: booking.endAt,

@@ -29,8 +29,10 @@ export interface EmailContent {
   subject: string;
   /** Above the heading: the shop, or Dayline. */
   senderName: string;
+  /** A warning that the rest of the email is out of date. */
+  notice?: string;
   heading: string;
-  /** Also the preview line of an inbox. */
+  /** Also the preview line of an inbox, unless there is a `notice`. */
   summary: string;
   code?: string;
   /** "★★★★☆" */

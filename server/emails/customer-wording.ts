@@ -1,5 +1,6 @@
-import { formatPhone, getBookingPath, type BookingEvent } from '@dayline/core';
+import { formatPhone, getBookingPath } from '@dayline/core';
 import type { BookingSnapshot } from '../models/notifications/booking-snapshot';
+import type { ChangeTopic } from '../models/notifications/jobs';
 import type { UnreadMessages } from '../models/notifications/unread-messages';
 import {
   createBookingCard,
@@ -14,15 +15,15 @@ import { TONES } from './theme';
 
 type Headline = Pick<EmailContent, 'subject' | 'heading' | 'summary'>;
 
-export function describeEventToCustomer(
+export function describeChangeToCustomer(
   publicUrl: string,
   snapshot: BookingSnapshot,
-  event: BookingEvent,
+  change: ChangeTopic,
 ): EmailContent {
   const { booking } = snapshot;
   const content = {
     ...createBaseContent(publicUrl, snapshot),
-    ...createHeadlines(snapshot, event)[getChangeKind(event)],
+    ...createHeadlines(snapshot, change)[getChangeKind(change)],
     quotes: toLabeledTexts({ Reason: booking.statusReason }),
   };
   if (booking.status !== 'completed') return content;
@@ -85,15 +86,15 @@ function formatAppointment({ shop, booking }: BookingSnapshot): string {
 
 function createHeadlines(
   snapshot: BookingSnapshot,
-  event: BookingEvent,
+  change: ChangeTopic,
 ): Record<ChangeKind, Headline> {
   const { shop, booking } = snapshot;
   const appointment = formatAppointment(snapshot);
   const previousTime = formatShopTime(
     shop,
-    event.fromStartAt ?? booking.startAt,
+    change.before?.startAt ?? booking.startAt,
   );
-  const noun = event.fromStatus === 'pending' ? 'request' : 'booking';
+  const noun = change.before?.status === 'pending' ? 'request' : 'booking';
   return {
     pending: {
       subject: `Requested: ${appointment}`,

@@ -19,7 +19,7 @@ export function renderHtmlPart(content: EmailContent): string {
 <title>${escapeHtml(content.subject)}</title>
 </head>
 <body style="margin:0;background:${COLORS.background}">
-<div style="display:none">${escapeHtml(content.summary)}</div>
+<div style="display:none">${escapeHtml(content.notice ?? content.summary)}</div>
 ${renderTable(`background:${COLORS.background}`, `<td align="center" style="padding:32px 16px">${column}</td>`)}
 </body>
 </html>
@@ -47,9 +47,18 @@ function renderMain(content: EmailContent): string {
     bookingCard && renderBookingCard(bookingCard, tone),
     action && renderButton(action, tone),
   ].filter(Boolean);
-  return `<h1 style="margin:0 0 8px;${TEXT_STYLES.title}">${escapeHtml(content.heading)}</h1>
+  return `${content.notice ? renderNotice(content.notice) : ''}
+<h1 style="margin:0 0 8px;${TEXT_STYLES.title}">${escapeHtml(content.heading)}</h1>
 ${renderParagraph(TEXT_STYLES.body, content.summary)}
 ${renderTable('', ...sections.map((section) => `<td style="padding-top:20px">${section}</td>`))}`;
+}
+
+function renderNotice(notice: string): string {
+  const { color, tint } = TONES.amber;
+  return renderParagraph(
+    `margin-bottom:20px;padding:12px 16px;background:${tint};border-radius:12px;font-size:14px;line-height:20px;font-weight:600;color:${color}`,
+    notice,
+  );
 }
 
 function renderCode(code: string, { color, tint }: Tone): string {

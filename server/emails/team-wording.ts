@@ -2,13 +2,12 @@ import {
   formatCount,
   formatPhone,
   INTEGER_BOUNDS,
-  type BookingEvent,
-  type ChatSide,
   type PushData,
   type Review,
 } from '@dayline/core';
 import type { Push } from '../adapters/push-gateway';
 import type { BookingSnapshot } from '../models/notifications/booking-snapshot';
+import type { ChangeTopic } from '../models/notifications/jobs';
 import type { UnreadMessages } from '../models/notifications/unread-messages';
 import {
   createBookingCard,
@@ -34,7 +33,7 @@ const ACTION_LABELS: Record<PushData['subject'], string> = {
 /** What the team is told, from which both the email and the push are built. */
 export interface TeamNotification extends Pick<
   EmailContent,
-  'subject' | 'heading' | 'summary' | 'stars' | 'quotes'
+  'subject' | 'notice' | 'heading' | 'summary' | 'stars' | 'quotes'
 > {
   snapshot: BookingSnapshot;
   pushTitle: string;
@@ -42,17 +41,15 @@ export interface TeamNotification extends Pick<
   data: PushData;
 }
 
-export function describeEventToTeam(
+export function describeChangeToTeam(
   snapshot: BookingSnapshot,
-  event: BookingEvent,
-  actorSide: ChatSide,
+  change: ChangeTopic,
+  actorName: string | null | undefined,
 ): TeamNotification {
   const { shop, booking } = snapshot;
-  const { heading, predicate } = createHeadlines(snapshot, event)[
-    getChangeKind(event)
+  const { heading, predicate } = createHeadlines(snapshot, change)[
+    getChangeKind(change)
   ];
-  const actorName =
-    actorSide === 'customer' ? booking.customerName : event.actorName;
   const time = formatShopTime(shop, booking.startAt);
   return {
     snapshot,
@@ -112,7 +109,7 @@ export function toTeamEmailContent(
   publicUrl: string,
   notification: TeamNotification,
 ): EmailContent {
-  const { snapshot, subject, heading, summary, stars, quotes, data } =
+  const { snapshot, subject, notice, heading, summary, stars, quotes, data } =
     notification;
   const { shop, booking } = snapshot;
   const { customerName, customerPhone } = booking;
@@ -120,6 +117,7 @@ export function toTeamEmailContent(
     tone: TONES.emerald,
     subject: `${subject} · ${shop.name}`,
     senderName: shop.name,
+    notice,
     heading,
     summary,
     stars,
@@ -138,14 +136,16 @@ export function toTeamEmailContent(
 
 export function toPush({
   snapshot,
+  notice,
   pushTitle,
   pushMessage,
   data,
 }: TeamNotification): Push {
-  const excerpt = [...pushMessage].slice(0, MAX_PUSH_MESSAGE_LENGTH).join('');
+  const message = notice ? `${pushMessage}\n${notice}` : pushMessage;
+  const excerpt = [...message].slice(0, MAX_PUSH_MESSAGE_LENGTH).join('');
   return {
     title: `${pushTitle} · ${snapshot.shop.name}`,
-    message: excerpt === pushMessage ? pushMessage : `${excerpt}…`,
+    message: excerpt === message ? message : `${excerpt}…`,
     data,
   };
 }
@@ -153,13 +153,13 @@ export function toPush({
 /** A `predicate` follows the actor's name in a sentence. */
 function createHeadlines(
   { shop, booking }: BookingSnapshot,
-  event: BookingEvent,
+  change: ChangeTopic,
 ): Record<ChangeKind, { heading: string; predicate: string }> {
   const previousTime = formatShopTime(
     shop,
-    event.fromStartAt ?? booking.startAt,
+    change.before?.startAt ?? booking.startAt,
   );
-  const wasPending = event.fromStatus === 'pending';
+  const wasPending = change.before?.status === 'pending';
   const cancellation = {
     heading: 'Booking cancelled',
     predicate: 'cancelled this booking',

@@ -1,47 +1,102 @@
-import type { Booking, BookingEvent, Shop } from '@dayline/core';
-import { eq, isNotNull, sql } from 'drizzle-orm';
-import { findBooking } from '../bookings/bookings';
-import { selectBookingEvents } from '../bookings/events';
-import { getOptionalRow, type Database } from '../database';
+import type { Booking, Shop, User } from '@dayline/core';
+import { eq, sql } from 'drizzle-orm';
+import { bookingColumns } from '../bookings/bookings';
+import { getOnlyRow, getOptionalRow, type Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
 import { shopColumns } from '../shops';
-import { bookings } from '../tables/bookings';
-import { reviews } from '../tables/reviews';
+import { users } from '../tables/accounts';
+import { bookingEvents, bookings } from '../tables/bookings';
+import { staffMembers } from '../tables/catalog';
 import { shops } from '../tables/shops';
 
-/** The current state of a booking, from which every notification is written. */
-export interface BookingSnapshot {
-  shop: Shop;
-  booking: Booking;
-  /** Oldest first. */
-  events: BookingEvent[];
-  hasReview: boolean;
+/** The fields that a reschedule or a status move overwrites. */
+export interface BookingVersion extends Pick<
+  Booking,
+  | 'status'
+  | 'statusReason'
+  | 'startAt'
+  | 'endAt'
+  | 'serviceName'
+  | 'staffName'
+  | 'priceMinor'
+  | 'updatedAt'
+> {
+  /** Reschedules and status moves so far. */
+  changeCount: number;
 }
 
-const getBookingShopQuery = definePreparedQuery((database) =>
+interface CustomerRecipient extends Pick<User, 'email' | 'reminderEmails'> {
+  unsubscribeToken: string;
+}
+
+/** What every notification is written from. */
+export interface BookingSnapshot {
+  shop: Shop;
+  booking: Booking & BookingVersion;
+  customer: CustomerRecipient | null;
+}
+
+const changeCount = sql`(
+  select count(${bookingEvents.fromStatus}) from ${bookingEvents}
+  where ${bookingEvents.bookingId} = ${bookings.id}
+)`.mapWith(Number);
+
+const getVersionQuery = definePreparedQuery((database) =>
+  database
+    .select({
+      status: bookings.status,
+      statusReason: bookings.statusReason,
+      startAt: bookings.startAt,
+      endAt: bookings.endAt,
+      serviceName: bookings.serviceName,
+      staffName: staffMembers.displayName,
+      priceMinor: bookings.priceMinor,
+      updatedAt: bookings.updatedAt,
+      changeCount,
+    })
+    .from(bookings)
+    .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
+    .where(eq(bookings.id, sql.placeholder('bookingId')))
+    .prepare('get_booking_version'),
+);
+
+export function getBookingVersion(
+  database: Database,
+  bookingId: string,
+): Promise<BookingVersion> {
+  return getVersionQuery(database).execute({ bookingId }).then(getOnlyRow);
+}
+
+const getSnapshotQuery = definePreparedQuery((database) =>
   database
     .select({
       shop: shopColumns,
-      hasReview: isNotNull(reviews.id).mapWith(Boolean),
+      booking: { ...bookingColumns, changeCount },
+      customer: {
+        email: users.email,
+        reminderEmails: users.reminderEmails,
+        unsubscribeToken: users.unsubscribeToken,
+      },
     })
     .from(bookings)
+    .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
     .innerJoin(shops, eq(shops.id, bookings.shopId))
-    .leftJoin(reviews, eq(reviews.bookingId, bookings.id))
+    .leftJoin(users, eq(users.id, bookings.customerId))
     .where(eq(bookings.id, sql.placeholder('bookingId')))
-    .prepare('find_shop_by_booking'),
+    .prepare('find_booking_snapshot'),
 );
 
-export async function findBookingSnapshot(
+export function findBookingSnapshot(
   database: Database,
   bookingId: string,
 ): Promise<BookingSnapshot | undefined> {
-  const row = await getBookingShopQuery(database)
-    .execute({ bookingId })
-    .then(getOptionalRow);
-  if (!row) return undefined;
+  return getSnapshotQuery(database).execute({ bookingId }).then(getOptionalRow);
+}
 
-  // In this order, a concurrent change cannot give the old times the new SEQUENCE.
-  const events = await selectBookingEvents(database, row.shop.id, [bookingId]);
-  const booking = await findBooking(database, row.shop.id, bookingId);
-  return booking && { ...row, booking, events };
+/** Returns `snapshot` with its booking as it was at `version`. */
+export function applyVersion(
+  snapshot: BookingSnapshot,
+  version: BookingVersion,
+): BookingSnapshot {
+  return { ...snapshot, booking: { ...snapshot.booking, ...version } };
 }

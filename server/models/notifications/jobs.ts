@@ -1,8 +1,22 @@
-/** The queue is graphile-worker's. A payload holds no text or address, so each job reads the current ones. */
-import type { ChatSide } from '@dayline/core';
-import { sql } from 'drizzle-orm';
+/** The queue is graphile-worker's. A payload holds no address or message, so each job reads the current ones. */
+import type { Booking, ChatSide } from '@dayline/core';
+import { count, sql } from 'drizzle-orm';
 import type { Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
+import type { BookingVersion } from './booking-snapshot';
+
+/** Holds the change itself, since the booking can change again before the job runs. */
+export interface ChangeTopic {
+  type: 'change';
+  /** Null if the booking is new to the recipient. */
+  before: Pick<Booking, 'status' | 'startAt'> | null;
+  after: BookingVersion;
+}
+
+interface TeamChangeTopic extends ChangeTopic {
+  actorId: string;
+  actorSide: ChatSide;
+}
 
 /** The messages up to `lastMessageAt` that are unread when the job runs. */
 export interface MessagesTopic {
@@ -12,14 +26,10 @@ export interface MessagesTopic {
 }
 
 export type CustomerTopic =
-  | { type: 'booking_event'; eventId: string }
-  | { type: 'reminder'; startAt: string }
-  | MessagesTopic;
+  ChangeTopic | { type: 'reminder'; startAt: string } | MessagesTopic;
 
 export type TeamTopic =
-  | { type: 'booking_event'; eventId: string; actorSide: ChatSide }
-  | { type: 'review'; reviewId: string }
-  | MessagesTopic;
+  TeamChangeTopic | { type: 'review'; reviewId: string } | MessagesTopic;
 
 export interface CustomerEmailPayload {
   userId: string;
@@ -70,18 +80,16 @@ export type Job =
 
 const getInsertQuery = definePreparedQuery((database) =>
   database
-    .select({
-      job: sql`graphile_worker.add_job(
-        identifier => task,
-        payload => payload,
-        run_at => now() + "delayMs" * interval '1 millisecond',
-        job_key => key,
-        priority => priority
-      )`,
-    })
+    .select({ jobCount: count() })
     .from(
-      sql`json_to_recordset(${sql.placeholder('jobs')})
-        as (task text, payload json, "delayMs" bigint, key text, priority int)`,
+      // A job_spec is (identifier, payload, queue_name, run_at, max_attempts, job_key, priority, flags).
+      sql`graphile_worker.add_jobs(array(
+        select (
+          task, payload, null, now() + "delayMs" * interval '1 millisecond', null, key, priority, null
+        )::graphile_worker.job_spec
+        from json_to_recordset(${sql.placeholder('jobs')})
+          as (task text, payload json, "delayMs" bigint, key text, priority smallint)
+      ))`,
     )
     .prepare('insert_jobs'),
 );

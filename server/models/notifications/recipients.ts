@@ -1,41 +1,23 @@
 import type { Member, User } from '@dayline/core';
 import { eq, sql } from 'drizzle-orm';
-import { getOptionalRow, type Database } from '../database';
+import { actorName } from '../bookings/events';
+import type { Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
 import { users } from '../tables/accounts';
+import { staffMembers } from '../tables/catalog';
 import { memberships } from '../tables/memberships';
-
-export interface CustomerRecipient extends Pick<
-  User,
-  'email' | 'reminderEmails'
-> {
-  unsubscribeToken: string;
-}
 
 export interface TeamRecipient
   extends Member, Pick<User, 'email' | 'emailNotifications'> {
   userId: string;
-}
-
-export function findCustomerRecipient(
-  database: Database,
-  userId: string,
-): Promise<CustomerRecipient | undefined> {
-  return database
-    .select({
-      email: users.email,
-      reminderEmails: users.reminderEmails,
-      unsubscribeToken: users.unsubscribeToken,
-    })
-    .from(users)
-    .where(eq(users.id, userId))
-    .then(getOptionalRow);
+  name: string | null;
 }
 
 const getTeamRecipientsQuery = definePreparedQuery((database) =>
   database
     .select({
       userId: users.id,
+      name: actorName,
       email: users.email,
       emailNotifications: users.emailNotifications,
       role: memberships.role,
@@ -43,6 +25,7 @@ const getTeamRecipientsQuery = definePreparedQuery((database) =>
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
+    .leftJoin(staffMembers, eq(staffMembers.id, memberships.staffId))
     .where(eq(memberships.shopId, sql.placeholder('shopId')))
     .orderBy(memberships.creationOrder)
     .prepare('select_team_recipients'),

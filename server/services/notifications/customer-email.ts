@@ -1,30 +1,32 @@
 import { getUnsubscribePath, SCHEDULED_STATUSES } from '@dayline/core';
+import type { Attachment } from '../../adapters/mailer';
 import type { ServerDependencies } from '../../dependencies';
+import { describeLaterChange } from '../../emails/booking-wording';
 import { renderCalendarFile } from '../../emails/calendar-file';
 import type { EmailContent } from '../../emails/content';
 import {
-  describeEventToCustomer,
+  describeChangeToCustomer,
   describeMessagesToCustomer,
   describeReminder,
 } from '../../emails/customer-wording';
 import { renderEmail } from '../../emails/render-email';
 import {
+  applyVersion,
   findBookingSnapshot,
   type BookingSnapshot,
 } from '../../models/notifications/booking-snapshot';
 import type {
+  ChangeTopic,
   CustomerEmailPayload,
   CustomerTopic,
   MessagesTopic,
 } from '../../models/notifications/jobs';
-import { findCustomerRecipient } from '../../models/notifications/recipients';
 import { findUnreadMessages } from '../../models/notifications/unread-messages';
-import { findCurrentEvent } from './current-event';
 import { deliverEmail } from './deliver-email';
 
 interface CustomerEmail {
   content: EmailContent;
-  hasCalendarFile?: boolean;
+  calendarFile?: Attachment;
   /** It follows `reminderEmails` and carries the unsubscribe link. */
   isOptional?: boolean;
 }
@@ -35,33 +37,31 @@ export async function sendCustomerEmail(
 ): Promise<void> {
   const { database, settings } = dependencies;
   const snapshot = await findBookingSnapshot(database, bookingId);
-  if (snapshot?.booking.customerId !== userId) return;
-  const recipient = await findCustomerRecipient(database, userId);
+  if (!snapshot?.customer || snapshot.booking.customerId !== userId) return;
+  const { customer } = snapshot;
   const email = await composeEmail(dependencies, snapshot, topic);
-  if (!recipient || !email) return;
-  const { content, hasCalendarFile, isOptional } = email;
-  if (isOptional && !recipient.reminderEmails) return;
+  if (!email) return;
+  const { content, calendarFile, isOptional } = email;
+  if (isOptional && !customer.reminderEmails) return;
 
   const unsubscribeUrl = isOptional
-    ? settings.publicUrl + getUnsubscribePath(recipient.unsubscribeToken)
+    ? settings.publicUrl + getUnsubscribePath(customer.unsubscribeToken)
     : undefined;
   await deliverEmail(dependencies, userId, {
-    ...renderEmail(recipient.email, { ...content, unsubscribeUrl }),
-    attachments: hasCalendarFile
-      ? [renderCalendarFile(settings, snapshot)]
-      : [],
+    ...renderEmail(customer.email, { ...content, unsubscribeUrl }),
+    attachments: calendarFile ? [calendarFile] : [],
   });
 }
 
-/** Returns undefined if `topic` is out of date. */
+/** Returns undefined for a reminder that is out of date, and for messages that have been read. */
 async function composeEmail(
   dependencies: ServerDependencies,
   snapshot: BookingSnapshot,
   topic: CustomerTopic,
 ): Promise<CustomerEmail | undefined> {
   switch (topic.type) {
-    case 'booking_event':
-      return composeEventEmail(dependencies, snapshot, topic.eventId);
+    case 'change':
+      return composeChangeEmail(dependencies, snapshot, topic);
     case 'reminder':
       return composeReminder(dependencies, snapshot, topic.startAt);
     case 'messages':
@@ -69,23 +69,26 @@ async function composeEmail(
   }
 }
 
-function composeEventEmail(
-  { settings, clock }: ServerDependencies,
-  snapshot: BookingSnapshot,
-  eventId: string,
-): CustomerEmail | undefined {
-  const event = findCurrentEvent(snapshot, eventId, clock.getNowMs());
-  if (!event) return undefined;
-  const { fromStatus, toStatus } = event;
-  const isReviewInvitation = toStatus === 'completed';
-  if (isReviewInvitation && snapshot.hasReview) return undefined;
-
+function composeChangeEmail(
+  { settings }: ServerDependencies,
+  currentSnapshot: BookingSnapshot,
+  change: ChangeTopic,
+): CustomerEmail {
+  const { before, after } = change;
+  const snapshot = applyVersion(currentSnapshot, after);
   const isCancellation =
-    fromStatus === 'confirmed' && !SCHEDULED_STATUSES.includes(toStatus);
+    before?.status === 'confirmed' &&
+    !SCHEDULED_STATUSES.includes(after.status);
   return {
-    content: describeEventToCustomer(settings.publicUrl, snapshot, event),
-    hasCalendarFile: toStatus === 'confirmed' || isCancellation,
-    isOptional: isReviewInvitation,
+    content: {
+      ...describeChangeToCustomer(settings.publicUrl, snapshot, change),
+      notice: describeLaterChange(currentSnapshot, change),
+    },
+    calendarFile:
+      after.status === 'confirmed' || isCancellation
+        ? renderCalendarFile(settings, snapshot)
+        : undefined,
+    isOptional: after.status === 'completed',
   };
 }
 
@@ -102,7 +105,7 @@ function composeReminder(
   if (!isCurrent) return undefined;
   return {
     content: describeReminder(settings.publicUrl, snapshot),
-    hasCalendarFile: true,
+    calendarFile: renderCalendarFile(settings, snapshot),
     isOptional: true,
   };
 }

@@ -3,16 +3,18 @@ import {
   isActiveStatus,
   MS_PER_DAY,
   MS_PER_MINUTE,
-  type BookingEvent,
   type Message,
   type Review,
 } from '@dayline/core';
 import type { ServerDependencies } from '../../dependencies';
 import { findBooking } from '../../models/bookings/bookings';
-import { selectBookingEvents } from '../../models/bookings/events';
 import { findConversationState } from '../../models/chat/conversation-state';
-import { getOnlyRow } from '../../models/database';
-import { insertJobs, type Job } from '../../models/notifications/jobs';
+import { getBookingVersion } from '../../models/notifications/booking-snapshot';
+import {
+  insertJobs,
+  type ChangeTopic,
+  type Job,
+} from '../../models/notifications/jobs';
 import type { BookingChange, BookingState } from '../bookings/changes';
 import type { UserContext } from '../context';
 import { listTeamRecipients } from './recipients';
@@ -21,10 +23,10 @@ import { createTeamJobs, createTeamPushJobs } from './team-jobs';
 const REMINDER_LEAD_MS = MS_PER_DAY;
 const UNREAD_EMAIL_DELAY_MS = 5 * MS_PER_MINUTE;
 
-/** Call it after the change has been logged as the booking's last event. */
+/** Call it after the change and its event have been written. */
 export async function enqueueBookingNotifications(
   context: UserContext,
-  { after: booking }: BookingChange,
+  { before, after: booking }: BookingChange,
 ): Promise<void> {
   const { database, user } = context;
   const actorSide = user.id === booking.customerId ? 'customer' : 'shop';
@@ -35,16 +37,17 @@ export async function enqueueBookingNotifications(
   );
   if (recipients.length === 0 && !booking.customerId) return;
 
-  const events = await selectBookingEvents(database, booking.shopId, [
-    booking.id,
-  ]);
-  const eventId = getLastEventId(events);
+  const topic: ChangeTopic = {
+    type: 'change',
+    before: before && { status: before.status, startAt: before.startAt },
+    after: await getBookingVersion(database, booking.id),
+  };
   const teamJobs = await createTeamJobs(context, {
     recipients,
     bookingId: booking.id,
-    topic: { type: 'booking_event', eventId, actorSide },
+    topic: { ...topic, actorId: user.id, actorSide },
   });
-  const customerJobs = createCustomerJobs(context, booking, eventId);
+  const customerJobs = createCustomerJobs(context, booking, topic);
   await insertJobs(database, [...customerJobs, ...teamJobs]);
 }
 
@@ -57,13 +60,12 @@ export async function enqueueNewCustomerNotifications(
   const hasStarted = Date.parse(booking.startAt) <= clock.getNowMs();
   if (hasStarted || !isActiveStatus(booking.status)) return;
 
-  const events = await selectBookingEvents(database, booking.shopId, [
-    booking.id,
-  ]);
-  const eventId = getLastEventId(
-    events.filter(({ fromStatus, toStatus }) => fromStatus !== toStatus),
-  );
-  await insertJobs(database, createCustomerJobs(context, booking, eventId));
+  const topic: ChangeTopic = {
+    type: 'change',
+    before: null,
+    after: await getBookingVersion(database, booking.id),
+  };
+  await insertJobs(database, createCustomerJobs(context, booking, topic));
 }
 
 export async function enqueueMessageNotifications(
@@ -98,23 +100,19 @@ export async function enqueueReviewNotifications(
   await insertJobs(database, jobs);
 }
 
-function getLastEventId(events: BookingEvent[]): string {
-  return getOnlyRow(events.slice(-1)).id;
-}
-
-/** Creates the email about `eventId`, and the reminder unless its time has passed. */
+/** Creates the email about `topic`, and the reminder unless its time has passed. */
 function createCustomerJobs(
   { clock }: ServerDependencies,
   { id: bookingId, customerId: userId, status, startAt }: BookingState,
-  eventId: string,
+  topic: ChangeTopic,
 ): Job[] {
   if (!userId) return [];
-  const eventJob: Job = {
+  const changeJob: Job = {
     task: 'send_customer_email',
-    payload: { userId, bookingId, topic: { type: 'booking_event', eventId } },
+    payload: { userId, bookingId, topic },
   };
   const delayMs = Date.parse(startAt) - REMINDER_LEAD_MS - clock.getNowMs();
-  if (status !== 'confirmed' || delayMs <= 0) return [eventJob];
+  if (status !== 'confirmed' || delayMs <= 0) return [changeJob];
 
   const reminderJob: Job = {
     task: 'send_customer_email',
@@ -122,7 +120,7 @@ function createCustomerJobs(
     delayMs,
     key: `reminder:${bookingId}`,
   };
-  return [eventJob, reminderJob];
+  return [changeJob, reminderJob];
 }
 
 async function createMessagePushJobs(

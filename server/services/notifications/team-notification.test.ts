@@ -106,6 +106,17 @@ describe('a change by a member', () => {
     expect(listAddresses(await runJobs())).toEqual(toAddresses(staff));
   });
 
+  it('names that member', async () => {
+    const { shop } = await bookColleague();
+    await readBody(
+      shop.owner.patch(`/staff/${shop.staffId}`, { displayName: 'Maya' }),
+    );
+
+    const [email] = await runJobs();
+
+    expect(email.text).toContain('Maya made this booking');
+  });
+
   it('adds no job for their own booking without a customer email', async () => {
     await createBooking(await createShop());
 

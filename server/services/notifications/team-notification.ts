@@ -1,8 +1,9 @@
 import { DeadTokenError } from '../../adapters/push-gateway';
 import type { ServerDependencies } from '../../dependencies';
+import { describeLaterChange } from '../../emails/booking-wording';
 import { renderEmail } from '../../emails/render-email';
 import {
-  describeEventToTeam,
+  describeChangeToTeam,
   describeMessagesToTeam,
   describeReview,
   toPush,
@@ -10,6 +11,7 @@ import {
   type TeamNotification,
 } from '../../emails/team-wording';
 import {
+  applyVersion,
   findBookingSnapshot,
   type BookingSnapshot,
 } from '../../models/notifications/booking-snapshot';
@@ -22,7 +24,6 @@ import type {
 import type { TeamRecipient } from '../../models/notifications/recipients';
 import { findUnreadMessages } from '../../models/notifications/unread-messages';
 import { findReview } from '../../models/public-page/reviews';
-import { findCurrentEvent } from './current-event';
 import { deliverEmail } from './deliver-email';
 import { listPushDevices, listTeamRecipients } from './recipients';
 
@@ -67,7 +68,7 @@ export async function sendTeamPush(
   }
 }
 
-/** Finds nothing if the user may no longer see the booking, or the topic is out of date. */
+/** Finds nothing if the user may no longer see the booking, or the messages have been read. */
 async function findNotification(
   dependencies: ServerDependencies,
   { userId, bookingId, topic }: TeamEmailPayload,
@@ -78,19 +79,35 @@ async function findNotification(
   const recipients = await listTeamRecipients(database, snapshot.booking);
   const recipient = recipients.find((member) => member.userId === userId);
   if (!recipient) return undefined;
-  const notification = await composeNotification(dependencies, snapshot, topic);
+  const notification = await composeNotification(
+    dependencies,
+    snapshot,
+    topic,
+    recipients,
+  );
   return notification && { ...notification, recipient };
 }
 
 async function composeNotification(
-  { database, clock }: ServerDependencies,
+  { database }: ServerDependencies,
   snapshot: BookingSnapshot,
   topic: TeamTopic,
+  members: TeamRecipient[],
 ): Promise<TeamNotification | undefined> {
   switch (topic.type) {
-    case 'booking_event': {
-      const event = findCurrentEvent(snapshot, topic.eventId, clock.getNowMs());
-      return event && describeEventToTeam(snapshot, event, topic.actorSide);
+    case 'change': {
+      const actorName =
+        topic.actorSide === 'customer'
+          ? snapshot.booking.customerName
+          : members.find(({ userId }) => userId === topic.actorId)?.name;
+      return {
+        ...describeChangeToTeam(
+          applyVersion(snapshot, topic.after),
+          topic,
+          actorName,
+        ),
+        notice: describeLaterChange(snapshot, topic),
+      };
     }
     case 'messages': {
       const messages = await findUnreadMessages(database, topic, 'shop');
