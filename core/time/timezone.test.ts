@@ -80,6 +80,25 @@ describe('toWallClock', () => {
       RUN_OPTIONS,
     );
   });
+
+  it('agrees with getUtcOffsetMs at any supported minute in any timezone', () => {
+    fc.assert(
+      fc.property(
+        fc.integer({ min: Date.UTC(2000, 0, 1), max: Date.UTC(2100, 0, 1) }),
+        fc.constantFrom(...Intl.supportedValuesOf('timeZone')),
+        (instantMs, timezone) => {
+          const minuteStartMs = instantMs - (instantMs % 60_000);
+
+          const { date, minuteOfDay } = toWallClock(minuteStartMs, timezone);
+
+          expect(Date.parse(date) + minuteOfDay * 60_000).toBe(
+            minuteStartMs + getUtcOffsetMs(minuteStartMs, timezone),
+          );
+        },
+      ),
+      RUN_OPTIONS,
+    );
+  });
 });
 
 describe('toInstantMs in New York', () => {

@@ -14,11 +14,9 @@ import {
   MS_PER_DAY,
   MS_PER_MINUTE,
 } from './calendar-date';
+import { memoizeByInstant } from './instant-cache';
 import type { Interval } from './interval';
 import { toWallClock } from './wall-clock';
-
-const MAX_CACHED_OFFSETS = 10_000;
-const offsetCache = new Map<string, number>();
 
 /** One date's UTC offsets, resolved once so that each conversion is arithmetic. */
 export interface ZonedDay {
@@ -40,15 +38,7 @@ export function isValidTimezone(timezone: string): boolean {
   }
 }
 
-/** Memoized, since every slot query asks for the same midnights and formatting one takes about 40 µs. */
-export function getUtcOffsetMs(instantMs: number, timezone: string): number {
-  const key = `${timezone} ${instantMs}`;
-  const offsetMs =
-    offsetCache.get(key) ?? computeUtcOffsetMs(instantMs, timezone);
-  if (offsetCache.size >= MAX_CACHED_OFFSETS) offsetCache.clear();
-  offsetCache.set(key, offsetMs);
-  return offsetMs;
-}
+export const getUtcOffsetMs = memoizeByInstant(computeUtcOffsetMs);
 
 function computeUtcOffsetMs(instantMs: number, timezone: string): number {
   const offset = formatInTimeZone(instantMs, timezone, 'xxx'); // "-05:00"

@@ -3,15 +3,18 @@
  * only `Intl`, which keeps date-fns out of the booking site's first download.
  */
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from './calendar-date';
+import { memoizeByInstant } from './instant-cache';
 
 const formatByTimezone = new Map<string, Intl.DateTimeFormat>();
 
 export interface WallClock {
-  date: string;
-  minuteOfDay: number;
+  readonly date: string;
+  readonly minuteOfDay: number;
 }
 
-export function toWallClock(instantMs: number, timezone: string): WallClock {
+export const toWallClock = memoizeByInstant(computeWallClock);
+
+function computeWallClock(instantMs: number, timezone: string): WallClock {
   const parts = getFormat(timezone).formatToParts(new Date(instantMs));
   const { year, month, day, hour, minute } = Object.fromEntries(
     parts.map(({ type, value }) => [type, value]),
@@ -19,6 +22,7 @@ export function toWallClock(instantMs: number, timezone: string): WallClock {
   const minuteCount = Number(hour) * MINUTES_PER_HOUR + Number(minute);
   return {
     date: `${year}-${month}-${day}`,
+    // With `hour12: false`, Hermes can write hour 0 as 24 of the same date.
     minuteOfDay: minuteCount % MINUTES_PER_DAY,
   };
 }
@@ -29,7 +33,6 @@ function getFormat(timezone: string): Intl.DateTimeFormat {
     formatByTimezone.get(timezone) ??
     new Intl.DateTimeFormat('en-US', {
       timeZone: timezone,
-      // More engines support this than `hourCycle`, but some then write hour 0 as 24.
       hour12: false,
       year: 'numeric',
       month: '2-digit',
