@@ -6,6 +6,7 @@ export class FakePush implements PushService {
   isPermitted = true;
   /** Null until `register`, and after `unregister`. */
   token: string | null = null;
+  readonly mutedConversationIds = new Set<string>();
   private readonly pushHandlers = new Set<(push: ReceivedPush) => void>();
   private readonly tokenHandlers = new Set<() => void>();
   private launchPush: ReceivedPush | null = null;
@@ -34,6 +35,11 @@ export class FakePush implements PushService {
   onTokenChange(handler: () => void): () => void {
     this.tokenHandlers.add(handler);
     return () => this.tokenHandlers.delete(handler);
+  }
+
+  muteConversation(conversationId: string): () => void {
+    this.mutedConversationIds.add(conversationId);
+    return () => this.mutedConversationIds.delete(conversationId);
   }
 
   deliverNotification(data: unknown): void {

@@ -74,6 +74,8 @@ export interface PushService {
   onReceive(handler: (push: ReceivedPush) => void): () => void;
   /** Calls `handler` when the system replaces the token that `register` gave. Returns the unsubscribe function. */
   onTokenChange(handler: () => void): () => void;
+  /** Shows no push about `conversationId` while the app is in the foreground. Returns the function that ends this. */
+  muteConversation(conversationId: string): () => void;
 }
 
 export interface ReceivedPush {

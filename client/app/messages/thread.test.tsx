@@ -186,6 +186,25 @@ describe('its booking', () => {
   });
 });
 
+describe('its pushes', () => {
+  it('are muted while the thread is focused', async () => {
+    const { shop, conversation } = createShopWithConversation();
+
+    const { device } = await openThread(shop);
+
+    expect([...device.push.mutedConversationIds]).toEqual([conversation.id]);
+  });
+
+  it('are unmuted when another screen covers the thread', async () => {
+    const { device } = await openThread(createShopWithConversation().shop);
+
+    await pressControl(/^Open booking/);
+
+    await screen.findByText('History');
+    expect([...device.push.mutedConversationIds]).toEqual([]);
+  });
+});
+
 describe('access', () => {
   it('makes a closed conversation read-only, and says why', async () => {
     const { shop, conversation } = createShopWithConversation();

@@ -12,6 +12,7 @@ import { useBooking } from '@/hooks/data/bookings';
 import { useChatThread } from '@/hooks/data/chat-thread';
 import { useConversation } from '@/hooks/data/conversations';
 import { combineQueries } from '@/hooks/data/loadable';
+import { useMutedConversation } from '@/hooks/data/push';
 import { useContactActions } from '@/hooks/use-contact-actions';
 import type { ScreenProps } from '@/navigation/types';
 import { Composer } from './composer/composer';
@@ -30,6 +31,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
   const loadError = useStore(thread.store, (state) => state.loadError);
 
   useEffect(() => thread.startViewing(), [thread]);
+  useMutedConversation(conversationId);
 
   // Takes precedence over cached data: a staff member loses the conversation with its booking.
   if (
@@ -61,8 +63,6 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
 
   return (
     <Screen
-      // A notification can replace the conversation of an open screen.
-      key={conversationId}
       header={
         <>
           <StackHeader

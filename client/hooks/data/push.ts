@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import type { PushStatus } from '@/services/push-registration';
 import { refreshQueries } from '@/services/query-client';
 import { useIsOnline } from '../use-is-online';
@@ -43,6 +44,17 @@ export function useSavePushChoice(): SaveAction<boolean, PushStatus> {
 export function useDeclinePushOffer(): SaveAction<void, void> {
   const { pushRegistration } = useRuntime();
   return useSave(() => pushRegistration.declineOffer());
+}
+
+/** While the screen is focused, a banner would only cover the conversation that it announces. */
+export function useMutedConversation(conversationId: string): void {
+  const { push } = useRuntime();
+  useFocusEffect(
+    useCallback(
+      () => push.muteConversation(conversationId),
+      [push, conversationId],
+    ),
+  );
 }
 
 /** Keeps this phone registered as the user chose, and unregistered while there is no session. */

@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import appConfig from '@/app.json';
+import { createId } from '@/test/fake-server/ids';
 import { createPushService } from './push';
 
 jest.mock('expo-notifications', () => {
@@ -21,24 +22,28 @@ jest.mock('expo-notifications', () => {
 });
 
 const library = jest.mocked(Notifications);
-const DATA = { subject: 'booking', shopId: 'shop', bookingId: 'booking' };
+const DATA = { subject: 'booking', shopId: createId(), bookingId: createId() };
 
 /** A push from gorush, as each platform's native module serializes it. */
-const notification = {
-  request: {
-    identifier: 'notification-1',
-    ...Platform.select({
-      ios: {
-        content: { data: null },
-        trigger: { type: 'push', payload: { aps: {}, ...DATA } },
-      },
-      android: {
-        content: { data: { 'google.message_id': 'notification-1', ...DATA } },
-        trigger: { type: 'push', channelId: null },
-      },
-    }),
-  },
-};
+function createNotification(data) {
+  return {
+    request: {
+      identifier: 'notification-1',
+      ...Platform.select({
+        ios: {
+          content: { data: null },
+          trigger: { type: 'push', payload: { aps: {}, ...data } },
+        },
+        android: {
+          content: { data: { 'google.message_id': 'notification-1', ...data } },
+          trigger: { type: 'push', channelId: null },
+        },
+      }),
+    },
+  };
+}
+
+const notification = createNotification(DATA);
 
 /** Returns the handler, once it has had the chance to get the launch tap. */
 async function subscribeToPushes() {
@@ -64,11 +69,37 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-it('shows a banner in the foreground', async () => {
-  createPushService();
+describe('a message in the foreground', () => {
+  const conversationId = createId();
 
-  const [{ handleNotification }] = library.setNotificationHandler.mock.lastCall;
-  expect(await handleNotification()).toMatchObject({ shouldShowBanner: true });
+  async function isBannerShown() {
+    const [handler] = library.setNotificationHandler.mock.lastCall;
+    const { shouldShowBanner } = await handler.handleNotification(
+      createNotification({ ...DATA, subject: 'message', conversationId }),
+    );
+    return shouldShowBanner;
+  }
+
+  it('shows no banner while its conversation is muted', async () => {
+    createPushService().muteConversation(conversationId);
+
+    expect(await isBannerShown()).toBe(false);
+  });
+
+  it('shows a banner while another conversation is muted', async () => {
+    createPushService().muteConversation(createId());
+
+    expect(await isBannerShown()).toBe(true);
+  });
+
+  it('shows a banner once its conversation is unmuted', async () => {
+    const unmuteConversation =
+      createPushService().muteConversation(conversationId);
+
+    unmuteConversation();
+
+    expect(await isBannerShown()).toBe(true);
+  });
 });
 
 it('has no permission when Android reports it as granted but disabled', async () => {

@@ -1,3 +1,4 @@
+import { pushDataSchema } from '@dayline/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -11,15 +12,27 @@ const TOKEN_TIMEOUT_MS = 15_000;
 /** Uses the phone's own APNs or FCM token. Not part of `createDeviceServices`, because Expo Go has no such token. */
 export function createPushService(): PushService {
   let knownToken: string | null = null;
+  const mutedConversationIds = new Set<string>();
+
+  function isMuted(notification: Notifications.Notification): boolean {
+    const { data } = pushDataSchema.safeParse(getData(notification));
+    return (
+      data?.subject === 'message' &&
+      mutedConversationIds.has(data.conversationId)
+    );
+  }
 
   // Without a handler, nothing is shown while the app is in the foreground.
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    handleNotification: async (notification) => {
+      const isShown = !isMuted(notification);
+      return {
+        shouldShowBanner: isShown,
+        shouldShowList: isShown,
+        shouldPlaySound: isShown,
+        shouldSetBadge: false,
+      };
+    },
   });
 
   return {
@@ -67,6 +80,11 @@ export function createPushService(): PushService {
         if (hasChanged) handler();
       });
       return () => subscription.remove();
+    },
+
+    muteConversation(conversationId) {
+      mutedConversationIds.add(conversationId);
+      return () => mutedConversationIds.delete(conversationId);
     },
   };
 }
