@@ -62,9 +62,13 @@ export function useSave<Input, Result>(
   ): void {
     if (isAccessError(error)) return;
     if (!isMountedRef.current) {
+      // A request whose response was lost has taken effect.
+      const outcome = isRefusal(error)
+        ? "wasn't saved"
+        : 'may not have been saved';
       showToast({
         kind: 'error',
-        message: `Your last change wasn't saved. ${describeError(error)}`,
+        message: `Your last change ${outcome}. ${describeError(error)}`,
       });
     } else if (error instanceof ApiError && callbacks.onRefusal?.[error.code]) {
       callbacks.onRefusal[error.code]?.(error);

@@ -80,7 +80,10 @@ function CustomerForm({ booking }: { booking: BookingDetail }): ReactNode {
       }
     >
       <ScrollContent isForm>
-        <CustomerFields control={form.control} />
+        <CustomerFields
+          control={form.control}
+          hasSavedEmail={originalBooking.customerId !== null}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -6,12 +6,15 @@ import { TextField } from '@/components/forms/text-field';
 interface CustomerFieldsProps {
   control: Control<BookingCustomer, unknown, unknown>;
   autoFocus?: boolean;
+  /** Whether a customer already has access to the booking through its email. */
+  hasSavedEmail?: boolean;
 }
 
 /** Autofill is off, since it would offer the user's own details rather than the customer's. */
 export function CustomerFields({
   control,
   autoFocus,
+  hasSavedEmail,
 }: CustomerFieldsProps): ReactNode {
   return (
     <>
@@ -38,6 +41,11 @@ export function CustomerFields({
         control={control}
         name="customerEmail"
         label="Email"
+        hint={
+          hasSavedEmail
+            ? 'If you change it, the old address loses this booking and its conversation.'
+            : 'They get confirmations and reminders, and can message you.'
+        }
         isOptional
         inputMode="email"
         autoCapitalize="none"

@@ -1,6 +1,8 @@
 import type { Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
+import { describeNotification } from '@/app/booking-detail/describe-notification';
+import { Text } from '@/components/display/text';
 import { Screen } from '@/components/layout/screen';
 import { useRescheduleBooking } from '@/hooks/data/booking-edits';
 import { useShowToast } from '@/hooks/use-show-toast';
@@ -62,12 +64,19 @@ export function RescheduleForm({
     <Screen
       header={header}
       footer={
-        <ChoiceFooter
-          choice={picker.choice}
-          buttonLabel="Save"
-          isSaving={rescheduleBooking.isSaving}
-          onPress={submit}
-        />
+        <>
+          {picker.choice && (
+            <Text variant="caption" isDense>
+              {describeNotification(booking)}
+            </Text>
+          )}
+          <ChoiceFooter
+            choice={picker.choice}
+            buttonLabel="Save"
+            isSaving={rescheduleBooking.isSaving}
+            onPress={submit}
+          />
+        </>
       }
       query={picker.dayQuery}
     >

@@ -1,6 +1,7 @@
 import type { PageAccess, ShopPreview, ShopStatus } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
+import { Text } from '@/components/display/text';
 import { Notice } from '@/components/feedback/notice';
 import { QueryView } from '@/components/feedback/query-view';
 import { StackHeader } from '@/components/layout/header';
@@ -34,6 +35,10 @@ export function BookingLinkScreen(): ReactNode {
               <AccessNotice access={access} shopStatus={shop.status} />
             )}
             <LinkCard shop={shop} bookingUrl={bookingUrl} />
+            <Text variant="detail" align="center">
+              Customers book in their browser, with no app to install. They get
+              updates by email and can message you.
+            </Text>
           </ScrollContent>
         )}
       </QueryView>

@@ -80,6 +80,7 @@ export function CancelSheet({ booking }: { booking: Booking }): ReactNode {
       </FieldFrame>
       {selectedOption && (
         <ReasonField
+          booking={booking}
           form={form}
           suggestions={selectedOption.suggestedReasons}
           isOptional={!requiresReason(selectedOption.status)}

@@ -28,7 +28,11 @@ export function DeclineSheet({ booking }: { booking: Booking }): ReactNode {
         onPress: submit,
       }}
     >
-      <ReasonField form={form} suggestions={SUGGESTED_REASONS} />
+      <ReasonField
+        booking={booking}
+        form={form}
+        suggestions={SUGGESTED_REASONS}
+      />
     </FinalStatusSheet>
   );
 }

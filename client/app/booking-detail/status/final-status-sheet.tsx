@@ -8,6 +8,7 @@ import { Sheet } from '@/components/sheets/sheet';
 import { useSheetDiscardGuard } from '@/components/sheets/use-sheet-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
+import { describeNotification } from '../describe-notification';
 import { useStyles } from './final-status-sheet-styles';
 
 interface FinalStatusSheetProps {
@@ -40,7 +41,7 @@ export function FinalStatusSheet({
       footer={
         <>
           <Text variant="detail" align="center" isDense>
-            This is final and can't be undone.
+            This is final. {describeNotification(booking)}
           </Text>
           <Button variant="danger" requiresNetwork {...action} />
         </>

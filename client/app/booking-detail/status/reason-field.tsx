@@ -1,3 +1,4 @@
+import type { Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Chip } from '@/components/controls/chip';
@@ -6,6 +7,7 @@ import { TextField } from '@/components/forms/text-field';
 import type { StatusForm } from './use-status-form';
 
 interface ReasonFieldProps {
+  booking: Booking;
   form: StatusForm;
   /** Reasons that one tap fills in. */
   suggestions: string[];
@@ -13,6 +15,7 @@ interface ReasonFieldProps {
 }
 
 export function ReasonField({
+  booking,
   form,
   suggestions,
   isOptional,
@@ -25,6 +28,7 @@ export function ReasonField({
         name="reason"
         label="Reason"
         placeholder="Type or pick one"
+        hint={booking.customerId ? 'The customer sees this.' : undefined}
         isOptional={isOptional}
         autoCapitalize="sentences"
         autoComplete="off"

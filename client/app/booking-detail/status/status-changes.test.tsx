@@ -3,15 +3,20 @@ import { createOpenShop } from '@/test/create-shop';
 import { openBookingDetail } from '@/test/open-bookings';
 import { fillField, pressControl, pressMenuAction } from '@/test/render-app';
 
-async function openStartedBooking() {
+const STATUS_ROUTE = 'POST /shops/:id/bookings/:id/status';
+
+async function openStartedBooking(bookingFields = {}) {
   const shop = createOpenShop();
-  const booking = shop.addBooking({ startAt: '2027-06-07T07:30:00-04:00' });
+  const booking = shop.addBooking({
+    startAt: '2027-06-07T07:30:00-04:00',
+    ...bookingFields,
+  });
   const { server } = await openBookingDetail(shop, booking);
   return { server, booking };
 }
 
-async function openCancelSheet() {
-  const result = await openStartedBooking();
+async function openCancelSheet(bookingFields = {}) {
+  const result = await openStartedBooking(bookingFields);
   await pressControl('More actions');
   await pressMenuAction('Cancel booking');
   await screen.findByText('Who called it off?');
@@ -39,6 +44,30 @@ it('asks before it records a no-show', async () => {
   await pressControl('Mark no-show');
 
   expect(await screen.findByText('No-show')).toBeOnTheScreen();
+});
+
+it.each([
+  { customerEmail: 'nora@mail.example', expectedText: /gets an email/ },
+  { customerEmail: null, expectedText: /won't be told/ },
+])(
+  'says whether a customer with email $customerEmail is told',
+  async ({ customerEmail, expectedText }) => {
+    await openCancelSheet({ customerEmail });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+it('reports a response that is lost after leaving the screen as uncertain', async () => {
+  const { server } = await openStartedBooking();
+  const resumeRoute = server.pauseRoute(STATUS_ROUTE);
+  server.loseNextResponse(STATUS_ROUTE);
+  await pressControl('Mark completed');
+  await pressControl('Back');
+
+  resumeRoute();
+
+  expect(await screen.findByText(/may not have been saved/)).toBeOnTheScreen();
 });
 
 it('disables Cancel booking until it knows who called it off', async () => {
@@ -84,7 +113,7 @@ it('clears a reason suggested for the shop when the customer is chosen', async (
 
 it('sends the edited reason on Retry after a failed save', async () => {
   const { server, booking } = await openCancelSheet();
-  const restoreRoute = server.failRoute('POST /shops/:id/bookings/:id/status');
+  const restoreRoute = server.failRoute(STATUS_ROUTE);
   await pressControl('The customer', 'radio');
   await pressControl('Cancel booking');
   await screen.findByText("Couldn't update this booking.");
@@ -99,7 +128,7 @@ it('sends the edited reason on Retry after a failed save', async () => {
 
 it('reports success on Retry of a change whose response was lost', async () => {
   const { server } = await openStartedBooking();
-  server.loseNextResponse('POST /shops/:id/bookings/:id/status');
+  server.loseNextResponse(STATUS_ROUTE);
   await pressControl('Mark no-show');
   await pressControl('Mark no-show');
 
