@@ -1,5 +1,5 @@
 import type { User } from '@dayline/core';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { getOnlyRow, getOptionalRow, type Database } from '../database';
 import { createPlaceholders, definePreparedQuery } from '../prepared-query';
