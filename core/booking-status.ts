@@ -40,6 +40,14 @@ const NEXT_STATUSES: Record<BookingStatus, BookingStatus[]> = {
   no_show: [],
 };
 
+/** A request whose start has passed stays pending, and is shown as Overdue. */
+export function isOverdue(
+  { status, startAt }: { status: BookingStatus; startAt: string },
+  nowMs: number,
+): boolean {
+  return status === 'pending' && Date.parse(startAt) <= nowMs;
+}
+
 interface StatusTransition {
   fromStatus: BookingStatus;
   toStatus: BookingStatus;

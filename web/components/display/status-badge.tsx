@@ -1,5 +1,10 @@
-import type { BookingStatus } from '@dayline/core';
+import {
+  isOverdue,
+  type BookingStatus,
+  type CustomerBooking,
+} from '@dayline/core';
 import type { ReactNode } from 'react';
+import { useNow } from '@/hooks/use-now';
 import type { Tone } from '@/theme/tone';
 import styles from './status-badge.module.css';
 
@@ -23,10 +28,16 @@ export const TONE_BY_STATUS: Record<BookingStatus, Tone> = {
   no_show: 'danger',
 };
 
-export function StatusBadge({ status }: { status: BookingStatus }): ReactNode {
+export function StatusBadge({
+  booking,
+}: {
+  booking: CustomerBooking;
+}): ReactNode {
+  const { status, shop } = booking;
+  const { nowMs } = useNow(shop.timezone);
   return (
     <span data-tone={TONE_BY_STATUS[status]} className={styles.badge}>
-      {LABEL_BY_STATUS[status]}
+      {isOverdue(booking, nowMs) ? 'Overdue' : LABEL_BY_STATUS[status]}
     </span>
   );
 }

@@ -48,7 +48,7 @@ export function BookingCard({
               </span>
             </span>
           </time>
-          <StatusBadge status={booking.status} />
+          <StatusBadge booking={booking} />
         </div>
       </Link>
       <div className={styles.actions}>

@@ -31,7 +31,7 @@ export function PinnedBooking({ booking }: BookingProps): ReactNode {
         {formatter.formatDateTime(booking.startAt, today)}{' '}
         {getForeignTimezoneName(timezone)}
       </span>
-      <StatusBadge status={booking.status} />
+      <StatusBadge booking={booking} />
     </Link>
   );
 }
@@ -42,7 +42,7 @@ export function BookingAside({ booking }: BookingProps): ReactNode {
     <div className={styles.aside}>
       <div className={styles.asideTitle}>
         <h2>Your booking</h2>
-        <StatusBadge status={booking.status} />
+        <StatusBadge booking={booking} />
       </div>
       <DetailList isPlain>
         <AppointmentRows appointment={booking} />

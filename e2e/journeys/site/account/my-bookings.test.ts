@@ -6,6 +6,7 @@ import {
   bookAsCustomer,
   createPastVisit,
   createSalon,
+  requestAsCustomer,
   test,
 } from '../../../support/site-account';
 import { sendAsShop } from '../../../support/site-chat';
@@ -39,6 +40,18 @@ test("gives the time in the shop's timezone", async ({ sitePage, backend }) => {
   await expect(getCards(sitePage, 'Upcoming')).toContainText(
     '9:00 AM Eastern Time',
   );
+});
+
+test('shows a request whose start has passed as Overdue', async ({
+  sitePage,
+  salon,
+}) => {
+  const { startAt } = await requestAsCustomer(salon);
+  await sitePage.clock.setSystemTime(startAt);
+
+  await openSiteAs(sitePage, salon.customer, '/account');
+
+  await expect(getCards(sitePage, 'Upcoming')).toContainText('Overdue');
 });
 
 test('loads the next page of past bookings', async ({ sitePage, salon }) => {

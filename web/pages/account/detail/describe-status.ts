@@ -1,4 +1,4 @@
-import type { CustomerBooking } from '@dayline/core';
+import { isOverdue, type CustomerBooking } from '@dayline/core';
 import { isUpcoming } from '../booking-state';
 
 interface StatusContext {
@@ -55,10 +55,11 @@ export function describeStatus(
 }
 
 function describeRequest(
-  { shop, startAt }: CustomerBooking,
+  booking: CustomerBooking,
   { nowMs, email = 'you', isNew, isMoved }: StatusContext,
 ): StatusDescription {
-  if (nowMs >= Date.parse(startAt)) {
+  const { shop } = booking;
+  if (isOverdue(booking, nowMs)) {
     return {
       title: 'Not confirmed in time',
       message: `${shop.name} hasn't answered this request. Choose another time, or message them.`,
