@@ -25,7 +25,7 @@ export const queryClient: QueryClient = new QueryClient({
 });
 
 queryClient.setQueryDefaults(getAccountKey('booking'), {
-  // A failed refresh leaves an old status on screen, with no Try again.
+  // A failed refresh leaves an old status on screen, so it is repeated.
   refetchInterval: ({ state: { data, error } }) =>
     data !== undefined &&
     error !== null &&

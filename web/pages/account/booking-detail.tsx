@@ -8,18 +8,25 @@ import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
 import { Page } from '@/components/layout/page';
 import { SplitLayout } from '@/components/layout/split-layout';
 import { useBookingQuery } from '@/hooks/data/bookings';
+import { useNow } from '@/hooks/use-now';
 import { BOOKINGS_PATH } from '@/navigation/paths';
+import { isUpcoming } from './booking-state';
 import { BookingActions } from './detail/booking-actions';
 import { OwnReview } from './detail/own-review';
 import { ShopLinks } from './detail/shop-links';
 import { ShopQuote } from './detail/shop-quote';
 import { StatusHeading, StatusHeadingSkeleton } from './detail/status-heading';
+import { RefreshError } from './refresh-error';
 
 export default function BookingDetailPage(): ReactNode {
+  const query = useBookingQuery();
   return (
     <Page title="Your booking" backPath={BOOKINGS_PATH}>
+      {query.isRefetchError && (
+        <RefreshError subject="changes" onRetry={query.refetch} />
+      )}
       <QueryView
-        query={useBookingQuery()}
+        query={query}
         subject="your booking"
         skeleton={<BookingSkeleton />}
       >
@@ -31,6 +38,7 @@ export default function BookingDetailPage(): ReactNode {
 
 function BookingDetail({ booking }: { booking: CustomerBooking }): ReactNode {
   const { shop, statusReason, note, review } = booking;
+  const { nowMs } = useNow(shop.timezone);
   return (
     <SplitLayout
       actions={
@@ -45,7 +53,10 @@ function BookingDetail({ booking }: { booking: CustomerBooking }): ReactNode {
         <ShopQuote title="The shop's reason" text={statusReason} />
       )}
       <DetailList>
-        <AppointmentRows appointment={booking} />
+        <AppointmentRows
+          appointment={booking}
+          showsPayment={isUpcoming(booking, nowMs)}
+        />
         {note && (
           <DetailRow icon={StickyNote} title="Your note">
             {note}

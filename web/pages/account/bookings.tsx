@@ -12,6 +12,7 @@ import { Page } from '@/components/layout/page';
 import { useBookingList } from '@/hooks/data/bookings';
 import { SETTINGS_PATH } from '@/navigation/paths';
 import { BookingCard } from './booking-card';
+import { RefreshError } from './refresh-error';
 import styles from './bookings.module.css';
 
 const SKELETON_CARD_COUNT = 4;
@@ -38,6 +39,9 @@ export default function BookingsPage(): ReactNode {
       >
         {(upcomingBookings) => (
           <>
+            {(upcomingQuery.isRefetchError || pastQuery.isRefetchError) && (
+              <RefreshError subject="changes" onRetry={combinedQuery.refetch} />
+            )}
             {upcomingBookings.length === 0 && (
               <EmptyState
                 icon={CalendarDays}

@@ -39,6 +39,24 @@ test('turns a request into a booking when the shop confirms', async ({
   await expectHeading(sitePage, "You're booked");
 });
 
+test('says that a booking could not be refreshed', async ({
+  sitePage,
+  salon,
+}) => {
+  const booking = await requestAsCustomer(salon);
+  await openBookingPage(sitePage, salon, booking);
+  await expectHeading(sitePage, 'Waiting for the shop');
+  await failRequests(sitePage, 'GET', /^\/customer\/bookings/);
+
+  await salon.api.changeBookingStatus(salon.shopId, booking.id, {
+    status: 'confirmed',
+  });
+
+  await expect(sitePage.getByRole('alert')).toContainText(
+    "Couldn't check for changes",
+  );
+});
+
 test('keeps HTML and line breaks in a note and a reason as text', async ({
   sitePage,
   salon,

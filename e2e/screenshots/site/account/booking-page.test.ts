@@ -161,6 +161,15 @@ test('loading, then failed', async ({ sitePage, salon }) => {
   await captureState(sitePage.getByText("Couldn't load"), 'load-failed');
 });
 
+test('refresh failed', async ({ sitePage, backend, salon }) => {
+  const booking = await bookAsCustomer(salon);
+  await openBookingPage(sitePage, salon, booking);
+  await sitePage.getByText("You're booked").waitFor();
+  await failRequests(sitePage, 'GET', BOOKING_PATTERN);
+  await sendAsShop(backend, salon, booking, ['See you soon!']);
+  await captureState(sitePage.getByRole('alert'), 'refresh-failed');
+});
+
 test('crowded', async ({ sitePage, salon }) => {
   await lengthenNames(salon);
   await openBookingPage(
