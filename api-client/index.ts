@@ -27,7 +27,11 @@ import { createTeamApi, type TeamApi } from './resources/team';
 
 export { ChatClient } from './chat/chat-client';
 export type { ChatThread } from './chat/chat-thread';
-export { listThreadRows, type ThreadRow } from './chat/thread-rows';
+export {
+  listThreadRows,
+  selectRowState,
+  type ThreadRow,
+} from './chat/thread-rows';
 export type { OutgoingMessage, ThreadState } from './chat/thread-state';
 export {
   createAuthorizationHeaders,

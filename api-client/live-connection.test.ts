@@ -52,6 +52,16 @@ it('abandons a handshake after 10 seconds', () => {
   expect(sockets).toHaveLength(2);
 });
 
+it('reports a failed handshake as disconnected', () => {
+  const { connection, closeSocket } = createFakeConnection();
+  const listener = vi.fn();
+  connection.subscribe(listener);
+
+  closeSocket();
+
+  expect(listener).toHaveBeenCalledExactlyOnceWith({ type: 'disconnected' });
+});
+
 it('replaces a socket that does not answer a ping', () => {
   const { sockets, openSocket } = createFakeConnection();
   openSocket();

@@ -12,7 +12,10 @@ type Socket = Pick<
 >;
 export type SocketFactory = (url: string) => Socket;
 
-/** The server keeps no frames for a closed socket, so `connected` is the signal to catch up. */
+/**
+ * The server keeps no frames for a closed socket, so `connected` is the signal
+ * to catch up. `disconnected` also follows each failed handshake.
+ */
 export type ConnectionEvent =
   ServerFrame | { type: 'connected' } | { type: 'disconnected' };
 type Listener = (event: ConnectionEvent) => void;
@@ -114,15 +117,13 @@ export class LiveConnection {
   private closeSocket(): void {
     clearTimeout(this.timer);
     const { socket } = this;
-    if (socket) {
-      // A dead socket can report its close minutes later.
-      socket.onmessage = socket.onclose = null;
-      // React Native on Android ignores `close` during the handshake.
-      socket.onopen = () => socket.close();
-      socket.close();
-      this.socket = null;
-    }
-    if (!this.isConnected) return;
+    if (!socket) return;
+    // A dead socket can report its close minutes later.
+    socket.onmessage = socket.onclose = null;
+    // React Native on Android ignores `close` during the handshake.
+    socket.onopen = () => socket.close();
+    socket.close();
+    this.socket = null;
     this.isConnected = false;
     this.emitEvent({ type: 'disconnected' });
   }

@@ -156,13 +156,35 @@ it("reports the other side's last message as read", async () => {
   ];
   const { thread, sentFrames } = await openThread(storedMessages);
 
-  thread.markRead();
+  thread.startReading();
 
   expect(sentFrames).toMatchObject([
     {
       type: 'message.read',
       data: { side: 'shop', readAt: storedMessages[0].createdAt },
     },
+  ]);
+});
+
+it('reports an unconfirmed read position again after a reconnect', async () => {
+  const fake = await openThread(createMessages(1));
+  fake.thread.startReading();
+
+  fake.reopenSocket();
+
+  expect(fake.sentFrames).toHaveLength(2);
+});
+
+it('reports new messages only until reading stops', async () => {
+  const { thread, receiveFrame, sentFrames } = await openThread([]);
+  const stopReading = thread.startReading();
+
+  receiveFrame('message.new', createMessage(1));
+  stopReading();
+  receiveFrame('message.new', createMessage(2));
+
+  expect(sentFrames).toMatchObject([
+    { data: { readAt: createMessage(1).createdAt } },
   ]);
 });
 
@@ -175,7 +197,7 @@ it('reports nothing that is already read', async () => {
   // This response has an older read position.
   await thread.loadNewMessages();
 
-  thread.markRead();
+  thread.startReading();
 
   expect(sentFrames).toEqual([]);
 });

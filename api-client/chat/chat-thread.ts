@@ -79,18 +79,27 @@ export class ChatThread {
     }
   }
 
-  /** Reports the other side's messages as read. Call it while they are on screen, and again after a reconnect. */
-  markRead(): void {
-    const { connection, conversationId, side } = this.context;
-    const state = this.store.getState();
-    const readAt = state.messages
-      .filter(({ senderSide }) => senderSide !== side)
-      .at(-1)?.createdAt;
-    if (!state.isLoaded || !readAt || hasRead(state, side, readAt)) return;
-    connection.sendFrame({
-      type: 'message.read',
-      data: { conversationId, side, readAt },
-    });
+  /** Reports the other side's messages as read, later ones too, until the returned function is called. */
+  startReading(): () => void {
+    this.markRead();
+    const cleanups = [
+      this.store.subscribe(({ messages }, previousState) => {
+        if (messages !== previousState.messages) this.markRead();
+      }),
+      this.context.connection.subscribe(({ type }) => {
+        if (type === 'connected') this.markRead();
+      }),
+    ];
+    return () => cleanups.forEach((cleanup) => cleanup());
+  }
+
+  setDraft(draft: string): void {
+    this.store.setState({ draft });
+  }
+
+  sendDraft(): void {
+    this.outbox.sendMessage({ text: this.store.getState().draft.trim() });
+    this.setDraft('');
   }
 
   eraseMessages(): void {
@@ -119,6 +128,19 @@ export class ChatThread {
       const { side, readAt } = event.data;
       this.store.setState((state) => advanceReadAt(state, side, readAt));
     }
+  }
+
+  private markRead(): void {
+    const { connection, conversationId, side } = this.context;
+    const state = this.store.getState();
+    const readAt = state.messages
+      .filter(({ senderSide }) => senderSide !== side)
+      .at(-1)?.createdAt;
+    if (!state.isLoaded || !readAt || hasRead(state, side, readAt)) return;
+    connection.sendFrame({
+      type: 'message.read',
+      data: { conversationId, side, readAt },
+    });
   }
 
   private handleLoadError(loadError: Error): void {

@@ -45,6 +45,14 @@ export class Outbox {
     );
   }
 
+  /** Calls `listener` whenever a message is added. Returns the unsubscribe function. */
+  subscribeToNewMessages(listener: () => void): () => void {
+    return this.store.subscribe(({ outgoingMessages }, previousState) => {
+      if (outgoingMessages.length > previousState.outgoingMessages.length)
+        listener();
+    });
+  }
+
   private async flushMessages(): Promise<void> {
     const message = this.store
       .getState()

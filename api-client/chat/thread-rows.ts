@@ -37,9 +37,23 @@ interface OutgoingRow {
 
 export type ThreadRow = DayRow | MessageRow | OutgoingRow;
 
+type RowState = Pick<
+  ThreadState,
+  'messages' | 'outgoingMessages' | 'readAtBySide'
+>;
+
+/** Omits the draft, so that typing does not lay out the rows again. */
+export function selectRowState({
+  messages,
+  outgoingMessages,
+  readAtBySide,
+}: ThreadState): RowState {
+  return { messages, outgoingMessages, readAtBySide };
+}
+
 /** Lays out a thread for a viewer on `side`, oldest first. */
 export function listThreadRows(
-  state: Pick<ThreadState, 'messages' | 'outgoingMessages' | 'readAtBySide'>,
+  state: RowState,
   side: ChatSide,
   formatter: Formatter,
 ): ThreadRow[] {

@@ -6,6 +6,7 @@ import {
 } from '@dayline/api-client';
 import { hasErrorCode } from '@dayline/core';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { restoreThreads } from '@/stores/chat-draft-store';
 import { subscribeToToken, useSessionStore } from '@/stores/session-store';
 import { api } from './api';
 import { createClientId } from './client-id';
@@ -36,6 +37,7 @@ export function startLiveUpdates(): void {
     chatClient.eraseThreads();
     connectSession();
   });
+  restoreThreads(chatClient);
   connectSession();
 }
 
@@ -81,7 +83,7 @@ async function refreshBookings(): Promise<void> {
   );
 }
 
-/** The server closes the socket of an ended session, and a browser hides the 401 of the next handshake. */
+/** The server closes the socket of an ended session, and a browser hides the 401 of a handshake. */
 function checkSession(): void {
   if (useSessionStore.getState().token === null) return;
   api.getUser().catch(endRefusedSession);

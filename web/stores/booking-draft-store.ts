@@ -1,6 +1,5 @@
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { createClientId } from '@/services/client-id';
+import { createDraftStore } from './draft-stores';
 
 export interface TypedDetails {
   customerName: string;
@@ -18,12 +17,7 @@ interface BookingDraft {
 }
 
 /** What a booking needs beyond its address, by shop id. It lasts as long as the tab. */
-const useDraftStore = create(
-  persist<Partial<Record<string, BookingDraft>>>(() => ({}), {
-    name: 'booking-drafts',
-    storage: createJSONStorage(() => sessionStorage),
-  }),
-);
+const useDraftStore = createDraftStore<BookingDraft>('booking-drafts');
 
 function updateDraft(shopId: string, changes: BookingDraft): void {
   useDraftStore.setState((drafts) => ({
@@ -66,9 +60,4 @@ export function completeDraft(shopId: string, bookedStartAt: string): void {
 
 export function useBookedStartAt(shopId: string): string | undefined {
   return useDraftStore((drafts) => drafts[shopId]?.bookedStartAt);
-}
-
-/** For a user who leaves on purpose. A session that only expired keeps its drafts. */
-export function eraseBookingDrafts(): void {
-  useDraftStore.setState({}, true);
 }

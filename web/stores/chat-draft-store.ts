@@ -1,22 +1,52 @@
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import type { ChatClient, ChatThread, ThreadState } from '@dayline/api-client';
+import { createDraftStore } from './draft-stores';
 
-/** The composer's text by conversation id. It is stored because a phone reloads a tab that was in the background. */
-const useChatDraftStore = create(
-  persist<Record<string, string>>(() => ({}), {
-    name: 'chat-drafts',
-    storage: createJSONStorage(() => sessionStorage),
-  }),
-);
-
-export function useChatDraft(conversationId: string): string {
-  return useChatDraftStore((drafts) => drafts[conversationId] ?? '');
+interface ChatDraft {
+  shopId: string;
+  state: Pick<ThreadState, 'draft' | 'outgoingMessages'>;
 }
 
-export function storeChatDraft(conversationId: string, text: string): void {
-  useChatDraftStore.setState({ [conversationId]: text });
+const useDraftStore = createDraftStore<ChatDraft>('chat-drafts');
+const persistedThreads = new WeakSet<ChatThread>();
+
+/** Returns a thread whose draft and unsent texts outlive a reload. */
+export function getPersistedThread(
+  chatClient: ChatClient,
+  shopId: string,
+  conversationId: string,
+): ChatThread {
+  const thread = chatClient.getThread(shopId, conversationId);
+  if (persistedThreads.has(thread)) return thread;
+  persistedThreads.add(thread);
+  thread.store.subscribe((state) =>
+    useDraftStore.setState({
+      [conversationId]: { shopId, state: toStoredState(state) },
+    }),
+  );
+  return thread;
 }
 
-export function eraseChatDrafts(): void {
-  useChatDraftStore.setState({}, true);
+/** Each restored text keeps its `clientId`, and is sent when the socket opens. */
+export function restoreThreads(chatClient: ChatClient): void {
+  for (const [conversationId, draft] of Object.entries(
+    useDraftStore.getState(),
+  )) {
+    if (!draft) continue;
+    const thread = getPersistedThread(chatClient, draft.shopId, conversationId);
+    thread.store.setState(draft.state);
+    thread.outbox.retryUndeliveredMessages();
+  }
+}
+
+/** JSON holds neither a photo's file nor an error. */
+function toStoredState({
+  draft,
+  outgoingMessages,
+}: ThreadState): ChatDraft['state'] {
+  return {
+    draft,
+    outgoingMessages: outgoingMessages
+      .filter(({ photo }) => !photo)
+      .map((message) => ({ ...message, error: null })),
+  };
 }

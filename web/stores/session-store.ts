@@ -1,6 +1,5 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { eraseChatDrafts } from './chat-draft-store';
 
 const STORAGE_KEY = 'session';
 
@@ -24,8 +23,6 @@ export function subscribeToToken(listener: () => void): void {
     if (token !== previousSession.token) listener();
   });
 }
-
-subscribeToToken(eraseChatDrafts);
 
 // Signing in or out in one tab applies to the others.
 addEventListener('storage', ({ key }) => {

@@ -1,12 +1,13 @@
 import {
   listThreadRows,
+  selectRowState,
   type ChatThread,
   type ThreadRow,
   type ThreadState,
 } from '@dayline/api-client';
 import { useFocusEffect } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useCurrentShop } from '../use-current-shop';
@@ -28,17 +29,10 @@ export function countFailedMessages({ outgoingMessages }: ThreadState): number {
   return outgoingMessages.filter(({ error }) => error !== null).length;
 }
 
-/** Newest first, for an inverted list. A change of the draft does not render the caller. */
+/** Newest first, for an inverted list. */
 export function useThreadRows(thread: ChatThread): ThreadRow[] {
   const formatter = useFormatter();
-  const state = useStore(
-    thread.store,
-    useShallow(({ messages, outgoingMessages, readAtBySide }) => ({
-      messages,
-      outgoingMessages,
-      readAtBySide,
-    })),
-  );
+  const state = useStore(thread.store, useShallow(selectRowState));
   return useMemo(
     () => listThreadRows(state, 'shop', formatter).reverse(),
     [state, formatter],
@@ -47,24 +41,12 @@ export function useThreadRows(thread: ChatThread): ThreadRow[] {
 
 /** Marks the customer's messages as read while the screen is focused and the app is in the foreground. */
 export function useMarkRead(thread: ChatThread): void {
-  const { connection } = useRuntime();
+  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
   useFocusEffect(
     useCallback(() => {
-      function markReadInForeground(): void {
-        if (focusManager.isFocused()) thread.markRead();
-      }
-
-      markReadInForeground();
-      const cleanups = [
-        focusManager.subscribe(markReadInForeground),
-        thread.store.subscribe((state, previousState) => {
-          if (state.messages !== previousState.messages) markReadInForeground();
-        }),
-        connection.subscribe((event) => {
-          if (event.type === 'connected') markReadInForeground();
-        }),
-      ];
-      return () => cleanups.forEach((cleanup) => cleanup());
-    }, [connection, thread]),
+      if (isInForeground) return thread.startReading();
+    }, [thread, isInForeground]),
   );
 }

@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { api } from '@/services/api';
 import { getAccountKey } from '@/services/query-keys';
-import { eraseBookingDrafts } from '@/stores/booking-draft-store';
+import { eraseDrafts } from '@/stores/draft-stores';
 import { endSession, useSessionStore } from '@/stores/session-store';
 
 export function useIsSignedIn(): boolean {
@@ -68,8 +68,8 @@ export function useUnsubscribe(): UseMutationResult<void, Error, string> {
   });
 }
 
-/** A session that merely expires keeps the booking drafts, since the customer signs in again to finish them. */
+/** A session that merely expires keeps the drafts of a booking, since the customer signs in again to finish it. */
 function eraseSessionAndDrafts(): void {
-  eraseBookingDrafts();
+  eraseDrafts();
   endSession();
 }

@@ -1,15 +1,17 @@
 import {
   listThreadRows,
+  selectRowState,
   type ChatThread,
   type OutgoingMessage,
   type ThreadRow,
-  type ThreadState,
 } from '@dayline/api-client';
 import type { Formatter } from '@dayline/core';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
-import { chatClient, liveConnection } from '@/services/live-updates';
+import { useShallow } from 'zustand/react/shallow';
+import { chatClient } from '@/services/live-updates';
+import { getPersistedThread } from '@/stores/chat-draft-store';
 
 export type { ChatThread, OutgoingMessage, ThreadRow };
 
@@ -19,22 +21,18 @@ export function useChatThread(
   conversationId: string,
 ): ChatThread {
   const thread = useMemo(
-    () => chatClient.getThread(shopId, conversationId),
+    () => getPersistedThread(chatClient, shopId, conversationId),
     [shopId, conversationId],
   );
   useEffect(() => thread.startViewing(), [thread]);
   return thread;
 }
 
-export function useThreadState(thread: ChatThread): ThreadState {
-  return useStore(thread.store);
-}
-
 export function useThreadRows(
   thread: ChatThread,
   formatter: Formatter,
 ): ThreadRow[] {
-  const state = useThreadState(thread);
+  const state = useStore(thread.store, useShallow(selectRowState));
   return useMemo(
     () => listThreadRows(state, 'customer', formatter),
     [state, formatter],
@@ -43,17 +41,12 @@ export function useThreadRows(
 
 /** Reports the shop's messages as read while the last of them is on screen in a visible tab. */
 export function useReadReceipts(thread: ChatThread, isOnScreen: boolean): void {
-  const { messages } = useThreadState(thread);
   const isTabVisible = useSyncExternalStore(focusManager.subscribe, () =>
     focusManager.isFocused(),
   );
-  const isConnected = useSyncExternalStore(
-    liveConnection.subscribe,
-    () => liveConnection.isConnected,
-  );
   useEffect(() => {
-    if (isOnScreen && isTabVisible && isConnected) thread.markRead();
-  }, [thread, messages, isOnScreen, isTabVisible, isConnected]);
+    if (isOnScreen && isTabVisible) return thread.startReading();
+  }, [thread, isOnScreen, isTabVisible]);
 }
 
 /** Sends `file`, and releases its preview once the message has left the outbox. */

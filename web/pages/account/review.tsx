@@ -3,8 +3,8 @@ import {
   getBookingPath,
   type CustomerBooking,
 } from '@dayline/core';
-import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
+import { useEffect, type ReactNode } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
 import { Navigate, useParams } from 'react-router';
 import { Button } from '@/components/controls/button';
 import { TextAreaField } from '@/components/controls/text-field';
@@ -17,6 +17,11 @@ import { Page } from '@/components/layout/page';
 import { useBookingQuery, useCreateReview } from '@/hooks/data/bookings';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useZodForm } from '@/hooks/use-zod-form';
+import {
+  eraseReviewDraft,
+  getReviewDraft,
+  storeReviewDraft,
+} from '@/stores/review-draft-store';
 import { canReview } from './booking-state';
 import { RatingInput } from './rating-input';
 import styles from './review.module.css';
@@ -49,8 +54,15 @@ function ReviewForm({ booking }: { booking: CustomerBooking }): ReactNode {
   const createReview = useCreateReview(booking.id);
   const { control, register, handleSubmit, formState } = useZodForm(
     createReviewSchema,
-    { rating: 0, text: '' },
+    { rating: 0, text: '', ...getReviewDraft(booking.id) },
   );
+  const draft = useWatch({ control });
+
+  // A reload runs no cleanup, so only leaving the form erases its draft.
+  useEffect(() => {
+    storeReviewDraft(booking.id, draft);
+    return () => eraseReviewDraft(booking.id);
+  }, [booking.id, draft]);
 
   return (
     <form
@@ -86,7 +98,9 @@ function ReviewForm({ booking }: { booking: CustomerBooking }): ReactNode {
       <Button type="submit" requiresNetwork isBusy={createReview.isPending}>
         Post review
       </Button>
-      {formState.isDirty && <DiscardGuard subject="your review" />}
+      {Boolean(draft.rating || draft.text) && (
+        <DiscardGuard subject="your review" />
+      )}
     </form>
   );
 }

@@ -1,4 +1,4 @@
-import { LENGTH_BOUNDS, PHOTO_LIMITS } from '@dayline/core';
+import { PHOTO_LIMITS, validateMessageDraft } from '@dayline/core';
 import { ArrowUp, Image } from 'lucide-react';
 import {
   useRef,
@@ -8,40 +8,37 @@ import {
   type ReactNode,
   type SyntheticEvent,
 } from 'react';
+import { useStore } from 'zustand';
 import { IconButton } from '@/components/controls/icon-button';
 import { Notice } from '@/components/feedback/notice';
 import { sendPhoto, type ChatThread } from '@/hooks/data/chat';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { storeChatDraft, useChatDraft } from '@/stores/chat-draft-store';
 import styles from './composer.module.css';
 
-const MAX_TEXT_LENGTH = LENGTH_BOUNDS.paragraph.max;
 const MAX_PHOTO_MEGABYTES = PHOTO_LIMITS.maxBytes / 1024 ** 2;
 /** Without HEIC, which iOS then converts to JPEG. */
 const PHOTO_TYPES = 'image/jpeg,image/png,image/webp';
 const IME_KEY_CODE = 229;
 
 export function Composer({ thread }: { thread: ChatThread }): ReactNode {
-  const { conversationId } = thread.context;
-  const draft = useChatDraft(conversationId);
+  const draft = useStore(thread.store, (state) => state.draft);
   const isOnline = useIsOnline();
   const [isPhotoTooLarge, setIsPhotoTooLarge] = useState(false);
   const fileInputRef = useRef<HTMLInputElement>(null);
   const textAreaRef = useRef<HTMLTextAreaElement>(null);
-  const text = draft.trim();
-  const textLength = [...text].length;
-  const canSend = isOnline && textLength > 0 && textLength <= MAX_TEXT_LENGTH;
+  const validation = validateMessageDraft(draft);
+  const canSend = isOnline && validation.canSend;
 
   function changeDraft(newDraft: string): void {
     setIsPhotoTooLarge(false);
-    storeChatDraft(conversationId, newDraft);
+    thread.setDraft(newDraft);
   }
 
   function sendDraft(event: SyntheticEvent): void {
     event.preventDefault();
     if (!canSend) return;
-    thread.outbox.sendMessage({ text });
-    changeDraft('');
+    setIsPhotoTooLarge(false);
+    thread.sendDraft();
     textAreaRef.current?.focus();
   }
 
@@ -62,10 +59,8 @@ export function Composer({ thread }: { thread: ChatThread }): ReactNode {
           That photo is over {MAX_PHOTO_MEGABYTES} MB. Choose a smaller one.
         </Notice>
       )}
-      {textLength > MAX_TEXT_LENGTH && (
-        <Notice tone="danger">
-          This message is too long. Use {MAX_TEXT_LENGTH} characters or fewer.
-        </Notice>
+      {validation.errorMessage && (
+        <Notice tone="danger">{validation.errorMessage}</Notice>
       )}
       <div className={styles.controls}>
         <input

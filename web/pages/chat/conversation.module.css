@@ -1,10 +1,5 @@
 .refreshError {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  justify-content: center;
-  color: var(--danger);
-  font: var(--text-detail);
+  padding: var(--space-2) var(--space-3);
 }
 
 .skeleton {

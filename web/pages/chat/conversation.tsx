@@ -1,10 +1,11 @@
 import type { CustomerBooking } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/controls/button';
+import { useStore } from 'zustand';
 import { QueryView } from '@/components/feedback/query-view';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
-import { useChatThread, useThreadState } from '@/hooks/data/chat';
+import { useChatThread } from '@/hooks/data/chat';
 import { useUnloadWarning } from '@/hooks/use-unload-warning';
+import { RefreshError } from '../account/refresh-error';
 import { Composer } from './composer';
 import { MessageList } from './messages/message-list';
 import styles from './conversation.module.css';
@@ -19,7 +20,12 @@ export function Conversation({
   conversationId,
 }: ConversationProps): ReactNode {
   const thread = useChatThread(shop.id, conversationId);
-  const { isLoaded, loadError, outgoingMessages } = useThreadState(thread);
+  const isLoaded = useStore(thread.store, (state) => state.isLoaded);
+  const loadError = useStore(thread.store, (state) => state.loadError);
+  const outgoingMessages = useStore(
+    thread.store,
+    (state) => state.outgoingMessages,
+  );
   const refetch = (): Promise<void> => thread.loadNewMessages();
   useUnloadWarning(outgoingMessages.length > 0);
 
@@ -33,11 +39,8 @@ export function Conversation({
         <>
           <MessageList thread={thread} shop={shop} />
           {loadError && (
-            <div role="alert" className={styles.refreshError}>
-              Couldn't check for new messages.
-              <Button variant="text" size="small" onClick={refetch}>
-                Try again
-              </Button>
+            <div className={styles.refreshError}>
+              <RefreshError subject="new messages" onRetry={refetch} />
             </div>
           )}
           <Composer thread={thread} />

@@ -1,4 +1,4 @@
-import { formatCount, LENGTH_BOUNDS } from '@dayline/core';
+import { validateMessageDraft } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,8 +10,6 @@ import { useStyles } from './composer-styles';
 import { MessageInput } from './message-input';
 import { PhotoButton } from './photo-button';
 
-const MAX_LENGTH = LENGTH_BOUNDS.paragraph.max;
-
 interface ComposerProps {
   thread: ChatThread;
   isDisabled: boolean;
@@ -22,26 +20,13 @@ export function Composer({ thread, isDisabled }: ComposerProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const draft = useStore(thread.store, (state) => state.draft);
-  const text = draft.trim();
-  const excessLength = text.length - MAX_LENGTH;
-  const isTooLong = excessLength > 0;
-
-  function setDraft(newDraft: string): void {
-    thread.store.setState({ draft: newDraft });
-  }
-
-  function sendDraft(): void {
-    thread.outbox.sendMessage({ text });
-    setDraft('');
-  }
+  const { canSend, errorMessage } = validateMessageDraft(draft);
 
   return (
     <>
-      {isTooLong && (
+      {errorMessage !== null && (
         <Text variant="caption" role="alert" color={colors.danger} isDense>
-          A message can have up to {MAX_LENGTH.toLocaleString('en-US')}{' '}
-          characters. Remove {formatCount(excessLength, 'character')} to send
-          it.
+          {errorMessage}
         </Text>
       )}
       <View style={styles.composer}>
@@ -50,16 +35,16 @@ export function Composer({ thread, isDisabled }: ComposerProps): ReactNode {
         </View>
         <MessageInput
           value={draft}
-          onChangeText={setDraft}
-          isInvalid={isTooLong}
+          onChangeText={(text) => thread.setDraft(text)}
+          isInvalid={errorMessage !== null}
         />
         <IconButton
           variant="primary"
           icon="arrow-up"
           label="Send"
-          isDisabled={isDisabled || text === '' || isTooLong}
+          isDisabled={isDisabled || !canSend}
           requiresNetwork
-          onPress={sendDraft}
+          onPress={() => thread.sendDraft()}
         />
       </View>
     </>

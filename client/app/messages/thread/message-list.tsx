@@ -42,11 +42,9 @@ export function MessageList({
   useFailureFeedback(thread);
   useEffect(
     () =>
-      thread.store.subscribe(({ outgoingMessages }, previousState) => {
-        if (outgoingMessages.length > previousState.outgoingMessages.length) {
-          listRef.current?.scrollToOffset({ offset: 0, animated: false });
-        }
-      }),
+      thread.outbox.subscribeToNewMessages(() =>
+        listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+      ),
     [thread],
   );
 

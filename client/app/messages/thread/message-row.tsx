@@ -1,4 +1,4 @@
-import type { MessagePhoto } from '@dayline/core';
+import { LABEL_BY_RECEIPT, type MessagePhoto } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { PhotoViewer } from '@/app/photos/photo-viewer';
@@ -13,7 +13,6 @@ import { getColleagueName } from '../message-text';
 import { useStyles } from './row-styles';
 import { TextBubble } from './text-bubble';
 
-const LABEL_BY_RECEIPT = { sent: 'Sent', read: 'Read' };
 /** A taller or wider photo is cropped until it is opened. */
 const MIN_ASPECT_RATIO = 3 / 4;
 const MAX_ASPECT_RATIO = 2;

@@ -117,7 +117,7 @@ test('disables sending while offline', async ({ sitePage }) => {
 test('refuses a message over 2,000 characters', async ({ sitePage }) => {
   await fillField(sitePage, 'Message', 'a'.repeat(2001));
 
-  await expect(sitePage.getByRole('alert')).toContainText('too long');
+  await expect(sitePage.getByRole('alert')).toContainText('Remove 1 character');
   await expect(getSendButton(sitePage)).toBeDisabled();
 });
 

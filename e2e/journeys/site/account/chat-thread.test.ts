@@ -148,6 +148,24 @@ test('shows and reads a missed message after a reconnect', async ({
   await expect.poll(() => readUnreadCount(salon)).toBe(0);
 });
 
+test('sends an unacknowledged message after a reload', async ({
+  sitePage,
+  salon,
+}) => {
+  let isServerReachable = false;
+  await sitePage.routeWebSocket(/\/ws/, (socket) => {
+    if (isServerReachable) socket.connectToServer();
+  });
+  await openChat(sitePage, salon);
+  await sendText(sitePage, 'On my way!');
+  await sitePage.goto('/health');
+  isServerReachable = true;
+
+  await sitePage.goBack();
+
+  await expect(getConversation(sitePage)).toContainText(/On my way!.*· Sent/);
+});
+
 test('leaves the thread when the server ends the session', async ({
   sitePage,
   salon,

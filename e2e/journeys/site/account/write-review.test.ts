@@ -71,6 +71,15 @@ test('keeps the review after a failed post', async ({ sitePage, salon }) => {
   await expect(getOwnReview(sitePage)).toContainText(REVIEW_TEXT);
 });
 
+test('keeps the review across a reload', async ({ sitePage, salon }) => {
+  await writeReview(sitePage, salon);
+
+  await sitePage.reload();
+
+  await expect(sitePage.getByRole('textbox')).toHaveValue(REVIEW_TEXT);
+  await expect(sitePage.getByRole('radio', { name: /^5 stars/ })).toBeChecked();
+});
+
 test('shows a review whose response was lost', async ({ sitePage, salon }) => {
   await writeReview(sitePage, salon);
   await dropNextResponse(sitePage, /\/review$/);
@@ -90,6 +99,16 @@ test('asks before discarding a review', async ({ sitePage, salon }) => {
   await pressControl(sitePage, 'Keep editing');
 
   await expect(sitePage.getByRole('textbox')).toHaveValue(REVIEW_TEXT);
+});
+
+test('starts empty after Discard', async ({ sitePage, salon }) => {
+  await writeReview(sitePage, salon);
+  await pressControl(sitePage, 'Back', 'link');
+
+  await pressControl(sitePage, 'Discard');
+  await pressControl(sitePage, 'Write a review', 'link');
+
+  await expect(sitePage.getByRole('textbox')).toHaveValue('');
 });
 
 test("shows the review and the shop's reply instead of a second form", async ({

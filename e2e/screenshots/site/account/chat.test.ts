@@ -39,6 +39,12 @@ test('a conversation', async ({ sitePage, backend }) => {
   await sitePage.keyboard.press('Escape');
   await sitePage.context().setOffline(true);
   await captureState(sitePage.getByText("You're offline"), 'offline');
+
+  await failRequests(sitePage, 'GET', MESSAGES_PATTERN);
+  await sitePage.context().setOffline(false);
+  await pressControl(sitePage, 'Back', 'link');
+  await pressControl(sitePage, /^Message the shop/, 'link');
+  await captureState(sitePage.getByRole('alert'), 'refresh-failed');
 });
 
 test('empty, sending and failed', async ({ sitePage, salon }) => {

@@ -1,13 +1,13 @@
 import type { CustomerBooking } from '@dayline/core';
 import { ArrowDown, MessageCircle } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { Button } from '@/components/controls/button';
 import { IconButton } from '@/components/controls/icon-button';
 import { EmptyState } from '@/components/feedback/empty-state';
 import {
   useReadReceipts,
   useThreadRows,
-  useThreadState,
   type ChatThread,
   type ThreadRow,
 } from '@/hooks/data/chat';
@@ -26,7 +26,7 @@ interface MessageListProps {
 export function MessageList({ thread, shop }: MessageListProps): ReactNode {
   const formatter = useFormatter(shop.timezone);
   const { today } = useNow(shop.timezone);
-  const { messages } = useThreadState(thread);
+  const messages = useStore(thread.store, (state) => state.messages);
   const rows = useThreadRows(thread, formatter);
   const { scrollerRef, rowsRef, isAtEnd, handleScroll, scrollToEnd } =
     useThreadScroll(thread);
@@ -98,7 +98,7 @@ export function MessageList({ thread, shop }: MessageListProps): ReactNode {
 }
 
 function OlderPageButton({ thread }: { thread: ChatThread }): ReactNode {
-  const { olderPage } = useThreadState(thread);
+  const olderPage = useStore(thread.store, (state) => state.olderPage);
   if (olderPage === 'none') return null;
   return (
     <div className={styles.olderPage}>

@@ -1,12 +1,14 @@
-import type { Formatter, MessagePhoto } from '@dayline/core';
+import {
+  LABEL_BY_RECEIPT,
+  type Formatter,
+  type MessagePhoto,
+} from '@dayline/core';
 import clsx from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { Lightbox } from '@/components/display/lightbox';
 import { ProtectedPhoto } from '@/components/display/photo';
 import type { ThreadRow } from '@/hooks/data/chat';
 import styles from './message-row.module.css';
-
-const LABEL_BY_RECEIPT = { sent: 'Sent', read: 'Read' };
 
 interface MessageRowProps {
   row: Extract<ThreadRow, { kind: 'message' }>;

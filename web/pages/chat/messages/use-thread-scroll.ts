@@ -6,7 +6,8 @@ import {
   type RefObject,
   type UIEvent,
 } from 'react';
-import { useThreadState, type ChatThread } from '@/hooks/data/chat';
+import { useStore } from 'zustand';
+import type { ChatThread } from '@/hooks/data/chat';
 
 const END_THRESHOLD_PX = 40;
 const OLDER_PAGE_THRESHOLD_PX = 300;
@@ -21,7 +22,10 @@ interface ThreadScroll {
 }
 
 export function useThreadScroll(thread: ChatThread): ThreadScroll {
-  const firstMessageId = useThreadState(thread).messages[0]?.id;
+  const firstMessageId = useStore(
+    thread.store,
+    (state) => state.messages[0]?.id,
+  );
   const scrollerRef = useRef<HTMLElement>(null);
   const rowsRef = useRef<HTMLDivElement>(null);
   const previousLayoutRef = useRef({ firstMessageId, height: 0 });
@@ -42,16 +46,7 @@ export function useThreadScroll(thread: ChatThread): ThreadScroll {
     setIsAtEnd(true);
   }
 
-  // Sending a message returns to the end.
-  useEffect(
-    () =>
-      thread.store.subscribe(({ outgoingMessages }, previousState) => {
-        if (outgoingMessages.length > previousState.outgoingMessages.length) {
-          scrollToEnd();
-        }
-      }),
-    [thread],
-  );
+  useEffect(() => thread.outbox.subscribeToNewMessages(scrollToEnd), [thread]);
 
   function handleScroll({ currentTarget }: UIEvent): void {
     const { scrollTop, scrollHeight, clientHeight } = currentTarget;

@@ -1,0 +1,1 @@
+export const LABEL_BY_RECEIPT = { sent: 'Sent', read: 'Read' };
