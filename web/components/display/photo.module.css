@@ -2,3 +2,8 @@
   background: var(--fill);
   object-fit: cover;
 }
+
+/* Hides the frame that a browser draws inside an image with no source. */
+.photo:not([src]) {
+  clip-path: inset(1px);
+}
