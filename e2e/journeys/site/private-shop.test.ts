@@ -29,16 +29,6 @@ async function openShop(page) {
   await expect(page.locator('img[src^="blob:"]')).toBeVisible();
 }
 
-async function bookBridalTrial(page, backend) {
-  await openShop(page);
-  await bookOnSite(page, backend, {
-    name: CUSTOMER.name,
-    email: CUSTOMER.email,
-    serviceName: 'Bridal trial',
-    day: 'Sunday',
-  });
-}
-
 async function returnToTab(page) {
   await page.evaluate(() => dispatchEvent(new Event('visibilitychange')));
 }
@@ -63,7 +53,13 @@ test('a code typed in lower case with a wide space is remembered', async ({
 });
 
 test('a customer with the code books', async ({ sitePage, backend }) => {
-  await bookBridalTrial(sitePage, backend);
+  await openShop(sitePage);
+
+  await bookOnSite(sitePage, backend, {
+    name: CUSTOMER.name,
+    email: CUSTOMER.email,
+    serviceName: 'Bridal trial',
+  });
 
   const { items } = await account.api.listBookings(account.shopId, {});
   expect(items).toContainEqual(
