@@ -143,6 +143,11 @@ export function selectCustomerBookingPage(
     .limit(limit);
 }
 
+const isOwnBooking = and(
+  eq(bookings.customerId, sql.placeholder('customerId')),
+  eq(bookings.id, sql.placeholder('bookingId')),
+);
+
 const getCustomerBookingQuery = definePreparedQuery((database) =>
   database
     .select(customerBookingColumns)
@@ -151,12 +156,7 @@ const getCustomerBookingQuery = definePreparedQuery((database) =>
     .innerJoin(shops, eq(shops.id, bookings.shopId))
     .innerJoin(bookingSettings, eq(bookingSettings.shopId, bookings.shopId))
     .leftJoin(reviews, eq(reviews.bookingId, bookings.id))
-    .where(
-      and(
-        eq(bookings.customerId, sql.placeholder('customerId')),
-        eq(bookings.id, sql.placeholder('bookingId')),
-      ),
-    )
+    .where(isOwnBooking)
     .prepare('find_customer_booking'),
 );
 
@@ -169,6 +169,25 @@ export function findCustomerBooking(
   return getCustomerBookingQuery(database)
     .execute({ customerId, bookingId })
     .then(getOptionalRow);
+}
+
+const getShopIdQuery = definePreparedQuery((database) =>
+  database
+    .select({ shopId: bookings.shopId })
+    .from(bookings)
+    .where(isOwnBooking)
+    .prepare('find_shop_id_by_customer_booking'),
+);
+
+export async function findCustomerBookingShopId(
+  database: Database,
+  customerId: string,
+  bookingId: string,
+): Promise<string | undefined> {
+  const row = await getShopIdQuery(database)
+    .execute({ customerId, bookingId })
+    .then(getOptionalRow);
+  return row?.shopId;
 }
 
 /** Sets the `displayName` of the customer's account, unless it has one. */

@@ -2,6 +2,7 @@
 import type { Booking } from '@dayline/core';
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../database';
+import { createPlaceholders, definePreparedQuery } from '../prepared-query';
 import { bookings } from '../tables/bookings';
 import { conversations } from '../tables/chat';
 
@@ -11,6 +12,15 @@ export const openConversationId = sql<string | null>`(
   where ${conversations.bookingId} = ${bookings.id}
     and ${conversations.customerId} is not null
 )`;
+
+const getInsertQuery = definePreparedQuery((database) =>
+  database
+    .insert(conversations)
+    .values(
+      createPlaceholders(['bookingId', 'shopId', 'staffId', 'customerId']),
+    )
+    .prepare('insert_conversation'),
+);
 
 /** Does nothing for a booking with no `customerId`. */
 export async function insertConversation(
@@ -23,9 +33,12 @@ export async function insertConversation(
   }: Pick<Booking, 'id' | 'shopId' | 'staffId' | 'customerId'>,
 ): Promise<void> {
   if (!customerId) return;
-  await database
-    .insert(conversations)
-    .values({ bookingId, shopId, staffId, customerId });
+  await getInsertQuery(database).execute({
+    bookingId,
+    shopId,
+    staffId,
+    customerId,
+  });
 }
 
 export async function closeConversation(

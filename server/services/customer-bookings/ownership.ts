@@ -1,6 +1,7 @@
 /** Which bookings a customer may reach: their own, whatever the status and visibility of the shop. */
 import {
   findCustomerBooking,
+  findCustomerBookingShopId,
   type StoredCustomerBooking,
 } from '../../models/bookings/customer';
 import type { ShopScopedContext, UserContext } from '../context';
@@ -25,7 +26,9 @@ export async function withOwnBookingLock<Result>(
     booking: StoredCustomerBooking,
   ) => Promise<Result>,
 ): Promise<Result> {
-  const { shopId } = await requireOwnBooking(context, bookingId);
+  const { database, user } = context;
+  const shopId = await findCustomerBookingShopId(database, user.id, bookingId);
+  if (!shopId) throw createNotFoundError('Booking', bookingId);
   return withShopTransaction(context, shopId, async (context) => {
     // The booking can have been deleted or linked to someone else before the lock.
     const booking = await requireOwnBooking(context, bookingId);
