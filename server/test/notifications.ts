@@ -27,11 +27,11 @@ export function listJobs() {
   return executeSql('select * from graphile_worker.jobs order by id');
 }
 
-/** Runs the jobs that are due after `elapsedMs` in order, and returns the emails that they sent. */
-export async function runJobs(elapsedMs = 0) {
+/** Runs the jobs that are due after `elapsedMs`, and returns the emails that they sent. */
+export async function runJobs(elapsedMs = 0, { concurrency = 1 } = {}) {
   await advanceJobClock(elapsedMs);
   const previousCount = sentEmails.length;
-  await runOnce({ ...createRunnerOptions(dependencies), concurrency: 1 });
+  await runOnce({ ...createRunnerOptions(dependencies), concurrency });
   return sentEmails.slice(previousCount);
 }
 

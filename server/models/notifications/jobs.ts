@@ -20,7 +20,7 @@ interface TeamChangeTopic extends ChangeTopic {
 
 /** The messages up to `lastMessageAt` that are unread when the job runs. */
 export interface MessagesTopic {
-  type: 'messages';
+  type: 'unread_messages';
   conversationId: string;
   lastMessageAt: string;
 }
@@ -29,7 +29,10 @@ export type CustomerTopic =
   ChangeTopic | { type: 'reminder'; startAt: string } | MessagesTopic;
 
 export type TeamTopic =
-  TeamChangeTopic | { type: 'review'; reviewId: string } | MessagesTopic;
+  | TeamChangeTopic
+  | { type: 'review'; reviewId: string }
+  | { type: 'message'; messageId: string }
+  | MessagesTopic;
 
 export interface CustomerEmailPayload {
   userId: string;

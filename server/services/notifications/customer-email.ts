@@ -64,7 +64,7 @@ async function composeEmail(
       return composeChangeEmail(dependencies, snapshot, topic);
     case 'reminder':
       return composeReminder(dependencies, snapshot, topic.startAt);
-    case 'messages':
+    case 'unread_messages':
       return composeMessagesEmail(dependencies, snapshot, topic);
   }
 }

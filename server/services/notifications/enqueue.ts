@@ -125,7 +125,7 @@ function createCustomerJobs(
 
 async function createMessagePushJobs(
   context: ServerDependencies,
-  { conversationId, senderId, createdAt }: Message,
+  { id: messageId, conversationId, senderId }: Message,
 ): Promise<Job[]> {
   const { database } = context;
   const conversation = await findConversationState(database, conversationId);
@@ -133,6 +133,6 @@ async function createMessagePushJobs(
   return createTeamPushJobs(context, {
     recipients: await listTeamRecipients(database, conversation, senderId),
     bookingId: conversation.bookingId,
-    topic: { type: 'messages', conversationId, lastMessageAt: createdAt },
+    topic: { type: 'message', messageId },
   });
 }

@@ -10,6 +10,7 @@ import {
   toTeamEmailContent,
   type TeamNotification,
 } from '../../emails/team-wording';
+import { findMessage } from '../../models/chat/messages';
 import {
   applyVersion,
   findBookingSnapshot,
@@ -109,7 +110,17 @@ async function composeNotification(
         notice: describeLaterChange(snapshot, topic),
       };
     }
-    case 'messages': {
+    case 'message': {
+      const row = await findMessage(database, topic.messageId);
+      if (!row) return undefined;
+      const message = { ...row.message, photoId: row.photo?.id ?? null };
+      return describeMessagesToTeam(snapshot, message.conversationId, {
+        messages: [message],
+        lastMessage: message,
+        totalCount: 1,
+      });
+    }
+    case 'unread_messages': {
       const messages = await findUnreadMessages(database, topic, 'shop');
       return (
         messages &&

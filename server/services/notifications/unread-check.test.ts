@@ -121,7 +121,7 @@ describe('a burst', () => {
     const conversation = await startConversation();
     await sendMessages(conversation.owner, conversation, 12);
 
-    expect(await runJobsAfterMinutes(5)).toMatchObject([
+    expect(await runJobs(5 * MS_PER_MINUTE, { concurrency: 4 })).toMatchObject([
       { subject: '12 new messages from Studio Mia' },
     ]);
   });
@@ -149,6 +149,15 @@ describe('the push of a message', () => {
         data: { subject: 'message', conversationId: expect.any(String) },
       },
     ]);
+  });
+
+  it('is sent although a member has already read the message', async () => {
+    const pushes = await listPushes(async (conversation) => {
+      const { createdAt } = await sendAsCustomer(conversation);
+      await markRead(conversation.owner, conversation, createdAt);
+    });
+
+    expect(pushes).toHaveLength(1);
   });
 
   it('is not sent for a message of the shop', async () => {

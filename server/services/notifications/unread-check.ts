@@ -32,7 +32,7 @@ export function checkUnreadMessage(
     if (!(await advanceEmailCursor(database, payload, lastMessageAt))) return;
 
     const topic: MessagesTopic = {
-      type: 'messages',
+      type: 'unread_messages',
       conversationId,
       lastMessageAt,
     };
