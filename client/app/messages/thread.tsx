@@ -1,5 +1,5 @@
 import { hasErrorCode, type Booking } from '@dayline/core';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { IconButton } from '@/components/controls/icon-button';
@@ -9,7 +9,7 @@ import { UnavailableState } from '@/components/feedback/unavailable-state';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { useBooking } from '@/hooks/data/bookings';
-import { useChatThread } from '@/hooks/data/chat-thread';
+import { useChatThread, useThreadLoading } from '@/hooks/data/chat-thread';
 import { useConversation } from '@/hooks/data/conversations';
 import { combineQueries } from '@/hooks/data/loadable';
 import { useMutedConversation } from '@/hooks/data/push';
@@ -30,7 +30,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
   const isLoaded = useStore(thread.store, (state) => state.isLoaded);
   const loadError = useStore(thread.store, (state) => state.loadError);
 
-  useEffect(() => thread.startViewing(), [thread]);
+  useThreadLoading(thread);
   useMutedConversation(conversationId);
 
   // Takes precedence over cached data: a staff member loses the conversation with its booking.

@@ -36,8 +36,8 @@ export function BookingLinkScreen(): ReactNode {
             )}
             <LinkCard shop={shop} bookingUrl={bookingUrl} />
             <Text variant="detail" align="center">
-              Customers book in their browser, with no app to install. They get
-              updates by email and can message you.
+              Customers book in their browser, get updates by email and can
+              message you.
             </Text>
           </ScrollContent>
         )}

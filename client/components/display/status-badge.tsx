@@ -1,4 +1,4 @@
-import type { Booking, BookingStatus } from '@dayline/core';
+import { isOverdue, type Booking, type BookingStatus } from '@dayline/core';
 import type { ReactNode } from 'react';
 import type { Tone } from '@/theme';
 import { Badge } from './badge';
@@ -25,9 +25,7 @@ export function getStatusAppearance(
   booking: BookingState,
   nowMs: number,
 ): StatusAppearance {
-  const isOverdue =
-    booking.status === 'pending' && Date.parse(booking.startAt) <= nowMs;
-  return isOverdue
+  return isOverdue(booking, nowMs)
     ? { label: 'Overdue', tone: 'warning' }
     : APPEARANCE_BY_STATUS[booking.status];
 }

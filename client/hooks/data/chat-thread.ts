@@ -7,7 +7,7 @@ import {
 } from '@dayline/api-client';
 import { useFocusEffect } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useCurrentShop } from '../use-current-shop';
@@ -23,6 +23,18 @@ export type {
 export function useChatThread(conversationId: string): ChatThread {
   const { shop } = useCurrentShop();
   return useRuntime().chat.getThread(shop.id, conversationId);
+}
+
+/** Loads `thread`, and again on a return to the foreground, since a socket that died meanwhile is only found by a timeout. */
+export function useThreadLoading(thread: ChatThread): void {
+  useEffect(() => thread.startViewing(), [thread]);
+  useEffect(
+    () =>
+      focusManager.subscribe((isFocused) => {
+        if (isFocused) void thread.loadNewMessages();
+      }),
+    [thread],
+  );
 }
 
 export function countFailedMessages({ outgoingMessages }: ThreadState): number {

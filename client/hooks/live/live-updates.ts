@@ -19,7 +19,11 @@ export function startLiveUpdates(runtime: Runtime): () => void {
         break;
       case 'disconnected':
         // A closed socket gives no reason. This request gets the 401 of an ended session.
-        void refreshQueries(queryClient, { queryKey: MEMBERSHIPS_KEY });
+        // Each failed reconnect repeats the event, so it must not cancel a slow response.
+        void queryClient.invalidateQueries(
+          { queryKey: MEMBERSHIPS_KEY },
+          { cancelRefetch: false },
+        );
         break;
       case 'booking.updated':
       case 'message.new':

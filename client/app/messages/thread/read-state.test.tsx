@@ -66,6 +66,18 @@ it('shows and marks as read a message that arrived while offline', async () => {
   await waitUntilRead(conversation);
 });
 
+it('shows a message that a dead socket missed on returning to the foreground', async () => {
+  const { conversation, server } = await openReadThread();
+  await setForeground(false);
+  server.sockets.isAccepting = false;
+  server.sockets.openSockets.clear();
+  await receiveText(conversation, 'Parking now');
+
+  await setForeground(true);
+
+  expect(await screen.findByText('Parking now')).toBeOnTheScreen();
+});
+
 it('shows Read once the customer has read the last message', async () => {
   const { shop, conversation } = createShopWithConversation();
   conversation.addShopMessage({ text: 'See you' });
