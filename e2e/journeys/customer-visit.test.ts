@@ -92,7 +92,7 @@ test('takes a request through to a public reply', async ({
     await expect(getVisibleText(page, 'Can I bring my dog?')).toBeVisible();
     await sendText(page, 'Of course.');
     await expect(getVisibleText(sitePage, 'Of course.')).toBeVisible();
-    await expect(getVisibleText(page, /^Read/)).toBeVisible();
+    await expect(getVisibleText(page, /· Read$/)).toBeVisible();
     await pressControl(page, 'Back');
     await pressControl(sitePage, 'Back', 'link');
   });

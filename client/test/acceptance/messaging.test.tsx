@@ -13,7 +13,7 @@ it('sends a message from a confirmed booking to its thread and the customer', as
 
   await sendText('See you at 3');
 
-  expect(await screen.findByText('Sent 8:00 AM')).toBeOnTheScreen();
+  expect(await screen.findByText('8:00 AM · Sent')).toBeOnTheScreen();
   expect(screen.getByText('See you at 3')).toBeOnTheScreen();
   expect(conversation.messages).toMatchObject([
     { senderSide: 'shop', text: 'See you at 3' },

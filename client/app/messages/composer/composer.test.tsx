@@ -44,7 +44,7 @@ describe('text', () => {
     await act(async () =>
       conversation.receiveMessage(...receiveMessage.mock.lastCall),
     );
-    expect(await screen.findByText('Sent 8:00 AM')).toBeOnTheScreen();
+    expect(await screen.findByText('8:00 AM · Sent')).toBeOnTheScreen();
   });
 
   it('cannot be sent while it is blank', async () => {
@@ -107,7 +107,7 @@ describe('a failed message', () => {
 
     await pressControl('Retry');
 
-    await screen.findByText('Sent 8:00 AM');
+    await screen.findByText('8:00 AM · Sent');
     expect(listSentMessages(conversation)).toMatchObject([
       { text: 'See you at 3' },
     ]);
@@ -163,7 +163,7 @@ describe('photos', () => {
     await pressControl('Shutter');
     await pressControl('Use photo');
 
-    await screen.findByText('Sent 8:00 AM');
+    await screen.findByText('8:00 AM · Sent');
     expect(await readSentFiles(conversation)).toEqual(['file:///camera.jpg']);
   });
 
@@ -182,7 +182,7 @@ describe('photos', () => {
     expect(
       await screen.findByText(/Couldn't read that photo/),
     ).toBeOnTheScreen();
-    await screen.findByText('Sent 8:00 AM');
+    await screen.findByText('8:00 AM · Sent');
     expect(await readSentFiles(conversation)).toEqual(['file:///valid.jpg']);
   });
 
@@ -193,7 +193,7 @@ describe('photos', () => {
 
     await pressControl('Retry');
 
-    await screen.findByText('Sent 8:00 AM');
+    await screen.findByText('8:00 AM · Sent');
     expect(conversation.photos).toHaveLength(1);
     expect(await readSentFiles(conversation)).toEqual(['file:///library.jpg']);
   });

@@ -1,4 +1,4 @@
-import { LABEL_BY_RECEIPT, type MessagePhoto } from '@dayline/core';
+import { formatMessageCaption, type MessagePhoto } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { PhotoViewer } from '@/app/photos/photo-viewer';
@@ -58,7 +58,7 @@ export function MessageRow({
       )}
       {endsGroup && (
         <Text variant="caption" style={styles.caption}>
-          {receipt ? `${LABEL_BY_RECEIPT[receipt]} ${time}` : time}
+          {formatMessageCaption(time, receipt)}
         </Text>
       )}
     </View>

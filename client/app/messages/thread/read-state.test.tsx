@@ -82,9 +82,9 @@ it('shows Read once the customer has read the last message', async () => {
   const { shop, conversation } = createShopWithConversation();
   conversation.addShopMessage({ text: 'See you' });
   await openThread(shop);
-  expect(screen.getByText('Sent 8:00 AM')).toBeOnTheScreen();
+  expect(screen.getByText('8:00 AM · Sent')).toBeOnTheScreen();
 
   await act(async () => conversation.markRead('customer'));
 
-  expect(await screen.findByText('Read 8:00 AM')).toBeOnTheScreen();
+  expect(await screen.findByText('8:00 AM · Read')).toBeOnTheScreen();
 });

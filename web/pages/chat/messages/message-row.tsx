@@ -1,5 +1,5 @@
 import {
-  LABEL_BY_RECEIPT,
+  formatMessageCaption,
   type Formatter,
   type MessagePhoto,
 } from '@dayline/core';
@@ -17,6 +17,7 @@ interface MessageRowProps {
 
 export function MessageRow({ row, formatter }: MessageRowProps): ReactNode {
   const { message, isOwn, endsGroup, receipt } = row;
+  const time = formatter.formatTime(message.createdAt);
   return (
     <li className={clsx(styles.row, isOwn && styles.own)}>
       <span className="visually-hidden">{isOwn ? 'You:' : 'The shop:'}</span>
@@ -29,8 +30,7 @@ export function MessageRow({ row, formatter }: MessageRowProps): ReactNode {
       {endsGroup && (
         <p className={styles.caption}>
           {message.senderName && `${message.senderName} · `}
-          {formatter.formatTime(message.createdAt)}
-          {receipt && ` · ${LABEL_BY_RECEIPT[receipt]}`}
+          {formatMessageCaption(time, receipt)}
         </p>
       )}
     </li>
