@@ -52,6 +52,25 @@ export async function upsertUser(
   return user ?? upsertUser(database, email, createdAt);
 }
 
+const LOCK_QUERIES = {
+  'key share': definePreparedQuery((database) =>
+    database
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.id, sql.placeholder('userId')))
+      .for('key share')
+      .prepare('lock_user_for_key_share'),
+  ),
+  update: definePreparedQuery((database) =>
+    database
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.id, sql.placeholder('userId')))
+      .for('update')
+      .prepare('lock_user_for_update'),
+  ),
+};
+
 /**
  * Locks the row of `userId` until `transaction` ends, and tells whether it exists.
  * `key share` blocks its deletion; `update` blocks every new reference to it.
@@ -61,11 +80,7 @@ export async function acquireUserLock(
   userId: string,
   strength: 'key share' | 'update',
 ): Promise<boolean> {
-  const rows = await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, userId))
-    .for(strength);
+  const rows = await LOCK_QUERIES[strength](transaction).execute({ userId });
   return rows.length > 0;
 }
 
