@@ -45,6 +45,15 @@ describe('an upgrade', () => {
     expect(response.headers).toHaveProperty('retry-after');
   });
 
+  it('with an invalid token counts toward the limit of its address', async () => {
+    const url = await startSecondServer({ rateLimitPerMinute: 1 });
+    await requestUpgrade('/ws?token=unknown', { url });
+
+    const response = await requestUpgrade('/ws?token=unknown', { url });
+
+    expect(response.status).toBe(429);
+  });
+
   it('that its client resets leaves the server running', async () => {
     const webSocket = createWebSocket('/ws?token=unknown', {
       finishRequest: (request) =>

@@ -2,6 +2,7 @@
 import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { SOCKET_PATH, type ApiError } from '@dayline/core';
+import proxyAddress from 'proxy-addr';
 import type { ServerDependencies } from '../dependencies';
 import { consumeRateLimit } from '../services/rate-limit';
 import { requireSession, type SocketSession } from './session';
@@ -11,14 +12,25 @@ export function isSocketRequest({ url = '' }: IncomingMessage): boolean {
   return path === SOCKET_PATH;
 }
 
+/** Counts toward the request limit of the user or, without a session, of the address. */
 export async function authenticateUpgrade(
   dependencies: ServerDependencies,
-  { url = '' }: IncomingMessage,
+  request: IncomingMessage,
 ): Promise<SocketSession> {
-  const [, query] = url.split('?');
+  const { requestLimiter, settings } = dependencies;
+  const ipAddress = proxyAddress(
+    request,
+    (_address, hopIndex) => hopIndex < settings.trustedProxyCount,
+  );
+  const query = request.url?.split('?')[1];
   const token = new URLSearchParams(query).get('token') ?? '';
-  const session = await requireSession(dependencies, token);
-  await consumeRateLimit(dependencies.requestLimiter, session.user.id);
+  const session = await requireSession(dependencies, token).catch(
+    async (error: Error) => {
+      await consumeRateLimit(requestLimiter, ipAddress);
+      throw error;
+    },
+  );
+  await consumeRateLimit(requestLimiter, session.user.id);
   return session;
 }
 
