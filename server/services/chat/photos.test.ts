@@ -57,6 +57,20 @@ describe('POST /photos with kind message', () => {
     expect(metadata).toMatchObject({ format: 'jpeg', width: 2048 });
   });
 
+  it("does not repeat another participant's clientId", async () => {
+    const conversation = await createConversation();
+    const fields = { clientId: 'draft-1' };
+    await createMessagePhoto(conversation, fields);
+
+    const response = await postMessagePhoto(
+      conversation.owner,
+      conversation,
+      fields,
+    );
+
+    expect(response.status).toBe(201);
+  });
+
   it('stores nothing for a repeated clientId', async () => {
     const conversation = await createConversation();
     const fields = { clientId: 'draft-1' };

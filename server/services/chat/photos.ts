@@ -26,9 +26,12 @@ export async function requireUploadAccess(
 
 export async function uploadMessagePhoto(
   context: UserContext,
-  { targetId: conversationId, clientId }: UploadMessagePhotoRequest,
+  request: UploadMessagePhotoRequest,
   file: Buffer,
 ): Promise<Creation<MessagePhoto>> {
+  const conversationId = request.targetId;
+  // Two participants can choose the same value.
+  const clientId = request.clientId && `${context.user.id}:${request.clientId}`;
   const { conversation } = await requireParticipant(context, {
     conversationId,
   });
