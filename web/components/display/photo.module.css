@@ -6,4 +6,6 @@
 /* Hides the frame that a browser draws inside an image with no source. */
 .photo:not([src]) {
   clip-path: inset(1px);
+  color: var(--body);
+  font: var(--text-caption);
 }

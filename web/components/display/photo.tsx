@@ -44,7 +44,12 @@ export function ProtectedPhoto({
   const imageRef = useRef<HTMLImageElement>(null);
   const { accessCode } = usePageLocator();
   const hasNearedViewport = useHasNearedViewport(imageRef);
-  const { data: file } = usePhotoFile(url, accessCode, hasNearedViewport);
+  const { data: file, isError } = usePhotoFile(
+    url,
+    accessCode,
+    hasNearedViewport,
+  );
+  const placeholder = isError ? "Couldn't load this photo" : '';
 
   useLayoutEffect(() => {
     const image = imageRef.current;
@@ -60,7 +65,7 @@ export function ProtectedPhoto({
   return (
     <img
       ref={imageRef}
-      alt={file ? alt : ''}
+      alt={file ? alt : placeholder}
       className={clsx(styles.photo, className)}
       {...imageProps}
     />
