@@ -11,8 +11,8 @@ import { signIn } from '../support/backend';
 import { waitForEmail } from '../support/emails';
 import { expect, test } from '../support/fixtures';
 import { createSeededShop } from '../support/shops';
-import { openSiteAs } from '../support/site';
-import { bookOnSite } from '../support/site-booking';
+import { openSiteAs } from '../support/site/pages';
+import { bookOnSite } from '../support/site/booking';
 
 const SHOP_PATH = '/book/juniper-studio';
 const REQUEST = {

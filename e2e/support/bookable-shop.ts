@@ -9,7 +9,7 @@ import type { Page } from '@playwright/test';
 import { signIn, type Account, type Backend } from './backend';
 import { addSamplePhotos } from './photos';
 import { createEmptyShop, type ShopAccount } from './shops';
-import { openSiteAs } from './site';
+import { openSiteAs } from './site/pages';
 
 export interface BookableShop extends ShopAccount {
   slug: string;

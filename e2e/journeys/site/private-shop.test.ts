@@ -6,10 +6,10 @@ import {
   deactivateAccessCodes,
   enterAccessCode,
   PRIVATE_SHOP_PATH,
-} from '../../support/shop-page';
+} from '../../support/site/shop-page';
 import { createPrivateShop } from '../../support/shops';
-import { expectNoAxeViolations } from '../../support/site';
-import { bookOnSite } from '../../support/site-booking';
+import { expectNoAxeViolations } from '../../support/site/pages';
+import { bookOnSite } from '../../support/site/booking';
 
 let account;
 

@@ -1,7 +1,7 @@
 import { expect, test } from '../../support/fixtures';
-import { publishShops } from '../../support/shop-page';
+import { publishShops } from '../../support/site/shop-page';
 import { createSeededShop } from '../../support/shops';
-import { expectNoAxeViolations } from '../../support/site';
+import { expectNoAxeViolations } from '../../support/site/pages';
 
 function getResults(page) {
   return page.getByRole('heading', { level: 3 });

@@ -2,13 +2,16 @@ import { gzipSync } from 'node:zlib';
 import { expect, test } from '../../support/fixtures';
 import { failRequests } from '../../support/network';
 import { createCustomerReview } from '../../support/reviews';
-import { PUBLIC_SHOP_PATH, publishMinimalShop } from '../../support/shop-page';
+import {
+  PUBLIC_SHOP_PATH,
+  publishMinimalShop,
+} from '../../support/site/shop-page';
 import {
   createCrowdedShop,
   createEmptyShop,
   createSeededShop,
 } from '../../support/shops';
-import { expectNoAxeViolations } from '../../support/site';
+import { expectNoAxeViolations } from '../../support/site/pages';
 
 const MAX_SCRIPT_BYTES = 150_000;
 

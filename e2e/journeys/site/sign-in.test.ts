@@ -1,8 +1,8 @@
 import { readSignInCode } from '@dayline/dev/smtp-inbox';
 import { expect, test } from '../../support/fixtures';
 import { failRequests } from '../../support/network';
-import { expectNoAxeViolations } from '../../support/site';
-import { enterEmailedCode, enterWrongCode } from '../../support/site-booking';
+import { expectNoAxeViolations } from '../../support/site/pages';
+import { enterEmailedCode, enterWrongCode } from '../../support/site/booking';
 
 const EMAIL = 'nora@mail.example';
 

@@ -1,5 +1,5 @@
 import { expect, test } from '../../support/fixtures';
-import { captureSitePage } from '../../support/site';
+import { captureSitePage } from '../../support/site/pages';
 
 test('unknown address', async ({ sitePage }) => {
   await sitePage.goto('/account/unknown');

@@ -1,5 +1,5 @@
 import { expect, test } from '../../support/fixtures';
-import { captureSitePage } from '../../support/site';
+import { captureSitePage } from '../../support/site/pages';
 
 test('link of a team email', async ({ sitePage }) => {
   await sitePage.goto('/open?subject=booking');

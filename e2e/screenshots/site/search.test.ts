@@ -1,8 +1,8 @@
 import { expect, test } from '../../support/fixtures';
 import { failRequests, stallRequests } from '../../support/network';
-import { publishShops } from '../../support/shop-page';
+import { publishShops } from '../../support/site/shop-page';
 import { createLongName, createSeededShop } from '../../support/shops';
-import { captureSitePage } from '../../support/site';
+import { captureSitePage } from '../../support/site/pages';
 
 const SEARCH_PATTERN = /^\/public\/shops$/;
 

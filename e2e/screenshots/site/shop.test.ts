@@ -10,7 +10,7 @@ import {
   PRIVATE_SHOP_PATH,
   PUBLIC_SHOP_PATH,
   publishMinimalShop,
-} from '../../support/shop-page';
+} from '../../support/site/shop-page';
 import {
   createCrowdedShop,
   createEmptyShop,
@@ -18,7 +18,7 @@ import {
   createPrivateShop,
   createSeededShop,
 } from '../../support/shops';
-import { captureSitePage } from '../../support/site';
+import { captureSitePage } from '../../support/site/pages';
 
 const PAGE_PATTERN = /^\/public\/shops\//;
 

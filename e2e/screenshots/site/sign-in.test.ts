@@ -1,7 +1,7 @@
 import { test } from '../../support/fixtures';
 import { failRequests } from '../../support/network';
-import { captureSitePage } from '../../support/site';
-import { enterWrongCode } from '../../support/site-booking';
+import { captureSitePage } from '../../support/site/pages';
+import { enterWrongCode } from '../../support/site/booking';
 
 const EMAIL = 'nora@mail.example';
 

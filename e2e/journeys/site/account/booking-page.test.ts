@@ -6,7 +6,7 @@ import { signIn } from '../../../support/backend';
 import { CUSTOMER } from '../../../support/bookable-shop';
 import { expect } from '../../../support/fixtures';
 import { dropNextResponse, failRequests } from '../../../support/network';
-import { expectNoAxeViolations, openSiteAs } from '../../../support/site';
+import { expectNoAxeViolations, openSiteAs } from '../../../support/site/pages';
 import {
   bookAsCustomer,
   confirmAction,
@@ -15,7 +15,7 @@ import {
   openBookingPage,
   requestAsCustomer,
   test,
-} from '../../../support/site-account';
+} from '../../../support/site/account';
 
 test('passes axe', async ({ sitePage, salon }) => {
   await openBookingPage(sitePage, salon, await bookAsCustomer(salon));

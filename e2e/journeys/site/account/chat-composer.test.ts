@@ -7,12 +7,12 @@ import {
   MARKUP_TEXT,
   openBookingPage,
   test,
-} from '../../../support/site-account';
+} from '../../../support/site/account';
 import {
   choosePhoto,
   getConversation,
   sendText,
-} from '../../../support/site-chat';
+} from '../../../support/site/chat';
 
 function getComposer(page) {
   return page.getByRole('textbox', { name: 'Message' });

@@ -1,18 +1,18 @@
 import { pressControl } from '../../../support/app';
 import { expect } from '../../../support/fixtures';
-import { expectNoAxeViolations } from '../../../support/site';
+import { expectNoAxeViolations } from '../../../support/site/pages';
 import {
   bookAsCustomer,
   expectHeading,
   openBookingPage,
   test,
-} from '../../../support/site-account';
+} from '../../../support/site/account';
 import {
   getConversation,
   readAsShop,
   sendAsShop,
   sendText,
-} from '../../../support/site-chat';
+} from '../../../support/site/chat';
 
 let booking;
 

@@ -1,15 +1,15 @@
 import { addDays } from '@dayline/core';
 import { pressControl } from '../../../support/app';
 import { expect } from '../../../support/fixtures';
-import { expectNoAxeViolations, openSiteAs } from '../../../support/site';
+import { expectNoAxeViolations, openSiteAs } from '../../../support/site/pages';
 import {
   bookAsCustomer,
   createPastVisit,
   createSalon,
   requestAsCustomer,
   test,
-} from '../../../support/site-account';
-import { sendAsShop } from '../../../support/site-chat';
+} from '../../../support/site/account';
+import { sendAsShop } from '../../../support/site/chat';
 
 function getCards(page, sectionName) {
   return page.getByRole('region', { name: sectionName }).getByRole('listitem');

@@ -2,13 +2,13 @@ import { getBookingPath, getShopPath } from '@dayline/core';
 import { fillField, pressControl } from '../../../support/app';
 import { expect } from '../../../support/fixtures';
 import { failRequests } from '../../../support/network';
-import { openSiteAs } from '../../../support/site';
+import { openSiteAs } from '../../../support/site/pages';
 import {
   bookAsCustomer,
   expectHeading,
   test,
-} from '../../../support/site-account';
-import { chooseService, chooseTime } from '../../../support/site-booking';
+} from '../../../support/site/account';
+import { chooseService, chooseTime } from '../../../support/site/booking';
 
 const SETTINGS_PATH = '/account/settings';
 const PRIVATE_TEXT = 'A private question';

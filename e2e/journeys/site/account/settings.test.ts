@@ -1,14 +1,14 @@
 import { fillField, pressControl } from '../../../support/app';
 import { expect } from '../../../support/fixtures';
 import { failRequests } from '../../../support/network';
-import { expectNoAxeViolations, openSiteAs } from '../../../support/site';
+import { expectNoAxeViolations, openSiteAs } from '../../../support/site/pages';
 import {
   bookAsCustomer,
   confirmAction,
   expectHeading,
   openUnsubscribePage,
   test,
-} from '../../../support/site-account';
+} from '../../../support/site/account';
 
 const SETTINGS_PATH = '/account/settings';
 

@@ -1,14 +1,14 @@
 import { pressControl } from '../../../support/app';
 import { expect } from '../../../support/fixtures';
 import { dropNextResponse, failRequests } from '../../../support/network';
-import { expectNoAxeViolations } from '../../../support/site';
+import { expectNoAxeViolations } from '../../../support/site/pages';
 import {
   bookAsCustomer,
   createPastVisit,
   expectHeading,
   openBookingPage,
   test,
-} from '../../../support/site-account';
+} from '../../../support/site/account';
 
 const REVIEW_TEXT = 'Just the <b>cut</b> I asked for.';
 

@@ -8,7 +8,7 @@ import {
   openDetailsSignedIn,
 } from '../../../support/bookable-shop';
 import { expect, test } from '../../../support/fixtures';
-import { expectNoAxeViolations, openSiteAs } from '../../../support/site';
+import { expectNoAxeViolations, openSiteAs } from '../../../support/site/pages';
 import {
   bookOnSite,
   chooseService,
@@ -18,7 +18,7 @@ import {
   getOption,
   getSubmitButton,
   waitForBookingPage,
-} from '../../../support/site-booking';
+} from '../../../support/site/booking';
 
 const MONDAY_HAIRCUT = {
   ...CUSTOMER,

@@ -14,7 +14,7 @@ import {
   getOption,
   getSubmitButton,
   waitForBookingPage,
-} from '../../../support/site-booking';
+} from '../../../support/site/booking';
 
 async function openFilledDetails(page, backend) {
   const shop = await createBookableShop(backend);

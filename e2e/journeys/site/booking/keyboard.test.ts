@@ -5,7 +5,7 @@ import {
   listShopBookings,
 } from '../../../support/bookable-shop';
 import { expect, test } from '../../../support/fixtures';
-import { getOption, waitForBookingPage } from '../../../support/site-booking';
+import { getOption, waitForBookingPage } from '../../../support/site/booking';
 
 const MAX_TAB_COUNT = 20;
 

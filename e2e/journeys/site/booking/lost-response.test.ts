@@ -11,7 +11,7 @@ import {
   getOption,
   getSubmitButton,
   waitForBookingPage,
-} from '../../../support/site-booking';
+} from '../../../support/site/booking';
 
 const CREATE_PATH = /^\/public\/.*\/bookings$/;
 

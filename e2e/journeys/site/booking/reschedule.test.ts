@@ -7,8 +7,8 @@ import {
 } from '../../../support/bookable-shop';
 import { expect, test } from '../../../support/fixtures';
 import { dropNextResponse } from '../../../support/network';
-import { expectNoAxeViolations } from '../../../support/site';
-import { getOption } from '../../../support/site-booking';
+import { expectNoAxeViolations } from '../../../support/site/pages';
+import { getOption } from '../../../support/site/booking';
 
 const AFTERNOON_START_AT = '2027-01-11T23:00:00.000Z';
 

@@ -1,7 +1,7 @@
 import { createBookableShop, occupyDay } from '../../../support/bookable-shop';
 import { expect, test } from '../../../support/fixtures';
 import { failRequests } from '../../../support/network';
-import { chooseService, getOption } from '../../../support/site-booking';
+import { chooseService, getOption } from '../../../support/site/booking';
 
 test('Anyone is first and selected', async ({ sitePage, backend }) => {
   await sitePage.goto((await createBookableShop(backend)).timePath);

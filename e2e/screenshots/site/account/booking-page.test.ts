@@ -2,7 +2,7 @@ import { getBookingPath } from '@dayline/core';
 import { pressControl } from '../../../support/app';
 import { signIn } from '../../../support/backend';
 import { failRequests, stallRequests } from '../../../support/network';
-import { openSiteAs } from '../../../support/site';
+import { openSiteAs } from '../../../support/site/pages';
 import {
   bookAsCustomer,
   confirmAction,
@@ -12,12 +12,12 @@ import {
   openBookingPage,
   requestAsCustomer,
   test,
-} from '../../../support/site-account';
-import { sendAsShop } from '../../../support/site-chat';
+} from '../../../support/site/account';
+import { sendAsShop } from '../../../support/site/chat';
 import {
   captureCrowdedPage,
   createStateCapturer,
-} from '../../../support/site-states';
+} from '../../../support/site/states';
 
 const BOOKING_PATTERN = /^\/customer\/bookings\//;
 const captureState = createStateCapturer('booking');

@@ -4,7 +4,7 @@ import { fillField, pressControl } from '../../../support/app';
 import { signIn } from '../../../support/backend';
 import { failRequests, stallRequests } from '../../../support/network';
 import { createLongName, createSeededShop } from '../../../support/shops';
-import { openSiteAs } from '../../../support/site';
+import { openSiteAs } from '../../../support/site/pages';
 import {
   bookAsCustomer,
   lengthenNames,
@@ -12,12 +12,12 @@ import {
   openBookingPage,
   requestAsCustomer,
   test,
-} from '../../../support/site-account';
-import { choosePhoto, sendAsShop, sendText } from '../../../support/site-chat';
+} from '../../../support/site/account';
+import { choosePhoto, sendAsShop, sendText } from '../../../support/site/chat';
 import {
   captureCrowdedPage,
   createStateCapturer,
-} from '../../../support/site-states';
+} from '../../../support/site/states';
 
 const MESSAGES_PATTERN = /^\/conversations\//;
 const captureState = createStateCapturer('chat');

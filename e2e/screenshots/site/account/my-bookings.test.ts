@@ -1,5 +1,5 @@
 import { failRequests, stallRequests } from '../../../support/network';
-import { openSiteAs } from '../../../support/site';
+import { openSiteAs } from '../../../support/site/pages';
 import {
   bookAsCustomer,
   createPastVisit,
@@ -7,12 +7,12 @@ import {
   lengthenNames,
   requestAsCustomer,
   test,
-} from '../../../support/site-account';
-import { sendAsShop } from '../../../support/site-chat';
+} from '../../../support/site/account';
+import { sendAsShop } from '../../../support/site/chat';
 import {
   captureCrowdedPage,
   createStateCapturer,
-} from '../../../support/site-states';
+} from '../../../support/site/states';
 
 const captureState = createStateCapturer('my-bookings');
 

@@ -2,12 +2,12 @@ import { fillField, pressControl } from '../../../support/app';
 import { signIn } from '../../../support/backend';
 import { failRequests, stallRequests } from '../../../support/network';
 import { createLongName } from '../../../support/shops';
-import { openSiteAs } from '../../../support/site';
-import { confirmAction, test } from '../../../support/site-account';
+import { openSiteAs } from '../../../support/site/pages';
+import { confirmAction, test } from '../../../support/site/account';
 import {
   captureCrowdedPage,
   createStateCapturer,
-} from '../../../support/site-states';
+} from '../../../support/site/states';
 
 const SETTINGS_PATH = '/account/settings';
 const captureState = createStateCapturer('settings');

@@ -2,8 +2,8 @@ import { pressControl } from '../../../support/app';
 import { signIn } from '../../../support/backend';
 import { CUSTOMER } from '../../../support/bookable-shop';
 import { failRequests } from '../../../support/network';
-import { openUnsubscribePage, test } from '../../../support/site-account';
-import { createStateCapturer } from '../../../support/site-states';
+import { openUnsubscribePage, test } from '../../../support/site/account';
+import { createStateCapturer } from '../../../support/site/states';
 
 const captureState = createStateCapturer('unsubscribe');
 

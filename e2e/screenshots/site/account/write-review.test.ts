@@ -5,11 +5,11 @@ import {
   lengthenNames,
   openBookingPage,
   test,
-} from '../../../support/site-account';
+} from '../../../support/site/account';
 import {
   captureCrowdedPage,
   createStateCapturer,
-} from '../../../support/site-states';
+} from '../../../support/site/states';
 
 const captureState = createStateCapturer('write-review');
 

@@ -7,12 +7,12 @@ import { expect, test } from '../../../support/fixtures';
 import { failRequests, stallRequests } from '../../../support/network';
 import { addSamplePhotos } from '../../../support/photos';
 import { createCrowdedShop, createSeededShop } from '../../../support/shops';
-import { captureSitePage } from '../../../support/site';
+import { captureSitePage } from '../../../support/site/pages';
 import {
   chooseService,
   chooseTime,
   getOption,
-} from '../../../support/site-booking';
+} from '../../../support/site/booking';
 
 async function expectNoOverflow(page) {
   await page.setViewportSize({ width: 320, height: 640 });

@@ -7,8 +7,8 @@ import {
 } from '../../../support/bookable-shop';
 import { expect, test } from '../../../support/fixtures';
 import { dropNextResponse, stallRequests } from '../../../support/network';
-import { captureSitePage } from '../../../support/site';
-import { fillDetails, getSubmitButton } from '../../../support/site-booking';
+import { captureSitePage } from '../../../support/site/pages';
+import { fillDetails, getSubmitButton } from '../../../support/site/booking';
 
 const CREATE_PATH = /^\/public\/.*\/bookings$/;
 

@@ -4,8 +4,8 @@ import {
 } from '../../../support/bookable-shop';
 import { test } from '../../../support/fixtures';
 import { failRequests, stallRequests } from '../../../support/network';
-import { captureSitePage } from '../../../support/site';
-import { getOption } from '../../../support/site-booking';
+import { captureSitePage } from '../../../support/site/pages';
+import { getOption } from '../../../support/site/booking';
 
 test('movable booking', async ({ sitePage, backend }) => {
   await openReschedule(sitePage, backend, await createBookableShop(backend));

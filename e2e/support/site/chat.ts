@@ -3,11 +3,11 @@ import { once } from 'node:events';
 import { SOCKET_PATH, type CustomerBooking } from '@dayline/core';
 import type { Locator, Page } from '@playwright/test';
 import { WebSocket } from 'ws';
-import { fillField, pressControl } from './app';
-import type { Backend } from './backend';
-import { findConversation, sendMessages } from './chat';
-import { renderSamplePhotos } from './photo-library';
-import type { ShopAccount } from './shops';
+import { fillField, pressControl } from '../app';
+import type { Backend } from '../backend';
+import { findConversation, sendMessages } from '../chat';
+import { renderSamplePhotos } from '../photo-library';
+import type { ShopAccount } from '../shops';
 
 export function getConversation(page: Page): Locator {
   return page.getByRole('region', { name: 'Conversation' });

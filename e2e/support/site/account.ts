@@ -8,15 +8,15 @@ import {
   type CustomerBooking,
 } from '@dayline/core';
 import { expect, type Page } from '@playwright/test';
-import { signIn, type Account, type Backend } from './backend';
+import { signIn, type Account, type Backend } from '../backend';
 import {
   createBookableShop,
   CUSTOMER,
   type BookableShop,
-} from './bookable-shop';
-import { test as baseTest } from './fixtures';
-import { createLongName } from './shops';
-import { openSiteAs } from './site';
+} from '../bookable-shop';
+import { test as baseTest } from '../fixtures';
+import { createLongName } from '../shops';
+import { openSiteAs } from './pages';
 
 export const MARKUP_TEXT = '<img src=x> & "quotes"\n<b>second line</b>';
 

@@ -1,9 +1,9 @@
 /** Shops and steps for the tests of the site's search and shop pages. */
 import { getShopPath, listWeekdays } from '@dayline/core';
 import type { Page } from '@playwright/test';
-import type { Backend } from './backend';
-import { addSamplePhotos } from './photos';
-import { createEmptyShop, type ShopAccount } from './shops';
+import type { Backend } from '../backend';
+import { addSamplePhotos } from '../photos';
+import { createEmptyShop, type ShopAccount } from '../shops';
 
 export const PUBLIC_SHOP_PATH = '/book/juniper-studio';
 export const PRIVATE_SHOP_PATH = '/book/willow-bridal-loft';

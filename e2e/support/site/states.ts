@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { SCREENSHOT_DIRECTORY, waitForPaint } from './capture';
-import { captureSitePage } from './site';
+import { SCREENSHOT_DIRECTORY, waitForPaint } from '../capture';
+import { captureSitePage } from './pages';
 
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 693 };
 

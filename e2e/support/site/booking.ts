@@ -1,7 +1,7 @@
 /** A customer's steps through the booking flow of the site. */
 import { readSignInCode } from '@dayline/dev/smtp-inbox';
 import type { Locator, Page } from '@playwright/test';
-import type { Backend } from './backend';
+import type { Backend } from '../backend';
 
 interface TimeChoice {
   /** Omitted for Anyone. */

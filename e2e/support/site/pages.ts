@@ -1,8 +1,8 @@
 /** Helpers for the `sitePage` fixture. */
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
-import type { Account } from './backend';
-import { SCREENSHOT_DIRECTORY, waitForPaint } from './capture';
+import type { Account } from '../backend';
+import { SCREENSHOT_DIRECTORY, waitForPaint } from '../capture';
 
 /** The last is the fixture's default, so a capture leaves the page as it found it. */
 const VARIANTS = [
