@@ -118,8 +118,11 @@ test('a removed member returns to Shop picker', async ({ page, backend }) => {
   await expect(getVisibleText(page, 'No upcoming bookings')).toBeVisible();
 
   await owner.api.deleteMembership(owner.shopId, id);
-  await pressControl(page, 'Search');
-  await page.getByRole('searchbox').fill('Nora');
+  // Causes a request without a tap, since one that is still in flight can already end the screen.
+  await page.evaluate(() => {
+    dispatchEvent(new Event('offline'));
+    dispatchEvent(new Event('online'));
+  });
 
   await expect(getVisibleText(page, ACCESS_ERROR)).toBeVisible();
   await expect(getVisibleText(page, 'Fern Day Spa')).toBeVisible();

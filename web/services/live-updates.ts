@@ -13,9 +13,7 @@ import { createClientId } from './client-id';
 import { endRefusedSession, queryClient } from './query-client';
 import { getAccountKey } from './query-keys';
 
-export const liveConnection: LiveConnection = new LiveConnection(
-  location.origin,
-);
+const liveConnection = new LiveConnection(location.origin);
 
 export const chatClient: ChatClient = new ChatClient({
   api,

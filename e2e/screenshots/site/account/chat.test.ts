@@ -45,6 +45,14 @@ test('a conversation', async ({ sitePage, backend }) => {
   await pressControl(sitePage, 'Back', 'link');
   await pressControl(sitePage, /^Message the shop/, 'link');
   await captureState(sitePage.getByRole('alert'), 'refresh-failed');
+
+  await sitePage.unrouteAll();
+  await failRequests(sitePage, 'GET', /^\/photos\//);
+  await sitePage.reload();
+  await captureState(
+    sitePage.getByAltText("Couldn't load this photo"),
+    'photo-failed',
+  );
 });
 
 test('empty, sending and failed', async ({ sitePage, salon }) => {
