@@ -5,6 +5,7 @@ import {
   launchApp,
   openTab,
   pressControl,
+  pressMenuAction,
 } from '../support/app';
 import { signIn } from '../support/backend';
 import { getBookingRow, openBookings } from '../support/bookings';
@@ -32,15 +33,9 @@ async function findFirstBooking({ api, shopId }, date) {
   return (await api.listBookings(shopId, query)).items[0];
 }
 
-/** Retries, because the action menu ignores presses while it slides in. */
 async function openCustomerEditor(page) {
   await pressControl(page, 'More actions');
-  const action = page.getByRole('button', { name: 'Edit customer details' });
-  await action.waitFor();
-  await expect(async () => {
-    if (await action.isVisible()) await action.click({ timeout: 1000 });
-    await expect(action).toBeHidden({ timeout: 1000 });
-  }).toPass();
+  await pressMenuAction(page, 'Edit customer details');
 }
 
 function readStorage(page) {

@@ -4,6 +4,7 @@ import {
   launchApp,
   openTab,
   pressControl,
+  pressMenuAction,
 } from '../support/app';
 import { captureCrowdedScreen, captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
@@ -17,7 +18,7 @@ test('editing a customer', async ({ page, backend }) => {
   await openTab(page, 'Bookings');
   await page.getByRole('button', { name: 'Sam Ortiz' }).first().click();
   await pressControl(page, 'More actions');
-  await pressControl(page, 'Edit customer details');
+  await pressMenuAction(page, 'Edit customer details');
   await expect(getVisibleText(page, 'Customer name')).toBeVisible();
   await captureScreen(page, SCREEN, 'default');
 

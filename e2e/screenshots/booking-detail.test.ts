@@ -3,6 +3,7 @@ import {
   launchApp,
   openTab,
   pressControl,
+  pressMenuAction,
 } from '../support/app';
 import { getBookingRow, openBookings } from '../support/bookings';
 import {
@@ -32,7 +33,7 @@ test('cancelling a confirmed booking', async ({ page, backend }) => {
 
   await page.context().setOffline(false);
   await pressControl(page, 'More actions');
-  await pressControl(page, 'Cancel booking');
+  await pressMenuAction(page, 'Cancel booking');
   await pressControl(page, 'The shop', 'radio');
   await pressControl(page, 'Staff unavailable', 'radio');
   await captureScreen(page, 'booking-detail', 'cancel');
@@ -124,7 +125,7 @@ test('crowded', async ({ page, backend }) => {
   await captureCrowdedScreen(page, 'booking-detail', 'crowded-history');
 
   await pressControl(page, 'More actions');
-  await pressControl(page, 'Cancel booking');
+  await pressMenuAction(page, 'Cancel booking');
   await pressControl(page, 'The shop', 'radio');
   await captureCrowdedScreen(page, 'booking-detail', 'crowded-cancel');
 });

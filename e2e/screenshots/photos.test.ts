@@ -1,4 +1,4 @@
-import { getVisibleText, pressControl } from '../support/app';
+import { getVisibleText, pressControl, pressMenuAction } from '../support/app';
 import {
   captureActionMenu,
   captureCrowdedScreen,
@@ -119,7 +119,7 @@ test('taking the first photo', async ({ page, backend }) => {
   await captureActionMenu(page, 'photos', 'source-menu', 'Upload');
 
   await pressControl(page, 'Upload');
-  await pressControl(page, 'Take photo');
+  await pressMenuAction(page, 'Take photo');
   await expect(page.locator('video')).toHaveJSProperty(
     'readyState',
     HAVE_ENOUGH_DATA,
@@ -146,7 +146,7 @@ test('camera permission denied', async ({ page, backend }) => {
   await page.context().grantPermissions([]);
   await openShopPhotos(page, backend);
   await pressControl(page, 'Upload');
-  await pressControl(page, 'Take photo');
+  await pressMenuAction(page, 'Take photo');
   await expect(getVisibleText(page, 'Open settings')).toBeVisible();
   await captureScreen(page, 'photos', 'permission-denied');
 });

@@ -62,10 +62,15 @@ export async function openShopRow(
 
 /** Presses until the action menu closes, because it ignores presses while it slides in. */
 export async function pressMenuAction(page: Page, name: string): Promise<void> {
-  const action = page.getByRole('button', { name, exact: true });
+  // A handle, since the sheet that the action opens can have a button of the same name.
+  const action = await page
+    .getByRole('button', { name, exact: true })
+    .elementHandle();
   await expect(async () => {
-    await action.click();
-    await expect(action).toBeHidden({ timeout: MENU_CLOSE_TIMEOUT_MS });
+    if (await action.isVisible()) await action.click();
+    await action.waitForElementState('hidden', {
+      timeout: MENU_CLOSE_TIMEOUT_MS,
+    });
   }).toPass();
 }
 
