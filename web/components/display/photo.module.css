@@ -6,6 +6,9 @@
 /* Hides the frame that a browser draws inside an image with no source. */
 .photo:not([src]) {
   clip-path: inset(1px);
-  color: var(--body);
-  font: var(--text-caption);
+}
+
+.failed {
+  background: var(--fill) url('../../assets/missing-photo.svg') center / 32px
+    no-repeat;
 }

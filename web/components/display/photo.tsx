@@ -66,7 +66,7 @@ export function ProtectedPhoto({
     <img
       ref={imageRef}
       alt={file ? alt : placeholder}
-      className={clsx(styles.photo, className)}
+      className={clsx(styles.photo, isError && styles.failed, className)}
       {...imageProps}
     />
   );
