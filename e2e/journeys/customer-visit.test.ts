@@ -11,6 +11,7 @@ import { signIn } from '../support/backend';
 import { waitForEmail } from '../support/emails';
 import { expect, test } from '../support/fixtures';
 import { createSeededShop } from '../support/shops';
+import { getConversation, sendText } from '../support/site/chat';
 import { openSiteAs } from '../support/site/pages';
 import { bookOnSite } from '../support/site/booking';
 
@@ -28,11 +29,6 @@ const AFTER_VISIT = '2027-01-09T00:00:00.000Z';
 async function openToday(page, backend) {
   await launchApp(page, await createSeededShop(backend));
   await getVisibleText(page, 'Nora Whitfield').waitFor();
-}
-
-async function sendText(page, text) {
-  await fillField(page, 'Message', text);
-  await pressControl(page, 'Send');
 }
 
 test("delivers a message from a confirmed booking to the customer's thread", async ({
@@ -57,9 +53,7 @@ test("delivers a message from a confirmed booking to the customer's thread", asy
   await pressControl(page, 'Message');
   await sendText(page, 'See you at 3');
 
-  await expect(
-    sitePage.getByRole('region', { name: 'Conversation' }),
-  ).toContainText('See you at 3');
+  await expect(getConversation(sitePage)).toContainText('See you at 3');
   await expect(getVisibleText(page, 'See you at 3')).toBeVisible();
 });
 
