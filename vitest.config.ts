@@ -21,6 +21,7 @@ export default defineConfig({
       'server',
       'web',
       'dev',
+      'e2e/faults',
     ],
   },
 });
