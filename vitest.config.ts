@@ -13,6 +13,7 @@ export default defineConfig({
           env: { TZ: timezone },
           // TZ has no effect in a worker thread.
           pool: 'forks',
+          isolate: false,
           // A property test takes seconds, and longer on a busy machine.
           testTimeout: 120_000,
         },

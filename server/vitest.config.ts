@@ -6,6 +6,10 @@ const TIMEOUT_MS = 60_000;
 export default defineProject({
   test: {
     name: 'server',
+    globalSetup: './test/create-template.ts',
+    setupFiles: './test/setup.ts',
+    // Loading the server's modules takes longer than the tests of most files.
+    isolate: false,
     testTimeout: TIMEOUT_MS,
     hookTimeout: TIMEOUT_MS,
     restoreMocks: true,

@@ -1,10 +1,18 @@
+import { Validator } from '@seriousme/openapi-schema-validator';
 import { describe, expect, it } from 'vitest';
 import { routes } from '../routes';
+import { createClient, readBody } from '../test/client';
 import { createOpenApiDocument } from './openapi';
 
 const { openapi, paths } = createOpenApiDocument(routes);
 
 describe('the OpenAPI document', () => {
+  it('passes an OpenAPI validator as it is served', async () => {
+    const document = await readBody(createClient().get('/openapi.json'));
+
+    expect(await new Validator().validate(document)).toEqual({ valid: true });
+  });
+
   it('describes every route in version 3.1', () => {
     const operations = Object.values(paths).flatMap(Object.values);
 

@@ -1,10 +1,16 @@
+import { globalAgent } from 'node:http';
 import supertest from 'supertest';
+import { checkAgainstOpenApi } from './openapi';
 import { serverUrl } from './test-server';
 
-/** Sends requests under `basePath` with `token`; without one they are anonymous. */
+/**
+ * Sends requests under `basePath` with `token`; without one they are anonymous.
+ * A request rejects if its response differs from the OpenAPI document.
+ */
 export function createClient({ token, basePath = '', url = serverUrl } = {}) {
   function createRequest(method, path) {
     const request = supertest(url)[method](`${basePath}${path}`);
+    request.agent(globalAgent).expect(checkAgainstOpenApi);
     return token ? request.auth(token, { type: 'bearer' }) : request;
   }
   return {

@@ -6,16 +6,23 @@ const SERVER_URL =
   'postgres://postgres:postgres@localhost:5432/dayline';
 
 export interface TestDatabase {
+  name: string;
   url: string;
   /** Drops the database, ending any connection that is still open. */
   drop: () => Promise<void>;
 }
 
-/** Creates an empty, uniquely named database on the server of `DATABASE_URL`. */
-export async function createTestDatabase(): Promise<TestDatabase> {
+/**
+ * Creates a uniquely named database on the server of `DATABASE_URL`: an empty
+ * one, or a copy of `templateName`, to which nothing may be connected.
+ */
+export async function createTestDatabase(
+  templateName = 'template1',
+): Promise<TestDatabase> {
   const name = `dayline_test_${randomBytes(8).toString('hex')}`;
-  await executeOnServer(`create database ${name}`);
+  await executeOnServer(`create database ${name} template ${templateName}`);
   return {
+    name,
     url: getDatabaseUrl(name),
     drop: () => executeOnServer(`drop database ${name} with (force)`),
   };

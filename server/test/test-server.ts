@@ -1,5 +1,5 @@
 /**
- * Gives each test file that imports it a running server on its own database,
+ * Gives each test file a running server on its own database,
  * emptied before each test. Only the clock, the mailer and the site's build are
  * stand-ins, and jobs wait for `runJobs`.
  */
@@ -8,7 +8,7 @@ import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pino } from 'pino';
-import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
+import { inject, onTestFinished } from 'vitest';
 import { createApp } from '../app';
 import { createDependencies } from '../dependencies';
 import { startSocketServer } from '../realtime/socket-server';
@@ -97,8 +97,8 @@ async function startServer(serverDependencies) {
   };
 }
 
-beforeAll(async () => {
-  testDatabase = await createTestDatabase();
+export async function startTestServer() {
+  testDatabase = await createTestDatabase(inject('templateName'));
   dependencies = await createTestDependencies(
     readSettings({
       ...REQUIRED_ENVIRONMENT,
@@ -109,9 +109,9 @@ beforeAll(async () => {
   );
   mainServer = await startServer(dependencies);
   serverUrl = mainServer.url;
-});
+}
 
-beforeEach(async () => {
+export async function resetTestServer() {
   setClock(NOW);
   sentEmails.length = 0;
   logLines.length = 0;
@@ -125,10 +125,10 @@ beforeEach(async () => {
   for (const objectKey of await listPhotoFiles()) {
     await dependencies.photoStorage.deleteObject(objectKey);
   }
-});
+}
 
-afterAll(async () => {
+export async function stopTestServer() {
   await mainServer.stop();
   await testDatabase.drop();
   await rm(dependencies.settings.photoDirectory, { recursive: true });
-});
+}
