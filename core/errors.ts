@@ -23,8 +23,10 @@ const HTTP_STATUS_BY_CODE = {
   photo_limit_reached: 422,
   invalid_file: 422,
   rate_limited: 429,
+  daily_photo_limit_reached: 429,
   internal_error: 500,
   unavailable: 503,
+  storage_unavailable: 503,
 };
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_CODE;

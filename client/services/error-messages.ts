@@ -30,8 +30,10 @@ const MESSAGE_BY_CODE: Record<ErrorCode, string> = {
   photo_limit_reached: `You've reached the limit of ${PHOTO_LIMITS.maxCountPerKind} photos. Delete one to add another.`,
   invalid_file: "That file isn't a photo we can use. Choose another one.",
   rate_limited: 'Too many tries.',
+  daily_photo_limit_reached: "You've reached the daily limit for photos.",
   internal_error: 'Something went wrong on our side.',
   unavailable: "Dayline isn't available right now.",
+  storage_unavailable: "Dayline can't save photos right now.",
 };
 
 /** Words any failure for the app's users. */

@@ -23,7 +23,9 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string>> = {
   payload_too_large: 'That photo is too large. Choose a smaller one.',
   invalid_file: "That file isn't a photo we can use. Choose another one.",
   rate_limited: 'Too many tries.',
+  daily_photo_limit_reached: "You've reached the daily limit for photos.",
   unavailable: "Dayline isn't available right now. Please try again.",
+  storage_unavailable: "Dayline can't save photos right now.",
 };
 
 /** Words any failure for a customer. */

@@ -1,7 +1,7 @@
 import { getPhotoUrls, type MessagePhoto } from '@dayline/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, notExists } from 'drizzle-orm';
 import { getOnlyRow, getOptionalRow, type Database } from '../database';
-import { conversations, messagePhotos } from '../tables/chat';
+import { conversations, messagePhotos, messages } from '../tables/chat';
 
 export type StoredMessagePhoto = Omit<
   MessagePhoto,
@@ -9,6 +9,11 @@ export type StoredMessagePhoto = Omit<
 >;
 
 export type NewMessagePhoto = typeof messagePhotos.$inferInsert;
+
+export interface MessagePhotoKey {
+  conversationId: string;
+  photoId: string;
+}
 
 export const messagePhotoColumns = {
   id: messagePhotos.id,
@@ -78,4 +83,24 @@ export function selectMessagePhotos(
       eq(conversations.id, messagePhotos.conversationId),
     )
     .where(eq(conversations.shopId, shopId));
+}
+
+/** Returns the deleted photo, or none if a message shows it. */
+export function deleteUnsentPhoto(
+  database: Database,
+  { conversationId, photoId }: MessagePhotoKey,
+): Promise<StoredMessagePhoto[]> {
+  const photoMessages = database
+    .select({ id: messages.id })
+    .from(messages)
+    .where(
+      and(
+        eq(messages.conversationId, conversationId),
+        eq(messages.photoId, photoId),
+      ),
+    );
+  return database
+    .delete(messagePhotos)
+    .where(and(eq(messagePhotos.id, photoId), notExists(photoMessages)))
+    .returning(messagePhotoColumns);
 }

@@ -91,5 +91,5 @@ export async function removeService(
     await deletePhotos(database, shop.id, photos);
     return photos;
   });
-  await deletePhotoFiles(context.photoStorage, deletedPhotos);
+  await deletePhotoFiles(context, deletedPhotos);
 }

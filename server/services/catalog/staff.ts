@@ -107,7 +107,7 @@ export async function removeStaffMember(
     await deletePhotos(database, shop.id, photos);
     return photos;
   });
-  await deletePhotoFiles(context.photoStorage, deletedPhotos);
+  await deletePhotoFiles(context, deletedPhotos);
 }
 
 /** A manager may pick any of the shop's photos; the staff role only one of their own. */

@@ -1,4 +1,13 @@
-import type { MessagePhoto, UploadMessagePhotoRequest } from '@dayline/core';
+import {
+  ApiError,
+  MS_PER_DAY,
+  type MessagePhoto,
+  type UploadMessagePhotoRequest,
+} from '@dayline/core';
+import {
+  findOpenWindow,
+  upsertWindow,
+} from '../../models/accounts/rate-limits';
 import { hasConversation } from '../../models/chat/conversation-state';
 import {
   findMessagePhotoByClientId,
@@ -6,7 +15,7 @@ import {
   toMessagePhoto,
   type NewMessagePhoto,
 } from '../../models/chat/message-photos';
-import { withTransaction } from '../../models/database';
+import { acquireAdvisoryLock, withTransaction } from '../../models/database';
 import { acquireShopLock } from '../../models/shops';
 import { requireMembership, requireUser } from '../access';
 import type { RequestContext, UserContext } from '../context';
@@ -14,6 +23,9 @@ import { createNotFoundError } from '../lookups';
 import { storeUpload } from '../photos/upload';
 import { Creation } from '../results';
 import { requireOpenConversation, requireParticipant } from './participants';
+
+/** Chat images of one user, in all their conversations, in the 24 hours from the first. */
+export const MAX_DAILY_PHOTO_COUNT = 50;
 
 /** Admits the shop's members, and the customers who have a conversation with it. */
 export async function requireUploadAccess(
@@ -66,6 +78,29 @@ async function createMessagePhoto(
   }
 
   requireOpenConversation(conversation);
+  await consumeDailyLimit(context);
   const photo = await insertMessagePhoto(database, newPhoto);
   return new Creation(toMessagePhoto(photo, shopId));
+}
+
+/** Counts in the upload's transaction, so an upload that fails does not count. */
+async function consumeDailyLimit({
+  database,
+  clock,
+  user,
+}: UserContext): Promise<void> {
+  const key = `message_photos_per_user:${user.id}`;
+  // The shop's lock does not cover the user's uploads to another shop.
+  await acquireAdvisoryLock(database, key);
+  const nowMs = clock.getNowMs();
+  const { count = 0, endMs = nowMs + MS_PER_DAY } =
+    (await findOpenWindow(database, key, nowMs)) ?? {};
+  if (count >= MAX_DAILY_PHOTO_COUNT) {
+    throw new ApiError(
+      'daily_photo_limit_reached',
+      `kind message is at its limit of ${MAX_DAILY_PHOTO_COUNT} photos per user per day`,
+      { retryAfterSeconds: Math.ceil((endMs - nowMs) / 1000) },
+    );
+  }
+  await upsertWindow(database, key, { count: count + 1, endMs });
 }

@@ -6,7 +6,7 @@ import { deletePhotoFiles } from './files';
 
 async function createPhotoWithoutFiles(shop) {
   const photo = await createPhoto(shop);
-  await deletePhotoFiles(dependencies.photoStorage, [photo]);
+  await deletePhotoFiles(dependencies, [photo]);
   return photo;
 }
 

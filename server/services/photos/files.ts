@@ -5,22 +5,29 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@dayline/core';
 import type { PhotoStorage } from '../../adapters/photo-storage';
+import type { ServerDependencies } from '../../dependencies';
 import type { EncodedImage } from './image';
 
 const PHOTO_VARIANTS = ['full', 'thumbnail'] as const;
 export type PhotoVariant = (typeof PHOTO_VARIANTS)[number];
 
-/** Returns the `objectKey` of the new photo. */
+/** Returns the `objectKey` of the new photo. A failure leaves neither file. */
 export async function writePhotoFiles(
   storage: PhotoStorage,
   image: EncodedImage,
 ): Promise<string> {
   const objectKey = `${randomUUID()}.jpg`;
-  for (const variant of PHOTO_VARIANTS) {
-    await storage.writeObject(
-      getVariantKey(objectKey, variant),
-      image[variant],
-    );
+  try {
+    for (const variant of PHOTO_VARIANTS) {
+      await storage.writeObject(
+        getVariantKey(objectKey, variant),
+        image[variant],
+      );
+    }
+  } catch (error) {
+    // The error of the write names the cause, also when the deletion fails.
+    await deleteVariants(storage, objectKey).catch(() => undefined);
+    throw error;
   }
   return objectKey;
 }
@@ -41,14 +48,27 @@ export async function readPhotoFile(
   return content;
 }
 
+/** Never rejects, since the rows of `photos` are already gone. A file that stays is logged. */
 export async function deletePhotoFiles(
-  storage: PhotoStorage,
+  { photoStorage, logger }: ServerDependencies,
   photos: { objectKey: string }[],
 ): Promise<void> {
   for (const { objectKey } of photos) {
-    for (const variant of PHOTO_VARIANTS) {
-      await storage.deleteObject(getVariantKey(objectKey, variant));
-    }
+    await deleteVariants(photoStorage, objectKey).catch((error: Error) =>
+      logger.warn(
+        { objectKey, reason: error.message },
+        'photo files not deleted',
+      ),
+    );
+  }
+}
+
+async function deleteVariants(
+  storage: PhotoStorage,
+  objectKey: string,
+): Promise<void> {
+  for (const variant of PHOTO_VARIANTS) {
+    await storage.deleteObject(getVariantKey(objectKey, variant));
   }
 }
 

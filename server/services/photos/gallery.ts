@@ -108,7 +108,7 @@ export async function removePhoto(
     await deletePhotos(database, shop.id, [photo]);
     return photo;
   });
-  await deletePhotoFiles(context.photoStorage, [deletedPhoto]);
+  await deletePhotoFiles(context, [deletedPhoto]);
 }
 
 function createPhoto(

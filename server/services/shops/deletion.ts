@@ -16,5 +16,5 @@ export async function removeShop(context: ShopContext): Promise<void> {
     await deleteShop(database, shop.id);
     return [...photos, ...messagePhotos];
   });
-  await deletePhotoFiles(context.photoStorage, deletedPhotos);
+  await deletePhotoFiles(context, deletedPhotos);
 }
