@@ -1,7 +1,8 @@
 import { ApiError, createFieldError, MAX_JSON_BODY_BYTES } from '@dayline/core';
 import type { ErrorRequestHandler, Response } from 'express';
-import type { Logger } from 'pino';
+import { getRequestLog } from '../logging/request-log';
 import { reportError } from '../services/errors';
+import { getRoutePattern } from './request-logging';
 
 type ErrorBodySender = (
   response: Response,
@@ -9,15 +10,22 @@ type ErrorBodySender = (
 ) => Promise<void> | void;
 
 export function createErrorHandler(
-  logger: Logger,
   sendBody: ErrorBodySender = sendJsonBody,
 ): ErrorRequestHandler {
   return (thrownError: Error, request, response, next) => {
-    if (response.headersSent) return next(thrownError);
+    const requestLog = getRequestLog(request);
+    const apiError = reportError(
+      requestLog.logger,
+      convertExpressError(thrownError),
+      { method: request.method, route: getRoutePattern(request) },
+    );
+    requestLog.errorCode = apiError.code;
+    if (response.headersSent) {
+      response.destroy();
+      // Given the error, Express would print it as plain text.
+      return next('router');
+    }
 
-    const { method, path } = request;
-    const error = convertExpressError(thrownError);
-    const apiError = reportError(logger, error, { method, path });
     if (apiError.retryAfterSeconds !== undefined) {
       response.set('Retry-After', String(apiError.retryAfterSeconds));
     }

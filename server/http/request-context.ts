@@ -6,6 +6,7 @@ import {
 } from '@dayline/core';
 import type { Request } from 'express';
 import type { ServerDependencies } from '../dependencies';
+import { getRequestLog } from '../logging/request-log';
 import { identifyCaller } from '../services/access';
 import type { RequestContext } from '../services/context';
 import { consumeRateLimit } from '../services/rate-limit';
@@ -22,12 +23,17 @@ export async function admitRequest(
   const caller = token
     ? await identifyCaller(dependencies, token, shopId)
     : null;
+  const { logger } = getRequestLog(request);
+  if (caller) {
+    logger.setBindings({ userId: caller.user.id, shopId: caller.shop?.id });
+  }
   await consumeRateLimit(
     dependencies.requestLimiter,
     caller?.user.id ?? ipAddress,
   );
   return {
     ...dependencies,
+    logger,
     ipAddress,
     caller,
     shopId,

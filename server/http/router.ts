@@ -1,4 +1,5 @@
-import { Router, type Response } from 'express';
+import { MAX_JSON_BODY_BYTES } from '@dayline/core';
+import { json, Router, type Response } from 'express';
 import type { ServerDependencies } from '../dependencies';
 import { Creation, FileContent } from '../services/results';
 import { admitRequest } from './request-context';
@@ -10,8 +11,9 @@ export function createRouter(
   dependencies: ServerDependencies,
 ): Router {
   const router = Router();
+  const parseJson = json({ limit: MAX_JSON_BODY_BYTES });
   for (const route of routes) {
-    router[route.method](route.path, async (request, response) => {
+    router[route.method](route.path, parseJson, async (request, response) => {
       const context = await admitRequest(request, dependencies);
       const result = await route.execute(context, (contract) =>
         readRouteInput(contract, request, response),

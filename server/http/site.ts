@@ -19,7 +19,7 @@ export function createAssetHandler(siteDirectory: string): RequestHandler {
     enableBrotli: true,
     orderPreference: ['br'],
     index: false,
-    serveStatic: { immutable: true, maxAge: '1y' },
+    serveStatic: { immutable: true, maxAge: '1y', redirect: false },
   });
 }
 
@@ -28,7 +28,7 @@ export function createAssetHandler(siteDirectory: string): RequestHandler {
  * the path, calls the API and shows its own not-found or failure page.
  */
 export function createSiteRouter(dependencies: ServerDependencies): Router {
-  const { siteDirectory, settings, logger } = dependencies;
+  const { siteDirectory, settings } = dependencies;
   const searchMetadata: PageMetadata = {
     title: 'Book an appointment',
     description: 'Find a local salon, spa or studio and book a time online.',
@@ -44,13 +44,16 @@ export function createSiteRouter(dependencies: ServerDependencies): Router {
     response.send(renderPageHtml(template, metadata));
   }
 
-  return Router()
+  const router = Router();
+  for (const path of UNINDEXED_PATHS) {
+    router.get(path, (_request, response) => sendPage(response));
+  }
+  return router
     .get('/', (_request, response) => sendPage(response, searchMetadata))
     .get('/book/:slug{/*step}', async (request, response) => {
       const context = await admitRequest(request, dependencies);
       await sendPage(response, await getShopMetadata(context));
     })
-    .get(UNINDEXED_PATHS, (_request, response) => sendPage(response))
     .use((request, response, next) => {
       const isNavigation =
         ['GET', 'HEAD'].includes(request.method) &&
@@ -58,5 +61,5 @@ export function createSiteRouter(dependencies: ServerDependencies): Router {
       response.vary('Accept');
       return isNavigation ? sendPage(response.status(404)) : next();
     })
-    .use(createErrorHandler(logger, (response) => sendPage(response)));
+    .use(createErrorHandler((response) => sendPage(response)));
 }

@@ -34,13 +34,15 @@ export class ClientSocket {
     webSocket: WebSocket,
     session: SocketSession,
   ) {
-    this.dependencies = dependencies;
+    this.dependencies = { ...dependencies, logger: session.logger };
     this.webSocket = webSocket;
     this.session = session;
     this.lastTask = this.checkSession();
 
     // ws closes the socket itself, with code 1009 for a frame over the limit.
-    webSocket.on('error', () => undefined);
+    webSocket.on('error', ({ code }: NodeJS.ErrnoException) =>
+      session.logger.info({ errorCode: code }, 'frame failed'),
+    );
     webSocket.on('pong', () => {
       this.isResponsive = true;
     });

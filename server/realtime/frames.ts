@@ -27,9 +27,9 @@ export function handleFrame(
 ): Promise<ServerFrame | undefined> {
   const input = text === null ? undefined : parseJson(text);
   return executeFrame(dependencies, session, input).catch((error: Error) => {
-    const apiError = reportError(dependencies.logger, error, {
-      path: SOCKET_PATH,
-    });
+    const { logger } = dependencies;
+    const apiError = reportError(logger, error, { route: SOCKET_PATH });
+    logger.info({ errorCode: apiError.code }, 'frame failed');
     const clientId = identifiedFrameSchema.safeParse(input).data?.data.clientId;
     return { type: 'error', data: { ...apiError.toResponse(), clientId } };
   });

@@ -1,4 +1,5 @@
 import { ApiError, type User } from '@dayline/core';
+import type { Logger } from 'pino';
 import type { ServerDependencies } from '../dependencies';
 import { identifyCaller } from '../services/access';
 
@@ -6,6 +7,8 @@ export interface SocketSession {
   token: string;
   tokenHash: string;
   user: User;
+  /** Adds the `requestId` of the upgrade and the `userId` to each line. */
+  logger: Logger;
 }
 
 export async function requireSession(
@@ -19,5 +22,6 @@ export async function requireSession(
       'The token parameter holds no valid session token',
     );
   }
-  return { token, tokenHash: caller.tokenHash, user: caller.user };
+  const { tokenHash, user } = caller;
+  return { token, tokenHash, user, logger: dependencies.logger };
 }

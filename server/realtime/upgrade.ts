@@ -4,6 +4,7 @@ import type { Duplex } from 'node:stream';
 import { SOCKET_PATH, type ApiError } from '@dayline/core';
 import proxyAddress from 'proxy-addr';
 import type { ServerDependencies } from '../dependencies';
+import { startRequestLog } from '../logging/request-log';
 import { consumeRateLimit } from '../services/rate-limit';
 import { requireSession, type SocketSession } from './session';
 
@@ -12,24 +13,27 @@ export function isSocketRequest({ url = '' }: IncomingMessage): boolean {
   return path === SOCKET_PATH;
 }
 
-/** Counts toward the request limit of the user or, without a session, of the address. */
+/** Starts the log of `request`, and counts it toward the limit of the user or, without a session, of the address. */
 export async function authenticateUpgrade(
   dependencies: ServerDependencies,
   request: IncomingMessage,
 ): Promise<SocketSession> {
   const { requestLimiter, settings } = dependencies;
+  const { logger } = startRequestLog(request, dependencies.logger);
   const ipAddress = proxyAddress(
     request,
     (_address, hopIndex) => hopIndex < settings.trustedProxyCount,
   );
   const query = request.url?.split('?')[1];
   const token = new URLSearchParams(query).get('token') ?? '';
-  const session = await requireSession(dependencies, token).catch(
-    async (error: Error) => {
-      await consumeRateLimit(requestLimiter, ipAddress);
-      throw error;
-    },
-  );
+  const session = await requireSession(
+    { ...dependencies, logger },
+    token,
+  ).catch(async (error: Error) => {
+    await consumeRateLimit(requestLimiter, ipAddress);
+    throw error;
+  });
+  logger.setBindings({ userId: session.user.id });
   await consumeRateLimit(requestLimiter, session.user.id);
   return session;
 }

@@ -20,6 +20,7 @@ export async function requirePageAccess(
   context: RequestContext,
 ): Promise<PageContext> {
   const shop = await requirePublishedShop(context);
+  context.logger.setBindings({ shopId: shop.id });
   if (shop.visibility === 'private') await requireActiveCode(context, shop.id);
   return { ...context, shop };
 }
