@@ -4,7 +4,7 @@ import {
   type Shop,
   type User,
 } from '@dayline/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 import { getOptionalRow, type Database } from '../database';
 import { membershipColumns } from '../memberships';
 import { definePreparedQuery } from '../prepared-query';
@@ -14,7 +14,8 @@ import { memberships } from '../tables/memberships';
 import { shops } from '../tables/shops';
 import { userColumns } from './users';
 
-export const SESSION_IDLE_TIMEOUT_MS = 90 * MS_PER_DAY;
+export const SESSION_IDLE_TIMEOUT_DAYS = 90;
+export const SESSION_IDLE_TIMEOUT_MS = SESSION_IDLE_TIMEOUT_DAYS * MS_PER_DAY;
 
 export interface Caller {
   tokenHash: string;
@@ -95,4 +96,11 @@ export async function deleteSession(
   tokenHash: string,
 ): Promise<void> {
   await database.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}
+
+export async function deleteIdleSessions(
+  database: Database,
+  idleSince: string,
+): Promise<void> {
+  await database.delete(sessions).where(lte(sessions.lastUsedAt, idleSince));
 }

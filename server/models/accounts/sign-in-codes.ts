@@ -1,5 +1,5 @@
 import { SIGN_IN_CODE } from '@dayline/core';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
 import type { Database } from '../database';
 import { signInCodes } from '../tables/accounts';
 
@@ -48,4 +48,11 @@ export async function deleteSignInCode(
       and(eq(signInCodes.email, email), eq(signInCodes.codeHash, codeHash)),
     );
   return rowCount === 1;
+}
+
+export async function deleteExpiredSignInCodes(
+  database: Database,
+  now: string,
+): Promise<void> {
+  await database.delete(signInCodes).where(lte(signInCodes.expiresAt, now));
 }
