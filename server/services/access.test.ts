@@ -2,6 +2,7 @@ import { MS_PER_DAY } from '@dayline/core';
 import { describe, expect, it } from 'vitest';
 import { signIn } from '../test/accounts';
 import { createClient } from '../test/client';
+import { expectNoChange } from '../test/stored-state';
 import { advanceClock } from '../test/test-server';
 
 describe('a session token', () => {
@@ -11,13 +12,25 @@ describe('a session token', () => {
     expect(response.body.code).toBe('unauthenticated');
   });
 
+  it('works until 90 days without use are over', async () => {
+    const account = await signIn();
+    advanceClock(90 * MS_PER_DAY - 1);
+
+    const response = await account.get('/me');
+
+    expect(response.status).toBe(200);
+  });
+
   it('expires after 90 days without use', async () => {
     const account = await signIn();
     advanceClock(90 * MS_PER_DAY);
 
-    const response = await account.get('/me');
+    const response = await expectNoChange(() => account.get('/me'));
 
-    expect(response.body.code).toBe('unauthenticated');
+    expect(response.body).toEqual({
+      code: 'unauthenticated',
+      message: expect.stringContaining('90 days'),
+    });
   });
 
   it('lasts another 90 days from each use', async () => {

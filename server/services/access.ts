@@ -12,6 +12,7 @@ import {
 import type { ServerDependencies } from '../dependencies';
 import {
   findCaller,
+  SESSION_IDLE_TIMEOUT_DAYS,
   SESSION_IDLE_TIMEOUT_MS,
   updateSessionUse,
   type Caller,
@@ -55,7 +56,7 @@ export function requireUser(context: RequestContext): UserContext {
   if (!context.caller) {
     throw new ApiError(
       'unauthenticated',
-      'The Authorization header holds no valid bearer token',
+      `The bearer token in the Authorization header is missing, unknown or unused for ${SESSION_IDLE_TIMEOUT_DAYS} days`,
     );
   }
   const { user, tokenHash } = context.caller;

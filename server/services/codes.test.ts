@@ -46,7 +46,9 @@ describe('the limit on unknown codes', () => {
 
     expect(response.body).toEqual({
       code: 'rate_limited',
-      message: expect.stringContaining('unknown_codes_per_address'),
+      message: expect.stringContaining(
+        'unknown_codes_per_address of 20 codes per 15 min',
+      ),
     });
   });
 

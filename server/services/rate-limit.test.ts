@@ -2,12 +2,8 @@ import { MS_PER_MINUTE } from '@dayline/core';
 import { describe, expect, it } from 'vitest';
 import { postCode, signIn } from '../test/accounts';
 import { countStatuses, createClient, sendInParallel } from '../test/client';
-import {
-  dumpDatabase,
-  executeSql,
-  sentEmails,
-  startSecondServer,
-} from '../test/test-server';
+import { expectNoChange } from '../test/stored-state';
+import { executeSql, sentEmails, startSecondServer } from '../test/test-server';
 
 const EMAIL = 'mia@example.com';
 
@@ -49,34 +45,39 @@ describe('sign-in code limits', () => {
     expect(response.status).toBe(204);
   });
 
+  it('refuses the 6th code for one email in 15 minutes', async () => {
+    await exhaustEmailLimit();
+
+    const response = await expectNoChange(() => postCode(EMAIL).expect(429));
+
+    expect(response.body.message).toContain(
+      'sign_in_codes_per_email of 5 requests per 900 s',
+    );
+  });
+
   it('refuses the 21st code for one email in a day', async () => {
-    for (let windowIndex = 0; windowIndex < 4; windowIndex += 1) {
-      await exhaustEmailLimit();
+    for (let windowIndex = 0; windowIndex < 5; windowIndex += 1) {
       await ageRateLimits(5 * 60);
+      await sendInParallel(4, () => postCode(EMAIL));
     }
 
-    const response = await postCode(EMAIL);
+    const response = await expectNoChange(() => postCode(EMAIL).expect(429));
 
     expect(sentEmails).toHaveLength(20);
-    expect(response.body.message).toContain('sign_in_codes_per_email_daily');
+    expect(response.body.message).toContain(
+      'sign_in_codes_per_email_daily of 20 requests per 86400 s',
+    );
   });
 
   it('refuses the 61st code for one IP address in an hour', async () => {
     await sendInParallel(60, (index) => postCode(`user${index}@example.com`));
 
-    const response = await postCode(EMAIL);
+    const response = await expectNoChange(() => postCode(EMAIL).expect(429));
 
     expect(sentEmails).toHaveLength(60);
-    expect(response.body.message).toContain('sign_in_codes_per_address');
-  });
-
-  it('changes nothing when it refuses', async () => {
-    await exhaustEmailLimit();
-    const dumpBefore = await dumpDatabase();
-
-    await postCode(EMAIL);
-
-    expect(await dumpDatabase()).toEqual(dumpBefore);
+    expect(response.body.message).toContain(
+      'sign_in_codes_per_address of 60 requests per 3600 s',
+    );
   });
 
   it('holds across servers', async () => {
@@ -98,6 +99,21 @@ describe('RATE_LIMIT_PER_MINUTE', () => {
     );
 
     expect(countStatuses(responses)).toEqual({ 200: 3, 429: 2 });
+  });
+
+  it('is named in the refusal of a write, which stores nothing', async () => {
+    const url = await startSecondServer({ rateLimitPerMinute: 2 });
+    const { token } = await signIn();
+    const client = createClient({ url, token });
+    await sendInParallel(2, () => client.get('/me'));
+
+    const response = await expectNoChange(() =>
+      client.patch('/me', { displayName: 'Mia' }),
+    );
+
+    expect(response.body.message).toContain(
+      'RATE_LIMIT_PER_MINUTE of 2 requests per 60 s',
+    );
   });
 
   it('counts each user of one IP address separately', async () => {

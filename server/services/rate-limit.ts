@@ -3,6 +3,7 @@ import {
   RateLimiterRes,
   type RateLimiterAbstract,
 } from 'rate-limiter-flexible';
+import { hashSecret } from './access';
 
 interface Quota {
   limiter: RateLimiterAbstract;
@@ -41,10 +42,12 @@ export async function withQuotas(
 ): Promise<void> {
   const countedQuotas: Quota[] = [];
   try {
-    for (const quota of quotas) {
+    for (const { limiter, key } of quotas) {
+      // A stored key outlives a deleted account, so it must not be its email address.
+      const hashedKey = hashSecret(key);
       // A limiter also counts the request that it refuses.
-      countedQuotas.push(quota);
-      await consumeRateLimit(quota.limiter, quota.key);
+      countedQuotas.push({ limiter, key: hashedKey });
+      await consumeRateLimit(limiter, hashedKey);
     }
     await work();
   } catch (error) {

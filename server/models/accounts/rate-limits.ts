@@ -77,6 +77,8 @@ function createLimiter(
     storeClient: pool,
     tableName: getTableName(rateLimits),
     tableCreated: true,
+    // Every 5 minutes, deletes all rows of the table that expired over an hour ago.
+    clearExpiredByTimeout: true,
     keyPrefix: name,
     points: maxCount,
     duration: windowMin * 60,

@@ -49,14 +49,13 @@ describe('deleting an account', () => {
     expect((await otherDevice.get('/me')).body.code).toBe('unauthenticated');
   });
 
-  it('leaves neither its id nor its email address in the data of a shop', async () => {
+  it('leaves neither its id nor its email address in any table', async () => {
     const manager = await joinShop(shop, account, { role: 'manager' });
     await readBody(postBooking(shop, { customerEmail: EMAIL }, manager));
 
     await deleteAccount();
 
-    // The sign-in limits count by email address until their windows end.
-    const dump = JSON.stringify({ ...(await dumpDatabase()), rate_limits: [] });
+    const dump = JSON.stringify(await dumpDatabase());
     expect(dump).not.toContain(account.user.id);
     expect(dump).not.toContain(EMAIL);
   });

@@ -9,6 +9,7 @@ import {
 } from '../../test/client';
 import { queueAtShopLock } from '../../test/shop-lock';
 import { addMember, createShop, createStaffMember } from '../../test/shops';
+import { expectNoChange } from '../../test/stored-state';
 import {
   createInvite,
   deleteMembership,
@@ -89,8 +90,14 @@ describe('a code is invalid', () => {
 
   it('after 7 days', async () => {
     advanceClock(7 * MS_PER_DAY);
+    const newAccount = await signIn();
 
-    expect((await postRedeem(account, invite)).body.code).toBe('invalid_code');
+    const response = await expectNoChange(() => postRedeem(newAccount, invite));
+
+    expect(response.body).toEqual({
+      code: 'invalid_code',
+      message: expect.stringContaining('7 days'),
+    });
   });
 
   it('once someone has used it', async () => {

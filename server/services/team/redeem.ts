@@ -1,5 +1,6 @@
 import {
   ApiError,
+  INVITE_LIFETIME_DAYS,
   toTimestamp,
   type EnterCodeRequest,
   type Invite,
@@ -70,6 +71,6 @@ async function joinShop(
 function createInvalidCodeError(): ApiError {
   return new ApiError(
     'invalid_code',
-    'code is unknown, already used, expired or revoked',
+    `code is unknown, already used, revoked or past its ${INVITE_LIFETIME_DAYS} days`,
   );
 }
