@@ -1,7 +1,7 @@
-import { MAX_JSON_BODY_BYTES } from '@dayline/core';
-import { json, Router, type Response } from 'express';
+import { Router, type Response } from 'express';
 import type { ServerDependencies } from '../dependencies';
 import { Creation, FileContent } from '../services/results';
+import { parseJsonBody } from './json-body';
 import { admitRequest } from './request-context';
 import { readRouteInput } from './route-input';
 import type { Route } from './route';
@@ -11,15 +11,18 @@ export function createRouter(
   dependencies: ServerDependencies,
 ): Router {
   const router = Router();
-  const parseJson = json({ limit: MAX_JSON_BODY_BYTES });
   for (const route of routes) {
-    router[route.method](route.path, parseJson, async (request, response) => {
-      const context = await admitRequest(request, dependencies);
-      const result = await route.execute(context, (contract) =>
-        readRouteInput(contract, request, response),
-      );
-      sendResult(response, result);
-    });
+    router[route.method](
+      route.path,
+      parseJsonBody,
+      async (request, response) => {
+        const context = await admitRequest(request, dependencies);
+        const result = await route.execute(context, (contract) =>
+          readRouteInput(contract, request, response),
+        );
+        sendResult(response, result);
+      },
+    );
   }
   return router;
 }
