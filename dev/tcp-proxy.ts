@@ -34,7 +34,9 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
   }
 
   function forwardConnection(downstream: Socket): void {
-    const upstream = trackSocket(connect(targetPort, target.hostname));
+    const upstream = trackSocket(
+      connect({ host: target.hostname, port: targetPort, allowHalfOpen: true }),
+    );
     forwardTraffic(downstream, upstream);
     forwardTraffic(upstream, downstream);
   }
@@ -60,7 +62,8 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
     for (const socket of sockets) applyFault(socket);
   }
 
-  const server = createServer((socket) =>
+  // By default Node would answer the end of a silent connection with its own.
+  const server = createServer({ allowHalfOpen: true }, (socket) =>
     handleConnection(trackSocket(socket)),
   );
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -1,8 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 
-/** Node's socket errors, and the SQLSTATEs for a lost connection, a shutdown and no free connection. */
+/** Node's socket errors, and the SQLSTATEs for a lost connection, a shutdown, no free connection and an idle transaction's timeout. */
 const CONNECTION_ERROR_CODE =
-  /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH|08|57P|53300)/;
+  /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH|08|57P|53300|25P03)/;
 
 /** pg gives these errors no code. */
 const CONNECTION_ERROR_MESSAGE =

@@ -5,18 +5,29 @@ import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { MIGRATIONS_DIRECTORY } from '../migrations-directory';
+import { startDatabaseMonitor, type DatabaseMonitor } from './database-monitor';
+import { requireKnownSchema } from './schema-version';
 
-const CONNECT_TIMEOUT_MS = 5000;
+const CONNECT_TIMEOUT_MS = 30_000;
+const KEEPALIVE_DELAY_MS = 10_000;
+
+/** After it PostgreSQL frees the locks of a process that is frozen or cut off. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 10_000;
 
 /** The pool, or a transaction of `withTransaction`. Every query function takes either. */
 export type Database = Omit<NodePgDatabase, 'transaction'>;
 
+interface PooledDatabase {
+  database: Database;
+  pool: pg.Pool;
+}
+
 /** One instance for the life of each connection, so that it keeps its prepared queries. */
-const connectionByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+const connectionByClient = new WeakMap<pg.PoolClient, Database>();
 
 /**
  * The pool's own `connectionTimeoutMillis` also limits the wait for a free
- * connection, which would fail requests that only queue behind a shop's lock.
+ * connection, which would fail the requests of a server that is only busy.
  */
 class ClientWithConnectTimeout extends pg.Client {
   constructor(config?: pg.ClientConfig) {
@@ -24,29 +35,50 @@ class ClientWithConnectTimeout extends pg.Client {
   }
 }
 
+class Pool extends pg.Pool {
+  private readonly monitor: DatabaseMonitor;
+
+  constructor(databaseUrl: string, monitor: DatabaseMonitor) {
+    super({
+      connectionString: databaseUrl,
+      Client: ClientWithConnectTimeout,
+      stream: monitor.createSocket,
+      // For a connection that is lost while that of `monitor` still works.
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
+    });
+    this.monitor = monitor;
+  }
+
+  override async end(): Promise<void> {
+    await super.end();
+    this.monitor.stop();
+  }
+}
+
 /** Connects to `databaseUrl` and applies the pending migrations. */
 export async function openDatabase(
   databaseUrl: string,
   logger: Logger,
-): Promise<{ database: Database; pool: pg.Pool }> {
+): Promise<PooledDatabase> {
   await applyMigrations(databaseUrl);
+  const monitor = startDatabaseMonitor(databaseUrl, logger);
+  return wrapPool(new Pool(databaseUrl, monitor), logger);
+}
 
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    Client: ClientWithConnectTimeout,
-  });
-  // An error event without a listener would end the process.
-  const logConnectionError = (error: Error): void =>
-    logger.warn({ reason: error.message }, 'database connection lost');
-  pool.on('error', logConnectionError);
-  pool.on('connect', (client) => client.on('error', logConnectionError));
-
-  return { database: drizzle({ client: pool, casing: 'snake_case' }), pool };
+/** Opens a pool that shares the monitor of `mainPool`, so it must end first. */
+export function openSecondaryPool(
+  mainPool: pg.Pool,
+  logger: Logger,
+  maxConnectionCount: number,
+): PooledDatabase {
+  const pool = new pg.Pool({ ...mainPool.options, max: maxConnectionCount });
+  return wrapPool(pool, logger);
 }
 
 /**
- * Runs `work` in a transaction. Drizzle's own `transaction` on a pool never
- * returns a connection whose BEGIN fails, so outages would drain the pool.
+ * Runs `work` in a transaction. Drizzle's own `transaction` never returns a
+ * connection whose BEGIN fails, and reuses one whose ROLLBACK fails.
  */
 export async function withTransaction<Result>(
   pool: pg.Pool,
@@ -54,13 +86,19 @@ export async function withTransaction<Result>(
 ): Promise<Result> {
   const client = await pool.connect();
   try {
-    const connection =
-      connectionByClient.get(client) ??
-      drizzle({ client, casing: 'snake_case' });
-    connectionByClient.set(client, connection);
-    return await connection.transaction(() => work(connection));
-  } finally {
+    await client.query(
+      `begin; set local idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}`,
+    );
+    const result = await work(getConnection(client));
+    await client.query('commit');
     client.release();
+    return result;
+  } catch (error) {
+    await client.query('rollback').then(
+      () => client.release(),
+      (rollbackError: Error) => client.release(rollbackError),
+    );
+    throw error;
   }
 }
 
@@ -89,6 +127,25 @@ export function getOptionalRow<Row>([row]: Row[]): Row | undefined {
   return row;
 }
 
+function wrapPool(pool: pg.Pool, logger: Logger): PooledDatabase {
+  // An error event without a listener would end the process.
+  pool.on('connect', (client) =>
+    client.on('error', ({ message: reason }) =>
+      logger.warn({ reason }, 'database connection lost'),
+    ),
+  );
+  // It repeats the event of an idle client.
+  pool.on('error', () => undefined);
+  return { database: drizzle({ client: pool, casing: 'snake_case' }), pool };
+}
+
+function getConnection(client: pg.PoolClient): Database {
+  const connection =
+    connectionByClient.get(client) ?? drizzle({ client, casing: 'snake_case' });
+  connectionByClient.set(client, connection);
+  return connection;
+}
+
 async function applyMigrations(databaseUrl: string): Promise<void> {
   const client = new ClientWithConnectTimeout({
     connectionString: databaseUrl,
@@ -104,6 +161,7 @@ async function applyMigrations(databaseUrl: string): Promise<void> {
     await migrate(drizzle({ client }), {
       migrationsFolder: MIGRATIONS_DIRECTORY,
     });
+    await requireKnownSchema(client);
     await migrateJobQueue({ connectionString: databaseUrl });
   } finally {
     await client.end();

@@ -8,7 +8,6 @@ import type { Database } from './database';
 
 const LIVE_EVENT_CHANNEL = 'live_events';
 const RESPONSE_TIMEOUT_MS = 5000;
-export const HEARTBEAT_INTERVAL_MS = 10_000;
 
 export interface BookingUpdatedEvent {
   type: 'booking.updated';
@@ -63,13 +62,13 @@ export async function publishLiveEvent(
   );
 }
 
-/** Opens a connection outside the pool that listens for the events of every process. */
+/** Opens a connection outside `pool`, under the same monitor, that listens for the events of every process. */
 export async function openEventConnection(
-  databaseUrl: string,
+  pool: pg.Pool,
   signal: AbortSignal,
 ): Promise<EventConnection> {
   const client = new pg.Client({
-    connectionString: databaseUrl,
+    ...pool.options,
     application_name: LIVE_EVENT_CHANNEL,
     connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
     query_timeout: RESPONSE_TIMEOUT_MS,
@@ -77,24 +76,14 @@ export async function openEventConnection(
   // `notifications` throws the first error. A second one without a listener would end the process.
   client.on('error', () => undefined);
   const notifications = on(client, 'notification', { signal });
-  // A connection that only listens would never notice that its peer is gone.
-  // The heartbeat waits among the notifications, since `client` takes one query at a time.
-  const heartbeatTimer = setInterval(
-    () => client.emit('notification', { isHeartbeat: true }),
-    HEARTBEAT_INTERVAL_MS,
-  );
 
   async function close(): Promise<void> {
-    clearInterval(heartbeatTimer);
     await notifications.return?.();
     await client.end();
   }
 
   async function* readEvents(): AsyncIterable<LiveEvent> {
-    for await (const [{ payload, isHeartbeat }] of notifications) {
-      if (isHeartbeat) await client.query('select 1');
-      else yield JSON.parse(payload);
-    }
+    for await (const [{ payload }] of notifications) yield JSON.parse(payload);
   }
 
   try {

@@ -33,14 +33,11 @@ type Audience = Pick<
 >;
 
 export async function subscribeToLiveEvents(
-  { settings }: ServerDependencies,
+  { pool }: ServerDependencies,
   signal: AbortSignal,
 ): Promise<Subscription> {
   // Deliveries query this connection too, since requests can occupy the whole pool.
-  const { database, events, close } = await openEventConnection(
-    settings.databaseUrl,
-    signal,
-  );
+  const { database, events, close } = await openEventConnection(pool, signal);
   return {
     async deliverEvents(subscribers) {
       for await (const event of events) {

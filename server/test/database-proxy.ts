@@ -29,12 +29,13 @@ export async function startDatabaseProxy(databaseUrl) {
   url.host = `127.0.0.1:${server.address().port}`;
   return {
     url: url.href,
-    /** Drops each connection that sends a message which matches `pattern`. */
+    /** Drops each connection after it has sent a message which matches `pattern`. */
     startOutage(pattern = /./s) {
       dropPattern = pattern;
     },
     endOutage() {
       dropPattern = null;
+      isStalled = false;
     },
     /** Keeps each connection open, but forwards no response to its next message. */
     stallResponses() {
