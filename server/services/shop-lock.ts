@@ -1,7 +1,7 @@
 import type { Role } from '@dayline/core';
-import { withTransaction } from '../models/database';
+import { withAdvisoryLocks } from '../models/database-locks';
 import { findCaller } from '../models/accounts/sessions';
-import { acquireShopLock } from '../models/shops';
+import { getShopLockName } from '../models/shops';
 import { requireMembership, requireUser } from './access';
 import type { ShopContext, UserContext } from './context';
 
@@ -9,7 +9,7 @@ import type { ShopContext, UserContext } from './context';
  * Runs `work` in one transaction that holds the advisory lock of `shopId`. Its
  * context has the transaction as `database`, and the caller as they are under
  * the lock. Name it `context`, so that it shadows the outer one: a query on the
- * pool could wait forever, as requests that queue for the lock hold every connection.
+ * pool would wait forever once such transactions hold every connection.
  *
  * Only the session is checked again. Any other access can have ended during the wait too.
  */
@@ -19,11 +19,14 @@ export function withShopTransaction<Result>(
   work: (lockedContext: UserContext) => Promise<Result>,
 ): Promise<Result> {
   const { pool, tokenHash } = context;
-  return withTransaction(pool, async (database) => {
-    await acquireShopLock(database, shopId);
-    const caller = (await findCaller(database, tokenHash, shopId)) ?? null;
-    return work(requireUser({ ...context, database, caller }));
-  });
+  return withAdvisoryLocks(
+    pool,
+    [getShopLockName(shopId)],
+    async (database) => {
+      const caller = (await findCaller(database, tokenHash, shopId)) ?? null;
+      return work(requireUser({ ...context, database, caller }));
+    },
+  );
 }
 
 /**

@@ -1,6 +1,8 @@
+import { Mutex } from 'async-mutex';
+import { sql } from 'drizzle-orm';
 import { vi } from 'vitest';
-import { withTransaction } from '../models/database';
-import { acquireShopLock } from '../models/shops';
+import { acquireAdvisoryLock, withTransaction } from '../models/database';
+import { getShopLockName } from '../models/shops';
 import { dependencies, executeSql } from './test-server';
 
 export const POLL_OPTIONS = { timeout: 30_000 };
@@ -13,19 +15,25 @@ export async function runDuringLockWait(shop, request, action) {
 
 /** Lets all `requests` pass their access checks before any writes, and then runs them in order. */
 export function queueAtShopLock(shop, requests, action) {
-  const acquireLock = (transaction) => acquireShopLock(transaction, shop.id);
+  const acquireLock = (transaction) =>
+    acquireAdvisoryLock(transaction, getShopLockName(shop.id));
   return queueAtLock(acquireLock, requests, action);
 }
 
 /** Holds the lock of `acquireLock` until each of `requests` in turn is blocked and `action` has run. */
 export async function queueAtLock(acquireLock, requests, action) {
   const pendingResponses = [];
+  const acquireMutex = vi.spyOn(Mutex.prototype, 'acquire');
   await withTransaction(dependencies.pool, async (transaction) => {
+    await transaction.execute(
+      sql`set local idle_in_transaction_session_timeout = 0`,
+    );
     await acquireLock(transaction);
     for (const request of requests) {
       pendingResponses.push(Promise.resolve(request));
       await vi.waitUntil(
-        async () => (await countBlockedQueries()) >= pendingResponses.length,
+        async () =>
+          (await countBlockedRequests(acquireMutex)) >= pendingResponses.length,
         POLL_OPTIONS,
       );
     }
@@ -34,10 +42,14 @@ export async function queueAtLock(acquireLock, requests, action) {
   return Promise.all(pendingResponses);
 }
 
-async function countBlockedQueries() {
+/** A request waits either in PostgreSQL or for a mutex of this process. */
+async function countBlockedRequests(acquireMutex) {
   const rows = await executeSql(
     `select from pg_stat_activity
      where datname = current_database() and wait_event_type = 'Lock'`,
   );
-  return rows.length;
+  const pendingCalls = acquireMutex.mock.settledResults.filter(
+    ({ type }) => type === 'incomplete',
+  );
+  return rows.length + pendingCalls.length;
 }

@@ -1,10 +1,14 @@
 /** The operator's use cases. No route calls them. */
 import type { Shop, ShopStatus } from '@dayline/core';
 import type { ServerDependencies } from '../../dependencies';
-import { withTransaction, type Database } from '../../models/database';
 import {
-  acquireShopLock,
+  acquireAdvisoryLock,
+  withTransaction,
+  type Database,
+} from '../../models/database';
+import {
   findShopBySlug,
+  getShopLockName,
   updateShop,
 } from '../../models/shops';
 
@@ -35,7 +39,7 @@ function changeStatus(
 ): Promise<Shop> {
   return withTransaction(pool, async (database) => {
     const { id } = await requireShop(database, slug);
-    await acquireShopLock(database, id);
+    await acquireAdvisoryLock(database, getShopLockName(id));
     const shop = await requireShop(database, slug);
     return updateShop(database, {
       ...shop,
