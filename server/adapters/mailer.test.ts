@@ -21,8 +21,10 @@ async function createMailer(smtpHandlers) {
 /** Returns a mailer whose server answers every RCPT TO with `responseCode`. */
 function createRefusedMailer(responseCode) {
   return createMailer({
-    onRcptTo: (_address, _session, callback) =>
-      callback(Object.assign(new Error('Refused'), { responseCode })),
+    onRcptTo({ address }, _session, callback) {
+      const error = new Error(`4.7.1 <${address}> refused`);
+      callback(Object.assign(error, { responseCode }));
+    },
   });
 }
 
@@ -44,6 +46,20 @@ it.each([451, 554])(
     );
   },
 );
+
+it('keeps only the status codes of a reply that quotes the address', async () => {
+  const mailer = await createRefusedMailer(451);
+
+  await expect(mailer.sendEmail(EMAIL)).rejects.toThrow(
+    /^The server at SMTP_URL answered RCPT TO with 451 4.7.1$/,
+  );
+});
+
+it('fails if the server does not reply within replyTimeoutMs', async () => {
+  const mailer = await createMailer({ onData: (stream) => stream.resume() });
+
+  await expect(mailer.sendEmail(EMAIL, 1)).rejects.toThrow('Timeout');
+});
 
 it('drops the text of a reply that can quote the email', async () => {
   const mailer = await createMailer({

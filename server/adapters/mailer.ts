@@ -6,6 +6,9 @@ const SMTP_TIMEOUT_MS = 8000;
 /** Replies to RCPT TO that fault the address. Others, such as 530 and 554, fault the sender's setup. */
 const BAD_ADDRESS_REPLY_CODES = [501, 550, 551, 553, 556];
 
+/** The reply code and the optional enhanced status code (RFC 3463), such as "550 5.1.1". */
+const REPLY_STATUS = /^\d{3}\b([ -]\d\.\d{1,3}\.\d{1,3})?/;
+
 /** The mail server refuses the address for good, so a retry cannot help. */
 export class RecipientRejectedError extends Error {}
 
@@ -20,23 +23,27 @@ export interface Email {
   subject: string;
   text: string;
   html: string;
+  /** The Message-ID header, random by default. */
+  messageId?: string;
   headers?: Record<string, string>;
   attachments?: Attachment[];
 }
 
 export interface Mailer {
-  sendEmail(email: Email): Promise<void>;
+  /** `replyTimeoutMs` limits the wait for each reply after the greeting. */
+  sendEmail(email: Email, replyTimeoutMs?: number): Promise<void>;
 }
 
+/** Each email has a connection of its own, so none waits for another or finds an idle one dead. */
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
-  const transport = createTransport({
-    url: smtpUrl,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
   return {
-    async sendEmail(email) {
+    async sendEmail(email, replyTimeoutMs = SMTP_TIMEOUT_MS) {
+      const transport = createTransport({
+        url: smtpUrl,
+        connectionTimeout: SMTP_TIMEOUT_MS,
+        greetingTimeout: SMTP_TIMEOUT_MS,
+        socketTimeout: replyTimeoutMs,
+      });
       await transport
         .sendMail({
           from,
@@ -58,13 +65,14 @@ function escapeEncodedWords(subject: string): string {
   return subject.replaceAll('=?', '=\u2060?');
 }
 
+/** Drops the text of the server's reply, which can quote the address or the email. */
 function toMailerError(error: NodemailerError): Error {
-  const { command, responseCode = 0 } = error;
-  if (command === 'RCPT TO' && BAD_ADDRESS_REPLY_CODES.includes(responseCode)) {
-    return new RecipientRejectedError(error.message);
-  }
-  // The text of this reply can quote the email, which must stay out of logs.
-  return command === 'DATA'
-    ? new Error(`The server at SMTP_URL answered DATA with ${responseCode}`)
-    : error;
+  const { command, response, responseCode = 0 } = error;
+  if (!response) return error;
+
+  const status = response.match(REPLY_STATUS)?.[0] ?? 'an invalid reply';
+  const message = `The server at SMTP_URL answered ${command} with ${status}`;
+  return command === 'RCPT TO' && BAD_ADDRESS_REPLY_CODES.includes(responseCode)
+    ? new RecipientRejectedError(message)
+    : new Error(message);
 }

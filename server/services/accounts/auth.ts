@@ -22,6 +22,7 @@ import { upsertUser } from '../../models/accounts/users';
 import { publishLiveEvent } from '../../models/live-events';
 import { hashSecret } from '../access';
 import type { RequestContext, UserContext } from '../context';
+import { describeError } from '../errors';
 import { withQuotas } from '../rate-limit';
 
 const TOKEN_BYTE_COUNT = 32;
@@ -102,9 +103,7 @@ async function deliverCode(
   await mailer
     .sendEmail(renderSignInCodeEmail(email, code))
     .catch((error: Error) => {
-      // A mail server's rejection can quote the subject, which holds the code.
-      const reason = error.message.replaceAll(code, '[redacted]');
-      logger.error({ reason }, 'sign-in email failed');
+      logger.error({ reason: describeError(error) }, 'sign-in email failed');
       if (error instanceof RecipientRejectedError) {
         throw createFieldError(
           'email',
@@ -121,6 +120,6 @@ async function deliverCode(
 function createInvalidCodeError(): ApiError {
   return new ApiError(
     'invalid_code',
-    `code is wrong, expired, already used or past its ${SIGN_IN_CODE.maxAttempts} attempts`,
+    `code is wrong, already used, or past its ${SIGN_IN_CODE.lifetimeMin} minutes or ${SIGN_IN_CODE.maxAttempts} attempts`,
   );
 }
