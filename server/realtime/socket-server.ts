@@ -3,16 +3,11 @@ import type { Duplex } from 'node:stream';
 import { ApiError, MAX_FRAME_BYTES, SOCKET_PATH } from '@dayline/core';
 import { WebSocketServer } from 'ws';
 import type { ServerDependencies } from '../dependencies';
-import { reportError } from '../services/errors';
 import { ClientSocket } from './client-socket';
 import { startEventListener } from './event-listener';
 import { SocketRegistry } from './socket-registry';
-import {
-  authenticateUpgrade,
-  ignoreUpgrade,
-  isSocketRequest,
-  refuseUpgrade,
-} from './upgrade';
+import { authenticateUpgrade, ignoreUpgrade, isSocketRequest } from './upgrade';
+import { addHandshakeListeners, sendUpgradeError } from './upgrade-response';
 
 const SERVER_OPTIONS = {
   noServer: true,
@@ -34,8 +29,8 @@ export interface SocketServer {
 export async function startSocketServer(
   dependencies: ServerDependencies,
 ): Promise<SocketServer> {
-  const { logger } = dependencies;
   const server = new WebSocketServer(SERVER_OPTIONS);
+  addHandshakeListeners(dependencies, server);
   const registry = new SocketRegistry();
   const listener = await startEventListener(dependencies, registry);
 
@@ -64,7 +59,7 @@ export async function startSocketServer(
     // Node has removed its own listener, and an unhandled reset would end the process.
     stream.on('error', () => stream.destroy());
     acceptUpgrade(request, stream, head).catch((error: Error) =>
-      refuseUpgrade(stream, reportError(logger, error, { path: SOCKET_PATH })),
+      sendUpgradeError(dependencies, request, error),
     );
   }
 

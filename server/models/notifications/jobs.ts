@@ -1,6 +1,7 @@
 /** The queue is graphile-worker's. A payload holds no address or message, so each job reads the current ones. */
 import type { Booking, ChatSide } from '@dayline/core';
 import { count, sql } from 'drizzle-orm';
+import type { MessagePhotoKey } from '../chat/message-photos';
 import type { Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
 import type { BookingVersion } from './booking-snapshot';
@@ -62,6 +63,7 @@ interface PayloadByTask {
   send_team_email: TeamEmailPayload;
   send_team_push: TeamPushPayload;
   check_unread_message: UnreadCheckPayload;
+  remove_unsent_photo: MessagePhotoKey;
 }
 
 interface TaskJob<Task extends keyof PayloadByTask> {
@@ -79,7 +81,8 @@ export type Job =
   | TaskJob<'send_customer_email'>
   | TaskJob<'send_team_email'>
   | TaskJob<'send_team_push'>
-  | TaskJob<'check_unread_message'>;
+  | TaskJob<'check_unread_message'>
+  | TaskJob<'remove_unsent_photo'>;
 
 const getInsertQuery = definePreparedQuery((database) =>
   database

@@ -1,7 +1,8 @@
 /** What the job worker calls. It logs their errors, so none may quote a query's parameters. */
 import type { ServerDependencies } from '../../dependencies';
-import { unwrapQueryError } from '../../models/database-errors';
 import { unlockJobs, type Job } from '../../models/notifications/jobs';
+import { removeUnsentPhoto } from '../chat/unsent-photo';
+import { redactError } from '../errors';
 import { sendCustomerEmail } from './customer-email';
 import { sendTeamEmail, sendTeamPush } from './team-notification';
 import { checkUnreadMessage } from './unread-check';
@@ -16,6 +17,7 @@ export function createTaskList(
     send_team_email: createTask(dependencies, sendTeamEmail),
     send_team_push: createTask(dependencies, sendTeamPush),
     check_unread_message: createTask(dependencies, checkUnreadMessage),
+    remove_unsent_photo: createTask(dependencies, removeUnsentPhoto),
   };
 }
 
@@ -23,7 +25,7 @@ export function resumeInterruptedJobs(
   { database }: ServerDependencies,
   workerPoolId: string,
 ): Promise<void> {
-  return unlockJobs(database, workerPoolId).catch(throwUnwrappedError);
+  return unlockJobs(database, workerPoolId).catch(throwRedactedError);
 }
 
 function createTask<Payload>(
@@ -31,9 +33,9 @@ function createTask<Payload>(
   runJob: (dependencies: ServerDependencies, payload: Payload) => Promise<void>,
 ): Task {
   return (payload) =>
-    runJob(dependencies, payload as Payload).catch(throwUnwrappedError);
+    runJob(dependencies, payload as Payload).catch(throwRedactedError);
 }
 
-function throwUnwrappedError(error: Error): never {
-  throw unwrapQueryError(error);
+function throwRedactedError(error: Error): never {
+  throw redactError(error);
 }
