@@ -27,22 +27,25 @@ export interface SmtpInbox {
   close(): Promise<void>;
 }
 
-/** Starts an SMTP server on a free loopback port that keeps each email and delivers none. */
+/**
+ * Starts an SMTP server on a free loopback port that keeps each email and
+ * delivers none. Its reply to an email waits for `onEmail`.
+ */
 export async function startSmtpInbox(
-  onEmail?: (email: ReceivedEmail) => void,
+  onEmail?: (email: ReceivedEmail) => Promise<void> | void,
 ): Promise<SmtpInbox> {
   const emails: ReceivedEmail[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onData(stream, session, callback) {
-      simpleParser(stream).then((parsedMail) => {
+      simpleParser(stream).then(async (parsedMail) => {
         const recipients = session.envelope.rcptTo.map(
           ({ address }) => address,
         );
         const email = toReceivedEmail(parsedMail, recipients);
         emails.push(email);
-        onEmail?.(email);
+        await onEmail?.(email);
         callback();
       }, callback);
     },

@@ -1,16 +1,9 @@
-import { Logger, type RunnerOptions } from 'graphile-worker';
+import type { RunnerOptions } from 'graphile-worker';
 import type { ServerDependencies } from '../dependencies';
 import { createTaskList } from '../services/notifications/tasks';
+import { createRunnerLogger } from './runner-log';
 
 const CONCURRENT_JOB_COUNT = 4;
-
-/** graphile-worker logs every completed job at `info`. */
-const LOG_LEVELS = {
-  error: 'error',
-  warning: 'warn',
-  info: 'debug',
-  debug: 'trace',
-} as const;
 
 export function createRunnerOptions(
   dependencies: ServerDependencies,
@@ -22,9 +15,7 @@ export function createRunnerOptions(
     parsedCronItems: [],
     concurrency: CONCURRENT_JOB_COUNT,
     noHandleSignals: true,
-    logger: new Logger(
-      () => (level, message) => logger[LOG_LEVELS[level]](message),
-    ),
+    logger: createRunnerLogger(logger),
     // Without batching nothing awaits the write of a job's result, so its failure would end the process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };

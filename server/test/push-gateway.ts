@@ -15,8 +15,8 @@ export function createGorushResponse(...errors) {
   return { success: 'ok', counts: 1, logs };
 }
 
-/** Starts a stand-in for gorush during the current test. Mock `respond` to change its answer. */
-export async function startPushGateway({ timeoutMs } = {}) {
+/** Starts a stand-in for gorush. Mock `respond` to change its answer. */
+export async function startGorushStandIn() {
   const notifications = [];
   const respond = vi.fn((response) => response.json(createGorushResponse()));
   const server = express()
@@ -26,9 +26,19 @@ export async function startPushGateway({ timeoutMs } = {}) {
     })
     .listen(0, '127.0.0.1');
   await once(server, 'listening');
-  onTestFinished(() => server.close().closeAllConnections());
 
-  const url = `http://127.0.0.1:${server.address().port}`;
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    notifications,
+    respond,
+    close: () => server.close().closeAllConnections(),
+  };
+}
+
+/** Starts the stand-in and a `pushGateway` for it during the current test. */
+export async function startPushGateway({ timeoutMs } = {}) {
+  const { url, notifications, respond, close } = await startGorushStandIn();
+  onTestFinished(close);
   const pushGateway = createGorushGateway(url, IOS_TOPIC, timeoutMs);
   return { pushGateway, notifications, respond };
 }
