@@ -15,8 +15,10 @@ import {
   toMessagePhoto,
   type NewMessagePhoto,
 } from '../../models/chat/message-photos';
-import { acquireAdvisoryLock, withTransaction } from '../../models/database';
-import { acquireShopLock } from '../../models/shops';
+import { acquireAdvisoryLock } from '../../models/database';
+import { withAdvisoryLocks } from '../../models/database-locks';
+import { insertJobs } from '../../models/notifications/jobs';
+import { getShopLockName } from '../../models/shops';
 import { requireMembership, requireUser } from '../access';
 import type { RequestContext, UserContext } from '../context';
 import { createNotFoundError } from '../lookups';
@@ -26,6 +28,8 @@ import { requireOpenConversation, requireParticipant } from './participants';
 
 /** Chat images of one user, in all their conversations, in the 24 hours from the first. */
 export const MAX_DAILY_PHOTO_COUNT = 50;
+
+const UNSENT_PHOTO_LIFETIME_MS = MS_PER_DAY;
 
 /** Admits the shop's members, and the customers who have a conversation with it. */
 export async function requireUploadAccess(
@@ -50,10 +54,10 @@ export async function uploadMessagePhoto(
   if (conversation.shopId !== context.shopId) {
     throw createNotFoundError('Conversation', conversationId);
   }
+  // Deleting the shop lists the files to delete under this lock.
+  const lockName = getShopLockName(conversation.shopId);
   return storeUpload(context, file, (image) =>
-    withTransaction(context.pool, async (database) => {
-      // Deleting the shop lists the files to delete under this lock.
-      await acquireShopLock(database, conversation.shopId);
+    withAdvisoryLocks(context.pool, [lockName], (database) => {
       const newPhoto = { ...image, conversationId, clientId };
       return createMessagePhoto({ ...context, database }, newPhoto);
     }),
@@ -80,6 +84,13 @@ async function createMessagePhoto(
   requireOpenConversation(conversation);
   await consumeDailyLimit(context);
   const photo = await insertMessagePhoto(database, newPhoto);
+  await insertJobs(database, [
+    {
+      task: 'remove_unsent_photo',
+      payload: { conversationId, photoId: photo.id },
+      delayMs: UNSENT_PHOTO_LIFETIME_MS,
+    },
+  ]);
   return new Creation(toMessagePhoto(photo, shopId));
 }
 
