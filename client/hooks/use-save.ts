@@ -1,4 +1,9 @@
-import { ApiError, isRefusal, type ErrorCode } from '@dayline/core';
+import {
+  ApiError,
+  hasErrorCode,
+  isRefusal,
+  type ErrorCode,
+} from '@dayline/core';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { isAccessError } from '@/services/access';
@@ -77,7 +82,10 @@ export function useSave<Input, Result>(
     } else {
       retryToastRef.current = {
         kind: 'error',
-        message: callbacks.failureMessage ?? DEFAULT_FAILURE_MESSAGE,
+        // Otherwise nothing says that a form would save without its photo.
+        message: hasErrorCode(error, 'storage_unavailable')
+          ? describeError(error)
+          : (callbacks.failureMessage ?? DEFAULT_FAILURE_MESSAGE),
         onRetry: callbacks.onRetry ?? (() => void save(input, callbacks)),
       };
       showToast(retryToastRef.current);

@@ -33,7 +33,7 @@ const MESSAGE_BY_CODE: Record<ErrorCode, string> = {
   daily_photo_limit_reached: "You've reached the daily limit for photos.",
   internal_error: 'Something went wrong on our side.',
   unavailable: "Dayline isn't available right now.",
-  storage_unavailable: "Dayline can't save photos right now.",
+  storage_unavailable: "Dayline can't save photos right now. Try again later.",
 };
 
 /** Words any failure for the app's users. */

@@ -25,7 +25,7 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string>> = {
   rate_limited: 'Too many tries.',
   daily_photo_limit_reached: "You've reached the daily limit for photos.",
   unavailable: "Dayline isn't available right now. Please try again.",
-  storage_unavailable: "Dayline can't save photos right now.",
+  storage_unavailable: "Dayline can't save photos right now. Try again later.",
 };
 
 /** Words any failure for a customer. */

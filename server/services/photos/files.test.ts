@@ -1,7 +1,8 @@
-import { expect, it } from 'vitest';
-import { createPhoto, getPhotoFile } from '../../test/photos';
+import { describe, expect, it, vi } from 'vitest';
+import { readIds } from '../../test/client';
+import { createPhoto, getPhotoFile, postPhoto } from '../../test/photos';
 import { createEmptyShop } from '../../test/shops';
-import { dependencies } from '../../test/test-server';
+import { dependencies, listPhotoFiles } from '../../test/test-server';
 import { deletePhotoFiles } from './files';
 
 async function createPhotoWithoutFiles(shop) {
@@ -25,3 +26,32 @@ it('deletes a photo whose file is missing', async () => {
 
   expect((await shop.owner.delete(`/photos/${photo.id}`)).status).toBe(204);
 });
+
+describe.each([1, 2])(
+  'an upload that fills the disk with file %i of 2',
+  (fileNumber) => {
+    async function uploadToFullDisk() {
+      const { owner } = await createEmptyShop();
+      const { writeObject } = dependencies.photoStorage;
+      const spy = vi.spyOn(dependencies.photoStorage, 'writeObject');
+      spy.mockImplementation(async (objectKey, content) => {
+        await writeObject(objectKey, content);
+        if (spy.mock.calls.length === fileNumber) throw new Error('ENOSPC');
+      });
+      await postPhoto(owner);
+      return owner;
+    }
+
+    it('stores no row', async () => {
+      const owner = await uploadToFullDisk();
+
+      expect(await readIds(owner.get('/photos'))).toEqual([]);
+    });
+
+    it('leaves no file', async () => {
+      await uploadToFullDisk();
+
+      expect(await listPhotoFiles()).toEqual([]);
+    });
+  },
+);
