@@ -58,6 +58,17 @@ describe('a request that reaches no service', () => {
   });
 });
 
+it("answers a refused range of an asset without the asset's headers", async () => {
+  const { headers } = await createClient()
+    .get('/assets/index.css')
+    .set('Range', 'bytes=999999-');
+
+  expect(headers).toMatchObject({
+    'cache-control': 'no-store',
+    'content-type': 'application/json; charset=utf-8',
+  });
+});
+
 describe('a query that fails', () => {
   const displayName = 'Private Name';
 

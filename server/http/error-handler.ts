@@ -4,6 +4,9 @@ import { getRequestLog } from '../logging/request-log';
 import { reportError } from '../services/errors';
 import { getRoutePattern } from './request-logging';
 
+/** The asset handler sets these for its file before it can refuse a Range or If-Match header. */
+const FILE_HEADERS = ['Content-Encoding', 'Content-Type', 'ETag'];
+
 type ErrorBodySender = (
   response: Response,
   apiError: ApiError,
@@ -26,6 +29,8 @@ export function createErrorHandler(
       return next('router');
     }
 
+    for (const name of FILE_HEADERS) response.removeHeader(name);
+    response.set('Cache-Control', 'no-store');
     if (apiError.retryAfterSeconds !== undefined) {
       response.set('Retry-After', String(apiError.retryAfterSeconds));
     }

@@ -73,7 +73,7 @@ describe('an upgrade', () => {
     const response = await requestUpgrade(`/ws?token=${token}`, { url });
 
     expect(response.status).toBe(503);
-    expect(logLines.join()).toContain('"path":"/ws"');
+    expect(logLines.join()).toContain('"route":"/ws"');
     expect(logLines.join()).not.toContain(token);
   });
 });

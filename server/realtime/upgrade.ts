@@ -1,7 +1,7 @@
 /** The HTTP request that opens a socket. Its URL holds the token, so no log or error may quote it. */
-import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http';
+import { type IncomingMessage, type Server } from 'node:http';
 import type { Duplex } from 'node:stream';
-import { SOCKET_PATH, type ApiError } from '@dayline/core';
+import { SOCKET_PATH } from '@dayline/core';
 import proxyAddress from 'proxy-addr';
 import type { ServerDependencies } from '../dependencies';
 import { startRequestLog } from '../logging/request-log';
@@ -36,20 +36,6 @@ export async function authenticateUpgrade(
   logger.setBindings({ userId: session.user.id });
   await consumeRateLimit(requestLimiter, session.user.id);
   return session;
-}
-
-/** Node gives an upgrade no response object, so this writes the response to `stream`. */
-export function refuseUpgrade(stream: Duplex, error: ApiError): void {
-  const { status, retryAfterSeconds } = error;
-  const body = JSON.stringify(error.toResponse());
-  const lines = [
-    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
-    'Connection: close',
-    'Content-Type: application/json; charset=utf-8',
-    `Content-Length: ${Buffer.byteLength(body)}`,
-  ];
-  if (retryAfterSeconds) lines.push(`Retry-After: ${retryAfterSeconds}`);
-  stream.end([...lines, '', body].join('\r\n'), () => stream.destroy());
 }
 
 /**
