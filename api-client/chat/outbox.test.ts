@@ -1,3 +1,4 @@
+import { ApiError } from '@dayline/core';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { NetworkError, REQUEST_TIMEOUT_MS } from '../http-client';
 import {
@@ -124,6 +125,19 @@ it('sends the id of the uploaded photo', async () => {
   await flushPromises();
 
   expect(sentFrames).toMatchObject([{ data: { photoId: 'photo-1' } }]);
+});
+
+it('sends the text behind a photo that could not be stored', async () => {
+  const { api, thread, sentFrames } = createFakeChat();
+  api.uploadMessagePhoto.mockRejectedValue(
+    new ApiError('storage_unavailable', ''),
+  );
+
+  thread.outbox.sendMessage({ text: '', photo: PHOTO });
+  thread.outbox.sendMessage({ text: 'a' });
+  await flushPromises();
+
+  expect(sentFrames).toMatchObject([{ data: { text: 'a' } }]);
 });
 
 it("sends nothing of an erased thread on the next session's socket", async () => {

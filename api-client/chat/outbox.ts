@@ -1,4 +1,9 @@
-import { ApiError, isRefusal, type SendMessageRequest } from '@dayline/core';
+import {
+  ApiError,
+  hasErrorCode,
+  isRefusal,
+  type SendMessageRequest,
+} from '@dayline/core';
 import type { StoreApi } from 'zustand/vanilla';
 import { NetworkError, REQUEST_TIMEOUT_MS } from '../http-client';
 import type { ThreadContext } from './chat-thread';
@@ -63,7 +68,9 @@ export class Outbox {
     await this.deliverMessage(message).catch((error: Error) =>
       // Without a connection, each later message would wait out its own timeout.
       this.setError(error, (other) =>
-        isRefusal(error) ? other.clientId === message.clientId : !other.error,
+        isMessageSpecific(error)
+          ? other.clientId === message.clientId
+          : !other.error,
       ),
     );
     this.isFlushing = false;
@@ -146,4 +153,9 @@ export class Outbox {
       outgoingMessages: update(outgoingMessages),
     }));
   }
+}
+
+/** Tells whether other messages can still be sent after `error`. */
+function isMessageSpecific(error: Error): boolean {
+  return isRefusal(error) || hasErrorCode(error, 'storage_unavailable');
 }
