@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { count, sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations as migrateJobQueue } from 'graphile-worker';
@@ -6,6 +6,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { MIGRATIONS_DIRECTORY } from '../migrations-directory';
 import { startDatabaseMonitor, type DatabaseMonitor } from './database-monitor';
+import { definePreparedQuery } from './prepared-query';
 import { requireKnownSchema } from './schema-version';
 
 const CONNECT_TIMEOUT_MS = 30_000;
@@ -102,14 +103,21 @@ export async function withTransaction<Result>(
   }
 }
 
+const getAdvisoryLockQuery = definePreparedQuery((database) =>
+  database
+    .select({ rowCount: count() })
+    .from(
+      sql`pg_advisory_xact_lock(hashtextextended(${sql.placeholder('name')}, 0))`,
+    )
+    .prepare('acquire_advisory_lock'),
+);
+
 /** Waits for the lock called `name` and holds it until `transaction` ends. */
 export async function acquireAdvisoryLock(
   transaction: Database,
   name: string,
 ): Promise<void> {
-  await transaction.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`,
-  );
+  await getAdvisoryLockQuery(transaction).execute({ name });
 }
 
 export async function pingDatabase(database: Database): Promise<void> {

@@ -1,10 +1,11 @@
 /** Events between server processes. They hold no content, and each process decides who may see one. */
 import { on } from 'node:events';
 import type { ChatSide } from '@dayline/core';
-import { sql } from 'drizzle-orm';
+import { count, sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Database } from './database';
+import { definePreparedQuery } from './prepared-query';
 
 const LIVE_EVENT_CHANNEL = 'live_events';
 const RESPONSE_TIMEOUT_MS = 5000;
@@ -52,14 +53,19 @@ interface EventConnection {
   close(): Promise<void>;
 }
 
+const getNotifyQuery = definePreparedQuery((database) =>
+  database
+    .select({ rowCount: count() })
+    .from(sql`pg_notify(${LIVE_EVENT_CHANNEL}, ${sql.placeholder('payload')})`)
+    .prepare('publish_live_event'),
+);
+
 /** PostgreSQL delivers `event` when the transaction of `database` commits. */
 export async function publishLiveEvent(
   database: Database,
   event: LiveEvent,
 ): Promise<void> {
-  await database.execute(
-    sql`select pg_notify(${LIVE_EVENT_CHANNEL}, ${JSON.stringify(event)})`,
-  );
+  await getNotifyQuery(database).execute({ payload: JSON.stringify(event) });
 }
 
 /** Opens a connection outside `pool`, under the same monitor, that listens for the events of every process. */
