@@ -36,7 +36,7 @@ class ClientWithConnectTimeout extends pg.Client {
   }
 }
 
-class Pool extends pg.Pool {
+class MonitoredPool extends pg.Pool {
   private readonly monitor: DatabaseMonitor;
 
   constructor(databaseUrl: string, monitor: DatabaseMonitor) {
@@ -64,7 +64,7 @@ export async function openDatabase(
 ): Promise<PooledDatabase> {
   await applyMigrations(databaseUrl);
   const monitor = startDatabaseMonitor(databaseUrl, logger);
-  return wrapPool(new Pool(databaseUrl, monitor), logger);
+  return wrapPool(new MonitoredPool(databaseUrl, monitor), logger);
 }
 
 /** Opens a pool that shares the monitor of `mainPool`, so it must end first. */

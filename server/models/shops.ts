@@ -30,14 +30,6 @@ export function getShopLockName(shopId: string): string {
   return `shop:${shopId}`;
 }
 
-/** Waits for the lock of `shopId` and holds it until `transaction` ends. */
-export function acquireShopLock(
-  transaction: Database,
-  shopId: string,
-): Promise<void> {
-  return acquireAdvisoryLock(transaction, getShopLockName(shopId));
-}
-
 /** A shop that does not exist yet has no lock of its own, so all creations share one. */
 export function acquireShopCreationLock(transaction: Database): Promise<void> {
   return acquireAdvisoryLock(transaction, 'shop-creation');

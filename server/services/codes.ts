@@ -1,11 +1,8 @@
 /** What invite codes and access codes share. */
 import { randomInt } from 'node:crypto';
 import { GENERATED_CODE_LENGTH, MS_PER_MINUTE } from '@dayline/core';
-import {
-  acquireAdvisoryLock,
-  withTransaction,
-  type Database,
-} from '../models/database';
+import type { Database } from '../models/database';
+import { withAdvisoryLocks } from '../models/database-locks';
 import { findOpenWindow, upsertWindow } from '../models/accounts/rate-limits';
 import type { RequestContext } from './context';
 import { createRateLimitError } from './rate-limit';
@@ -44,9 +41,8 @@ export function withGuessLimit<Match>(
 ): Promise<Match | undefined> {
   const { name, maxCount, windowMin } = GUESS_LIMIT;
   const key = `${name}:${ipAddress}`;
-  return withTransaction(pool, async (database) => {
-    // Without it, parallel guesses would all pass the check before one is counted.
-    await acquireAdvisoryLock(database, key);
+  // Without the lock, parallel guesses would all pass the check before one is counted.
+  return withAdvisoryLocks(pool, [key], async (database) => {
     const nowMs = clock.getNowMs();
     const { count, endMs } = (await findOpenWindow(database, key, nowMs)) ?? {
       count: 0,

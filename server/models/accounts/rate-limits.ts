@@ -75,6 +75,7 @@ function createLimiter(
 ): RateLimiterPostgres {
   return new RateLimiterPostgres({
     storeClient: pool,
+    storeType: 'pool',
     tableName: getTableName(rateLimits),
     tableCreated: true,
     // Every 5 minutes, deletes all rows of the table that expired over an hour ago.

@@ -3,10 +3,10 @@ import {
   selectCustomerBookings,
   unlinkCustomerBookings,
 } from '../../models/bookings/customer';
-import { withTransaction } from '../../models/database';
+import { withAdvisoryLocks } from '../../models/database-locks';
 import { publishLiveEvent } from '../../models/live-events';
 import { selectMembershipsByUser } from '../../models/memberships';
-import { acquireShopLock } from '../../models/shops';
+import { getShopLockName } from '../../models/shops';
 import {
   acquireUserLock,
   deleteUser,
@@ -20,21 +20,27 @@ import { endMembership } from '../team/memberships';
 export async function removeUser(context: UserContext): Promise<void> {
   let isRemoved = false;
   while (!isRemoved) {
-    isRemoved = await withTransaction(context.pool, (database) =>
-      attemptRemoval({ ...context, database }),
+    const shopIds = await selectShopIdsByUser(
+      context.database,
+      context.user.id,
+    );
+    const lockNames = shopIds.map(getShopLockName);
+    isRemoved = await withAdvisoryLocks(context.pool, lockNames, (database) =>
+      attemptRemoval({ ...context, database }, shopIds),
     );
   }
 }
 
 /**
- * Locks the user's shops by id and then the user, an order that cannot deadlock.
+ * Locks the user after `lockedShopIds`, an order that cannot deadlock.
  * Returns false, with nothing changed, if another shop added a reference to the
  * user in the meantime, since its lock can no longer be taken in that order.
  */
-async function attemptRemoval(context: UserContext): Promise<boolean> {
+async function attemptRemoval(
+  context: UserContext,
+  lockedShopIds: string[],
+): Promise<boolean> {
   const { database, user, clock } = context;
-  const lockedShopIds = (await selectShopIdsByUser(database, user.id)).sort();
-  for (const shopId of lockedShopIds) await acquireShopLock(database, shopId);
   await acquireUserLock(database, user.id, 'update');
   const shopIds = await selectShopIdsByUser(database, user.id);
   if (shopIds.some((shopId) => !lockedShopIds.includes(shopId))) return false;

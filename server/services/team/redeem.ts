@@ -6,7 +6,7 @@ import {
   type Invite,
   type Membership,
 } from '@dayline/core';
-import { withTransaction } from '../../models/database';
+import { withAdvisoryLocks } from '../../models/database-locks';
 import {
   findInvite,
   findInviteByCode,
@@ -16,7 +16,7 @@ import {
   findMembershipByUser,
   insertMembership,
 } from '../../models/memberships';
-import { acquireShopLock } from '../../models/shops';
+import { getShopLockName } from '../../models/shops';
 import { requireUserLock } from '../accounts/user-lock';
 import { withGuessLimit } from '../codes';
 import type { UserContext } from '../context';
@@ -32,8 +32,8 @@ export async function redeemInvite(
   );
   if (!invite) throw createInvalidCodeError();
 
-  return withTransaction(context.pool, async (database) => {
-    await acquireShopLock(database, invite.shopId);
+  const lockName = getShopLockName(invite.shopId);
+  return withAdvisoryLocks(context.pool, [lockName], async (database) => {
     await requireUserLock(database, context.user.id);
     return new Creation(await joinShop({ ...context, database }, invite));
   });
