@@ -1,8 +1,14 @@
 import { z } from 'zod';
 import { bookingSchema } from './booking';
-import { clientIdSchema, idSchema, timestampSchema } from './fields';
+import {
+  clientIdSchema,
+  idSchema,
+  instantSchema,
+  timestampSchema,
+} from './fields';
 import { pageQuerySchema } from './list';
 import { photoSchema, uploadPhotoSchema } from './photo';
+import { reportRule } from './validation';
 
 /** The team is one side: a message that one member has read is read for all of them. */
 export const CHAT_SIDES = ['customer', 'shop'] as const;
@@ -53,7 +59,10 @@ export const messageSchema = z.object({
 export type Message = z.infer<typeof messageSchema>;
 
 /** Wider than `timestampSchema`, since a client that has seen no message can send the epoch. */
-const messageBoundSchema = z.iso.datetime({ offset: true });
+const messageBoundSchema = instantSchema.refine((timestamp) => {
+  const year = new Date(timestamp).getUTCFullYear();
+  return 1 <= year && year <= 9999;
+}, reportRule('supported_year'));
 
 /** With neither bound, selects the latest page. `cursor` continues in the same direction. */
 export const messageQuerySchema = pageQuerySchema.extend({

@@ -24,6 +24,7 @@ export const customerBookingSchema = bookingSchema
     customerName: true,
     customerPhone: true,
     startAt: true,
+    endAt: true,
     durationMin: true,
     partySize: true,
     priceMinor: true,
@@ -35,8 +36,6 @@ export const customerBookingSchema = bookingSchema
     updatedAt: true,
   })
   .extend({
-    /** A booking that starts on `MAX_DATE` can end after it. */
-    endAt: z.iso.datetime(),
     /** Empty for source `shop`, whose note the team wrote for itself. */
     note: z.string(),
     shop: publicShopSchema.omit({ description: true }),

@@ -93,8 +93,9 @@ describe('timestampSchema', () => {
     '2027-06-07T09:00:00.000Z',
     '2027-06-07T09:00:00Z',
     '2027-06-07T11:00:00+02:00',
-  ])('accepts %s', (timestamp) => {
-    expect(listIssues(timestampSchema, timestamp)).toEqual([]);
+    '2027-06-08T08:59:00.0000001+23:59',
+  ])('converts %s to UTC with milliseconds', (timestamp) => {
+    expect(timestampSchema.parse(timestamp)).toBe('2027-06-07T09:00:00.000Z');
   });
 
   it.each([
@@ -102,9 +103,9 @@ describe('timestampSchema', () => {
     ['2027-06-07', 'invalid_format'],
     ['2027-02-30T09:00:00.000Z', 'invalid_format'],
     ['2027-06-07T24:00:00.000Z', 'invalid_format'],
-    ['1999-12-31T23:59:59.999Z', 'supported_date'],
-    ['2100-01-01T00:00:00.000Z', 'supported_date'],
-    ['2099-12-31T23:00:00-05:00', 'supported_date'],
+    ['1999-12-30T23:59:59.999Z', 'supported_date'],
+    ['2100-01-02T00:00:00.000Z', 'supported_date'],
+    ['2100-01-01T23:00:00-05:00', 'supported_date'],
   ])('refuses %s as %s', (timestamp, expected) => {
     expect(listIssues(timestampSchema, timestamp)).toEqual([expected]);
   });

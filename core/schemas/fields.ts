@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LENGTH_BOUNDS, MAX_DATE, MIN_DATE, type Bounds } from '../limits';
 import { extractDigits, normalizePhone } from '../phone';
-import { getUtcDate } from '../time/calendar-date';
+import { addDays, getUtcDate, toTimestamp } from '../time/calendar-date';
 import { reportRule } from './validation';
 
 const MIN_PHONE_DIGITS = 3;
@@ -17,9 +17,14 @@ function isStorableText(text: string): boolean {
   return !text.includes('\0') && !LONE_SURROGATE.test(text);
 }
 
-function isSupportedDate(dateOrTimestamp: string): boolean {
-  const date = getUtcDate(Date.parse(dateOrTimestamp));
+function isSupportedDate(date: string): boolean {
   return MIN_DATE <= date && date <= MAX_DATE;
+}
+
+/** A start on a supported date of the shop can lie on the date before or after it in UTC. */
+function isSupportedTimestamp(timestamp: string): boolean {
+  const date = getUtcDate(Date.parse(timestamp));
+  return addDays(MIN_DATE, -1) <= date && date <= addDays(MAX_DATE, 1);
 }
 
 /** What a browser's email field accepts, except a domain with no dot. */
@@ -74,9 +79,15 @@ export const dateSchema = z.iso
   .date({ abort: true })
   .refine(isSupportedDate, reportRule('supported_date'));
 
-export const timestampSchema = z.iso
+/** Converted to UTC with milliseconds, since PostgreSQL refuses some offsets and long fractions. */
+export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine(isSupportedDate, reportRule('supported_date'));
+  .overwrite((timestamp) => toTimestamp(Date.parse(timestamp)));
+
+export const timestampSchema = instantSchema.refine(
+  isSupportedTimestamp,
+  reportRule('supported_date'),
+);
 
 export const nameSchema = createNameSchema(LENGTH_BOUNDS.name);
 export const labelSchema = createNameSchema(LENGTH_BOUNDS.label);

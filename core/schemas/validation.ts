@@ -22,6 +22,7 @@ const MESSAGE_BY_RULE = {
   currency: 'must be an upper-case ISO 4217 code',
   country_code: 'must be an upper-case ISO 3166-1 alpha-2 code',
   supported_date: `must lie between ${MIN_DATE} and ${MAX_DATE}`,
+  supported_year: 'must lie in the years 1 to 9999',
   date_order: 'must not precede the first date of the range',
   slot_range: `must end a range of at most ${MAX_SLOT_RANGE_DAYS} days`,
   unique_ids: 'must not repeat an id',

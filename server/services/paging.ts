@@ -3,7 +3,6 @@ import {
   createFieldError,
   idSchema,
   timestampSchema,
-  toTimestamp,
   type List,
   type PageQuery,
 } from '@dayline/core';
@@ -16,16 +15,8 @@ interface PageSource<Item, SortKey> {
   selectItems(page: { limit: number; after?: SortKey }): Promise<Item[]>;
 }
 
-/** PostgreSQL refuses some offsets that `timestampSchema` accepts. */
-export function convertToUtc(timestamp: string): string {
-  return toTimestamp(Date.parse(timestamp));
-}
-
 /** The sort key of a list by time. */
-export const timeSortKeySchema = z.tuple([
-  timestampSchema.transform(convertToUtc),
-  idSchema,
-]);
+export const timeSortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 export async function loadPage<Item, SortKey>(
   { cursor, limit }: PageQuery,

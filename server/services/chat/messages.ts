@@ -1,6 +1,5 @@
 import {
   timestampSchema,
-  toTimestamp,
   type MessagePage,
   type MessageQuery,
 } from '@dayline/core';
@@ -9,8 +8,6 @@ import { selectMessages, toMessage } from '../../models/chat/messages';
 import type { UserContext } from '../context';
 import { decodeCursor, loadPage } from '../paging';
 import { requireParticipant } from './participants';
-
-const MAX_BOUND_MS = Date.parse('9999-12-31');
 
 /** It holds the direction, so that a request needs no other parameter beside its cursor. */
 const sortKeySchema = z.tuple([z.enum(['before', 'after']), timestampSchema]);
@@ -35,8 +32,8 @@ export async function listMessages(
       selectMessages(context.database, conversationId, {
         order: direction === 'after' ? 'asc' : 'desc',
         limit,
-        before: before && clampBound(before),
-        after: after && clampBound(after),
+        before,
+        after,
       }),
     getSortKey: ({ message }) => [direction, message.createdAt],
   });
@@ -51,9 +48,4 @@ function getPageBounds({ before, after, cursor }: MessageQuery): PageBounds {
   if (!cursor) return { direction: after ? 'after' : 'before', before, after };
   const [direction, createdAt] = decodeCursor(cursor, sortKeySchema);
   return { direction, before, after, [direction]: createdAt };
-}
-
-/** Returns `bound` in UTC, within the years that PostgreSQL can parse. */
-function clampBound(bound: string): string {
-  return toTimestamp(Math.min(Math.max(Date.parse(bound), 0), MAX_BOUND_MS));
 }

@@ -2,7 +2,6 @@ import type { ReadMessagesRequest } from '@dayline/core';
 import { updateReadAt } from '../../models/chat/conversation-state';
 import { findLastMessage } from '../../models/chat/messages';
 import { publishLiveEvent } from '../../models/live-events';
-import { convertToUtc } from '../paging';
 import { withConversationLock, type ChatContext } from './participants';
 
 /** Advances the side's read position to the last message at or before `readAt`, so it never covers a future one. */
@@ -13,7 +12,7 @@ export function markMessagesRead(
   return withConversationLock(context, request, async (context, reader) => {
     const { database, user } = context;
     const { conversation, side } = reader;
-    const readAt = convertToUtc(request.readAt);
+    const { readAt } = request;
     const message = await findLastMessage(database, conversation.id, readAt);
     const previousReadAt = conversation.readAtBySide[side] ?? '';
     if (!message || message.createdAt <= previousReadAt) return;
