@@ -10,12 +10,16 @@ import multer from 'multer';
 
 const MAX_TEXT_FIELD_COUNT = 10;
 
+/** The parser decodes bytes that are not UTF-8 to this, and reports no error. */
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
 const parseMultipart = promisify(
   multer({
     limits: {
       fileSize: PHOTO_LIMITS.maxBytes,
       fields: MAX_TEXT_FIELD_COUNT,
       fieldSize: MAX_JSON_BODY_BYTES,
+      fieldNestingDepth: 0,
     },
   }).single('file'),
 );
@@ -43,5 +47,17 @@ export async function readMultipartFile(
   if (!request.file) {
     throw createFieldError('file', 'file is a required multipart part');
   }
+  checkFieldEncoding(request.body);
   return request.file.buffer;
+}
+
+function checkFieldEncoding(fields: Record<string, string | string[]>): void {
+  for (const [name, value] of Object.entries(fields)) {
+    if (value.includes(REPLACEMENT_CHARACTER)) {
+      throw createFieldError(
+        name,
+        `${name} must be encoded in UTF-8, without U+FFFD`,
+      );
+    }
+  }
 }
