@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createSamples, getRouteName, sendSample } from '../test/route-samples';
+import { loadSamples, getRouteName, sendSample } from '../test/route-samples';
 import { addMember, createEmptyShop } from '../test/shops';
 import { routes } from '.';
 
@@ -112,14 +112,14 @@ const [[, ...callerNames], ...rows] = PERMISSION_TABLE.trim()
   .map((line) => line.split('|').map((cell) => cell.trim()));
 
 /**
- * Samples are slow to create, so callers share them until a write succeeds.
+ * Callers share the samples until a write succeeds.
  * The table's last columns go first, as they are refused most often.
  */
 async function getStatusByCaller(route) {
   const statusByCaller = {};
   let samples;
   for (const callerName of callerNames.toReversed()) {
-    samples ??= await createSamples(route);
+    samples ??= await loadSamples(route);
     const { token } = await CREATE_CALLER_BY_NAME[callerName](samples);
     const { ok, status } = await sendSample(samples, route, { token });
     statusByCaller[callerName] = status;

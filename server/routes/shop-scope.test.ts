@@ -4,8 +4,7 @@ import { readBody } from '../test/client';
 import {
   createSamples,
   isShopRoute,
-  sendSample,
-  toRouteCases,
+  readSampleBodies,
 } from '../test/route-samples';
 import {
   createDayOff,
@@ -30,13 +29,13 @@ async function populateOtherShop() {
 }
 
 describe('the data of another shop', () => {
-  it.each(toRouteCases(readRoutes))('does not change %s', async (_, route) => {
+  it('changes no response', async () => {
     const samples = await createSamples();
-    const expected = await readBody(sendSample(samples, route));
+    const expected = await readSampleBodies(samples, readRoutes);
 
     await populateOtherShop();
 
-    expect(await readBody(sendSample(samples, route))).toEqual(expected);
+    expect(await readSampleBodies(samples, readRoutes)).toEqual(expected);
   });
 
   it('completes no setup step', async () => {

@@ -1,7 +1,7 @@
-import { describe, expect, it } from 'vitest';
+import { expect, it } from 'vitest';
 import { createBooking, createPendingBooking } from '../test/bookings';
 import { createConversation, sendMessage } from '../test/chat';
-import { createSamples, sendSample, toRouteCases } from '../test/route-samples';
+import { createSamples, readSampleBodies } from '../test/route-samples';
 import { executeSql } from '../test/test-server';
 import { toInstant } from '../test/time';
 import { routes } from '.';
@@ -28,18 +28,15 @@ async function addColleagueBookings(shop) {
   );
 }
 
-describe('for the staff role, the bookings of a colleague', () => {
-  it.each(toRouteCases(routes.filter((route) => route.method === 'get')))(
-    'do not change %s',
-    async (_, route) => {
-      const samples = await createSamples();
-      const { token } = samples.member;
-      const expected = await sendSample(samples, route, { token });
+it('shows the staff role the bookings of a colleague in no response', async () => {
+  const samples = await createSamples();
+  const { token } = samples.member;
+  const readRoutes = routes.filter((route) => route.method === 'get');
+  const expected = await readSampleBodies(samples, readRoutes, { token });
 
-      await addColleagueBookings(samples.shop);
+  await addColleagueBookings(samples.shop);
 
-      const response = await sendSample(samples, route, { token });
-      expect(response.body).toEqual(expected.body);
-    },
+  expect(await readSampleBodies(samples, readRoutes, { token })).toEqual(
+    expected,
   );
 });

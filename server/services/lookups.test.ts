@@ -10,7 +10,7 @@ import {
   sendSample,
 } from '../test/route-samples';
 import { createShop } from '../test/shops';
-import { dumpDatabase } from '../test/test-server';
+import { expectNoChange } from '../test/stored-state';
 
 /** Lists the fields of the body or the query of `route` that name entities. */
 function listIdFields({ body, query }) {
@@ -24,9 +24,8 @@ function listIdFields({ body, query }) {
   );
 }
 
-/** Returns a value for `field` that is valid in a new shop. */
-async function createForeignValue(route, field) {
-  const samples = await createSamples();
+/** Returns a value for `field` that is valid in the shop of `samples`. */
+function getValidValue(samples, route, field) {
   const { shop, member, idByCollection } = samples;
   const valueByField = {
     staffId: member.staffId,
@@ -44,22 +43,25 @@ async function createForeignValue(route, field) {
 
 const cases = routes
   .filter((route) => getRouteName(route) !== 'GET /shops/:shopId/bookings')
-  .flatMap((route) =>
-    listIdFields(route).map((field) => [field, getRouteName(route), route]),
-  );
+  .flatMap((route) => listIdFields(route).map((field) => ({ field, route })));
 
 describe('the id of another shop’s entity', () => {
-  it.each(cases)('is refused as %s of %s', async (field, _, route) => {
+  it('is refused in every field of every route', async () => {
     const samples = await createSamples();
-    const foreignValue = await createForeignValue(route, field);
-    const dumpBefore = await dumpDatabase();
+    const otherSamples = await createSamples();
 
-    const response = await sendSample(samples, route, {
-      input: { ...getSampleInput(samples, route), [field]: foreignValue },
+    await expectNoChange(async () => {
+      for (const { field, route } of cases) {
+        const input = {
+          ...getSampleInput(samples, route),
+          [field]: getValidValue(otherSamples, route, field),
+        };
+        const { body } = await sendSample(samples, route, { input });
+        expect(body.code, `${field} of ${getRouteName(route)}`).toBe(
+          'not_found',
+        );
+      }
     });
-
-    expect(response.body.code).toBe('not_found');
-    expect(await dumpDatabase()).toEqual(dumpBefore);
   });
 
   it.each(['staffId', 'serviceId'])(

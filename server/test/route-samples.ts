@@ -20,12 +20,16 @@ import {
   SERVICE_FIELDS,
   SHOP_PROFILE,
 } from './shops';
+import { createSnapshot, restoreSnapshot } from './snapshot';
 import { createInvite } from './team';
-import { executeSql } from './test-server';
+import { dependencies, executeSql } from './test-server';
 import { TODAY, toInstant, TOMORROW } from './time';
 
 /** These refuse the shop's owner, so the customer sends their samples. */
 const CUSTOMER_ROUTE_NAME = /DELETE \/me|\/invites\/redeem|\/customer\//;
+
+/** By the server's `dependencies`, since each test file has its own server. */
+const savedSamples = new WeakMap();
 
 export function getRouteName({ method, path }) {
   return `${method.toUpperCase()} ${path}`;
@@ -45,7 +49,7 @@ export function isShopRoute(route) {
  * photo, staff member and membership are those of `member`, who has the staff
  * role. `customer` holds that booking, and a completed one with no review.
  */
-export async function createSamples({ method } = {}) {
+export async function createSamples() {
   const shop = await createPublishedShop();
   const member = await addMember(shop, 'staff');
   const { staffId } = member;
@@ -66,8 +70,6 @@ export async function createSamples({ method } = {}) {
     'select unsubscribe_token from users where id = $1',
     [customer.user.id],
   );
-  // An upcoming booking blocks the deletion of its shop, service and staff member.
-  if (method === 'delete') await cancelBooking(shop, booking);
   const dayOff = await createDayOff(shop, { startDate: TODAY, endDate: TODAY });
   const photo = await createPhoto(shop, { kind: 'work', targetId: staffId });
   const accessCode = await createAccessCode(shop, { code: ACCESS_CODE });
@@ -95,6 +97,24 @@ export async function createSamples({ method } = {}) {
       unsubscribe: unsubscribeToken,
     },
   };
+}
+
+/** Replaces all data with the samples for a route. It runs `createSamples`, which is slow, once per test file. */
+export async function loadSamples({ method } = {}) {
+  if (!savedSamples.has(dependencies)) {
+    const samples = await createSamples();
+    savedSamples.set(dependencies, {
+      samples,
+      snapshot: await createSnapshot(),
+    });
+  }
+  const { samples, snapshot } = savedSamples.get(dependencies);
+  await restoreSnapshot(snapshot);
+  // An upcoming booking blocks the deletion of its shop, service and staff member.
+  if (method === 'delete') {
+    await cancelBooking(samples.shop, { id: samples.idByCollection.bookings });
+  }
+  return samples;
 }
 
 /** Returns the body or the query of the sample request of `route`. */
@@ -169,6 +189,23 @@ export function getSampleInput(samples, route) {
   return inputByRouteName[getRouteName(route)];
 }
 
+/** Lists a valid input for each socket frame, and for each further option of a route whose input is a union. */
+export function listUnionSamples({ idByCollection }) {
+  const conversationId = idByCollection.conversations;
+  return [
+    { kind: 'message', targetId: conversationId },
+    {
+      type: 'message.send',
+      data: { conversationId, clientId: 'draft-1', text: 'Hello' },
+    },
+    {
+      type: 'message.read',
+      data: { conversationId, readAt: toInstant('10:00') },
+    },
+    { type: 'ping' },
+  ];
+}
+
 function getSampleId({ completedBookingId, idByCollection }, { path }) {
   if (path.endsWith('/:id/review')) return completedBookingId;
   return idByCollection[path.match(/\/([\w/-]+)\/:id/)?.[1]];
@@ -181,15 +218,26 @@ export function sendSample(samples, route, overrides = {}) {
   const {
     token = isCustomerRoute ? customer.token : shop.owner.token,
     shopId = shop.id,
+    slug = shop.slug,
     input = getSampleInput(samples, route),
     id = getSampleId(samples, route),
   } = overrides;
   const path = route.path
     .replace(':shopId', shopId)
-    .replace(':slug', shop.slug)
+    .replace(':slug', slug)
     .replace(':id', id);
   const client = createClient({ token });
   return route.isMultipart
     ? client.post(path).field(input).attach('file', JPEG_FILE, 'photo.jpg')
     : client[route.method](path, input);
+}
+
+/** Returns the response body of each of `routes` to its sample request, by route name. */
+export async function readSampleBodies(samples, routes, overrides) {
+  const bodyByRouteName = {};
+  for (const route of routes) {
+    const { body } = await sendSample(samples, route, overrides);
+    bodyByRouteName[getRouteName(route)] = body;
+  }
+  return bodyByRouteName;
 }
