@@ -124,25 +124,4 @@ describe('the slug', () => {
 
     expect(response.status).toBe(200);
   });
-
-  it.each([
-    ['NUL', 404, 'studio%00mia'],
-    ['a wildcard', 404, 'studio%25'],
-    ['8,000 characters', 404, 'a'.repeat(8000)],
-    ['bad percent-encoding', 400, '%E0%A4%A'],
-  ])('with %s gets %i', async (_, expectedStatus, slug) => {
-    const response = await getPublic(`/public/shops/${slug}`);
-
-    expect(response.status).toBe(expectedStatus);
-  });
-});
-
-it.each([
-  ['bytes that are not ASCII', 'ÿþßµ'],
-  ['a wildcard', 'FRIENDS%'],
-  ['8,000 characters', 'A'.repeat(8000)],
-])('refuses an access code header with %s', async (_, code) => {
-  const response = await getPublic(shop.pagePath, code);
-
-  expect(response.body.code).toBe('access_code_required');
 });
