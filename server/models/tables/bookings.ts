@@ -90,12 +90,15 @@ export const bookings = pgTable(
     index('bookings_customer_index')
       .on(table.customerId, table.startAt, table.id)
       .where(isNotNull(table.customerId)),
-    index('bookings_search_index').using(
-      'gin',
-      table.customerNameFolded.op('gin_trgm_ops'),
-      table.customerNameBigrams.op('gin_trgm_ops'),
-      table.customerPhoneDigits.op('gin_trgm_ops'),
-    ),
+    // Every search reads all of the index's pending list, which by default grows to 4096 kB.
+    index('bookings_search_index')
+      .using(
+        'gin',
+        table.customerNameFolded.op('gin_trgm_ops'),
+        table.customerNameBigrams.op('gin_trgm_ops'),
+        table.customerPhoneDigits.op('gin_trgm_ops'),
+      )
+      .with({ gin_pending_list_limit: 64 }),
     referenceWithinShop(table.shopId, table.serviceId, services),
     referenceWithinShop(table.shopId, table.staffId, staffMembers),
     checkLength(table.customerName, LENGTH_BOUNDS.name),

@@ -102,6 +102,7 @@ export const staffServices = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.serviceId, table.staffId] }),
+    index('staff_services_shop_index').on(table.shopId),
     index('staff_services_staff_index').on(table.staffId),
     referenceWithinShop(table.shopId, table.staffId, staffMembers),
     referenceWithinShop(table.shopId, table.serviceId, services),

@@ -1,6 +1,7 @@
 import { INVITE_ROLES, ROLES } from '@dayline/core';
 import {
   bigint,
+  index,
   pgEnum,
   pgTable,
   text,
@@ -60,6 +61,8 @@ export const invites = pgTable(
   },
   (table) => [
     unique('invites_client_id_unique').on(table.shopId, table.clientId),
+    index('invites_sender_index').on(table.senderMembershipId),
+    index('invites_used_by_index').on(table.usedBy),
     referenceWithinShop(table.shopId, table.staffId, staffMembers),
   ],
 );
