@@ -43,6 +43,7 @@ export {
   type ConnectionEvent,
   type SocketFactory,
 } from './live-connection';
+export { getRecoveryInterval } from './recovery';
 export type { UploadFile } from './resources/photos';
 export type { PageLocator } from './resources/public-shops';
 

@@ -129,6 +129,18 @@ it('retries a failed load after 10 seconds', async () => {
   expect(listTexts()).toEqual(['1']);
 });
 
+it('retries at most twice a minute in a long outage', async () => {
+  const { api, thread } = createFakeChat(createMessages(1));
+  api.listMessages.mockRejectedValue(new NetworkError());
+  thread.startViewing();
+  await vi.advanceTimersByTimeAsync(120_000);
+  api.listMessages.mockClear();
+
+  await vi.advanceTimersByTimeAsync(60_000);
+
+  expect(api.listMessages.mock.calls.length).toBeOneOf([1, 2]);
+});
+
 it('retries a failed older page after a reconnect', async () => {
   const fake = await openThread(createMessages(1, 2, 3));
   fake.api.listMessages.mockRejectedValueOnce(new NetworkError());

@@ -8,6 +8,7 @@ import {
 } from '@dayline/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ConnectionEvent } from '../live-connection';
+import { getRecoveryDelayMs } from '../recovery';
 import type { ChatOptions } from './chat-client';
 import { Outbox } from './outbox';
 import {
@@ -18,8 +19,6 @@ import {
   INITIAL_THREAD_STATE,
   type ThreadState,
 } from './thread-state';
-
-const RETRY_DELAY_MS = 10_000;
 
 export interface ThreadContext extends ChatOptions {
   shopId: string;
@@ -42,6 +41,8 @@ export class ChatThread {
   /** Loads run in turn, so that each starts from the result of the previous one. */
   private lastLoad: Promise<void> = Promise.resolve();
   private retryTimer?: ReturnType<typeof setTimeout>;
+  /** Undefined while loads succeed. */
+  private firstFailureMs: number | undefined;
 
   constructor(context: ThreadContext) {
     this.context = context;
@@ -60,7 +61,12 @@ export class ChatThread {
 
   loadNewMessages(): Promise<void> {
     this.lastLoad = this.lastLoad.then(() =>
-      this.catchUp().catch((error: Error) => this.handleLoadError(error)),
+      this.catchUp().then(
+        () => {
+          this.firstFailureMs = undefined;
+        },
+        (error: Error) => this.handleLoadError(error),
+      ),
     );
     return this.lastLoad;
   }
@@ -147,7 +153,11 @@ export class ChatThread {
     if (hasErrorCode(loadError, 'not_found')) this.eraseMessages();
     this.store.setState({ loadError });
     if (isRefusal(loadError) || this.viewerCount === 0) return;
-    this.retryTimer = setTimeout(() => this.loadNewMessages(), RETRY_DELAY_MS);
+    this.firstFailureMs ??= Date.now();
+    this.retryTimer = setTimeout(
+      () => this.loadNewMessages(),
+      getRecoveryDelayMs(Date.now() - this.firstFailureMs),
+    );
   }
 
   private async catchUp(): Promise<void> {

@@ -1,11 +1,10 @@
-import { NetworkError } from '@dayline/api-client';
-import { hasErrorCode, isRefusal } from '@dayline/core';
+import { getRecoveryInterval, NetworkError } from '@dayline/api-client';
+import { hasErrorCode } from '@dayline/core';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { endSession, subscribeToToken } from '@/stores/session-store';
 import { getAccountKey } from './query-keys';
 
 const STALE_TIME_MS = 15_000;
-const RECOVERY_INTERVAL_MS = 10_000;
 
 export const queryClient: QueryClient = new QueryClient({
   queryCache: new QueryCache({ onError: endRefusedSession }),
@@ -19,18 +18,10 @@ export const queryClient: QueryClient = new QueryClient({
       retry: (failureCount, error) =>
         failureCount < 1 && error instanceof NetworkError,
       retryDelay: 0,
+      refetchInterval: getRecoveryInterval,
     },
     mutations: { networkMode: 'always' },
   },
-});
-
-queryClient.setQueryDefaults(getAccountKey('booking'), {
-  // A failed refresh leaves an old status on screen, so it is repeated.
-  refetchInterval: ({ state: { data, error } }) =>
-    data !== undefined &&
-    error !== null &&
-    !isRefusal(error) &&
-    RECOVERY_INTERVAL_MS,
 });
 
 export function endRefusedSession(error: Error): void {

@@ -1,3 +1,4 @@
+import { getRecoveryInterval } from '@dayline/api-client';
 import {
   addDays,
   INTEGER_BOUNDS,
@@ -15,7 +16,6 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { getRecoveryInterval } from '@/services/query-client';
 import { getShopKey } from '@/services/query-keys';
 import { useUser } from '../data/account';
 import { createDayQuery, removePastDays } from '../data/day-bookings';
@@ -35,8 +35,8 @@ const BACKGROUND_INTERVAL_MS = 15 * MS_PER_MINUTE;
 const BACKGROUND_OPTIONS: Partial<UseQueryOptions<BookingDetail[]>> = {
   meta: { isBackground: true },
   staleTime: BACKGROUND_INTERVAL_MS,
-  refetchInterval: ({ state }) =>
-    getRecoveryInterval(state.error) || BACKGROUND_INTERVAL_MS,
+  refetchInterval: (query) =>
+    getRecoveryInterval(query) || BACKGROUND_INTERVAL_MS,
 };
 
 /** Keeps loaded what offline reading needs, beyond what Today itself loads. */
