@@ -5,6 +5,8 @@ const PROCESS_TIMEZONES = ['UTC', 'America/New_York', 'Australia/Lord_Howe'];
 
 export default defineConfig({
   test: {
+    // More workers would exceed PostgreSQL's default of 100 connections.
+    maxWorkers: 2,
     projects: [
       ...PROCESS_TIMEZONES.map((timezone) => ({
         test: {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createSamples } from '../test/route-samples';
+import { createSamples, loadSamples } from '../test/route-samples';
 import { executeSql } from '../test/test-server';
 
 describe('a check constraint', () => {
@@ -35,7 +35,7 @@ describe('a check constraint', () => {
     ['photos', `caption = repeat('x', 201)`, 'caption_length'],
     ['photos', `kind = 'service'`, 'target_id_by_kind'],
   ])('on %s refuses %s', async (table, assignment, constraint) => {
-    await createSamples();
+    await loadSamples();
 
     const update = executeSql(`update ${table} set ${assignment}`);
 
@@ -58,7 +58,7 @@ describe('a foreign key', () => {
   ])(
     'on %s refuses %s for a row of another shop',
     async (table, assignment, collection) => {
-      const { shop } = await createSamples();
+      const { shop } = await loadSamples();
       const { idByCollection } = await createSamples();
 
       const update = executeSql(
