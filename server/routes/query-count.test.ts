@@ -1,0 +1,127 @@
+import pg from 'pg';
+import { describe, expect, it, vi } from 'vitest';
+import { createConversation, sendMessage } from '../test/chat';
+import { readBody, readIds } from '../test/client';
+import { createPhoto } from '../test/photos';
+import { createAccessCode, createPublishedShop } from '../test/public-page';
+import { createReview } from '../test/reviews';
+import { createSamples, getRouteName, sendSample } from '../test/route-samples';
+import {
+  addMember,
+  createDayOff,
+  createService,
+  createStaffMember,
+  createWeek,
+  SERVICE_FIELDS,
+  setHours,
+} from '../test/shops';
+import { createInvite, joinShop } from '../test/team';
+import { dependencies } from '../test/test-server';
+import { toInstant } from '../test/time';
+import { routes } from './index';
+
+/** Counts only on the pool's connections, since live events and pings run on others at any time. */
+async function readWithQueryCount(request) {
+  const poolClients = new Set();
+  const addClient = (client) => poolClients.add(client);
+  const query = vi.spyOn(pg.Client.prototype, 'query');
+  dependencies.pool.on('acquire', addClient);
+  try {
+    const body = await readBody(request);
+    const calls = query.mock.contexts.filter((client) =>
+      poolClients.has(client),
+    );
+    return { body, queryCount: calls.length };
+  } finally {
+    dependencies.pool.off('acquire', addClient);
+    query.mockRestore();
+  }
+}
+
+async function sendEveryRead(samples) {
+  const requests = routes
+    .filter(({ method }) => method === 'get')
+    .map((route) => [getRouteName(route), sendSample(samples, route)]);
+  requests.push([
+    'includeEvents',
+    samples.shop.owner.get('/bookings', { includeEvents: true }),
+  ]);
+
+  const queryCounts = {};
+  const itemCounts = {};
+  for (const [name, request] of requests) {
+    const { body, queryCount } = await readWithQueryCount(request);
+    queryCounts[name] = queryCount;
+    if (body.items) itemCounts[name] = body.items.length;
+  }
+  return { queryCounts, itemCounts };
+}
+
+async function extendEveryList({ shop, customer, idByCollection }) {
+  await createReview(shop);
+  const startAt = toInstant('09:00');
+  await sendMessage(
+    customer,
+    await createConversation({ shop, customer, startAt }),
+  );
+  await sendMessage(customer, { id: idByCollection.conversations });
+  await createDayOff(shop, { staffId: shop.staffId });
+  await setHours(shop, createWeek(9, 12), shop.staffId);
+  await addMember(shop, 'staff');
+  await createService(shop);
+  await createPhoto(shop);
+  await createAccessCode(shop);
+  await createInvite(shop);
+  await joinShop(await createPublishedShop(), shop.owner.account);
+}
+
+describe('the number of queries', () => {
+  it('of a read does not grow with its rows', async () => {
+    const samples = await createSamples();
+    const before = await sendEveryRead(samples);
+
+    await extendEveryList(samples);
+
+    const { queryCounts, itemCounts } = await sendEveryRead(samples);
+    const unextendedLists = Object.keys(itemCounts).filter(
+      (name) => itemCounts[name] <= before.itemCounts[name],
+    );
+    // A session has at most one device.
+    expect(unextendedLists).toEqual(['GET /devices']);
+    expect(queryCounts['GET /health']).toBe(1);
+    expect(queryCounts).toEqual(before.queryCounts);
+  });
+
+  it('of a write does not grow with its list', async () => {
+    const shop = await createPublishedShop();
+    const { owner, serviceId, staffId } = shop;
+    await createService(shop);
+    await createStaffMember(shop);
+    await createPhoto(shop);
+
+    async function countWriteQueries(listLength) {
+      const readFirstIds = async (path) =>
+        (await readIds(owner.get(path))).slice(0, listLength);
+      const serviceIds = await readFirstIds('/services');
+      const staffIds = await readFirstIds('/staff');
+      const photoIds = await readFirstIds('/photos');
+      const ranges = createWeek(9, 12).slice(0, listLength);
+      const queryCounts = [];
+      for (const request of [
+        owner.post('/services', { ...SERVICE_FIELDS, staffIds }),
+        owner.patch(`/services/${serviceId}`, { staffIds }),
+        owner.put('/services/order', { ids: serviceIds }),
+        owner.post('/staff', { displayName: 'Leo', serviceIds }),
+        owner.patch(`/staff/${staffId}`, { serviceIds }),
+        owner.put('/photos/order', { ids: photoIds }),
+        owner.put('/hours', { staffId: null, ranges }),
+      ]) {
+        const { queryCount } = await readWithQueryCount(request);
+        queryCounts.push([request.method, request.url, queryCount]);
+      }
+      return queryCounts;
+    }
+
+    expect(await countWriteQueries(2)).toEqual(await countWriteQueries(1));
+  });
+});
