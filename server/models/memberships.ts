@@ -59,13 +59,8 @@ export function findTeamMember(
     .then(getOptionalRow);
 }
 
-export function selectMembershipsByUser(
-  database: Database,
-  userId: string,
-): Promise<
-  Omit<MembershipSummary, 'pendingCount' | 'unreadConversationCount'>[]
-> {
-  return database
+const getMembershipsByUserQuery = definePreparedQuery((database) =>
+  database
     .select({
       ...membershipColumns,
       shopName: shops.name,
@@ -73,8 +68,18 @@ export function selectMembershipsByUser(
     })
     .from(memberships)
     .innerJoin(shops, eq(shops.id, memberships.shopId))
-    .where(eq(memberships.userId, userId))
-    .orderBy(memberships.creationOrder);
+    .where(eq(memberships.userId, sql.placeholder('userId')))
+    .orderBy(memberships.creationOrder)
+    .prepare('select_memberships_by_user'),
+);
+
+export function selectMembershipsByUser(
+  database: Database,
+  userId: string,
+): Promise<
+  Omit<MembershipSummary, 'pendingCount' | 'unreadConversationCount'>[]
+> {
+  return getMembershipsByUserQuery(database).execute({ userId });
 }
 
 const getMembershipsQuery = definePreparedQuery((database) =>

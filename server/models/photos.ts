@@ -167,6 +167,7 @@ export async function deletePhotos(
   shopId: string,
   storedPhotos: StoredPhoto[],
 ): Promise<void> {
+  if (storedPhotos.length === 0) return;
   const photoIds = storedPhotos.map((photo) => photo.id);
   await database
     .update(staffMembers)

@@ -13,7 +13,7 @@ const staffIdsSubquery = new QueryBuilder()
   .where(eq(staffServices.serviceId, services.id))
   .orderBy(staffMembers.creationOrder);
 
-const serviceColumns = {
+export const serviceColumns = {
   id: services.id,
   shopId: services.shopId,
   name: services.name,
@@ -43,7 +43,7 @@ export async function insertService(
     .values({ ...fields, shopId, sortOrder })
     .returning({ id: services.id })
     .then(getOnlyRow);
-  await replaceStaffIds(database, shopId, id, staffIds);
+  await insertStaffIds(database, shopId, id, staffIds);
   return selectService(database, shopId, id);
 }
 
@@ -68,17 +68,17 @@ export function selectServices(
   return getServicesQuery(database).execute({ shopId });
 }
 
+export const isRequestedService = and(
+  eq(services.shopId, sql.placeholder('shopId')),
+  eq(services.id, sql.placeholder('serviceId')),
+  isNull(services.deletedAt),
+);
+
 const getServiceQuery = definePreparedQuery((database) =>
   database
     .select(serviceColumns)
     .from(services)
-    .where(
-      and(
-        eq(services.shopId, sql.placeholder('shopId')),
-        eq(services.id, sql.placeholder('serviceId')),
-        isNull(services.deletedAt),
-      ),
-    )
+    .where(isRequestedService)
     .prepare('find_service'),
 );
 
@@ -110,7 +110,8 @@ export async function updateService(
   { id, shopId, staffIds, ...fields }: Service,
 ): Promise<Service> {
   await database.update(services).set(fields).where(eq(services.id, id));
-  await replaceStaffIds(database, shopId, id, staffIds);
+  await deleteStaffIds(database, id);
+  await insertStaffIds(database, shopId, id, staffIds);
   return selectService(database, shopId, id);
 }
 
@@ -124,11 +125,11 @@ export function updateServiceOrder(
 /** The row stays for the bookings that reference it. */
 export async function softDeleteService(
   database: Database,
-  { id, shopId }: Service,
+  { id }: Service,
   deletedAt: string,
 ): Promise<void> {
   await database.update(services).set({ deletedAt }).where(eq(services.id, id));
-  await replaceStaffIds(database, shopId, id, []);
+  await deleteStaffIds(database, id);
 }
 
 function selectService(
@@ -141,15 +142,21 @@ function selectService(
     .then(getOnlyRow);
 }
 
-async function replaceStaffIds(
+async function deleteStaffIds(
+  database: Database,
+  serviceId: string,
+): Promise<void> {
+  await database
+    .delete(staffServices)
+    .where(eq(staffServices.serviceId, serviceId));
+}
+
+async function insertStaffIds(
   database: Database,
   shopId: string,
   serviceId: string,
   staffIds: string[],
 ): Promise<void> {
-  await database
-    .delete(staffServices)
-    .where(eq(staffServices.serviceId, serviceId));
   if (staffIds.length === 0) return;
   await database
     .insert(staffServices)

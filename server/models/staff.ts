@@ -33,8 +33,8 @@ export async function insertStaffMember(
     .values({ ...fields, shopId })
     .returning({ id: staffMembers.id })
     .then(getOnlyRow);
-  await replaceServiceIds(database, shopId, id, serviceIds);
-  return selectStaffMember(database, id);
+  await insertServiceIds(database, shopId, id, serviceIds);
+  return selectStaffMember(database, shopId, id);
 }
 
 const getStaffQuery = definePreparedQuery((database) =>
@@ -58,21 +58,27 @@ export function selectStaff(
   return getStaffQuery(database).execute({ shopId });
 }
 
+const getStaffMemberQuery = definePreparedQuery((database) =>
+  database
+    .select(staffMemberColumns)
+    .from(staffMembers)
+    .where(
+      and(
+        eq(staffMembers.shopId, sql.placeholder('shopId')),
+        eq(staffMembers.id, sql.placeholder('staffId')),
+        isNull(staffMembers.deletedAt),
+      ),
+    )
+    .prepare('find_staff_member'),
+);
+
 export function findStaffMember(
   database: Database,
   shopId: string,
   staffId: string,
 ): Promise<StaffMember | undefined> {
-  return database
-    .select(staffMemberColumns)
-    .from(staffMembers)
-    .where(
-      and(
-        eq(staffMembers.shopId, shopId),
-        eq(staffMembers.id, staffId),
-        isNull(staffMembers.deletedAt),
-      ),
-    )
+  return getStaffMemberQuery(database)
+    .execute({ shopId, staffId })
     .then(getOptionalRow);
 }
 
@@ -99,8 +105,9 @@ export async function updateStaffMember(
     .update(staffMembers)
     .set(fields)
     .where(eq(staffMembers.id, id));
-  await replaceServiceIds(database, shopId, id, serviceIds);
-  return selectStaffMember(database, id);
+  await deleteServiceIds(database, id);
+  await insertServiceIds(database, shopId, id, serviceIds);
+  return selectStaffMember(database, shopId, id);
 }
 
 export async function deactivateStaffMember(
@@ -116,36 +123,41 @@ export async function deactivateStaffMember(
 /** The row stays, so that past bookings keep the name. */
 export async function softDeleteStaffMember(
   database: Database,
-  { id, shopId }: StaffMember,
+  { id }: StaffMember,
   deletedAt: string,
 ): Promise<void> {
   await database
     .update(staffMembers)
     .set({ deletedAt })
     .where(eq(staffMembers.id, id));
-  await replaceServiceIds(database, shopId, id, []);
+  await deleteServiceIds(database, id);
 }
 
 function selectStaffMember(
   database: Database,
+  shopId: string,
   staffId: string,
 ): Promise<StaffMember> {
-  return database
-    .select(staffMemberColumns)
-    .from(staffMembers)
-    .where(eq(staffMembers.id, staffId))
+  return getStaffMemberQuery(database)
+    .execute({ shopId, staffId })
     .then(getOnlyRow);
 }
 
-async function replaceServiceIds(
+async function deleteServiceIds(
+  database: Database,
+  staffId: string,
+): Promise<void> {
+  await database
+    .delete(staffServices)
+    .where(eq(staffServices.staffId, staffId));
+}
+
+async function insertServiceIds(
   database: Database,
   shopId: string,
   staffId: string,
   serviceIds: string[],
 ): Promise<void> {
-  await database
-    .delete(staffServices)
-    .where(eq(staffServices.staffId, staffId));
   if (serviceIds.length === 0) return;
   await database
     .insert(staffServices)

@@ -84,12 +84,9 @@ export async function acquireUserLock(
   return rows.length > 0;
 }
 
-/** Selects every shop that has a row which references `userId`. */
-export async function selectShopIdsByUser(
-  database: Database,
-  userId: string,
-): Promise<string[]> {
-  const rows = await union(
+const getShopIdsQuery = definePreparedQuery((database) => {
+  const userId = sql.placeholder('userId');
+  return union(
     database
       .select({ shopId: memberships.shopId })
       .from(memberships)
@@ -112,7 +109,15 @@ export async function selectShopIdsByUser(
       .from(messages)
       .innerJoin(conversations, eq(conversations.id, messages.conversationId))
       .where(eq(messages.senderId, userId)),
-  );
+  ).prepare('select_shop_ids_by_user');
+});
+
+/** Selects every shop that has a row which references `userId`. */
+export async function selectShopIdsByUser(
+  database: Database,
+  userId: string,
+): Promise<string[]> {
+  const rows = await getShopIdsQuery(database).execute({ userId });
   return rows.map((row) => row.shopId);
 }
 

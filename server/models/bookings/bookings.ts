@@ -1,39 +1,14 @@
 import type { Booking } from '@dayline/core';
-import {
-  and,
-  asc,
-  count,
-  desc,
-  eq,
-  gt,
-  gte,
-  inArray,
-  isNull,
-  lt,
-  lte,
-  ne,
-  or,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { openConversationId } from '../chat/booking-conversation';
 import { getOnlyRow, getOptionalRow, type Database } from '../database';
 import { createPlaceholders, definePreparedQuery } from '../prepared-query';
 import { bookingEvents, bookings } from '../tables/bookings';
 import { staffMembers } from '../tables/catalog';
 import { matchesFilter, type BookingFilter } from './filter';
+import { getSortColumns, matchesPage, type BookingPage } from './page';
 
 type NewBooking = typeof bookings.$inferInsert;
-
-/** A booking's position in a list; `id` orders the bookings that share a start. */
-type BookingSortKey = [startAt: string, id: string];
-
-export interface BookingPage {
-  order: 'asc' | 'desc';
-  limit: number;
-  /** The last booking of the previous page. */
-  after?: BookingSortKey;
-}
 
 /** Identifies the request that created a booking. */
 interface CreationKey {
@@ -127,16 +102,15 @@ export function selectBookings(
   database: Database,
   shopId: string,
   filter: BookingFilter,
-  { order, limit, after }: BookingPage,
+  page: BookingPage,
 ): Promise<Booking[]> {
-  const sortBy = order === 'asc' ? asc : desc;
   return database
     .select(bookingColumns)
     .from(bookings)
     .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
-    .where(and(matchesFilter(shopId, filter), after && isAfter(after, order)))
-    .orderBy(sortBy(bookings.startAt), sortBy(bookings.id))
-    .limit(limit);
+    .where(matchesPage(shopId, filter, page))
+    .orderBy(...getSortColumns(page))
+    .limit(page.limit);
 }
 
 export async function hasBookings(
@@ -252,19 +226,4 @@ export async function updateBookingStatus(
   changes: Pick<Booking, 'status' | 'statusReason' | 'updatedAt'>,
 ): Promise<void> {
   await getStatusUpdateQuery(database).execute({ bookingId, ...changes });
-}
-
-/**
- * Equal to comparing the row `(startAt, id)`. The planner would take that and a
- * filter's own bound as independent, expect too few rows, and sort them all.
- */
-export function isAfter(
-  [startAt, id]: BookingSortKey,
-  order: BookingPage['order'],
-): SQL | undefined {
-  const [isAtOrBeyond, isBeyond] = order === 'asc' ? [gte, gt] : [lte, lt];
-  return and(
-    isAtOrBeyond(bookings.startAt, startAt),
-    or(ne(bookings.startAt, startAt), isBeyond(bookings.id, id)),
-  );
 }

@@ -10,9 +10,7 @@ import {
 } from '@dayline/core';
 import {
   and,
-  asc,
   count,
-  desc,
   eq,
   getTableColumns,
   gt,
@@ -29,8 +27,9 @@ import { staffMembers } from '../tables/catalog';
 import { conversations } from '../tables/chat';
 import { reviews } from '../tables/reviews';
 import { bookingSettings, shops } from '../tables/shops';
-import { bookingColumns, isAfter, type BookingPage } from './bookings';
+import { bookingColumns } from './bookings';
 import { isUpcoming, matchesFilter, type BookingFilter } from './filter';
+import { getSortColumns, isAfter, type BookingPage } from './page';
 
 /** Holds more than the customer may see. */
 export interface StoredCustomerBooking
@@ -122,9 +121,8 @@ export function selectCustomerBookingPage(
   database: Database,
   customerId: string,
   filter: PeriodFilter,
-  { order, limit, after }: BookingPage,
+  page: BookingPage,
 ): Promise<StoredCustomerBooking[]> {
-  const sortBy = order === 'asc' ? asc : desc;
   return database
     .select(customerBookingColumns)
     .from(bookings)
@@ -136,11 +134,11 @@ export function selectCustomerBookingPage(
       and(
         eq(bookings.customerId, customerId),
         matchesPeriod(filter),
-        after && isAfter(after, order),
+        page.after && isAfter(page.after, page.order),
       ),
     )
-    .orderBy(sortBy(bookings.startAt), sortBy(bookings.id))
-    .limit(limit);
+    .orderBy(...getSortColumns(page))
+    .limit(page.limit);
 }
 
 const isOwnBooking = and(

@@ -31,10 +31,10 @@ export interface CustomerSearch {
 
 /** A booking must match every field that is given. */
 export interface BookingFilter {
-  ids?: string[];
   staffIds?: string[];
   serviceId?: string;
   statuses?: BookingStatus[];
+  startsAtMs?: number[];
   /** Inclusive. */
   startsFromMs?: number;
   /** Exclusive. */
@@ -48,11 +48,11 @@ export function matchesFilter(
   shopId: string,
   filter: BookingFilter,
 ): SQL | undefined {
-  const { ids, staffIds, serviceId, statuses, search } = filter;
-  const { startsFromMs, startsBeforeMs, upcomingAtMs } = filter;
+  const { staffIds, serviceId, statuses, search } = filter;
+  const { startsAtMs, startsFromMs, startsBeforeMs, upcomingAtMs } = filter;
   return and(
     eq(bookings.shopId, shopId),
-    ids && inArray(bookings.id, ids),
+    startsAtMs && inArray(bookings.startAt, startsAtMs.map(toTimestamp)),
     staffIds && inArray(bookings.staffId, staffIds),
     statuses && inArray(bookings.status, statuses),
     search && matchesCustomer(search),

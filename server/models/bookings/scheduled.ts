@@ -1,7 +1,7 @@
 /**
  * Selects only what the scheduling rules read, in no order. A month can hold
  * thousands of bookings, and decoding a row costs more than finding it, so
- * those that differ only in id and start arrive as one row.
+ * those that differ only in their start arrive as one row.
  */
 import {
   OCCUPYING_STATUSES,
@@ -15,14 +15,15 @@ import { definePreparedQuery } from '../prepared-query';
 import { bookings } from '../tables/bookings';
 import { matchesFilter, type BookingFilter } from './filter';
 
-interface ScheduledBookingWithId extends ScheduledBooking {
-  id: string;
+interface BookingGroup extends Omit<ScheduledBooking, 'startMs'> {
+  startsMs: number[];
 }
 
-interface BookingGroup extends Omit<ScheduledBooking, 'startMs'> {
-  ids: string[];
-  /** In the order of `ids`. */
-  startsMs: number[];
+interface OccupancyFilter {
+  staffIds: string[];
+  /** Holds the start of each booking. */
+  interval: Interval;
+  excludedBookingId?: string;
 }
 
 const sharedColumns = {
@@ -36,7 +37,6 @@ const sharedColumns = {
 
 const groupColumns = {
   ...sharedColumns,
-  ids: sql<string[]>`json_agg(${bookings.id})`,
   startsMs: sql<number[]>`json_agg(
     (date_part('epoch', ${bookings.startAt}) * 1000)::bigint
   )`,
@@ -46,7 +46,7 @@ export function selectScheduledBookings(
   database: Database,
   shopId: string,
   filter: BookingFilter,
-): Promise<ScheduledBookingWithId[]> {
+): Promise<ScheduledBooking[]> {
   return database
     .select(groupColumns)
     .from(bookings)
@@ -66,34 +66,33 @@ const getOccupyingQuery = definePreparedQuery((database) =>
         inArray(bookings.status, OCCUPYING_STATUSES).inlineParams(),
         gte(bookings.startAt, sql.placeholder('startsFrom')),
         lt(bookings.startAt, sql.placeholder('startsBefore')),
+        sql`${bookings.id} is distinct from ${sql.placeholder('excludedBookingId')}`,
       ),
     )
     .groupBy(...Object.values(sharedColumns))
     .prepare('select_occupying_bookings'),
 );
 
-/** Selects the bookings that occupy one of `staffIds` and start within `interval`. */
 export function selectOccupyingBookings(
   database: Database,
   shopId: string,
-  staffIds: string[],
-  interval: Interval,
-): Promise<ScheduledBookingWithId[]> {
+  { staffIds, interval, excludedBookingId }: OccupancyFilter,
+): Promise<ScheduledBooking[]> {
   return getOccupyingQuery(database)
     .execute({
       shopId,
       staffIds,
+      excludedBookingId,
       startsFrom: toTimestamp(interval.startMs),
       startsBefore: toTimestamp(interval.endMs),
     })
     .then(flattenGroups);
 }
 
-function flattenGroups(groups: BookingGroup[]): ScheduledBookingWithId[] {
+function flattenGroups(groups: BookingGroup[]): ScheduledBooking[] {
   return groups.flatMap((group) =>
-    group.ids.map((id, index) => ({
-      id,
-      startMs: Number(group.startsMs[index]),
+    group.startsMs.map((startMs) => ({
+      startMs,
       staffId: group.staffId,
       serviceId: group.serviceId,
       status: group.status,

@@ -2,6 +2,7 @@ import {
   toTimestamp,
   type Booking,
   type BookingDetail,
+  type BookingStatus,
   type CreateBookingRequest,
 } from '@dayline/core';
 import {
@@ -17,8 +18,7 @@ import { resolveCustomerId } from './customer';
 import { getBookingDetail } from './read';
 import { assignSlot } from './slots';
 
-type NewBooking = CreateBookingRequest &
-  Pick<Booking, 'customerId' | 'source' | 'status'>;
+type NewBooking = CreateBookingRequest & Pick<Booking, 'customerId' | 'source'>;
 
 export function createBooking(
   context: ShopContext,
@@ -35,7 +35,6 @@ export function createBooking(
       ...request,
       customerId: await resolveCustomerId(context, request.customerEmail),
       source: 'shop',
-      status: 'confirmed',
     });
     return new Creation(await getBookingDetail(context, bookingId));
   });
@@ -61,9 +60,15 @@ export async function recordNewBooking(
   newBooking: NewBooking,
 ): Promise<string> {
   const { database, shop, clock } = context;
+  const { slotFields, confirmMode } = await assignSlot(context, newBooking);
+  const status: BookingStatus =
+    newBooking.source === 'shop' || confirmMode === 'auto'
+      ? 'confirmed'
+      : 'pending';
   const fields = {
     ...newBooking,
-    ...(await assignSlot(context, newBooking)),
+    ...slotFields,
+    status,
     shopId: shop.id,
     currency: shop.currency,
     updatedAt: toTimestamp(clock.getNowMs()),

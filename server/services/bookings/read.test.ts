@@ -81,6 +81,17 @@ describe('listing bookings', () => {
     expect(ids).toEqual([pending.id, cancelled.id]);
   });
 
+  it('applies the other filters to each of several statuses', async () => {
+    const shop = await createShop();
+    await createBooking(shop);
+    const { id: staffId } = await createStaffMember(shop);
+    const booking = await createBooking(shop, { staffId });
+
+    const ids = await listIds(shop, { staffId, status: 'pending,confirmed' });
+
+    expect(ids).toEqual([booking.id]);
+  });
+
   it('filters by staff member', async () => {
     const shop = await createShop();
     await createBooking(shop);
@@ -148,6 +159,25 @@ describe('paging', () => {
       const pages = await listPages(shop, { order, limit: 3 });
 
       expect(pages.map((page) => page.length)).toEqual([3, 3, 2]);
+      expect(pages.flat()).toEqual(await listIds(shop, { order }));
+    },
+  );
+
+  it.each(['asc', 'desc'])(
+    'merges several statuses in order %s',
+    async (order) => {
+      const shop = await createShop({ capacity: 2 });
+      for (const time of ['10:00', '11:00', '09:00']) {
+        await createBooking(shop, { startAt: toInstant(time) });
+        await createPendingBooking(shop, { startAt: toInstant(time) });
+      }
+
+      const pages = await listPages(shop, {
+        status: 'pending,confirmed',
+        order,
+        limit: 1,
+      });
+
       expect(pages.flat()).toEqual(await listIds(shop, { order }));
     },
   );

@@ -40,22 +40,22 @@ export async function recordReschedule(
     );
   }
   const { serviceId = booking.serviceId, staffId = booking.staffId } = request;
-  const assignment = await assignSlot(context, {
+  const { slotFields } = await assignSlot(context, {
     ...request,
     serviceId,
     staffId: staffId ?? undefined,
     rescheduledBooking: booking,
   });
   const isUnchanged =
-    assignment.startAt === booking.startAt &&
-    assignment.staffId === booking.staffId &&
-    assignment.serviceId === booking.serviceId;
+    slotFields.startAt === booking.startAt &&
+    slotFields.staffId === booking.staffId &&
+    slotFields.serviceId === booking.serviceId;
   if (isUnchanged) return;
 
   const now = toTimestamp(clock.getNowMs());
-  await updateBooking(database, booking.id, { ...assignment, updatedAt: now });
+  await updateBooking(database, booking.id, { ...slotFields, updatedAt: now });
   await recordBookingChange(context, {
     before: booking,
-    after: { ...booking, ...assignment },
+    after: { ...booking, ...slotFields },
   });
 }

@@ -14,6 +14,7 @@ import {
   toTimestamp,
   toWallClock,
   type Booking,
+  type BookingSettings,
   type BookingTerms,
   type BookingWindow,
   type Shop,
@@ -23,9 +24,10 @@ import {
   type SlotRuleInput,
 } from '@dayline/core';
 import { selectOccupyingBookings } from '../../models/bookings/scheduled';
+import { findServiceCalendar } from '../../models/schedule/shop-calendar';
 import { requireStaffAccess } from '../access';
 import type { ShopContext, ShopScopedContext } from '../context';
-import { requireIds, requireService, requireShopCalendar } from '../lookups';
+import { createNotFoundError, requireIds } from '../lookups';
 import { requireBooking } from './visibility';
 
 /** A booking that starts this long before a day cannot reach into it. */
@@ -52,14 +54,19 @@ interface Availability {
   ruleInput: SlotRuleInput;
   bookingWindow: BookingWindow;
   terms: BookingTerms;
+  confirmMode: BookingSettings['confirmMode'];
 }
 
 /** The fields of a booking that follow from its slot. */
-interface SlotAssignment extends BookingTerms {
+interface SlotFields extends BookingTerms {
   staffId: string;
   partySize: number;
   startAt: string;
   endAt: string;
+}
+
+interface SlotAssignment extends Pick<Availability, 'confirmMode'> {
+  slotFields: SlotFields;
 }
 
 export async function listAvailableSlots(
@@ -94,11 +101,8 @@ export async function assignSlot(
   requireUnsuspendedShop(shop);
   const startMs = Date.parse(request.startAt);
   const { date } = toWallClock(startMs, shop.timezone);
-  const { ruleInput, bookingWindow, terms } = await loadAvailability(
-    context,
-    request,
-    { from: date, to: date },
-  );
+  const { ruleInput, bookingWindow, terms, confirmMode } =
+    await loadAvailability(context, request, { from: date, to: date });
 
   const { partySize } = ruleInput;
   const staffId = assignStaff(ruleInput, startMs);
@@ -115,13 +119,14 @@ export async function assignSlot(
       `startAt ${request.startAt} is outside the window of leadTimeMin ${leadTimeMin} and advanceDays ${advanceDays}; only the team can send overrideWindow`,
     );
   }
-  return {
+  const slotFields = {
     ...terms,
     staffId,
     partySize,
     startAt: toTimestamp(startMs),
     endAt: toTimestamp(startMs + terms.durationMin * MS_PER_MINUTE),
   };
+  return { slotFields, confirmMode };
 }
 
 export function requireUnsuspendedShop({ status }: Shop): void {
@@ -142,8 +147,14 @@ async function loadAvailability(
   const { timezone } = shop;
   const { serviceId, staffId, rescheduledBooking } = criteria;
   const partySize = criteria.partySize ?? rescheduledBooking?.partySize ?? 1;
-  const service = await requireService(context, serviceId);
-  const calendar = await requireShopCalendar(context, from);
+  const calendar = await findServiceCalendar(
+    database,
+    shop.id,
+    serviceId,
+    from,
+  );
+  if (!calendar) throw createNotFoundError('Service', serviceId);
+  const { service, settings } = calendar;
   if (staffId) {
     requireIds('Staff member', [staffId], calendar.staff);
     if (membership) requireStaffAccess(membership, staffId);
@@ -153,18 +164,23 @@ async function loadAvailability(
     .map((staffMember) => staffMember.id)
     .filter((id) => !staffId || id === staffId)
     .filter((id) => !membership || canActForStaff(membership, id));
-  const bookings = await selectOccupyingBookings(database, shop.id, staffIds, {
-    startMs: getDateInterval(from, timezone).startMs - MAX_OCCUPIED_MS,
-    endMs: getDateInterval(to, timezone).endMs,
+  const bookings = await selectOccupyingBookings(database, shop.id, {
+    staffIds,
+    interval: {
+      startMs: getDateInterval(from, timezone).startMs - MAX_OCCUPIED_MS,
+      endMs: getDateInterval(to, timezone).endMs,
+    },
+    excludedBookingId: rescheduledBooking?.id,
   });
 
   const terms = rescheduledBooking
     ? getRescheduledTerms(rescheduledBooking, service)
     : getBookingTerms(service, partySize);
   const { durationMin, bufferMin } = terms;
-  const { slotStepMin, leadTimeMin, advanceDays } = calendar.settings;
+  const { slotStepMin, leadTimeMin, advanceDays, confirmMode } = settings;
   return {
     terms,
+    confirmMode,
     bookingWindow: { nowMs: clock.getNowMs(), leadTimeMin, advanceDays },
     ruleInput: {
       schedule: { timezone, hours: calendar.hours, daysOff: calendar.daysOff },
@@ -172,7 +188,7 @@ async function loadAvailability(
       service: { ...service, durationMin, bufferMin },
       staffIds,
       partySize,
-      bookings: bookings.filter(({ id }) => id !== rescheduledBooking?.id),
+      bookings,
     },
   };
 }

@@ -40,6 +40,19 @@ describe('booking conflicts', () => {
     ]);
   });
 
+  it('exclude a booking with the staff member of one and the start of another', async () => {
+    const shop = await createShop();
+    const early = await createBooking(shop, { startAt: toInstant('09:00') });
+    const { startAt } = await createBooking(shop);
+    const { id: staffId } = await createStaffMember(shop);
+    const onDayOff = await createBooking(shop, { staffId, startAt });
+
+    await setHours(shop, createWeek(10, 12));
+    await createDayOff(shop, { staffId });
+
+    expect(await listConflictIds(shop)).toEqual([early.id, onDayOff.id]);
+  });
+
   it('are neither cancelled nor moved', async () => {
     const shop = await createShop();
     const booking = await createBooking(shop);

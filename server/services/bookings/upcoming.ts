@@ -6,6 +6,7 @@ import {
   toWallClock,
   type Booking,
   type List,
+  type Schedule,
 } from '@dayline/core';
 import { hasBookings, selectBookings } from '../../models/bookings/bookings';
 import type { BookingFilter } from '../../models/bookings/filter';
@@ -36,13 +37,36 @@ export async function listBookingConflicts(
   const nowMs = clock.getNowMs();
   const today = toWallClock(nowMs, shop.timezone).date;
   const { hours, daysOff } = await requireShopCalendar(context, today);
-  const upcomingBookings = await selectScheduledBookings(database, shop.id, {
+  const schedule = { timezone: shop.timezone, hours, daysOff };
+  const filter = {
     staffIds: getVisibleStaffIds(membership),
     upcomingAtMs: nowMs,
-  });
+  };
+  const upcoming = await selectScheduledBookings(database, shop.id, filter);
 
-  const schedule = { timezone: shop.timezone, hours, daysOff };
-  const ids = listConflicts(schedule, upcomingBookings).map(({ id }) => id);
-  const page = { order: 'asc', limit: ids.length } as const;
-  return toSinglePage(await selectBookings(database, shop.id, { ids }, page));
+  // Whole rows are costly, so only those with the staff member and start of a conflict are read.
+  const conflicts = listConflicts(schedule, upcoming);
+  if (conflicts.length === 0) return toSinglePage([]);
+  const candidates = await selectBookings(
+    database,
+    shop.id,
+    {
+      ...filter,
+      staffIds: [...new Set(conflicts.map(({ staffId }) => staffId))],
+      startsAtMs: [...new Set(conflicts.map(({ startMs }) => startMs))],
+    },
+    { order: 'asc', limit: upcoming.length },
+  );
+  return toSinglePage(filterConflicts(schedule, candidates));
+}
+
+function filterConflicts(schedule: Schedule, bookings: Booking[]): Booking[] {
+  const scheduledBookings = bookings.map((booking) => ({
+    ...booking,
+    startMs: Date.parse(booking.startAt),
+  }));
+  const conflictIds = new Set(
+    listConflicts(schedule, scheduledBookings).map(({ id }) => id),
+  );
+  return bookings.filter(({ id }) => conflictIds.has(id));
 }

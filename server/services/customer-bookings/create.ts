@@ -10,7 +10,6 @@ import {
 } from '../../models/bookings/customer';
 import { findRepeatedBookingId, recordNewBooking } from '../bookings/create';
 import type { CustomerContext } from '../context';
-import { requireBookingSettings } from '../lookups';
 import { withPageLock } from '../public-page/access';
 import { Creation } from '../results';
 import { getCustomerBooking } from './read';
@@ -32,13 +31,11 @@ export function createCustomerBooking(
     }
     await requireBelowBookingLimit(context);
 
-    const { confirmMode } = await requireBookingSettings(context);
     const bookingId = await recordNewBooking(context, {
       ...request,
       customerId: user.id,
       customerEmail: user.email,
       source: 'customer',
-      status: confirmMode === 'auto' ? 'confirmed' : 'pending',
     });
     if (!user.displayName) {
       await updateMissingDisplayName(database, user.id, request.customerName);
