@@ -1,17 +1,16 @@
-import type { RunnerOptions } from 'graphile-worker';
+import type { RunnerOptions, TaskList } from 'graphile-worker';
 import type { ServerDependencies } from '../dependencies';
-import { createTaskList } from '../services/notifications/tasks';
 import { createRunnerLogger } from './runner-log';
 
 const CONCURRENT_JOB_COUNT = 4;
 
 export function createRunnerOptions(
-  dependencies: ServerDependencies,
+  { pool, logger }: ServerDependencies,
+  taskList: TaskList,
 ): RunnerOptions {
-  const { pool, logger } = dependencies;
   return {
     pgPool: pool,
-    taskList: createTaskList(dependencies),
+    taskList,
     parsedCronItems: [],
     concurrency: CONCURRENT_JOB_COUNT,
     noHandleSignals: true,

@@ -1,11 +1,19 @@
-import { EventEmitter, once } from 'node:events';
+import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
-import { run, type WorkerEvents } from 'graphile-worker';
+import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '@dayline/core';
 import type { ServerDependencies } from '../dependencies';
-import { resumeInterruptedJobs } from '../services/notifications/tasks';
-import { createRunnerOptions } from './runner-options';
+import { removeExpiredCredentials } from '../services/accounts/expiry';
+import { describeError } from '../services/errors';
+import { limitRetryDelays } from '../services/notifications/job-recovery';
+import {
+  createJobDependencies,
+  createTaskLists,
+} from '../services/notifications/tasks';
+import { createHeartbeatSender, HEARTBEAT_INTERVAL_MS } from './heartbeat';
+import { JobRunner } from './runner';
 
 const RESTART_DELAY_MS = 1000;
+const CLEANUP_INTERVAL_MS = MINUTES_PER_HOUR * MS_PER_MINUTE;
 
 export interface JobWorker {
   /** Resolves when the jobs in progress have finished. */
@@ -13,45 +21,58 @@ export interface JobWorker {
 }
 
 export async function startJobWorker(
-  dependencies: ServerDependencies,
+  serverDependencies: ServerDependencies,
 ): Promise<JobWorker> {
+  const dependencies = createJobDependencies(serverDependencies);
   const stopController = new AbortController();
-  const supervision = superviseRunner(dependencies, stopController.signal);
+  const exit = runWorker(dependencies, stopController.signal);
   return {
     stop() {
       stopController.abort();
-      return supervision;
+      return exit;
     },
   };
 }
 
-/**
- * A runner exits when it cannot record a job's result, as in an outage of
- * PostgreSQL. That job would then stay locked for 4 hours.
- */
-async function superviseRunner(
+async function runWorker(
   dependencies: ServerDependencies,
   signal: AbortSignal,
 ): Promise<void> {
+  const { pool, logger } = dependencies;
   const stopRequest = once(signal, 'abort');
-  let workerPoolId: string | undefined;
+  const sendHeartbeat = createHeartbeatSender(dependencies);
+  const runners = createTaskLists(dependencies).map(
+    (taskList) => new JobRunner(dependencies, taskList),
+  );
 
-  async function runUntilExit(): Promise<void> {
-    if (workerPoolId) await resumeInterruptedJobs(dependencies, workerPoolId);
-    const events: WorkerEvents = new EventEmitter();
-    events.on('pool:create', ({ workerPool }) => {
-      workerPoolId = workerPool.id;
-    });
-    const runner = await run({ ...createRunnerOptions(dependencies), events });
-    await Promise.race([runner.promise, stopRequest]);
-    if (signal.aborted)
-      await Promise.allSettled([runner.stop(), runner.promise]);
+  async function repeatUntilStopped(
+    name: string,
+    delayMs: number,
+    work: () => Promise<void>,
+  ): Promise<void> {
+    while (!signal.aborted) {
+      await work().catch((error: Error) =>
+        logger.error({ reason: describeError(error) }, `${name} failed`),
+      );
+      await setTimeout(delayMs, null, { signal }).catch(() => null);
+    }
   }
 
-  while (!signal.aborted) {
-    await runUntilExit().catch((error: Error) => {
-      dependencies.logger.error({ reason: error.message }, 'job runner failed');
-    });
-    await setTimeout(RESTART_DELAY_MS, null, { signal }).catch(() => null);
-  }
+  await Promise.all([
+    ...runners.map((runner) =>
+      repeatUntilStopped('job runner', RESTART_DELAY_MS, () =>
+        runner.runJobs(stopRequest),
+      ),
+    ),
+    repeatUntilStopped('job heartbeat', HEARTBEAT_INTERVAL_MS, () =>
+      sendHeartbeat(runners.flatMap(({ workerPool }) => workerPool?.id ?? [])),
+    ),
+    repeatUntilStopped('job rescheduling', MS_PER_MINUTE, () =>
+      limitRetryDelays(dependencies),
+    ),
+    repeatUntilStopped('credential cleanup', CLEANUP_INTERVAL_MS, () =>
+      removeExpiredCredentials(dependencies),
+    ),
+  ]);
+  await pool.end();
 }

@@ -1,6 +1,7 @@
 import { runOnce } from 'graphile-worker';
 import { onTestFinished, vi } from 'vitest';
 import { createRunnerOptions } from '../jobs/runner-options';
+import { createTaskLists } from '../services/notifications/tasks';
 import { readBody } from './client';
 import { startPushGateway } from './push-gateway';
 import {
@@ -31,7 +32,12 @@ export function listJobs() {
 export async function runJobs(elapsedMs = 0, { concurrency = 1 } = {}) {
   await advanceJobClock(elapsedMs);
   const previousCount = sentEmails.length;
-  await runOnce({ ...createRunnerOptions(dependencies), concurrency });
+  for (const taskList of createTaskLists(dependencies)) {
+    await runOnce({
+      ...createRunnerOptions(dependencies, taskList),
+      concurrency,
+    });
+  }
   return sentEmails.slice(previousCount);
 }
 

@@ -6,6 +6,9 @@ import type { Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
 import type { BookingVersion } from './booking-snapshot';
 
+/** Over 4 days, at the longest delay between attempts. */
+const MAX_ATTEMPT_COUNT = 1500;
+
 /** Holds the change itself, since the booking can change again before the job runs. */
 export interface ChangeTopic {
   type: 'change';
@@ -73,8 +76,6 @@ interface TaskJob<Task extends keyof PayloadByTask> {
   delayMs?: number;
   /** The job replaces a waiting one that has the same key. */
   key?: string;
-  /** Lower runs first. The default is 0. */
-  priority?: number;
 }
 
 export type Job =
@@ -91,10 +92,10 @@ const getInsertQuery = definePreparedQuery((database) =>
       // A job_spec is (identifier, payload, queue_name, run_at, max_attempts, job_key, priority, flags).
       sql`graphile_worker.add_jobs(array(
         select (
-          task, payload, null, now() + "delayMs" * interval '1 millisecond', null, key, priority, null
+          task, payload, null, now() + "delayMs" * interval '1 millisecond', ${MAX_ATTEMPT_COUNT}, key, null, null
         )::graphile_worker.job_spec
         from json_to_recordset(${sql.placeholder('jobs')})
-          as (task text, payload json, "delayMs" bigint, key text, priority smallint)
+          as (task text, payload json, "delayMs" bigint, key text)
       ))`,
     )
     .prepare('insert_jobs'),
@@ -106,14 +107,4 @@ export async function insertJobs(
 ): Promise<void> {
   if (jobs.length === 0) return;
   await getInsertQuery(database).execute({ jobs: JSON.stringify(jobs) });
-}
-
-/** Frees the jobs that a stopped worker pool still holds. */
-export async function unlockJobs(
-  database: Database,
-  workerPoolId: string,
-): Promise<void> {
-  await database.execute(
-    sql`select graphile_worker.force_unlock_workers(array[${workerPoolId}])`,
-  );
 }

@@ -23,6 +23,7 @@ import type {
 } from '../../models/notifications/jobs';
 import { findUnreadMessages } from '../../models/notifications/unread-messages';
 import { deliverEmail } from './deliver-email';
+import type { JobContext } from './job-context';
 
 interface CustomerEmail {
   content: EmailContent;
@@ -32,14 +33,14 @@ interface CustomerEmail {
 }
 
 export async function sendCustomerEmail(
-  dependencies: ServerDependencies,
+  context: JobContext,
   { userId, bookingId, topic }: CustomerEmailPayload,
 ): Promise<void> {
-  const { database, settings } = dependencies;
+  const { database, settings } = context;
   const snapshot = await findBookingSnapshot(database, bookingId);
   if (!snapshot?.customer || snapshot.booking.customerId !== userId) return;
   const { customer } = snapshot;
-  const email = await composeEmail(dependencies, snapshot, topic);
+  const email = await composeEmail(context, snapshot, topic);
   if (!email) return;
   const { content, calendarFile, isOptional } = email;
   if (isOptional && !customer.reminderEmails) return;
@@ -47,7 +48,7 @@ export async function sendCustomerEmail(
   const unsubscribeUrl = isOptional
     ? settings.publicUrl + getUnsubscribePath(customer.unsubscribeToken)
     : undefined;
-  await deliverEmail(dependencies, userId, {
+  await deliverEmail(context, userId, {
     ...renderEmail(customer.email, { ...content, unsubscribeUrl }),
     attachments: calendarFile ? [calendarFile] : [],
   });

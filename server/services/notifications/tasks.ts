@@ -1,15 +1,37 @@
-/** What the job worker calls. It logs their errors, so none may quote a query's parameters. */
+/** What the job worker calls. It logs and stores their errors, so none may quote a value. */
+import type { Job as QueuedJob, Task, TaskList } from 'graphile-worker';
 import type { ServerDependencies } from '../../dependencies';
-import { unlockJobs, type Job } from '../../models/notifications/jobs';
+import { openSecondaryPool } from '../../models/database';
+import type { Job } from '../../models/notifications/jobs';
+import { hashSecret } from '../access';
 import { removeUnsentPhoto } from '../chat/unsent-photo';
 import { redactError } from '../errors';
 import { sendCustomerEmail } from './customer-email';
+import type { JobContext } from './job-context';
 import { sendTeamEmail, sendTeamPush } from './team-notification';
 import { checkUnreadMessage } from './unread-check';
 
-type Task = (payload: unknown) => Promise<void>;
+/** The runner of each task list holds one for LISTEN. */
+const JOB_CONNECTION_COUNT = 4;
 
-export function createTaskList(
+/** Gives jobs a pool of their own, which the caller ends, so that they and requests never wait for each other. */
+export function createJobDependencies(
+  dependencies: ServerDependencies,
+): ServerDependencies {
+  const { pool, logger } = dependencies;
+  return {
+    ...dependencies,
+    ...openSecondaryPool(pool, logger, JOB_CONNECTION_COUNT),
+  };
+}
+
+/** Each list gets a runner of its own, so that a hanging SMTP server delays no push, and the reverse. */
+export function createTaskLists(dependencies: ServerDependencies): TaskList[] {
+  const { send_team_push, ...otherTasks } = createTaskList(dependencies);
+  return [{ send_team_push }, otherTasks];
+}
+
+function createTaskList(
   dependencies: ServerDependencies,
 ): Record<Job['task'], Task> {
   return {
@@ -21,21 +43,19 @@ export function createTaskList(
   };
 }
 
-export function resumeInterruptedJobs(
-  { database }: ServerDependencies,
-  workerPoolId: string,
-): Promise<void> {
-  return unlockJobs(database, workerPoolId).catch(throwRedactedError);
-}
-
 function createTask<Payload>(
   dependencies: ServerDependencies,
-  runJob: (dependencies: ServerDependencies, payload: Payload) => Promise<void>,
+  runJob: (context: JobContext, payload: Payload) => Promise<void>,
 ): Task {
-  return (payload) =>
-    runJob(dependencies, payload as Payload).catch(throwRedactedError);
+  return async (payload, { job }) => {
+    const context = { ...dependencies, jobHash: hashJob(job) };
+    await runJob(context, payload as Payload).catch((error: Error) => {
+      throw redactError(error);
+    });
+  };
 }
 
-function throwRedactedError(error: Error): never {
-  throw redactError(error);
+/** The id is not enough: a restored backup reuses ids, and a replaced reminder keeps its own. */
+function hashJob({ id, created_at, payload }: QueuedJob): string {
+  return hashSecret(JSON.stringify([id, created_at, payload]));
 }

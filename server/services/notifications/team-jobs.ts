@@ -4,9 +4,6 @@ import type { Job, TeamTopic } from '../../models/notifications/jobs';
 import type { TeamRecipient } from '../../models/notifications/recipients';
 import { listPushDevices } from './recipients';
 
-/** Ahead of email, so that a backlog from an SMTP outage does not delay a push. */
-const PUSH_PRIORITY = -1;
-
 interface TeamDelivery {
   recipients: TeamRecipient[];
   bookingId: string;
@@ -43,6 +40,5 @@ export async function createTeamPushJobs(
   return devices.map(({ userId, sessionTokenHash }) => ({
     task: 'send_team_push',
     payload: { userId, sessionTokenHash, bookingId, topic },
-    priority: PUSH_PRIORITY,
   }));
 }

@@ -26,6 +26,7 @@ import type { TeamRecipient } from '../../models/notifications/recipients';
 import { findUnreadMessages } from '../../models/notifications/unread-messages';
 import { findReview } from '../../models/public-page/reviews';
 import { deliverEmail } from './deliver-email';
+import type { JobContext } from './job-context';
 import { listPushDevices, listTeamRecipients } from './recipients';
 
 interface AddressedNotification extends TeamNotification {
@@ -33,18 +34,15 @@ interface AddressedNotification extends TeamNotification {
 }
 
 export async function sendTeamEmail(
-  dependencies: ServerDependencies,
+  context: JobContext,
   payload: TeamEmailPayload,
 ): Promise<void> {
-  const notification = await findNotification(dependencies, payload);
+  const notification = await findNotification(context, payload);
   if (!notification?.recipient.emailNotifications) return;
 
   const { userId, email } = notification.recipient;
-  const content = toTeamEmailContent(
-    dependencies.settings.publicUrl,
-    notification,
-  );
-  await deliverEmail(dependencies, userId, renderEmail(email, content));
+  const content = toTeamEmailContent(context.settings.publicUrl, notification);
+  await deliverEmail(context, userId, renderEmail(email, content));
 }
 
 export async function sendTeamPush(

@@ -1,0 +1,88 @@
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { openDatabase } from '../models/database';
+import { startDatabaseProxy } from '../test/database-proxy';
+import { bookToday, startWorker, waitForEmptyQueue } from '../test/jobs';
+import { listJobs } from '../test/notifications';
+import { POLL_OPTIONS } from '../test/shop-lock';
+import { createShop } from '../test/shops';
+import { dependencies, logLines } from '../test/test-server';
+
+describe('after an outage of PostgreSQL', () => {
+  let proxy;
+  let connection;
+  let sendEmail;
+
+  beforeEach(async () => {
+    // graphile-worker prints the error of a query that fails while it stops.
+    const trace = vi.spyOn(console, 'trace').mockReturnValue();
+    onTestFinished(() => trace.mockRestore());
+    proxy = await startDatabaseProxy(dependencies.settings.databaseUrl);
+    connection = await openDatabase(proxy.url, dependencies.logger);
+    onTestFinished(() => connection.pool.end());
+    sendEmail = vi.fn();
+  });
+
+  /** Returns `resolve` and `reject` for each of `count` emails that are being sent. */
+  async function startEmails(count) {
+    const emails = [];
+    for (let index = 0; index < count; index += 1) {
+      await bookToday(await createShop());
+      sendEmail.mockImplementationOnce(
+        () =>
+          new Promise((resolve, reject) => emails.push({ resolve, reject })),
+      );
+    }
+    await startWorker({ ...connection, mailer: { sendEmail } });
+    await vi.waitUntil(() => emails.length === count, POLL_OPTIONS);
+    return emails;
+  }
+
+  async function waitForUnrecordedResult() {
+    logLines.length = 0;
+    await vi.waitUntil(
+      () => /Failed to (complete|fail) jobs/.test(logLines.join('')),
+      POLL_OPTIONS,
+    );
+  }
+
+  it('retries an email that failed during it', async () => {
+    const [email] = await startEmails(1);
+    proxy.startOutage();
+    email.reject(new Error('SMTP is down'));
+    await waitForUnrecordedResult();
+
+    proxy.endOutage();
+    await waitForEmptyQueue();
+
+    expect(sendEmail).toHaveBeenCalledTimes(2);
+  });
+
+  it('does not repeat the emails that were sent during it', async () => {
+    const emails = await startEmails(3);
+    proxy.startOutage();
+    for (const email of emails) {
+      email.resolve();
+      await waitForUnrecordedResult();
+    }
+
+    proxy.endOutage();
+    await waitForEmptyQueue();
+
+    expect(sendEmail).toHaveBeenCalledTimes(3);
+  });
+
+  it('runs a job that it locked but never received', async () => {
+    await bookToday(await createShop());
+    proxy.startOutage(/skip locked/);
+    await startWorker({ ...connection, mailer: { sendEmail } });
+    await vi.waitUntil(
+      async () => (await listJobs())[0].locked_by,
+      POLL_OPTIONS,
+    );
+
+    proxy.endOutage();
+    await waitForEmptyQueue();
+
+    expect(sendEmail).toHaveBeenCalledOnce();
+  });
+});
