@@ -4,9 +4,9 @@ import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import type { Deployment } from '@dayline/dev/deployment';
 import { vi } from 'vitest';
+import { WAIT_OPTIONS } from './notifications';
 
 const ROOT_URL = new URL('../../../', import.meta.url);
-const WAIT_OPTIONS = { timeout: 50_000 };
 
 interface BackupSettings {
   DATABASE_URL: string;
