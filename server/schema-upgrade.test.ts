@@ -6,6 +6,7 @@ import pg from 'pg';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createRunnerOptions } from './jobs/runner-options';
 import { openDatabase } from './models/database';
+import { createTaskLists } from './services/notifications/tasks';
 import { readSlotTimes } from './test/bookings';
 import { createClient, readBody, readItems } from './test/client';
 import {
@@ -189,10 +190,11 @@ describe.each(await listDumpNames())('the upgrade of dump %s', (dumpName) => {
        from graphile_worker.jobs`,
     );
 
-    await runOnce({
-      ...createRunnerOptions({ ...dependencies, ...connections, pushGateway }),
-      concurrency: 1,
-    });
+    const jobDependencies = { ...dependencies, ...connections, pushGateway };
+    for (const taskList of createTaskLists(jobDependencies)) {
+      const options = createRunnerOptions(jobDependencies, taskList);
+      await runOnce({ ...options, concurrency: 1 });
+    }
 
     const emails = sentEmails.map(({ to, subject }) => `${to} ${subject}`);
     expect(emails.sort()).toEqual([
