@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { MS_PER_MINUTE } from '@dayline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { signIn } from '../test/accounts';
@@ -129,6 +130,17 @@ describe('the limit on unknown codes', () => {
     const client = createClient({ url: await startSecondServer() });
 
     expect((await enterCode(shop, ACCESS_CODE, client)).status).toBe(429);
+  });
+
+  it('takes a forwarded address of 8,000 characters', async () => {
+    const url = await startSecondServer({ trustedProxyCount: 1 });
+    const request = enterCode(shop, 'WRONG', createClient({ url }));
+    // Random, since PostgreSQL compresses an index entry.
+    const address = randomBytes(4000).toString('hex');
+
+    const response = await request.set('X-Forwarded-For', address);
+
+    expect(response.status).toBe(422);
   });
 
   it('counts each IP address separately', async () => {

@@ -4,6 +4,7 @@ import { GENERATED_CODE_LENGTH, MS_PER_MINUTE } from '@dayline/core';
 import type { Database } from '../models/database';
 import { withAdvisoryLocks } from '../models/database-locks';
 import { findOpenWindow, upsertWindow } from '../models/accounts/rate-limits';
+import { hashSecret } from './access';
 import type { RequestContext } from './context';
 import { createRateLimitError } from './rate-limit';
 
@@ -40,7 +41,8 @@ export function withGuessLimit<Match>(
   findByCode: (database: Database) => Promise<Match | undefined>,
 ): Promise<Match | undefined> {
   const { name, maxCount, windowMin } = GUESS_LIMIT;
-  const key = `${name}:${ipAddress}`;
+  // A forwarded address can be any text, longer than an index entry holds.
+  const key = `${name}:${hashSecret(ipAddress)}`;
   // Without the lock, parallel guesses would all pass the check before one is counted.
   return withAdvisoryLocks(pool, [key], async (database) => {
     const nowMs = clock.getNowMs();
