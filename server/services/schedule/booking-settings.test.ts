@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
+import { signIn } from '../../test/accounts';
 import { readBody } from '../../test/client';
+import {
+  editSettings,
+  postCustomerBooking,
+} from '../../test/customer-bookings';
+import { createPublishedShop } from '../../test/public-page';
 import { createEmptyShop } from '../../test/shops';
 
 describe('the booking settings', () => {
@@ -30,6 +36,15 @@ describe('the booking settings', () => {
     expect(await readBody(owner.get('/booking-settings'))).toMatchObject(
       changes,
     );
+  });
+
+  it('admit no customer booking if the lead time passes the advance window', async () => {
+    const shop = await createPublishedShop();
+    await editSettings(shop, { leadTimeMin: 10_080, advanceDays: 2 });
+
+    const response = await postCustomerBooking(shop, await signIn());
+
+    expect(response.body.code).toBe('outside_window');
   });
 
   it('store an empty note prompt as null', async () => {

@@ -40,15 +40,24 @@ export function createExtremeInputs(samples, endpoint) {
   const changeArbitraries = fields
     .filter(({ type }) => type !== 'object' && type !== 'array')
     .map((field) => createChanges(samples, field));
-  return fc.tuple(...changeArbitraries).map((optionalChanges) => {
-    const changes = optionalChanges.filter(Boolean);
-    const { error } = schema.safeParse(applyChanges(sample, changes));
-    const refusedPaths = error?.issues.map(({ path }) => path.join()) ?? [];
-    return applyChanges(
-      sample,
-      changes.filter(({ field }) => !refusedPaths.includes(field.path.join())),
-    );
-  });
+  return fc
+    .tuple(...changeArbitraries)
+    .map((changes) =>
+      applyAcceptedChanges(schema, sample, changes.filter(Boolean)),
+    )
+    .filter((input) => schema.safeParse(input).success);
+}
+
+/** Leaves out the changes that break a rule of `schema`, such as emoji in a code. */
+function applyAcceptedChanges(schema, sample, changes) {
+  const issues =
+    schema.safeParse(applyChanges(sample, changes)).error?.issues ?? [];
+  return applyChanges(
+    sample,
+    changes.filter(
+      ({ field }) => !issues.some(({ path }) => path.includes(field.name)),
+    ),
+  );
 }
 
 function applyChanges(sample, changes) {

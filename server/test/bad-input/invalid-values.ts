@@ -1,12 +1,12 @@
 /** The kinds of value that the server must refuse. No schema decides whether one is invalid. */
 import fc from 'fast-check';
+import { NOW } from '../time';
 import {
   createSortKeys,
   encodeCursors,
   insertInto,
   malformedIds,
 } from './arbitraries';
-import { NOW } from '../time';
 
 /** For a field that its sample omits. It is valid as a name, a phone number and a code. */
 const DEFAULT_TEXT = '5550100';

@@ -1,7 +1,8 @@
 /** Each limit is a literal here, so that a changed constant fails. */
+import { MS_PER_MINUTE } from '@dayline/core';
 import { describe, expect, it } from 'vitest';
 import { routes } from '../../routes';
-import { signIn } from '../accounts';
+import { postVerify, requestCode, signIn } from '../accounts';
 import { sendInParallel } from '../client';
 import { editService, postCustomerBooking } from '../customer-bookings';
 import { JPEG_FILE } from '../images';
@@ -15,7 +16,7 @@ import {
 } from '../route-samples';
 import { createEmptyShop } from '../shops';
 import { expectNoChange } from '../stored-state';
-import { dumpDatabase } from '../test-server';
+import { advanceClock, dumpDatabase } from '../test-server';
 import {
   loadEndpointSamples,
   selectFields,
@@ -140,31 +141,31 @@ describe.each([
   });
 });
 
-it.each(
-  selectFields(({ name }) => PARAGRAPH_NAMES.includes(name)).map((field) => [
-    field.label,
-    field,
-  ]),
-)('stores 2,000 characters as %s', async (_, field) => {
-  const text = '💇'.repeat(2000);
+describe('a paragraph', () => {
+  const fields = selectFields(({ name }) => PARAGRAPH_NAMES.includes(name));
 
-  await sendFieldValue(await loadEndpointSamples(), field, text);
+  it.each(fields.map((field) => [field.label, field]))(
+    'of 2,000 characters is stored as %s',
+    async (_, field) => {
+      const text = '💇'.repeat(2000);
 
-  expect(JSON.stringify(await dumpDatabase())).toContain(text);
-});
+      await sendFieldValue(await loadEndpointSamples(), field, text);
 
-it('refuses 2,001 characters in each of those fields', async () => {
-  const samples = await loadEndpointSamples();
+      expect(JSON.stringify(await dumpDatabase())).toContain(text);
+    },
+  );
 
-  for (const field of selectFields(({ name }) =>
-    PARAGRAPH_NAMES.includes(name),
-  )) {
-    await expectRefusal(
-      () => sendFieldValue(samples, field, 'a'.repeat(2001)),
-      400,
-      '<=2000 characters',
-    );
-  }
+  it('of one character more is refused in every field', async () => {
+    const samples = await loadEndpointSamples();
+
+    for (const field of fields) {
+      await expectRefusal(
+        () => sendFieldValue(samples, field, 'a'.repeat(2001)),
+        400,
+        '<=2000 characters',
+      );
+    }
+  });
 });
 
 describe.each([
@@ -205,6 +206,25 @@ describe.each([
         limitText,
       );
     }
+  });
+});
+
+describe('the right sign-in code', () => {
+  const EMAIL = 'mia@example.com';
+
+  it('is refused after 10 minutes', async () => {
+    const code = await requestCode(EMAIL);
+    advanceClock(10 * MS_PER_MINUTE);
+
+    await expectRefusal(() => postVerify(EMAIL, code), 422, '10 minutes');
+  });
+
+  it('is refused as the 6th attempt', async () => {
+    const code = await requestCode(EMAIL);
+    const wrongCode = code === '000000' ? '111111' : '000000';
+    await sendInParallel(5, () => postVerify(EMAIL, wrongCode));
+
+    await expectRefusal(() => postVerify(EMAIL, code), 422, '5 attempts');
   });
 });
 
