@@ -88,7 +88,7 @@ describe('the number of queries', () => {
     );
     // A session has at most one device.
     expect(unextendedLists).toEqual(['GET /devices']);
-    expect(queryCounts['GET /health']).toBe(1);
+    expect(queryCounts['GET /me']).toBe(1);
     expect(queryCounts).toEqual(before.queryCounts);
   });
 
