@@ -7,7 +7,7 @@ import {
   type Member,
   type MembershipSummary,
 } from '@dayline/core';
-import type { QueryClient } from '@tanstack/react-query';
+import { matchQuery, type QueryClient } from '@tanstack/react-query';
 import type { SessionState, SessionStore } from '@/stores/session-store';
 import type { ToastStore } from '@/stores/toast-store';
 import {
@@ -17,7 +17,7 @@ import {
 import { closeShop, eraseShopData } from './close-shop';
 import { describeError } from './error-messages';
 import { clearImageCache } from './image-cache';
-import { getKeyShopId } from './query-keys';
+import { getKeyShopId, MEMBERSHIPS_KEY } from './query-keys';
 
 /** The part of `Runtime` that this module needs. */
 interface AccessState {
@@ -64,7 +64,8 @@ function watchOpenShop({ sessionStore, toastStore }: AccessState): void {
 function watchMemberships(state: AccessState): void {
   const { queryClient } = state;
   let knownMemberships: MembershipSummary[] = [];
-  queryClient.getQueryCache().subscribe(() => {
+  queryClient.getQueryCache().subscribe(({ query }) => {
+    if (!matchQuery({ queryKey: MEMBERSHIPS_KEY }, query)) return;
     const memberships = getCachedMemberships(queryClient);
     if (!memberships || memberships === knownMemberships) return;
     const previousMemberships = knownMemberships;
