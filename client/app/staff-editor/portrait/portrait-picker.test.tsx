@@ -108,6 +108,19 @@ it("uploads a new person's photo on Save", async () => {
   expect(shop.photos).toMatchObject([{ id: photoId, targetId: id }]);
 });
 
+it("says on Save that the server cannot store a new person's photo", async () => {
+  const shop = createOpenShop();
+  const error = new ApiError('storage_unavailable', 'Photo storage failed');
+  shop.server.failRoute(UPLOAD_ROUTE, error);
+
+  await saveNewPersonWithPortrait(shop);
+
+  expect(
+    await screen.findByText(/can't save photos right now/),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Retry')).toBeOnTheScreen();
+});
+
 it("keeps a new person's photo for the next Save when its upload fails", async () => {
   const shop = createOpenShop();
   const restoreRoute = shop.server.failRoute(UPLOAD_ROUTE);
