@@ -3,8 +3,6 @@ import { useDebouncedValue } from './use-debounced-value';
 
 const DELAY_MS = 300;
 
-jest.useFakeTimers();
-
 function renderDebouncedValue(initialValue) {
   return renderHook((value) => useDebouncedValue(value, DELAY_MS), {
     initialProps: initialValue,

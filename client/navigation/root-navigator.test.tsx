@@ -17,8 +17,11 @@ async function signOut() {
   await findHeading('Sign in or sign up');
 }
 
-it('returns to the open shop after a relaunch', async () => {
-  const { server } = await openShop(createOpenShop());
+it('returns to the picked shop after a relaunch', async () => {
+  const { server, profile } = createOpenShop();
+  await renderApp(server, { token: server.createSession() });
+  await pressControl(profile.name);
+  await screen.findByTestId('tab-Today');
   await cleanupAsync();
 
   await renderApp(server, { token: server.token });

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   act,
   fireEvent,
@@ -43,14 +44,14 @@ export async function renderApp(server = new FakeServer(), options = {}) {
   return { server, device: dependencies };
 }
 
-/** Renders the app signed in, and opens `shop` from Shop picker. */
+/** Renders the app signed in, with `shop` left open by the previous launch. */
 export async function openShop(shop, { locale = {} } = {}) {
   const { server, profile } = shop;
+  await AsyncStorage.setItem('current-shop-id', profile.id);
   const app = await renderApp(server, {
     token: server.createSession(),
     locale,
   });
-  await userEvent.press(await screen.findByText(profile.name));
   // A draft shop's checklist covers the tabs.
   await screen.findByTestId('tab-Today', { includeHiddenElements: true });
   return app;

@@ -1,7 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { timeoutManager } from '@tanstack/react-query';
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanup } from '@testing-library/react-native/pure';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual(
@@ -44,17 +43,10 @@ jest.mock('@expo/react-native-action-sheet', () => {
   };
 });
 
-configure({ asyncUtilTimeout: 15_000 });
-
-// The cache's garbage-collection timers must not keep Jest running.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearTimeout,
-  clearInterval,
-});
-
 beforeEach(() => AsyncStorage.clear());
 
 // The library's own cleanup yields first, which lets a list's or the tab bar's timer fire outside act().
-afterEach(() => cleanup());
+afterEach(() => {
+  cleanup();
+  jest.clearAllTimers();
+});

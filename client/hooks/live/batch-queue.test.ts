@@ -1,8 +1,5 @@
 import { createBatchQueue } from './batch-queue';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('joins the items that arrive during a batch into the next one', async () => {
   let finishBatch;
   const handleBatch = jest.fn(

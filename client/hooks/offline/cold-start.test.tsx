@@ -1,5 +1,5 @@
 import { ApiError, DEFAULT_PAGE_SIZE } from '@dayline/core';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { EVERY_ROUTE } from '@/test/fake-server/fake-server';
 import {
   createBookedShop,
@@ -10,6 +10,9 @@ import {
 } from '@/test/offline';
 import { findBookingRow } from '@/test/open-bookings';
 import { openTab, pressControl, setOnline } from '@/test/render-app';
+
+const SLOW_REQUEST_MS = 3000;
+const RECOVERY_INTERVAL_MS = 10_000;
 
 /** Caches `shop` on Monday, Jun 7, and moves its clock to Wednesday. */
 async function cacheOnMonday(shop = createBookedShop()) {
@@ -160,6 +163,7 @@ describe('with the phone online', () => {
     await openTab('Bookings');
 
     expect(screen.getByText('Zoë Adler')).toBeOnTheScreen();
+    await act(() => jest.advanceTimersByTimeAsync(SLOW_REQUEST_MS));
     expect(await screen.findByText('Still refreshing.')).toBeOnTheScreen();
   });
 
@@ -171,6 +175,7 @@ describe('with the phone online', () => {
     await screen.findByText("Couldn't load more bookings.");
 
     restoreRoutes();
+    await act(() => jest.advanceTimersByTimeAsync(RECOVERY_INTERVAL_MS));
 
     await waitFor(() =>
       expect(screen.queryByRole('alert')).not.toBeOnTheScreen(),

@@ -63,12 +63,6 @@ function expectOnePush(handler, isTapped) {
   expect(handler.mock.calls).toEqual([[{ data, isTapped }]]);
 }
 
-beforeEach(() => {
-  jest.clearAllMocks();
-  jest.useFakeTimers();
-});
-afterEach(() => jest.useRealTimers());
-
 describe('a message in the foreground', () => {
   const conversationId = createId();
 

@@ -102,9 +102,10 @@ it.each([
 
 describe('when writes fail', () => {
   beforeEach(() => {
-    AsyncStorage.multiSet.mockRejectedValue(
-      new Error('database or disk is full'),
-    );
+    // The first write is openShop's, before the app starts.
+    AsyncStorage.multiSet
+      .mockImplementationOnce(writePairs)
+      .mockRejectedValue(new Error('database or disk is full'));
   });
 
   it('works from memory', async () => {

@@ -4,10 +4,6 @@ import { openBookingDetail } from '../open-bookings';
 
 const START_AT = '2027-06-07T10:00:00-04:00';
 
-jest.useFakeTimers({
-  doNotFake: ['nextTick', 'setImmediate', 'clearImmediate'],
-});
-
 it('does not offer Mark completed two hours before the start', async () => {
   const shop = createOpenShop();
   shop.server.nowMs = Date.parse('2027-06-07T08:00:00-04:00');
