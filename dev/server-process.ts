@@ -29,6 +29,7 @@ export async function startServerProcess(
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, [SERVER_ENTRY], {
     env: {
+      NODE_ENV: 'production',
       PORT: String(port),
       PUBLIC_URL: url,
       MAIL_FROM: 'Dayline <hello@dayline.example>',
