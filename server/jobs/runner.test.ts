@@ -58,7 +58,7 @@ describe('after an outage of PostgreSQL', () => {
   });
 
   it('does not repeat the emails that were sent during it', async () => {
-    const emails = await startEmails(3);
+    const emails = await startEmails(4);
     proxy.startOutage();
     for (const email of emails) {
       email.resolve();
@@ -68,7 +68,7 @@ describe('after an outage of PostgreSQL', () => {
     proxy.endOutage();
     await waitForEmptyQueue();
 
-    expect(sendEmail).toHaveBeenCalledTimes(3);
+    expect(sendEmail).toHaveBeenCalledTimes(4);
   });
 
   it('runs a job that it locked but never received', async () => {

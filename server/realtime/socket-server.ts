@@ -1,6 +1,6 @@
 import type { IncomingMessage, Server } from 'node:http';
 import type { Duplex } from 'node:stream';
-import { ApiError, MAX_FRAME_BYTES, SOCKET_PATH } from '@dayline/core';
+import { ApiError, MAX_FRAME_BYTES } from '@dayline/core';
 import { WebSocketServer } from 'ws';
 import type { ServerDependencies } from '../dependencies';
 import { ClientSocket } from './client-socket';
