@@ -8,6 +8,7 @@ import { describeError } from '@/services/error-messages';
 import { startSession } from '@/stores/session-store';
 import { CodeInput } from './code-input';
 import { PromptForm } from './prompt-form';
+import { SendCodeError } from './send-code-error';
 import styles from './code-form.module.css';
 
 interface CodeFormProps {
@@ -94,9 +95,8 @@ export function CodeForm({
         error={codeError}
         onChange={changeCode}
       />
-      <ErrorNotice
-        error={isCodeRefused ? null : (verifyCode.error ?? sendCode.error)}
-      />
+      <ErrorNotice error={isCodeRefused ? null : verifyCode.error} />
+      <SendCodeError error={sendCode.error} />
       {sendCode.isSuccess && (
         <Notice tone="success">We sent you a new code.</Notice>
       )}

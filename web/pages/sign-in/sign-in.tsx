@@ -2,13 +2,13 @@ import { sendCodeSchema } from '@dayline/core';
 import { CalendarDays } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
-import { ErrorNotice } from '@/components/feedback/notice';
 import { Page } from '@/components/layout/page';
 import { useSendCode } from '@/hooks/data/sign-in';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { CodeForm } from './code-form';
 import { EmailField } from './email-field';
 import { PromptForm } from './prompt-form';
+import { SendCodeError } from './send-code-error';
 import { useCodeEmail } from './use-code-email';
 
 export function SignInPage(): ReactNode {
@@ -42,7 +42,7 @@ export function SignInPage(): ReactNode {
           onSubmit={() => void submitEmail()}
         >
           <EmailField error={errors.email?.message} {...register('email')} />
-          <ErrorNotice error={sendCode.error} />
+          <SendCodeError error={sendCode.error} />
           <Button type="submit" isBusy={sendCode.isPending} requiresNetwork>
             Send code
           </Button>

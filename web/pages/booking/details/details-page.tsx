@@ -10,6 +10,7 @@ import { usePublicPage } from '@/hooks/data/shop-page';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useHasOpenAttempt } from '@/stores/booking-draft-store';
 import { CodeForm } from '../../sign-in/code-form';
+import { SendCodeError } from '../../sign-in/send-code-error';
 import {
   getStepPath,
   getTotalPriceMinor,
@@ -72,7 +73,8 @@ export function DetailsPage({ choice }: { choice: CompleteChoice }): ReactNode {
       choice={choice}
       footer={
         <>
-          <SubmissionError error={submission.error} />
+          <SubmissionError error={submission.bookingError} />
+          <SendCodeError error={submission.sendCodeError} />
           <SummaryFooter
             serviceName={choice.service.name}
             price={formatter.formatPrice(

@@ -24,7 +24,8 @@ export interface Submission {
   /** Set while the code step is open. */
   codeEmail: string | null;
   isBusy: boolean;
-  error: Error | null;
+  bookingError: Error | null;
+  sendCodeError: Error | null;
   /** What a request with a lost response booked, if the latest request differs from it. */
   earlierBooking: CustomerBooking | null;
   /** Books, or first sends a code if nobody is signed in. */
@@ -118,7 +119,8 @@ export function useSubmission(choice: CompleteChoice): Submission {
   return {
     codeEmail: isSignedIn ? verifiedEmail : codeEmail,
     isBusy,
-    error: createBooking.error ?? sendCode.error,
+    bookingError: createBooking.error,
+    sendCodeError: isSignedIn ? null : sendCode.error,
     earlierBooking: booking && !isBooked ? booking : null,
     submitDetails,
     finishCodeStep,
