@@ -5,6 +5,7 @@ import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { MIGRATIONS_DIRECTORY } from '../migrations-directory';
+import { unwrapQueryError } from './database-errors';
 import { startDatabaseMonitor, type DatabaseMonitor } from './database-monitor';
 import { definePreparedQuery } from './prepared-query';
 import { requireKnownSchema } from './schema-version';
@@ -168,6 +169,8 @@ async function applyMigrations(databaseUrl: string): Promise<void> {
     await client.query(`select pg_advisory_lock(hashtext('migrations'))`);
     await migrate(drizzle({ client }), {
       migrationsFolder: MIGRATIONS_DIRECTORY,
+    }).catch((error: Error) => {
+      throw new Error(`A migration failed: ${unwrapQueryError(error).message}`);
     });
     await requireKnownSchema(client);
     await migrateJobQueue({ connectionString: databaseUrl });
