@@ -2,10 +2,11 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { describe, expect, it } from 'vitest';
+import { liftSuspension, suspendShop } from './services/shops/suspension';
 import { readBody } from './test/client';
 import { createPhoto } from './test/photos';
 import { runDuringLockWait } from './test/shop-lock';
-import { createEmptyShop, createShop, suspendShop } from './test/shops';
+import { createEmptyShop, createShop } from './test/shops';
 import { dependencies, executeSql } from './test/test-server';
 
 async function runCommand(
@@ -45,10 +46,41 @@ describe('the suspend-shop command', () => {
     expect(await getStatus(otherShop)).toBe('draft');
   });
 
+  it('makes a suspended shop a draft with --lift', async () => {
+    const shop = await createEmptyShop();
+    await suspendShop(dependencies, shop.slug);
+
+    await runCommand([shop.slug, '--lift']);
+
+    expect(await getStatus(shop)).toBe('draft');
+  });
+
+  it.each([[[]], [['aura', 'lift']]])(
+    'prints its usage for the arguments %j',
+    async (commandArguments) => {
+      const { stderr, exitCode } = await runCommand(commandArguments);
+
+      expect(stderr).toContain('Usage');
+      expect(exitCode).toBe(1);
+    },
+  );
+
+  it('names a missing DATABASE_URL', async () => {
+    const { stderr } = await runCommand(['aura'], {});
+
+    expect(stderr).toBe('DATABASE_URL is required\n');
+  });
+});
+
+describe('suspendShop', () => {
   it('waits for an edit in progress and keeps it', async () => {
     const shop = await createEmptyShop();
+    // Like a request, it starts only when awaited, which is once the lock is held.
+    const suspension = {
+      then: (resolve) => resolve(suspendShop(dependencies, shop.slug)),
+    };
 
-    await runDuringLockWait(shop, runCommand([shop.slug]), () =>
+    await runDuringLockWait(shop, suspension, () =>
       executeSql(`update shops set name = 'Aura'`),
     );
 
@@ -58,39 +90,21 @@ describe('the suspend-shop command', () => {
     });
   });
 
-  it('makes a suspended shop a draft with --lift', async () => {
-    const shop = await createEmptyShop();
-    await suspendShop(shop);
-
-    await runCommand([shop.slug, '--lift']);
-
-    expect(await getStatus(shop)).toBe('draft');
+  it('names an unknown slug', async () => {
+    await expect(suspendShop(dependencies, 'aura')).rejects.toThrow(
+      'No shop has the slug "aura"',
+    );
   });
+});
 
-  it('leaves a published shop published with --lift', async () => {
+describe('liftSuspension', () => {
+  it('leaves a published shop published', async () => {
     const shop = await createShop();
     await createPhoto(shop);
     await readBody(shop.owner.post('/publish'));
 
-    await runCommand([shop.slug, '--lift']);
+    await liftSuspension(dependencies, shop.slug);
 
     expect(await getStatus(shop)).toBe('published');
-  });
-
-  it.each([
-    [['aura'], 'No shop has the slug "aura"'],
-    [[], 'Usage'],
-    [['aura', 'lift'], 'Usage'],
-  ])('fails for the arguments %j', async (commandArguments, expected) => {
-    const { stderr, exitCode } = await runCommand(commandArguments);
-
-    expect(stderr).toContain(expected);
-    expect(exitCode).toBe(1);
-  });
-
-  it('names a missing DATABASE_URL', async () => {
-    const { stderr } = await runCommand(['aura'], {});
-
-    expect(stderr).toBe('DATABASE_URL is required\n');
   });
 });
