@@ -1,22 +1,23 @@
 import { TEST_LOGINS } from '@dayline/dev/test-logins';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { exportBundle } from './export-bundle';
+import { EXPORT_TIMEOUT_MS } from '../support/expo-export';
+import { exportBundles } from './export-bundles';
 
-describe.each(['ios', 'android'] as const)('the %s bundle', (platform) => {
-  let bundle;
+let bundles;
 
-  beforeAll(async () => {
-    bundle = await exportBundle(platform);
-  });
+beforeAll(async () => {
+  bundles = await exportBundles();
+}, EXPORT_TIMEOUT_MS);
 
+describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   function listOwnSources(pattern) {
-    return bundle.sources.filter(
+    return bundles[platform].sources.filter(
       (path) => !path.includes('/node_modules/') && pattern.test(path),
     );
   }
 
   it("includes the app's own entry", () => {
-    expect(bundle.sources).toContain('/client/index.ts');
+    expect(bundles[platform].sources).toContain('/client/index.ts');
   });
 
   it('has nothing from dev/', () => {
@@ -32,7 +33,7 @@ describe.each(['ios', 'android'] as const)('the %s bundle', (platform) => {
   });
 
   it('has nothing from react-native-web', () => {
-    const webSources = bundle.sources.filter((path) =>
+    const webSources = bundles[platform].sources.filter((path) =>
       path.includes('/node_modules/react-native-web/'),
     );
 
@@ -41,7 +42,7 @@ describe.each(['ios', 'android'] as const)('the %s bundle', (platform) => {
 
   it('has no test login', () => {
     const bundledLogins = Object.values(TEST_LOGINS).filter((email) =>
-      bundle.code.includes(email),
+      bundles[platform].code.includes(email),
     );
 
     expect(bundledLogins).toEqual([]);

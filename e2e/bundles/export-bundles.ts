@@ -1,8 +1,7 @@
-import { execFile } from 'node:child_process';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
+import { runExpoExport } from '../support/expo-export';
 
 type Platform = 'ios' | 'android';
 
@@ -10,39 +9,28 @@ interface ExportMetadata {
   fileMetadata: Record<Platform, { bundle: string }>;
 }
 
-export interface Bundle {
+interface Bundle {
   code: string;
   /** The path of each module from the repository's root, such as `/client/index.ts`. */
   sources: string[];
 }
 
 /** Bundles `client/` as a release build does, and reads the result. */
-export async function exportBundle(platform: Platform): Promise<Bundle> {
+export async function exportBundles(): Promise<Record<Platform, Bundle>> {
   const outputDirectory = await mkdtemp(join(tmpdir(), 'dayline-bundle-'));
   try {
-    await promisify(execFile)(
-      'npx',
-      [
-        'expo',
-        'export',
-        `--platform=${platform}`,
-        `--output-dir=${outputDirectory}`,
-        '--source-maps',
-        // The tests read the bundle as text.
-        '--no-bytecode',
-      ],
-      {
-        cwd: new URL('../../client', import.meta.url),
-        env: {
-          ...process.env,
-          API_URL: 'https://dayline.example',
-          EXPO_OFFLINE: '1',
-          EXPO_NO_TELEMETRY: '1',
-          NODE_ENV: 'production',
-        },
-      },
-    );
-    return await readBundle(outputDirectory, platform);
+    await runExpoExport('client', [
+      '--platform=ios',
+      '--platform=android',
+      `--output-dir=${outputDirectory}`,
+      '--source-maps',
+      // The tests read the bundle as text.
+      '--no-bytecode',
+    ]);
+    return {
+      ios: await readBundle(outputDirectory, 'ios'),
+      android: await readBundle(outputDirectory, 'android'),
+    };
   } finally {
     await rm(outputDirectory, { recursive: true, force: true });
   }
