@@ -24,7 +24,7 @@ type PhotoTarget =
 /** `fileName` is in `artwork/`. */
 type Artwork = PhotoTarget & { fileName: string; caption: string };
 
-type RenderedArtwork = Artwork & {
+export type RenderedArtwork = Artwork & {
   shop: Shop;
   targetId: string | null;
   image: EncodedImage;
@@ -91,6 +91,9 @@ const PRIVATE_SHOP_COVER: Artwork = {
   caption: 'The dressing room',
 };
 
+/** Browser tests load the seed many times in one process. */
+const imageByFileName = new Map<string, EncodedImage>();
+
 export function renderArtworks(
   salon: Salon,
   privateShop: Shop,
@@ -127,11 +130,16 @@ export async function insertPhotos(
 
 /** Rasterizes a drawing in `artwork/` and encodes it as the server encodes an upload. */
 export async function encodeArtwork(fileName: string): Promise<EncodedImage> {
+  const image =
+    imageByFileName.get(fileName) ??
+    (await encodeImage(await rasterizeArtwork(fileName)));
+  imageByFileName.set(fileName, image);
+  return image;
+}
+
+function rasterizeArtwork(fileName: string): Promise<Buffer> {
   const url = new URL(`artwork/${fileName}`, import.meta.url);
-  const file = await sharp(fileURLToPath(url))
-    .png({ compressionLevel: 0 })
-    .toBuffer();
-  return encodeImage(file);
+  return sharp(fileURLToPath(url)).png({ compressionLevel: 0 }).toBuffer();
 }
 
 async function renderArtwork(
