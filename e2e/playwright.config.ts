@@ -1,7 +1,14 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
+import { EXPORT_TIMEOUT_MS } from './support/expo-export';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first, because a full Chromium builds a window's interface for every test. */
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium(): string {
   const executablePath =
@@ -15,19 +22,36 @@ function findChromium(): string {
 }
 
 export default defineConfig({
-  globalSetup: './support/build-apps.ts',
+  globalSetup: './support/build-site.ts',
   forbidOnly: true,
   fullyParallel: true,
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
   projects: [
-    { name: 'journeys', testDir: 'journeys' },
-    { name: 'screenshots', testDir: 'screenshots' },
+    {
+      name: 'preview',
+      testMatch: 'export-preview.ts',
+      testDir: 'support',
+      timeout: EXPORT_TIMEOUT_MS,
+    },
+    { name: 'site-journeys', testDir: 'journeys/site' },
+    {
+      name: 'app-journeys',
+      testDir: 'journeys',
+      testIgnore: 'journeys/site/**',
+      dependencies: ['preview'],
+    },
+    {
+      name: 'screenshots',
+      testDir: 'screenshots',
+      dependencies: ['preview'],
+      use: { deviceScaleFactor: 2 },
+    },
   ],
   use: {
     viewport: { width: 390, height: 844 },
-    deviceScaleFactor: 2,
     hasTouch: true,
     locale: 'en-US',
     timezoneId: 'America/Los_Angeles',

@@ -26,6 +26,8 @@ export async function exportBundles(): Promise<Record<Platform, Bundle>> {
       '--source-maps',
       // The tests read the bundle as text.
       '--no-bytecode',
+      // A phone's release build is not minified either, because Hermes compiles it.
+      '--no-minify',
     ]);
     return {
       ios: await readBundle(outputDirectory, 'ios'),

@@ -106,6 +106,8 @@ test('starts with the server unreachable, and recovers by itself', async ({
   await expect(page.getByTestId('timeline')).toContainText('Nora Whitfield');
 
   await page.unrouteAll();
+  // The app repeats a failed load within a minute.
+  await page.clock.fastForward('01:00');
 
   await expect(page.getByRole('alert')).toHaveCount(0);
 });

@@ -1,7 +1,7 @@
 import { TEST_LOGINS } from '@dayline/dev/test-logins';
 import { fillField, getVisibleText, pressControl } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { createSeededShop } from '../support/shops';
+import { createUnbookedShop } from '../support/shops';
 import { choosePortrait, openMyProfile } from '../support/staff';
 
 async function getTheo({ api, shopId }) {
@@ -10,7 +10,7 @@ async function getTheo({ api, shopId }) {
 }
 
 test('the staff role edits their own profile', async ({ page, backend }) => {
-  const account = await createSeededShop(backend, TEST_LOGINS.staff);
+  const account = await createUnbookedShop(backend, TEST_LOGINS.staff);
   await openMyProfile(page, account);
 
   await pressControl(page, /^Staff profile/);
@@ -22,7 +22,7 @@ test('the staff role edits their own profile', async ({ page, backend }) => {
 });
 
 test('a new profile photo replaces the old one', async ({ page, backend }) => {
-  const account = await createSeededShop(backend, TEST_LOGINS.staff);
+  const account = await createUnbookedShop(backend, TEST_LOGINS.staff);
   const { api, shopId } = account;
   const { photoId: oldPhotoId } = await getTheo(account);
   await openMyProfile(page, account);

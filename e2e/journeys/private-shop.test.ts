@@ -6,7 +6,7 @@ import {
   pressControl,
 } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { createPrivateShop, createSeededShop } from '../support/shops';
+import { createPrivateShop, createUnbookedShop } from '../support/shops';
 
 /** Returns the status with which the public page answers a customer who sends `code`. */
 async function getPageStatus(request, { api, shopId }, code) {
@@ -22,7 +22,7 @@ test('admits only customers with the code once the owner goes private', async ({
   request,
   backend,
 }) => {
-  const account = await createSeededShop(backend);
+  const account = await createUnbookedShop(backend);
   await openShopTab(page, account);
   await pressControl(page, /^Public content/);
 

@@ -6,14 +6,12 @@ import {
 } from '../support/app';
 import { dragRow, dropRow, getHandle } from '../support/drag';
 import { expect, test } from '../support/fixtures';
-import { createSeededShop } from '../support/shops';
+import { createSeededShop, createUnbookedShop } from '../support/shops';
 
-async function openServices(page, backend) {
-  const account = await createSeededShop(backend);
+async function openServices(page, account) {
   await launchApp(page, account);
   await openTab(page, 'Shop');
   await pressControl(page, /^Services/);
-  return account;
 }
 
 async function listServiceNames({ api, shopId }) {
@@ -21,7 +19,8 @@ async function listServiceNames({ api, shopId }) {
 }
 
 test('an owner drags a service down and back up', async ({ page, backend }) => {
-  const account = await openServices(page, backend);
+  const account = await createUnbookedShop(backend);
+  await openServices(page, account);
   const [first, second, third, ...others] = await listServiceNames(account);
 
   await dragRow(page, first, third);
@@ -42,7 +41,8 @@ test('a row that was put back drags normally after a scroll', async ({
   backend,
 }) => {
   await page.setViewportSize({ width: 390, height: 480 });
-  const account = await openServices(page, backend);
+  const account = await createUnbookedShop(backend);
+  await openServices(page, account);
   const [first, second, third, fourth, fifth, ...others] =
     await listServiceNames(account);
   await dragRow(page, fourth, fourth);
@@ -62,7 +62,8 @@ test('a swipe between two handles does not move the next held row', async ({
   page,
   backend,
 }) => {
-  const account = await openServices(page, backend);
+  const account = await createUnbookedShop(backend);
+  await openServices(page, account);
   const [first] = await listServiceNames(account);
   const box = await getHandle(page, first).boundingBox();
   const gap = { x: box.x + box.width / 2, y: box.y + box.height + 4 };
@@ -81,7 +82,7 @@ test('a blocked delete leads to a booking of the service', async ({
   page,
   backend,
 }) => {
-  await openServices(page, backend);
+  await openServices(page, await createSeededShop(backend));
   await pressControl(page, /^Balayage/);
   await pressControl(page, 'Delete service');
 
@@ -99,7 +100,7 @@ test('the delete sheet stays up while its bookings arrive', async ({
   backend,
 }) => {
   await page.emulateMedia({ reducedMotion: 'no-preference' });
-  await openServices(page, backend);
+  await openServices(page, await createSeededShop(backend));
   await pressControl(page, /^Balayage/);
   await page.route(/upcoming=true/, async (route) => {
     await getVisibleText(page, 'Delete this service?').waitFor();

@@ -1,26 +1,21 @@
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { createApiClient, type ApiClient } from '@dayline/api-client';
 import {
   readSignInCode,
   startSmtpInbox,
   type SmtpInbox,
 } from '@dayline/dev/smtp-inbox';
+import { createSmtpMailer } from '@dayline/server/adapters/mailer';
 import { createApp } from '@dayline/server/app';
-import {
-  createDependencies,
-  type ServerDependencies,
-} from '@dayline/server/dependencies';
+import type { ServerDependencies } from '@dayline/server/dependencies';
 import { startJobWorker } from '@dayline/server/jobs/worker';
+import { createRequestLimiter } from '@dayline/server/models/accounts/rate-limits';
 import { startSocketServer } from '@dayline/server/realtime/socket-server';
-import { readSettings } from '@dayline/server/settings';
-import { createTestDatabase } from '@dayline/server/test/test-database';
 import express from 'express';
-import { pino } from 'pino';
+import { getBuildPath } from './build-path';
+import { deleteStoredData } from './worker-dependencies';
 
 /** The time on the server and in the browser: Friday, 10:42 AM in Los Angeles. */
 export const NOW = '2027-01-08T18:42:00.000Z';
@@ -42,33 +37,30 @@ export interface Account {
   api: ApiClient;
 }
 
-/** Starts the real server on an empty database of its own, sending real email to a local inbox. */
-export async function startBackend(): Promise<Backend> {
-  const buildDirectory = process.env.BUILD_DIRECTORY;
-  if (!buildDirectory) throw new Error('BUILD_DIRECTORY is not set');
+/** Starts the real server on an empty database, sending real email to a local inbox. */
+export async function startBackend(
+  workerDependencies: ServerDependencies,
+): Promise<Backend> {
+  await deleteStoredData(workerDependencies);
 
   const previewServer = await startHttpServer();
   const siteServer = await startHttpServer();
   const servers = [previewServer, siteServer];
   const siteUrl = getUrl(siteServer);
 
-  const testDatabase = await createTestDatabase();
   const inbox = await startSmtpInbox();
-  const settings = readSettings({
-    DATABASE_URL: testDatabase.url,
-    SMTP_URL: inbox.url,
-    MAIL_FROM: 'Dayline <hello@dayline.example>',
-    PUBLIC_URL: siteUrl,
-    PHOTO_DIRECTORY: await mkdtemp(join(tmpdir(), 'dayline-photos-')),
-  });
+  const { settings } = workerDependencies;
   let now = NOW;
   const dependencies = {
-    ...(await createDependencies(settings, pino({ level: 'error' }))),
-    siteDirectory: join(buildDirectory, 'site'),
+    ...workerDependencies,
+    settings: { ...settings, publicUrl: siteUrl },
+    mailer: createSmtpMailer(inbox.url, settings.mailFrom),
+    requestLimiter: createRequestLimiter(settings.rateLimitPerMinute),
+    siteDirectory: getBuildPath('site'),
     clock: { getNowMs: (): number => Date.parse(now) },
   };
   const app = createApp(dependencies);
-  const servePreview = express.static(join(buildDirectory, 'preview'));
+  const servePreview = express.static(getBuildPath('preview'));
   previewServer.on('request', express().use(servePreview, app));
   siteServer.on('request', app);
   const socketServer = await startSocketServer(dependencies);
@@ -78,10 +70,7 @@ export async function startBackend(): Promise<Backend> {
   async function stop(): Promise<void> {
     for (const server of servers) server.close().closeAllConnections();
     await Promise.all([socketServer.stop(), jobWorker.stop()]);
-    await dependencies.pool.end();
-    await testDatabase.drop();
     await inbox.close();
-    await rm(settings.photoDirectory, { recursive: true });
   }
 
   return {

@@ -15,8 +15,6 @@ export async function runExpoExport(
       'expo',
       'export',
       ...exportArguments,
-      // A phone's release build is not minified either, because Hermes compiles it.
-      '--no-minify',
       // Each further worker would load and warm up Babel again.
       '--max-workers=1',
     ],

@@ -1,5 +1,7 @@
+import type { ServerDependencies } from '@dayline/server/dependencies';
 import { expect, test as baseTest, type Page } from '@playwright/test';
 import { NOW, startBackend, type Backend } from './backend';
+import { withWorkerDependencies } from './worker-dependencies';
 
 /** Those of a phone with a notch and a home bar. */
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
@@ -20,12 +22,21 @@ interface Fixtures {
   expectedErrorPrefix: string | null;
 }
 
+interface WorkerFixtures {
+  workerDependencies: ServerDependencies;
+}
+
 /** Gives each test its own server and a phone-like page, and fails it on a console error. */
-export const test = baseTest.extend<Fixtures>({
+export const test = baseTest.extend<Fixtures, WorkerFixtures>({
   expectedErrorPrefix: [null, { option: true }],
 
-  backend: async ({}, use) => {
-    const backend = await startBackend();
+  workerDependencies: [
+    ({}, use) => withWorkerDependencies(use),
+    { scope: 'worker' },
+  ],
+
+  backend: async ({ workerDependencies }, use) => {
+    const backend = await startBackend(workerDependencies);
     await use(backend);
     await backend.stop();
   },

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import type { Page } from '@playwright/test';
+import { getBuildPath } from './build-path';
 
 /** Five days after `NOW`, which caches Jan 8 to Jan 15. */
 export const NEXT_WEDNESDAY = '2027-01-13T10:42:00-08:00';
@@ -49,6 +49,5 @@ export async function restoreNetwork(page: Page): Promise<void> {
 }
 
 function getPreviewPath({ pathname }: URL): string {
-  const filePath = pathname === '/' ? 'index.html' : pathname;
-  return join(process.env.BUILD_DIRECTORY ?? '', 'preview', filePath);
+  return getBuildPath('preview', pathname === '/' ? 'index.html' : pathname);
 }

@@ -17,13 +17,16 @@ const ARTWORK_NAMES = [
   'skin-fade',
 ];
 
-/** Returns drawings of the seed as JPEG files. */
+let samplePhotos: Promise<Buffer[]> | undefined;
+
+/** Returns drawings of the seed as JPEG files, rendered once per process. */
 export function renderSamplePhotos(): Promise<Buffer[]> {
-  return Promise.all(
+  samplePhotos ??= Promise.all(
     ARTWORK_NAMES.map((name) =>
       sharp(`${ARTWORK_DIRECTORY}/${name}.svg`).jpeg().toBuffer(),
     ),
   );
+  return samplePhotos;
 }
 
 export async function chooseFromLibrary(

@@ -1,5 +1,5 @@
 import { listWeekdays, type CreateShopRequest } from '@dayline/core';
-import { seedDatabase } from '@dayline/dev/seed/seed-database';
+import { seedDatabase, seedShops } from '@dayline/dev/seed/seed-database';
 import { TEST_LOGINS } from '@dayline/dev/test-logins';
 import { suspendShop } from '@dayline/server/services/shops/suspension';
 import { signIn, type Account, type Backend } from './backend';
@@ -25,6 +25,22 @@ export async function createSeededShop(
   email: string = TEST_LOGINS.owner,
 ): Promise<ShopAccount> {
   await seedDatabase(backend.dependencies);
+  return signInToSalon(backend, email);
+}
+
+/** Like `createSeededShop`, but with no booking, review or message, which makes it much faster. */
+export async function createUnbookedShop(
+  backend: Backend,
+  email: string = TEST_LOGINS.owner,
+): Promise<ShopAccount> {
+  await seedShops(backend.dependencies);
+  return signInToSalon(backend, email);
+}
+
+async function signInToSalon(
+  backend: Backend,
+  email: string,
+): Promise<ShopAccount> {
   const account = await signIn(backend, email);
   const [membership] = (await account.api.listMemberships()).items;
   if (!membership) throw new Error(`${email} has no membership in the seed`);
@@ -102,7 +118,7 @@ export async function createCrowdedShop(
 export async function createPrivateShop(
   backend: Backend,
 ): Promise<ShopAccount> {
-  const account = await createSeededShop(backend);
+  const account = await createUnbookedShop(backend);
   const { items: memberships } = await account.api.listMemberships();
   const membership = memberships.find(
     ({ shopId }) => shopId !== account.shopId,

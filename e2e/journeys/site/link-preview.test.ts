@@ -1,13 +1,13 @@
 import { getShopPath } from '@dayline/core';
 import { expect, test } from '../../support/fixtures';
-import { createSeededShop } from '../../support/shops';
+import { createUnbookedShop } from '../../support/shops';
 
 test("the built site's HTML has a shop's name as text and a cover that anyone can load", async ({
   backend,
   sitePage,
 }) => {
   const name = `Mia's "$&" </title><b>Studio`;
-  const { api, shopId } = await createSeededShop(backend);
+  const { api, shopId } = await createUnbookedShop(backend);
   const { slug } = await api.updateShop(shopId, { name });
 
   await sitePage.goto(getShopPath(slug));

@@ -1,6 +1,6 @@
 import { expect, test } from '../../support/fixtures';
 import { publishShops } from '../../support/site/shop-page';
-import { createSeededShop } from '../../support/shops';
+import { createUnbookedShop } from '../../support/shops';
 import { expectNoAxeViolations } from '../../support/site/pages';
 
 function getResults(page) {
@@ -14,7 +14,7 @@ async function searchFor(page, text) {
 
 test.describe('with two public shops and a private one', () => {
   test.beforeEach(async ({ sitePage, backend }) => {
-    await createSeededShop(backend);
+    await createUnbookedShop(backend);
     await publishShops(backend, ['Lotus Day Spa']);
     await sitePage.goto('/');
     await expect(getResults(sitePage)).toHaveText([

@@ -10,20 +10,21 @@ import {
   createCrowdedShop,
   createEmptyShop,
   createSeededShop,
+  createUnbookedShop,
 } from '../../support/shops';
 import { expectNoAxeViolations } from '../../support/site/pages';
 
 const MAX_SCRIPT_BYTES = 150_000;
 
+async function openSalon(page) {
+  await page.goto(PUBLIC_SHOP_PATH);
+  await expect(page.getByText(/^Today, /)).toBeVisible();
+}
+
 test.describe('the sample salon', () => {
   test.beforeEach(async ({ sitePage, backend }) => {
-    await createSeededShop(backend);
-    await sitePage.goto(PUBLIC_SHOP_PATH);
-    await expect(sitePage.getByText(/^Today, /)).toBeVisible();
-  });
-
-  test('passes axe', async ({ sitePage }) => {
-    await expectNoAxeViolations(sitePage);
+    await createUnbookedShop(backend);
+    await openSalon(sitePage);
   });
 
   test('needs less than 150,000 bytes of gzipped JavaScript', async ({
@@ -56,16 +57,6 @@ test.describe('the sample salon', () => {
     await expect(sitePage).toHaveURL(/\/services\?staff=/);
   });
 
-  test('marks the link of the section in view', async ({ sitePage }) => {
-    await sitePage
-      .getByRole('region', { name: 'Reviews' })
-      .evaluate((section) => section.scrollIntoView());
-
-    await expect(sitePage.locator('a[aria-current="true"]')).toHaveText(
-      'Reviews',
-    );
-  });
-
   test('moves through the lightbox with the arrow keys', async ({
     sitePage,
   }) => {
@@ -91,28 +82,6 @@ test.describe('the sample salon', () => {
     await expect(photoButton).toBeFocused();
   });
 
-  test('pages through all reviews', async ({ sitePage }) => {
-    await sitePage.getByRole('button', { name: /^See all/ }).click();
-    const reviews = sitePage.getByRole('dialog').getByRole('listitem');
-    await expect(reviews).toHaveCount(20);
-
-    await sitePage.getByRole('button', { name: 'Show more reviews' }).click();
-
-    await expect(reviews.nth(20)).toBeVisible();
-  });
-
-  test('keeps Close in view at the end of a long dialog', async ({
-    sitePage,
-  }) => {
-    await sitePage.getByRole('button', { name: /^See all/ }).click();
-
-    await sitePage.getByText('Show more reviews').scrollIntoViewIfNeeded();
-
-    await expect(
-      sitePage.getByRole('button', { name: 'Close' }),
-    ).toBeInViewport();
-  });
-
   test("stays clear of a phone's notch in landscape", async ({ sitePage }) => {
     const insets = { left: 47, right: 47 };
     const devTools = await sitePage.context().newCDPSession(sitePage);
@@ -134,6 +103,49 @@ test.describe('the sample salon', () => {
     await sitePage.reload();
 
     await expect(sitePage.getByText(/^From \$\d+$/)).toBeVisible();
+  });
+});
+
+test.describe('the sample salon with its reviews', () => {
+  test.beforeEach(async ({ sitePage, backend }) => {
+    await createSeededShop(backend);
+    await openSalon(sitePage);
+  });
+
+  test('passes axe', async ({ sitePage }) => {
+    await expectNoAxeViolations(sitePage);
+  });
+
+  test('marks the link of the section in view', async ({ sitePage }) => {
+    await sitePage
+      .getByRole('region', { name: 'Reviews' })
+      .evaluate((section) => section.scrollIntoView());
+
+    await expect(sitePage.locator('a[aria-current="true"]')).toHaveText(
+      'Reviews',
+    );
+  });
+
+  test('pages through all reviews', async ({ sitePage }) => {
+    await sitePage.getByRole('button', { name: /^See all/ }).click();
+    const reviews = sitePage.getByRole('dialog').getByRole('listitem');
+    await expect(reviews).toHaveCount(20);
+
+    await sitePage.getByRole('button', { name: 'Show more reviews' }).click();
+
+    await expect(reviews.nth(20)).toBeVisible();
+  });
+
+  test('keeps Close in view at the end of a long dialog', async ({
+    sitePage,
+  }) => {
+    await sitePage.getByRole('button', { name: /^See all/ }).click();
+
+    await sitePage.getByText('Show more reviews').scrollIntoViewIfNeeded();
+
+    await expect(
+      sitePage.getByRole('button', { name: 'Close' }),
+    ).toBeInViewport();
   });
 });
 

@@ -17,12 +17,13 @@ export async function openSiteAs(
   { token }: Account,
   path: string,
 ): Promise<void> {
-  await page.goto('/health');
-  await page.evaluate(
+  const initScript = await page.addInitScript(
     (session) => localStorage.setItem('session', session),
     JSON.stringify({ state: { token }, version: 0 }),
   );
   await page.goto(path);
+  // A reload after Sign out must not restore the session.
+  await initScript.dispose();
 }
 
 export async function expectNoAxeViolations(page: Page): Promise<void> {

@@ -1,0 +1,53 @@
+/** The servers of one worker use the same database and pool in turn, since new ones cost more than most tests. */
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import {
+  createDependencies,
+  type ServerDependencies,
+} from '@dayline/server/dependencies';
+import { readSettings } from '@dayline/server/settings';
+import { REQUIRED_ENVIRONMENT } from '@dayline/server/test/environment';
+import { createTestDatabase } from '@dayline/server/test/test-database';
+import { expect } from '@playwright/test';
+import { pino } from 'pino';
+
+export async function withWorkerDependencies(
+  work: (dependencies: ServerDependencies) => Promise<void>,
+): Promise<void> {
+  const testDatabase = await createTestDatabase();
+  const settings = readSettings({
+    ...REQUIRED_ENVIRONMENT,
+    DATABASE_URL: testDatabase.url,
+    MAIL_FROM: 'Dayline <hello@dayline.example>',
+    PHOTO_DIRECTORY: await mkdtemp(join(tmpdir(), 'dayline-photos-')),
+  });
+  const dependencies = await createDependencies(
+    settings,
+    pino({ level: 'error' }),
+  );
+
+  await work(dependencies);
+  await dependencies.pool.end();
+  await testDatabase.drop();
+  await rm(settings.photoDirectory, { recursive: true });
+}
+
+/** Deletes every row, job and photo file. The previous server must have stopped. */
+export async function deleteStoredData({
+  pool,
+  settings,
+}: ServerDependencies): Promise<void> {
+  // A request's handler outlives its connection.
+  await expect.poll(() => pool.totalCount - pool.idleCount).toBe(0);
+  await pool.query(`
+    delete from shops;
+    delete from users;
+    delete from sign_in_codes;
+    delete from rate_limits;
+    select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs;
+  `);
+  for (const fileName of await readdir(settings.photoDirectory)) {
+    await rm(join(settings.photoDirectory, fileName), { force: true });
+  }
+}
