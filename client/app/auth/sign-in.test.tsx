@@ -136,4 +136,16 @@ describe('the code step', () => {
 
     expect(await screen.findByText('Juniper Studio')).toBeOnTheScreen();
   });
+
+  it('says when a new code cannot be sent', async () => {
+    const { server } = await openCodeStep();
+    await fillField('Sign-in code', WRONG_CODE);
+    server.failRoute('POST /auth/code', new ApiError('unavailable', 'No SMTP'));
+
+    await pressControl('Send a new code');
+
+    expect(
+      await screen.findByText(/Couldn't send a new code/),
+    ).toBeOnTheScreen();
+  });
 });
