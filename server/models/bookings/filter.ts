@@ -27,6 +27,8 @@ const TRIGRAM_LENGTH = 3;
 export interface CustomerSearch {
   name: string;
   phoneDigits?: string;
+  /** False if the filter's dates leave out history, all of which the search index would read. */
+  usesIndex: boolean;
 }
 
 /** A booking must match every field that is given. */
@@ -77,9 +79,12 @@ export function isUpcoming(nowMs: number): SQL | undefined {
 function matchesCustomer({
   name,
   phoneDigits,
+  usesIndex,
 }: CustomerSearch): SQL | undefined {
   return or(
-    matchesName(name),
+    usesIndex
+      ? matchesName(name)
+      : sql`strpos(${bookings.customerNameFolded}, fold_text(${name})) > 0`,
     phoneDigits
       ? like(bookings.customerPhoneDigits, `%${phoneDigits}%`)
       : undefined,

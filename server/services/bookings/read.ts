@@ -67,6 +67,8 @@ function toFilter(
   { staffId, serviceId, status, from, to, upcoming, q }: BookingQuery,
 ): BookingFilter {
   const { timezone } = shop;
+  const includesHistory =
+    !from || getDateInterval(from, timezone).endMs <= clock.getNowMs();
   return {
     staffIds: getVisibleStaffIds(membership, staffId),
     serviceId,
@@ -74,12 +76,17 @@ function toFilter(
     startsFromMs: from ? getDateInterval(from, timezone).startMs : undefined,
     startsBeforeMs: to ? getDateInterval(to, timezone).endMs : undefined,
     upcomingAtMs: upcoming ? clock.getNowMs() : undefined,
-    search: q ? toCustomerSearch(q, shop) : undefined,
+    search: q ? toCustomerSearch(q, shop, includesHistory) : undefined,
   };
 }
 
-function toCustomerSearch(searchText: string, shop: Shop): CustomerSearch {
-  if (!isPhoneSearch(searchText)) return { name: searchText };
-  const phoneDigits = getPhoneSearchDigits(searchText, shop.countryCode);
-  return { name: searchText, phoneDigits };
+function toCustomerSearch(
+  searchText: string,
+  shop: Shop,
+  usesIndex: boolean,
+): CustomerSearch {
+  const phoneDigits = isPhoneSearch(searchText)
+    ? getPhoneSearchDigits(searchText, shop.countryCode)
+    : undefined;
+  return { name: searchText, phoneDigits, usesIndex };
 }
