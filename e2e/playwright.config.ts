@@ -65,6 +65,8 @@ export default defineConfig({
         '--disable-gpu',
         '--disable-quic',
         '--use-fake-device-for-media-stream',
+        // Without it the headless shell opens no camera.
+        '--use-fake-ui-for-media-stream',
       ],
     },
   },

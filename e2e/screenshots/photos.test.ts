@@ -144,6 +144,11 @@ test('an unusable file', async ({ page, backend }) => {
 test('camera permission denied', async ({ page, backend }) => {
   await page.context().clearPermissions();
   await page.context().grantPermissions([]);
+  // Chromium's fake camera opens even without the permission.
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+  });
   await openShopPhotos(page, backend);
   await pressControl(page, 'Upload');
   await pressMenuAction(page, 'Take photo');
