@@ -18,28 +18,36 @@ async function createMailer(smtpHandlers) {
   return createSmtpMailer(smtpUrl, 'hello@example.com');
 }
 
-/** Returns a mailer whose server answers every RCPT TO with `responseCode`. */
-function createRefusedMailer(responseCode) {
+/** Returns a mailer whose server answers every RCPT TO with `responseCode` and `text`. */
+function createRefusedMailer(responseCode, text) {
   return createMailer({
-    onRcptTo({ address }, _session, callback) {
-      const error = new Error(`4.7.1 <${address}> refused`);
-      callback(Object.assign(error, { responseCode }));
-    },
+    onRcptTo: (_address, _session, callback) =>
+      callback(Object.assign(new Error(text), { responseCode })),
   });
 }
 
-it('reports an unknown mailbox as a rejected recipient', async () => {
-  const mailer = await createRefusedMailer(550);
+it.each([
+  [550, '5.1.1 User unknown'],
+  [553, '5.1.3 Not a valid address'],
+  [501, 'Bad recipient address syntax'],
+])('faults the recipient for reply %i %s', async (responseCode, text) => {
+  const mailer = await createRefusedMailer(responseCode, text);
 
   await expect(mailer.sendEmail(EMAIL)).rejects.toBeInstanceOf(
     RecipientRejectedError,
   );
 });
 
-it.each([451, 554])(
-  'does not fault the recipient for reply %i',
-  async (responseCode) => {
-    const mailer = await createRefusedMailer(responseCode);
+it.each([
+  [450, '4.1.1 Unverified address'],
+  [550, '5.7.1 Relaying denied'],
+  [550, 'Relay not permitted'],
+  [553, '5.7.1 Sender address rejected'],
+  [554, '5.7.1 Relay access denied'],
+])(
+  'does not fault the recipient for reply %i %s',
+  async (responseCode, text) => {
+    const mailer = await createRefusedMailer(responseCode, text);
 
     await expect(mailer.sendEmail(EMAIL)).rejects.not.toBeInstanceOf(
       RecipientRejectedError,
@@ -48,7 +56,7 @@ it.each([451, 554])(
 );
 
 it('keeps only the status codes of a reply that quotes the address', async () => {
-  const mailer = await createRefusedMailer(451);
+  const mailer = await createRefusedMailer(451, `4.7.1 <${EMAIL.to}> refused`);
 
   await expect(mailer.sendEmail(EMAIL)).rejects.toThrow(
     /^The server at SMTP_URL answered RCPT TO with 451 4.7.1$/,

@@ -3,8 +3,11 @@ import { createTransport, type NodemailerError } from 'nodemailer';
 /** Shorter than the apps' request timeout, so that they get the server's answer. */
 const SMTP_TIMEOUT_MS = 8000;
 
-/** Replies to RCPT TO that fault the address. Others, such as 530 and 554, fault the sender's setup. */
-const BAD_ADDRESS_REPLY_CODES = [501, 550, 551, 553, 556];
+/**
+ * The replies to RCPT TO that fault the address. 550 and 553 need an enhanced
+ * status code for that, since they also refuse a sender or a relay.
+ */
+const BAD_ADDRESS_STATUS = /^(501|556|5\d\d[ -]5\.1\.(1|2|3|6|10))$/;
 
 /** The reply code and the optional enhanced status code (RFC 3463), such as "550 5.1.1". */
 const REPLY_STATUS = /^\d{3}\b([ -]\d\.\d{1,3}\.\d{1,3})?/;
@@ -67,12 +70,12 @@ function escapeEncodedWords(subject: string): string {
 
 /** Drops the text of the server's reply, which can quote the address or the email. */
 function toMailerError(error: NodemailerError): Error {
-  const { command, response, responseCode = 0 } = error;
+  const { command, response } = error;
   if (!response) return error;
 
   const status = response.match(REPLY_STATUS)?.[0] ?? 'an invalid reply';
   const message = `The server at SMTP_URL answered ${command} with ${status}`;
-  return command === 'RCPT TO' && BAD_ADDRESS_REPLY_CODES.includes(responseCode)
+  return command === 'RCPT TO' && BAD_ADDRESS_STATUS.test(status)
     ? new RecipientRejectedError(message)
     : new Error(message);
 }
