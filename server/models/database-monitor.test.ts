@@ -12,6 +12,8 @@ import {
 } from './database-monitor';
 
 const OUTAGE_INTERVAL_COUNT = MAX_SILENT_INTERVAL_COUNT + 1;
+const CANNOT_CONNECT_NOW = '57P03';
+const TOO_MANY_CONNECTIONS = '53300';
 
 let proxy;
 let pool;
@@ -59,6 +61,30 @@ describe('a PostgreSQL that answers no heartbeat', () => {
     proxy.endOutage();
     await waitForHeartbeats();
     await runHeartbeats(1);
+
+    await expect(pool.query('select 1')).resolves.toMatchObject({
+      rowCount: 1,
+    });
+  });
+});
+
+describe('a PostgreSQL that refuses each heartbeat', () => {
+  async function refuseHeartbeats(code) {
+    poolQuery.mockRejectedValue(
+      Object.assign(new pg.DatabaseError(), { code }),
+    );
+    await runHeartbeats(OUTAGE_INTERVAL_COUNT);
+    poolQuery.mockRestore();
+  }
+
+  it('counts as unreachable while it starts up', async () => {
+    await refuseHeartbeats(CANNOT_CONNECT_NOW);
+
+    await expect(pool.query('select 1')).rejects.toThrow('no heartbeat');
+  });
+
+  it('stays in use at its connection limit', async () => {
+    await refuseHeartbeats(TOO_MANY_CONNECTIONS);
 
     await expect(pool.query('select 1')).resolves.toMatchObject({
       rowCount: 1,

@@ -9,6 +9,9 @@ import type { Logger } from 'pino';
 export const HEARTBEAT_INTERVAL_MS = 1000;
 export const MAX_SILENT_INTERVAL_COUNT = 4;
 
+/** The SQLSTATE of a server that is starting, recovering or shutting down. */
+const CANNOT_CONNECT_NOW = '57P03';
+
 export interface DatabaseMonitor {
   /** For pg's `stream` option. In an outage an open socket is destroyed, and a new one fails at once. */
   createSocket(): Socket;
@@ -51,8 +54,7 @@ export function startDatabaseMonitor(
     const isPending = heartbeatPool.totalCount > heartbeatPool.idleCount;
     if (isPending) return;
     heartbeatPool.query('select 1').then(recordResponse, (error) => {
-      // Such as "too many clients", during which the open connections still work.
-      if (error instanceof pg.DatabaseError) recordResponse();
+      if (isFromRunningServer(error)) recordResponse();
     });
   }
 
@@ -87,7 +89,15 @@ export function startDatabaseMonitor(
   };
 }
 
-/** Worded like pg's own errors for a lost connection. */
+/** Such as "too many clients", during which the open connections still work. */
+function isFromRunningServer(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code !== CANNOT_CONNECT_NOW;
+}
+
+/**
+ * Worded like pg's own errors for a lost connection. It has no `code`, since
+ * graphile-worker waits up to 3 minutes after 57P03, EHOSTUNREACH or ETIMEDOUT.
+ */
 function createOutageError(): Error {
   return new Error('Connection terminated: PostgreSQL answers no heartbeat');
 }
