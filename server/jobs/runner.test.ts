@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { openDatabase } from '../models/database';
 import { startDatabaseProxy } from '../test/database-proxy';
@@ -5,20 +6,24 @@ import { bookToday, startWorker, waitForEmptyQueue } from '../test/jobs';
 import { listJobs } from '../test/notifications';
 import { POLL_OPTIONS } from '../test/shop-lock';
 import { createShop } from '../test/shops';
-import { dependencies, logLines } from '../test/test-server';
+import { dependencies, executeSql, logLines } from '../test/test-server';
+
+let proxy;
+let connection;
+
+beforeEach(async () => {
+  // graphile-worker prints the error of a query that fails while it stops.
+  const trace = vi.spyOn(console, 'trace').mockReturnValue();
+  onTestFinished(() => trace.mockRestore());
+  proxy = await startDatabaseProxy(dependencies.settings.databaseUrl);
+  connection = await openDatabase(proxy.url, dependencies.logger);
+  onTestFinished(() => connection.pool.end());
+});
 
 describe('after an outage of PostgreSQL', () => {
-  let proxy;
-  let connection;
   let sendEmail;
 
-  beforeEach(async () => {
-    // graphile-worker prints the error of a query that fails while it stops.
-    const trace = vi.spyOn(console, 'trace').mockReturnValue();
-    onTestFinished(() => trace.mockRestore());
-    proxy = await startDatabaseProxy(dependencies.settings.databaseUrl);
-    connection = await openDatabase(proxy.url, dependencies.logger);
-    onTestFinished(() => connection.pool.end());
+  beforeEach(() => {
     sendEmail = vi.fn();
   });
 
@@ -84,5 +89,32 @@ describe('after an outage of PostgreSQL', () => {
     await waitForEmptyQueue();
 
     expect(sendEmail).toHaveBeenCalledOnce();
+  });
+});
+
+describe('a LISTEN that fails while the runner stops', () => {
+  async function hasListener() {
+    const rows = await executeSql(
+      `select from pg_stat_activity
+       where datname = current_database() and query like 'LISTEN%'`,
+    );
+    return rows.length > 0;
+  }
+
+  it('causes no unhandled rejection', async () => {
+    const handleRejection = vi.fn();
+    process.on('unhandledRejection', handleRejection);
+    onTestFinished(() => process.off('unhandledRejection', handleRejection));
+    proxy.stallResponses(/LISTEN/);
+    const worker = await startWorker(connection);
+    await vi.waitUntil(hasListener, POLL_OPTIONS);
+
+    const exit = worker.stop();
+    proxy.dropConnections();
+    await exit;
+
+    // Node reports a rejection after the pending microtasks.
+    await setImmediate();
+    expect(handleRejection).not.toHaveBeenCalled();
   });
 });

@@ -39,6 +39,14 @@ describe('openDatabase', () => {
 });
 
 describe('withTransaction', () => {
+  it('rejects if its work catches a failed statement, which aborts the transaction', async () => {
+    const transaction = withTransaction(dependencies.pool, (database) =>
+      database.execute('select 1 / 0').catch(() => undefined),
+    );
+
+    await expect(transaction).rejects.toThrow('ROLLBACK');
+  });
+
   it('closes a connection whose ROLLBACK fails', async () => {
     const { pool } = await openDatabase(
       dependencies.settings.databaseUrl,

@@ -58,6 +58,27 @@ class MonitoredPool extends pg.Pool {
   }
 }
 
+type ConnectCallback = Parameters<pg.Pool['connect']>[0];
+
+/**
+ * graphile-worker 0.17 releases a connection twice if its LISTEN fails while
+ * the runner stops. `pg.Pool` throws for that, which would end the process.
+ */
+class IdempotentReleasePool extends pg.Pool {
+  override connect(): Promise<pg.PoolClient>;
+  override connect(callback: ConnectCallback): void;
+  override connect(callback?: ConnectCallback): Promise<pg.PoolClient> | void {
+    if (!callback) return super.connect();
+    super.connect((error, client, releaseClient) => {
+      let isAcquired = client !== undefined;
+      callback(error, client, (releaseError) => {
+        if (isAcquired) releaseClient(releaseError);
+        isAcquired = false;
+      });
+    });
+  }
+}
+
 /** Connects to `databaseUrl` and applies the pending migrations. */
 export async function openDatabase(
   databaseUrl: string,
@@ -74,7 +95,10 @@ export function openSecondaryPool(
   logger: Logger,
   maxConnectionCount: number,
 ): PooledDatabase {
-  const pool = new pg.Pool({ ...mainPool.options, max: maxConnectionCount });
+  const pool = new IdempotentReleasePool({
+    ...mainPool.options,
+    max: maxConnectionCount,
+  });
   return wrapPool(pool, logger);
 }
 
@@ -92,7 +116,10 @@ export async function withTransaction<Result>(
       `begin; set local idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}`,
     );
     const result = await work(getConnection(client));
-    await client.query('commit');
+    const { command } = await client.query('commit');
+    if (command === 'ROLLBACK') {
+      throw new Error('COMMIT ended in ROLLBACK: work caught a query error');
+    }
     client.release();
     return result;
   } catch (error) {

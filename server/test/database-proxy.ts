@@ -8,17 +8,19 @@ const DEFAULT_POSTGRESQL_PORT = 5432;
 /** Forwards to `databaseUrl` during the current test, so that the test can cause an outage. */
 export async function startDatabaseProxy(databaseUrl) {
   const target = new URL(databaseUrl);
+  const sockets = [];
   let dropPattern = null;
-  let isStalled = false;
+  let stallPattern = null;
 
   const server = createServer((socket) => {
+    sockets.push(socket);
     const upstream = connect(
       target.port || DEFAULT_POSTGRESQL_PORT,
       target.hostname,
     );
     socket.on('data', (chunk) => {
       if (dropPattern?.test(chunk.toString())) socket.destroy();
-      if (isStalled) upstream.unpipe(socket);
+      if (stallPattern?.test(chunk.toString())) upstream.unpipe(socket);
     });
     pipeline(socket, upstream, socket, () => upstream.destroy());
   });
@@ -35,11 +37,14 @@ export async function startDatabaseProxy(databaseUrl) {
     },
     endOutage() {
       dropPattern = null;
-      isStalled = false;
+      stallPattern = null;
     },
-    /** Keeps each connection open, but forwards no response to its next message. */
-    stallResponses() {
-      isStalled = true;
+    /** Keeps each connection open, but forwards no response after a message which matches `pattern`. */
+    stallResponses(pattern = /./s) {
+      stallPattern = pattern;
+    },
+    dropConnections() {
+      for (const socket of sockets) socket.destroy();
     },
   };
 }
