@@ -1,8 +1,8 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { findFreePort } from './runner/ports';
 
 const SERVER_ENTRY = fileURLToPath(
   new URL('../server/dist/index.js', import.meta.url),
@@ -63,12 +63,4 @@ export function stopServerProcess(
 ): Promise<number | null> {
   server.child.kill(signal);
   return server.exitCode;
-}
-
-async function findFreePort(): Promise<number> {
-  const listener = createServer().listen(0);
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
-  await once(listener.close(), 'close');
-  return port;
 }

@@ -50,6 +50,8 @@ export async function startSmtpInbox(
       }, callback);
     },
   });
+  // A sender that is killed during an email resets its connection, and an error event needs a listener.
+  smtpServer.on('error', () => undefined);
 
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
