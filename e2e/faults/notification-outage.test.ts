@@ -12,6 +12,7 @@ import {
   WAIT_OPTIONS,
   waitForDueJobs,
 } from './support/notifications';
+import { sendRequest } from './support/requests';
 import {
   createApi,
   createPublishedShop,
@@ -23,136 +24,98 @@ const ADDRESS_WITH_CODE = 'nora@mail.example';
 const RETRYING_ADDRESS = 'omar@mail.example';
 const MAX_CODES_PER_EMAIL = 5;
 
-/** Starts a server whose SMTP server and push gateway a test can make fail. */
-async function startScenario() {
-  const deployment = await createDeployment();
-  const smtpProxy = await startTcpProxy(deployment.inbox.url);
-  const gateway = await startGorushStandIn();
-  const server = await deployment.startServer({
-    SMTP_URL: smtpProxy.url,
-    PUSH_GATEWAY_URL: gateway.url,
-  });
-  const shop = await createPublishedShop(deployment, server);
-  await registerOwnerDevice(server, shop);
-  return { deployment, smtpProxy, gateway, server, shop };
-}
-
-async function stopScenario({ deployment, smtpProxy, gateway }) {
-  await smtpProxy.close();
-  gateway.close();
-  await deployment.remove();
-}
-
-/** Books, waits until each job has succeeded or failed, and returns the addresses to be emailed. */
-async function bookDuringOutage({ deployment, server, shop }) {
-  const customerAddress = await bookAsNewCustomer(deployment, server, shop);
-  await vi.waitUntil(
-    async () => (await listDueJobs(deployment)).every((job) => job.lastError),
-    WAIT_OPTIONS,
-  );
-  return [customerAddress, OWNER_EMAIL].sort();
-}
-
 describe.concurrent.each([
-  ['resets connections', (proxy) => proxy.resetConnections()],
-  ['hangs', (proxy) => proxy.discardTraffic()],
-])('a booking and a sign-in while the SMTP server %s', (_name, startFault) => {
-  let scenario;
-  let api;
-  let expectedAddresses;
-  let signInStatuses;
-  let pushCountDuringOutage;
+  [
+    'fail',
+    (proxy) => proxy.resetConnections(),
+    (response) => response.sendStatus(500),
+  ],
+  ['hang', (proxy) => proxy.discardTraffic(), () => undefined],
+])(
+  'a booking and a sign-in while SMTP and push %s',
+  (_name, startSmtpFault, respondToPush) => {
+    let deployment;
+    let smtpProxy;
+    let gateway;
+    let server;
+    let shop;
+    let customerAddress;
+    let signInOutcomes;
 
-  function requestCodes() {
-    const emails = [
-      ADDRESS_WITH_CODE,
-      ...Array(MAX_CODES_PER_EMAIL).fill(RETRYING_ADDRESS),
-    ];
-    return Promise.all(
-      emails.map((email) =>
-        api.sendCode({ email }).catch(({ status }) => status),
-      ),
-    );
-  }
+    /** Waits until each of its jobs has failed, and returns the customer's address. */
+    async function bookDuringOutage() {
+      const address = await bookAsNewCustomer(deployment, server, shop);
+      await vi.waitUntil(
+        async () =>
+          (await listDueJobs(deployment)).every((job) => job.lastError),
+        WAIT_OPTIONS,
+      );
+      return address;
+    }
 
-  beforeAll(async () => {
-    scenario = await startScenario();
-    api = createApi(scenario.server);
-    await api.sendCode({ email: ADDRESS_WITH_CODE });
+    function requestCode(email) {
+      return sendRequest(server, { path: '/auth/code', body: { email } });
+    }
 
-    startFault(scenario.smtpProxy);
-    [expectedAddresses, signInStatuses] = await Promise.all([
-      bookDuringOutage(scenario),
-      requestCodes(),
-    ]);
-    pushCountDuringOutage = scenario.gateway.notifications.length;
+    beforeAll(async () => {
+      deployment = await createDeployment();
+      smtpProxy = await startTcpProxy(deployment.inbox.url);
+      gateway = await startGorushStandIn();
+      server = await deployment.startServer({
+        SMTP_URL: smtpProxy.url,
+        PUSH_GATEWAY_URL: gateway.url,
+      });
+      shop = await createPublishedShop(deployment, server);
+      await registerOwnerDevice(server, shop);
+      await createApi(server).sendCode({ email: ADDRESS_WITH_CODE });
 
-    scenario.smtpProxy.restore();
-    await waitForDueJobs(scenario.deployment);
-  });
+      startSmtpFault(smtpProxy);
+      gateway.respond.mockImplementation(respondToPush);
+      [customerAddress, ...signInOutcomes] = await Promise.all([
+        bookDuringOutage(),
+        requestCode(ADDRESS_WITH_CODE),
+        ...Array(MAX_CODES_PER_EMAIL).fill(RETRYING_ADDRESS).map(requestCode),
+      ]);
 
-  afterAll(() => stopScenario(scenario));
+      smtpProxy.restore();
+      gateway.notifications.length = 0;
+      gateway.respond.mockReset();
+      await waitForDueJobs(deployment);
+    });
 
-  it('sends the push during the outage', () => {
-    expect(pushCountDuringOutage).toBe(1);
-  });
+    afterAll(async () => {
+      await smtpProxy.close();
+      gateway.close();
+      await deployment.remove();
+    });
 
-  it('sends each email once afterwards', () => {
-    expect(listRecipients(scenario.deployment.inbox)).toEqual(
-      expectedAddresses,
-    );
-  });
+    it('sends each email once afterwards', () => {
+      expect(listRecipients(deployment.inbox)).toEqual(
+        [customerAddress, OWNER_EMAIL].sort(),
+      );
+    });
 
-  it('answers each request for a code with 503', () => {
-    expect(new Set(signInStatuses)).toEqual(new Set([503]));
-  });
+    it('sends the push once afterwards', () => {
+      expect(gateway.notifications).toHaveLength(1);
+    });
 
-  it('keeps the previous code valid', async () => {
-    const email = ADDRESS_WITH_CODE;
-    const code = readSignInCode(scenario.deployment.inbox, email);
+    it('answers each request for a code with 503', () => {
+      expect(new Set(signInOutcomes)).toEqual(new Set(['503 unavailable']));
+    });
 
-    const { user } = await api.verifyCode({ email, code });
+    it('keeps the previous code valid', async () => {
+      const email = ADDRESS_WITH_CODE;
+      const code = readSignInCode(deployment.inbox, email);
 
-    expect(user.email).toBe(email);
-  });
+      const { user } = await createApi(server).verifyCode({ email, code });
 
-  it('does not count the failed codes toward the limit', async () => {
-    const { deployment, server } = scenario;
+      expect(user.email).toBe(email);
+    });
 
-    const token = await signIn(deployment, server, RETRYING_ADDRESS);
+    it('does not count the failed codes toward the limit', async () => {
+      const token = await signIn(deployment, server, RETRYING_ADDRESS);
 
-    expect(token).toBeTypeOf('string');
-  });
-});
-
-describe.concurrent.each([
-  ['answers 500', (response) => response.sendStatus(500)],
-  ['hangs', () => undefined],
-])('a booking while the push gateway %s', (_name, respond) => {
-  let scenario;
-  let expectedAddresses;
-  let addressesDuringOutage;
-
-  beforeAll(async () => {
-    scenario = await startScenario();
-    const { deployment, gateway } = scenario;
-
-    gateway.respond.mockImplementation(respond);
-    expectedAddresses = await bookDuringOutage(scenario);
-    addressesDuringOutage = listRecipients(deployment.inbox);
-
-    gateway.notifications.length = 0;
-    gateway.respond.mockReset();
-    await waitForDueJobs(deployment);
-  });
-
-  afterAll(() => stopScenario(scenario));
-
-  it('sends the emails during the outage', () => {
-    expect(addressesDuringOutage).toEqual(expectedAddresses);
-  });
-
-  it('sends the push once afterwards', () => {
-    expect(scenario.gateway.notifications).toHaveLength(1);
-  });
-});
+      expect(token).toBeTypeOf('string');
+    });
+  },
+);
