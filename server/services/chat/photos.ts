@@ -14,6 +14,7 @@ import {
   insertMessagePhoto,
   toMessagePhoto,
   type NewMessagePhoto,
+  type StoredMessagePhoto,
 } from '../../models/chat/message-photos';
 import { acquireAdvisoryLock } from '../../models/database';
 import { withAdvisoryLocks } from '../../models/database-locks';
@@ -78,20 +79,30 @@ async function createMessagePhoto(
     clientId &&
     (await findMessagePhotoByClientId(database, conversationId, clientId));
   if (existing) {
+    await scheduleRemoval(context, existing);
     return new Creation(toMessagePhoto(existing, shopId), { isRepeat: true });
   }
 
   requireOpenConversation(conversation);
   await consumeDailyLimit(context);
   const photo = await insertMessagePhoto(database, newPhoto);
-  await insertJobs(database, [
+  await scheduleRemoval(context, photo);
+  return new Creation(toMessagePhoto(photo, shopId));
+}
+
+/** A second call postpones the job, since a message follows each upload. */
+function scheduleRemoval(
+  { database }: UserContext,
+  { id: photoId, targetId: conversationId }: StoredMessagePhoto,
+): Promise<void> {
+  return insertJobs(database, [
     {
       task: 'remove_unsent_photo',
-      payload: { conversationId, photoId: photo.id },
+      payload: { conversationId, photoId },
       delayMs: UNSENT_PHOTO_LIFETIME_MS,
+      key: `unsent_photo:${photoId}`,
     },
   ]);
-  return new Creation(toMessagePhoto(photo, shopId));
 }
 
 /** Counts in the upload's transaction, so an upload that fails does not count. */

@@ -28,6 +28,18 @@ describe('a chat image that no message shows', () => {
     expect(await listPhotoFiles()).toEqual([]);
   });
 
+  it('is kept for a day from a retry of its upload', async () => {
+    const conversation = await createConversation();
+    const fields = { clientId: 'draft-1' };
+    const { url } = await createMessagePhoto(conversation, fields);
+    await runJobs(MS_PER_DAY / 2);
+    await postMessagePhoto(conversation.customer, conversation, fields);
+
+    await runJobs(MS_PER_DAY / 2);
+
+    expect((await getPhotoFile(url, conversation.customer)).status).toBe(200);
+  });
+
   it('is stored again by a retry after its deletion', async () => {
     const conversation = await createConversation();
     const fields = { clientId: 'draft-1' };
