@@ -22,9 +22,10 @@ list_required_files() {
       NF > 1 { print $column; print "thumbnail-" $column }'
 }
 
-# Fails if a required file is missing, which archiving the directory alone would hide.
+# Archiving the whole directory would hide a missing file, and fail on an upload
+# in progress or on a volume's lost+found.
 archive_photos() {
-  { ls "$PHOTO_DIRECTORY" && list_required_files; } | sort -u |
+  list_required_files |
     tar --create --file="$archive_path" --directory="$PHOTO_DIRECTORY" --files-from=-
 }
 

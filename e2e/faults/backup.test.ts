@@ -1,4 +1,4 @@
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createDeployment } from '@dayline/dev/deployment';
@@ -19,6 +19,7 @@ import {
 } from './support/shop';
 
 const CUSTOMER_EMAIL = 'zoe@customers.example';
+const STRAY_FILE_NAME = 'upload-in-progress.jpg';
 
 let scratchDirectory;
 let source;
@@ -115,6 +116,7 @@ beforeAll(async () => {
   const server = await source.startServer();
   shop = await createPublishedShop(source, server);
   booking = await createBookingWithChat(server);
+  await writeFile(join(source.photoDirectory, STRAY_FILE_NAME), '');
   await changeDuringDump(
     source,
     () => runBackup('nightly'),
@@ -203,6 +205,10 @@ describe('a backup', () => {
 
     await expect(backup).rejects.toThrow(expected.photos[0].objectKey);
     expect(await readdir(scratchDirectory)).not.toContain('failed');
+  });
+
+  it('leaves out a file that no row names', async () => {
+    expect(await readdir(target.photoDirectory)).not.toContain(STRAY_FILE_NAME);
   });
 
   it('does not overwrite an earlier one', async () => {
