@@ -24,7 +24,7 @@ const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string>> = {
   invalid_file: "That file isn't a photo we can use. Choose another one.",
   rate_limited: 'Too many tries.',
   daily_photo_limit_reached: "You've reached the daily limit for photos.",
-  unavailable: "Dayline isn't available right now. Please try again.",
+  unavailable: "Dayline isn't available right now. Try again in a few minutes.",
   storage_unavailable: "Dayline can't save photos right now. Try again later.",
 };
 

@@ -1,14 +1,17 @@
 import { sendCodeSchema, SIGN_IN_CODE } from '@dayline/core';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { Text } from '@/components/display/text';
+import { Notice } from '@/components/feedback/notice';
 import { TextField } from '@/components/forms/text-field';
 import { useSendCode } from '@/hooks/data/account';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';
 import { describeError } from '@/services/error-messages';
 import { useColors } from '@/theme';
 import { useStyles } from './step-styles';
+
+const FAILURE_MESSAGE = "Couldn't send the code.";
 
 interface EmailStepProps {
   /** Empty unless the user came back to correct the address. */
@@ -24,8 +27,10 @@ export function EmailStep({
   const colors = useColors();
   const form = useZodForm(sendCodeSchema, { email: initialEmail });
   const sendCode = useSendCode();
+  const [isServerUnavailable, setIsServerUnavailable] = useState(false);
 
   function submitEmail(): void {
+    setIsServerUnavailable(false);
     submitForm(form, (request) =>
       sendCode.save(request, {
         onSuccess: () => onCodeSent(request.email),
@@ -37,9 +42,13 @@ export function EmailStep({
             }),
           rate_limited: (error) =>
             form.setError('email', { message: describeError(error) }),
+          unavailable() {
+            setIsServerUnavailable(true);
+            AccessibilityInfo.announceForAccessibility(FAILURE_MESSAGE);
+          },
         },
         onRetry: submitEmail,
-        failureMessage: "Couldn't send the code.",
+        failureMessage: FAILURE_MESSAGE,
       }),
     );
   }
@@ -69,6 +78,14 @@ export function EmailStep({
         submitBehavior="submit"
         onSubmitEditing={submitEmail}
       />
+      {isServerUnavailable && (
+        <Notice
+          tone="danger"
+          icon="alert-circle"
+          title={FAILURE_MESSAGE}
+          message="The problem is on our side. Try again in a few minutes."
+        />
+      )}
       <Button
         label="Send code"
         requiresNetwork
