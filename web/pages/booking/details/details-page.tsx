@@ -118,6 +118,14 @@ export function DetailsPage({ choice }: { choice: CompleteChoice }): ReactNode {
 }
 
 function SubmissionError({ error }: { error: Error | null }): ReactNode {
+  if (hasErrorCode(error, 'unavailable')) {
+    return (
+      <Notice tone="danger">
+        We couldn't finish your booking. Try again in a few minutes. You won't
+        be booked twice.
+      </Notice>
+    );
+  }
   if (!hasErrorCode(error, 'booking_not_allowed'))
     return <ErrorNotice error={error} />;
   return (
