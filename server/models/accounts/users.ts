@@ -100,12 +100,12 @@ const getShopIdsQuery = definePreparedQuery((database) => {
       .from(bookings)
       .where(eq(bookings.customerId, userId)),
     database
-      .select({ shopId: bookings.shopId })
+      .selectDistinct({ shopId: bookings.shopId })
       .from(bookingEvents)
       .innerJoin(bookings, eq(bookings.id, bookingEvents.bookingId))
       .where(eq(bookingEvents.actorId, userId)),
     database
-      .select({ shopId: conversations.shopId })
+      .selectDistinct({ shopId: conversations.shopId })
       .from(messages)
       .innerJoin(conversations, eq(conversations.id, messages.conversationId))
       .where(eq(messages.senderId, userId)),

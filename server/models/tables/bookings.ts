@@ -13,6 +13,7 @@ import {
   integer,
   pgEnum,
   pgTable,
+  primaryKey,
   text,
   unique,
   uuid,
@@ -65,7 +66,7 @@ export const bookings = pgTable(
   },
   (table) => [
     unique('bookings_shop_key').on(table.shopId, table.id),
-    unique('bookings_staff_key').on(table.id, table.staffId),
+    unique('bookings_staff_key').on(table.shopId, table.id, table.staffId),
     // Not unique, since two users can choose the same `clientId`.
     index('bookings_client_id_index')
       .on(table.shopId, table.clientId)
@@ -119,7 +120,7 @@ export const bookings = pgTable(
 export const bookingEvents = pgTable(
   'booking_events',
   {
-    id: uuid().primaryKey().defaultRandom(),
+    id: uuid().notNull().defaultRandom(),
     bookingId: uuid()
       .notNull()
       .references(() => bookings.id, { onDelete: 'cascade' }),
@@ -132,7 +133,10 @@ export const bookingEvents = pgTable(
     at: isoTimestamp().notNull(),
   },
   (table) => [
-    index('booking_events_booking_index').on(table.bookingId),
-    index('booking_events_actor_index').on(table.actorId),
+    // Deleting an account rewrites all of its events, in every index that holds them.
+    primaryKey({ columns: [table.bookingId, table.id] }),
+    index('booking_events_actor_index')
+      .on(table.actorId)
+      .where(isNotNull(table.actorId)),
   ],
 );

@@ -13,7 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from '../columns';
-import { checkLength, referenceWithinShop } from '../constraints';
+import { checkLength } from '../constraints';
 import { users } from './accounts';
 import { bookings } from './bookings';
 
@@ -50,13 +50,10 @@ export const conversations = pgTable(
     index('conversations_unread_index')
       .on(table.shopId)
       .where(sql`shop_unread_count > 0`),
-    referenceWithinShop(table.shopId, table.bookingId, bookings).onDelete(
-      'cascade',
-    ),
     foreignKey({
-      name: 'staff_id_matches_booking',
-      columns: [table.bookingId, table.staffId],
-      foreignColumns: [bookings.id, bookings.staffId],
+      name: 'shop_and_staff_match_booking',
+      columns: [table.shopId, table.bookingId, table.staffId],
+      foreignColumns: [bookings.shopId, bookings.id, bookings.staffId],
     })
       .onUpdate('cascade')
       .onDelete('cascade'),
@@ -109,11 +106,9 @@ export const messages = pgTable(
       table.conversationId,
       table.createdAt,
     ),
-    unique('messages_client_id_unique').on(
-      table.senderId,
-      table.conversationId,
-      table.clientId,
-    ),
+    uniqueIndex('messages_client_id_unique')
+      .on(table.senderId, table.conversationId, table.clientId)
+      .where(isNotNull(table.senderId)),
     foreignKey({
       name: 'photo_id_within_conversation',
       columns: [table.conversationId, table.photoId],
