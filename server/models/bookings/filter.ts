@@ -82,20 +82,33 @@ function matchesCustomer({
   usesIndex,
 }: CustomerSearch): SQL | undefined {
   return or(
-    usesIndex
-      ? matchesName(name)
-      : sql`strpos(${bookings.customerNameFolded}, fold_text(${name})) > 0`,
+    usesIndex ? matchesNameByIndex(name) : matchesName(name),
     phoneDigits
       ? like(bookings.customerPhoneDigits, `%${phoneDigits}%`)
       : undefined,
   );
 }
 
+function matchesName(name: string): SQL {
+  return sql`strpos(${bookings.customerNameFolded}, fold_text(${name})) > 0`;
+}
+
+/**
+ * Equal to `matchesName`. The trigrams around a space are the most common and so
+ * the slowest, and looking up each word leaves them out. A short word needs them.
+ */
+function matchesNameByIndex(name: string): SQL | undefined {
+  const words = name.split(' ');
+  const hasShortWord = words.some((word) => word.length < TRIGRAM_LENGTH);
+  if (words.length === 1 || hasShortWord) return matchesNamePart(name);
+  return and(...words.map(matchesNamePart), matchesName(name));
+}
+
 /**
  * Both branches match the names that contain `part`; each is the form that the
  * search index can answer. The planner picks the branch, as `part` is a constant.
  */
-function matchesName(part: string): SQL {
+function matchesNamePart(part: string): SQL {
   const foldedPart = sql`fold_text(${part})`;
   return sql`case when length(${foldedPart}) >= ${TRIGRAM_LENGTH}
     then ${containsText(bookings.customerNameFolded, foldedPart)}

@@ -207,6 +207,8 @@ describe('searching', () => {
     ['okaf', { customerName: 'Ben Okafor' }],
     ['ÉLODIE', { customerName: 'élodie Roux' }],
     ['jose', { customerName: 'José Núñez' }],
+    ['ose nun', { customerName: 'José Núñez' }],
+    ['n o', { customerName: 'Ben Okafor' }],
     ['Søren', { customerName: 'Soren Holm' }],
     ['O’Br', { customerName: "Tess O'Brien" }],
     ['iß', { customerName: 'Jan Weiss' }],
@@ -237,7 +239,7 @@ describe('searching', () => {
     expect(await listIds(shop, { q, from: TODAY })).toEqual([booking.id]);
   });
 
-  it.each(['aa', 'ac', 'eh'])(
+  it.each(['aa', 'ac', 'eh', 'chen ava', 'ava hen'])(
     'does not match "%s" to a name in which these letters are not consecutive',
     async (q) => {
       const shop = await createShop();
