@@ -4,7 +4,7 @@ import {
   openTab,
   pressControl,
 } from '../support/app';
-import { dragRow, dropRow, getHandle } from '../support/drag';
+import { dragRow, dropRow, getHandle, moveMouse } from '../support/drag';
 import { expect, test } from '../support/fixtures';
 import { createSeededShop, createUnbookedShop } from '../support/shops';
 
@@ -69,7 +69,7 @@ test('a swipe between two handles does not move the next held row', async ({
   const gap = { x: box.x + box.width / 2, y: box.y + box.height + 4 };
   await page.mouse.move(gap.x, gap.y);
   await page.mouse.down();
-  await page.mouse.move(gap.x, gap.y + 200, { steps: 10 });
+  await moveMouse(page, gap, 200);
   await page.mouse.up();
 
   await dragRow(page, first, first);

@@ -18,6 +18,9 @@ const DRAGGED_ITEM_SCALE = 1.03;
 /** Limits the drag gesture to the handles, which leaves the rest to scrolling and swiping back. */
 const HANDLE_COLUMN = { left: -GUTTER, width: TOUCH_TARGET };
 
+/** By default the drag and the scroll start at the same distance, and the scroll can cancel the drag. */
+const DRAG_ACTIVATION_DISTANCE = 1;
+
 /** On a phone, a row that returns to its index keeps its last non-zero offset, so it must not skip to zero. */
 const ROW_SPRING = { reduceMotion: ReduceMotion.Never };
 
@@ -62,6 +65,7 @@ export function ReorderableList<Item extends { id: string }>({
       containerStyle={styles.container}
       contentContainerStyle={[contentStyle, styles.content]}
       dragHitSlop={HANDLE_COLUMN}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
       // On Android this list's scroll view yields only to gesture-handler's control.
       refreshControl={
         refreshControl && <RefreshControl {...refreshControl.props} />
