@@ -4,9 +4,10 @@ import { getBuildPath } from './build-path';
 import { runExpoExport } from './expo-export';
 
 test("exports the app's browser preview", async () => {
-  // With `--no-minify` no row can be dragged: gesture-handler's web code compares class names.
   await runExpoExport('dev', [
     '--platform=web',
     `--output-dir=${getBuildPath('preview')}`,
+    // As in `npm run dev`. Minifying nearly doubles the export's CPU time.
+    '--no-minify',
   ]);
 });
