@@ -26,6 +26,8 @@ const REQUEST = {
 /** 4:00 PM in the shop. */
 const AFTER_VISIT = '2027-01-09T00:00:00.000Z';
 
+test.use({ hasJobWorker: true });
+
 async function openToday(page, backend) {
   await launchApp(page, await createSeededShop(backend));
   await getVisibleText(page, 'Nora Whitfield').waitFor();

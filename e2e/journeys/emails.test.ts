@@ -6,6 +6,8 @@ import {
 } from '../support/emails';
 import { expect, test } from '../support/fixtures';
 
+test.use({ hasJobWorker: true });
+
 async function confirmRequest(backend, profile) {
   const scenario = await createRequestScenario(backend, profile);
   const { owner, booking } = scenario;

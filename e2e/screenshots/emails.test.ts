@@ -33,6 +33,8 @@ const test = baseTest.extend({
     }),
 });
 
+test.use({ hasJobWorker: true });
+
 function changeStatus({ owner, booking }, status, reason) {
   return owner.api.changeBookingStatus(owner.shopId, booking.id, {
     status,

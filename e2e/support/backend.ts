@@ -10,7 +10,6 @@ import {
 import { createSmtpMailer } from '@dayline/server/adapters/mailer';
 import { createApp } from '@dayline/server/app';
 import type { ServerDependencies } from '@dayline/server/dependencies';
-import { startJobWorker } from '@dayline/server/jobs/worker';
 import { createRequestLimiter } from '@dayline/server/models/accounts/rate-limits';
 import { startSocketServer } from '@dayline/server/realtime/socket-server';
 import express from 'express';
@@ -65,11 +64,10 @@ export async function startBackend(
   siteServer.on('request', app);
   const socketServer = await startSocketServer(dependencies);
   for (const server of servers) socketServer.handleUpgrades(server);
-  const jobWorker = await startJobWorker(dependencies);
 
   async function stop(): Promise<void> {
     for (const server of servers) server.close().closeAllConnections();
-    await Promise.all([socketServer.stop(), jobWorker.stop()]);
+    await socketServer.stop();
     await inbox.close();
   }
 

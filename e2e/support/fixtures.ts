@@ -1,4 +1,5 @@
 import type { ServerDependencies } from '@dayline/server/dependencies';
+import { startJobWorker } from '@dayline/server/jobs/worker';
 import { expect, test as baseTest, type Page } from '@playwright/test';
 import { NOW, startBackend, type Backend } from './backend';
 import { withWorkerDependencies } from './worker-dependencies';
@@ -20,6 +21,8 @@ interface Fixtures {
   sitePage: Page;
   /** The start of one more console error that a test causes on purpose. */
   expectedErrorPrefix: string | null;
+  /** Without a job worker, the only emails are sign-in codes. */
+  hasJobWorker: boolean;
 }
 
 interface WorkerFixtures {
@@ -29,15 +32,20 @@ interface WorkerFixtures {
 /** Gives each test its own server and a phone-like page, and fails it on a console error. */
 export const test = baseTest.extend<Fixtures, WorkerFixtures>({
   expectedErrorPrefix: [null, { option: true }],
+  hasJobWorker: [false, { option: true }],
 
   workerDependencies: [
     ({}, use) => withWorkerDependencies(use),
     { scope: 'worker' },
   ],
 
-  backend: async ({ workerDependencies }, use) => {
+  backend: async ({ workerDependencies, hasJobWorker }, use) => {
     const backend = await startBackend(workerDependencies);
+    const jobWorker = hasJobWorker
+      ? await startJobWorker(backend.dependencies)
+      : null;
     await use(backend);
+    await jobWorker?.stop();
     await backend.stop();
   },
 

@@ -45,6 +45,7 @@ export async function deleteStoredData({
     delete from users;
     delete from sign_in_codes;
     delete from rate_limits;
+    delete from worker_heartbeats;
     select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs;
   `);
   for (const fileName of await readdir(settings.photoDirectory)) {
