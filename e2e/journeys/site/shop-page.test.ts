@@ -21,24 +21,26 @@ async function openSalon(page) {
   await expect(page.getByText(/^Today, /)).toBeVisible();
 }
 
+test('a shop page needs less than 150,000 bytes of gzipped JavaScript', async ({
+  request,
+  backend,
+}) => {
+  const shopPath = await publishMinimalShop(await createEmptyShop(backend));
+  const html = await (await request.get(backend.siteUrl + shopPath)).text();
+
+  let byteCount = 0;
+  for (const path of html.match(/\/assets\/[^"]+\.js/g)) {
+    const response = await request.get(backend.siteUrl + path);
+    byteCount += gzipSync(await response.body()).length;
+  }
+
+  expect(byteCount).toBeLessThan(MAX_SCRIPT_BYTES);
+});
+
 test.describe('the sample salon', () => {
   test.beforeEach(async ({ sitePage, backend }) => {
     await createUnbookedShop(backend);
     await openSalon(sitePage);
-  });
-
-  test('needs less than 150,000 bytes of gzipped JavaScript', async ({
-    sitePage,
-  }) => {
-    const html = await (await sitePage.request.get(PUBLIC_SHOP_PATH)).text();
-
-    let byteCount = 0;
-    for (const path of html.match(/\/assets\/[^"]+\.js/g)) {
-      const response = await sitePage.request.get(path);
-      byteCount += gzipSync(await response.body()).length;
-    }
-
-    expect(byteCount).toBeLessThan(MAX_SCRIPT_BYTES);
   });
 
   test('leads to My bookings on a phone', async ({ sitePage }) => {

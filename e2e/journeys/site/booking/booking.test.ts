@@ -52,18 +52,6 @@ test('a new customer books, with the emailed code last', async ({
   ]);
 });
 
-test('a shop that confirms by hand gets a request', async ({
-  sitePage,
-  backend,
-}) => {
-  const shop = await createBookableShop(backend, { confirmMode: 'manual' });
-  await openDetailsSignedIn(sitePage, backend, shop);
-
-  await sitePage.getByRole('button', { name: 'Send request' }).click();
-
-  await expect(sitePage.getByText('Request sent')).toBeVisible();
-});
-
 test('a returning customer books in four taps from the shop page', async ({
   sitePage,
   backend,

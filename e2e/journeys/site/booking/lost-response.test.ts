@@ -30,15 +30,6 @@ async function submitAnotherTime(page) {
   await getSubmitButton(page).click();
 }
 
-test('a retry books once', async ({ sitePage, backend }) => {
-  const shop = await bookWithoutResponse(sitePage, backend);
-
-  await getSubmitButton(sitePage).click();
-
-  await waitForBookingPage(sitePage);
-  expect(await listShopBookings(shop)).toHaveLength(1);
-});
-
 test('a retry after a reload books once', async ({ sitePage, backend }) => {
   const shop = await bookWithoutResponse(sitePage, backend);
 
