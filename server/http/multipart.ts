@@ -10,7 +10,6 @@ import multer from 'multer';
 
 const MAX_TEXT_FIELD_COUNT = 10;
 
-/** The parser decodes bytes that are not UTF-8 to this, and reports no error. */
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
 const parseMultipart = promisify(
@@ -51,9 +50,10 @@ export async function readMultipartFile(
   return request.file.buffer;
 }
 
-function checkFieldEncoding(fields: Record<string, string | string[]>): void {
+/** The parser reports no error: it replaces invalid bytes, and decodes an unknown charset to undefined. */
+function checkFieldEncoding(fields: NodeJS.Dict<string | string[]>): void {
   for (const [name, value] of Object.entries(fields)) {
-    if (value.includes(REPLACEMENT_CHARACTER)) {
+    if (value === undefined || value.includes(REPLACEMENT_CHARACTER)) {
       throw createFieldError(
         name,
         `${name} must be encoded in UTF-8, without U+FFFD`,

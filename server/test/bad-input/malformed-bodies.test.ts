@@ -172,6 +172,21 @@ describe('every multipart route refuses', () => {
         ),
     ],
     [
+      'a field in an unknown charset',
+      (input) =>
+        addPart(
+          input,
+          fc
+            .constantFrom('shift_jis', 'utf-9')
+            .map((charset) =>
+              createPart(
+                `name="caption"\r\nContent-Type: text/plain; charset=${charset}`,
+                'Balayage',
+              ),
+            ),
+        ),
+    ],
+    [
       'a field that is not UTF-8',
       (input) =>
         addPart(
@@ -205,7 +220,7 @@ describe('a socket stays usable after it refuses', () => {
     const arbitrary = fc.constantFrom(...frames).chain(createData);
 
     await expectNoChange(() =>
-      checkProperty({ label, arbitrary, runCount: 30 }, async (data) => {
+      checkProperty({ label, arbitrary, runCount: 100 }, async (data) => {
         expect((await sendFrame(samples.socket, data)).status).toBe(400);
       }),
     );
