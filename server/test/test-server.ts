@@ -85,6 +85,8 @@ async function createTestDependencies(settings) {
 async function startServer(serverDependencies) {
   const socketServer = await startSocketServer(serverDependencies);
   const server = createApp(serverDependencies).listen(0, '127.0.0.1');
+  // After a stall, the idle timeout could reset a connection that a test has just reused.
+  server.keepAliveTimeout = 0;
   socketServer.handleUpgrades(server);
   await once(server, 'listening');
 
