@@ -7,31 +7,39 @@ const { paths, components } = JSON.parse(
   JSON.stringify(createOpenApiDocument(routes)),
   // The published schemas allow new fields. Here an undocumented field fails, since it may be a leak.
   (_key, value) =>
-    value?.type === 'object'
-      ? { additionalProperties: false, ...value }
-      : value,
+    value?.properties ? { additionalProperties: false, ...value } : value,
 );
 
 const ajv = addFormats(
-  new Ajv({ allowUnionTypes: true, keywords: ['components'] }),
+  new Ajv({ allErrors: true, allowUnionTypes: true, keywords: ['components'] }),
 );
+// A response promises UTC with milliseconds, but the standard format also takes PostgreSQL's text.
+ajv.addFormat('date-time', (text) => new Date(text).toJSON() === text);
+
+/** Every operation has the same error response. */
+const UNKNOWN_PATH_RESPONSES = {
+  default: paths['/health'].get.responses.default,
+};
 
 const operations = Object.entries(paths).flatMap(([path, operationByMethod]) =>
   Object.entries(operationByMethod).map(([method, { responses }]) => {
-    const name = `${method.toUpperCase()} ${path}`;
-    const pattern = new RegExp(`^${name.replaceAll(/{\w+}/g, '[^/]+')}$`);
-    return { name, pattern, responses };
+    const pathPattern = path.replaceAll(/{\w+}/g, '[^/]+');
+    return {
+      pattern: new RegExp(`^${method.toUpperCase()} ${pathPattern}$`),
+      responses,
+    };
   }),
 );
 
-/** Throws unless the OpenAPI document describes `response`. The site's paths are not in it, and pass. */
+/** Throws unless the OpenAPI document describes `response`, or it is a file of the site. */
 export function checkAgainstOpenApi({ request, status, type, body }) {
   const requestLine = `${request.method} ${new URL(request.url).pathname}`;
   const operation = operations.find(({ pattern }) => pattern.test(requestLine));
-  if (!operation) return;
+  if (!operation && type !== 'application/json') return;
 
-  const label = `Status ${status} of ${operation.name}`;
-  const description = operation.responses[status < 400 ? status : 'default'];
+  const label = `Status ${status} of ${requestLine}`;
+  const responses = operation?.responses ?? UNKNOWN_PATH_RESPONSES;
+  const description = responses[status < 400 ? status : 'default'];
   if (!description) throw new Error(`${label} is not documented`);
   if (!description.content) return;
 
