@@ -11,7 +11,10 @@ const accessCodeFieldsSchema = z.object({
     .overwrite(normalizeCode)
     .min(LENGTH_BOUNDS.accessCode.min)
     .max(LENGTH_BOUNDS.accessCode.max)
-    .refine((code) => /^[A-Z0-9-]*$/.test(code), reportRule('code_characters')),
+    .refine((code) => /^[A-Z0-9-]*$/.test(code), reportRule('code_characters'))
+    .describe(
+      'ASCII letters, digits and hyphens. Case and spaces are ignored.',
+    ),
   active: z.boolean(),
 });
 

@@ -11,6 +11,7 @@ import {
   nullableEmailSchema,
   nullablePhoneSchema,
   paragraphSchema,
+  queryBooleanSchema,
   timestampSchema,
 } from './fields';
 import { pageQuerySchema } from './list';
@@ -79,19 +80,22 @@ export const bookingQuerySchema = pageQuerySchema
       .string()
       .transform((text) => text.split(','))
       .pipe(z.array(bookingStatusSchema))
+      .describe(
+        `One or more of these, comma-separated: ${BOOKING_STATUSES.join(',')}`,
+      )
       .optional(),
     staffId: idSchema.optional(),
     serviceId: idSchema.optional(),
     from: dateSchema.optional(),
     to: dateSchema.optional(),
     /** `true` selects the pending and confirmed bookings that have not ended. */
-    upcoming: z.stringbool().optional(),
+    upcoming: queryBooleanSchema.optional(),
     /** Part of the customer's name or phone number. */
     q: lineSchema.optional(),
     /** The direction of `startAt`; ascending by default. */
     order: z.enum(['asc', 'desc']).optional(),
     /** `true` adds each booking's `events`. */
-    includeEvents: z.stringbool().optional(),
+    includeEvents: queryBooleanSchema.optional(),
   })
   .refine(
     ({ from, to }) => !from || !to || from <= to,

@@ -43,6 +43,8 @@ describe('nameSchema', () => {
     ['a line break', 'Maya\nLin'],
     ['an escape character', 'Maya\u001b[31m'],
     ['only zero-width spaces', '\u200b \u200b'],
+    ['only a Hangul filler', '\u3164'],
+    ['only the variation selector of a deleted emoji', '\ufe0f'],
   ])('refuses %s', (_name, text) => {
     expect(listIssues(nameSchema, text)).toEqual(['printable_text']);
   });
@@ -131,6 +133,7 @@ describe.each([
   it.each([
     'maya',
     'maya@example',
+    '.maya@example.com',
     'maya@example.com, ben@example.com',
     'maya@example.com\nben@example.com',
   ])('refuses %j', (email) => {
@@ -172,6 +175,12 @@ describe('nullablePhoneSchema', () => {
 
   it.each(['', ' ', null])('converts %j to null', (phone) => {
     expect(nullablePhoneSchema.parse(phone)).toBeNull();
+  });
+
+  it('refuses a line break', () => {
+    expect(listIssues(nullablePhoneSchema, '555\n0123')).toEqual([
+      'printable_text',
+    ]);
   });
 
   it.each(['1-2', 'none'])('refuses %j, with fewer than 3 digits', (phone) => {

@@ -10,7 +10,7 @@ const MIN_PHONE_DIGITS = 3;
 const LONE_SURROGATE = /[\uD800-\uDFFF]/u;
 
 const CONTROL_CHARACTER = /[\p{Cc}\p{Zl}\p{Zp}]/u;
-const INVISIBLE_TEXT = /^[\s\p{Cf}]+$/u;
+const INVISIBLE_TEXT = /^[\s\p{Cf}\p{Default_Ignorable_Code_Point}]+$/u;
 
 /** PostgreSQL refuses NUL, and UTF-8 cannot encode a lone surrogate. */
 function isStorableText(text: string): boolean {
@@ -27,9 +27,9 @@ function isSupportedTimestamp(timestamp: string): boolean {
   return addDays(MIN_DATE, -1) <= date && date <= addDays(MAX_DATE, 1);
 }
 
-/** What a browser's email field accepts, except a domain with no dot. */
+/** What a browser's email field accepts, except what no email can reach: a leading dot, or a domain with no dot. */
 function isEmailAddress(text: string): boolean {
-  return z.regexes.html5Email.test(text) && /@.+\./.test(text);
+  return z.regexes.html5Email.test(text) && /^[^.].*@.+\./.test(text);
 }
 
 export function convertEmptyToNull(text: string): string | null {
@@ -45,8 +45,8 @@ export function createTextSchema({ min, max }: Bounds): z.ZodString {
     .refine(isStorableText, { ...reportRule('storable_text'), abort: true });
 }
 
-/** Creates the schema of a name or label: one line that, unless empty, shows something. */
-export function createNameSchema(bounds: Bounds): z.ZodString {
+/** Creates the schema of one line that, unless empty, shows something. */
+export function createPrintableTextSchema(bounds: Bounds): z.ZodString {
   return createTextSchema(bounds).refine(
     (text) => !CONTROL_CHARACTER.test(text) && !INVISIBLE_TEXT.test(text),
     reportRule('printable_text'),
@@ -65,12 +65,16 @@ export function createQueryIntegerSchema({
   return z.coerce.number<number>().int().min(min).max(max);
 }
 
+/** A boolean in a query string, where it arrives as text. */
+export const queryBooleanSchema = z.stringbool().meta({ type: 'boolean' });
+
 /** Lower-cased, as PostgreSQL returns it, so that ids compare equal as strings. */
 export const idSchema = z.guid().toLowerCase();
 
 export const idListSchema = z
   .array(idSchema)
-  .refine((ids) => new Set(ids).size === ids.length, reportRule('unique_ids'));
+  .refine((ids) => new Set(ids).size === ids.length, reportRule('unique_ids'))
+  .meta({ uniqueItems: true });
 
 /** Makes a create idempotent: a repeat returns the first result. */
 export const clientIdSchema = createTextSchema(LENGTH_BOUNDS.clientId);
@@ -89,17 +93,16 @@ export const timestampSchema = instantSchema.refine(
   reportRule('supported_date'),
 );
 
-export const nameSchema = createNameSchema(LENGTH_BOUNDS.name);
-export const labelSchema = createNameSchema(LENGTH_BOUNDS.label);
+export const nameSchema = createPrintableTextSchema(LENGTH_BOUNDS.name);
+export const labelSchema = createPrintableTextSchema(LENGTH_BOUNDS.label);
 export const lineSchema = createTextSchema(LENGTH_BOUNDS.line);
 export const paragraphSchema = createTextSchema(LENGTH_BOUNDS.paragraph);
 
 const emailTextSchema = createTextSchema(LENGTH_BOUNDS.email).toLowerCase();
 
-export const emailSchema = emailTextSchema.refine(
-  isEmailAddress,
-  reportRule('email'),
-);
+export const emailSchema = emailTextSchema
+  .refine(isEmailAddress, reportRule('email'))
+  .meta({ format: 'email' });
 
 /** An email address that may be left out: "" becomes null. */
 export const nullableEmailSchema = emailTextSchema
@@ -108,7 +111,9 @@ export const nullableEmailSchema = emailTextSchema
   .nullable();
 
 /** A phone number, punctuated as typed, that may be left out: "" becomes null. */
-export const nullablePhoneSchema = createTextSchema(LENGTH_BOUNDS.phone)
+export const nullablePhoneSchema = createPrintableTextSchema(
+  LENGTH_BOUNDS.phone,
+)
   .overwrite(normalizePhone)
   .refine(
     (text) => text === '' || extractDigits(text).length >= MIN_PHONE_DIGITS,

@@ -14,9 +14,10 @@ const serviceFieldsSchema = z.object({
   name: nameSchema,
   description: paragraphSchema,
   priceMinor: createIntegerSchema(INTEGER_BOUNDS.priceMinor),
-  durationMin: createIntegerSchema(INTEGER_BOUNDS.durationMin).multipleOf(
-    DURATION_STEP_MIN,
-  ),
+  // zod-to-openapi does not read the multipleOf check.
+  durationMin: createIntegerSchema(INTEGER_BOUNDS.durationMin)
+    .multipleOf(DURATION_STEP_MIN)
+    .meta({ multipleOf: DURATION_STEP_MIN }),
   capacity: createIntegerSchema(INTEGER_BOUNDS.capacity),
   bufferMin: createIntegerSchema(INTEGER_BOUNDS.bufferMin),
   staffIds: idListSchema,

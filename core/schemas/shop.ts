@@ -5,7 +5,7 @@ import { isValidCountryCode } from '../phone';
 import { isValidTimezone } from '../time/timezone';
 import {
   clientIdSchema,
-  createNameSchema,
+  createPrintableTextSchema,
   idSchema,
   lineSchema,
   nullablePhoneSchema,
@@ -47,15 +47,22 @@ export const shopSchema = z.object({
 export type Shop = z.infer<typeof shopSchema>;
 
 export const shopProfileSchema = z.object({
-  name: createNameSchema(LENGTH_BOUNDS.shopName),
+  name: createPrintableTextSchema(LENGTH_BOUNDS.shopName),
   category: z.enum(SHOP_CATEGORIES),
   description: paragraphSchema,
   addressText: lineSchema,
-  timezone: z.string().refine(isValidTimezone, reportRule('timezone')),
-  currency: z.string().refine(isValidCurrency, reportRule('currency')),
+  timezone: z
+    .string()
+    .refine(isValidTimezone, reportRule('timezone'))
+    .describe('UTC or an IANA name, such as Europe/Paris.'),
+  currency: z
+    .string()
+    .refine(isValidCurrency, reportRule('currency'))
+    .describe('An upper-case ISO 4217 code.'),
   countryCode: z
     .string()
     .refine(isValidCountryCode, reportRule('country_code'))
+    .describe('An upper-case ISO 3166-1 alpha-2 code.')
     .nullish(),
   phone: nullablePhoneSchema.optional(),
 });

@@ -70,6 +70,24 @@ describe('the OpenAPI document', () => {
     });
   });
 
+  it('gives the step of a duration', () => {
+    const { content } = paths['/shops/{shopId}/services'].post.requestBody;
+
+    const { durationMin } = content['application/json'].schema.properties;
+    expect(durationMin.multipleOf).toBe(5);
+  });
+
+  it.each([
+    ['upcoming', { schema: { type: 'boolean' } }],
+    ['status', { description: expect.stringContaining('no_show') }],
+  ])('gives the values of the query parameter %s', (name, expected) => {
+    const { parameters } = paths['/shops/{shopId}/bookings'].get;
+
+    expect(
+      parameters.find((parameter) => parameter.name === name),
+    ).toMatchObject(expected);
+  });
+
   it('gives every allowed slot step', () => {
     const { content } =
       paths['/shops/{shopId}/booking-settings'].patch.requestBody;
@@ -89,12 +107,30 @@ describe('the OpenAPI document', () => {
 
   it.each([
     ['post', '/shops', ['200', '201', 'default']],
+    ['post', '/shops/{shopId}/photos', ['200', '201', 'default']],
+    ['post', '/invites/redeem', ['201', 'default']],
     ['post', '/auth/code', ['204', 'default']],
     ['get', '/photos/{id}', ['200', 'default']],
   ])('lists the statuses of %s %s', (method, path, expectedStatuses) => {
     expect(Object.keys(paths[path][method].responses)).toEqual(
       expectedStatuses,
     );
+  });
+
+  it.each([
+    ['200', ['X-Request-Id']],
+    ['default', ['X-Request-Id', 'Retry-After']],
+  ])('lists the headers of the %s response', (status, expectedNames) => {
+    const { headers } = paths['/me'].get.responses[status];
+
+    expect(Object.keys(headers)).toEqual(expectedNames);
+  });
+
+  it('takes an optional token for a photo', () => {
+    expect(paths['/photos/{id}'].get.security).toEqual([
+      { sessionToken: [] },
+      {},
+    ]);
   });
 
   it('asks for a token only where a route needs one', () => {

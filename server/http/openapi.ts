@@ -12,7 +12,8 @@ import {
   slugSchema,
 } from '@dayline/core';
 import { z } from 'zod';
-import type { Route } from './route';
+import { REQUEST_ID_HEADER } from '../logging/request-log';
+import { takesClientId, type Route } from './route';
 
 type OpenApiDocument = ReturnType<OpenApiGeneratorV31['generateDocument']>;
 
@@ -21,16 +22,28 @@ const SECURITY_SCHEME = 'sessionToken';
 
 const DESCRIPTION_BY_ACCESS: Record<Route['access'], string | undefined> = {
   public: undefined,
-  user: 'For any signed-in user.',
+  user: 'Needs a signed-in user.',
   staff: 'For any member of the shop.',
   manager: 'For the managers and owners of the shop.',
   owner: 'For the owners of the shop.',
 };
 
-const ERROR_RESPONSE = describeJsonResponse(
-  'The request was refused or failed',
-  errorResponseSchema.meta({ id: 'Error' }),
-);
+const responseHeaderSchema = z.object({
+  [REQUEST_ID_HEADER]: z.string().describe("The id in the server's log."),
+});
+
+const ERROR_RESPONSE: ResponseConfig = {
+  ...describeJsonResponse(
+    'The request was refused or failed',
+    errorResponseSchema.meta({ id: 'Error' }),
+  ),
+  headers: responseHeaderSchema.extend({
+    'Retry-After': z
+      .int()
+      .optional()
+      .describe('With status 429, the seconds to wait.'),
+  }),
+};
 
 const filePartSchema = z.object({
   file: z.string().meta({ format: 'binary' }),
@@ -40,7 +53,7 @@ const accessCodeHeaderSchema = z.object({
   [ACCESS_CODE_HEADER]: z
     .string()
     .optional()
-    .meta({ description: 'An active access code, if the shop is private.' }),
+    .describe('An active access code, if the shop is private.'),
 });
 
 export function createOpenApiDocument(routes: Route[]): OpenApiDocument {
@@ -62,7 +75,7 @@ function describeRoute(route: Route): RouteConfig {
     path: route.path.replace(PATH_PARAMETER, '{$1}'),
     summary: route.summary,
     description: describeAccess(route),
-    security: route.access === 'public' ? [] : [{ [SECURITY_SCHEME]: [] }],
+    security: describeSecurity(route),
     request: {
       params: describePathParameters(route),
       query: route.query instanceof z.ZodObject ? route.query : undefined,
@@ -82,6 +95,16 @@ function describeAccess({
   return `${description ?? 'For anyone.'} The shop must be published, and a private one needs an active access code.`;
 }
 
+function describeSecurity({
+  access,
+  takesOptionalCredentials,
+}: Route): RouteConfig['security'] {
+  const tokenRequirement = { [SECURITY_SCHEME]: [] };
+  if (access !== 'public') return [tokenRequirement];
+  // In OpenAPI, an empty requirement makes the others optional.
+  return takesOptionalCredentials ? [tokenRequirement, {}] : [];
+}
+
 function describePathParameters({ path }: Route): z.ZodObject {
   const matches = [...path.matchAll(PATH_PARAMETER)];
   return z.object(
@@ -94,13 +117,13 @@ function describePathParameters({ path }: Route): z.ZodObject {
   );
 }
 
-/** A photo takes the access code of its shop too. */
 function describeHeaders({
   needsAccessCode,
-  fileType,
+  takesOptionalCredentials,
 }: Route): z.ZodObject | undefined {
-  const isPhoto = fileType?.startsWith('image/');
-  return needsAccessCode || isPhoto ? accessCodeHeaderSchema : undefined;
+  return needsAccessCode || takesOptionalCredentials
+    ? accessCodeHeaderSchema
+    : undefined;
 }
 
 function describeBody({
@@ -117,21 +140,25 @@ function describeBody({
 }
 
 function describeSuccess({
+  body,
   response,
   isCreation,
   fileType,
 }: Route): RouteConfig['responses'] {
   if (fileType) {
-    return { 200: { description: 'The file', content: { [fileType]: {} } } };
+    return { 200: describeResponse('The file', { [fileType]: {} }) };
   }
-  if (!response) return { 204: { description: 'No content' } };
+  if (!response) return { 204: describeResponse('No content') };
   if (!isCreation) return { 200: describeJsonResponse('OK', response) };
+
+  const createdResponse = describeJsonResponse('Created', response);
+  if (!takesClientId(body)) return { 201: createdResponse };
   return {
     200: describeJsonResponse(
       'The entity that this clientId created',
       response,
     ),
-    201: describeJsonResponse('Created', response),
+    201: createdResponse,
   };
 }
 
@@ -139,5 +166,12 @@ function describeJsonResponse(
   description: string,
   schema: z.ZodType,
 ): ResponseConfig {
-  return { description, content: { 'application/json': { schema } } };
+  return describeResponse(description, { 'application/json': { schema } });
+}
+
+function describeResponse(
+  description: string,
+  content?: ResponseConfig['content'],
+): ResponseConfig {
+  return { description, headers: responseHeaderSchema, content };
 }

@@ -1,5 +1,5 @@
 import type { Role } from '@dayline/core';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { requireMembership, requireUser } from '../services/access';
 import type {
   CustomerContext,
@@ -39,6 +39,8 @@ export interface RouteContract<
   isCreation?: boolean;
   /** The handler returns a `FileContent` of this media type. */
   fileType?: string;
+  /** The route is public, but a token or an access code can make it find more. */
+  takesOptionalCredentials?: boolean;
 }
 
 interface RouteDefinition<Context, Query, Body, Result> extends RouteContract<
@@ -64,6 +66,12 @@ export interface Route extends RouteContract {
   needsAccessCode?: boolean;
   /** Checks access, then reads the input, then calls the service. */
   execute(context: RequestContext, readInput: InputReader): Promise<unknown>;
+}
+
+/** Tells whether `body`, or an option of its union, has a `clientId` field. */
+export function takesClientId(body: z.core.$ZodType | undefined): boolean {
+  if (body instanceof z.ZodUnion) return body.options.some(takesClientId);
+  return body instanceof z.ZodObject && 'clientId' in body.shape;
 }
 
 export function definePublicRoute<Query, Body, Result>(

@@ -1,5 +1,6 @@
 /** The rules that hold for every route in the table, a new one included. */
 import { describe, expect, it } from 'vitest';
+import { takesClientId } from '../http/route';
 import { signIn } from '../test/accounts';
 import { countStatuses, sendInParallel } from '../test/client';
 import {
@@ -24,9 +25,8 @@ function isPartialUpdate(route) {
   return route.method === 'patch' && route.body.safeParse({}).success;
 }
 
-function takesClientId({ body }) {
-  // The photo upload's body is a union.
-  return (body?.options?.[0] ?? body)?.shape.clientId;
+function isIdempotentCreate({ body }) {
+  return takesClientId(body);
 }
 
 it('refuses an unknown shopId like a shop of others', async () => {
@@ -68,36 +68,41 @@ it.each(selectCases(isPartialUpdate))(
   },
 );
 
-describe.each(selectCases(takesClientId))('the clientId of %s', (_, route) => {
-  function sendWithClientId(samples) {
-    const input = { ...getSampleInput(samples, route), clientId: 'form-1' };
-    return sendSample(samples, route, { input });
-  }
+describe.each(selectCases(isIdempotentCreate))(
+  'the clientId of %s',
+  (_, route) => {
+    function sendWithClientId(samples) {
+      const input = { ...getSampleInput(samples, route), clientId: 'form-1' };
+      return sendSample(samples, route, { input });
+    }
 
-  it('makes a repeat return the first result and store nothing', async () => {
-    const samples = await loadSamples();
-    const first = await sendWithClientId(samples);
+    it('makes a repeat return the first result and store nothing', async () => {
+      const samples = await loadSamples();
+      const first = await sendWithClientId(samples);
 
-    const repeat = await expectNoChange(() => sendWithClientId(samples));
+      const repeat = await expectNoChange(() => sendWithClientId(samples));
 
-    expect(repeat.status).toBe(200);
-    expect(repeat.body).toEqual(first.body);
-  });
+      expect(repeat.status).toBe(200);
+      expect(repeat.body).toEqual(first.body);
+    });
 
-  it('creates one entity for parallel requests', async () => {
-    const samples = await loadSamples();
+    it('creates one entity for parallel requests', async () => {
+      const samples = await loadSamples();
 
-    const responses = await sendInParallel(8, () => sendWithClientId(samples));
+      const responses = await sendInParallel(8, () =>
+        sendWithClientId(samples),
+      );
 
-    expect(countStatuses(responses)).toEqual({ 200: 7, 201: 1 });
-    expect(new Set(responses.map(({ body }) => body.id)).size).toBe(1);
-  });
+      expect(countStatuses(responses)).toEqual({ 200: 7, 201: 1 });
+      expect(new Set(responses.map(({ body }) => body.id)).size).toBe(1);
+    });
 
-  it('does not collide with that of another shop or owner', async () => {
-    await sendWithClientId(await loadSamples());
+    it('does not collide with that of another shop or owner', async () => {
+      await sendWithClientId(await loadSamples());
 
-    const response = await sendWithClientId(await createSamples());
+      const response = await sendWithClientId(await createSamples());
 
-    expect(response.status).toBe(201);
-  });
-});
+      expect(response.status).toBe(201);
+    });
+  },
+);

@@ -87,6 +87,7 @@ export const photoRoutes: Route[] = [
     summary:
       "Download a photo as a member or with access to its shop's page, or a chat image as a participant",
     fileType: IMAGE_CONTENT_TYPE,
+    takesOptionalCredentials: true,
     handle: (context, { id }) => downloadPhoto(context, id, 'full'),
   }),
   definePublicRoute({
@@ -94,6 +95,7 @@ export const photoRoutes: Route[] = [
     path: '/photos/:id/thumbnail',
     summary: 'Download the thumbnail of a photo, with the same access',
     fileType: IMAGE_CONTENT_TYPE,
+    takesOptionalCredentials: true,
     handle: (context, { id }) => downloadPhoto(context, id, 'thumbnail'),
   }),
 ];

@@ -141,6 +141,12 @@ export const INVALID_KINDS = [
     createValues: () => fc.constantFrom('', 'two', 'NaN', 'Infinity', '1,2'),
     runCount: 2,
   },
+  {
+    name: 'a text that is no boolean',
+    appliesTo: ({ type }) => type === 'boolean',
+    createValues: () => fc.constantFrom('', '2', 'maybe', 'true\0'),
+    runCount: 2,
+  },
   defineDateKind('30 February', ['2030-02-30']),
   defineDateKind('year 0', ['0000-06-04']),
   defineDateKind('year 99999', ['99999-06-04', '+099999-06-04']),
