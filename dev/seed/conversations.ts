@@ -1,6 +1,9 @@
 import { MS_PER_MINUTE, toTimestamp, type ChatSide } from '@dayline/core';
 import type { PhotoStorage } from '@dayline/server/adapters/photo-storage';
-import { getOnlyRow, type Database } from '@dayline/server/models/database';
+import {
+  getOnlyRow,
+  type Database,
+} from '@dayline/server/models/database/index';
 import {
   conversations,
   messagePhotos,

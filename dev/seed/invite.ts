@@ -1,5 +1,5 @@
 import { INVITE_LIFETIME_DAYS, MS_PER_DAY, toTimestamp } from '@dayline/core';
-import type { Database } from '@dayline/server/models/database';
+import type { Database } from '@dayline/server/models/database/index';
 import { insertInvite } from '@dayline/server/models/invites';
 import { findMembershipByUser } from '@dayline/server/models/memberships';
 import { generateCode } from '@dayline/server/services/codes';

@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import type { Shop } from '@dayline/core';
-import type { Database } from '@dayline/server/models/database';
+import type { Database } from '@dayline/server/models/database/index';
 import type { PhotoStorage } from '@dayline/server/adapters/photo-storage';
 import {
   insertPhoto,

@@ -8,7 +8,7 @@ import {
 } from '@dayline/core';
 import { insertAccessCode } from '@dayline/server/models/public-page/access-codes';
 import { insertBookingSettings } from '@dayline/server/models/schedule/booking-settings';
-import type { Database } from '@dayline/server/models/database';
+import type { Database } from '@dayline/server/models/database/index';
 import { replaceHoursRanges } from '@dayline/server/models/schedule/hours';
 import { insertMembership } from '@dayline/server/models/memberships';
 import { insertService } from '@dayline/server/models/services';

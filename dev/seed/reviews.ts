@@ -1,5 +1,5 @@
 import { MS_PER_DAY, MS_PER_MINUTE, toTimestamp } from '@dayline/core';
-import type { Database } from '@dayline/server/models/database';
+import type { Database } from '@dayline/server/models/database/index';
 import { reviews } from '@dayline/server/models/tables/reviews';
 import type { BookingRow } from './bookings/booking-rows';
 import { getByName } from './get-by-name';

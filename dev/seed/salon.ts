@@ -7,7 +7,7 @@ import {
   type Shop,
 } from '@dayline/core';
 import { insertBookingSettings } from '@dayline/server/models/schedule/booking-settings';
-import type { Database } from '@dayline/server/models/database';
+import type { Database } from '@dayline/server/models/database/index';
 import { insertMembership } from '@dayline/server/models/memberships';
 import { insertService } from '@dayline/server/models/services';
 import { insertShop } from '@dayline/server/models/shops';

@@ -11,7 +11,7 @@ import {
   type Schedule,
   type WeeklyRange,
 } from '@dayline/core';
-import type { Database } from '@dayline/server/models/database';
+import type { Database } from '@dayline/server/models/database/index';
 import { insertDayOff } from '@dayline/server/models/schedule/days-off';
 import {
   replaceHoursRanges,

@@ -2,7 +2,7 @@ import type { ServerDependencies } from '@dayline/server/dependencies';
 import {
   withTransaction,
   type Database,
-} from '@dayline/server/models/database';
+} from '@dayline/server/models/database/index';
 import { insertBookings } from './bookings/insert-bookings';
 import { insertMessages } from './conversations';
 import { insertOpenInvite } from './invite';

@@ -1,5 +1,5 @@
 import { createDeployment } from '@dayline/dev/deployment';
-import { withAdvisoryLocks } from '@dayline/server/models/database-locks';
+import { withAdvisoryLocks } from '@dayline/server/models/database/locks';
 import { getShopLockName } from '@dayline/server/models/shops';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createBookingRequest } from './support/customer-bookings';

@@ -2,7 +2,7 @@
 import { randomInt } from 'node:crypto';
 import { GENERATED_CODE_LENGTH, MS_PER_MINUTE } from '@dayline/core';
 import type { Database } from '../models/database';
-import { withAdvisoryLocks } from '../models/database-locks';
+import { withAdvisoryLocks } from '../models/database/locks';
 import { findOpenWindow, upsertWindow } from '../models/accounts/rate-limits';
 import { hashSecret } from './access';
 import type { RequestContext } from './context';

@@ -1,6 +1,6 @@
 import { ApiError } from '@dayline/core';
 import type { Logger } from 'pino';
-import { isConnectionError, unwrapQueryError } from '../models/database-errors';
+import { isConnectionError, unwrapQueryError } from '../models/database/errors';
 
 /** Any other type can quote a value: PostgreSQL's errors, JSON.parse's SyntaxError, a TypeError. */
 const LOGGABLE_ERROR_NAMES = ['Error', 'ApiError'];

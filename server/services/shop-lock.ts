@@ -1,5 +1,5 @@
 import type { Role } from '@dayline/core';
-import { withAdvisoryLocks } from '../models/database-locks';
+import { withAdvisoryLocks } from '../models/database/locks';
 import { findCaller } from '../models/accounts/sessions';
 import { getShopLockName } from '../models/shops';
 import { requireMembership, requireUser } from './access';

@@ -1,4 +1,4 @@
-import type { Database } from '@dayline/server/models/database';
+import type { Database } from '@dayline/server/models/database/index';
 import { users } from '@dayline/server/models/tables/accounts';
 import {
   bookingEvents,

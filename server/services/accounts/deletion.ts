@@ -3,7 +3,7 @@ import {
   selectCustomerBookings,
   unlinkCustomerBookings,
 } from '../../models/bookings/customer';
-import { withAdvisoryLocks } from '../../models/database-locks';
+import { withAdvisoryLocks } from '../../models/database/locks';
 import { publishLiveEvent } from '../../models/live-events';
 import { selectMembershipsByUser } from '../../models/memberships';
 import { getShopLockName } from '../../models/shops';

@@ -17,7 +17,7 @@ import {
   type StoredMessagePhoto,
 } from '../../models/chat/message-photos';
 import { acquireAdvisoryLock } from '../../models/database';
-import { withAdvisoryLocks } from '../../models/database-locks';
+import { withAdvisoryLocks } from '../../models/database/locks';
 import { insertJobs } from '../../models/notifications/jobs';
 import { getShopLockName } from '../../models/shops';
 import { requireMembership, requireUser } from '../access';

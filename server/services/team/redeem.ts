@@ -6,7 +6,7 @@ import {
   type Invite,
   type Membership,
 } from '@dayline/core';
-import { withAdvisoryLocks } from '../../models/database-locks';
+import { withAdvisoryLocks } from '../../models/database/locks';
 import {
   findInvite,
   findInviteByCode,

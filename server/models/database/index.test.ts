@@ -1,14 +1,14 @@
 import { once } from 'node:events';
 import { pino } from 'pino';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import journal from '../migrations/meta/_journal.json';
-import { postBooking } from '../test/bookings';
-import { countStatuses, createClient, sendInParallel } from '../test/client';
-import { startDatabaseProxy } from '../test/database-proxy';
-import { createEmptyShop, createShop } from '../test/shops';
-import { createTestDatabase } from '../test/test-database';
-import { dependencies, startSecondServer } from '../test/test-server';
-import { openDatabase, withTransaction } from './database';
+import journal from '../../migrations/meta/_journal.json';
+import { postBooking } from '../../test/bookings';
+import { countStatuses, createClient, sendInParallel } from '../../test/client';
+import { startDatabaseProxy } from '../../test/database-proxy';
+import { createEmptyShop, createShop } from '../../test/shops';
+import { createTestDatabase } from '../../test/test-database';
+import { dependencies, startSecondServer } from '../../test/test-server';
+import { openDatabase, withTransaction } from './index';
 
 const logger = pino({ enabled: false });
 

@@ -1,15 +1,12 @@
 import pg from 'pg';
 import { pino } from 'pino';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { sendInParallel } from '../test/client';
-import { startDatabaseProxy } from '../test/database-proxy';
-import { dependencies } from '../test/test-server';
-import { openDatabase, withTransaction } from './database';
-import { isConnectionError } from './database-errors';
-import {
-  HEARTBEAT_INTERVAL_MS,
-  MAX_SILENT_INTERVAL_COUNT,
-} from './database-monitor';
+import { sendInParallel } from '../../test/client';
+import { startDatabaseProxy } from '../../test/database-proxy';
+import { dependencies } from '../../test/test-server';
+import { openDatabase, withTransaction } from './index';
+import { isConnectionError } from './errors';
+import { HEARTBEAT_INTERVAL_MS, MAX_SILENT_INTERVAL_COUNT } from './monitor';
 
 const OUTAGE_INTERVAL_COUNT = MAX_SILENT_INTERVAL_COUNT + 1;
 const CANNOT_CONNECT_NOW = '57P03';

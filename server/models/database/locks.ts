@@ -1,10 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { Pool } from 'pg';
-import {
-  acquireAdvisoryLock,
-  withTransaction,
-  type Database,
-} from './database';
+import { acquireAdvisoryLock, withTransaction, type Database } from './index';
 
 /** Has an entry only while a caller holds or awaits that lock. */
 const mutexByLockName = new Map<string, Mutex>();

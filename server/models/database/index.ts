@@ -4,11 +4,11 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { MIGRATIONS_DIRECTORY } from '../migrations-directory';
-import { unwrapQueryError } from './database-errors';
-import { startDatabaseMonitor, type DatabaseMonitor } from './database-monitor';
-import { definePreparedQuery } from './prepared-query';
-import { requireKnownSchema } from './schema-version';
+import { MIGRATIONS_DIRECTORY } from '../../migrations-directory';
+import { unwrapQueryError } from './errors';
+import { startDatabaseMonitor, type DatabaseMonitor } from './monitor';
+import { definePreparedQuery } from '../prepared-query';
+import { requireKnownSchema } from '../schema-version';
 
 const CONNECT_TIMEOUT_MS = 30_000;
 const KEEPALIVE_DELAY_MS = 10_000;
