@@ -81,8 +81,18 @@ describe.concurrent(
       await deployment.startServer({ PORT: String(server.port) });
     }
 
-    function hasEmptyOutbox(booking) {
-      return getThread(booking).store.getState().outgoingMessages.length === 0;
+    /** Retries as a user would, since a message that times out on an open socket waits for that. */
+    function retryUntilAcknowledged() {
+      const threads = bookings.map(getThread);
+      return vi.waitFor(() => {
+        for (const { connection } of customers) {
+          if (!connection.isConnected) connection.checkConnection();
+        }
+        for (const { outbox } of threads) outbox.retryUndeliveredMessages();
+        expect(
+          threads.flatMap(({ store }) => store.getState().outgoingMessages),
+        ).toEqual([]);
+      }, WAIT_OPTIONS);
     }
 
     async function selectValues(statement) {
@@ -120,7 +130,7 @@ describe.concurrent(
 
       await Promise.all([runLoad([1, 2, 3, 4, 5]), restartAfterExit()]);
 
-      await vi.waitUntil(() => bookings.every(hasEmptyOutbox), WAIT_OPTIONS);
+      await retryUntilAcknowledged();
       await waitForDueJobs(deployment);
     });
 
