@@ -25,7 +25,8 @@ export default defineConfig({
   globalSetup: './support/build-site.ts',
   forbidOnly: true,
   fullyParallel: true,
-  workers: '100%',
+  // One per core could exceed PostgreSQL's default of 100 connections.
+  workers: 2,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
