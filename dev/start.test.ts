@@ -8,12 +8,9 @@ import {
   it,
   onTestFinished,
 } from 'vitest';
+import { findFreePort } from './runner/ports';
 import { TEST_LOGINS } from './test-logins';
-import {
-  findFreePort,
-  listenOnFreePort,
-  startDevCommand,
-} from './test/dev-command';
+import { listenOnFreePort, startDevCommand } from './test/dev-command';
 
 let testDatabase;
 

@@ -5,6 +5,7 @@ import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { vi } from 'vitest';
+import { findFreePort } from '../runner/ports';
 
 const OUTPUT_TIMEOUT_MS = 100_000;
 
@@ -15,12 +16,6 @@ export async function listenOnFreePort() {
     port: server.address().port,
     close: () => once(server.close(), 'close'),
   };
-}
-
-export async function findFreePort() {
-  const { port, close } = await listenOnFreePort();
-  await close();
-  return port;
 }
 
 /** Runs `start.ts` on free ports, with its output piped as it is outside a terminal. */

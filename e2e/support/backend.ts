@@ -14,7 +14,7 @@ import { createRequestLimiter } from '@dayline/server/models/accounts/rate-limit
 import { startSocketServer } from '@dayline/server/realtime/socket-server';
 import express from 'express';
 import { getBuildPath } from './build-path';
-import { deleteStoredData } from './worker-dependencies';
+import { resetWorkerDependencies } from './worker-dependencies';
 
 /** The time on the server and in the browser: Friday, 10:42 AM in Los Angeles. */
 export const NOW = '2027-01-08T18:42:00.000Z';
@@ -40,7 +40,7 @@ export interface Account {
 export async function startBackend(
   workerDependencies: ServerDependencies,
 ): Promise<Backend> {
-  await deleteStoredData(workerDependencies);
+  await resetWorkerDependencies(workerDependencies);
 
   const previewServer = await startHttpServer();
   const siteServer = await startHttpServer();

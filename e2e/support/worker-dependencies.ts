@@ -1,5 +1,5 @@
 /** The servers of one worker use the same database and pool in turn, since new ones cost more than most tests. */
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import {
@@ -7,6 +7,7 @@ import {
   type ServerDependencies,
 } from '@dayline/server/dependencies';
 import { readSettings } from '@dayline/server/settings';
+import { deleteStoredData } from '@dayline/server/test/delete-stored-data';
 import { REQUIRED_ENVIRONMENT } from '@dayline/server/test/environment';
 import { createTestDatabase } from '@dayline/server/test/test-database';
 import { expect } from '@playwright/test';
@@ -33,22 +34,12 @@ export async function withWorkerDependencies(
   await rm(settings.photoDirectory, { recursive: true });
 }
 
-/** Deletes every row, job and photo file. The previous server must have stopped. */
-export async function deleteStoredData({
-  pool,
-  settings,
-}: ServerDependencies): Promise<void> {
+/** Deletes what the previous server stored. That server must have stopped. */
+export async function resetWorkerDependencies(
+  dependencies: ServerDependencies,
+): Promise<void> {
+  const { pool } = dependencies;
   // A request's handler outlives its connection.
   await expect.poll(() => pool.totalCount - pool.idleCount).toBe(0);
-  await pool.query(`
-    delete from shops;
-    delete from users;
-    delete from sign_in_codes;
-    delete from rate_limits;
-    delete from worker_heartbeats;
-    select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs;
-  `);
-  for (const fileName of await readdir(settings.photoDirectory)) {
-    await rm(join(settings.photoDirectory, fileName), { force: true });
-  }
+  await deleteStoredData(dependencies);
 }

@@ -13,6 +13,7 @@ import { createApp } from '../app';
 import { createDependencies } from '../dependencies';
 import { startSocketServer } from '../realtime/socket-server';
 import { readSettings } from '../settings';
+import { deleteStoredData } from './delete-stored-data';
 import { REQUIRED_ENVIRONMENT } from './environment';
 import { createTestDatabase } from './test-database';
 import { NOW } from './time';
@@ -117,16 +118,7 @@ export async function resetTestServer() {
   setClock(NOW);
   sentEmails.length = 0;
   logLines.length = 0;
-  await executeSql(`
-    delete from shops;
-    delete from users;
-    delete from sign_in_codes;
-    delete from rate_limits;
-    select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs;
-  `);
-  for (const objectKey of await listPhotoFiles()) {
-    await dependencies.photoStorage.deleteObject(objectKey);
-  }
+  await deleteStoredData(dependencies);
 }
 
 export async function stopTestServer() {
