@@ -7,6 +7,9 @@ import axios, {
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
+/** For a shop or an account, whose deletion rewrites all of its history. */
+export const DELETION_TIMEOUT_MS = 60_000;
+
 export type HttpAdapter = AxiosAdapter;
 
 export interface HttpClientOptions {
@@ -30,7 +33,7 @@ export interface HttpClient {
   ): Promise<Result>;
   put<Result>(path: string, body: object): Promise<Result>;
   patch<Result>(path: string, body: object): Promise<Result>;
-  delete(path: string): Promise<void>;
+  delete(path: string, config?: AxiosRequestConfig): Promise<void>;
 }
 
 /** The API gave no answer: no connection, a timeout, or a proxy's error page. */
@@ -71,7 +74,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
       sendRequest({ ...config, method: 'post', url, data }),
     put: (url, data) => sendRequest({ method: 'put', url, data }),
     patch: (url, data) => sendRequest({ method: 'patch', url, data }),
-    delete: (url) => sendRequest({ method: 'delete', url }),
+    delete: (url, config) => sendRequest({ ...config, method: 'delete', url }),
   };
 }
 

@@ -9,7 +9,7 @@ import {
   type User,
   type VerifyCodeRequest,
 } from '@dayline/core';
-import type { HttpClient } from '../http-client';
+import { DELETION_TIMEOUT_MS, type HttpClient } from '../http-client';
 
 export interface AccountApi {
   sendCode(request: SendCodeRequest): Promise<void>;
@@ -33,7 +33,7 @@ export function createAccountApi(http: HttpClient): AccountApi {
     signOut: () => http.post('/auth/sign-out'),
     getUser: () => http.get('/me'),
     updateUser: (request) => http.patch('/me', request),
-    deleteUser: () => http.delete('/me'),
+    deleteUser: () => http.delete('/me', { timeout: DELETION_TIMEOUT_MS }),
     listMemberships: () => http.get('/memberships'),
     listDevices: () => http.get('/devices'),
     registerDevice: (device) => http.post('/devices', device),

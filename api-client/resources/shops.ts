@@ -6,7 +6,7 @@ import type {
   UpdateBookingSettingsRequest,
   UpdateShopRequest,
 } from '@dayline/core';
-import type { HttpClient } from '../http-client';
+import { DELETION_TIMEOUT_MS, type HttpClient } from '../http-client';
 
 export interface ShopsApi {
   createShop(request: CreateShopRequest): Promise<Shop>;
@@ -31,7 +31,8 @@ export function createShopsApi(http: HttpClient): ShopsApi {
     getSetup: (shopId) => http.get(`/shops/${shopId}/setup`),
     publishShop: (shopId) => http.post(`/shops/${shopId}/publish`),
     unpublishShop: (shopId) => http.post(`/shops/${shopId}/unpublish`),
-    deleteShop: (shopId) => http.delete(`/shops/${shopId}`),
+    deleteShop: (shopId) =>
+      http.delete(`/shops/${shopId}`, { timeout: DELETION_TIMEOUT_MS }),
     getBookingSettings: (shopId) =>
       http.get(`/shops/${shopId}/booking-settings`),
     updateBookingSettings: (shopId, request) =>
