@@ -13,6 +13,9 @@ import { requireKnownSchema } from '../schema-version';
 const CONNECT_TIMEOUT_MS = 30_000;
 const KEEPALIVE_DELAY_MS = 10_000;
 
+/** The pool closes the others after 10 s without use, and a new one has no prepared queries. */
+const MIN_CONNECTION_COUNT = 2;
+
 /** After it PostgreSQL frees the locks of a process that is frozen or cut off. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 10_000;
 
@@ -43,6 +46,7 @@ class MonitoredPool extends pg.Pool {
   constructor(databaseUrl: string, monitor: DatabaseMonitor) {
     super({
       connectionString: databaseUrl,
+      min: MIN_CONNECTION_COUNT,
       Client: ClientWithConnectTimeout,
       stream: monitor.createSocket,
       // For a connection that is lost while that of `monitor` still works.
