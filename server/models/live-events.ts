@@ -1,7 +1,7 @@
 /** Events between server processes. They hold no content, and each process decides who may see one. */
 import { on } from 'node:events';
 import type { ChatSide } from '@dayline/core';
-import { count, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Database } from './database';
@@ -55,17 +55,25 @@ interface EventConnection {
 
 const getNotifyQuery = definePreparedQuery((database) =>
   database
-    .select({ rowCount: count() })
-    .from(sql`pg_notify(${LIVE_EVENT_CHANNEL}, ${sql.placeholder('payload')})`)
-    .prepare('publish_live_event'),
+    .select({ result: sql`pg_notify(${LIVE_EVENT_CHANNEL}, payload)` })
+    .from(sql`unnest(${sql.placeholder('payloads')}::text[]) as payload`)
+    .prepare('publish_live_events'),
 );
 
-/** PostgreSQL delivers `event` when the transaction of `database` commits. */
-export async function publishLiveEvent(
+/** PostgreSQL delivers `events`, in order, when the transaction of `database` commits. */
+export async function publishLiveEvents(
+  database: Database,
+  events: LiveEvent[],
+): Promise<void> {
+  const payloads = events.map((event) => JSON.stringify(event));
+  await getNotifyQuery(database).execute({ payloads });
+}
+
+export function publishLiveEvent(
   database: Database,
   event: LiveEvent,
 ): Promise<void> {
-  await getNotifyQuery(database).execute({ payload: JSON.stringify(event) });
+  return publishLiveEvents(database, [event]);
 }
 
 /** Opens a connection outside `pool`, under the same monitor, that listens for the events of every process. */

@@ -1,5 +1,7 @@
 import pg from 'pg';
 import { describe, expect, it, vi } from 'vitest';
+import { signIn } from '../test/accounts';
+import { cancelBooking, createBooking } from '../test/bookings';
 import { createConversation, sendMessage } from '../test/chat';
 import { readBody, readIds } from '../test/client';
 import { createPhoto } from '../test/photos';
@@ -123,5 +125,20 @@ describe('the number of queries', () => {
     }
 
     expect(await countWriteQueries(2)).toEqual(await countWriteQueries(1));
+  });
+
+  it('of an account deletion does not grow with its past bookings', async () => {
+    const shop = await createPublishedShop();
+
+    async function countDeletionQueries(bookingCount) {
+      const account = await signIn();
+      const customerEmail = account.user.email;
+      for (let index = 0; index < bookingCount; index++) {
+        await cancelBooking(shop, await createBooking(shop, { customerEmail }));
+      }
+      return (await readWithQueryCount(account.delete('/me'))).queryCount;
+    }
+
+    expect(await countDeletionQueries(2)).toBe(await countDeletionQueries(1));
   });
 });

@@ -28,7 +28,7 @@ import { conversations } from '../tables/chat';
 import { reviews } from '../tables/reviews';
 import { bookingSettings, shops } from '../tables/shops';
 import { bookingColumns } from './bookings';
-import { isUpcoming, matchesFilter, type BookingFilter } from './filter';
+import { isUpcoming } from './filter';
 import { getSortColumns, isAfter, type BookingPage } from './page';
 
 /** Holds more than the customer may see. */
@@ -61,18 +61,41 @@ const customerBookingColumns = {
   },
 };
 
-export function selectCustomerBookings(
-  database: Database,
-  shopId: string,
-  customerId: string,
-  filter: BookingFilter,
-): Promise<(typeof bookings.$inferSelect)[]> {
-  return database
-    .select()
+const stateColumns = {
+  id: bookings.id,
+  shopId: bookings.shopId,
+  staffId: bookings.staffId,
+  customerId: bookings.customerId,
+  status: bookings.status,
+  startAt: bookings.startAt,
+};
+
+type StateRow = Pick<Booking, keyof typeof stateColumns>;
+
+const isOwnUpcomingBooking = and(
+  eq(bookings.customerId, sql.placeholder('customerId')),
+  inArray(bookings.status, ACTIVE_STATUSES),
+  gt(bookings.endAt, sql.placeholder('now')),
+);
+
+const getUpcomingQuery = definePreparedQuery((database) =>
+  database
+    .select(stateColumns)
     .from(bookings)
-    .where(
-      and(matchesFilter(shopId, filter), eq(bookings.customerId, customerId)),
-    );
+    .where(isOwnUpcomingBooking)
+    .prepare('select_upcoming_customer_bookings'),
+);
+
+/** Selects the bookings of `customerId` at every shop that are upcoming at `nowMs`. */
+export function selectUpcomingCustomerBookings(
+  database: Database,
+  customerId: string,
+  nowMs: number,
+): Promise<StateRow[]> {
+  return getUpcomingQuery(database).execute({
+    customerId,
+    now: toTimestamp(nowMs),
+  });
 }
 
 const getSelfMadeCountQuery = definePreparedQuery((database) =>
@@ -82,10 +105,8 @@ const getSelfMadeCountQuery = definePreparedQuery((database) =>
     .where(
       and(
         eq(bookings.shopId, sql.placeholder('shopId')),
-        eq(bookings.customerId, sql.placeholder('customerId')),
         eq(bookings.source, 'customer'),
-        inArray(bookings.status, ACTIVE_STATUSES),
-        gt(bookings.endAt, sql.placeholder('now')),
+        isOwnUpcomingBooking,
       ),
     )
     .prepare('count_self_made_bookings'),
@@ -104,16 +125,26 @@ export async function countSelfMadeBookings(
   return bookingCount;
 }
 
-/** Clears the account and its email address from the bookings of every shop. */
-export async function unlinkCustomerBookings(
+const getUnlinkQuery = definePreparedQuery((database) =>
+  database
+    .update(bookings)
+    .set({
+      customerId: null,
+      customerEmail: null,
+      updatedAt: sql`${sql.placeholder('updatedAt')}`,
+    })
+    .where(eq(bookings.customerId, sql.placeholder('customerId')))
+    .returning(stateColumns)
+    .prepare('unlink_customer_bookings'),
+);
+
+/** Clears the account and its email address from the bookings of every shop, and returns them. */
+export function unlinkCustomerBookings(
   database: Database,
   customerId: string,
   updatedAt: string,
-): Promise<void> {
-  await database
-    .update(bookings)
-    .set({ customerId: null, customerEmail: null, updatedAt })
-    .where(eq(bookings.customerId, customerId));
+): Promise<StateRow[]> {
+  return getUnlinkQuery(database).execute({ customerId, updatedAt });
 }
 
 /** Selects the bookings of `customerId` at every shop. */

@@ -1,10 +1,10 @@
 import { toTimestamp } from '@dayline/core';
 import {
-  selectCustomerBookings,
+  selectUpcomingCustomerBookings,
   unlinkCustomerBookings,
 } from '../../models/bookings/customer';
 import { withAdvisoryLocks } from '../../models/database/locks';
-import { publishLiveEvent } from '../../models/live-events';
+import { publishLiveEvents } from '../../models/live-events';
 import { selectMembershipsByUser } from '../../models/memberships';
 import { getShopLockName } from '../../models/shops';
 import {
@@ -12,7 +12,7 @@ import {
   deleteUser,
   selectShopIdsByUser,
 } from '../../models/accounts/users';
-import { publishBookingUpdate } from '../bookings/changes';
+import { createUpdateEvent } from '../bookings/changes';
 import { recordStatusChange } from '../bookings/status';
 import type { UserContext } from '../context';
 import { endMembership } from '../team/memberships';
@@ -48,37 +48,26 @@ async function attemptRemoval(
   for (const membership of await selectMembershipsByUser(database, user.id)) {
     await endMembership(database, membership);
   }
-  for (const shopId of shopIds) {
-    await cancelUpcomingBookings(context, shopId);
-    await publishUnlinkedBookings(context, shopId);
-  }
+  await cancelUpcomingBookings(context);
   const now = toTimestamp(clock.getNowMs());
-  await unlinkCustomerBookings(database, user.id, now);
+  const unlinkedBookings = await unlinkCustomerBookings(database, user.id, now);
   await deleteUser(database, user.id);
-  await publishLiveEvent(database, { type: 'session.ended', userId: user.id });
+  await publishLiveEvents(database, [
+    ...unlinkedBookings.map((after) =>
+      createUpdateEvent({ before: { ...after, customerId: user.id }, after }),
+    ),
+    { type: 'session.ended', userId: user.id },
+  ]);
   return true;
 }
 
-/** Every booking of the user loses its account, which closes its conversation. */
-async function publishUnlinkedBookings(
-  { database, user }: UserContext,
-  shopId: string,
-): Promise<void> {
-  const bookings = await selectCustomerBookings(database, shopId, user.id, {});
-  for (const before of bookings) {
-    const after = { ...before, customerId: null };
-    await publishBookingUpdate(database, { before, after });
-  }
-}
-
-async function cancelUpcomingBookings(
-  context: UserContext,
-  shopId: string,
-): Promise<void> {
+async function cancelUpcomingBookings(context: UserContext): Promise<void> {
   const { database, user, clock } = context;
-  const bookings = await selectCustomerBookings(database, shopId, user.id, {
-    upcomingAtMs: clock.getNowMs(),
-  });
+  const bookings = await selectUpcomingCustomerBookings(
+    database,
+    user.id,
+    clock.getNowMs(),
+  );
   for (const booking of bookings) {
     await recordStatusChange(context, booking, {
       status: 'cancelled_by_customer',

@@ -2,7 +2,10 @@
 import { toTimestamp, type Booking } from '@dayline/core';
 import { insertBookingEvent } from '../../models/bookings/events';
 import type { Database } from '../../models/database';
-import { publishLiveEvent } from '../../models/live-events';
+import {
+  publishLiveEvent,
+  type BookingUpdatedEvent,
+} from '../../models/live-events';
 import type { UserContext } from '../context';
 import { enqueueBookingNotifications } from '../notifications/enqueue';
 
@@ -38,17 +41,24 @@ export async function recordBookingChange(
   await enqueueBookingNotifications(context, change);
 }
 
-/** Reaches those who could see the booking before the change too, so that it leaves their screens. */
 export function publishBookingUpdate(
   database: Database,
-  { before, after }: BookingChange,
+  change: BookingChange,
 ): Promise<void> {
+  return publishLiveEvent(database, createUpdateEvent(change));
+}
+
+/** The event reaches those who could see the booking before the change too, so that it leaves their screens. */
+export function createUpdateEvent({
+  before,
+  after,
+}: BookingChange): BookingUpdatedEvent {
   const states = before ? [before, after] : [after];
-  return publishLiveEvent(database, {
+  return {
     type: 'booking.updated',
     shopId: after.shopId,
     bookingId: after.id,
     staffIds: states.map(({ staffId }) => staffId),
     customerIds: states.flatMap(({ customerId }) => customerId ?? []),
-  });
+  };
 }
