@@ -15,7 +15,7 @@ const EXPECTED_ERROR_PREFIXES = [
   'BackHandler is not supported on web',
 ];
 
-interface Fixtures {
+export interface Fixtures {
   backend: Backend;
   /** A customer's browser at the booking site, sharing no storage with `page`. */
   sitePage: Page;
@@ -25,7 +25,7 @@ interface Fixtures {
   hasJobWorker: boolean;
 }
 
-interface WorkerFixtures {
+export interface WorkerFixtures {
   workerDependencies: ServerDependencies;
 }
 
