@@ -1,4 +1,4 @@
-import { count, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations as migrateJobQueue } from 'graphile-worker';
@@ -7,7 +7,6 @@ import type { Logger } from 'pino';
 import { MIGRATIONS_DIRECTORY } from '../../migrations-directory';
 import { unwrapQueryError } from './errors';
 import { startDatabaseMonitor, type DatabaseMonitor } from './monitor';
-import { definePreparedQuery } from '../prepared-query';
 import { requireKnownSchema } from '../schema-version';
 
 const CONNECT_TIMEOUT_MS = 30_000;
@@ -107,18 +106,23 @@ export function openSecondaryPool(
 }
 
 /**
- * Runs `work` in a transaction. Drizzle's own `transaction` never returns a
+ * Runs `work` in a transaction, whose first round trip also takes the advisory
+ * locks called `lockNames`. Drizzle's own `transaction` never returns a
  * connection whose BEGIN fails, and reuses one whose ROLLBACK fails.
  */
 export async function withTransaction<Result>(
   pool: pg.Pool,
   work: (transaction: Database) => Promise<Result>,
+  lockNames: string[] = [],
 ): Promise<Result> {
+  const openingStatements = [
+    'begin',
+    `set local idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}`,
+    ...lockNames.map(toLockStatement),
+  ];
   const client = await pool.connect();
   try {
-    await client.query(
-      `begin; set local idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}`,
-    );
+    await client.query(openingStatements.join('; '));
     const result = await work(getConnection(client));
     const { command } = await client.query('commit');
     if (command === 'ROLLBACK') {
@@ -135,21 +139,16 @@ export async function withTransaction<Result>(
   }
 }
 
-const getAdvisoryLockQuery = definePreparedQuery((database) =>
-  database
-    .select({ rowCount: count() })
-    .from(
-      sql`pg_advisory_xact_lock(hashtextextended(${sql.placeholder('name')}, 0))`,
-    )
-    .prepare('acquire_advisory_lock'),
-);
-
 /** Waits for the lock called `name` and holds it until `transaction` ends. */
 export async function acquireAdvisoryLock(
   transaction: Database,
   name: string,
 ): Promise<void> {
-  await getAdvisoryLockQuery(transaction).execute({ name });
+  await transaction.execute(toLockStatement(name));
+}
+
+function toLockStatement(name: string): string {
+  return `select pg_advisory_xact_lock(hashtextextended(${pg.escapeLiteral(name)}, 0))`;
 }
 
 export async function pingDatabase(database: Database): Promise<void> {

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { Pool } from 'pg';
-import { acquireAdvisoryLock, withTransaction, type Database } from './index';
+import { withTransaction, type Database } from './index';
 
 /** Has an entry only while a caller holds or awaits that lock. */
 const mutexByLockName = new Map<string, Mutex>();
@@ -22,12 +22,7 @@ export async function withAdvisoryLocks<Result>(
     releaseFunctions.push(await acquireMutex(name));
   }
   try {
-    return await withTransaction(pool, async (transaction) => {
-      for (const name of sortedNames) {
-        await acquireAdvisoryLock(transaction, name);
-      }
-      return work(transaction);
-    });
+    return await withTransaction(pool, work, sortedNames);
   } finally {
     for (const releaseMutex of releaseFunctions) releaseMutex();
   }
