@@ -27,7 +27,7 @@ export async function runExpoExport(
         EXPO_NO_TELEMETRY: '1',
         NODE_ENV: 'production',
         // Babel's short-lived syntax trees outgrow V8's default young generation.
-        NODE_OPTIONS: '--max-semi-space-size=128',
+        NODE_OPTIONS: '--max-semi-space-size=128 --v8-pool-size=1',
       },
     },
   );
