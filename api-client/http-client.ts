@@ -96,6 +96,7 @@ async function translateError(error: unknown): Promise<unknown> {
   const retryAfter = Number(error.response?.headers['retry-after']);
   return new ApiError(body.code, body.message, {
     fieldErrors: body.fieldErrors,
+    fileProblem: body.fileProblem,
     retryAfterSeconds: Number.isNaN(retryAfter) ? undefined : retryAfter,
   });
 }

@@ -9,7 +9,12 @@ import {
   createCustomerBookingsApi,
   type CustomerBookingsApi,
 } from './resources/customer-bookings';
+import {
+  createCustomerProfilesApi,
+  type CustomerProfilesApi,
+} from './resources/customer-profiles';
 import { createHoursApi, type HoursApi } from './resources/hours';
+import { createInsightsApi, type InsightsApi } from './resources/insights';
 import { createPhotosApi, type PhotosApi } from './resources/photos';
 import {
   createPublicContentApi,
@@ -44,14 +49,16 @@ export {
   type SocketFactory,
 } from './live-connection';
 export { getRecoveryInterval } from './recovery';
-export type { UploadFile } from './resources/photos';
 export type { PageLocator } from './resources/public-shops';
+export type { UploadFile } from './upload';
 
 export type ApiClient = AccountApi &
   BookingsApi &
   ConversationsApi &
   CustomerBookingsApi &
+  CustomerProfilesApi &
   HoursApi &
+  InsightsApi &
   PhotosApi &
   PublicContentApi &
   PublicShopsApi &
@@ -68,7 +75,9 @@ export function createApiClient(options: HttpClientOptions): ApiClient {
     ...createBookingsApi(http),
     ...createConversationsApi(http),
     ...createCustomerBookingsApi(http),
+    ...createCustomerProfilesApi(http),
     ...createHoursApi(http),
+    ...createInsightsApi(http),
     ...createPhotosApi(http),
     ...createPublicContentApi(http),
     ...createPublicShopsApi(http),

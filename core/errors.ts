@@ -14,6 +14,7 @@ const HTTP_STATUS_BY_CODE = {
   last_owner: 409,
   already_member: 409,
   code_taken: 409,
+  email_taken: 409,
   payload_too_large: 413,
   invalid_code: 422,
   outside_window: 422,
@@ -32,10 +33,28 @@ const HTTP_STATUS_BY_CODE = {
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_CODE;
 export const ERROR_CODES = Object.keys(HTTP_STATUS_BY_CODE) as ErrorCode[];
 
+export const FILE_PROBLEM_CODES = [
+  'empty',
+  'unsupported_format',
+  'damaged',
+  'unknown_encoding',
+  'unclosed_quote',
+  'missing_columns',
+  'ambiguous_dates',
+  'too_many_rows',
+] as const;
+
+/** Why an import refuses a whole file. */
+export interface FileProblem {
+  code: (typeof FILE_PROBLEM_CODES)[number];
+  rowNumber?: number;
+}
+
 export interface ErrorResponse {
   code: ErrorCode;
   message: string;
   fieldErrors?: FieldErrors;
+  fileProblem?: FileProblem;
 }
 
 /** Technical messages by top-level request field. */
@@ -43,6 +62,7 @@ export type FieldErrors = Record<string, string[]>;
 
 interface ApiErrorDetails {
   fieldErrors?: FieldErrors;
+  fileProblem?: FileProblem;
   retryAfterSeconds?: number;
 }
 
@@ -52,6 +72,7 @@ export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly status: number;
   readonly fieldErrors?: FieldErrors;
+  readonly fileProblem?: FileProblem;
   readonly retryAfterSeconds?: number;
 
   constructor(code: ErrorCode, message: string, details: ApiErrorDetails = {}) {
@@ -59,12 +80,13 @@ export class ApiError extends Error {
     this.code = code;
     this.status = HTTP_STATUS_BY_CODE[code];
     this.fieldErrors = details.fieldErrors;
+    this.fileProblem = details.fileProblem;
     this.retryAfterSeconds = details.retryAfterSeconds;
   }
 
   toResponse(): ErrorResponse {
-    const { code, message, fieldErrors } = this;
-    return { code, message, fieldErrors };
+    const { code, message, fieldErrors, fileProblem } = this;
+    return { code, message, fieldErrors, fileProblem };
   }
 }
 

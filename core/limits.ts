@@ -43,6 +43,7 @@ export const LENGTH_BOUNDS = {
 export const DURATION_STEP_MIN = 5;
 export const MAX_RANGES_PER_WEEKDAY = 2;
 export const MAX_SLOT_RANGE_DAYS = 42;
+export const MAX_INSIGHTS_RANGE_DAYS = 731;
 export const DEFAULT_PAGE_SIZE = 50;
 export const MIN_DATE = '2000-01-01';
 export const MAX_DATE = '2099-12-31';
@@ -58,6 +59,12 @@ export const PHOTO_LIMITS = {
   maxEdgePx: 2048,
   jpegQuality: 0.8,
   maxCountPerKind: 30,
+};
+
+export const IMPORT_LIMITS = {
+  maxBytes: 10 * 1024 * 1024,
+  /** Rows below the header that are not empty. */
+  maxRowCount: 50_000,
 };
 
 export const SIGN_IN_CODE = {

@@ -74,6 +74,15 @@ export function toDialString(
   return parsePhone(phone, countryCode)?.number ?? phone.replace(/[^\d+]/g, '');
 }
 
+/** Returns the form that a profile stores: E.164, or as typed where that does not parse or would drop an extension. */
+export function toStoredPhone(
+  phone: string,
+  countryCode: string | null,
+): string {
+  const phoneNumber = parsePhone(phone, countryCode);
+  return phoneNumber && !phoneNumber.ext ? phoneNumber.number : phone;
+}
+
 function parsePhone(
   phone: string,
   countryCode: string | null,

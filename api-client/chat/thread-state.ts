@@ -1,6 +1,6 @@
 /** What a client holds of one conversation, and the pure updates of it. */
 import type { ChatSide, Message, MessagePage } from '@dayline/core';
-import type { UploadFile } from '../resources/photos';
+import type { UploadFile } from '../upload';
 
 export interface MessageContent {
   text: string;

@@ -9,19 +9,7 @@ import {
   type UploadPhotoRequest,
 } from '@dayline/core';
 import type { HttpClient } from '../http-client';
-
-/** On Android the timeout covers sending the body, and 1 MB takes 30 s on a weak signal. */
-const UPLOAD_TIMEOUT_MS = 60_000;
-
-/** A browser uploads a Blob; React Native streams the file at `uri`. */
-export type UploadFile = Blob | { uri: string; name: string; type: string };
-
-declare global {
-  interface FormData {
-    /** React Native's overload, which the DOM types lack. */
-    append(name: string, value: UploadFile): void;
-  }
-}
+import { postFile, type UploadFile } from '../upload';
 
 export interface PhotosApi {
   listPhotos(shopId: string, query: PhotoQuery): Promise<List<Photo>>;
@@ -51,9 +39,13 @@ export function createPhotosApi(http: HttpClient): PhotosApi {
   return {
     listPhotos: (shopId, query) => http.get(`/shops/${shopId}/photos`, query),
     uploadPhoto: (shopId, request, file, onProgress) =>
-      postPhoto(http, shopId, createFormData(request, file), onProgress),
+      postFile(http, `/shops/${shopId}/photos`, {
+        fields: request,
+        file,
+        onProgress,
+      }),
     uploadMessagePhoto: (shopId, request, file) =>
-      postPhoto(http, shopId, createFormData(request, file)),
+      postFile(http, `/shops/${shopId}/photos`, { fields: request, file }),
     updatePhoto: (shopId, photoId, request) =>
       http.patch(`/shops/${shopId}/photos/${photoId}`, request),
     reorderPhotos: (shopId, request) =>
@@ -61,28 +53,4 @@ export function createPhotosApi(http: HttpClient): PhotosApi {
     deletePhoto: (shopId, photoId) =>
       http.delete(`/shops/${shopId}/photos/${photoId}`),
   };
-}
-
-function postPhoto<Result>(
-  http: HttpClient,
-  shopId: string,
-  formData: FormData,
-  onProgress?: (progress: number) => void,
-): Promise<Result> {
-  return http.post(`/shops/${shopId}/photos`, formData, {
-    timeout: UPLOAD_TIMEOUT_MS,
-    onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
-  });
-}
-
-function createFormData(
-  request: UploadPhotoRequest | UploadMessagePhotoRequest,
-  file: UploadFile,
-): FormData {
-  const formData = new FormData();
-  for (const [name, value] of Object.entries(request)) {
-    if (value !== undefined) formData.append(name, value);
-  }
-  formData.append('file', file);
-  return formData;
 }

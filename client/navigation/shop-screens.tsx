@@ -6,9 +6,14 @@ import { RescheduleScreen } from '@/app/booking-form/reschedule';
 import { BookingSettingsScreen } from '@/app/booking-settings/booking-settings';
 import { BookingConflictsScreen } from '@/app/bookings/booking-conflicts';
 import { UpcomingBookingsScreen } from '@/app/bookings/upcoming-bookings';
+import { CustomerEditorScreen } from '@/app/customers/customer-editor';
+import { CustomerProfileScreen } from '@/app/customers/customer-profile';
 import { DayOffEditorScreen } from '@/app/hours/day-off-editor';
 import { HoursScreen } from '@/app/hours/hours';
 import { StaffHoursScreen } from '@/app/hours/staff-hours';
+import { ImportScreen } from '@/app/import-export/import';
+import { ImportAndExportScreen } from '@/app/import-export/import-and-export';
+import { InsightsScreen } from '@/app/insights/insights';
 import { ManageShopScreen } from '@/app/manage-shop/manage-shop';
 import { ThreadScreen } from '@/app/messages/thread';
 import { PagePreviewScreen } from '@/app/page-preview/page-preview';
@@ -79,6 +84,10 @@ export const managerScreens: ReactElement = (
     <Stack.Screen name="BookingLink" component={BookingLinkScreen} />
     <Stack.Screen name="BookingSettings" component={BookingSettingsScreen} />
     <Stack.Screen name="ManageShop" component={ManageShopScreen} />
+    <Stack.Screen name="CustomerProfile" component={CustomerProfileScreen} />
+    <Stack.Screen name="ImportAndExport" component={ImportAndExportScreen} />
+    <Stack.Screen name="Import" component={ImportScreen} />
+    <Stack.Screen name="Insights" component={InsightsScreen} />
     <Stack.Group screenOptions={{ presentation: 'modal' }}>
       <Stack.Screen
         name="ShopProfileEditor"
@@ -86,6 +95,7 @@ export const managerScreens: ReactElement = (
       />
       <Stack.Screen name="ServiceEditor" component={ServiceEditorScreen} />
       <Stack.Screen name="DayOffEditor" component={DayOffEditorScreen} />
+      <Stack.Screen name="CustomerEditor" component={CustomerEditorScreen} />
     </Stack.Group>
   </>
 );

@@ -50,8 +50,14 @@ export type StackParams = {
   /** Null lists the whole shop's. */
   BookingConflicts: { staffId: string | null };
   ClassAttendees: { serviceId: string; staffId: string; startAt: string };
-  NewBooking: undefined;
+  /** With `customerProfileId`, books that customer again. */
+  NewBooking: { customerProfileId: string } | undefined;
   Reschedule: { bookingId: string };
+  CustomerProfile: { profileId: string };
+  CustomerEditor: { profileId?: string };
+  ImportAndExport: undefined;
+  Import: { kind: 'customers' | 'bookings' };
+  Insights: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> =

@@ -21,6 +21,7 @@ const MESSAGE_BY_CODE: Record<ErrorCode, string> = {
   last_owner: 'A shop needs an owner. Make someone else an owner first.',
   already_member: "You're already on this shop's team.",
   code_taken: 'You already have this code. Choose another.',
+  email_taken: 'Another customer already has this email address.',
   payload_too_large: 'That file is too large. Choose a smaller one.',
   invalid_code: "That code isn't right, or it has expired.",
   outside_window: 'That time is outside your booking window.',

@@ -29,6 +29,9 @@ export const bookingSchema = z.object({
   staffId: idSchema,
   staffName: z.string(),
   customerId: idSchema.nullable(),
+  /** Null when `customerName` is empty. */
+  customerProfileId: idSchema.nullable(),
+  /** Empty once the customer is erased. */
   customerName: z.string(),
   customerPhone: z.string().nullable(),
   customerEmail: z.string().nullable(),
@@ -68,7 +71,20 @@ const bookingEventSchema = z.object({
 });
 export type BookingEvent = z.infer<typeof bookingEventSchema>;
 
+/** For the staff role, the counts cover their own bookings only. */
+const customerSummarySchema = z.object({
+  notes: z.string(),
+  blocked: z.boolean(),
+  /** The customer's completed bookings. */
+  visitCount: z.int(),
+  /** The customer's no-shows that started before this booking. */
+  earlierNoShowCount: z.int(),
+});
+export type CustomerSummary = z.infer<typeof customerSummarySchema>;
+
 export const bookingDetailSchema = bookingSchema.extend({
+  /** Null when `customerProfileId` is. */
+  customerSummary: customerSummarySchema.nullable(),
   /** Oldest first. */
   events: z.array(bookingEventSchema),
 });
@@ -86,6 +102,7 @@ export const bookingQuerySchema = pageQuerySchema
       .optional(),
     staffId: idSchema.optional(),
     serviceId: idSchema.optional(),
+    customerProfileId: idSchema.optional(),
     from: dateSchema.optional(),
     to: dateSchema.optional(),
     /** `true` selects the pending and confirmed bookings that have not ended. */
@@ -94,7 +111,7 @@ export const bookingQuerySchema = pageQuerySchema
     q: lineSchema.optional(),
     /** The direction of `startAt`; ascending by default. */
     order: z.enum(['asc', 'desc']).optional(),
-    /** `true` adds each booking's `events`. */
+    /** `true` adds each booking's `events` and `customerSummary`. */
     includeEvents: queryBooleanSchema.optional(),
   })
   .refine(
@@ -113,6 +130,8 @@ export type BookingCustomer = z.infer<typeof bookingCustomerSchema>;
 
 export const createBookingSchema = bookingCustomerSchema.extend({
   clientId: clientIdSchema.optional(),
+  /** If omitted, the customer's details find or create the profile. */
+  customerProfileId: idSchema.optional(),
   serviceId: idSchema,
   /** Omitted for Anyone. */
   staffId: idSchema.optional(),

@@ -1,8 +1,11 @@
 import { z } from 'zod';
-import { ERROR_CODES } from '../errors';
+import { ERROR_CODES, FILE_PROBLEM_CODES } from '../errors';
 
 export const errorResponseSchema = z.object({
   code: z.enum(ERROR_CODES),
   message: z.string(),
   fieldErrors: z.record(z.string(), z.array(z.string())).optional(),
+  fileProblem: z
+    .object({ code: z.enum(FILE_PROBLEM_CODES), rowNumber: z.int().optional() })
+    .optional(),
 });

@@ -7,6 +7,7 @@ import type { z } from 'zod';
 import { ApiError, type FieldErrors } from '../errors';
 import {
   MAX_DATE,
+  MAX_INSIGHTS_RANGE_DAYS,
   MAX_RANGES_PER_WEEKDAY,
   MAX_SLOT_RANGE_DAYS,
   MIN_DATE,
@@ -25,6 +26,8 @@ const MESSAGE_BY_RULE = {
   supported_year: 'must lie in the years 1 to 9999',
   date_order: 'must not precede the first date of the range',
   slot_range: `must end a range of at most ${MAX_SLOT_RANGE_DAYS} days`,
+  insights_range: `must end a range of at most ${MAX_INSIGHTS_RANGE_DAYS} days`,
+  json: 'must be JSON',
   unique_ids: 'must not repeat an id',
   close_after_open: 'must be greater than openMin',
   range_count: `must hold at most ${MAX_RANGES_PER_WEEKDAY} ranges per weekday`,

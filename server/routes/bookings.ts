@@ -22,7 +22,9 @@ export const bookingRoutes: Route[] = [
     path: '/bookings',
     summary: 'List and search bookings',
     query: bookingQuerySchema,
-    response: createListSchema(bookingDetailSchema.partial({ events: true })),
+    response: createListSchema(
+      bookingDetailSchema.partial({ events: true, customerSummary: true }),
+    ),
     handle: (context, { query }) => listBookings(context, query),
   }),
   defineShopRoute('staff', {

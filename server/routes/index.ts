@@ -8,9 +8,13 @@ import { bookingSettingsRoutes } from './booking-settings';
 import { bookingRoutes } from './bookings';
 import { conversationRoutes } from './conversations';
 import { customerBookingRoutes } from './customer-bookings';
+import { customerRoutes } from './customers';
 import { dayOffRoutes } from './days-off';
+import { exportRoutes } from './exports';
 import { healthRoutes } from './health';
 import { hoursRoutes } from './hours';
+import { importRoutes } from './imports';
+import { insightsRoutes } from './insights';
 import { inviteRoutes } from './invites';
 import { membershipRoutes } from './memberships';
 import { notificationRoutes } from './notifications';
@@ -37,6 +41,10 @@ export const routes: Route[] = [
   ...bookingSettingsRoutes,
   ...slotRoutes,
   ...bookingRoutes,
+  ...customerRoutes,
+  ...importRoutes,
+  ...exportRoutes,
+  ...insightsRoutes,
   ...photoRoutes,
   ...reviewRoutes,
   ...accessCodeRoutes,

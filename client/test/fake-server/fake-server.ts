@@ -4,9 +4,12 @@ import { accessCodeRoutes } from './access-code-routes';
 import { accountRoutes, signInRoutes } from './account-routes';
 import { bookingRoutes } from './booking-routes';
 import { chatRoutes, listenForChatFrames } from './chat-routes';
+import { customerRoutes } from './customer-routes';
 import { FakeShop } from './fake-shop';
 import { FakeSockets } from './fake-sockets';
 import { createId } from './ids';
+import { importRoutes } from './import-routes';
+import { insightsRoutes } from './insights-routes';
 import { pageRoutes } from './page-routes';
 import { photoRoutes } from './photo-routes';
 import { shopRoutes } from './shop-routes';
@@ -31,6 +34,9 @@ const routes = {
   ...accessCodeRoutes,
   ...bookingRoutes,
   ...chatRoutes,
+  ...customerRoutes,
+  ...importRoutes,
+  ...insightsRoutes,
 };
 
 /**

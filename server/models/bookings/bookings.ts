@@ -31,6 +31,7 @@ export const bookingColumns = {
   staffId: bookings.staffId,
   staffName: staffMembers.displayName,
   customerId: bookings.customerId,
+  customerProfileId: bookings.customerProfileId,
   customerName: bookings.customerName,
   customerPhone: bookings.customerPhone,
   customerEmail: bookings.customerEmail,

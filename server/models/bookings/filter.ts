@@ -35,6 +35,7 @@ export interface CustomerSearch {
 export interface BookingFilter {
   staffIds?: string[];
   serviceId?: string;
+  customerProfileId?: string;
   statuses?: BookingStatus[];
   startsAtMs?: number[];
   /** Inclusive. */
@@ -50,7 +51,7 @@ export function matchesFilter(
   shopId: string,
   filter: BookingFilter,
 ): SQL | undefined {
-  const { staffIds, serviceId, statuses, search } = filter;
+  const { staffIds, serviceId, customerProfileId, statuses, search } = filter;
   const { startsAtMs, startsFromMs, startsBeforeMs, upcomingAtMs } = filter;
   return and(
     eq(bookings.shopId, shopId),
@@ -59,6 +60,9 @@ export function matchesFilter(
     statuses && inArray(bookings.status, statuses),
     search && matchesCustomer(search),
     serviceId ? eq(bookings.serviceId, serviceId) : undefined,
+    customerProfileId
+      ? eq(bookings.customerProfileId, customerProfileId)
+      : undefined,
     startsFromMs ? gte(bookings.startAt, toTimestamp(startsFromMs)) : undefined,
     startsBeforeMs
       ? lt(bookings.startAt, toTimestamp(startsBeforeMs))

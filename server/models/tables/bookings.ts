@@ -22,6 +22,7 @@ import { isoTimestamp } from '../columns';
 import { checkLength, checkRange, referenceWithinShop } from '../constraints';
 import { users } from './accounts';
 import { services, staffMembers } from './catalog';
+import { customerProfiles } from './customers';
 import { shops } from './shops';
 
 export const bookingStatus = pgEnum('booking_status', BOOKING_STATUSES);
@@ -39,6 +40,7 @@ export const bookings = pgTable(
     serviceName: text().notNull(),
     staffId: uuid().notNull(),
     customerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    customerProfileId: uuid(),
     customerName: text().notNull(),
     customerNameFolded: text().generatedAlwaysAs(sql`fold_text(customer_name)`),
     // "Mia" becomes "m mi ia a". A trigram index needs 3 characters inside a word, but only 1 at its start.
@@ -91,6 +93,11 @@ export const bookings = pgTable(
     index('bookings_customer_index')
       .on(table.customerId, table.startAt, table.id)
       .where(isNotNull(table.customerId)),
+    index('bookings_profile_index').on(
+      table.customerProfileId,
+      table.startAt,
+      table.id,
+    ),
     // Every search reads all of the index's pending list, which by default grows to 4096 kB.
     index('bookings_search_index')
       .using(
@@ -102,7 +109,12 @@ export const bookings = pgTable(
       .with({ gin_pending_list_limit: 64 }),
     referenceWithinShop(table.shopId, table.serviceId, services),
     referenceWithinShop(table.shopId, table.staffId, staffMembers),
-    checkLength(table.customerName, LENGTH_BOUNDS.name),
+    referenceWithinShop(
+      table.shopId,
+      table.customerProfileId,
+      customerProfiles,
+    ),
+    checkLength(table.customerName, { ...LENGTH_BOUNDS.name, min: 0 }),
     checkLength(table.customerPhone, LENGTH_BOUNDS.phone),
     checkLength(table.note, LENGTH_BOUNDS.paragraph),
     checkLength(table.statusReason, LENGTH_BOUNDS.paragraph),

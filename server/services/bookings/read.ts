@@ -14,6 +14,8 @@ import type {
   BookingFilter,
   CustomerSearch,
 } from '../../models/bookings/filter';
+import { selectCustomerSummaries } from '../../models/customers/summaries';
+import { getOnlyRow } from '../../models/database';
 import type { ShopContext } from '../context';
 import { loadPage, timeSortKeySchema } from '../paging';
 import { getVisibleStaffIds, requireBooking } from './visibility';
@@ -22,10 +24,8 @@ export async function getBookingDetail(
   context: ShopContext,
   bookingId: string,
 ): Promise<BookingDetail> {
-  const { database, shop } = context;
   const booking = await requireBooking(context, bookingId);
-  const events = await selectBookingEvents(database, shop.id, [booking.id]);
-  return { ...booking, events };
+  return addDetails(context, [booking]).then(getOnlyRow);
 }
 
 export async function listBookings(
@@ -42,29 +42,50 @@ export async function listBookings(
     getSortKey: ({ startAt, id }) => [startAt, id],
   });
   return {
-    items: query.includeEvents ? await addEvents(context, items) : items,
+    items: query.includeEvents ? await addDetails(context, items) : items,
     nextCursor,
   };
 }
 
-async function addEvents(
-  { database, shop }: ShopContext,
+async function addDetails(
+  { database, shop, membership }: ShopContext,
   bookings: Booking[],
 ): Promise<BookingDetail[]> {
   const detailById = new Map<string, BookingDetail>(
-    bookings.map((booking) => [booking.id, { ...booking, events: [] }]),
+    bookings.map((booking) => [
+      booking.id,
+      { ...booking, events: [], customerSummary: null },
+    ]),
   );
   const bookingIds = [...detailById.keys()];
   const events = await selectBookingEvents(database, shop.id, bookingIds);
   for (const event of events) {
     detailById.get(event.bookingId)?.events.push(event);
   }
+  const summaries = await selectCustomerSummaries(
+    database,
+    bookingIds,
+    getVisibleStaffIds(membership),
+  );
+  for (const { bookingId, summary } of summaries) {
+    const detail = detailById.get(bookingId);
+    if (detail) detail.customerSummary = summary;
+  }
   return [...detailById.values()];
 }
 
 function toFilter(
   { shop, membership, clock }: ShopContext,
-  { staffId, serviceId, status, from, to, upcoming, q }: BookingQuery,
+  {
+    staffId,
+    serviceId,
+    customerProfileId,
+    status,
+    from,
+    to,
+    upcoming,
+    q,
+  }: BookingQuery,
 ): BookingFilter {
   const { timezone } = shop;
   const includesHistory =
@@ -72,6 +93,7 @@ function toFilter(
   return {
     staffIds: getVisibleStaffIds(membership, staffId),
     serviceId,
+    customerProfileId,
     statuses: status,
     startsFromMs: from ? getDateInterval(from, timezone).startMs : undefined,
     startsBeforeMs: to ? getDateInterval(to, timezone).endMs : undefined,
