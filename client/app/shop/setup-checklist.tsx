@@ -75,6 +75,13 @@ export function SetupChecklistScreen({
                 leading={<IconCircle icon="user-plus" tone="violet" />}
                 onPress={() => navigation.navigate('Staff')}
               />
+              <Row
+                title="Import your customers"
+                leading={<IconCircle icon="upload" tone="blue" />}
+                onPress={() =>
+                  navigation.navigate('Import', { kind: 'customers' })
+                }
+              />
             </RowGroup>
             <Text variant="caption" align="center">
               You can change all of this later in the Shop tab.

@@ -53,6 +53,11 @@ export function ShopRows(): ReactNode {
       </RowGroup>
       <RowGroup>
         <Row
+          title="Insights"
+          leading={<RowIcon icon="bar-chart-2" tone="blue" />}
+          onPress={() => navigation.navigate('Insights')}
+        />
+        <Row
           title="Reviews"
           value={
             averageRating ? formatter.formatRating(averageRating) : undefined
@@ -77,6 +82,11 @@ export function ShopRows(): ReactNode {
           value={LABEL_BY_CATEGORY[shop.category]}
           leading={<RowIcon icon="map-pin" tone="blue" />}
           onPress={() => navigation.navigate('ShopProfileEditor')}
+        />
+        <Row
+          title="Import and export"
+          leading={<RowIcon icon="repeat" />}
+          onPress={() => navigation.navigate('ImportAndExport')}
         />
         <Row
           title="Manage shop"
