@@ -1,8 +1,10 @@
 import {
   ApiError,
   DEFAULT_BOOKING_SETTINGS,
+  findMatchingContact,
   getBookingTerms,
   MS_PER_MINUTE,
+  toStoredPhone,
   toTimestamp,
 } from '@dayline/core';
 import { FakeConversation } from './fake-conversation';
@@ -32,6 +34,7 @@ export class FakeShop {
   daysOff = [];
   photos = [];
   bookings = [];
+  customers = [];
   conversations: FakeConversation[] = [];
   /** The user's own `membership` is the first. */
   memberships = [];
@@ -151,6 +154,22 @@ export class FakeShop {
     });
   }
 
+  addCustomer(fields = {}) {
+    return this.addRow(this.customers, {
+      name: 'Nora Whitfield',
+      email: null,
+      notes: '',
+      blocked: false,
+      createdAt: this.server.getTimestamp(),
+      ...fields,
+      phone: this.toStoredPhone(fields.phone),
+    });
+  }
+
+  toStoredPhone(phone) {
+    return phone ? toStoredPhone(phone, this.profile.countryCode) : null;
+  }
+
   /** Stores a booking without checking the slot rule; by default confirmed, for the first service and person. */
   addBooking({
     startAt,
@@ -167,7 +186,6 @@ export class FakeShop {
       customerPhone: null,
       customerEmail: null,
       customerProfileId: null,
-      customerSummary: null,
       partySize,
       currency: this.profile.currency,
       note: '',
@@ -179,9 +197,50 @@ export class FakeShop {
       events: [],
       ...fields,
     });
+    Object.defineProperty(booking, 'customerSummary', {
+      enumerable: true,
+      get: () => this.getCustomerSummary(booking),
+    });
+    if (!booking.customerProfileId) this.linkCustomer(booking);
     this.addEvent(booking, { fromStatus: null });
     if (booking.customerEmail) this.replaceConversation(booking);
     return booking;
+  }
+
+  /** Links `booking` to the customer that its details match, or to a new one. Without a name it has none. */
+  linkCustomer(booking) {
+    booking.customerProfileId = null;
+    if (!booking.customerName) return;
+
+    const contact = {
+      name: booking.customerName,
+      phone: this.toStoredPhone(booking.customerPhone),
+      email: booking.customerEmail,
+    };
+    const customer =
+      findMatchingContact(this.customers, contact) ?? this.addCustomer(contact);
+    booking.customerProfileId = customer.id;
+  }
+
+  /** Earliest first; of any status if `status` is omitted. */
+  listCustomerBookings(profileId, status?) {
+    return this.bookings
+      .filter((booking) => booking.customerProfileId === profileId)
+      .filter((booking) => !status || booking.status === status)
+      .sort((first, second) => first.startAt.localeCompare(second.startAt));
+  }
+
+  getCustomerSummary({ customerProfileId: profileId, startAt }) {
+    if (!profileId) return null;
+    const { notes, blocked } = getRow(this.customers, profileId);
+    const noShows = this.listCustomerBookings(profileId, 'no_show');
+    return {
+      notes,
+      blocked,
+      visitCount: this.listCustomerBookings(profileId, 'completed').length,
+      earlierNoShowCount: noShows.filter((noShow) => noShow.startAt < startAt)
+        .length,
+    };
   }
 
   /** Closes the conversation of `booking`, and starts one for its `customerEmail` if it has one. */
