@@ -225,6 +225,18 @@ describe('formatDuration', () => {
   });
 });
 
+describe('numbers', () => {
+  const formatter = createFormatter({ locale: 'de-DE' });
+
+  it('groups digits as the locale does', () => {
+    expect(formatter.formatNumber(12500)).toBe('12.500');
+  });
+
+  it('rounds a rate to a whole percentage', () => {
+    expect(normalizeSpaces(formatter.formatPercent(0.738))).toBe('74 %');
+  });
+});
+
 describe('formatCount', () => {
   it.each([
     [0, '0 bookings'],

@@ -38,6 +38,10 @@ const DATE_STYLES = {
   shortWithYear: { month: 'short', day: 'numeric', year: 'numeric' },
   /** January 2027 */
   month: { month: 'long', year: 'numeric' },
+  /** J */
+  narrowMonth: { month: 'narrow' },
+  /** 2027 */
+  year: { year: 'numeric' },
   /** Friday */
   weekday: { weekday: 'long' },
   /** Fri */
@@ -60,6 +64,8 @@ export class Formatter {
   private readonly timeFormat: Intl.DateTimeFormat;
   private readonly hourFormat: Intl.DateTimeFormat;
   private readonly ratingFormat: Intl.NumberFormat;
+  private readonly numberFormat: Intl.NumberFormat;
+  private readonly percentFormat: Intl.NumberFormat;
   private readonly dateFormats = new Map<DateStyle, Intl.DateTimeFormat>();
   private readonly priceFormats = new Map<string, Intl.NumberFormat>();
 
@@ -74,6 +80,10 @@ export class Formatter {
     this.ratingFormat = new Intl.NumberFormat(options.locale, {
       minimumFractionDigits: 1,
       maximumFractionDigits: 1,
+    });
+    this.numberFormat = new Intl.NumberFormat(options.locale);
+    this.percentFormat = new Intl.NumberFormat(options.locale, {
+      style: 'percent',
     });
   }
 
@@ -179,6 +189,16 @@ export class Formatter {
   /** "4.8" or "5.0" */
   formatRating(average: number): string {
     return this.ratingFormat.format(average);
+  }
+
+  /** "1,250" */
+  formatNumber(value: number): string {
+    return this.numberFormat.format(value);
+  }
+
+  /** "74%" for a `rate` of 0.738. */
+  formatPercent(rate: number): string {
+    return this.percentFormat.format(rate);
   }
 
   private createFormat(
