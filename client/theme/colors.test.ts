@@ -21,6 +21,8 @@ const TEXT_TOKENS_BY_SURFACE = {
   background: ['heading', 'body', 'secondary', 'primary', 'danger', 'site'],
   card: ['heading', 'body', 'secondary', 'primary', 'danger', 'site'],
   fill: ['heading', 'body'],
+  segmentTrack: ['body'],
+  selectedSegment: ['heading'],
   primary: ['onPrimary'],
   danger: ['onDanger'],
   alert: ['onAlert'],

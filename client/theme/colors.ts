@@ -38,6 +38,12 @@ export interface Colors {
   disabledFill: string;
   disabled: string;
   switchThumb: string;
+  segmentTrack: string;
+  selectedSegment: string;
+  /** A chart's bars, apart from the selected one, which is `primary`. */
+  chartBar: string;
+  /** A heat map's cells, from the lowest count above zero to the highest. */
+  heatScale: readonly string[];
   /** The dark surface of toasts and the offline banner. */
   inverse: string;
   onInverse: string;
@@ -79,6 +85,10 @@ export const lightColors: Colors = {
   disabledFill: '#ECEEF1',
   disabled: '#9CA3AF',
   switchThumb: '#FFFFFF',
+  segmentTrack: '#ECEEF1',
+  selectedSegment: '#FFFFFF',
+  chartBar: '#6EE7B7',
+  heatScale: ['#C6F6DD', '#6EE7B7', '#10B981', '#047857'],
   inverse: '#1F2937',
   onInverse: '#FFFFFF',
   inversePrimary: '#6EE7B7',
@@ -137,6 +147,10 @@ export const darkColors: Colors = {
   disabledFill: '#222B38',
   disabled: '#6B7280',
   switchThumb: '#FFFFFF',
+  segmentTrack: '#171E29',
+  selectedSegment: '#374151',
+  chartBar: '#12785A',
+  heatScale: ['#134538', '#12785A', '#10B981', '#6EE7B7'],
   inverse: '#374151',
   onInverse: '#FFFFFF',
   inversePrimary: '#6EE7B7',

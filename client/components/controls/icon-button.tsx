@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useColors } from '@/theme';
 import { Icon, type IconName } from '../display/icon';
@@ -14,6 +15,8 @@ interface IconButtonProps {
   /** A theme colour for the icon. */
   color?: string;
   isDisabled?: boolean;
+  /** Shows progress and ignores presses. */
+  isLoading?: boolean;
   /** Disables the button while the phone is offline. Set it on whatever edits. */
   requiresNetwork?: boolean;
 }
@@ -25,18 +28,20 @@ export function IconButton({
   variant = 'plain',
   color,
   isDisabled = false,
+  isLoading = false,
   requiresNetwork = false,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const isOnline = useIsOnline();
   const isUnavailable = isDisabled || (requiresNetwork && !isOnline);
-  const defaultColor =
-    variant === 'primary' ? colors.onPrimary : colors.heading;
+  const iconColor =
+    color ?? (variant === 'primary' ? colors.onPrimary : colors.heading);
   return (
     <Touchable
       aria-label={label}
-      disabled={isUnavailable}
+      aria-busy={isLoading}
+      disabled={isUnavailable || isLoading}
       onPress={() => onPress()}
       style={[
         styles.button,
@@ -44,7 +49,11 @@ export function IconButton({
         isUnavailable && styles.disabled,
       ]}
     >
-      <Icon name={icon} size={22} color={color ?? defaultColor} />
+      {isLoading ? (
+        <ActivityIndicator size="small" color={iconColor} />
+      ) : (
+        <Icon name={icon} size={22} color={iconColor} />
+      )}
     </Touchable>
   );
 }
