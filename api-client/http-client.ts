@@ -19,7 +19,13 @@ export interface HttpClientOptions {
   adapter?: HttpAdapter;
 }
 
-/** Each method resolves to the response body, or throws `ApiError` or `NetworkError`. */
+/** An authenticated GET, for a downloader that streams the body to a file. */
+export interface DownloadRequest {
+  url: string;
+  headers: Record<string, string>;
+}
+
+/** Each request resolves to the response body, or throws `ApiError` or `NetworkError`. */
 export interface HttpClient {
   get<Result>(
     path: string,
@@ -34,6 +40,7 @@ export interface HttpClient {
   put<Result>(path: string, body: object): Promise<Result>;
   patch<Result>(path: string, body: object): Promise<Result>;
   delete(path: string, config?: AxiosRequestConfig): Promise<void>;
+  createDownloadRequest(path: string, query?: object): DownloadRequest;
 }
 
 /** The API gave no answer: no connection, a timeout, or a proxy's error page. */
@@ -75,6 +82,10 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     put: (url, data) => sendRequest({ method: 'put', url, data }),
     patch: (url, data) => sendRequest({ method: 'patch', url, data }),
     delete: (url, config) => sendRequest({ ...config, method: 'delete', url }),
+    createDownloadRequest: (url, params) => ({
+      url: instance.getUri({ url, params }),
+      headers: createAuthorizationHeaders(options.getToken()),
+    }),
   };
 }
 

@@ -14,6 +14,10 @@ import {
   type CustomerProfilesApi,
 } from './resources/customer-profiles';
 import { createHoursApi, type HoursApi } from './resources/hours';
+import {
+  createImportExportApi,
+  type ImportExportApi,
+} from './resources/import-export';
 import { createInsightsApi, type InsightsApi } from './resources/insights';
 import { createPhotosApi, type PhotosApi } from './resources/photos';
 import {
@@ -41,6 +45,7 @@ export type { OutgoingMessage, ThreadState } from './chat/thread-state';
 export {
   createAuthorizationHeaders,
   NetworkError,
+  type DownloadRequest,
   type HttpAdapter,
 } from './http-client';
 export {
@@ -58,6 +63,7 @@ export type ApiClient = AccountApi &
   CustomerBookingsApi &
   CustomerProfilesApi &
   HoursApi &
+  ImportExportApi &
   InsightsApi &
   PhotosApi &
   PublicContentApi &
@@ -77,6 +83,7 @@ export function createApiClient(options: HttpClientOptions): ApiClient {
     ...createCustomerBookingsApi(http),
     ...createCustomerProfilesApi(http),
     ...createHoursApi(http),
+    ...createImportExportApi(http),
     ...createInsightsApi(http),
     ...createPhotosApi(http),
     ...createPublicContentApi(http),

@@ -1,10 +1,12 @@
 import type {
   DeviceServices,
+  FileService,
   NetworkMonitor,
   PhotoEncoder,
   TokenStorage,
 } from '@/services/dependencies';
 import { createDeviceServices } from '@/services/device';
+import { pickSpreadsheetAsset } from '@/services/device/files';
 import { resizePhoto } from '@/services/device/photo-encoder';
 
 const TOKEN_KEY = 'session-token';
@@ -35,6 +37,32 @@ const photoEncoder: PhotoEncoder = {
   },
 };
 
+const files: FileService = {
+  async pickSpreadsheet() {
+    const asset = await pickSpreadsheetAsset();
+    if (!asset?.file) return null;
+    return {
+      name: asset.name,
+      byteCount: asset.file.size,
+      content: asset.file,
+      deleteCopy: () => URL.revokeObjectURL(asset.uri),
+    };
+  },
+  async shareCsvDownload({ url, headers }, fileName, signal) {
+    const response = await fetch(url, { headers, signal });
+    if (!response.ok) {
+      throw new Error(`GET ${url} answered with status ${response.status}`);
+    }
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(await response.blob());
+    link.download = fileName;
+    link.click();
+    URL.revokeObjectURL(link.href);
+  },
+  // A browser stores no copies.
+  clearCache() {},
+};
+
 /** Prints from a frame, because expo-print's web module prints the app's own page instead of `html`. */
 async function printHtml(html: string): Promise<void> {
   const frame = document.createElement('iframe');
@@ -54,6 +82,7 @@ export function createBrowserServices(): DeviceServices {
     ...deviceServices,
     tokenStorage,
     network,
+    files,
     photoEncoder,
     links: {
       ...deviceServices.links,

@@ -15,6 +15,7 @@ import {
   getCachedMemberships,
 } from './cached-memberships';
 import { closeShop, eraseShopData } from './close-shop';
+import type { FileService } from './dependencies';
 import { describeError } from './error-messages';
 import { clearImageCache } from './image-cache';
 import { getKeyShopId, MEMBERSHIPS_KEY } from './query-keys';
@@ -22,6 +23,7 @@ import { getKeyShopId, MEMBERSHIPS_KEY } from './query-keys';
 /** The part of `Runtime` that this module needs. */
 interface AccessState {
   chat: ChatClient;
+  files: FileService;
   queryClient: QueryClient;
   sessionStore: SessionStore;
   toastStore: ToastStore;
@@ -30,6 +32,7 @@ interface AccessState {
 export function watchAccess(state: AccessState): void {
   watchSession(state);
   watchOpenShop(state);
+  watchClosedShop(state);
   watchMemberships(state);
   watchQueries(state);
   watchMutations(state);
@@ -58,6 +61,14 @@ function watchOpenShop({ sessionStore, toastStore }: AccessState): void {
     if (shopId === null || shopId === previousSession.shopId) return;
     const { toast, dismissToast } = toastStore.getState();
     if (toast?.kind === 'error') dismissToast(toast);
+  });
+}
+
+/** Imported and exported files hold a shop's customers. Signing out and a 403 both close the shop. */
+function watchClosedShop({ files, sessionStore }: AccessState): void {
+  sessionStore.subscribe(({ shopId }, { shopId: previousShopId }) => {
+    if (previousShopId !== null && shopId !== previousShopId)
+      files.clearCache();
   });
 }
 

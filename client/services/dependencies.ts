@@ -1,4 +1,5 @@
 import {
+  type DownloadRequest,
   type HttpAdapter,
   type SocketFactory,
   type UploadFile,
@@ -24,6 +25,7 @@ export interface DeviceServices {
   network: NetworkMonitor;
   links: LinkService;
   sharing: SharingService;
+  files: FileService;
   photoLibrary: PhotoLibrary;
   camera: Camera;
   photoEncoder: PhotoEncoder;
@@ -90,6 +92,30 @@ export interface SharingService {
   shareText(text: string): Promise<void>;
   copyText(text: string): Promise<void>;
   printHtml(html: string): Promise<void>;
+}
+
+/** The app's own copy of a file that the user picked. */
+export interface PickedFile {
+  name: string;
+  byteCount: number;
+  content: UploadFile;
+  deleteCopy(): void;
+}
+
+export interface FileService {
+  /** Offers CSV and Excel files. Resolves to null when the user cancels. */
+  pickSpreadsheet(): Promise<PickedFile | null>;
+  /**
+   * Streams the response to a temporary file and opens the share sheet. Rejects
+   * without sharing for an error status, a broken connection or an aborted `signal`.
+   */
+  shareCsvDownload(
+    request: DownloadRequest,
+    fileName: string,
+    signal: AbortSignal,
+  ): Promise<void>;
+  /** Deletes every picked copy and downloaded file. */
+  clearCache(): void;
 }
 
 /** An image on the device. */

@@ -47,7 +47,8 @@ export function createRuntime(dependencies: AppDependencies): Runtime {
     createClientId: randomUUID,
   });
   const queryClient = createQueryClient();
-  watchAccess({ chat, queryClient, sessionStore, toastStore });
+  const { files } = dependencies;
+  watchAccess({ chat, files, queryClient, sessionStore, toastStore });
   return {
     ...dependencies,
     api,
@@ -63,7 +64,8 @@ export function createRuntime(dependencies: AppDependencies): Runtime {
 
 /** Restores the previous launch's session and offline data, and erases any that no session owns. */
 export async function restoreRuntime(runtime: Runtime): Promise<void> {
-  const { sessionStore } = runtime;
+  const { files, sessionStore } = runtime;
+  files.clearCache();
   await sessionStore.getState().restoreSession();
   if (sessionStore.getState().token === null) clearImageCache();
   await restoreOfflineData(runtime);

@@ -55,6 +55,11 @@ export function createFakeDevice({ clock, token, locale, isOnline = true }) {
       copyText: jest.fn().mockResolvedValue(undefined),
       printHtml: jest.fn().mockResolvedValue(undefined),
     },
+    files: {
+      pickSpreadsheet: jest.fn().mockResolvedValue(null),
+      shareCsvDownload: jest.fn().mockResolvedValue(undefined),
+      clearCache: jest.fn(),
+    },
     photoLibrary: {
       requestPermission: jest.fn().mockResolvedValue(true),
       pickPhotos: jest.fn().mockResolvedValue([{ uri: 'file:///library.jpg' }]),

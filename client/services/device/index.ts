@@ -1,5 +1,6 @@
 import type { DeviceServices } from '../dependencies';
 import { camera } from './camera';
+import { files } from './files';
 import { links } from './links';
 import { readDeviceLocale } from './locale';
 import { createNetworkMonitor } from './network';
@@ -17,6 +18,7 @@ export function createDeviceServices(): DeviceServices {
     network: createNetworkMonitor(),
     links,
     sharing,
+    files,
     photoLibrary,
     camera,
     photoEncoder,
