@@ -10,6 +10,7 @@ import {
   type ScheduledBooking,
 } from '@dayline/core';
 import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
+import { toEpochMs } from '../columns';
 import type { Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
 import { bookings } from '../tables/bookings';
@@ -26,7 +27,7 @@ interface OccupancyFilter {
   excludedBookingId?: string;
 }
 
-const sharedColumns = {
+export const sharedColumns = {
   staffId: bookings.staffId,
   serviceId: bookings.serviceId,
   status: bookings.status,
@@ -35,11 +36,9 @@ const sharedColumns = {
   partySize: bookings.partySize,
 };
 
-const groupColumns = {
+export const groupColumns = {
   ...sharedColumns,
-  startsMs: sql<number[]>`json_agg(
-    (date_part('epoch', ${bookings.startAt}) * 1000)::bigint
-  )`,
+  startsMs: sql<number[]>`json_agg(${toEpochMs(bookings.startAt)})`,
 };
 
 export function selectScheduledBookings(

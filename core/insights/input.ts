@@ -1,0 +1,33 @@
+import type { ScheduledBooking } from '../scheduling/slots';
+import type { Schedule } from '../scheduling/working-hours';
+import type { InsightsQuery } from '../schemas/customers/insights';
+
+export interface PricedBooking extends ScheduledBooking {
+  priceMinor: number;
+}
+
+export interface NamedEntity {
+  id: string;
+  name: string;
+}
+
+/** A staff member who has ever had a booking, with the starts of their earliest and latest. */
+export interface BookedStaffMember extends NamedEntity {
+  /** False once deactivated or deleted. */
+  active: boolean;
+  firstStartMs: number;
+  lastStartMs: number;
+}
+
+/** The starts of one customer's first visit ever, and of their last visit in the range. */
+export type VisitSpan = [firstStartMs: number, lastStartMs: number];
+
+export interface InsightsInput extends InsightsQuery {
+  schedule: Schedule;
+  /** Those that start in the range and have one of `SCHEDULED_STATUSES`. */
+  bookings: PricedBooking[];
+  services: NamedEntity[];
+  staff: BookedStaffMember[];
+  /** One for each customer with a visit in the range. */
+  visitSpans: VisitSpan[];
+}
