@@ -9,7 +9,7 @@ import type {
   UserContext,
 } from '../services/context';
 import { requirePageAccess } from '../services/public-page/access';
-import type { Creation, FileContent } from '../services/results';
+import type { Creation, FileContent, FileStream } from '../services/results';
 
 export interface RouteInput<Query, Body> {
   /** The `:id` of the path; empty when the path has none. */
@@ -37,7 +37,7 @@ export interface RouteContract<
   response?: z.ZodType<Result>;
   /** The handler returns a `Creation`. */
   isCreation?: boolean;
-  /** The handler returns a `FileContent` of this media type. */
+  /** The handler returns a `FileContent` or a `FileStream` of this media type. */
   fileType?: string;
   /** The route is public, but a token or an access code can make it find more. */
   takesOptionalCredentials?: boolean;
@@ -51,7 +51,9 @@ interface RouteDefinition<Context, Query, Body, Result> extends RouteContract<
   handle(
     context: Context,
     input: RouteInput<Query, Body>,
-  ): Promise<NoInfer<Result> | Creation<NoInfer<Result>> | FileContent>;
+  ): Promise<
+    NoInfer<Result> | Creation<NoInfer<Result>> | FileContent | FileStream
+  >;
 }
 
 /** Validates the current request against `contract`. */

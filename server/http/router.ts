@@ -1,6 +1,7 @@
+import { pipeline } from 'node:stream/promises';
 import { Router, type Response } from 'express';
 import type { ServerDependencies } from '../dependencies';
-import { Creation, FileContent } from '../services/results';
+import { Creation, FileContent, FileStream } from '../services/results';
 import { parseJsonBody } from './json-body';
 import { admitRequest } from './request-context';
 import { readRouteInput } from './route-input';
@@ -20,14 +21,14 @@ export function createRouter(
         const result = await route.execute(context, (contract) =>
           readRouteInput(contract, request, response),
         );
-        sendResult(response, result);
+        await sendResult(response, result);
       },
     );
   }
   return router;
 }
 
-function sendResult(response: Response, result: unknown): void {
+async function sendResult(response: Response, result: unknown): Promise<void> {
   if (result instanceof FileContent) {
     response.set('Cache-Control', result.cacheControl);
     // Other origins may embed a file: with no cookies, they reach only public ones.
@@ -36,11 +37,26 @@ function sendResult(response: Response, result: unknown): void {
     return;
   }
   response.set('Cache-Control', 'no-store');
-  if (result instanceof Creation) {
+  if (result instanceof FileStream) {
+    await sendFileStream(response, result);
+  } else if (result instanceof Creation) {
     response.status(result.isRepeat ? 200 : 201).json(result.entity);
   } else if (result === undefined) {
     response.status(204).end();
   } else {
     response.json(result);
   }
+}
+
+/** If `chunks` throws, the connection is reset, so no client takes a part for the whole file. */
+async function sendFileStream(
+  response: Response,
+  { chunks, fileName }: FileStream,
+): Promise<void> {
+  await pipeline(chunks, response.attachment(fileName)).catch(
+    (error: NodeJS.ErrnoException) => {
+      const isCancelled = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+      if (!isCancelled) throw error;
+    },
+  );
 }

@@ -21,3 +21,14 @@ export class FileContent {
     this.cacheControl = cacheControl;
   }
 }
+
+/** A result that is sent as a download, while its text is still being produced. */
+export class FileStream {
+  readonly chunks: AsyncIterable<string>;
+  readonly fileName: string;
+
+  constructor({ chunks, fileName }: FileStream) {
+    this.chunks = chunks;
+    this.fileName = fileName;
+  }
+}

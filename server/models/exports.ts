@@ -1,0 +1,109 @@
+import type { Booking, CustomerProfile } from '@dayline/core';
+import { and, count, eq, max, sql } from 'drizzle-orm';
+import { matchesFilter, type BookingFilter } from './bookings/filter';
+import { toEpochMs } from './columns';
+import { getOnlyRow, type Database } from './database';
+import { bookings } from './tables/bookings';
+import { staffMembers } from './tables/catalog';
+import { customerProfiles } from './tables/customers';
+
+const bookingColumns = {
+  customerName: bookings.customerName,
+  customerPhone: bookings.customerPhone,
+  customerEmail: bookings.customerEmail,
+  serviceName: bookings.serviceName,
+  staffName: staffMembers.displayName,
+  durationMin: bookings.durationMin,
+  partySize: bookings.partySize,
+  priceMinor: bookings.priceMinor,
+  currency: bookings.currency,
+  status: bookings.status,
+  source: bookings.source,
+  note: bookings.note,
+};
+
+const profileColumns = {
+  id: customerProfiles.id,
+  name: customerProfiles.name,
+  phone: customerProfiles.phone,
+  email: customerProfiles.email,
+  notes: customerProfiles.notes,
+  blocked: customerProfiles.blocked,
+  visitCount: count(bookings.id),
+  lastVisitAt: max(bookings.startAt),
+};
+
+export interface ExportedBooking extends Pick<
+  Booking,
+  keyof typeof bookingColumns
+> {
+  startMs: number;
+}
+
+export type ExportedProfile = Pick<
+  CustomerProfile,
+  keyof typeof profileColumns
+>;
+
+/** The ids arrive as one row, which takes far less memory than a row each. */
+export async function selectBookingIds(
+  database: Database,
+  shopId: string,
+  filter: BookingFilter,
+): Promise<string[]> {
+  const { ids } = await database
+    .select({ ids: sql<string[] | null>`json_agg(id order by start_at, id)` })
+    .from(bookings)
+    .where(matchesFilter(shopId, filter))
+    .then(getOnlyRow);
+  return ids ?? [];
+}
+
+export function selectExportedBookings(
+  database: Database,
+  ids: string[],
+): Promise<ExportedBooking[]> {
+  return database
+    .select({ ...bookingColumns, startMs: toEpochMs(bookings.startAt) })
+    .from(bookings)
+    .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
+    .where(sql`${bookings.id} = any(${sql.param(ids)})`)
+    .orderBy(bookings.startAt, bookings.id);
+}
+
+export async function selectProfileIds(
+  database: Database,
+  shopId: string,
+): Promise<string[]> {
+  const { ids } = await database
+    .select({ ids: sql<string[] | null>`json_agg(id order by creation_order)` })
+    .from(customerProfiles)
+    .where(eq(customerProfiles.shopId, shopId))
+    .then(getOnlyRow);
+  return ids ?? [];
+}
+
+export function selectExportedProfiles(
+  database: Database,
+  shopId: string,
+  ids: string[],
+): Promise<ExportedProfile[]> {
+  return database
+    .select(profileColumns)
+    .from(customerProfiles)
+    .leftJoin(
+      bookings,
+      and(
+        eq(bookings.customerProfileId, customerProfiles.id),
+        eq(bookings.status, 'completed'),
+      ),
+    )
+    .where(
+      and(
+        eq(customerProfiles.shopId, shopId),
+        sql`${customerProfiles.id} = any(${sql.param(ids)})`,
+      ),
+    )
+    .groupBy(customerProfiles.shopId, customerProfiles.id)
+    .orderBy(customerProfiles.creationOrder);
+}
