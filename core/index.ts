@@ -17,6 +17,7 @@ export * from './public-page';
 export * from './reviews';
 export * from './scheduling/booking-terms';
 export * from './scheduling/booking-window';
+export * from './scheduling/capacity';
 export * from './scheduling/conflicts';
 export * from './scheduling/customer-changes';
 export * from './scheduling/slots';

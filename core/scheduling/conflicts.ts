@@ -5,7 +5,7 @@ import {
   toInstantMs,
   type ZonedDay,
 } from '../time/timezone';
-import { getOccupiedInterval, type ScheduledBooking } from './slots';
+import { getOccupiedInterval, type ScheduledBooking } from './capacity';
 import { getWorkingIntervals, type Schedule } from './working-hours';
 
 /** Returns the bookings that, buffer included, lie outside their staff member's working hours, earliest first. */

@@ -2,14 +2,8 @@
  * The slot rule. `listSlots` offers starts and `assignStaff` accepts one. Both
  * read the same candidates and seat counts, so every listed start can be saved.
  */
-import { isOccupyingStatus, type BookingStatus } from '../booking-status';
 import type { Slot, SlotDay } from '../schemas/slot';
-import {
-  listDates,
-  MINUTES_PER_DAY,
-  MS_PER_MINUTE,
-  toTimestamp,
-} from '../time/calendar-date';
+import { listDates, MINUTES_PER_DAY, toTimestamp } from '../time/calendar-date';
 import {
   isWithinAnyInterval,
   overlapsInterval,
@@ -24,21 +18,22 @@ import {
 import { toWallClock } from '../time/wall-clock';
 import { isOutsideWindow, type BookingWindow } from './booking-window';
 import {
+  chooseFreeStaff,
+  countFreeSeats,
+  getOccupiedInterval,
+  listOccupancies,
+  type Occupancy,
+  type ScheduledBooking,
+  type StaffOccupancies,
+} from './capacity';
+import {
   getShopRanges,
   getWorkingIntervals,
   toInterval,
   type Schedule,
 } from './working-hours';
 
-export interface ScheduledBooking {
-  staffId: string;
-  serviceId: string;
-  status: BookingStatus;
-  startMs: number;
-  durationMin: number;
-  bufferMin: number;
-  partySize: number;
-}
+export type { ScheduledBooking };
 
 export interface SlotRuleInput {
   schedule: Schedule;
@@ -62,15 +57,8 @@ export interface SlotRange {
   bookingWindow: BookingWindow;
 }
 
-/** The time that a booking takes from its staff member, buffer included. */
-interface Occupancy extends Interval {
-  booking: ScheduledBooking;
-}
-
-interface StaffDay {
-  staffId: string;
+export interface StaffDay extends StaffOccupancies {
   workingIntervals: Interval[];
-  occupancies: Occupancy[];
 }
 
 interface BookableDay {
@@ -78,16 +66,6 @@ interface BookableDay {
   candidates: Interval[];
   /** Only the staff members who work that day. */
   staffDays: StaffDay[];
-}
-
-export function getOccupiedInterval(
-  startMs: number,
-  { durationMin, bufferMin }: { durationMin: number; bufferMin: number },
-): Interval {
-  return {
-    startMs,
-    endMs: startMs + (durationMin + bufferMin) * MS_PER_MINUTE,
-  };
 }
 
 export function listSlots(input: SlotRuleInput, range: SlotRange): SlotDay[] {
@@ -99,7 +77,7 @@ export function listSlots(input: SlotRuleInput, range: SlotRange): SlotDay[] {
     for (const candidate of candidates) {
       const availableSeats = Math.max(
         0,
-        ...staffDays.map((day) => countFreeSeats(input, day, candidate)),
+        ...staffDays.map((day) => countOfferedSeats(input, day, candidate)),
       );
       if (availableSeats < input.partySize) continue;
       slots.push({
@@ -112,11 +90,7 @@ export function listSlots(input: SlotRuleInput, range: SlotRange): SlotDay[] {
   });
 }
 
-/**
- * Returns who takes a new booking at `startMs`, or null when that start is not
- * offered. Someone who already holds the service at that start comes first, so
- * that a class stays together; then the person with the fewest booked minutes.
- */
+/** Returns who takes a new booking at `startMs`, or null when that start is not offered. */
 export function assignStaff(
   input: SlotRuleInput,
   startMs: number,
@@ -127,27 +101,10 @@ export function assignStaff(
   const candidate = candidates.find((interval) => interval.startMs === startMs);
   if (!candidate) return null;
 
-  const freeStaffDays = staffDays
-    .filter((day) => countFreeSeats(input, day, candidate) >= input.partySize)
-    .sort(
-      (first, second) => sumBookedMinutes(first) - sumBookedMinutes(second),
-    );
-  const staffDayWithSameStart = freeStaffDays.find((day) =>
-    day.occupancies.some(
-      ({ booking }) =>
-        booking.serviceId === input.service.id && booking.startMs === startMs,
-    ),
+  const workingStaff = staffDays.filter(({ workingIntervals }) =>
+    isWithinAnyInterval(candidate, workingIntervals),
   );
-  return (staffDayWithSameStart ?? freeStaffDays[0])?.staffId ?? null;
-}
-
-function listOccupancies(bookings: ScheduledBooking[]): Occupancy[] {
-  return bookings
-    .filter((booking) => isOccupyingStatus(booking.status))
-    .map((booking) => {
-      const { startMs, endMs } = getOccupiedInterval(booking.startMs, booking);
-      return { startMs, endMs, booking };
-    });
+  return chooseFreeStaff(input, workingStaff, candidate);
 }
 
 function resolveDay(
@@ -187,28 +144,12 @@ function listCandidates(
   return candidates;
 }
 
-function countFreeSeats(
+function countOfferedSeats(
   { service }: SlotRuleInput,
-  staffDay: StaffDay,
+  { workingIntervals, occupancies }: StaffDay,
   candidate: Interval,
 ): number {
-  if (!isWithinAnyInterval(candidate, staffDay.workingIntervals)) return 0;
-
-  let freeSeats = service.capacity;
-  for (const occupancy of staffDay.occupancies) {
-    if (!overlapsInterval(occupancy, candidate)) continue;
-    if (occupancy.booking.serviceId !== service.id) return 0;
-    freeSeats -= occupancy.booking.partySize;
-  }
-  return freeSeats;
-}
-
-/** Attendees who share a start count once, with their longest duration. */
-function sumBookedMinutes({ occupancies }: StaffDay): number {
-  const durationByStart = new Map<number, number>();
-  for (const { startMs, booking } of occupancies) {
-    const longestMin = durationByStart.get(startMs) ?? 0;
-    durationByStart.set(startMs, Math.max(longestMin, booking.durationMin));
-  }
-  return [...durationByStart.values()].reduce((sum, next) => sum + next, 0);
+  return isWithinAnyInterval(candidate, workingIntervals)
+    ? countFreeSeats(service, occupancies, candidate)
+    : 0;
 }

@@ -1,8 +1,5 @@
-import {
-  listSlots,
-  type ScheduledBooking,
-  type SlotRuleInput,
-} from '../scheduling/slots';
+import type { ScheduledBooking } from '../scheduling/capacity';
+import { listSlots, type SlotRuleInput } from '../scheduling/slots';
 import type { Schedule } from '../scheduling/working-hours';
 
 export const MONDAY = '2027-06-07';
