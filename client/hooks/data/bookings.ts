@@ -68,7 +68,7 @@ export function useBookingPages(
 
 /** Shares its request with the list of those bookings, so the two cannot disagree. */
 export function useHasUpcomingBookings(
-  filter: Pick<BookingQuery, 'serviceId' | 'staffId'>,
+  filter: Pick<BookingQuery, 'serviceId' | 'staffId' | 'customerProfileId'>,
 ): Loadable<boolean> {
   const query = useBookingPages({ ...filter, upcoming: true });
   return {

@@ -19,11 +19,14 @@ import type { Runtime } from '@/services/runtime';
 import { cacheDayBooking, removeDayBooking } from '../data/day-bookings';
 import { FUTURE_DAY_COUNT } from '../offline/offline-bookings';
 
+/** The queries that hold bookings, or figures that follow from them. */
 const BOOKING_QUERY_NAMES = new Set<unknown>([
   'booking',
   'booking-conflicts',
   'booking-pages',
+  'customers',
   'day-bookings',
+  'insights',
   'requests',
   'slots',
 ]);

@@ -96,6 +96,8 @@ function matchesQuery(booking, query, shop) {
     (!query.status || query.status.includes(booking.status)) &&
     (!query.staffId || query.staffId === booking.staffId) &&
     (!query.serviceId || query.serviceId === booking.serviceId) &&
+    (!query.customerProfileId ||
+      query.customerProfileId === booking.customerProfileId) &&
     (!query.from || query.from <= date) &&
     (!query.to || date <= query.to) &&
     (!query.upcoming || isUpcoming(shop, booking)) &&

@@ -1,8 +1,10 @@
-import type { Booking, List } from '@dayline/core';
+import type { List } from '@dayline/core';
 
-/** Joins `pages`. A booking that was rescheduled between two requests can be in both, and keeps its later entry. */
-export function mergePages(pages: List<Booking>[]): Booking[] {
-  const bookings = pages.flatMap((page) => page.items);
-  const lastIndexById = new Map(bookings.map(({ id }, index) => [id, index]));
-  return bookings.filter(({ id }, index) => lastIndexById.get(id) === index);
+/** Joins `pages`. An item that moved between two requests can be in both, and keeps its later entry. */
+export function mergePages<Item extends { id: string }>(
+  pages: List<Item>[],
+): Item[] {
+  const items = pages.flatMap((page) => page.items);
+  const lastIndexById = new Map(items.map(({ id }, index) => [id, index]));
+  return items.filter(({ id }, index) => lastIndexById.get(id) === index);
 }
