@@ -31,7 +31,7 @@ import { createNotFoundError, requireIds } from '../lookups';
 import { requireBooking } from './visibility';
 
 /** A booking that starts this long before a day cannot reach into it. */
-const MAX_OCCUPIED_MS =
+export const MAX_OCCUPIED_MS =
   (INTEGER_BOUNDS.durationMin.max + INTEGER_BOUNDS.bufferMin.max) *
   MS_PER_MINUTE;
 

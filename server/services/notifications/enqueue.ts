@@ -100,27 +100,35 @@ export async function enqueueReviewNotifications(
   await insertJobs(database, jobs);
 }
 
-/** Creates the email about `topic`, and the reminder unless its time has passed. */
+/** Creates the email about `topic`, and the reminder. */
 function createCustomerJobs(
-  { clock }: ServerDependencies,
-  { id: bookingId, customerId: userId, status, startAt }: BookingState,
+  dependencies: ServerDependencies,
+  booking: BookingState,
   topic: ChangeTopic,
 ): Job[] {
+  const { id: bookingId, customerId: userId } = booking;
   if (!userId) return [];
-  const changeJob: Job = {
-    task: 'send_customer_email',
-    payload: { userId, bookingId, topic },
-  };
-  const delayMs = Date.parse(startAt) - REMINDER_LEAD_MS - clock.getNowMs();
-  if (status !== 'confirmed' || delayMs <= 0) return [changeJob];
+  return [
+    { task: 'send_customer_email', payload: { userId, bookingId, topic } },
+    ...createReminderJobs(dependencies, booking),
+  ];
+}
 
-  const reminderJob: Job = {
-    task: 'send_customer_email',
-    payload: { userId, bookingId, topic: { type: 'reminder', startAt } },
-    delayMs,
-    key: `reminder:${bookingId}`,
-  };
-  return [changeJob, reminderJob];
+/** Creates the reminder of a confirmed booking with an account, unless its time has passed. */
+export function createReminderJobs(
+  { clock }: ServerDependencies,
+  { id: bookingId, customerId: userId, status, startAt }: BookingState,
+): Job[] {
+  const delayMs = Date.parse(startAt) - REMINDER_LEAD_MS - clock.getNowMs();
+  if (!userId || status !== 'confirmed' || delayMs <= 0) return [];
+  return [
+    {
+      task: 'send_customer_email',
+      payload: { userId, bookingId, topic: { type: 'reminder', startAt } },
+      delayMs,
+      key: `reminder:${bookingId}`,
+    },
+  ];
 }
 
 async function createMessagePushJobs(
