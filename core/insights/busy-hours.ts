@@ -1,4 +1,4 @@
-import type { ScheduledBooking } from '../scheduling/slots';
+import type { ScheduledBooking } from '../scheduling/capacity';
 import type { Insights } from '../schemas/customers/insights';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../time/calendar-date';
 import type { WallClockConverter } from '../time/wall-clock-converter';

@@ -1,4 +1,4 @@
-import type { ScheduledBooking } from '../scheduling/slots';
+import type { ScheduledBooking } from '../scheduling/capacity';
 import type { Schedule } from '../scheduling/working-hours';
 import type { InsightsQuery } from '../schemas/customers/insights';
 
