@@ -62,6 +62,17 @@ const PERMISSION_TABLE = `
   POST /shops/:shopId/bookings/:id/status     | 200   | 200     | 200   | 404       | 403        | 403      | 401
   POST /shops/:shopId/bookings/:id/reschedule | 200   | 200     | 200   | 404       | 403        | 403      | 401
   GET /shops/:shopId/booking-conflicts        | 200   | 200     | 200   | 200       | 403        | 403      | 401
+  GET /shops/:shopId/customers                | 200   | 200     | 403   | 403       | 403        | 403      | 401
+  POST /shops/:shopId/customers               | 201   | 201     | 403   | 403       | 403        | 403      | 401
+  GET /shops/:shopId/customers/:id            | 200   | 200     | 403   | 403       | 403        | 403      | 401
+  PATCH /shops/:shopId/customers/:id          | 200   | 200     | 403   | 403       | 403        | 403      | 401
+  DELETE /shops/:shopId/customers/:id         | 204   | 204     | 403   | 403       | 403        | 403      | 401
+  POST /shops/:shopId/customers/:id/merge     | 200   | 200     | 403   | 403       | 403        | 403      | 401
+  POST /shops/:shopId/imports/customers       | 200   | 200     | 403   | 403       | 403        | 403      | 401
+  POST /shops/:shopId/imports/bookings        | 200   | 200     | 403   | 403       | 403        | 403      | 401
+  GET /shops/:shopId/exports/customers.csv    | 200   | 200     | 403   | 403       | 403        | 403      | 401
+  GET /shops/:shopId/exports/bookings.csv     | 200   | 200     | 403   | 403       | 403        | 403      | 401
+  GET /shops/:shopId/insights                 | 200   | 200     | 403   | 403       | 403        | 403      | 401
   GET /shops/:shopId/photos                   | 200   | 200     | 200   | 200       | 403        | 403      | 401
   POST /shops/:shopId/photos                  | 201   | 201     | 201   | 403       | 403        | 403      | 401
   PUT /shops/:shopId/photos/order             | 200   | 200     | 200   | 403       | 403        | 403      | 401

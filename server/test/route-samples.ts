@@ -2,7 +2,7 @@
 import { requestCode } from './accounts';
 import { cancelBooking } from './bookings';
 import { createConversation, sendMessage } from './chat';
-import { createClient } from './client';
+import { createClient, readBody } from './client';
 import { editSettings } from './customer-bookings';
 import { JPEG_FILE } from './images';
 import { createPhoto } from './photos';
@@ -23,10 +23,15 @@ import {
 import { createSnapshot, restoreSnapshot } from './snapshot';
 import { createInvite } from './team';
 import { dependencies, executeSql } from './test-server';
-import { TODAY, toInstant, TOMORROW } from './time';
+import { TODAY, toInstant, TOMORROW, YESTERDAY } from './time';
 
 /** These refuse the shop's owner, so the customer sends their samples. */
 const CUSTOMER_ROUTE_NAME = /DELETE \/me|\/invites\/redeem|\/customer\//;
+
+/** Valid for both imports. */
+const IMPORT_FILE = Buffer.from(
+  `Date,Time,Customer,Service\n${TOMORROW},11:00,Ben,${SERVICE_FIELDS.name}`,
+);
 
 /** By the server's `dependencies`, since each test file has its own server. */
 const savedSamples = new WeakMap();
@@ -74,12 +79,16 @@ export async function createSamples() {
   const photo = await createPhoto(shop, { kind: 'work', targetId: staffId });
   const accessCode = await createAccessCode(shop, { code: ACCESS_CODE });
   const invite = await createInvite(shop);
+  const duplicate = await readBody(
+    shop.owner.post('/customers', { name: 'Ava C' }),
+  );
 
   return {
     shop,
     member,
     customer,
     completedBookingId: visit.booking.id,
+    duplicateProfileId: duplicate.id,
     inviteCode: invite.code,
     signInCode: await requestCode(member.user.email),
     idByCollection: {
@@ -87,6 +96,7 @@ export async function createSamples() {
       bookings: booking.id,
       conversations: conversation.id,
       'customer/bookings': booking.id,
+      customers: booking.customerProfileId,
       'days-off': dayOff.id,
       invites: invite.id,
       memberships: member.membershipId,
@@ -110,7 +120,7 @@ export async function loadSamples({ method } = {}) {
   }
   const { samples, snapshot } = savedSamples.get(dependencies);
   await restoreSnapshot(snapshot);
-  // An upcoming booking blocks the deletion of its shop, service and staff member.
+  // An upcoming booking blocks the deletion of its shop, service, staff member and customer.
   if (method === 'delete') {
     await cancelBooking(samples.shop, { id: samples.idByCollection.bookings });
   }
@@ -156,6 +166,17 @@ export function getSampleInput(samples, route) {
       status: 'cancelled_by_customer',
     },
     'POST /shops/:shopId/bookings/:id/reschedule': { startAt },
+    'GET /shops/:shopId/customers': { limit: 10 },
+    'POST /shops/:shopId/customers': { name: 'Ben' },
+    'PATCH /shops/:shopId/customers/:id': { notes: 'Prefers mornings' },
+    'POST /shops/:shopId/customers/:id/merge': {
+      duplicateId: samples.duplicateProfileId,
+    },
+    'POST /shops/:shopId/imports/customers': { dryRun: false },
+    'POST /shops/:shopId/imports/bookings': { dateOrder: 'day_first' },
+    'GET /shops/:shopId/exports/customers.csv': { decimalComma: false },
+    'GET /shops/:shopId/exports/bookings.csv': { from: TODAY },
+    'GET /shops/:shopId/insights': { from: YESTERDAY, to: TOMORROW },
     'GET /shops/:shopId/photos': { kind: 'shop' },
     'POST /shops/:shopId/photos': { kind: 'work', targetId: staffId },
     'PUT /shops/:shopId/photos/order': { ids: [idByCollection.photos] },
@@ -227,8 +248,9 @@ export function sendSample(samples, route, overrides = {}) {
     .replace(':slug', slug)
     .replace(':id', id);
   const client = createClient({ token });
+  const file = path.includes('/imports/') ? IMPORT_FILE : JPEG_FILE;
   return route.isMultipart
-    ? client.post(path).field(input).attach('file', JPEG_FILE, 'photo.jpg')
+    ? client.post(path).field(input).attach('file', file, 'upload')
     : client[route.method](path, input);
 }
 
@@ -236,8 +258,8 @@ export function sendSample(samples, route, overrides = {}) {
 export async function readSampleBodies(samples, routes, overrides) {
   const bodyByRouteName = {};
   for (const route of routes) {
-    const { body } = await sendSample(samples, route, overrides);
-    bodyByRouteName[getRouteName(route)] = body;
+    const { body, text, type } = await sendSample(samples, route, overrides);
+    bodyByRouteName[getRouteName(route)] = type === 'text/csv' ? text : body;
   }
   return bodyByRouteName;
 }
