@@ -1,24 +1,31 @@
-import { toDialString, type Booking } from '@dayline/core';
+import { toDialString, type Booking, type Contact } from '@dayline/core';
 import { useBookingNavigation } from './use-booking-navigation';
 import { useCurrentShop } from './use-current-shop';
 import { useRuntime } from './use-runtime';
 import { useShowToast } from './use-show-toast';
 
-/** An action is null when the booking has no contact detail for it. */
-interface ContactActions {
-  callCustomer: (() => void) | null;
-  /** Opens the booking's thread, or the SMS app when it has none. */
-  messageCustomer: (() => void) | null;
+/** Null when there is no contact detail for it. */
+type ContactAction = (() => void) | null;
+
+interface ContactLinks {
+  callCustomer: ContactAction;
+  textCustomer: ContactAction;
+  emailCustomer: ContactAction;
 }
 
-export function useContactActions({
-  id: bookingId,
-  customerPhone,
-  conversationId,
-}: Booking): ContactActions {
+interface ContactActions {
+  callCustomer: ContactAction;
+  /** Opens the booking's thread, or the SMS app when it has none. */
+  messageCustomer: ContactAction;
+}
+
+/** Each action opens another app. */
+export function useContactLinks({
+  phone,
+  email,
+}: Omit<Contact, 'name'>): ContactLinks {
   const { links } = useRuntime();
   const { shop } = useCurrentShop();
-  const { openThread } = useBookingNavigation(bookingId);
   const showToast = useShowToast();
 
   function openUrl(url: string): void {
@@ -30,16 +37,33 @@ export function useContactActions({
     );
   }
 
-  function createPhoneAction(scheme: 'tel' | 'sms'): (() => void) | null {
-    if (!customerPhone) return null;
-    return () =>
-      openUrl(`${scheme}:${toDialString(customerPhone, shop.countryCode)}`);
+  function createPhoneAction(scheme: 'tel' | 'sms'): ContactAction {
+    if (!phone) return null;
+    return () => openUrl(`${scheme}:${toDialString(phone, shop.countryCode)}`);
   }
 
   return {
     callCustomer: createPhoneAction('tel'),
+    textCustomer: createPhoneAction('sms'),
+    emailCustomer: email ? () => openUrl(toMailtoUrl(email)) : null,
+  };
+}
+
+export function useContactActions(booking: Booking): ContactActions {
+  const { conversationId } = booking;
+  const { openThread } = useBookingNavigation(booking.id);
+  const { callCustomer, textCustomer } = useContactLinks({
+    phone: booking.customerPhone,
+    email: booking.customerEmail,
+  });
+  return {
+    callCustomer,
     messageCustomer: conversationId
       ? () => openThread(conversationId)
-      : createPhoneAction('sms'),
+      : textCustomer,
   };
+}
+
+function toMailtoUrl(email: string): string {
+  return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
 }

@@ -14,6 +14,7 @@ import { StaffHoursScreen } from '@/app/hours/staff-hours';
 import { ImportScreen } from '@/app/import-export/import';
 import { ImportAndExportScreen } from '@/app/import-export/import-and-export';
 import { InsightsScreen } from '@/app/insights/insights';
+import { UnmarkedBookingsScreen } from '@/app/insights/unmarked-bookings';
 import { ManageShopScreen } from '@/app/manage-shop/manage-shop';
 import { ThreadScreen } from '@/app/messages/thread';
 import { PagePreviewScreen } from '@/app/page-preview/page-preview';
@@ -88,6 +89,7 @@ export const managerScreens: ReactElement = (
     <Stack.Screen name="ImportAndExport" component={ImportAndExportScreen} />
     <Stack.Screen name="Import" component={ImportScreen} />
     <Stack.Screen name="Insights" component={InsightsScreen} />
+    <Stack.Screen name="UnmarkedBookings" component={UnmarkedBookingsScreen} />
     <Stack.Group screenOptions={{ presentation: 'modal' }}>
       <Stack.Screen
         name="ShopProfileEditor"

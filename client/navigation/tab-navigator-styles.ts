@@ -3,6 +3,7 @@ import { createStyles, fonts } from '@/theme';
 export const useStyles = createStyles((colors) => ({
   tabBar: { borderTopWidth: 1, elevation: 0 },
   label: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
+  smallLabel: { fontSize: 10 },
   badge: {
     fontFamily: fonts.semibold,
     fontSize: 11,

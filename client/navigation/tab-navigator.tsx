@@ -2,8 +2,10 @@ import { hasMinimumRole } from '@dayline/core';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BookingsScreen } from '@/app/bookings/bookings';
+import { CustomersScreen } from '@/app/customers/customers';
 import { MessagesScreen } from '@/app/messages/messages';
 import { MyProfileScreen } from '@/app/my-profile/my-profile';
 import { TodayScreen } from '@/app/schedule/today';
@@ -22,15 +24,19 @@ const ICON_BY_TAB: Record<keyof TabParams, IconName> = {
   Today: 'home',
   Bookings: 'calendar',
   Messages: 'message-circle',
+  Customers: 'users',
   Shop: 'grid',
   Profile: 'user',
 };
 const TAB_BAR_HEIGHT = 56;
+/** In a narrower window, five tabs would truncate their labels. */
+const MIN_REGULAR_LABEL_WIDTH = 375;
 
 export function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_LABEL_WIDTH;
   const { shop, membership } = useCurrentShop();
   const canManageShop = hasMinimumRole(membership, 'manager');
   const queryClient = useQueryClient();
@@ -61,7 +67,10 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactNode {
           { height: TAB_BAR_HEIGHT + insets.bottom },
         ],
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
+        tabBarLabelStyle: [
+          styles.label,
+          canManageShop && isNarrow && styles.smallLabel,
+        ],
         tabBarAllowFontScaling: false,
         tabBarBadgeStyle: styles.badge,
         tabBarIcon: ({ color }) => (
@@ -83,7 +92,10 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactNode {
         }}
       />
       {canManageShop ? (
-        <Tab.Screen name="Shop" component={ShopScreen} />
+        <>
+          <Tab.Screen name="Customers" component={CustomersScreen} />
+          <Tab.Screen name="Shop" component={ShopScreen} />
+        </>
       ) : (
         <Tab.Screen name="Profile" component={MyProfileScreen} />
       )}

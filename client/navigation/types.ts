@@ -11,6 +11,7 @@ export type TabParams = {
   /** `requests` lists every pending booking, overdue ones included. */
   Bookings: { preset?: 'requests' } | undefined;
   Messages: undefined;
+  Customers: undefined;
   Shop: undefined;
   Profile: undefined;
 };
@@ -42,22 +43,27 @@ export type StackParams = {
   BookingLink: undefined;
   Reviews: undefined;
   ManageShop: undefined;
-  /** With neither id, lists the whole shop's. */
-  UpcomingBookings: { serviceId?: string; staffId?: string };
+  /** With no id, lists the whole shop's. */
+  UpcomingBookings: {
+    serviceId?: string;
+    staffId?: string;
+    customerProfileId?: string;
+  };
   BookingDetail: { bookingId: string };
   Thread: { conversationId: string; bookingId: string };
   BookingCustomerEditor: { bookingId: string };
   /** Null lists the whole shop's. */
   BookingConflicts: { staffId: string | null };
   ClassAttendees: { serviceId: string; staffId: string; startAt: string };
-  /** With `customerProfileId`, books that customer again. */
-  NewBooking: { customerProfileId: string } | undefined;
+  /** With `customerProfileId`, books that customer again: like their booking `bookingId`, or else like their last visit. */
+  NewBooking: { customerProfileId: string; bookingId?: string } | undefined;
   Reschedule: { bookingId: string };
   CustomerProfile: { profileId: string };
-  CustomerEditor: { profileId?: string };
+  CustomerEditor: { profileId?: string; focusesNotes?: boolean };
   ImportAndExport: undefined;
   Import: { kind: 'customers' | 'bookings' };
   Insights: undefined;
+  UnmarkedBookings: { from: string; to: string };
 };
 
 export type ScreenProps<Name extends keyof StackParams> =

@@ -13,6 +13,8 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: ButtonProps;
+  /** A text button under `action`. */
+  secondaryAction?: ButtonProps;
 }
 
 export function EmptyState({
@@ -21,6 +23,7 @@ export function EmptyState({
   title,
   message,
   action,
+  secondaryAction,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
   return (
@@ -35,6 +38,9 @@ export function EmptyState({
         </Text>
       </View>
       {action && <Button size="small" style={styles.action} {...action} />}
+      {secondaryAction && (
+        <Button variant="text" size="small" {...secondaryAction} />
+      )}
     </View>
   );
 }

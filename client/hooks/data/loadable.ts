@@ -1,3 +1,5 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+
 /** The part of a query's result that a screen needs to choose its state. */
 export interface Loadable<Data> {
   data: Data | undefined;
@@ -6,6 +8,17 @@ export interface Loadable<Data> {
   /** 0 until there is data. */
   dataUpdatedAt: number;
   refetch: () => Promise<unknown>;
+}
+
+/** For the banner: leaves out a later page that is loading or failed, which the list's footer reports. */
+export function ignoreNextPage<Data>(
+  query: UseInfiniteQueryResult<Data>,
+): Loadable<Data> {
+  return {
+    ...query,
+    isFetching: query.isRefetching,
+    error: query.isRefetchError ? query.error : null,
+  };
 }
 
 /** Joins queries into one whose `data` has the same keys, once all of them have loaded. */

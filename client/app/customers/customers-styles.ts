@@ -1,0 +1,10 @@
+import { createStyles, GUTTER, spacing } from '@/theme';
+
+export const useStyles = createStyles(() => ({
+  filters: {
+    gap: spacing.sm,
+    paddingHorizontal: GUTTER,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+}));

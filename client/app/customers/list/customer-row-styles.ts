@@ -1,0 +1,18 @@
+import { createStyles, spacing } from '@/theme';
+
+export const useStyles = createStyles(() => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
+}));

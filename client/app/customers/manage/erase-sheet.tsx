@@ -1,0 +1,112 @@
+import type { CustomerProfile } from '@dayline/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { UpcomingBookingsPreview } from '@/app/bookings/upcoming-bookings-preview';
+import { Button } from '@/components/controls/button';
+import { Text } from '@/components/display/text';
+import { Notice } from '@/components/feedback/notice';
+import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
+import { LoadingSheet } from '@/components/sheets/loading-sheet';
+import { Sheet } from '@/components/sheets/sheet';
+import { useHasUpcomingBookings } from '@/hooks/data/bookings';
+import { useEraseCustomer } from '@/hooks/data/customers';
+import { useSheet } from '@/hooks/use-sheet';
+import { useShowToast } from '@/hooks/use-show-toast';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import { useColors } from '@/theme';
+import { useStyles } from './erase-sheet-styles';
+
+const TITLE = 'Erase this customer?';
+
+export function EraseSheet({
+  customer,
+}: {
+  customer: CustomerProfile;
+}): ReactNode {
+  const styles = useStyles();
+  const navigation = useStackNavigation();
+  const showToast = useShowToast();
+  const { save, isSaving } = useEraseCustomer();
+  const bookingsQuery = useHasUpcomingBookings({
+    customerProfileId: customer.id,
+  });
+
+  function closeWithToast(message: string): void {
+    showToast({ kind: 'success', message });
+    // A booking or a thread lower in the stack still shows the customer.
+    navigation.popToTop();
+  }
+
+  function eraseCustomer(): void {
+    save(customer.id, {
+      onSuccess: () => closeWithToast('Customer erased'),
+      onRefusal: {
+        not_found: () => closeWithToast('Customer already erased or merged'),
+      },
+      failureMessage: "Couldn't erase this customer.",
+    });
+  }
+
+  if (bookingsQuery.data === undefined) {
+    return (
+      <LoadingSheet
+        title={TITLE}
+        query={bookingsQuery}
+        subject="the bookings"
+      />
+    );
+  }
+  if (bookingsQuery.data) return <StillBookedSheet customer={customer} />;
+
+  return (
+    <ConfirmSheet
+      title={TITLE}
+      message={`${customer.name} will be erased from your shop. This can't be undone.`}
+      action={{
+        label: 'Erase for good',
+        isLoading: isSaving,
+        requiresNetwork: true,
+        onPress: eraseCustomer,
+      }}
+      cancelLabel="Keep customer"
+    >
+      <View style={styles.notices}>
+        <Notice
+          tone="danger"
+          icon="trash-2"
+          title="What goes"
+          message={`Their name, phone number, email, notes and messages.${customer.blocked ? ' So does the block, and they can book online again.' : ''}`}
+        />
+        <Notice
+          tone="neutral"
+          icon="archive"
+          title="What stays"
+          message="Their past bookings, with no name, so your revenue still adds up."
+        />
+      </View>
+    </ConfirmSheet>
+  );
+}
+
+function StillBookedSheet({
+  customer,
+}: {
+  customer: CustomerProfile;
+}): ReactNode {
+  const colors = useColors();
+  const { closeSheet } = useSheet();
+  return (
+    <Sheet
+      title="This customer is still booked"
+      footer={
+        <Button variant="outline" label="Keep customer" onPress={closeSheet} />
+      }
+    >
+      <Text color={colors.body}>
+        {customer.name} has upcoming bookings. Cancel them first, or erase the
+        customer after their last visit.
+      </Text>
+      <UpcomingBookingsPreview filter={{ customerProfileId: customer.id }} />
+    </Sheet>
+  );
+}

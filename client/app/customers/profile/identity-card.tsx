@@ -1,0 +1,63 @@
+import { formatPhone, type CustomerProfileDetail } from '@dayline/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/display/avatar';
+import { Text } from '@/components/display/text';
+import { Card } from '@/components/layout/card';
+import { useCurrentShop } from '@/hooks/use-current-shop';
+import { useFormatter } from '@/hooks/use-formatter';
+import { CustomerActions } from '../customer-actions';
+import { AVATAR_SIZE, useStyles } from './identity-card-styles';
+
+export function IdentityCard({
+  profile,
+}: {
+  profile: CustomerProfileDetail;
+}): ReactNode {
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const { countryCode } = useCurrentShop().shop;
+  const { name, phone, email, createdAt, lastServiceId } = profile;
+  const firstMonth = formatter.formatDate(
+    formatter.getDate(createdAt),
+    'month',
+  );
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.identity}>
+        <Avatar name={name} size={AVATAR_SIZE} />
+        <Text
+          variant="section"
+          role="heading"
+          align="center"
+          isDense
+          selectable
+          style={styles.name}
+        >
+          {name}
+        </Text>
+        <Text variant="detail" align="center" isDense selectable>
+          {phone
+            ? `${formatPhone(phone, countryCode)} · since ${firstMonth}`
+            : `Customer since ${firstMonth}`}
+        </Text>
+        {email !== null && (
+          <Text
+            variant="detail"
+            align="center"
+            isDense
+            selectable
+            style={styles.email}
+          >
+            {email}
+          </Text>
+        )}
+      </View>
+      <CustomerActions
+        customer={profile}
+        hasBookings={lastServiceId !== null}
+      />
+    </Card>
+  );
+}
