@@ -42,6 +42,7 @@ export const FILE_PROBLEM_CODES = [
   'missing_columns',
   'ambiguous_dates',
   'too_many_rows',
+  'too_many_cells',
 ] as const;
 
 /** Why an import refuses a whole file. */
@@ -55,6 +56,8 @@ export interface ErrorResponse {
   message: string;
   fieldErrors?: FieldErrors;
   fileProblem?: FileProblem;
+  /** With `booking_not_allowed`, the number of upcoming bookings that the customer has reached. */
+  limit?: number;
 }
 
 /** Technical messages by top-level request field. */
@@ -63,6 +66,7 @@ export type FieldErrors = Record<string, string[]>;
 interface ApiErrorDetails {
   fieldErrors?: FieldErrors;
   fileProblem?: FileProblem;
+  limit?: number;
   retryAfterSeconds?: number;
 }
 
@@ -73,6 +77,7 @@ export class ApiError extends Error {
   readonly status: number;
   readonly fieldErrors?: FieldErrors;
   readonly fileProblem?: FileProblem;
+  readonly limit?: number;
   readonly retryAfterSeconds?: number;
 
   constructor(code: ErrorCode, message: string, details: ApiErrorDetails = {}) {
@@ -81,12 +86,13 @@ export class ApiError extends Error {
     this.status = HTTP_STATUS_BY_CODE[code];
     this.fieldErrors = details.fieldErrors;
     this.fileProblem = details.fileProblem;
+    this.limit = details.limit;
     this.retryAfterSeconds = details.retryAfterSeconds;
   }
 
   toResponse(): ErrorResponse {
-    const { code, message, fieldErrors, fileProblem } = this;
-    return { code, message, fieldErrors, fileProblem };
+    const { code, message, fieldErrors, fileProblem, limit } = this;
+    return { code, message, fieldErrors, fileProblem, limit };
   }
 }
 

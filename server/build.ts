@@ -9,7 +9,12 @@ const libraryNames = Object.keys(manifest.dependencies).filter(
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['index.ts', 'suspend-shop.ts'],
+  entryPoints: [
+    'index.ts',
+    'suspend-shop.ts',
+    'services/imports/files/xlsx-parser.js',
+  ],
+  entryNames: '[name]',
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -116,8 +116,11 @@ const skippedRowSchema = z.object({
     'missing_value',
     'invalid_value',
     'value_too_long',
+    'extra_cells',
+    'header_or_total',
     'unknown_name',
     'ambiguous_name',
+    'not_bookable',
     'not_upcoming',
     'slot_taken',
   ]),
@@ -133,6 +136,8 @@ const importResultSchema = z.object({
   headerRowNumber: z.int(),
   /** The required fields that no column holds. With any, a dry run reads no rows, and an import is refused. */
   missingFields: z.array(importFieldSchema),
+  /** An import reads one sheet of a workbook. These are the others that are not empty. */
+  ignoredSheetNames: z.array(z.string()).optional(),
   createdCount: z.int(),
   updatedCount: z.int(),
   unchangedCount: z.int(),

@@ -1,0 +1,146 @@
+import {
+  convertEmptyToNull,
+  createPrintableTextSchema,
+  createTextSchema,
+  IMPORT_LIMITS,
+  LENGTH_BOUNDS,
+  nameSchema,
+  normalizePhone,
+  nullableEmailSchema,
+  paragraphSchema,
+  toStoredPhone,
+  type Contact,
+  type ImportField,
+} from '@dayline/core';
+import { unescapeCell } from '../exports/cells';
+import { looksLikeEmail } from './cells';
+import {
+  getText,
+  listCells,
+  listTexts,
+  parseText,
+  RowError,
+  type ImportRow,
+} from './rows';
+
+/** Google Contacts puts it between the values of one cell. */
+const VALUE_SEPARATOR = ':::';
+
+/** What people type where a form demands a phone number or an email address. */
+const CONTACT_PLACEHOLDER =
+  /^(?:n\.?a\.?|no|none|null|unknown|x+|no (?:phone|number|e-?mail)|[0\s().+-]+|(?:none|no-?e?mail)@.*)$/i;
+
+/** What an earlier, wrong conversion leaves of a letter: `Jos�`, `JosÃ©`, `Oâ€™Neil` or `?ukasz`. */
+const GARBLED_LETTER = /\uFFFD|[ÂÃ][\u00A1-\u00BF]|â€|\?\p{L}/u;
+
+const ZERO_WIDTH_MARKS = /[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
+const SCIENTIFIC_NOTATION = /^(\d)(?:[.,](\d+))?E\+?(\d+)$/i;
+
+/** Unlike a form, an import keeps a phone number that has no digits. */
+const phoneSchema = createPrintableTextSchema(LENGTH_BOUNDS.phone).transform(
+  convertEmptyToNull,
+);
+
+/** A merge joins the notes of two profiles, so they can be longer than a paragraph. */
+const exportedNotesSchema = createTextSchema({
+  min: 0,
+  max: IMPORT_LIMITS.maxBytes,
+});
+
+export interface ImportedContact extends Contact {
+  rowNumber: number;
+  notes: string;
+}
+
+/** Reads the customer of `row`, or skips the row. */
+export function readContact(
+  row: ImportRow,
+  countryCode: string | null,
+): ImportedContact {
+  const name = readName(row);
+  const phone = readTypedPhone(row);
+  return {
+    rowNumber: row.rowNumber,
+    name,
+    phone: phone && toStoredPhone(phone, countryCode),
+    email: readEmail(row),
+    notes: readNotes(row),
+  };
+}
+
+/** Reads a row of Dayline's own export, whose values are already as a profile stores them. */
+export function readExportedContact(row: ImportRow): ImportedContact {
+  function getValue(field: ImportField): string {
+    return unescapeCell(listCells(row, field)[0] ?? '');
+  }
+  return {
+    rowNumber: row.rowNumber,
+    name: parseText(nameSchema, 'name', getValue('name') || readName(row)),
+    phone: parseText(phoneSchema, 'phone', getValue('phone')),
+    email: parseText(nullableEmailSchema, 'email', getValue('email')),
+    notes: parseText(exportedNotesSchema, 'notes', getValue('notes')),
+  };
+}
+
+function readName(row: ImportRow): string {
+  const firstName = getText(row, 'firstName');
+  const lastName = getText(row, 'lastName');
+  const joinedName = `${firstName} ${getText(row, 'middleName')} ${lastName}`;
+  const name = toSingleLine(
+    firstName && lastName ? joinedName : getText(row, 'name') || joinedName,
+  );
+  if (GARBLED_LETTER.test(name)) {
+    throw new RowError('invalid_value', 'name', name);
+  }
+  return parseText(nameSchema, 'name', name);
+}
+
+function readTypedPhone(row: ImportRow): string | null {
+  const text = normalizePhone(getContactText(row, 'phone'));
+  return parseText(phoneSchema, 'phone', restoreDigits(text));
+}
+
+/** Undoes the number format that a spreadsheet gave `phone`, or skips the row if that dropped digits. */
+function restoreDigits(phone: string): string {
+  const match = SCIENTIFIC_NOTATION.exec(phone);
+  if (!match) return phone.replace(/^(\d{7,})[.,]00?$/, '$1');
+
+  const [, firstDigit, fraction = '', exponent] = match;
+  if (fraction.length !== Number(exponent)) {
+    throw new RowError('invalid_value', 'phone', phone);
+  }
+  return `${firstDigit}${fraction}`;
+}
+
+function readEmail(row: ImportRow): string | null {
+  const text = getContactText(row, 'email');
+  const addresses = text.split(/[,; ]+/).filter(Boolean);
+  const [address = text] = addresses.every(looksLikeEmail) ? addresses : [];
+  const bareAddress = address
+    .replace(/^mailto:/i, '')
+    .replace(/^[^<]*<(.*)>$/, '$1');
+  return parseText(nullableEmailSchema, 'email', bareAddress);
+}
+
+function readNotes(row: ImportRow): string {
+  const notes = [...new Set(listTexts(row, 'notes'))].join('\n');
+  return parseText(paragraphSchema, 'notes', notes.replace(/\r\n?/g, '\n'));
+}
+
+/** Returns the first value of `field`, since a profile holds one. */
+function getContactText(row: ImportRow, field: 'phone' | 'email'): string {
+  const values = listTexts(row, field)
+    .flatMap((text) => text.split(VALUE_SEPARATOR, 1))
+    .map(toSingleLine);
+  return (
+    values.find((value) => value && !CONTACT_PLACEHOLDER.test(value)) ?? ''
+  );
+}
+
+function toSingleLine(text: string): string {
+  return text
+    .normalize()
+    .replace(ZERO_WIDTH_MARKS, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}

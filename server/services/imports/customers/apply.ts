@@ -1,0 +1,90 @@
+import { createHash } from 'node:crypto';
+import type { ImportResult } from '@dayline/core';
+import type {
+  IndexedProfile,
+  ProfileIndex,
+} from '../../customers/profile-index';
+import { findNameMismatch, ImportMatcher, sortForMatching } from '../profiles';
+import { visitInBatches } from '../rows';
+import type { CustomerEntry } from './entry';
+
+export type ImportOutcome = Pick<
+  ImportResult,
+  'createdCount' | 'updatedCount' | 'unchangedCount' | 'nameMismatches'
+>;
+
+/** Adds `entries` to `index`, or fills the empty fields of the profiles that they match. */
+export async function applyEntries(
+  index: ProfileIndex,
+  entries: CustomerEntry[],
+  { shopId, createdAt }: { shopId: string; createdAt: string },
+): Promise<ImportOutcome> {
+  const outcome: ImportOutcome = {
+    createdCount: 0,
+    updatedCount: 0,
+    unchangedCount: 0,
+    nameMismatches: [],
+  };
+  /** Each stands for a profile of the export, so it is no other one. */
+  const claimedProfiles = new Set<IndexedProfile>();
+
+  function fillProfile(profile: IndexedProfile, entry: CustomerEntry): void {
+    if (index.fillEmptyFields(profile, entry)) outcome.updatedCount += 1;
+    else outcome.unchangedCount += 1;
+    const mismatch = findNameMismatch(entry, profile);
+    if (mismatch) outcome.nameMismatches.push(mismatch);
+    if (entry.exportedId) claimedProfiles.add(profile);
+  }
+
+  const remainingEntries: CustomerEntry[] = [];
+  await visitInBatches(removeRepeatedIds(entries), (entry) => {
+    const { exportedId } = entry;
+    const profile =
+      exportedId &&
+      (index.findById(exportedId) ??
+        index.findById(deriveProfileId(shopId, exportedId)));
+    if (profile) fillProfile(profile, entry);
+    else remainingEntries.push(entry);
+  });
+
+  const matcher = new ImportMatcher(index, createdAt);
+  await visitInBatches(sortForMatching(remainingEntries), (entry) => {
+    const { exportedId } = entry;
+    const match = matcher.findProfile(entry);
+    const isClaimed = exportedId && match && claimedProfiles.has(match);
+    // An email address belongs to one profile, even a claimed one.
+    const profile = isClaimed
+      ? index.findMatch({ ...entry, phone: null })
+      : match;
+    if (profile) return fillProfile(profile, entry);
+
+    const id = exportedId ? deriveProfileId(shopId, exportedId) : undefined;
+    const newProfile = matcher.addProfile({ id, ...entry });
+    if (exportedId) claimedProfiles.add(newProfile);
+    outcome.createdCount += 1;
+  });
+
+  outcome.nameMismatches.sort(
+    (left, right) => left.rowNumber - right.rowNumber,
+  );
+  return outcome;
+}
+
+/** A row that someone copied to add a customer still has the id of the original. */
+function removeRepeatedIds(entries: CustomerEntry[]): CustomerEntry[] {
+  const seenIds = new Set<string>();
+  return entries.map((entry) => {
+    if (!entry.exportedId) return entry;
+    if (seenIds.has(entry.exportedId)) return { ...entry, exportedId: null };
+    seenIds.add(entry.exportedId);
+    return entry;
+  });
+}
+
+/** Returns the id of an exported profile's copy in `shopId`, a version 8 UUID that is the same in every import. */
+function deriveProfileId(shopId: string, exportedId: string): string {
+  return createHash('sha256')
+    .update(`${shopId}/${exportedId}`)
+    .digest('hex')
+    .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+}
