@@ -45,5 +45,8 @@ export async function seedDatabaseIfEmpty(
   const userCount = await dependencies.database.$count(users);
   if (userCount > 0) return;
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  await seedDatabase(dependencies, timeZone);
+  await seedDatabase(dependencies, {
+    timezone: timeZone,
+    hasLongHistory: true,
+  });
 }

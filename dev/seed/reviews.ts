@@ -19,7 +19,7 @@ export async function insertReviews(
   bookingRows: BookingRow[],
 ): Promise<void> {
   let candidates = bookingRows
-    .filter(({ status }) => status === 'completed')
+    .filter(({ status, customerId }) => status === 'completed' && customerId)
     .sort(
       (first, second) => Date.parse(second.endAt) - Date.parse(first.endAt),
     );

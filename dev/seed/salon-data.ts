@@ -20,7 +20,7 @@ interface ServiceData extends Omit<CreateServiceRequest, 'staffIds'> {
   staffNames: StaffName[];
 }
 
-export const HISTORY_DAY_COUNT = 183;
+export const SHORT_HISTORY_DAY_COUNT = 183;
 export const FUTURE_DAY_COUNT = 14;
 
 export const SHOP_PROFILE: Omit<ShopProfile, 'timezone'> = {

@@ -1,5 +1,6 @@
 import {
-  MS_PER_DAY,
+  addDays,
+  getUtcMidnightMs,
   toTimestamp,
   toWallClock,
   type Schedule,
@@ -17,16 +18,24 @@ import { TEST_LOGINS } from '../test-logins';
 import { getByName } from './get-by-name';
 import {
   BOOKING_SETTINGS,
-  HISTORY_DAY_COUNT,
   SERVICES,
   SHOP_PROFILE,
+  SHORT_HISTORY_DAY_COUNT,
   STAFF,
   type StaffName,
 } from './salon-data';
 import { insertSchedule } from './schedule';
 
+const DEFAULT_TIMEZONE = 'America/Los_Angeles';
+
 /** The shop is older than the request for its first booking. */
-const SHOP_AGE_MS = (HISTORY_DAY_COUNT + 30) * MS_PER_DAY;
+const SETUP_DAY_COUNT = 30;
+
+export interface SeedOptions {
+  timezone?: string;
+  /** Starts the bookings in January of the year before last instead of six months ago, which takes several times as long. */
+  hasLongHistory?: boolean;
+}
 
 export interface TeamMember {
   name: StaffName;
@@ -43,15 +52,23 @@ export interface Salon {
   schedule: Schedule;
   nowMs: number;
   today: string;
+  /** The date on which its bookings begin. */
+  firstDate: string;
 }
 
 /** Inserts the shop with its team, services and schedule. */
 export async function insertSalon(
   database: Database,
-  { nowMs, timezone }: { nowMs: number; timezone: string },
+  nowMs: number,
+  { timezone = DEFAULT_TIMEZONE, hasLongHistory }: SeedOptions,
 ): Promise<Salon> {
   const today = toWallClock(nowMs, timezone).date;
-  const createdAt = toTimestamp(nowMs - SHOP_AGE_MS);
+  const firstDate = hasLongHistory
+    ? `${Number(today.slice(0, 4)) - 2}-01-01`
+    : addDays(today, -SHORT_HISTORY_DAY_COUNT);
+  const createdAt = toTimestamp(
+    getUtcMidnightMs(addDays(firstDate, -SETUP_DAY_COUNT)),
+  );
   const owner = await upsertUser(database, TEST_LOGINS.owner, createdAt);
   const shop = await insertShop(database, {
     ...SHOP_PROFILE,
@@ -68,7 +85,7 @@ export async function insertSalon(
   const team = await insertTeam(database, shop);
   const services = await insertServices(database, shop, team);
   const schedule = await insertSchedule(database, { shop, team, today });
-  return { shop, team, services, schedule, nowMs, today };
+  return { shop, team, services, schedule, nowMs, today, firstDate };
 }
 
 async function insertTeam(

@@ -9,20 +9,18 @@ import { insertOpenInvite } from './invite';
 import { insertPhotos, renderArtworks, type RenderedArtwork } from './photos';
 import { insertPrivateShop } from './private-shop';
 import { insertReviews } from './reviews';
-import { insertSalon, type Salon } from './salon';
-
-const DEFAULT_TIMEZONE = 'America/Los_Angeles';
+import { insertSalon, type Salon, type SeedOptions } from './salon';
 
 /** Stores the sample shops in one transaction, with the bookings relative to `clock`. */
 export async function seedDatabase(
   { pool, photoStorage, clock }: ServerDependencies,
-  timezone = DEFAULT_TIMEZONE,
+  options: SeedOptions = {},
 ): Promise<void> {
   await withTransaction(pool, async (transaction) => {
     const { salon, artworks } = await insertShops(
       transaction,
       clock.getNowMs(),
-      timezone,
+      options,
     );
     const bookingRows = await insertBookings(transaction, salon);
     await insertReviews(transaction, salon, bookingRows);
@@ -39,11 +37,7 @@ export async function seedShops({
   clock,
 }: ServerDependencies): Promise<void> {
   await withTransaction(pool, async (transaction) => {
-    const { artworks } = await insertShops(
-      transaction,
-      clock.getNowMs(),
-      DEFAULT_TIMEZONE,
-    );
+    const { artworks } = await insertShops(transaction, clock.getNowMs());
     await insertPhotos(transaction, photoStorage, artworks);
   });
 }
@@ -52,13 +46,13 @@ export async function seedShops({
 async function insertShops(
   transaction: Database,
   nowMs: number,
-  timezone: string,
+  options: SeedOptions = {},
 ): Promise<{ salon: Salon; artworks: RenderedArtwork[] }> {
   // The transaction is idle while images are encoded, which a busy machine does slowly.
   await transaction.execute(
     'set local idle_in_transaction_session_timeout = 0',
   );
-  const salon = await insertSalon(transaction, { nowMs, timezone });
+  const salon = await insertSalon(transaction, nowMs, options);
   await insertOpenInvite(transaction, salon);
   const privateShop = await insertPrivateShop(transaction, salon);
   return { salon, artworks: await renderArtworks(salon, privateShop) };

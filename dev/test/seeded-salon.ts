@@ -49,9 +49,9 @@ export async function withEmptyDatabase(now, work) {
 }
 
 /** Seeds a temporary database at `now` and returns what it stored. */
-export function loadSeededSalon({ now, timezone }) {
+export function loadSeededSalon({ now, ...options }) {
   return withEmptyDatabase(now, async (dependencies) => {
-    await seedDatabase(dependencies, timezone);
+    await seedDatabase(dependencies, options);
     return {
       ...(await readShop(dependencies, 'public')),
       privateShop: await readShop(dependencies, 'private'),

@@ -28,6 +28,15 @@ export async function createSeededShop(
   return signInToSalon(backend, email);
 }
 
+/** Like `createSeededShop`, but with bookings since January 2025, which makes it much slower. */
+export async function createEstablishedShop(
+  backend: Backend,
+  email: string = TEST_LOGINS.owner,
+): Promise<ShopAccount> {
+  await seedDatabase(backend.dependencies, { hasLongHistory: true });
+  return signInToSalon(backend, email);
+}
+
 /** Like `createSeededShop`, but with no booking, review or message, which makes it much faster. */
 export async function createUnbookedShop(
   backend: Backend,

@@ -1,11 +1,18 @@
-import { getBookingTerms, MS_PER_MINUTE, toTimestamp } from '@dayline/core';
+import {
+  getBookingTerms,
+  MS_PER_MINUTE,
+  toStoredPhone,
+  toTimestamp,
+} from '@dayline/core';
 import type { users } from '@dayline/server/models/tables/accounts';
 import type {
   bookingEvents,
   bookings,
 } from '@dayline/server/models/tables/bookings';
+import type { customerProfiles } from '@dayline/server/models/tables/customers';
 import { faker } from '@faker-js/faker/locale/base';
 import { getByName } from '../get-by-name';
+import { PROFILES } from '../profile-data';
 import type { Salon } from '../salon';
 import type { BookingPlan } from './booking-plan';
 import { createCustomers, type Customer } from './customers';
@@ -18,11 +25,18 @@ const PARTY_SIZE = 1;
 
 export type BookingRow = typeof bookings.$inferInsert & { id: string };
 type EventRow = typeof bookingEvents.$inferInsert;
+type ProfileRow = typeof customerProfiles.$inferInsert;
 
 export interface BookingRows {
   userRows: (typeof users.$inferInsert)[];
+  profileRows: ProfileRow[];
   bookingRows: BookingRow[];
   eventRows: EventRow[];
+}
+
+interface BookingRecord {
+  booking: BookingRow;
+  events: EventRow[];
 }
 
 /** Returns the salon's customers, bookings and events. The same clock gives the same rows. */
@@ -40,12 +54,14 @@ export function generateBookingRows(salon: Salon): BookingRows {
     ),
   );
   return {
-    userRows: customers.map(({ userId, email, name }) => ({
-      id: userId,
-      email,
-      displayName: name,
-      createdAt: salon.shop.createdAt,
-    })),
+    userRows: customers.flatMap(({ account, name }) =>
+      account
+        ? { ...account, displayName: name, createdAt: salon.shop.createdAt }
+        : [],
+    ),
+    profileRows: customers.map((customer) =>
+      createProfileRow(salon, customer, records),
+    ),
     bookingRows: records.map((record) => record.booking),
     eventRows: records.flatMap((record) => record.events),
   };
@@ -61,9 +77,10 @@ function createRecord(
   plan: BookingPlan,
   customer: Customer,
   bookingId: string,
-): { booking: BookingRow; events: EventRow[] } {
+): BookingRecord {
   const { service, startMs } = plan;
-  const history = generateHistory(salon, plan, customer.userId);
+  const customerId = customer.account?.id ?? null;
+  const history = generateHistory(salon, plan, customerId);
   const lastEvent = history.at(-1);
   if (!lastEvent) throw new Error(`Booking ${bookingId} has no past event`);
   return {
@@ -72,10 +89,11 @@ function createRecord(
       id: bookingId,
       shopId: salon.shop.id,
       staffId: plan.teamMember.staffId,
-      customerId: customer.userId,
+      customerId,
+      customerProfileId: customer.profileId,
       customerName: customer.name,
       customerPhone: customer.phone,
-      customerEmail: customer.email,
+      customerEmail: customer.account?.email,
       startAt: toTimestamp(startMs),
       endAt: toTimestamp(startMs + service.durationMin * MS_PER_MINUTE),
       partySize: PARTY_SIZE,
@@ -87,5 +105,27 @@ function createRecord(
       updatedAt: lastEvent.at,
     },
     events: history.map((event) => ({ ...event, bookingId })),
+  };
+}
+
+/** A profile dates from the first event of its bookings. */
+function createProfileRow(
+  { shop }: Salon,
+  { profileId, name, phone, account }: Customer,
+  records: BookingRecord[],
+): ProfileRow {
+  const eventTimesMs = records
+    .filter(({ booking }) => booking.customerProfileId === profileId)
+    .flatMap(({ events }) => events.map(({ at }) => Date.parse(at)));
+  return {
+    id: profileId,
+    shopId: shop.id,
+    name,
+    phone: phone && toStoredPhone(phone, shop.countryCode),
+    email: account?.email,
+    notes: '',
+    blocked: false,
+    createdAt: toTimestamp(Math.min(...eventTimesMs)),
+    ...PROFILES.find((profile) => profile.name === name),
   };
 }

@@ -22,14 +22,14 @@ const LAST_NAMES = splitWords(`
 
 export function generateUnusedName(
   serviceName: string,
-  usedNames: string[],
+  usedNames: Set<string>,
 ): string {
   const firstNames = BARBER_SERVICE_NAMES.includes(serviceName)
     ? BARBER_FIRST_NAMES
     : SALON_FIRST_NAMES;
   const firstName = faker.helpers.arrayElement(firstNames);
   const name = `${firstName} ${faker.helpers.arrayElement(LAST_NAMES)}`;
-  return usedNames.includes(name)
+  return usedNames.has(name)
     ? generateUnusedName(serviceName, usedNames)
     : name;
 }

@@ -9,13 +9,11 @@ import {
 } from '@dayline/core';
 import { faker } from '@faker-js/faker/locale/base';
 import type { Salon, TeamMember } from '../salon';
-import {
-  BOOKING_SETTINGS,
-  FUTURE_DAY_COUNT,
-  HISTORY_DAY_COUNT,
-} from '../salon-data';
+import { BOOKING_SETTINGS, FUTURE_DAY_COUNT } from '../salon-data';
 import type { BookingPlan } from './booking-plan';
-import { createCustomerPicker } from './customers';
+import { pickAppointmentCount } from './demand';
+import { createCustomerPicker } from './regulars';
+import { isFullyScripted } from './scripted-plans';
 
 /** One start of a service. A class has several bookings in it. */
 type Appointment = Pick<
@@ -25,7 +23,6 @@ type Appointment = Pick<
 
 type Scenario = Pick<BookingPlan, 'source' | 'outcome' | 'reason'>;
 
-const DAILY_APPOINTMENTS_PER_STAFF = { min: 2, max: 3 };
 const SATURDAY = 6;
 const NOTE_PROBABILITY = 0.12;
 
@@ -68,13 +65,12 @@ export function generatePlans(
   salon: Salon,
   scriptedPlans: BookingPlan[],
 ): BookingPlan[] {
-  const { today } = salon;
-  const pickCustomerName = createCustomerPicker(scriptedPlans);
-  const dates = listDates(
-    addDays(today, -HISTORY_DAY_COUNT),
-    addDays(today, FUTURE_DAY_COUNT),
+  const { today, firstDate } = salon;
+  const pickCustomerName = createCustomerPicker(
+    scriptedPlans.filter((plan) => !isFullyScripted(plan.customerName)),
   );
-  const appointments = dates
+  const appointments = listDates(firstDate, addDays(today, FUTURE_DAY_COUNT))
+    .reverse()
     .filter((date) => date !== today)
     .flatMap((date) => generateAppointments(salon, date, scriptedPlans));
 
@@ -124,7 +120,7 @@ function generateAppointments(
 }
 
 function pickServices(
-  { services }: Salon,
+  { services, today }: Salon,
   { staffId }: TeamMember,
   date: string,
 ): Service[] {
@@ -134,7 +130,7 @@ function pickServices(
     .filter((service) => service.capacity === 1 || isClassDay);
   return faker.helpers.multiple(
     () => faker.helpers.arrayElement(offeredServices),
-    { count: DAILY_APPOINTMENTS_PER_STAFF },
+    { count: pickAppointmentCount(date, today) },
   );
 }
 

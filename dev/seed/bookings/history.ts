@@ -34,7 +34,7 @@ export type HistoryEvent = Pick<
 export function generateHistory(
   salon: Salon,
   plan: BookingPlan,
-  customerId: string,
+  customerId: string | null,
 ): HistoryEvent[] {
   const events = [
     ...listCreationEvents(salon, plan, customerId),
@@ -48,7 +48,7 @@ export function generateHistory(
 function listCreationEvents(
   salon: Salon,
   plan: BookingPlan,
-  customerId: string,
+  customerId: string | null,
 ): HistoryEvent[] {
   const createRequestBefore = (date: string): HistoryEvent => ({
     fromStatus: null,
@@ -96,7 +96,7 @@ function createRescheduleEvent(salon: Salon, plan: BookingPlan): HistoryEvent {
 function listOutcomeEvents(
   salon: Salon,
   plan: BookingPlan,
-  customerId: string,
+  customerId: string | null,
 ): HistoryEvent[] {
   const { outcome, startMs, service, teamMember } = plan;
   const move = {

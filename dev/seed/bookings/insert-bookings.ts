@@ -5,6 +5,7 @@ import {
   bookings,
 } from '@dayline/server/models/tables/bookings';
 import { conversations } from '@dayline/server/models/tables/chat';
+import { customerProfiles } from '@dayline/server/models/tables/customers';
 import { sql, type Table } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Salon } from '../salon';
@@ -14,8 +15,10 @@ export async function insertBookings(
   database: Database,
   salon: Salon,
 ): Promise<BookingRow[]> {
-  const { userRows, bookingRows, eventRows } = generateBookingRows(salon);
+  const { userRows, profileRows, bookingRows, eventRows } =
+    generateBookingRows(salon);
   await insertRows(database, users, userRows);
+  await insertRows(database, customerProfiles, profileRows);
   await insertRows(database, bookings, bookingRows);
   await insertRows(database, bookingEvents, eventRows);
   await insertRows(

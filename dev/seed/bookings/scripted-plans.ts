@@ -1,6 +1,7 @@
 /** The bookings that are the same in every seed, so that tests and screenshots can name them. */
-import { resolveZonedDay, toInstantMs } from '@dayline/core';
+import { addDays, resolveZonedDay, toInstantMs } from '@dayline/core';
 import { getByName } from '../get-by-name';
+import { DUPLICATE } from '../profile-data';
 import type { Salon } from '../salon';
 import type { StaffName } from '../salon-data';
 import { addOpenDays, parseTime } from '../schedule';
@@ -87,6 +88,36 @@ const SECOND_OPEN_DAY_SCRIPT: ScriptRow[] = [
   ],
 ];
 
+/** Each row repeats on today's weekday, so that it falls on open days. */
+const PAST_SCRIPT: [weeksAgo: number[], ...ScriptRow][] = [
+  [[5, 25], '11:00', 'Maya', 'Cut and finish', 'Nora Whitfield'],
+  [[10, 15, 20, 30, 35, 40], '11:00', 'Maya', 'Balayage', 'Nora Whitfield'],
+  [[6, 12, 18], '13:45', 'Maya', 'Cut and finish', DUPLICATE.originalName],
+  [[9, 24], '13:45', 'Maya', 'Fringe trim', DUPLICATE.name, { source: 'shop' }],
+  [[4, 12, 16, 24], '11:30', 'Theo', 'Skin fade', 'Leo Park'],
+  [[8, 20], '11:30', 'Theo', 'Skin fade', 'Leo Park', { outcome: 'no_show' }],
+  [[14], '15:00', 'Theo', 'Skin fade', 'Dex Harlow'],
+  [
+    [3, 5, 9],
+    '15:00',
+    'Theo',
+    'Skin fade',
+    'Dex Harlow',
+    { outcome: 'no_show' },
+  ],
+  [[6, 10, 14, 18, 22], '16:00', 'Priya', 'Cut and finish', 'Helen Okoye'],
+];
+
+const FIRST_TIME_CUSTOMER_NAMES = ['Clara Voss', 'Paul Lindgren'];
+
+/** Tells whether the scripts hold all of a customer's bookings. */
+export function isFullyScripted(customerName: string): boolean {
+  return (
+    FIRST_TIME_CUSTOMER_NAMES.includes(customerName) ||
+    PAST_SCRIPT.some((row) => row.includes(customerName))
+  );
+}
+
 export function listScriptedPlans(salon: Salon): BookingPlan[] {
   const { schedule, today } = salon;
   return [
@@ -101,7 +132,17 @@ export function listScriptedPlans(salon: Salon): BookingPlan[] {
       addOpenDays(schedule, today, 2),
       SECOND_OPEN_DAY_SCRIPT,
     ),
+    ...resolvePastScript(salon),
   ];
+}
+
+function resolvePastScript(salon: Salon): BookingPlan[] {
+  return PAST_SCRIPT.flatMap(([weeksAgo, ...row]) =>
+    weeksAgo
+      .map((weekCount) => addDays(salon.today, -7 * weekCount))
+      .filter((date) => date >= salon.firstDate)
+      .flatMap((date) => resolveScript(salon, date, [row])),
+  );
 }
 
 function resolveScript(
