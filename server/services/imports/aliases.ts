@@ -1,6 +1,9 @@
 import { getNameKey, type ImportField } from '@dayline/core';
 import { getExcerpt } from './cells';
 
+/** A column of any of them gives a row its name. */
+export const NAME_FIELDS: ImportField[] = ['name', 'firstName', 'lastName'];
+
 /** A full name, unless the file has a column for only one of its parts. */
 const NAME_WORDS = 'name, nom, nombre, nome, naam, namn, navn';
 
@@ -61,8 +64,9 @@ const ALIASES_BY_FIELD: Record<ImportField, string> = {
     practitioner, professional, mitarbeiter, mitarbeiterin, employé,
     collaborateur, empleado, profesional, operatore, profissional, medewerker,
     pracownik, personal, with, calendar`,
-  partySize: `party size, group size, people, persons, guests, attendees,
-    personen, personnes, personas, persone, pessoas`,
+  partySize: `party size, group size, people, number of people, persons,
+    guests, number of guests, attendees, personen, personnes, personas, persone,
+    pessoas`,
   status: `status, appointment status, booking status, statut, estado, stato`,
 };
 
@@ -70,9 +74,10 @@ const ALIASES_BY_FIELD: Record<ImportField, string> = {
 const POSSIBLE_PHONE_ALIASES =
   'contact, contact number, contact no, number, home, day, evening, night, work';
 
-/** Words that a header may add to an alias, as in "Client phone number" and "E-mail 1 - Value". */
-const FILLER_WORDS =
-  /\b(?:(?:client|customer|guest|patient)s?|contact|primary|main|number|no|nr|address|value|optional|required|dd|mm|yy|yyyy|hh)\b/g;
+/** What a header may add to an alias, as in "Client phone number" and "E-mail 1 - Value". */
+const KEY_PREFIX = /^(?:client|customer|guest|patient|contact|primary|main)+/;
+const KEY_SUFFIX =
+  /(?:number|no|nr|address|value|optional|required|yy|mm|dd|hh)+$/;
 
 const FIELD_BY_KEY = new Map(
   Object.entries(ALIASES_BY_FIELD).flatMap(([field, aliases]) =>
@@ -109,13 +114,16 @@ function getRank(header: string): number {
 }
 
 function listKeys(aliases: string): string[] {
-  return aliases.split(',').map(getHeaderKey);
+  return aliases.split(',').map(extractLetters);
 }
 
 function getHeaderKey(header: string): string {
-  const words = getNameKey(
-    getExcerpt(header).replace(/(\p{Ll})(\p{Lu}\p{Ll})/gu, '$1 $2'),
-  ).replace(/\P{L}+/gu, ' ');
-  const key = words.replace(FILLER_WORDS, '').trim() || words;
-  return key.replaceAll(' ', '');
+  const key = extractLetters(getExcerpt(header).replace(/['’]s\b/i, ''));
+  return RANKED_KEYS.includes(key)
+    ? key
+    : key.replace(KEY_PREFIX, '').replace(KEY_SUFFIX, '');
+}
+
+function extractLetters(text: string): string {
+  return getNameKey(text).replace(/\P{L}/gu, '');
 }

@@ -1,4 +1,4 @@
-import { extractDigits, isPhoneSearch } from '@dayline/core';
+import { extractDigits, isPhoneSearch, LENGTH_BOUNDS } from '@dayline/core';
 import { unescapeCell } from '../exports/cells';
 
 export const REPLACEMENT_CHARACTER = '\uFFFD';
@@ -9,16 +9,18 @@ const MAX_EXCERPT_LENGTH = 80;
 /** Some programs write `="0123"`, so that Excel keeps the digits as text. */
 const TEXT_FORMULA = /^="([^"]*)"$/;
 
-/** Not "Na", "None" or "Null", which are also names. */
-const PLACEHOLDER = /^(?:[\p{Pd}_.?\s]+|#?[Nn]\/[Aa]|NULL)$/u;
+/** Not "Na", "Nan", "None" or "Null", which are also names. */
+const PLACEHOLDER = /^(?:[\p{Pd}_.?\s]+|[Nn]\/[Aa]|NaN|NULL)$/u;
+const FORMULA_ERROR = /^#(?:N\/A|NAME\?|(?:DIV\/0|ERROR|NUM|REF|VALUE)!)$/;
 
 const NUMERIC_DATE =
   /\b(?:\d{4}|\d\d?)([./-])\d\d?\1(?:\d{4}|\d\d?)(?![\d./-])/;
 
 /** Returns the text that `cell` stands for: unescaped, and empty for a placeholder. */
 export function readCellText(cell: string): string {
-  const text = unescapeCell(cell.replace(TEXT_FORMULA, '$1'));
-  return PLACEHOLDER.test(text) ? '' : text;
+  const unpaddedCell = cell.replaceAll('\0', '');
+  const text = unescapeCell(unpaddedCell.replace(TEXT_FORMULA, '$1'));
+  return PLACEHOLDER.test(text) || FORMULA_ERROR.test(text) ? '' : text;
 }
 
 export function looksLikeEmail(cell: string): boolean {
@@ -28,6 +30,7 @@ export function looksLikeEmail(cell: string): boolean {
 export function looksLikePhone(cell: string): boolean {
   const text = readCellText(cell);
   return (
+    text.length <= LENGTH_BOUNDS.phone.max &&
     isPhoneSearch(text) &&
     extractDigits(text).length >= MIN_PHONE_DIGITS &&
     NUMERIC_DATE.exec(text)?.[0] !== text

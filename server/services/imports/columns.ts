@@ -23,7 +23,7 @@ import type { SheetRow } from './files/sheet';
 const EXAMPLE_COUNT = 3;
 
 /** The fields that take every column with one of their aliases. The others take the preferred one. */
-const MULTI_COLUMN_FIELDS: ImportField[] = ['phone', 'email', 'notes'];
+const MULTI_COLUMN_FIELDS: ImportField[] = ['phone', 'email'];
 
 const FULL_NAME = /^[\p{L}\p{M}'’.-]+(?: [\p{L}\p{M}'’.-]+)+$/u;
 
@@ -70,12 +70,12 @@ export function detectFields(
   columns: ImportColumn[],
   fields: readonly ImportField[],
 ): void {
-  for (const column of sortByPreference(columns)) {
-    const field = findHeaderField(column);
-    if (!field || !fields.includes(field)) continue;
-    if (MULTI_COLUMN_FIELDS.includes(field) || !findColumn(columns, field)) {
-      column.field = field;
-    }
+  const sortedColumns = sortByPreference(columns.filter(findHeaderField));
+  for (const field of fields) {
+    const matches = sortedColumns.filter(
+      (column) => findHeaderField(column) === field,
+    );
+    for (const column of chooseColumns(matches, field)) column.field = field;
   }
   detectNamePart(columns);
   detectDateInTimeColumn(columns);
@@ -93,6 +93,15 @@ export function findColumn(
   field: ImportField,
 ): ImportColumn | undefined {
   return columns.find((column) => column.field === field);
+}
+
+function chooseColumns(
+  matches: ImportColumn[],
+  field: ImportField,
+): ImportColumn[] {
+  if (MULTI_COLUMN_FIELDS.includes(field)) return matches;
+  const filledColumn = matches.find(({ examples }) => examples.length > 0);
+  return filledColumn ? [filledColumn] : matches.slice(0, 1);
 }
 
 function findHeaderField(column: ImportColumn): ImportField | undefined {

@@ -28,11 +28,12 @@ const VALUE_SEPARATOR = ':::';
 
 /** What people type where a form demands a phone number or an email address. */
 const CONTACT_PLACEHOLDER =
-  /^(?:n\.?a\.?|no|none|null|unknown|x+|no (?:phone|number|e-?mail)|[0\s().+-]+|(?:none|no-?e?mail)@.*)$/i;
+  /^(?:n\.?a\.?|nan|no|none|null|unknown|x+|no (?:phone|number|e-?mail)|[0\s().+-]+|(?:none|no-?e?mail)@.*)$/i;
 
-/** What an earlier, wrong conversion leaves of a letter: `Jos�`, `JosÃ©`, `Oâ€™Neil` or `?ukasz`. */
+/** What an earlier, wrong conversion leaves of a letter: U+FFFD, `JosÃ©`, `Oâ€™Neil` or `?ukasz`. */
 const GARBLED_LETTER = /\uFFFD|[ÂÃ][\u00A1-\u00BF]|â€|\?\p{L}/u;
 
+const PUNCTUATION_ONLY = /^[\p{P}\p{Sk}\p{Sm} ]+$/u;
 const ZERO_WIDTH_MARKS = /[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const SCIENTIFIC_NOTATION = /^(\d)(?:[.,](\d+))?E\+?(\d+)$/i;
 
@@ -89,13 +90,13 @@ function readName(row: ImportRow): string {
   const name = toSingleLine(
     firstName && lastName ? joinedName : getText(row, 'name') || joinedName,
   );
-  if (GARBLED_LETTER.test(name)) {
+  if (GARBLED_LETTER.test(name) || PUNCTUATION_ONLY.test(name)) {
     throw new RowError('invalid_value', 'name', name);
   }
   return parseText(nameSchema, 'name', name);
 }
 
-function readTypedPhone(row: ImportRow): string | null {
+export function readTypedPhone(row: ImportRow): string | null {
   const text = normalizePhone(getContactText(row, 'phone'));
   return parseText(phoneSchema, 'phone', restoreDigits(text));
 }

@@ -1,4 +1,4 @@
-import { findAliasField } from './aliases';
+import { findAliasField, NAME_FIELDS } from './aliases';
 import {
   looksLikeDate,
   looksLikeEmail,
@@ -7,11 +7,18 @@ import {
 } from './cells';
 import { HEADER_SEARCH_ROW_COUNT, type SheetRow } from './files/sheet';
 
-/** Returns the number of fields that `cells` name, less the cells that hold data. A header scores above 0. */
+const SCORED_CELL_COUNT = 100;
+
+/**
+ * A header scores above 0: it names a name column or two other fields, since
+ * one alias alone can be a surname, such as Day or Barber.
+ */
 export function scoreHeader(cells: string[]): number {
-  const texts = cells.filter(Boolean);
+  const texts = cells.filter(Boolean).slice(0, SCORED_CELL_COUNT);
   const fields = new Set(texts.map(findAliasField).filter(Boolean));
-  return fields.size - texts.filter(isContactValue).length;
+  const hasName = NAME_FIELDS.some((field) => fields.has(field));
+  const valueCount = texts.filter(isContactValue).length;
+  return fields.size - valueCount - (hasName ? 0 : 1);
 }
 
 export function findHeaderRow(rows: SheetRow[]): SheetRow | undefined {
@@ -34,6 +41,7 @@ function findUnknownHeaderRow(rows: SheetRow[]): SheetRow | undefined {
   if (!dataRow) return undefined;
   return wideRows
     .slice(0, wideRows.indexOf(dataRow))
+    .filter(({ cells }) => cells.length >= dataRow.cells.length)
     .find(({ cells }) =>
       dataRow.cells.every(
         (cell, index) => !isDataValue(cell) || isLabel(cells[index] ?? ''),

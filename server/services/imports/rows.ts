@@ -21,7 +21,12 @@ export interface ImportRow extends SheetRow {
   indexesByField: Map<ImportField, number[]>;
 }
 
-/** Thrown by the `readRow` of `readRows` to skip its row. */
+interface MappedRows<Entry> {
+  entries: Entry[];
+  skippedRows: SkippedRow[];
+}
+
+/** Thrown by the callback of `readRows` or `mapRows` to skip its row. */
 export class RowError extends Error {
   readonly reason: Omit<SkippedRow, 'rowNumber'>;
 
@@ -36,16 +41,26 @@ export class RowError extends Error {
 }
 
 /** Reads each row of `table` that holds a record, and lists the others. */
-export async function readRows<Entry>(
+export function readRows<Entry>(
   { rows, headers }: ImportTable,
   readRow: (row: ImportRow) => Entry,
-): Promise<{ entries: Entry[]; skippedRows: SkippedRow[] }> {
+): Promise<MappedRows<Entry>> {
+  return mapRows(rows, (row) => {
+    requireRecord(row, headers);
+    return readRow(row);
+  });
+}
+
+/** Maps each of `rows` to an entry, and lists those for which `mapRow` throws a `RowError`. */
+export async function mapRows<Row extends { rowNumber: number }, Entry>(
+  rows: Row[],
+  mapRow: (row: Row) => Entry,
+): Promise<MappedRows<Entry>> {
   const entries: Entry[] = [];
   const skippedRows: SkippedRow[] = [];
   await visitInBatches(rows, (row) => {
     try {
-      requireRecord(row, headers);
-      entries.push(readRow(row));
+      entries.push(mapRow(row));
     } catch (error) {
       if (!(error instanceof RowError)) throw error;
       skippedRows.push({ rowNumber: row.rowNumber, ...error.reason });

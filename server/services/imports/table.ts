@@ -5,7 +5,7 @@ import {
   type ImportField,
   type ImportResult,
 } from '@dayline/core';
-import { findAliasField } from './aliases';
+import { findAliasField, NAME_FIELDS } from './aliases';
 import {
   applyMapping,
   detectFields,
@@ -25,8 +25,7 @@ import { findHeaderRow } from './header';
 import type { ImportRow } from './rows';
 
 const MAX_COLUMN_COUNT = 1024;
-
-const NAME_FIELDS: ImportField[] = ['name', 'firstName', 'lastName'];
+const SEARCHED_SHEET_COUNT = 20;
 
 interface TableFields {
   fields: readonly ImportField[];
@@ -97,7 +96,7 @@ async function readSheets(file: Buffer): Promise<Sheet[]> {
 
 /** Chooses the first of the sheets whose header names the most of `fields`. */
 function chooseSheet(sheets: Sheet[], fields: readonly ImportField[]): Sheet {
-  const fieldCounts = sheets.map(({ rows }) => {
+  const fieldCounts = sheets.slice(0, SEARCHED_SHEET_COUNT).map(({ rows }) => {
     const headerFields = findHeaderRow(rows)?.cells.map(findAliasField) ?? [];
     return fields.filter((field) => headerFields.includes(field)).length;
   });

@@ -73,8 +73,14 @@ function scoreDialect(sample: string, dialect: Dialect): number {
     ...dialect,
     skipEmptyLines: 'greedy',
   });
-  const rows = data.slice(0, HEADER_SEARCH_ROW_COUNT);
-  return Math.max(0, ...rows.map(scoreHeader));
+  const scores = data
+    .slice(0, HEADER_SEARCH_ROW_COUNT)
+    .map((cells) => scoreHeader(cells.filter((cell) => !hasDelimiter(cell))));
+  return Math.max(0, ...scores);
+}
+
+function hasDelimiter(cell: string): boolean {
+  return DELIMITERS.some((delimiter) => cell.includes(delimiter));
 }
 
 /** Papa Parse takes a quote as text unless it directly follows the delimiter. */
