@@ -34,6 +34,8 @@ export const LENGTH_BOUNDS = {
   phone: { min: 0, max: 32 },
   email: { min: 0, max: 254 },
   clientId: { min: 1, max: 100 },
+  /** The longest holds a name of 4-byte characters. */
+  cursor: { min: 0, max: 500 },
   deviceToken: { min: 1, max: 512 },
   accessCode: { min: 6, max: 12 },
   /** An invite or access code as someone enters it. */

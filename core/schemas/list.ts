@@ -1,6 +1,10 @@
 import { z } from 'zod';
-import { DEFAULT_PAGE_SIZE, INTEGER_BOUNDS } from '../limits';
-import { createQueryIntegerSchema, idListSchema, lineSchema } from './fields';
+import { DEFAULT_PAGE_SIZE, INTEGER_BOUNDS, LENGTH_BOUNDS } from '../limits';
+import {
+  createQueryIntegerSchema,
+  createTextSchema,
+  idListSchema,
+} from './fields';
 
 export interface List<Item> {
   items: Item[];
@@ -23,7 +27,7 @@ export function toSinglePage<Item>(items: Item[]): List<Item> {
 }
 
 export const pageQuerySchema = z.object({
-  cursor: lineSchema.optional(),
+  cursor: createTextSchema(LENGTH_BOUNDS.cursor).optional(),
   limit: createQueryIntegerSchema(INTEGER_BOUNDS.pageSize).default(
     DEFAULT_PAGE_SIZE,
   ),

@@ -11,6 +11,7 @@ import {
   type StaffMember,
   type TeamMember,
 } from '@dayline/core';
+import { findProfile, type StoredProfile } from '../models/customers/profiles';
 import { findInvite } from '../models/invites';
 import { findTeamMember } from '../models/memberships';
 import { findPhoto, type StoredPhoto } from '../models/photos';
@@ -99,6 +100,15 @@ export async function requirePhoto(
   const photo = await findPhoto(database, shop.id, photoId);
   if (!photo) throw createNotFoundError('Photo', photoId);
   return photo;
+}
+
+export async function requireCustomerProfile(
+  { database, shop }: ShopScopedContext,
+  profileId: string,
+): Promise<StoredProfile> {
+  const profile = await findProfile(database, shop.id, profileId);
+  if (!profile) throw createNotFoundError('Customer profile', profileId);
+  return profile;
 }
 
 export async function requireServiceIds(

@@ -25,8 +25,10 @@ export const customerProfileSchema = z.object({
   /** The number of completed bookings. */
   visitCount: z.int(),
   lastVisitAt: timestampSchema.nullable(),
-  /** Null unless the customer is a regular. */
+  /** The median of the last 5 gaps between visit days. Null unless the customer is a regular, with at least 3 such days. */
   usualIntervalDays: z.int().nullable(),
+  /** The end of the usual interval after the last visit. Null before then, with an upcoming booking, or if `blocked`. */
+  dueSince: timestampSchema.nullable(),
 });
 export type CustomerProfile = z.infer<typeof customerProfileSchema>;
 
@@ -42,9 +44,9 @@ export const customerProfileDetailSchema = customerProfileSchema.extend({
 export type CustomerProfileDetail = z.infer<typeof customerProfileDetailSchema>;
 
 export const customerProfileQuerySchema = pageQuerySchema.extend({
-  /** Part of the name, the phone number or the email address. */
+  /** Words in any order, each a part of the name, the phone number or the email address. */
   q: lineSchema.optional(),
-  /** `true` selects the regulars who are past their usual interval and have nothing upcoming. */
+  /** `true` selects the profiles that have `dueSince`, the latest first. */
   due: queryBooleanSchema.optional(),
 });
 export type CustomerProfileQuery = z.infer<typeof customerProfileQuerySchema>;

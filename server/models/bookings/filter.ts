@@ -18,10 +18,9 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import { bookings } from '../tables/bookings';
-import { containsText } from '../text-search';
+import { containsPart, TRIGRAM_LENGTH } from '../text-search';
 
 const MAX_DURATION_MS = INTEGER_BOUNDS.durationMin.max * MS_PER_MINUTE;
-const TRIGRAM_LENGTH = 3;
 
 /** Matches a booking whose customer's name or phone number contains the given part. */
 export interface CustomerSearch {
@@ -108,14 +107,12 @@ function matchesNameByIndex(name: string): SQL | undefined {
   return and(...words.map(matchesNamePart), matchesName(name));
 }
 
-/**
- * Both branches match the names that contain `part`; each is the form that the
- * search index can answer. The planner picks the branch, as `part` is a constant.
- */
 function matchesNamePart(part: string): SQL {
-  const foldedPart = sql`fold_text(${part})`;
-  return sql`case when length(${foldedPart}) >= ${TRIGRAM_LENGTH}
-    then ${containsText(bookings.customerNameFolded, foldedPart)}
-    else ${containsText(bookings.customerNameBigrams, sql`' ' || ${foldedPart}`)}
-  end`;
+  return containsPart(
+    {
+      folded: bookings.customerNameFolded,
+      bigrams: bookings.customerNameBigrams,
+    },
+    part,
+  );
 }

@@ -4,6 +4,7 @@ import {
   BOOKING_STATUSES,
   INTEGER_BOUNDS,
   LENGTH_BOUNDS,
+  type Contact,
 } from '@dayline/core';
 import { inArray, isNotNull, sql } from 'drizzle-orm';
 import {
@@ -20,6 +21,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from '../columns';
 import { checkLength, checkRange, referenceWithinShop } from '../constraints';
+import { toBigrams, toDigits } from '../text-search';
 import { users } from './accounts';
 import { services, staffMembers } from './catalog';
 import { customerProfiles } from './customers';
@@ -41,15 +43,20 @@ export const bookings = pgTable(
     staffId: uuid().notNull(),
     customerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     customerProfileId: uuid(),
+    /** The fields of the profile whose values came from this booking, so that a correction can follow them. */
+    suppliedProfileFields: text()
+      .array()
+      .$type<(keyof Contact)[]>()
+      .notNull()
+      .default([]),
     customerName: text().notNull(),
     customerNameFolded: text().generatedAlwaysAs(sql`fold_text(customer_name)`),
-    // "Mia" becomes "m mi ia a". A trigram index needs 3 characters inside a word, but only 1 at its start.
     customerNameBigrams: text().generatedAlwaysAs(
-      sql`regexp_replace(fold_text(customer_name), '(.)', '\\1 \\1', 'g')`,
+      toBigrams(sql`fold_text(customer_name)`),
     ),
     customerPhone: text(),
     customerPhoneDigits: text().generatedAlwaysAs(
-      sql`regexp_replace(customer_phone, '[^0-9]', '', 'g')`,
+      toDigits(sql`customer_phone`),
     ),
     customerEmail: text(),
     startAt: isoTimestamp().notNull(),

@@ -1,9 +1,11 @@
 import { LENGTH_BOUNDS } from '@dayline/core';
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
+  customType,
   index,
+  integer,
   pgTable,
   primaryKey,
   text,
@@ -12,7 +14,16 @@ import {
 } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from '../columns';
 import { checkLength, referenceWithinShop } from '../constraints';
+import { toBigrams, toDigits } from '../text-search';
 import { shops } from './shops';
+
+/** Sorts by code point in any database locale, so one index serves both the order and a prefix search. */
+const codePointText = customType<{ data: string }>({
+  dataType: () => 'text collate "C"',
+});
+
+const PHONE_DIGITS = toDigits(sql`phone`);
+const CONTACT_SEARCH_TEXT = sql`coalesce(' ' || email, '') || coalesce(' +' || ${PHONE_DIGITS}, '')`;
 
 export const customerProfiles = pgTable(
   'customer_profiles',
@@ -25,8 +36,16 @@ export const customerProfiles = pgTable(
     /** Where several profiles match, the earliest wins. Those of one import share `createdAt`. */
     creationOrder: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     name: text().notNull(),
+    nameFolded: codePointText().generatedAlwaysAs(sql`fold_text(name)`),
     phone: text(),
+    phoneDigits: text().generatedAlwaysAs(PHONE_DIGITS),
     email: text(),
+    // One column, since an import fills its index twice as fast as one over four.
+    // A tab precedes each word of the name, and a plus sign the phone's digits.
+    searchText: text().generatedAlwaysAs(
+      sql`translate(' ' || fold_text(name), ' ', E'\\t') || ' ' || ${toBigrams(sql`fold_text(name)`)} || ${CONTACT_SEARCH_TEXT}`,
+    ),
+    /** Has no length check, since a merge joins two notes in full. */
     notes: text().notNull().default(''),
     blocked: boolean().notNull().default(false),
     createdAt: isoTimestamp().notNull(),
@@ -40,11 +59,20 @@ export const customerProfiles = pgTable(
       .on(table.shopId, table.email)
       .where(isNotNull(table.email)),
     index('customer_profiles_phone_index')
-      .on(table.shopId, table.phone)
-      .where(isNotNull(table.phone)),
+      .on(table.shopId, table.phoneDigits)
+      .where(isNotNull(table.phoneDigits)),
+    index('customer_profiles_name_index').on(
+      table.shopId,
+      table.nameFolded,
+      table.id,
+    ),
+    // A trigger of the migration `maintain_customer_list` empties its pending list.
+    index('customer_profiles_search_index').using(
+      'gin',
+      table.searchText.op('gin_trgm_ops'),
+    ),
     checkLength(table.name, LENGTH_BOUNDS.name),
     checkLength(table.phone, LENGTH_BOUNDS.phone),
-    checkLength(table.notes, LENGTH_BOUNDS.paragraph),
   ],
 );
 
@@ -57,16 +85,44 @@ export const customerAliases = pgTable(
     profileId: uuid().notNull(),
     name: text().notNull(),
     phone: text(),
+    phoneDigits: text().generatedAlwaysAs(PHONE_DIGITS),
     email: text(),
+    searchText: text().generatedAlwaysAs(CONTACT_SEARCH_TEXT),
   },
   (table) => [
     index('customer_aliases_profile_index').on(table.shopId, table.profileId),
     uniqueIndex('customer_aliases_email_unique').on(table.shopId, table.email),
-    index('customer_aliases_phone_index').on(table.shopId, table.phone),
+    index('customer_aliases_phone_index').on(table.shopId, table.phoneDigits),
     referenceWithinShop(
       table.shopId,
       table.profileId,
       customerProfiles,
     ).onDelete('cascade'),
+  ],
+);
+
+/**
+ * The figures of each profile that has a completed or no-show booking. Only the
+ * triggers of the migration `maintain_customer_list` write it, and define them.
+ */
+export const customerStats = pgTable(
+  'customer_stats',
+  {
+    shopId: uuid().notNull(),
+    profileId: uuid().notNull(),
+    visitCount: integer().notNull(),
+    noShowCount: integer().notNull(),
+    spentMinor: bigint({ mode: 'number' }).notNull(),
+    firstVisitAt: isoTimestamp(),
+    lastVisitAt: isoTimestamp(),
+    usualIntervalDays: integer(),
+    /** `usualIntervalDays` after `lastVisitAt`. */
+    dueAt: isoTimestamp(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.shopId, table.profileId] }),
+    index('customer_stats_due_index')
+      .on(table.shopId, table.dueAt, table.profileId)
+      .where(isNotNull(table.dueAt)),
   ],
 );

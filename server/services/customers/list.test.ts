@@ -1,0 +1,148 @@
+import { LENGTH_BOUNDS } from '@dayline/core';
+import { describe, expect, it } from 'vitest';
+import { readBody } from '../../test/client';
+import {
+  createProfile,
+  editProfile,
+  listProfileNames,
+} from '../../test/customers';
+import { readPageIds } from '../../test/paging';
+import { createEmptyShop } from '../../test/shops';
+
+/** Returns a new shop, and the ids of its profiles in the order of `names`. */
+async function createShopWithProfiles(names) {
+  const shop = await createEmptyShop();
+  const profiles = await Promise.all(
+    names.map((name) => createProfile(shop, { name })),
+  );
+  return { shop, ids: profiles.map(({ id }) => id) };
+}
+
+describe('listing', () => {
+  it('sorts by name, whatever its case and accents', async () => {
+    const { shop } = await createShopWithProfiles([
+      'Zoe',
+      'Élodie',
+      'ben',
+      'Eva',
+    ]);
+
+    expect(await listProfileNames(shop)).toEqual([
+      'ben',
+      'Élodie',
+      'Eva',
+      'Zoe',
+    ]);
+  });
+
+  it('pages through profiles that share a name', async () => {
+    const { shop, ids } = await createShopWithProfiles(
+      Array(3).fill('Ava  Chen'),
+    );
+
+    const pages = await readPageIds(shop.owner, '/customers', { limit: 1 });
+
+    expect(pages.flat()).toEqual(ids.toSorted());
+  });
+
+  it('pages past the longest name', async () => {
+    const longestName = '𠮷'.repeat(LENGTH_BOUNDS.name.max);
+    const { shop, ids } = await createShopWithProfiles([longestName, '𡈽']);
+
+    const pages = await readPageIds(shop.owner, '/customers', { limit: 1 });
+
+    expect(pages.flat()).toEqual(ids);
+  });
+
+  it('continues after a profile that was renamed between two pages', async () => {
+    const { shop, ids } = await createShopWithProfiles(['Ava', 'Ben']);
+    const { nextCursor } = await readBody(
+      shop.owner.get('/customers', { limit: 1 }),
+    );
+
+    await editProfile(shop, ids[0], { name: 'Zoe' });
+
+    expect(await listProfileNames(shop, { cursor: nextCursor })).toEqual([
+      'Ben',
+      'Zoe',
+    ]);
+  });
+});
+
+describe('searching', () => {
+  const AVA = {
+    name: 'Ava Chen',
+    phone: '917 333 0177',
+    email: 'ava@chen.test',
+  };
+
+  it.each([
+    ['okaf', { name: 'Ben Okafor' }],
+    ['KA', { name: 'Ben Okafor' }],
+    ['r', { name: 'Ben Okafor' }],
+    ['okafor, b', { name: 'Ben Okafor' }],
+    ['nunez jose', { name: 'José Núñez' }],
+    ['ÉLODIE', { name: 'elodie Roux' }],
+    ['O’Br', { name: "Tess O'Brien" }],
+    ['ОЛЬГА', { name: 'Ольга Ким' }],
+    ['小龙', { name: '李小龙' }],
+    ['54', { name: 'Studio 54' }],
+    ['c%n', { name: 'C%n' }],
+    ['a_a', { email: 'a_a@example.com' }],
+    ['ZOE.K@example.com', { email: 'zoe.k@example.com' }],
+    ['@example', { email: 'zoe.k@example.com' }],
+    ['zo', { email: 'zoe.k@example.com' }],
+    ['(212) 555-0100', { phone: '+12125550100' }],
+    ['+1 212 555 0100', { phone: '212.555.0100' }],
+    ['1-212-555', { phone: '212.555.0100' }],
+    ['0100', { phone: '212.555.0100' }],
+    ['55', { phone: '212.555.0100' }],
+    ['+1 212 555 0100', { phone: '212 555 0100 ext. 4' }],
+    ['mo 0100', { phone: '212.555.0100' }],
+  ])('for "%s" finds only %j', async (q, fields) => {
+    const shop = await createEmptyShop();
+    await createProfile(shop, AVA);
+    const { name } = await createProfile(shop, { name: 'Mo', ...fields });
+
+    expect(await listProfileNames(shop, { q })).toEqual([name]);
+  });
+
+  it.each(['ava okafor', 'ac', 'avachen', 'ava 0100', '%', '.', '+'])(
+    'finds nobody for "%s"',
+    async (q) => {
+      const shop = await createEmptyShop();
+      await createProfile(shop, AVA);
+
+      expect(await listProfileNames(shop, { q })).toEqual([]);
+    },
+  );
+
+  it("leaves out another shop's profiles", async () => {
+    await createProfile(await createEmptyShop(), AVA);
+
+    expect(
+      await listProfileNames(await createEmptyShop(), { q: 'ava' }),
+    ).toEqual([]);
+  });
+
+  it.each([1, 2, 50])(
+    'lists the starts of names, the starts of words and then the rest, in pages of %i',
+    async (limit) => {
+      const { shop, ids } = await createShopWithProfiles([
+        'Maria Marsh',
+        'Mark Li',
+        'Ava Martin',
+        'Zoe Marsh',
+        'Amara Obi',
+        'Omar Aziz',
+      ]);
+
+      const pages = await readPageIds(shop.owner, '/customers', {
+        q: 'mar',
+        limit,
+      });
+
+      expect(pages.flat()).toEqual(ids);
+    },
+  );
+});
