@@ -31,6 +31,11 @@ export class ChatClient {
     return thread;
   }
 
+  /** Each thread loads its messages again when it is next viewed. */
+  unloadThreads(): void {
+    for (const thread of this.threadById.values()) thread.unloadMessages();
+  }
+
   /** Erases the threads of `shopId`, or of every shop if it is omitted. */
   eraseThreads(shopId?: string): void {
     for (const [conversationId, thread] of this.threadById) {

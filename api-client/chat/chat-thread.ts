@@ -113,6 +113,13 @@ export class ChatThread {
     this.store.setState(INITIAL_THREAD_STATE);
   }
 
+  /** Unlike `eraseMessages`, keeps the draft and the unsent messages. */
+  unloadMessages(): void {
+    const { draft, outgoingMessages } = this.store.getState();
+    this.caughtUpAt = undefined;
+    this.store.setState({ ...INITIAL_THREAD_STATE, draft, outgoingMessages });
+  }
+
   handleEvent(event: ConnectionEvent): void {
     const { conversationId } = this.context;
     if (event.type === 'connected') {

@@ -113,11 +113,14 @@ it("shows the other shop's data after switching shop", async () => {
   expect(screen.queryByText('Cut and finish')).toBeNull();
 });
 
-it('gives the staff role no Shop tab', async () => {
-  const shop = createOpenShop();
-  shop.membership.role = 'staff';
+it.each(['Customers', 'Shop'])(
+  'gives the staff role no %s tab',
+  async (tabName) => {
+    const shop = createOpenShop();
+    shop.membership.role = 'staff';
 
-  await openShop(shop);
+    await openShop(shop);
 
-  expect(screen.queryByTestId('tab-Shop')).toBeNull();
-});
+    expect(screen.queryByTestId(`tab-${tabName}`)).toBeNull();
+  },
+);

@@ -79,7 +79,7 @@ export function eraseCachedCustomer(
     queryKey: getShopKey(shopId, 'customers', profileId),
   });
   queryClient.getMutationCache().clear();
-  chat.eraseThreads(shopId);
+  chat.unloadThreads();
   clearImageCache();
 }
 

@@ -56,11 +56,17 @@ function findReason(first: Contact, second: Contact): Reason | null {
 /** Tells whether each word of `shortName` starts a word of `fullName`, as in "Jo M." and "Joanna Marsh". */
 function isShortForm(shortName: string, fullName: string): boolean {
   const fullWords = listWords(fullName);
-  return listWords(shortName).every((word) =>
-    fullWords.some((fullWord) => fullWord.startsWith(word)),
+  const shortWords = listWords(shortName);
+  return (
+    shortWords.length > 0 &&
+    shortWords.every((word) =>
+      fullWords.some((fullWord) => fullWord.startsWith(word)),
+    )
   );
 }
 
 function listWords(name: string): string[] {
-  return getNameKey(name).split(/[ .,-]+/);
+  return getNameKey(name)
+    .split(/[ .,-]+/)
+    .filter(Boolean);
 }
