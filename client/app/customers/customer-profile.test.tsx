@@ -15,7 +15,7 @@ function createShopWithCustomer(fields = {}) {
 }
 
 it('shows the figures of a regular', async () => {
-  const { shop, customer } = createShopWithCustomer();
+  const { shop, customer } = createShopWithCustomer({ usualIntervalDays: 35 });
   for (const date of ['2027-03-22', '2027-04-26', '2027-05-31']) {
     addVisit(shop, customer, date);
   }

@@ -8,13 +8,15 @@ import {
 } from '@/test/open-customers';
 import { fillField, pressControl } from '@/test/render-app';
 
-/** Helen came every four weeks until six weeks ago. */
 async function openDueList() {
   const shop = createOpenShop();
-  const helen = shop.addCustomer({ name: 'Helen Okoye', phone: '2025550143' });
-  for (const date of ['2027-03-01', '2027-03-29', '2027-04-26']) {
-    addVisit(shop, helen, date);
-  }
+  const helen = shop.addCustomer({
+    name: 'Helen Okoye',
+    phone: '2025550143',
+    usualIntervalDays: 28,
+    dueSince: '2027-05-24T14:00:00.000Z',
+  });
+  addVisit(shop, helen, '2027-04-26');
   shop.addCustomer({ name: 'Leo Park' });
   const app = await openCustomers(shop);
   await pressControl('Due for a visit', 'radio');

@@ -21,7 +21,6 @@ function toDetail(shop, customer) {
     ...customer,
     visitCount: visits.length,
     lastVisitAt: visits.at(-1)?.startAt ?? null,
-    usualIntervalDays: null,
     spentMinor: visits.reduce((sum, { priceMinor }) => sum + priceMinor, 0),
     noShowCount: shop.listCustomerBookings(customer.id, 'no_show').length,
     upcomingCount: bookings.filter((booking) => isUpcoming(shop, booking))
@@ -51,6 +50,7 @@ export const customerRoutes = {
     const request = parseRequest(customerProfileQuerySchema, query);
     const matches = shop.customers
       .filter((customer) => matchesSearch(customer, request.q ?? ''))
+      .filter(({ dueSince }) => !request.due || dueSince !== null)
       .map((customer) => toDetail(shop, customer))
       .sort((first, second) => first.name.localeCompare(second.name));
     return slicePage(matches, request);

@@ -154,12 +154,15 @@ export class FakeShop {
     });
   }
 
+  /** The server derives `usualIntervalDays` and `dueSince` in SQL, so here a test sets them. */
   addCustomer(fields = {}) {
     return this.addRow(this.customers, {
       name: 'Nora Whitfield',
       email: null,
       notes: '',
       blocked: false,
+      usualIntervalDays: null,
+      dueSince: null,
       createdAt: this.server.getTimestamp(),
       ...fields,
       phone: this.toStoredPhone(fields.phone),

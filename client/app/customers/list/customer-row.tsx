@@ -41,26 +41,23 @@ export const CustomerRow = memo(function CustomerRow({
   const formatter = useFormatter();
   const navigation = useStackNavigation();
   const { countryCode } = useCurrentShop().shop;
-  const {
-    id: profileId,
-    name,
-    blocked,
-    lastVisitAt,
-    usualIntervalDays,
-  } = customer;
-  const contactLine = getContactLine(customer, countryCode);
-  const daysSinceVisit =
-    lastVisitAt === null
-      ? null
-      : countDaysSince(formatter.getDate(lastVisitAt), today);
+  const { id: profileId, name, blocked } = customer;
+
+  function countDays(timestamp: string): number {
+    return countDaysSince(formatter.getDate(timestamp), today);
+  }
 
   function getTexts(style: LabelStyle): RowTexts {
-    if (daysSinceVisit === null) return { detail: contactLine };
-    const lastVisit = describeLastVisit(daysSinceVisit, style);
-    if (!isDue || usualIntervalDays === null)
-      return { detail: contactLine, lastVisit };
+    const { lastVisitAt, dueSince, usualIntervalDays } = customer;
+    const detail = getContactLine(customer, countryCode);
+    if (lastVisitAt === null) return { detail };
+
+    const lastVisit = describeLastVisit(countDays(lastVisitAt), style);
+    if (!isDue || dueSince === null || usualIntervalDays === null) {
+      return { detail, lastVisit };
+    }
     return {
-      overdue: describeOverdue(daysSinceVisit - usualIntervalDays, style),
+      overdue: describeOverdue(countDays(dueSince), style),
       detail: `${lastVisit} · usually every ${formatDaySpan(usualIntervalDays, style)}`,
     };
   }

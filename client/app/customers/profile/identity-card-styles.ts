@@ -13,5 +13,6 @@ export const useStyles = createStyles(() => ({
     lineHeight: 26,
   },
   email: { maxWidth: '100%' },
+  due: { marginTop: spacing.sm },
   skeletonIdentity: { gap: spacing.md },
 }));

@@ -2,10 +2,12 @@ import { formatPhone, type CustomerProfileDetail } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/display/avatar';
+import { Badge } from '@/components/display/badge';
 import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useNow } from '@/hooks/use-now';
 import { CustomerActions } from '../customer-actions';
 import { AVATAR_SIZE, useStyles } from './identity-card-styles';
 
@@ -17,11 +19,13 @@ export function IdentityCard({
   const styles = useStyles();
   const formatter = useFormatter();
   const { countryCode } = useCurrentShop().shop;
-  const { name, phone, email, createdAt, lastServiceId } = profile;
+  const { today } = useNow();
+  const { name, phone, email, createdAt, dueSince, lastServiceId } = profile;
   const firstMonth = formatter.formatDate(
     formatter.getDate(createdAt),
     'month',
   );
+  const dueDate = dueSince && formatter.getDate(dueSince);
 
   return (
     <Card style={styles.card}>
@@ -52,6 +56,14 @@ export function IdentityCard({
           >
             {email}
           </Text>
+        )}
+        {dueDate !== null && (
+          <View style={styles.due}>
+            <Badge
+              tone="warning"
+              label={`Due for a visit since ${formatter.formatDateRange(dueDate, dueDate, today)}`}
+            />
+          </View>
         )}
       </View>
       <CustomerActions
