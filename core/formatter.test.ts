@@ -232,6 +232,13 @@ describe('numbers', () => {
     expect(formatter.formatNumber(12500)).toBe('12.500');
   });
 
+  it.each([
+    [1, '1 booking'],
+    [1250, '1.250 bookings'],
+  ])('writes the count %i as %j', (count, expected) => {
+    expect(formatter.formatLargeCount(count, 'booking')).toBe(expected);
+  });
+
   it('rounds a rate to a whole percentage', () => {
     expect(normalizeSpaces(formatter.formatPercent(0.738))).toBe('74 %');
   });

@@ -196,6 +196,11 @@ export class Formatter {
     return this.numberFormat.format(value);
   }
 
+  /** "1,250 bookings", for a count that can reach the thousands. */
+  formatLargeCount(count: number, singular: string): string {
+    return `${this.formatNumber(count)} ${singular}${count === 1 ? '' : 's'}`;
+  }
+
   /** "74%" for a `rate` of 0.738. */
   formatPercent(rate: number): string {
     return this.percentFormat.format(rate);
