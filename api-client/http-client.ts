@@ -108,6 +108,7 @@ async function translateError(error: unknown): Promise<unknown> {
   return new ApiError(body.code, body.message, {
     fieldErrors: body.fieldErrors,
     fileProblem: body.fileProblem,
+    limit: body.limit,
     retryAfterSeconds: Number.isNaN(retryAfter) ? undefined : retryAfter,
   });
 }

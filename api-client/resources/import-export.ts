@@ -2,6 +2,7 @@ import type {
   BookingExportQuery,
   BookingImportResult,
   CustomerImportResult,
+  ExportQuery,
   ImportBookingsRequest,
   ImportCustomersRequest,
 } from '@dayline/core';
@@ -27,7 +28,10 @@ export interface ImportExportApi {
     request: ImportBookingsRequest,
     upload: ImportUpload,
   ): Promise<BookingImportResult>;
-  createCustomerExportRequest(shopId: string): DownloadRequest;
+  createCustomerExportRequest(
+    shopId: string,
+    query: ExportQuery,
+  ): DownloadRequest;
   createBookingExportRequest(
     shopId: string,
     query: BookingExportQuery,
@@ -53,8 +57,11 @@ export function createImportExportApi(http: HttpClient): ImportExportApi {
       postImport(`/shops/${shopId}/imports/customers`, request, upload),
     importBookings: (shopId, request, upload) =>
       postImport(`/shops/${shopId}/imports/bookings`, request, upload),
-    createCustomerExportRequest: (shopId) =>
-      http.createDownloadRequest(`/shops/${shopId}/exports/customers.csv`),
+    createCustomerExportRequest: (shopId, query) =>
+      http.createDownloadRequest(
+        `/shops/${shopId}/exports/customers.csv`,
+        query,
+      ),
     createBookingExportRequest: (shopId, query) =>
       http.createDownloadRequest(
         `/shops/${shopId}/exports/bookings.csv`,

@@ -42,6 +42,7 @@ export interface DeviceLocale {
   currency: string | null;
   /** Null follows `languageTag`. */
   uses24HourClock: boolean | null;
+  usesDecimalComma: boolean;
   /** 0 is Sunday. */
   firstWeekday: number;
 }

@@ -1,11 +1,12 @@
 import type { DownloadRequest } from '@dayline/api-client';
 import { isRefusal, toWallClock } from '@dayline/core';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { isAccessError } from '@/services/access';
 import { describeError } from '@/services/error-messages';
-import { playErrorHaptic } from '@/services/haptics';
 import type { Toast } from '@/stores/toast-store';
+import {
+  useCancellableTask,
+  type CancellableTask,
+} from '../use-cancellable-task';
 import { useCurrentShop } from '../use-current-shop';
 import { useRuntime } from '../use-runtime';
 
@@ -15,7 +16,7 @@ type ExportSelection =
   | { kind: 'bookings'; period?: { from: string; to: string } };
 
 interface ExportAction {
-  /** Does nothing while an earlier call is in progress. */
+  /** Does nothing while an earlier call is pending. */
   shareExport: (selection: ExportSelection) => void;
   /** The kind that is being downloaded or shared. */
   pendingKind: ExportSelection['kind'] | null;
@@ -24,62 +25,41 @@ interface ExportAction {
 /** Downloads a CSV file and opens the share sheet. A failure shows as a toast, and unmounting cancels the download. */
 export function useExport(): ExportAction {
   const { showToast, dismissToast } = useRuntime().toastStore.getState();
-  const controllerRef = useRef<AbortController | null>(null);
   const failureToastRef = useRef<Toast | null>(null);
-  const mutation = useMutation({ mutationFn: useDownloadAndShare() });
+  const task = useExportTask();
 
-  useEffect(
-    () => () => {
-      controllerRef.current?.abort();
-      dismissToast(failureToastRef.current);
-    },
-    [dismissToast],
-  );
+  useEffect(() => () => dismissToast(failureToastRef.current), [dismissToast]);
 
-  async function shareExport(selection: ExportSelection): Promise<void> {
-    if (controllerRef.current) return;
-    controllerRef.current = new AbortController();
-    const { signal } = controllerRef.current;
+  function shareExport(selection: ExportSelection): void {
     dismissToast(failureToastRef.current);
-    try {
-      await mutation.mutateAsync({ selection, signal });
-    } catch (error) {
-      if (signal.aborted || isAccessError(error)) return;
-      playErrorHaptic();
-      failureToastRef.current = isRefusal(error)
-        ? { kind: 'error', message: describeError(error) }
-        : {
-            kind: 'error',
-            message: `Couldn't export your ${selection.kind}.`,
-            onRetry: () => void shareExport(selection),
-          };
-      showToast(failureToastRef.current);
-    } finally {
-      controllerRef.current = null;
-    }
+    task.start(selection, {
+      onError(error) {
+        failureToastRef.current = isRefusal(error)
+          ? { kind: 'error', message: describeError(error) }
+          : {
+              kind: 'error',
+              message: `Couldn't export your ${selection.kind}.`,
+              onRetry: () => shareExport(selection),
+            };
+        showToast(failureToastRef.current);
+      },
+    });
   }
 
-  return {
-    shareExport,
-    pendingKind: mutation.isPending ? mutation.variables.selection.kind : null,
-  };
+  return { shareExport, pendingKind: task.pendingInput?.kind ?? null };
 }
 
-interface ExportTask {
-  selection: ExportSelection;
-  signal: AbortSignal;
-}
-
-function useDownloadAndShare(): (task: ExportTask) => Promise<void> {
-  const { api, clock, files } = useRuntime();
+function useExportTask(): CancellableTask<ExportSelection, void> {
+  const { api, clock, files, locale } = useRuntime();
   const { shop } = useCurrentShop();
 
   function createRequest(selection: ExportSelection): DownloadRequest {
+    const query = locale.usesDecimalComma ? { decimalComma: true } : {};
     if (selection.kind === 'customers') {
-      return api.createCustomerExportRequest(shop.id);
+      return api.createCustomerExportRequest(shop.id, query);
     }
     const { from, to } = selection.period ?? {};
-    return api.createBookingExportRequest(shop.id, { from, to });
+    return api.createBookingExportRequest(shop.id, { from, to, ...query });
   }
 
   function getFileName(selection: ExportSelection): string {
@@ -90,7 +70,7 @@ function useDownloadAndShare(): (task: ExportTask) => Promise<void> {
     return `${shop.slug}-${selection.kind}-${dates}.csv`;
   }
 
-  return async ({ selection, signal }) => {
+  return useCancellableTask(async (selection, signal) => {
     // The phone's downloader discards an error's body and accepts a captive
     // portal's page. This request needs the same role, and throws for both.
     await api.listCustomerProfiles(shop.id, { limit: 1 });
@@ -99,5 +79,5 @@ function useDownloadAndShare(): (task: ExportTask) => Promise<void> {
       getFileName(selection),
       signal,
     );
-  };
+  });
 }

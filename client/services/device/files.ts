@@ -57,6 +57,7 @@ export const files: FileService = {
       directory.create({ intermediates: true });
       const file = new File(directory, fileName);
       await File.downloadFileAsync(url, file, { headers, signal });
+      if (signal.aborted) throw new Error(`Download of ${url} was aborted`);
       await shareAsync(file.uri, { mimeType: 'text/csv' });
     } catch (error) {
       // Android leaves the part that it has downloaded.

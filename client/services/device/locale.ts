@@ -10,6 +10,7 @@ export function readDeviceLocale(): DeviceLocale {
     countryCode: locale.regionCode,
     currency: locale.currencyCode,
     uses24HourClock: calendar.uses24hourClock,
+    usesDecimalComma: locale.decimalSeparator === ',',
     firstWeekday: (calendar.firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
   };
 }

@@ -149,7 +149,7 @@ export class FakeServer {
 
     const result =
       this.createdRowByClientId.get(body.clientId) ??
-      routes[route]({ server: this, shop, id, query, body });
+      (await routes[route]({ server: this, shop, id, query, body }));
     if (body.clientId) this.createdRowByClientId.set(body.clientId, result);
     if (this.routesLosingResponse.delete(route)) {
       throw new AxiosError('Network Error');

@@ -1,0 +1,47 @@
+import type { BookingImportResult } from '@dayline/core';
+import type { ImportChoices, ImportReport } from '@/hooks/data/imports';
+
+export type AmbiguousDate = NonNullable<BookingImportResult['ambiguousDate']>;
+
+interface StepData {
+  report: ImportReport;
+  choices: ImportChoices;
+  /** Whether `choices` have changed since the dry run that gave `report`. */
+  isEdited: boolean;
+  /** How often the import has been sent with these `choices`. */
+  attemptCount: number;
+}
+
+/** A step after the choice of a file. */
+export type ImportStep = StepData &
+  (
+    | { name: 'columns' | 'preview' | 'result' }
+    | { name: 'dateOrder'; ambiguousDate: AmbiguousDate }
+  );
+
+export function countChangedRows(report: ImportReport): number {
+  return report.createdCount + report.updatedCount;
+}
+
+export function createColumnsStep(
+  report: ImportReport,
+  choices: ImportChoices,
+): ImportStep {
+  return { name: 'columns', report, choices, isEdited: false, attemptCount: 0 };
+}
+
+/** Returns the stack of `steps` after Continue, given the dry run of `choices`. */
+export function advanceSteps(
+  steps: ImportStep[],
+  report: ImportReport,
+  choices: ImportChoices,
+): ImportStep[] {
+  const step = createColumnsStep(report, choices);
+  if (report.missingFields.length > 0) return [step];
+  if ('ambiguousDate' in report && report.ambiguousDate) {
+    const { ambiguousDate } = report;
+    return [...steps, { ...step, name: 'dateOrder', ambiguousDate }];
+  }
+  const name = countChangedRows(report) > 0 ? 'preview' : 'result';
+  return [...steps, { ...step, name }];
+}

@@ -1,0 +1,66 @@
+import type { ImportField, SkippedRow } from '@dayline/core';
+import { getFieldNoun } from './fields';
+
+type TextByField = Partial<Record<ImportField, string>>;
+
+/** Each text follows the cell's value in quotation marks. */
+const PREDICATES: Partial<Record<SkippedRow['code'], TextByField>> = {
+  invalid_value: {
+    name: "has letters we can't read.",
+    phone: "isn't a complete phone number.",
+    email: "isn't an email address.",
+    blocked: 'should be Yes or No in the Blocked column.',
+    date: "isn't a date we can read. It needs a year, and the day and month in the same order as the other rows.",
+    time: "isn't a time we can read, or the clocks skip it that day.",
+    partySize: "isn't a number of people that this service takes.",
+  },
+  unknown_name: {
+    service: "isn't one of your services.",
+    staff: "isn't on your team.",
+  },
+  ambiguous_name: {
+    name: 'matches more than one customer. Add a phone number or email address.',
+    service: 'matches more than one of your services.',
+    staff: 'matches more than one person on your team.',
+  },
+  not_bookable: {
+    service: 'is turned off, or nobody performs it.',
+    staff: "is inactive, or doesn't perform this service.",
+  },
+};
+
+/** Words the reason for a skipped row as one or two sentences. */
+export function describeSkippedRow(row: SkippedRow): string {
+  const predicate = row.field && PREDICATES[row.code]?.[row.field];
+  return predicate && row.value
+    ? `“${row.value}” ${predicate}`
+    : describeCode(row);
+}
+
+function describeCode({ code, field, value }: SkippedRow): string {
+  const noun = field ? getFieldNoun(field) : 'row';
+  switch (code) {
+    case 'missing_value':
+      return `The ${noun} is missing.`;
+    case 'invalid_value':
+      return `We can't read the ${noun}.`;
+    case 'value_too_long':
+      return `The ${noun} is too long.`;
+    case 'extra_cells':
+      return 'It has more cells than the file has columns. Look for a stray comma or semicolon.';
+    case 'header_or_total':
+      return 'It looks like a heading or a total.';
+    case 'unknown_name':
+      return `We can't find the ${noun}.`;
+    case 'ambiguous_name':
+      return `The ${noun} has more than one match.`;
+    case 'not_bookable':
+      return `The ${noun} can't be booked.`;
+    case 'not_upcoming':
+      return field === 'status'
+        ? `It's marked “${value}”, so it isn't upcoming.`
+        : "It's in the past.";
+    case 'slot_taken':
+      return 'That time is already taken by another booking.';
+  }
+}
