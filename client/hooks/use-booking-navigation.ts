@@ -1,21 +1,19 @@
+import type { StackParams } from '@/navigation/types';
 import { useStackNavigation } from './use-stack-navigation';
 
 interface BookingNavigation {
   openBooking: () => void;
   openThread: (conversationId: string) => void;
+  openProfile: (profileId: string) => void;
 }
 
-/** A booking and its thread link to each other, so each goes back to the other if it was opened from there. */
+/** A booking links to its thread and its customer's profile, and both link back, so each goes back to the screen that opened it. */
 export function useBookingNavigation(bookingId: string): BookingNavigation {
   const navigation = useStackNavigation();
 
-  function isOpenedFrom(screenName: 'BookingDetail' | 'Thread'): boolean {
+  function isOpenedFrom(screenName: keyof StackParams, id: string): boolean {
     const { name, params = {} } = navigation.getState().routes.at(-2) ?? {};
-    return (
-      name === screenName &&
-      'bookingId' in params &&
-      params.bookingId === bookingId
-    );
+    return name === screenName && Object.values(params).includes(id);
   }
 
   return {
@@ -23,13 +21,19 @@ export function useBookingNavigation(bookingId: string): BookingNavigation {
       navigation.navigate(
         'BookingDetail',
         { bookingId },
-        { pop: isOpenedFrom('BookingDetail') },
+        { pop: isOpenedFrom('BookingDetail', bookingId) },
       ),
     openThread: (conversationId) =>
       navigation.navigate(
         'Thread',
         { conversationId, bookingId },
-        { pop: isOpenedFrom('Thread') },
+        { pop: isOpenedFrom('Thread', bookingId) },
+      ),
+    openProfile: (profileId) =>
+      navigation.navigate(
+        'CustomerProfile',
+        { profileId },
+        { pop: isOpenedFrom('CustomerProfile', profileId) },
       ),
   };
 }

@@ -9,10 +9,11 @@ import { ScrollContent } from '@/components/layout/scroll-content';
 import { useBooking } from '@/hooks/data/bookings';
 import type { ScreenProps } from '@/navigation/types';
 import { AppointmentCard } from './appointment-card';
+import { BookAgainButton } from './book-again-button';
 import { BookingDetailSkeleton } from './booking-detail-skeleton';
 import { BookingMenuButton } from './booking-menu-button';
 import { BookingNotices } from './booking-notices';
-import { CustomerCard } from './customer-card';
+import { CustomerCard } from './customer/customer-card';
 import { HistoryCard } from './history-card';
 import { AttendanceActions } from './status/attendance-actions';
 import { RequestActions } from './status/request-actions';
@@ -72,6 +73,13 @@ function renderFooter(booking: Booking): ReactNode {
     case 'confirmed':
       return <AttendanceActions booking={booking} />;
     default:
-      return null;
+      return (
+        booking.customerProfileId && (
+          <BookAgainButton
+            bookingId={booking.id}
+            customerProfileId={booking.customerProfileId}
+          />
+        )
+      );
   }
 }

@@ -7,6 +7,7 @@ import {
 } from '@/components/sheets/use-action-menu';
 import { useSheet } from '@/hooks/use-sheet';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import { isCustomerErased } from './customer/is-customer-erased';
 import { CancelSheet } from './status/cancel-sheet';
 import { DeclineSheet } from './status/decline-sheet';
 
@@ -21,7 +22,7 @@ export function BookingMenuButton({
   const { openSheet } = useSheet();
 
   const actions: MenuAction[] = [];
-  if (booking.source === 'shop') {
+  if (booking.source === 'shop' && !isCustomerErased(booking)) {
     actions.push({
       label: 'Edit customer details',
       icon: 'edit-2',

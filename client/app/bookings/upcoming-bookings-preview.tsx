@@ -37,7 +37,11 @@ export function UpcomingBookingsPreview({
         ) : (
           <RowGroup>
             {bookings.slice(0, PREVIEW_ROW_COUNT).map((booking) => (
-              <BookingRow key={booking.id} booking={booking} />
+              <BookingRow
+                key={booking.id}
+                booking={booking}
+                namesCustomer={filter.customerProfileId === undefined}
+              />
             ))}
             {bookings.length > PREVIEW_ROW_COUNT && (
               <Row
@@ -53,16 +57,22 @@ export function UpcomingBookingsPreview({
   );
 }
 
-function BookingRow({ booking }: { booking: Booking }): ReactNode {
+interface BookingRowProps {
+  booking: Booking;
+  /** Otherwise the row names the service. */
+  namesCustomer: boolean;
+}
+
+function BookingRow({ booking, namesCustomer }: BookingRowProps): ReactNode {
   const formatter = useFormatter();
   const navigation = useStackNavigation();
   const { today } = useNow();
-  const { id: bookingId, customerName, startAt } = booking;
+  const { id: bookingId, customerName, serviceName, startAt } = booking;
   return (
     <Row
-      title={customerName}
+      title={namesCustomer ? customerName : serviceName}
       subtitle={formatter.formatDateTime(startAt, today)}
-      leading={<Avatar name={customerName} />}
+      leading={namesCustomer && <Avatar name={customerName} />}
       onPress={() => navigation.navigate('BookingDetail', { bookingId })}
     />
   );

@@ -1,4 +1,4 @@
-import { hasErrorCode, type Booking } from '@dayline/core';
+import { getCustomerLabel, hasErrorCode, type Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -43,7 +43,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
         <UnavailableState
           icon="message-circle"
           title="This conversation is no longer yours"
-          message="Its booking may have been moved to someone else on the team."
+          message="Its booking may have been moved to someone else on the team, or its customer erased."
         />
       </Screen>
     );
@@ -66,7 +66,11 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
       header={
         <>
           <StackHeader
-            title={bookingSummary?.customerName ?? 'Messages'}
+            title={
+              bookingSummary
+                ? getCustomerLabel(bookingSummary.customerName)
+                : 'Messages'
+            }
             trailing={booking && <CallButton booking={booking} />}
           />
           {bookingSummary && (

@@ -1,4 +1,5 @@
 import {
+  getCustomerLabel,
   getOccupiedInterval,
   isActiveStatus,
   isOccupyingStatus,
@@ -72,7 +73,7 @@ export function formatSeats({ bookedCount, capacity }: Seats): string {
 }
 
 export function getEntryTitle({ booking, seats }: ScheduleEntry): string {
-  return seats ? booking.serviceName : booking.customerName;
+  return seats ? booking.serviceName : getCustomerLabel(booking.customerName);
 }
 
 /** Finds the next active entry to start or, after the last start, one in progress. */

@@ -2,13 +2,14 @@ import { getAvatarTone, getInitials, getPhotoUrls } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { useColors } from '@/theme';
 import { useStyles } from './avatar-styles';
-import { TintedCircle } from './icon-circle';
+import { IconCircle, TintedCircle } from './icon-circle';
 import { PhotoImage } from './photo-image';
 import { Text } from './text';
 
 const MIN_SIZE_FOR_TWO_INITIALS = 40;
 
 interface AvatarProps {
+  /** Empty for someone whose name is not known. */
   name: string;
   /** Covers the initials once it has loaded. */
   photoId?: string | null;
@@ -20,6 +21,9 @@ export function Avatar({ name, photoId, size = 40 }: AvatarProps): ReactNode {
   const styles = useStyles();
   const tone = getAvatarTone(name);
   const { foreground } = useColors().tones[tone];
+  if (name === '' && !photoId) {
+    return <IconCircle icon="user" tone="neutral" size={size} />;
+  }
   return (
     <TintedCircle tone={tone} size={size}>
       <Text

@@ -50,6 +50,20 @@ describe('booking.updated', () => {
     expect(await screen.findByText('Bringing a photo')).toBeOnTheScreen();
   });
 
+  it("updates the figures of an open customer's profile", async () => {
+    const shop = createOpenShop();
+    const booking = shop.addBooking({ startAt: TODAY_AT_NOON });
+    await openCachedShop(shop);
+    await openTab('Customers');
+    await pressControl(/^Nora Whitfield,/);
+    await screen.findByLabelText('Spent: $0');
+
+    booking.status = 'completed';
+    announceBookings(shop, booking);
+
+    expect(await screen.findByLabelText('Spent: $55')).toBeOnTheScreen();
+  });
+
   it('stores a later booking without refetching the later days', async () => {
     const shop = createOpenShop();
     const { server } = await openCachedShop(shop);

@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
+import { createOpenShop } from '@/test/create-shop';
 import { getShopKey, MEMBERSHIPS_KEY } from '../query-keys';
-import { retainOfflineQueries, serializeQueries } from './entries';
+import { parseEntry, retainOfflineQueries, serializeQueries } from './entries';
 
 const MEGABYTE_TEXT = 'x'.repeat(1_000_000);
 
@@ -59,4 +60,21 @@ it('exempts only the offline queries from garbage collection', () => {
 
   expect(getGcTime('services')).toBe(Infinity);
   expect(getGcTime('slots')).toBeUndefined();
+});
+
+it('reads a booking that was stored without its customer profile fields', () => {
+  const booking = createOpenShop().addBooking({
+    startAt: '2027-06-07T11:00:00-04:00',
+  });
+  const json = JSON.stringify({
+    queryKey: getShopKey('open', 'day-bookings', '2027-06-07'),
+    updatedAt: 0,
+    data: [
+      { ...booking, customerProfileId: undefined, customerSummary: undefined },
+    ],
+  });
+
+  expect(parseEntry(json).data).toMatchObject([
+    { id: booking.id, customerProfileId: null, customerSummary: null },
+  ]);
 });

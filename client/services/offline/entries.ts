@@ -20,6 +20,12 @@ const MAX_ENTRY_BYTES = 1_500_000;
 /** Android's database holds 6 MB, its own overhead included. */
 const MAX_TOTAL_BYTES = 4_000_000;
 
+/** A booking that was stored before customer profiles existed lacks these fields. */
+const storedBookingSchema = bookingDetailSchema.extend({
+  customerProfileId: bookingDetailSchema.shape.customerProfileId.default(null),
+  customerSummary: bookingDetailSchema.shape.customerSummary.default(null),
+});
+
 const SCHEMA_BY_ACCOUNT_QUERY = new Map<unknown, z.ZodType>([
   ['user', userSchema],
   ['memberships', z.array(membershipSummarySchema)],
@@ -30,8 +36,8 @@ const SCHEMA_BY_SHOP_QUERY = new Map<unknown, z.ZodType>([
   ['staff', z.array(staffMemberSchema)],
   ['hours', z.array(hoursRangeSchema)],
   ['days-off', z.array(dayOffSchema)],
-  ['requests', createListSchema(bookingDetailSchema)],
-  ['day-bookings', z.array(bookingDetailSchema)],
+  ['requests', createListSchema(storedBookingSchema)],
+  ['day-bookings', z.array(storedBookingSchema)],
 ]);
 
 const entrySchema = z.object({

@@ -1,4 +1,4 @@
-import type { Booking } from '@dayline/core';
+import { getCustomerLabel, type Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/controls/button';
@@ -51,7 +51,7 @@ export function FinalStatusSheet({
         <Avatar name={booking.customerName} />
         <View style={styles.texts}>
           <Text variant="row" numberOfLines={1}>
-            {booking.customerName}
+            {getCustomerLabel(booking.customerName)}
           </Text>
           <Text variant="detail" numberOfLines={2}>
             {start} · {booking.serviceName}

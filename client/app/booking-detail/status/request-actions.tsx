@@ -1,4 +1,4 @@
-import type { Booking } from '@dayline/core';
+import { getCustomerLabel, type Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
 import type { ButtonProps } from '@/components/controls/button';
 import { useSheet } from '@/hooks/use-sheet';
@@ -18,19 +18,20 @@ export function RequestActions({
 }: RequestActionsProps): ReactNode {
   const { openSheet } = useSheet();
   const { changeStatus, isSaving } = useStatusChange(booking);
+  const customerLabel = getCustomerLabel(booking.customerName);
   return (
     <ButtonPair
       size={size}
       leading={{
         variant: 'outline',
         label: 'Decline',
-        accessibilityLabel: `Decline ${booking.customerName}`,
+        accessibilityLabel: `Decline ${customerLabel}`,
         isDisabled: isSaving,
         onPress: () => openSheet(<DeclineSheet booking={booking} />),
       }}
       trailing={{
         label: 'Confirm',
-        accessibilityLabel: `Confirm ${booking.customerName}`,
+        accessibilityLabel: `Confirm ${customerLabel}`,
         isLoading: isSaving,
         onPress: () => changeStatus({ status: 'confirmed' }),
       }}

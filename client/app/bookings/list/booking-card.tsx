@@ -1,4 +1,9 @@
-import { formatDuration, splitDayPeriod, type Booking } from '@dayline/core';
+import {
+  formatDuration,
+  getCustomerLabel,
+  splitDayPeriod,
+  type Booking,
+} from '@dayline/core';
 import { memo, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Touchable } from '@/components/controls/touchable';
@@ -42,7 +47,8 @@ export const BookingCard = memo(function BookingCard({
     booking.staffName,
     booking.partySize > 1 && `${booking.partySize} people`,
   ].filter(Boolean);
-  const labelParts = [booking.customerName, time, status.label, ...details];
+  const customerLabel = getCustomerLabel(booking.customerName);
+  const labelParts = [customerLabel, time, status.label, ...details];
 
   function openBooking(): void {
     Keyboard.dismiss();
@@ -68,7 +74,7 @@ export const BookingCard = memo(function BookingCard({
         <View style={styles.texts}>
           <View style={styles.titleRow}>
             <Text variant="row" numberOfLines={2} style={styles.name}>
-              {booking.customerName}
+              {customerLabel}
             </Text>
             <StatusBadge booking={booking} nowMs={nowMs} />
           </View>

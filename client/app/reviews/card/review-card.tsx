@@ -1,4 +1,4 @@
-import type { Review } from '@dayline/core';
+import { getCustomerLabel, type Review } from '@dayline/core';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '@/components/controls/touchable';
@@ -21,18 +21,19 @@ export const ReviewCard = memo(function ReviewCard({
   const styles = useStyles();
   const navigation = useStackNavigation();
   const { bookingId, customerName, serviceName, staffName, hidden } = review;
+  const customerLabel = getCustomerLabel(customerName);
   const visit = `${serviceName} with ${staffName}`;
   return (
     <Card style={[styles.card, hidden && styles.hiddenCard]}>
       <Touchable
-        aria-label={`${customerName}, ${visit}, open booking`}
+        aria-label={`${customerLabel}, ${visit}, open booking`}
         onPress={() => navigation.navigate('BookingDetail', { bookingId })}
         style={styles.booking}
       >
         <Avatar name={customerName} />
         <View style={styles.texts}>
           <Text variant="row" numberOfLines={2}>
-            {customerName}
+            {customerLabel}
           </Text>
           <Text variant="detail" numberOfLines={3}>
             {visit}

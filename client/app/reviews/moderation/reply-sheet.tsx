@@ -1,4 +1,4 @@
-import { paragraphSchema, type Review } from '@dayline/core';
+import { getCustomerLabel, paragraphSchema, type Review } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -104,7 +104,7 @@ function ReviewQuote({ review }: { review: Review }): ReactNode {
     <View style={styles.quote}>
       <View style={styles.quoteTitle}>
         <Text variant="label" numberOfLines={1} style={styles.customerName}>
-          {review.customerName}
+          {getCustomerLabel(review.customerName)}
         </Text>
         <RatingStars rating={review.rating} />
       </View>

@@ -1,4 +1,4 @@
-import type { Review } from '@dayline/core';
+import { getCustomerLabel, type Review } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { ButtonPair } from '@/components/controls/button-pair';
 import type { ButtonProps } from '@/components/controls/button';
@@ -12,7 +12,7 @@ export function ReviewActions({ review }: { review: Review }): ReactNode {
   const { openSheet } = useSheet();
   const showToast = useShowToast();
   const { save, isSaving } = useUpdateReview(review.id);
-  const { customerName } = review;
+  const customerLabel = getCustomerLabel(review.customerName);
 
   function unhideReview(): void {
     save(
@@ -36,14 +36,14 @@ export function ReviewActions({ review }: { review: Review }): ReactNode {
     variant: 'outline',
     icon: 'eye-off',
     label: 'Hide',
-    accessibilityLabel: `Hide review by ${customerName}`,
+    accessibilityLabel: `Hide review by ${customerLabel}`,
     onPress: () => openSheet(<HideReviewSheet reviewId={review.id} />),
   };
   const unhideButton: ButtonProps = {
     variant: 'outline',
     icon: 'eye',
     label: 'Unhide',
-    accessibilityLabel: `Unhide review by ${customerName}`,
+    accessibilityLabel: `Unhide review by ${customerLabel}`,
     isLoading: isSaving,
     onPress: unhideReview,
   };
@@ -51,14 +51,14 @@ export function ReviewActions({ review }: { review: Review }): ReactNode {
     variant: review.hidden ? 'outline' : 'tinted',
     icon: 'corner-up-left',
     label: 'Reply',
-    accessibilityLabel: `Reply to ${customerName}`,
+    accessibilityLabel: `Reply to ${customerLabel}`,
     onPress: openReplySheet,
   };
   const editButton: ButtonProps = {
     variant: 'outline',
     icon: 'edit-2',
     label: 'Edit reply',
-    accessibilityLabel: `Edit reply to ${customerName}`,
+    accessibilityLabel: `Edit reply to ${customerLabel}`,
     onPress: openReplySheet,
   };
   return (

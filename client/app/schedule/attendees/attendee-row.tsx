@@ -1,4 +1,4 @@
-import { formatCount, type Booking } from '@dayline/core';
+import { formatCount, getCustomerLabel, type Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Avatar } from '@/components/display/avatar';
 import { Icon } from '@/components/display/icon';
@@ -23,7 +23,7 @@ export function AttendeeRow({ booking, nowMs }: AttendeeRowProps): ReactNode {
       onPress={() => navigation.navigate('BookingDetail', { bookingId })}
     >
       <Text weight="medium" numberOfLines={2}>
-        {customerName}
+        {getCustomerLabel(customerName)}
       </Text>
       <Text variant="detail">{formatCount(partySize, 'person', 'people')}</Text>
     </WrappingRow>

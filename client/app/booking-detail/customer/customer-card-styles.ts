@@ -4,7 +4,7 @@ import { createStyles, spacing } from '@/theme';
 const MIN_NAME_WIDTH = 130;
 
 export const useStyles = createStyles(() => ({
-  card: { gap: 14 },
+  identity: { gap: 14, paddingVertical: spacing.lg },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
