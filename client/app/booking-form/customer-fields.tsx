@@ -2,9 +2,14 @@ import type { BookingCustomer } from '@dayline/core';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { TextField } from '@/components/forms/text-field';
+import { ChosenCustomerCard } from './customer-picker/chosen-customer-card';
+import { SearchField } from './customer-picker/search-field';
+import type { CustomerPickerState } from './customer-picker/use-customer-picker';
 
 interface CustomerFieldsProps {
   control: Control<BookingCustomer, unknown, unknown>;
+  /** Adds suggestions, and shows the chosen customer. */
+  picker?: CustomerPickerState;
   autoFocus?: boolean;
   /** Whether a customer already has access to the booking through its email. */
   hasSavedEmail?: boolean;
@@ -13,13 +18,15 @@ interface CustomerFieldsProps {
 /** Autofill is off, since it would offer the user's own details rather than the customer's. */
 export function CustomerFields({
   control,
+  picker,
   autoFocus,
   hasSavedEmail,
 }: CustomerFieldsProps): ReactNode {
   return (
     <>
-      <TextField
+      <SearchField
         control={control}
+        picker={picker}
         name="customerName"
         label="Customer name"
         autoFocus={autoFocus}
@@ -27,9 +34,17 @@ export function CustomerFields({
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="next"
-      />
-      <TextField
+      >
+        {picker?.customer && (
+          <ChosenCustomerCard
+            customer={picker.customer}
+            onRemove={picker.undoChoice}
+          />
+        )}
+      </SearchField>
+      <SearchField
         control={control}
+        picker={picker}
         name="customerPhone"
         label="Phone"
         isOptional

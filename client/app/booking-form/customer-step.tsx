@@ -1,6 +1,4 @@
-import type { BookingCustomer } from '@dayline/core';
 import type { ReactNode } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
 import { Button } from '@/components/controls/button';
 import { TimezoneNote } from '@/components/display/timezone-note';
 import { StackHeader } from '@/components/layout/header';
@@ -8,12 +6,13 @@ import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { ChoiceSummary } from './choice-summary';
 import { CustomerFields } from './customer-fields';
+import type { CustomerPickerState } from './customer-picker/use-customer-picker';
 import type { SlotChoice } from './slot-picker/use-slot-picker';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 
 interface CustomerStepProps {
   choice: SlotChoice;
-  form: UseFormReturn<BookingCustomer, unknown, BookingCustomer>;
+  customerPicker: CustomerPickerState;
   isSaving: boolean;
   onBack: () => void;
   onSubmit: () => void;
@@ -21,11 +20,12 @@ interface CustomerStepProps {
 
 export function CustomerStep({
   choice,
-  form,
+  customerPicker,
   isSaving,
   onBack,
   onSubmit,
 }: CustomerStepProps): ReactNode {
+  const { form } = customerPicker;
   useHardwareBack(onBack);
   return (
     <Screen
@@ -44,6 +44,7 @@ export function CustomerStep({
         <TimezoneNote />
         <CustomerFields
           control={form.control}
+          picker={customerPicker}
           autoFocus={form.getValues('customerName') === ''}
         />
       </ScrollContent>

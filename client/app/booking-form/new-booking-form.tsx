@@ -1,11 +1,14 @@
-import { bookingCustomerSchema } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { Screen } from '@/components/layout/screen';
 import { useCreateBooking } from '@/hooks/data/booking-edits';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useShowToast } from '@/hooks/use-show-toast';
-import { submitForm, useZodForm } from '@/hooks/use-zod-form';
+import { submitForm } from '@/hooks/use-zod-form';
+import { RebookingNotice } from './book-again/rebooking-notice';
+import type { Rebooking } from './book-again/use-rebooking';
+import { ChosenCustomerCard } from './customer-picker/chosen-customer-card';
+import { useCustomerPicker } from './customer-picker/use-customer-picker';
 import { CustomerStep } from './customer-step';
 import { createBookingToast } from './saving/booking-toast';
 import { useSaveSlot } from './saving/use-save-slot';
@@ -18,6 +21,7 @@ interface NewBookingFormProps {
   header: ReactNode;
   catalog: Catalog;
   defaultService: BookableService;
+  rebooking: Rebooking;
   onRefresh: () => Promise<unknown>;
 }
 
@@ -25,22 +29,23 @@ export function NewBookingForm({
   header,
   catalog,
   defaultService,
+  rebooking,
   onRefresh,
 }: NewBookingFormProps): ReactNode {
   const navigation = useStackNavigation();
   const showToast = useShowToast();
-  const picker = useSlotPicker({ catalog, defaultService });
+  const picker = useSlotPicker({
+    catalog,
+    defaultService,
+    defaultStaffId: rebooking.staffId,
+  });
   // The second step keeps a copy. If a save is stored but its response is lost,
   // the reloaded slots lack this time, and Retry must still send it.
   const [confirmedChoice, setConfirmedChoice] = useState<SlotChoice | null>(
     null,
   );
-  const form = useZodForm(bookingCustomerSchema, {
-    customerName: '',
-    customerPhone: '',
-    customerEmail: '',
-    note: '',
-  });
+  const customerPicker = useCustomerPicker(rebooking.customer);
+  const { form, customer } = customerPicker;
   const { allowLeaving } = useDiscardGuard(
     form.formState.isDirty || picker.choice !== null,
   );
@@ -68,9 +73,10 @@ export function NewBookingForm({
   function submit(): void {
     if (!confirmedChoice) return;
     const { terms, staffMember, startAt } = confirmedChoice;
-    submitForm(form, (customer) =>
+    submitForm(form, (fields) =>
       saveSlot({
-        ...customer,
+        ...fields,
+        customerProfileId: customer?.id,
         serviceId: terms.serviceId,
         partySize: terms.partySize,
         staffId: staffMember?.id,
@@ -83,7 +89,7 @@ export function NewBookingForm({
     return (
       <CustomerStep
         choice={confirmedChoice}
-        form={form}
+        customerPicker={customerPicker}
         isSaving={createBooking.isSaving}
         onBack={() => setConfirmedChoice(null)}
         onSubmit={submit}
@@ -102,7 +108,13 @@ export function NewBookingForm({
       }
       query={picker.dayQuery}
     >
-      <SlotPicker picker={picker} onRefresh={onRefresh} />
+      <SlotPicker picker={picker} onRefresh={onRefresh}>
+        {customer && <ChosenCustomerCard customer={customer} />}
+        <RebookingNotice
+          rebooking={rebooking}
+          bookableServices={catalog.services}
+        />
+      </SlotPicker>
     </Screen>
   );
 }

@@ -1,38 +1,65 @@
+import { hasErrorCode } from '@dayline/core';
 import type { ReactNode } from 'react';
+import { CustomerNotFound } from '@/app/customers/customer-not-found';
 import { QueryView } from '@/components/feedback/query-view';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
+import { combineQueries } from '@/hooks/data/loadable';
 import { useCurrentShop } from '@/hooks/use-current-shop';
+import type { ScreenProps } from '@/navigation/types';
+import { findDefaultService } from './book-again/default-service';
+import { useRebooking } from './book-again/use-rebooking';
 import { BookingBlocker, isTakingBookings } from './booking-blocker';
 import { NewBookingForm } from './new-booking-form';
 import { SlotPickerSkeleton } from './slot-picker/slot-picker-skeleton';
 import { useCatalog } from './use-catalog';
 
-export function NewBookingScreen(): ReactNode {
+export function NewBookingScreen({
+  route,
+}: ScreenProps<'NewBooking'>): ReactNode {
   const { shop } = useCurrentShop();
-  const catalogQuery = useCatalog();
-  const catalog = catalogQuery.data;
-  const defaultService = catalog?.services[0];
+  const query = combineQueries({
+    catalog: useCatalog(),
+    rebooking: useRebooking(route.params),
+  });
   const header = <StackHeader title="New booking" leading="close" />;
 
-  if (defaultService && isTakingBookings(shop, catalog)) {
+  if (query.data) {
+    const { catalog, rebooking } = query.data;
+    const defaultService = findDefaultService(catalog.services, rebooking);
+    if (defaultService && isTakingBookings(shop, catalog)) {
+      return (
+        <NewBookingForm
+          header={header}
+          catalog={catalog}
+          defaultService={defaultService}
+          rebooking={rebooking}
+          onRefresh={query.refetch}
+        />
+      );
+    }
+  }
+  if (hasErrorCode(query.error, 'not_found')) {
     return (
-      <NewBookingForm
-        header={header}
-        catalog={catalog}
-        defaultService={defaultService}
-        onRefresh={catalogQuery.refetch}
-      />
+      <Screen header={header}>
+        <CustomerNotFound />
+      </Screen>
     );
   }
   return (
-    <Screen header={header} query={catalogQuery}>
+    <Screen header={header} query={query}>
       <QueryView
-        query={catalogQuery}
-        subject="your services and hours"
+        query={query}
+        subject={
+          route.params
+            ? 'this customer and your services'
+            : 'your services and hours'
+        }
         skeleton={<SlotPickerSkeleton />}
       >
-        {({ services }) => <BookingBlocker hasService={services.length > 0} />}
+        {({ catalog }) => (
+          <BookingBlocker hasService={catalog.services.length > 0} />
+        )}
       </QueryView>
     </Screen>
   );

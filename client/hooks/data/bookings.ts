@@ -9,6 +9,7 @@ import {
   type List,
 } from '@dayline/core';
 import {
+  skipToken,
   useQuery,
   useQueryClient,
   type InfiniteData,
@@ -45,14 +46,14 @@ export function useBooking(bookingId: string): UseQueryResult<BookingDetail> {
   });
 }
 
-/** For a form: uses no cached copy, whose values would overwrite newer ones when saved. */
+/** For a form: uses no cached copy, whose values would overwrite newer ones when saved. Loads nothing without `bookingId`. */
 export function useLatestBooking(
-  bookingId: string,
+  bookingId: string | undefined,
 ): UseQueryResult<BookingDetail> {
   const { api, shopId } = useShopApi();
   return useQuery({
     queryKey: getShopKey(shopId, 'latest-booking', bookingId),
-    queryFn: () => api.getBooking(shopId, bookingId),
+    queryFn: bookingId ? () => api.getBooking(shopId, bookingId) : skipToken,
     gcTime: 0,
   });
 }

@@ -133,6 +133,8 @@ export const bookingRoutes = {
 
   'POST /shops/:id/bookings': ({ shop, body }) => {
     const request = parseRequest(createBookingSchema, body);
+    if (request.customerProfileId)
+      getRow(shop.customers, request.customerProfileId);
     const { staffId } = claimSlot(shop, request);
     return shop.addBooking({ ...request, staffId });
   },

@@ -39,6 +39,8 @@ interface SlotPickerOptions {
   catalog: Catalog;
   /** Selected at first, and whenever the selected service leaves the catalog. */
   defaultService: BookableService;
+  /** Selected at first, if they perform the service. */
+  defaultStaffId?: string | null;
   rescheduledBooking?: Booking;
 }
 
@@ -64,13 +66,14 @@ export interface SlotPickerState {
 export function useSlotPicker({
   catalog,
   defaultService,
+  defaultStaffId = null,
   rescheduledBooking: booking,
 }: SlotPickerOptions): SlotPickerState {
   const formatter = useFormatter();
   const { today } = useNow();
   const [selection, setSelection] = useState<Selection>(() => ({
     serviceId: defaultService.id,
-    staffId: booking?.staffId ?? null,
+    staffId: booking?.staffId ?? defaultStaffId,
     partySize: booking?.partySize ?? 1,
     date: booking ? formatter.getDate(booking.startAt) : today,
     startAt: null,

@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+import { findBookingDetail } from '@/test/booking-form';
+import { createOpenShop } from '@/test/create-shop';
+import { openBookingDetail } from '@/test/open-bookings';
+import { pressControl } from '@/test/render-app';
+
+/** Nora's last visit was a cut with Maya. Today she cancelled a balayage with Theo. */
+function createShop() {
+  const shop = createOpenShop();
+  shop.settings.slotStepMin = 60;
+  const theo = shop.addStaffMember({ displayName: 'Theo' });
+  const balayage = shop.addService({ name: 'Balayage' });
+  const { customerProfileId } = shop.addBooking({
+    startAt: '2027-05-03T10:00:00-04:00',
+    status: 'completed',
+  });
+  const terms = { customerProfileId, serviceId: balayage.id, staffId: theo.id };
+  shop.addBooking({
+    ...terms,
+    startAt: '2027-06-07T15:00:00-04:00',
+    status: 'cancelled_by_customer',
+  });
+  return { shop, theo, balayage, terms };
+}
+
+async function openBookAgain(shop) {
+  await openBookingDetail(shop, shop.bookings[1]);
+  await pressControl('Book again');
+  await screen.findByRole('radio', { name: '10:00 AM' });
+}
+
+it.each(['manager', 'staff'])(
+  'repeats a finished booking for the %s role',
+  async (role) => {
+    const { shop, theo, terms } = createShop();
+    Object.assign(shop.membership, { role, staffId: theo.id });
+    await openBookAgain(shop);
+
+    await pressControl('10:00 AM', 'radio');
+    await pressControl('Continue');
+    await pressControl('Save booking');
+
+    await screen.findByText('Booking saved');
+    expect(shop.bookings[2]).toMatchObject(terms);
+  },
+);
+
+it('closes without a question while it holds only prefilled values', async () => {
+  await openBookAgain(createShop().shop);
+
+  await pressControl('Close');
+
+  expect(await findBookingDetail()).toBeOnTheScreen();
+});
+
+it('says that the service can no longer be booked', async () => {
+  const { shop, balayage } = createShop();
+  balayage.active = false;
+
+  await openBookAgain(shop);
+
+  expect(screen.getByText('Balayage is no longer available')).toBeOnTheScreen();
+});
+
+it('says that the staff member can no longer be booked', async () => {
+  const { shop, theo } = createShop();
+  theo.active = false;
+
+  await openBookAgain(shop);
+
+  expect(
+    screen.getByText('Theo no longer performs Balayage'),
+  ).toBeOnTheScreen();
+});

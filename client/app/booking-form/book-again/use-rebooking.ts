@@ -1,0 +1,61 @@
+import {
+  hasMinimumRole,
+  type BookingDetail,
+  type CustomerProfileDetail,
+} from '@dayline/core';
+import { useLatestBooking } from '@/hooks/data/bookings';
+import { useCustomerProfile } from '@/hooks/data/customers';
+import { combineQueries, type Loadable } from '@/hooks/data/loadable';
+import { useCurrentShop } from '@/hooks/use-current-shop';
+import type { StackParams } from '@/navigation/types';
+import type { ChosenCustomer } from '../customer-picker/chosen-customer';
+
+/** What Book again starts with. It is empty for any other new booking. */
+export interface Rebooking {
+  customer?: ChosenCustomer;
+  serviceId?: string | null;
+  staffId?: string | null;
+}
+
+interface RebookingSources {
+  profile?: CustomerProfileDetail;
+  booking?: BookingDetail;
+}
+
+export function useRebooking(
+  params: StackParams['NewBooking'],
+): Loadable<Rebooking> {
+  const { membership } = useCurrentShop();
+  const bookingId = params?.bookingId;
+  const profileId = hasMinimumRole(membership, 'manager')
+    ? params?.customerProfileId
+    : undefined;
+  const profileQuery = useCustomerProfile(profileId);
+  const bookingQuery = useLatestBooking(bookingId);
+  const query = combineQueries<RebookingSources>({
+    ...(profileId && { profile: profileQuery }),
+    ...(bookingId && { booking: bookingQuery }),
+  });
+  return { ...query, data: query.data && toRebooking(query.data) };
+}
+
+function toRebooking({ profile, booking }: RebookingSources): Rebooking {
+  return {
+    customer: profile ?? (booking && getBookedCustomer(booking)),
+    serviceId: booking?.serviceId ?? profile?.lastServiceId,
+    staffId: booking?.staffId ?? profile?.lastStaffId,
+  };
+}
+
+/** The staff role cannot read a profile, and knows a customer from their own booking. */
+function getBookedCustomer(booking: BookingDetail): ChosenCustomer | undefined {
+  const { customerProfileId, customerSummary } = booking;
+  if (!customerProfileId || !customerSummary) return undefined;
+  return {
+    ...customerSummary,
+    id: customerProfileId,
+    name: booking.customerName,
+    phone: booking.customerPhone,
+    email: booking.customerEmail,
+  };
+}
