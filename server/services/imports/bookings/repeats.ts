@@ -1,0 +1,90 @@
+/** Tells which rows the shop already has a booking for. A booking stands for one row at most. */
+import { createHash } from 'node:crypto';
+import { getNameKey } from '@dayline/core';
+import type { ExistingBooking } from '../../../models/imports/bookings/existing';
+import { visitInBatches } from '../rows';
+import type { ResolvedEntry } from './catalog';
+import { groupByKey } from './group';
+
+export interface KeyedEntry extends ResolvedEntry {
+  /** Its booking keeps it through every later move, cancellation and edit. */
+  clientId: string;
+}
+
+/** Gives each entry a `clientId` that is the same in every import. Equal rows are numbered. */
+export async function addClientIds(
+  entries: ResolvedEntry[],
+): Promise<KeyedEntry[]> {
+  const keyedEntries: KeyedEntry[] = [];
+  const countByHash = new Map<string, number>();
+  await visitInBatches(entries, (entry) => {
+    const hash = hashEntry(entry);
+    const count = (countByHash.get(hash) ?? 0) + 1;
+    countByHash.set(hash, count);
+    keyedEntries.push({ clientId: `import:${hash}:${count}`, ...entry });
+  });
+  return keyedEntries;
+}
+
+/** Pairs each entry with the booking that it created, or else with one that has its start, service and customer. */
+export async function matchExistingBookings(
+  entries: KeyedEntry[],
+  bookings: ExistingBooking[],
+): Promise<Map<KeyedEntry, ExistingBooking>> {
+  const bookingByEntry = new Map<KeyedEntry, ExistingBooking>();
+  const entryByClientId = new Map<string | null, KeyedEntry>(
+    entries.map((entry) => [entry.clientId, entry]),
+  );
+  const otherBookings: ExistingBooking[] = [];
+  for (const booking of bookings) {
+    const entry = entryByClientId.get(booking.clientId);
+    if (entry) bookingByEntry.set(entry, booking);
+    else otherBookings.push(booking);
+  }
+
+  const entriesByKey = groupByKey(
+    entries.filter((entry) => !bookingByEntry.has(entry)),
+    ({ startMs, service, name }) => getBookingKey(startMs, service.id, name),
+  );
+  await visitInBatches(otherBookings, (booking) => {
+    const { startMs, serviceId, customerName, staffId } = booking;
+    const key = getBookingKey(startMs, serviceId, customerName);
+    const candidates = (entriesByKey.get(key) ?? []).filter(
+      (entry) => !bookingByEntry.has(entry) && !hasOtherEmail(entry, booking),
+    );
+    const entry =
+      candidates.find(({ staffMember }) => staffMember?.id === staffId) ??
+      candidates[0];
+    if (entry) bookingByEntry.set(entry, booking);
+  });
+  return bookingByEntry;
+}
+
+function hashEntry({
+  startMs,
+  service,
+  staffMember,
+  name,
+  phone,
+  email,
+}: ResolvedEntry): string {
+  const key = getBookingKey(startMs, service.id, name);
+  return createHash('shake128', { outputLength: 16 })
+    .update(JSON.stringify([key, staffMember?.id, phone, email]))
+    .digest('base64url');
+}
+
+function getBookingKey(
+  startMs: number,
+  serviceId: string,
+  customerName: string,
+): string {
+  return `${startMs} ${serviceId} ${getNameKey(customerName)}`;
+}
+
+function hasOtherEmail(
+  { email }: KeyedEntry,
+  { customerEmail }: ExistingBooking,
+): boolean {
+  return email !== null && customerEmail !== null && email !== customerEmail;
+}

@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { getBookingTerms, toTimestamp } from '@dayline/core';
+import {
+  insertImportedBookings,
+  type ImportedBooking,
+} from '../../../models/imports/bookings/insert';
+import { upsertUsers } from '../../../models/imports/bookings/users';
+import { publishLiveEvents } from '../../../models/live-events';
+import { insertJobs } from '../../../models/notifications/jobs';
+import { createUpdateEvent, type BookingState } from '../../bookings/changes';
+import type { ShopContext } from '../../context';
+import type { IndexedProfile } from '../../customers/profile-index';
+import { createReminderJobs } from '../../notifications/enqueue';
+import { visitInBatches } from '../rows';
+import type { AssignedEntry } from './plan';
+
+/** Writes what `recordNewBooking` does, but queues only the reminders. Call it under the shop's lock. */
+export async function saveBookings(
+  context: ShopContext,
+  profileByEntry: Map<AssignedEntry, IndexedProfile>,
+): Promise<void> {
+  const { database, shop, user, clock } = context;
+  const now = toTimestamp(clock.getNowMs());
+  const emails = [...profileByEntry.keys()].flatMap(({ email }) => email ?? []);
+  const userIdByEmail = await upsertUsers(database, [...new Set(emails)], now);
+
+  const bookings: ImportedBooking[] = [];
+  await visitInBatches([...profileByEntry], ([entry, profile]) => {
+    bookings.push(toBooking(entry, profile, userIdByEmail));
+  });
+  await insertImportedBookings(database, bookings, {
+    shopId: shop.id,
+    currency: shop.currency,
+    updatedAt: now,
+    actorId: user.id,
+  });
+
+  const states = bookings.map(
+    ({ id, staffId, customerId, startAt }): BookingState => ({
+      id,
+      shopId: shop.id,
+      staffId,
+      customerId,
+      status: 'confirmed',
+      startAt,
+    }),
+  );
+  await insertJobs(
+    database,
+    states.flatMap((state) => createReminderJobs(context, state)),
+  );
+  // Any one event refreshes all the bookings on its recipients' screens.
+  const stateByStaffId = new Map(states.map((state) => [state.staffId, state]));
+  await publishLiveEvents(
+    database,
+    [...stateByStaffId.values()].map((after) =>
+      createUpdateEvent({ before: null, after }),
+    ),
+  );
+}
+
+function toBooking(
+  entry: AssignedEntry,
+  profile: IndexedProfile,
+  userIdByEmail: Map<string | null, string>,
+): ImportedBooking {
+  return {
+    id: randomUUID(),
+    clientId: entry.clientId,
+    staffId: entry.assignee.id,
+    customerProfileId: profile.id,
+    customerName: entry.name,
+    customerPhone: entry.typedPhone ?? profile.phone,
+    // Never the profile's: the address decides which account sees the booking.
+    customerEmail: entry.email,
+    customerId: userIdByEmail.get(entry.email) ?? null,
+    startAt: toTimestamp(entry.startMs),
+    partySize: entry.partySize,
+    note: entry.notes,
+    ...getBookingTerms(entry.service, entry.partySize),
+  };
+}
