@@ -14,6 +14,8 @@ import {
   createRequestLimiter,
   type CodeLimiters,
 } from './models/accounts/rate-limits';
+import { linkExistingBookings } from './services/customers/link-existing';
+import { describeError } from './services/errors';
 import type { Settings } from './settings';
 
 export interface Clock {
@@ -46,6 +48,11 @@ export async function createDependencies(
 ): Promise<ServerDependencies> {
   const photoStorage = await createPhotoStorage(settings.photoDirectory);
   const { database, pool } = await openDatabase(settings.databaseUrl, logger);
+  await linkExistingBookings(pool).catch((error: Error) => {
+    throw new Error(
+      `Linking bookings to customer profiles failed: ${describeError(error)}`,
+    );
+  });
   return {
     settings,
     logger,

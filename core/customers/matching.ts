@@ -1,9 +1,13 @@
+import { extractDigits } from '../phone';
+
 /** What identifies a person. `phone` is the result of `toStoredPhone`, and `email` is lower-cased. */
 export interface Contact {
   name: string;
   phone: string | null;
   email: string | null;
 }
+
+export const CONTACT_FIELDS = ['name', 'phone', 'email'] as const;
 
 /** Returns `name` without the differences that its spellings have: case, accents, apostrophes and spacing. */
 export function getNameKey(name: string): string {
@@ -15,24 +19,29 @@ export function getNameKey(name: string): string {
     .toLowerCase();
 }
 
+/** Returns what two contacts with the same phone number and name share. It ignores the punctuation of a number that is stored as typed. */
+export function getPhoneKey({ name, phone }: Contact): string {
+  return `${extractDigits(phone ?? '')} ${getNameKey(name)}`;
+}
+
 /**
  * Finds the first of `candidates` that is the same person as `contact`.
  * A phone number alone never matches, since a family can share one.
  */
 export function findMatchingContact<Candidate extends Contact>(
   candidates: Candidate[],
-  { name, phone, email }: Contact,
+  contact: Contact,
 ): Candidate | undefined {
+  const { phone, email } = contact;
   const emailMatch = candidates.find(
     (candidate) => email !== null && candidate.email === email,
   );
   if (emailMatch || phone === null) return emailMatch;
 
-  const nameKey = getNameKey(name);
+  const phoneKey = getPhoneKey(contact);
   return candidates.find(
     (candidate) =>
-      candidate.phone === phone &&
-      getNameKey(candidate.name) === nameKey &&
-      (email === null || candidate.email === null),
+      (email === null || candidate.email === null) &&
+      getPhoneKey(candidate) === phoneKey,
   );
 }

@@ -8,4 +8,5 @@ export const errorResponseSchema = z.object({
   fileProblem: z
     .object({ code: z.enum(FILE_PROBLEM_CODES), rowNumber: z.int().optional() })
     .optional(),
+  limit: z.int().optional(),
 });

@@ -1,6 +1,7 @@
 import {
   formatCount,
   formatPhone,
+  getCustomerLabel,
   INTEGER_BOUNDS,
   type PushData,
   type Review,
@@ -47,13 +48,14 @@ export function describeChangeToTeam(
   actorName: string | null | undefined,
 ): TeamNotification {
   const { shop, booking } = snapshot;
+  const customerName = getCustomerLabel(booking.customerName);
   const { heading, predicate } = createHeadlines(snapshot, change)[
     getChangeKind(change)
   ];
   const time = formatShopTime(shop, booking.startAt);
   return {
     snapshot,
-    subject: `${heading}: ${booking.customerName}, ${time}`,
+    subject: `${heading}: ${customerName}, ${time}`,
     heading,
     summary: `${actorName ?? 'A colleague'} ${predicate}.`,
     quotes: toLabeledTexts({
@@ -61,7 +63,7 @@ export function describeChangeToTeam(
       Note: booking.note,
     }),
     pushTitle: heading,
-    pushMessage: `${booking.customerName} · ${time} · ${booking.serviceName} with ${booking.staffName}`,
+    pushMessage: `${customerName} · ${time} · ${booking.serviceName} with ${booking.staffName}`,
     data: { subject: 'booking', shopId: shop.id, bookingId: booking.id },
   };
 }
@@ -72,10 +74,11 @@ export function describeMessagesToTeam(
   unreadMessages: UnreadMessages,
 ): TeamNotification {
   const { shop, booking } = snapshot;
+  const customerName = getCustomerLabel(booking.customerName);
   return {
     snapshot,
-    ...describeUnreadMessages(shop, booking.customerName, unreadMessages),
-    pushTitle: booking.customerName,
+    ...describeUnreadMessages(shop, customerName, unreadMessages),
+    pushTitle: customerName,
     pushMessage: describeMessage(unreadMessages.lastMessage),
     data: {
       subject: 'message',
@@ -91,16 +94,17 @@ export function describeReview(
   { rating, text }: Review,
 ): TeamNotification {
   const { shop, booking } = snapshot;
+  const customerName = getCustomerLabel(booking.customerName);
   const stars = '★'.repeat(rating).padEnd(INTEGER_BOUNDS.rating.max, '☆');
   return {
     snapshot,
-    subject: `New ${rating}-star review from ${booking.customerName}`,
+    subject: `New ${rating}-star review from ${customerName}`,
     heading: 'New review',
-    summary: `${booking.customerName} gave this visit ${formatCount(rating, 'star')}.`,
+    summary: `${customerName} gave this visit ${formatCount(rating, 'star')}.`,
     stars,
     quotes: toLabeledTexts({ Review: text }),
     pushTitle: 'New review',
-    pushMessage: `${stars} ${booking.customerName}\n${text}`.trim(),
+    pushMessage: `${stars} ${customerName}\n${text}`.trim(),
     data: { subject: 'review', shopId: shop.id, bookingId: booking.id },
   };
 }
@@ -123,7 +127,7 @@ export function toTeamEmailContent(
     stars,
     quotes,
     bookingCard: createBookingCard(snapshot, {
-      Customer: customerName,
+      Customer: getCustomerLabel(customerName),
       Phone: customerPhone && formatPhone(customerPhone, shop.countryCode),
     }),
     action: {

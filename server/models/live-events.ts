@@ -1,7 +1,7 @@
 /** Events between server processes. They hold no content, and each process decides who may see one. */
 import { on } from 'node:events';
 import type { ChatSide } from '@dayline/core';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Database } from './database';
@@ -53,9 +53,14 @@ interface EventConnection {
   close(): Promise<void>;
 }
 
+/** `payload` is a `LiveEvent` as JSON. */
+export function toNotifyCall(payload: SQLWrapper): SQL {
+  return sql`pg_notify(${LIVE_EVENT_CHANNEL}, ${payload})`;
+}
+
 const getNotifyQuery = definePreparedQuery((database) =>
   database
-    .select({ result: sql`pg_notify(${LIVE_EVENT_CHANNEL}, payload)` })
+    .select({ result: toNotifyCall(sql`payload`) })
     .from(sql`unnest(${sql.placeholder('payloads')}::text[]) as payload`)
     .prepare('publish_live_events'),
 );

@@ -1,4 +1,4 @@
-import { sql, type Placeholder } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Database } from './database';
 
 /**
@@ -24,4 +24,13 @@ export function createPlaceholders<Name extends string>(
   return Object.fromEntries(
     columnNames.map((name) => [name, sql.placeholder<string>(name)]),
   ) as Record<Name, Placeholder>;
+}
+
+/**
+ * Returns the parameter called `name` as a subquery. If a null or a short array
+ * made a cheaper plan, PostgreSQL would plan the query again on every call.
+ */
+export function hideFromPlanner(name: string, sqlType: string): SQL {
+  const type = sql.raw(sqlType);
+  return sql`(select ${sql.placeholder(name)}::${type})::${type}`;
 }

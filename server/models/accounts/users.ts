@@ -1,9 +1,9 @@
 import type { User } from '@dayline/core';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { getOnlyRow, getOptionalRow, type Database } from '../database';
 import { createPlaceholders, definePreparedQuery } from '../prepared-query';
-import { users } from '../tables/accounts';
+import { sessions, users } from '../tables/accounts';
 import { bookingEvents, bookings } from '../tables/bookings';
 import { conversations, messages } from '../tables/chat';
 import { invites, memberships } from '../tables/memberships';
@@ -22,6 +22,7 @@ const getInsertQuery = definePreparedQuery((database) =>
     .insert(users)
     .values(createPlaceholders(['email', 'createdAt']))
     .onConflictDoNothing()
+    .returning(userColumns)
     .prepare('insert_user'),
 );
 
@@ -43,8 +44,12 @@ export async function upsertUser(
   email: string,
   createdAt: string,
 ): Promise<User> {
-  // DO UPDATE would return the row at once, but its row lock can deadlock two shops' transactions.
-  await getInsertQuery(database).execute({ email, createdAt });
+  // DO UPDATE would return an existing row too, but its row lock can deadlock two shops' transactions.
+  const [newUser] = await getInsertQuery(database).execute({
+    email,
+    createdAt,
+  });
+  if (newUser) return newUser;
   const user = await getUserByEmailQuery(database)
     .execute({ email })
     .then(getOptionalRow);
@@ -82,6 +87,33 @@ export async function acquireUserLock(
 ): Promise<boolean> {
   const rows = await LOCK_QUERIES[strength](transaction).execute({ userId });
   return rows.length > 0;
+}
+
+/**
+ * Locks the users with one of `emails` that have no session and differ in
+ * nothing from a new one. It skips those that another transaction is using.
+ */
+export function lockUnusedUsers(
+  transaction: Database,
+  emails: string[],
+): Promise<Pick<User, 'id'>[]> {
+  const userSessions = transaction
+    .select()
+    .from(sessions)
+    .where(eq(sessions.userId, users.id));
+  return transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(
+      and(
+        inArray(users.email, emails),
+        eq(users.displayName, ''),
+        eq(users.emailNotifications, true),
+        eq(users.reminderEmails, true),
+        notExists(userSessions),
+      ),
+    )
+    .for('update', { skipLocked: true });
 }
 
 const getShopIdsQuery = definePreparedQuery((database) => {

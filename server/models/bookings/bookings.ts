@@ -61,6 +61,8 @@ const getInsertQuery = definePreparedQuery((database) =>
         'serviceName',
         'staffId',
         'customerId',
+        'customerProfileId',
+        'suppliedProfileFields',
         'customerName',
         'customerPhone',
         'customerEmail',

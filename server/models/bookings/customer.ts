@@ -61,16 +61,17 @@ const customerBookingColumns = {
   },
 };
 
-const stateColumns = {
+export const stateColumns = {
   id: bookings.id,
   shopId: bookings.shopId,
   staffId: bookings.staffId,
   customerId: bookings.customerId,
+  customerProfileId: bookings.customerProfileId,
   status: bookings.status,
   startAt: bookings.startAt,
 };
 
-type StateRow = Pick<Booking, keyof typeof stateColumns>;
+export type StateRow = Pick<Booking, keyof typeof stateColumns>;
 
 const isOwnUpcomingBooking = and(
   eq(bookings.customerId, sql.placeholder('customerId')),

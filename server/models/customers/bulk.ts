@@ -1,13 +1,11 @@
 /** Reads and writes any number of a shop's profiles in one statement each. */
-import type { Contact, CustomerProfile } from '@dayline/core';
+import type { Contact } from '@dayline/core';
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../database';
 import { customerAliases, customerProfiles } from '../tables/customers';
+import type { StoredProfile } from './profiles';
 
-export type ProfileFields = Contact &
-  Pick<CustomerProfile, 'id' | 'notes' | 'blocked'>;
-
-export type NewProfile = ProfileFields & Pick<CustomerProfile, 'createdAt'>;
+export type ProfileFields = Omit<StoredProfile, 'createdAt'>;
 
 export interface ProfileAlias extends Contact {
   profileId: string;
@@ -40,7 +38,7 @@ export function selectAllAliases(
 export async function insertProfiles(
   database: Database,
   shopId: string,
-  profiles: NewProfile[],
+  profiles: StoredProfile[],
 ): Promise<void> {
   await database.execute(sql`
     insert into ${customerProfiles}

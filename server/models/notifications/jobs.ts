@@ -92,7 +92,8 @@ const getInsertQuery = definePreparedQuery((database) =>
       // A job_spec is (identifier, payload, queue_name, run_at, max_attempts, job_key, priority, flags).
       sql`graphile_worker.add_jobs(array(
         select (
-          task, payload, null, now() + "delayMs" * interval '1 millisecond', ${MAX_ATTEMPT_COUNT}, key, null, null
+          task, payload, null, now() + "delayMs" * interval '1 millisecond', ${MAX_ATTEMPT_COUNT}, key, null,
+          array[coalesce(payload->>'bookingId', payload->>'conversationId')]
         )::graphile_worker.job_spec
         from json_to_recordset(${sql.placeholder('jobs')})
           as (task text, payload json, "delayMs" bigint, key text)
@@ -107,4 +108,20 @@ export async function insertJobs(
 ): Promise<void> {
   if (jobs.length === 0) return;
   await getInsertQuery(database).execute({ jobs: JSON.stringify(jobs) });
+}
+
+/**
+ * Deletes the waiting jobs of the bookings and conversations with `ids`. The
+ * queue's public view omits the payload, so each job has that id as a flag.
+ * A reminder that was queued without one has it in its key.
+ */
+export async function deleteJobsAbout(
+  database: Database,
+  ids: string[],
+): Promise<void> {
+  await database.execute(sql`
+    select from graphile_worker.complete_jobs(array(
+      select id from graphile_worker.jobs
+      where flags ?| ${sql.param(ids)} or split_part(key, ':', 2) = any(${sql.param(ids)})
+    ))`);
 }

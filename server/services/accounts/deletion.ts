@@ -3,6 +3,7 @@ import {
   selectUpcomingCustomerBookings,
   unlinkCustomerBookings,
 } from '../../models/bookings/customer';
+import { clearAccountEmail } from '../../models/customers/aliases';
 import { withAdvisoryLocks } from '../../models/database/locks';
 import { publishLiveEvents } from '../../models/live-events';
 import { selectMembershipsByUser } from '../../models/memberships';
@@ -51,6 +52,7 @@ async function attemptRemoval(
   await cancelUpcomingBookings(context);
   const now = toTimestamp(clock.getNowMs());
   const unlinkedBookings = await unlinkCustomerBookings(database, user.id, now);
+  await clearAccountEmail(database, user.email, unlinkedBookings);
   await deleteUser(database, user.id);
   await publishLiveEvents(database, [
     ...unlinkedBookings.map((after) =>

@@ -28,7 +28,7 @@ export async function recordBookingChange(
   const { database, user, clock } = context;
   const { before, after } = change;
   const isReschedule = before?.status === after.status;
-  await insertBookingEvent(database, {
+  const event = {
     bookingId: after.id,
     fromStatus: before?.status ?? null,
     toStatus: after.status,
@@ -36,8 +36,8 @@ export async function recordBookingChange(
     toStartAt: isReschedule ? after.startAt : null,
     actorId: user.id,
     at: toTimestamp(clock.getNowMs()),
-  });
-  await publishBookingUpdate(database, change);
+  };
+  await insertBookingEvent(database, event, createUpdateEvent(change));
   await enqueueBookingNotifications(context, change);
 }
 

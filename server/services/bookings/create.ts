@@ -10,7 +10,9 @@ import {
   insertBooking,
 } from '../../models/bookings/bookings';
 import { insertConversation } from '../../models/chat/booking-conversation';
+import type { ProfileLink } from '../../models/customers/links';
 import type { ShopContext, ShopScopedContext, UserContext } from '../context';
+import { linkTeamBooking } from '../customer-links/new-booking';
 import { Creation } from '../results';
 import { withShopLock } from '../shop-lock';
 import { recordBookingChange } from './changes';
@@ -18,7 +20,9 @@ import { resolveCustomerId } from './customer';
 import { getBookingDetail } from './read';
 import { assignSlot } from './slots';
 
-type NewBooking = CreateBookingRequest & Pick<Booking, 'customerId' | 'source'>;
+type NewBooking = CreateBookingRequest &
+  ProfileLink &
+  Pick<Booking, 'customerId' | 'source'>;
 
 export function createBooking(
   context: ShopContext,
@@ -33,6 +37,7 @@ export function createBooking(
 
     const bookingId = await recordNewBooking(context, {
       ...request,
+      ...(await linkTeamBooking(context, request)),
       customerId: await resolveCustomerId(context, request.customerEmail),
       source: 'shop',
     });

@@ -1,6 +1,7 @@
 import {
   ApiError,
   toTimestamp,
+  type BookingCustomer,
   type BookingDetail,
   type UpdateBookingRequest,
 } from '@dayline/core';
@@ -11,6 +12,7 @@ import {
   insertConversation,
 } from '../../models/chat/booking-conversation';
 import type { ShopContext } from '../context';
+import { relinkBooking } from '../customer-links/correction';
 import { enqueueNewCustomerNotifications } from '../notifications/enqueue';
 import { withShopLock } from '../shop-lock';
 import { publishBookingUpdate } from './changes';
@@ -34,7 +36,10 @@ export function editBookingCustomer(
         `A booking with source ${booking.source} keeps the details that its customer gave`,
       );
     }
+    const corrected = { ...booking, ...changes };
+    requireNameWithContact(corrected);
 
+    await relinkBooking(context, booking, corrected);
     const customerId =
       changes.customerEmail === undefined
         ? booking.customerId
@@ -52,6 +57,20 @@ export function editBookingCustomer(
     }
     await publishBookingUpdate(database, { before: booking, after });
     return getBookingDetail(context, bookingId);
+  });
+}
+
+/** A booking with no name has no profile, so nothing could erase its phone number or email address. */
+function requireNameWithContact({
+  customerName,
+  customerPhone,
+  customerEmail,
+}: BookingCustomer): void {
+  if (customerName || !(customerPhone || customerEmail)) return;
+  const message =
+    'customerName: is required with customerPhone or customerEmail';
+  throw new ApiError('invalid_request', message, {
+    fieldErrors: { customerName: [message] },
   });
 }
 

@@ -9,23 +9,25 @@ import {
   type Shop,
 } from '@dayline/core';
 import { selectBookings } from '../../models/bookings/bookings';
-import { selectBookingEvents } from '../../models/bookings/events';
+import {
+  findBookingDetail,
+  selectDetailFields,
+} from '../../models/bookings/details';
 import type {
   BookingFilter,
   CustomerSearch,
 } from '../../models/bookings/filter';
-import { selectCustomerSummaries } from '../../models/customers/summaries';
-import { getOnlyRow } from '../../models/database';
 import type { ShopContext } from '../context';
 import { loadPage, timeSortKeySchema } from '../paging';
-import { getVisibleStaffIds, requireBooking } from './visibility';
+import { getVisibleStaffIds, requireVisibleBooking } from './visibility';
 
 export async function getBookingDetail(
-  context: ShopContext,
+  { database, shop, membership }: ShopContext,
   bookingId: string,
 ): Promise<BookingDetail> {
-  const booking = await requireBooking(context, bookingId);
-  return addDetails(context, [booking]).then(getOnlyRow);
+  const scope = { shopId: shop.id, staffIds: getVisibleStaffIds(membership) };
+  const booking = await findBookingDetail(database, scope, bookingId);
+  return requireVisibleBooking(membership, bookingId, booking);
 }
 
 export async function listBookings(
@@ -50,28 +52,17 @@ export async function listBookings(
 async function addDetails(
   { database, shop, membership }: ShopContext,
   bookings: Booking[],
-): Promise<BookingDetail[]> {
-  const detailById = new Map<string, BookingDetail>(
-    bookings.map((booking) => [
-      booking.id,
-      { ...booking, events: [], customerSummary: null },
-    ]),
-  );
-  const bookingIds = [...detailById.keys()];
-  const events = await selectBookingEvents(database, shop.id, bookingIds);
-  for (const event of events) {
-    detailById.get(event.bookingId)?.events.push(event);
-  }
-  const summaries = await selectCustomerSummaries(
+): Promise<Booking[]> {
+  const rows = await selectDetailFields(
     database,
-    bookingIds,
-    getVisibleStaffIds(membership),
+    { shopId: shop.id, staffIds: getVisibleStaffIds(membership) },
+    bookings.map(({ id }) => id),
   );
-  for (const { bookingId, summary } of summaries) {
-    const detail = detailById.get(bookingId);
-    if (detail) detail.customerSummary = summary;
-  }
-  return [...detailById.values()];
+  const rowById = new Map(rows.map((row) => [row.id, row]));
+  return bookings.map((booking) => ({
+    ...booking,
+    ...rowById.get(booking.id),
+  }));
 }
 
 function toFilter(

@@ -14,7 +14,15 @@ export async function requireBooking(
   bookingId: string,
 ): Promise<Booking> {
   const booking = await findBooking(database, shop.id, bookingId);
-  if (!booking || !canActForStaff(membership, booking.staffId)) {
+  return requireVisibleBooking(membership, bookingId, booking);
+}
+
+export function requireVisibleBooking<Found extends Booking>(
+  member: Member,
+  bookingId: string,
+  booking: Found | undefined,
+): Found {
+  if (!booking || !canActForStaff(member, booking.staffId)) {
     throw createNotFoundError('Booking', bookingId);
   }
   return booking;

@@ -9,6 +9,7 @@ import {
 import { recordReschedule } from '../bookings/reschedule';
 import { recordStatusChange } from '../bookings/status';
 import type { UserContext } from '../context';
+import { requireUnblockedProfiles } from '../customer-links/block';
 import { withOwnBookingLock } from './ownership';
 import { getCustomerBooking } from './read';
 
@@ -37,6 +38,7 @@ export function rescheduleCustomerBooking(
       Date.parse(startAt) === Date.parse(booking.startAt);
     if (!isRepeat) {
       requireChangeAllowed(context, booking, 'reschedule');
+      await requireUnblockedProfiles(context, booking.customerPhone);
       await recordReschedule(context, booking, { startAt });
     }
     return getCustomerBooking(context, bookingId);

@@ -10,6 +10,7 @@ import {
 } from '../../models/bookings/customer';
 import { findRepeatedBookingId, recordNewBooking } from '../bookings/create';
 import type { CustomerContext } from '../context';
+import { linkCustomerBooking } from '../customer-links/new-booking';
 import { withPageLock } from '../public-page/access';
 import { Creation } from '../results';
 import { getCustomerBooking } from './read';
@@ -29,12 +30,14 @@ export function createCustomerBooking(
       const existing = await getCustomerBooking(context, existingId);
       return new Creation(existing, { isRepeat: true });
     }
+    const newBooking = { ...request, customerEmail: user.email };
+    const profileLink = await linkCustomerBooking(context, newBooking);
     await requireBelowBookingLimit(context);
 
     const bookingId = await recordNewBooking(context, {
-      ...request,
+      ...newBooking,
+      ...profileLink,
       customerId: user.id,
-      customerEmail: user.email,
       source: 'customer',
     });
     if (!user.displayName) {
@@ -60,6 +63,7 @@ async function requireBelowBookingLimit({
     throw new ApiError(
       'booking_not_allowed',
       `The limit of ${MAX_UPCOMING_CUSTOMER_BOOKINGS} upcoming self-made bookings per customer and shop is reached`,
+      { limit: MAX_UPCOMING_CUSTOMER_BOOKINGS },
     );
   }
 }

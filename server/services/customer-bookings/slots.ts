@@ -1,6 +1,7 @@
 import type { PublicSlotQuery, SlotDatesQuery, SlotList } from '@dayline/core';
 import { listFreeSlots, requireUnsuspendedShop } from '../bookings/slots';
 import type { PageContext, UserContext } from '../context';
+import { requireUnblockedProfiles } from '../customer-links/block';
 import { requireChangeAllowed } from './changes';
 import { requireOwnBooking } from './ownership';
 
@@ -21,6 +22,7 @@ export async function listRescheduleSlots(
   const { shop, serviceId, staffId } = booking;
   requireChangeAllowed(context, booking, 'reschedule');
   requireUnsuspendedShop(shop);
+  await requireUnblockedProfiles({ ...context, shop }, booking.customerPhone);
   return omitOutsideWindow(
     await listFreeSlots(
       { ...context, shop },

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { findMatchingContact, getNameKey, type Contact } from '@dayline/core';
+import { findMatchingContact, getPhoneKey, type Contact } from '@dayline/core';
 import {
   insertProfiles,
   selectAllAliases,
   selectAllProfiles,
   updateProfiles,
-  type NewProfile,
   type ProfileAlias,
   type ProfileFields,
 } from '../../models/customers/bulk';
+import type { StoredProfile } from '../../models/customers/profiles';
 import type { Database } from '../../models/database';
 
 export interface IndexedProfile extends ProfileFields {
@@ -37,7 +37,7 @@ export class ProfileIndex {
   private readonly profileById = new Map<string, IndexedProfile>();
   private readonly candidateByEmail = new Map<string | null, Candidate>();
   private readonly candidatesByPhoneKey = new Map<string, Candidate[]>();
-  private readonly newProfileById = new Map<string, NewProfile>();
+  private readonly newProfileById = new Map<string, StoredProfile>();
   private readonly changedProfiles = new Set<IndexedProfile>();
 
   /** `profiles` are in the order of their creation. */
@@ -68,7 +68,7 @@ export class ProfileIndex {
 
   /** No other profile may have the `id` or the `email` of `fields`. */
   addProfile(
-    fields: Contact & Pick<NewProfile, 'createdAt'> & Partial<NewProfile>,
+    fields: Contact & Pick<StoredProfile, 'createdAt'> & Partial<StoredProfile>,
   ): IndexedProfile {
     const profile = this.indexProfile({
       id: fields.id ?? randomUUID(),
@@ -152,9 +152,4 @@ export class ProfileIndex {
     }
     this.candidatesByPhoneKey.set(phoneKey, candidates);
   }
-}
-
-/** Includes the name, since thousands of rows can share a placeholder number. */
-function getPhoneKey({ name, phone }: Contact): string {
-  return `${phone}\n${getNameKey(name)}`;
 }

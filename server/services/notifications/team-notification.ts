@@ -1,3 +1,4 @@
+import { getCustomerLabel } from '@dayline/core';
 import { DeadTokenError } from '../../adapters/push-gateway';
 import type { ServerDependencies } from '../../dependencies';
 import { describeLaterChange } from '../../emails/booking-wording';
@@ -97,7 +98,7 @@ async function composeNotification(
     case 'change': {
       const actorName =
         topic.actorSide === 'customer'
-          ? snapshot.booking.customerName
+          ? getCustomerLabel(snapshot.booking.customerName)
           : members.find(({ userId }) => userId === topic.actorId)?.name;
       return {
         ...describeChangeToTeam(

@@ -7,7 +7,7 @@ import {
 
 /** What only the request for slots reveals. */
 interface SlotsOutcome {
-  /** Is `booking_not_allowed` for a suspended shop. */
+  /** Is `booking_not_allowed` for a suspended shop or a blocked customer. */
   error: Error | null;
   /** Whether no bookable date has a slot, as for a deactivated service or staff member. */
   isEmpty: boolean;
@@ -35,7 +35,7 @@ export function describeRescheduleRefusal(
     case 'booking_not_allowed':
       return refusal
         ? `${shopName} has confirmed this time, so ask them for another one.`
-        : `${shopName} isn't taking online bookings right now.`;
+        : `Please contact ${shopName} for another time.`;
     default:
       return slots.isEmpty
         ? `${shopName} has no other time for this service with ${booking.staffName}.`

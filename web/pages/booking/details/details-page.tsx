@@ -1,9 +1,7 @@
-import { hasErrorCode, MAX_UPCOMING_CUSTOMER_BOOKINGS } from '@dayline/core';
 import { useId, type ReactNode } from 'react';
 import { Navigate, useLocation } from 'react-router';
 import { Button } from '@/components/controls/button';
 import { DetailList } from '@/components/display/detail-list';
-import { ErrorNotice, Notice } from '@/components/feedback/notice';
 import { useIsSignedIn } from '@/hooks/data/account';
 import { useAccountDetails } from '@/hooks/data/booking-flow';
 import { usePublicPage } from '@/hooks/data/shop-page';
@@ -23,6 +21,7 @@ import { useChoiceSlots } from '../use-choice';
 import { BookingTerms } from './booking-terms';
 import { DetailsForm } from './details-form';
 import { EarlierBookingDialog } from './earlier-booking-dialog';
+import { SubmissionError } from './submission-error';
 import { useSubmission } from './use-submission';
 import styles from './details-page.module.css';
 
@@ -114,24 +113,5 @@ export function DetailsPage({ choice }: { choice: CompleteChoice }): ReactNode {
         />
       )}
     </StepPage>
-  );
-}
-
-function SubmissionError({ error }: { error: Error | null }): ReactNode {
-  if (hasErrorCode(error, 'unavailable')) {
-    return (
-      <Notice tone="danger">
-        We couldn't finish your booking. Try again in a few minutes. You won't
-        be booked twice.
-      </Notice>
-    );
-  }
-  if (!hasErrorCode(error, 'booking_not_allowed'))
-    return <ErrorNotice error={error} />;
-  return (
-    <Notice tone="danger">
-      You already have {MAX_UPCOMING_CUSTOMER_BOOKINGS} upcoming bookings here,
-      the most you can make online. Cancel one or contact the shop.
-    </Notice>
   );
 }
