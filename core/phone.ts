@@ -48,13 +48,20 @@ export function getPhoneSearchDigits(
   const digits = extractDigits(searchText);
   if (digits.length <= MAX_SUFFIX_DIGITS) return digits;
 
-  const parser = new AsYouType(toDefaultCountry(countryCode));
-  parser.input(normalizePhone(searchText));
+  const parser = parsePartialPhone(searchText, countryCode);
   const nationalNumber = parser.getNumber()?.nationalNumber;
   // Parsing can also add digits, such as an implied area code.
   return nationalNumber && digits.endsWith(nationalNumber)
     ? nationalNumber
     : digits;
+}
+
+/** Returns how a number that starts with `searchText` starts in E.164, such as "+4477" for "077" in GB. */
+export function getPhoneSearchPrefix(
+  searchText: string,
+  countryCode: string | null,
+): string | undefined {
+  return parsePartialPhone(searchText, countryCode).getNumberValue();
 }
 
 /** Formats a number for a reader in `countryCode`; one that does not parse stays as typed. */
@@ -90,6 +97,15 @@ function parsePhone(
   const defaultCountry = toDefaultCountry(countryCode);
   const phoneNumber = parsePhoneNumberFromString(phone, defaultCountry);
   return phoneNumber?.isPossible() ? phoneNumber : undefined;
+}
+
+function parsePartialPhone(
+  text: string,
+  countryCode: string | null,
+): AsYouType {
+  const parser = new AsYouType(toDefaultCountry(countryCode));
+  parser.input(normalizePhone(text));
+  return parser;
 }
 
 function toDefaultCountry(countryCode: string | null): CountryCode | undefined {

@@ -4,10 +4,13 @@ import {
   customerProfileDetailSchema,
   customerProfileQuerySchema,
   customerProfileSchema,
+  mergeCustomerProfilesSchema,
   updateCustomerProfileSchema,
 } from '@dayline/core';
 import { defineShopRoute, type Route } from '../http/route';
+import { eraseCustomerProfile } from '../services/customers/erase';
 import { listCustomerProfiles } from '../services/customers/list';
+import { mergeCustomerProfiles } from '../services/customers/merge';
 import {
   createCustomerProfile,
   editCustomerProfile,
@@ -46,5 +49,19 @@ export const customerRoutes: Route[] = [
     body: updateCustomerProfileSchema,
     response: customerProfileDetailSchema,
     handle: (context, { id, body }) => editCustomerProfile(context, id, body),
+  }),
+  defineShopRoute('manager', {
+    method: 'post',
+    path: '/customers/:id/merge',
+    summary: 'Merge a duplicate into a customer profile',
+    body: mergeCustomerProfilesSchema,
+    response: customerProfileDetailSchema,
+    handle: (context, { id, body }) => mergeCustomerProfiles(context, id, body),
+  }),
+  defineShopRoute('manager', {
+    method: 'delete',
+    path: '/customers/:id',
+    summary: 'Erase a customer, and keep their past bookings as anonymous ones',
+    handle: (context, { id }) => eraseCustomerProfile(context, id),
   }),
 ];

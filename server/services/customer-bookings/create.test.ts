@@ -233,6 +233,7 @@ describe('the limit of 10 upcoming bookings', () => {
     expect(response.body).toEqual({
       code: 'booking_not_allowed',
       message: expect.stringContaining('limit of 10 upcoming'),
+      limit: 10,
     });
   });
 
