@@ -1,12 +1,11 @@
-import { ACTIVE_STATUSES, type InsightsQuery } from '@dayline/core';
+import { ACTIVE_STATUSES } from '@dayline/core';
 import type { ReactNode } from 'react';
+import type { ScreenProps } from '@/navigation/types';
 import { BookingListScreen } from '../bookings/booking-list-screen';
 
 export function UnmarkedBookingsScreen({
   route,
-}: {
-  route: { params: InsightsQuery };
-}): ReactNode {
+}: ScreenProps<'UnmarkedBookings'>): ReactNode {
   return (
     <BookingListScreen
       title="Not marked yet"

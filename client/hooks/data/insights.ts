@@ -1,0 +1,15 @@
+import type { Insights, InsightsQuery } from '@dayline/core';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getShopKey } from '@/services/query-keys';
+import { useShopApi } from './use-shop-api';
+
+export function useInsights({
+  from,
+  to,
+}: InsightsQuery): UseQueryResult<Insights> {
+  const { api, shopId } = useShopApi();
+  return useQuery({
+    queryKey: getShopKey(shopId, 'insights', from, to),
+    queryFn: () => api.getInsights(shopId, { from, to }),
+  });
+}

@@ -1,0 +1,109 @@
+import { getVisibleText, pressControl } from '../../support/app';
+import { captureCrowdedScreen, captureScreen } from '../../support/capture';
+import { expect, test } from '../../support/fixtures';
+import {
+  createAlwaysOpenShop,
+  createHighRevenueShop,
+  createHourlyService,
+  createPastBooking,
+  openInsights,
+} from '../../support/insights';
+import { failRequests, stallRequests } from '../../support/network';
+import { createEmptyShop, createEstablishedShop } from '../../support/shops';
+
+const INSIGHTS_PATH = /\/insights$/;
+
+async function captureWhenVisible(page, text, state) {
+  await expect(getVisibleText(page, text)).toBeVisible();
+  await captureScreen(page, 'insights', state);
+}
+
+async function captureCard(page, title, state) {
+  await page
+    .getByRole('heading', { name: title })
+    .evaluate((heading) => heading.parentElement.scrollIntoView());
+  await captureScreen(page, 'insights', state);
+}
+
+test('each period', async ({ page, backend }) => {
+  await openInsights(page, await createEstablishedShop(backend));
+  await captureWhenVisible(page, 'Top services', 'week');
+
+  await pressControl(page, 'Month', 'radio');
+  await captureWhenVisible(page, 'January 2027', 'month');
+
+  await pressControl(page, 'Previous month');
+  await captureWhenVisible(page, 'December 2026', 'past-month');
+  await captureCard(page, 'Top services', 'rankings');
+  await captureCard(page, 'Busy times', 'busy-times');
+
+  await pressControl(page, 'Year', 'radio');
+  await captureWhenVisible(page, /^2026$/, 'year');
+
+  await pressControl(page, 'About these figures');
+  await captureWhenVisible(page, 'Lower is better', 'definitions');
+
+  await pressControl(page, 'Close');
+  await page.context().setOffline(true);
+  await captureWhenVisible(page, "You're offline.", 'offline');
+
+  await page.context().setOffline(false);
+  await pressControl(page, 'Month', 'radio');
+  await pressControl(page, /^Tuesday, Dec 1:/, 'radio');
+  await captureCrowdedScreen(page, 'insights', 'crowded-month');
+});
+
+test('a shop that has marked no booking', async ({ page, backend }) => {
+  const account = await createAlwaysOpenShop(backend);
+  const serviceId = await createHourlyService(account);
+  for (const date of ['2026-12-28', '2026-12-30']) {
+    await createPastBooking(account, {
+      serviceId,
+      startAt: `${date}T10:00:00-08:00`,
+    });
+  }
+  await openInsights(page, account);
+  await captureWhenVisible(page, 'No bookings so far', 'empty-period');
+
+  await pressControl(page, 'See the week before');
+  await captureWhenVisible(page, 'Nothing is marked', 'unmarked');
+
+  await stallRequests(page, 'GET', /\/exports\//);
+  await pressControl(page, "Export this week's bookings");
+  await captureScreen(page, 'insights', 'exporting');
+
+  await pressControl(page, /^Nothing is marked/);
+  await captureWhenVisible(page, 'Nora Whitfield', 'unmarked-bookings');
+});
+
+test('empty', async ({ page, backend }) => {
+  await openInsights(page, await createEmptyShop(backend));
+  await captureWhenVisible(page, 'No insights yet', 'empty');
+});
+
+test('loading', async ({ page, backend }) => {
+  await stallRequests(page, 'GET', INSIGHTS_PATH);
+  await openInsights(page, await createEmptyShop(backend));
+  await captureWhenVisible(page, 'This week', 'loading');
+});
+
+test('load failed', async ({ page, backend }) => {
+  await failRequests(page, 'GET', INSIGHTS_PATH);
+  await openInsights(page, await createEmptyShop(backend));
+  await captureWhenVisible(page, "Couldn't load your insights", 'load-failed');
+});
+
+test('crowded', async ({ page, backend }) => {
+  await openInsights(page, await createHighRevenueShop(backend));
+  await captureWhenVisible(page, 'Top services', 'large-amounts');
+  await captureCrowdedScreen(page, 'insights');
+  await captureCard(page, 'Top services', 'crowded-services');
+  await captureCard(page, 'By staff member', 'crowded-staff');
+  await captureCard(page, 'Busy times', 'crowded-busy-times');
+
+  await getVisibleText(page, 'No-shows').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'insights', 'crowded-figures');
+
+  await pressControl(page, 'About these figures');
+  await captureCrowdedScreen(page, 'insights', 'crowded-definitions');
+});
