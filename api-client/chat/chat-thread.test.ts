@@ -214,6 +214,14 @@ it('reports nothing that is already read', async () => {
   expect(sentFrames).toEqual([]);
 });
 
+it('holds no messages after unloadThreads', async () => {
+  const { chat, listTexts } = await openThread(createMessages(1));
+
+  chat.unloadThreads();
+
+  expect(listTexts()).toEqual([]);
+});
+
 it.each([
   ['shop-1', []],
   ['shop-2', ['1']],

@@ -42,6 +42,7 @@ export function CustomerActions({
   const bookAction: ButtonProps = {
     label: hasBookings ? 'Book again' : 'Book',
     icon: 'plus',
+    variant: isInList ? 'tinted' : 'primary',
     requiresNetwork: true,
     style: [
       styles.action,

@@ -72,7 +72,7 @@ describe('Due for a visit', () => {
 
   it('widens a search with no results to all customers', async () => {
     await openDueList();
-    await fillField('Name, phone or email', 'Leo');
+    await fillField('Search customers', 'Leo');
 
     await pressControl('Search all customers');
 

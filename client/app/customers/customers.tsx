@@ -52,7 +52,7 @@ export function CustomersScreen(): ReactNode {
       {!hasNoCustomers && (
         <View style={styles.filters}>
           <SearchInput
-            placeholder="Name, phone or email"
+            placeholder="Search customers"
             value={searchText}
             onChange={setSearchText}
           />

@@ -18,7 +18,7 @@ it.each([
   await openCustomers(shop);
   await findCustomerRow('Leo Park');
 
-  await fillField('Name, phone or email', searchText);
+  await fillField('Search customers', searchText);
 
   await waitFor(() => expect(screen.queryByText('Leo Park')).toBeNull());
   expect(await findCustomerRow('Zoë Adler')).toBeOnTheScreen();

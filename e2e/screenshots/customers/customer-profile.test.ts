@@ -38,7 +38,7 @@ async function listOneCustomer(page, backend) {
   return { account, customer, row };
 }
 
-test('a regular and a blocked customer', async ({ page, backend }) => {
+test('a regular, a blocked and a due customer', async ({ page, backend }) => {
   await openProfile(
     page,
     await createEstablishedShop(backend),
@@ -60,6 +60,11 @@ test('a regular and a blocked customer', async ({ page, backend }) => {
   await navigateToProfile(page, 'Dex Harlow');
   await expect(getVisibleText(page, /^No-show$/)).toBeVisible();
   await captureScreen(page, SCREEN, 'blocked');
+
+  await pressControl(page, 'Back');
+  await navigateToProfile(page, 'Helen Okoye');
+  await expect(getVisibleText(page, 'Completed')).toBeVisible();
+  await captureScreen(page, SCREEN, 'due');
 });
 
 test('no bookings', async ({ page, backend }) => {

@@ -81,19 +81,28 @@ export const CustomerRow = memo(function CustomerRow({
     >
       <Avatar name={name} />
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
+        <View style={styles.line}>
           <Text variant="row" numberOfLines={2} style={styles.name}>
             {name}
           </Text>
           {blocked && <Badge label="Blocked" tone="danger" />}
           {overdue !== undefined && <Badge label={overdue} tone="warning" />}
-          {lastVisit !== undefined && !blocked && (
-            <Text variant="caption">{lastVisit}</Text>
+        </View>
+        <View style={styles.line}>
+          <Text
+            variant="detail"
+            numberOfLines={isDue ? 3 : 1}
+            isDense
+            style={styles.detail}
+          >
+            {detail}
+          </Text>
+          {lastVisit !== undefined && (
+            <Text variant="caption" isDense>
+              {lastVisit}
+            </Text>
           )}
         </View>
-        <Text variant="detail" numberOfLines={isDue ? 3 : 1}>
-          {detail}
-        </Text>
       </View>
     </Touchable>
   );

@@ -43,7 +43,7 @@ export function DuplicateSheet({ customer }: DuplicateSheetProps): ReactNode {
           Who is the same person as {customer.name}?
         </Text>
         <SearchInput
-          placeholder="Name, phone or email"
+          placeholder="Search customers"
           value={searchText}
           onChange={setSearchText}
         />

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { openCachedShop, readStorage } from '@/test/offline';
+import { findBookingRow } from '@/test/open-bookings';
 import {
   addVisit,
   findCustomerRow,
@@ -97,6 +98,18 @@ describe('before anything refetches', () => {
 
     expect(screen.queryByText('Sorry to cancel')).toBeNull();
   });
+});
+
+it('closes the booking that the profile was opened from', async () => {
+  const { nora } = await openShopWithCustomers();
+  await openTab('Bookings');
+  await userEvent.press(await findBookingRow(nora.name));
+  await pressControl(/^Nora Whitfield/);
+  await pressProfileAction('Erase customer');
+
+  await pressControl('Erase for good');
+
+  expect(await findBookingRow('Anonymous')).toBeOnTheScreen();
 });
 
 it('erases the offline copy when the response is lost', async () => {

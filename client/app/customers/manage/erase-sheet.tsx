@@ -81,7 +81,7 @@ export function EraseSheet({
           tone="neutral"
           icon="archive"
           title="What stays"
-          message="Their past bookings, with no name, so your revenue still adds up."
+          message="Their past bookings and ratings, with no name, so your totals still add up."
         />
       </View>
     </ConfirmSheet>

@@ -33,7 +33,7 @@ async function openMergeSheet() {
 it('finds a duplicate with another name by search', async () => {
   await openDuplicateSheet();
 
-  await fillField('Name, phone or email', 'Lee');
+  await fillField('Search customers', 'Lee');
 
   expect(await screen.findByText('Anna Lee')).toBeOnTheScreen();
 });
