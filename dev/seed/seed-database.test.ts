@@ -1,13 +1,16 @@
 import {
   BOOKING_STATUSES,
   evaluateSetup,
+  findMatchingContact,
   isSetupComplete,
   PHOTO_KINDS,
+  toStoredPhone,
 } from '@dayline/core';
 import { users } from '@dayline/server/models/tables/accounts';
 import { beforeAll, expect, it } from 'vitest';
 import { TEST_LOGINS } from '../test-logins';
 import { loadSeededSalon, withEmptyDatabase } from '../test/seeded-salon';
+import { DUPLICATE, PROFILES } from './profile-data';
 import { seedDatabase } from './seed-database';
 
 const FRIDAY_MORNING = '2027-01-08T10:42:00-08:00';
@@ -149,6 +152,37 @@ it('has over three bookings per customer', () => {
   );
 
   expect(salon.bookings.length / customerIds.size).toBeGreaterThan(3);
+});
+
+it('links each booking to the profile that the matching rule finds', () => {
+  const expectedIds = salon.bookings.map(
+    (booking) =>
+      findMatchingContact(salon.profiles, {
+        name: booking.customerName,
+        phone: toStoredPhone(booking.customerPhone, 'US'),
+        email: booking.customerEmail,
+      }).id,
+  );
+
+  expect(salon.bookings.map((booking) => booking.customerProfileId)).toEqual(
+    expectedIds,
+  );
+});
+
+it('stores every team note and block', () => {
+  expect(salon.profiles).toEqual(
+    expect.arrayContaining(
+      PROFILES.map((profile) => expect.objectContaining(profile)),
+    ),
+  );
+});
+
+it('gives the duplicate the phone number of the original', () => {
+  const { phone } = salon.profiles.find(({ name }) => name === DUPLICATE.name);
+
+  expect(salon.profiles).toContainEqual(
+    expect.objectContaining({ name: DUPLICATE.originalName, phone }),
+  );
 });
 
 it('stores the same bookings for the same clock', async () => {

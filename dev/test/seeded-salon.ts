@@ -15,6 +15,7 @@ import {
   bookingEvents,
   bookings,
 } from '@dayline/server/models/tables/bookings';
+import { customerProfiles } from '@dayline/server/models/tables/customers';
 import { memberships } from '@dayline/server/models/tables/memberships';
 import { shops } from '@dayline/server/models/tables/shops';
 import { readSettings } from '@dayline/server/settings';
@@ -49,9 +50,9 @@ export async function withEmptyDatabase(now, work) {
 }
 
 /** Seeds a temporary database at `now` and returns what it stored. */
-export function loadSeededSalon({ now, ...options }) {
+export function loadSeededSalon({ now, timezone }) {
   return withEmptyDatabase(now, async (dependencies) => {
-    await seedDatabase(dependencies, options);
+    await seedDatabase(dependencies, { timezone });
     return {
       ...(await readShop(dependencies, 'public')),
       privateShop: await readShop(dependencies, 'private'),
@@ -83,6 +84,10 @@ async function readShop({ database, settings, clock }, visibility) {
     photos: await selectPhotos(database, shop.id, {}),
     photoFiles: await readdir(settings.photoDirectory),
     bookings: await readBookings(database, shop),
+    profiles: await database
+      .select()
+      .from(customerProfiles)
+      .where(eq(customerProfiles.shopId, shop.id)),
     members: await database
       .select({
         email: users.email,
