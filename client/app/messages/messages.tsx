@@ -3,6 +3,7 @@ import { QueryView } from '@/components/feedback/query-view';
 import { TabHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { useConversationPages } from '@/hooks/data/conversations';
+import { ignoreNextPage } from '@/hooks/data/loadable';
 import { ConversationList } from './list/conversation-list';
 import { ConversationListSkeleton } from './list/conversation-list-skeleton';
 
@@ -11,12 +12,7 @@ export function MessagesScreen(): ReactNode {
   return (
     <Screen
       header={<TabHeader title="Messages" />}
-      // The list's footer reports a later page that is loading or failed.
-      query={{
-        dataUpdatedAt: query.dataUpdatedAt,
-        isFetching: query.isRefetching,
-        error: query.isRefetchError ? query.error : null,
-      }}
+      query={ignoreNextPage(query)}
     >
       <QueryView
         query={query}

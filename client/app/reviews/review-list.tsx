@@ -1,12 +1,11 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
-import { NextPageFooter } from '@/components/feedback/next-page-footer';
+import { View } from 'react-native';
 import { QueryView } from '@/components/feedback/query-view';
 import { useRefreshControl } from '@/components/feedback/use-refresh-control';
 import { useContentStyle } from '@/components/layout/scroll-content';
+import { PagedList } from '@/components/lists/paged-list';
 import type { ReviewPages } from '@/hooks/data/reviews';
-import { useNextPageRequest } from '@/hooks/data/use-next-page-request';
 import { ReviewCard } from './card/review-card';
 import { useStyles } from './review-list-styles';
 import { ReviewListSkeleton } from './reviews-skeleton';
@@ -25,16 +24,16 @@ export function ReviewList({
   header,
   emptyState,
 }: ReviewListProps): ReactNode {
-  const { data, hasNextPage, isError, isFetching, fetchNextPage } = query;
   const styles = useStyles();
   const contentStyle = useContentStyle();
   const refreshControl = useRefreshControl(onRefresh);
-  const requestNextPage = useNextPageRequest(query);
 
   return (
-    <FlatList
+    <PagedList
+      query={query}
+      subject="reviews"
       testID="review-list"
-      data={data?.pages.flatMap((page) => page.items)}
+      data={query.data?.pages.flatMap((page) => page.items)}
       renderItem={({ item: review }) => (
         <View style={styles.item}>
           <ReviewCard review={review} />
@@ -50,16 +49,6 @@ export function ReviewList({
           {() => emptyState}
         </QueryView>
       }
-      ListFooterComponent={
-        hasNextPage ? (
-          <NextPageFooter
-            subject="reviews"
-            hasFailed={isError && !isFetching}
-            onRetry={() => void fetchNextPage()}
-          />
-        ) : null
-      }
-      onEndReached={hasNextPage ? requestNextPage : undefined}
       refreshControl={refreshControl}
       contentContainerStyle={[contentStyle, styles.content]}
     />

@@ -4,7 +4,7 @@ import { QueryView } from '@/components/feedback/query-view';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { combineQueries } from '@/hooks/data/loadable';
+import { combineQueries, ignoreNextPage } from '@/hooks/data/loadable';
 import {
   useReviewPages,
   useReviewSummary,
@@ -25,12 +25,7 @@ export function ReviewsScreen({
   const pagesQuery = useReviewPages(filters);
   const query = combineQueries({
     summary: summaryQuery,
-    pages: {
-      ...pagesQuery,
-      // The list's footer reports a later page that is loading or failed.
-      isFetching: pagesQuery.isRefetching,
-      error: pagesQuery.isRefetchError ? pagesQuery.error : null,
-    },
+    pages: ignoreNextPage(pagesQuery),
   });
 
   return (

@@ -1,12 +1,11 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { EmptyState } from '@/components/feedback/empty-state';
-import { NextPageFooter } from '@/components/feedback/next-page-footer';
 import { useRefreshControl } from '@/components/feedback/use-refresh-control';
 import { useContentStyle } from '@/components/layout/scroll-content';
+import { PagedList } from '@/components/lists/paged-list';
 import type { ConversationPages } from '@/hooks/data/conversations';
-import { useNextPageRequest } from '@/hooks/data/use-next-page-request';
 import { useNow } from '@/hooks/use-now';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { ConversationCard } from './conversation-card';
@@ -20,11 +19,12 @@ export function ConversationList({
   const styles = useStyles();
   const contentStyle = useContentStyle();
   const refreshControl = useRefreshControl(query.refetch);
-  const requestNextPage = useNextPageRequest(query);
   const { today } = useNow();
 
   return (
-    <FlatList
+    <PagedList
+      query={query}
+      subject="conversations"
       testID="conversation-list"
       data={query.data?.pages.flatMap((page) => page.items)}
       renderItem={({ item: conversation }) => (
@@ -33,16 +33,6 @@ export function ConversationList({
         </View>
       )}
       ListEmptyComponent={NoConversations}
-      ListFooterComponent={
-        query.hasNextPage ? (
-          <NextPageFooter
-            subject="conversations"
-            hasFailed={query.isError && !query.isFetching}
-            onRetry={() => void query.fetchNextPage()}
-          />
-        ) : null
-      }
-      onEndReached={query.hasNextPage ? requestNextPage : undefined}
       refreshControl={refreshControl}
       contentContainerStyle={[contentStyle, styles.content]}
     />
