@@ -1,4 +1,4 @@
-import type { Booking } from '@dayline/core';
+import { getCustomerLabel, type Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Avatar } from '@/components/display/avatar';
 import { Notice } from '@/components/feedback/notice';
@@ -26,7 +26,7 @@ export function CurrentBooking({
       <RowGroup>
         <Row
           leading={<Avatar name={booking.customerName} />}
-          title={booking.customerName}
+          title={getCustomerLabel(booking.customerName)}
           subtitle={`Booked: ${formatStart(booking.startAt)} with ${booking.staffName}`}
         />
       </RowGroup>

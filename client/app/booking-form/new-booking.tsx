@@ -51,9 +51,7 @@ export function NewBookingScreen({
       <QueryView
         query={query}
         subject={
-          route.params
-            ? 'this customer and your services'
-            : 'your services and hours'
+          route.params ? 'the booking details' : 'your services and hours'
         }
         skeleton={<SlotPickerSkeleton />}
       >

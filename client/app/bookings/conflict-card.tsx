@@ -1,4 +1,9 @@
-import { findDayOff, type Booking, type DayOff } from '@dayline/core';
+import {
+  findDayOff,
+  getCustomerLabel,
+  type Booking,
+  type DayOff,
+} from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/display/icon';
@@ -54,6 +59,7 @@ export function ConflictCard({
 function ConflictActions({ booking }: { booking: Booking }): ReactNode {
   const navigation = useStackNavigation();
   const { openSheet } = useSheet();
+  const customerLabel = getCustomerLabel(booking.customerName);
   const isPending = booking.status === 'pending';
   const cancelLabel = isPending ? 'Decline' : 'Cancel';
   const SheetComponent = isPending ? DeclineSheet : CancelSheet;
@@ -63,12 +69,12 @@ function ConflictActions({ booking }: { booking: Booking }): ReactNode {
       leading={{
         variant: 'outline',
         label: cancelLabel,
-        accessibilityLabel: `${cancelLabel} ${booking.customerName}`,
+        accessibilityLabel: `${cancelLabel} ${customerLabel}`,
         onPress: () => openSheet(<SheetComponent booking={booking} />),
       }}
       trailing={{
         label: 'Reschedule',
-        accessibilityLabel: `Reschedule ${booking.customerName}`,
+        accessibilityLabel: `Reschedule ${customerLabel}`,
         onPress: () =>
           navigation.navigate('Reschedule', { bookingId: booking.id }),
       }}

@@ -1,4 +1,4 @@
-import type { Booking } from '@dayline/core';
+import { getCustomerLabel, type Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Avatar } from '@/components/display/avatar';
 import { Notice } from '@/components/feedback/notice';
@@ -70,7 +70,7 @@ function BookingRow({ booking, namesCustomer }: BookingRowProps): ReactNode {
   const { id: bookingId, customerName, serviceName, startAt } = booking;
   return (
     <Row
-      title={namesCustomer ? customerName : serviceName}
+      title={namesCustomer ? getCustomerLabel(customerName) : serviceName}
       subtitle={formatter.formatDateTime(startAt, today)}
       leading={namesCustomer && <Avatar name={customerName} />}
       onPress={() => navigation.navigate('BookingDetail', { bookingId })}

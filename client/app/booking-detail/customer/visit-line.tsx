@@ -36,7 +36,7 @@ export function VisitLine({
           label={`${formatCount(noShowCount, noShowNoun)}${suffix}`}
         />
       )}
-      {isBlocked && <Badge tone="danger" label="Blocked from booking online" />}
+      {isBlocked && <Badge tone="danger" label="Blocked online" />}
     </View>
   );
 }

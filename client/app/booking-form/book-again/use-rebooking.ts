@@ -31,9 +31,13 @@ export function useRebooking(
     ? params?.customerProfileId
     : undefined;
   const profileQuery = useCustomerProfile(profileId);
+  // A cached copy could fill the form with details that a colleague has since corrected.
+  const profile = profileQuery.isFetchedAfterMount
+    ? profileQuery.data
+    : undefined;
   const bookingQuery = useLatestBooking(bookingId);
   const query = combineQueries<RebookingSources>({
-    ...(profileId && { profile: profileQuery }),
+    ...(profileId && { profile: { ...profileQuery, data: profile } }),
     ...(bookingId && { booking: bookingQuery }),
   });
   return { ...query, data: query.data && toRebooking(query.data) };
