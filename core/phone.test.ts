@@ -5,6 +5,7 @@ import {
   getPhoneSearchDigits,
   isPhoneSearch,
   toDialString,
+  toStoredPhone,
 } from './phone';
 
 describe('extractDigits', () => {
@@ -90,5 +91,15 @@ describe('toDialString', () => {
 
   it('keeps the digits and the plus of a number that does not parse', () => {
     expect(toDialString('+1 (555) 01', 'US')).toBe('+155501');
+  });
+});
+
+describe('toStoredPhone', () => {
+  it("writes a national number in E.164, by the shop's country", () => {
+    expect(toStoredPhone('020 7946 0958', 'GB')).toBe('+442079460958');
+  });
+
+  it.each(['55-01', '212 555 0123 ext. 4'])('keeps %s as typed', (phone) => {
+    expect(toStoredPhone(phone, 'US')).toBe(phone);
   });
 });

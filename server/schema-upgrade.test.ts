@@ -155,6 +155,31 @@ describe.each(await listDumpNames())('the upgrade of dump %s', (dumpName) => {
     ]);
   });
 
+  it('gives each booking the profile of its customer', async () => {
+    const bookings = await readItems(owner.get(`${shopPath}/bookings`));
+
+    const profiles = await readItems(owner.get(`${shopPath}/customers`));
+
+    const profileById = new Map(
+      profiles.map((profile) => [profile.id, profile]),
+    );
+    const zoe = {
+      name: 'Zoë O’Brien',
+      email: 'zoe@example.com',
+      visitCount: 1,
+    };
+    expect(
+      bookings.map(({ customerProfileId }) =>
+        profileById.get(customerProfileId),
+      ),
+    ).toMatchObject([
+      zoe,
+      { name: bookings[1].customerName },
+      zoe,
+      { name: 'Ava Chen', email: 'ava@example.com' },
+    ]);
+  });
+
   it('does not offer a booked time', async () => {
     const [{ serviceId, staffId }] = await readItems(
       owner.get(`${shopPath}/bookings`, { status: 'confirmed' }),

@@ -84,3 +84,18 @@ test('booking limit', async ({ sitePage, backend }) => {
   await sitePage.getByText('You already have 10 upcoming bookings').waitFor();
   await captureSitePage(sitePage, 'details', 'limit-reached');
 });
+
+test('blocked customer', async ({ sitePage, backend }) => {
+  const shop = await createBookableShop(backend);
+  const { api, shopId } = shop;
+  await api.updateShop(shopId, { phone: '(503) 555-0100' });
+  await api.createCustomerProfile(shopId, { ...CUSTOMER, blocked: true });
+  await openDetailsSignedIn(sitePage, backend, shop);
+
+  await getSubmitButton(sitePage).click();
+
+  await expect(
+    sitePage.getByRole('link', { name: 'Call (503) 555-0100' }),
+  ).toHaveAttribute('href', 'tel:5035550100');
+  await captureSitePage(sitePage, 'details', 'contact-shop');
+});
