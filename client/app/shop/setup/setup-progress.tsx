@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';
+import { joinWithAnd } from '@/services/join-with-and';
 import { ProgressRing } from './progress-ring';
 import { useStyles } from './setup-progress-styles';
 
@@ -45,10 +46,4 @@ export function SetupProgress({ setup }: { setup: ShopSetup }): ReactNode {
       </View>
     </Card>
   );
-}
-
-/** "a", "a and b" or "a, b and c" */
-function joinWithAnd(items: string[]): string {
-  if (items.length <= 2) return items.join(' and ');
-  return `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
