@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { openShop, openTab, pressControl } from '@/test/render-app';
 
 const INSIGHTS_ROUTE = 'GET /shops/:id/insights';
+const STALE_AFTER_MS = 16_000;
 
 /** Today is Monday, June 7. The device's week starts on Sunday. */
 const THIS_SUNDAY = '2027-06-06';
@@ -67,6 +68,23 @@ it('steps back no further than the first booking', async () => {
   expect(screen.getByRole('button', { name: 'Previous week' })).toBeDisabled();
 });
 
+it('still steps forward once the first booking is cancelled', async () => {
+  const shop = createBookedShop(['2027-05-24', THIS_SUNDAY], 'confirmed');
+  await openInsights(shop);
+  await screen.findByText('Time filled');
+  await pressControl('Previous week');
+  await screen.findByText('Last week');
+  shop.bookings[0].status = 'cancelled_by_shop';
+  await act(() => jest.advanceTimersByTimeAsync(STALE_AFTER_MS));
+  await pressControl('Previous week');
+  await screen.findByText('2 weeks ago');
+  await screen.findByText('No bookings that week');
+
+  await pressControl('Next week');
+
+  await expectText('Last week');
+});
+
 it('shows the value of a pressed bar', async () => {
   await openInsights(createBookedShop([LAST_SUNDAY, LAST_FRIDAY, THIS_SUNDAY]));
   await pressControl('Year', 'radio');
@@ -110,7 +128,9 @@ it("exports the shown period's bookings", async () => {
 
   await pressControl("Export this week's bookings");
 
-  const [[request]] = device.files.shareCsvDownload.mock.calls;
+  const { shareCsvDownload } = device.files;
+  await waitFor(() => expect(shareCsvDownload).toHaveBeenCalled());
+  const [[request]] = shareCsvDownload.mock.calls;
   expect(request.url).toMatch('bookings.csv?from=2027-05-30&to=2027-06-05');
 });
 

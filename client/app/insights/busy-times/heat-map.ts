@@ -45,7 +45,7 @@ export function describeBusiestHour(
   const end = formatter.formatShortTime((busiest.hour + 1) * MINUTES_PER_HOUR);
   const sentence = `Busiest on ${weekday} from ${start} to ${end}, with ${count}.`;
   if (ties.length === 0) return sentence;
-  return `${sentence} ${formatCount(ties.length, 'other hour is', 'other hours are')} just as busy.`;
+  return `${sentence} Tied with ${formatCount(ties.length, 'other hour')}.`;
 }
 
 /** The text alternative of the row of `weekday`, whose hours are `rowHours`. */

@@ -26,14 +26,20 @@ export function DefinitionsSheet({
             title={figure.label}
             trailing={<Text variant="row">{figure.value}</Text>}
           />
+          {figure.change && (
+            <Text
+              variant="caption"
+              weight="medium"
+              color={colors.tones[figure.change.tone].foreground}
+            >
+              {`${figure.change.text} from ${figure.previousValue} ${comparisonLabel}`}
+            </Text>
+          )}
           <Text variant="detail" color={colors.body}>
             {figure.definition}
           </Text>
           {figure.value !== null && (
-            <Text variant="caption" style={styles.breakdown}>
-              {figure.breakdown}
-              {figure.change && ` · ${figure.previousValue} ${comparisonLabel}`}
-            </Text>
+            <Text variant="caption">{figure.breakdown}</Text>
           )}
         </View>
       ))}

@@ -5,6 +5,7 @@ import { playSelectionHaptic } from '@/services/haptics';
 import {
   getElapsedRange,
   getPeriod,
+  isInProgress,
   shiftPeriod,
   type Period,
   type PeriodUnit,
@@ -42,25 +43,28 @@ export function usePeriodSelection(today: string): PeriodSelection {
     setFirstBookingDate(data.current.firstBookingDate);
   }
 
-  function isSelectable({ from, to }: Period): boolean {
-    if (to >= today) return from <= today;
-    return firstBookingDate !== null && firstBookingDate <= to;
+  function canStep(origin: Period, offset: -1 | 1): boolean {
+    if (offset === 1) return !isInProgress(origin, today);
+    return firstBookingDate !== null && firstBookingDate < origin.from;
   }
 
   function selectPeriod(nextPeriod: Period): void {
-    // The controls reflect `shownPeriod`, so repeated presses can pass a bound.
-    if (!isSelectable(nextPeriod)) return;
     playSelectionHaptic();
     setPeriod(nextPeriod);
+  }
+
+  function stepPeriod(offset: -1 | 1): void {
+    // The controls reflect `shownPeriod`, so repeated presses could pass a bound.
+    if (canStep(period, offset)) selectPeriod(shiftPeriod(period, offset));
   }
 
   const lastDate = getElapsedRange(period, today).to;
   return {
     shownPeriod,
-    hasPrevious: isSelectable(shiftPeriod(shownPeriod, -1)),
-    hasNext: isSelectable(shiftPeriod(shownPeriod, 1)),
+    hasPrevious: canStep(shownPeriod, -1),
+    hasNext: canStep(shownPeriod, 1),
     selectUnit: (unit) => selectPeriod(getPeriod(unit, lastDate, firstWeekday)),
-    selectPrevious: () => selectPeriod(shiftPeriod(period, -1)),
-    selectNext: () => selectPeriod(shiftPeriod(period, 1)),
+    selectPrevious: () => stepPeriod(-1),
+    selectNext: () => stepPeriod(1),
   };
 }
