@@ -165,7 +165,7 @@ describe.each(await listDumpNames())('the upgrade of dump %s', (dumpName) => {
     );
     const zoe = {
       name: 'Zoë O’Brien',
-      email: 'zoe@example.com',
+      phone: '+12125550142',
       visitCount: 1,
     };
     expect(
@@ -174,7 +174,7 @@ describe.each(await listDumpNames())('the upgrade of dump %s', (dumpName) => {
       ),
     ).toMatchObject([
       zoe,
-      { name: bookings[1].customerName },
+      { name: 'Ben Okafor' },
       zoe,
       { name: 'Ava Chen', email: 'ava@example.com' },
     ]);

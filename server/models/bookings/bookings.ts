@@ -1,6 +1,7 @@
 import type { Booking } from '@dayline/core';
 import { and, count, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { openConversationId } from '../chat/booking-conversation';
+import type { ProfileLink } from '../customers/links';
 import { getOnlyRow, getOptionalRow, type Database } from '../database';
 import { createPlaceholders, definePreparedQuery } from '../prepared-query';
 import { bookingEvents, bookings } from '../tables/bookings';
@@ -86,7 +87,7 @@ const getInsertQuery = definePreparedQuery((database) =>
 /** Returns the id of the new booking. */
 export async function insertBooking(
   database: Database,
-  booking: Omit<NewBooking, 'id' | 'statusReason'>,
+  booking: Omit<NewBooking, 'id' | 'statusReason'> & ProfileLink,
 ): Promise<string> {
   const { id } = await getInsertQuery(database)
     .execute({

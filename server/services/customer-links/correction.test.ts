@@ -107,6 +107,20 @@ describe('another phone number for the same person', () => {
   });
 });
 
+describe('removing the phone and email', () => {
+  it.each([
+    ['clears them from the profile', false, { phone: null, email: null }],
+    ['leaves them on a blocked profile', true, AVA],
+  ])('%s', async (_, blocked, expected) => {
+    const booking = await bookContact(shop, AVA);
+    await editProfile(shop, booking.customerProfileId, { blocked });
+
+    await correctBooking(booking, { name: AVA.name });
+
+    expect(await listProfiles(shop)).toMatchObject([expected]);
+  });
+});
+
 describe('entering a different person', () => {
   it('leaves no profile of a person with no other trace', async () => {
     await correctBooking(await bookContact(shop, AVA), BEN);

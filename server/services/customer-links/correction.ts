@@ -7,7 +7,7 @@ import {
 } from '@dayline/core';
 import {
   selectLinkedBookings,
-  updateProfileLinks,
+  updateProfileLink,
 } from '../../models/customers/links';
 import {
   deleteProfile,
@@ -44,7 +44,7 @@ export async function relinkBooking(
   if (CONTACT_FIELDS.every((field) => before[field] === after[field])) return;
   if (!customerProfileId) {
     const link = await linkTeamBooking(context, corrected);
-    return updateProfileLinks(database, [{ ...link, bookingId }]);
+    return updateProfileLink(database, bookingId, link);
   }
 
   const candidates = await listCandidates(context, after, customerProfileId);
@@ -57,11 +57,13 @@ export async function relinkBooking(
     profile,
   );
   const followsBooking = isDisposable || isSamePerson(before, after);
-  // Another person takes only the values that were typed for them on the wrong customer.
-  const withdrawnFields = ownFields.filter(
-    (field) =>
-      followsBooking || (!isOnlySource && before[field] === after[field]),
-  );
+  const withdrawnFields = followsBooking
+    ? // A block needs a value that the booking only drops.
+      ownFields.filter((field) => after[field] || !profile.blocked)
+    : // Another person takes what was typed for them on the wrong customer.
+      ownFields.filter(
+        (field) => !isOnlySource && before[field] === after[field],
+      );
   const remaining = withdrawFields(profile, withdrawnFields, after.name);
   await upsertProfile(database, shop.id, remaining);
 
@@ -77,7 +79,7 @@ export async function relinkBooking(
       ...new Set([...link.suppliedProfileFields, ...ownFields]),
     ];
   }
-  await updateProfileLinks(database, [{ ...link, bookingId }]);
+  await updateProfileLink(database, bookingId, link);
 
   if (isMoved && isDisposable) {
     await deleteProfile(database, shop.id, profile.id);

@@ -80,10 +80,15 @@ async function clearReviewMentions(
   contacts: Contact[],
 ): Promise<void> {
   const reviews = await selectReviewTexts(database, bookingIds);
+  const distinctContacts = [
+    ...new Map(
+      contacts.map((contact) => [JSON.stringify(contact), contact]),
+    ).values(),
+  ];
   for (const field of ['text', 'reply'] as const) {
     const reviewIds = reviews
       .filter((review) =>
-        contacts.some((contact) =>
+        distinctContacts.some((contact) =>
           mentionsContact(review[field] ?? '', contact),
         ),
       )

@@ -1,5 +1,6 @@
 import { MS_PER_MINUTE } from '@dayline/core';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { LINK_BATCH_SIZE } from '../../models/customers/unlinked';
 import { createBooking } from '../../test/bookings';
 import { AVA, bookContact } from '../../test/customer-links';
 import { createProfile, listProfiles } from '../../test/customers';
@@ -12,7 +13,7 @@ import {
   startSecondServer,
 } from '../../test/test-server';
 import { NOW, toInstant } from '../../test/time';
-import { LINK_BATCH_SIZE, linkExistingBookings } from './link-existing';
+import { linkExistingBookings } from './link-existing';
 import { ProfileIndex } from './profile-index';
 
 let shop;
