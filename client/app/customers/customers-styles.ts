@@ -4,7 +4,6 @@ export const useStyles = createStyles(() => ({
   filters: {
     gap: spacing.sm,
     paddingHorizontal: GUTTER,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.sm,
   },
 }));

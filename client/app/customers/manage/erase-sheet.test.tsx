@@ -104,7 +104,7 @@ it('closes the booking that the profile was opened from', async () => {
   const { nora } = await openShopWithCustomers();
   await openTab('Bookings');
   await userEvent.press(await findBookingRow(nora.name));
-  await pressControl(/^Nora Whitfield/);
+  await pressControl(/View profile/);
   await pressProfileAction('Erase customer');
 
   await pressControl('Erase for good');

@@ -27,7 +27,9 @@ export function NotesCard({
           <Text variant="caption" weight="semibold" role="heading">
             Team notes
           </Text>
-          <Text variant="caption">Only your team sees this</Text>
+          <Text variant="caption" isDense>
+            Only your team sees this
+          </Text>
         </View>
         <Button
           variant="text"
