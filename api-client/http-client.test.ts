@@ -127,6 +127,17 @@ describe('a refusal by the API', () => {
   });
 
   it.each([
+    { code: 'invalid_file', fileProblem: { code: 'empty' } },
+    { code: 'booking_not_allowed', limit: 10 },
+  ])('keeps the details of $code', async (body) => {
+    const error = await captureError((response) =>
+      sendJson(response, 422, body),
+    );
+
+    expect(error).toMatchObject(body);
+  });
+
+  it.each([
     [{ 'Retry-After': '90' }, 90],
     [{ 'Retry-After': '0' }, 0],
     [{ 'Retry-After': 'Fri, 08 Jan 2027 12:00:00 GMT' }, undefined],

@@ -43,8 +43,8 @@ export function ImportAndExportScreen({
           </RowGroup>
         </Section>
         <Text variant="caption">
-          From a CSV or Excel file. Start with customers, so that their bookings
-          find them.
+          From a CSV or Excel file. Start with customers, so that each booking
+          is linked to the right person.
         </Text>
         <Section title="Take your data out">
           <RowGroup>

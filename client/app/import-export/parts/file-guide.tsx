@@ -14,7 +14,7 @@ const GUIDE_BY_KIND: Record<
   customers: {
     headers: ['Name', 'Phone', 'Email', 'Notes'],
     facts: [
-      'One customer per row. Only the name is needed, and the columns can be in any order.',
+      'One customer per row. Only the name is needed, and any column order works.',
       "Customers you already have aren't added twice, and their details aren't overwritten.",
       'Nobody gets an email.',
     ],

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Notice } from '@/components/feedback/notice';
 import { useContentStyle } from '@/components/layout/scroll-content';
+import type { ImportReport } from '@/hooks/data/imports';
 import { joinWithAnd } from '@/services/join-with-and';
 import { assignField, hasField } from '../flow/column-mapping';
 import type { StepProps } from '../flow/use-import-flow';
@@ -49,7 +50,7 @@ export function ColumnsStep({ flow, step }: StepProps): ReactNode {
       }
     >
       <FlatList
-        data={sortDetectedFirst(report.columns)}
+        data={sortColumns(report)}
         extraData={mapping}
         keyExtractor={({ index }) => String(index)}
         contentContainerStyle={[contentStyle, styles.list]}
@@ -83,10 +84,11 @@ export function ColumnsStep({ flow, step }: StepProps): ReactNode {
   );
 }
 
-/** Goes by the report's fields, so that no card moves while the user edits. */
-function sortDetectedFirst(columns: ImportColumn[]): ImportColumn[] {
-  return [
-    ...columns.filter(({ field }) => field !== null),
-    ...columns.filter(({ field }) => field === null),
-  ];
+/** Puts first the columns that need the user's attention. It reads `report`, so no card moves during edits. */
+function sortColumns({ columns, missingFields }: ImportReport): ImportColumn[] {
+  const mappedColumns = columns.filter(({ field }) => field !== null);
+  const unmappedColumns = columns.filter(({ field }) => field === null);
+  return missingFields.length > 0
+    ? [...unmappedColumns, ...mappedColumns]
+    : [...mappedColumns, ...unmappedColumns];
 }

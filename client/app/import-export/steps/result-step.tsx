@@ -5,6 +5,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { countChangedRows } from '../flow/import-steps';
 import type { StepProps } from '../flow/use-import-flow';
+import { NextImports } from '../parts/next-imports';
 import { StepScreen } from '../parts/step-screen';
 import { useAnnouncement } from '../parts/use-announcement';
 import { RowCounts } from '../report/row-counts';
@@ -20,6 +21,8 @@ export function ResultStep({ flow, step }: StepProps): ReactNode {
   const { report } = step;
   const outcome = describeOutcome(step, kind, formatter);
   const hasStoredRows = countChangedRows(report) + report.unchangedCount > 0;
+  const hasIssues =
+    report.skippedRows.length + report.nameMismatches.length > 0;
   useAnnouncement(outcome.title);
 
   return (
@@ -46,6 +49,7 @@ export function ResultStep({ flow, step }: StepProps): ReactNode {
       <RowIssueList report={report} skippedTitle="Skipped rows">
         <EmptyState {...outcome} />
         <RowCounts kind={kind} report={report} />
+        {hasStoredRows && !hasIssues && <NextImports flow={flow} />}
       </RowIssueList>
     </StepScreen>
   );

@@ -41,7 +41,7 @@ export function describeOutcome(
       title: `${formatChangedRows(report, kind, formatter)} imported`,
       message: hasSkippedRows
         ? 'To add the skipped rows, fix them and import the file again. Nothing is added twice.'
-        : 'Every row of your file is now in Dayline.',
+        : 'No rows were skipped.',
     };
   }
   if (report.unchangedCount > 0) {
