@@ -1,11 +1,12 @@
 import type { Booking, CustomerProfile } from '@dayline/core';
-import { and, count, eq, max, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { matchesFilter, type BookingFilter } from './bookings/filter';
 import { toEpochMs } from './columns';
+import { isStatsOfProfile, listColumns } from './customers/figures';
 import { getOnlyRow, type Database } from './database';
 import { bookings } from './tables/bookings';
 import { staffMembers } from './tables/catalog';
-import { customerProfiles } from './tables/customers';
+import { customerProfiles, customerStats } from './tables/customers';
 
 const bookingColumns = {
   customerName: bookings.customerName,
@@ -22,17 +23,6 @@ const bookingColumns = {
   note: bookings.note,
 };
 
-const profileColumns = {
-  id: customerProfiles.id,
-  name: customerProfiles.name,
-  phone: customerProfiles.phone,
-  email: customerProfiles.email,
-  notes: customerProfiles.notes,
-  blocked: customerProfiles.blocked,
-  visitCount: count(bookings.id),
-  lastVisitAt: max(bookings.startAt),
-};
-
 export interface ExportedBooking extends Pick<
   Booking,
   keyof typeof bookingColumns
@@ -40,10 +30,7 @@ export interface ExportedBooking extends Pick<
   startMs: number;
 }
 
-export type ExportedProfile = Pick<
-  CustomerProfile,
-  keyof typeof profileColumns
->;
+export type ExportedProfile = Pick<CustomerProfile, keyof typeof listColumns>;
 
 /** The ids arrive as one row, which takes far less memory than a row each. */
 export async function selectBookingIds(
@@ -89,21 +76,14 @@ export function selectExportedProfiles(
   ids: string[],
 ): Promise<ExportedProfile[]> {
   return database
-    .select(profileColumns)
+    .select(listColumns)
     .from(customerProfiles)
-    .leftJoin(
-      bookings,
-      and(
-        eq(bookings.customerProfileId, customerProfiles.id),
-        eq(bookings.status, 'completed'),
-      ),
-    )
+    .leftJoin(customerStats, isStatsOfProfile)
     .where(
       and(
         eq(customerProfiles.shopId, shopId),
         sql`${customerProfiles.id} = any(${sql.param(ids)})`,
       ),
     )
-    .groupBy(customerProfiles.shopId, customerProfiles.id)
     .orderBy(customerProfiles.creationOrder);
 }

@@ -7,13 +7,13 @@ import {
   type VisitSpan,
 } from '@dayline/core';
 import { and, eq, isNotNull, max, min, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
 import { matchesFilter, type BookingFilter } from './bookings/filter';
 import { groupColumns, sharedColumns } from './bookings/scheduled';
 import { toEpochMs } from './columns';
 import { getOnlyRow, type Database } from './database';
 import { bookings } from './tables/bookings';
 import { services, staffMembers } from './tables/catalog';
+import { customerStats } from './tables/customers';
 
 export async function selectPricedBookings(
   database: Database,
@@ -35,34 +35,30 @@ export async function selectVisitSpans(
   shopId: string,
   range: BookingFilter,
 ): Promise<VisitSpan[]> {
-  const visits = alias(bookings, 'visits');
-  const firstVisit = database
-    .select({ startAt: min(visits.startAt) })
-    .from(visits)
-    .where(
-      and(
-        eq(visits.customerProfileId, bookings.customerProfileId),
-        eq(visits.status, 'completed'),
-      ),
-    );
-  const spans = database
+  const lastVisits = database
     .select({
-      span: sql`array[${toEpochMs(firstVisit)}, ${toEpochMs(max(bookings.startAt))}]`.as(
-        'span',
-      ),
+      profileId: bookings.customerProfileId,
+      startAt: max(bookings.startAt).as('last_start_at'),
     })
     .from(bookings)
-    .where(
+    .where(matchesFilter(shopId, { ...range, statuses: ['completed'] }))
+    .groupBy(bookings.customerProfileId)
+    .as('last_visits');
+  const { visitSpans } = await database
+    .select({
+      visitSpans: sql<VisitSpan[] | null>`json_agg(array[
+        ${toEpochMs(customerStats.firstVisitAt)},
+        ${toEpochMs(lastVisits.startAt)}
+      ])`,
+    })
+    .from(lastVisits)
+    .innerJoin(
+      customerStats,
       and(
-        matchesFilter(shopId, { ...range, statuses: ['completed'] }),
-        isNotNull(bookings.customerProfileId),
+        eq(customerStats.shopId, shopId),
+        eq(customerStats.profileId, lastVisits.profileId),
       ),
     )
-    .groupBy(bookings.customerProfileId)
-    .as('spans');
-  const { visitSpans } = await database
-    .select({ visitSpans: sql<VisitSpan[] | null>`json_agg(${spans.span})` })
-    .from(spans)
     .then(getOnlyRow);
   return visitSpans ?? [];
 }

@@ -172,9 +172,9 @@ export function getSampleInput(samples, route) {
     'POST /shops/:shopId/customers/:id/merge': {
       duplicateId: samples.duplicateProfileId,
     },
-    'POST /shops/:shopId/imports/customers': { dryRun: false },
+    'POST /shops/:shopId/imports/customers': { dryRun: 'false' },
     'POST /shops/:shopId/imports/bookings': { dateOrder: 'day_first' },
-    'GET /shops/:shopId/exports/customers.csv': { decimalComma: false },
+    'GET /shops/:shopId/exports/customers.csv': { decimalComma: 'false' },
     'GET /shops/:shopId/exports/bookings.csv': { from: TODAY },
     'GET /shops/:shopId/insights': { from: YESTERDAY, to: TOMORROW },
     'GET /shops/:shopId/photos': { kind: 'shop' },
