@@ -61,8 +61,12 @@ export function createIntegerSchema({ min, max }: Bounds): z.ZodInt {
 export function createQueryIntegerSchema({
   min,
   max,
-}: Bounds): z.ZodCoercedNumber<number> {
-  return z.coerce.number<number>().int().min(min).max(max);
+}: Bounds): z.ZodType<number> {
+  return z.preprocess(
+    // Coercion would read blank text as 0.
+    (value) => (String(value).trim() === '' ? NaN : value),
+    z.coerce.number().int().min(min).max(max),
+  );
 }
 
 /** A boolean in a query string, where it arrives as text. */
