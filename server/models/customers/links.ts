@@ -1,6 +1,6 @@
 /** Which profile each booking belongs to. A change of it leaves `updatedAt`, which the customer sees. */
 import type { Booking, Contact } from '@dayline/core';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { stateColumns, type StateRow } from '../bookings/customer';
 import type { Database } from '../database';
 import { bookings } from '../tables/bookings';
@@ -48,6 +48,18 @@ export async function updateProfileLink(
   link: ProfileLink,
 ): Promise<void> {
   await database.update(bookings).set(link).where(eq(bookings.id, bookingId));
+}
+
+export async function appendSuppliedField(
+  database: Database,
+  bookingId: string,
+  field: keyof Contact,
+): Promise<void> {
+  const suppliedProfileFields = sql`array_append(${bookings.suppliedProfileFields}, ${field})`;
+  await database
+    .update(bookings)
+    .set({ suppliedProfileFields })
+    .where(eq(bookings.id, bookingId));
 }
 
 /** Gives `profileId` the bookings of `duplicateId`, and returns those of both. None of them counts as a field's source any longer. */

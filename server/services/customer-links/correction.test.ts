@@ -60,6 +60,16 @@ describe('fixing a typo', () => {
     expect(await listProfiles(shop)).toMatchObject([AVA]);
   });
 
+  it('corrects the profile with the last booking that repeats the typo', async () => {
+    const firstBooking = await bookContact(shop, MISSPELLED);
+    const secondBooking = await bookContact(shop, MISSPELLED);
+
+    await correctBooking(firstBooking, AVA);
+    await correctBooking(secondBooking, AVA);
+
+    expect(await listProfiles(shop)).toMatchObject([AVA]);
+  });
+
   it('deletes the duplicate that the typo created', async () => {
     await createProfile(shop, AVA);
 

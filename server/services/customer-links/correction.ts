@@ -6,6 +6,7 @@ import {
   type Contact,
 } from '@dayline/core';
 import {
+  appendSuppliedField,
   selectLinkedBookings,
   updateProfileLink,
 } from '../../models/customers/links';
@@ -51,19 +52,18 @@ export async function relinkBooking(
   const profile = getOnlyRow(
     candidates.filter(({ id }) => id === customerProfileId),
   );
-  const { ownFields, isOnlySource, isDisposable } = await getDependence(
+  const { ownFields, isOnlySource, isDisposable } = await detachBooking(
     context,
     bookingId,
     profile,
   );
   const followsBooking = isDisposable || isSamePerson(before, after);
-  const withdrawnFields = followsBooking
-    ? // A block needs a value that the booking only drops.
-      ownFields.filter((field) => after[field] || !profile.blocked)
-    : // Another person takes what was typed for them on the wrong customer.
-      ownFields.filter(
-        (field) => !isOnlySource && before[field] === after[field],
-      );
+  // A block keeps a value that the booking drops. Another person takes only what was typed for them.
+  const withdrawnFields = ownFields.filter((field) =>
+    followsBooking
+      ? after[field] !== null || !profile.blocked
+      : after[field] === before[field] && !isOnlySource,
+  );
   const remaining = withdrawFields(profile, withdrawnFields, after.name);
   await upsertProfile(database, shop.id, remaining);
 
@@ -88,23 +88,27 @@ export async function relinkBooking(
   }
 }
 
-async function getDependence(
+/** Where another booking repeats a value that `bookingId` supplied, that booking becomes its source. */
+async function detachBooking(
   { database, shop }: ShopContext,
   bookingId: string,
   profile: RelatedProfile,
 ): Promise<Dependence> {
   const bookings = await selectLinkedBookings(database, shop.id, profile.id);
-  const sources = bookings.map((booking) => ({
-    contact: toContact(booking, shop.countryCode),
-    ownFields: booking.id === bookingId ? booking.suppliedProfileFields : [],
-  }));
   const filledFields = CONTACT_FIELDS.filter((field) => profile[field]);
-  const ownFields = filledFields.filter((field) => {
-    const [source, ...repeats] = sources.filter(
-      ({ contact }) => contact[field] === profile[field],
+  const ownFields: (keyof Contact)[] = [];
+  for (const field of filledFields) {
+    const holders = bookings.filter(
+      (booking) =>
+        toContact(booking, shop.countryCode)[field] === profile[field],
     );
-    return source?.ownFields.includes(field) && repeats.length === 0;
-  });
+    const source = holders.find(({ id }) => id === bookingId);
+    if (!source?.suppliedProfileFields.includes(field)) continue;
+
+    const nextSource = holders.find((booking) => booking !== source);
+    if (nextSource) await appendSuppliedField(database, nextSource.id, field);
+    else ownFields.push(field);
+  }
   const isOnlySource = bookings.length === 1 && ownFields.includes('name');
   const hasTeamData =
     profile.notes !== '' ||
