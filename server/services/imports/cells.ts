@@ -10,7 +10,7 @@ const MAX_EXCERPT_LENGTH = 80;
 const TEXT_FORMULA = /^="([^"]*)"$/;
 
 /** Not "Na", "Nan", "None" or "Null", which are also names. */
-const PLACEHOLDER = /^(?:[\p{Pd}_.?\s]+|[Nn]\/[Aa]|NaN|NULL)$/u;
+const PLACEHOLDER = /^(?:[\p{Pd}_.?\s]{1,80}|[Nn]\/[Aa]|NaN|NULL)$/u;
 const FORMULA_ERROR = /^#(?:N\/A|NAME\?|(?:DIV\/0|ERROR|NUM|REF|VALUE)!)$/;
 
 const NUMERIC_DATE =

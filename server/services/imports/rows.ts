@@ -10,6 +10,9 @@ export const PREVIEW_ROW_COUNT = 5;
 
 const BATCH_SIZE = 250;
 
+/** A cell that is cut to it is still too long for any field but notes, and quick to normalize. */
+const MAX_LINE_LENGTH = 1000;
+
 const SUMMARY_PATTERNS = [
   /^(?:grand |sub)?(?:totals?|totale|totaal|summe|gesamt|razem)(?: (?:clients|customers|bookings|appointments|records|rows))?[\s\d:.,()]*$/i,
   /^\d[\d.,]* (?:clients|customers|bookings|appointments|records|rows)\b/i,
@@ -88,7 +91,10 @@ export function listCells(row: ImportRow, field: ImportField): string[] {
 
 /** Returns the texts of `field` that are neither empty nor placeholders. */
 export function listTexts(row: ImportRow, field: ImportField): string[] {
-  return listCells(row, field).map(readCellText).filter(Boolean);
+  return listCells(row, field)
+    .map((cell) => (field === 'notes' ? cell : cell.slice(0, MAX_LINE_LENGTH)))
+    .map(readCellText)
+    .filter(Boolean);
 }
 
 /** Returns the preferred text of `field`; empty if it has none. */

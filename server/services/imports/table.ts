@@ -14,12 +14,7 @@ import {
   sortByPreference,
 } from './columns';
 import { readCsvSheet } from './files/csv';
-import {
-  createFileError,
-  MAX_READ_ROW_COUNT,
-  type Sheet,
-  type SheetRow,
-} from './files/sheet';
+import { createFileError, type Sheet, type SheetRow } from './files/sheet';
 import { isZipArchive, readXlsxSheets } from './files/xlsx';
 import { findHeaderRow } from './header';
 import type { ImportRow } from './rows';
@@ -87,7 +82,7 @@ export async function readTable(
 async function readSheets(file: Buffer): Promise<Sheet[]> {
   const sheets = isZipArchive(file)
     ? await readXlsxSheets(file)
-    : [readCsvSheet(file)];
+    : [await readCsvSheet(file)];
   if (sheets.some(({ rows }) => countColumns(rows) > MAX_COLUMN_COUNT)) {
     throw createFileError({ code: 'too_many_cells' });
   }
@@ -110,8 +105,7 @@ function splitAtHeader(
   headerRowNumber: number,
 ): { headers: string[]; rows: SheetRow[] } {
   const rows = sheet.rows.filter((row) => row.rowNumber > headerRowNumber);
-  const isCutOff = sheet.rows.length === MAX_READ_ROW_COUNT;
-  if (isCutOff || rows.length > IMPORT_LIMITS.maxRowCount) {
+  if (rows.length > IMPORT_LIMITS.maxRowCount) {
     throw createFileError({ code: 'too_many_rows' });
   }
   const headers =

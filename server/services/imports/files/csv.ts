@@ -1,4 +1,5 @@
 import { isUtf8 } from 'node:buffer';
+import { setImmediate } from 'node:timers/promises';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 import { REPLACEMENT_CHARACTER } from '../cells';
@@ -6,13 +7,17 @@ import { scoreHeader } from '../header';
 import {
   createFileError,
   HEADER_SEARCH_ROW_COUNT,
-  MAX_READ_ROW_COUNT,
+  MAX_SHEET_ROW_COUNT,
   type Sheet,
   type SheetRow,
 } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 64 * 1024;
+const BATCH_ROW_COUNT = 1000;
+
+/** Millions of them in one cell would overflow the stack of a regular expression. */
+const MAX_QUOTE_PAIR_COUNT = 10_000;
 
 /** Excel's row count. It bounds the time that empty rows take. */
 const MAX_ROW_NUMBER = 1_048_576;
@@ -29,14 +34,17 @@ interface Dialect {
   newline: '\n' | '\r';
 }
 
-export function readCsvSheet(file: Buffer): Sheet {
+export async function readCsvSheet(file: Buffer): Promise<Sheet> {
   const fileText = legacyHookDecode(file);
   if (OTHER_FORMAT.test(fileText)) {
     throw createFileError({ code: 'unsupported_format' });
   }
   const text = fileText.replace(DELIMITER_LINE, '');
   const dialect = detectDialect(text, DELIMITER_LINE.exec(fileText)?.[1]);
-  const rows = parseRows(removeSpacesBeforeQuotes(text, dialect), dialect);
+  const rows = await parseRows(
+    removeSpacesBeforeQuotes(text, dialect),
+    dialect,
+  );
   // In valid UTF-8, U+FFFD is a character that the file really holds.
   if (!isUtf8(file)) requireDecodedRows(rows);
   return { name: '', rows };
@@ -90,32 +98,39 @@ function removeSpacesBeforeQuotes(
 ): string {
   const boundary = `[${delimiter}\r\n]`;
   const quotedCell = new RegExp(
-    `(^|${boundary}) *((?:"[^"]*")+) *(?=${boundary}|$)`,
+    `(^|${boundary}) *((?:"[^"]*"){1,${MAX_QUOTE_PAIR_COUNT}}) *(?=${boundary}|$)`,
     'g',
   );
   return text.replace(quotedCell, '$1$2');
 }
 
-function parseRows(text: string, dialect: Dialect): SheetRow[] {
+async function parseRows(text: string, dialect: Dialect): Promise<SheetRow[]> {
   const rows: SheetRow[] = [];
+  let remainingText = text;
   let rowNumber = 0;
-  Papa.parse<string[]>(text, {
-    ...dialect,
-    // Fast mode splits all of `text` into lines before the first step.
-    fastMode: false,
-    step({ data, errors }) {
+  while (remainingText) {
+    await setImmediate();
+    const { data, errors, meta } = Papa.parse<string[]>(remainingText, {
+      ...dialect,
+      preview: BATCH_ROW_COUNT,
+      // Fast mode would split all of `remainingText` for each batch.
+      fastMode: false,
+    });
+    const [quoteError] = errors;
+    if (quoteError) {
+      rowNumber += (quoteError.row ?? 0) + 1;
+      throw createFileError({ code: 'unclosed_quote', rowNumber });
+    }
+    for (const values of data) {
       rowNumber += 1;
-      if (errors.length > 0) {
-        throw createFileError({ code: 'unclosed_quote', rowNumber });
-      }
-      const cells = data.map((cell) => cell.trim());
+      const cells = values.map((value) => value.trim());
       if (cells.some(Boolean)) rows.push({ rowNumber, cells });
-      // The line end of the last row starts one more.
-      if (rows.length >= MAX_READ_ROW_COUNT || rowNumber > MAX_ROW_NUMBER + 1) {
-        throw createFileError({ code: 'too_many_rows' });
-      }
-    },
-  });
+    }
+    if (rows.length > MAX_SHEET_ROW_COUNT || rowNumber > MAX_ROW_NUMBER) {
+      throw createFileError({ code: 'too_many_rows' });
+    }
+    remainingText = meta.truncated ? remainingText.slice(meta.cursor) : '';
+  }
   return rows;
 }
 

@@ -3,9 +3,9 @@ import { ApiError, IMPORT_LIMITS, type FileProblem } from '@dayline/core';
 /** How many rows at the top of a sheet are searched for its header. */
 export const HEADER_SEARCH_ROW_COUNT = 100;
 
-/** A sheet with this many rows is over the limit wherever its header is, so reading stops there. */
-export const MAX_READ_ROW_COUNT =
-  HEADER_SEARCH_ROW_COUNT + IMPORT_LIMITS.maxRowCount + 1;
+/** A sheet with more rows is over the limit wherever its header is, so reading stops there. */
+export const MAX_SHEET_ROW_COUNT =
+  HEADER_SEARCH_ROW_COUNT + IMPORT_LIMITS.maxRowCount;
 
 export interface SheetRow {
   /** As a spreadsheet program numbers it, from 1. */

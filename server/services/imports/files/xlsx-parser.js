@@ -1,15 +1,20 @@
 /**
  * The child process of xlsx.ts, in JavaScript so that Node runs it unbuilt.
- * Reads a workbook from stdin and writes JSON to stdout: a `FileProblem`, or
- * each `Sheet` with at most as many rows as the argument says.
+ * Reads a workbook from stdin and writes JSON to stdout: each `Sheet`, or a
+ * `FileProblem`. Its argument is the number of rows that a sheet may have.
  */
 import process from 'node:process';
 import { buffer } from 'node:stream/consumers';
-import { unzipSync } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
 const MAX_INFLATED_BYTES = 100 * 1024 * 1024;
+const MAX_PADDED_CELL_COUNT = 20_000_000;
 const MINUTE_MS = 60_000;
+const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+
+/** The start of a cell that has a value, with the column and row of its address. */
+const FILLED_CELL = / r="([A-Z]+)(\d+)"[^>/]*><(?:v|is)>/g;
 
 /** A time with no date lies on day 0 of the workbook's date system, 1900 or 1904. */
 const DAY_ZERO_DATES = ['1899-12-30', '1904-01-01'];
@@ -26,10 +31,18 @@ async function parseWorkbook(file, maxRowCount) {
   );
   if (inflatedBytes > MAX_INFLATED_BYTES) return { code: 'too_many_cells' };
 
+  const sheetFiles = unzipSync(file, {
+    filter: ({ name }) => name.startsWith('xl/worksheets/'),
+  });
+  for (const bytes of Object.values(sheetFiles)) {
+    const problem = findSizeProblem(strFromU8(bytes), maxRowCount);
+    if (problem) return problem;
+  }
+
   const sheets = await readXlsxFile(file);
   return sheets.map(({ sheet, data }) => ({
     name: sheet,
-    rows: convertRows(data, maxRowCount),
+    rows: convertRows(data),
   }));
 }
 
@@ -44,12 +57,34 @@ function listZipEntries(file) {
   return entries;
 }
 
-function convertRows(data, maxRowCount) {
+/** Finds the usual oversized sheets long before a limit of this process would. */
+function findSizeProblem(sheetXml, maxRowCount) {
+  const rowNumbers = new Set();
+  let columnCount = 0;
+  for (const [, columnName, rowNumber] of sheetXml.matchAll(FILLED_CELL)) {
+    rowNumbers.add(rowNumber);
+    columnCount = Math.max(columnCount, getColumnNumber(columnName));
+    if (rowNumbers.size > maxRowCount) return { code: 'too_many_rows' };
+    if (Number(rowNumber) * columnCount > MAX_PADDED_CELL_COUNT) {
+      return { code: 'too_many_cells' };
+    }
+  }
+  return undefined;
+}
+
+/** A is 1, Z is 26 and AA is 27. */
+function getColumnNumber(columnName) {
+  return [...columnName].reduce(
+    (number, letter) => number * ALPHABET.length + ALPHABET.indexOf(letter) + 1,
+    0,
+  );
+}
+
+function convertRows(data) {
   const rows = [];
   for (const [index, values] of data.entries()) {
     if (values.every((value) => value === null)) continue;
     rows.push({ rowNumber: index + 1, cells: values.map(formatValue) });
-    if (rows.length === maxRowCount) break;
   }
   return rows;
 }

@@ -8,7 +8,7 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import type { FileProblem } from '@dayline/core';
 import { Semaphore } from 'async-mutex';
-import { createFileError, MAX_READ_ROW_COUNT, type Sheet } from './sheet';
+import { createFileError, MAX_SHEET_ROW_COUNT, type Sheet } from './sheet';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 
@@ -40,7 +40,7 @@ async function runParser(file: Buffer): Promise<string> {
     [
       `--max-old-space-size=${MAX_HEAP_MB}`,
       PARSER_PATH,
-      String(MAX_READ_ROW_COUNT),
+      String(MAX_SHEET_ROW_COUNT),
     ],
     // The library reads an ISO date cell with no offset in the local timezone.
     { env: { TZ: 'UTC' }, timeout: TIMEOUT_MS, maxBuffer: MAX_OUTPUT_BYTES },
