@@ -16,7 +16,7 @@ describe('a cell', () => {
   it.each([
     ['name', ' Ava\u00A0\n Chen\u200E', 'Ava Chen'],
     ['name', 'Jose\u0301', 'José'],
-    ['name', 'Ava\0\0', 'Ava'],
+    ['name', 'Ava Chen\0\0', 'Ava Chen'],
     ['name', 'Na', 'Na'],
     ['name', 'JOÃO', 'JOÃO'],
     ['phone', '+44 20 7946 0958', '+442079460958'],

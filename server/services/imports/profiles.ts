@@ -3,13 +3,13 @@ import type { ProfileFields } from '../../models/customers/bulk';
 import type { IndexedProfile, ProfileIndex } from '../customers/profile-index';
 import type { ImportedContact } from './contact';
 
-export type NameMismatch = ImportResult['nameMismatches'][number];
+type NameMismatch = ImportResult['nameMismatches'][number];
 
 /** Adds an import's own rule to `ProfileIndex`: a name alone matches a profile that has only that name. */
 export class ImportMatcher {
   private readonly index: ProfileIndex;
   private readonly createdAt: string;
-  private readonly profileByNameKey = new Map<string, IndexedProfile>();
+  private readonly profilesByNameKey = new Map<string, IndexedProfile[]>();
 
   constructor(index: ProfileIndex, createdAt: string) {
     this.index = index;
@@ -18,9 +18,11 @@ export class ImportMatcher {
   }
 
   findProfile(contact: Contact): IndexedProfile | undefined {
-    return hasOnlyName(contact)
-      ? this.profileByNameKey.get(getNameKey(contact.name))
-      : this.index.findMatch(contact);
+    if (!hasOnlyName(contact)) return this.index.findMatch(contact);
+    // A profile can have gained details since, through a match with its alias.
+    return this.profilesByNameKey
+      .get(getNameKey(contact.name))
+      ?.find(hasOnlyName);
   }
 
   addProfile(fields: Contact & Partial<ProfileFields>): IndexedProfile {
@@ -31,30 +33,35 @@ export class ImportMatcher {
   }
 
   private indexName(profile: IndexedProfile): void {
-    if (!hasOnlyName(profile) || this.findProfile(profile)) return;
-    this.profileByNameKey.set(getNameKey(profile.name), profile);
+    if (!hasOnlyName(profile)) return;
+    const nameKey = getNameKey(profile.name);
+    const profiles = this.profilesByNameKey.get(nameKey) ?? [];
+    profiles.push(profile);
+    this.profilesByNameKey.set(nameKey, profiles);
   }
 }
 
 /**
- * Puts the contacts with an email address first. They can give a profile the
- * phone number that another contact matches by, which would otherwise match
- * differently when the file is imported again.
+ * Puts the contacts with an email address first, then those with a phone number.
+ * What they fill in decides what the later ones match, which would otherwise
+ * differ when the file is imported again.
  */
 export function sortForMatching<Entry extends Contact>(
   contacts: Entry[],
 ): Entry[] {
   return [
     ...contacts.filter(({ email }) => email !== null),
-    ...contacts.filter(({ email }) => email === null),
+    ...contacts.filter(({ email, phone }) => email === null && phone !== null),
+    ...contacts.filter(hasOnlyName),
   ];
 }
 
 export function findNameMismatch(
-  { rowNumber, name }: ImportedContact,
+  { rowNumber, name, email }: ImportedContact,
   profile: IndexedProfile,
 ): NameMismatch | undefined {
-  return name === profile.name || getNameKey(name) === getNameKey(profile.name)
+  if (email === null || name === profile.name) return undefined;
+  return getNameKey(name) === getNameKey(profile.name)
     ? undefined
     : { rowNumber, name, profileName: profile.name };
 }

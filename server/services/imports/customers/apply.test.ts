@@ -82,6 +82,14 @@ describe('the rows of one file', () => {
   });
 });
 
+it("does not fill a cleared phone number from a match with the profile's alias", async () => {
+  const alias = { ...AVA, profileId: '0', phone: PHONE };
+
+  const { profiles } = await importRows([{ phone: PHONE }], [AVA], [alias]);
+
+  expect(profiles).toMatchObject([{ phone: null }]);
+});
+
 describe('an exported row', () => {
   it('stays distinct from one with the same name and phone number', async () => {
     const { createdCount } = await importRows([

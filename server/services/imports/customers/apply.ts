@@ -25,7 +25,8 @@ export async function applyEntries(
     unchangedCount: 0,
     nameMismatches: [],
   };
-  /** Each stands for a profile of the export, so it is no other one. */
+  const matcher = new ImportMatcher(index, createdAt);
+  /** Each of these belongs to an exported row, so a row with another id does not match it. */
   const claimedProfiles = new Set<IndexedProfile>();
 
   function fillProfile(profile: IndexedProfile, entry: CustomerEntry): void {
@@ -34,6 +35,21 @@ export async function applyEntries(
     const mismatch = findNameMismatch(entry, profile);
     if (mismatch) outcome.nameMismatches.push(mismatch);
     if (entry.exportedId) claimedProfiles.add(profile);
+  }
+
+  function addProfile(entry: CustomerEntry): void {
+    const { exportedId } = entry;
+    const id = exportedId ? deriveProfileId(shopId, exportedId) : undefined;
+    const profile = matcher.addProfile({ id, ...entry });
+    outcome.createdCount += 1;
+    if (exportedId) claimedProfiles.add(profile);
+  }
+
+  function findByContact(entry: CustomerEntry): IndexedProfile | undefined {
+    const match = matcher.findProfile(entry);
+    const isClaimed = entry.exportedId && match && claimedProfiles.has(match);
+    // An email address belongs to one profile, even a claimed one.
+    return isClaimed ? index.findMatch({ ...entry, phone: null }) : match;
   }
 
   const remainingEntries: CustomerEntry[] = [];
@@ -47,21 +63,12 @@ export async function applyEntries(
     else remainingEntries.push(entry);
   });
 
-  const matcher = new ImportMatcher(index, createdAt);
   await visitInBatches(sortForMatching(remainingEntries), (entry) => {
-    const { exportedId } = entry;
-    const match = matcher.findProfile(entry);
-    const isClaimed = exportedId && match && claimedProfiles.has(match);
-    // An email address belongs to one profile, even a claimed one.
-    const profile = isClaimed
-      ? index.findMatch({ ...entry, phone: null })
-      : match;
-    if (profile) return fillProfile(profile, entry);
-
-    const id = exportedId ? deriveProfileId(shopId, exportedId) : undefined;
-    const newProfile = matcher.addProfile({ id, ...entry });
-    if (exportedId) claimedProfiles.add(newProfile);
-    outcome.createdCount += 1;
+    const profile = findByContact(entry);
+    // A phone number that matched is the profile's already, or only its alias's because the team cleared it.
+    const phone = entry.email === null ? null : entry.phone;
+    if (profile) fillProfile(profile, { ...entry, phone });
+    else addProfile(entry);
   });
 
   outcome.nameMismatches.sort(
