@@ -51,12 +51,13 @@ export const MIN_DATE = '2000-01-01';
 export const MAX_DATE = '2099-12-31';
 export const MAX_JSON_BODY_BYTES = 100 * 1024;
 export const MAX_FRAME_BYTES = 64 * 1024;
+export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 
 /** Upcoming bookings with source `customer`, of one customer at one shop. */
 export const MAX_UPCOMING_CUSTOMER_BOOKINGS = 10;
 
 export const PHOTO_LIMITS = {
-  maxBytes: 10 * 1024 * 1024,
+  maxBytes: MAX_UPLOAD_BYTES,
   maxPixels: 50_000_000,
   maxEdgePx: 2048,
   jpegQuality: 0.8,
@@ -64,7 +65,7 @@ export const PHOTO_LIMITS = {
 };
 
 export const IMPORT_LIMITS = {
-  maxBytes: 10 * 1024 * 1024,
+  maxBytes: MAX_UPLOAD_BYTES,
   /** Rows below the header that are not empty. */
   maxRowCount: 50_000,
 };

@@ -3,7 +3,7 @@ import {
   ApiError,
   createFieldError,
   MAX_JSON_BODY_BYTES,
-  PHOTO_LIMITS,
+  MAX_UPLOAD_BYTES,
 } from '@dayline/core';
 import type { Request, Response } from 'express';
 import multer from 'multer';
@@ -15,7 +15,7 @@ const REPLACEMENT_CHARACTER = '\uFFFD';
 const parseMultipart = promisify(
   multer({
     limits: {
-      fileSize: PHOTO_LIMITS.maxBytes,
+      fileSize: MAX_UPLOAD_BYTES,
       fields: MAX_TEXT_FIELD_COUNT,
       fieldSize: MAX_JSON_BODY_BYTES,
       fieldNestingDepth: 0,
@@ -35,7 +35,7 @@ export async function readMultipartFile(
     ) {
       throw new ApiError(
         'payload_too_large',
-        `file exceeds the limit of ${PHOTO_LIMITS.maxBytes} bytes`,
+        `file exceeds the limit of ${MAX_UPLOAD_BYTES} bytes`,
       );
     }
     throw createFieldError(
