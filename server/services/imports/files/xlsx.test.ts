@@ -84,6 +84,12 @@ describe('a workbook', () => {
     expect(await readFileProblem(file)).toEqual({ code: 'too_many_cells' });
   });
 
+  it('whose shared text adds up to over 48 MB is refused', async () => {
+    const file = await createXlsx(new Array(1700).fill(['a'.repeat(30_000)]));
+
+    expect(await readFileProblem(file)).toEqual({ code: 'too_many_cells' });
+  });
+
   it('that declares over 100 MB of content is refused', async () => {
     const entries = { 'xl/workbook.xml': strToU8('<workbook/>') };
     const file = Buffer.from(zipSync(entries, { level: 0 }));
