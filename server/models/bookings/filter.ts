@@ -75,8 +75,12 @@ export function isUpcoming(nowMs: number): SQL | undefined {
     inArray(bookings.status, ACTIVE_STATUSES),
     gt(bookings.endAt, toTimestamp(nowMs)),
     // Implied by the line above, but the indexes are on `startAt`.
-    gt(bookings.startAt, toTimestamp(nowMs - MAX_DURATION_MS)),
+    canEndAfter(nowMs),
   );
+}
+
+export function canEndAfter(instantMs: number): SQL {
+  return gt(bookings.startAt, toTimestamp(instantMs - MAX_DURATION_MS));
 }
 
 function matchesCustomer({

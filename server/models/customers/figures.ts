@@ -10,13 +10,11 @@ import {
   eq,
   lte,
   not,
-  notExists,
   sql,
   type Column,
   type SQL,
 } from 'drizzle-orm';
-import { QueryBuilder } from 'drizzle-orm/pg-core';
-import { isUpcoming } from '../bookings/filter';
+import { canEndAfter, isUpcoming } from '../bookings/filter';
 import { getOptionalRow, type Database } from '../database';
 import { bookings } from '../tables/bookings';
 import { customerProfiles, customerStats } from '../tables/customers';
@@ -62,10 +60,7 @@ export function findProfileDetail(
       dueSince: getDueSince(nowMs),
       spentMinor: coalesceToZero(customerStats.spentMinor),
       noShowCount: coalesceToZero(customerStats.noShowCount),
-      upcomingCount: database.$count(
-        bookings,
-        and(isBookingOfProfile, isUpcoming(nowMs)),
-      ),
+      upcomingCount: countUpcomingBookings(nowMs),
       lastServiceId: lastBooking.serviceId,
       lastStaffId: lastBooking.staffId,
     })
@@ -82,20 +77,26 @@ export function findProfileDetail(
 }
 
 export function isDue(nowMs: number): SQL | undefined {
-  const upcomingBookings = new QueryBuilder()
-    .select({ id: bookings.id })
-    .from(bookings)
-    .where(and(isBookingOfProfile, isUpcoming(nowMs)));
   return and(
     lte(customerStats.dueAt, toTimestamp(nowMs)),
     not(customerProfiles.blocked),
-    notExists(upcomingBookings),
+    // The planner expects almost no row to match `= 0`, and would then sort all regulars.
+    lte(countUpcomingBookings(nowMs), 0),
   );
 }
 
 export function getDueSince(nowMs: number): SQL<CustomerProfile['dueSince']> {
   const { dueAt } = customerStats;
   return sql`case when ${isDue(nowMs)} then ${dueAt} end`.mapWith(dueAt);
+}
+
+/** With the status in `where`, the planner can read all of the shop's active bookings for each profile. */
+function countUpcomingBookings(nowMs: number): SQL<number> {
+  return sql`(
+    select count(*) filter (where ${isUpcoming(nowMs)})
+    from ${bookings}
+    where ${isBookingOfProfile} and ${canEndAfter(nowMs)}
+  )`.mapWith(Number);
 }
 
 function coalesceToZero(column: Column): SQL<number> {

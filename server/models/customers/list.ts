@@ -37,16 +37,17 @@ export function selectProfilesByName(
   page: ProfilePage<NameSortKey>,
 ): Promise<RankedProfile[]> {
   const conditions = terms ? listRankConditions(shopId, terms) : [sql`true`];
-  const rank = sql<number>`page.rank`;
+  const rank = getRank(conditions).as('rank');
   return database
     .select({ rank, profile: { ...listColumns, dueSince: getDueSince(nowMs) } })
     .from(customerProfiles)
-    .innerJoin(
-      sql`(${buildRankedPage(shopId, conditions, page)}) as page`,
-      eq(customerProfiles.id, sql`page.id`),
-    )
     .leftJoin(customerStats, isStatsOfProfile)
-    .where(eq(customerProfiles.shopId, shopId))
+    .where(
+      and(
+        eq(customerProfiles.shopId, shopId),
+        matchesPage(shopId, conditions, page),
+      ),
+    )
     .orderBy(rank, customerProfiles.nameFolded, customerProfiles.id);
 }
 
@@ -74,11 +75,18 @@ export function selectDueProfiles(
     .limit(limit);
 }
 
+function getRank(rankConditions: SQL[]): SQL<number> {
+  const branches = rankConditions.map(
+    (condition, rank) => sql`when ${condition} then ${rank}::integer`,
+  );
+  return sql`case ${sql.join(branches, sql` `)} end`;
+}
+
 /**
- * Sorting by a computed rank would read every match. Here each rank has a query
+ * Sorting by `getRank` alone would read every match. Here each rank has a query
  * of its own, and PostgreSQL runs them in turn only until the page is full.
  */
-function buildRankedPage(
+function matchesPage(
   shopId: string,
   rankConditions: SQL[],
   { limit, after }: ProfilePage<NameSortKey>,
@@ -86,7 +94,7 @@ function buildRankedPage(
   const { id, nameFolded } = customerProfiles;
   const rankQueries = rankConditions.map(
     (condition, rank) => sql`(
-      select ${id}, ${rank}::integer as rank
+      select ${id}
       from ${customerProfiles}
       where ${and(
         eq(customerProfiles.shopId, shopId),
@@ -98,7 +106,7 @@ function buildRankedPage(
     )`,
   );
   const matches = sql.join(rankQueries, sql` union all `);
-  return sql`select * from (${matches}) as matches limit ${limit}`;
+  return sql`${id} = any(array(select id from (${matches}) as matches limit ${limit}))`;
 }
 
 function isAfter(sortKey: NameSortKey, rank: number): SQL {

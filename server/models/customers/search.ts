@@ -1,5 +1,9 @@
 import { and, eq, or, sql, type Column, type SQL } from 'drizzle-orm';
-import { customerAliases, customerProfiles } from '../tables/customers';
+import {
+  customerAliases,
+  customerProfiles,
+  NAME_WORD_MARKER,
+} from '../tables/customers';
 import { containsPart, containsText } from '../text-search';
 
 /** The last index of `listRankConditions`. */
@@ -34,7 +38,7 @@ export function listRankConditions(shopId: string, terms: SearchTerm[]): SQL[] {
   const startsName = sql`starts_with(${nameFolded}, fold_text(${words.join(' ')}))`;
   const startsWords = and(
     ...words.map((word) =>
-      containsText(searchText, sql`E'\\t' || fold_text(${word})`),
+      containsText(searchText, sql`${NAME_WORD_MARKER} || fold_text(${word})`),
     ),
   );
   return [
@@ -51,7 +55,9 @@ function containsTerms(
   return and(
     ...terms.map(({ text, phoneParts }) =>
       or(
-        containsPart({ folded: searchText, bigrams: searchText }, text),
+        phoneParts.includes(text)
+          ? undefined
+          : containsPart({ folded: searchText, bigrams: searchText }, text),
         ...phoneParts.map((part) => containsText(searchText, sql`${part}`)),
       ),
     ),

@@ -22,6 +22,9 @@ const codePointText = customType<{ data: string }>({
   dataType: () => 'text collate "C"',
 });
 
+/** Folded text has no accents, and a trigram index would skip a marker that is not made of letters. */
+export const NAME_WORD_MARKER = sql`'éé'`;
+
 const PHONE_DIGITS = toDigits(sql`phone`);
 const CONTACT_SEARCH_TEXT = sql`coalesce(' ' || email, '') || coalesce(' +' || ${PHONE_DIGITS}, '')`;
 
@@ -40,10 +43,10 @@ export const customerProfiles = pgTable(
     phone: text(),
     phoneDigits: text().generatedAlwaysAs(PHONE_DIGITS),
     email: text(),
-    // One column, since an import fills its index twice as fast as one over four.
-    // A tab precedes each word of the name, and a plus sign the phone's digits.
+    // One column, since an import fills its index faster than one over several.
+    // `NAME_WORD_MARKER` precedes each word of the name, and a plus sign the phone's digits.
     searchText: text().generatedAlwaysAs(
-      sql`translate(' ' || fold_text(name), ' ', E'\\t') || ' ' || ${toBigrams(sql`fold_text(name)`)} || ${CONTACT_SEARCH_TEXT}`,
+      sql`replace(' ' || fold_text(name), ' ', ${NAME_WORD_MARKER}) || ' ' || ${toBigrams(sql`fold_text(name)`)} || ${CONTACT_SEARCH_TEXT}`,
     ),
     /** Has no length check, since a merge joins two notes in full. */
     notes: text().notNull().default(''),

@@ -1,6 +1,7 @@
 import { LENGTH_BOUNDS } from '@dayline/core';
 import { describe, expect, it } from 'vitest';
 import { readBody } from '../../test/client';
+import { mergeProfiles } from '../../test/customer-links';
 import {
   createProfile,
   editProfile,
@@ -114,6 +115,35 @@ describe('searching', () => {
       await createProfile(shop, AVA);
 
       expect(await listProfileNames(shop, { q })).toEqual([]);
+    },
+  );
+
+  it.each(['07700 900123', '+44 (0)7700 900123'])(
+    'finds a number at each character of typing %s',
+    async (phone) => {
+      const shop = await createEmptyShop();
+      await readBody(shop.owner.patch('', { countryCode: 'GB' }));
+      await createProfile(shop, { phone: '+447700900123' });
+
+      for (let length = 2; length <= phone.length; length++) {
+        const q = phone.slice(0, length);
+        expect(await listProfileNames(shop, { q }), q).toEqual(['Ava Chen']);
+      }
+    },
+  );
+
+  it.each(['old@example.com', '555-0100'])(
+    'finds a profile by "%s" of a merged duplicate',
+    async (q) => {
+      const shop = await createEmptyShop();
+      const profile = await createProfile(shop, AVA);
+      const duplicate = await createProfile(shop, {
+        phone: '212 555 0100',
+        email: 'old@example.com',
+      });
+      await mergeProfiles(shop, profile.id, duplicate.id);
+
+      expect(await listProfileNames(shop, { q })).toEqual([AVA.name]);
     },
   );
 

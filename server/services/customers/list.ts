@@ -2,6 +2,7 @@ import {
   createQueryIntegerSchema,
   createTextSchema,
   getPhoneSearchDigits,
+  getPhoneSearchPrefix,
   idSchema,
   isPhoneSearch,
   LENGTH_BOUNDS,
@@ -97,8 +98,13 @@ function toSearchTerms(
     .filter((text) => !ONLY_PUNCTUATION.test(text))
     .map((text) => ({
       text,
-      phoneParts: isPhoneSearch(text)
-        ? [getPhoneSearchDigits(text, countryCode)]
-        : [],
+      phoneParts: isPhoneSearch(text) ? listPhoneParts(text, countryCode) : [],
     }));
+}
+
+/** The digits alone would miss a start such as "077", whose trunk prefix E.164 drops. */
+function listPhoneParts(text: string, countryCode: string | null): string[] {
+  const digits = getPhoneSearchDigits(text, countryCode);
+  const prefix = getPhoneSearchPrefix(text, countryCode);
+  return prefix && !prefix.includes(digits) ? [digits, prefix] : [digits];
 }

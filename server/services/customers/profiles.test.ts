@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { countStatuses, sendInParallel } from '../../test/client';
+import { mergeProfiles } from '../../test/customer-links';
 import {
   createProfile,
   editProfile,
@@ -132,5 +133,29 @@ describe('editing a profile', () => {
     );
 
     expect(response.body.code).toBe('email_taken');
+  });
+});
+
+describe("a merged duplicate's email address", () => {
+  async function createMergedProfile(shop) {
+    const profile = await createProfile(shop, { email: 'new@example.com' });
+    const duplicate = await createProfile(shop, { email: EMAIL });
+    return mergeProfiles(shop, profile.id, duplicate.id);
+  }
+
+  it('is refused for another profile', async () => {
+    const shop = await createEmptyShop();
+    await createMergedProfile(shop);
+
+    const response = await postProfile(shop, { email: EMAIL });
+
+    expect(response.body.code).toBe('email_taken');
+  });
+
+  it('can become that of the remaining profile', async () => {
+    const shop = await createEmptyShop();
+    const { id } = await createMergedProfile(shop);
+
+    expect((await editProfile(shop, id, { email: EMAIL })).email).toBe(EMAIL);
   });
 });
