@@ -28,7 +28,7 @@ function resolveEntry(names) {
 }
 
 describe('resolveNames', () => {
-  it.each(['CREME  BLOW DRY', 'creme blowdry'])(
+  it.each(['CREME  BLOW DRY', 'creme blowdry.'])(
     'finds the service %s',
     (serviceName) => {
       expect(resolveEntry({ serviceName }).service.name).toBe('Crème blow-dry');

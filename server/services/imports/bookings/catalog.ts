@@ -88,7 +88,7 @@ function requireOneMatch<Item>(
   return match;
 }
 
-/** "Blow-dry", "Blow dry" and "Blowdry" have the same key. */
+/** "Blow-dry", "Blow dry" and "Blowdry." have the same key. */
 function getCatalogKey(name: string): string {
-  return getNameKey(name).replace(/[ \p{Pd}\p{Cf}]/gu, '');
+  return getNameKey(name).replace(/[ .\p{Pd}\p{Cf}]/gu, '');
 }

@@ -88,7 +88,7 @@ function normalizeClock(text: string): string {
   return (
     text
       .replace(/^t|(?<=:\d\d:\d\d)[.,]\d+/g, '')
-      // "0.25" stays, since a spreadsheet means 06:00 by it.
+      // "0.38" stays, since it may be a rounded fraction of a day.
       .replace(/(?<=\d)(?<!^0)[.h](?=\d)/g, ':')
       .replace(/(?<=:\d\d)(?:h|hrs|uhr)$|(?<=[apm])\./g, '')
   );
