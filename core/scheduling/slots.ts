@@ -33,8 +33,6 @@ import {
   type Schedule,
 } from './working-hours';
 
-export type { ScheduledBooking };
-
 export interface SlotRuleInput {
   schedule: Schedule;
   slotStepMin: number;

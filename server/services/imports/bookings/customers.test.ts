@@ -14,8 +14,8 @@ async function linkRows(profiles, rows) {
     [],
   );
   const entries = rows.map((row) => ({ ...CONTACT, ...row }));
-  const profileByEntry = await linkProfiles(index, entries, NOW);
-  return entries.map((entry) => profileByEntry.get(entry));
+  const linkByEntry = await linkProfiles(index, entries, NOW);
+  return entries.map((entry) => linkByEntry.get(entry).profile);
 }
 
 describe('linkProfiles', () => {

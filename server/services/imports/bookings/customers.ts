@@ -1,46 +1,47 @@
-import { getNameKey } from '@dayline/core';
+import { getNameKey, type Contact } from '@dayline/core';
+import { linkContact } from '../../customer-links/link-contact';
 import type {
   IndexedProfile,
   ProfileIndex,
 } from '../../customers/profile-index';
-import type { ImportedContact } from '../contact';
 import { ImportMatcher, sortForMatching } from '../profiles';
 import { visitInBatches } from '../rows';
 import { groupByKey } from './group';
 
-/**
- * Gives each of `entries` its profile, added to `index` if it is new. Booking lists
- * often have names alone, so such a name also matches the sole profile that has it.
- */
-export async function linkProfiles<Entry extends ImportedContact>(
+export type LinkedContact = ReturnType<typeof linkContact>;
+
+/** Links each of `entries` to its profile, which is added to `index` if it is new. */
+export async function linkProfiles<Entry extends Contact>(
   index: ProfileIndex,
   entries: Entry[],
   createdAt: string,
-): Promise<Map<Entry, IndexedProfile>> {
-  const matcher = new ImportMatcher(index, createdAt);
-  const profileByEntry = new Map<Entry, IndexedProfile>();
+): Promise<Map<Entry, LinkedContact>> {
+  const linkByEntry = new Map<Entry, LinkedContact>();
 
-  function linkProfile(entry: Entry, fallback?: IndexedProfile): void {
-    const contact = {
-      name: entry.name,
-      phone: entry.phone,
-      email: entry.email,
-    };
-    const match = matcher.findProfile(contact) ?? fallback;
-    if (match) index.fillEmptyFields(match, contact);
-    profileByEntry.set(entry, match ?? matcher.addProfile(contact));
+  function linkEntry(entry: Entry, match?: IndexedProfile): IndexedProfile {
+    const { name, phone, email } = entry;
+    const linked = linkContact(index, match, { name, phone, email }, createdAt);
+    linkByEntry.set(entry, linked);
+    return linked.profile;
   }
 
   const detailedEntries = entries.filter(({ phone, email }) => phone || email);
-  await visitInBatches(sortForMatching(detailedEntries), linkProfile);
+  await visitInBatches(sortForMatching(detailedEntries), (entry) =>
+    linkEntry(entry, index.findMatch(entry)),
+  );
 
-  const nameOnlyEntries = entries.filter((entry) => !profileByEntry.has(entry));
+  // Many booking lists have names alone, so such a name also matches the sole profile that has it.
+  const matcher = new ImportMatcher(index, createdAt);
   const profilesByName = groupByKey(index.listProfiles(), ({ name }) =>
     getNameKey(name),
   );
+  const nameOnlyEntries = entries.filter((entry) => !linkByEntry.has(entry));
   await visitInBatches(nameOnlyEntries, (entry) => {
-    const profiles = profilesByName.get(getNameKey(entry.name));
-    linkProfile(entry, profiles?.length === 1 ? profiles[0] : undefined);
+    const nameKey = getNameKey(entry.name);
+    const profiles = profilesByName.get(nameKey);
+    const match =
+      profiles?.length === 1 ? profiles[0] : matcher.findProfile(entry);
+    profilesByName.set(nameKey, [linkEntry(entry, match)]);
   });
-  return profileByEntry;
+  return linkByEntry;
 }

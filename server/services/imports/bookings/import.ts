@@ -37,6 +37,7 @@ export async function importBookings(
   const outcome = request.dryRun
     ? await importEntries(context, fileEntries, request)
     : await withShopLock(context, async (context) => {
+        // The timezone can have changed during the wait for the lock.
         const currentEntries =
           context.shop.timezone === timezone
             ? fileEntries
@@ -51,8 +52,14 @@ function readEntries(
   { shop: { timezone, countryCode }, clock }: ShopContext,
   { table, starts, dateOrder }: BookingFile,
 ): Promise<FileEntries> {
-  const nowMs = clock.getNowMs();
-  const options = { ...starts, dateOrder, timezone, countryCode, nowMs };
+  const options = {
+    ...starts,
+    dateOrder,
+    timezone,
+    countryCode,
+    nowMs: clock.getNowMs(),
+    contactCache: new Map(),
+  };
   return readRows(table, (row) => readBookingEntry(row, options));
 }
 
@@ -67,14 +74,14 @@ async function importEntries(
   const { newEntries, unchangedEntries } = plan;
   const index = await loadProfileIndex(database, shop.id);
   const now = toTimestamp(clock.getNowMs());
-  const profileByEntry = await linkProfiles(index, newEntries, now);
+  const linkByEntry = await linkProfiles(index, newEntries, now);
   if (!dryRun) {
     await index.saveChanges(database, shop.id);
-    await saveBookings(context, profileByEntry);
+    await saveBookings(context, linkByEntry);
   }
 
-  const nameMismatches = [...profileByEntry].flatMap(
-    ([entry, profile]) => findNameMismatch(entry, profile) ?? [],
+  const nameMismatches = [...linkByEntry].flatMap(
+    ([entry, { profile }]) => findNameMismatch(entry, profile) ?? [],
   );
   return {
     createdCount: newEntries.length,

@@ -9,24 +9,24 @@ import { publishLiveEvents } from '../../../models/live-events';
 import { insertJobs } from '../../../models/notifications/jobs';
 import { createUpdateEvent, type BookingState } from '../../bookings/changes';
 import type { ShopContext } from '../../context';
-import type { IndexedProfile } from '../../customers/profile-index';
 import { createReminderJobs } from '../../notifications/enqueue';
 import { visitInBatches } from '../rows';
+import type { LinkedContact } from './customers';
 import type { AssignedEntry } from './plan';
 
 /** Writes what `recordNewBooking` does, but queues only the reminders. Call it under the shop's lock. */
 export async function saveBookings(
   context: ShopContext,
-  profileByEntry: Map<AssignedEntry, IndexedProfile>,
+  linkByEntry: Map<AssignedEntry, LinkedContact>,
 ): Promise<void> {
   const { database, shop, user, clock } = context;
   const now = toTimestamp(clock.getNowMs());
-  const emails = [...profileByEntry.keys()].flatMap(({ email }) => email ?? []);
+  const emails = [...linkByEntry.keys()].flatMap(({ email }) => email ?? []);
   const userIdByEmail = await upsertUsers(database, [...new Set(emails)], now);
 
   const bookings: ImportedBooking[] = [];
-  await visitInBatches([...profileByEntry], ([entry, profile]) => {
-    bookings.push(toBooking(entry, profile, userIdByEmail));
+  await visitInBatches([...linkByEntry], ([entry, linked]) => {
+    bookings.push(toBooking(entry, linked, userIdByEmail));
   });
   await insertImportedBookings(database, bookings, {
     shopId: shop.id,
@@ -61,14 +61,13 @@ export async function saveBookings(
 
 function toBooking(
   entry: AssignedEntry,
-  profile: IndexedProfile,
+  { profile, link }: LinkedContact,
   userIdByEmail: Map<string | null, string>,
 ): ImportedBooking {
   return {
     id: randomUUID(),
     clientId: entry.clientId,
     staffId: entry.assignee.id,
-    customerProfileId: profile.id,
     customerName: entry.name,
     customerPhone: entry.typedPhone ?? profile.phone,
     // Never the profile's: the address decides which account sees the booking.
@@ -77,6 +76,7 @@ function toBooking(
     startAt: toTimestamp(entry.startMs),
     partySize: entry.partySize,
     note: entry.notes,
+    ...link,
     ...getBookingTerms(entry.service, entry.partySize),
   };
 }
