@@ -1,5 +1,5 @@
 /** The data migration that follows the SQL ones. It is TypeScript because it parses phone numbers. */
-import type { Pool } from 'pg';
+import type { ServerDependencies } from '../../dependencies';
 import {
   applyStagedLinks,
   createStagingTable,
@@ -22,7 +22,9 @@ import {
 import { loadProfileIndex, type ProfileIndex } from './profile-index';
 
 /** Gives a profile to each booking that has a customer name and none, in one transaction for each shop. */
-export async function linkExistingBookings(pool: Pool): Promise<void> {
+export async function linkExistingBookings(
+  pool: ServerDependencies['pool'],
+): Promise<void> {
   const shops = await withTransaction(pool, selectUnlinkedShops);
   if (shops.length === 0) return;
   for (const shop of shops) {
