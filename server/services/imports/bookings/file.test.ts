@@ -95,7 +95,7 @@ describe('the order of day and month', () => {
   });
 });
 
-describe('a file with no time column', () => {
+describe('a file with one column for the start', () => {
   const csv = `Date,Customer,Service\n${TOMORROW},Ava Chen,Haircut`;
 
   it('takes the time from an XLSX date cell', async () => {
@@ -111,6 +111,25 @@ describe('a file with no time column', () => {
       toInstant('14:10'),
     ]);
   });
+
+  it.each(['date', 'time'])(
+    'reads both from a column mapped as %s',
+    async (startField) => {
+      const shop = await createShop();
+      const columns = [startField, 'name', 'service'].map((field, index) => ({
+        index,
+        field,
+      }));
+
+      await importFile(shop, csv.replace(TOMORROW, '$& 14:10'), {
+        columns: JSON.stringify(columns),
+      });
+
+      expect(await listBookingValues(shop, 'startAt')).toEqual([
+        toInstant('14:10'),
+      ]);
+    },
+  );
 
   it('lacks the field in a dry run if its dates have no time', async () => {
     const result = await importFile(await createShop(), csv, { dryRun: true });

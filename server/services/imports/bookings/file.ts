@@ -4,12 +4,16 @@ import {
   type DateOrder,
   type ImportBookingsRequest,
   type ImportColumn,
+  type ImportField,
 } from '@dayline/core';
+import { findColumn } from '../columns';
 import { createFileError } from '../files/sheet';
 import { readTable, type ImportTable } from '../table';
 import { resolveDateOrder } from './dates/date-order';
 import { parseStarts, type ParsedStarts } from './dates/start-reader';
 import { getStartText } from './dates/start-text';
+
+const START_FIELDS: ImportField[] = ['date', 'time'];
 
 export interface BookingFile extends Pick<
   BookingImportResult,
@@ -45,24 +49,31 @@ async function readBookingTable(
 ): Promise<ImportTable> {
   const table = await readTable(file, request, {
     fields: BOOKING_IMPORT_FIELDS,
-    requiredFields: ['name', 'service', 'date'],
+    requiredFields: ['name', 'service'],
   });
   const { layout } = table;
-  if (layout.columns.some(holdsTime)) return table;
+  const missingStartFields = listMissingStartFields(layout.columns);
+  if (missingStartFields.length === 0) return table;
 
-  if (!request.dryRun)
-    throw createFileError({ code: 'missing_columns' }, 'time');
-  return {
-    ...table,
-    layout: { ...layout, missingFields: [...layout.missingFields, 'time'] },
-    rows: [],
-  };
+  const missingFields = [...missingStartFields, ...layout.missingFields];
+  if (!request.dryRun) {
+    throw createFileError(
+      { code: 'missing_columns' },
+      missingFields.join(', '),
+    );
+  }
+  return { ...table, layout: { ...layout, missingFields }, rows: [] };
 }
 
-function holdsTime({ field, examples }: ImportColumn): boolean {
-  return (
-    field === 'time' ||
-    (field === 'date' &&
-      examples.some((example) => getStartText(example, '').timeText))
+/** The column of either field can hold both. */
+function listMissingStartFields(columns: ImportColumn[]): ImportField[] {
+  const hasJoinedColumn = START_FIELDS.some((field) =>
+    findColumn(columns, field)?.examples.some(hasDateAndTime),
   );
+  if (hasJoinedColumn) return [];
+  return START_FIELDS.filter((field) => !findColumn(columns, field));
+}
+
+function hasDateAndTime(cell: string): boolean {
+  return getStartText(cell, '').timeText !== '';
 }
