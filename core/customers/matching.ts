@@ -33,9 +33,10 @@ export function findMatchingContact<Candidate extends Contact>(
   contact: Contact,
 ): Candidate | undefined {
   const { phone, email } = contact;
-  const emailMatch = candidates.find(
-    (candidate) => email !== null && candidate.email === email,
-  );
+  const emailMatch =
+    email === null
+      ? undefined
+      : candidates.find((candidate) => candidate.email === email);
   if (emailMatch || phone === null) return emailMatch;
 
   const phoneKey = getPhoneKey(contact);

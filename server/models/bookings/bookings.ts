@@ -149,17 +149,17 @@ export function selectPendingCounts(
     .groupBy(bookings.shopId, bookings.staffId);
 }
 
+export const isRequestedBooking = and(
+  eq(bookings.shopId, sql.placeholder('shopId')),
+  eq(bookings.id, sql.placeholder('bookingId')),
+);
+
 const getBookingQuery = definePreparedQuery((database) =>
   database
     .select(bookingColumns)
     .from(bookings)
     .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
-    .where(
-      and(
-        eq(bookings.shopId, sql.placeholder('shopId')),
-        eq(bookings.id, sql.placeholder('bookingId')),
-      ),
-    )
+    .where(isRequestedBooking)
     .prepare('find_booking'),
 );
 

@@ -5,7 +5,7 @@ import { getOptionalRow, type Database } from '../database';
 import { definePreparedQuery, hideFromPlanner } from '../prepared-query';
 import { bookings } from '../tables/bookings';
 import { staffMembers } from '../tables/catalog';
-import { bookingColumns } from './bookings';
+import { bookingColumns, isRequestedBooking } from './bookings';
 import { actorName } from './events';
 
 interface DetailScope {
@@ -62,12 +62,7 @@ const getDetailQuery = definePreparedQuery((database) =>
     .select({ ...bookingColumns, ...detailColumns })
     .from(bookings)
     .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
-    .where(
-      and(
-        eq(bookings.shopId, sql.placeholder('shopId')),
-        eq(bookings.id, sql.placeholder('bookingId')),
-      ),
-    )
+    .where(isRequestedBooking)
     .prepare('find_booking_detail'),
 );
 
