@@ -25,10 +25,8 @@ export const isStatsOfProfile = and(
   eq(customerStats.profileId, customerProfiles.id),
 );
 
-const isBookingOfProfile = and(
-  eq(bookings.shopId, customerProfiles.shopId),
-  eq(bookings.customerProfileId, customerProfiles.id),
-);
+/** Leaves out `shopId`: for a shop that is newer than its statistics, the planner would read all of its bookings. */
+const isBookingOfProfile = eq(bookings.customerProfileId, customerProfiles.id);
 
 export const listColumns = {
   ...profileColumns,

@@ -100,20 +100,20 @@ export const bookings = pgTable(
     index('bookings_customer_index')
       .on(table.customerId, table.startAt, table.id)
       .where(isNotNull(table.customerId)),
+    // Without `shopId`, the foreign key check of each deleted profile can read all of the shop's bookings.
     index('bookings_profile_index').on(
       table.customerProfileId,
+      table.shopId,
       table.startAt,
       table.id,
     ),
-    // Every search reads all of the index's pending list, which by default grows to 4096 kB.
-    index('bookings_search_index')
-      .using(
-        'gin',
-        table.customerNameFolded.op('gin_trgm_ops'),
-        table.customerNameBigrams.op('gin_trgm_ops'),
-        table.customerPhoneDigits.op('gin_trgm_ops'),
-      )
-      .with({ gin_pending_list_limit: 64 }),
+    // The triggers of the migration `flush_search_indexes` keep its pending list short.
+    index('bookings_search_index').using(
+      'gin',
+      table.customerNameFolded.op('gin_trgm_ops'),
+      table.customerNameBigrams.op('gin_trgm_ops'),
+      table.customerPhoneDigits.op('gin_trgm_ops'),
+    ),
     referenceWithinShop(table.shopId, table.serviceId, services),
     referenceWithinShop(table.shopId, table.staffId, staffMembers),
     referenceWithinShop(

@@ -69,7 +69,7 @@ export const customerProfiles = pgTable(
       table.nameFolded,
       table.id,
     ),
-    // A trigger of the migration `maintain_customer_list` empties its pending list.
+    // The triggers of the migration `flush_search_indexes` keep its pending list short.
     index('customer_profiles_search_index').using(
       'gin',
       table.searchText.op('gin_trgm_ops'),
