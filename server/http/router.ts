@@ -1,7 +1,7 @@
-import { pipeline } from 'node:stream/promises';
 import { Router, type Response } from 'express';
 import type { ServerDependencies } from '../dependencies';
 import { Creation, FileContent, FileStream } from '../services/results';
+import { sendFileStream } from './file-stream';
 import { parseJsonBody } from './json-body';
 import { admitRequest } from './request-context';
 import { readRouteInput } from './route-input';
@@ -46,17 +46,4 @@ async function sendResult(response: Response, result: unknown): Promise<void> {
   } else {
     response.json(result);
   }
-}
-
-/** If `chunks` throws, the connection is reset, so no client takes a part for the whole file. */
-async function sendFileStream(
-  response: Response,
-  { chunks, fileName }: FileStream,
-): Promise<void> {
-  await pipeline(chunks, response.attachment(fileName)).catch(
-    (error: NodeJS.ErrnoException) => {
-      const isCancelled = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
-      if (!isCancelled) throw error;
-    },
-  );
 }
