@@ -96,16 +96,3 @@ export async function insertProfile(
     .then(getOnlyRow);
   return id;
 }
-
-export async function updateProfile(
-  database: Database,
-  shopId: string,
-  { id, name, phone, email, notes, blocked }: StoredProfile,
-): Promise<void> {
-  await database
-    .update(customerProfiles)
-    .set({ name, phone, email, notes, blocked })
-    .where(
-      and(eq(customerProfiles.shopId, shopId), eq(customerProfiles.id, id)),
-    );
-}

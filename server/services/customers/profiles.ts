@@ -12,8 +12,8 @@ import {
   findProfileIdByClientId,
   findProfileIdByEmail,
   insertProfile,
-  updateProfile,
 } from '../../models/customers/profiles';
+import { upsertProfile } from '../../models/customers/related';
 import type { ShopContext } from '../context';
 import { createNotFoundError, requireCustomerProfile } from '../lookups';
 import { Creation } from '../results';
@@ -64,7 +64,7 @@ export function editCustomerProfile(
     if (changes.email) {
       await requireAvailableEmail(context, changes.email, profileId);
     }
-    await updateProfile(database, shop.id, {
+    await upsertProfile(database, shop.id, {
       ...profile,
       ...toStoredFields(changes, shop),
     });
