@@ -23,8 +23,11 @@ const SPREADSHEET_MIME_TYPES = [
     : []),
 ];
 
-/** On Android, `shareAsync` can resolve before the receiving app has read the file. */
-const ANDROID_SHARE_RETENTION_MS = 10 * 60_000;
+/**
+ * `shareAsync` resolves while the file is still needed: on Android before the receiving
+ * app has read it, and on iOS when the user cancels one app and returns to the sheet.
+ */
+const SHARE_RETENTION_MS = 10 * 60_000;
 
 export async function pickSpreadsheetAsset(): Promise<DocumentPickerAsset | null> {
   const { assets } = await getDocumentAsync({ type: SPREADSHEET_MIME_TYPES });
@@ -64,11 +67,7 @@ export const files: FileService = {
       deleteFromCache(directory);
       throw error;
     }
-    if (Platform.OS === 'android') {
-      setTimeout(() => deleteFromCache(directory), ANDROID_SHARE_RETENTION_MS);
-    } else {
-      deleteFromCache(directory);
-    }
+    setTimeout(() => deleteFromCache(directory), SHARE_RETENTION_MS);
   },
 
   clearCache() {
