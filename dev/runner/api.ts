@@ -42,6 +42,8 @@ export async function startApi(
   await seedDatabaseIfEmpty(dependencies);
   const socketServer = await startSocketServer(dependencies);
   const server = createDevApp(dependencies).listen(settings.port);
+  // Android reuses a connection unchecked for 10 s and cannot resend a file, and Node would close it after 5 s.
+  server.keepAliveTimeout = 0;
   socketServer.handleUpgrades(server);
   await once(server, 'listening');
   await startJobWorker(dependencies);
