@@ -28,16 +28,19 @@ export async function openImport(kind = 'customers', shop = createOpenShop()) {
   return app;
 }
 
-/** Picks a CSV file of `lines`, and returns it. */
-export async function chooseFile(device, lines = CUSTOMER_LINES, fields = {}) {
+export function createPickedFile(lines = CUSTOMER_LINES) {
   const content = new Blob([lines.join('\n')]);
-  const file = {
+  return {
     name: 'list.csv',
     byteCount: content.size,
     content,
     deleteCopy: jest.fn(),
-    ...fields,
   };
+}
+
+/** Picks a CSV file of `lines`, and returns it. */
+export async function chooseFile(device, lines = CUSTOMER_LINES, fields = {}) {
+  const file = { ...createPickedFile(lines), ...fields };
   device.files.pickSpreadsheet.mockResolvedValueOnce(file);
   await pressControl(/^Choose (another )?file/);
   return file;

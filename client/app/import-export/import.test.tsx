@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import {
   chooseFile,
+  createPickedFile,
   CUSTOMER_LINES,
   IMPORT_ROUTE,
   openImport,
@@ -52,7 +53,7 @@ describe('choosing a file', () => {
   it('is cancelled by Back during the upload', async () => {
     const { device, server } = await openImport();
     const resumeRoute = server.pauseRoute(IMPORT_ROUTE);
-    const file = await chooseFile(device);
+    await chooseFile(device);
     await screen.findByText('Reading your file');
 
     await pressControl('Back');
@@ -61,7 +62,6 @@ describe('choosing a file', () => {
     expect(
       screen.getByRole('button', { name: 'Choose file' }),
     ).toBeOnTheScreen();
-    expect(file.deleteCopy).toHaveBeenCalled();
   });
 });
 
@@ -87,6 +87,30 @@ describe('the columns', () => {
     await pressControl(/^None/, 'radio');
 
     expect(await screen.findByText('Ava Chen · Leo Park')).toBeOnTheScreen();
+  });
+
+  it('follow a header row that is chosen during a dry run', async () => {
+    const { device, server } = await openImport();
+    await chooseFile(device, ['Clients', 'Name', 'Ava Chen']);
+    await pressControl(/^Column names/);
+    const resumeRoute = server.pauseRoute(IMPORT_ROUTE);
+    await pressControl(/^None/, 'radio');
+
+    await pressControl(/^Column names/);
+    await pressControl(/^Row 2/, 'radio');
+    resumeRoute();
+
+    expect(await screen.findByLabelText(/^Name: Full name/)).toBeOnTheScreen();
+  });
+
+  it('are those of the new file after Change', async () => {
+    const { device } = await openImport();
+    await chooseFile(device, ['Product', 'Shampoo']);
+    device.files.pickSpreadsheet.mockResolvedValueOnce(createPickedFile());
+
+    await pressControl('Change file');
+
+    expect(await screen.findByLabelText(/^Name: Full name/)).toBeOnTheScreen();
   });
 
   it('keep a correction after Back from the preview', async () => {
@@ -127,7 +151,7 @@ it('finishes without an import when the file has nothing new', async () => {
 
   await pressControl('Continue');
 
-  expect(await screen.findByText('Nothing new in this file')).toBeOnTheScreen();
+  expect(await screen.findByText('Already in Dayline')).toBeOnTheScreen();
 });
 
 it('lists a row whose email address belongs to another name', async () => {
@@ -135,7 +159,7 @@ it('lists a row whose email address belongs to another name', async () => {
   shop.addCustomer({ name: 'Mei Chen', email: 'ava@mail.example' });
   await openPreview(shop);
 
-  await pressControl('Different names', 'radio');
+  await pressControl('Shared emails', 'radio');
 
   expect(
     screen.getByText(/^“Ava Chen” has the email address of Mei Chen/),
@@ -143,16 +167,14 @@ it('lists a row whose email address belongs to another name', async () => {
 });
 
 describe('an import', () => {
-  it('says on retry that a lost response went through', async () => {
+  it('reports its rows as stored on Retry after a lost response', async () => {
     const { server } = await openPreview();
     server.loseNextResponse(IMPORT_ROUTE);
     await pressControl('Import 2 customers');
 
     await pressControl('Retry');
 
-    expect(
-      await screen.findByText('Your earlier try went through'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('Already in Dayline')).toBeOnTheScreen();
   });
 
   it('offers no Retry after Back to the columns', async () => {
@@ -173,19 +195,35 @@ describe('an import', () => {
 
     await waitFor(() => expect(file.deleteCopy).toHaveBeenCalled());
   });
+});
 
-  it('carries on after the user leaves', async () => {
+describe('an import that the user leaves', () => {
+  async function leaveDuringImport() {
     const { file, server } = await openPreview();
     const resumeRoute = server.pauseRoute(IMPORT_ROUTE);
     await pressControl('Import 2 customers');
     await pressControl('Back');
     await pressControl('Leave');
     await screen.findByText('Bring your data in');
+    return { file, resumeRoute };
+  }
+
+  it('reports its counts in a toast', async () => {
+    const { resumeRoute } = await leaveDuringImport();
+
+    resumeRoute();
+
+    expect(
+      await screen.findByText('2 customers imported, 1 skipped'),
+    ).toBeOnTheScreen();
+  });
+
+  it("keeps the file's copy until it is done", async () => {
+    const { file, resumeRoute } = await leaveDuringImport();
     expect(file.deleteCopy).not.toHaveBeenCalled();
 
     resumeRoute();
 
-    await screen.findByText('2 customers imported, 1 skipped');
-    expect(file.deleteCopy).toHaveBeenCalled();
+    await waitFor(() => expect(file.deleteCopy).toHaveBeenCalled());
   });
 });

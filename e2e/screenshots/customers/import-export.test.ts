@@ -36,12 +36,12 @@ const UNTIDY_CUSTOMERS = createCsvFile('Clients January.csv', [
 
 const BOOKINGS = createCsvFile('Appointments.csv', [
   'Date,Time,Client,Service,Staff,Status',
+  '01/02/2027,09:00,Zoë Wang,Balayage,Maya,Confirmed',
   '02/03/2027,10:00,Ava Chen,Cut and finish,Maya,Confirmed',
   '02/03/2027,10:15,Leo Park,Cut and finish,Maya,Confirmed',
   '02/04/2027,14:30,José Núñez,Skin fade,Theo,Confirmed',
   '02/04/2027,16:00,Mira Patel,Hot stone massage,Priya,Confirmed',
   '02/05/2027,09:00,Tom Reed,Skin fade,Theo,Cancelled',
-  '01/02/2027,09:00,Zoë Wang,Balayage,Maya,Confirmed',
 ]);
 
 async function captureStep(page, text, state) {
@@ -183,9 +183,9 @@ test('a customer import, and the same file again', async ({
   await pressControl(page, 'Import 5 customers');
   await captureStep(page, '5 customers imported', 'result');
 
-  await chooseFile(page, getSamplePath('acuity.csv'), 'Import more customers');
+  await chooseFile(page, getSamplePath('acuity.csv'), 'Import another file');
   await pressControl(page, 'Continue');
-  await captureStep(page, 'Nothing new in this file', 'nothing-new');
+  await captureStep(page, 'Already in Dayline', 'nothing-new');
 
   await pressControl(page, 'Import upcoming bookings');
   await chooseFile(page, getSamplePath('acuity.csv'));
@@ -218,7 +218,7 @@ test('skipped rows and name mismatches', async ({ page, backend }) => {
   await pressControl(page, 'Import 2 customers');
   await captureStep(page, '2 customers imported', 'result-skipped');
 
-  await pressControl(page, 'Different names', 'radio');
+  await pressControl(page, 'Shared emails', 'radio');
   await captureStep(page, 'has the email address of', 'result-names');
 });
 

@@ -1,4 +1,4 @@
-import { assignField } from './column-mapping';
+import { assignField, canSupplyField } from './column-mapping';
 
 function assignLastColumn(fields, field) {
   const mapping = [...fields, null].map((field, index) => ({ index, field }));
@@ -23,4 +23,8 @@ it('replaces the parts of a name with a full name', () => {
     null,
     'name',
   ]);
+});
+
+it('lets a date column supply the time', () => {
+  expect(canSupplyField([{ index: 0, field: 'date' }], 'time')).toBe(true);
 });

@@ -8,9 +8,17 @@ const NAME_FIELDS: ImportField[] = [
   'lastName',
 ];
 
-/** A part of a name stands in for `name`. */
-export function hasField(mapping: ColumnMapping, field: ImportField): boolean {
-  const fields = field === 'name' ? NAME_FIELDS : [field];
+/** The fields whose columns can supply a required field, where there are several. */
+const SOURCES_BY_FIELD: Partial<Record<ImportField, ImportField[]>> = {
+  name: NAME_FIELDS,
+  time: ['time', 'date'],
+};
+
+export function canSupplyField(
+  mapping: ColumnMapping,
+  field: ImportField,
+): boolean {
+  const fields = SOURCES_BY_FIELD[field] ?? [field];
   return mapping.some(
     (column) => column.field && fields.includes(column.field),
   );

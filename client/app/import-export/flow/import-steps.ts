@@ -8,8 +8,6 @@ interface StepData {
   choices: ImportChoices;
   /** Whether `choices` have changed since the dry run that gave `report`. */
   isEdited: boolean;
-  /** How often the import has been sent with these `choices`. */
-  attemptCount: number;
 }
 
 /** A step after the choice of a file. */
@@ -27,7 +25,7 @@ export function createColumnsStep(
   report: ImportReport,
   choices: ImportChoices,
 ): ImportStep {
-  return { name: 'columns', report, choices, isEdited: false, attemptCount: 0 };
+  return { name: 'columns', report, choices, isEdited: false };
 }
 
 /** Returns the stack of `steps` after Continue, given the dry run of `choices`. */

@@ -67,14 +67,15 @@ export function useImportFlow(kind: ImportKind): ImportFlow {
     onStepBack: stepBack,
   });
 
+  /** Also drops the dry run and the problem of the previous `steps`. */
   function showSteps(newSteps: ImportStep[]): void {
     dryRun.cancel();
     setProblem(null);
     setSteps(newSteps);
   }
 
-  function replaceStep(newStep: ImportStep): void {
-    showSteps([...steps.slice(0, -1), newStep]);
+  function showError(error: unknown): void {
+    setProblem(describeImportError(error));
   }
 
   function stepBack(): void {
@@ -86,12 +87,7 @@ export function useImportFlow(kind: ImportKind): ImportFlow {
     if (remainingSteps.length === 0) setFile(null);
   }
 
-  function showError(error: unknown): void {
-    setProblem(describeImportError(error));
-  }
-
   function readColumns(pickedFile: PickedFile, choices: ImportChoices): void {
-    setProblem(null);
     dryRun.start(
       { file: pickedFile, choices },
       {
@@ -106,7 +102,7 @@ export function useImportFlow(kind: ImportKind): ImportFlow {
       onSuccess(pickedFile) {
         if (!pickedFile) return;
         setFile(pickedFile);
-        setSteps([]);
+        showSteps([]);
         if (pickedFile.byteCount > IMPORT_LIMITS.maxBytes) {
           setProblem(TOO_LARGE_PROBLEM);
         } else {
@@ -115,16 +111,22 @@ export function useImportFlow(kind: ImportKind): ImportFlow {
       },
       onError() {
         setFile(null);
-        setSteps([]);
+        showSteps([]);
         setProblem(PICKER_PROBLEM);
       },
     });
   }
 
+  function detectColumns(headerRowNumber?: number): void {
+    if (!file) return;
+    showSteps(steps);
+    readColumns(file, { headerRowNumber });
+  }
+
   function editChoices(changes: ImportChoices): void {
     if (!step) return;
     const choices = { ...step.choices, ...changes };
-    replaceStep({ ...step, choices, isEdited: true });
+    showSteps([...steps.slice(0, -1), { ...step, choices, isEdited: true }]);
   }
 
   function openNextStep(): void {
@@ -140,23 +142,18 @@ export function useImportFlow(kind: ImportKind): ImportFlow {
     }
   }
 
-  function sendImport(previewStep: ImportStep): void {
-    if (!file) return;
-    const sentStep = {
-      ...previewStep,
-      attemptCount: previewStep.attemptCount + 1,
-    };
-    replaceStep(sentStep);
+  function startImport(): void {
+    if (!file || !step) return;
+    setProblem(null);
     importAction.save(
-      { file, choices: sentStep.choices },
+      { file, choices: step.choices },
       {
         onSuccess(report) {
           setFile(null);
-          setSteps([{ ...sentStep, name: 'result', report }]);
+          setSteps([{ ...step, name: 'result', report }]);
         },
         onRefusal: { invalid_file: showError, payload_too_large: showError },
-        onRetry: () => sendImport(sentStep),
-        failureMessage: "Couldn't finish the import.",
+        failureMessage: "Couldn't finish the import. It's safe to try again.",
       },
     );
   }
@@ -171,11 +168,10 @@ export function useImportFlow(kind: ImportKind): ImportFlow {
     isImporting: importAction.isSaving,
     uploadProgress,
     pickFile,
-    detectColumns: (headerRowNumber) =>
-      file && readColumns(file, { headerRowNumber }),
+    detectColumns,
     editChoices,
     openNextStep,
-    startImport: () => step && sendImport(step),
+    startImport,
   };
 }
 
@@ -188,11 +184,7 @@ function useToastWhenUnfocused(
   const showToast = useShowToast();
   return (report) => {
     if (navigation.isFocused()) return;
-    const { title } = describeOutcome(
-      { report, attemptCount: 1 },
-      kind,
-      formatter,
-    );
+    const { title } = describeOutcome(report, kind, formatter);
     const skippedCount = report.skippedRows.length;
     showToast({
       kind: 'success',

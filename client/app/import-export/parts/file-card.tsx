@@ -1,5 +1,6 @@
 import type { Formatter } from '@dayline/core';
 import type { ReactNode } from 'react';
+import { Button } from '@/components/controls/button';
 import { IconCircle } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
@@ -11,11 +12,16 @@ const BYTES_PER_MB = 1024 * BYTES_PER_KB;
 
 interface FileCardProps {
   file: PickedFile;
+  onChange?: () => void;
   /** A row under the file's. */
   children?: ReactNode;
 }
 
-export function FileCard({ file, children }: FileCardProps): ReactNode {
+export function FileCard({
+  file,
+  onChange,
+  children,
+}: FileCardProps): ReactNode {
   const formatter = useFormatter();
   return (
     <RowGroup>
@@ -23,6 +29,18 @@ export function FileCard({ file, children }: FileCardProps): ReactNode {
         title={file.name}
         subtitle={formatFileSize(file.byteCount, formatter)}
         leading={<IconCircle icon="file-text" tone="blue" />}
+        trailing={
+          onChange && (
+            <Button
+              label="Change"
+              accessibilityLabel="Change file"
+              variant="text"
+              size="small"
+              requiresNetwork
+              onPress={onChange}
+            />
+          )
+        }
       />
       {children}
     </RowGroup>

@@ -24,7 +24,8 @@ const GUIDE_BY_KIND: Record<
     facts: [
       "One upcoming booking per row, in your shop's local time.",
       'Services and staff are matched by name, so add them to Dayline first.',
-      'Nothing is double-booked, and the import sends no emails.',
+      'Nothing is double-booked.',
+      'Nobody gets an email now. A booking with an email address gets the usual reminder.',
     ],
   },
 };

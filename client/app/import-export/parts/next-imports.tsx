@@ -20,7 +20,7 @@ export function NextImports({ flow }: { flow: ImportFlow }): ReactNode {
           />
         )}
         <Row
-          title={`Import more ${flow.kind}`}
+          title="Import another file"
           leading={<RowIcon icon="file-text" tone="blue" />}
           requiresNetwork
           onPress={flow.pickFile}

@@ -9,7 +9,7 @@ import { useContentStyle } from '@/components/layout/scroll-content';
 import { SectionHeader } from '@/components/layout/section-header';
 import type { ImportReport } from '@/hooks/data/imports';
 import { useColors } from '@/theme';
-import { describeSkippedRow } from '../wording/skipped-rows';
+import { describeSkippedRow, sortSkippedRows } from '../wording/skipped-rows';
 import { useStyles } from './row-issue-list-styles';
 
 type RowIssue = SkippedRow | ImportReport['nameMismatches'][number];
@@ -19,6 +19,7 @@ interface RowIssueListProps {
   skippedTitle: string;
   /** Scrolls with the list, above it. */
   children: ReactNode;
+  footer?: ReactElement | null;
 }
 
 /** Lists the skipped rows or the name mismatches. Either can be too long to scroll past to the other. */
@@ -26,13 +27,14 @@ export function RowIssueList({
   report,
   skippedTitle,
   children,
+  footer,
 }: RowIssueListProps): ReactNode {
   const styles = useStyles();
   const contentStyle = useContentStyle();
   const [groupIndex, setGroupIndex] = useState(0);
   const groups = [
-    { title: skippedTitle, issues: report.skippedRows },
-    { title: 'Different names', issues: report.nameMismatches },
+    { title: skippedTitle, issues: sortSkippedRows(report.skippedRows) },
+    { title: 'Shared emails', issues: report.nameMismatches },
   ].filter(({ issues }) => issues.length > 0);
   const group = groups[groupIndex];
 
@@ -61,6 +63,7 @@ export function RowIssueList({
         </>
       }
       renderItem={renderIssue}
+      ListFooterComponent={footer}
     />
   );
 }
@@ -84,7 +87,7 @@ function IssueCard({ issue }: { issue: RowIssue }): ReactNode {
       <Text variant="detail" color={colors.body} style={styles.reason}>
         {isSkipped
           ? describeSkippedRow(issue)
-          : `“${issue.name}” has the email address of ${issue.profileName}, so it counts as that customer.`}
+          : `“${issue.name}” has the email address of ${issue.profileName}, so they count as one customer. To keep them apart, remove it from this row.`}
       </Text>
     </Card>
   );

@@ -5,7 +5,7 @@ import { Notice } from '@/components/feedback/notice';
 import { useContentStyle } from '@/components/layout/scroll-content';
 import type { ImportReport } from '@/hooks/data/imports';
 import { joinWithAnd } from '@/services/join-with-and';
-import { assignField, hasField } from '../flow/column-mapping';
+import { assignField, canSupplyField } from '../flow/column-mapping';
 import type { StepProps } from '../flow/use-import-flow';
 import { ColumnCard } from '../parts/column-card';
 import { ContinueFooter } from '../parts/continue-footer';
@@ -22,7 +22,7 @@ export function ColumnsStep({ flow, step }: StepProps): ReactNode {
   const { report } = step;
   const mapping = step.choices.columns ?? report.columns;
   const missingFields = report.missingFields.filter(
-    (field) => !(step.isEdited && hasField(mapping, field)),
+    (field) => !(step.isEdited && canSupplyField(mapping, field)),
   );
 
   function selectField(index: number, field: ImportField | null): void {
@@ -63,7 +63,7 @@ export function ColumnsStep({ flow, step }: StepProps): ReactNode {
               message="Tap a column to change what it's imported as."
             />
             {flow.file && (
-              <FileCard file={flow.file}>
+              <FileCard file={flow.file} onChange={flow.pickFile}>
                 <HeaderRowPicker
                   rowNumber={report.headerRowNumber}
                   onSelect={flow.detectColumns}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
-import { Notice } from '@/components/feedback/notice';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { StepProps } from '../flow/use-import-flow';
 import { ProblemNotice } from '../parts/problem-notice';
@@ -30,17 +29,9 @@ export function PreviewStep({ flow, step }: StepProps): ReactNode {
         <StepHeading
           stage="Preview"
           title="Ready to import"
-          message="This is what your file will add to Dayline."
+          message="Check that we've read your file correctly."
         />
         {problem && <ProblemNotice problem={problem} />}
-        {!problem && step.attemptCount > 0 && (
-          <Notice
-            tone="warning"
-            icon="alert-triangle"
-            title="The import may not have finished"
-            message="It's safe to try again. Nothing is added twice."
-          />
-        )}
         <RowCounts kind={kind} report={report} />
         <PreviewRows rows={report.previewRows} />
       </RowIssueList>

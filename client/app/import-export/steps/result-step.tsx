@@ -19,10 +19,8 @@ export function ResultStep({ flow, step }: StepProps): ReactNode {
   const formatter = useFormatter();
   const { kind } = flow;
   const { report } = step;
-  const outcome = describeOutcome(step, kind, formatter);
+  const outcome = describeOutcome(report, kind, formatter);
   const hasStoredRows = countChangedRows(report) + report.unchangedCount > 0;
-  const hasIssues =
-    report.skippedRows.length + report.nameMismatches.length > 0;
   useAnnouncement(outcome.title);
 
   return (
@@ -46,10 +44,13 @@ export function ResultStep({ flow, step }: StepProps): ReactNode {
         )
       }
     >
-      <RowIssueList report={report} skippedTitle="Skipped rows">
+      <RowIssueList
+        report={report}
+        skippedTitle="Skipped rows"
+        footer={hasStoredRows ? <NextImports flow={flow} /> : null}
+      >
         <EmptyState {...outcome} />
         <RowCounts kind={kind} report={report} />
-        {hasStoredRows && !hasIssues && <NextImports flow={flow} />}
       </RowIssueList>
     </StepScreen>
   );

@@ -3,6 +3,7 @@ import type { IconName } from '@/components/display/icon';
 import type { ImportKind, ImportReport } from '@/hooks/data/imports';
 import type { Tone } from '@/theme';
 import { countChangedRows } from '../flow/import-steps';
+import { needsFix } from './skipped-rows';
 
 const SINGULAR_BY_KIND: Record<ImportKind, string> = {
   customers: 'customer',
@@ -17,53 +18,62 @@ interface Outcome {
 }
 
 /** "1 booking" or "1,250 customers" */
+function formatRowCount(
+  rowCount: number,
+  kind: ImportKind,
+  formatter: Formatter,
+): string {
+  const noun = rowCount === 1 ? SINGULAR_BY_KIND[kind] : kind;
+  return `${formatter.formatNumber(rowCount)} ${noun}`;
+}
+
 export function formatChangedRows(
   report: ImportReport,
   kind: ImportKind,
   formatter: Formatter,
 ): string {
-  const rowCount = countChangedRows(report);
-  const noun = rowCount === 1 ? SINGULAR_BY_KIND[kind] : kind;
-  return `${formatter.formatNumber(rowCount)} ${noun}`;
+  return formatRowCount(countChangedRows(report), kind, formatter);
 }
 
-/** `attemptCount` is 0 where a dry run found nothing to import. */
 export function describeOutcome(
-  { report, attemptCount }: { report: ImportReport; attemptCount: number },
+  report: ImportReport,
   kind: ImportKind,
   formatter: Formatter,
 ): Outcome {
-  const hasSkippedRows = report.skippedRows.length > 0;
+  const skipSummary = summarizeSkippedRows(report, kind, formatter);
   if (countChangedRows(report) > 0) {
     return {
       icon: 'check',
       tone: 'primary',
       title: `${formatChangedRows(report, kind, formatter)} imported`,
-      message: hasSkippedRows
-        ? 'To add the skipped rows, fix them and import the file again. Nothing is added twice.'
-        : 'No rows were skipped.',
+      message: skipSummary ?? 'No rows were skipped.',
     };
   }
+  // Also the outcome of a retry after a lost response.
   if (report.unchangedCount > 0) {
     return {
       icon: 'check',
       tone: 'primary',
-      // An attempt whose response was lost has stored the rows.
-      title:
-        attemptCount > 1
-          ? 'Your earlier try went through'
-          : 'Nothing new in this file',
-      message: hasSkippedRows
-        ? `Apart from the skipped rows, these ${kind} are already in Dayline.`
-        : `These ${kind} are all in Dayline already.`,
+      title: 'Already in Dayline',
+      message: skipSummary ?? "There's nothing more to add from this file.",
     };
   }
   return {
     icon: 'alert-triangle',
     tone: 'warning',
     title: 'Nothing to import',
-    message: hasSkippedRows
-      ? 'Every row was skipped, for the reasons below. Fix them and choose the file again.'
-      : 'This file has no rows under its column names.',
+    message: skipSummary ?? 'This file has no rows under its column names.',
   };
+}
+
+function summarizeSkippedRows(
+  { skippedRows }: ImportReport,
+  kind: ImportKind,
+  formatter: Formatter,
+): string | null {
+  if (skippedRows.length === 0) return null;
+  const faultyRowCount = skippedRows.filter(needsFix).length;
+  return faultyRowCount > 0
+    ? `${formatRowCount(faultyRowCount, kind, formatter)} couldn't be added. Fix the file and import it again. Nothing is added twice.`
+    : 'The skipped rows are listed below.';
 }

@@ -1,4 +1,4 @@
-import { describeSkippedRow } from './skipped-rows';
+import { describeSkippedRow, sortSkippedRows } from './skipped-rows';
 
 it.each([
   ['missing_value', 'time', null, 'The start time is missing.'],
@@ -16,4 +16,16 @@ it.each([
   expect(describeSkippedRow({ rowNumber: 2, code, field, value })).toBe(
     expected,
   );
+});
+
+it('sorts the rows that need a fix before past bookings', () => {
+  const rows = [
+    { rowNumber: 2, code: 'not_upcoming' },
+    { rowNumber: 3, code: 'slot_taken' },
+    { rowNumber: 4, code: 'unknown_name' },
+  ];
+
+  expect(sortSkippedRows(rows).map(({ rowNumber }) => rowNumber)).toEqual([
+    3, 4, 2,
+  ]);
 });

@@ -29,6 +29,16 @@ const PREDICATES: Partial<Record<SkippedRow['code'], TextByField>> = {
   },
 };
 
+/** False for a row that was never a customer or an upcoming booking. */
+export function needsFix({ code }: SkippedRow): boolean {
+  return code !== 'not_upcoming' && code !== 'header_or_total';
+}
+
+/** Puts first the rows that need a fix, which years of past bookings would hide. */
+export function sortSkippedRows(rows: SkippedRow[]): SkippedRow[] {
+  return [...rows.filter(needsFix), ...rows.filter((row) => !needsFix(row))];
+}
+
 /** Words the reason for a skipped row as one or two sentences. */
 export function describeSkippedRow(row: SkippedRow): string {
   const predicate = row.field && PREDICATES[row.code]?.[row.field];
