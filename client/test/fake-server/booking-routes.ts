@@ -101,6 +101,7 @@ function matchesQuery(booking, query, shop) {
     (!query.from || query.from <= date) &&
     (!query.to || date <= query.to) &&
     (!query.upcoming || isUpcoming(shop, booking)) &&
+    (!query.ended || Date.parse(booking.endAt) <= shop.server.nowMs) &&
     matchesSearch(booking, query.q ?? '')
   );
 }
