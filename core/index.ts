@@ -6,6 +6,7 @@ export * from './errors';
 export * from './formatter';
 export * from './insights/input';
 export * from './insights/insights';
+export * from './insights/range';
 export * from './limits';
 export * from './message-draft';
 export * from './money';

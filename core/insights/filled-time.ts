@@ -1,4 +1,4 @@
-import { OCCUPYING_STATUSES } from '../booking-status';
+import { isOccupyingStatus } from '../booking-status';
 import { getWorkingIntervals } from '../scheduling/working-hours';
 import type { Insights } from '../schemas/customers/insights';
 import { listDates, MS_PER_MINUTE } from '../time/calendar-date';
@@ -29,7 +29,7 @@ export function measureFilledTime(
  * the date of the first booking and, for someone inactive, until that of the last.
  */
 function listWorkingIntervals(
-  { from, to, schedule }: InsightsInput,
+  { from, to, range, schedule }: InsightsInput,
   { id, active, firstStartMs, lastStartMs }: BookedStaffMember,
 ): Interval[] {
   const { timezone } = schedule;
@@ -39,7 +39,12 @@ function listWorkingIntervals(
     .filter((date) => firstDate <= date && date <= lastDate)
     .flatMap((date) =>
       getWorkingIntervals(schedule, id, resolveZonedDay(date, timezone)),
-    );
+    )
+    .filter(({ startMs }) => startMs < range.startsBeforeMs)
+    .map(({ startMs, endMs }) => ({
+      startMs,
+      endMs: Math.min(endMs, range.startsBeforeMs),
+    }));
 }
 
 function listOccupiedIntervals(
@@ -49,8 +54,7 @@ function listOccupiedIntervals(
   return bookings
     .filter(
       (booking) =>
-        booking.staffId === staffId &&
-        OCCUPYING_STATUSES.includes(booking.status),
+        booking.staffId === staffId && isOccupyingStatus(booking.status),
     )
     .map(({ startMs, durationMin, bufferMin }) => ({
       startMs,

@@ -1,6 +1,6 @@
 import type { ScheduledBooking } from '../scheduling/capacity';
 import type { Schedule } from '../scheduling/working-hours';
-import type { InsightsQuery } from '../schemas/customers/insights';
+import type { InsightsRange } from './range';
 
 export interface PricedBooking extends ScheduledBooking {
   priceMinor: number;
@@ -11,7 +11,7 @@ export interface NamedEntity {
   name: string;
 }
 
-/** A staff member who has ever had a booking, with the starts of their earliest and latest. */
+/** A staff member with a booking in one of `SCHEDULED_STATUSES`, and the starts of their earliest and latest. */
 export interface BookedStaffMember extends NamedEntity {
   /** False once deactivated or deleted. */
   active: boolean;
@@ -22,9 +22,13 @@ export interface BookedStaffMember extends NamedEntity {
 /** The starts of one customer's first visit ever, and of their last visit in the range. */
 export type VisitSpan = [firstStartMs: number, lastStartMs: number];
 
-export interface InsightsInput extends InsightsQuery {
+export interface InsightsInput {
+  from: string;
+  to: string;
+  range: InsightsRange;
+  nowMs: number;
   schedule: Schedule;
-  /** Those that start in the range and have one of `SCHEDULED_STATUSES`. */
+  /** Those that start in `range` and have one of `SCHEDULED_STATUSES`. */
   bookings: PricedBooking[];
   services: NamedEntity[];
   staff: BookedStaffMember[];

@@ -11,6 +11,11 @@ function computeFor({ bookings = [], staffMember, schedule }) {
   return computeInsights({
     from: MONDAY,
     to: NEXT_MONDAY,
+    range: {
+      startsFromMs: toMs('00:00'),
+      startsBeforeMs: toMs('24:00', NEXT_MONDAY),
+    },
+    nowMs: toMs('24:00', NEXT_MONDAY),
     schedule: createSchedule(schedule),
     bookings: bookings.map((fields) => ({
       staffId: 'mia',

@@ -1,9 +1,11 @@
+import { isActiveStatus } from '../booking-status';
 import type { Insights, RankedRevenue } from '../schemas/customers/insights';
 import {
   getUtcDate,
   getUtcMidnightMs,
   listDates,
   MS_PER_DAY,
+  MS_PER_MINUTE,
 } from '../time/calendar-date';
 import { createWallClockConverter } from '../time/wall-clock-converter';
 import { countBusyHours } from './busy-hours';
@@ -15,17 +17,24 @@ type Revenue = Pick<Insights, 'revenueMinor' | 'completedCount'>;
 const NO_REVENUE: Revenue = { revenueMinor: 0, completedCount: 0 };
 
 export function computeInsights(input: InsightsInput): Insights {
-  const { from, to, schedule, bookings, services, staff, visitSpans } = input;
+  const { from, to, range, nowMs, schedule, services, staff, visitSpans } =
+    input;
+  const bookings = unmarkBookingsInProgress(input);
   const toWallClockMs = createWallClockConverter(schedule.timezone);
   const getMidnightMs = (instantMs: number): number =>
     Math.floor(toWallClockMs(instantMs) / MS_PER_DAY) * MS_PER_DAY;
 
   const visits = bookings.filter(({ status }) => status === 'completed');
   const noShows = bookings.filter(({ status }) => status === 'no_show');
+  const unmarkedBookings = bookings.filter(
+    (booking) =>
+      isActiveStatus(booking.status) &&
+      getEndMs(booking) <= (range.markedByMs ?? nowMs),
+  );
   const returningSpans = visitSpans.filter(
     ([firstMs, lastMs]) => getMidnightMs(firstMs) < getMidnightMs(lastMs),
   );
-  const { workingMin, filledMin } = measureFilledTime(input);
+  const { workingMin, filledMin } = measureFilledTime({ ...input, bookings });
   const revenueByMidnight = sumRevenue(visits, ({ startMs }) =>
     getMidnightMs(startMs),
   );
@@ -35,6 +44,7 @@ export function computeInsights(input: InsightsInput): Insights {
     revenueMinor: visits.reduce((sum, { priceMinor }) => sum + priceMinor, 0),
     completedCount: visits.length,
     bookingCount: bookings.length,
+    unmarkedCount: unmarkedBookings.length,
     noShowCount: noShows.length,
     noShowRate: getRate(noShows.length, noShows.length + visits.length),
     workingMin,
@@ -59,6 +69,21 @@ export function computeInsights(input: InsightsInput): Insights {
     firstBookingDate:
       staff.length > 0 ? getUtcDate(toWallClockMs(firstStartMs)) : null,
   };
+}
+
+function unmarkBookingsInProgress({
+  bookings,
+  range: { markedByMs = Infinity },
+}: InsightsInput): PricedBooking[] {
+  return bookings.map((booking) =>
+    getEndMs(booking) > markedByMs
+      ? { ...booking, status: 'confirmed' }
+      : booking,
+  );
+}
+
+function getEndMs({ startMs, durationMin }: PricedBooking): number {
+  return startMs + durationMin * MS_PER_MINUTE;
 }
 
 function getRate(part: number, whole: number): number | null {

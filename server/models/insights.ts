@@ -1,13 +1,15 @@
 /** The input of `computeInsights`. Deleted services and staff members are included. */
 import {
   SCHEDULED_STATUSES,
+  toTimestamp,
   type BookedStaffMember,
+  type InsightsRange,
   type NamedEntity,
   type PricedBooking,
   type VisitSpan,
 } from '@dayline/core';
-import { and, eq, isNotNull, max, min, sql } from 'drizzle-orm';
-import { matchesFilter, type BookingFilter } from './bookings/filter';
+import { and, eq, inArray, isNotNull, lte, max, min, sql } from 'drizzle-orm';
+import { matchesFilter } from './bookings/filter';
 import { groupColumns, sharedColumns } from './bookings/scheduled';
 import { toEpochMs } from './columns';
 import { getOnlyRow, type Database } from './database';
@@ -18,7 +20,7 @@ import { customerStats } from './tables/customers';
 export async function selectPricedBookings(
   database: Database,
   shopId: string,
-  range: BookingFilter,
+  range: InsightsRange,
 ): Promise<PricedBooking[]> {
   const groups = await database
     .select({ ...groupColumns, priceMinor: bookings.priceMinor })
@@ -33,7 +35,7 @@ export async function selectPricedBookings(
 export async function selectVisitSpans(
   database: Database,
   shopId: string,
-  range: BookingFilter,
+  range: InsightsRange,
 ): Promise<VisitSpan[]> {
   const lastVisits = database
     .select({
@@ -41,7 +43,14 @@ export async function selectVisitSpans(
       startAt: max(bookings.startAt).as('last_start_at'),
     })
     .from(bookings)
-    .where(matchesFilter(shopId, { ...range, statuses: ['completed'] }))
+    .where(
+      and(
+        matchesFilter(shopId, { ...range, statuses: ['completed'] }),
+        range.markedByMs
+          ? lte(bookings.endAt, toTimestamp(range.markedByMs))
+          : undefined,
+      ),
+    )
     .groupBy(bookings.customerProfileId)
     .as('last_visits');
   const { visitSpans } = await database
@@ -73,7 +82,12 @@ export function selectBookedStaff(
       last: max(bookings.startAt).as('last'),
     })
     .from(bookings)
-    .where(eq(bookings.staffId, staffMembers.id))
+    .where(
+      and(
+        eq(bookings.staffId, staffMembers.id),
+        inArray(bookings.status, SCHEDULED_STATUSES),
+      ),
+    )
     .as('starts');
   return database
     .select({

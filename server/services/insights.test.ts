@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { createBooking, postStatus } from '../test/bookings';
+import { cancelBooking, createBooking, postStatus } from '../test/bookings';
 import { readBody } from '../test/client';
+import { listProfiles } from '../test/customers';
 import {
   createService,
   createShop,
@@ -8,6 +9,8 @@ import {
   createWeek,
   setHours,
 } from '../test/shops';
+import { setClock } from '../test/test-server';
+import { toInstant, TOMORROW } from '../test/time';
 
 /** In New York, the clocks go from 02:00 to 03:00 on that Sunday. */
 const WEEKEND = { from: '2030-03-09', to: '2030-03-10' };
@@ -64,6 +67,11 @@ function getInsights(shop, range = WEEKEND) {
   return readBody(shop.owner.get('/insights', range));
 }
 
+async function findProfileId(shop, name) {
+  const profiles = await listProfiles(shop);
+  return profiles.find((profile) => profile.name === name).id;
+}
+
 describe('GET /insights', () => {
   it('gives the figures of a weekend with a daylight-saving change', async () => {
     const shop = await createBookedShop();
@@ -72,6 +80,7 @@ describe('GET /insights', () => {
       revenueMinor: 4 * 4000 + 3 * 1500,
       completedCount: 6,
       bookingCount: 8,
+      unmarkedCount: 1,
       noShowCount: 1,
       noShowRate: 1 / 7,
       workingMin: (24 + 23) * 60 + 23 * 60,
@@ -135,6 +144,57 @@ describe('GET /insights', () => {
     expect(await getInsights(shop)).toEqual(expectedInsights);
   });
 
+  it('changes only the customer figures when a customer is erased', async () => {
+    const shop = await createBookedShop();
+    const previousInsights = await getInsights(shop);
+
+    await readBody(
+      shop.owner.delete(`/customers/${await findProfileId(shop, 'Ben')}`),
+    );
+
+    expect(await getInsights(shop)).toEqual({
+      ...previousInsights,
+      customerCount: 3,
+      returningCount: 1,
+      returningRate: 1 / 3,
+    });
+  });
+
+  it('counts merged profiles as one customer', async () => {
+    const shop = await createBookedShop();
+
+    await readBody(
+      shop.owner.post(`/customers/${await findProfileId(shop, 'Cy')}/merge`, {
+        duplicateId: await findProfileId(shop, 'Ava'),
+      }),
+    );
+
+    expect(await getInsights(shop)).toMatchObject({
+      customerCount: 3,
+      returningCount: 2,
+    });
+  });
+
+  it('does not take a cancelled booking for the first one', async () => {
+    const shop = await createShop();
+    await cancelBooking(shop, await createBooking(shop));
+
+    expect(
+      await getInsights(shop, { from: TOMORROW, to: TOMORROW }),
+    ).toMatchObject({ firstBookingDate: null, workingMin: 0 });
+  });
+
+  it('counts a booking as unmarked only once it has ended', async () => {
+    const shop = await createShop();
+    await createBooking(shop, { startAt: toInstant('09:00') });
+    await createBooking(shop, { startAt: toInstant('10:00') });
+    setClock(toInstant('10:00'));
+
+    expect(
+      await getInsights(shop, { from: TOMORROW, to: TOMORROW }),
+    ).toMatchObject({ unmarkedCount: 1 });
+  });
+
   it("gives a new shop no rates and none of another shop's bookings", async () => {
     await createBookedShop();
 
@@ -160,5 +220,50 @@ describe('GET /insights', () => {
     });
 
     expect(response.status).toBe(status);
+  });
+});
+
+describe('GET /insights with untilCurrentTime', () => {
+  const query = { from: WEEKEND.to, to: WEEKEND.to, untilCurrentTime: true };
+
+  it('ends an earlier date at the same wall-clock time', async () => {
+    const shop = await createBookedShop();
+    setClock(toInstant('04:00'));
+
+    expect(await getInsights(shop, query)).toMatchObject({
+      revenueMinor: 3 * 1500 + 4000,
+      bookingCount: 3,
+      workingMin: 2 * 3 * 60,
+      filledMin: 90 + 60,
+    });
+  });
+
+  it('ignores the outcome of a booking that was in progress at that time', async () => {
+    const shop = await createBookedShop();
+    setClock(toInstant('23:30'));
+
+    expect(await getInsights(shop, query)).toMatchObject({
+      bookingCount: 6,
+      completedCount: 3,
+      unmarkedCount: 1,
+      customerCount: 2,
+    });
+  });
+
+  it("counts today's booking as soon as it is marked completed", async () => {
+    const shop = await createBookedShop();
+    setClock('2030-03-10T23:00:00-04:00');
+
+    expect(await getInsights(shop, query)).toMatchObject({
+      completedCount: 4,
+      customerCount: 3,
+    });
+  });
+
+  it('leaves out a booking that starts later today', async () => {
+    const shop = await createBookedShop();
+    setClock('2030-03-10T22:59:00-04:00');
+
+    expect(await getInsights(shop, query)).toMatchObject({ bookingCount: 5 });
   });
 });

@@ -1,6 +1,6 @@
 import {
   computeInsights,
-  getDateInterval,
+  resolveInsightsRange,
   type Insights,
   type InsightsQuery,
 } from '@dayline/core';
@@ -15,14 +15,13 @@ import { requireShopCalendar } from './lookups';
 
 export async function getInsights(
   context: ShopContext,
-  { from, to }: InsightsQuery,
+  query: InsightsQuery,
 ): Promise<Insights> {
-  const { database, shop } = context;
+  const { database, shop, clock } = context;
+  const { from, to } = query;
   const { timezone } = shop;
-  const range = {
-    startsFromMs: getDateInterval(from, timezone).startMs,
-    startsBeforeMs: getDateInterval(to, timezone).endMs,
-  };
+  const nowMs = clock.getNowMs();
+  const range = resolveInsightsRange(query, timezone, nowMs);
   const [bookings, visitSpans] = await Promise.all([
     selectPricedBookings(database, shop.id, range),
     selectVisitSpans(database, shop.id, range),
@@ -31,6 +30,8 @@ export async function getInsights(
   return computeInsights({
     from,
     to,
+    range,
+    nowMs,
     schedule: { timezone, hours, daysOff },
     bookings,
     visitSpans,

@@ -5,9 +5,11 @@ import { openShop, openTab, pressControl } from '@/test/render-app';
 const INSIGHTS_ROUTE = 'GET /shops/:id/insights';
 const STALE_AFTER_MS = 16_000;
 
-/** Today is Monday, June 7. The device's week starts on Sunday. */
+/** It is 8:00 AM on a Monday. The device's week starts on Sunday. */
+const TODAY = '2027-06-07';
 const THIS_SUNDAY = '2027-06-06';
 const LAST_SUNDAY = '2027-05-30';
+const LAST_MONDAY = '2027-05-31';
 const LAST_FRIDAY = '2027-06-04';
 
 /** Creates a shop with a booking of $55 at 10:00 AM on each of `dates`. */
@@ -34,13 +36,13 @@ async function expectLabel(label) {
   expect(await screen.findByLabelText(label)).toBeOnTheScreen();
 }
 
-it('compares a week in progress with the same days of last week', async () => {
+it('compares a week in progress with last week up to the same time', async () => {
   await openInsights(
-    createBookedShop([LAST_SUNDAY, LAST_FRIDAY, THIS_SUNDAY, THIS_SUNDAY]),
+    createBookedShop([LAST_SUNDAY, LAST_MONDAY, THIS_SUNDAY, THIS_SUNDAY]),
   );
 
   await expectLabel(
-    /\$110, up 100%\. Compared with \$55 on the same days last week/,
+    /\$110, up 100%\. Compared with \$55 by this time last week/,
   );
 });
 
@@ -134,22 +136,21 @@ it("exports the shown period's bookings", async () => {
   expect(request.url).toMatch('bookings.csv?from=2027-05-30&to=2027-06-05');
 });
 
-it('lists the bookings that were never marked completed', async () => {
-  await openInsights(createBookedShop([THIS_SUNDAY], 'confirmed'));
-
-  await pressControl(/Nothing is marked completed yet/);
-
-  await expectText('Nora Whitfield');
-});
-
-it("counts a past period's unmarked bookings", async () => {
-  const shop = createBookedShop([LAST_SUNDAY, LAST_FRIDAY]);
-  shop.bookings[0].status = 'confirmed';
+it('lists the bookings that have ended and are not marked', async () => {
+  const shop = createBookedShop([THIS_SUNDAY]);
+  shop.addBooking({
+    startAt: `${THIS_SUNDAY}T11:00:00-04:00`,
+    customerName: 'Leo Park',
+  });
+  shop.addBooking({
+    startAt: `${TODAY}T11:00:00-04:00`,
+    customerName: 'Jo Marsh',
+  });
   await openInsights(shop);
 
-  await pressControl('See the week before');
+  await pressControl(/^1 booking not marked yet/);
 
-  await expectText("1 booking isn't marked yet");
+  await expectText('Leo Park');
 });
 
 it('tells a new shop what will appear', async () => {
@@ -159,7 +160,7 @@ it('tells a new shop what will appear', async () => {
 });
 
 it('names the date of a first booking that is still to come', async () => {
-  await openInsights(createBookedShop(['2027-06-10'], 'confirmed'));
+  await openInsights(createBookedShop([TODAY], 'confirmed'));
 
-  await expectText(/appear here from Thursday, Jun 10/);
+  await expectText(/appear here from Monday, Jun 7/);
 });

@@ -35,7 +35,7 @@ export function NoInsights({
       />
     );
   }
-  if (firstBookingDate > today) {
+  if (firstBookingDate >= today) {
     return (
       <EmptyState
         icon="bar-chart-2"
@@ -56,7 +56,7 @@ export function NoInsights({
           ? `No bookings so far this ${unit}`
           : `No bookings that ${unit}`
       }
-      message="Bookings count on the day they take place, unless they were cancelled or declined."
+      message="A booking counts once it starts, unless it was cancelled or declined."
       action={
         hasPrevious
           ? {

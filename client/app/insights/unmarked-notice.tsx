@@ -1,8 +1,9 @@
-import { formatCount, type Insights } from '@dayline/core';
+import type { Insights } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/feedback/notice';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
-import { getElapsedRange, isInProgress, type Period } from './period/periods';
+import { getElapsedRange, type Period } from './period/periods';
 
 interface UnmarkedNoticeProps {
   period: Period;
@@ -10,27 +11,21 @@ interface UnmarkedNoticeProps {
   insights: Insights;
 }
 
-/** Explains revenue that is missing because bookings have no final status, and opens their list. */
+/** Explains revenue that is missing because ended bookings have no final status, and opens their list. */
 export function UnmarkedNotice({
   period,
   today,
-  insights: { bookingCount, completedCount, noShowCount },
+  insights: { unmarkedCount },
 }: UnmarkedNoticeProps): ReactNode {
   const navigation = useStackNavigation();
-  const unmarkedCount = bookingCount - completedCount - noShowCount;
+  const formatter = useFormatter();
   if (unmarkedCount === 0) return null;
-  // In a period in progress, `unmarkedCount` includes bookings that start later today.
-  if (isInProgress(period, today) && completedCount > 0) return null;
 
   return (
     <Notice
       tone="indigo"
       icon="check-circle"
-      title={
-        completedCount === 0
-          ? 'Nothing is marked completed yet'
-          : `${formatCount(unmarkedCount, "booking isn't", "bookings aren't")} marked yet`
-      }
+      title={`${formatter.formatLargeCount(unmarkedCount, 'booking')} not marked yet`}
       message="A booking counts toward revenue once you mark it completed."
       onPress={() =>
         navigation.navigate('UnmarkedBookings', getElapsedRange(period, today))

@@ -3,13 +3,10 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
 import { useShopApi } from './use-shop-api';
 
-export function useInsights({
-  from,
-  to,
-}: InsightsQuery): UseQueryResult<Insights> {
+export function useInsights(query: InsightsQuery): UseQueryResult<Insights> {
   const { api, shopId } = useShopApi();
   return useQuery({
-    queryKey: getShopKey(shopId, 'insights', from, to),
-    queryFn: () => api.getInsights(shopId, { from, to }),
+    queryKey: getShopKey(shopId, 'insights', query),
+    queryFn: () => api.getInsights(shopId, query),
   });
 }

@@ -2,8 +2,8 @@ import {
   computeInsights,
   insightsQuerySchema,
   parseRequest,
+  resolveInsightsRange,
   SCHEDULED_STATUSES,
-  toWallClock,
 } from '@dayline/core';
 
 function listStarts(bookings) {
@@ -24,35 +24,43 @@ function listBookedStaff(shop, bookings) {
   });
 }
 
-function listVisitSpans(shop, isInRange) {
+function listVisitSpans(shop, bookingsInRange, { markedByMs = Infinity }) {
+  const visits = bookingsInRange.filter(
+    ({ status, endAt }) =>
+      status === 'completed' && Date.parse(endAt) <= markedByMs,
+  );
   return shop.customers.flatMap(({ id }) => {
-    const starts = listStarts(shop.listCustomerBookings(id, 'completed'));
-    if (!starts.some(isInRange)) return [];
-    return [[Math.min(...starts), Math.max(...starts.filter(isInRange))]];
+    const allStarts = listStarts(shop.listCustomerBookings(id, 'completed'));
+    const startsInRange = listStarts(
+      visits.filter(({ customerProfileId }) => customerProfileId === id),
+    );
+    if (startsInRange.length === 0) return [];
+    return [[Math.min(...allStarts), Math.max(...startsInRange)]];
   });
 }
 
 export const insightsRoutes = {
-  'GET /shops/:id/insights': ({ shop, query }) => {
-    const { from, to } = parseRequest(insightsQuerySchema, query);
+  'GET /shops/:id/insights': ({ server: { nowMs }, shop, query }) => {
+    const request = parseRequest(insightsQuerySchema, query);
     const { timezone } = shop.profile;
+    const range = resolveInsightsRange(request, timezone, nowMs);
     const bookings = shop.bookings
       .filter(({ status }) => SCHEDULED_STATUSES.includes(status))
       .map((booking) => ({ ...booking, startMs: Date.parse(booking.startAt) }));
-
-    function isInRange(startMs) {
-      const { date } = toWallClock(startMs, timezone);
-      return from <= date && date <= to;
-    }
+    const bookingsInRange = bookings.filter(
+      ({ startMs }) =>
+        range.startsFromMs <= startMs && startMs < range.startsBeforeMs,
+    );
 
     return computeInsights({
-      from,
-      to,
+      ...request,
+      range,
+      nowMs,
       schedule: { timezone, hours: shop.hours, daysOff: shop.daysOff },
-      bookings: bookings.filter(({ startMs }) => isInRange(startMs)),
+      bookings: bookingsInRange,
       services: shop.services,
       staff: listBookedStaff(shop, bookings),
-      visitSpans: listVisitSpans(shop, isInRange),
+      visitSpans: listVisitSpans(shop, bookingsInRange, range),
     });
   },
 };

@@ -2,11 +2,16 @@
 import { z } from 'zod';
 import { MAX_INSIGHTS_RANGE_DAYS } from '../../limits';
 import { countDates } from '../../time/calendar-date';
-import { dateSchema, idSchema } from '../fields';
+import { dateSchema, idSchema, queryBooleanSchema } from '../fields';
 import { reportRule } from '../validation';
 
 export const insightsQuerySchema = z
-  .object({ from: dateSchema, to: dateSchema })
+  .object({
+    from: dateSchema,
+    to: dateSchema,
+    /** `true` ends `to` at the shop's current time of day, for comparing a period in progress with an earlier one. */
+    untilCurrentTime: queryBooleanSchema.optional(),
+  })
   .refine(({ from, to }) => from <= to, reportRule('date_order', 'to'))
   .refine(
     ({ from, to }) => countDates(from, to) <= MAX_INSIGHTS_RANGE_DAYS,
@@ -29,6 +34,8 @@ export type RankedRevenue = z.infer<typeof rankedRevenueSchema>;
 export const insightsSchema = revenueSchema.extend({
   /** The bookings that were not declined or cancelled. */
   bookingCount: z.int(),
+  /** The bookings that have ended and are still pending or confirmed. */
+  unmarkedCount: z.int(),
   noShowCount: z.int(),
   /** `noShowCount` over itself plus `completedCount`. Each rate is from 0 to 1, or null when its divisor is 0. */
   noShowRate: z.number().nullable(),
@@ -50,7 +57,7 @@ export const insightsSchema = revenueSchema.extend({
   busyHours: z.array(
     z.object({ weekday: z.int(), hour: z.int(), bookingCount: z.int() }),
   ),
-  /** The date of the shop's earliest booking, in any range. */
+  /** The date of the shop's earliest booking that was not declined or cancelled, in any range. */
   firstBookingDate: dateSchema.nullable(),
 });
 export type Insights = z.infer<typeof insightsSchema>;

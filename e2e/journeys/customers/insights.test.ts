@@ -25,7 +25,7 @@ test('counts a booking once it is marked completed', async ({
     { startAt: '2027-01-05T23:00:00-08:00' },
   ]);
 
-  await pressControl(page, /^Nothing is marked completed/);
+  await pressControl(page, /^1 booking not marked yet/);
   await getBookingRow(page, 'Nora Whitfield').click();
   await pressControl(page, 'Mark completed');
   await expect(getVisibleText(page, /^Completed$/)).toBeVisible();

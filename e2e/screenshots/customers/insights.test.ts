@@ -66,13 +66,13 @@ test('a shop that has marked no booking', async ({ page, backend }) => {
   await captureWhenVisible(page, 'No bookings so far', 'empty-period');
 
   await pressControl(page, 'See the week before');
-  await captureWhenVisible(page, 'Nothing is marked', 'unmarked');
+  await captureWhenVisible(page, '2 bookings not marked yet', 'unmarked');
 
   await stallRequests(page, 'GET', /\/exports\//);
   await pressControl(page, "Export this week's bookings");
   await captureScreen(page, 'insights', 'exporting');
 
-  await pressControl(page, /^Nothing is marked/);
+  await pressControl(page, /^2 bookings not marked yet/);
   await captureWhenVisible(page, 'Nora Whitfield', 'unmarked-bookings');
 });
 

@@ -49,7 +49,8 @@ export function listKeyFigures(
   return [
     {
       label: 'Bookings',
-      definition: 'Every booking that was not cancelled or declined.',
+      definition:
+        'Every booking that has started and was not cancelled or declined.',
       breakdown: `${formatter.formatNumber(completedCount)} completed`,
       value: formatter.formatNumber(bookingCount),
       previousValue: formatter.formatNumber(previous.bookingCount),
@@ -69,7 +70,7 @@ export function listKeyFigures(
     {
       label: 'Returning',
       definition:
-        'How many of the customers who came in had also visited on an earlier day.',
+        'How many of the customers who came in had also visited on an earlier day. Only visits marked completed in Dayline count.',
       breakdown: describeFraction(
         current.returningCount,
         current.customerCount,

@@ -13,7 +13,7 @@ export function getPeriodTitle(
   return weekCount === 1 ? 'Last week' : `${weekCount} weeks ago`;
 }
 
-/** "Jan 3 – Jan 9" or, while `period` is in progress, "Jan 3 – today". */
+/** "Jan 3 – Jan 9" or, while `period` is in progress, "Jan 3 – now". */
 export function describePeriodDates(
   period: Period,
   today: string,
@@ -21,7 +21,7 @@ export function describePeriodDates(
 ): string {
   if (period.from === today) return 'Today so far';
   const firstDate = formatter.formatDate(period.from, 'short');
-  if (isInProgress(period, today)) return `${firstDate} – today`;
+  if (isInProgress(period, today)) return `${firstDate} – now`;
   // Only a week's title lacks the year.
   return period.unit === 'week'
     ? formatter.formatDateRange(period.from, period.to, today)
@@ -31,6 +31,6 @@ export function describePeriodDates(
 /** Completes "Compared with $3,850 …". */
 export function describeComparisonRange(period: Period, today: string): string {
   return isInProgress(period, today)
-    ? `on the same days last ${period.unit}`
+    ? `by this time last ${period.unit}`
     : `the ${period.unit} before`;
 }

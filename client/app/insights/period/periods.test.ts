@@ -1,7 +1,7 @@
 import {
-  getComparisonRange,
-  getElapsedRange,
+  getComparisonQuery,
   getPeriod,
+  getPeriodQuery,
   shiftPeriod,
 } from './periods';
 
@@ -36,31 +36,42 @@ it('shifts a month across the end of a year', () => {
   });
 });
 
-it('ends the elapsed range of a period in progress today', () => {
+it('ends the query of a period in progress now', () => {
   const year = getPeriod('year', '2027-01-08', MONDAY);
 
-  expect(getElapsedRange(year, '2027-01-08').to).toBe('2027-01-08');
+  expect(getPeriodQuery(year, '2027-01-08')).toMatchObject({
+    to: '2027-01-08',
+    untilCurrentTime: true,
+  });
 });
 
-describe('getComparisonRange', () => {
-  it('is the whole previous period once a period has ended', () => {
+describe('getComparisonQuery', () => {
+  it('selects the whole previous period once a period has ended', () => {
     const february = getPeriod('month', '2027-02-01', MONDAY);
 
-    expect(getComparisonRange(february, '2027-03-01')).toEqual({
+    expect(getComparisonQuery(february, '2027-03-01')).toEqual({
       from: '2027-01-01',
       to: '2027-01-31',
+      untilCurrentTime: false,
     });
   });
 
   it.each([
-    ['week', '2027-01-08', '2026-12-28', '2027-01-01'],
-    ['month', '2027-01-08', '2026-12-01', '2026-12-08'],
-    ['month', '2027-03-30', '2027-02-01', '2027-02-28'],
-    ['year', '2028-02-29', '2027-01-01', '2027-02-28'],
-    ['year', '2028-03-01', '2027-01-01', '2027-03-01'],
-  ])('for a %s in progress on %s is %s to %s', (unit, today, from, to) => {
-    const period = getPeriod(unit, today, MONDAY);
+    ['week', '2027-01-08', '2026-12-28', '2027-01-01', true],
+    ['month', '2027-03-28', '2027-02-01', '2027-02-28', true],
+    ['month', '2027-03-30', '2027-02-01', '2027-02-28', false],
+    ['year', '2028-02-29', '2027-01-01', '2027-02-28', false],
+    ['year', '2028-03-01', '2027-01-01', '2027-03-01', true],
+  ])(
+    'for a %s in progress on %s selects %s to %s, with untilCurrentTime %s',
+    (unit, today, from, to, untilCurrentTime) => {
+      const period = getPeriod(unit, today, MONDAY);
 
-    expect(getComparisonRange(period, today)).toEqual({ from, to });
-  });
+      expect(getComparisonQuery(period, today)).toEqual({
+        from,
+        to,
+        untilCurrentTime,
+      });
+    },
+  );
 });

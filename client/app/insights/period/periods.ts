@@ -4,6 +4,7 @@ import {
   getUtcDate,
   getUtcMidnightMs,
   getWeekday,
+  type InsightsQuery,
 } from '@dayline/core';
 import type { DateRange } from '@/components/calendar/date-range';
 
@@ -46,13 +47,26 @@ export function getElapsedRange(period: Period, today: string): DateRange {
   return { from: period.from, to };
 }
 
-/** Returns the previous period or, while `period` is in progress, the matching part of it. */
-export function getComparisonRange(period: Period, today: string): DateRange {
-  const { unit, from, to } = shiftPeriod(period, -1);
+/** Selects `period` up to now. */
+export function getPeriodQuery(period: Period, today: string): InsightsQuery {
   return {
-    from,
-    to: isInProgress(period, today) ? addUnits(today, unit, -1) : to,
+    ...getElapsedRange(period, today),
+    untilCurrentTime: isInProgress(period, today),
   };
+}
+
+/** Selects the previous period: up to the same day and time, while `period` is in progress. */
+export function getComparisonQuery(
+  period: Period,
+  today: string,
+): InsightsQuery {
+  const { unit, from, to } = shiftPeriod(period, -1);
+  if (!isInProgress(period, today))
+    return { from, to, untilCurrentTime: false };
+  const matchingDate = addUnits(today, unit, -1);
+  // On March 30 it is clamped to February 28, all of which counts.
+  const isClamped = addUnits(matchingDate, unit, 1) !== today;
+  return { from, to: matchingDate, untilCurrentTime: !isClamped };
 }
 
 function createPeriod(unit: PeriodUnit, from: string): Period {

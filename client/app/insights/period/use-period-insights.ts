@@ -1,7 +1,7 @@
 import type { Insights } from '@dayline/core';
 import { useInsights } from '@/hooks/data/insights';
 import { combineQueries, type Loadable } from '@/hooks/data/loadable';
-import { getComparisonRange, getElapsedRange, type Period } from './periods';
+import { getComparisonQuery, getPeriodQuery, type Period } from './periods';
 
 export interface ComparedInsights {
   current: Insights;
@@ -13,7 +13,7 @@ export function usePeriodInsights(
   today: string,
 ): Loadable<ComparedInsights> {
   return combineQueries({
-    current: useInsights(getElapsedRange(period, today)),
-    previous: useInsights(getComparisonRange(period, today)),
+    current: useInsights(getPeriodQuery(period, today)),
+    previous: useInsights(getComparisonQuery(period, today)),
   });
 }
