@@ -8,9 +8,12 @@ interface SearchColumns {
   bigrams: Column;
 }
 
-/** "mia" becomes "m mi ia a". A trigram index needs 3 characters inside a word, but only 1 at its start. */
-export function toBigrams(text: SQL): SQL {
-  return sql`regexp_replace(${text}, '(.)', '\\1 \\1', 'g')`;
+/**
+ * "mia" becomes "m mi ia a". A trigram index needs 3 characters inside a word, but
+ * only 1 at its start. Each character that matches `characterPattern` starts a word.
+ */
+export function toBigrams(text: SQL, characterPattern = '.'): SQL {
+  return sql`regexp_replace(${text}, '(${sql.raw(characterPattern)})', '\\1 \\1', 'g')`;
 }
 
 export function toDigits(text: SQL): SQL {
@@ -18,8 +21,8 @@ export function toDigits(text: SQL): SQL {
 }
 
 /**
- * Both branches match the texts that contain `part`; each is the form that a
- * trigram index can answer. The planner picks the branch, as `part` is a constant.
+ * A `part` that is too short for a trigram must start a word of `bigrams`, which
+ * the index can also answer. The planner picks the branch, as `part` is a constant.
  */
 export function containsPart(
   { folded, bigrams }: SearchColumns,

@@ -45,8 +45,9 @@ export const customerProfiles = pgTable(
     email: text(),
     // One column, since an import fills its index faster than one over several.
     // `NAME_WORD_MARKER` precedes each word of the name, and a plus sign the phone's digits.
+    // Bigrams serve scripts without spaces; those of ASCII letters would double the index's work.
     searchText: text().generatedAlwaysAs(
-      sql`replace(' ' || fold_text(name), ' ', ${NAME_WORD_MARKER}) || ' ' || ${toBigrams(sql`fold_text(name)`)} || ${CONTACT_SEARCH_TEXT}`,
+      sql`replace(' ' || fold_text(name), ' ', ${NAME_WORD_MARKER}) || ' ' || ${toBigrams(sql`fold_text(name)`, '[^[:ascii:]]')} || ${CONTACT_SEARCH_TEXT}`,
     ),
     /** Has no length check, since a merge joins two notes in full. */
     notes: text().notNull().default(''),

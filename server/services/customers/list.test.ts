@@ -79,8 +79,8 @@ describe('searching', () => {
 
   it.each([
     ['okaf', { name: 'Ben Okafor' }],
-    ['KA', { name: 'Ben Okafor' }],
-    ['r', { name: 'Ben Okafor' }],
+    ['OK', { name: 'Ben Okafor' }],
+    ['b', { name: 'Ben Okafor' }],
     ['okafor, b', { name: 'Ben Okafor' }],
     ['nunez jose', { name: 'José Núñez' }],
     ['ÉLODIE', { name: 'elodie Roux' }],
@@ -108,7 +108,7 @@ describe('searching', () => {
     expect(await listProfileNames(shop, { q })).toEqual([name]);
   });
 
-  it.each(['ava okafor', 'ac', 'avachen', 'ava 0100', '%', '.', '+'])(
+  it.each(['ava okafor', 'he', 'avachen', 'ava 0100', '%', '.', '+'])(
     'finds nobody for "%s"',
     async (q) => {
       const shop = await createEmptyShop();
