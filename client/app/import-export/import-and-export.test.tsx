@@ -42,14 +42,25 @@ it('cancels the download when the user leaves', async () => {
   expect(signal.aborted).toBe(true);
 });
 
-it('signs out and deletes the cached files when the session has expired', async () => {
-  const { device, server } = await openImportAndExport();
-  device.files.clearCache.mockClear();
-  server.token = null;
+describe('with an expired session', () => {
+  async function attemptExport() {
+    const { device, server } = await openImportAndExport();
+    device.files.clearCache.mockClear();
+    server.token = null;
+    await pressControl(/^Export bookings/);
+    await screen.findByText(/^You've been signed out/);
+    return device;
+  }
 
-  await pressControl(/^Export bookings/);
+  it('starts no download', async () => {
+    const { files } = await attemptExport();
 
-  await screen.findByText(/^You've been signed out/);
-  expect(device.files.shareCsvDownload).not.toHaveBeenCalled();
-  expect(device.files.clearCache).toHaveBeenCalled();
+    expect(files.shareCsvDownload).not.toHaveBeenCalled();
+  });
+
+  it('deletes the cached files', async () => {
+    const { files } = await attemptExport();
+
+    expect(files.clearCache).toHaveBeenCalled();
+  });
 });

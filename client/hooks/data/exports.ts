@@ -1,7 +1,6 @@
 import type { DownloadRequest } from '@dayline/api-client';
-import { isRefusal, toWallClock } from '@dayline/core';
+import { toWallClock } from '@dayline/core';
 import { useEffect, useRef } from 'react';
-import { describeError } from '@/services/error-messages';
 import type { Toast } from '@/stores/toast-store';
 import {
   useCancellableTask,
@@ -33,14 +32,12 @@ export function useExport(): ExportAction {
   function shareExport(selection: ExportSelection): void {
     dismissToast(failureToastRef.current);
     task.start(selection, {
-      onError(error) {
-        failureToastRef.current = isRefusal(error)
-          ? { kind: 'error', message: describeError(error) }
-          : {
-              kind: 'error',
-              message: `Couldn't export your ${selection.kind}.`,
-              onRetry: () => shareExport(selection),
-            };
+      onError() {
+        failureToastRef.current = {
+          kind: 'error',
+          message: `Couldn't export your ${selection.kind}.`,
+          onRetry: () => shareExport(selection),
+        };
         showToast(failureToastRef.current);
       },
     });

@@ -11,7 +11,7 @@ export const LABEL_BY_FIELD: Record<ImportField, string> = {
   email: 'Email',
   notes: 'Notes',
   blocked: 'Blocked',
-  profileId: 'Dayline reference',
+  profileId: 'Dayline ID',
   date: 'Date',
   time: 'Start time',
   service: 'Service',

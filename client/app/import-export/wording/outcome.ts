@@ -10,6 +10,11 @@ const SINGULAR_BY_KIND: Record<ImportKind, string> = {
   bookings: 'booking',
 };
 
+const NO_FAULT_SUMMARY_BY_KIND: Record<ImportKind, string> = {
+  customers: 'We only skipped headings and totals.',
+  bookings: "We only skipped rows that aren't upcoming bookings.",
+};
+
 interface Outcome {
   icon: IconName;
   tone: Tone;
@@ -74,6 +79,6 @@ function summarizeSkippedRows(
   if (skippedRows.length === 0) return null;
   const faultyRowCount = skippedRows.filter(needsFix).length;
   return faultyRowCount > 0
-    ? `${formatRowCount(faultyRowCount, kind, formatter)} couldn't be added. Fix the file and import it again. Nothing is added twice.`
-    : 'The skipped rows are listed below.';
+    ? `${formatRowCount(faultyRowCount, kind, formatter)} couldn't be added. Fix what's listed below and import again. Nothing is added twice.`
+    : NO_FAULT_SUMMARY_BY_KIND[kind];
 }

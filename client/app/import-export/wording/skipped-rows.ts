@@ -15,7 +15,8 @@ const PREDICATES: Partial<Record<SkippedRow['code'], TextByField>> = {
     partySize: "isn't a number of people that this service takes.",
   },
   unknown_name: {
-    service: "isn't one of your services.",
+    service:
+      "isn't one of your services. Add it in the Shop tab, or change the name in the file.",
     staff: "isn't on your team.",
   },
   ambiguous_name: {
