@@ -29,11 +29,15 @@ export type CustomerImportField = (typeof CUSTOMER_IMPORT_FIELDS)[number];
 export const BOOKING_IMPORT_FIELDS = [
   'date',
   'time',
+  'endTime',
+  'duration',
   'service',
   'staff',
   ...CONTACT_FIELDS,
   'partySize',
+  'price',
   'status',
+  'cancelled',
 ] as const;
 export type BookingImportField = (typeof BOOKING_IMPORT_FIELDS)[number];
 
@@ -120,6 +124,7 @@ const skippedRowSchema = z.object({
     'header_or_total',
     'unknown_name',
     'ambiguous_name',
+    'ambiguous_time',
     'not_bookable',
     'not_upcoming',
     'slot_taken',

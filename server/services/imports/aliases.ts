@@ -56,6 +56,13 @@ const ALIASES_BY_FIELD: Record<ImportField, string> = {
     starts, start at, starts at, time slot, from, uhrzeit, startzeit, beginn,
     zeit, heure, heure de début, début, hora, hora de inicio, inicio, ora,
     orario, horário, tijd, starttijd, godzina, tid`,
+  endTime: `end time, end, ends, end at, ends at, end date time, finish time,
+    finish, until, ende, endzeit, bis, heure de fin, fin, hora de fin, ora fine,
+    fim, eindtijd, koniec, sluttid`,
+  duration: `duration, duration min, duration mins, duration minutes,
+    duration in minutes, appointment duration, service duration, minutes, mins,
+    length, length min, length mins, dauer, dauer min, durée, duración, durata,
+    duração, duur, czas trwania, längd, varighed, varighet`,
   service: `service, service name, services, treatment, appointment type, class,
     leistung, dienstleistung, behandlung, prestation, servicio, servizio,
     trattamento, serviço, dienst, behandeling, usługa, tjänst, behandling, type`,
@@ -67,7 +74,13 @@ const ALIASES_BY_FIELD: Record<ImportField, string> = {
   partySize: `party size, group size, people, number of people, persons,
     guests, number of guests, attendees, personen, personnes, personas, persone,
     pessoas`,
+  price: `total price, appointment price, price, service price, preis, prix,
+    precio, prezzo, preço, prijs, cena, pris`,
   status: `status, appointment status, booking status, statut, estado, stato`,
+  cancelled: `cancelled, canceled, is cancelled, is canceled, date cancelled,
+    date canceled, cancelled date, canceled date, cancelled at, canceled at,
+    cancelled on, canceled on, cancellation date, storniert, annulé, cancelada,
+    cancelado, annullato, geannuleerd`,
 };
 
 /** The headers of a phone column only where its values look like phone numbers. */

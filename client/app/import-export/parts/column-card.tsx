@@ -30,7 +30,10 @@ const DETAIL_BY_FIELD: Partial<Record<ImportField, string>> = {
   blocked: "Yes for a customer who can't book online",
   profileId: 'Only in a file exported from Dayline',
   date: 'With or without the time',
+  duration: "In place of the service's own",
+  price: 'For the whole booking',
   status: 'Cancelled and completed bookings are skipped',
+  cancelled: 'Yes, or a date, for a booking to skip',
 };
 
 interface ColumnCardProps {

@@ -14,10 +14,14 @@ export const LABEL_BY_FIELD: Record<ImportField, string> = {
   profileId: 'Dayline ID',
   date: 'Date',
   time: 'Start time',
+  endTime: 'End time',
+  duration: 'Duration',
   service: 'Service',
   staff: 'Staff member',
   partySize: 'Number of people',
+  price: 'Price',
   status: 'Status',
+  cancelled: 'Cancelled',
 };
 
 const NOUN_BY_FIELD: Partial<Record<ImportField, string>> = {

@@ -5,6 +5,7 @@ it.each([
   ['invalid_value', 'email', 'ava@', "“ava@” isn't an email address."],
   ['invalid_value', 'notes', 'x', "We can't read the note."],
   ['unknown_name', 'staff', 'Sam', "“Sam” isn't on your team."],
+  ['not_upcoming', 'cancelled', 'Yes', 'It was cancelled.'],
   ['not_upcoming', 'date', '1/1/2020', "It's in the past."],
   [
     'not_upcoming',

@@ -12,7 +12,10 @@ const PREDICATES: Partial<Record<SkippedRow['code'], TextByField>> = {
     blocked: 'should be Yes or No in the Blocked column.',
     date: "isn't a date we can read. It needs a year, and the day and month in the same order as the other rows.",
     time: "isn't a time we can read, or the clocks skip it that day.",
+    endTime: "isn't a time from 5 minutes to 8 hours after the start.",
+    duration: "isn't a duration from 5 minutes to 8 hours, such as 45 min.",
     partySize: "isn't a number of people that this service takes.",
+    price: "isn't a price we can read. Write it like 45 or 45.50.",
   },
   unknown_name: {
     service:
@@ -24,6 +27,7 @@ const PREDICATES: Partial<Record<SkippedRow['code'], TextByField>> = {
     service: 'matches more than one of your services.',
     staff: 'matches more than one person on your team.',
   },
+  ambiguous_time: { time: 'needs am or pm.' },
   not_bookable: {
     service: 'is turned off, or nobody performs it.',
     staff: "is inactive, or doesn't perform this service.",
@@ -65,9 +69,12 @@ function describeCode({ code, field, value }: SkippedRow): string {
       return `We can't find the ${noun}.`;
     case 'ambiguous_name':
       return `The ${noun} has more than one match.`;
+    case 'ambiguous_time':
+      return `The ${noun} needs am or pm.`;
     case 'not_bookable':
       return `The ${noun} can't be booked.`;
     case 'not_upcoming':
+      if (field === 'cancelled') return 'It was cancelled.';
       return field === 'status'
         ? `It's marked “${value}”, so it isn't upcoming.`
         : "It's in the past.";
