@@ -107,6 +107,8 @@ export const bookingQuerySchema = pageQuerySchema
     to: dateSchema.optional(),
     /** `true` selects the pending and confirmed bookings that have not ended. */
     upcoming: queryBooleanSchema.optional(),
+    /** `true` selects the bookings that have ended. */
+    ended: queryBooleanSchema.optional(),
     /** Part of the customer's name or phone number. */
     q: lineSchema.optional(),
     /** The direction of `startAt`; ascending by default. */

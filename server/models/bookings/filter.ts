@@ -13,6 +13,7 @@ import {
   inArray,
   like,
   lt,
+  lte,
   or,
   sql,
   type SQL,
@@ -41,6 +42,8 @@ export interface BookingFilter {
   startsFromMs?: number;
   /** Exclusive. */
   startsBeforeMs?: number;
+  /** Inclusive. */
+  endsByMs?: number;
   /** Pending or confirmed, and not ended at this instant. */
   upcomingAtMs?: number;
   search?: CustomerSearch;
@@ -51,7 +54,8 @@ export function matchesFilter(
   filter: BookingFilter,
 ): SQL | undefined {
   const { staffIds, serviceId, customerProfileId, statuses, search } = filter;
-  const { startsAtMs, startsFromMs, startsBeforeMs, upcomingAtMs } = filter;
+  const { startsAtMs, startsFromMs, startsBeforeMs } = filter;
+  const { endsByMs, upcomingAtMs } = filter;
   return and(
     eq(bookings.shopId, shopId),
     startsAtMs && inArray(bookings.startAt, startsAtMs.map(toTimestamp)),
@@ -66,6 +70,7 @@ export function matchesFilter(
     startsBeforeMs
       ? lt(bookings.startAt, toTimestamp(startsBeforeMs))
       : undefined,
+    endsByMs ? lte(bookings.endAt, toTimestamp(endsByMs)) : undefined,
     upcomingAtMs ? isUpcoming(upcomingAtMs) : undefined,
   );
 }

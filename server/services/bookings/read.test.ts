@@ -121,6 +121,15 @@ describe('listing bookings', () => {
     expect(await listIds(shop, { upcoming: true })).toEqual([running.id]);
   });
 
+  it('omits a booking in progress when ended is true', async () => {
+    const shop = await createShop();
+    const ended = await createBooking(shop, { startAt: toInstant('09:00') });
+    await createBooking(shop, { startAt: toInstant('10:00') });
+    setClock(toInstant('10:00'));
+
+    expect(await listIds(shop, { ended: true })).toEqual([ended.id]);
+  });
+
   it('reads from and to as inclusive dates in the shop’s timezone', async () => {
     const shop = await createShop();
     await setHours(shop, createWeek(0, 24));

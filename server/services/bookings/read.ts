@@ -75,6 +75,7 @@ function toFilter(
     from,
     to,
     upcoming,
+    ended,
     q,
   }: BookingQuery,
 ): BookingFilter {
@@ -88,6 +89,7 @@ function toFilter(
     statuses: status,
     startsFromMs: from ? getDateInterval(from, timezone).startMs : undefined,
     startsBeforeMs: to ? getDateInterval(to, timezone).endMs : undefined,
+    endsByMs: ended ? clock.getNowMs() : undefined,
     upcomingAtMs: upcoming ? clock.getNowMs() : undefined,
     search: q ? toCustomerSearch(q, shop, includesHistory) : undefined,
   };
