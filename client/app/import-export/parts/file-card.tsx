@@ -12,6 +12,7 @@ const BYTES_PER_MB = 1024 * BYTES_PER_KB;
 
 interface FileCardProps {
   file: PickedFile;
+  /** Its button replaces the icon: with both, large text has no room for the name. */
   onChange?: () => void;
   /** A row under the file's. */
   children?: ReactNode;
@@ -28,7 +29,7 @@ export function FileCard({
       <Row
         title={file.name}
         subtitle={formatFileSize(file.byteCount, formatter)}
-        leading={<IconCircle icon="file-text" tone="blue" />}
+        leading={!onChange && <IconCircle icon="file-text" tone="blue" />}
         trailing={
           onChange && (
             <Button

@@ -8,8 +8,12 @@ import { Card } from '@/components/layout/card';
 import { useContentStyle } from '@/components/layout/scroll-content';
 import { SectionHeader } from '@/components/layout/section-header';
 import type { ImportReport } from '@/hooks/data/imports';
-import { useColors } from '@/theme';
-import { describeSkippedRow, sortSkippedRows } from '../wording/skipped-rows';
+import { useColors, type Tone } from '@/theme';
+import {
+  describeSkippedRow,
+  needsFix,
+  sortSkippedRows,
+} from '../wording/skipped-rows';
 import { useStyles } from './row-issue-list-styles';
 
 type RowIssue = SkippedRow | ImportReport['nameMismatches'][number];
@@ -75,20 +79,28 @@ function renderIssue({ item }: { item: RowIssue }): ReactElement {
 function IssueCard({ issue }: { issue: RowIssue }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const isSkipped = 'code' in issue;
+  const { tone, reason } = describeIssue(issue);
   return (
     <Card accessible style={styles.card}>
       <View style={styles.rowNumber}>
-        <Badge
-          label={`Row ${issue.rowNumber}`}
-          tone={isSkipped ? 'warning' : 'blue'}
-        />
+        <Badge label={`Row ${issue.rowNumber}`} tone={tone} />
       </View>
       <Text variant="detail" color={colors.body} style={styles.reason}>
-        {isSkipped
-          ? describeSkippedRow(issue)
-          : `“${issue.name}” has the email address of ${issue.profileName}, so they count as one customer. To keep them apart, remove it from this row.`}
+        {reason}
       </Text>
     </Card>
   );
+}
+
+function describeIssue(issue: RowIssue): { tone: Tone; reason: string } {
+  if ('code' in issue) {
+    return {
+      tone: needsFix(issue) ? 'warning' : 'neutral',
+      reason: describeSkippedRow(issue),
+    };
+  }
+  return {
+    tone: 'blue',
+    reason: `“${issue.name}” has the email address of ${issue.profileName}, so they count as one customer.`,
+  };
 }
