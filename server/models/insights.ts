@@ -1,14 +1,13 @@
 /** The input of `computeInsights`. Deleted services and staff members are included. */
 import {
   SCHEDULED_STATUSES,
-  toTimestamp,
   type BookedStaffMember,
   type InsightsRange,
   type NamedEntity,
   type PricedBooking,
   type VisitSpan,
 } from '@dayline/core';
-import { and, eq, inArray, isNotNull, lte, max, min, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, max, min, sql } from 'drizzle-orm';
 import { matchesFilter } from './bookings/filter';
 import { groupColumns, sharedColumns } from './bookings/scheduled';
 import { toEpochMs } from './columns';
@@ -44,12 +43,11 @@ export async function selectVisitSpans(
     })
     .from(bookings)
     .where(
-      and(
-        matchesFilter(shopId, { ...range, statuses: ['completed'] }),
-        range.markedByMs
-          ? lte(bookings.endAt, toTimestamp(range.markedByMs))
-          : undefined,
-      ),
+      matchesFilter(shopId, {
+        ...range,
+        statuses: ['completed'],
+        endsByMs: range.markedByMs,
+      }),
     )
     .groupBy(bookings.customerProfileId)
     .as('last_visits');

@@ -151,6 +151,7 @@ it('lists the bookings that have ended and are not marked', async () => {
   await pressControl(/^1 booking not marked yet/);
 
   await expectText('Leo Park');
+  expect(screen.queryByText('Jo Marsh')).not.toBeOnTheScreen();
 });
 
 it('tells a new shop what will appear', async () => {

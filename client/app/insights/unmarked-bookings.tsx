@@ -9,7 +9,7 @@ export function UnmarkedBookingsScreen({
   return (
     <BookingListScreen
       title="Not marked yet"
-      bookingQuery={{ ...route.params, status: ACTIVE_STATUSES }}
+      bookingQuery={{ ...route.params, status: ACTIVE_STATUSES, ended: true }}
       emptyTitle="Nothing left to mark"
       emptyMessage="Your figures for these dates are up to date."
     />
