@@ -85,7 +85,7 @@ export function ShopRows(): ReactNode {
         />
         <Row
           title="Import and export"
-          leading={<RowIcon icon="repeat" />}
+          leading={<RowIcon icon="download" />}
           onPress={() => navigation.navigate('ImportAndExport')}
         />
         <Row
