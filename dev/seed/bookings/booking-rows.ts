@@ -23,7 +23,10 @@ import { listScriptedPlans } from './scripted-plans';
 const RANDOM_SEED = 18;
 const PARTY_SIZE = 1;
 
-export type BookingRow = typeof bookings.$inferInsert & { id: string };
+export type BookingRow = typeof bookings.$inferInsert & {
+  id: string;
+  customerProfileId: string;
+};
 type EventRow = typeof bookingEvents.$inferInsert;
 type ProfileRow = typeof customerProfiles.$inferInsert;
 
@@ -53,6 +56,7 @@ export function generateBookingRows(salon: Salon): BookingRows {
       createBookingId(index),
     ),
   );
+  const firstEventAtByProfileId = getFirstEventTimes(records);
   return {
     userRows: customers.flatMap(({ account, name }) =>
       account
@@ -60,7 +64,11 @@ export function generateBookingRows(salon: Salon): BookingRows {
         : [],
     ),
     profileRows: customers.map((customer) =>
-      createProfileRow(salon, customer, records),
+      createProfileRow(
+        salon,
+        customer,
+        firstEventAtByProfileId.get(customer.profileId),
+      ),
     ),
     bookingRows: records.map((record) => record.booking),
     eventRows: records.flatMap((record) => record.events),
@@ -108,15 +116,24 @@ function createRecord(
   };
 }
 
-/** A profile dates from the first event of its bookings. */
+/** Returns the timestamp of each profile's earliest booking event. */
+function getFirstEventTimes(records: BookingRecord[]): Map<string, string> {
+  const timestampByProfileId = new Map<string, string>();
+  for (const { booking, events } of records) {
+    for (const { at } of events) {
+      const earliestAt = timestampByProfileId.get(booking.customerProfileId);
+      if (!earliestAt || at < earliestAt)
+        timestampByProfileId.set(booking.customerProfileId, at);
+    }
+  }
+  return timestampByProfileId;
+}
+
 function createProfileRow(
   { shop }: Salon,
   { profileId, name, phone, account }: Customer,
-  records: BookingRecord[],
+  createdAt = shop.createdAt,
 ): ProfileRow {
-  const eventTimesMs = records
-    .filter(({ booking }) => booking.customerProfileId === profileId)
-    .flatMap(({ events }) => events.map(({ at }) => Date.parse(at)));
   return {
     id: profileId,
     shopId: shop.id,
@@ -125,7 +142,7 @@ function createProfileRow(
     email: account?.email,
     notes: '',
     blocked: false,
-    createdAt: toTimestamp(Math.min(...eventTimesMs)),
+    createdAt,
     ...PROFILES.find((profile) => profile.name === name),
   };
 }
