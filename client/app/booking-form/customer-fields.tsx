@@ -1,6 +1,11 @@
 import type { BookingCustomer } from '@dayline/core';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
+import {
+  EMAIL_FIELD_PROPS,
+  NAME_FIELD_PROPS,
+  PHONE_FIELD_PROPS,
+} from '@/app/customers/contact-field-props';
 import { TextField } from '@/components/forms/text-field';
 import { ChosenCustomerCard } from './customer-picker/chosen-customer-card';
 import { SearchField } from './customer-picker/search-field';
@@ -30,10 +35,7 @@ export function CustomerFields({
         name="customerName"
         label="Customer name"
         autoFocus={autoFocus}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="next"
+        {...NAME_FIELD_PROPS}
       >
         {picker?.customer && (
           <ChosenCustomerCard
@@ -46,27 +48,17 @@ export function CustomerFields({
         control={control}
         picker={picker}
         name="customerPhone"
-        label="Phone"
-        isOptional
-        inputMode="tel"
-        autoComplete="off"
-        enterKeyHint="next"
+        {...PHONE_FIELD_PROPS}
       />
       <TextField
         control={control}
         name="customerEmail"
-        label="Email"
         hint={
           hasSavedEmail
             ? 'If you change it, the old address loses this booking and its conversation.'
             : 'They get confirmations and reminders, and can message you.'
         }
-        isOptional
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="next"
+        {...EMAIL_FIELD_PROPS}
       />
       <TextField
         control={control}

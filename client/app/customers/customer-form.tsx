@@ -13,6 +13,11 @@ import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { submitForm, useStoredValues, useZodForm } from '@/hooks/use-zod-form';
 import { describeError } from '@/services/error-messages';
 import {
+  EMAIL_FIELD_PROPS,
+  NAME_FIELD_PROPS,
+  PHONE_FIELD_PROPS,
+} from './contact-field-props';
+import {
   createCustomerFormSchema,
   getCustomerValues,
 } from './customer-form-schema';
@@ -99,35 +104,18 @@ export function CustomerForm({
           name="name"
           label="Name"
           autoFocus={isNew}
-          autoCapitalize="words"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="next"
+          {...NAME_FIELD_PROPS}
         />
-        <TextField
-          control={form.control}
-          name="phone"
-          label="Phone"
-          isOptional
-          inputMode="tel"
-          autoComplete="off"
-          enterKeyHint="next"
-        />
+        <TextField control={form.control} name="phone" {...PHONE_FIELD_PROPS} />
         <TextField
           control={form.control}
           name="email"
-          label="Email"
           hint={
             isNew
               ? undefined
               : 'Existing bookings keep the details they were made with.'
           }
-          isOptional
-          inputMode="email"
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="next"
+          {...EMAIL_FIELD_PROPS}
         />
         <TextField
           control={form.control}

@@ -2,7 +2,8 @@ import { createStyles, spacing } from '@/theme';
 
 export const useStyles = createStyles(() => ({
   notes: { gap: spacing.xs, paddingVertical: spacing.md },
-  header: {
+  heading: {
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -10,14 +10,23 @@ export function TeamNotes({ notes }: { notes: string }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.notes}>
-      <View accessible role="heading" style={styles.header}>
-        <Icon name="lock" size={13} />
-        <Text variant="caption" weight="semibold">
-          Team notes
-        </Text>
-        <Text variant="caption">Only your team sees this</Text>
-      </View>
+      <TeamNotesHeading />
       <FoldedText text={notes} />
+    </View>
+  );
+}
+
+export function TeamNotesHeading(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View accessible role="heading" style={styles.heading}>
+      <Icon name="lock" size={13} />
+      <Text variant="caption" weight="semibold">
+        Team notes
+      </Text>
+      <Text variant="caption" isDense>
+        Only your team sees this
+      </Text>
     </View>
   );
 }

@@ -1,15 +1,12 @@
 import { createStyles, spacing } from '@/theme';
 
 export const useStyles = createStyles(() => ({
-  // The button's touch target provides the space at the top.
-  card: { paddingTop: 2 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  titles: {
-    flex: 1,
+  card: { gap: spacing.sm, paddingTop: 10 },
+  header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingVertical: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'space-between',
   },
-  action: { justifyContent: 'flex-end' },
+  // Its touch target reaches into the space around the heading.
+  action: { justifyContent: 'flex-end', marginVertical: -spacing.sm },
 }));

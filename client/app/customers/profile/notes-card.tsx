@@ -1,9 +1,9 @@
 import type { CustomerProfile } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { TeamNotesHeading } from '@/app/booking-detail/customer/team-notes';
 import { Button } from '@/components/controls/button';
 import { FoldedText } from '@/components/display/folded-text';
-import { Icon } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
@@ -22,15 +22,7 @@ export function NotesCard({
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Icon name="lock" size={13} />
-        <View style={styles.titles}>
-          <Text variant="caption" weight="semibold" role="heading">
-            Team notes
-          </Text>
-          <Text variant="caption" isDense>
-            Only your team sees this
-          </Text>
-        </View>
+        <TeamNotesHeading />
         <Button
           variant="text"
           size="small"
