@@ -12,6 +12,7 @@ import {
   useQueryClient,
   type InfiniteData,
   type UseInfiniteQueryResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -58,18 +59,39 @@ export function useCustomerSearches(
   });
 }
 
-/** Loads nothing while `profileId` is undefined. A profile that is not found also leaves the cached lists. */
 export function useCustomerProfile(
   profileId: string | undefined,
+): UseQueryResult<CustomerProfileDetail> {
+  const { shopId } = useShopApi();
+  return useProfileQuery(profileId, {
+    queryKey: getShopKey(shopId, 'customers', profileId),
+    refetchOnMount: 'always',
+  });
+}
+
+/** For a booking form: uses no cached copy, whose details a colleague may have corrected or erased. */
+export function useLatestCustomerProfile(
+  profileId: string | undefined,
+): UseQueryResult<CustomerProfileDetail> {
+  const { shopId } = useShopApi();
+  return useProfileQuery(profileId, {
+    queryKey: getShopKey(shopId, 'customers', 'latest', profileId),
+    gcTime: 0,
+  });
+}
+
+/** Loads nothing while `profileId` is undefined. A profile that is not found also leaves the cached lists. */
+function useProfileQuery(
+  profileId: string | undefined,
+  options: UseQueryOptions<CustomerProfileDetail>,
 ): UseQueryResult<CustomerProfileDetail> {
   const { api, shopId } = useShopApi();
   const queryClient = useQueryClient();
   const query = useQuery({
-    queryKey: getShopKey(shopId, 'customers', profileId),
+    ...options,
     queryFn: profileId
       ? () => api.getCustomerProfile(shopId, profileId)
       : skipToken,
-    refetchOnMount: 'always',
   });
   const isNotFound = hasErrorCode(query.error, 'not_found');
 

@@ -4,6 +4,7 @@ import {
   customerProfileQuerySchema,
   extractDigits,
   getNameKey,
+  hasMinimumRole,
   isPhoneSearch,
   mergeCustomerProfilesSchema,
   parseRequest,
@@ -31,9 +32,16 @@ function toDetail(shop, customer) {
 }
 
 function matchesSearch({ name, phone, email }, searchText) {
-  return isPhoneSearch(searchText)
-    ? extractDigits(phone ?? '').includes(extractDigits(searchText))
-    : getNameKey(`${name} ${email ?? ''}`).includes(getNameKey(searchText));
+  const term = isPhoneSearch(searchText)
+    ? extractDigits(searchText)
+    : getNameKey(searchText);
+  return getNameKey([name, phone, email].join(' ')).includes(term);
+}
+
+function requireManager({ membership }) {
+  if (!hasMinimumRole(membership, 'manager')) {
+    throw new ApiError('forbidden', `Role ${membership.role} is below manager`);
+  }
 }
 
 function requireUnusedEmail(shop, email, profileId?) {
@@ -45,8 +53,28 @@ function requireUnusedEmail(shop, email, profileId?) {
   }
 }
 
+export function eraseCustomer(shop, profileId) {
+  const bookings = shop.listCustomerBookings(profileId);
+  requireNoUpcomingBookings(shop, (booking) => bookings.includes(booking));
+  deleteRow(shop.customers, profileId);
+  for (const booking of bookings) {
+    const { conversationId } = booking;
+    if (conversationId) deleteRow(shop.conversations, conversationId);
+    Object.assign(booking, {
+      customerId: null,
+      customerProfileId: null,
+      customerName: '',
+      customerPhone: null,
+      customerEmail: null,
+      note: '',
+      conversationId: null,
+    });
+  }
+}
+
 export const customerRoutes = {
   'GET /shops/:id/customers': ({ shop, query }) => {
+    requireManager(shop);
     const request = parseRequest(customerProfileQuerySchema, query);
     const matches = shop.customers
       .filter((customer) => matchesSearch(customer, request.q ?? ''))
@@ -62,8 +90,10 @@ export const customerRoutes = {
     return toDetail(shop, shop.addCustomer(request));
   },
 
-  'GET /shops/:id/customers/:id': ({ shop, id }) =>
-    toDetail(shop, getRow(shop.customers, id)),
+  'GET /shops/:id/customers/:id': ({ shop, id }) => {
+    requireManager(shop);
+    return toDetail(shop, getRow(shop.customers, id));
+  },
 
   'PATCH /shops/:id/customers/:id': ({ shop, id, body }) => {
     const request = parseRequest(updateCustomerProfileSchema, body);
@@ -90,22 +120,5 @@ export const customerRoutes = {
     return toDetail(shop, customer);
   },
 
-  'DELETE /shops/:id/customers/:id': ({ shop, id }) => {
-    const bookings = shop.listCustomerBookings(id);
-    requireNoUpcomingBookings(shop, (booking) => bookings.includes(booking));
-    deleteRow(shop.customers, id);
-    for (const booking of bookings) {
-      const { conversationId } = booking;
-      if (conversationId) deleteRow(shop.conversations, conversationId);
-      Object.assign(booking, {
-        customerId: null,
-        customerProfileId: null,
-        customerName: '',
-        customerPhone: null,
-        customerEmail: null,
-        note: '',
-        conversationId: null,
-      });
-    }
-  },
+  'DELETE /shops/:id/customers/:id': ({ shop, id }) => eraseCustomer(shop, id),
 };

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { findBookingDetail } from '@/test/booking-form';
 import { createOpenShop } from '@/test/create-shop';
 import { openBookingDetail } from '@/test/open-bookings';
+import { openProfile } from '@/test/open-customers';
 import { pressControl } from '@/test/render-app';
 
 /** Nora's last visit was a cut with Maya. Today she cancelled a balayage with Theo. */
@@ -29,6 +30,12 @@ async function openBookAgain(shop) {
   await screen.findByRole('radio', { name: '10:00 AM' });
 }
 
+async function submitBooking() {
+  await pressControl('10:00 AM', 'radio');
+  await pressControl('Continue');
+  await pressControl('Save booking');
+}
+
 it.each(['manager', 'staff'])(
   'repeats a finished booking for the %s role',
   async (role) => {
@@ -36,14 +43,29 @@ it.each(['manager', 'staff'])(
     Object.assign(shop.membership, { role, staffId: theo.id });
     await openBookAgain(shop);
 
-    await pressControl('10:00 AM', 'radio');
-    await pressControl('Continue');
-    await pressControl('Save booking');
+    await submitBooking();
 
     await screen.findByText('Booking saved');
     expect(shop.bookings[2]).toMatchObject(terms);
   },
 );
+
+it('lets the staff role save again after a merge refused the first attempt', async () => {
+  const { shop, theo } = createShop();
+  Object.assign(shop.membership, { role: 'staff', staffId: theo.id });
+  await openBookAgain(shop);
+  const { id: customerProfileId } = shop.addCustomer({ notes: 'Merged notes' });
+  shop.customers.shift();
+  for (const booking of shop.bookings)
+    booking.customerProfileId = customerProfileId;
+  await submitBooking();
+  await screen.findByText('Merged notes');
+
+  await pressControl('Save booking');
+
+  await screen.findByText('Booking saved');
+  expect(shop.bookings[2]).toMatchObject({ customerProfileId });
+});
 
 it('closes without a question while it holds only prefilled values', async () => {
   await openBookAgain(createShop().shop);
@@ -71,4 +93,16 @@ it('says that the staff member can no longer be booked', async () => {
   expect(
     screen.getByText('Theo no longer performs Balayage'),
   ).toBeOnTheScreen();
+});
+
+it('does not fill in a customer whom a colleague has erased', async () => {
+  const shop = createOpenShop();
+  shop.addCustomer();
+  await openProfile(shop);
+  shop.customers = [];
+
+  await pressControl('Book');
+
+  expect(await screen.findByText('Customer not found')).toBeOnTheScreen();
+  expect(screen.queryByText('Continue')).toBeNull();
 });

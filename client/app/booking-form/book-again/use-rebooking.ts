@@ -4,7 +4,7 @@ import {
   type CustomerProfileDetail,
 } from '@dayline/core';
 import { useLatestBooking } from '@/hooks/data/bookings';
-import { useCustomerProfile } from '@/hooks/data/customers';
+import { useLatestCustomerProfile } from '@/hooks/data/customers';
 import { combineQueries, type Loadable } from '@/hooks/data/loadable';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import type { StackParams } from '@/navigation/types';
@@ -30,14 +30,10 @@ export function useRebooking(
   const profileId = hasMinimumRole(membership, 'manager')
     ? params?.customerProfileId
     : undefined;
-  const profileQuery = useCustomerProfile(profileId);
-  // A cached copy could fill the form with details that a colleague has since corrected.
-  const profile = profileQuery.isFetchedAfterMount
-    ? profileQuery.data
-    : undefined;
+  const profileQuery = useLatestCustomerProfile(profileId);
   const bookingQuery = useLatestBooking(bookingId);
   const query = combineQueries<RebookingSources>({
-    ...(profileId && { profile: { ...profileQuery, data: profile } }),
+    ...(profileId && { profile: profileQuery }),
     ...(bookingId && { booking: bookingQuery }),
   });
   return { ...query, data: query.data && toRebooking(query.data) };

@@ -41,3 +41,15 @@ it('keeps the person when a missing detail is added', () => {
 
   expect(isSameAfterEdit(contact, { customerPhone: OTHER_PHONE })).toBe(true);
 });
+
+describe('an imported phone that is no number', () => {
+  const contact = { ...NORA, phone: 'ask her mother', email: null };
+
+  it('is left out of the fields', () => {
+    expect(toContactFields(contact, 'US').customerPhone).toBe('');
+  });
+
+  it('does not differ from a typed number', () => {
+    expect(isSameAfterEdit(contact, { customerPhone: OTHER_PHONE })).toBe(true);
+  });
+});

@@ -1,4 +1,5 @@
 import {
+  bookingCustomerSchema,
   formatPhone,
   getNameKey,
   type BookingCustomer,
@@ -35,9 +36,12 @@ export function toContactFields(
   { name, phone, email }: Contact,
   countryCode: string | null,
 ): ContactFields {
+  // An import can store any text as a phone number, but a booking refuses it.
+  const validPhone =
+    bookingCustomerSchema.shape.customerPhone.safeParse(phone).data;
   return {
     customerName: name,
-    customerPhone: phone ? formatPhone(phone, countryCode) : '',
+    customerPhone: validPhone ? formatPhone(validPhone, countryCode) : '',
     customerEmail: email ?? '',
   };
 }
@@ -58,8 +62,7 @@ export function isSamePerson(
   if (email && contact.email) return email === contact.email;
 
   const phone = fields.customerPhone?.trim();
-  if (!phone || !contact.phone) return true;
-  return (
-    formatPhone(phone, countryCode) === formatPhone(contact.phone, countryCode)
-  );
+  const contactPhone = toContactFields(contact, countryCode).customerPhone;
+  if (!phone || !contactPhone) return true;
+  return formatPhone(phone, countryCode) === contactPhone;
 }

@@ -6,7 +6,7 @@ import {
 } from '@dayline/core';
 import { useEffect, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { useCustomerProfile } from '@/hooks/data/customers';
+import { useLatestCustomerProfile } from '@/hooks/data/customers';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useZodForm } from '@/hooks/use-zod-form';
 import {
@@ -39,19 +39,19 @@ export interface CustomerPickerState {
 
 /** Holds a new booking's customer fields, and the profile that they were filled from. */
 export function useCustomerPicker(
-  initialCustomer: ChosenCustomer | undefined,
+  rebookedCustomer: ChosenCustomer | undefined,
 ): CustomerPickerState {
   const { shop, membership } = useCurrentShop();
   const canReadProfiles = hasMinimumRole(membership, 'manager');
   const form = useZodForm(bookingCustomerSchema, {
-    ...(initialCustomer
-      ? toContactFields(initialCustomer, shop.countryCode)
+    ...(rebookedCustomer
+      ? toContactFields(rebookedCustomer, shop.countryCode)
       : EMPTY_CONTACT_FIELDS),
     note: '',
   });
   const [choice, setChoice] = useState<Choice | undefined>(
-    initialCustomer && {
-      customer: initialCustomer,
+    rebookedCustomer && {
+      customer: rebookedCustomer,
       previousFields: EMPTY_CONTACT_FIELDS,
     },
   );
@@ -61,15 +61,20 @@ export function useCustomerPicker(
   });
   const fields = { customerName, customerPhone, customerEmail };
   const editedFieldName = useEditedFieldName(form);
-  useChosenEmail(form, choice?.customer, fields);
+  useChosenDetails(form, choice?.customer, fields);
 
-  const profileQuery = useCustomerProfile(
+  const profileQuery = useLatestCustomerProfile(
     canReadProfiles ? choice?.customer.id : undefined,
   );
+  const profile = hasErrorCode(profileQuery.error, 'not_found')
+    ? undefined
+    : (profileQuery.data ?? choice?.customer);
+  // For the staff role, `rebookedCustomer` follows a merge or an erasure.
+  const latestCustomer = canReadProfiles ? profile : rebookedCustomer;
   const isLinked =
     choice !== undefined &&
-    isSamePerson(choice.customer, fields, shop.countryCode) &&
-    !hasErrorCode(profileQuery.error, 'not_found');
+    latestCustomer !== undefined &&
+    isSamePerson(choice.customer, fields, shop.countryCode);
 
   function setFields(values: ContactFields): void {
     for (const name of CONTACT_FIELD_NAMES) {
@@ -82,7 +87,9 @@ export function useCustomerPicker(
     const values = toContactFields(customer, shop.countryCode);
     // What an earlier choice filled in belongs to someone else.
     if (!choice) {
-      values.customerPhone ||= customerPhone;
+      // Searched digits are only part of a number.
+      if (editedFieldName !== 'customerPhone')
+        values.customerPhone ||= customerPhone;
       values.customerEmail ||= customerEmail;
     }
     setChoice({
@@ -99,7 +106,7 @@ export function useCustomerPicker(
 
   return {
     form,
-    customer: isLinked ? (profileQuery.data ?? choice.customer) : null,
+    customer: isLinked ? latestCustomer : null,
     searchFieldName: canReadProfiles && !isLinked ? editedFieldName : undefined,
     chooseCustomer,
     undoChoice,
@@ -123,19 +130,26 @@ function useEditedFieldName({ subscribe }: CustomerForm): string | undefined {
 }
 
 /**
- * Keeps the email of `customer` in the form only while their name is. The
- * server matches by email, and would give them another person's booking.
+ * Keeps the phone number and email of `customer` in the form only while their
+ * name is. Another person's booking would otherwise be saved with them.
  */
-function useChosenEmail(
+function useChosenDetails(
   { getValues, setValue }: CustomerForm,
   customer: ChosenCustomer | undefined,
   fields: ContactFields,
 ): void {
-  const email = customer?.email;
+  const { countryCode } = useCurrentShop().shop;
   const hasName = customer !== undefined && hasSameName(customer, fields);
   useEffect(() => {
-    if (email && getValues('customerEmail') === (hasName ? '' : email)) {
-      setValue('customerEmail', hasName ? email : '', { shouldDirty: true });
+    if (!customer) return;
+    const details = toContactFields(customer, countryCode);
+    const [oldValues, newValues] = hasName
+      ? [EMPTY_CONTACT_FIELDS, details]
+      : [details, EMPTY_CONTACT_FIELDS];
+    for (const name of ['customerPhone', 'customerEmail'] as const) {
+      if (getValues(name) === oldValues[name]) {
+        setValue(name, newValues[name], { shouldDirty: true });
+      }
     }
-  }, [email, hasName, getValues, setValue]);
+  }, [customer, countryCode, hasName, getValues, setValue]);
 }
