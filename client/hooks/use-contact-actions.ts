@@ -38,8 +38,8 @@ export function useContactLinks({
   }
 
   function createPhoneAction(scheme: 'tel' | 'sms'): ContactAction {
-    if (!phone) return null;
-    return () => openUrl(`${scheme}:${toDialString(phone, shop.countryCode)}`);
+    const dialString = toDialString(phone ?? '', shop.countryCode);
+    return dialString ? () => openUrl(`${scheme}:${dialString}`) : null;
   }
 
   return {

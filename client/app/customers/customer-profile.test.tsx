@@ -51,6 +51,12 @@ it('escapes the address that it opens in the mail app', async () => {
   );
 });
 
+it('offers no call for an imported phone that has no digits', async () => {
+  await openProfile(createShopWithCustomer({ phone: 'ask her mother' }).shop);
+
+  expect(screen.queryByLabelText('Call')).toBeNull();
+});
+
 it('can call but not edit while offline', async () => {
   const { shop } = createShopWithCustomer({ phone: '2025550143' });
   const { device } = await openProfile(shop);
