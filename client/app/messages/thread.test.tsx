@@ -8,6 +8,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
+import { eraseCustomer } from '@/test/fake-server/customer-routes';
 import { createId } from '@/test/fake-server/ids';
 import { openBookingDetail } from '@/test/open-bookings';
 import {
@@ -217,6 +218,12 @@ describe('access', () => {
     expect(screen.queryByLabelText('Message')).toBeNull();
   });
 
+  async function announceBooking(server, { id: bookingId, shopId }) {
+    await act(async () =>
+      server.sockets.sendFrame('booking.updated', { shopId, bookingId }),
+    );
+  }
+
   it("hides the messages once a staff member's booking moves to a colleague", async () => {
     const { shop, conversation } = createShopWithConversation();
     const { booking } = conversation;
@@ -224,16 +231,29 @@ describe('access', () => {
     const { server } = await openThread(shop);
 
     booking.staffId = shop.addStaffMember({ displayName: 'Theo' }).id;
-    await act(async () =>
-      server.sockets.sendFrame('booking.updated', {
-        shopId: booking.shopId,
-        bookingId: booking.id,
-      }),
-    );
+    await announceBooking(server, booking);
 
-    expect(
-      await screen.findByText('This conversation is no longer yours'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText(/no longer available/)).toBeOnTheScreen();
     expect(screen.queryByText('On my way!')).toBeNull();
+  });
+
+  it('hides the messages and the name once a colleague erases the customer', async () => {
+    const { shop, conversation } = createShopWithConversation({
+      status: 'cancelled_by_customer',
+    });
+    const { booking } = conversation;
+    const { server } = await openThread(shop);
+
+    eraseCustomer(shop, booking.customerProfileId);
+    await announceBooking(server, booking);
+
+    expect(await screen.findByText(/no longer available/)).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(
+        screen.queryAllByText(/On my way!|Nora/, {
+          includeHiddenElements: true,
+        }),
+      ).toHaveLength(0),
+    );
   });
 });

@@ -42,7 +42,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
       <Screen header={<StackHeader title="Messages" />}>
         <UnavailableState
           icon="message-circle"
-          title="This conversation is no longer yours"
+          title="This conversation is no longer available"
           message="Its booking may have been moved to someone else on the team, or its customer erased."
         />
       </Screen>
