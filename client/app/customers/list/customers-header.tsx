@@ -22,7 +22,7 @@ export function CustomersHeader(): ReactNode {
     },
     {
       label: 'Import and export',
-      icon: 'repeat',
+      icon: 'download',
       onPress: () => navigation.navigate('ImportAndExport'),
     },
   ];
