@@ -219,7 +219,11 @@ describe('columns', () => {
 });
 
 describe.each([
-  ['bytes', 10_485_760, (count) => 'Name\nAva\n'.padEnd(count)],
+  [
+    'bytes',
+    10_485_760,
+    (count) => 'Name\nAva\n'.padEnd(count, '\n'.padEnd(10_000)),
+  ],
   ['rows', 50_000, (count) => `Regulars\nName\n\n${'Ava\n'.repeat(count)}`],
   ['columns', 1024, (count) => `Name${',Other'.repeat(count - 1)}\nAva`],
 ])('the limit on %s', (_, limit, createFile) => {

@@ -107,6 +107,16 @@ describe('a row number', () => {
       `Name,Notes\n${'Ava,"a\nb"\n'.repeat(2500)}Leo,`,
       2502,
     ],
+    [
+      'runs on where a batch ends inside a quoted cell',
+      `Name,Notes\n${`Ava,"${'a,\n'.repeat(500)}"\r\n`.repeat(400)}Leo,`,
+      402,
+    ],
+    [
+      'runs on where a batch starts with a byte-order mark',
+      `Name\n${'\uFEFFAva\n'.repeat(2500)}Leo`,
+      2502,
+    ],
   ])('%s', async (_, text, rowNumber) => {
     const { entries } = await readCustomers(text);
 
@@ -153,6 +163,13 @@ describe('a file', () => {
   ])('in %s is refused as another format', async (_, content) => {
     expect(await readFileProblem(content)).toEqual({
       code: 'unsupported_format',
+    });
+  });
+
+  it('with a row that is longer than a batch is refused at that row', async () => {
+    expect(await readFileProblem(`Name\n${'a'.repeat(300_000)}`)).toEqual({
+      code: 'too_many_cells',
+      rowNumber: 2,
     });
   });
 

@@ -16,6 +16,9 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 64 * 1024;
 const BATCH_ROW_COUNT = 1000;
 
+/** It bounds how long a batch blocks the event loop, and so the length of a row. */
+const BATCH_LENGTH = 256 * 1024;
+
 /** Millions of them in one cell would overflow the stack of a regular expression. */
 const MAX_QUOTE_PAIR_COUNT = 10_000;
 
@@ -39,7 +42,8 @@ export async function readCsvSheet(file: Buffer): Promise<Sheet> {
   if (OTHER_FORMAT.test(fileText)) {
     throw createFileError({ code: 'unsupported_format' });
   }
-  const text = fileText.replace(DELIMITER_LINE, '');
+  // Joined files hold further byte-order marks, and Papa Parse leaves one out of its cursor.
+  const text = fileText.replace(DELIMITER_LINE, '').replace(/\uFEFF+/g, '');
   const dialect = detectDialect(text, DELIMITER_LINE.exec(fileText)?.[1]);
   const rows = await parseRows(
     removeSpacesBeforeQuotes(text, dialect),
@@ -96,6 +100,7 @@ function removeSpacesBeforeQuotes(
   text: string,
   { delimiter }: Dialect,
 ): string {
+  if (!/ "|" /.test(text)) return text;
   const boundary = `[${delimiter}\r\n]`;
   const quotedCell = new RegExp(
     `(^|${boundary}) *((?:"[^"]*"){1,${MAX_QUOTE_PAIR_COUNT}}) *(?=${boundary}|$)`,
@@ -110,28 +115,42 @@ async function parseRows(text: string, dialect: Dialect): Promise<SheetRow[]> {
   let rowNumber = 0;
   while (remainingText) {
     await setImmediate();
-    const { data, errors, meta } = Papa.parse<string[]>(remainingText, {
-      ...dialect,
-      preview: BATCH_ROW_COUNT,
-      // Fast mode would split all of `remainingText` for each batch.
-      fastMode: false,
-    });
-    const [quoteError] = errors;
-    if (quoteError) {
-      rowNumber += (quoteError.row ?? 0) + 1;
-      throw createFileError({ code: 'unclosed_quote', rowNumber });
-    }
-    for (const values of data) {
+    const batch = parseBatch(remainingText, dialect);
+    for (const { data, errors } of batch) {
       rowNumber += 1;
-      const cells = values.map((value) => value.trim());
+      if (errors.length > 0) {
+        throw createFileError({ code: 'unclosed_quote', rowNumber });
+      }
+      const cells = data.map((value) => value.trim());
       if (cells.some(Boolean)) rows.push({ rowNumber, cells });
+    }
+    const parsedLength = batch.at(-1)?.meta.cursor ?? remainingText.length;
+    if (batch.length === 1 && parsedLength >= BATCH_LENGTH) {
+      throw createFileError({ code: 'too_many_cells', rowNumber });
     }
     if (rows.length > MAX_SHEET_ROW_COUNT || rowNumber > MAX_ROW_NUMBER) {
       throw createFileError({ code: 'too_many_rows' });
     }
-    remainingText = meta.truncated ? remainingText.slice(meta.cursor) : '';
+    remainingText = remainingText.slice(parsedLength);
   }
   return rows;
+}
+
+/** Parses the first rows of `text`. A row that `BATCH_LENGTH` may have cut is left out, unless it is the only one. */
+function parseBatch(
+  text: string,
+  dialect: Dialect,
+): Papa.ParseStepResult<string[]>[] {
+  const batch: Papa.ParseStepResult<string[]>[] = [];
+  Papa.parse<string[]>(text.slice(0, BATCH_LENGTH), {
+    ...dialect,
+    preview: BATCH_ROW_COUNT,
+    // Fast mode would split the text past the last row of the preview.
+    fastMode: false,
+    step: (result) => batch.push(result),
+  });
+  if (text.length > BATCH_LENGTH && batch.length > 1) batch.pop();
+  return batch;
 }
 
 function requireDecodedRows(rows: SheetRow[]): void {
