@@ -7,7 +7,7 @@ import {
 } from '../fields';
 import { reportRule } from '../validation';
 
-const CONTACT_FIELDS = [
+export const CONTACT_IMPORT_FIELDS = [
   'name',
   'firstName',
   'middleName',
@@ -19,7 +19,7 @@ const CONTACT_FIELDS = [
 
 /** `profileId` is the id column of Dayline's own export. */
 export const CUSTOMER_IMPORT_FIELDS = [
-  ...CONTACT_FIELDS,
+  ...CONTACT_IMPORT_FIELDS,
   'blocked',
   'profileId',
 ] as const;
@@ -33,7 +33,7 @@ export const BOOKING_IMPORT_FIELDS = [
   'duration',
   'service',
   'staff',
-  ...CONTACT_FIELDS,
+  ...CONTACT_IMPORT_FIELDS,
   'partySize',
   'price',
   'status',

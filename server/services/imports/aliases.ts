@@ -131,7 +131,11 @@ function listKeys(aliases: string): string[] {
 }
 
 function getHeaderKey(header: string): string {
-  const key = extractLetters(getExcerpt(header).replace(/['’]s\b/i, ''));
+  const key = extractLetters(
+    getExcerpt(header)
+      .replace(/['’]s\b/i, '')
+      .replace(/(?<=.)#/, 'number'),
+  );
   return RANKED_KEYS.includes(key)
     ? key
     : key.replace(KEY_PREFIX, '').replace(KEY_SUFFIX, '');

@@ -1,4 +1,9 @@
-import { extractDigits, isPhoneSearch, LENGTH_BOUNDS } from '@dayline/core';
+import {
+  extractDigits,
+  getNameKey,
+  isPhoneSearch,
+  LENGTH_BOUNDS,
+} from '@dayline/core';
 import { unescapeCell } from '../exports/cells';
 
 export const REPLACEMENT_CHARACTER = '\uFFFD';
@@ -13,6 +18,9 @@ const TEXT_FORMULA = /^="([^"]*)"$/;
 const PLACEHOLDER = /^(?:[\p{Pd}_.?\s]{1,80}|[Nn]\/[Aa]|NaN|NULL)$/u;
 const FORMULA_ERROR = /^#(?:N\/A|NAME\?|(?:DIV\/0|ERROR|NUM|REF|VALUE)!)$/;
 
+const NO_WORD =
+  /^(?:n|no|false|0|not \w+|nein|falsch|non|faux|falso|nao|nee|onwaar|nie|nej|nei)$/;
+
 const NUMERIC_DATE =
   /\b(?:\d{4}|\d\d?)([./-])\d\d?\1(?:\d{4}|\d\d?)(?![\d./-])/;
 
@@ -21,6 +29,10 @@ export function readCellText(cell: string): string {
   const unpaddedCell = cell.replaceAll('\0', '');
   const text = unescapeCell(unpaddedCell.replace(TEXT_FORMULA, '$1'));
   return PLACEHOLDER.test(text) || FORMULA_ERROR.test(text) ? '' : text;
+}
+
+export function isEmptyOrNo(text: string): boolean {
+  return text === '' || NO_WORD.test(getNameKey(text));
 }
 
 export function looksLikeEmail(cell: string): boolean {

@@ -77,6 +77,7 @@ export function detectFields(
     );
     for (const column of chooseColumns(matches, field)) column.field = field;
   }
+  unmapSharedHeaders(columns);
   detectNamePart(columns);
   detectDateInTimeColumn(columns);
   detectUnlabelledContact(columns);
@@ -108,6 +109,19 @@ function findHeaderField(column: ImportColumn): ImportField | undefined {
   const isPhone =
     isPossiblePhoneAlias(column.header) && holdsOnly(column, looksLikePhone);
   return isPhone ? 'phone' : findAliasField(column.header);
+}
+
+/** Of two columns called "Email", one can be the staff member's, whose account would get the booking. The user chooses. */
+function unmapSharedHeaders(columns: ImportColumn[]): void {
+  if (!findColumn(columns, 'staff')) return;
+  const headers = columns.map(({ header }) => getNameKey(header));
+  for (const column of columns) {
+    if (!column.field || !MULTI_COLUMN_FIELDS.includes(column.field)) continue;
+    const header = getNameKey(column.header);
+    if (headers.indexOf(header) !== headers.lastIndexOf(header)) {
+      column.field = null;
+    }
+  }
 }
 
 /** "Name" is the first name beside "Surname", and the last name beside "Vorname". */

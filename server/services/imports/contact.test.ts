@@ -19,6 +19,8 @@ describe('a cell', () => {
     ['name', 'Ava Chen\0\0', 'Ava Chen'],
     ['name', 'Na', 'Na'],
     ['name', 'JOÃO', 'JOÃO'],
+    ['name', 'LUKÁŠ’s Café™', 'LUKÁŠ’s Café™'],
+    ['name', '“IRMÃ” Åsa Öğüt', '“IRMÃ” Åsa Öğüt'],
     ['phone', '+44 20 7946 0958', '+442079460958'],
     ['phone', '="2025550101"', '+12025550101'],
     ['phone', '2025550101.0', '+12025550101'],
@@ -27,6 +29,7 @@ describe('a cell', () => {
     ['phone', 'ask her sister', 'ask her sister'],
     ['phone', '000-000-0000', null],
     ['phone', 'N/A', null],
+    ['phone', 'Yes', null],
     ['phone', '#ERROR!', null],
     ['email', 'none', null],
     ['email', 'noemail@mail.example', null],
@@ -48,6 +51,11 @@ describe('a cell', () => {
   it.each([
     ['name', 'Jos\uFFFD'],
     ['name', 'JosÃ©'],
+    ['name', 'Ã‰mile'],
+    ['name', 'MichaÅ‚'],
+    ['name', 'ÐžÐ»ÑŒÐ³Ð°'],
+    ['name', 'çŽ‹'],
+    ['name', 'Jos√©'],
     ['name', '?ukasz'],
     ['name', '====='],
     ['phone', '2.02556E+09'],
@@ -75,6 +83,15 @@ describe('a cell', () => {
     expect(await readRow({ [field]: `a${text}` })).toMatchObject({
       code: 'value_too_long',
       field,
+    });
+  });
+
+  it('of phone adds itself to the notes if its number drops words', async () => {
+    expect(
+      await readRow({ phone: '202 555 0101 (mum)', notes: 'Tea' }),
+    ).toMatchObject({
+      phone: '+12025550101',
+      notes: 'Tea\n202 555 0101 (mum)',
     });
   });
 

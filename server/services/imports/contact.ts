@@ -23,15 +23,16 @@ import {
   type ImportRow,
 } from './rows';
 
-/** Google Contacts puts it between the values of one cell. */
-const VALUE_SEPARATOR = ':::';
+/** Google Contacts puts `:::` between the values of one cell. */
+const LATER_VALUES = /:::.*/s;
 
-/** What people type where a form demands a phone number or an email address. */
+/** What people type where a form demands a phone number or an email address, or under "WhatsApp?". */
 const CONTACT_PLACEHOLDER =
-  /^(?:n\.?a\.?|nan|no|none|null|unknown|x+|no (?:phone|number|e-?mail)|[0\s().+-]+|(?:none|no-?e?mail)@.*)$/i;
+  /^(?:n\.?a\.?|nan|no?|y(?:es)?|true|false|none|null|unknown|x+|no (?:phone|number|e-?mail)|[0\s().+-]+|(?:none|no-?e?mail)@.*)$/i;
 
-/** What an earlier, wrong conversion leaves of a letter: U+FFFD, `JosÃ©`, `Oâ€™Neil` or `?ukasz`. */
-const GARBLED_LETTER = /\uFFFD|[ÂÃ][\u00A1-\u00BF]|â€|\?\p{L}/u;
+/** What an earlier, wrong conversion leaves of a letter: U+FFFD, `JosÃ©`, `çŽ‹`, `Oâ€™Neil`, `Jos√©` or `?ukasz`. */
+const GARBLED_LETTER =
+  /\uFFFD|(?:[Â-ÅÎ-Ñ×-Ù]|[à-í][^ -~À-ÿ])[¡-³µ-¿€‚ƒ„…†‡ˆ‰‹Œ•˜™›œŸ]|Ã[‘’“”–—]\p{Ll}{2}|â€|√\S|\?\p{L}/u;
 
 const PUNCTUATION_ONLY = /^[\p{P}\p{Sk}\p{Sm} ]+$/u;
 const ZERO_WIDTH_MARKS = /[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
@@ -50,6 +51,7 @@ const exportedNotesSchema = createTextSchema({
 
 export interface ImportedContact extends Contact {
   rowNumber: number;
+  typedPhone: string | null;
   notes: string;
 }
 
@@ -59,11 +61,12 @@ export function readContact(
   countryCode: string | null,
 ): ImportedContact {
   const name = readName(row);
-  const phone = readTypedPhone(row);
+  const typedPhone = readTypedPhone(row);
   return {
     rowNumber: row.rowNumber,
     name,
-    phone: phone && toStoredPhone(phone, countryCode),
+    phone: typedPhone && toStoredPhone(typedPhone, countryCode),
+    typedPhone,
     email: readEmail(row),
     notes: readNotes(row),
   };
@@ -74,10 +77,12 @@ export function readExportedContact(row: ImportRow): ImportedContact {
   function getValue(field: ImportField): string {
     return unescapeCell(listCells(row, field)[0] ?? '');
   }
+  const phone = parseText(phoneSchema, 'phone', getValue('phone'));
   return {
     rowNumber: row.rowNumber,
     name: parseText(nameSchema, 'name', getValue('name') || readName(row)),
-    phone: parseText(phoneSchema, 'phone', getValue('phone')),
+    phone,
+    typedPhone: phone,
     email: parseText(nullableEmailSchema, 'email', getValue('email')),
     notes: parseText(exportedNotesSchema, 'notes', getValue('notes')),
   };
@@ -96,7 +101,7 @@ function readName(row: ImportRow): string {
   return parseText(nameSchema, 'name', name);
 }
 
-export function readTypedPhone(row: ImportRow): string | null {
+function readTypedPhone(row: ImportRow): string | null {
   const text = normalizePhone(getContactText(row, 'phone'));
   return parseText(phoneSchema, 'phone', restoreDigits(text));
 }
@@ -130,12 +135,11 @@ function readNotes(row: ImportRow): string {
 
 /** Returns the first value of `field`, since a profile holds one. */
 function getContactText(row: ImportRow, field: 'phone' | 'email'): string {
-  const values = listTexts(row, field)
-    .flatMap((text) => text.split(VALUE_SEPARATOR, 1))
-    .map(toSingleLine);
-  return (
-    values.find((value) => value && !CONTACT_PLACEHOLDER.test(value)) ?? ''
-  );
+  for (const text of listTexts(row, field)) {
+    const value = toSingleLine(text.replace(LATER_VALUES, ''));
+    if (value && !CONTACT_PLACEHOLDER.test(value)) return value;
+  }
+  return '';
 }
 
 function toSingleLine(text: string): string {

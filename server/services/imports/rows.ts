@@ -17,6 +17,7 @@ const SUMMARY_PATTERNS = [
   /^(?:grand |sub)?(?:totals?|totale|totaal|summe|gesamt|razem)(?: (?:clients|customers|bookings|appointments|records|rows))?[\s\d:.,()]*$/i,
   /^\d[\d.,]* (?:clients|customers|bookings|appointments|records|rows)\b/i,
   /^(?:report )?(?:generated|exported|printed)(?: on\b| at\b| by\b|:| \d)/i,
+  /^page \d+/i,
 ];
 
 export interface ImportRow extends SheetRow {
@@ -45,11 +46,11 @@ export class RowError extends Error {
 
 /** Reads each row of `table` that holds a record, and lists the others. */
 export function readRows<Entry>(
-  { rows, headers }: ImportTable,
+  table: ImportTable,
   readRow: (row: ImportRow) => Entry,
 ): Promise<MappedRows<Entry>> {
-  return mapRows(rows, (row) => {
-    requireRecord(row, headers);
+  return mapRows(table.rows, (row) => {
+    requireRecord(row, table);
     return readRow(row);
   });
 }
@@ -121,9 +122,16 @@ export function parseText<Value>(
   );
 }
 
-function requireRecord(row: ImportRow, headers: string[]): void {
+function requireRecord(
+  row: ImportRow,
+  { headers, usualCellCount }: ImportTable,
+): void {
+  const { cells } = row;
   // An unquoted delimiter has moved every later cell into the wrong column.
-  if (row.cells.slice(headers.length).some(Boolean)) {
+  if (
+    cells.length > usualCellCount ||
+    cells.slice(headers.length).some(Boolean)
+  ) {
     throw new RowError('extra_cells');
   }
   if (isRepeatedHeader(row, headers) || isSummary(row)) {

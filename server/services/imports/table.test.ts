@@ -72,7 +72,7 @@ describe('the detected columns', () => {
 
   it('leave out a header that only contains an alias', async () => {
     const fields = await readFields(
-      'Name,Company name,Client number,Emergency phone,No email,Email status,Block reason',
+      'Name,Company name,Client number,Client #,Emergency phone,No email,Email status,Block reason',
     );
 
     expect(fields.filter(Boolean)).toEqual(['name']);
@@ -120,11 +120,20 @@ describe('the detected columns', () => {
 
   it('of bookings leave out other dates, times and statuses', async () => {
     const fields = await readFields(
-      'Date created,Date,End time,Start,Payment status,Status',
+      'Date created,Date,Arrival time,Start,Payment status,Status',
       BOOKING_IMPORT_FIELDS,
     );
 
     expect(fields).toEqual([null, 'date', null, 'time', null, 'status']);
+  });
+
+  it("of bookings leave out two Email columns, as one can be the staff member's", async () => {
+    const fields = await readFields(
+      'Client,Email,Staff,Email',
+      BOOKING_IMPORT_FIELDS,
+    );
+
+    expect(fields).toEqual(['name', null, 'staff', null]);
   });
 
   it('of bookings take the date from a start time that holds it', async () => {
@@ -155,8 +164,23 @@ describe('several phone columns', () => {
 });
 
 describe('a row', () => {
-  it('may have fewer cells than the header, or more empty ones', async () => {
-    expect(await readNames('Name,Phone\nAva\nLeo,,,')).toEqual(['Ava', 'Leo']);
+  it('may have fewer cells than the header', async () => {
+    expect(await readNames('Name,Phone\nAva')).toEqual(['Ava']);
+  });
+
+  it('may end with as many delimiters as most rows', async () => {
+    expect(await readNames('Name,Phone\nAva,,,\nLeo,,,')).toEqual([
+      'Ava',
+      'Leo',
+    ]);
+  });
+
+  it('is skipped if a stray delimiter pushes out only an empty cell', async () => {
+    const { skippedRows } = await readCustomers(
+      'Name,Phone,Notes\nLeo,,\nChen, Ava,202 555 0101,\nMia,,',
+    );
+
+    expect(skippedRows).toMatchObject([{ rowNumber: 3, code: 'extra_cells' }]);
   });
 
   it.each([
@@ -164,6 +188,7 @@ describe('a row', () => {
     ['Name,Phone', 'header_or_total'],
     ['Total,12', 'header_or_total'],
     ['Total clients: 12', 'header_or_total'],
+    ['Page 1 of 2', 'header_or_total'],
     ['12 customers', 'header_or_total'],
     ['Generated on 4 March', 'header_or_total'],
   ])('that reads "%s" is skipped as %s', async (line, code) => {

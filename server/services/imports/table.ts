@@ -36,6 +36,8 @@ export interface ImportTable {
   >;
   /** One for each column; empty where the file has none. */
   headers: string[];
+  /** Above the header's if most rows end with delimiters. */
+  usualCellCount: number;
   /** The rows below the header; none while `layout` has `missingFields`. */
   rows: ImportRow[];
 }
@@ -74,6 +76,7 @@ export async function readTable(
   return {
     layout: { columns, headerRowNumber, missingFields, ignoredSheetNames },
     headers,
+    usualCellCount: Math.max(headers.length, getMedianCellCount(rows)),
     rows: isComplete ? rows.map((row) => ({ indexesByField, ...row })) : [],
   };
 }
@@ -116,6 +119,11 @@ function splitAtHeader(
 
 function countColumns(rows: SheetRow[]): number {
   return rows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
+}
+
+function getMedianCellCount(rows: SheetRow[]): number {
+  const cellCounts = Uint16Array.from(rows, ({ cells }) => cells.length).sort();
+  return cellCounts[Math.floor(rows.length / 2)] ?? 0;
 }
 
 function hasColumn(columns: ImportColumn[], field: ImportField): boolean {

@@ -7,7 +7,12 @@ import { staffMembers } from '../../tables/catalog';
 
 export interface ExistingBooking extends Pick<
   Booking,
-  'serviceId' | 'staffId' | 'staffName' | 'customerName' | 'customerEmail'
+  | 'serviceId'
+  | 'staffId'
+  | 'staffName'
+  | 'customerName'
+  | 'customerPhone'
+  | 'customerEmail'
 > {
   clientId: string | null;
   startMs: number;
@@ -26,6 +31,7 @@ export function selectExistingBookings(
       staffId: bookings.staffId,
       staffName: staffMembers.displayName,
       customerName: bookings.customerName,
+      customerPhone: bookings.customerPhone,
       customerEmail: bookings.customerEmail,
       startMs: sql<number>`date_part('epoch', ${bookings.startAt}) * 1000`,
     })

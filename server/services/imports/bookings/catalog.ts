@@ -1,4 +1,10 @@
-import { getNameKey, type Service, type StaffMember } from '@dayline/core';
+import {
+  getBookingTerms,
+  getNameKey,
+  type BookingTerms,
+  type Service,
+  type StaffMember,
+} from '@dayline/core';
 import { RowError } from '../rows';
 import type { BookingEntry } from './entry';
 import { groupByKey } from './group';
@@ -58,6 +64,13 @@ export function resolveNames(
     staffMember: resolveStaffName(catalog, staffName),
     ...entry,
   };
+}
+
+export function getEntryTerms(entry: ResolvedEntry): BookingTerms {
+  const terms = getBookingTerms(entry.service, entry.partySize);
+  terms.durationMin = entry.durationMin ?? terms.durationMin;
+  terms.priceMinor = entry.priceMinor ?? terms.priceMinor;
+  return terms;
 }
 
 function resolveStaffName(

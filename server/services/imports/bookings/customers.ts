@@ -30,12 +30,14 @@ export async function linkProfiles<Entry extends Contact>(
     linkEntry(entry, index.findMatch(entry)),
   );
 
+  const nameOnlyEntries = entries.filter((entry) => !linkByEntry.has(entry));
+  if (nameOnlyEntries.length === 0) return linkByEntry;
+
   // Many booking lists have names alone, so such a name also matches the sole profile that has it.
   const matcher = new ImportMatcher(index, createdAt);
   const profilesByName = groupByKey(index.listProfiles(), ({ name }) =>
     getNameKey(name),
   );
-  const nameOnlyEntries = entries.filter((entry) => !linkByEntry.has(entry));
   await visitInBatches(nameOnlyEntries, (entry) => {
     const nameKey = getNameKey(entry.name);
     const profiles = profilesByName.get(nameKey);

@@ -1,11 +1,11 @@
 import {
-  BOOKING_IMPORT_FIELDS,
+  CONTACT_IMPORT_FIELDS,
   createQueryIntegerSchema,
   getNameKey,
   INTEGER_BOUNDS,
-  type ImportField,
 } from '@dayline/core';
-import { readContact, readTypedPhone, type ImportedContact } from '../contact';
+import { isEmptyOrNo } from '../cells';
+import { readContact, type ImportedContact } from '../contact';
 import {
   getText,
   listCells,
@@ -14,36 +14,32 @@ import {
   type ImportRow,
 } from '../rows';
 import { readStartMs, type StartOptions } from './dates/start-reader';
+import { readDurationMin } from './terms';
 
 /** The start of a word for a booking that is cancelled or over, in the languages of the header aliases. */
 const FINAL_STATUS =
-  /(?<!\bnot )\b(?:cancel|declin|reject|denied|delet|void|expired|refunded|waitlist|complete|finished|done|missed|no[ -]?show|did ?no?t (?:show|attend)|(?:ge)?ann?ul|storn|abgesagt|odwo|avbok|avlyst|aflyst)/;
-
-const SLOT_FIELDS: ImportField[] = ['date', 'time', 'service', 'staff'];
-const CACHE_KEY_FIELDS = BOOKING_IMPORT_FIELDS.filter(
-  (field) => !SLOT_FIELDS.includes(field),
-);
+  /(?<!\bnot )\b(?:cancel|cxl|declin|reject|refus|denied|delet|void|expired|refunded|wait(?:ing)?[ -]?list|complete|finished|done|missed|no[ -]?show|did ?no?t (?:show|attend)|(?:ge)?ann?ul|storn|abgesagt|abgelehnt|rechaz|rifiut|disdett|odwo|avbok|avlyst|aflyst)/;
 
 const partySizeSchema = createQueryIntegerSchema(INTEGER_BOUNDS.partySize);
 
 /** Its `notes` become the booking's note. */
-interface BookingContact extends ImportedContact {
-  typedPhone: string | null;
-}
-
-export interface BookingEntry extends BookingContact {
+export interface BookingEntry extends ImportedContact {
   startMs: number;
   serviceName: string;
   /** Empty for Anyone. */
   staffName: string;
   partySize: number;
+  /** Both are null where the service's apply. */
+  durationMin: number | null;
+  priceMinor: number | null;
 }
 
 interface EntryOptions extends StartOptions {
   countryCode: string | null;
   nowMs: number;
+  readPriceMinor: (row: ImportRow) => number | null;
   /** Shared by a file's rows, since parsing a phone number is slow and customers repeat. */
-  contactCache: Map<string, BookingContact>;
+  contactCache: Map<string, ImportedContact>;
 }
 
 /** Reads a row of a booking list, or skips it. A row that is not upcoming is reported for no other fault. */
@@ -51,10 +47,7 @@ export function readBookingEntry(
   row: ImportRow,
   options: EntryOptions,
 ): BookingEntry {
-  const status = getText(row, 'status');
-  if (FINAL_STATUS.test(getNameKey(status).replaceAll('_', ' '))) {
-    throw new RowError('not_upcoming', 'status', status);
-  }
+  requireActiveStatus(row);
   const startMs = readStartMs(row, options);
   if (startMs < options.nowMs) {
     throw new RowError('not_upcoming', 'date', getText(row, 'date'));
@@ -71,6 +64,8 @@ export function readBookingEntry(
     serviceName,
     staffName: getText(row, 'staff'),
     partySize: readPartySize(row),
+    durationMin: readDurationMin(row, options),
+    priceMinor: options.readPriceMinor(row),
     name,
     phone,
     email,
@@ -79,17 +74,25 @@ export function readBookingEntry(
   };
 }
 
+function requireActiveStatus(row: ImportRow): void {
+  const status = getText(row, 'status');
+  if (FINAL_STATUS.test(getNameKey(status).replaceAll('_', ' '))) {
+    throw new RowError('not_upcoming', 'status', status);
+  }
+  const cancelled = getText(row, 'cancelled');
+  if (!isEmptyOrNo(cancelled)) {
+    throw new RowError('not_upcoming', 'cancelled', cancelled);
+  }
+}
+
 function readBookingContact(
   row: ImportRow,
   { countryCode, contactCache }: EntryOptions,
-): BookingContact {
+): ImportedContact {
   const key = JSON.stringify(
-    CACHE_KEY_FIELDS.map((field) => listCells(row, field)),
+    CONTACT_IMPORT_FIELDS.map((field) => listCells(row, field)),
   );
-  const contact = contactCache.get(key) ?? {
-    ...readContact(row, countryCode),
-    typedPhone: readTypedPhone(row),
-  };
+  const contact = contactCache.get(key) ?? readContact(row, countryCode);
   contactCache.set(key, contact);
   return contact;
 }

@@ -4,6 +4,10 @@ import {
   type ImportBookingsRequest,
   type SkippedRow,
 } from '@dayline/core';
+import {
+  raiseMemoryLimits,
+  updateShopStatistics,
+} from '../../../models/imports/bulk-write';
 import { requireUnsuspendedShop } from '../../bookings/slots';
 import type { ShopContext } from '../../context';
 import { loadProfileIndex } from '../../customers/profile-index';
@@ -15,6 +19,7 @@ import { readBookingEntry, type BookingEntry } from './entry';
 import { readBookingFile, type BookingFile } from './file';
 import { planBookings, type AssignedEntry } from './plan';
 import { saveBookings } from './save';
+import { createPriceReader } from './terms';
 
 interface FileEntries {
   entries: BookingEntry[];
@@ -31,15 +36,16 @@ export async function importBookings(
   request: ImportBookingsRequest,
   file: Buffer,
 ): Promise<BookingImportResult> {
-  const { timezone } = context.shop;
+  const { timezone, currency } = context.shop;
   const bookingFile = await readBookingFile(file, request);
   const fileEntries = await readEntries(context, bookingFile);
   const outcome = request.dryRun
     ? await importEntries(context, fileEntries, request)
     : await withShopLock(context, async (context) => {
-        // The timezone can have changed during the wait for the lock.
+        // Either can have changed during the wait for the lock.
         const currentEntries =
-          context.shop.timezone === timezone
+          context.shop.timezone === timezone &&
+          context.shop.currency === currency
             ? fileEntries
             : await readEntries(context, bookingFile);
         return importEntries(context, currentEntries, request);
@@ -49,7 +55,7 @@ export async function importBookings(
 }
 
 function readEntries(
-  { shop: { timezone, countryCode }, clock }: ShopContext,
+  { shop: { timezone, countryCode, currency }, clock }: ShopContext,
   { table, starts, dateOrder }: BookingFile,
 ): Promise<FileEntries> {
   const options = {
@@ -58,6 +64,7 @@ function readEntries(
     timezone,
     countryCode,
     nowMs: clock.getNowMs(),
+    readPriceMinor: createPriceReader(currency),
     contactCache: new Map(),
   };
   return readRows(table, (row) => readBookingEntry(row, options));
@@ -76,8 +83,10 @@ async function importEntries(
   const now = toTimestamp(clock.getNowMs());
   const linkByEntry = await linkProfiles(index, newEntries, now);
   if (!dryRun) {
+    await raiseMemoryLimits(database);
     await index.saveChanges(database, shop.id);
     await saveBookings(context, linkByEntry);
+    await updateShopStatistics(database, newEntries.length);
   }
 
   const nameMismatches = [...linkByEntry].flatMap(

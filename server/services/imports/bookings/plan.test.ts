@@ -52,6 +52,15 @@ describe('an imported row', () => {
     expect(await listTakenIndexes(shop, rows)).toEqual([0, 1]);
   });
 
+  it.each([
+    ['30', '10:30', []],
+    ['90', '11:00', [1]],
+  ])('occupies its own %s minutes', async (duration, nextTime, expected) => {
+    const rows = [{ duration }, { time: nextTime }];
+
+    expect(await listTakenIndexes(await createShop(), rows)).toEqual(expected);
+  });
+
   it("may take the time of another customer's cancelled booking", async () => {
     const shop = await createShop();
     await cancelBooking(shop, await createBooking(shop));

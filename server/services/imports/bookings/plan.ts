@@ -14,7 +14,7 @@ import type { ShopContext } from '../../context';
 import { requireShopCalendar } from '../../lookups';
 import { mapRows, RowError, visitInBatches } from '../rows';
 import { BookingCalendar } from './calendar';
-import { indexCatalog, resolveNames } from './catalog';
+import { getEntryTerms, indexCatalog, resolveNames } from './catalog';
 import type { BookingEntry } from './entry';
 import {
   addClientIds,
@@ -54,6 +54,7 @@ export async function planBookings(
   const bookingByEntry = await matchExistingBookings(
     keyedEntries,
     existingBookings,
+    shop.countryCode,
   );
 
   const calendar = await loadCalendar(context, interval);
@@ -124,8 +125,14 @@ function assignEntry(
   const { service, startMs, partySize } = entry;
   const candidates = listCandidates(staff, entry);
   const staffIds = candidates.map(({ id }) => id);
+  const { durationMin, bufferMin } = getEntryTerms(entry);
   const staffId = calendar.chooseStaff({
-    service,
+    service: {
+      id: service.id,
+      capacity: service.capacity,
+      durationMin,
+      bufferMin,
+    },
     staffIds,
     startMs,
     partySize,
@@ -138,8 +145,8 @@ function assignEntry(
     serviceId: service.id,
     status: 'confirmed',
     startMs,
-    durationMin: service.durationMin,
-    bufferMin: service.bufferMin,
+    durationMin,
+    bufferMin,
     partySize,
   });
   return { assignee, ...entry };

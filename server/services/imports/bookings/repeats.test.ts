@@ -113,6 +113,18 @@ describe('a booking that the team entered', () => {
     expect(result.createdCount).toBe(1);
   });
 
+  it('does not stand for a row with another phone number and staff member', async () => {
+    const shop = await createShop();
+    await createBooking(shop, { customerPhone: '202 555 0101' });
+    await createStaffMember(shop);
+
+    const result = await importRows(shop, [
+      { phone: '202 555 0199', staff: 'Noor' },
+    ]);
+
+    expect(result.createdCount).toBe(1);
+  });
+
   it('stands for the row with its staff member first', async () => {
     const shop = await createShop();
     const noor = await createStaffMember(shop);

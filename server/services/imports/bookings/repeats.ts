@@ -1,6 +1,6 @@
 /** Tells which rows the shop already has a booking for. A booking stands for one row at most. */
 import { createHash } from 'node:crypto';
-import { getNameKey } from '@dayline/core';
+import { getNameKey, toStoredPhone } from '@dayline/core';
 import type { ExistingBooking } from '../../../models/imports/bookings/existing';
 import { visitInBatches } from '../rows';
 import type { ResolvedEntry } from './catalog';
@@ -30,6 +30,7 @@ export async function addClientIds(
 export async function matchExistingBookings(
   entries: KeyedEntry[],
   bookings: ExistingBooking[],
+  countryCode: string | null,
 ): Promise<Map<KeyedEntry, ExistingBooking>> {
   const bookingByEntry = new Map<KeyedEntry, ExistingBooking>();
   const entryByClientId = new Map<string | null, KeyedEntry>(
@@ -50,7 +51,8 @@ export async function matchExistingBookings(
     const { startMs, serviceId, customerName, staffId } = booking;
     const key = getBookingKey(startMs, serviceId, customerName);
     const candidates = (entriesByKey.get(key) ?? []).filter(
-      (entry) => !bookingByEntry.has(entry) && !hasOtherEmail(entry, booking),
+      (entry) =>
+        !bookingByEntry.has(entry) && !isNamesake(entry, booking, countryCode),
     );
     const entry =
       candidates.find(({ staffMember }) => staffMember?.id === staffId) ??
@@ -82,9 +84,16 @@ function getBookingKey(
   return `${startMs} ${serviceId} ${getNameKey(customerName)}`;
 }
 
-function hasOtherEmail(
-  { email }: KeyedEntry,
-  { customerEmail }: ExistingBooking,
+/** Tells whether `booking` is another person's. With the same staff member, another number is taken for a correction. */
+function isNamesake(
+  { email, phone, staffMember }: KeyedEntry,
+  { customerEmail, customerPhone, staffId }: ExistingBooking,
+  countryCode: string | null,
 ): boolean {
-  return email !== null && customerEmail !== null && email !== customerEmail;
+  if (email && customerEmail) return email !== customerEmail;
+  if (!phone || !customerPhone || !staffMember) return false;
+  return (
+    staffMember.id !== staffId &&
+    phone !== toStoredPhone(customerPhone, countryCode)
+  );
 }

@@ -40,6 +40,16 @@ describe('an imported booking', () => {
     });
   });
 
+  it("keeps its row's duration and price", async () => {
+    const shop = await createShop({ capacity: 2 });
+
+    await importRows(shop, [{ duration: '75', price: '55.50', partySize: 2 }]);
+
+    expect(await listBookings(shop)).toMatchObject([
+      { endAt: toInstant('11:15'), priceMinor: 5550 },
+    ]);
+  });
+
   it('is visible to whoever signs in with its email address', async () => {
     const shop = await createShop();
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getBookingTerms, toTimestamp } from '@dayline/core';
+import { toTimestamp } from '@dayline/core';
 import {
   insertImportedBookings,
   type ImportedBooking,
@@ -11,6 +11,7 @@ import { createUpdateEvent, type BookingState } from '../../bookings/changes';
 import type { ShopContext } from '../../context';
 import { createReminderJobs } from '../../notifications/enqueue';
 import { visitInBatches } from '../rows';
+import { getEntryTerms } from './catalog';
 import type { LinkedContact } from './customers';
 import type { AssignedEntry } from './plan';
 
@@ -25,8 +26,14 @@ export async function saveBookings(
   const userIdByEmail = await upsertUsers(database, [...new Set(emails)], now);
 
   const bookings: ImportedBooking[] = [];
-  await visitInBatches([...linkByEntry], ([entry, linked]) => {
-    bookings.push(toBooking(entry, linked, userIdByEmail));
+  const importId = randomUUID();
+  // Most indexes of bookings are ordered by start.
+  const links = [...linkByEntry].sort(
+    ([left], [right]) => left.startMs - right.startMs,
+  );
+  await visitInBatches(links, ([entry, linked]) => {
+    const id = createOrderedId(importId, bookings.length);
+    bookings.push(toBooking(id, entry, linked, userIdByEmail));
   });
   await insertImportedBookings(database, bookings, {
     shopId: shop.id,
@@ -59,13 +66,23 @@ export async function saveBookings(
   );
 }
 
+/**
+ * Returns a UUID that sorts by `index` beside the others of its import. Fully
+ * random ones would rewrite every page of each index on a booking's id.
+ */
+function createOrderedId(importId: string, index: number): string {
+  const indexDigits = index.toString(16).padStart(4, '0').slice(-4);
+  return `${importId.slice(0, 8)}-${indexDigits}${randomUUID().slice(13)}`;
+}
+
 function toBooking(
+  id: string,
   entry: AssignedEntry,
   { profile, link }: LinkedContact,
   userIdByEmail: Map<string | null, string>,
 ): ImportedBooking {
   return {
-    id: randomUUID(),
+    id,
     clientId: entry.clientId,
     staffId: entry.assignee.id,
     customerName: entry.name,
@@ -77,6 +94,6 @@ function toBooking(
     partySize: entry.partySize,
     note: entry.notes,
     ...link,
-    ...getBookingTerms(entry.service, entry.partySize),
+    ...getEntryTerms(entry),
   };
 }

@@ -1,4 +1,5 @@
 import { getNameKey, idSchema } from '@dayline/core';
+import { isEmptyOrNo } from '../cells';
 import {
   readContact,
   readExportedContact,
@@ -8,8 +9,6 @@ import { getText, RowError, type ImportRow } from '../rows';
 
 const YES_WORD =
   /^(?:y|yes|true|1|x|✓|blocked|banned|ja|wahr|oui|vrai|si|verdadero|vero|sim|waar|tak)$/;
-const NO_WORD =
-  /^(?:n|no|false|0|not blocked|nein|falsch|non|faux|falso|nao|nee|onwaar|nie|nej|nei)$/;
 
 export interface CustomerEntry extends ImportedContact {
   blocked: boolean;
@@ -26,7 +25,14 @@ export function readCustomerEntry(
   const contact = exportedId
     ? readExportedContact(row)
     : readContact(row, countryCode);
+  contact.notes = addPhoneRemark(contact);
   return { blocked: readBlocked(row), exportedId, ...contact };
+}
+
+/** Returns the notes, with a phone cell whose words the stored number drops, as in "202 555 0101 (her mum)". */
+function addPhoneRemark({ notes, phone, typedPhone }: ImportedContact): string {
+  const dropsWords = phone !== typedPhone && /\p{L}/u.test(typedPhone ?? '');
+  return dropsWords ? `${notes}\n${typedPhone}`.trim() : notes;
 }
 
 function readExportedId(row: ImportRow): string | null {
@@ -36,8 +42,7 @@ function readExportedId(row: ImportRow): string | null {
 
 function readBlocked(row: ImportRow): boolean {
   const text = getText(row, 'blocked');
-  const word = getNameKey(text);
-  if (word === '' || NO_WORD.test(word)) return false;
-  if (YES_WORD.test(word)) return true;
+  if (isEmptyOrNo(text)) return false;
+  if (YES_WORD.test(getNameKey(text))) return true;
   throw new RowError('invalid_value', 'blocked', text);
 }

@@ -4,6 +4,10 @@ import {
   type CustomerImportResult,
   type ImportCustomersRequest,
 } from '@dayline/core';
+import {
+  raiseMemoryLimits,
+  updateShopStatistics,
+} from '../../../models/imports/bulk-write';
 import type { ShopContext } from '../../context';
 import { loadProfileIndex } from '../../customers/profile-index';
 import { withShopLock } from '../../shop-lock';
@@ -51,6 +55,10 @@ async function importEntries(
     shopId: shop.id,
     createdAt: toTimestamp(clock.getNowMs()),
   });
-  if (!dryRun) await index.saveChanges(database, shop.id);
+  if (!dryRun) {
+    await raiseMemoryLimits(database);
+    await index.saveChanges(database, shop.id);
+    await updateShopStatistics(database, outcome.createdCount);
+  }
   return outcome;
 }

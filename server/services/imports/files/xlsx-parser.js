@@ -10,6 +10,10 @@ import readXlsxFile from 'read-excel-file/universal';
 
 const MAX_INFLATED_BYTES = 100 * 1024 * 1024;
 const MAX_PADDED_CELL_COUNT = 20_000_000;
+
+/** What a spreadsheet shows, so that 45 * 1.1 is 49.5. */
+const SIGNIFICANT_DIGIT_COUNT = 15;
+
 const MINUTE_MS = 60_000;
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
@@ -90,16 +94,21 @@ function convertRows(data) {
 }
 
 function formatValue(value) {
-  return value instanceof Date ? formatDate(value) : String(value ?? '');
+  if (value instanceof Date) return formatDate(value);
+  if (typeof value !== 'number') return String(value ?? '');
+  return String(Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
 }
 
 /** A workbook stores a time as a fraction of a day, which can fall just short of its minute. */
 function formatDate(value) {
+  // A spreadsheet shows the same for a number that is too large for its date format.
+  if (Number.isNaN(value.getTime())) return '#####';
   const roundedMs = Math.round(value.getTime() / MINUTE_MS) * MINUTE_MS;
   const [date, clockTime] = new Date(roundedMs).toISOString().split('T');
-  const time = clockTime.slice(0, 'HH:mm'.length);
+  // A leading zero would claim the morning for a time that was typed as 2:30.
+  const time = clockTime.slice(0, 'HH:mm'.length).replace(/^0/, '');
   if (DAY_ZERO_DATES.includes(date)) return time;
-  return time === '00:00' ? date : `${date} ${time}`;
+  return time === '0:00' ? date : `${date} ${time}`;
 }
 
 const result = await parseWorkbook(

@@ -21,6 +21,8 @@ describe('a workbook', () => {
     const file = await createXlsx([
       [
         447700900123,
+        45 * 1.1,
+        { value: 2025550101, format: 'dd/mm/yyyy' },
         true,
         new Date('2027-03-04T00:00:00Z'),
         new Date('2027-03-04T09:29:59.999Z'),
@@ -32,9 +34,11 @@ describe('a workbook', () => {
 
     expect(columns.flatMap(({ examples }) => examples)).toEqual([
       '447700900123',
+      '49.5',
+      '#####',
       'true',
       '2027-03-04',
-      '2027-03-04 09:30',
+      '2027-03-04 9:30',
       '18:00',
     ]);
   });

@@ -26,7 +26,7 @@ export function isZipArchive(file: Buffer): boolean {
   return ZIP_SIGNATURE.equals(file.subarray(0, ZIP_SIGNATURE.length));
 }
 
-/** A date cell becomes `2027-03-04`, `2027-03-04 09:30` or `09:30`. */
+/** A date cell becomes `2027-03-04`, `2027-03-04 9:30` or `9:30`. */
 export async function readXlsxSheets(file: Buffer): Promise<Sheet[]> {
   const output = await parserSemaphore.runExclusive(() => runParser(file));
   const result: Sheet[] | FileProblem = JSON.parse(output);

@@ -5,10 +5,12 @@ export interface TimeReading {
   minuteOfDay: number;
   /** Null unless the text has a UTC offset. */
   offsetMin: number | null;
+  /** Only a range has one. */
+  durationMin?: number;
 }
 
 const SECONDS_PER_MINUTE = 60;
-const HALF_DAY_MIN = MINUTES_PER_DAY / 2;
+export const HALF_DAY_MIN = MINUTES_PER_DAY / 2;
 
 const CLOCK_FORMATS: TextFormat[] = [
   { pattern: /^\d+:\d\d$/, format: 'H:mm' },
@@ -28,6 +30,18 @@ const OFFSET_SUFFIX =
 
 const RANGE_SEPARATOR = /\p{Pd}|to/u;
 
+/** "2:30" or "2.30 to 3.15", but not "02:30". */
+const SHORT_CLOCK_TIME = /^[1-9][:.](?:[\d:.\s\p{Pd}]|to)+$/iu;
+
+/** Tells whether `text` can be a time of the 12-hour clock with its am or pm left out. */
+export function mayLackDayPeriod(text: string): boolean {
+  return SHORT_CLOCK_TIME.test(text);
+}
+
+export function shows24HourClock(text: string): boolean {
+  return /^t?(?:1[3-9]|2[0-3])[:.h]/i.test(text);
+}
+
 /** Of a range, it returns the start. Seconds round to the nearest minute. */
 export function parseTimeText(text: string): TimeReading | null {
   const compactText = text
@@ -37,12 +51,15 @@ export function parseTimeText(text: string): TimeReading | null {
   const [startText = '', endText] = compactText
     .replace(OFFSET_SUFFIX, '')
     .split(RANGE_SEPARATOR);
-  const minuteOfDay =
-    endText === undefined
-      ? parseClock(startText)
-      : parseRangeStart(startText, endText);
-  if (minuteOfDay === null) return null;
-  return { minuteOfDay, offsetMin: parseOffset(compactText) };
+  const offsetMin = parseOffset(compactText);
+  if (endText !== undefined) return parseRange(startText, endText, offsetMin);
+  const minuteOfDay = parseClock(startText);
+  return minuteOfDay === null ? null : { minuteOfDay, offsetMin };
+}
+
+/** Counts forward from one minute of the day to another, across midnight if need be. */
+export function countMinutes(startMin: number, endMin: number): number {
+  return (endMin - startMin + MINUTES_PER_DAY) % MINUTES_PER_DAY;
 }
 
 function parseOffset(text: string): number | null {
@@ -57,7 +74,11 @@ function parseOffset(text: string): number | null {
  * A range lasts under 12 hours. That puts "1-2pm" after noon and "11-1pm"
  * before it, and refuses "14:30-05:00", whose second part may be an offset.
  */
-function parseRangeStart(startText: string, endText: string): number | null {
+function parseRange(
+  startText: string,
+  endText: string,
+  offsetMin: number | null,
+): TimeReading | null {
   const endMin = parseClock(endText);
   if (endMin === null) return null;
 
@@ -65,10 +86,12 @@ function parseRangeStart(startText: string, endText: string): number | null {
   const candidates = sharesDayPeriod
     ? [`${startText}am`, `${startText}pm`]
     : [startText];
-  for (const startMin of candidates.map(parseClock)) {
-    if (startMin === null) continue;
-    const durationMin = (endMin - startMin + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-    if (durationMin < HALF_DAY_MIN) return startMin;
+  for (const minuteOfDay of candidates.map(parseClock)) {
+    if (minuteOfDay === null) continue;
+    const durationMin = countMinutes(minuteOfDay, endMin);
+    if (durationMin < HALF_DAY_MIN) {
+      return { minuteOfDay, offsetMin, durationMin };
+    }
   }
   return null;
 }
