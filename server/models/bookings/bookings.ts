@@ -51,8 +51,9 @@ export const bookingColumns = {
   updatedAt: bookings.updatedAt,
 };
 
-const getInsertQuery = definePreparedQuery((database) =>
-  database
+const getInsertQuery = definePreparedQuery((database) => {
+  const { id, shopId, staffId, customerId } = bookings;
+  const bookingInsert = database
     .insert(bookings)
     .values(
       createPlaceholders([
@@ -80,11 +81,20 @@ const getInsertQuery = definePreparedQuery((database) =>
         'updatedAt',
       ]),
     )
-    .returning({ id: bookings.id })
-    .prepare('insert_booking'),
-);
+    .returning({ id, shopId, staffId, customerId });
+  const newBooking = database.$with('new_booking').as(bookingInsert);
+  const newConversation = database.$with('new_conversation', {}).as(sql`
+    insert into conversations (booking_id, shop_id, staff_id, customer_id)
+    select * from new_booking where customer_id is not null
+  `);
+  return database
+    .with(newBooking, newConversation)
+    .select({ id: newBooking.id })
+    .from(newBooking)
+    .prepare('insert_booking');
+});
 
-/** Returns the id of the new booking. */
+/** Returns the id of the new booking. One with a `customerId` gets its conversation in the same round trip. */
 export async function insertBooking(
   database: Database,
   booking: Omit<NewBooking, 'id' | 'statusReason'> & ProfileLink,

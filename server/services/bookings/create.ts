@@ -9,7 +9,6 @@ import {
   findBookingIdByClientId,
   insertBooking,
 } from '../../models/bookings/bookings';
-import { insertConversation } from '../../models/chat/booking-conversation';
 import type { ProfileLink } from '../../models/customers/links';
 import type { ShopContext, ShopScopedContext, UserContext } from '../context';
 import { linkTeamBooking } from '../customer-links/new-booking';
@@ -79,7 +78,6 @@ export async function recordNewBooking(
     updatedAt: toTimestamp(clock.getNowMs()),
   };
   const booking = { ...fields, id: await insertBooking(database, fields) };
-  await insertConversation(database, booking);
   await recordBookingChange(context, { before: null, after: booking });
   return booking.id;
 }
