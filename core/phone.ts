@@ -26,7 +26,7 @@ export function extractDigits(text: string): string {
 export function normalizePhone(text: string): string {
   return text
     .replace(/\p{Cf}/gu, '')
-    .replace(/\p{Nd}/gu, (digit) => extractDigits(digit) || digit);
+    .replace(/(?![0-9])\p{Nd}/gu, (digit) => extractDigits(digit) || digit);
 }
 
 /** Tells whether a search is for a phone number: digits and their punctuation only. */

@@ -17,8 +17,23 @@ export interface IndexedProfile extends ProfileFields {
 }
 
 /** The details of `profile` or of one of its aliases. */
-interface Candidate extends Contact {
-  profile: IndexedProfile;
+class Candidate implements Contact {
+  readonly profile: IndexedProfile;
+  readonly name: string;
+  readonly phone: string | null;
+  private readonly ownEmail: string | null;
+
+  constructor(profile: IndexedProfile, { name, phone, email }: Contact) {
+    this.profile = profile;
+    this.name = name;
+    this.phone = phone;
+    this.ownEmail = email;
+  }
+
+  /** A later match can fill that of `profile`. */
+  get email(): string | null {
+    return this.ownEmail ?? this.profile.email;
+  }
 }
 
 /** Call it under the shop's lock, and `saveChanges` in the same transaction. */
@@ -119,21 +134,14 @@ export class ProfileIndex {
   private indexProfile<Fields extends ProfileFields>(
     fields: Fields,
   ): Fields & IndexedProfile {
-    const profile = { ...fields, creationIndex: this.profileById.size };
+    const profile = { creationIndex: this.profileById.size, ...fields };
     this.profileById.set(profile.id, profile);
     this.indexContact(profile, profile);
     return profile;
   }
 
   private indexContact(profile: IndexedProfile, contact: Contact): void {
-    const candidate: Candidate = {
-      profile,
-      name: contact.name,
-      phone: contact.phone,
-      get email() {
-        return contact.email ?? profile.email;
-      },
-    };
+    const candidate = new Candidate(profile, contact);
     if (contact.email) this.candidateByEmail.set(contact.email, candidate);
     if (!contact.phone) return;
 
