@@ -20,13 +20,17 @@ export function toDigits(text: SQL): SQL {
   return sql`regexp_replace(${text}, '[^0-9]', '', 'g')`;
 }
 
+export function removeApostrophes(foldedText: SQL): SQL {
+  return sql`replace(${foldedText}, '''', '')`;
+}
+
 /**
  * A `part` that is too short for a trigram must start a word of `bigrams`, which
  * the index can also answer. The planner picks the branch, as `part` is a constant.
  */
 export function containsPart(
   { folded, bigrams }: SearchColumns,
-  part: string,
+  part: string | SQL,
 ): SQL {
   const foldedPart = sql`fold_text(${part})`;
   return sql`case when length(${foldedPart}) >= ${TRIGRAM_LENGTH}

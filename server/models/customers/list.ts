@@ -1,5 +1,5 @@
 import type { CustomerProfile } from '@dayline/core';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database';
 import { customerProfiles, customerStats } from '../tables/customers';
 import { getDueSince, isDue, isStatsOfProfile, listColumns } from './figures';
@@ -24,7 +24,7 @@ interface NameSortKey {
 }
 
 interface RankedProfile {
-  /** The index of its condition in `listRankConditions`; 0 without a search. */
+  /** The index of its first true condition in `listRankConditions`; 0 without a search. */
   rank: number;
   profile: CustomerProfile;
 }
@@ -99,6 +99,7 @@ function matchesPage(
       where ${and(
         eq(customerProfiles.shopId, shopId),
         condition,
+        matchesNone(rankConditions.slice(0, rank)),
         after && isAfter(after, rank),
       )}
       order by ${nameFolded}, ${id}
@@ -107,6 +108,11 @@ function matchesPage(
   );
   const matches = sql.join(rankQueries, sql` union all `);
   return sql`${id} = any(array(select id from (${matches}) as matches limit ${limit}))`;
+}
+
+/** PostgreSQL would split a `not` into cheap parts, and test those first on every row. */
+function matchesNone(conditions: SQL[]): SQL {
+  return sql`(${or(...conditions) ?? sql`false`}) is not true`;
 }
 
 function isAfter(sortKey: NameSortKey, rank: number): SQL {

@@ -4,10 +4,10 @@ import {
   customerProfiles,
   NAME_WORD_MARKER,
 } from '../tables/customers';
-import { containsPart, containsText } from '../text-search';
+import { containsPart, containsText, removeApostrophes } from '../text-search';
 
 /** The last index of `listRankConditions`. */
-export const MAX_RANK = 2;
+export const MAX_RANK = 3;
 
 /** A word or a phone number. A profile must match every term of a search. */
 export interface SearchTerm {
@@ -16,36 +16,43 @@ export interface SearchTerm {
   phoneParts: string[];
 }
 
-/** Also matches the phone numbers and email addresses of merged duplicates. */
-export function matchesSearch(shopId: string, terms: SearchTerm[]): SQL {
-  const matchesAlias = and(
-    eq(customerAliases.shopId, shopId),
-    containsTerms(customerAliases.searchText, terms),
+export function matchesSearch(
+  shopId: string,
+  terms: SearchTerm[],
+): SQL | undefined {
+  return or(
+    containsTerms(customerProfiles.searchText, terms),
+    matchesAlias(shopId, terms),
   );
-  // Unlike `in`, an array lets both sides of the `or` use an index.
-  return sql`(
-    ${containsTerms(customerProfiles.searchText, terms)}
-    or ${customerProfiles.id} = any(array(
-      select ${customerAliases.profileId} from ${customerAliases} where ${matchesAlias}
-    ))
-  )`;
 }
 
-/** Splits `matchesSearch` into disjoint conditions, best first: the start of the name, the starts of its words, and the rest. */
+/** The ways to match, best first: the start of the name, the starts of its words, any part, and a merged duplicate. */
 export function listRankConditions(shopId: string, terms: SearchTerm[]): SQL[] {
   const { nameFolded, searchText } = customerProfiles;
   const words = terms.map(({ text }) => text);
-  const startsName = sql`starts_with(${nameFolded}, fold_text(${words.join(' ')}))`;
-  const startsWords = and(
-    ...words.map((word) =>
-      containsText(searchText, sql`${NAME_WORD_MARKER} || fold_text(${word})`),
-    ),
+  const wordStarts = words.map((word) =>
+    containsText(searchText, sql`${NAME_WORD_MARKER} || ${toSearchText(word)}`),
   );
   return [
-    startsName,
-    sql`${startsWords} and not ${startsName}`,
-    sql`${matchesSearch(shopId, terms)} and not (${startsWords} or ${startsName})`,
+    sql`starts_with(${nameFolded}, fold_text(${words.join(' ')}))`,
+    sql`${and(...wordStarts)}`,
+    sql`${containsTerms(searchText, terms)}`,
+    matchesAlias(shopId, terms),
   ];
+}
+
+/** Unlike `in`, an array lets both sides of an `or` use an index. */
+function matchesAlias(shopId: string, terms: SearchTerm[]): SQL {
+  return sql`${customerProfiles.id} = any(array(
+    select ${customerAliases.profileId}
+    from ${customerAliases}
+    where ${eq(customerAliases.shopId, shopId)}
+      and ${containsTerms(customerAliases.searchText, terms)}
+  ))`;
+}
+
+function toSearchText(word: string): SQL {
+  return removeApostrophes(sql`fold_text(${word})`);
 }
 
 function containsTerms(
@@ -57,7 +64,10 @@ function containsTerms(
       or(
         phoneParts.includes(text)
           ? undefined
-          : containsPart({ folded: searchText, bigrams: searchText }, text),
+          : containsPart(
+              { folded: searchText, bigrams: searchText },
+              toSearchText(text),
+            ),
         ...phoneParts.map((part) => containsText(searchText, sql`${part}`)),
       ),
     ),

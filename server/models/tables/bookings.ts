@@ -107,7 +107,7 @@ export const bookings = pgTable(
       table.startAt,
       table.id,
     ),
-    // The triggers of the migration `flush_search_indexes` keep its pending list short.
+    // The triggers of the migration `maintain_customer_list` keep its pending list short.
     index('bookings_search_index').using(
       'gin',
       table.customerNameFolded.op('gin_trgm_ops'),

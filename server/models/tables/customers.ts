@@ -14,7 +14,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from '../columns';
 import { checkLength, referenceWithinShop } from '../constraints';
-import { toBigrams, toDigits } from '../text-search';
+import { removeApostrophes, toBigrams, toDigits } from '../text-search';
 import { shops } from './shops';
 
 /** Sorts by code point in any database locale, so one index serves both the order and a prefix search. */
@@ -26,7 +26,20 @@ const codePointText = customType<{ data: string }>({
 export const NAME_WORD_MARKER = sql`'éé'`;
 
 const PHONE_DIGITS = toDigits(sql`phone`);
-const CONTACT_SEARCH_TEXT = sql`coalesce(' ' || email, '') || coalesce(' +' || ${PHONE_DIGITS}, '')`;
+
+/** One column, since an import fills its index faster than one over several. */
+const SEARCH_TEXT = removeApostrophes(
+  sql.join(
+    [
+      sql`replace(' ' || fold_text(name), ' ', ${NAME_WORD_MARKER})`,
+      // Bigrams serve scripts without spaces; those of ASCII letters would double the index's work.
+      toBigrams(sql`' ' || replace(fold_text(name), '-', ' ')`, '[^[:ascii:]]'),
+      sql`coalesce(' ' || email, '')`,
+      sql`coalesce(' +' || ${PHONE_DIGITS}, '')`,
+    ],
+    sql` || `,
+  ),
+);
 
 export const customerProfiles = pgTable(
   'customer_profiles',
@@ -43,12 +56,7 @@ export const customerProfiles = pgTable(
     phone: text(),
     phoneDigits: text().generatedAlwaysAs(PHONE_DIGITS),
     email: text(),
-    // One column, since an import fills its index faster than one over several.
-    // `NAME_WORD_MARKER` precedes each word of the name, and a plus sign the phone's digits.
-    // Bigrams serve scripts without spaces; those of ASCII letters would double the index's work.
-    searchText: text().generatedAlwaysAs(
-      sql`replace(' ' || fold_text(name), ' ', ${NAME_WORD_MARKER}) || ' ' || ${toBigrams(sql`fold_text(name)`, '[^[:ascii:]]')} || ${CONTACT_SEARCH_TEXT}`,
-    ),
+    searchText: text().generatedAlwaysAs(SEARCH_TEXT),
     /** Has no length check, since a merge joins two notes in full. */
     notes: text().notNull().default(''),
     blocked: boolean().notNull().default(false),
@@ -65,12 +73,14 @@ export const customerProfiles = pgTable(
     index('customer_profiles_phone_index')
       .on(table.shopId, table.phoneDigits)
       .where(isNotNull(table.phoneDigits)),
+    // With `searchText`, a search that reads in name order needs no row of the table.
     index('customer_profiles_name_index').on(
       table.shopId,
       table.nameFolded,
       table.id,
+      table.searchText,
     ),
-    // The triggers of the migration `flush_search_indexes` keep its pending list short.
+    // The triggers of the migration `maintain_customer_list` keep its pending list short.
     index('customer_profiles_search_index').using(
       'gin',
       table.searchText.op('gin_trgm_ops'),
@@ -91,7 +101,7 @@ export const customerAliases = pgTable(
     phone: text(),
     phoneDigits: text().generatedAlwaysAs(PHONE_DIGITS),
     email: text(),
-    searchText: text().generatedAlwaysAs(CONTACT_SEARCH_TEXT),
+    searchText: text().generatedAlwaysAs(SEARCH_TEXT),
   },
   (table) => [
     index('customer_aliases_profile_index').on(table.shopId, table.profileId),

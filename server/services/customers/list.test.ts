@@ -85,12 +85,18 @@ describe('searching', () => {
     ['nunez jose', { name: 'José Núñez' }],
     ['ÉLODIE', { name: 'elodie Roux' }],
     ['O’Br', { name: "Tess O'Brien" }],
+    ['obrien', { name: 'Tess O’Brien' }],
+    ["o'", { name: 'Tess OBrien' }],
+    ['mary j', { name: 'Mary-Jane Ito' }],
+    ['mary-j', { name: 'Mary-Jane Ito' }],
+    ['B. Okafor', { name: 'Ben Okafor' }],
     ['ОЛЬГА', { name: 'Ольга Ким' }],
     ['小龙', { name: '李小龙' }],
     ['54', { name: 'Studio 54' }],
     ['c%n', { name: 'C%n' }],
     ['a_a', { email: 'a_a@example.com' }],
     ['ZOE.K@example.com', { email: 'zoe.k@example.com' }],
+    ["o'brien@example.com", { email: "o'brien@example.com" }],
     ['@example', { email: 'zoe.k@example.com' }],
     ['zo', { email: 'zoe.k@example.com' }],
     ['(212) 555-0100', { phone: '+12125550100' }],
@@ -132,12 +138,13 @@ describe('searching', () => {
     },
   );
 
-  it.each(['old@example.com', '555-0100'])(
+  it.each(['park', 'old@example.com', '555-0100'])(
     'finds a profile by "%s" of a merged duplicate',
     async (q) => {
       const shop = await createEmptyShop();
       const profile = await createProfile(shop, AVA);
       const duplicate = await createProfile(shop, {
+        name: 'Ava Park',
         phone: '212 555 0100',
         email: 'old@example.com',
       });

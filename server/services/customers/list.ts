@@ -23,7 +23,8 @@ import { MAX_RANK, type SearchTerm } from '../../models/customers/search';
 import type { ShopContext } from '../context';
 import { loadPage, timeSortKeySchema } from '../paging';
 
-const WORD_SEPARATOR = /[\s,]+/;
+/** Includes the period of an initial, as in "J. Smith". */
+const WORD_SEPARATOR = /\.?[\s,]+|\.$/;
 const ONLY_PUNCTUATION = /^[\p{P}\p{Sm}]*$/u;
 
 /** The name comes last and word by word, since a part cannot contain a space. */

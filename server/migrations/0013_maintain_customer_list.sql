@@ -95,17 +95,30 @@ REFERENCING OLD TABLE AS old_bookings
 FOR EACH STATEMENT EXECUTE FUNCTION update_customer_stats();--> statement-breakpoint
 CREATE TRIGGER count_truncated_bookings AFTER TRUNCATE ON bookings
 FOR EACH STATEMENT EXECUTE FUNCTION update_customer_stats();--> statement-breakpoint
--- Every search reads all of the index's pending list. A low limit, as that of
--- bookings_search_index, would make an import several times slower.
-CREATE FUNCTION flush_customer_search_index() RETURNS trigger
+-- Every search reads all of a GIN index's pending list, but a low limit on it makes
+-- an import three times slower. This empties the list of the index TG_ARGV[0] after
+-- each statement of 20 rows or more, and otherwise once in 20 rows on average.
+CREATE FUNCTION flush_search_index() RETURNS trigger
 LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM gin_clean_pending_list('customer_profiles_search_index');
+  IF (SELECT count(*) FROM new_rows) > 20 * random() THEN
+    PERFORM gin_clean_pending_list(TG_ARGV[0]::regclass);
+  END IF;
   RETURN NULL;
 END
 $$;--> statement-breakpoint
-CREATE TRIGGER flush_search_index AFTER INSERT OR UPDATE ON customer_profiles
-FOR EACH STATEMENT EXECUTE FUNCTION flush_customer_search_index();--> statement-breakpoint
+CREATE TRIGGER flush_inserted_bookings AFTER INSERT ON bookings
+REFERENCING NEW TABLE AS new_rows
+FOR EACH STATEMENT EXECUTE FUNCTION flush_search_index('bookings_search_index');--> statement-breakpoint
+CREATE TRIGGER flush_updated_bookings AFTER UPDATE ON bookings
+REFERENCING NEW TABLE AS new_rows
+FOR EACH STATEMENT EXECUTE FUNCTION flush_search_index('bookings_search_index');--> statement-breakpoint
+CREATE TRIGGER flush_inserted_profiles AFTER INSERT ON customer_profiles
+REFERENCING NEW TABLE AS new_rows
+FOR EACH STATEMENT EXECUTE FUNCTION flush_search_index('customer_profiles_search_index');--> statement-breakpoint
+CREATE TRIGGER flush_updated_profiles AFTER UPDATE ON customer_profiles
+REFERENCING NEW TABLE AS new_rows
+FOR EACH STATEMENT EXECUTE FUNCTION flush_search_index('customer_profiles_search_index');--> statement-breakpoint
 -- With the default of 100 histogram entries, a search that matches one of them seems
 -- to match 1% of the table, and the planner reads all profiles in name order.
 ALTER TABLE "customer_profiles" ALTER COLUMN "search_text" SET STATISTICS 500;
