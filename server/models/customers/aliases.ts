@@ -1,26 +1,8 @@
-import type { Booking, Contact } from '@dayline/core';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Booking } from '@dayline/core';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database';
 import { customerAliases } from '../tables/customers';
 import type { StoredProfile } from './profiles';
-
-function isAliasOf(shopId: string, profileId: string): SQL | undefined {
-  return and(
-    eq(customerAliases.shopId, shopId),
-    eq(customerAliases.profileId, profileId),
-  );
-}
-
-export function selectAliases(
-  database: Database,
-  shopId: string,
-  profileId: string,
-): Promise<Contact[]> {
-  return database
-    .select()
-    .from(customerAliases)
-    .where(isAliasOf(shopId, profileId));
-}
 
 /** Gives `profileId` the aliases of `duplicate`, and its details as one more. */
 export async function mergeAliases(
@@ -33,7 +15,12 @@ export async function mergeAliases(
   await database
     .update(customerAliases)
     .set({ profileId })
-    .where(isAliasOf(shopId, duplicate.id));
+    .where(
+      and(
+        eq(customerAliases.shopId, shopId),
+        eq(customerAliases.profileId, duplicate.id),
+      ),
+    );
   // After an earlier merge an alias can have `email` already, and it is unique among them.
   const unusedEmail = sql`(
     select ${email}::text where not exists (

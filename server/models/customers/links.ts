@@ -10,16 +10,8 @@ export interface ProfileLink {
   suppliedProfileFields: (keyof Contact)[];
 }
 
-const contactColumns = {
-  customerName: bookings.customerName,
-  customerPhone: bookings.customerPhone,
-  customerEmail: bookings.customerEmail,
-};
-
-export type BookingContact = Pick<Booking, keyof typeof contactColumns>;
-
 type LinkedBooking = StateRow &
-  BookingContact &
+  Pick<Booking, 'customerEmail'> &
   Pick<ProfileLink, 'suppliedProfileFields'>;
 
 export function selectLinkedBookings(
@@ -30,7 +22,7 @@ export function selectLinkedBookings(
   return database
     .select({
       ...stateColumns,
-      ...contactColumns,
+      customerEmail: bookings.customerEmail,
       suppliedProfileFields: bookings.suppliedProfileFields,
     })
     .from(bookings)
@@ -48,18 +40,6 @@ export async function updateProfileLink(
   link: ProfileLink,
 ): Promise<void> {
   await database.update(bookings).set(link).where(eq(bookings.id, bookingId));
-}
-
-export async function appendSuppliedField(
-  database: Database,
-  bookingId: string,
-  field: keyof Contact,
-): Promise<void> {
-  const suppliedProfileFields = sql`array_append(${bookings.suppliedProfileFields}, ${field})`;
-  await database
-    .update(bookings)
-    .set({ suppliedProfileFields })
-    .where(eq(bookings.id, bookingId));
 }
 
 /** Gives `profileId` the bookings of `duplicateId`, and returns those of both. None of them counts as a field's source any longer. */

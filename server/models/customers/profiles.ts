@@ -1,7 +1,7 @@
 import type { CustomerProfile } from '@dayline/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { getOnlyRow, getOptionalRow, type Database } from '../database';
-import { definePreparedQuery } from '../prepared-query';
+import { createPlaceholders, definePreparedQuery } from '../prepared-query';
 import { customerAliases, customerProfiles } from '../tables/customers';
 
 export const profileColumns = {
@@ -95,4 +95,58 @@ export async function insertProfile(
     .returning({ id: customerProfiles.id })
     .then(getOnlyRow);
   return id;
+}
+
+const getUpsertQuery = definePreparedQuery((database) =>
+  database
+    .insert(customerProfiles)
+    .values(
+      createPlaceholders([
+        'shopId',
+        'id',
+        'name',
+        'phone',
+        'email',
+        'notes',
+        'blocked',
+        'createdAt',
+      ]),
+    )
+    .onConflictDoUpdate({
+      target: [customerProfiles.shopId, customerProfiles.id],
+      set: {
+        name: sql`excluded.name`,
+        phone: sql`excluded.phone`,
+        email: sql`excluded.email`,
+        notes: sql`excluded.notes`,
+        blocked: sql`excluded.blocked`,
+        createdAt: sql`least(${customerProfiles.createdAt}, excluded.created_at)`,
+      },
+    })
+    .prepare('upsert_profile'),
+);
+
+/** An existing profile keeps the earlier `createdAt`. */
+export async function upsertProfile(
+  database: Database,
+  shopId: string,
+  profile: StoredProfile,
+): Promise<void> {
+  await getUpsertQuery(database).execute({ ...profile, shopId });
+}
+
+/** Also deletes its aliases. No booking may name it. */
+export async function deleteProfile(
+  database: Database,
+  shopId: string,
+  profileId: string,
+): Promise<void> {
+  await database
+    .delete(customerProfiles)
+    .where(
+      and(
+        eq(customerProfiles.shopId, shopId),
+        eq(customerProfiles.id, profileId),
+      ),
+    );
 }

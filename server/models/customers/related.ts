@@ -1,11 +1,7 @@
 /** The few profiles that one booking can concern. */
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database';
-import {
-  createPlaceholders,
-  definePreparedQuery,
-  hideFromPlanner,
-} from '../prepared-query';
+import { definePreparedQuery, hideFromPlanner } from '../prepared-query';
 import { customerProfiles } from '../tables/customers';
 import type { ProfileAlias } from './bulk';
 import { profileColumns, type StoredProfile } from './profiles';
@@ -75,58 +71,4 @@ export function selectRelatedProfiles(
     phoneDigits,
     customerId,
   });
-}
-
-const getUpsertQuery = definePreparedQuery((database) =>
-  database
-    .insert(customerProfiles)
-    .values(
-      createPlaceholders([
-        'shopId',
-        'id',
-        'name',
-        'phone',
-        'email',
-        'notes',
-        'blocked',
-        'createdAt',
-      ]),
-    )
-    .onConflictDoUpdate({
-      target: [customerProfiles.shopId, customerProfiles.id],
-      set: {
-        name: sql`excluded.name`,
-        phone: sql`excluded.phone`,
-        email: sql`excluded.email`,
-        notes: sql`excluded.notes`,
-        blocked: sql`excluded.blocked`,
-        createdAt: sql`least(${customerProfiles.createdAt}, excluded.created_at)`,
-      },
-    })
-    .prepare('upsert_profile'),
-);
-
-/** An existing profile keeps the earlier `createdAt`. */
-export async function upsertProfile(
-  database: Database,
-  shopId: string,
-  profile: StoredProfile,
-): Promise<void> {
-  await getUpsertQuery(database).execute({ ...profile, shopId });
-}
-
-/** Also deletes its aliases. No booking may name it. */
-export async function deleteProfile(
-  database: Database,
-  shopId: string,
-  profileId: string,
-): Promise<void> {
-  await database
-    .delete(customerProfiles)
-    .where(
-      and(
-        eq(customerProfiles.shopId, shopId),
-        eq(customerProfiles.id, profileId),
-      ),
-    );
 }

@@ -7,15 +7,17 @@ import type { Booking, Shop } from '@dayline/core';
 import { inArray, sql } from 'drizzle-orm';
 import type { Database } from '../database';
 import { shops } from '../tables/shops';
-import type { BookingContact, ProfileLink } from './links';
+import type { ProfileLink } from './links';
 
 export type UnlinkedShop = Pick<Shop, 'id' | 'countryCode'>;
 
-export type UnlinkedBooking = BookingContact &
-  Pick<Booking, 'id' | 'source'> & {
-    /** When it was made, or its start if it was entered afterwards. */
-    createdAt: string;
-  };
+export type UnlinkedBooking = Pick<
+  Booking,
+  'id' | 'source' | 'customerName' | 'customerPhone' | 'customerEmail'
+> & {
+  /** When it was made, or its start if it was entered afterwards. */
+  createdAt: string;
+};
 
 export interface StagedLink extends ProfileLink {
   bookingId: string;

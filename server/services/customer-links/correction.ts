@@ -1,35 +1,28 @@
 /** What a correction of a booking's customer details does to the profiles. */
 import {
   CONTACT_FIELDS,
+  getNameKey,
   type Booking,
   type BookingCustomer,
   type Contact,
 } from '@dayline/core';
 import {
-  appendSuppliedField,
   selectLinkedBookings,
   updateProfileLink,
 } from '../../models/customers/links';
-import {
-  deleteProfile,
-  upsertProfile,
-  type RelatedProfile,
-} from '../../models/customers/related';
+import { deleteProfile, upsertProfile } from '../../models/customers/profiles';
+import type { RelatedProfile } from '../../models/customers/related';
 import { getOnlyRow } from '../../models/database';
 import type { ShopContext } from '../context';
-import { recordMerge } from '../customers/merge';
 import { indexProfiles, toContact } from './link-contact';
 import { linkTeamBooking, listCandidates, saveLink } from './new-booking';
-import { isSamePerson } from './same-person';
 
-/** How much of a profile depends on one booking. */
-interface Dependence {
-  /** The fields whose values the booking supplied, and which no other booking repeats. */
+/** How much of a profile came from one booking. */
+interface Contribution {
+  /** The fields that the booking supplied, and that nobody has edited since. */
   ownFields: (keyof Contact)[];
-  /** The booking created the profile and is its only one. */
-  isOnlySource: boolean;
-  /** The team has added nothing to such a profile. */
-  isDisposable: boolean;
+  /** The profile holds nothing but the booking and `ownFields`. */
+  isWholeProfile: boolean;
 }
 
 /** Call it under the shop's lock, before `corrected` is written to `booking`. */
@@ -39,98 +32,88 @@ export async function relinkBooking(
   corrected: BookingCustomer,
 ): Promise<void> {
   const { database, shop } = context;
-  const { id: bookingId, customerProfileId } = booking;
+  const { id: bookingId, customerProfileId: profileId } = booking;
   const before = toContact(booking, shop.countryCode);
   const after = toContact(corrected, shop.countryCode);
   if (CONTACT_FIELDS.every((field) => before[field] === after[field])) return;
-  if (!customerProfileId) {
+  if (!profileId) {
     const link = await linkTeamBooking(context, corrected);
     return updateProfileLink(database, bookingId, link);
   }
 
-  const candidates = await listCandidates(context, after, customerProfileId);
-  const profile = getOnlyRow(
-    candidates.filter(({ id }) => id === customerProfileId),
-  );
-  const { ownFields, isOnlySource, isDisposable } = await detachBooking(
+  const candidates = await listCandidates(context, after, profileId);
+  const otherProfiles = candidates.filter(({ id }) => id !== profileId);
+  let profile = getOnlyRow(candidates.filter(({ id }) => id === profileId));
+  const { ownFields, isWholeProfile } = await getContribution(
     context,
-    bookingId,
+    booking,
     profile,
   );
-  const followsBooking = isDisposable || isSamePerson(before, after);
-  // A block keeps a value that the booking drops. Another person takes only what was typed for them.
-  const withdrawnFields = ownFields.filter((field) =>
-    followsBooking
-      ? after[field] !== null || !profile.blocked
-      : after[field] === before[field] && !isOnlySource,
+  const keepsName = [before, profile].some(
+    ({ name }) => getNameKey(name) === getNameKey(after.name),
   );
-  const remaining = withdrawFields(profile, withdrawnFields, after.name);
-  await upsertProfile(database, shop.id, remaining);
+  if (isWholeProfile) {
+    profile = await resetFields(context, profile, ownFields, after.name);
+  } else if (keepsName && !profile.blocked) {
+    const changedFields = ownFields.filter(
+      (field) => before[field] !== after[field],
+    );
+    profile = await resetFields(context, profile, changedFields, after.name);
+  }
 
-  const others = candidates.filter((candidate) => candidate !== profile);
-  const index = indexProfiles([remaining, ...others]);
+  const index = indexProfiles([profile, ...otherProfiles]);
   const match =
     index.findMatch(after) ??
-    (followsBooking ? index.findById(profile.id) : undefined);
+    (isWholeProfile || keepsName ? index.findById(profileId) : undefined);
   const link = await saveLink(context, index, match, after);
-  const isMoved = link.customerProfileId !== profile.id;
+  const isMoved = link.customerProfileId !== profileId;
   if (!isMoved) {
     link.suppliedProfileFields = [
       ...new Set([...link.suppliedProfileFields, ...ownFields]),
     ];
   }
   await updateProfileLink(database, bookingId, link);
-
-  if (isMoved && isDisposable) {
-    await deleteProfile(database, shop.id, profile.id);
-  } else if (isMoved && isOnlySource && followsBooking) {
-    await recordMerge(context, link.customerProfileId, profile.id);
+  if (isMoved && isWholeProfile) {
+    await deleteProfile(database, shop.id, profileId);
   }
 }
 
-/** Where another booking repeats a value that `bookingId` supplied, that booking becomes its source. */
-async function detachBooking(
+async function getContribution(
   { database, shop }: ShopContext,
-  bookingId: string,
+  booking: Booking,
   profile: RelatedProfile,
-): Promise<Dependence> {
+): Promise<Contribution> {
+  const contact = toContact(booking, shop.countryCode);
   const bookings = await selectLinkedBookings(database, shop.id, profile.id);
-  const filledFields = CONTACT_FIELDS.filter((field) => profile[field]);
-  const ownFields: (keyof Contact)[] = [];
-  for (const field of filledFields) {
-    const holders = bookings.filter(
-      (booking) =>
-        toContact(booking, shop.countryCode)[field] === profile[field],
-    );
-    const source = holders.find(({ id }) => id === bookingId);
-    if (!source?.suppliedProfileFields.includes(field)) continue;
-
-    const nextSource = holders.find((booking) => booking !== source);
-    if (nextSource) await appendSuppliedField(database, nextSource.id, field);
-    else ownFields.push(field);
-  }
-  const isOnlySource = bookings.length === 1 && ownFields.includes('name');
-  const hasTeamData =
+  const { suppliedProfileFields } = getOnlyRow(
+    bookings.filter(({ id }) => id === booking.id),
+  );
+  const ownFields = suppliedProfileFields.filter(
+    (field) => profile[field] === contact[field],
+  );
+  const hasOtherData =
+    bookings.length > 1 ||
     profile.notes !== '' ||
     profile.blocked ||
-    ownFields.length < filledFields.length;
-  return {
-    ownFields,
-    isOnlySource,
-    isDisposable: isOnlySource && !hasTeamData,
-  };
+    CONTACT_FIELDS.some(
+      (field) => profile[field] && !ownFields.includes(field),
+    );
+  return { ownFields, isWholeProfile: !hasOtherData };
 }
 
-/** Empties `fields`, except that the name becomes `correctedName`. */
-function withdrawFields(
+/** Empties `fields`, so that linking can fill them again. The name becomes `correctedName` instead. */
+async function resetFields(
+  { database, shop }: ShopContext,
   profile: RelatedProfile,
   fields: (keyof Contact)[],
   correctedName: string,
-): RelatedProfile {
-  return {
+): Promise<RelatedProfile> {
+  const resetProfile = {
     ...profile,
     name: fields.includes('name') ? correctedName : profile.name,
     phone: fields.includes('phone') ? null : profile.phone,
     email: fields.includes('email') ? null : profile.email,
   };
+  await upsertProfile(database, shop.id, resetProfile);
+  return resetProfile;
 }

@@ -8,9 +8,9 @@ import {
 } from '@dayline/core';
 import { hasBookings } from '../../models/bookings/bookings';
 import type { ProfileLink } from '../../models/customers/links';
+import { upsertProfile } from '../../models/customers/profiles';
 import {
   selectRelatedProfiles,
-  upsertProfile,
   type RelatedProfile,
 } from '../../models/customers/related';
 import { getVisibleStaffIds } from '../bookings/visibility';

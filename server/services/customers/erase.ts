@@ -1,28 +1,25 @@
-import { toTimestamp, type Contact } from '@dayline/core';
+import { toTimestamp } from '@dayline/core';
 import {
   deleteUser,
   lockUnusedUsers,
   selectShopIdsByUser,
 } from '../../models/accounts/users';
-import { selectAliases } from '../../models/customers/aliases';
 import {
   anonymizeBookings,
   clearCustomerActors,
-  clearReviewField,
+  clearReviewTexts,
   deleteConversations,
-  selectReviewTexts,
 } from '../../models/customers/erasure';
 import { selectLinkedBookings } from '../../models/customers/links';
-import { deleteProfile } from '../../models/customers/related';
+import { deleteProfile } from '../../models/customers/profiles';
+import { selectRelatedProfiles } from '../../models/customers/related';
 import type { Database } from '../../models/database';
 import { publishLiveEvents } from '../../models/live-events';
 import { deleteJobsAbout } from '../../models/notifications/jobs';
 import { createUpdateEvent } from '../bookings/changes';
 import { requireNoUpcomingBookings } from '../bookings/upcoming';
 import type { ShopContext } from '../context';
-import { toContact } from '../customer-links/link-contact';
-import { mentionsContact } from '../customer-links/mentions';
-import { requireCustomerProfile } from '../lookups';
+import { createNotFoundError } from '../lookups';
 import { deletePhotoFiles } from '../photos/files';
 import { withShopLock } from '../shop-lock';
 
@@ -32,16 +29,18 @@ export async function eraseCustomerProfile(
 ): Promise<void> {
   const objectKeys = await withShopLock(context, async (context) => {
     const { database, shop, clock } = context;
-    const profile = await requireCustomerProfile(context, profileId);
+    const [profile] = await selectRelatedProfiles(database, shop.id, {
+      profileIds: [profileId],
+    });
+    if (!profile) throw createNotFoundError('Customer profile', profileId);
     await requireNoUpcomingBookings(context, `erase customer ${profileId}`, {
       customerProfileId: profileId,
     });
     const bookings = await selectLinkedBookings(database, shop.id, profileId);
     const bookingIds = bookings.map(({ id }) => id);
-    const contacts = [
-      profile,
-      ...(await selectAliases(database, shop.id, profileId)),
-      ...bookings.map((booking) => toContact(booking, shop.countryCode)),
+    const emails = [
+      ...[profile, ...profile.aliases].flatMap(({ email }) => email ?? []),
+      ...bookings.flatMap(({ customerEmail }) => customerEmail ?? []),
     ];
 
     await clearCustomerActors(database, bookingIds);
@@ -50,15 +49,20 @@ export async function eraseCustomerProfile(
       bookingIds,
       toTimestamp(clock.getNowMs()),
     );
-    await clearReviewMentions(database, bookingIds, contacts);
+    await clearReviewTexts(database, bookingIds);
     // It waits for a message that is being sent, so the jobs of that one are deleted too.
-    const conversations = await deleteConversations(database, bookingIds);
+    const conversations = await deleteConversations(
+      database,
+      shop.id,
+      bookingIds,
+      emails,
+    );
     await deleteJobsAbout(database, [
       ...bookingIds,
       ...conversations.map(({ id }) => id),
     ]);
     await deleteProfile(database, shop.id, profileId);
-    await removeUnusedUsers(database, contacts);
+    await removeUnusedUsers(database, emails);
     await publishLiveEvents(
       database,
       bookings.map((before) =>
@@ -73,37 +77,12 @@ export async function eraseCustomerProfile(
   );
 }
 
-/** The rating always stays. */
-async function clearReviewMentions(
-  database: Database,
-  bookingIds: string[],
-  contacts: Contact[],
-): Promise<void> {
-  const reviews = await selectReviewTexts(database, bookingIds);
-  const distinctContacts = [
-    ...new Map(
-      contacts.map((contact) => [JSON.stringify(contact), contact]),
-    ).values(),
-  ];
-  for (const field of ['text', 'reply'] as const) {
-    const reviewIds = reviews
-      .filter((review) =>
-        distinctContacts.some((contact) =>
-          mentionsContact(review[field] ?? '', contact),
-        ),
-      )
-      .map(({ id }) => id);
-    await clearReviewField(database, reviewIds, field);
-  }
-}
-
 /** Typing an address on a booking creates a user, which would otherwise keep that address. */
 async function removeUnusedUsers(
   database: Database,
-  contacts: Contact[],
+  emails: string[],
 ): Promise<void> {
-  const emails = new Set(contacts.flatMap(({ email }) => email ?? []));
-  for (const { id } of await lockUnusedUsers(database, [...emails])) {
+  for (const { id } of await lockUnusedUsers(database, emails)) {
     const shopIds = await selectShopIdsByUser(database, id);
     if (shopIds.length === 0) await deleteUser(database, id);
   }

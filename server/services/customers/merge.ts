@@ -5,7 +5,7 @@ import {
 } from '@dayline/core';
 import { mergeAliases } from '../../models/customers/aliases';
 import { mergeProfileLinks } from '../../models/customers/links';
-import { deleteProfile, upsertProfile } from '../../models/customers/related';
+import { deleteProfile, upsertProfile } from '../../models/customers/profiles';
 import { publishLiveEvents } from '../../models/live-events';
 import { createUpdateEvent } from '../bookings/changes';
 import type { ShopContext } from '../context';
@@ -24,8 +24,8 @@ export function mergeCustomerProfiles(
   });
 }
 
-/** Each booking keeps its own details and account. Call it under the shop's lock. */
-export async function recordMerge(
+/** Each booking keeps its own details and account. */
+async function recordMerge(
   context: ShopContext,
   profileId: string,
   duplicateId: string,

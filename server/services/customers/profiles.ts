@@ -12,8 +12,8 @@ import {
   findProfileIdByClientId,
   findProfileIdByEmail,
   insertProfile,
+  upsertProfile,
 } from '../../models/customers/profiles';
-import { upsertProfile } from '../../models/customers/related';
 import type { ShopContext } from '../context';
 import { createNotFoundError, requireCustomerProfile } from '../lookups';
 import { Creation } from '../results';
