@@ -3,17 +3,26 @@ import { getWorkingIntervals } from '../scheduling/working-hours';
 import type { Insights } from '../schemas/customers/insights';
 import { listDates, MS_PER_MINUTE } from '../time/calendar-date';
 import type { Interval } from '../time/interval';
-import { resolveZonedDay } from '../time/timezone';
+import { resolveZonedDay, type ZonedDay } from '../time/timezone';
 import { toWallClock } from '../time/wall-clock';
 import type { BookedStaffMember, InsightsInput } from './input';
+
+interface ResolvedDate {
+  date: string;
+  day: ZonedDay;
+}
 
 /** Bookings that overlap, as in a class, fill their time once. */
 export function measureFilledTime(
   input: InsightsInput,
 ): Pick<Insights, 'workingMin' | 'filledMin'> {
+  const dates = listDates(input.from, input.to).map((date) => ({
+    date,
+    day: resolveZonedDay(date, input.schedule.timezone),
+  }));
   const totals = { workingMin: 0, filledMin: 0 };
   for (const staffMember of input.staff) {
-    const workingIntervals = listWorkingIntervals(input, staffMember);
+    const workingIntervals = listWorkingIntervals(input, dates, staffMember);
     const occupiedIntervals = listOccupiedIntervals(input, staffMember.id);
     const workingMin = measureUnion(workingIntervals);
     const occupiedMin = measureUnion(occupiedIntervals);
@@ -29,17 +38,16 @@ export function measureFilledTime(
  * the date of the first booking and, for someone inactive, until that of the last.
  */
 function listWorkingIntervals(
-  { from, to, range, schedule }: InsightsInput,
+  { to, range, schedule }: InsightsInput,
+  dates: ResolvedDate[],
   { id, active, firstStartMs, lastStartMs }: BookedStaffMember,
 ): Interval[] {
   const { timezone } = schedule;
   const firstDate = toWallClock(firstStartMs, timezone).date;
   const lastDate = active ? to : toWallClock(lastStartMs, timezone).date;
-  return listDates(from, to)
-    .filter((date) => firstDate <= date && date <= lastDate)
-    .flatMap((date) =>
-      getWorkingIntervals(schedule, id, resolveZonedDay(date, timezone)),
-    )
+  return dates
+    .filter(({ date }) => firstDate <= date && date <= lastDate)
+    .flatMap(({ day }) => getWorkingIntervals(schedule, id, day))
     .filter(({ startMs }) => startMs < range.startsBeforeMs)
     .map(({ startMs, endMs }) => ({
       startMs,
