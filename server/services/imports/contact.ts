@@ -28,7 +28,7 @@ const LATER_VALUES = /:::.*/s;
 
 /** What people type where a form demands a phone number or an email address, or under "WhatsApp?". */
 const CONTACT_PLACEHOLDER =
-  /^(?:n\.?a\.?|nan|no?|y(?:es)?|true|false|none|null|unknown|x+|no (?:phone|number|e-?mail)|[0\s().+-]+|(?:none|no-?e?mail)@.*)$/i;
+  /^(?:n\.?a\.?|nan|no?|y(?:es)?|true|false|none|null|unknown|x+|no (?:phone|number|e-?mail)|[0\s().+-]+|(?:none|no-?e?mail|no-?reply|walk-?in|unknown)@.*|no@e?mail\..*|na@na\..*)$/i;
 
 /** What an earlier, wrong conversion leaves of a letter: U+FFFD, `JosÃ©`, `çŽ‹`, `Oâ€™Neil`, `Jos√©` or `?ukasz`. */
 const GARBLED_LETTER =
@@ -36,6 +36,9 @@ const GARBLED_LETTER =
 
 const PUNCTUATION_ONLY = /^[\p{P}\p{Sk}\p{Sm} ]+$/u;
 const ZERO_WIDTH_MARKS = /[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
+
+/** What a spreadsheet shows for a number in a date's format, or for +1-202-555-0101 as a sum. */
+const LOST_PHONE = /^(?:#{3,}|-\d{1,6})$/;
 const SCIENTIFIC_NOTATION = /^(\d)(?:[.,](\d+))?E\+?(\d+)$/i;
 
 /** Unlike a form, an import keeps a phone number that has no digits. */
@@ -108,6 +111,8 @@ function readTypedPhone(row: ImportRow): string | null {
 
 /** Undoes the number format that a spreadsheet gave `phone`, or skips the row if that dropped digits. */
 function restoreDigits(phone: string): string {
+  if (LOST_PHONE.test(phone))
+    throw new RowError('invalid_value', 'phone', phone);
   const match = SCIENTIFIC_NOTATION.exec(phone);
   if (!match) return phone.replace(/^(\d{7,})[.,]00?$/, '$1');
 

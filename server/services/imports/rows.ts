@@ -140,7 +140,10 @@ function requireRecord(
 }
 
 function isRepeatedHeader({ cells }: ImportRow, headers: string[]): boolean {
-  return headers.every((header, index) => header === (cells[index] ?? ''));
+  return headers.every(
+    (header, index) =>
+      header.toLowerCase() === (cells[index] ?? '').toLowerCase(),
+  );
 }
 
 function isSummary(row: ImportRow): boolean {

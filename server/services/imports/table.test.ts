@@ -185,7 +185,7 @@ describe('a row', () => {
 
   it.each([
     ['Chen, Ava,202 555 0101', 'extra_cells'],
-    ['Name,Phone', 'header_or_total'],
+    ['NAME,Phone', 'header_or_total'],
     ['Total,12', 'header_or_total'],
     ['Total clients: 12', 'header_or_total'],
     ['Page 1 of 2', 'header_or_total'],

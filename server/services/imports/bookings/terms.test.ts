@@ -44,7 +44,7 @@ describe("a row's price", () => {
     ['USD 1,250.50', 'USD', 125_050],
     ['1.250,00 €', 'EUR', 125_000],
     ['1 250 kr', 'SEK', 125_000],
-    ['¥4,000', 'JPY', 4000],
+    ['￥４,０００', 'JPY', 4000],
     ['4000.00', 'JPY', 4000],
     ['1.250', 'KWD', 1250],
   ])('of %s in %s is %i minor units', async (price, currency, priceMinor) => {

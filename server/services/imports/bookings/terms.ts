@@ -29,7 +29,7 @@ export function readDurationMin(
   const bounds = INTEGER_BOUNDS.durationMin;
   const end = readEnd(row, starts);
   if (end) return requireInBounds(end.durationMin, bounds, 'endTime', end.text);
-  const text = getText(row, 'duration');
+  const text = getText(row, 'duration').normalize('NFKC');
   if (!text) return null;
   return requireInBounds(parseDuration(text), bounds, 'duration', text);
 }
@@ -40,7 +40,7 @@ export function createPriceReader(
 ): (row: ImportRow) => number | null {
   const symbol = getCurrencySymbol(currency);
   return (row) => {
-    const text = getText(row, 'price');
+    const text = getText(row, 'price').normalize('NFKC');
     if (!text) return null;
     const amountText = text.replace(currency, '').replace(symbol, '');
     return requireInBounds(
