@@ -1,6 +1,6 @@
 /** Which profile each booking belongs to. A change of it leaves `updatedAt`, which the customer sees. */
 import type { Booking, Contact } from '@dayline/core';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { stateColumns, type StateRow } from '../bookings/customer';
 import type { Database } from '../database';
 import { bookings } from '../tables/bookings';

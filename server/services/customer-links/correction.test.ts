@@ -92,6 +92,24 @@ describe('a correction that keeps the name', () => {
     expect(await listProfiles(shop)).toMatchObject([AVA]);
   });
 
+  it("leaves the profile that someone else's email had matched", async () => {
+    await createProfile(shop, AVA);
+    const booking = await bookContact(shop, { ...BEN, email: AVA.email });
+
+    const id = await correctBooking(booking, BEN);
+
+    expect(await listProfiles(shop)).toMatchObject([AVA, { ...BEN, id }]);
+  });
+
+  it('adds a phone to a profile that was renamed since', async () => {
+    const booking = await bookContact(shop, { name: 'Ava' });
+    await editProfile(shop, booking.customerProfileId, { name: AVA.name });
+
+    await correctBooking(booking, { name: 'Ava', phone: AVA.phone });
+
+    expect(await listProfiles(shop)).toMatchObject([{ ...AVA, email: null }]);
+  });
+
   it('moves the booking to the profile that has the new email', async () => {
     const { id } = await createProfile(shop, AVA);
     const { id: customerProfileId } = await createProfile(shop);

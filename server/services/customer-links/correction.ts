@@ -49,12 +49,10 @@ export async function relinkBooking(
     booking,
     profile,
   );
-  const keepsName = [before, profile].some(
-    ({ name }) => getNameKey(name) === getNameKey(after.name),
-  );
+  const isSameCustomer = isCustomerOfProfile(profile, before, after);
   if (isWholeProfile) {
     profile = await resetFields(context, profile, ownFields, after.name);
-  } else if (keepsName && !profile.blocked) {
+  } else if (isSameCustomer && !profile.blocked) {
     const changedFields = ownFields.filter(
       (field) => before[field] !== after[field],
     );
@@ -64,7 +62,7 @@ export async function relinkBooking(
   const index = indexProfiles([profile, ...otherProfiles]);
   const match =
     index.findMatch(after) ??
-    (isWholeProfile || keepsName ? index.findById(profileId) : undefined);
+    (isWholeProfile || isSameCustomer ? index.findById(profileId) : undefined);
   const link = await saveLink(context, index, match, after);
   const isMoved = link.customerProfileId !== profileId;
   if (!isMoved) {
@@ -76,6 +74,20 @@ export async function relinkBooking(
   if (isMoved && isWholeProfile) {
     await deleteProfile(database, shop.id, profileId);
   }
+}
+
+/** A booking under another name can have matched by a wrong email address alone. */
+function isCustomerOfProfile(
+  profile: Contact,
+  before: Contact,
+  after: Contact,
+): boolean {
+  const nameKey = getNameKey(after.name);
+  const keepsEmail = before.email === null || before.email === after.email;
+  return (
+    nameKey === getNameKey(profile.name) ||
+    (nameKey === getNameKey(before.name) && keepsEmail)
+  );
 }
 
 async function getContribution(

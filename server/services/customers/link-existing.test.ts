@@ -65,6 +65,17 @@ describe('linkExistingBookings', () => {
     expect(await listProfiles(shop)).toHaveLength(2);
   });
 
+  it("matches a deleted account's bookings by phone and name", async () => {
+    await bookContact(shop, { ...AVA, email: null });
+    await executeSql(`update bookings set source = 'customer'`);
+    await deleteProfiles();
+    await copyBooking(1);
+
+    await linkExistingBookings(dependencies.pool);
+
+    expect(await listProfiles(shop)).toHaveLength(1);
+  });
+
   it('links more bookings with one start than a batch holds', async () => {
     await bookContact(shop, AVA);
     await deleteProfiles();
