@@ -36,7 +36,7 @@ describe('booking conflicts', () => {
     await createDayOff(shop, { staffId });
 
     expect(await readItems(shop.owner.get('/booking-conflicts'))).toEqual([
-      { ...booking, events: undefined },
+      { ...booking, events: undefined, customerSummary: undefined },
     ]);
   });
 
