@@ -57,6 +57,22 @@ it('shows the other profile if that one is kept', async () => {
   ).toBeOnTheScreen();
 });
 
+it('keeps the profile that is selected when Retry is pressed', async () => {
+  const { shop, duplicate } = await openMergeSheet();
+  const restoreRoute = shop.server.failRoute(
+    'POST /shops/:id/customers/:id/merge',
+  );
+  await pressControl('Merge customers');
+  await screen.findByText('Retry');
+  restoreRoute();
+
+  await pressControl(/Joanna Marsh/, 'radio');
+  await pressControl('Retry');
+
+  await screen.findByText('Customers merged');
+  expect(shop.customers).toContain(duplicate);
+});
+
 it('drops the duplicate from the list before that refetches', async () => {
   const { shop } = await openMergeSheet();
   shop.server.pauseRoute('GET /shops/:id/customers');

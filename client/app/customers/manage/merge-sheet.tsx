@@ -1,5 +1,5 @@
 import { formatCount, formatPhone, type CustomerProfile } from '@dayline/core';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/display/avatar';
 import { Icon, type IconName } from '@/components/display/icon';
@@ -33,6 +33,11 @@ export function MergeSheet({
   const { save, isSaving } = useMergeCustomers();
   const [keptProfile, setKeptProfile] = useState(customer);
   const duplicate = keptProfile === customer ? candidate : customer;
+  // The user can select the other profile while the toast with Retry is showing.
+  const mergeCustomersRef = useRef(mergeCustomers);
+  useEffect(() => {
+    mergeCustomersRef.current = mergeCustomers;
+  });
 
   function mergeCustomers(): void {
     save(
@@ -53,6 +58,7 @@ export function MergeSheet({
           },
         },
         failureMessage: "Couldn't merge these customers.",
+        onRetry: () => mergeCustomersRef.current(),
       },
     );
   }
