@@ -12,7 +12,7 @@ export function NoCustomers(): ReactNode {
       message="Bring your list from a spreadsheet or another app. Anyone who books is added for you."
       action={{
         label: 'Import customers',
-        icon: 'download',
+        icon: 'upload',
         requiresNetwork: true,
         onPress: () => navigation.navigate('Import', { kind: 'customers' }),
       }}
