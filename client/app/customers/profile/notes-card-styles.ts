@@ -1,12 +1,9 @@
 import { createStyles, spacing } from '@/theme';
 
 export const useStyles = createStyles(() => ({
-  card: { gap: spacing.sm, paddingTop: 10 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-  // Its touch target reaches into the space around the heading.
-  action: { justifyContent: 'flex-end', marginVertical: -spacing.sm },
+  // The button's touch target provides the space at the top.
+  card: { paddingTop: 2 },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  heading: { flex: 1, paddingVertical: spacing.sm },
+  action: { justifyContent: 'flex-end' },
 }));

@@ -22,7 +22,9 @@ export function NotesCard({
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <TeamNotesHeading />
+        <View style={styles.heading}>
+          <TeamNotesHeading />
+        </View>
         <Button
           variant="text"
           size="small"
