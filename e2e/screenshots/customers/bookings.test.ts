@@ -68,7 +68,7 @@ test('suggestions', async ({ page, backend }) => {
 
   await fillField(page, 'Phone', '');
   await page.setViewportSize(ABOVE_KEYBOARD_VIEWPORT);
-  await fillField(page, 'Customer name', 'De');
+  await fillField(page, 'Customer name', 'Ma');
   await expect(
     page.getByRole('button', { name: /^Choose/ }).nth(2),
   ).toBeInViewport({ ratio: 1 });
