@@ -164,7 +164,7 @@ test('no longer yours', async ({ page, backend }) => {
   const { bookingId } = await findConversation(owner, 'Ben Adler');
   await openLoadedThread(page, { ...staff, shopId: owner.shopId }, 'Ben Adler');
   await moveBookingToOwner(owner, bookingId);
-  await expect(getVisibleText(page, /is no longer/)).toBeVisible();
+  await expect(getVisibleText(page, /no longer available/)).toBeVisible();
   await captureScreen(page, 'thread', 'not-found');
 });
 
