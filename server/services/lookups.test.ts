@@ -35,6 +35,8 @@ function getValidValue(samples, route, field) {
     membershipId: member.membershipId,
     photoId: idByCollection.photos,
     excludeBookingId: idByCollection.bookings,
+    customerProfileId: idByCollection.customers,
+    duplicateId: samples.duplicateProfileId,
     targetId: member.staffId,
     ids: getSampleInput(samples, route).ids,
   };
