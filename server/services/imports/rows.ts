@@ -25,7 +25,7 @@ export interface ImportRow extends SheetRow {
   indexesByField: Map<ImportField, number[]>;
 }
 
-interface MappedRows<Entry> {
+export interface MappedRows<Entry> {
   entries: Entry[];
   skippedRows: SkippedRow[];
 }

@@ -70,11 +70,20 @@ export async function applyEntries(
     if (profile) fillProfile(profile, { ...entry, phone });
     else addProfile(entry);
   });
-
-  outcome.nameMismatches.sort(
-    (left, right) => left.rowNumber - right.rowNumber,
-  );
   return outcome;
+}
+
+export function sumOutcomes(outcomes: ImportOutcome[]): ImportOutcome {
+  const sumCounts = (getCount: (outcome: ImportOutcome) => number): number =>
+    outcomes.reduce((sum, outcome) => sum + getCount(outcome), 0);
+  return {
+    createdCount: sumCounts(({ createdCount }) => createdCount),
+    updatedCount: sumCounts(({ updatedCount }) => updatedCount),
+    unchangedCount: sumCounts(({ unchangedCount }) => unchangedCount),
+    nameMismatches: outcomes
+      .flatMap(({ nameMismatches }) => nameMismatches)
+      .sort((left, right) => left.rowNumber - right.rowNumber),
+  };
 }
 
 /** A row that someone copied to add a customer still has the id of the original. */

@@ -11,10 +11,15 @@ import {
 import type { ShopContext } from '../../context';
 import { loadProfileIndex } from '../../customers/profile-index';
 import { withShopLock } from '../../shop-lock';
-import { PREVIEW_ROW_COUNT, readRows } from '../rows';
-import { readTable } from '../table';
-import { applyEntries, type ImportOutcome } from './apply';
+import { PREVIEW_ROW_COUNT, readRows, type MappedRows } from '../rows';
+import { readTable, type ImportTable } from '../table';
+import { applyEntries, sumOutcomes, type ImportOutcome } from './apply';
 import { readCustomerEntry, type CustomerEntry } from './entry';
+
+/** PostgreSQL writes the profiles of one chunk while the next is read. */
+export const CHUNK_ROW_COUNT = 10_000;
+
+type RowsResult = Omit<CustomerImportResult, keyof ImportTable['layout']>;
 
 export async function importCustomers(
   context: ShopContext,
@@ -25,40 +30,70 @@ export async function importCustomers(
     fields: CUSTOMER_IMPORT_FIELDS,
     requiredFields: ['name'],
   });
-  const { entries, skippedRows } = await readRows(table, (row) =>
-    readCustomerEntry(row, context.shop.countryCode),
-  );
-  const outcome = request.dryRun
-    ? await importEntries(context, entries, request)
-    : await withShopLock(context, (context) =>
-        importEntries(context, entries, request),
-      );
-  const previewRows = entries
-    .slice(0, PREVIEW_ROW_COUNT)
-    .map(({ rowNumber, name, phone, email, notes }) => ({
-      rowNumber,
-      name,
-      phone,
-      email,
-      notes,
-    }));
-  return { ...table.layout, ...outcome, skippedRows, previewRows };
+  const result = request.dryRun
+    ? await importRows(context, table, request)
+    : await withShopLock(context, async (context) => {
+        await raiseMemoryLimits(context.database);
+        const result = await importRows(context, table, request);
+        await updateShopStatistics(context.database, result.createdCount);
+        return result;
+      });
+  return { ...table.layout, ...result };
 }
 
-async function importEntries(
+async function importRows(
   { database, shop, clock }: ShopContext,
-  entries: CustomerEntry[],
+  table: ImportTable,
   { dryRun }: ImportCustomersRequest,
-): Promise<ImportOutcome> {
+): Promise<RowsResult> {
   const index = await loadProfileIndex(database, shop.id);
-  const outcome = await applyEntries(index, entries, {
-    shopId: shop.id,
-    createdAt: toTimestamp(clock.getNowMs()),
-  });
-  if (!dryRun) {
-    await raiseMemoryLimits(database);
-    await index.saveChanges(database, shop.id);
-    await updateShopStatistics(database, outcome.createdCount);
+  const options = { shopId: shop.id, createdAt: toTimestamp(clock.getNowMs()) };
+  const saveChanges = async (): Promise<void> => {
+    if (!dryRun) await index.saveChanges(database, shop.id);
+  };
+  // Without ids, the entries with an address are matched first, so they need no later chunk.
+  const hasIds = table.layout.columns.some(
+    ({ field }) => field === 'profileId',
+  );
+  const isDeferred = ({ email }: CustomerEntry): boolean =>
+    hasIds || email === null;
+
+  const chunks: MappedRows<CustomerEntry>[] = [];
+  const outcomes: ImportOutcome[] = [];
+  for (let start = 0; start < table.rows.length; start += CHUNK_ROW_COUNT) {
+    const rows = table.rows.slice(start, start + CHUNK_ROW_COUNT);
+    const chunk = await waitForBoth(
+      saveChanges(),
+      readRows({ ...table, rows }, (row) =>
+        readCustomerEntry(row, shop.countryCode),
+      ),
+    );
+    const readyEntries = chunk.entries.filter((entry) => !isDeferred(entry));
+    outcomes.push(await applyEntries(index, readyEntries, options));
+    chunks.push(chunk);
   }
-  return outcome;
+  const entries = chunks.flatMap((chunk) => chunk.entries);
+  outcomes.push(await applyEntries(index, entries.filter(isDeferred), options));
+  await saveChanges();
+
+  return {
+    ...sumOutcomes(outcomes),
+    skippedRows: chunks.flatMap((chunk) => chunk.skippedRows),
+    previewRows: entries.slice(0, PREVIEW_ROW_COUNT).map(toPreviewRow),
+  };
+}
+
+/** Unlike `Promise.all`, it never rejects while `write` could still send a statement after the rollback. */
+async function waitForBoth<Result>(
+  write: Promise<void>,
+  read: Promise<Result>,
+): Promise<Result> {
+  await Promise.allSettled([write, read]);
+  await write;
+  return read;
+}
+
+function toPreviewRow(entry: CustomerEntry): RowsResult['previewRows'][number] {
+  const { rowNumber, name, phone, email, notes } = entry;
+  return { rowNumber, name, phone, email, notes };
 }
