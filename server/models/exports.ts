@@ -1,9 +1,10 @@
 import type { Booking, CustomerProfile } from '@dayline/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import { matchesFilter, type BookingFilter } from './bookings/filter';
 import { toEpochMs } from './columns';
 import { isStatsOfProfile, listColumns } from './customers/figures';
 import { getOnlyRow, type Database } from './database';
+import { definePreparedQuery, hideFromPlanner } from './prepared-query';
 import { bookings } from './tables/bookings';
 import { staffMembers } from './tables/catalog';
 import { customerProfiles, customerStats } from './tables/customers';
@@ -46,16 +47,21 @@ export async function selectBookingIds(
   return ids ?? [];
 }
 
+const getBookingsQuery = definePreparedQuery((database) =>
+  database
+    .select({ ...bookingColumns, startMs: toEpochMs(bookings.startAt) })
+    .from(bookings)
+    .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
+    .where(isInBatch(bookings.id))
+    .orderBy(bookings.startAt, bookings.id)
+    .prepare('select_exported_bookings'),
+);
+
 export function selectExportedBookings(
   database: Database,
   ids: string[],
 ): Promise<ExportedBooking[]> {
-  return database
-    .select({ ...bookingColumns, startMs: toEpochMs(bookings.startAt) })
-    .from(bookings)
-    .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
-    .where(sql`${bookings.id} = any(${sql.param(ids)})`)
-    .orderBy(bookings.startAt, bookings.id);
+  return getBookingsQuery(database).execute({ ids });
 }
 
 export async function selectProfileIds(
@@ -70,20 +76,30 @@ export async function selectProfileIds(
   return ids ?? [];
 }
 
-export function selectExportedProfiles(
-  database: Database,
-  shopId: string,
-  ids: string[],
-): Promise<ExportedProfile[]> {
-  return database
+const getProfilesQuery = definePreparedQuery((database) =>
+  database
     .select(listColumns)
     .from(customerProfiles)
     .leftJoin(customerStats, isStatsOfProfile)
     .where(
       and(
-        eq(customerProfiles.shopId, shopId),
-        sql`${customerProfiles.id} = any(${sql.param(ids)})`,
+        eq(customerProfiles.shopId, sql.placeholder('shopId')),
+        isInBatch(customerProfiles.id),
       ),
     )
-    .orderBy(customerProfiles.creationOrder);
+    .orderBy(customerProfiles.creationOrder)
+    .prepare('select_exported_profiles'),
+);
+
+export function selectExportedProfiles(
+  database: Database,
+  shopId: string,
+  ids: string[],
+): Promise<ExportedProfile[]> {
+  return getProfilesQuery(database).execute({ shopId, ids });
+}
+
+/** If the planner saw the length of `ids`, it would read whole tables for each batch. */
+function isInBatch(idColumn: Column): SQL {
+  return sql`${idColumn} = any(${hideFromPlanner('ids', 'uuid[]')})`;
 }

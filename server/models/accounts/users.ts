@@ -1,8 +1,12 @@
 import type { User } from '@dayline/core';
-import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
+import { and, eq, notExists, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { getOnlyRow, getOptionalRow, type Database } from '../database';
-import { createPlaceholders, definePreparedQuery } from '../prepared-query';
+import {
+  createPlaceholders,
+  definePreparedQuery,
+  hideFromPlanner,
+} from '../prepared-query';
 import { sessions, users } from '../tables/accounts';
 import { bookingEvents, bookings } from '../tables/bookings';
 import { conversations, messages } from '../tables/chat';
@@ -89,6 +93,25 @@ export async function acquireUserLock(
   return rows.length > 0;
 }
 
+const getUnusedUsersQuery = definePreparedQuery((database) =>
+  database
+    .select({ id: users.id })
+    .from(users)
+    .where(
+      and(
+        sql`${users.email} = any(${hideFromPlanner('emails', 'text[]')})`,
+        eq(users.displayName, ''),
+        eq(users.emailNotifications, true),
+        eq(users.reminderEmails, true),
+        notExists(
+          database.select().from(sessions).where(eq(sessions.userId, users.id)),
+        ),
+      ),
+    )
+    .for('update', { skipLocked: true })
+    .prepare('lock_unused_users'),
+);
+
 /**
  * Locks the users with one of `emails` that have no session and differ in
  * nothing from a new one. It skips those that another transaction is using.
@@ -97,23 +120,7 @@ export function lockUnusedUsers(
   transaction: Database,
   emails: string[],
 ): Promise<Pick<User, 'id'>[]> {
-  const userSessions = transaction
-    .select()
-    .from(sessions)
-    .where(eq(sessions.userId, users.id));
-  return transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(
-      and(
-        inArray(users.email, emails),
-        eq(users.displayName, ''),
-        eq(users.emailNotifications, true),
-        eq(users.reminderEmails, true),
-        notExists(userSessions),
-      ),
-    )
-    .for('update', { skipLocked: true });
+  return getUnusedUsersQuery(transaction).execute({ emails });
 }
 
 const getShopIdsQuery = definePreparedQuery((database) => {

@@ -1,8 +1,9 @@
 /** Which profile each booking belongs to. A change of it leaves `updatedAt`, which the customer sees. */
 import type { Booking, Contact } from '@dayline/core';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { stateColumns, type StateRow } from '../bookings/customer';
 import type { Database } from '../database';
+import { definePreparedQuery } from '../prepared-query';
 import { bookings } from '../tables/bookings';
 
 export interface ProfileLink {
@@ -14,12 +15,8 @@ type LinkedBooking = StateRow &
   Pick<Booking, 'customerEmail'> &
   Pick<ProfileLink, 'suppliedProfileFields'>;
 
-export function selectLinkedBookings(
-  database: Database,
-  shopId: string,
-  profileId: string,
-): Promise<LinkedBooking[]> {
-  return database
+const getLinkedQuery = definePreparedQuery((database) =>
+  database
     .select({
       ...stateColumns,
       customerEmail: bookings.customerEmail,
@@ -28,10 +25,19 @@ export function selectLinkedBookings(
     .from(bookings)
     .where(
       and(
-        eq(bookings.shopId, shopId),
-        eq(bookings.customerProfileId, profileId),
+        eq(bookings.shopId, sql.placeholder('shopId')),
+        eq(bookings.customerProfileId, sql.placeholder('profileId')),
       ),
-    );
+    )
+    .prepare('select_linked_bookings'),
+);
+
+export function selectLinkedBookings(
+  database: Database,
+  shopId: string,
+  profileId: string,
+): Promise<LinkedBooking[]> {
+  return getLinkedQuery(database).execute({ shopId, profileId });
 }
 
 export async function updateProfileLink(

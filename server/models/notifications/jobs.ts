@@ -3,7 +3,7 @@ import type { Booking, ChatSide } from '@dayline/core';
 import { count, sql } from 'drizzle-orm';
 import type { MessagePhotoKey } from '../chat/message-photos';
 import type { Database } from '../database';
-import { definePreparedQuery } from '../prepared-query';
+import { definePreparedQuery, hideFromPlanner } from '../prepared-query';
 import type { BookingVersion } from './booking-snapshot';
 
 /** Over 4 days, at the longest delay between attempts. */
@@ -110,6 +110,19 @@ export async function insertJobs(
   await getInsertQuery(database).execute({ jobs: JSON.stringify(jobs) });
 }
 
+const getDeleteAboutQuery = definePreparedQuery((database) => {
+  const ids = hideFromPlanner('ids', 'text[]');
+  return database
+    .select({ jobCount: count() })
+    .from(
+      sql`graphile_worker.complete_jobs(array(
+        select id from graphile_worker.jobs
+        where flags ?| ${ids} or split_part(key, ':', 2) = any(${ids})
+      ))`,
+    )
+    .prepare('delete_jobs_about');
+});
+
 /**
  * Deletes the waiting jobs of the bookings and conversations with `ids`. The
  * queue's public view omits the payload, so each job has that id as a flag.
@@ -119,9 +132,5 @@ export async function deleteJobsAbout(
   database: Database,
   ids: string[],
 ): Promise<void> {
-  await database.execute(sql`
-    select from graphile_worker.complete_jobs(array(
-      select id from graphile_worker.jobs
-      where flags ?| ${sql.param(ids)} or split_part(key, ':', 2) = any(${sql.param(ids)})
-    ))`);
+  await getDeleteAboutQuery(database).execute({ ids });
 }

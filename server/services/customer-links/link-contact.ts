@@ -8,7 +8,7 @@ import type { ProfileLink } from '../../models/customers/links';
 import type { RelatedProfile } from '../../models/customers/related';
 import { ProfileIndex, type IndexedProfile } from '../customers/profile-index';
 
-interface LinkedContact {
+export interface LinkedContact {
   profile: IndexedProfile;
   link: ProfileLink;
 }

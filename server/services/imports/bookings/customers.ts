@@ -1,5 +1,8 @@
 import { getNameKey, type Contact } from '@dayline/core';
-import { linkContact } from '../../customer-links/link-contact';
+import {
+  linkContact,
+  type LinkedContact,
+} from '../../customer-links/link-contact';
 import type {
   IndexedProfile,
   ProfileIndex,
@@ -7,8 +10,6 @@ import type {
 import { ImportMatcher, sortForMatching } from '../profiles';
 import { visitInBatches } from '../rows';
 import { groupByKey } from './group';
-
-export type LinkedContact = ReturnType<typeof linkContact>;
 
 /** Links each of `entries` to its profile, which is added to `index` if it is new. */
 export async function linkProfiles<Entry extends Contact>(

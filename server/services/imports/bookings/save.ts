@@ -9,10 +9,10 @@ import { publishLiveEvents } from '../../../models/live-events';
 import { insertJobs } from '../../../models/notifications/jobs';
 import { createUpdateEvent, type BookingState } from '../../bookings/changes';
 import type { ShopContext } from '../../context';
+import type { LinkedContact } from '../../customer-links/link-contact';
 import { createReminderJobs } from '../../notifications/enqueue';
 import { visitInBatches } from '../rows';
 import { getEntryTerms } from './catalog';
-import type { LinkedContact } from './customers';
 import type { AssignedEntry } from './plan';
 
 /** Writes what `recordNewBooking` does, but queues only the reminders. Call it under the shop's lock. */
