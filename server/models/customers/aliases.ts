@@ -45,9 +45,8 @@ export async function clearAccountEmail(
   const shopIds = sql.param([
     ...new Set(accountBookings.map(({ shopId }) => shopId)),
   ]);
-  const profileKeys = JSON.stringify(accountBookings, [
-    'shopId',
-    'customerProfileId',
+  const profileIds = sql.param([
+    ...new Set(accountBookings.map((booking) => booking.customerProfileId)),
   ]);
   await database.execute(sql`
     with cleared_profiles as (
@@ -64,10 +63,7 @@ export async function clearAccountEmail(
     insert into customer_aliases (shop_id, profile_id, name, email)
     select shop_id, id, name, ${email}
     from customer_profiles as profile
-    where blocked
-      and (shop_id, id) in (
-        select * from json_to_recordset(${profileKeys}) as ("shopId" uuid, "customerProfileId" uuid)
-      )
+    where shop_id = any(${shopIds}) and id = any(${profileIds}) and blocked
       and not exists (
         select from customer_profiles where shop_id = profile.shop_id and email = ${email}
       )
