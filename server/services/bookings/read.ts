@@ -87,11 +87,20 @@ function toFilter(
     serviceId,
     customerProfileId,
     statuses: status,
-    startsFromMs: from ? getDateInterval(from, timezone).startMs : undefined,
-    startsBeforeMs: to ? getDateInterval(to, timezone).endMs : undefined,
+    ...toDateFilter({ from, to }, timezone),
     endsByMs: ended ? clock.getNowMs() : undefined,
     upcomingAtMs: upcoming ? clock.getNowMs() : undefined,
     search: q ? toCustomerSearch(q, shop, includesHistory) : undefined,
+  };
+}
+
+export function toDateFilter(
+  { from, to }: Pick<BookingQuery, 'from' | 'to'>,
+  timezone: string,
+): BookingFilter {
+  return {
+    startsFromMs: from ? getDateInterval(from, timezone).startMs : undefined,
+    startsBeforeMs: to ? getDateInterval(to, timezone).endMs : undefined,
   };
 }
 

@@ -1,7 +1,6 @@
 import {
   createWallClockConverter,
   getCustomerLabel,
-  getDateInterval,
   getDecimalCount,
   getUtcDate,
   toMajorUnits,
@@ -14,6 +13,7 @@ import {
   selectExportedBookings,
   type ExportedBooking,
 } from '../../models/exports';
+import { toDateFilter } from '../bookings/read';
 import type { ShopContext } from '../context';
 import { FileStream } from '../results';
 import { generateCsv, type CsvColumns } from './csv';
@@ -33,11 +33,11 @@ export async function exportBookings(
   query: BookingExportQuery,
 ): Promise<FileStream> {
   const { timezone } = shop;
-  const { from, to } = query;
-  const ids = await selectBookingIds(database, shop.id, {
-    startsFromMs: from ? getDateInterval(from, timezone).startMs : undefined,
-    startsBeforeMs: to ? getDateInterval(to, timezone).endMs : undefined,
-  });
+  const ids = await selectBookingIds(
+    database,
+    shop.id,
+    toDateFilter(query, timezone),
+  );
   const chunks = generateCsv(
     {
       columns: createColumns(timezone, query.decimalComma ? ',' : '.'),

@@ -1,6 +1,7 @@
 import type { Booking, Interval } from '@dayline/core';
 import { and, eq, or, sql } from 'drizzle-orm';
 import { matchesFilter } from '../../bookings/filter';
+import { toEpochMs } from '../../columns';
 import type { Database } from '../../database';
 import { bookings } from '../../tables/bookings';
 import { staffMembers } from '../../tables/catalog';
@@ -33,7 +34,7 @@ export function selectExistingBookings(
       customerName: bookings.customerName,
       customerPhone: bookings.customerPhone,
       customerEmail: bookings.customerEmail,
-      startMs: sql<number>`date_part('epoch', ${bookings.startAt}) * 1000`,
+      startMs: toEpochMs(bookings.startAt),
     })
     .from(bookings)
     .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
