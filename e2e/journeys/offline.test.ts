@@ -75,7 +75,8 @@ test('starts with no network days later, and opens a booking of the last cached 
   await openTab(page, 'Bookings');
   await pressControl(page, 'Search');
   await page.getByRole('searchbox').fill(customerName);
-  await expect(getVisibleText(page, 'Fri, Jan 15')).toBeVisible();
+  // The unfiltered list has that day too, and loses a tap when the search replaces it.
+  await expect(page.getByTestId('booking-list')).toHaveText(/^Fri, Jan 15/);
   await getBookingRow(page, customerName).click();
   await expect(getVisibleText(page, 'History')).toBeVisible();
 });
