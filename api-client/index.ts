@@ -33,6 +33,10 @@ import { createServicesApi, type ServicesApi } from './resources/services';
 import { createShopsApi, type ShopsApi } from './resources/shops';
 import { createStaffApi, type StaffApi } from './resources/staff';
 import { createTeamApi, type TeamApi } from './resources/team';
+import {
+  createTimeBlocksApi,
+  type TimeBlocksApi,
+} from './resources/time-blocks';
 
 export { ChatClient } from './chat/chat-client';
 export type { ChatThread } from './chat/chat-thread';
@@ -72,7 +76,8 @@ export type ApiClient = AccountApi &
   ServicesApi &
   ShopsApi &
   StaffApi &
-  TeamApi;
+  TeamApi &
+  TimeBlocksApi;
 
 export function createApiClient(options: HttpClientOptions): ApiClient {
   const http = createHttpClient(options);
@@ -93,5 +98,6 @@ export function createApiClient(options: HttpClientOptions): ApiClient {
     ...createShopsApi(http),
     ...createStaffApi(http),
     ...createTeamApi(http),
+    ...createTimeBlocksApi(http),
   };
 }

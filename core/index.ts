@@ -28,6 +28,8 @@ export * from './schemas/access-code';
 export * from './schemas/account';
 export * from './schemas/booking';
 export * from './schemas/booking-settings';
+export * from './schemas/calendar/date-hours';
+export * from './schemas/calendar/time-block';
 export * from './schemas/chat';
 export * from './schemas/code';
 export * from './schemas/customer-booking';

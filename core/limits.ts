@@ -46,6 +46,10 @@ export const DURATION_STEP_MIN = 5;
 export const MAX_RANGES_PER_WEEKDAY = 2;
 export const MAX_SLOT_RANGE_DAYS = 42;
 export const MAX_INSIGHTS_RANGE_DAYS = 731;
+/** The length of the date on which the clocks go back. */
+export const MAX_TIME_BLOCK_HOURS = 25;
+export const MAX_START_TIME_COUNT = 200;
+export const MAX_REASSIGNMENT_COUNT = 500;
 export const DEFAULT_PAGE_SIZE = 50;
 export const MIN_DATE = '2000-01-01';
 export const MAX_DATE = '2099-12-31';

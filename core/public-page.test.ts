@@ -61,6 +61,7 @@ function buildPage(content) {
     staff: [STAFF_MEMBER, INACTIVE_STAFF_MEMBER],
     hours: [],
     daysOff: [],
+    dateHours: [],
     photos: [],
     reviews: [],
     rating: { average: null, count: 0 },

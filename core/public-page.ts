@@ -1,4 +1,5 @@
 import { toPublicReview } from './reviews';
+import type { DateHours } from './schemas/calendar/date-hours';
 import type { DayOff } from './schemas/day-off';
 import type { HoursRange } from './schemas/hours';
 import type { Photo } from './schemas/photo';
@@ -23,6 +24,8 @@ interface ShopContent {
   hours: Omit<HoursRange, 'id' | 'shopId'>[];
   /** Those that have not ended. */
   daysOff: Pick<DayOff, 'staffId' | 'startDate' | 'endDate'>[];
+  /** From today on. */
+  dateHours: DateHours[];
   photos: Photo[];
   /** The newest `PAGE_REVIEW_COUNT` visible ones. */
   reviews: Review[];
@@ -44,10 +47,13 @@ export function getPageAccess(
 export function buildPublicPage(content: ShopContent): PublicPage {
   const staff = content.staff.filter(({ active }) => active);
   const services = content.services
-    .map((service) => ({
-      ...service,
-      staffIds: listBookableStaff(service, staff).map(({ id }) => id),
-    }))
+    .map((service) => {
+      const staffIds = listBookableStaff(service, staff).map(({ id }) => id);
+      const startTimes = service.startTimes.filter(({ staffId }) =>
+        staffIds.includes(staffId),
+      );
+      return { ...service, staffIds, startTimes };
+    })
     .filter(({ staffIds }) => staffIds.length > 0);
 
   function isShown({ id, kind, targetId }: Photo): boolean {
@@ -65,6 +71,7 @@ export function buildPublicPage(content: ShopContent): PublicPage {
     staff,
     hours: content.hours.filter(({ staffId }) => staffId === null),
     daysOff: content.daysOff.filter(({ staffId }) => staffId === null),
+    dateHours: content.dateHours.filter(({ staffId }) => staffId === null),
     photos: content.photos.filter(isShown),
     reviews: content.reviews.map(toPublicReview),
     rating: content.rating,

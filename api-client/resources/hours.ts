@@ -1,8 +1,11 @@
 import type {
   CreateDayOffRequest,
+  DateHours,
+  DateHoursQuery,
   DayOff,
   HoursRange,
   List,
+  ReplaceDateHoursRequest,
   ReplaceHoursRequest,
   UpdateDayOffRequest,
 } from '@dayline/core';
@@ -14,6 +17,14 @@ export interface HoursApi {
     shopId: string,
     request: ReplaceHoursRequest,
   ): Promise<List<HoursRange>>;
+  listDateHours(
+    shopId: string,
+    query: DateHoursQuery,
+  ): Promise<List<DateHours>>;
+  replaceDateHours(
+    shopId: string,
+    request: ReplaceDateHoursRequest,
+  ): Promise<DateHours>;
   listDaysOff(shopId: string): Promise<List<DayOff>>;
   createDayOff(shopId: string, request: CreateDayOffRequest): Promise<DayOff>;
   updateDayOff(
@@ -29,6 +40,10 @@ export function createHoursApi(http: HttpClient): HoursApi {
     listHours: (shopId) => http.get(`/shops/${shopId}/hours`),
     replaceHours: (shopId, request) =>
       http.put(`/shops/${shopId}/hours`, request),
+    listDateHours: (shopId, query) =>
+      http.get(`/shops/${shopId}/date-hours`, query),
+    replaceDateHours: (shopId, request) =>
+      http.put(`/shops/${shopId}/date-hours`, request),
     listDaysOff: (shopId) => http.get(`/shops/${shopId}/days-off`),
     createDayOff: (shopId, request) =>
       http.post(`/shops/${shopId}/days-off`, request),

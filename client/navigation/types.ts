@@ -1,4 +1,4 @@
-import type { PhotoKind } from '@dayline/core';
+import type { PhotoKind, TimeBlock } from '@dayline/core';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type {
   CompositeScreenProps,
@@ -7,7 +7,8 @@ import type {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParams = {
-  Today: undefined;
+  /** `date` is the day to show; today by default. */
+  Today: { date?: string } | undefined;
   /** `requests` lists every pending booking, overdue ones included. */
   Bookings: { preset?: 'requests' } | undefined;
   Messages: undefined;
@@ -55,8 +56,31 @@ export type StackParams = {
   /** Null lists the whole shop's. */
   BookingConflicts: { staffId: string | null };
   ClassAttendees: { serviceId: string; staffId: string; startAt: string };
-  /** With `customerProfileId`, books that customer again: like their booking `bookingId`, or else like their last visit. */
-  NewBooking: { customerProfileId: string; bookingId?: string } | undefined;
+  NewBooking:
+    | {
+        /** Books that customer again: like their booking `bookingId`, or else like their last visit. */
+        customerProfileId?: string;
+        bookingId?: string;
+        /** What the form starts with. `startAt` takes the place of `date`. */
+        serviceId?: string;
+        staffId?: string;
+        date?: string;
+        startAt?: string;
+      }
+    | undefined;
+  WalkIn: undefined;
+  /** Edits `timeBlock`, or else starts a new one from the other values. */
+  TimeBlockEditor: {
+    timeBlock?: TimeBlock;
+    staffId?: string;
+    date?: string;
+    startAt?: string;
+  };
+  /** Null is the shop. Without `date` the user picks one. */
+  DateHoursEditor: { staffId: string | null; date?: string };
+  /** The user picks what is left out. */
+  Cover: { staffId?: string; from?: string; to?: string };
+  CalendarFeed: undefined;
   Reschedule: { bookingId: string };
   CustomerProfile: { profileId: string };
   CustomerEditor: { profileId?: string; focusesNotes?: boolean };

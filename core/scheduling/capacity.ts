@@ -84,12 +84,21 @@ export function chooseFreeStaff(
     }))
     .sort((first, second) => first.bookedMin - second.bookedMin);
   const memberWithSameStart = freeStaff.find(({ occupancies }) =>
-    occupancies.some(
-      ({ startMs, booking }) =>
-        booking.serviceId === service.id && startMs === candidate.startMs,
-    ),
+    holdsServiceAt(occupancies, service.id, candidate.startMs),
   );
   return (memberWithSameStart ?? freeStaff[0])?.staffId ?? null;
+}
+
+export function holdsServiceAt(
+  occupancies: Occupancy[],
+  serviceId: string,
+  startMs: number,
+): boolean {
+  return occupancies.some(
+    (occupancy) =>
+      occupancy.startMs === startMs &&
+      occupancy.booking.serviceId === serviceId,
+  );
 }
 
 /** Attendees who share a start count once, with their longest duration. */

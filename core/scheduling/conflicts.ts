@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY } from '../time/calendar-date';
+import { getUtcDate, MINUTES_PER_DAY } from '../time/calendar-date';
 import { isWithinAnyInterval, type Interval } from '../time/interval';
 import {
   resolveZonedDayAt,
@@ -6,10 +6,55 @@ import {
   type ZonedDay,
 } from '../time/timezone';
 import { getOccupiedInterval, type ScheduledBooking } from './capacity';
-import { getWorkingIntervals, type Schedule } from './working-hours';
+import {
+  getWorkingIntervals,
+  hasDayOff,
+  listTimeBlocks,
+  type Schedule,
+} from './working-hours';
 
-/** Returns the bookings that, buffer included, lie outside their staff member's working hours, earliest first. */
-export function listConflicts<Booking extends ScheduledBooking>(
+export const CONFLICT_CAUSES = [
+  'day_off',
+  'outside_hours',
+  'time_block',
+] as const;
+export type ConflictCause = (typeof CONFLICT_CAUSES)[number];
+
+interface PlacedBooking extends ScheduledBooking {
+  overriddenConflicts?: ConflictCause[];
+}
+
+/** Lists why `staffId` does not work throughout `interval`. Each cause is judged as if the others were absent. */
+export function listConflictCauses(
+  schedule: Schedule,
+  staffId: string,
+  interval: Interval,
+): ConflictCause[] {
+  const day = resolveZonedDayAt(interval.startMs, schedule.timezone);
+  const hoursOnly = { ...schedule, daysOff: [], timeBlocks: [] };
+  const hours = getWorkingIntervals(hoursOnly, staffId, day);
+  const isPresentByCause: Record<ConflictCause, boolean> = {
+    day_off: hasDayOff(schedule, staffId, getUtcDate(day.utcMidnightMs)),
+    outside_hours: !isWithinAnyInterval(interval, hours),
+    time_block:
+      listTimeBlocks(schedule.timeBlocks, staffId, interval).length > 0,
+  };
+  return CONFLICT_CAUSES.filter((cause) => isPresentByCause[cause]);
+}
+
+/** Lists the causes of a conflict of `booking` that the team did not accept when they placed it. */
+export function listUnacceptedCauses(
+  schedule: Schedule,
+  booking: PlacedBooking,
+): ConflictCause[] {
+  const interval = getOccupiedInterval(booking.startMs, booking);
+  return listConflictCauses(schedule, booking.staffId, interval).filter(
+    (cause) => !booking.overriddenConflicts?.includes(cause),
+  );
+}
+
+/** Returns the bookings that, buffer included, lie outside their staff member's working time and were not put there on purpose, earliest first. */
+export function listConflicts<Booking extends PlacedBooking>(
   schedule: Schedule,
   bookings: Booking[],
 ): Booking[] {
@@ -32,9 +77,9 @@ export function listConflicts<Booking extends ScheduledBooking>(
     intervalsByStaffId.set(staffId, workingIntervals);
 
     const interval = getOccupiedInterval(startMs, booking);
-    if (!isWithinAnyInterval(interval, workingIntervals)) {
+    if (isWithinAnyInterval(interval, workingIntervals)) continue;
+    if (listUnacceptedCauses(schedule, booking).length > 0)
       conflicts.push(booking);
-    }
   }
   return conflicts;
 }

@@ -2,8 +2,15 @@
  * The slot rule. `listSlots` offers starts and `assignStaff` accepts one. Both
  * read the same candidates and seat counts, so every listed start can be saved.
  */
+import type { StartTime } from '../schemas/service';
 import type { Slot, SlotDay } from '../schemas/slot';
-import { listDates, MINUTES_PER_DAY, toTimestamp } from '../time/calendar-date';
+import {
+  getUtcDate,
+  getWeekday,
+  listDates,
+  MINUTES_PER_DAY,
+  toTimestamp,
+} from '../time/calendar-date';
 import {
   isWithinAnyInterval,
   overlapsInterval,
@@ -12,15 +19,16 @@ import {
 import {
   isInGap,
   resolveZonedDay,
+  resolveZonedDayAt,
   toInstantMs,
   type ZonedDay,
 } from '../time/timezone';
-import { toWallClock } from '../time/wall-clock';
 import { isOutsideWindow, type BookingWindow } from './booking-window';
 import {
   chooseFreeStaff,
   countFreeSeats,
   getOccupiedInterval,
+  holdsServiceAt,
   listOccupancies,
   type Occupancy,
   type ScheduledBooking,
@@ -29,6 +37,8 @@ import {
 import {
   getShopRanges,
   getWorkingIntervals,
+  getWorkingRanges,
+  hasDayOff,
   toInterval,
   type Schedule,
 } from './working-hours';
@@ -41,6 +51,7 @@ export interface SlotRuleInput {
     durationMin: number;
     bufferMin: number;
     capacity: number;
+    startTimes: StartTime[];
   };
   /** The staff members to consider: one, or all who perform the service for Anyone. */
   staffIds: string[];
@@ -59,20 +70,24 @@ export interface StaffDay extends StaffOccupancies {
   workingIntervals: Interval[];
 }
 
-interface BookableDay {
-  /** Each start on the grid, as the interval that a new booking would occupy. */
-  candidates: Interval[];
-  /** Only the staff members who work that day. */
-  staffDays: StaffDay[];
+interface DayStart {
+  startMin: number;
+  /** Whose class starts then; null on the grid, which is everyone's. */
+  teacherIds: string[] | null;
 }
 
+/** A start, as the interval that a new booking would occupy. */
+type Candidate = Interval & Pick<DayStart, 'teacherIds'>;
+
 export function listSlots(input: SlotRuleInput, range: SlotRange): SlotDay[] {
+  const { schedule, staffIds } = input;
   const occupancies = listOccupancies(input.bookings);
 
   return listDates(range.from, range.to).map((date) => {
-    const { candidates, staffDays } = resolveDay(input, occupancies, date);
+    const day = resolveZonedDay(date, schedule.timezone);
+    const staffDays = listStaffDays(input, occupancies, day);
     const slots: Slot[] = [];
-    for (const candidate of candidates) {
+    for (const candidate of listCandidates(input, day)) {
       const availableSeats = Math.max(
         0,
         ...staffDays.map((day) => countOfferedSeats(input, day, candidate)),
@@ -84,7 +99,11 @@ export function listSlots(input: SlotRuleInput, range: SlotRange): SlotDay[] {
         outsideWindow: isOutsideWindow(candidate.startMs, range.bookingWindow),
       });
     }
-    return { date, closed: staffDays.length === 0, slots };
+    // Time blocks do not count, since customers must not be able to tell them from bookings.
+    const closed = staffIds.every(
+      (staffId) => getWorkingRanges(schedule, staffId, date).length === 0,
+    );
+    return { date, closed, slots };
   });
 }
 
@@ -93,61 +112,141 @@ export function assignStaff(
   input: SlotRuleInput,
   startMs: number,
 ): string | null {
-  const { date } = toWallClock(startMs, input.schedule.timezone);
-  const occupancies = listOccupancies(input.bookings);
-  const { candidates, staffDays } = resolveDay(input, occupancies, date);
-  const candidate = candidates.find((interval) => interval.startMs === startMs);
+  const day = resolveZonedDayAt(startMs, input.schedule.timezone);
+  const candidate = listCandidates(input, day).find(
+    (interval) => interval.startMs === startMs,
+  );
   if (!candidate) return null;
 
-  const workingStaff = staffDays.filter(({ workingIntervals }) =>
-    isWithinAnyInterval(candidate, workingIntervals),
-  );
-  return chooseFreeStaff(input, workingStaff, candidate);
+  const offeredStaff = listStaffDays(
+    input,
+    listOccupancies(input.bookings),
+    day,
+  ).filter((staffDay) => isOffered(input, staffDay, candidate));
+  return chooseFreeStaff(input, offeredStaff, candidate);
 }
 
-function resolveDay(
+/**
+ * Does `assignStaff` for `overrideHours`: only other bookings can refuse the start.
+ * Those who work at that time come first, and those with a day off last.
+ */
+export function assignStaffAtAnyTime(
   input: SlotRuleInput,
-  occupancies: Occupancy[],
-  date: string,
-): BookableDay {
-  const day = resolveZonedDay(date, input.schedule.timezone);
-  const wholeDay = toInterval(day, { openMin: 0, closeMin: MINUTES_PER_DAY });
-  const dayOccupancies = occupancies.filter((occupancy) =>
-    overlapsInterval(occupancy, wholeDay),
+  startMs: number,
+): string | null {
+  const { schedule, service } = input;
+  const day = resolveZonedDayAt(startMs, schedule.timezone);
+  const date = getUtcDate(day.utcMidnightMs);
+  const interval = getOccupiedInterval(startMs, service);
+  const staffDays = listStaffDays(
+    input,
+    listOccupancies(input.bookings),
+    day,
+    interval.endMs,
   );
-  const staffDays = input.staffIds
-    .map((staffId) => ({
-      staffId,
-      workingIntervals: getWorkingIntervals(input.schedule, staffId, day),
-      occupancies: dayOccupancies.filter(
-        ({ booking }) => booking.staffId === staffId,
-      ),
-    }))
-    .filter((staffDay) => staffDay.workingIntervals.length > 0);
-  return { candidates: listCandidates(input, date, day), staffDays };
+  const workingStaff = staffDays.filter(({ workingIntervals }) =>
+    isWithinAnyInterval(interval, workingIntervals),
+  );
+  const presentStaff = staffDays.filter(
+    ({ staffId }) => !hasDayOff(schedule, staffId, date),
+  );
+  return (
+    assignStaff(input, startMs) ??
+    chooseFreeStaff(input, workingStaff, interval) ??
+    chooseFreeStaff(input, presentStaff, interval) ??
+    chooseFreeStaff(input, staffDays, interval)
+  );
 }
 
-function listCandidates(
-  { schedule, service, slotStepMin }: SlotRuleInput,
-  date: string,
+/** Gives each staff member their occupancies of `day`, and those until `untilMs` if that is later. */
+function listStaffDays(
+  { schedule, staffIds }: SlotRuleInput,
+  occupancies: Occupancy[],
   day: ZonedDay,
-): Interval[] {
-  const candidates: Interval[] = [];
+  untilMs = -Infinity,
+): StaffDay[] {
+  const { startMs, endMs } = toInterval(day, {
+    openMin: 0,
+    closeMin: MINUTES_PER_DAY,
+  });
+  const period = { startMs, endMs: Math.max(endMs, untilMs) };
+  const dayOccupancies = occupancies.filter((occupancy) =>
+    overlapsInterval(occupancy, period),
+  );
+  return staffIds.map((staffId) => ({
+    staffId,
+    workingIntervals: getWorkingIntervals(schedule, staffId, day),
+    occupancies: dayOccupancies.filter(
+      ({ booking }) => booking.staffId === staffId,
+    ),
+  }));
+}
+
+function listCandidates(input: SlotRuleInput, day: ZonedDay): Candidate[] {
+  const { service } = input;
+  const date = getUtcDate(day.utcMidnightMs);
+  const starts =
+    service.startTimes.length > 0
+      ? listClassStarts(service.startTimes, date)
+      : listGridStarts(input, date);
+  return starts
+    .filter(({ startMin }) => !isInGap(day, startMin))
+    .map(({ startMin, teacherIds }) => {
+      const { startMs, endMs } = getOccupiedInterval(
+        toInstantMs(day, startMin),
+        service,
+      );
+      return { startMs, endMs, teacherIds };
+    });
+}
+
+function listGridStarts(
+  { schedule, slotStepMin }: SlotRuleInput,
+  date: string,
+): DayStart[] {
+  const starts: DayStart[] = [];
   for (const { openMin, closeMin } of getShopRanges(schedule, date)) {
-    for (let minute = openMin; minute < closeMin; minute += slotStepMin) {
-      if (isInGap(day, minute)) continue;
-      candidates.push(getOccupiedInterval(toInstantMs(day, minute), service));
+    for (let startMin = openMin; startMin < closeMin; startMin += slotStepMin) {
+      starts.push({ startMin, teacherIds: null });
     }
   }
-  return candidates;
+  return starts;
+}
+
+function listClassStarts(startTimes: StartTime[], date: string): DayStart[] {
+  const weekday = getWeekday(date);
+  const dayTimes = startTimes.filter((time) => time.weekday === weekday);
+  return [...new Set(dayTimes.map(({ startMin }) => startMin))]
+    .sort((first, second) => first - second)
+    .map((startMin) => ({
+      startMin,
+      teacherIds: dayTimes
+        .filter((time) => time.startMin === startMin)
+        .map(({ staffId }) => staffId),
+    }));
+}
+
+/** A colleague who already holds a class, as after cover for an absence, counts as its teacher. */
+function isOffered(
+  { service }: SlotRuleInput,
+  { staffId, workingIntervals, occupancies }: StaffDay,
+  candidate: Candidate,
+): boolean {
+  const { teacherIds, startMs } = candidate;
+  if (!isWithinAnyInterval(candidate, workingIntervals)) return false;
+  return (
+    !teacherIds ||
+    teacherIds.includes(staffId) ||
+    holdsServiceAt(occupancies, service.id, startMs)
+  );
 }
 
 function countOfferedSeats(
-  { service }: SlotRuleInput,
-  { workingIntervals, occupancies }: StaffDay,
-  candidate: Interval,
+  input: SlotRuleInput,
+  staffDay: StaffDay,
+  candidate: Candidate,
 ): number {
-  return isWithinAnyInterval(candidate, workingIntervals)
-    ? countFreeSeats(service, occupancies, candidate)
+  return isOffered(input, staffDay, candidate)
+    ? countFreeSeats(input.service, staffDay.occupancies, candidate)
     : 0;
 }

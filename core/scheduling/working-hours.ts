@@ -1,18 +1,24 @@
+import type { DateHours } from '../schemas/calendar/date-hours';
+import type { MinuteRange } from '../schemas/hours';
 import { getUtcDate, getWeekday } from '../time/calendar-date';
-import type { Interval } from '../time/interval';
+import {
+  overlapsInterval,
+  subtractIntervals,
+  type Interval,
+} from '../time/interval';
 import { toInstantMs, type ZonedDay } from '../time/timezone';
 
-/** Wall-clock minutes since midnight. `closeMin` 1440 is the next midnight. */
-export interface MinuteRange {
-  openMin: number;
-  closeMin: number;
-}
-
 /** A shop's hours and days off. A row whose `staffId` is null is the shop's own. */
-export interface Schedule {
+export interface HoursSchedule {
   timezone: string;
   hours: (MinuteRange & { staffId: string | null; weekday: number })[];
   daysOff: { staffId: string | null; startDate: string; endDate: string }[];
+  dateHours: DateHours[];
+}
+
+/** All that decides when a staff member can be booked, apart from other bookings. */
+export interface Schedule extends HoursSchedule {
+  timeBlocks: (Interval & { staffId: string })[];
 }
 
 /** Finds the day off of `staffId`, or of the shop for null, that covers `date`. */
@@ -29,26 +35,62 @@ export function findDayOff<DayOff extends Schedule['daysOff'][number]>(
   );
 }
 
+/** Finds the hours that `staffId`, or the shop for null, has for `date` alone. */
+export function findDateHours(
+  dateHours: DateHours[],
+  staffId: string | null,
+  date: string,
+): DateHours | undefined {
+  return dateHours.find((row) => row.date === date && row.staffId === staffId);
+}
+
+/** Tells whether the shop or `staffId` has a day off on `date`. */
+export function hasDayOff(
+  { daysOff }: HoursSchedule,
+  staffId: string,
+  date: string,
+): boolean {
+  return Boolean(
+    findDayOff(daysOff, null, date) ?? findDayOff(daysOff, staffId, date),
+  );
+}
+
 /** Returns the ranges in which the shop is open on `date`, earliest first. */
-export function getShopRanges(schedule: Schedule, date: string): MinuteRange[] {
+export function getShopRanges(
+  schedule: HoursSchedule,
+  date: string,
+): MinuteRange[] {
   if (findDayOff(schedule.daysOff, null, date)) return [];
-  return getWeeklyRanges(schedule, null, getWeekday(date));
+  const dateHours = findDateHours(schedule.dateHours, null, date);
+  return dateHours
+    ? sortRanges(dateHours.ranges)
+    : getWeeklyRanges(schedule, null, date);
 }
 
 /** Returns the ranges in which the shop is open and `staffId` works, earliest first. */
 export function getWorkingRanges(
-  schedule: Schedule,
+  schedule: HoursSchedule,
   staffId: string,
   date: string,
 ): MinuteRange[] {
   if (findDayOff(schedule.daysOff, staffId, date)) return [];
   const shopRanges = getShopRanges(schedule, date);
+  const ownDateHours = findDateHours(schedule.dateHours, staffId, date);
+  if (ownDateHours) {
+    return intersectRanges(shopRanges, sortRanges(ownDateHours.ranges));
+  }
+
+  const { workingStaffIds } =
+    findDateHours(schedule.dateHours, null, date) ?? {};
+  if (workingStaffIds?.includes(staffId)) return shopRanges;
+  const openRanges = workingStaffIds
+    ? intersectRanges(shopRanges, getWeeklyRanges(schedule, null, date))
+    : shopRanges;
   const hasPersonalHours = schedule.hours.some(
     (range) => range.staffId === staffId,
   );
-  if (!hasPersonalHours) return shopRanges;
-  const personalRanges = getWeeklyRanges(schedule, staffId, getWeekday(date));
-  return intersectRanges(shopRanges, personalRanges);
+  if (!hasPersonalHours) return openRanges;
+  return intersectRanges(openRanges, getWeeklyRanges(schedule, staffId, date));
 }
 
 export function toInterval(day: ZonedDay, range: MinuteRange): Interval {
@@ -58,25 +100,48 @@ export function toInterval(day: ZonedDay, range: MinuteRange): Interval {
   };
 }
 
-/** Returns the working ranges of `staffId` on `day` as instants. */
+/** Returns the working ranges of `staffId` on `day` as instants, without their time blocks. */
 export function getWorkingIntervals(
   schedule: Schedule,
   staffId: string,
   day: ZonedDay,
 ): Interval[] {
   const date = getUtcDate(day.utcMidnightMs);
-  return getWorkingRanges(schedule, staffId, date).map((range) =>
-    toInterval(day, range),
+  return getWorkingRanges(schedule, staffId, date).flatMap((range) => {
+    const interval = toInterval(day, range);
+    return subtractIntervals(
+      [interval],
+      listTimeBlocks(schedule.timeBlocks, staffId, interval),
+    );
+  });
+}
+
+/** Lists the blocks of `staffId` that overlap `interval`. */
+export function listTimeBlocks<Block extends Schedule['timeBlocks'][number]>(
+  timeBlocks: Block[],
+  staffId: string,
+  interval: Interval,
+): Block[] {
+  return timeBlocks.filter(
+    (block) => overlapsInterval(block, interval) && block.staffId === staffId,
   );
 }
 
 function getWeeklyRanges(
-  schedule: Schedule,
+  schedule: HoursSchedule,
   staffId: string | null,
-  weekday: number,
+  date: string,
 ): MinuteRange[] {
-  return schedule.hours
-    .filter((range) => range.staffId === staffId && range.weekday === weekday)
+  const weekday = getWeekday(date);
+  return sortRanges(
+    schedule.hours.filter(
+      (range) => range.staffId === staffId && range.weekday === weekday,
+    ),
+  );
+}
+
+function sortRanges(ranges: MinuteRange[]): MinuteRange[] {
+  return ranges
     .map(({ openMin, closeMin }) => ({ openMin, closeMin }))
     .sort((first, second) => first.openMin - second.openMin);
 }

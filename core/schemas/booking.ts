@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { BOOKING_STATUSES, requiresReason } from '../booking-status';
-import { INTEGER_BOUNDS } from '../limits';
+import { INTEGER_BOUNDS, LENGTH_BOUNDS } from '../limits';
+import { CONFLICT_CAUSES } from '../scheduling/conflicts';
 import {
   clientIdSchema,
   createIntegerSchema,
+  createPrintableTextSchema,
   dateSchema,
   idSchema,
   lineSchema,
@@ -31,8 +33,10 @@ export const bookingSchema = z.object({
   customerId: idSchema.nullable(),
   /** Null when `customerName` is empty. */
   customerProfileId: idSchema.nullable(),
-  /** Empty once the customer is erased. */
+  /** Empty for a walk-in, and once the customer is erased. */
   customerName: z.string(),
+  /** The booking was entered with no name, and still has none. */
+  isWalkIn: z.boolean(),
   customerPhone: z.string().nullable(),
   customerEmail: z.string().nullable(),
   startAt: timestampSchema,
@@ -48,6 +52,8 @@ export const bookingSchema = z.object({
   status: bookingStatusSchema,
   statusReason: z.string().nullable(),
   source: z.enum(BOOKING_SOURCES),
+  /** What `overrideHours` accepted when the booking got its start and staff member. */
+  overriddenConflicts: z.array(z.enum(CONFLICT_CAUSES)),
   /** Null unless the booking has a `customerId`. */
   conversationId: idSchema.nullable(),
   updatedAt: timestampSchema,
@@ -63,6 +69,9 @@ const bookingEventSchema = z.object({
   /** Both null unless the event is a reschedule. */
   fromStartAt: timestampSchema.nullable(),
   toStartAt: timestampSchema.nullable(),
+  /** Both null unless a reschedule changed the staff member. */
+  fromStaffName: z.string().nullable(),
+  toStaffName: z.string().nullable(),
   /** Null once the actor's account is deleted. */
   actorId: idSchema.nullable(),
   /** The actor's staff name in this shop, else their account name; null if they have neither. */
@@ -130,7 +139,7 @@ export const bookingCustomerSchema = z.object({
 });
 export type BookingCustomer = z.infer<typeof bookingCustomerSchema>;
 
-export const createBookingSchema = bookingCustomerSchema.extend({
+export const newBookingSchema = bookingCustomerSchema.extend({
   clientId: clientIdSchema.optional(),
   /** If omitted, the customer's details find or create the profile. */
   customerProfileId: idSchema.optional(),
@@ -139,8 +148,32 @@ export const createBookingSchema = bookingCustomerSchema.extend({
   staffId: idSchema.optional(),
   startAt: timestampSchema,
   partySize: createIntegerSchema(INTEGER_BOUNDS.partySize).optional(),
-  overrideWindow: z.boolean().optional(),
 });
+
+/** Only the team can send these. */
+const overridesSchema = z.object({
+  /** Allows a start outside the booking window. */
+  overrideWindow: z.boolean().optional(),
+  /** Allows a start off the grid, outside the hours, on a day off or over a time block. */
+  overrideHours: z.boolean().optional(),
+});
+
+/** A booking with no name has no profile, so nothing could erase its phone number or email address. */
+export function hasRequiredName(
+  booking: BookingCustomer & { customerProfileId?: string | null },
+): boolean {
+  const { customerName, customerPhone, customerEmail } = booking;
+  const contact = customerPhone || customerEmail || booking.customerProfileId;
+  return customerName !== '' || !contact;
+}
+
+export const createBookingSchema = newBookingSchema
+  .extend({
+    ...overridesSchema.shape,
+    /** Empty for a walk-in. */
+    customerName: createPrintableTextSchema({ ...LENGTH_BOUNDS.name, min: 0 }),
+  })
+  .refine(hasRequiredName, reportRule('name_required', 'customerName'));
 export type CreateBookingRequest = z.infer<typeof createBookingSchema>;
 
 export const updateBookingSchema = bookingCustomerSchema.partial();
@@ -159,6 +192,6 @@ export const rescheduleSchema = z.object({
   /** Omitted keeps the staff member; null is Anyone. */
   staffId: idSchema.nullish(),
   serviceId: idSchema.optional(),
-  overrideWindow: z.boolean().optional(),
+  ...overridesSchema.shape,
 });
 export type RescheduleRequest = z.infer<typeof rescheduleSchema>;

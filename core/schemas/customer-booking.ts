@@ -1,10 +1,6 @@
 /** A booking as its customer sees and changes it. */
 import { z } from 'zod';
-import {
-  bookingSchema,
-  createBookingSchema,
-  rescheduleSchema,
-} from './booking';
+import { bookingSchema, newBookingSchema, rescheduleSchema } from './booking';
 import { pageQuerySchema } from './list';
 import {
   publicBookingSettingsSchema,
@@ -56,7 +52,7 @@ export const customerBookingQuerySchema = pageQuerySchema.extend({
 });
 export type CustomerBookingQuery = z.infer<typeof customerBookingQuerySchema>;
 
-export const createCustomerBookingSchema = createBookingSchema.pick({
+export const createCustomerBookingSchema = newBookingSchema.pick({
   clientId: true,
   serviceId: true,
   staffId: true,

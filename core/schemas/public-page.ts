@@ -1,6 +1,7 @@
 /** What customers may see. Each schema picks its fields, so a new private field stays private. */
 import { z } from 'zod';
 import { bookingSettingsSchema } from './booking-settings';
+import { dateHoursSchema } from './calendar/date-hours';
 import { dayOffSchema } from './day-off';
 import { lineSchema } from './fields';
 import { weeklyRangeSchema } from './hours';
@@ -45,6 +46,7 @@ const publicServiceSchema = serviceSchema.pick({
   durationMin: true,
   capacity: true,
   staffIds: true,
+  startTimes: true,
 });
 export type PublicService = z.infer<typeof publicServiceSchema>;
 
@@ -95,6 +97,8 @@ export const publicPageSchema = z.object({
   hours: z.array(weeklyRangeSchema),
   /** The shop's own days off that have not ended. */
   daysOff: z.array(dayOffSchema.pick({ startDate: true, endDate: true })),
+  /** The shop's own hours for single dates, from today on. */
+  dateHours: z.array(dateHoursSchema.pick({ date: true, ranges: true })),
   /** The first of kind `shop` is the cover. */
   photos: z.array(publicPhotoSchema),
   /** The newest visible reviews. */

@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { DURATION_STEP_MIN, INTEGER_BOUNDS } from '../limits';
+import {
+  DURATION_STEP_MIN,
+  INTEGER_BOUNDS,
+  MAX_START_TIME_COUNT,
+} from '../limits';
 import {
   createIntegerSchema,
   idListSchema,
@@ -9,6 +13,22 @@ import {
   clientIdSchema,
   timestampSchema,
 } from './fields';
+import { reportRule } from './validation';
+
+/** A class that `staffId` teaches every week. */
+const startTimeSchema = z.object({
+  staffId: idSchema,
+  weekday: createIntegerSchema(INTEGER_BOUNDS.weekday),
+  startMin: createIntegerSchema(INTEGER_BOUNDS.openMin),
+});
+export type StartTime = z.infer<typeof startTimeSchema>;
+
+function hasUniqueStarts(startTimes: StartTime[]): boolean {
+  const keys = startTimes.map(
+    ({ staffId, weekday, startMin }) => `${staffId} ${weekday} ${startMin}`,
+  );
+  return new Set(keys).size === keys.length;
+}
 
 const serviceFieldsSchema = z.object({
   name: nameSchema,
@@ -21,6 +41,11 @@ const serviceFieldsSchema = z.object({
   capacity: createIntegerSchema(INTEGER_BOUNDS.capacity),
   bufferMin: createIntegerSchema(INTEGER_BOUNDS.bufferMin),
   staffIds: idListSchema,
+  /** If not empty, these replace the grid of `slotStepMin`. */
+  startTimes: z
+    .array(startTimeSchema)
+    .max(MAX_START_TIME_COUNT)
+    .refine(hasUniqueStarts, reportRule('unique_starts')),
   active: z.boolean(),
 });
 
@@ -33,7 +58,7 @@ export const serviceSchema = serviceFieldsSchema.extend({
 export type Service = z.infer<typeof serviceSchema>;
 
 export const createServiceSchema = serviceFieldsSchema
-  .partial({ description: true, active: true })
+  .partial({ description: true, startTimes: true, active: true })
   .extend({ clientId: clientIdSchema.optional() });
 export type CreateServiceRequest = z.infer<typeof createServiceSchema>;
 

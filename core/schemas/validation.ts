@@ -10,6 +10,7 @@ import {
   MAX_INSIGHTS_RANGE_DAYS,
   MAX_RANGES_PER_WEEKDAY,
   MAX_SLOT_RANGE_DAYS,
+  MAX_TIME_BLOCK_HOURS,
   MIN_DATE,
 } from '../limits';
 
@@ -30,8 +31,14 @@ const MESSAGE_BY_RULE = {
   json: 'must be JSON',
   unique_ids: 'must not repeat an id',
   close_after_open: 'must be greater than openMin',
-  range_count: `must hold at most ${MAX_RANGES_PER_WEEKDAY} ranges per weekday`,
-  range_overlap: 'must not overlap within a weekday',
+  range_count: `must hold at most ${MAX_RANGES_PER_WEEKDAY} ranges per day`,
+  range_overlap: 'must not overlap within a day',
+  end_after_start: 'must be later than startAt',
+  block_length: `must be at most ${MAX_TIME_BLOCK_HOURS} hours after startAt`,
+  shop_only: 'must be omitted unless staffId is null',
+  unique_starts: 'must not repeat a staffId, weekday and startMin',
+  name_required:
+    'is required with customerPhone, customerEmail or customerProfileId',
   reason_required: 'is required for status declined and cancelled_by_shop',
   target_required: 'is required for kind service and staff',
   target_forbidden: 'must be omitted for kind shop',

@@ -19,7 +19,14 @@ export const SHOP_HOURS = {
 };
 
 export function createSchedule(overrides: Partial<Schedule> = {}): Schedule {
-  return { timezone: 'UTC', hours: [SHOP_HOURS], daysOff: [], ...overrides };
+  return {
+    timezone: 'UTC',
+    hours: [SHOP_HOURS],
+    daysOff: [],
+    dateHours: [],
+    timeBlocks: [],
+    ...overrides,
+  };
 }
 
 export function createRange(staffId, openMin, closeMin, weekday = 1) {
@@ -37,7 +44,13 @@ export function createSlotInput(
   return {
     schedule: createSchedule(),
     slotStepMin: 60,
-    service: { id: 'yoga', durationMin: 60, bufferMin: 0, capacity: 3 },
+    service: {
+      id: 'yoga',
+      durationMin: 60,
+      bufferMin: 0,
+      capacity: 3,
+      startTimes: [],
+    },
     staffIds: ['ana', 'ben'],
     partySize: 1,
     bookings: [],

@@ -18,3 +18,23 @@ export function isWithinAnyInterval(
 ): boolean {
   return intervals.some((outer) => containsInterval(outer, inner));
 }
+
+/** Returns the parts of `intervals` that none of `gaps` covers, in their order. */
+export function subtractIntervals(
+  intervals: Interval[],
+  gaps: Interval[],
+): Interval[] {
+  let remainders = intervals;
+  for (const gap of gaps) {
+    remainders = remainders.flatMap((part) => subtractInterval(part, gap));
+  }
+  return remainders;
+}
+
+function subtractInterval(interval: Interval, gap: Interval): Interval[] {
+  if (!overlapsInterval(interval, gap)) return [interval];
+  return [
+    { startMs: interval.startMs, endMs: gap.startMs },
+    { startMs: gap.endMs, endMs: interval.endMs },
+  ].filter(({ startMs, endMs }) => startMs < endMs);
+}

@@ -29,7 +29,7 @@ function describeMondayAt(hour, hours, daysOff = []) {
   const now = { date: MONDAY, minuteOfDay: hour * 60 };
   // Intl may put a narrow no-break space before AM and PM.
   return describeOpenStatus(
-    { timezone, hours, daysOff },
+    { timezone, hours, daysOff, dateHours: [] },
     now,
     formatter,
   ).replace(/\s/g, ' ');
@@ -98,7 +98,7 @@ describe('describePageOpenStatus', () => {
     const hours = [{ weekday: 1, openMin: 540, closeMin: 1440 }];
     const now = { date: MONDAY, minuteOfDay: hour * 60 };
     return describePageOpenStatus(
-      { shop: { timezone }, hours, daysOff },
+      { shop: { timezone }, hours, daysOff, dateHours: [] },
       now,
       formatter,
     );

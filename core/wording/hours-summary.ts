@@ -1,12 +1,9 @@
 import type { Formatter } from '../formatter';
-import {
-  getShopRanges,
-  type MinuteRange,
-  type Schedule,
-} from '../scheduling/working-hours';
+import { getShopRanges, type HoursSchedule } from '../scheduling/working-hours';
 import type { WeeklyRange } from '../schemas/hours';
 import type { PublicPage } from '../schemas/public-page';
 import { listWeekdays, MINUTES_PER_DAY } from '../time/calendar-date';
+import type { MinuteRange } from '../schemas/hours';
 import type { WallClock } from '../time/wall-clock';
 
 /** Two consecutive days read better as a list: "Sat, Sun". */
@@ -14,7 +11,7 @@ const MIN_DAY_COUNT_FOR_RANGE = 3;
 
 /** "Open until 6 PM", "Opens at 9:30 AM", "Closed now" or "Closed today" */
 export function describeOpenStatus(
-  schedule: Schedule,
+  schedule: HoursSchedule,
   now: WallClock,
   formatter: Formatter,
 ): string {
@@ -48,6 +45,11 @@ export function describePageOpenStatus(
     timezone: page.shop.timezone,
     hours: page.hours.map((range) => ({ ...range, staffId: null })),
     daysOff: page.daysOff.map((dayOff) => ({ ...dayOff, staffId: null })),
+    dateHours: page.dateHours.map((hours) => ({
+      ...hours,
+      staffId: null,
+      workingStaffIds: null,
+    })),
   };
   const status = describeOpenStatus(schedule, now, formatter);
   const [firstWord = '', ...otherWords] = status.split(' ');
@@ -87,7 +89,7 @@ export function describeDayHours(
 
 /** "Every day", "Mon to Sat" or "Mon to Wed, Fri" */
 export function describeOpenWeekdays(
-  hours: Schedule['hours'],
+  hours: HoursSchedule['hours'],
   firstWeekday: number,
   formatter: Formatter,
 ): string {

@@ -17,6 +17,9 @@ const MESSAGE_BY_RULE: Partial<Record<ValidationRule, string>> = {
   close_after_open: 'Closing time must be after opening time.',
   range_count: `A day can have up to ${MAX_RANGES_PER_WEEKDAY} sets of hours.`,
   range_overlap: "Hours on the same day can't overlap.",
+  end_after_start: 'The end must be after the start.',
+  unique_starts: 'The same class is listed twice.',
+  name_required: 'Add a name to save a phone number or email.',
   reason_required: 'Give a reason.',
   code_characters: 'Use only the letters A to Z, numbers and dashes.',
 };

@@ -62,6 +62,8 @@ export async function insertSchedule(
     timezone: shop.timezone,
     hours: await selectHoursRanges(database, shop.id),
     daysOff: [dayOff],
+    dateHours: [],
+    timeBlocks: [],
   };
 }
 

@@ -66,9 +66,13 @@ async function readShop({ database, settings, clock }, visibility) {
     .from(shops)
     .where(eq(shops.visibility, visibility));
   const today = toWallClock(clock.getNowMs(), shop.timezone).date;
-  const calendar = await findShopCalendar(database, shop.id, '2000-01-01');
+  const calendar = await findShopCalendar(database, shop, {
+    from: '2000-01-01',
+    to: '2099-12-31',
+  });
   return {
     ...calendar,
+    ...calendar.schedule,
     shop,
     today,
     timezone: shop.timezone,

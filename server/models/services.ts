@@ -23,6 +23,7 @@ export const serviceColumns = {
   capacity: services.capacity,
   bufferMin: services.bufferMin,
   staffIds: sql<string[]>`array${staffIdsSubquery}`,
+  startTimes: services.startTimes,
   sortOrder: services.sortOrder,
   active: services.active,
   deletedAt: services.deletedAt,

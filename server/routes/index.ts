@@ -25,6 +25,7 @@ import { serviceRoutes } from './services';
 import { shopRoutes } from './shops';
 import { slotRoutes } from './slots';
 import { staffRoutes } from './staff';
+import { timeBlockRoutes } from './time-blocks';
 
 /** The whole API. The router serves it and the OpenAPI document describes it. */
 export const routes: Route[] = [
@@ -38,6 +39,7 @@ export const routes: Route[] = [
   ...inviteRoutes,
   ...hoursRoutes,
   ...dayOffRoutes,
+  ...timeBlockRoutes,
   ...bookingSettingsRoutes,
   ...slotRoutes,
   ...bookingRoutes,

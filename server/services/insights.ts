@@ -26,13 +26,13 @@ export async function getInsights(
     selectPricedBookings(database, shop.id, range),
     selectVisitSpans(database, shop.id, range),
   ]);
-  const { hours, daysOff } = await requireShopCalendar(context, from);
+  const { schedule } = await requireShopCalendar(context, { from, to });
   return computeInsights({
     from,
     to,
     range,
     nowMs,
-    schedule: { timezone, hours, daysOff },
+    schedule,
     bookings,
     visitSpans,
     services: await selectServiceNames(database, shop.id),

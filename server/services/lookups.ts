@@ -19,6 +19,7 @@ import { findBookingSettings } from '../models/schedule/booking-settings';
 import { findDayOff } from '../models/schedule/days-off';
 import {
   findShopCalendar,
+  type CalendarDates,
   type ShopCalendar,
 } from '../models/schedule/shop-calendar';
 import { findService, selectServices } from '../models/services';
@@ -32,9 +33,9 @@ export function createNotFoundError(entityName: string, id: string): ApiError {
 /** A read holds no lock, so its shop can be deleted after the access check. */
 export async function requireShopCalendar(
   { database, shop }: ShopScopedContext,
-  fromDate: string,
+  dates: CalendarDates,
 ): Promise<ShopCalendar> {
-  const calendar = await findShopCalendar(database, shop.id, fromDate);
+  const calendar = await findShopCalendar(database, shop, dates);
   if (!calendar) throw createNotFoundError('Shop', shop.id);
   return calendar;
 }

@@ -2,12 +2,13 @@ import {
   canActForStaff,
   listBookableStaff,
   type BookingSettings,
+  type DateHours,
   type DayOff,
   type HoursRange,
   type Service,
   type StaffMember,
 } from '@dayline/core';
-import { useDaysOff, useHours } from '@/hooks/data/hours';
+import { useDateHours, useDaysOff, useHours } from '@/hooks/data/hours';
 import { combineQueries, type Loadable } from '@/hooks/data/loadable';
 import { useServices } from '@/hooks/data/services';
 import { useBookingSettings } from '@/hooks/data/booking-settings';
@@ -24,6 +25,7 @@ export interface Catalog {
   services: BookableService[];
   hours: HoursRange[];
   daysOff: DayOff[];
+  dateHours: DateHours[];
   settings: BookingSettings;
 }
 
@@ -35,6 +37,7 @@ export function useCatalog(partySize = 1): Loadable<Catalog> {
     staff: useStaff(),
     hours: useHours(),
     daysOff: useDaysOff(),
+    dateHours: useDateHours(),
     settings: useBookingSettings(),
   });
   if (!query.data) return { ...query, data: undefined };

@@ -1,13 +1,8 @@
-import {
-  canActForStaff,
-  type Booking,
-  type Schedule,
-  type StaffMember,
-} from '@dayline/core';
+import { canActForStaff, type Booking, type StaffMember } from '@dayline/core';
 import { useMemo } from 'react';
 import { useDayBookings } from '@/hooks/data/day-bookings';
-import { useDaysOff, useHours } from '@/hooks/data/hours';
 import { combineQueries, type Loadable } from '@/hooks/data/loadable';
+import { useSchedule, type ShopSchedule } from '@/hooks/data/schedule';
 import { useServices } from '@/hooks/data/services';
 import { useStaff } from '@/hooks/data/staff';
 import { useCurrentShop } from '@/hooks/use-current-shop';
@@ -15,7 +10,7 @@ import { listEntries, type ScheduleEntry } from './entries';
 
 export interface DaySchedule {
   date: string;
-  schedule: Schedule;
+  schedule: ShopSchedule;
   /** Those whose bookings the user may see. */
   staff: StaffMember[];
   bookings: Booking[];
@@ -24,26 +19,25 @@ export interface DaySchedule {
 
 /** `data` keeps its identity until the server's data changes, so the timeline's layout can be memoized. */
 export function useDaySchedule(date: string): Loadable<DaySchedule> {
-  const { shop, membership } = useCurrentShop();
+  const { membership } = useCurrentShop();
   const query = combineQueries({
     bookings: useDayBookings(date),
     services: useServices(),
     staff: useStaff(),
-    hours: useHours(),
-    daysOff: useDaysOff(),
+    schedule: useSchedule({ from: date, to: date }),
   });
-  const { bookings, services, staff, hours, daysOff } = query.data ?? {};
+  const { bookings, services, staff, schedule } = query.data ?? {};
 
   const data = useMemo(() => {
-    if (!bookings || !services || !staff || !hours || !daysOff) return;
+    if (!bookings || !services || !staff || !schedule) return;
     return {
       date,
-      schedule: { timezone: shop.timezone, hours, daysOff },
+      schedule,
       staff: staff.filter(({ id }) => canActForStaff(membership, id)),
       bookings,
       entries: listEntries(bookings, services),
     };
-  }, [date, shop, membership, bookings, services, staff, hours, daysOff]);
+  }, [date, membership, bookings, services, staff, schedule]);
 
   return { ...query, data };
 }

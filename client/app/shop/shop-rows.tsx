@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { RowIcon } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
-import { useDaysOff, useHours } from '@/hooks/data/hours';
+import { useDateHours, useDaysOff, useHours } from '@/hooks/data/hours';
 import { usePhotos } from '@/hooks/data/photos';
 import { useReviewSummary } from '@/hooks/data/reviews';
 import { useServices } from '@/hooks/data/services';
@@ -109,9 +109,10 @@ function useOpenStatus(): string | undefined {
   const { today, minuteOfDay } = useNow();
   const { data: hours } = useHours();
   const { data: daysOff } = useDaysOff();
-  if (!hours || !daysOff) return undefined;
+  const { data: dateHours } = useDateHours();
+  if (!hours || !daysOff || !dateHours) return undefined;
   return describeOpenStatus(
-    { timezone, hours, daysOff },
+    { timezone, hours, daysOff, dateHours },
     { date: today, minuteOfDay },
     formatter,
   );

@@ -13,6 +13,7 @@ import {
 } from '@tanstack/react-query';
 import { patchQueries } from '@/services/query-client';
 import { getShopKey } from '@/services/query-keys';
+import { loadAllPages } from './all-pages';
 import { useShopApi } from './use-shop-api';
 
 interface DayQuery {
@@ -26,25 +27,13 @@ export function createDayQuery(
   shopId: string,
   date: string,
 ): DayQuery {
-  async function loadAllPages(): Promise<BookingDetail[]> {
-    const bookings: BookingDetail[] = [];
-    let cursor: string | undefined;
-    do {
-      const page = await api.listBookingDetails(shopId, {
-        from: date,
-        to: date,
-        limit: INTEGER_BOUNDS.pageSize.max,
-        cursor,
-      });
-      bookings.push(...page.items);
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
-    return bookings;
-  }
-
+  const query = { from: date, to: date, limit: INTEGER_BOUNDS.pageSize.max };
   return {
     queryKey: getShopKey(shopId, 'day-bookings', date),
-    queryFn: loadAllPages,
+    queryFn: () =>
+      loadAllPages((cursor) =>
+        api.listBookingDetails(shopId, { ...query, cursor }),
+      ),
   };
 }
 

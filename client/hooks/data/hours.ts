@@ -1,5 +1,6 @@
 import type {
   CreateDayOffRequest,
+  DateHours,
   DayOff,
   HoursRange,
   ReplaceHoursRequest,
@@ -7,6 +8,7 @@ import type {
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
 import { useDeleteItem } from '../saving/use-delete-item';
+import { useNow } from '../use-now';
 import { useSave, type SaveAction } from '../use-save';
 import { upsertItem } from '../saving/upsert-item';
 import { useIdempotentCreate } from '../saving/use-idempotent-create';
@@ -27,6 +29,15 @@ export function useHours(): UseQueryResult<HoursRange[]> {
 export function useDaysOff(): UseQueryResult<DayOff[]> {
   const { api } = useShopApi();
   return useShopList(['days-off'], api.listDaysOff);
+}
+
+/** Loads the hours for single dates, from today on. */
+export function useDateHours(): UseQueryResult<DateHours[]> {
+  const { api } = useShopApi();
+  const { today } = useNow();
+  return useShopList(['date-hours'], (shopId) =>
+    api.listDateHours(shopId, { from: today }),
+  );
 }
 
 export function useReplaceHours(): SaveAction<

@@ -19,6 +19,7 @@ import { useEffect, useMemo } from 'react';
 import { getShopKey } from '@/services/query-keys';
 import { useUser } from '../data/account';
 import { createDayQuery, removePastDays } from '../data/day-bookings';
+import { useTimeBlocks } from '../data/schedule';
 import { useShopApi } from '../data/use-shop-api';
 import { useCurrentShop } from '../use-current-shop';
 import { useNow } from '../use-now';
@@ -47,6 +48,7 @@ export function useOfflinePrefetch(): void {
   useUser();
   useRequests();
   useOfflineDays(today);
+  useTimeBlocks({ from: today, to: addDays(today, FUTURE_DAY_COUNT) });
   useEffect(
     () => removePastDays(queryClient, shopId, today),
     [queryClient, shopId, today],

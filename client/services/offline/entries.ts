@@ -2,12 +2,14 @@
 import {
   bookingDetailSchema,
   createListSchema,
+  dateHoursSchema,
   dayOffSchema,
   hoursRangeSchema,
   membershipSummarySchema,
   serviceSchema,
   shopSchema,
   staffMemberSchema,
+  timeBlockSchema,
   userSchema,
 } from '@dayline/core';
 import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
@@ -36,6 +38,8 @@ const SCHEMA_BY_SHOP_QUERY = new Map<unknown, z.ZodType>([
   ['staff', z.array(staffMemberSchema)],
   ['hours', z.array(hoursRangeSchema)],
   ['days-off', z.array(dayOffSchema)],
+  ['date-hours', z.array(dateHoursSchema)],
+  ['time-blocks', z.array(timeBlockSchema)],
   ['requests', createListSchema(storedBookingSchema)],
   ['day-bookings', z.array(storedBookingSchema)],
 ]);

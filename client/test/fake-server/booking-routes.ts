@@ -1,18 +1,21 @@
 import {
   ApiError,
   assignStaff,
+  assignStaffAtAnyTime,
   bookingQuerySchema,
   canActForStaff,
   changeStatusSchema,
   createBookingSchema,
   extractDigits,
   getBookingTerms,
+  getOccupiedInterval,
   getRescheduledTerms,
   isActiveStatus,
   isOutsideWindow,
   isPhoneSearch,
   isTransitionAllowed,
   listBookableStaff,
+  listConflictCauses,
   listConflicts,
   listSlots,
   parseRequest,
@@ -32,10 +35,6 @@ export function listVisibleBookings(shop) {
     .sort((first, second) => first.startAt.localeCompare(second.startAt));
 }
 
-function getSchedule({ profile, hours, daysOff }) {
-  return { timezone: profile.timezone, hours, daysOff };
-}
-
 function toScheduledBooking(booking) {
   return { ...booking, startMs: Date.parse(booking.startAt) };
 }
@@ -53,7 +52,7 @@ function getSlotRuleInput(shop, request, movedBooking) {
   return {
     terms,
     partySize,
-    schedule: getSchedule(shop),
+    schedule: shop.getSchedule(),
     slotStepMin: shop.settings.slotStepMin,
     service: { ...service, ...terms },
     staffIds: listBookableStaff(service, shop.staff)
@@ -70,7 +69,9 @@ function getSlotRuleInput(shop, request, movedBooking) {
 function claimSlot(shop, request, movedBooking?) {
   const startMs = Date.parse(request.startAt);
   const input = getSlotRuleInput(shop, request, movedBooking);
-  const staffId = assignStaff(input, startMs);
+  const staffId = request.overrideHours
+    ? assignStaffAtAnyTime(input, startMs)
+    : assignStaff(input, startMs);
   if (!staffId) throw new ApiError('slot_taken', 'startAt is not offered');
   if (
     isOutsideWindow(startMs, getBookingWindow(shop)) &&
@@ -78,7 +79,12 @@ function claimSlot(shop, request, movedBooking?) {
   ) {
     throw new ApiError('outside_window', 'startAt needs overrideWindow');
   }
-  return { terms: input.terms, staffId };
+  const overriddenConflicts = listConflictCauses(
+    input.schedule,
+    staffId,
+    getOccupiedInterval(startMs, input.terms),
+  );
+  return { terms: input.terms, staffId, overriddenConflicts };
 }
 
 function matchesSearch(booking, searchText) {
@@ -136,8 +142,14 @@ export const bookingRoutes = {
     const request = parseRequest(createBookingSchema, body);
     if (request.customerProfileId)
       getRow(shop.customers, request.customerProfileId);
-    const { staffId } = claimSlot(shop, request);
-    return shop.addBooking({ ...request, staffId });
+    const { staffId, overriddenConflicts } = claimSlot(shop, request);
+    const isWalkIn = request.customerName === '';
+    return shop.addBooking({
+      ...request,
+      staffId,
+      overriddenConflicts,
+      isWalkIn,
+    });
   },
 
   'GET /shops/:id/bookings/:id': ({ shop, id }) =>
@@ -185,13 +197,14 @@ export const bookingRoutes = {
       staffId: booking.staffId,
       ...parseRequest(rescheduleSchema, body),
     };
-    const { terms, staffId } = claimSlot(shop, request, booking);
-    const fromStartAt = booking.startAt;
-    Object.assign(booking, shop.getPlacement(terms, staffId, request.startAt));
-    shop.addEvent(booking, {
-      fromStatus: booking.status,
-      fromStartAt,
-      toStartAt: booking.startAt,
+    const { terms, staffId, overriddenConflicts } = claimSlot(
+      shop,
+      request,
+      booking,
+    );
+    shop.moveBooking(booking, {
+      ...shop.getPlacement(terms, staffId, request.startAt),
+      overriddenConflicts,
     });
     return booking;
   },
@@ -201,7 +214,7 @@ export const bookingRoutes = {
       .filter(({ status }) => isActiveStatus(status))
       .filter(({ endAt }) => Date.parse(endAt) > server.nowMs)
       .map(toScheduledBooking);
-    const conflicts = listConflicts(getSchedule(shop), upcomingBookings);
+    const conflicts = listConflicts(shop.getSchedule(), upcomingBookings);
     return toSinglePage(conflicts.map(({ id }) => getRow(shop.bookings, id)));
   },
 };

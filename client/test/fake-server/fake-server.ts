@@ -12,6 +12,7 @@ import { importRoutes } from './import-routes';
 import { insightsRoutes } from './insights-routes';
 import { pageRoutes } from './page-routes';
 import { photoRoutes } from './photo-routes';
+import { scheduleRoutes } from './schedule-routes';
 import { shopRoutes } from './shop-routes';
 import { staffRoutes } from './staff-routes';
 import { teamRoutes } from './team-routes';
@@ -27,6 +28,7 @@ const routes = {
   ...signInRoutes,
   ...accountRoutes,
   ...shopRoutes,
+  ...scheduleRoutes,
   ...staffRoutes,
   ...teamRoutes,
   ...photoRoutes,

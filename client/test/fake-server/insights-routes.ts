@@ -56,7 +56,7 @@ export const insightsRoutes = {
       ...request,
       range,
       nowMs,
-      schedule: { timezone, hours: shop.hours, daysOff: shop.daysOff },
+      schedule: shop.getSchedule(),
       bookings: bookingsInRange,
       services: shop.services,
       staff: listBookedStaff(shop, bookings),

@@ -34,6 +34,7 @@ export const bookingColumns = {
   customerId: bookings.customerId,
   customerProfileId: bookings.customerProfileId,
   customerName: bookings.customerName,
+  isWalkIn: bookings.isWalkIn,
   customerPhone: bookings.customerPhone,
   customerEmail: bookings.customerEmail,
   startAt: bookings.startAt,
@@ -47,6 +48,7 @@ export const bookingColumns = {
   status: bookings.status,
   statusReason: bookings.statusReason,
   source: bookings.source,
+  overriddenConflicts: bookings.overriddenConflicts,
   conversationId: openConversationId,
   updatedAt: bookings.updatedAt,
 };
@@ -66,6 +68,7 @@ const getInsertQuery = definePreparedQuery((database) => {
         'customerProfileId',
         'suppliedProfileFields',
         'customerName',
+        'isWalkIn',
         'customerPhone',
         'customerEmail',
         'startAt',
@@ -78,6 +81,7 @@ const getInsertQuery = definePreparedQuery((database) => {
         'note',
         'status',
         'source',
+        'overriddenConflicts',
         'updatedAt',
       ]),
     )
@@ -97,15 +101,19 @@ const getInsertQuery = definePreparedQuery((database) => {
 /** Returns the id of the new booking. One with a `customerId` gets its conversation in the same round trip. */
 export async function insertBooking(
   database: Database,
-  booking: Omit<NewBooking, 'id' | 'statusReason'> & ProfileLink,
+  booking: Omit<NewBooking, 'id' | 'statusReason'> &
+    Pick<Booking, 'customerProfileId'> &
+    Pick<ProfileLink, 'suppliedProfileFields'>,
 ): Promise<string> {
   const { id } = await getInsertQuery(database)
     .execute({
       clientId: null,
       customerId: null,
+      isWalkIn: false,
       customerPhone: null,
       customerEmail: null,
       note: '',
+      overriddenConflicts: [],
       ...booking,
     })
     .then(getOnlyRow);

@@ -27,6 +27,8 @@ const detailColumns = {
       'fromStatus', from_status, 'toStatus', to_status,
       'fromStartAt', ${formatTimestamp(sql`from_start_at`)},
       'toStartAt', ${formatTimestamp(sql`to_start_at`)},
+      'fromStaffName', (select display_name from staff_members where id = from_staff_id),
+      'toStaffName', (select display_name from staff_members where id = to_staff_id),
       'actorId', actor_id, 'actorName', ${actorName},
       'at', ${formatTimestamp(sql`event.at`)}
     )

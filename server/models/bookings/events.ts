@@ -1,4 +1,3 @@
-import type { BookingEvent } from '@dayline/core';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../database';
 import { toNotifyCall, type BookingUpdatedEvent } from '../live-events';
@@ -22,6 +21,8 @@ const getInsertQuery = definePreparedQuery((database) =>
         'toStatus',
         'fromStartAt',
         'toStartAt',
+        'fromStaffId',
+        'toStaffId',
         'actorId',
         'at',
       ]),
@@ -33,7 +34,7 @@ const getInsertQuery = definePreparedQuery((database) =>
 /** Also publishes `liveEvent`, in the same round trip. */
 export async function insertBookingEvent(
   database: Database,
-  event: Omit<BookingEvent, 'id' | 'actorName'>,
+  event: Required<Omit<typeof bookingEvents.$inferInsert, 'id'>>,
   liveEvent: BookingUpdatedEvent,
 ): Promise<void> {
   const payload = JSON.stringify(liveEvent);

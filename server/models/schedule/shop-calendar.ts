@@ -1,10 +1,15 @@
-import type {
-  BookingSettings,
-  Schedule,
-  Service,
-  StaffMember,
+import {
+  getDateInterval,
+  MAX_TIME_BLOCK_MS,
+  toTimestamp,
+  type BookingSettings,
+  type Schedule,
+  type Service,
+  type Shop,
+  type StaffMember,
 } from '@dayline/core';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { toEpochMs } from '../columns';
 import { getOptionalRow, type Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
 import { isRequestedService, serviceColumns } from '../services';
@@ -16,60 +21,107 @@ export interface ShopCalendar {
   settings: BookingSettings;
   /** In creation order, which breaks ties when a booking is assigned. */
   staff: Pick<StaffMember, 'id' | 'active'>[];
-  hours: Schedule['hours'];
-  daysOff: Schedule['daysOff'];
+  schedule: Schedule;
 }
 
 interface ServiceCalendar extends ShopCalendar {
   service: Service;
 }
 
+export interface CalendarDates {
+  from: string;
+  to: string;
+}
+
+type CalendarShop = Pick<Shop, 'id' | 'timezone'>;
+
+const shopId = sql.placeholder('shopId');
+const fromDate = sql.placeholder('fromDate');
+const toDate = sql.placeholder('toDate');
+
 const calendarColumns = {
   settings: getTableColumns(bookingSettings),
   staff: sql<ShopCalendar['staff']>`array_to_json(array(
     select json_build_object('id', id, 'active', active)
     from staff_members
-    where shop_id = ${sql.placeholder('shopId')} and deleted_at is null
+    where shop_id = ${shopId} and deleted_at is null
     order by creation_order
   ))`,
-  hours: sql<ShopCalendar['hours']>`array_to_json(array(
-    select json_build_object(
-      'staffId', staff_id, 'weekday', weekday,
-      'openMin', open_min, 'closeMin', close_min
+  schedule: sql<Schedule>`json_build_object(
+    'timezone', ${sql.placeholder('timezone')}::text,
+    'hours', array(
+      select json_build_object(
+        'staffId', staff_id, 'weekday', weekday,
+        'openMin', open_min, 'closeMin', close_min
+      )
+      from hours_ranges
+      where shop_id = ${shopId}
+      order by weekday, open_min
+    ),
+    'daysOff', array(
+      select json_build_object(
+        'staffId', staff_id, 'startDate', start_date, 'endDate', end_date
+      )
+      from days_off
+      where shop_id = ${shopId} and end_date >= ${fromDate} and start_date <= ${toDate}
+      order by start_date, end_date
+    ),
+    'dateHours', array(
+      select json_build_object(
+        'staffId', staff_id, 'date', date,
+        'ranges', ranges, 'workingStaffIds', working_staff_ids
+      )
+      from date_hours
+      where shop_id = ${shopId} and date between ${fromDate} and ${toDate}
+      order by date
+    ),
+    'timeBlocks', array(
+      select json_build_object(
+        'staffId', staff_id,
+        'startMs', ${toEpochMs(sql`start_at`)}, 'endMs', ${toEpochMs(sql`end_at`)}
+      )
+      from time_blocks
+      where shop_id = ${shopId}
+        and start_at > ${sql.placeholder('blocksAfter')}
+        and start_at < ${sql.placeholder('blocksBefore')}
     )
-    from hours_ranges
-    where shop_id = ${sql.placeholder('shopId')}
-    order by weekday, open_min
-  ))`,
-  daysOff: sql<ShopCalendar['daysOff']>`array_to_json(array(
-    select json_build_object(
-      'staffId', staff_id, 'startDate', start_date, 'endDate', end_date
-    )
-    from days_off
-    where shop_id = ${sql.placeholder('shopId')} and end_date >= ${sql.placeholder('fromDate')}
-    order by start_date, end_date
-  ))`,
+  )`,
 };
+
+function toParameters(
+  { id, timezone }: CalendarShop,
+  { from, to }: CalendarDates,
+): Record<string, string> {
+  const { startMs } = getDateInterval(from, timezone);
+  return {
+    shopId: id,
+    timezone,
+    fromDate: from,
+    toDate: to,
+    blocksAfter: toTimestamp(startMs - MAX_TIME_BLOCK_MS),
+    blocksBefore: toTimestamp(getDateInterval(to, timezone).endMs),
+  };
+}
 
 const getCalendarQuery = definePreparedQuery((database) =>
   database
     .select(calendarColumns)
     .from(bookingSettings)
-    .where(eq(bookingSettings.shopId, sql.placeholder('shopId')))
+    .where(eq(bookingSettings.shopId, shopId))
     .prepare('select_shop_calendar'),
 );
 
 /**
- * Finds the calendar without the days off that end before `fromDate`. It is
- * one query because round trips are most of the time that listing slots takes.
+ * Finds the calendar, whose schedule is complete for `dates` only. It is one
+ * query because round trips are most of the time that listing slots takes.
  */
 export function findShopCalendar(
   database: Database,
-  shopId: string,
-  fromDate: string,
+  shop: CalendarShop,
+  dates: CalendarDates,
 ): Promise<ShopCalendar | undefined> {
   return getCalendarQuery(database)
-    .execute({ shopId, fromDate })
+    .execute(toParameters(shop, dates))
     .then(getOptionalRow);
 }
 
@@ -85,11 +137,11 @@ const getServiceCalendarQuery = definePreparedQuery((database) =>
 /** Does `findShopCalendar` and `findService` in one query. */
 export function findServiceCalendar(
   database: Database,
-  shopId: string,
+  shop: CalendarShop,
   serviceId: string,
-  fromDate: string,
+  dates: CalendarDates,
 ): Promise<ServiceCalendar | undefined> {
   return getServiceCalendarQuery(database)
-    .execute({ shopId, serviceId, fromDate })
+    .execute({ ...toParameters(shop, dates), serviceId })
     .then(getOptionalRow);
 }

@@ -4,11 +4,13 @@ import {
   BOOKING_STATUSES,
   INTEGER_BOUNDS,
   LENGTH_BOUNDS,
+  type ConflictCause,
   type Contact,
 } from '@dayline/core';
 import { inArray, isNotNull, sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   check,
   index,
   integer,
@@ -50,6 +52,7 @@ export const bookings = pgTable(
       .notNull()
       .default([]),
     customerName: text().notNull(),
+    isWalkIn: boolean().notNull().default(false),
     customerNameFolded: text().generatedAlwaysAs(sql`fold_text(customer_name)`),
     customerNameBigrams: text().generatedAlwaysAs(
       toBigrams(sql`fold_text(customer_name)`),
@@ -71,6 +74,11 @@ export const bookings = pgTable(
     status: bookingStatus().notNull(),
     statusReason: text(),
     source: bookingSource().notNull(),
+    overriddenConflicts: text()
+      .array()
+      .$type<ConflictCause[]>()
+      .notNull()
+      .default([]),
     updatedAt: isoTimestamp().notNull(),
   },
   (table) => [
@@ -148,6 +156,9 @@ export const bookingEvents = pgTable(
     toStatus: bookingStatus().notNull(),
     fromStartAt: isoTimestamp(),
     toStartAt: isoTimestamp(),
+    // No foreign keys, which would each need an index: a staff member's row lasts as long as its shop.
+    fromStaffId: uuid(),
+    toStaffId: uuid(),
     actorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     at: isoTimestamp().notNull(),
   },

@@ -4,6 +4,7 @@ import {
   INTEGER_BOUNDS,
   LENGTH_BOUNDS,
   PHOTO_KINDS,
+  type StartTime,
 } from '@dayline/core';
 import { sql } from 'drizzle-orm';
 import {
@@ -12,6 +13,7 @@ import {
   check,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
@@ -41,6 +43,8 @@ export const services = pgTable(
     durationMin: integer().notNull(),
     capacity: integer().notNull(),
     bufferMin: integer().notNull(),
+    /** A time stays when its teacher stops performing the service, so that a class never falls back to the grid. */
+    startTimes: jsonb().$type<StartTime[]>().notNull().default([]),
     sortOrder: integer().notNull(),
     active: boolean().notNull().default(true),
     deletedAt: isoTimestamp(),

@@ -66,3 +66,12 @@ export const invites = pgTable(
     referenceWithinShop(table.shopId, table.staffId, staffMembers),
   ],
 );
+
+/** One per membership, so that leaving the shop ends it. */
+export const calendarFeeds = pgTable('calendar_feeds', {
+  membershipId: uuid()
+    .primaryKey()
+    .references(() => memberships.id, { onDelete: 'cascade' }),
+  tokenHash: text().notNull().unique('calendar_feeds_token_unique'),
+  createdAt: isoTimestamp().notNull(),
+});

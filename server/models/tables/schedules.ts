@@ -1,15 +1,22 @@
-import { INTEGER_BOUNDS, LENGTH_BOUNDS } from '@dayline/core';
-import { lt, lte } from 'drizzle-orm';
+import {
+  INTEGER_BOUNDS,
+  LENGTH_BOUNDS,
+  MAX_TIME_BLOCK_HOURS,
+  type MinuteRange,
+} from '@dayline/core';
+import { lt, lte, sql } from 'drizzle-orm';
 import {
   check,
   date,
   index,
   integer,
+  jsonb,
   pgTable,
   text,
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { isoTimestamp } from '../columns';
 import { checkLength, checkRange, referenceWithinShop } from '../constraints';
 import { staffMembers } from './catalog';
 import { shops } from './shops';
@@ -55,5 +62,57 @@ export const daysOff = pgTable(
     referenceWithinShop(table.shopId, table.staffId, staffMembers),
     checkLength(table.label, LENGTH_BOUNDS.label),
     check('date_order', lte(table.startDate, table.endDate)),
+  ],
+);
+
+export const dateHours = pgTable(
+  'date_hours',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    shopId: uuid()
+      .notNull()
+      .references(() => shops.id, { onDelete: 'cascade' }),
+    staffId: uuid(),
+    date: date().notNull(),
+    ranges: jsonb().$type<MinuteRange[]>().notNull(),
+    workingStaffIds: uuid().array(),
+  },
+  (table) => [
+    unique('date_hours_date_unique')
+      .on(table.shopId, table.date, table.staffId)
+      .nullsNotDistinct(),
+    referenceWithinShop(table.shopId, table.staffId, staffMembers),
+    check('has_ranges', sql`jsonb_array_length(ranges) > 0`),
+  ],
+);
+
+export const timeBlocks = pgTable(
+  'time_blocks',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    shopId: uuid()
+      .notNull()
+      .references(() => shops.id, { onDelete: 'cascade' }),
+    clientId: text(),
+    staffId: uuid().notNull(),
+    startAt: isoTimestamp().notNull(),
+    endAt: isoTimestamp().notNull(),
+    label: text().notNull(),
+  },
+  (table) => [
+    unique('time_blocks_client_id_unique').on(
+      table.shopId,
+      table.staffId,
+      table.clientId,
+    ),
+    index('time_blocks_start_index').on(table.shopId, table.startAt, table.id),
+    referenceWithinShop(table.shopId, table.staffId, staffMembers),
+    checkLength(table.label, LENGTH_BOUNDS.label),
+    check('end_after_start', lt(table.startAt, table.endAt)),
+    // Queries rely on it to bound `start_at` from below.
+    check(
+      'block_length',
+      sql`end_at - start_at <= ${MAX_TIME_BLOCK_HOURS} * interval '1 hour'`.inlineParams(),
+    ),
   ],
 );

@@ -28,12 +28,15 @@ export async function recordBookingChange(
   const { database, user, clock } = context;
   const { before, after } = change;
   const isReschedule = before?.status === after.status;
+  const isReassignment = isReschedule && before.staffId !== after.staffId;
   const event = {
     bookingId: after.id,
     fromStatus: before?.status ?? null,
     toStatus: after.status,
     fromStartAt: isReschedule ? before.startAt : null,
     toStartAt: isReschedule ? after.startAt : null,
+    fromStaffId: isReassignment ? before.staffId : null,
+    toStaffId: isReassignment ? after.staffId : null,
     actorId: user.id,
     at: toTimestamp(clock.getNowMs()),
   };

@@ -19,9 +19,14 @@ import { resolveCustomerId } from './customer';
 import { getBookingDetail } from './read';
 import { assignSlot } from './slots';
 
-type NewBooking = CreateBookingRequest &
-  ProfileLink &
-  Pick<Booking, 'customerId' | 'source'>;
+type NewBooking = Omit<CreateBookingRequest, 'customerProfileId'> &
+  Pick<ProfileLink, 'suppliedProfileFields'> &
+  Pick<Booking, 'customerId' | 'customerProfileId' | 'source'>;
+
+const NO_PROFILE = {
+  customerProfileId: null,
+  suppliedProfileFields: [],
+};
 
 export function createBooking(
   context: ShopContext,
@@ -36,7 +41,9 @@ export function createBooking(
 
     const bookingId = await recordNewBooking(context, {
       ...request,
-      ...(await linkTeamBooking(context, request)),
+      ...(request.customerName
+        ? await linkTeamBooking(context, request)
+        : NO_PROFILE),
       customerId: await resolveCustomerId(context, request.customerEmail),
       source: 'shop',
     });
@@ -73,6 +80,7 @@ export async function recordNewBooking(
     ...newBooking,
     ...slotFields,
     status,
+    isWalkIn: newBooking.customerName === '',
     shopId: shop.id,
     currency: shop.currency,
     updatedAt: toTimestamp(clock.getNowMs()),

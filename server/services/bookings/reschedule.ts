@@ -9,7 +9,7 @@ import {
 import { updateBooking } from '../../models/bookings/bookings';
 import type { ShopContext, ShopScopedContext, UserContext } from '../context';
 import { withShopLock } from '../shop-lock';
-import { recordBookingChange } from './changes';
+import { publishBookingUpdate, recordBookingChange } from './changes';
 import { getBookingDetail } from './read';
 import { assignSlot } from './slots';
 import { requireBooking } from './visibility';
@@ -50,7 +50,17 @@ export async function recordReschedule(
     slotFields.startAt === booking.startAt &&
     slotFields.staffId === booking.staffId &&
     slotFields.serviceId === booking.serviceId;
-  if (isUnchanged) return;
+  if (isUnchanged) {
+    const { overriddenConflicts } = slotFields;
+    if (request.overrideHours) {
+      await updateBooking(database, booking.id, {
+        overriddenConflicts,
+        updatedAt: booking.updatedAt,
+      });
+      await publishBookingUpdate(database, { before: booking, after: booking });
+    }
+    return;
+  }
 
   const now = toTimestamp(clock.getNowMs());
   await updateBooking(database, booking.id, { ...slotFields, updatedAt: now });

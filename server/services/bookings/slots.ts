@@ -1,14 +1,18 @@
 /** Offers starts and accepts one. Both use `loadAvailability`, so every listed start can be saved. */
 import {
+  addDays,
   ApiError,
   assignStaff,
+  assignStaffAtAnyTime,
   canActForStaff,
   getBookingTerms,
   getDateInterval,
+  getOccupiedInterval,
   getRescheduledTerms,
   INTEGER_BOUNDS,
   isOutsideWindow,
   listBookableStaff,
+  listConflictCauses,
   listSlots,
   MS_PER_MINUTE,
   toTimestamp,
@@ -17,6 +21,7 @@ import {
   type BookingSettings,
   type BookingTerms,
   type BookingWindow,
+  type ConflictCause,
   type Shop,
   type SlotDatesQuery,
   type SlotList,
@@ -48,6 +53,7 @@ interface SlotCriteria {
 interface SlotRequest extends SlotCriteria {
   startAt: string;
   overrideWindow?: boolean;
+  overrideHours?: boolean;
 }
 
 interface Availability {
@@ -63,6 +69,7 @@ interface SlotFields extends BookingTerms {
   partySize: number;
   startAt: string;
   endAt: string;
+  overriddenConflicts: ConflictCause[];
 }
 
 interface SlotAssignment extends Pick<Availability, 'confirmMode'> {
@@ -101,11 +108,15 @@ export async function assignSlot(
   requireUnsuspendedShop(shop);
   const startMs = Date.parse(request.startAt);
   const { date } = toWallClock(startMs, shop.timezone);
+  // Outside the hours, a booking can reach into the next date.
+  const to = request.overrideHours ? addDays(date, 1) : date;
   const { ruleInput, bookingWindow, terms, confirmMode } =
-    await loadAvailability(context, request, { from: date, to: date });
+    await loadAvailability(context, request, { from: date, to });
 
   const { partySize } = ruleInput;
-  const staffId = assignStaff(ruleInput, startMs);
+  const staffId = request.overrideHours
+    ? assignStaffAtAnyTime(ruleInput, startMs)
+    : assignStaff(ruleInput, startMs);
   if (!staffId) {
     throw new ApiError(
       'slot_taken',
@@ -125,6 +136,13 @@ export async function assignSlot(
     partySize,
     startAt: toTimestamp(startMs),
     endAt: toTimestamp(startMs + terms.durationMin * MS_PER_MINUTE),
+    overriddenConflicts: request.overrideHours
+      ? listConflictCauses(
+          ruleInput.schedule,
+          staffId,
+          getOccupiedInterval(startMs, terms),
+        )
+      : [],
   };
   return { slotFields, confirmMode };
 }
@@ -147,12 +165,10 @@ async function loadAvailability(
   const { timezone } = shop;
   const { serviceId, staffId, rescheduledBooking } = criteria;
   const partySize = criteria.partySize ?? rescheduledBooking?.partySize ?? 1;
-  const calendar = await findServiceCalendar(
-    database,
-    shop.id,
-    serviceId,
+  const calendar = await findServiceCalendar(database, shop, serviceId, {
     from,
-  );
+    to,
+  });
   if (!calendar) throw createNotFoundError('Service', serviceId);
   const { service, settings } = calendar;
   if (staffId) {
@@ -183,7 +199,7 @@ async function loadAvailability(
     confirmMode,
     bookingWindow: { nowMs: clock.getNowMs(), leadTimeMin, advanceDays },
     ruleInput: {
-      schedule: { timezone, hours: calendar.hours, daysOff: calendar.daysOff },
+      schedule: calendar.schedule,
       slotStepMin,
       service: { ...service, durationMin, bufferMin },
       staffIds,

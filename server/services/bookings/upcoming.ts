@@ -1,7 +1,9 @@
 /** What a change to the shop means for its pending and confirmed bookings that have not ended. */
 import {
+  addDays,
   ApiError,
   listConflicts,
+  MAX_DATE,
   toSinglePage,
   toWallClock,
   type Booking,
@@ -35,9 +37,12 @@ export async function listBookingConflicts(
 ): Promise<List<Booking>> {
   const { database, shop, membership, clock } = context;
   const nowMs = clock.getNowMs();
-  const today = toWallClock(nowMs, shop.timezone).date;
-  const { hours, daysOff } = await requireShopCalendar(context, today);
-  const schedule = { timezone: shop.timezone, hours, daysOff };
+  // A booking in progress can have started before midnight.
+  const from = addDays(toWallClock(nowMs, shop.timezone).date, -1);
+  const { schedule } = await requireShopCalendar(context, {
+    from,
+    to: MAX_DATE,
+  });
   const filter = {
     staffIds: getVisibleStaffIds(membership),
     upcomingAtMs: nowMs,

@@ -3,6 +3,7 @@ import {
   getPageAccess,
   getPhotoUrls,
   getShopPath,
+  MAX_DATE,
   PAGE_REVIEW_COUNT,
   summarizeReviews,
   toWallClock,
@@ -25,18 +26,19 @@ export async function getPublicPage(
 ): Promise<PublicPage> {
   const { database, shop, clock } = context;
   const today = toWallClock(clock.getNowMs(), shop.timezone).date;
-  const { hours, daysOff, settings } = await requireShopCalendar(
-    context,
-    today,
-  );
+  const { schedule, settings } = await requireShopCalendar(context, {
+    from: today,
+    to: MAX_DATE,
+  });
   const photos = await selectPhotos(database, shop.id, {});
   return buildPublicPage({
     shop,
     bookingSettings: settings,
     services: await selectServices(database, shop.id),
     staff: await selectStaff(database, shop.id),
-    hours,
-    daysOff,
+    hours: schedule.hours,
+    daysOff: schedule.daysOff,
+    dateHours: schedule.dateHours,
     photos: photos.map((photo) => ({ ...photo, ...getPhotoUrls(photo.id) })),
     reviews: await selectReviews(
       database,

@@ -6,7 +6,13 @@ const SHOP_RANGE = { staffId: null, weekday: 1, openMin: 540, closeMin: 1080 };
 
 function listPeriods({ hours = [SHOP_RANGE], daysOff = [], active = true }) {
   return listClosedPeriods({
-    schedule: { timezone: 'UTC', hours, daysOff },
+    schedule: {
+      timezone: 'UTC',
+      hours,
+      daysOff,
+      dateHours: [],
+      timeBlocks: [],
+    },
     member: { id: 'maya', displayName: 'Maya', active },
     date: MONDAY,
     formatter: new Formatter({

@@ -18,7 +18,13 @@ function computeLayout({
   const layout = computeTimelineLayout({
     day: {
       date,
-      schedule: { timezone, hours: isClosed ? [] : shop.hours, daysOff: [] },
+      schedule: {
+        timezone,
+        hours: isClosed ? [] : shop.hours,
+        daysOff: [],
+        dateHours: [],
+        timeBlocks: [],
+      },
       staff: shop.staff,
       bookings,
       entries: listEntries(bookings, shop.services),

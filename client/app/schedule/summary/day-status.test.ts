@@ -11,7 +11,16 @@ const formatter = new Formatter({
 
 function describeStatus({ hours, daysOff, bookings }, minuteOfDay = 720) {
   const { title, subtitle } = getDayStatus(
-    { schedule: { timezone: 'UTC', hours, daysOff }, bookings },
+    {
+      schedule: {
+        timezone: 'UTC',
+        hours,
+        daysOff,
+        dateHours: [],
+        timeBlocks: [],
+      },
+      bookings,
+    },
     { today: TODAY, minuteOfDay },
     formatter,
   );

@@ -15,10 +15,8 @@ import {
   type StaffDay,
 } from '@dayline/core';
 
-interface SeatRequest extends Pick<
-  SlotRuleInput,
-  'service' | 'staffIds' | 'partySize'
-> {
+interface SeatRequest extends Pick<SlotRuleInput, 'staffIds' | 'partySize'> {
+  service: Omit<SlotRuleInput['service'], 'startTimes'>;
   startMs: number;
 }
 

@@ -97,13 +97,15 @@ async function loadCalendar(
 ): Promise<BookingCalendar> {
   const { database, shop } = context;
   const { timezone } = shop;
-  const { date } = toWallClock(interval.startMs, timezone);
-  const { staff, hours, daysOff } = await requireShopCalendar(context, date);
+  const { staff, schedule } = await requireShopCalendar(context, {
+    from: toWallClock(interval.startMs, timezone).date,
+    to: toWallClock(interval.endMs, timezone).date,
+  });
   const bookings = await selectOccupyingBookings(database, shop.id, {
     staffIds: staff.map(({ id }) => id),
     interval,
   });
-  const calendar = new BookingCalendar({ timezone, hours, daysOff });
+  const calendar = new BookingCalendar(schedule);
   await visitInBatches(bookings, (booking) => calendar.addBooking(booking));
   return calendar;
 }

@@ -19,6 +19,7 @@ function describeMonday(fields) {
     shop,
     hours: [{ staffId: null, weekday: 1, openMin: 540, closeMin: 1080 }],
     daysOff: [],
+    dateHours: [],
     staffMember: { id: 'theo', displayName: 'Theo' },
     ...fields,
   };

@@ -1,6 +1,7 @@
 import {
   findDayOff,
   getShopRanges,
+  type DateHours,
   type DayOff,
   type Formatter,
   type HoursRange,
@@ -13,17 +14,18 @@ interface Closure {
   shop: Shop;
   hours: HoursRange[];
   daysOff: DayOff[];
+  dateHours: DateHours[];
   /** Null for Anyone. */
   staffMember: StaffMember | null;
 }
 
 /** Gives the cause of a closed day. The shop's cause comes before a staff member's. */
 export function describeClosure(
-  { date, shop, hours, daysOff, staffMember }: Closure,
+  { date, shop, hours, daysOff, dateHours, staffMember }: Closure,
   formatter: Formatter,
 ): string {
   const weekday = formatter.formatDate(date, 'weekday');
-  const schedule = { timezone: shop.timezone, hours, daysOff };
+  const schedule = { timezone: shop.timezone, hours, daysOff, dateHours };
 
   const shopDayOff = findDayOff(daysOff, null, date);
   if (shopDayOff)

@@ -1,0 +1,109 @@
+import {
+  canActForStaff,
+  createTimeBlockSchema,
+  getDateInterval,
+  MAX_DATE,
+  MIN_DATE,
+  parseRequest,
+  type CreateTimeBlockRequest,
+  type List,
+  type TimeBlock,
+  type TimeBlockQuery,
+  type UpdateTimeBlockRequest,
+} from '@dayline/core';
+import {
+  deleteTimeBlock,
+  findTimeBlock,
+  findTimeBlockByClientId,
+  insertTimeBlock,
+  selectTimeBlocks,
+  updateTimeBlock,
+} from '../../models/schedule/time-blocks';
+import { requireStaffAccess } from '../access';
+import { getVisibleStaffIds } from '../bookings/visibility';
+import type { ShopContext } from '../context';
+import { createNotFoundError, requireStaffMember } from '../lookups';
+import { loadPage, timeSortKeySchema } from '../paging';
+import { Creation } from '../results';
+import { withShopLock } from '../shop-lock';
+
+export function listTimeBlocks(
+  { database, shop, membership }: ShopContext,
+  query: TimeBlockQuery,
+): Promise<List<TimeBlock>> {
+  const { staffId, from = MIN_DATE, to = MAX_DATE } = query;
+  const filter = {
+    staffIds: getVisibleStaffIds(membership, staffId),
+    interval: {
+      startMs: getDateInterval(from, shop.timezone).startMs,
+      endMs: getDateInterval(to, shop.timezone).endMs,
+    },
+  };
+  return loadPage(query, {
+    sortKeySchema: timeSortKeySchema,
+    selectItems: (page) => selectTimeBlocks(database, shop.id, filter, page),
+    getSortKey: ({ startAt, id }) => [startAt, id],
+  });
+}
+
+export function createTimeBlock(
+  context: ShopContext,
+  request: CreateTimeBlockRequest,
+): Promise<Creation<TimeBlock>> {
+  return withShopLock(context, async (context) => {
+    const { database, shop } = context;
+    const { staffId, clientId } = request;
+    await requireBlockableStaff(context, staffId);
+    const existing =
+      clientId &&
+      (await findTimeBlockByClientId(database, shop.id, { staffId, clientId }));
+    if (existing) return new Creation(existing, { isRepeat: true });
+
+    return new Creation(await insertTimeBlock(database, shop.id, request));
+  });
+}
+
+export function editTimeBlock(
+  context: ShopContext,
+  timeBlockId: string,
+  changes: UpdateTimeBlockRequest,
+): Promise<TimeBlock> {
+  return withShopLock(context, async (context) => {
+    const timeBlock = await requireTimeBlock(context, timeBlockId);
+    const editedBlock = { ...timeBlock, ...changes };
+    // One changed time can be out of order with the stored other one.
+    parseRequest(createTimeBlockSchema, editedBlock);
+    if (changes.staffId) await requireBlockableStaff(context, changes.staffId);
+    return updateTimeBlock(context.database, editedBlock);
+  });
+}
+
+export function removeTimeBlock(
+  context: ShopContext,
+  timeBlockId: string,
+): Promise<void> {
+  return withShopLock(context, async (context) => {
+    const timeBlock = await requireTimeBlock(context, timeBlockId);
+    await deleteTimeBlock(context.database, timeBlock.id);
+  });
+}
+
+/** A colleague's block does not exist for the staff role, since its label can be private. */
+async function requireTimeBlock(
+  { database, shop, membership }: ShopContext,
+  timeBlockId: string,
+): Promise<TimeBlock> {
+  const timeBlock = await findTimeBlock(database, shop.id, timeBlockId);
+  if (!timeBlock || !canActForStaff(membership, timeBlock.staffId)) {
+    throw createNotFoundError('Time block', timeBlockId);
+  }
+  return timeBlock;
+}
+
+async function requireBlockableStaff(
+  context: ShopContext,
+  staffId: string,
+): Promise<void> {
+  await requireStaffMember(context, staffId);
+  requireStaffAccess(context.membership, staffId);
+}
