@@ -18,9 +18,9 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import type { ScreenProps } from '@/navigation/types';
 import { radius } from '@/theme';
-import { AttendeeRow } from './attendees/attendee-row';
-import { ClassCard } from './attendees/class-card';
-import { countSeats, getCapacity, listAttendees } from './entries';
+import { AttendeeRow } from './attendee-row';
+import { ClassCard } from './class-card';
+import { countSeats, getCapacity, listAttendees } from '@/app/schedule/entries';
 
 export function ClassAttendeesScreen({
   navigation,

@@ -7,7 +7,7 @@ import { TimezoneNote } from '@/components/display/timezone-note';
 import { Card } from '@/components/layout/card';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useStyles } from './class-card-styles';
-import { formatSeats, type Seats } from '../entries';
+import { formatSeats, type Seats } from '@/app/schedule/entries';
 
 interface ClassCardProps {
   /** Any booking of the class. */

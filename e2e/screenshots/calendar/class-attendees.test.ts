@@ -1,7 +1,7 @@
-import { closeSetupChecklist, getVisibleText, launchApp } from '../support/app';
-import { captureCrowdedScreen, captureScreen } from '../support/capture';
-import { expect, test } from '../support/fixtures';
-import { createCrowdedShop, createSeededShop } from '../support/shops';
+import { closeSetupChecklist, getVisibleText, launchApp } from '../../support/app';
+import { captureCrowdedScreen, captureScreen } from '../../support/capture';
+import { expect, test } from '../../support/fixtures';
+import { createCrowdedShop, createSeededShop } from '../../support/shops';
 
 async function openFirstClass(page) {
   await page
