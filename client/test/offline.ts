@@ -5,8 +5,8 @@ import { openShop, renderApp } from './render-app';
 
 export const WEDNESDAY_MORNING_MS = Date.parse('2027-06-09T08:30:00-04:00');
 
-/** The user, the memberships, the shop's profile and five lists, and eight days. */
-const STORED_QUERY_COUNT = 16;
+/** The user, the memberships, the shop's profile and six lists, two weeks of time blocks and eight days. */
+const STORED_QUERY_COUNT = 19;
 
 /** On Monday, Jun 7, the app caches Jun 7 to Jun 14. */
 export function createBookedShop() {

@@ -8,8 +8,8 @@ export const NEXT_WEDNESDAY = '2027-01-13T10:42:00-08:00';
 /** Matches the API's routes that a launch calls. */
 export const LAUNCH_PATHS = /^\/(me|memberships|shops)\b/;
 
-/** The user, the memberships, the shop's profile and five lists, and eight days. */
-const STORED_QUERY_COUNT = 16;
+/** The user, the memberships, the shop's profile and six lists, two weeks of time blocks and eight days. */
+const STORED_QUERY_COUNT = 19;
 
 /** Waits until the open shop's offline data is stored. In a browser, AsyncStorage is `localStorage`. */
 export async function waitForOfflineData(page: Page): Promise<void> {

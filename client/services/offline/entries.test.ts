@@ -62,19 +62,37 @@ it('exempts only the offline queries from garbage collection', () => {
   expect(getGcTime('slots')).toBeUndefined();
 });
 
-it('reads a booking that was stored without its customer profile fields', () => {
-  const booking = createOpenShop().addBooking({
-    startAt: '2027-06-07T11:00:00-04:00',
-  });
-  const json = JSON.stringify({
-    queryKey: getShopKey('open', 'day-bookings', '2027-06-07'),
-    updatedAt: 0,
-    data: [
-      { ...booking, customerProfileId: undefined, customerSummary: undefined },
-    ],
+describe('an entry that an earlier build stored', () => {
+  function parseWithout(fieldNames, queryName, data) {
+    const json = JSON.stringify(
+      { queryKey: getShopKey('open', queryName), updatedAt: 0, data },
+      (key, value) => (fieldNames.includes(key) ? undefined : value),
+    );
+    return parseEntry(json).data;
+  }
+
+  it.each([
+    'customerProfileId',
+    'customerSummary',
+    'isWalkIn',
+    'overriddenConflicts',
+    'fromStaffName',
+    'toStaffName',
+  ])('is read without the %s of a booking', (fieldName) => {
+    const booking = createOpenShop().addBooking({
+      startAt: '2027-06-07T11:00:00-04:00',
+    });
+
+    expect(parseWithout([fieldName], 'day-bookings', [booking])).toMatchObject([
+      { id: booking.id },
+    ]);
   });
 
-  expect(parseEntry(json).data).toMatchObject([
-    { id: booking.id, customerProfileId: null, customerSummary: null },
-  ]);
+  it('is read without the startTimes of a service', () => {
+    const { services } = createOpenShop();
+
+    expect(parseWithout(['startTimes'], 'services', services)).toMatchObject([
+      { startTimes: [] },
+    ]);
+  });
 });

@@ -1,12 +1,10 @@
 /** Which queries are stored for offline reading, and in what form. */
 import {
-  bookingDetailSchema,
   createListSchema,
   dateHoursSchema,
   dayOffSchema,
   hoursRangeSchema,
   membershipSummarySchema,
-  serviceSchema,
   shopSchema,
   staffMemberSchema,
   timeBlockSchema,
@@ -16,17 +14,12 @@ import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import { findCachedMembership } from '../cached-memberships';
 import { getKeyName, getKeyShopId, getShopKey } from '../query-keys';
+import { storedBookingSchema, storedServiceSchema } from './stored-schemas';
 
 /** Android stores a value of more than about 2 MB, and then cannot read it. */
 const MAX_ENTRY_BYTES = 1_500_000;
 /** Android's database holds 6 MB, its own overhead included. */
 const MAX_TOTAL_BYTES = 4_000_000;
-
-/** A booking that was stored before customer profiles existed lacks these fields. */
-const storedBookingSchema = bookingDetailSchema.extend({
-  customerProfileId: bookingDetailSchema.shape.customerProfileId.default(null),
-  customerSummary: bookingDetailSchema.shape.customerSummary.default(null),
-});
 
 const SCHEMA_BY_ACCOUNT_QUERY = new Map<unknown, z.ZodType>([
   ['user', userSchema],
@@ -34,7 +27,7 @@ const SCHEMA_BY_ACCOUNT_QUERY = new Map<unknown, z.ZodType>([
 ]);
 const SCHEMA_BY_SHOP_QUERY = new Map<unknown, z.ZodType>([
   ['profile', shopSchema],
-  ['services', z.array(serviceSchema)],
+  ['services', z.array(storedServiceSchema)],
   ['staff', z.array(staffMemberSchema)],
   ['hours', z.array(hoursRangeSchema)],
   ['days-off', z.array(dayOffSchema)],
