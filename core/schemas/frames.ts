@@ -53,5 +53,6 @@ export type ServerFrame =
   | { type: 'message.new'; data: Message }
   | { type: 'message.read'; data: ReadReceipt }
   | { type: 'booking.updated'; data: { shopId: string; bookingId: string } }
+  | { type: 'schedule.updated'; data: { shopId: string } }
   | { type: 'error'; data: ErrorResponse & { clientId?: string } }
   | { type: 'pong' };

@@ -19,6 +19,14 @@ export interface BookingUpdatedEvent {
   customerIds: string[];
 }
 
+/** Hours, a day off, a time block or a service has changed. */
+export interface ScheduleUpdatedEvent {
+  type: 'schedule.updated';
+  shopId: string;
+  /** Whose time block changed. Null for a change that the whole team may see. */
+  staffIds: string[] | null;
+}
+
 interface NewMessageEvent {
   type: 'message.new';
   conversationId: string;
@@ -44,7 +52,8 @@ interface SessionEndedEvent {
   userId: string;
 }
 
-export type LiveEvent = BookingUpdatedEvent | ChatEvent | SessionEndedEvent;
+export type LiveEvent =
+  BookingUpdatedEvent | ScheduleUpdatedEvent | ChatEvent | SessionEndedEvent;
 
 interface EventConnection {
   database: Database;

@@ -9,6 +9,7 @@ import {
   type BookingUpdatedEvent,
   type ChatEvent,
   type LiveEvent,
+  type ScheduleUpdatedEvent,
 } from '../models/live-events';
 import { selectMemberships } from '../models/memberships';
 import { hasSession } from './access';
@@ -27,10 +28,12 @@ export interface Subscription {
   close(): Promise<void>;
 }
 
-type Audience = Pick<
-  BookingUpdatedEvent,
-  'shopId' | 'staffIds' | 'customerIds'
->;
+interface Audience {
+  shopId: string;
+  /** Selects the members who may act for one of these; null selects every member. */
+  staffIds: string[] | null;
+  customerIds?: string[];
+}
 
 export async function subscribeToLiveEvents(
   { pool }: ServerDependencies,
@@ -57,6 +60,8 @@ function deliverEvent(
   switch (event.type) {
     case 'booking.updated':
       return deliverBookingEvent(database, subscribers, event);
+    case 'schedule.updated':
+      return deliverScheduleEvent(database, subscribers, event);
     case 'message.new':
     case 'message.read':
       return deliverChatEvent(database, subscribers, event);
@@ -73,6 +78,16 @@ async function deliverBookingEvent(
   const { type, shopId, bookingId } = event;
   const userIds = await listRecipientIds(database, event);
   subscribers.sendFrame(userIds, { type, data: { shopId, bookingId } });
+}
+
+async function deliverScheduleEvent(
+  database: Database,
+  subscribers: Subscribers,
+  event: ScheduleUpdatedEvent,
+): Promise<void> {
+  const { type, shopId } = event;
+  const userIds = await listRecipientIds(database, event);
+  subscribers.sendFrame(userIds, { type, data: { shopId } });
 }
 
 async function deliverChatEvent(
@@ -120,11 +135,14 @@ async function closeEndedSessions(
 
 async function listRecipientIds(
   database: Database,
-  { shopId, staffIds, customerIds }: Audience,
+  { shopId, staffIds, customerIds = [] }: Audience,
 ): Promise<string[]> {
   const memberships = await selectMemberships(database, shopId);
   const memberIds = memberships
-    .filter((member) => staffIds.some((id) => canActForStaff(member, id)))
+    .filter(
+      (member) =>
+        !staffIds || staffIds.some((id) => canActForStaff(member, id)),
+    )
     .map(({ userId }) => userId);
   return [...new Set([...memberIds, ...customerIds])];
 }

@@ -22,6 +22,7 @@ import type { ShopContext } from '../context';
 import { requireIds, requireService, requireStaffIds } from '../lookups';
 import { deletePhotoFiles } from '../photos/files';
 import { Creation } from '../results';
+import { publishScheduleUpdate } from '../schedule/changes';
 import { withShopLock } from '../shop-lock';
 
 export async function listServices({
@@ -43,6 +44,7 @@ export function createService(
     if (existing) return new Creation(existing, { isRepeat: true });
 
     await requireStaffIds(context, request.staffIds);
+    await publishScheduleUpdate(context);
     return new Creation(await insertService(database, shop.id, request));
   });
 }
@@ -55,6 +57,7 @@ export function editService(
   return withShopLock(context, async (context) => {
     const service = await requireService(context, serviceId);
     if (changes.staffIds) await requireStaffIds(context, changes.staffIds);
+    await publishScheduleUpdate(context);
     return updateService(context.database, { ...service, ...changes });
   });
 }
@@ -89,6 +92,7 @@ export async function removeService(
 
     await softDeleteService(database, service, toTimestamp(clock.getNowMs()));
     await deletePhotos(database, shop.id, photos);
+    await publishScheduleUpdate(context);
     return photos;
   });
   await deletePhotoFiles(context, deletedPhotos);

@@ -15,6 +15,7 @@ import {
 import type { ShopContext } from '../context';
 import { requireStaffIds, requireStaffMember } from '../lookups';
 import { withShopLock } from '../shop-lock';
+import { publishScheduleUpdate } from './changes';
 
 export async function listDateHours(
   { database, shop }: ShopContext,
@@ -39,6 +40,7 @@ export function replaceDateHours(
     } else {
       await upsertDateHours(database, shop.id, dateHours);
     }
+    await publishScheduleUpdate(context);
     return dateHours;
   });
 }

@@ -18,6 +18,7 @@ import type { ShopContext } from '../context';
 import { requireDayOff, requireStaffMember } from '../lookups';
 import { Creation } from '../results';
 import { withShopLock } from '../shop-lock';
+import { publishScheduleUpdate } from './changes';
 
 export async function listDaysOff({
   database,
@@ -38,6 +39,7 @@ export function createDayOff(
     if (existing) return new Creation(existing, { isRepeat: true });
 
     if (request.staffId) await requireStaffMember(context, request.staffId);
+    await publishScheduleUpdate(context);
     return new Creation(await insertDayOff(database, shop.id, request));
   });
 }
@@ -53,6 +55,7 @@ export function editDayOff(
     // One changed date can be out of order with the stored other one.
     parseRequest(createDayOffSchema, editedDayOff);
     if (changes.staffId) await requireStaffMember(context, changes.staffId);
+    await publishScheduleUpdate(context);
     return updateDayOff(context.database, editedDayOff);
   });
 }
@@ -64,5 +67,6 @@ export function removeDayOff(
   return withShopLock(context, async (context) => {
     const dayOff = await requireDayOff(context, dayOffId);
     await deleteDayOff(context.database, dayOff.id);
+    await publishScheduleUpdate(context);
   });
 }

@@ -11,6 +11,7 @@ import {
 import type { ShopContext } from '../context';
 import { requireStaffMember } from '../lookups';
 import { withShopLock } from '../shop-lock';
+import { publishScheduleUpdate } from './changes';
 
 export async function listHours({
   database,
@@ -26,6 +27,7 @@ export function replaceHours(
   return withShopLock(context, async (context) => {
     if (request.staffId) await requireStaffMember(context, request.staffId);
     await replaceHoursRanges(context.database, context.shop.id, request);
+    await publishScheduleUpdate(context);
     return listHours(context);
   });
 }

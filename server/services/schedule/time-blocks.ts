@@ -26,6 +26,7 @@ import { createNotFoundError, requireStaffMember } from '../lookups';
 import { loadPage, timeSortKeySchema } from '../paging';
 import { Creation } from '../results';
 import { withShopLock } from '../shop-lock';
+import { publishScheduleUpdate } from './changes';
 
 export function listTimeBlocks(
   { database, shop, membership }: ShopContext,
@@ -59,6 +60,7 @@ export function createTimeBlock(
       (await findTimeBlockByClientId(database, shop.id, { staffId, clientId }));
     if (existing) return new Creation(existing, { isRepeat: true });
 
+    await publishScheduleUpdate(context, [staffId]);
     return new Creation(await insertTimeBlock(database, shop.id, request));
   });
 }
@@ -74,6 +76,10 @@ export function editTimeBlock(
     // One changed time can be out of order with the stored other one.
     parseRequest(createTimeBlockSchema, editedBlock);
     if (changes.staffId) await requireBlockableStaff(context, changes.staffId);
+    await publishScheduleUpdate(context, [
+      timeBlock.staffId,
+      editedBlock.staffId,
+    ]);
     return updateTimeBlock(context.database, editedBlock);
   });
 }
@@ -85,6 +91,7 @@ export function removeTimeBlock(
   return withShopLock(context, async (context) => {
     const timeBlock = await requireTimeBlock(context, timeBlockId);
     await deleteTimeBlock(context.database, timeBlock.id);
+    await publishScheduleUpdate(context, [timeBlock.staffId]);
   });
 }
 
