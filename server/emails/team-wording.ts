@@ -48,7 +48,7 @@ export function describeChangeToTeam(
   actorName: string | null | undefined,
 ): TeamNotification {
   const { shop, booking } = snapshot;
-  const customerName = getCustomerLabel(booking.customerName);
+  const customerName = getCustomerLabel(booking);
   const { heading, predicate } = createHeadlines(snapshot, change)[
     getChangeKind(change)
   ];
@@ -74,7 +74,7 @@ export function describeMessagesToTeam(
   unreadMessages: UnreadMessages,
 ): TeamNotification {
   const { shop, booking } = snapshot;
-  const customerName = getCustomerLabel(booking.customerName);
+  const customerName = getCustomerLabel(booking);
   return {
     snapshot,
     ...describeUnreadMessages(shop, customerName, unreadMessages),
@@ -94,7 +94,7 @@ export function describeReview(
   { rating, text }: Review,
 ): TeamNotification {
   const { shop, booking } = snapshot;
-  const customerName = getCustomerLabel(booking.customerName);
+  const customerName = getCustomerLabel(booking);
   const stars = '★'.repeat(rating).padEnd(INTEGER_BOUNDS.rating.max, '☆');
   return {
     snapshot,
@@ -116,7 +116,7 @@ export function toTeamEmailContent(
   const { snapshot, subject, notice, heading, summary, stars, quotes, data } =
     notification;
   const { shop, booking } = snapshot;
-  const { customerName, customerPhone } = booking;
+  const { customerPhone } = booking;
   return {
     tone: TONES.emerald,
     subject: `${subject} · ${shop.name}`,
@@ -127,7 +127,7 @@ export function toTeamEmailContent(
     stars,
     quotes,
     bookingCard: createBookingCard(snapshot, {
-      Customer: getCustomerLabel(customerName),
+      Customer: getCustomerLabel(booking),
       Phone: customerPhone && formatPhone(customerPhone, shop.countryCode),
     }),
     action: {

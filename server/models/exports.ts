@@ -11,6 +11,7 @@ import { customerProfiles, customerStats } from './tables/customers';
 
 const bookingColumns = {
   customerName: bookings.customerName,
+  isWalkIn: bookings.isWalkIn,
   customerPhone: bookings.customerPhone,
   customerEmail: bookings.customerEmail,
   serviceName: bookings.serviceName,

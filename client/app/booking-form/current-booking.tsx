@@ -26,7 +26,7 @@ export function CurrentBooking({
       <RowGroup>
         <Row
           leading={<Avatar name={booking.customerName} />}
-          title={getCustomerLabel(booking.customerName)}
+          title={getCustomerLabel(booking)}
           subtitle={`Booked: ${formatStart(booking.startAt)} with ${booking.staffName}`}
         />
       </RowGroup>

@@ -59,7 +59,7 @@ export function ConflictCard({
 function ConflictActions({ booking }: { booking: Booking }): ReactNode {
   const navigation = useStackNavigation();
   const { openSheet } = useSheet();
-  const customerLabel = getCustomerLabel(booking.customerName);
+  const customerLabel = getCustomerLabel(booking);
   const isPending = booking.status === 'pending';
   const cancelLabel = isPending ? 'Decline' : 'Cancel';
   const SheetComponent = isPending ? DeclineSheet : CancelSheet;

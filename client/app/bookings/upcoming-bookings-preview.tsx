@@ -70,7 +70,7 @@ function BookingRow({ booking, namesCustomer }: BookingRowProps): ReactNode {
   const { id: bookingId, customerName, serviceName, startAt } = booking;
   return (
     <Row
-      title={namesCustomer ? getCustomerLabel(customerName) : serviceName}
+      title={namesCustomer ? getCustomerLabel(booking) : serviceName}
       subtitle={formatter.formatDateTime(startAt, today)}
       leading={namesCustomer && <Avatar name={customerName} />}
       onPress={() => navigation.navigate('BookingDetail', { bookingId })}

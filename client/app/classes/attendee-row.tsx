@@ -23,7 +23,7 @@ export function AttendeeRow({ booking, nowMs }: AttendeeRowProps): ReactNode {
       onPress={() => navigation.navigate('BookingDetail', { bookingId })}
     >
       <Text weight="medium" numberOfLines={2}>
-        {getCustomerLabel(customerName)}
+        {getCustomerLabel(booking)}
       </Text>
       <Text variant="detail">{formatCount(partySize, 'person', 'people')}</Text>
     </WrappingRow>

@@ -67,9 +67,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
         <>
           <StackHeader
             title={
-              bookingSummary
-                ? getCustomerLabel(bookingSummary.customerName)
-                : 'Messages'
+              bookingSummary ? getCustomerLabel(bookingSummary) : 'Messages'
             }
             trailing={booking && <CallButton booking={booking} />}
           />

@@ -73,7 +73,7 @@ export function formatSeats({ bookedCount, capacity }: Seats): string {
 }
 
 export function getEntryTitle({ booking, seats }: ScheduleEntry): string {
-  return seats ? booking.serviceName : getCustomerLabel(booking.customerName);
+  return seats ? booking.serviceName : getCustomerLabel(booking);
 }
 
 /** Finds the next active entry to start or, after the last start, one in progress. */

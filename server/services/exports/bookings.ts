@@ -57,7 +57,7 @@ function createColumns(
   return {
     Date: ({ startMs }) => getUtcDate(toWallClockMs(startMs)),
     Time: ({ startMs }) => toTimestamp(toWallClockMs(startMs)).slice(11, 16),
-    Customer: ({ customerName }) => getCustomerLabel(customerName),
+    Customer: getCustomerLabel,
     Phone: ({ customerPhone }) => customerPhone,
     Email: ({ customerEmail }) => customerEmail,
     Service: ({ serviceName }) => serviceName,

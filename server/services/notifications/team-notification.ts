@@ -98,7 +98,7 @@ async function composeNotification(
     case 'change': {
       const actorName =
         topic.actorSide === 'customer'
-          ? getCustomerLabel(snapshot.booking.customerName)
+          ? getCustomerLabel(snapshot.booking)
           : members.find(({ userId }) => userId === topic.actorId)?.name;
       return {
         ...describeChangeToTeam(

@@ -44,7 +44,7 @@ export function CustomerCard({
           <Avatar name={name} size={52} />
           <View style={styles.texts}>
             <Text variant="section" isDense>
-              {getCustomerLabel(name)}
+              {getCustomerLabel(booking)}
             </Text>
             <Text variant="detail" isDense selectable>
               {isCustomerErased(booking)

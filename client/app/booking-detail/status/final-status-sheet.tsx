@@ -51,7 +51,7 @@ export function FinalStatusSheet({
         <Avatar name={booking.customerName} />
         <View style={styles.texts}>
           <Text variant="row" numberOfLines={1}>
-            {getCustomerLabel(booking.customerName)}
+            {getCustomerLabel(booking)}
           </Text>
           <Text variant="detail" numberOfLines={2}>
             {start} · {booking.serviceName}

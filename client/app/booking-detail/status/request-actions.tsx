@@ -18,7 +18,7 @@ export function RequestActions({
 }: RequestActionsProps): ReactNode {
   const { openSheet } = useSheet();
   const { changeStatus, isSaving } = useStatusChange(booking);
-  const customerLabel = getCustomerLabel(booking.customerName);
+  const customerLabel = getCustomerLabel(booking);
   return (
     <ButtonPair
       size={size}

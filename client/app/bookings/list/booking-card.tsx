@@ -47,7 +47,7 @@ export const BookingCard = memo(function BookingCard({
     booking.staffName,
     booking.partySize > 1 && `${booking.partySize} people`,
   ].filter(Boolean);
-  const customerLabel = getCustomerLabel(booking.customerName);
+  const customerLabel = getCustomerLabel(booking);
   const labelParts = [customerLabel, time, status.label, ...details];
 
   function openBooking(): void {

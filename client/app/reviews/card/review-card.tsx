@@ -21,7 +21,7 @@ export const ReviewCard = memo(function ReviewCard({
   const styles = useStyles();
   const navigation = useStackNavigation();
   const { bookingId, customerName, serviceName, staffName, hidden } = review;
-  const customerLabel = getCustomerLabel(customerName);
+  const customerLabel = getCustomerLabel(review);
   const visit = `${serviceName} with ${staffName}`;
   return (
     <Card style={[styles.card, hidden && styles.hiddenCard]}>

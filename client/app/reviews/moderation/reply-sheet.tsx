@@ -104,7 +104,7 @@ function ReviewQuote({ review }: { review: Review }): ReactNode {
     <View style={styles.quote}>
       <View style={styles.quoteTitle}>
         <Text variant="label" numberOfLines={1} style={styles.customerName}>
-          {getCustomerLabel(review.customerName)}
+          {getCustomerLabel(review)}
         </Text>
         <RatingStars rating={review.rating} />
       </View>

@@ -12,7 +12,7 @@ export function ReviewActions({ review }: { review: Review }): ReactNode {
   const { openSheet } = useSheet();
   const showToast = useShowToast();
   const { save, isSaving } = useUpdateReview(review.id);
-  const customerLabel = getCustomerLabel(review.customerName);
+  const customerLabel = getCustomerLabel(review);
 
   function unhideReview(): void {
     save(
