@@ -8,7 +8,7 @@ import { routes } from '.';
  * rules, so nothing in it may derive from the `access` of a route.
  *
  * `staff` and `colleague` both have the staff role. The sample booking, photo,
- * staff member and membership belong to `staff`.
+ * time block, staff member and membership belong to `staff`.
  */
 const PERMISSION_TABLE = `
   route                                       | owner | manager | staff | colleague | otherOwner | customer | anonymous
@@ -48,6 +48,12 @@ const PERMISSION_TABLE = `
   DELETE /shops/:shopId/invites/:id           | 204   | 204     | 403   | 403       | 403        | 403      | 401
   GET /shops/:shopId/hours                    | 200   | 200     | 200   | 200       | 403        | 403      | 401
   PUT /shops/:shopId/hours                    | 200   | 200     | 403   | 403       | 403        | 403      | 401
+  GET /shops/:shopId/date-hours               | 200   | 200     | 200   | 200       | 403        | 403      | 401
+  PUT /shops/:shopId/date-hours               | 200   | 200     | 403   | 403       | 403        | 403      | 401
+  GET /shops/:shopId/time-blocks              | 200   | 200     | 200   | 200       | 403        | 403      | 401
+  POST /shops/:shopId/time-blocks             | 201   | 201     | 201   | 403       | 403        | 403      | 401
+  PATCH /shops/:shopId/time-blocks/:id        | 200   | 200     | 200   | 404       | 403        | 403      | 401
+  DELETE /shops/:shopId/time-blocks/:id       | 204   | 204     | 204   | 404       | 403        | 403      | 401
   GET /shops/:shopId/days-off                 | 200   | 200     | 200   | 200       | 403        | 403      | 401
   POST /shops/:shopId/days-off                | 201   | 201     | 403   | 403       | 403        | 403      | 401
   PATCH /shops/:shopId/days-off/:id           | 200   | 200     | 403   | 403       | 403        | 403      | 401

@@ -8,6 +8,7 @@ import { createPhoto } from '../test/photos';
 import { createAccessCode, createPublishedShop } from '../test/public-page';
 import { createReview } from '../test/reviews';
 import { createSamples, getRouteName, sendSample } from '../test/route-samples';
+import { createTimeBlock, setDateHours } from '../test/schedules';
 import {
   addMember,
   createDayOff,
@@ -69,6 +70,8 @@ async function extendEveryList({ shop, customer, idByCollection }) {
   await sendMessage(customer, { id: idByCollection.conversations });
   await createDayOff(shop, { staffId: shop.staffId });
   await setHours(shop, createWeek(9, 12), shop.staffId);
+  await createTimeBlock(shop);
+  await setDateHours(shop, { staffId: shop.staffId });
   await addMember(shop, 'staff');
   await createService(shop);
   await createPhoto(shop);

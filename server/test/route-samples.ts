@@ -13,6 +13,12 @@ import {
 } from './public-page';
 import { createReview, createVisit } from './reviews';
 import {
+  createTimeBlock,
+  DATE_HOURS_FIELDS,
+  setDateHours,
+  TIME_BLOCK_FIELDS,
+} from './schedules';
+import {
   addMember,
   createDayOff,
   createWeek,
@@ -51,8 +57,8 @@ export function isShopRoute(route) {
 
 /**
  * Creates a published shop in which every list has an item. The sample booking,
- * photo, staff member and membership are those of `member`, who has the staff
- * role. `customer` holds that booking, and a completed one with no review.
+ * photo, time block, staff member and membership are those of `member`, who has
+ * the staff role. `customer` holds that booking, and a completed one with no review.
  */
 export async function createSamples() {
   const shop = await createPublishedShop();
@@ -76,6 +82,8 @@ export async function createSamples() {
     [customer.user.id],
   );
   const dayOff = await createDayOff(shop, { startDate: TODAY, endDate: TODAY });
+  const timeBlock = await createTimeBlock(shop, { staffId });
+  await setDateHours(shop);
   const photo = await createPhoto(shop, { kind: 'work', targetId: staffId });
   const accessCode = await createAccessCode(shop, { code: ACCESS_CODE });
   const invite = await createInvite(shop);
@@ -104,6 +112,7 @@ export async function createSamples() {
       reviews: review.id,
       services: shop.serviceId,
       staff: staffId,
+      'time-blocks': timeBlock.id,
       unsubscribe: unsubscribeToken,
     },
   };
@@ -150,6 +159,11 @@ export function getSampleInput(samples, route) {
     'POST /shops/:shopId/transfer-ownership': { membershipId },
     'POST /shops/:shopId/invites': { role: 'staff' },
     'PUT /shops/:shopId/hours': { staffId, ranges: createWeek(8, 18) },
+    'GET /shops/:shopId/date-hours': { from: TODAY },
+    'PUT /shops/:shopId/date-hours': DATE_HOURS_FIELDS,
+    'GET /shops/:shopId/time-blocks': { from: TODAY },
+    'POST /shops/:shopId/time-blocks': { ...TIME_BLOCK_FIELDS, staffId },
+    'PATCH /shops/:shopId/time-blocks/:id': { label: 'Training' },
     'POST /shops/:shopId/days-off': { ...DAY_OFF_FIELDS, staffId },
     'PATCH /shops/:shopId/days-off/:id': { label: 'Training' },
     'PATCH /shops/:shopId/booking-settings': { leadTimeMin: 0 },
