@@ -1,22 +1,11 @@
-import {
-  formatRangeTime,
-  MINUTES_PER_DAY,
-  type MinuteRange,
-  type WeeklyRange,
-} from '@dayline/core';
+import type { WeeklyRange } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
-import { Touchable } from '@/components/controls/touchable';
-import { Text } from '@/components/display/text';
-import { FieldError } from '@/components/forms/field-frame';
 import { OptionRow } from '@/components/sheets/option-row';
 import { Sheet } from '@/components/sheets/sheet';
+import { TimeRangePicker } from '@/components/time/time-range-picker';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useSheet } from '@/hooks/use-sheet';
-import { useColors } from '@/theme';
-import { useStyles } from './range-sheet-styles';
-import { TimePicker } from './time-picker';
 import { formatRanges, type WeekLabels } from './week-labels';
 import {
   findErrorMessage,
@@ -39,11 +28,9 @@ export function RangeSheet({
   labels,
   onChange,
 }: RangeSheetProps): ReactNode {
-  const styles = useStyles();
   const formatter = useFormatter();
   const { closeSheet } = useSheet();
   const [range, setRange] = useState(initialRange);
-  const [activeField, setActiveField] = useState<keyof MinuteRange>('openMin');
   const [appliesToAll, setAppliesToAll] = useState(false);
 
   const openWeekdays = listOpenWeekdays(week);
@@ -52,14 +39,6 @@ export function RangeSheet({
   );
   // One day may overlap until its other range is edited, but an overlap is never copied.
   const errorMessage = findErrorMessage(appliesToAll ? dayRanges : [range]);
-
-  function setTime(minuteOfDay: number): void {
-    const isEndOfDay = activeField === 'closeMin' && minuteOfDay === 0;
-    setRange({
-      ...range,
-      [activeField]: isEndOfDay ? MINUTES_PER_DAY : minuteOfDay,
-    });
-  }
 
   function applyRange(): void {
     const weekdays = appliesToAll ? openWeekdays : [range.weekday];
@@ -78,26 +57,11 @@ export function RangeSheet({
         />
       }
     >
-      <View style={styles.summary}>
-        <View style={styles.tabs}>
-          <TimeTab
-            label={labels.openTime}
-            minuteOfDay={range.openMin}
-            isSelected={activeField === 'openMin'}
-            onPress={() => setActiveField('openMin')}
-          />
-          <TimeTab
-            label={labels.closeTime}
-            minuteOfDay={range.closeMin}
-            isSelected={activeField === 'closeMin'}
-            onPress={() => setActiveField('closeMin')}
-          />
-        </View>
-        {errorMessage !== undefined && <FieldError message={errorMessage} />}
-      </View>
-      <TimePicker
-        minuteOfDay={range[activeField] % MINUTES_PER_DAY}
-        onChange={setTime}
+      <TimeRangePicker
+        range={range}
+        labels={labels}
+        errorMessage={errorMessage}
+        onChange={(times) => setRange({ ...range, ...times })}
       />
       {openWeekdays.length > 1 && (
         <OptionRow
@@ -109,39 +73,5 @@ export function RangeSheet({
         />
       )}
     </Sheet>
-  );
-}
-
-interface TimeTabProps {
-  label: string;
-  minuteOfDay: number;
-  isSelected: boolean;
-  onPress: () => void;
-}
-
-function TimeTab({
-  label,
-  minuteOfDay,
-  isSelected,
-  onPress,
-}: TimeTabProps): ReactNode {
-  const styles = useStyles();
-  const colors = useColors();
-  const time = formatRangeTime(useFormatter(), minuteOfDay);
-  const color = isSelected ? colors.tones.primary.foreground : colors.body;
-  return (
-    <Touchable
-      aria-label={`${label}: ${time}`}
-      aria-selected={isSelected}
-      onPress={onPress}
-      style={[styles.tab, isSelected && styles.selectedTab]}
-    >
-      <Text variant="caption" weight="medium" color={color} isDense>
-        {label}
-      </Text>
-      <Text variant="section" color={color} isTabular isDense>
-        {time}
-      </Text>
-    </Touchable>
   );
 }

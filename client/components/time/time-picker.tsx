@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useChoiceTileStyles } from '@/components/controls/choice-tile-styles';
-import { Touchable } from '@/components/controls/touchable';
-import { Text } from '@/components/display/text';
+import { useChoiceTileStyles } from '../controls/choice-tile-styles';
+import { Touchable } from '../controls/touchable';
+import { Text } from '../display/text';
 import { useFormatter } from '@/hooks/use-formatter';
 import { playSelectionHaptic } from '@/services/haptics';
 import { useColors } from '@/theme';
