@@ -1,21 +1,21 @@
 import { describe, expect, it } from 'vitest';
 import slotCases from '../test/slot-cases.json';
-import { listStarts } from '../test/slot-fixtures';
+import { createSchedule, listStarts } from '../test/slot-fixtures';
 import { listInstantsAround } from '../test/timezone-oracle';
 import { assignStaff } from './slots';
 
 function toSlotInput(slotCase) {
   return {
-    schedule: {
+    schedule: createSchedule({
       timezone: slotCase.timezone,
       hours: [
         ...slotCase.shopHours.map((range) => ({ ...range, staffId: null })),
         ...slotCase.staffHours.map((range) => ({ ...range, staffId: 'ana' })),
       ],
       daysOff: slotCase.daysOff.map((dayOff) => ({ ...dayOff, staffId: null })),
-    },
+    }),
     slotStepMin: slotCase.slotStepMin,
-    service: { ...slotCase.service, id: 'yoga' },
+    service: { ...slotCase.service, id: 'yoga', startTimes: [] },
     staffIds: ['ana'],
     partySize: slotCase.partySize,
     bookings: slotCase.bookings.map(({ startAt, sameService, ...booking }) => ({

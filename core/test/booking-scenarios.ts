@@ -40,6 +40,7 @@ function createServiceArbitrary(id) {
     durationMin: createMinutesArbitrary(5, 90),
     bufferMin: createMinutesArbitrary(0, 30),
     capacity: fc.integer({ min: 1, max: 5 }),
+    startTimes: fc.constant([]),
   });
 }
 
@@ -154,5 +155,7 @@ function createSchedule(scenario) {
       startDate: date,
       endDate: date,
     })),
+    dateHours: [],
+    timeBlocks: [],
   };
 }
