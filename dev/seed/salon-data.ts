@@ -18,7 +18,11 @@ interface StaffData {
 
 interface ServiceData extends Omit<CreateServiceRequest, 'staffIds'> {
   staffNames: StaffName[];
+  /** A timetable, which each of `staffNames` teaches. */
+  classTimes?: { weekday: number | 'today'; time: string }[];
 }
+
+const SATURDAY = 6;
 
 export const SHORT_HISTORY_DAY_COUNT = 183;
 export const FUTURE_DAY_COUNT = 14;
@@ -102,6 +106,10 @@ export const SERVICES: ServiceData[] = [
     bufferMin: 15,
     capacity: 6,
     staffNames: ['Imani'],
+    classTimes: [
+      { weekday: 'today', time: '11:00' },
+      { weekday: SATURDAY, time: '15:00' },
+    ],
   },
   {
     name: 'Cut and beard',

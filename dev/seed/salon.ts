@@ -1,6 +1,7 @@
 import {
   addDays,
   getUtcMidnightMs,
+  getWeekday,
   toTimestamp,
   toWallClock,
   type Schedule,
@@ -24,7 +25,8 @@ import {
   STAFF,
   type StaffName,
 } from './salon-data';
-import { insertSchedule } from './schedule';
+import { insertHours, parseTime } from './schedule';
+import { insertTimeBlocks } from './time-blocks';
 
 const DEFAULT_TIMEZONE = 'America/Los_Angeles';
 
@@ -83,9 +85,11 @@ export async function insertSalon(
     shopId: shop.id,
   });
   const team = await insertTeam(database, shop);
-  const services = await insertServices(database, shop, team);
-  const schedule = await insertSchedule(database, { shop, team, today });
-  return { shop, team, services, schedule, nowMs, today, firstDate };
+  const salon = { shop, team, nowMs, today, firstDate };
+  const services = await insertServices(database, salon);
+  const hours = await insertHours(database, salon);
+  const timeBlocks = await insertTimeBlocks(database, salon, hours);
+  return { ...salon, services, schedule: { ...hours, timeBlocks } };
 }
 
 async function insertTeam(
@@ -116,14 +120,24 @@ async function insertTeam(
 
 async function insertServices(
   database: Database,
-  shop: Shop,
-  team: TeamMember[],
+  { shop, team, today }: Pick<Salon, 'shop' | 'team' | 'today'>,
 ): Promise<Service[]> {
   const services: Service[] = [];
-  for (const { staffNames, ...fields } of SERVICES) {
+  for (const { staffNames, classTimes = [], ...fields } of SERVICES) {
     const staffIds = staffNames.map((name) => getByName(team, name).staffId);
+    const startTimes = staffIds.flatMap((staffId) =>
+      classTimes.map(({ weekday, time }) => ({
+        staffId,
+        weekday: weekday === 'today' ? getWeekday(today) : weekday,
+        startMin: parseTime(time),
+      })),
+    );
     services.push(
-      await insertService(database, shop.id, { ...fields, staffIds }),
+      await insertService(database, shop.id, {
+        ...fields,
+        staffIds,
+        startTimes,
+      }),
     );
   }
   return services;

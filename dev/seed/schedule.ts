@@ -1,5 +1,5 @@
 /**
- * The salon's hours and day off. Every open day has the same hours until 18:00,
+ * The salon's hours, day off and late opening. Every open day has the same hours until 18:00,
  * so the scripted bookings fit whichever weekday today is.
  */
 import {
@@ -8,10 +8,11 @@ import {
   getWeekday,
   listWeekdays,
   MINUTES_PER_HOUR,
-  type Schedule,
+  type HoursSchedule,
   type WeeklyRange,
 } from '@dayline/core';
 import type { Database } from '@dayline/server/models/database/index';
+import { upsertDateHours } from '@dayline/server/models/schedule/date-hours';
 import { insertDayOff } from '@dayline/server/models/schedule/days-off';
 import {
   replaceHoursRanges,
@@ -24,11 +25,12 @@ const SUNDAY = 0;
 const MONDAY = 1;
 const TUESDAY = 2;
 const THURSDAY = 4;
+const FRIDAY = 5;
 
-export async function insertSchedule(
+export async function insertHours(
   database: Database,
   { shop, team, today }: Pick<Salon, 'shop' | 'team' | 'today'>,
-): Promise<Schedule> {
+): Promise<HoursSchedule> {
   const closedWeekday = getWeekday(today) === SUNDAY ? MONDAY : SUNDAY;
   const openWeekdays = listWeekdays(SUNDAY).filter(
     (weekday) => weekday !== closedWeekday,
@@ -42,10 +44,7 @@ export async function insertSchedule(
   });
   await replaceHoursRanges(database, shop.id, {
     staffId: getByName(team, 'Maya').staffId,
-    ranges: [
-      ...createRanges(openWeekdays, '09:00', '13:15'),
-      ...createRanges(openWeekdays, '13:45', '18:00'),
-    ],
+    ranges: createRanges(openWeekdays, '09:00', '18:00'),
   });
   await replaceHoursRanges(database, shop.id, {
     staffId: getByName(team, 'Imani').staffId,
@@ -58,18 +57,26 @@ export async function insertSchedule(
     endDate: trainingDate,
     label: 'Team training',
   });
+  const lateOpening = {
+    staffId: null,
+    date: findWeekdayFrom(addDays(today, 3), FRIDAY),
+    ranges: [{ openMin: parseTime('09:00'), closeMin: parseTime('21:00') }],
+    workingStaffIds: ['Theo', 'Priya'].map(
+      (name) => getByName(team, name).staffId,
+    ),
+  };
+  await upsertDateHours(database, shop.id, lateOpening);
   return {
     timezone: shop.timezone,
     hours: await selectHoursRanges(database, shop.id),
     daysOff: [dayOff],
-    dateHours: [],
-    timeBlocks: [],
+    dateHours: [lateOpening],
   };
 }
 
 /** Like `addDays`, but counts only the days on which the shop is open. */
 export function addOpenDays(
-  schedule: Schedule,
+  schedule: HoursSchedule,
   date: string,
   dayCount: number,
 ): string {

@@ -2,9 +2,11 @@
 import {
   addDays,
   assignStaff,
+  assignStaffAtAnyTime,
   isOccupyingStatus,
   isOutsideWindow,
   isTransitionAllowed,
+  listConflicts,
   requiresReason,
 } from '@dayline/core';
 import { beforeAll, describe, expect, it } from 'vitest';
@@ -39,7 +41,8 @@ function isAcceptedBySlotRule(salon, booking) {
       (other) => other.date === booking.date && other !== booking,
     ),
   };
-  return assignStaff(input, booking.startMs) === booking.staffId;
+  const assign = booking.isWalkIn ? assignStaffAtAnyTime : assignStaff;
+  return assign(input, booking.startMs) === booking.staffId;
 }
 
 function hasAllowedMoves({ events, startMs }) {
@@ -94,6 +97,10 @@ describe.each(CLOCKS)('a seed $name', ({ now, timezone }) => {
     expect(violations).toEqual([]);
   });
 
+  it('has no booking that conflicts with the schedule', () => {
+    expect(listConflicts(salon.schedule, salon.bookings)).toEqual([]);
+  });
+
   it('books a service only with staff who perform it', () => {
     const violations = listViolations(({ serviceId, staffId }) =>
       salon.services.some(
@@ -104,10 +111,12 @@ describe.each(CLOCKS)('a seed $name', ({ now, timezone }) => {
     expect(violations).toEqual([]);
   });
 
-  it('creates every booking inside the booking window', () => {
-    const violations = listViolations(({ startMs, events }) => {
+  it('creates every booking but a walk-in inside the booking window', () => {
+    const violations = listViolations(({ startMs, events, isWalkIn }) => {
       const nowMs = Date.parse(events[0].at);
-      return !isOutsideWindow(startMs, { ...salon.settings, nowMs });
+      return (
+        isWalkIn || !isOutsideWindow(startMs, { ...salon.settings, nowMs })
+      );
     });
 
     expect(violations).toEqual([]);

@@ -3,6 +3,7 @@ import {
   evaluateSetup,
   findMatchingContact,
   isSetupComplete,
+  listSlots,
   PHOTO_KINDS,
   toStoredPhone,
 } from '@dayline/core';
@@ -146,6 +147,47 @@ it("books 4 seats in today's class", () => {
   expect(attendees).toHaveLength(4);
 });
 
+it('has upcoming classes that are part full and empty', () => {
+  const service = salon.services.find(({ name }) => name === 'Braiding class');
+  const bookingWindow = {
+    ...salon.settings,
+    nowMs: Date.parse(FRIDAY_MORNING),
+  };
+
+  const days = listSlots(
+    { ...salon, service, staffIds: service.staffIds, partySize: 1 },
+    { from: '2027-01-09', to: '2027-01-22', bookingWindow },
+  );
+
+  const emptyFlags = days
+    .flatMap((day) => day.slots)
+    .map((slot) => slot.availableSeats === service.capacity);
+  expect(emptyFlags).toEqual([false, false, true, true]);
+});
+
+it("blocks Maya's lunch today", () => {
+  const { id } = salon.staff.find(({ displayName }) => displayName === 'Maya');
+
+  expect(salon.timeBlocks).toContainEqual(
+    expect.objectContaining({
+      staffId: id,
+      startMs: Date.parse('2027-01-08T13:15:00-08:00'),
+    }),
+  );
+});
+
+it('stays open until 21:00 next Friday', () => {
+  expect(salon.dateHours).toMatchObject([
+    { staffId: null, date: '2027-01-15', ranges: [{ closeMin: 1260 }] },
+  ]);
+});
+
+it('had a walk-in with no profile yesterday', () => {
+  expect(salon.bookings.filter(({ isWalkIn }) => isWalkIn)).toMatchObject([
+    { date: '2027-01-07', status: 'completed', customerProfileId: null },
+  ]);
+});
+
 it('has over three bookings per customer', () => {
   const customerIds = new Set(
     salon.bookings.map((booking) => booking.customerId),
@@ -155,7 +197,8 @@ it('has over three bookings per customer', () => {
 });
 
 it('links each booking to the profile that the matching rule finds', () => {
-  const expectedIds = salon.bookings.map(
+  const bookings = salon.bookings.filter(({ isWalkIn }) => !isWalkIn);
+  const expectedIds = bookings.map(
     (booking) =>
       findMatchingContact(salon.profiles, {
         name: booking.customerName,
@@ -164,7 +207,7 @@ it('links each booking to the profile that the matching rule finds', () => {
       }).id,
   );
 
-  expect(salon.bookings.map((booking) => booking.customerProfileId)).toEqual(
+  expect(bookings.map((booking) => booking.customerProfileId)).toEqual(
     expectedIds,
   );
 });

@@ -7,6 +7,7 @@ export interface BookingPlan {
   teamMember: TeamMember;
   date: string;
   startMs: number;
+  /** Empty for a walk-in. */
   customerName: string;
   source: Booking['source'];
   /** The last status. A `completed` or `no_show` booking is `confirmed` until its time comes. */
@@ -14,4 +15,8 @@ export interface BookingPlan {
   reason?: string;
   note?: string;
   isRescheduled?: boolean;
+}
+
+export function isWalkIn({ customerName }: BookingPlan): boolean {
+  return customerName === '';
 }

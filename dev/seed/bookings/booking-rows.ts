@@ -14,7 +14,7 @@ import { faker } from '@faker-js/faker/locale/base';
 import { getByName } from '../get-by-name';
 import { PROFILES } from '../profile-data';
 import type { Salon } from '../salon';
-import type { BookingPlan } from './booking-plan';
+import { isWalkIn, type BookingPlan } from './booking-plan';
 import { createCustomers, type Customer } from './customers';
 import { generatePlans } from './generated-plans';
 import { generateHistory } from './history';
@@ -23,10 +23,7 @@ import { listScriptedPlans } from './scripted-plans';
 const RANDOM_SEED = 18;
 const PARTY_SIZE = 1;
 
-export type BookingRow = typeof bookings.$inferInsert & {
-  id: string;
-  customerProfileId: string;
-};
+export type BookingRow = typeof bookings.$inferInsert & { id: string };
 type EventRow = typeof bookingEvents.$inferInsert;
 type ProfileRow = typeof customerProfiles.$inferInsert;
 
@@ -52,7 +49,7 @@ export function generateBookingRows(salon: Salon): BookingRows {
     createRecord(
       salon,
       plan,
-      getByName(customers, plan.customerName),
+      isWalkIn(plan) ? undefined : getByName(customers, plan.customerName),
       createBookingId(index),
     ),
   );
@@ -83,11 +80,11 @@ function createBookingId(index: number): string {
 function createRecord(
   salon: Salon,
   plan: BookingPlan,
-  customer: Customer,
+  customer: Customer | undefined,
   bookingId: string,
 ): BookingRecord {
   const { service, startMs } = plan;
-  const customerId = customer.account?.id ?? null;
+  const customerId = customer?.account?.id ?? null;
   const history = generateHistory(salon, plan, customerId);
   const lastEvent = history.at(-1);
   if (!lastEvent) throw new Error(`Booking ${bookingId} has no past event`);
@@ -98,10 +95,11 @@ function createRecord(
       shopId: salon.shop.id,
       staffId: plan.teamMember.staffId,
       customerId,
-      customerProfileId: customer.profileId,
-      customerName: customer.name,
-      customerPhone: customer.phone,
-      customerEmail: customer.account?.email,
+      customerProfileId: customer?.profileId,
+      customerName: plan.customerName,
+      isWalkIn: isWalkIn(plan),
+      customerPhone: customer?.phone,
+      customerEmail: customer?.account?.email,
       startAt: toTimestamp(startMs),
       endAt: toTimestamp(startMs + service.durationMin * MS_PER_MINUTE),
       partySize: PARTY_SIZE,
@@ -120,6 +118,7 @@ function createRecord(
 function getFirstEventTimes(records: BookingRecord[]): Map<string, string> {
   const timestampByProfileId = new Map<string, string>();
   for (const { booking, events } of records) {
+    if (!booking.customerProfileId) continue;
     for (const { at } of events) {
       const earliestAt = timestampByProfileId.get(booking.customerProfileId);
       if (!earliestAt || at < earliestAt)

@@ -1,6 +1,6 @@
 import { faker } from '@faker-js/faker/locale/base';
 import { DUPLICATE } from '../profile-data';
-import type { BookingPlan } from './booking-plan';
+import { isWalkIn, type BookingPlan } from './booking-plan';
 
 /** Portland's two first. In each, 555-0100 to 555-0199 are reserved for fiction. */
 const AREA_CODES = [503, 971, 360, 541, 564, 458, 206, 253, 425, 509];
@@ -19,7 +19,8 @@ export interface Customer {
 
 /** Gives each name in `plans` a profile and, but for the duplicate, its own account and phone number. */
 export function createCustomers(plans: BookingPlan[]): Customer[] {
-  const names = [...new Set(plans.map((plan) => plan.customerName))];
+  const namedPlans = plans.filter((plan) => !isWalkIn(plan));
+  const names = [...new Set(namedPlans.map((plan) => plan.customerName))];
   const getPhone = (name: string): string | null =>
     PHONES[names.indexOf(name)] ?? null;
 

@@ -1,7 +1,6 @@
 /** Fills every day but today with random bookings, each in a slot that core's rule offers. */
 import {
   addDays,
-  getWeekday,
   listDates,
   listSlots,
   type ScheduledBooking,
@@ -23,7 +22,8 @@ type Appointment = Pick<
 
 type Scenario = Pick<BookingPlan, 'source' | 'outcome' | 'reason'>;
 
-const SATURDAY = 6;
+/** Later classes have no attendee yet. */
+const CLASS_BOOKING_DAY_COUNT = 7;
 const NOTE_PROBABILITY = 0.12;
 
 const NOTES = [
@@ -67,24 +67,43 @@ export function generatePlans(
 ): BookingPlan[] {
   const { today, firstDate } = salon;
   const pickCustomerName = createCustomerPicker(
-    scriptedPlans.filter((plan) => !isFullyScripted(plan.customerName)),
+    scriptedPlans.filter((plan) => !isFullyScripted(plan)),
   );
   const appointments = listDates(firstDate, addDays(today, FUTURE_DAY_COUNT))
     .reverse()
     .filter((date) => date !== today)
     .flatMap((date) => generateAppointments(salon, date, scriptedPlans));
 
-  return appointments.flatMap((appointment) => {
-    const { capacity } = appointment.service;
-    return faker.helpers.multiple(
+  return appointments.flatMap((appointment) =>
+    faker.helpers.multiple(
       () => ({
         ...appointment,
         ...generateScenario(),
         customerName: pickCustomerName(appointment),
       }),
-      { count: { min: Math.ceil(capacity / 2), max: capacity } },
-    );
-  });
+      { count: pickBookingCount(appointment, today) },
+    ),
+  );
+}
+
+/** A past class was at least half full, and an upcoming one has seats left. */
+function pickBookingCount(
+  { service, date }: Appointment,
+  today: string,
+): number {
+  const { capacity } = service;
+  if (!isClass(service)) return 1;
+  if (date > addDays(today, CLASS_BOOKING_DAY_COUNT)) return 0;
+  const halfCount = Math.ceil(capacity / 2);
+  return faker.number.int(
+    date < today
+      ? { min: halfCount, max: capacity }
+      : { min: 2, max: halfCount },
+  );
+}
+
+function isClass({ startTimes }: Service): boolean {
+  return startTimes.length > 0;
 }
 
 function generateScenario(): Scenario & Pick<BookingPlan, 'note'> {
@@ -103,7 +122,7 @@ function generateAppointments(
   scriptedPlans: BookingPlan[],
 ): Appointment[] {
   const scripted = scriptedPlans.filter((plan) => plan.date === date);
-  const generated: Appointment[] = [];
+  const generated = listClasses(salon, date);
   for (const teamMember of salon.team) {
     for (const service of pickServices(salon, teamMember, date)) {
       const request = { service, teamMember, date };
@@ -119,15 +138,28 @@ function generateAppointments(
   return generated;
 }
 
+function listClasses(salon: Salon, date: string): Appointment[] {
+  return salon.services.filter(isClass).flatMap((service) =>
+    salon.team
+      .filter(({ staffId }) => service.staffIds.includes(staffId))
+      .flatMap((teamMember) => {
+        const request = { service, teamMember, date };
+        return listFreeStarts(salon, request, []).map((startAt) => ({
+          ...request,
+          startMs: Date.parse(startAt),
+        }));
+      }),
+  );
+}
+
 function pickServices(
   { services, today }: Salon,
   { staffId }: TeamMember,
   date: string,
 ): Service[] {
-  const isClassDay = getWeekday(date) === SATURDAY;
   const offeredServices = services
     .filter((service) => service.active && service.staffIds.includes(staffId))
-    .filter((service) => service.capacity === 1 || isClassDay);
+    .filter((service) => !isClass(service));
   return faker.helpers.multiple(
     () => faker.helpers.arrayElement(offeredServices),
     { count: pickAppointmentCount(date, today) },

@@ -10,7 +10,7 @@ import {
 import { faker } from '@faker-js/faker/locale/base';
 import type { Salon } from '../salon';
 import { addOpenDays, parseTime } from '../schedule';
-import type { BookingPlan } from './booking-plan';
+import { isWalkIn, type BookingPlan } from './booking-plan';
 
 const MORNING = { min: parseTime('09:00'), max: parseTime('12:00') };
 const AFTERNOON = { min: parseTime('13:00'), max: parseTime('17:00') };
@@ -58,16 +58,17 @@ function listCreationEvents(
   });
   if (plan.outcome === 'pending') return [createRequestBefore(salon.today)];
 
+  const { actorId } = plan.teamMember;
+  const entry = { fromStatus: null, toStatus: 'confirmed', actorId } as const;
+  if (isWalkIn(plan)) return [{ ...entry, at: toTimestamp(plan.startMs) }];
+
   const date = getPastDate(
     salon,
     plan,
     faker.number.int(OPEN_DAYS_FROM_DECISION),
   );
-  const { actorId } = plan.teamMember;
   const at = pickTimestamp(salon, date, MORNING);
-  if (plan.source === 'shop') {
-    return [{ fromStatus: null, toStatus: 'confirmed', actorId, at }];
-  }
+  if (plan.source === 'shop') return [{ ...entry, at }];
   const toStatus = plan.outcome === 'declined' ? 'declined' : 'confirmed';
   return [
     createRequestBefore(date),

@@ -5,7 +5,7 @@ import { DUPLICATE } from '../profile-data';
 import type { Salon } from '../salon';
 import type { StaffName } from '../salon-data';
 import { addOpenDays, parseTime } from '../schedule';
-import type { BookingPlan } from './booking-plan';
+import { isWalkIn, type BookingPlan } from './booking-plan';
 
 /** Without `overrides`, the customer books online and attends. */
 type ScriptRow = [
@@ -60,6 +60,11 @@ const TODAY_SCRIPT: ScriptRow[] = [
   ['14:15', 'Priya', 'Balayage', 'Lucia Romano'],
 ];
 
+/** A walk-in, who started off the grid. */
+const PREVIOUS_OPEN_DAY_SCRIPT: ScriptRow[] = [
+  ['12:20', 'Theo', 'Skin fade', '', { source: 'shop' }],
+];
+
 const NEXT_OPEN_DAY_SCRIPT: ScriptRow[] = [
   [
     '10:00',
@@ -111,8 +116,10 @@ const PAST_SCRIPT: [weeksAgo: number[], ...ScriptRow][] = [
 const FIRST_TIME_CUSTOMER_NAMES = ['Clara Voss', 'Paul Lindgren'];
 
 /** Tells whether the scripts hold all of a customer's bookings. */
-export function isFullyScripted(customerName: string): boolean {
+export function isFullyScripted(plan: BookingPlan): boolean {
+  const { customerName } = plan;
   return (
+    isWalkIn(plan) ||
     FIRST_TIME_CUSTOMER_NAMES.includes(customerName) ||
     PAST_SCRIPT.some((row) => row.includes(customerName))
   );
@@ -131,6 +138,11 @@ export function listScriptedPlans(salon: Salon): BookingPlan[] {
       salon,
       addOpenDays(schedule, today, 2),
       SECOND_OPEN_DAY_SCRIPT,
+    ),
+    ...resolveScript(
+      salon,
+      addOpenDays(schedule, today, -1),
+      PREVIOUS_OPEN_DAY_SCRIPT,
     ),
     ...resolvePastScript(salon),
   ];
