@@ -48,8 +48,7 @@ export function TodayScreen({
             )}
             <TimezoneNote style={styles.timezoneNote} />
             <Timeline
-              key={day.date}
-              day={day}
+              view={{ kind: 'day', day }}
               now={now}
               onRefresh={query.refetch}
               cornerButton={

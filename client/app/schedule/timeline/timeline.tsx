@@ -10,6 +10,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import type { Now } from '@/hooks/use-now';
 import { getOffset } from '../layout/time-scale';
 import { computeTimelineLayout } from '../layout/timeline-layout';
+import type { ColumnKey, TimelineView } from '../layout/timeline-view';
 import type { DaySchedule } from '../use-day-schedule';
 import { EmptyDayPrompt } from './empty-day-prompt';
 import { AXIS_WIDTH, TRAILING_INSET } from './metrics';
@@ -20,20 +21,29 @@ import { useStyles } from './timeline-styles';
 import { useScrollToNow } from './use-scroll-to-now';
 
 interface TimelineProps {
-  /** Any date's schedule. The current time shows only on today's. */
-  day: DaySchedule;
+  view: TimelineView;
+  /** Set while `view` is still that of the period before. */
+  isLoading?: boolean;
   now: Now;
   /** Sits above the time axis. */
   cornerButton: ReactNode;
   onRefresh: () => Promise<unknown>;
+  onSwipe?: (step: -1 | 1) => void;
+  onPressColumn?: (column: ColumnKey) => void;
 }
 
-export function Timeline({
+export function Timeline(props: TimelineProps): ReactNode {
+  const { view } = props;
+  const day = view.kind === 'day' ? view.day : view.days[0];
+  return day && <DayTimeline {...props} day={day} />;
+}
+
+function DayTimeline({
   day,
   now,
   cornerButton,
   onRefresh,
-}: TimelineProps): ReactNode {
+}: TimelineProps & { day: DaySchedule }): ReactNode {
   const styles = useStyles();
   const formatter = useFormatter();
   const refreshControl = useRefreshControl(onRefresh);

@@ -1,0 +1,11 @@
+import type { DaySchedule } from '../use-day-schedule';
+
+/** One day with a column per staff member, or one staff member with a column per day. */
+export type TimelineView =
+  | { kind: 'day'; day: DaySchedule }
+  | { kind: 'week'; days: DaySchedule[]; staffId: string };
+
+export interface ColumnKey {
+  date: string;
+  staffId: string;
+}
