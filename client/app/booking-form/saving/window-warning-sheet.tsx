@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
 import { useNow } from '@/hooks/use-now';
 import { useSheet } from '@/hooks/use-sheet';
-import { getWindowWarning } from './window-warning';
+import { getWindowWarning } from '../placement/window-warning';
 
 interface WindowWarningSheetProps {
   startAt: string;

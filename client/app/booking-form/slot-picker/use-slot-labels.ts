@@ -2,7 +2,7 @@ import { formatDuration } from '@dayline/core';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
-import type { PartyTerms } from './use-slot-picker';
+import type { PartyTerms } from '../placement/placement';
 
 interface SlotLabels {
   /** "Tomorrow, 10:30 AM" */

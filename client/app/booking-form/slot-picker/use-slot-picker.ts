@@ -4,7 +4,6 @@ import {
   getWeek,
   resolveStaffMember,
   type Booking,
-  type BookingTerms,
   type SlotDay,
   type StaffMember,
 } from '@dayline/core';
@@ -13,11 +12,8 @@ import type { Loadable } from '@/hooks/data/loadable';
 import { useSlots, type SlotCriteria } from '@/hooks/data/slots';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
+import type { PartyTerms } from '../placement/placement';
 import type { BookableService, Catalog } from '../use-catalog';
-
-export interface PartyTerms extends BookingTerms {
-  partySize: number;
-}
 
 export interface SlotChoice {
   terms: PartyTerms;

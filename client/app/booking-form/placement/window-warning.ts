@@ -6,24 +6,19 @@ import {
   MINUTES_PER_HOUR,
   type BookingWindow,
 } from '@dayline/core';
-
-interface WindowWarning {
-  title: string;
-  message: string;
-}
+import type { Warning } from './warnings';
 
 /** Words why a customer could not book `startAt`. */
 export function getWindowWarning(
   startAt: string,
   bookingWindow: BookingWindow,
-): WindowWarning {
+): Warning {
   const { leadTimeMin, advanceDays } = bookingWindow;
   switch (getWindowPosition(Date.parse(startAt), bookingWindow)) {
     case 'past':
       return {
         title: 'This time has already passed',
-        message:
-          'You can still use it, to record a walk-in or an earlier visit.',
+        message: 'You can still use it, to record an earlier visit.',
       };
     case 'too_soon':
       return {

@@ -1,0 +1,20 @@
+import { createStyles, radius, spacing } from '@/theme';
+
+export const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+  tiles: { flexDirection: 'row', gap: spacing.sm },
+  arrow: { justifyContent: 'center' },
+  tile: {
+    flex: 1,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.fill,
+    borderRadius: radius.control,
+    backgroundColor: colors.fill,
+  },
+  target: {
+    borderColor: colors.tones.primary.border,
+    backgroundColor: colors.tones.primary.background,
+  },
+}));

@@ -1,0 +1,166 @@
+import {
+  findDayOff,
+  formatDuration,
+  formatRange,
+  getShopRanges,
+  getWorkingRanges,
+  isWithinAnyInterval,
+  listConflictCauses,
+  listTimeBlocks,
+  resolveZonedDay,
+  toInterval,
+  toTimestamp,
+  type ConflictCause,
+  type Formatter,
+  type MinuteRange,
+} from '@dayline/core';
+import type { ShopSchedule } from '@/hooks/data/schedule';
+import { joinWithAnd } from '@/services/join-with-and';
+import {
+  getPlacedInterval,
+  isOffered,
+  type Placement,
+  type PlacementRules,
+} from './placement';
+
+export interface Warning {
+  title: string;
+  message: string;
+}
+
+type CauseDescriber = (
+  placement: Placement,
+  schedule: ShopSchedule,
+  formatter: Formatter,
+) => Warning;
+
+const DESCRIBER_BY_CAUSE: Record<ConflictCause, CauseDescriber> = {
+  day_off: describeDayOff,
+  outside_hours: describeOutsideHours,
+  time_block: describeTimeBlocks,
+};
+
+/** Words what `overrideHours` would accept for a `placement` that has no refusal. It is empty for an offered slot. */
+export function listHoursWarnings(
+  placement: Placement,
+  rules: PlacementRules,
+  formatter: Formatter,
+): Warning[] {
+  if (isOffered(placement, rules)) return [];
+  const warnings = listConflictWarnings(placement, rules.schedule, formatter);
+  return warnings.length > 0 ? warnings : [describeOffGrid(placement, rules)];
+}
+
+/** Words why the staff member does not work throughout `placement`. */
+export function listConflictWarnings(
+  placement: Placement,
+  schedule: ShopSchedule,
+  formatter: Formatter,
+): Warning[] {
+  return listConflictCauses(
+    schedule,
+    placement.staffMember.id,
+    getPlacedInterval(placement),
+  ).map((cause) => DESCRIBER_BY_CAUSE[cause](placement, schedule, formatter));
+}
+
+function describeOffGrid(
+  { service, staffMember }: Placement,
+  { settings }: PlacementRules,
+): Warning {
+  if (service.startTimes.length > 0) {
+    return {
+      title: "This isn't on the timetable",
+      message: `${staffMember.displayName} doesn't usually teach ${service.name} at this time.`,
+    };
+  }
+  return {
+    title: "This isn't a usual start time",
+    message: `Bookings usually start every ${formatDuration(settings.slotStepMin)}, so this may leave a short gap.`,
+  };
+}
+
+function describeDayOff(
+  { staffMember, startAt }: Placement,
+  { daysOff }: ShopSchedule,
+  formatter: Formatter,
+): Warning {
+  const date = formatter.getDate(startAt);
+  const shopDayOff = findDayOff(daysOff, null, date);
+  const dayOff = shopDayOff ?? findDayOff(daysOff, staffMember.id, date);
+  return {
+    title: shopDayOff
+      ? 'The shop is closed for the day'
+      : `${staffMember.displayName} has the day off`,
+    message: dayOff?.label ?? '',
+  };
+}
+
+function describeOutsideHours(
+  placement: Placement,
+  schedule: ShopSchedule,
+  formatter: Formatter,
+): Warning {
+  const { staffMember, startAt } = placement;
+  const { id: staffId, displayName } = staffMember;
+  const date = formatter.getDate(startAt);
+  const day = resolveZonedDay(date, schedule.timezone);
+  // A day off has a warning of its own.
+  const hours = { ...schedule, daysOff: [] };
+  const shopRanges = getShopRanges(hours, date);
+  const isShopOpen = isWithinAnyInterval(
+    getPlacedInterval(placement),
+    shopRanges.map((range) => toInterval(day, range)),
+  );
+
+  function describeRanges(ranges: MinuteRange[]): string {
+    const times = ranges.map((range) => formatRange(formatter, range));
+    return `${joinWithAnd(times)}. ${describeEnd(placement, formatter)}`;
+  }
+
+  if (!isShopOpen) {
+    return {
+      title: 'This is outside opening hours',
+      message:
+        shopRanges.length > 0
+          ? `The shop is open ${describeRanges(shopRanges)}`
+          : 'The shop is closed all day.',
+    };
+  }
+  const workingRanges = getWorkingRanges(hours, staffId, date);
+  return {
+    title: `This is outside ${displayName}'s hours`,
+    message:
+      workingRanges.length > 0
+        ? `${displayName} works ${describeRanges(workingRanges)}`
+        : `${displayName} is off all day.`,
+  };
+}
+
+function describeEnd(placement: Placement, formatter: Formatter): string {
+  const { endMs } = getPlacedInterval(placement);
+  const time = formatter.formatTime(toTimestamp(endMs));
+  return placement.terms.bufferMin > 0
+    ? `With clean-up, this ends at ${time}.`
+    : `This ends at ${time}.`;
+}
+
+function describeTimeBlocks(
+  placement: Placement,
+  { timeBlocks }: ShopSchedule,
+  formatter: Formatter,
+): Warning {
+  const { id: staffId, displayName } = placement.staffMember;
+  const interval = getPlacedInterval(placement);
+  const blocks = listTimeBlocks(timeBlocks, staffId, interval);
+  const names = blocks.map(({ label }) =>
+    label ? `“${label}”` : 'blocked time',
+  );
+  const times = blocks.map(({ startAt, endAt }) =>
+    formatter.formatTimeRange(startAt, endAt),
+  );
+  return {
+    title: `This overlaps ${joinWithAnd([...new Set(names)])}`,
+    message: `${displayName}'s time is blocked ${joinWithAnd(times)}.`,
+  };
+}
