@@ -1,4 +1,5 @@
 import {
+  ApiError,
   applyOrder,
   toSinglePage,
   toTimestamp,
@@ -6,6 +7,7 @@ import {
   type List,
   type ReorderRequest,
   type Service,
+  type StartTime,
   type UpdateServiceRequest,
 } from '@dayline/core';
 import { deletePhotos, selectPhotos } from '../../models/photos';
@@ -44,6 +46,7 @@ export function createService(
     if (existing) return new Creation(existing, { isRepeat: true });
 
     await requireStaffIds(context, request.staffIds);
+    await requireTeachers(context, request.startTimes, request.staffIds);
     await publishScheduleUpdate(context);
     return new Creation(await insertService(database, shop.id, request));
   });
@@ -57,8 +60,10 @@ export function editService(
   return withShopLock(context, async (context) => {
     const service = await requireService(context, serviceId);
     if (changes.staffIds) await requireStaffIds(context, changes.staffIds);
+    const editedService = { ...service, ...changes };
+    await requireTeachers(context, changes.startTimes, editedService.staffIds);
     await publishScheduleUpdate(context);
-    return updateService(context.database, { ...service, ...changes });
+    return updateService(context.database, editedService);
   });
 }
 
@@ -96,4 +101,25 @@ export async function removeService(
     return photos;
   });
   await deletePhotoFiles(context, deletedPhotos);
+}
+
+/**
+ * Checks the `startTimes` of a request. Stored ones outlive their teacher and give
+ * no slots, because deleting the last of them would put the class back on the grid.
+ */
+async function requireTeachers(
+  context: ShopContext,
+  startTimes: StartTime[] | undefined,
+  staffIds: string[],
+): Promise<void> {
+  const otherIds = (startTimes ?? [])
+    .map(({ staffId }) => staffId)
+    .filter((staffId) => !staffIds.includes(staffId));
+  if (otherIds.length === 0) return;
+
+  await requireStaffIds(context, otherIds);
+  const message = `startTimes: staffId ${otherIds[0]} must be one of the service's staffIds`;
+  throw new ApiError('invalid_request', message, {
+    fieldErrors: { startTimes: [message] },
+  });
 }
