@@ -48,10 +48,9 @@ describe('a job', () => {
 
     const transaction = withTransaction(dependencies.pool, async (database) => {
       const context = { ...dependencies, database, user: shop.owner.user };
-      await enqueueBookingNotifications(context, {
-        before: null,
-        after: booking,
-      });
+      await enqueueBookingNotifications(context, [
+        { before: null, after: booking },
+      ]);
       throw new Error('Rollback');
     });
 

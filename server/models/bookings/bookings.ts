@@ -3,7 +3,11 @@ import { and, count, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { openConversationId } from '../chat/booking-conversation';
 import type { ProfileLink } from '../customers/links';
 import { getOnlyRow, getOptionalRow, type Database } from '../database';
-import { createPlaceholders, definePreparedQuery } from '../prepared-query';
+import {
+  createPlaceholders,
+  definePreparedQuery,
+  hideFromPlanner,
+} from '../prepared-query';
 import { bookingEvents, bookings } from '../tables/bookings';
 import { staffMembers } from '../tables/catalog';
 import { matchesFilter, type BookingFilter } from './filter';
@@ -230,6 +234,8 @@ export async function updateBooking(
     .where(eq(bookings.id, bookingId));
 }
 
+export const isListedBooking = sql`${bookings.id} = any(${hideFromPlanner('bookingIds', 'uuid[]')})`;
+
 const getStatusUpdateQuery = definePreparedQuery((database) =>
   database
     .update(bookings)
@@ -238,14 +244,14 @@ const getStatusUpdateQuery = definePreparedQuery((database) =>
       statusReason: sql`${sql.placeholder('statusReason')}`,
       updatedAt: sql`${sql.placeholder('updatedAt')}`,
     })
-    .where(eq(bookings.id, sql.placeholder('bookingId')))
-    .prepare('update_booking_status'),
+    .where(isListedBooking)
+    .prepare('update_booking_statuses'),
 );
 
-export async function updateBookingStatus(
+export async function updateBookingStatuses(
   database: Database,
-  bookingId: string,
+  bookingIds: string[],
   changes: Pick<Booking, 'status' | 'statusReason' | 'updatedAt'>,
 ): Promise<void> {
-  await getStatusUpdateQuery(database).execute({ bookingId, ...changes });
+  await getStatusUpdateQuery(database).execute({ bookingIds, ...changes });
 }

@@ -2,7 +2,7 @@
 import type { ChatSide, MessagePage } from '@dayline/core';
 import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import { getOptionalRow, type Database } from '../database';
-import { definePreparedQuery } from '../prepared-query';
+import { definePreparedQuery, hideFromPlanner } from '../prepared-query';
 import { conversations, messages } from '../tables/chat';
 
 export interface ConversationState {
@@ -33,20 +33,44 @@ export async function acquireConversationLock(
   await getLockQuery(transaction).execute({ conversationId });
 }
 
+const stateColumns = {
+  id: conversations.id,
+  shopId: conversations.shopId,
+  bookingId: conversations.bookingId,
+  customerId: conversations.customerId,
+  staffId: conversations.staffId,
+  lastMessageAt: conversations.lastMessageAt,
+  readAtBySide: {
+    customer: conversations.customerReadAt,
+    shop: conversations.shopReadAt,
+  },
+};
+
+const isListedConversation = sql`${conversations.id} = any(${hideFromPlanner('conversationIds', 'uuid[]')})`;
+
+const getLocksQuery = definePreparedQuery((database) =>
+  database
+    .select(stateColumns)
+    .from(conversations)
+    .where(isListedConversation)
+    .for('no key update')
+    .prepare('acquire_conversation_locks'),
+);
+
+/**
+ * Locks `conversationIds` until `transaction` ends, and returns them as they are under the lock.
+ * The caller holds their shop's lock, so no two transactions wait for each other's rows.
+ */
+export function acquireConversationLocks(
+  transaction: Database,
+  conversationIds: string[],
+): Promise<ConversationState[]> {
+  return getLocksQuery(transaction).execute({ conversationIds });
+}
+
 const getStateQuery = definePreparedQuery((database) =>
   database
-    .select({
-      id: conversations.id,
-      shopId: conversations.shopId,
-      bookingId: conversations.bookingId,
-      customerId: conversations.customerId,
-      staffId: conversations.staffId,
-      lastMessageAt: conversations.lastMessageAt,
-      readAtBySide: {
-        customer: conversations.customerReadAt,
-        shop: conversations.shopReadAt,
-      },
-    })
+    .select(stateColumns)
     .from(conversations)
     .where(eq(conversations.id, sql.placeholder('conversationId')))
     .prepare('find_conversation_state'),
@@ -77,21 +101,30 @@ export async function hasConversation(
   return conversationCount > 0;
 }
 
-/** Also counts the message as unread for the side opposite `senderSide`. */
-export async function updateLastMessageAt(
-  database: Database,
-  conversationId: string,
-  senderSide: ChatSide,
-  lastMessageAt: string,
-): Promise<void> {
-  const unreadCount =
-    senderSide === 'shop'
-      ? { customerUnreadCount: sql`${conversations.customerUnreadCount} + 1` }
-      : { shopUnreadCount: sql`${conversations.shopUnreadCount} + 1` };
-  await database
+const getLastMessageUpdateQuery = definePreparedQuery((database) =>
+  database
     .update(conversations)
-    .set({ lastMessageAt, ...unreadCount })
-    .where(eq(conversations.id, conversationId));
+    .set({
+      lastMessageAt: sql`${messages.createdAt}`,
+      customerUnreadCount: sql`${conversations.customerUnreadCount} + (${messages.senderSide} = 'shop')::int`,
+      shopUnreadCount: sql`${conversations.shopUnreadCount} + (${messages.senderSide} = 'customer')::int`,
+    })
+    .from(messages)
+    .where(
+      and(
+        sql`${messages.id} = any(${hideFromPlanner('messageIds', 'uuid[]')})`,
+        eq(conversations.id, messages.conversationId),
+      ),
+    )
+    .prepare('update_last_messages'),
+);
+
+/** Makes each of `messageIds`, one per conversation, the last message, and counts it as unread for the other side. */
+export async function updateLastMessages(
+  database: Database,
+  messageIds: string[],
+): Promise<void> {
+  await getLastMessageUpdateQuery(database).execute({ messageIds });
 }
 
 /** Also counts the messages that stay unread for `side`. */

@@ -1,6 +1,6 @@
 import type { Message } from '@dayline/core';
-import { and, asc, desc, eq, gt, lt, lte, sql } from 'drizzle-orm';
-import { getOnlyRow, getOptionalRow, type Database } from '../database';
+import { and, asc, desc, eq, gt, inArray, lt, lte, sql } from 'drizzle-orm';
+import { getOptionalRow, type Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
 import { messagePhotos, messages } from '../tables/chat';
 import {
@@ -9,7 +9,7 @@ import {
   type StoredMessagePhoto,
 } from './message-photos';
 
-type StoredMessage = Omit<Message, 'photo'>;
+export type StoredMessage = Omit<Message, 'photo'>;
 
 export interface MessageRow {
   message: StoredMessage;
@@ -47,15 +47,14 @@ export function toMessage(
   return { ...message, photo: photo && toMessagePhoto(photo, shopId) };
 }
 
-export function insertMessage(
+export function insertMessages(
   database: Database,
-  message: typeof messages.$inferInsert,
-): Promise<StoredMessage> {
+  newMessages: (typeof messages.$inferInsert)[],
+): Promise<StoredMessage[]> {
   return database
     .insert(messages)
-    .values(message)
-    .returning(messageColumns)
-    .then(getOnlyRow);
+    .values(newMessages)
+    .returning(messageColumns);
 }
 
 export function selectMessages(
@@ -115,6 +114,25 @@ export async function findMessageIdByClientId(
 ): Promise<string | undefined> {
   const rows = await getMessageIdQuery(database).execute(key);
   return getOptionalRow(rows)?.id;
+}
+
+/** Selects those of `conversationIds` that hold the message of `senderId` with `clientId`. */
+export async function selectConversationIdsByClientId(
+  database: Database,
+  conversationIds: string[],
+  { senderId, clientId }: { senderId: string; clientId: string },
+): Promise<string[]> {
+  const rows = await database
+    .select({ conversationId: messages.conversationId })
+    .from(messages)
+    .where(
+      and(
+        eq(messages.senderId, senderId),
+        inArray(messages.conversationId, conversationIds),
+        eq(messages.clientId, clientId),
+      ),
+    );
+  return rows.map(({ conversationId }) => conversationId);
 }
 
 /** Finds the last message whose `createdAt` is at most `maxCreatedAt`. */

@@ -1,6 +1,6 @@
 import type { Booking, Shop, User } from '@dayline/core';
 import { eq, sql } from 'drizzle-orm';
-import { bookingColumns } from '../bookings/bookings';
+import { bookingColumns, isListedBooking } from '../bookings/bookings';
 import { getOnlyRow, getOptionalRow, type Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
 import { shopColumns } from '../shops';
@@ -41,9 +41,10 @@ const changeCount = sql`(
   where ${bookingEvents.bookingId} = ${bookings.id}
 )`.mapWith(Number);
 
-const getVersionQuery = definePreparedQuery((database) =>
+const getVersionsQuery = definePreparedQuery((database) =>
   database
     .select({
+      bookingId: bookings.id,
       status: bookings.status,
       statusReason: bookings.statusReason,
       startAt: bookings.startAt,
@@ -56,15 +57,25 @@ const getVersionQuery = definePreparedQuery((database) =>
     })
     .from(bookings)
     .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
-    .where(eq(bookings.id, sql.placeholder('bookingId')))
-    .prepare('get_booking_version'),
+    .where(isListedBooking)
+    .prepare('select_booking_versions'),
 );
 
-export function getBookingVersion(
+/** Returns the versions by booking id. */
+export async function selectBookingVersions(
+  database: Database,
+  bookingIds: string[],
+): Promise<Map<string, BookingVersion>> {
+  const rows = await getVersionsQuery(database).execute({ bookingIds });
+  return new Map(rows.map(({ bookingId, ...version }) => [bookingId, version]));
+}
+
+export async function getBookingVersion(
   database: Database,
   bookingId: string,
 ): Promise<BookingVersion> {
-  return getVersionQuery(database).execute({ bookingId }).then(getOnlyRow);
+  const versionById = await selectBookingVersions(database, [bookingId]);
+  return getOnlyRow([...versionById.values()]);
 }
 
 const getSnapshotQuery = definePreparedQuery((database) =>

@@ -1,6 +1,6 @@
 /** What follows every write to a booking, in the same transaction. */
 import { toTimestamp, type Booking } from '@dayline/core';
-import { insertBookingEvent } from '../../models/bookings/events';
+import { insertBookingEvents } from '../../models/bookings/events';
 import type { Database } from '../../models/database';
 import {
   publishLiveEvent,
@@ -20,28 +20,40 @@ export interface BookingChange {
   after: BookingState;
 }
 
-/** Logs `change` as an event of `context.user`, and tells everyone whom it concerns. */
-export async function recordBookingChange(
+export function recordBookingChange(
   context: UserContext,
   change: BookingChange,
 ): Promise<void> {
+  return recordBookingChanges(context, [change]);
+}
+
+/**
+ * Logs each change as an event of `context.user`, and tells everyone whom it concerns.
+ * `changes` are of different bookings of one shop, and add no query each.
+ */
+export async function recordBookingChanges(
+  context: UserContext,
+  changes: BookingChange[],
+): Promise<void> {
   const { database, user, clock } = context;
-  const { before, after } = change;
-  const isReschedule = before?.status === after.status;
-  const isReassignment = isReschedule && before.staffId !== after.staffId;
-  const event = {
-    bookingId: after.id,
-    fromStatus: before?.status ?? null,
-    toStatus: after.status,
-    fromStartAt: isReschedule ? before.startAt : null,
-    toStartAt: isReschedule ? after.startAt : null,
-    fromStaffId: isReassignment ? before.staffId : null,
-    toStaffId: isReassignment ? after.staffId : null,
-    actorId: user.id,
-    at: toTimestamp(clock.getNowMs()),
-  };
-  await insertBookingEvent(database, event, createUpdateEvent(change));
-  await enqueueBookingNotifications(context, change);
+  const at = toTimestamp(clock.getNowMs());
+  const events = changes.map(({ before, after }) => {
+    const isReschedule = before?.status === after.status;
+    const isReassignment = isReschedule && before.staffId !== after.staffId;
+    return {
+      bookingId: after.id,
+      fromStatus: before?.status ?? null,
+      toStatus: after.status,
+      fromStartAt: isReschedule ? before.startAt : null,
+      toStartAt: isReschedule ? after.startAt : null,
+      fromStaffId: isReassignment ? before.staffId : null,
+      toStaffId: isReassignment ? after.staffId : null,
+      actorId: user.id,
+      at,
+    };
+  });
+  await insertBookingEvents(database, events, changes.map(createUpdateEvent));
+  await enqueueBookingNotifications(context, changes);
 }
 
 export function publishBookingUpdate(

@@ -5,10 +5,10 @@ import {
   type BookingDetail,
   type ChangeStatusRequest,
 } from '@dayline/core';
-import { updateBookingStatus } from '../../models/bookings/bookings';
+import { updateBookingStatuses } from '../../models/bookings/bookings';
 import type { ShopContext, UserContext } from '../context';
 import { withShopLock } from '../shop-lock';
-import { recordBookingChange, type BookingState } from './changes';
+import { recordBookingChanges, type BookingState } from './changes';
 import { getBookingDetail } from './read';
 import { requireBooking } from './visibility';
 
@@ -34,19 +34,32 @@ export function changeBookingStatus(
   });
 }
 
-/** Writes an allowed status move with its event. Call it under the shop's lock. */
-export async function recordStatusChange(
+export function recordStatusChange(
   context: UserContext,
   booking: BookingState,
+  request: ChangeStatusRequest,
+): Promise<void> {
+  return recordStatusChanges(context, [booking], request);
+}
+
+/** Writes an allowed status move of each of one shop's `bookings`, with its event. Call it under the shop's lock. */
+export async function recordStatusChanges(
+  context: UserContext,
+  bookings: BookingState[],
   { status, reason }: ChangeStatusRequest,
 ): Promise<void> {
-  await updateBookingStatus(context.database, booking.id, {
-    status,
-    statusReason: reason || null,
-    updatedAt: toTimestamp(context.clock.getNowMs()),
-  });
-  await recordBookingChange(context, {
-    before: booking,
-    after: { ...booking, status },
-  });
+  if (bookings.length === 0) return;
+  await updateBookingStatuses(
+    context.database,
+    bookings.map(({ id }) => id),
+    {
+      status,
+      statusReason: reason || null,
+      updatedAt: toTimestamp(context.clock.getNowMs()),
+    },
+  );
+  await recordBookingChanges(
+    context,
+    bookings.map((before) => ({ before, after: { ...before, status } })),
+  );
 }

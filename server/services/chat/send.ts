@@ -1,23 +1,20 @@
+import { toTimestamp, type SendMessageRequest } from '@dayline/core';
 import {
-  toTimestamp,
-  type Message,
-  type SendMessageRequest,
-} from '@dayline/core';
-import {
-  updateLastMessageAt,
+  acquireConversationLocks,
+  updateLastMessages,
   type ConversationState,
 } from '../../models/chat/conversation-state';
-import {
-  findMessagePhoto,
-  type StoredMessagePhoto,
-} from '../../models/chat/message-photos';
+import { findMessagePhoto } from '../../models/chat/message-photos';
 import {
   findMessageIdByClientId,
-  insertMessage,
-  toMessage,
+  insertMessages,
+  selectConversationIdsByClientId,
+  type StoredMessage,
 } from '../../models/chat/messages';
-import { publishLiveEvent } from '../../models/live-events';
+import { getOnlyRow } from '../../models/database';
+import { publishLiveEvent, publishLiveEvents } from '../../models/live-events';
 import { findStaffMember } from '../../models/staff';
+import type { ShopContext } from '../context';
 import { createNotFoundError } from '../lookups';
 import { enqueueMessageNotifications } from '../notifications/enqueue';
 import {
@@ -26,6 +23,9 @@ import {
   type ChatContext,
   type Participant,
 } from './participants';
+
+type Sender = Pick<Participant, 'side' | 'membership'>;
+type MessageContent = Pick<SendMessageRequest, 'clientId' | 'text' | 'photoId'>;
 
 /** The sender's copy of the `message.new` event is the acknowledgement. */
 export function sendMessage(
@@ -51,48 +51,97 @@ export function sendMessage(
   });
 }
 
+/**
+ * Sends `content` from the shop in each of `conversationIds` that does not hold it yet.
+ * Call it under the shop's lock, with open conversations that the member may see.
+ */
+export async function broadcastMessage(
+  context: ShopContext,
+  conversationIds: string[],
+  content: Omit<MessageContent, 'photoId'>,
+): Promise<void> {
+  const { database, user, membership } = context;
+  const conversations = await acquireConversationLocks(
+    database,
+    conversationIds,
+  );
+  const repeatedIds = await selectConversationIdsByClientId(
+    database,
+    conversationIds,
+    { senderId: user.id, clientId: content.clientId },
+  );
+  const recipients = conversations.filter(
+    ({ id }) => !repeatedIds.includes(id),
+  );
+  if (recipients.length === 0) return;
+
+  const sender: Sender = { side: 'shop', membership };
+  const messages = await recordMessages(context, sender, recipients, content);
+  await publishLiveEvents(
+    database,
+    messages.map(({ id: messageId, conversationId }) => ({
+      type: 'message.new',
+      conversationId,
+      messageId,
+      isRepeat: false,
+    })),
+  );
+}
+
 async function createMessage(
   context: ChatContext,
   sender: Participant,
-  { conversationId, clientId, text, photoId }: SendMessageRequest,
-): Promise<Message> {
-  const { database, user, clock } = context;
-  const { conversation, side } = sender;
+  request: SendMessageRequest,
+): Promise<StoredMessage> {
+  const { conversation } = sender;
   requireOpenConversation(conversation);
-  const photo = photoId
-    ? await requireMessagePhoto(context, conversationId, photoId)
-    : null;
-
-  const createdAt = getNextCreatedAt(conversation, clock.getNowMs());
-  const storedMessage = await insertMessage(database, {
-    conversationId,
-    clientId,
-    senderId: user.id,
-    senderSide: side,
-    senderName: await getSenderName(context, sender),
-    text,
-    photoId,
-    createdAt,
-  });
-  await updateLastMessageAt(database, conversationId, side, createdAt);
-  const message = toMessage(
-    { message: storedMessage, photo },
-    conversation.shopId,
+  if (request.photoId) {
+    await requireMessagePhoto(context, conversation.id, request.photoId);
+  }
+  return getOnlyRow(
+    await recordMessages(context, sender, [conversation], request),
   );
-  await enqueueMessageNotifications(context, message);
-  return message;
+}
+
+/** Writes one message in each of `conversations`, which are locked, and queues its notifications. */
+async function recordMessages(
+  context: ChatContext,
+  sender: Sender,
+  conversations: ConversationState[],
+  { clientId, text, photoId }: MessageContent,
+): Promise<StoredMessage[]> {
+  const { database, user, clock } = context;
+  const senderName = await getSenderName(context, sender);
+  const messages = await insertMessages(
+    database,
+    conversations.map((conversation) => ({
+      conversationId: conversation.id,
+      clientId,
+      senderId: user.id,
+      senderSide: sender.side,
+      senderName,
+      text,
+      photoId,
+      createdAt: getNextCreatedAt(conversation, clock.getNowMs()),
+    })),
+  );
+  await updateLastMessages(
+    database,
+    messages.map(({ id }) => id),
+  );
+  await enqueueMessageNotifications(context, messages);
+  return messages;
 }
 
 async function requireMessagePhoto(
   { database }: ChatContext,
   conversationId: string,
   photoId: string,
-): Promise<StoredMessagePhoto> {
+): Promise<void> {
   const photo = await findMessagePhoto(database, photoId);
   if (photo?.targetId !== conversationId) {
     throw createNotFoundError('Photo', photoId);
   }
-  return photo;
 }
 
 /** Follows the last message even within one millisecond, or if this process's clock is behind. */
@@ -106,7 +155,7 @@ function getNextCreatedAt(
 
 async function getSenderName(
   { database, user }: ChatContext,
-  { membership }: Participant,
+  { membership }: Sender,
 ): Promise<string | null> {
   if (!membership) return null;
   const { shopId, staffId } = membership;

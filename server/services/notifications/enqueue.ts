@@ -1,54 +1,95 @@
 /** Each function runs in the transaction that causes the notification. */
 import {
+  canActForStaff,
   isActiveStatus,
   MS_PER_DAY,
   MS_PER_MINUTE,
-  type Message,
   type Review,
 } from '@dayline/core';
 import type { ServerDependencies } from '../../dependencies';
 import { findBooking } from '../../models/bookings/bookings';
 import { findConversationState } from '../../models/chat/conversation-state';
-import { getBookingVersion } from '../../models/notifications/booking-snapshot';
+import type { StoredMessage } from '../../models/chat/messages';
+import {
+  getBookingVersion,
+  selectBookingVersions,
+} from '../../models/notifications/booking-snapshot';
 import {
   insertJobs,
   type ChangeTopic,
   type Job,
 } from '../../models/notifications/jobs';
+import {
+  selectTeamRecipients,
+  type TeamRecipient,
+} from '../../models/notifications/recipients';
 import type { BookingChange, BookingState } from '../bookings/changes';
 import type { UserContext } from '../context';
 import { listTeamRecipients } from './recipients';
-import { createTeamJobs, createTeamPushJobs } from './team-jobs';
+import {
+  createTeamJobs,
+  createTeamPushJobs,
+  type TeamDelivery,
+} from './team-jobs';
 
 const REMINDER_LEAD_MS = MS_PER_DAY;
 const UNREAD_EMAIL_DELAY_MS = 5 * MS_PER_MINUTE;
 
-/** Call it after the change and its event have been written. */
+/** Call it after `changes`, which are of one shop, and their events have been written. */
 export async function enqueueBookingNotifications(
   context: UserContext,
-  { before, after: booking }: BookingChange,
+  changes: BookingChange[],
 ): Promise<void> {
   const { database, user } = context;
-  const actorSide = user.id === booking.customerId ? 'customer' : 'shop';
-  const recipients = (
-    await listTeamRecipients(database, booking, user.id)
-  ).filter(
-    ({ staffId }) => actorSide === 'customer' || staffId === booking.staffId,
-  );
-  if (recipients.length === 0 && !booking.customerId) return;
+  const shopId = changes[0]?.after.shopId;
+  if (!shopId) return;
+  const members = await selectTeamRecipients(database, shopId);
+  const notifiedIds = changes
+    .filter(
+      (change) =>
+        change.after.customerId ||
+        listChangeRecipients(members, change, user.id).length > 0,
+    )
+    .map(({ after }) => after.id);
+  if (notifiedIds.length === 0) return;
 
-  const topic: ChangeTopic = {
-    type: 'change',
-    before: before && { status: before.status, startAt: before.startAt },
-    after: await getBookingVersion(database, booking.id),
-  };
-  const teamJobs = await createTeamJobs(context, {
-    recipients,
-    bookingId: booking.id,
-    topic: { ...topic, actorId: user.id, actorSide },
-  });
-  const customerJobs = createCustomerJobs(context, booking, topic);
+  const versionById = await selectBookingVersions(database, notifiedIds);
+  const customerJobs: Job[] = [];
+  const deliveries: TeamDelivery[] = [];
+  for (const change of changes) {
+    const { before, after: booking } = change;
+    const version = versionById.get(booking.id);
+    if (!version) continue;
+    const topic: ChangeTopic = {
+      type: 'change',
+      before: before && { status: before.status, startAt: before.startAt },
+      after: version,
+    };
+    const actorSide = user.id === booking.customerId ? 'customer' : 'shop';
+    customerJobs.push(...createCustomerJobs(context, booking, topic));
+    deliveries.push({
+      recipients: listChangeRecipients(members, change, user.id),
+      bookingId: booking.id,
+      topic: { ...topic, actorId: user.id, actorSide },
+    });
+  }
+  const teamJobs = await createTeamJobs(context, deliveries);
   await insertJobs(database, [...customerJobs, ...teamJobs]);
+}
+
+/** A customer's change concerns everyone who can see the booking, and a colleague's only its staff member. */
+function listChangeRecipients(
+  members: TeamRecipient[],
+  { after: booking }: BookingChange,
+  actorId: string,
+): TeamRecipient[] {
+  return members
+    .filter(({ userId }) => userId !== actorId)
+    .filter((member) =>
+      actorId === booking.customerId
+        ? canActForStaff(member, booking.staffId)
+        : member.staffId === booking.staffId,
+    );
 }
 
 /** Gives an added or corrected email address the confirmation and reminder of an upcoming booking. */
@@ -70,19 +111,22 @@ export async function enqueueNewCustomerNotifications(
 
 export async function enqueueMessageNotifications(
   context: ServerDependencies,
-  message: Message,
+  messages: StoredMessage[],
 ): Promise<void> {
-  const { conversationId, senderId, createdAt } = message;
-  const recipientSide = message.senderSide === 'shop' ? 'customer' : 'shop';
-  const needsPush = recipientSide === 'shop' && context.pushGateway !== null;
-  await insertJobs(context.database, [
-    ...(needsPush ? await createMessagePushJobs(context, message) : []),
-    {
+  const jobs: Job[] = [];
+  for (const message of messages) {
+    const { conversationId, senderId, createdAt } = message;
+    const recipientSide = message.senderSide === 'shop' ? 'customer' : 'shop';
+    if (recipientSide === 'shop' && context.pushGateway) {
+      jobs.push(...(await createMessagePushJobs(context, message)));
+    }
+    jobs.push({
       task: 'check_unread_message',
       payload: { conversationId, senderId, recipientSide, createdAt },
       delayMs: UNREAD_EMAIL_DELAY_MS,
-    },
-  ]);
+    });
+  }
+  await insertJobs(context.database, jobs);
 }
 
 export async function enqueueReviewNotifications(
@@ -92,11 +136,13 @@ export async function enqueueReviewNotifications(
   const { database, user } = context;
   const booking = await findBooking(database, shopId, bookingId);
   if (!booking) return;
-  const jobs = await createTeamJobs(context, {
-    recipients: await listTeamRecipients(database, booking, user.id),
-    bookingId,
-    topic: { type: 'review', reviewId },
-  });
+  const jobs = await createTeamJobs(context, [
+    {
+      recipients: await listTeamRecipients(database, booking, user.id),
+      bookingId,
+      topic: { type: 'review', reviewId },
+    },
+  ]);
   await insertJobs(database, jobs);
 }
 
@@ -133,14 +179,16 @@ export function createReminderJobs(
 
 async function createMessagePushJobs(
   context: ServerDependencies,
-  { id: messageId, conversationId, senderId }: Message,
+  { id: messageId, conversationId, senderId }: StoredMessage,
 ): Promise<Job[]> {
   const { database } = context;
   const conversation = await findConversationState(database, conversationId);
   if (!conversation) return [];
-  return createTeamPushJobs(context, {
-    recipients: await listTeamRecipients(database, conversation, senderId),
-    bookingId: conversation.bookingId,
-    topic: { type: 'message', messageId },
-  });
+  return createTeamPushJobs(context, [
+    {
+      recipients: await listTeamRecipients(database, conversation, senderId),
+      bookingId: conversation.bookingId,
+      topic: { type: 'message', messageId },
+    },
+  ]);
 }

@@ -4,7 +4,7 @@ import type { Job, TeamTopic } from '../../models/notifications/jobs';
 import type { TeamRecipient } from '../../models/notifications/recipients';
 import { listPushDevices } from './recipients';
 
-interface TeamDelivery {
+export interface TeamDelivery {
   recipients: TeamRecipient[];
   bookingId: string;
   topic: TeamTopic;
@@ -12,10 +12,10 @@ interface TeamDelivery {
 
 export async function createTeamJobs(
   dependencies: ServerDependencies,
-  delivery: TeamDelivery,
+  deliveries: TeamDelivery[],
 ): Promise<Job[]> {
-  const pushJobs = await createTeamPushJobs(dependencies, delivery);
-  return [...pushJobs, ...createTeamEmailJobs(delivery)];
+  const pushJobs = await createTeamPushJobs(dependencies, deliveries);
+  return [...pushJobs, ...deliveries.flatMap(createTeamEmailJobs)];
 }
 
 export function createTeamEmailJobs({
@@ -33,12 +33,20 @@ export function createTeamEmailJobs({
 
 export async function createTeamPushJobs(
   dependencies: ServerDependencies,
-  { recipients, bookingId, topic }: TeamDelivery,
+  deliveries: TeamDelivery[],
 ): Promise<Job[]> {
-  const userIds = recipients.map(({ userId }) => userId);
-  const devices = await listPushDevices(dependencies, userIds);
-  return devices.map(({ userId, sessionTokenHash }) => ({
-    task: 'send_team_push',
-    payload: { userId, sessionTokenHash, bookingId, topic },
-  }));
+  const userIds = deliveries.flatMap(({ recipients }) =>
+    recipients.map(({ userId }) => userId),
+  );
+  const devices = await listPushDevices(dependencies, [...new Set(userIds)]);
+  return deliveries.flatMap(({ recipients, bookingId, topic }) =>
+    devices
+      .filter((device) =>
+        recipients.some(({ userId }) => userId === device.userId),
+      )
+      .map(({ userId, sessionTokenHash }) => ({
+        task: 'send_team_push',
+        payload: { userId, sessionTokenHash, bookingId, topic },
+      })),
+  );
 }
