@@ -32,8 +32,13 @@ export function invalidateAfterSave(queryClient: QueryClient): void {
   });
 }
 
-export function isIdleBackgroundQuery({ meta, state }: Query): boolean {
-  return Boolean(meta?.isBackground) && state.fetchStatus !== 'fetching';
+/** Reads `meta` from each observer, because a screen can show a query that is also kept loaded in the background. */
+export function isIdleBackgroundQuery({ observers, state }: Query): boolean {
+  return (
+    observers.length > 0 &&
+    observers.every(({ options }) => options.meta?.isBackground) &&
+    state.fetchStatus !== 'fetching'
+  );
 }
 
 /** Like `invalidateQueries`, which alone would accept the response in flight of a first load or an inactive query. */

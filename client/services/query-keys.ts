@@ -20,3 +20,8 @@ export function getKeyShopId([scope, shopId]: QueryKey): string | null {
 export function getKeyName(queryKey: QueryKey): unknown {
   return queryKey[2];
 }
+
+/** Returns the rest of those `parts`. */
+export function getKeyArguments(queryKey: QueryKey): unknown[] {
+  return queryKey.slice(3);
+}

@@ -6,51 +6,75 @@ import { Screen } from '@/components/layout/screen';
 import { useMemberships } from '@/hooks/data/account';
 import { combineQueries } from '@/hooks/data/loadable';
 import { useNow } from '@/hooks/use-now';
+import { useSheet } from '@/hooks/use-sheet';
 import type { TabScreenProps } from '@/navigation/types';
 import { useColors } from '@/theme';
-import { DaySummary } from './summary/day-summary';
+import { StaffDaySheet } from './controls/action-sheets';
+import { CalendarToolbar } from './controls/calendar-toolbar';
+import { TodayHeader } from './controls/today-header';
+import { WeekStaffSwitcher } from './controls/week-staff-switcher';
+import type { ColumnKey } from './layout/timeline-view';
+import { PeriodSummary } from './summary/period-summary';
 import { Timeline } from './timeline/timeline';
-import { TodayHeader } from './today-header';
 import { TodaySkeleton } from './today-skeleton';
 import { useStyles } from './today-styles';
-import { useDaySchedule } from './use-day-schedule';
+import { useCalendarPeriod, type CalendarPeriod } from './use-calendar-period';
+import { useTimelineView } from './use-timeline-view';
 
-export function TodayScreen({
-  navigation,
-}: TabScreenProps<'Today'>): ReactNode {
+export function TodayScreen(props: TabScreenProps<'Today'>): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const now = useNow();
+  const { openSheet } = useSheet();
   const [isSummaryVisible, setIsSummaryVisible] = useState(true);
+  const period = useCalendarPeriod(props, now.today);
+  const viewQuery = useTimelineView(period);
   const query = combineQueries({
-    day: useDaySchedule(now.today),
+    view: viewQuery,
     // Included so that a refresh also updates the number of requests.
     memberships: useMemberships(),
   });
+  const weekStaffId = period.range.staffId;
+
+  function openColumn({ date, staffId }: ColumnKey): void {
+    if (weekStaffId) period.showDay(date);
+    else openSheet(<StaffDaySheet period={period} staffId={staffId} />);
+  }
 
   return (
-    <Screen header={<TodayHeader date={now.today} />} query={query}>
+    <Screen
+      header={<TodayHeader period={period} today={now.today} />}
+      query={query}
+    >
+      <CalendarToolbar period={period} today={now.today} />
+      {weekStaffId && (
+        <WeekStaffSwitcher period={period} staffId={weekStaffId} />
+      )}
       <QueryView
         query={query}
-        subject="today's schedule"
+        subject={describePeriod(period, now.today)}
         skeleton={<TodaySkeleton />}
       >
-        {({ day }) => (
+        {({ view }) => (
           <>
             {isSummaryVisible && (
-              <DaySummary
-                day={day}
+              <PeriodSummary
+                period={period}
+                view={viewQuery.isPlaceholder ? undefined : view}
                 now={now}
                 onOpenRequests={() =>
-                  navigation.navigate('Bookings', { preset: 'requests' })
+                  props.navigation.navigate('Bookings', { preset: 'requests' })
                 }
               />
             )}
             <TimezoneNote style={styles.timezoneNote} />
             <Timeline
-              view={{ kind: 'day', day }}
+              view={view}
+              isLoading={viewQuery.isPlaceholder}
               now={now}
               onRefresh={query.refetch}
+              onSwipe={period.shiftPeriod}
+              onPressColumn={openColumn}
               cornerButton={
                 <IconButton
                   icon={isSummaryVisible ? 'chevrons-up' : 'chevrons-down'}
@@ -65,4 +89,12 @@ export function TodayScreen({
       </QueryView>
     </Screen>
   );
+}
+
+function describePeriod(
+  { date, range }: CalendarPeriod,
+  today: string,
+): string {
+  if (range.staffId) return 'this week';
+  return date === today ? "today's schedule" : 'this day';
 }

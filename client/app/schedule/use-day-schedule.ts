@@ -1,11 +1,26 @@
-import { canActForStaff, type Booking, type StaffMember } from '@dayline/core';
+import {
+  canActForStaff,
+  listDates,
+  SCHEDULED_STATUSES,
+  type Booking,
+  type Formatter,
+  type Service,
+  type StaffMember,
+} from '@dayline/core';
 import { useMemo } from 'react';
-import { useDayBookings } from '@/hooks/data/day-bookings';
+import type { DateRange } from '@/components/calendar/date-range';
+import {
+  useRangeBookings,
+  type BookingRange,
+} from '@/hooks/data/day-bookings';
 import { combineQueries, type Loadable } from '@/hooks/data/loadable';
 import { useSchedule, type ShopSchedule } from '@/hooks/data/schedule';
 import { useServices } from '@/hooks/data/services';
 import { useStaff } from '@/hooks/data/staff';
+import { useCachedList } from '@/hooks/offline/offline-bookings';
 import { useCurrentShop } from '@/hooks/use-current-shop';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { listEntries, type ScheduleEntry } from './entries';
 
 export interface DaySchedule {
@@ -13,31 +28,79 @@ export interface DaySchedule {
   schedule: ShopSchedule;
   /** Those whose bookings the user may see. */
   staff: StaffMember[];
+  services: Service[];
   bookings: Booking[];
   entries: ScheduleEntry[];
 }
 
-/** `data` keeps its identity until the server's data changes, so the timeline's layout can be memoized. */
-export function useDaySchedule(date: string): Loadable<DaySchedule> {
+/** Loads a schedule for each date of `range`. `data` keeps its identity until the server's data changes, so the timeline's layout can be memoized. */
+export function useDaySchedules(range: BookingRange): Loadable<DaySchedule[]> {
   const { membership } = useCurrentShop();
+  const formatter = useFormatter();
+  const { bookingsQuery, dates } = useAvailableBookings(range);
   const query = combineQueries({
-    bookings: useDayBookings(date),
+    bookings: bookingsQuery,
     services: useServices(),
     staff: useStaff(),
-    schedule: useSchedule({ from: date, to: date }),
+    schedule: useSchedule(dates),
   });
   const { bookings, services, staff, schedule } = query.data ?? {};
+  const { from, to } = dates;
 
   const data = useMemo(() => {
     if (!bookings || !services || !staff || !schedule) return;
-    return {
-      date,
-      schedule,
-      staff: staff.filter(({ id }) => canActForStaff(membership, id)),
-      bookings,
-      entries: listEntries(bookings, services),
-    };
-  }, [date, membership, bookings, services, staff, schedule]);
+    const visibleStaff = staff.filter(({ id }) =>
+      canActForStaff(membership, id),
+    );
+    const bookingsByDate = groupByDate(bookings, formatter);
+    return listDates(from, to).map((date) => {
+      const dayBookings = bookingsByDate.get(date) ?? [];
+      return {
+        date,
+        schedule,
+        staff: visibleStaff,
+        services,
+        bookings: dayBookings,
+        entries: listEntries(dayBookings, services),
+      };
+    });
+  }, [from, to, membership, formatter, bookings, services, staff, schedule]);
 
   return { ...query, data };
+}
+
+/** A week that cannot be loaded falls back on those of its dates that are stored for offline reading. */
+function useAvailableBookings({ from, to, staffId }: BookingRange): {
+  bookingsQuery: Loadable<Booking[]>;
+  dates: DateRange;
+} {
+  const isOnline = useIsOnline();
+  const query = useRangeBookings({ from, to, staffId });
+  const cachedList = useCachedList(
+    useMemo(
+      () => ({ from, to, staffId, status: SCHEDULED_STATUSES }),
+      [from, to, staffId],
+    ),
+  );
+  const isUnavailable = !query.data && (!isOnline || query.error !== null);
+  if (!isUnavailable || !cachedList) {
+    return { bookingsQuery: query, dates: { from, to } };
+  }
+  const { bookings, dataUpdatedAt, partialRange } = cachedList;
+  return {
+    bookingsQuery: { ...query, data: bookings, dataUpdatedAt },
+    dates: partialRange ?? { from, to },
+  };
+}
+
+function groupByDate(
+  bookings: Booking[],
+  formatter: Formatter,
+): Map<string, Booking[]> {
+  const bookingsByDate = new Map<string, Booking[]>();
+  for (const booking of bookings) {
+    const date = formatter.getDate(booking.startAt);
+    bookingsByDate.set(date, [...(bookingsByDate.get(date) ?? []), booking]);
+  }
+  return bookingsByDate;
 }

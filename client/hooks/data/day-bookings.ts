@@ -1,6 +1,7 @@
-import type { ApiClient } from '@dayline/api-client';
+import { getRecoveryInterval, type ApiClient } from '@dayline/api-client';
 import {
   INTEGER_BOUNDS,
+  MS_PER_MINUTE,
   SCHEDULED_STATUSES,
   type Booking,
   type BookingDetail,
@@ -9,41 +10,68 @@ import {
   useQuery,
   type QueryClient,
   type QueryKey,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type { DateRange } from '@/components/calendar/date-range';
 import { patchQueries } from '@/services/query-client';
-import { getShopKey } from '@/services/query-keys';
+import { getKeyArguments, getShopKey } from '@/services/query-keys';
+import { useNow } from '../use-now';
 import { loadAllPages } from './all-pages';
+import { hasOfflineDate, SHORT_RETENTION } from './retention';
+import { shareItemsById } from './share-items';
 import { useShopApi } from './use-shop-api';
 
-interface DayQuery {
-  queryKey: QueryKey;
-  queryFn: () => Promise<BookingDetail[]>;
+const BACKGROUND_INTERVAL_MS = 15 * MS_PER_MINUTE;
+
+/** One date of every staff member, or several dates of `staffId`. */
+export interface BookingRange extends DateRange {
+  staffId?: string;
 }
 
-/** The query for every booking of `date`, of any status, earliest first. */
-export function createDayQuery(
-  api: ApiClient,
-  shopId: string,
-  date: string,
-): DayQuery {
-  const query = { from: date, to: date, limit: INTEGER_BOUNDS.pageSize.max };
+type RangeQuery = UseQueryOptions<BookingDetail[]>;
+
+/** For bookings that are on no screen: neither a save nor navigation refetches them. */
+export const BACKGROUND_OPTIONS: Partial<RangeQuery> = {
+  meta: { isBackground: true },
+  staleTime: BACKGROUND_INTERVAL_MS,
+  refetchInterval: (query) =>
+    getRecoveryInterval(query) || BACKGROUND_INTERVAL_MS,
+};
+
+/** The query for every booking of `range`, of any status, earliest first. */
+export function createRangeQuery(
+  { api, shopId }: { api: ApiClient; shopId: string },
+  { from, to, staffId }: BookingRange,
+  today: string,
+): RangeQuery {
+  const query = { from, to, staffId, limit: INTEGER_BOUNDS.pageSize.max };
+  const keyArguments = staffId ? [from, to, staffId] : [from];
+  const isStored = !staffId && hasOfflineDate({ from, to }, today);
   return {
-    queryKey: getShopKey(shopId, 'day-bookings', date),
+    queryKey: getShopKey(shopId, 'day-bookings', ...keyArguments),
     queryFn: () =>
       loadAllPages((cursor) =>
         api.listBookingDetails(shopId, { ...query, cursor }),
       ),
+    structuralSharing: shareItemsById,
+    ...(!isStored && SHORT_RETENTION),
   };
 }
 
-/** Loads every booking of `date` that was not declined or cancelled, earliest first. */
-export function useDayBookings(date: string): UseQueryResult<Booking[]> {
-  const { api, shopId } = useShopApi();
+/** Loads every booking of `range` that was not declined or cancelled, earliest first. An unchanged booking keeps its identity. */
+export function useRangeBookings(
+  range: BookingRange,
+): UseQueryResult<Booking[]> {
+  const { today } = useNow();
   return useQuery({
-    ...createDayQuery(api, shopId, date),
+    ...createRangeQuery(useShopApi(), range, today),
     select: selectScheduledBookings,
   });
+}
+
+export function useDayBookings(date: string): UseQueryResult<Booking[]> {
+  return useRangeBookings({ from: date, to: date });
 }
 
 function selectScheduledBookings(bookings: BookingDetail[]): Booking[] {
@@ -59,7 +87,24 @@ export function hasCachedDays(
     .some(([, bookings]) => bookings !== undefined);
 }
 
-/** Moves `booking` to `date` among the cached days, each of which keeps its age. */
+/** Returns the bookings of the most recently loaded range that holds `date` of `staffId`. They can include other dates and staff. */
+export function listCachedBookings(
+  queryClient: QueryClient,
+  shopId: string,
+  date: string,
+  staffId: string,
+): Booking[] {
+  const [query] = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: getShopKey(shopId, 'day-bookings') })
+    .filter(({ queryKey }) => isInKeyRange(queryKey, date, staffId))
+    .sort(
+      (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+    );
+  return (query && queryClient.getQueryData<Booking[]>(query.queryKey)) ?? [];
+}
+
+/** Moves `booking` to `date` among the cached ranges, each of which keeps its age. */
 export function cacheDayBooking(
   queryClient: QueryClient,
   booking: BookingDetail,
@@ -71,7 +116,7 @@ export function cacheDayBooking(
     (bookings, queryKey) =>
       bookings
         .filter(({ id }) => id !== booking.id)
-        .concat(getKeyDate(queryKey) === date ? [booking] : [])
+        .concat(isInKeyRange(queryKey, date, booking.staffId) ? [booking] : [])
         .sort(compareBookings),
   );
 }
@@ -88,7 +133,7 @@ export function removeDayBooking(
   );
 }
 
-/** Removes the cached days before `today` that no screen shows. */
+/** Removes the cached ranges that end before `today` and that no screen uses. */
 export function removePastDays(
   queryClient: QueryClient,
   shopId: string,
@@ -97,12 +142,23 @@ export function removePastDays(
   queryClient.removeQueries({
     queryKey: getShopKey(shopId, 'day-bookings'),
     type: 'inactive',
-    predicate: ({ queryKey }) => getKeyDate(queryKey) < today,
+    predicate: ({ queryKey }) => getKeyRange(queryKey).to < today,
   });
 }
 
-function getKeyDate(queryKey: QueryKey): string {
-  return String(queryKey.at(-1));
+function getKeyRange(queryKey: QueryKey): BookingRange {
+  const [from = '', to = from, staffId] = getKeyArguments(queryKey).map(String);
+  return { from, to, staffId };
+}
+
+function isInKeyRange(
+  queryKey: QueryKey,
+  date: string,
+  staffId: string,
+): boolean {
+  const range = getKeyRange(queryKey);
+  const hasStaffMember = !range.staffId || range.staffId === staffId;
+  return hasStaffMember && range.from <= date && date <= range.to;
 }
 
 /** The server's order. */

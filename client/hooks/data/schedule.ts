@@ -16,17 +16,19 @@ import {
   skipToken,
   useQueries,
   useQuery,
-  type QueryKey,
+  type QueryClient,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { DateRange } from '@/components/calendar/date-range';
-import { getShopKey } from '@/services/query-keys';
+import { getKeyArguments, getShopKey } from '@/services/query-keys';
 import { useCurrentShop } from '../use-current-shop';
 import { useNow } from '../use-now';
 import { loadAllPages } from './all-pages';
 import { useDateHours, useDaysOff, useHours } from './hours';
 import { combineQueries, type Loadable } from './loadable';
+import { hasOfflineDate, SHORT_RETENTION } from './retention';
 import { useShopApi } from './use-shop-api';
 
 /** The slot rule's schedule, with the ids and labels that screens need. */
@@ -34,11 +36,6 @@ export interface ShopSchedule extends Schedule {
   hours: HoursRange[];
   daysOff: DayOff[];
   timeBlocks: (TimeBlock & Interval)[];
-}
-
-interface WeekQuery {
-  queryKey: QueryKey;
-  queryFn: () => Promise<TimeBlock[]>;
 }
 
 /** Loads a schedule that is complete for `dates`. `data` keeps its identity until the server's data changes. */
@@ -81,12 +78,26 @@ export function useTimeBlocks({
   to,
 }: DateRange): Loadable<ShopSchedule['timeBlocks']> {
   const { api, shopId } = useShopApi();
+  const { today } = useNow();
   const sundays = listDates(getSunday(from), to).filter(
     (date) => getWeekday(date) === 0,
   );
   return useQueries({
-    queries: sundays.map((sunday) => createWeekQuery(api, shopId, sunday)),
+    queries: sundays.map((sunday) => createWeekQuery(api, shopId, sunday, today)),
     combine: joinWeeks,
+  });
+}
+
+/** Removes the cached weeks that end before `today` and that no screen uses. */
+export function removePastTimeBlocks(
+  queryClient: QueryClient,
+  shopId: string,
+  today: string,
+): void {
+  queryClient.removeQueries({
+    queryKey: getShopKey(shopId, 'time-blocks'),
+    type: 'inactive',
+    predicate: ({ queryKey }) => String(getKeyArguments(queryKey)[0]) < getSunday(today),
   });
 }
 
@@ -117,7 +128,8 @@ function createWeekQuery(
   api: ApiClient,
   shopId: string,
   sunday: string,
-): WeekQuery {
+  today: string,
+): UseQueryOptions<TimeBlock[]> {
   const query = {
     from: sunday,
     to: addDays(sunday, DAYS_PER_WEEK - 1),
@@ -129,6 +141,7 @@ function createWeekQuery(
       loadAllPages((cursor) =>
         api.listTimeBlocks(shopId, { ...query, cursor }),
       ),
+    ...(!hasOfflineDate(query, today) && SHORT_RETENTION),
   };
 }
 

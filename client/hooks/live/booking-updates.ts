@@ -17,7 +17,7 @@ import {
 import { getKeyName, getShopKey } from '@/services/query-keys';
 import type { Runtime } from '@/services/runtime';
 import { cacheDayBooking, removeDayBooking } from '../data/day-bookings';
-import { FUTURE_DAY_COUNT } from '../offline/offline-bookings';
+import { FUTURE_DAY_COUNT } from '../data/retention';
 
 /** The queries that hold bookings, or figures that follow from them. */
 const BOOKING_QUERY_NAMES = new Set<unknown>([

@@ -4,6 +4,7 @@ import { getKeyName, MEMBERSHIPS_KEY } from '@/services/query-keys';
 import type { Runtime } from '@/services/runtime';
 import { createBatchQueue } from './batch-queue';
 import { refreshBookings } from './booking-updates';
+import { refreshSchedule } from './schedule-updates';
 
 /** Keeps the query cache in step with the socket. Returns the function that stops it. */
 export function startLiveUpdates(runtime: Runtime): () => void {
@@ -11,6 +12,11 @@ export function startLiveUpdates(runtime: Runtime): () => void {
   const frameQueue = createBatchQueue<ServerFrame>((frames) =>
     applyFrames(runtime, frames),
   );
+  const shopIdQueue = createBatchQueue<string>(async (shopIds) => {
+    await Promise.all(
+      [...new Set(shopIds)].map((id) => refreshSchedule(queryClient, id)),
+    );
+  });
 
   const unsubscribe = connection.subscribe((event) => {
     switch (event.type) {
@@ -25,6 +31,9 @@ export function startLiveUpdates(runtime: Runtime): () => void {
           { cancelRefetch: false },
         );
         break;
+      case 'schedule.updated':
+        shopIdQueue.addItem(event.data.shopId);
+        break;
       case 'booking.updated':
       case 'message.new':
       case 'message.read':
@@ -35,10 +44,11 @@ export function startLiveUpdates(runtime: Runtime): () => void {
   return () => {
     unsubscribe();
     frameQueue.clearItems();
+    shopIdQueue.clearItems();
   };
 }
 
-/** Every kind of frame can change a badge or a conversation. */
+/** Each of these frames can change a badge or a conversation. */
 async function applyFrames(
   runtime: Runtime,
   frames: ServerFrame[],

@@ -1,9 +1,6 @@
-import { getRecoveryInterval } from '@dayline/api-client';
 import {
-  addDays,
   INTEGER_BOUNDS,
   listDates,
-  MS_PER_MINUTE,
   type BookingDetail,
   type BookingQuery,
   type List,
@@ -12,14 +9,14 @@ import {
   useQueries,
   useQuery,
   useQueryClient,
-  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { getShopKey } from '@/services/query-keys';
 import { useUser } from '../data/account';
-import { createDayQuery, removePastDays } from '../data/day-bookings';
-import { useTimeBlocks } from '../data/schedule';
+import { BACKGROUND_OPTIONS, createRangeQuery, removePastDays } from '../data/day-bookings';
+import { getOfflineDates } from '../data/retention';
+import { removePastTimeBlocks, useTimeBlocks } from '../data/schedule';
 import { useShopApi } from '../data/use-shop-api';
 import { useCurrentShop } from '../use-current-shop';
 import { useNow } from '../use-now';
@@ -29,17 +26,6 @@ import {
   type CachedList,
 } from './cached-list';
 
-export const FUTURE_DAY_COUNT = 7;
-const BACKGROUND_INTERVAL_MS = 15 * MS_PER_MINUTE;
-
-/** A later day is on no screen while online, so neither a save nor navigation refetches it. */
-const BACKGROUND_OPTIONS: Partial<UseQueryOptions<BookingDetail[]>> = {
-  meta: { isBackground: true },
-  staleTime: BACKGROUND_INTERVAL_MS,
-  refetchInterval: (query) =>
-    getRecoveryInterval(query) || BACKGROUND_INTERVAL_MS,
-};
-
 /** Keeps loaded what offline reading needs, beyond what Today itself loads. */
 export function useOfflinePrefetch(): void {
   const queryClient = useQueryClient();
@@ -48,9 +34,9 @@ export function useOfflinePrefetch(): void {
   useUser();
   useRequests();
   useOfflineDays(today);
-  useTimeBlocks({ from: today, to: addDays(today, FUTURE_DAY_COUNT) });
+  useTimeBlocks(getOfflineDates(today));
   useEffect(
-    () => removePastDays(queryClient, shopId, today),
+    () => {removePastDays(queryClient, shopId, today); removePastTimeBlocks(queryClient, shopId, today);},
     [queryClient, shopId, today],
   );
 }
@@ -87,11 +73,12 @@ function useRequests(): UseQueryResult<List<BookingDetail>> {
 
 /** Returns `today` and the following days, up to the first that has not loaded. */
 function useOfflineDays(today: string): BookingSnapshot[] {
-  const { api, shopId } = useShopApi();
+  const shopApi = useShopApi();
+  const { from, to } = getOfflineDates(today);
   return useQueries({
-    queries: listDates(today, addDays(today, FUTURE_DAY_COUNT)).map((date) => ({
+    queries: listDates(from, to).map((date) => ({
       ...(date !== today && BACKGROUND_OPTIONS),
-      ...createDayQuery(api, shopId, date),
+      ...createRangeQuery(shopApi, { from: date, to: date }, today),
     })),
     combine: listLoadedDays,
   });

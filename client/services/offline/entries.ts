@@ -103,7 +103,9 @@ function listQueriesByPriority(
   queryClient: QueryClient,
   openShopId: string | null,
 ): Query[] {
-  function isStorable({ queryKey, state }: Query): boolean {
+  function isStorable({ queryKey, state, gcTime }: Query): boolean {
+    // A date that was only browsed has a finite `gcTime`.
+    if (gcTime !== Infinity) return false;
     if (!isOfflineKey(queryKey) || state.data === undefined) return false;
     const shopId = getKeyShopId(queryKey);
     return !shopId || findCachedMembership(queryClient, shopId) !== undefined;

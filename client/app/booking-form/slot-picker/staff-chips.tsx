@@ -13,12 +13,14 @@ interface StaffChipsProps {
   staff: StaffMember[];
   /** Null for Anyone. */
   selectedId: string | null;
+  offersAnyone?: boolean;
   onSelect: (staffId: string | null) => void;
 }
 
 export function StaffChips({
   staff,
   selectedId,
+  offersAnyone = true,
   onSelect,
 }: StaffChipsProps): ReactNode {
   const styles = useStyles();
@@ -43,12 +45,12 @@ export function StaffChips({
       style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
-      <Chip
+{offersAnyone && <Chip
         role="radio"
         label="Anyone"
         isSelected={selectedId === null}
         onPress={() => onSelect(null)}
-      />
+      />}
       {staff.map(({ id, displayName, photoId }) => (
         <View key={id} onLayout={id === selectedId ? revealChip : undefined}>
           <Chip

@@ -11,8 +11,11 @@ import type { Tone } from '@/theme';
 import { useIsCompact } from '../use-is-compact';
 import { useStyles } from './stat-tiles-styles';
 
+const LOADING_VALUE = '–';
+
 interface StatTilesProps {
-  bookings: Booking[];
+  /** Undefined while they load. */
+  bookings: Booking[] | undefined;
   onOpenRequests: () => void;
 }
 
@@ -23,7 +26,7 @@ export function StatTiles({
   const styles = useStyles();
   const formatter = useFormatter();
   const { shop, membership } = useCurrentShop();
-  const bookedMinor = bookings
+  const bookedMinor = (bookings ?? [])
     .filter(({ status }) => isOccupyingStatus(status))
     .reduce((sum, { priceMinor }) => sum + priceMinor, 0);
 
@@ -39,13 +42,13 @@ export function StatTiles({
       <StatTile
         icon="calendar"
         tone="blue"
-        value={String(bookings.length)}
-        label={bookings.length === 1 ? 'Booking' : 'Bookings'}
+        value={bookings ? String(bookings.length) : LOADING_VALUE}
+        label={bookings?.length === 1 ? 'Booking' : 'Bookings'}
       />
       <StatTile
         icon="trending-up"
         tone="primary"
-        value={formatter.formatPrice(bookedMinor, shop.currency)}
+        value={bookings ? formatter.formatPrice(bookedMinor, shop.currency) : LOADING_VALUE}
         label="Booked"
       />
     </View>

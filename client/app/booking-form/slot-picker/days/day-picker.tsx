@@ -1,10 +1,9 @@
 import { addDays, DAYS_PER_WEEK } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { MonthCalendar } from '@/components/calendar/month-calendar';
+import { DateSheet } from '@/components/calendar/date-sheet';
 import { IconButton } from '@/components/controls/icon-button';
 import { Text } from '@/components/display/text';
-import { Sheet } from '@/components/sheets/sheet';
 import type { SlotCriteria } from '@/hooks/data/slots';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
@@ -28,19 +27,11 @@ export function DayPicker({
   const colors = useColors();
   const formatter = useFormatter();
   const { today } = useNow();
-  const { openSheet, closeSheet } = useSheet();
+  const { openSheet } = useSheet();
 
   function openCalendar(): void {
     openSheet(
-      <Sheet title="Choose a date">
-        <MonthCalendar
-          selection={{ from: selectedDate, to: selectedDate }}
-          onSelectDate={(date) => {
-            closeSheet();
-            onSelectDate(date);
-          }}
-        />
-      </Sheet>,
+      <DateSheet title="Choose a date" selection={{ from: selectedDate, to: selectedDate }} onSelectDate={onSelectDate} />,
     );
   }
 

@@ -1,4 +1,6 @@
+import { isSameYear } from '@dayline/core';
 import type { ReactNode } from 'react';
+import { DateSheet } from '@/components/calendar/date-sheet';
 import { IconButton } from '@/components/controls/icon-button';
 import { Touchable } from '@/components/controls/touchable';
 import { Icon } from '@/components/display/icon';
@@ -6,21 +8,43 @@ import { Text } from '@/components/display/text';
 import { TabHeader } from '@/components/layout/header';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useSheet } from '@/hooks/use-sheet';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useColors } from '@/theme';
+import type { CalendarPeriod } from '../use-calendar-period';
+import { useIsCompact } from '../use-is-compact';
 import { useStyles } from './today-header-styles';
-import { useIsCompact } from './use-is-compact';
 
-export function TodayHeader({ date }: { date: string }): ReactNode {
+interface TodayHeaderProps {
+  period: CalendarPeriod;
+  today: string;
+}
+
+export function TodayHeader({ period, today }: TodayHeaderProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const formatter = useFormatter();
   const navigation = useStackNavigation();
   const isCompact = useIsCompact();
   const { shop } = useCurrentShop();
+  const { openSheet } = useSheet();
+  const { date, range } = period;
+
+  function formatTitle(): string {
+    if (range.staffId) return formatter.formatDateRange(range.from, range.to, today);
+    if (!isSameYear(date, today)) return formatter.formatDate(date, 'shortWithYear');
+    return formatter.formatDate(date, isCompact ? 'medium' : 'heading');
+  }
+
+  function openCalendar(): void {
+    openSheet(
+      <DateSheet title="Go to date" selection={range} onSelectDate={period.selectDate} />,
+    );
+  }
+
   return (
     <TabHeader
-      title={formatter.formatDate(date, isCompact ? 'medium' : 'heading')}
+      title={formatTitle()}
       subtitle={
         <Touchable
           aria-label={`${shop.name}, switch shop`}
@@ -40,13 +64,15 @@ export function TodayHeader({ date }: { date: string }): ReactNode {
         </Touchable>
       }
       trailing={
+<>
+<IconButton icon="calendar" label="Go to date" variant="raised" onPress={openCalendar} />
         <IconButton
           icon="plus"
           label="New booking"
           variant="primary"
           requiresNetwork
-          onPress={() => navigation.navigate('NewBooking')}
-        />
+          onPress={() => navigation.navigate('NewBooking', { date, staffId: range.staffId })}
+        /></>
       }
     />
   );

@@ -4,7 +4,7 @@ export const useStyles = createStyles(() => ({
   summary: {
     gap: spacing.sm,
     paddingHorizontal: GUTTER,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
   },
 }));

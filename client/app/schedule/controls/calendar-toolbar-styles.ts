@@ -1,0 +1,33 @@
+import { createStyles, GUTTER, radius, spacing, TOUCH_TARGET } from '@/theme';
+
+export const useStyles = createStyles((colors) => ({
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: GUTTER,
+  },
+  narrowToolbar: { gap: 0, paddingRight: spacing.sm },
+  stepper: { flexDirection: 'row', marginRight: 'auto' },
+  // Inset, so that a control of 44 pt looks lighter than the header's buttons.
+  pill: {
+    position: 'absolute',
+    top: spacing.xs,
+    bottom: spacing.xs,
+    left: 0,
+    right: 0,
+    borderRadius: radius.full,
+    backgroundColor: colors.card,
+    boxShadow: colors.cardShadow,
+  },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+  },
+  pillButton: { paddingHorizontal: spacing.md },
+  disabled: { opacity: 0.5 },
+}));

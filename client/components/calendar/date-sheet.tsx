@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useSheet } from '@/hooks/use-sheet';
+import { Sheet } from '../sheets/sheet';
+import type { DateRange } from './date-range';
+import { MonthCalendar } from './month-calendar';
+
+interface DateSheetProps {
+  title: string;
+  selection: DateRange;
+  onSelectDate: (date: string) => void;
+}
+
+/** Picks one date and closes. */
+export function DateSheet({
+  title,
+  selection,
+  onSelectDate,
+}: DateSheetProps): ReactNode {
+  const { closeSheet } = useSheet();
+  return (
+    <Sheet title={title}>
+      <MonthCalendar
+        selection={selection}
+        onSelectDate={(date) => {
+          closeSheet();
+          onSelectDate(date);
+        }}
+      />
+    </Sheet>
+  );
+}

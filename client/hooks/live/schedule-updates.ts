@@ -1,0 +1,26 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { refreshQueries } from '@/services/query-client';
+import { getKeyName, getShopKey } from '@/services/query-keys';
+
+/** The queries that hold a part of the schedule, or figures that follow from it. */
+const SCHEDULE_QUERY_NAMES = new Set<unknown>([
+  'booking-conflicts',
+  'date-hours',
+  'days-off',
+  'hours',
+  'past-date-hours',
+  'services',
+  'slots',
+  'time-blocks',
+]);
+
+/** Refetches those of the shop's schedule queries that are in use, and marks the others as stale. */
+export function refreshSchedule(
+  queryClient: QueryClient,
+  shopId: string,
+): Promise<void> {
+  return refreshQueries(queryClient, {
+    queryKey: getShopKey(shopId),
+    predicate: ({ queryKey }) => SCHEDULE_QUERY_NAMES.has(getKeyName(queryKey)),
+  });
+}
