@@ -247,6 +247,6 @@ export function splitDayPeriod(formattedTime: string): TimeParts {
   return { digits, dayPeriod: formattedTime.replace(digits, '').trim() };
 }
 
-function isSameYear(firstDate: string, secondDate: string): boolean {
+export function isSameYear(firstDate: string, secondDate: string): boolean {
   return firstDate.slice(0, 4) === secondDate.slice(0, 4);
 }

@@ -31,7 +31,7 @@ export type StackParams = {
   ServiceEditor: { serviceId?: string };
   Hours: undefined;
   /** `staffId` makes a new day off that person's instead of the shop's. */
-  DayOffEditor: { dayOffId?: string; staffId?: string };
+  DayOffEditor: { dayOffId?: string; staffId?: string; date?: string };
   Staff: undefined;
   StaffEditor: { staffId?: string };
   StaffHours: { staffId: string };

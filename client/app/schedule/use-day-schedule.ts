@@ -9,10 +9,7 @@ import {
 } from '@dayline/core';
 import { useMemo } from 'react';
 import type { DateRange } from '@/components/calendar/date-range';
-import {
-  useRangeBookings,
-  type BookingRange,
-} from '@/hooks/data/day-bookings';
+import { useRangeBookings, type BookingRange } from '@/hooks/data/day-bookings';
 import { combineQueries, type Loadable } from '@/hooks/data/loadable';
 import { useSchedule, type ShopSchedule } from '@/hooks/data/schedule';
 import { useServices } from '@/hooks/data/services';

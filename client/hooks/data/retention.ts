@@ -11,7 +11,10 @@ export function getOfflineDates(today: string): DateRange {
   return { from: today, to: addDays(today, FUTURE_DAY_COUNT) };
 }
 
-export function hasOfflineDate({ from, to }: DateRange, today: string): boolean {
+export function hasOfflineDate(
+  { from, to }: DateRange,
+  today: string,
+): boolean {
   const offlineDates = getOfflineDates(today);
   return from <= offlineDates.to && offlineDates.from <= to;
 }

@@ -83,7 +83,9 @@ export function useTimeBlocks({
     (date) => getWeekday(date) === 0,
   );
   return useQueries({
-    queries: sundays.map((sunday) => createWeekQuery(api, shopId, sunday, today)),
+    queries: sundays.map((sunday) =>
+      createWeekQuery(api, shopId, sunday, today),
+    ),
     combine: joinWeeks,
   });
 }
@@ -97,7 +99,8 @@ export function removePastTimeBlocks(
   queryClient.removeQueries({
     queryKey: getShopKey(shopId, 'time-blocks'),
     type: 'inactive',
-    predicate: ({ queryKey }) => String(getKeyArguments(queryKey)[0]) < getSunday(today),
+    predicate: ({ queryKey }) =>
+      String(getKeyArguments(queryKey)[0]) < getSunday(today),
   });
 }
 

@@ -14,7 +14,11 @@ import {
 import { useEffect, useMemo } from 'react';
 import { getShopKey } from '@/services/query-keys';
 import { useUser } from '../data/account';
-import { BACKGROUND_OPTIONS, createRangeQuery, removePastDays } from '../data/day-bookings';
+import {
+  BACKGROUND_OPTIONS,
+  createRangeQuery,
+  removePastDays,
+} from '../data/day-bookings';
 import { getOfflineDates } from '../data/retention';
 import { removePastTimeBlocks, useTimeBlocks } from '../data/schedule';
 import { useShopApi } from '../data/use-shop-api';
@@ -35,10 +39,10 @@ export function useOfflinePrefetch(): void {
   useRequests();
   useOfflineDays(today);
   useTimeBlocks(getOfflineDates(today));
-  useEffect(
-    () => {removePastDays(queryClient, shopId, today); removePastTimeBlocks(queryClient, shopId, today);},
-    [queryClient, shopId, today],
-  );
+  useEffect(() => {
+    removePastDays(queryClient, shopId, today);
+    removePastTimeBlocks(queryClient, shopId, today);
+  }, [queryClient, shopId, today]);
 }
 
 /** Answers `query` from the cached days and requests. Undefined if they hold none of its dates. */

@@ -6,7 +6,7 @@ import {
 } from '@dayline/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef } from 'react';
-import { createDayQuery } from '@/hooks/data/day-bookings';
+import { listCachedBookings } from '@/hooks/data/day-bookings';
 import { useServices } from '@/hooks/data/services';
 import { useStaff } from '@/hooks/data/staff';
 import { useShopApi } from '@/hooks/data/use-shop-api';
@@ -32,7 +32,7 @@ export type MoveBooking = (move: BookingMove) => Promise<boolean>;
 
 /** Confirms and saves a move, or says why it is refused. `moveBooking` keeps its identity. */
 export function useMoveBooking(): { moveBooking: MoveBooking } {
-  const { api, shopId } = useShopApi();
+  const { shopId } = useShopApi();
   const queryClient = useQueryClient();
   const formatter = useFormatter();
   const showToast = useShowToast();
@@ -46,10 +46,13 @@ export function useMoveBooking(): { moveBooking: MoveBooking } {
     return false;
   }
 
-  function listOtherBookings({ booking, startAt }: BookingMove): Booking[] {
+  function listOtherBookings({
+    booking,
+    staffId,
+    startAt,
+  }: BookingMove): Booking[] {
     const date = formatter.getDate(startAt);
-    const { queryKey } = createDayQuery(api, shopId, date);
-    const bookings = queryClient.getQueryData<Booking[]>(queryKey) ?? [];
+    const bookings = listCachedBookings(queryClient, shopId, date, staffId);
     return bookings.filter(({ id }) => id !== booking.id);
   }
 

@@ -45,12 +45,14 @@ export function StaffChips({
       style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
-{offersAnyone && <Chip
-        role="radio"
-        label="Anyone"
-        isSelected={selectedId === null}
-        onPress={() => onSelect(null)}
-      />}
+      {offersAnyone && (
+        <Chip
+          role="radio"
+          label="Anyone"
+          isSelected={selectedId === null}
+          onPress={() => onSelect(null)}
+        />
+      )}
       {staff.map(({ id, displayName, photoId }) => (
         <View key={id} onLayout={id === selectedId ? revealChip : undefined}>
           <Chip

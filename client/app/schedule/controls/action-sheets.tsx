@@ -88,7 +88,9 @@ function ScheduleRows({ date, staffId }: ScheduleRowsProps): ReactNode {
         icon="slash"
         tone="neutral"
         requiresNetwork
-        onPress={() => navigation.navigate('TimeBlockEditor', { staffId, date })}
+        onPress={() =>
+          navigation.navigate('TimeBlockEditor', { staffId, date })
+        }
       />
       {canChangeDate && (
         <>

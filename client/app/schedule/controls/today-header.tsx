@@ -31,14 +31,20 @@ export function TodayHeader({ period, today }: TodayHeaderProps): ReactNode {
   const { date, range } = period;
 
   function formatTitle(): string {
-    if (range.staffId) return formatter.formatDateRange(range.from, range.to, today);
-    if (!isSameYear(date, today)) return formatter.formatDate(date, 'shortWithYear');
+    if (range.staffId)
+      return formatter.formatDateRange(range.from, range.to, today);
+    if (!isSameYear(date, today))
+      return formatter.formatDate(date, 'shortWithYear');
     return formatter.formatDate(date, isCompact ? 'medium' : 'heading');
   }
 
   function openCalendar(): void {
     openSheet(
-      <DateSheet title="Go to date" selection={range} onSelectDate={period.selectDate} />,
+      <DateSheet
+        title="Go to date"
+        selection={range}
+        onSelectDate={period.selectDate}
+      />,
     );
   }
 
@@ -64,15 +70,26 @@ export function TodayHeader({ period, today }: TodayHeaderProps): ReactNode {
         </Touchable>
       }
       trailing={
-<>
-<IconButton icon="calendar" label="Go to date" variant="raised" onPress={openCalendar} />
-        <IconButton
-          icon="plus"
-          label="New booking"
-          variant="primary"
-          requiresNetwork
-          onPress={() => navigation.navigate('NewBooking', { date, staffId: range.staffId })}
-        /></>
+        <>
+          <IconButton
+            icon="calendar"
+            label="Go to date"
+            variant="raised"
+            onPress={openCalendar}
+          />
+          <IconButton
+            icon="plus"
+            label="New booking"
+            variant="primary"
+            requiresNetwork
+            onPress={() =>
+              navigation.navigate('NewBooking', {
+                date,
+                staffId: range.staffId,
+              })
+            }
+          />
+        </>
       }
     />
   );

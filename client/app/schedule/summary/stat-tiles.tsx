@@ -48,7 +48,11 @@ export function StatTiles({
       <StatTile
         icon="trending-up"
         tone="primary"
-        value={bookings ? formatter.formatPrice(bookedMinor, shop.currency) : LOADING_VALUE}
+        value={
+          bookings
+            ? formatter.formatPrice(bookedMinor, shop.currency)
+            : LOADING_VALUE
+        }
         label="Booked"
       />
     </View>

@@ -31,7 +31,11 @@ export function DayPicker({
 
   function openCalendar(): void {
     openSheet(
-      <DateSheet title="Choose a date" selection={{ from: selectedDate, to: selectedDate }} onSelectDate={onSelectDate} />,
+      <DateSheet
+        title="Choose a date"
+        selection={{ from: selectedDate, to: selectedDate }}
+        onSelectDate={onSelectDate}
+      />,
     );
   }
 
