@@ -46,15 +46,16 @@ export function getPageAccess(
 /** Selects the rows that customers may see. Parsing drops the fields that they may not. */
 export function buildPublicPage(content: ShopContent): PublicPage {
   const staff = content.staff.filter(({ active }) => active);
-  const services = content.services
-    .map((service) => {
-      const staffIds = listBookableStaff(service, staff).map(({ id }) => id);
-      const startTimes = service.startTimes.filter(({ staffId }) =>
-        staffIds.includes(staffId),
-      );
-      return { ...service, staffIds, startTimes };
-    })
-    .filter(({ staffIds }) => staffIds.length > 0);
+  const services = content.services.flatMap((service) => {
+    const staffIds = listBookableStaff(service, staff).map(({ id }) => id);
+    const startTimes = service.startTimes.filter(({ staffId }) =>
+      staffIds.includes(staffId),
+    );
+    const hasNoTeacher =
+      service.startTimes.length > 0 && startTimes.length === 0;
+    if (staffIds.length === 0 || hasNoTeacher) return [];
+    return { ...service, staffIds, startTimes };
+  });
 
   function isShown({ id, kind, targetId }: Photo): boolean {
     if (kind === 'shop' || kind === 'work') return true;

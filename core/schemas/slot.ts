@@ -43,6 +43,8 @@ export type Slot = z.infer<typeof slotSchema>;
 const slotDaySchema = z.object({
   date: dateSchema,
   closed: z.boolean(),
+  /** Only for a service with `startTimes`: whether a class runs that day, full or not. */
+  hasClass: z.boolean().optional(),
   slots: z.array(slotSchema),
 });
 export type SlotDay = z.infer<typeof slotDaySchema>;

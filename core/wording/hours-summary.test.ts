@@ -5,6 +5,7 @@ import {
   describeOpenStatus,
   describeOpenWeekdays,
   describePageOpenStatus,
+  listHoursExceptions,
 } from './hours-summary';
 
 const MONDAY = '2027-06-07';
@@ -126,16 +127,60 @@ describe('describePageOpenStatus', () => {
   });
 });
 
-describe('describeDayHours', () => {
+function createPage(fields) {
   const hours = [createRange(9, 12), createRange(13, 24)];
+  return { shop: { timezone }, hours, daysOff: [], dateHours: [], ...fields };
+}
 
-  it('writes each range on its own line', () => {
-    expect(describeDayHours(hours, 1, formatter)).toMatch(
+const LATE_MONDAY = {
+  date: MONDAY,
+  ranges: [{ openMin: 600, closeMin: 1260 }],
+};
+
+describe('describeDayHours', () => {
+  const sunday = '2027-06-06';
+  const page = createPage({ dateHours: [LATE_MONDAY] });
+
+  it('writes each weekly range on its own line', () => {
+    expect(describeDayHours(page, 1, sunday, formatter)).toMatch(
       /^9:00\sAM – 12:00\sPM\n1:00\sPM – Midnight$/,
     );
   });
 
   it('says Closed for a weekday with no range', () => {
-    expect(describeDayHours(hours, 2, formatter)).toBe('Closed');
+    expect(describeDayHours(page, 2, sunday, formatter)).toBe('Closed');
+  });
+
+  it("gives today the hours of today's date", () => {
+    expect(describeDayHours(page, 1, MONDAY, formatter)).toMatch(
+      /^10:00\sAM – 9:00\sPM$/,
+    );
+  });
+});
+
+describe('listHoursExceptions', () => {
+  const today = '2027-06-01';
+
+  it('orders days off and date hours by date', () => {
+    const page = createPage({
+      dateHours: [LATE_MONDAY],
+      daysOff: [{ startDate: '2027-06-03', endDate: '2027-06-04' }],
+    });
+
+    expect(listHoursExceptions(page, today, formatter)).toEqual([
+      { dates: 'Jun 3 – Jun 4', hours: 'Closed' },
+      { dates: 'Mon, Jun 7', hours: expect.stringMatching(/9:00\sPM$/) },
+    ]);
+  });
+
+  it('omits the hours of a day off', () => {
+    const page = createPage({
+      dateHours: [LATE_MONDAY],
+      daysOff: [{ startDate: MONDAY, endDate: MONDAY }],
+    });
+
+    expect(listHoursExceptions(page, today, formatter)).toEqual([
+      { dates: 'Mon, Jun 7', hours: 'Closed' },
+    ]);
   });
 });

@@ -1,9 +1,16 @@
 import type { Formatter } from '../formatter';
-import { getShopRanges, type HoursSchedule } from '../scheduling/working-hours';
-import type { WeeklyRange } from '../schemas/hours';
-import type { PublicPage } from '../schemas/public-page';
-import { listWeekdays, MINUTES_PER_DAY } from '../time/calendar-date';
+import {
+  findDayOff,
+  getShopRanges,
+  type HoursSchedule,
+} from '../scheduling/working-hours';
 import type { MinuteRange } from '../schemas/hours';
+import type { PublicPage } from '../schemas/public-page';
+import {
+  getWeekday,
+  listWeekdays,
+  MINUTES_PER_DAY,
+} from '../time/calendar-date';
 import type { WallClock } from '../time/wall-clock';
 
 /** Two consecutive days read better as a list: "Sat, Sun". */
@@ -36,12 +43,8 @@ interface PageOpenStatus {
   remainder: string;
 }
 
-export function describePageOpenStatus(
-  page: PublicPage,
-  now: WallClock,
-  formatter: Formatter,
-): PageOpenStatus {
-  const schedule = {
+function getPageSchedule(page: PublicPage): HoursSchedule {
+  return {
     timezone: page.shop.timezone,
     hours: page.hours.map((range) => ({ ...range, staffId: null })),
     daysOff: page.daysOff.map((dayOff) => ({ ...dayOff, staffId: null })),
@@ -51,7 +54,14 @@ export function describePageOpenStatus(
       workingStaffIds: null,
     })),
   };
-  const status = describeOpenStatus(schedule, now, formatter);
+}
+
+export function describePageOpenStatus(
+  page: PublicPage,
+  now: WallClock,
+  formatter: Formatter,
+): PageOpenStatus {
+  const status = describeOpenStatus(getPageSchedule(page), now, formatter);
   const [firstWord = '', ...otherWords] = status.split(' ');
   return {
     isOpen: firstWord === 'Open',
@@ -75,33 +85,80 @@ export function formatRange(formatter: Formatter, range: MinuteRange): string {
   return `${formatRangeTime(formatter, range.openMin)} – ${formatRangeTime(formatter, range.closeMin)}`;
 }
 
-/** One line for each range of `weekday`, or "Closed". */
+/** One line for each range of `weekday`, or "Closed". Today's weekday gets the hours of today's date. */
 export function describeDayHours(
-  hours: WeeklyRange[],
+  page: PublicPage,
   weekday: number,
+  today: string,
   formatter: Formatter,
 ): string {
-  const lines = hours
-    .filter((range) => range.weekday === weekday)
-    .map((range) => formatRange(formatter, range));
+  const ranges =
+    weekday === getWeekday(today)
+      ? getShopRanges(getPageSchedule(page), today)
+      : page.hours.filter((range) => range.weekday === weekday);
+  return describeRanges(ranges, formatter);
+}
+
+export interface HoursException {
+  /** "Fri, Jan 15" or "Jan 18 – Jan 19" */
+  dates: string;
+  /** One line for each range, or "Closed". */
+  hours: string;
+}
+
+/** Lists the shop's days off and hours for one date, earliest first. A day off hides the hours of its dates. */
+export function listHoursExceptions(
+  page: PublicPage,
+  today: string,
+  formatter: Formatter,
+): HoursException[] {
+  const { daysOff } = getPageSchedule(page);
+  const openDates = page.dateHours
+    .filter(({ date }) => !findDayOff(daysOff, null, date))
+    .map(({ date, ranges }) => ({ startDate: date, endDate: date, ranges }));
+  const closedDates = daysOff.map((dayOff) => ({ ...dayOff, ranges: [] }));
+  return [...openDates, ...closedDates]
+    .filter(({ endDate }) => endDate >= today)
+    .sort((first, second) => first.startDate.localeCompare(second.startDate))
+    .map(({ startDate, endDate, ranges }) => ({
+      dates:
+        startDate === endDate
+          ? formatter.formatRelativeDate(startDate, today)
+          : formatter.formatDateRange(startDate, endDate, today),
+      hours: describeRanges(ranges, formatter),
+    }));
+}
+
+function describeRanges(ranges: MinuteRange[], formatter: Formatter): string {
+  const lines = ranges.map((range) => formatRange(formatter, range));
   return lines.join('\n') || 'Closed';
 }
 
-/** "Every day", "Mon to Sat" or "Mon to Wed, Fri" */
 export function describeOpenWeekdays(
   hours: HoursSchedule['hours'],
   firstWeekday: number,
   formatter: Formatter,
 ): string {
-  const isOpenOn = (weekday: number): boolean =>
-    hours.some((range) => range.staffId === null && range.weekday === weekday);
-  const weekdays = listWeekdays(firstWeekday);
-  if (weekdays.every(isOpenOn)) return 'Every day';
+  const openWeekdays = hours
+    .filter(({ staffId }) => staffId === null)
+    .map(({ weekday }) => weekday);
+  return describeWeekdays(openWeekdays, firstWeekday, formatter);
+}
 
-  // Each group holds the names of consecutive open days.
+/** "Every day", "Mon to Sat" or "Mon to Wed, Fri" */
+export function describeWeekdays(
+  namedWeekdays: number[],
+  firstWeekday: number,
+  formatter: Formatter,
+): string {
+  const isNamed = (weekday: number): boolean => namedWeekdays.includes(weekday);
+  const weekdays = listWeekdays(firstWeekday);
+  if (weekdays.every(isNamed)) return 'Every day';
+
+  // Each group holds the names of consecutive days.
   const groups: string[][] = [[]];
   for (const weekday of weekdays) {
-    if (isOpenOn(weekday)) {
+    if (isNamed(weekday)) {
       groups.at(-1)?.push(formatter.formatWeekday(weekday, 'shortWeekday'));
     } else {
       groups.push([]);

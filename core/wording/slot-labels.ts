@@ -9,7 +9,18 @@ export function formatDayLabel(
 ): string {
   const label = formatter.formatDate(date, 'heading');
   if (day?.closed) return `${label}, closed`;
+  if (day?.hasClass === false) return `${label}, no class`;
   return day?.slots.length === 0 ? `${label}, no free times` : label;
+}
+
+/** "No class on Tue, Jan 12", for a day whose `hasClass` is false. */
+export function describeNoClass(date: string, formatter: Formatter): string {
+  return `No class on ${formatter.formatDate(date, 'medium')}`;
+}
+
+/** "3 seats left" */
+export function formatSeatsLeft(seatCount: number): string {
+  return `${formatCount(seatCount, 'seat')} left`;
 }
 
 interface SlotTile {
@@ -38,7 +49,7 @@ export function getSlotLabels({
     return { label: `${time}, current time`, digits, caption: 'Current' };
   if (seatCount === null) return { label: time, digits, caption: null };
   return {
-    label: `${time}, ${formatCount(seatCount, 'seat')} left`,
+    label: `${time}, ${formatSeatsLeft(seatCount)}`,
     digits,
     caption: `${seatCount} left`,
   };

@@ -6,8 +6,14 @@ const PAGE = {
   shop: { timezone: 'America/Los_Angeles' },
   staff: [{ id: 'maya' }, { id: 'theo' }, { id: 'imani' }],
   services: [
-    { id: 'class', capacity: 4, staffIds: ['maya', 'theo'] },
-    { id: 'fade', capacity: 1, staffIds: ['theo'] },
+    { id: 'class', capacity: 4, staffIds: ['maya', 'theo'], startTimes: [] },
+    { id: 'fade', capacity: 1, staffIds: ['theo'], startTimes: [] },
+    {
+      id: 'yoga',
+      capacity: 4,
+      staffIds: ['maya', 'theo'],
+      startTimes: [{ staffId: 'maya', weekday: 6, startMin: 600 }],
+    },
   ],
 };
 
@@ -42,6 +48,14 @@ it('defaults to Anyone and one person', () => {
 
 it("selects a service's only staff member", () => {
   expect(parseQuery({ service: 'fade' }).staffMember).toEqual({ id: 'theo' });
+});
+
+it("defaults to Anyone when a colleague can cover a class's only teacher", () => {
+  expect(parseQuery({ service: 'yoga' }).staffMember).toBeNull();
+});
+
+it('drops a staff member who teaches none of the classes', () => {
+  expect(parseQuery({ service: 'yoga', staff: 'theo' }).staffMember).toBeNull();
 });
 
 it.each([

@@ -3,7 +3,7 @@ import {
   dateSchema,
   formatCount,
   getShopPath,
-  resolveStaffMember,
+  listOfferedStaffIds,
   timestampSchema,
   toTimestamp,
   toWallClock,
@@ -31,7 +31,13 @@ export function listServiceStaff(
   { staff }: PublicPage,
   service: PublicService,
 ): PublicStaffMember[] {
-  return staff.filter(({ id }) => service.staffIds.includes(id));
+  const staffIds = listOfferedStaffIds(service);
+  return staff.filter(({ id }) => staffIds.includes(id));
+}
+
+/** A class with one teacher offers Anyone too, since a colleague who performs it may be covering. */
+export function offersAnyone(service: PublicService): boolean {
+  return service.staffIds.length > 1;
 }
 
 /** Returns null unless `query` names a service of `page`. Any other invalid value gets its default. */
@@ -43,7 +49,11 @@ export function parseChoice(
   if (!service) return null;
 
   const staffId = query.get('staff');
-  const isStaffValid = staffId === null || service.staffIds.includes(staffId);
+  const staff = listServiceStaff(page, service);
+  const staffMember = offersAnyone(service)
+    ? staff.find(({ id }) => id === staffId)
+    : staff[0];
+  const isStaffValid = staffId === null || staffId === staffMember?.id;
   const partySize = Number(query.get('party') ?? 1);
   const isPartySizeValid =
     Number.isInteger(partySize) &&
@@ -53,7 +63,7 @@ export function parseChoice(
 
   return {
     service,
-    staffMember: resolveStaffMember(listServiceStaff(page, service), staffId),
+    staffMember: staffMember ?? null,
     partySize: isPartySizeValid ? partySize : 1,
     date,
     // Without a start the flow opens on the time step, which shows the replaced values.

@@ -78,6 +78,8 @@ function RescheduleForm({ booking }: { booking: CustomerBooking }): ReactNode {
   });
   const isSlotTaken = picker.isStartLost || isSlotRefusal(reschedule.error);
   const { startAt } = picker;
+  // Another class may have another teacher.
+  const staffName = picker.isTimetabled ? 'its teacher' : booking.staffName;
 
   // Also true once a refetch shows that a request with a lost response succeeded.
   if (booking.startAt === reschedule.variables?.startAt) {
@@ -115,7 +117,7 @@ function RescheduleForm({ booking }: { booking: CustomerBooking }): ReactNode {
       backPath={bookingPath}
       aside={
         <DetailList isPlain>
-          <AppointmentRows appointment={{ ...booking, startAt }} />
+          <AppointmentRows appointment={{ ...booking, startAt, staffName }} />
         </DetailList>
       }
       footer={
@@ -157,6 +159,7 @@ function RescheduleForm({ booking }: { booking: CustomerBooking }): ReactNode {
       <SlotPicker
         picker={picker}
         staffName={booking.staffName}
+        partySize={booking.partySize}
         showsSeats={false}
         currentStartAt={booking.startAt}
         onChange={changeSelection}

@@ -1,4 +1,8 @@
-import { getShopPath, type PublicStaffMember } from '@dayline/core';
+import {
+  getShopPath,
+  listOfferedStaffIds,
+  type PublicStaffMember,
+} from '@dayline/core';
 import { Scissors } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useSearchParams } from 'react-router';
@@ -19,8 +23,8 @@ export default function ServiceStep(): ReactNode {
   const isServiceUnknown = useChoice() === null && query.has('service');
   const staffId = query.get('staff') ?? '';
   const staffMember = staff.find(({ id }) => id === staffId);
-  const staffServices = services.filter(({ staffIds }) =>
-    staffIds.includes(staffId),
+  const staffServices = services.filter((service) =>
+    listOfferedStaffIds(service).includes(staffId),
   );
 
   return (

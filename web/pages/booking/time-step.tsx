@@ -1,4 +1,4 @@
-import { formatDuration } from '@dayline/core';
+import { formatDuration, formatSeatsLeft } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Navigate, useLocation, useNavigate } from 'react-router';
 import { Button } from '@/components/controls/button';
@@ -6,7 +6,12 @@ import { Stepper } from '@/components/controls/stepper';
 import { usePublicPage } from '@/hooks/data/shop-page';
 import { useFormatter } from '@/hooks/use-formatter';
 import { getNewBookingPath } from '@/navigation/paths';
-import { getStepPath, getTotalPriceMinor, type Choice } from './choice';
+import {
+  getStepPath,
+  getTotalPriceMinor,
+  offersAnyone,
+  type Choice,
+} from './choice';
 import { SlotPicker } from './slot-picker/slot-picker';
 import { StepPage } from './step-page';
 import { SummaryFooter } from './summary-footer';
@@ -33,9 +38,13 @@ function TimePage({ choice }: { choice: Choice }): ReactNode {
     getTotalPriceMinor(choice),
     shop.currency,
   );
+  const { seatCount } = picker;
+  const partyLimit =
+    seatCount === null
+      ? `up to ${service.capacity}`
+      : formatSeatsLeft(seatCount);
   // A service's only staff member is no preference that should narrow the list of services.
-  const preferredStaffId =
-    service.staffIds.length > 1 ? staffMember?.id : undefined;
+  const preferredStaffId = offersAnyone(service) ? staffMember?.id : undefined;
 
   function changeChoice(changes: Partial<Choice>): void {
     const path = getStepPath(shop.slug, 'time', { ...choice, ...changes });
@@ -83,16 +92,19 @@ function TimePage({ choice }: { choice: Choice }): ReactNode {
       {service.capacity > 1 && (
         <Stepper
           label="How many people"
-          hint={`${unitPrice} each, up to ${service.capacity}`}
+          hint={`${unitPrice} each, ${partyLimit}`}
           value={choice.partySize}
           min={1}
-          max={service.capacity}
-          onChange={(partySize) => changeChoice({ partySize, startAt: null })}
+          max={seatCount ?? service.capacity}
+          onChange={(partySize) =>
+            changeChoice({ partySize, startAt: picker.startAt })
+          }
         />
       )}
       <SlotPicker
         picker={picker}
         staffName={staffMember?.displayName}
+        partySize={choice.partySize}
         showsSeats={service.capacity > 1}
         onChange={changeChoice}
       />

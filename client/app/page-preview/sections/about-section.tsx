@@ -2,9 +2,10 @@ import {
   describeDayHours,
   formatPhone,
   getWeekday,
+  listHoursExceptions,
   listWeekdays,
+  type HoursException,
   type PublicPage,
-  type WeeklyRange,
 } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -22,6 +23,7 @@ export function AboutSection({ page }: { page: PublicPage }): ReactNode {
   const formatter = useFormatter();
   const { today } = useNow();
   const { description, addressText, phone, countryCode } = page.shop;
+  const exceptions = listHoursExceptions(page, today, formatter);
   return (
     <View style={styles.section}>
       <FoldedText text={description} />
@@ -29,14 +31,19 @@ export function AboutSection({ page }: { page: PublicPage }): ReactNode {
         <Text variant="row" role="heading">
           Opening hours
         </Text>
-        <WeekHours hours={page.hours} />
-        {page.daysOff.map(({ startDate, endDate }, index) => (
-          <IconLine key={index} icon="calendar">
-            Closed {formatter.formatDateRange(startDate, endDate, today)}
-          </IconLine>
-        ))}
+        <WeekHours page={page} />
         <TimezoneNote />
       </View>
+      {exceptions.length > 0 && (
+        <View style={styles.group}>
+          <Text variant="row" role="heading">
+            Special hours
+          </Text>
+          {exceptions.map((exception, index) => (
+            <HoursLine key={index} {...exception} />
+          ))}
+        </View>
+      )}
       {(addressText !== '' || phone !== null) && (
         <View style={styles.group}>
           <Text variant="row" role="heading">
@@ -54,24 +61,36 @@ export function AboutSection({ page }: { page: PublicPage }): ReactNode {
   );
 }
 
-function WeekHours({ hours }: { hours: WeeklyRange[] }): ReactNode {
-  const styles = useStyles();
+function WeekHours({ page }: { page: PublicPage }): ReactNode {
   const formatter = useFormatter();
   const { firstWeekday } = useRuntime().locale;
   const { today } = useNow();
-  if (hours.length === 0) return <IconLine icon="clock">Not set yet</IconLine>;
+  if (page.hours.length === 0)
+    return <IconLine icon="clock">Not set yet</IconLine>;
 
-  return listWeekdays(firstWeekday).map((weekday) => {
-    const variant = weekday === getWeekday(today) ? 'label' : 'detail';
-    return (
-      <View key={weekday} accessible style={styles.day}>
-        <Text variant={variant}>
-          {formatter.formatWeekday(weekday, 'weekday')}
-        </Text>
-        <Text variant={variant} align="right" isTabular style={styles.ranges}>
-          {describeDayHours(hours, weekday, formatter)}
-        </Text>
-      </View>
-    );
-  });
+  return listWeekdays(firstWeekday).map((weekday) => (
+    <HoursLine
+      key={weekday}
+      dates={formatter.formatWeekday(weekday, 'weekday')}
+      hours={describeDayHours(page, weekday, today, formatter)}
+      isToday={weekday === getWeekday(today)}
+    />
+  ));
+}
+
+interface HoursLineProps extends HoursException {
+  isToday?: boolean;
+}
+
+function HoursLine({ dates, hours, isToday }: HoursLineProps): ReactNode {
+  const styles = useStyles();
+  const variant = isToday ? 'label' : 'detail';
+  return (
+    <View accessible style={styles.day}>
+      <Text variant={variant}>{dates}</Text>
+      <Text variant={variant} align="right" isTabular style={styles.ranges}>
+        {hours}
+      </Text>
+    </View>
+  );
 }

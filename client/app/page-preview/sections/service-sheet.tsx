@@ -9,6 +9,7 @@ import { Sheet } from '@/components/sheets/sheet';
 import { PhotoTiles } from './photo-tiles';
 import { useStyles } from './service-sheet-styles';
 import { ServiceTerms } from './service-terms';
+import { Timetable } from './timetable';
 
 interface ServiceSheetProps {
   page: PublicPage;
@@ -26,26 +27,30 @@ export function ServiceSheet({ page, service }: ServiceSheetProps): ReactNode {
         <FoldedText text={service.description} />
       </View>
       {photos.length > 0 && <PhotoTiles photos={photos} />}
-      <View style={styles.group}>
-        <Text variant="label" role="heading">
-          With
-        </Text>
-        <View style={styles.staff}>
-          {staff.map(({ id, displayName, photoId }) => (
-            <View key={id} style={styles.member}>
-              <Avatar name={displayName} photoId={photoId} size={32} />
-              <Text
-                variant="label"
-                weight="medium"
-                numberOfLines={2}
-                style={styles.memberName}
-              >
-                {displayName}
-              </Text>
-            </View>
-          ))}
+      {service.startTimes.length > 0 ? (
+        <Timetable service={service} staff={staff} />
+      ) : (
+        <View style={styles.group}>
+          <Text variant="label" role="heading">
+            With
+          </Text>
+          <View style={styles.staff}>
+            {staff.map(({ id, displayName, photoId }) => (
+              <View key={id} style={styles.member}>
+                <Avatar name={displayName} photoId={photoId} size={32} />
+                <Text
+                  variant="label"
+                  weight="medium"
+                  numberOfLines={2}
+                  style={styles.memberName}
+                >
+                  {displayName}
+                </Text>
+              </View>
+            ))}
+          </View>
         </View>
-      </View>
+      )}
       <Notice
         tone="blue"
         icon="eye"

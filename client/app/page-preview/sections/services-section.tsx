@@ -10,6 +10,7 @@ import { useColors } from '@/theme';
 import { ServiceSheet } from './service-sheet';
 import { ServiceTerms } from './service-terms';
 import { useStyles } from './services-section-styles';
+import { TimetableSummary } from './timetable';
 
 export function ServicesSection({ page }: { page: PublicPage }): ReactNode {
   const styles = useStyles();
@@ -41,6 +42,9 @@ export function ServicesSection({ page }: { page: PublicPage }): ReactNode {
       <View style={styles.texts}>
         <Text variant="row">{service.name}</Text>
         <ServiceTerms service={service} currency={page.shop.currency} />
+        {service.startTimes.length > 0 && (
+          <TimetableSummary service={service} />
+        )}
       </View>
       <View style={styles.bookLabel}>
         <Text variant="label" color={colors.tones.blue.foreground} isDense>

@@ -26,3 +26,9 @@ it.each([
     expected,
   );
 });
+
+it('does not count a day without a class as full', () => {
+  const day = { date: '2027-01-10', closed: false, hasClass: false, slots: [] };
+
+  expect(getDayStatus(day, DATES)).toBe('no_class');
+});

@@ -14,7 +14,8 @@ export interface BookableDates {
   lastDate: string;
 }
 
-export type DayStatus = 'free' | 'closed' | 'full' | 'too_soon' | 'too_far';
+export type DayStatus =
+  'free' | 'no_class' | 'closed' | 'full' | 'too_soon' | 'too_far';
 
 export function getBookableDates(
   { nowMs, leadTimeMin, advanceDays }: BookingWindow,
@@ -36,10 +37,11 @@ export function isSelectableDate(
 
 /** Only a day that lies wholly inside the window counts as full. */
 export function getDayStatus(
-  { date, closed, slots }: SlotDay,
+  { date, closed, hasClass, slots }: SlotDay,
   { firstDate, lastDate }: BookableDates,
 ): DayStatus {
   if (slots.length > 0) return 'free';
+  if (hasClass === false) return 'no_class';
   if (closed) return 'closed';
   if (date <= firstDate) return 'too_soon';
   return date >= lastDate ? 'too_far' : 'full';

@@ -100,7 +100,7 @@ function DayTile({
       <span
         className={clsx(
           status === 'free' && styles.free,
-          status === 'closed' && styles.closed,
+          day?.closed && styles.closed,
         )}
       >
         {Number(date.slice(-2))}

@@ -9,6 +9,20 @@
   gap: var(--space-2);
 }
 
+.grid .class {
+  grid-column: 1 / -1;
+  flex-direction: row;
+  justify-content: space-between;
+  min-height: 56px;
+  padding-inline: var(--space-4);
+  border-radius: var(--radius-control);
+  font-weight: 600;
+}
+
+.grid .class small {
+  font: var(--text-detail);
+}
+
 @media (width >= 900px) {
   .grid {
     grid-template-columns: repeat(7, 1fr);

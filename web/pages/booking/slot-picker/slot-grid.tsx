@@ -1,9 +1,11 @@
 import {
+  formatSeatsLeft,
   getSlotLabels,
   groupSlots,
   type Slot,
   type SlotDay,
 } from '@dayline/core';
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { ChoiceTile } from '@/components/controls/choice-tile';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
@@ -33,10 +35,11 @@ export function SlotGrid({
 
   function renderSlot({ startAt, availableSeats }: Slot): ReactNode {
     const isCurrent = startAt === currentStartAt;
+    const time = formatter.formatTime(startAt);
     const { label, digits, caption } = getSlotLabels({
-      time: formatter.formatTime(startAt),
+      time,
       isCurrent,
-      seatCount: showsSeats ? availableSeats : null,
+      seatCount: showsSeats || day.hasClass ? availableSeats : null,
     });
     return (
       <ChoiceTile
@@ -46,9 +49,21 @@ export function SlotGrid({
         checked={startAt === picker.startAt}
         disabled={isCurrent}
         onChange={() => onSelectStart(startAt)}
+        className={clsx(day.hasClass && styles.class)}
       >
-        <span>{digits}</span>
-        {caption && <small>{caption}</small>}
+        {day.hasClass ? (
+          <>
+            <span>{time}</span>
+            <small>
+              {isCurrent ? caption : formatSeatsLeft(availableSeats)}
+            </small>
+          </>
+        ) : (
+          <>
+            <span>{digits}</span>
+            {caption && <small>{caption}</small>}
+          </>
+        )}
       </ChoiceTile>
     );
   }

@@ -13,6 +13,7 @@ interface SlotPickerProps {
   picker: SlotPickerState;
   /** Omitted for Anyone. */
   staffName?: string;
+  partySize: number;
   showsSeats: boolean;
   /** The start of the booking that is being rescheduled. */
   currentStartAt?: string;
@@ -22,6 +23,7 @@ interface SlotPickerProps {
 export function SlotPicker({
   picker,
   staffName,
+  partySize,
   onChange,
   ...gridProps
 }: SlotPickerProps): ReactNode {
@@ -60,6 +62,7 @@ export function SlotPicker({
               date={day.date}
               status={status}
               staffName={staffName}
+              partySize={partySize}
               onSelectDate={selectDate}
             />
           );

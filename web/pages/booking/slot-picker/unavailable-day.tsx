@@ -1,5 +1,12 @@
-import { addDays } from '@dayline/core';
-import { CalendarClock, CalendarX, Clock, Moon } from 'lucide-react';
+import { addDays, describeNoClass } from '@dayline/core';
+import {
+  CalendarClock,
+  CalendarOff,
+  CalendarX,
+  Clock,
+  Moon,
+  type LucideIcon,
+} from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
 import { EmptyState } from '@/components/feedback/empty-state';
@@ -8,6 +15,12 @@ import { useFirstFreeDate } from '@/hooks/data/slots';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { DayStatus } from './bookable-dates';
 import type { SlotPickerState } from './use-slot-picker';
+
+interface Explanation {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+}
 
 const EXPLANATION_BY_STATUS = {
   closed: {
@@ -41,32 +54,53 @@ interface NextFreeDayProps {
 interface UnavailableDayProps extends NextFreeDayProps {
   status: Exclude<DayStatus, 'free'>;
   staffName?: string;
+  partySize: number;
 }
 
 /** Says why `date` has no time to pick, and offers the next day that has one. */
 export function UnavailableDay({
   status,
   staffName,
+  partySize,
   ...props
 }: UnavailableDayProps): ReactNode {
-  // The shop itself may be open.
-  const explanation =
-    status === 'closed' && staffName
-      ? {
-          icon: Moon,
-          title: 'Day off',
-          message: `${staffName} isn't working on this day.`,
-        }
-      : EXPLANATION_BY_STATUS[status];
+  const formatter = useFormatter(props.picker.timezone);
+
+  function getExplanation(): Explanation {
+    if (status === 'no_class') {
+      return {
+        icon: CalendarOff,
+        title: describeNoClass(props.date, formatter),
+        message: 'This class runs at set times each week.',
+      };
+    }
+    // The shop itself may be open.
+    if (status === 'closed' && staffName) {
+      return {
+        icon: Moon,
+        title: 'Day off',
+        message: `${staffName} isn't working on this day.`,
+      };
+    }
+    if (status === 'full' && partySize > 1) {
+      return {
+        icon: CalendarX,
+        title: `No room for ${partySize} people`,
+        message: 'No time on this day has that many seats left.',
+      };
+    }
+    return EXPLANATION_BY_STATUS[status];
+  }
+
   return (
-    <EmptyState tone="neutral" {...explanation}>
+    <EmptyState tone="neutral" {...getExplanation()}>
       {status !== 'too_far' && <NextFreeDay {...props} />}
     </EmptyState>
   );
 }
 
 function NextFreeDay({
-  picker: { source, timezone, today, lastDate },
+  picker: { source, timezone, today, lastDate, isTimetabled },
   date,
   onSelectDate,
 }: NextFreeDayProps): ReactNode {
@@ -100,7 +134,8 @@ function NextFreeDay({
   }
   return (
     <Button variant="tinted" onClick={() => onSelectDate(freeDate)}>
-      Next free day: {formatter.formatRelativeDate(freeDate, today)}
+      {isTimetabled ? 'Next class' : 'Next free day'}:{' '}
+      {formatter.formatRelativeDate(freeDate, today)}
     </Button>
   );
 }

@@ -30,6 +30,8 @@ export interface SlotPickerState extends BookableDates {
   week: SlotDatesQuery;
   /** Empty until the slots of `week` have loaded. */
   weekDays: SlotDay[];
+  /** Whether the service has fixed class times. False until the slots of `week` have loaded. */
+  isTimetabled: boolean;
   dayQuery: {
     data: SlotDay | undefined;
     error: Error | null;
@@ -37,6 +39,8 @@ export interface SlotPickerState extends BookableDates {
   };
   /** Null unless the loaded slots offer the selected start. */
   startAt: string | null;
+  /** The seats left at `startAt`. */
+  seatCount: number | null;
   /** Whether a start is selected that the loaded slots do not offer. */
   isStartLost: boolean;
 }
@@ -79,8 +83,10 @@ export function useSlotPicker(
     date,
     week,
     weekDays,
+    isTimetabled: weekDays.some(({ hasClass }) => hasClass !== undefined),
     dayQuery: { data: day, error, refetch },
     startAt: slot?.startAt ?? null,
+    seatCount: slot?.availableSeats ?? null,
     isStartLost: Boolean(selection.startAt && day && !slot),
   };
 }

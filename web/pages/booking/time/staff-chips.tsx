@@ -1,11 +1,11 @@
-import { resolveStaffMember, type PublicStaffMember } from '@dayline/core';
+import type { PublicStaffMember } from '@dayline/core';
 import { Users } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { ChipGroup } from '@/components/controls/chip-group';
 import { Avatar } from '@/components/display/avatar';
 import { IconCircle } from '@/components/display/icon-circle';
 import { usePublicPage } from '@/hooks/data/shop-page';
-import { listServiceStaff, type Choice } from '../choice';
+import { listServiceStaff, offersAnyone, type Choice } from '../choice';
 import { PickerSection } from '../slot-picker/picker-section';
 
 const AVATAR_SIZE = 30;
@@ -33,10 +33,12 @@ export function StaffChips({ choice, onChange }: StaffChipsProps): ReactNode {
     <PickerSection title="With">
       <ChipGroup
         label="With"
-        options={staff.length > 1 ? [ANYONE_OPTION, ...options] : options}
+        options={
+          offersAnyone(choice.service) ? [ANYONE_OPTION, ...options] : options
+        }
         value={choice.staffMember?.id}
         onChange={(staffId) =>
-          onChange(resolveStaffMember(staff, staffId ?? null))
+          onChange(staff.find(({ id }) => id === staffId) ?? null)
         }
       />
     </PickerSection>

@@ -15,6 +15,10 @@
   gap: var(--space-2);
 }
 
+.group dl + h3 {
+  margin-top: var(--space-3);
+}
+
 .day {
   display: flex;
   align-items: baseline;

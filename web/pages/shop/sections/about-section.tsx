@@ -1,5 +1,10 @@
-import { describeDayHours, getWeekday, listWeekdays } from '@dayline/core';
-import { CalendarOff, Globe, MapPin, Phone } from 'lucide-react';
+import {
+  describeDayHours,
+  getWeekday,
+  listHoursExceptions,
+  listWeekdays,
+} from '@dayline/core';
+import { Globe, MapPin, Phone } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { DetailList, DetailRow } from '@/components/display/detail-list';
 import { usePublicPage } from '@/hooks/data/shop-page';
@@ -7,11 +12,10 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { getPhoneUrl } from '@/services/phone-url';
 import { getForeignTimezoneName } from '@/services/timezone-name';
+import { FIRST_WEEKDAY } from '../first-weekday';
 import { FoldedText } from '../folded-text';
 import { IconLine } from '../icon-line';
 import styles from './about-section.module.css';
-
-const MONDAY = 1;
 
 export function AboutSection(): ReactNode {
   const { description, addressText, phone } = usePublicPage().shop;
@@ -44,18 +48,17 @@ export function AboutSection(): ReactNode {
 }
 
 function OpeningHours(): ReactNode {
-  const { shop, hours, daysOff } = usePublicPage();
+  const page = usePublicPage();
+  const { shop } = page;
   const formatter = useFormatter(shop.timezone);
   const { today } = useNow(shop.timezone);
   const timezoneName = getForeignTimezoneName(shop.timezone);
-  const isDayOff = daysOff.some(
-    ({ startDate, endDate }) => startDate <= today && today <= endDate,
-  );
+  const exceptions = listHoursExceptions(page, today, formatter);
   return (
     <div className={styles.group}>
       <h3>Opening hours</h3>
       <dl>
-        {listWeekdays(MONDAY).map((weekday) => {
+        {listWeekdays(FIRST_WEEKDAY).map((weekday) => {
           const isToday = weekday === getWeekday(today);
           return (
             <div
@@ -67,20 +70,24 @@ function OpeningHours(): ReactNode {
                 {formatter.formatWeekday(weekday, 'weekday')}
                 {isToday && <span className={styles.todayBadge}>Today</span>}
               </dt>
-              <dd>
-                {isToday && isDayOff
-                  ? 'Closed'
-                  : describeDayHours(hours, weekday, formatter)}
-              </dd>
+              <dd>{describeDayHours(page, weekday, today, formatter)}</dd>
             </div>
           );
         })}
       </dl>
-      {daysOff.map(({ startDate, endDate }, index) => (
-        <IconLine key={index} icon={CalendarOff}>
-          Closed {formatter.formatDateRange(startDate, endDate, today)}
-        </IconLine>
-      ))}
+      {exceptions.length > 0 && (
+        <>
+          <h3>Special hours</h3>
+          <dl>
+            {exceptions.map(({ dates, hours }, index) => (
+              <div key={index} className={styles.day}>
+                <dt>{dates}</dt>
+                <dd>{hours}</dd>
+              </div>
+            ))}
+          </dl>
+        </>
+      )}
       {timezoneName && (
         <IconLine icon={Globe}>Times are in {timezoneName}</IconLine>
       )}

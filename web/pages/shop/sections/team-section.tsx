@@ -1,3 +1,4 @@
+import { listOfferedStaffIds } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { ButtonLink } from '@/components/controls/button';
 import { Avatar } from '@/components/display/avatar';
@@ -18,7 +19,9 @@ export function TeamSection(): ReactNode {
               <h3>{displayName}</h3>
               {title}
             </div>
-            {services.some(({ staffIds }) => staffIds.includes(staffId)) && (
+            {services.some((service) =>
+              listOfferedStaffIds(service).includes(staffId),
+            ) && (
               <ButtonLink
                 to={getNewBookingPath(shop.slug, { staffId })}
                 variant="tinted"

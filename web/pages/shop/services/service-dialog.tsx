@@ -6,6 +6,7 @@ import { Dialog } from '@/components/layout/dialog';
 import { usePublicPage } from '@/hooks/data/shop-page';
 import { PhotoButtons } from '../photo-buttons';
 import { ServiceTerms } from './service-terms';
+import { Timetable } from './timetable';
 import styles from './service-dialog.module.css';
 
 interface ServiceDialogProps {
@@ -35,15 +36,21 @@ export function ServiceDialog({
           className={styles.photos}
         />
       )}
-      <h3>With</h3>
-      <ul className={styles.staff}>
-        {staff.map(({ id, displayName, photoId }) => (
-          <li key={id} className={styles.member}>
-            <Avatar name={displayName} photoId={photoId} size={32} />
-            {displayName}
-          </li>
-        ))}
-      </ul>
+      {service.startTimes.length > 0 ? (
+        <Timetable service={service} />
+      ) : (
+        <>
+          <h3>With</h3>
+          <ul className={styles.staff}>
+            {staff.map(({ id, displayName, photoId }) => (
+              <li key={id} className={styles.member}>
+                <Avatar name={displayName} photoId={photoId} size={32} />
+                {displayName}
+              </li>
+            ))}
+          </ul>
+        </>
+      )}
       <ButtonLink to={bookingPath}>Choose a time</ButtonLink>
     </Dialog>
   );

@@ -5,6 +5,7 @@ import { usePublicPage } from '@/hooks/data/shop-page';
 import { getNewBookingPath } from '@/navigation/paths';
 import { ServiceDialog } from './service-dialog';
 import { ServiceTerms } from './service-terms';
+import { TimetableSummary } from './timetable';
 import styles from './service-list.module.css';
 
 interface ServiceListProps {
@@ -54,6 +55,9 @@ function ServiceRow({ service, bookingPath }: ServiceRowProps): ReactNode {
           {service.name}
         </button>
         <ServiceTerms service={service} />
+        {service.startTimes.length > 0 && (
+          <TimetableSummary service={service} />
+        )}
         {service.description && (
           <p className={styles.description}>{service.description}</p>
         )}
