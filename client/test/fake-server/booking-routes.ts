@@ -17,7 +17,7 @@ import {
   listBookableStaff,
   listConflictCauses,
   listConflicts,
-  listSlots,
+  listSlotDays,
   parseRequest,
   rescheduleSchema,
   slotQuerySchema,
@@ -120,7 +120,7 @@ export const bookingRoutes = {
     );
     const range = { ...request, bookingWindow: getBookingWindow(shop) };
     return {
-      days: listSlots(getSlotRuleInput(shop, request, movedBooking), range),
+      days: listSlotDays(getSlotRuleInput(shop, request, movedBooking), range),
     };
   },
 

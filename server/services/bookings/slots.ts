@@ -13,7 +13,7 @@ import {
   isOutsideWindow,
   listBookableStaff,
   listConflictCauses,
-  listSlots,
+  listSlotDays,
   MS_PER_MINUTE,
   toTimestamp,
   toWallClock,
@@ -96,7 +96,7 @@ export async function listFreeSlots(
     criteria,
     { from, to },
   );
-  return { days: listSlots(ruleInput, { from, to, bookingWindow }) };
+  return { days: listSlotDays(ruleInput, { from, to, bookingWindow }) };
 }
 
 /** Checks that `request.startAt` can be booked and picks who takes it. Call it under the shop's lock. */
