@@ -140,7 +140,7 @@ function getWeeklyRanges(
   );
 }
 
-function sortRanges(ranges: MinuteRange[]): MinuteRange[] {
+export function sortRanges(ranges: MinuteRange[]): MinuteRange[] {
   return ranges
     .map(({ openMin, closeMin }) => ({ openMin, closeMin }))
     .sort((first, second) => first.openMin - second.openMin);

@@ -1,6 +1,7 @@
 import type { DateHours } from '@dayline/core';
-import { and, between, eq, isNull } from 'drizzle-orm';
+import { and, arrayContains, between, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../database';
+import { definePreparedQuery } from '../prepared-query';
 import { dateHours } from '../tables/schedules';
 import type { CalendarDates } from './shop-calendar';
 
@@ -11,16 +12,26 @@ const dateHoursColumns = {
   workingStaffIds: dateHours.workingStaffIds,
 };
 
+const getListQuery = definePreparedQuery((database) =>
+  database
+    .select(dateHoursColumns)
+    .from(dateHours)
+    .where(
+      and(
+        eq(dateHours.shopId, sql.placeholder('shopId')),
+        between(dateHours.date, sql.placeholder('from'), sql.placeholder('to')),
+      ),
+    )
+    .orderBy(dateHours.date, dateHours.staffId)
+    .prepare('select_date_hours'),
+);
+
 export function selectDateHours(
   database: Database,
   shopId: string,
   { from, to }: CalendarDates,
 ): Promise<DateHours[]> {
-  return database
-    .select(dateHoursColumns)
-    .from(dateHours)
-    .where(and(eq(dateHours.shopId, shopId), between(dateHours.date, from, to)))
-    .orderBy(dateHours.date, dateHours.staffId);
+  return getListQuery(database).execute({ shopId, from, to });
 }
 
 export async function upsertDateHours(
@@ -51,4 +62,21 @@ export async function deleteDateHours(
         staffId ? eq(dateHours.staffId, staffId) : isNull(dateHours.staffId),
       ),
     );
+}
+
+/** Deletes the rows of `staffId`, and removes it from the `workingStaffIds` of the shop's. */
+export async function removeStaffFromDateHours(
+  database: Database,
+  shopId: string,
+  staffId: string,
+): Promise<void> {
+  const { workingStaffIds } = dateHours;
+  const isInShop = eq(dateHours.shopId, shopId);
+  await database
+    .delete(dateHours)
+    .where(and(isInShop, eq(dateHours.staffId, staffId)));
+  await database
+    .update(dateHours)
+    .set({ workingStaffIds: sql`array_remove(${workingStaffIds}, ${staffId})` })
+    .where(and(isInShop, arrayContains(workingStaffIds, [staffId])));
 }

@@ -3,6 +3,7 @@ import {
   MAX_TIME_BLOCK_MS,
   toTimestamp,
   type BookingSettings,
+  type HoursSchedule,
   type Schedule,
   type Service,
   type Shop,
@@ -28,6 +29,11 @@ interface ServiceCalendar extends ShopCalendar {
   service: Service;
 }
 
+interface ShopHours {
+  settings: BookingSettings;
+  schedule: HoursSchedule;
+}
+
 export interface CalendarDates {
   from: string;
   to: string;
@@ -39,6 +45,36 @@ const shopId = sql.placeholder('shopId');
 const fromDate = sql.placeholder('fromDate');
 const toDate = sql.placeholder('toDate');
 
+const hoursScheduleFields = sql`
+  'timezone', ${sql.placeholder('timezone')}::text,
+  'hours', array(
+    select json_build_object(
+      'staffId', staff_id, 'weekday', weekday,
+      'openMin', open_min, 'closeMin', close_min
+    )
+    from hours_ranges
+    where shop_id = ${shopId}
+    order by weekday, open_min
+  ),
+  'daysOff', array(
+    select json_build_object(
+      'staffId', staff_id, 'startDate', start_date, 'endDate', end_date
+    )
+    from days_off
+    where shop_id = ${shopId} and end_date >= ${fromDate} and start_date <= ${toDate}
+    order by start_date, end_date
+  ),
+  'dateHours', array(
+    select json_build_object(
+      'staffId', staff_id, 'date', date,
+      'ranges', ranges, 'workingStaffIds', working_staff_ids
+    )
+    from date_hours
+    where shop_id = ${shopId} and date between ${fromDate} and ${toDate}
+    order by date
+  )
+`;
+
 const calendarColumns = {
   settings: getTableColumns(bookingSettings),
   staff: sql<ShopCalendar['staff']>`array_to_json(array(
@@ -48,33 +84,7 @@ const calendarColumns = {
     order by creation_order
   ))`,
   schedule: sql<Schedule>`json_build_object(
-    'timezone', ${sql.placeholder('timezone')}::text,
-    'hours', array(
-      select json_build_object(
-        'staffId', staff_id, 'weekday', weekday,
-        'openMin', open_min, 'closeMin', close_min
-      )
-      from hours_ranges
-      where shop_id = ${shopId}
-      order by weekday, open_min
-    ),
-    'daysOff', array(
-      select json_build_object(
-        'staffId', staff_id, 'startDate', start_date, 'endDate', end_date
-      )
-      from days_off
-      where shop_id = ${shopId} and end_date >= ${fromDate} and start_date <= ${toDate}
-      order by start_date, end_date
-    ),
-    'dateHours', array(
-      select json_build_object(
-        'staffId', staff_id, 'date', date,
-        'ranges', ranges, 'workingStaffIds', working_staff_ids
-      )
-      from date_hours
-      where shop_id = ${shopId} and date between ${fromDate} and ${toDate}
-      order by date
-    ),
+    ${hoursScheduleFields},
     'timeBlocks', array(
       select json_build_object(
         'staffId', staff_id,
@@ -143,5 +153,27 @@ export function findServiceCalendar(
 ): Promise<ServiceCalendar | undefined> {
   return getServiceCalendarQuery(database)
     .execute({ ...toParameters(shop, dates), serviceId })
+    .then(getOptionalRow);
+}
+
+const getHoursQuery = definePreparedQuery((database) =>
+  database
+    .select({
+      settings: calendarColumns.settings,
+      schedule: sql<HoursSchedule>`json_build_object(${hoursScheduleFields})`,
+    })
+    .from(bookingSettings)
+    .where(eq(bookingSettings.shopId, shopId))
+    .prepare('select_shop_hours'),
+);
+
+/** Like `findShopCalendar`, without the staff and their time blocks. */
+export function findShopHours(
+  database: Database,
+  shop: CalendarShop,
+  dates: CalendarDates,
+): Promise<ShopHours | undefined> {
+  return getHoursQuery(database)
+    .execute(toParameters(shop, dates))
     .then(getOptionalRow);
 }

@@ -6,8 +6,10 @@ import {
   type StaffMember,
   type UpdateStaffMemberRequest,
 } from '@dayline/core';
+import { removeStaffFromDateHours } from '../../models/schedule/date-hours';
 import { deleteDaysOffByStaff } from '../../models/schedule/days-off';
 import { replaceHoursRanges } from '../../models/schedule/hours';
+import { deleteTimeBlocksByStaff } from '../../models/schedule/time-blocks';
 import { deleteUnusedInvitesByStaff } from '../../models/invites';
 import {
   deleteMembership,
@@ -101,6 +103,8 @@ export async function removeStaffMember(
     await softDeleteStaffMember(database, staffMember, deletedAt);
     await replaceHoursRanges(database, shop.id, { staffId, ranges: [] });
     await deleteDaysOffByStaff(database, shop.id, staffId);
+    await removeStaffFromDateHours(database, shop.id, staffId);
+    await deleteTimeBlocksByStaff(database, shop.id, staffId);
     await deleteUnusedInvitesByStaff(database, shop.id, staffId);
     await unlinkMembership(context, staffId);
     await unlinkWorkPhotos(database, shop.id, staffId);

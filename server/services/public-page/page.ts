@@ -16,20 +16,23 @@ import {
   selectReviewCounts,
   selectReviews,
 } from '../../models/public-page/reviews';
+import { findShopHours } from '../../models/schedule/shop-calendar';
 import { selectServices } from '../../models/services';
 import { selectStaff } from '../../models/staff';
 import type { ShopContext, ShopScopedContext } from '../context';
-import { requireShopCalendar } from '../lookups';
+import { createNotFoundError } from '../lookups';
 
 export async function getPublicPage(
   context: ShopScopedContext,
 ): Promise<PublicPage> {
   const { database, shop, clock } = context;
   const today = toWallClock(clock.getNowMs(), shop.timezone).date;
-  const { schedule, settings } = await requireShopCalendar(context, {
+  const shopHours = await findShopHours(database, shop, {
     from: today,
     to: MAX_DATE,
   });
+  if (!shopHours) throw createNotFoundError('Shop', shop.id);
+  const { schedule, settings } = shopHours;
   const photos = await selectPhotos(database, shop.id, {});
   return buildPublicPage({
     shop,

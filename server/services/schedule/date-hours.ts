@@ -1,6 +1,7 @@
 import {
   MAX_DATE,
   MIN_DATE,
+  sortRanges,
   toSinglePage,
   type DateHours,
   type DateHoursQuery,
@@ -34,8 +35,9 @@ export function replaceDateHours(
     if (staffId) await requireStaffMember(context, staffId);
     if (workingStaffIds) await requireStaffIds(context, workingStaffIds);
 
-    const dateHours = { ...request, workingStaffIds };
-    if (dateHours.ranges.length === 0) {
+    const ranges = sortRanges(request.ranges);
+    const dateHours = { ...request, ranges, workingStaffIds };
+    if (ranges.length === 0) {
       await deleteDateHours(database, shop.id, dateHours);
     } else {
       await upsertDateHours(database, shop.id, dateHours);

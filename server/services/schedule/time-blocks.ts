@@ -5,6 +5,10 @@ import {
   MAX_DATE,
   MIN_DATE,
   parseRequest,
+  resolveZonedDay,
+  toInstantMs,
+  toTimestamp,
+  toWallClock,
   type CreateTimeBlockRequest,
   type List,
   type TimeBlock,
@@ -17,7 +21,9 @@ import {
   findTimeBlockByClientId,
   insertTimeBlock,
   selectTimeBlocks,
+  selectUpcomingTimeBlocks,
   updateTimeBlock,
+  updateTimeBlockTimes,
 } from '../../models/schedule/time-blocks';
 import { requireStaffAccess } from '../access';
 import { getVisibleStaffIds } from '../bookings/visibility';
@@ -56,9 +62,11 @@ export function createTimeBlock(
     const { staffId, clientId } = request;
     await requireBlockableStaff(context, staffId);
     const existing =
-      clientId &&
-      (await findTimeBlockByClientId(database, shop.id, { staffId, clientId }));
-    if (existing) return new Creation(existing, { isRepeat: true });
+      clientId && (await findTimeBlockByClientId(database, shop.id, clientId));
+    if (existing) {
+      const timeBlock = await requireTimeBlock(context, existing.id);
+      return new Creation(timeBlock, { isRepeat: true });
+    }
 
     await publishScheduleUpdate(context, [staffId]);
     return new Creation(await insertTimeBlock(database, shop.id, request));
@@ -93,6 +101,35 @@ export function removeTimeBlock(
     await deleteTimeBlock(context.database, timeBlock.id);
     await publishScheduleUpdate(context, [timeBlock.staffId]);
   });
+}
+
+/** Gives each upcoming block the same wall-clock start and length in `newTimezone`, as the hours around it keep theirs. */
+export async function moveTimeBlocksToTimezone(
+  context: ShopContext,
+  newTimezone: string,
+): Promise<void> {
+  const { database, shop, clock } = context;
+  const timeBlocks = await selectUpcomingTimeBlocks(
+    database,
+    shop.id,
+    clock.getNowMs(),
+  );
+  const movedBlocks = timeBlocks.map((timeBlock) => {
+    const oldStartMs = Date.parse(timeBlock.startAt);
+    const { date, minuteOfDay } = toWallClock(oldStartMs, shop.timezone);
+    const startMs = toInstantMs(
+      resolveZonedDay(date, newTimezone),
+      minuteOfDay,
+    );
+    const endMs = startMs + Date.parse(timeBlock.endAt) - oldStartMs;
+    return {
+      ...timeBlock,
+      startAt: toTimestamp(startMs),
+      endAt: toTimestamp(endMs),
+    };
+  });
+  await updateTimeBlockTimes(database, movedBlocks);
+  await publishScheduleUpdate(context);
 }
 
 /** A colleague's block does not exist for the staff role, since its label can be private. */

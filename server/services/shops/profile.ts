@@ -18,6 +18,7 @@ import { requireUserLock } from '../accounts/user-lock';
 import { requireNoUpcomingBookings } from '../bookings/upcoming';
 import type { ShopContext, UserContext } from '../context';
 import { Creation } from '../results';
+import { moveTimeBlocksToTimezone } from '../schedule/time-blocks';
 import { withShopLock } from '../shop-lock';
 import { createStaffMemberForUser } from '../team/member-staff';
 import { changeCurrency } from './currency';
@@ -70,6 +71,7 @@ export function editShop(
         context,
         `change timezone to ${editedShop.timezone}`,
       );
+      await moveTimeBlocksToTimezone(context, editedShop.timezone);
     }
     if (editedShop.currency !== shop.currency) {
       await changeCurrency(context, editedShop.currency);
