@@ -9,13 +9,17 @@ import { DayOffForm } from './days-off/day-off-form';
 export function DayOffEditorScreen({
   route,
 }: ScreenProps<'DayOffEditor'>): ReactNode {
-  const { dayOffId, staffId = null } = route.params;
+  const { dayOffId, staffId = null, date } = route.params;
   const { data: daysOff } = useDaysOff();
   // The list that opens this screen has loaded the day off. It is read once, so that no refetch unmounts the form.
   const [dayOff] = useState(() => daysOff?.find(({ id }) => id === dayOffId));
   if (dayOff || dayOffId === undefined)
     return (
-      <DayOffForm dayOff={dayOff} staffId={dayOff ? dayOff.staffId : staffId} />
+      <DayOffForm
+        dayOff={dayOff}
+        staffId={dayOff ? dayOff.staffId : staffId}
+        initialDate={date}
+      />
     );
 
   return (

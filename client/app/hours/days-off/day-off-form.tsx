@@ -24,9 +24,15 @@ interface DayOffFormProps {
   dayOff: DayOff | undefined;
   /** Null for a day off of the shop. */
   staffId: string | null;
+  /** What a new day off starts with. */
+  initialDate?: string;
 }
 
-export function DayOffForm({ dayOff, staffId }: DayOffFormProps): ReactNode {
+export function DayOffForm({
+  dayOff,
+  staffId,
+  initialDate = '',
+}: DayOffFormProps): ReactNode {
   const colors = useColors();
   const navigation = useStackNavigation();
   const showToast = useShowToast();
@@ -35,8 +41,8 @@ export function DayOffForm({ dayOff, staffId }: DayOffFormProps): ReactNode {
   const { save, isSaving } = useSaveDayOff(dayOff);
   const form = useZodForm(createDayOffSchema, {
     staffId,
-    startDate: dayOff?.startDate ?? '',
-    endDate: dayOff?.endDate ?? '',
+    startDate: dayOff?.startDate ?? initialDate,
+    endDate: dayOff?.endDate ?? initialDate,
     label: dayOff?.label ?? '',
   });
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
