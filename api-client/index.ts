@@ -28,6 +28,10 @@ import {
   createPublicShopsApi,
   type PublicShopsApi,
 } from './resources/public-shops';
+import {
+  createReassignmentsApi,
+  type ReassignmentsApi,
+} from './resources/reassignments';
 import { createReviewsApi, type ReviewsApi } from './resources/reviews';
 import { createServicesApi, type ServicesApi } from './resources/services';
 import { createShopsApi, type ShopsApi } from './resources/shops';
@@ -72,6 +76,7 @@ export type ApiClient = AccountApi &
   PhotosApi &
   PublicContentApi &
   PublicShopsApi &
+  ReassignmentsApi &
   ReviewsApi &
   ServicesApi &
   ShopsApi &
@@ -93,6 +98,7 @@ export function createApiClient(options: HttpClientOptions): ApiClient {
     ...createPhotosApi(http),
     ...createPublicContentApi(http),
     ...createPublicShopsApi(http),
+    ...createReassignmentsApi(http),
     ...createReviewsApi(http),
     ...createServicesApi(http),
     ...createShopsApi(http),

@@ -85,13 +85,19 @@ function PendingTarget({ target }: { target: PushData }): null {
     navigation.push(...targetRoute);
   }
 
+  function openSchedule(date: string): void {
+    setTarget(null);
+    navigation.popTo('Tabs', { screen: 'Today', params: { date } });
+  }
+
   const takeNextStep = useEffectEvent(() => {
     if (!membership) {
       if (areMembershipsSettled) refuseTarget();
     } else if (membership.shopId !== selectedShopId) {
       switchShop(membership);
     } else if (isShopOpen) {
-      openRoute(getTargetRoute(target, membership));
+      if (target.subject === 'schedule') openSchedule(target.date);
+      else openRoute(getTargetRoute(target, membership));
     }
   });
   useEffect(
@@ -102,7 +108,7 @@ function PendingTarget({ target }: { target: PushData }): null {
 }
 
 function getTargetRoute(
-  target: PushData,
+  target: Extract<PushData, { bookingId: string }>,
   membership: MembershipSummary,
 ): TargetRoute {
   const { bookingId } = target;

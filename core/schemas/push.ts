@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LENGTH_BOUNDS } from '../limits';
-import { createTextSchema, idSchema } from './fields';
+import { createTextSchema, dateSchema, idSchema } from './fields';
 
 export const DEVICE_PLATFORMS = ['ios', 'android'] as const;
 
@@ -28,6 +28,11 @@ export const pushDataSchema = z.discriminatedUnion('subject', [
     subject: z.literal('review'),
     shopId: idSchema,
     bookingId: idSchema,
+  }),
+  z.object({
+    subject: z.literal('schedule'),
+    shopId: idSchema,
+    date: dateSchema,
   }),
 ]);
 export type PushData = z.infer<typeof pushDataSchema>;

@@ -46,28 +46,28 @@ async function raceRequests(requests) {
   return outcomes;
 }
 
+async function createStaffId() {
+  const { id } = await ownerApi.createStaffMember(shop.id, {
+    displayName: 'Theo',
+  });
+  return id;
+}
+
+async function createServiceId(staffIds, capacity) {
+  const { id } = await ownerApi.createService(shop.id, {
+    ...SERVICE_FIELDS,
+    staffIds,
+    capacity,
+  });
+  return id;
+}
+
 describe('500 simultaneous requests of the team and of customers for one start', () => {
   let customers;
 
   beforeAll(async () => {
     customers = await createCustomers(deployment, REQUEST_COUNT);
   });
-
-  async function createStaffId() {
-    const { id } = await ownerApi.createStaffMember(shop.id, {
-      displayName: 'Theo',
-    });
-    return id;
-  }
-
-  async function createServiceId(staffIds, capacity) {
-    const { id } = await ownerApi.createService(shop.id, {
-      ...SERVICE_FIELDS,
-      staffIds,
-      capacity,
-    });
-    return id;
-  }
 
   /** Each process gets the team's route and the customers' in turn. */
   function isTeamRequest(index) {
@@ -184,6 +184,46 @@ describe('500 simultaneous requests of the team and of customers for one start',
 
     expect(countOutcomes(outcomes)).toEqual({ 200: 1, '409 slot_taken': 499 });
     expect(await selectBookingsAtStart([staffId])).toHaveLength(1);
+  });
+});
+
+describe('a reassignment among simultaneous bookings of the colleague', () => {
+  const startsAt = ['13:00', '14:00', '15:00'].map((time) => toStartAt(time));
+
+  it('double-books nobody', async () => {
+    const [absentId, colleagueId] = [
+      await createStaffId(),
+      await createStaffId(),
+    ];
+    const serviceId = await createServiceId([absentId, colleagueId], 1);
+    const fields = { serviceId, customerName: 'Ava Chen' };
+    const assignments = [];
+    for (const startAt of startsAt) {
+      const request = { ...fields, startAt, staffId: absentId };
+      const { id } = await ownerApi.createBooking(shop.id, request);
+      assignments.push({ bookingId: id, staffId: colleagueId });
+    }
+    const token = shop.ownerToken;
+
+    const [reassignment, ...creations] = await raceRequests([
+      { path: `/shops/${shop.id}/reassignments`, token, body: { assignments } },
+      ...[...startsAt, ...startsAt].map((startAt) => ({
+        path: `/shops/${shop.id}/bookings`,
+        token,
+        body: { ...fields, startAt, staffId: colleagueId },
+      })),
+    ]);
+
+    const { items } = await ownerApi.listBookings(shop.id, {
+      staffId: colleagueId,
+    });
+    expect(items.map(({ startAt }) => Date.parse(startAt))).toEqual(
+      startsAt.map(Date.parse),
+    );
+    expect([
+      ['204', { '409 slot_taken': 6 }],
+      ['409 slot_taken', { 201: 3, '409 slot_taken': 3 }],
+    ]).toContainEqual([reassignment, countOutcomes(creations)]);
   });
 });
 

@@ -83,7 +83,8 @@ function toNotification(
     topic: iosTopic,
     push_type: 'alert',
     sound: 'default',
-    'thread-id': push.data.bookingId,
+    'thread-id':
+      'bookingId' in push.data ? push.data.bookingId : push.data.shopId,
   };
 }
 

@@ -36,12 +36,17 @@ const MONTH_FORMAT = new Intl.DateTimeFormat('en', {
 /** By locale and timezone, since constructing one is slow. */
 const formatters = new Map<string, Formatter>();
 
-/** The new status, `moved` for a new start, or `updated` for only a new service or staff member. */
-export type ChangeKind = BookingStatus | 'moved' | 'updated';
+/** The new status, `moved` for a new start, `reassigned` for only a new staff member, or else `updated`. */
+export type ChangeKind = BookingStatus | 'moved' | 'reassigned' | 'updated';
 
-export function getChangeKind({ before, after }: ChangeTopic): ChangeKind {
+export function getChangeKind({
+  before,
+  after,
+  replaced,
+}: ChangeTopic): ChangeKind {
   if (before?.status !== after.status) return after.status;
-  return before.startAt === after.startAt ? 'updated' : 'moved';
+  if (before.startAt !== after.startAt) return 'moved';
+  return replaced?.serviceName === after.serviceName ? 'reassigned' : 'updated';
 }
 
 /**
@@ -54,8 +59,12 @@ export function describeLaterChange(
 ): string | undefined {
   if (booking.changeCount === change.after.changeCount) return undefined;
   const status = STATUS_BADGES[booking.status].label.toLowerCase();
+  const withStaff =
+    booking.staffName === change.after.staffName
+      ? ''
+      : ` with ${booking.staffName}`;
   const state = isActiveStatus(booking.status)
-    ? `${status} for ${formatShopTime(shop, booking.startAt)}`
+    ? `${status} for ${formatShopTime(shop, booking.startAt)}${withStaff}`
     : `marked as ${status}`;
   return `This booking has since changed. It is now ${state}.`;
 }

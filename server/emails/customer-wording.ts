@@ -95,6 +95,9 @@ function createHeadlines(
     change.before?.startAt ?? booking.startAt,
   );
   const noun = change.before?.status === 'pending' ? 'request' : 'booking';
+  const staffChange = change.replaced
+    ? ` It is now with ${booking.staffName} instead of ${change.replaced.staffName}.`
+    : '';
   return {
     pending: {
       subject: `Requested: ${appointment}`,
@@ -109,7 +112,12 @@ function createHeadlines(
     moved: {
       subject: `Moved: ${appointment}`,
       heading: `Your ${noun} has moved`,
-      summary: `Your ${noun} at ${shop.name} has a new time. It was ${previousTime}.`,
+      summary: `Your ${noun} at ${shop.name} has a new time. It was ${previousTime}.${staffChange}`,
+    },
+    reassigned: {
+      subject: `Now with ${booking.staffName}: ${appointment}`,
+      heading: `Now with ${booking.staffName}, same time`,
+      summary: `Your ${noun} at ${shop.name} keeps its time.${staffChange} If that doesn’t suit you, send them a message.`,
     },
     updated: {
       subject: `Updated: ${appointment}`,

@@ -3,12 +3,17 @@ import {
   formatPhone,
   getCustomerLabel,
   INTEGER_BOUNDS,
+  toWallClock,
   type PushData,
   type Review,
+  type Shop,
 } from '@dayline/core';
 import type { Push } from '../adapters/push-gateway';
 import type { BookingSnapshot } from '../models/notifications/booking-snapshot';
-import type { ChangeTopic } from '../models/notifications/jobs';
+import type {
+  ChangeTopic,
+  UnassignmentTopic,
+} from '../models/notifications/jobs';
 import type { UnreadMessages } from '../models/notifications/unread-messages';
 import {
   createBookingCard,
@@ -24,9 +29,11 @@ import { TONES } from './theme';
 
 /** In code points. APNs and FCM refuse a payload over 4 KB. */
 const MAX_PUSH_MESSAGE_LENGTH = 240;
+const MAX_LISTED_BOOKING_COUNT = 20;
 
 const ACTION_LABELS: Record<PushData['subject'], string> = {
   booking: 'Open in Dayline',
+  schedule: 'See your schedule',
   message: 'Reply in Dayline',
   review: 'Reply in Dayline',
 };
@@ -34,9 +41,15 @@ const ACTION_LABELS: Record<PushData['subject'], string> = {
 /** What the team is told, from which both the email and the push are built. */
 export interface TeamNotification extends Pick<
   EmailContent,
-  'subject' | 'notice' | 'heading' | 'summary' | 'stars' | 'quotes'
+  | 'subject'
+  | 'notice'
+  | 'heading'
+  | 'summary'
+  | 'stars'
+  | 'quotes'
+  | 'bookingCard'
 > {
-  snapshot: BookingSnapshot;
+  shop: Shop;
   pushTitle: string;
   pushMessage: string;
   data: PushData;
@@ -54,7 +67,7 @@ export function describeChangeToTeam(
   ];
   const time = formatShopTime(shop, booking.startAt);
   return {
-    snapshot,
+    ...createBaseNotification(snapshot),
     subject: `${heading}: ${customerName}, ${time}`,
     heading,
     summary: `${actorName ?? 'A colleague'} ${predicate}.`,
@@ -68,6 +81,38 @@ export function describeChangeToTeam(
   };
 }
 
+/** Its reader may no longer see `bookings`, so it names no customer, colleague or new time. Undefined for no bookings. */
+export function describeUnassignment(
+  shop: Shop,
+  bookings: UnassignmentTopic['bookings'],
+  actorName: string | null | undefined,
+): TeamNotification | undefined {
+  const [firstBooking] = bookings;
+  if (!firstBooking) return undefined;
+  const isSingle = bookings.length === 1;
+  const heading = `${isSingle ? 'Booking' : `${bookings.length} bookings`} reassigned`;
+  const lines = bookings
+    .slice(0, MAX_LISTED_BOOKING_COUNT)
+    .map(
+      ({ startAt, serviceName }) =>
+        `${formatShopTime(shop, startAt)} · ${serviceName}`,
+    );
+  const omittedCount = bookings.length - lines.length;
+  if (omittedCount > 0) lines.push(`and ${omittedCount} more`);
+  const firstTime = formatShopTime(shop, firstBooking.startAt);
+  const { date } = toWallClock(Date.parse(firstBooking.startAt), shop.timezone);
+  return {
+    shop,
+    subject: `${heading}: ${isSingle ? '' : 'from '}${firstTime}`,
+    heading,
+    summary: `${actorName ?? 'A colleague'} took ${isSingle ? 'this booking' : 'these bookings'} off your schedule. Someone else is covering.`,
+    quotes: [{ label: 'No longer yours', text: lines.join('\n') }],
+    pushTitle: heading,
+    pushMessage: `No longer yours: ${lines.join('\n')}`,
+    data: { subject: 'schedule', shopId: shop.id, date },
+  };
+}
+
 export function describeMessagesToTeam(
   snapshot: BookingSnapshot,
   conversationId: string,
@@ -76,7 +121,7 @@ export function describeMessagesToTeam(
   const { shop, booking } = snapshot;
   const customerName = getCustomerLabel(booking);
   return {
-    snapshot,
+    ...createBaseNotification(snapshot),
     ...describeUnreadMessages(shop, customerName, unreadMessages),
     pushTitle: customerName,
     pushMessage: describeMessage(unreadMessages.lastMessage),
@@ -97,7 +142,7 @@ export function describeReview(
   const customerName = getCustomerLabel(booking);
   const stars = '★'.repeat(rating).padEnd(INTEGER_BOUNDS.rating.max, '☆');
   return {
-    snapshot,
+    ...createBaseNotification(snapshot),
     subject: `New ${rating}-star review from ${customerName}`,
     heading: 'New review',
     summary: `${customerName} gave this visit ${formatCount(rating, 'star')}.`,
@@ -113,10 +158,8 @@ export function toTeamEmailContent(
   publicUrl: string,
   notification: TeamNotification,
 ): EmailContent {
-  const { snapshot, subject, notice, heading, summary, stars, quotes, data } =
-    notification;
-  const { shop, booking } = snapshot;
-  const { customerPhone } = booking;
+  const { shop, subject, notice, heading, summary, data } = notification;
+  const { stars, quotes, bookingCard } = notification;
   return {
     tone: TONES.emerald,
     subject: `${subject} · ${shop.name}`,
@@ -126,10 +169,7 @@ export function toTeamEmailContent(
     summary,
     stars,
     quotes,
-    bookingCard: createBookingCard(snapshot, {
-      Customer: getCustomerLabel(booking),
-      Phone: customerPhone && formatPhone(customerPhone, shop.countryCode),
-    }),
+    bookingCard,
     action: {
       label: ACTION_LABELS[data.subject],
       url: `${publicUrl}/open?${new URLSearchParams(data)}`,
@@ -139,7 +179,7 @@ export function toTeamEmailContent(
 }
 
 export function toPush({
-  snapshot,
+  shop,
   notice,
   pushTitle,
   pushMessage,
@@ -148,9 +188,23 @@ export function toPush({
   const message = notice ? `${pushMessage}\n${notice}` : pushMessage;
   const excerpt = [...message].slice(0, MAX_PUSH_MESSAGE_LENGTH).join('');
   return {
-    title: `${pushTitle} · ${snapshot.shop.name}`,
+    title: `${pushTitle} · ${shop.name}`,
     message: excerpt === message ? message : `${excerpt}…`,
     data,
+  };
+}
+
+function createBaseNotification(
+  snapshot: BookingSnapshot,
+): Pick<TeamNotification, 'shop' | 'bookingCard'> {
+  const { shop, booking } = snapshot;
+  const { customerPhone } = booking;
+  return {
+    shop,
+    bookingCard: createBookingCard(snapshot, {
+      Customer: getCustomerLabel(booking),
+      Phone: customerPhone && formatPhone(customerPhone, shop.countryCode),
+    }),
   };
 }
 
@@ -163,6 +217,10 @@ function createHeadlines(
     shop,
     change.before?.startAt ?? booking.startAt,
   );
+  const previousStaffName = change.replaced?.staffName;
+  const origin = previousStaffName
+    ? `${previousTime} with ${previousStaffName}`
+    : previousTime;
   const wasPending = change.before?.status === 'pending';
   const cancellation = {
     heading: 'Booking cancelled',
@@ -180,12 +238,16 @@ function createHeadlines(
     moved: wasPending
       ? {
           heading: 'Request moved',
-          predicate: `moved this request from ${previousTime}`,
+          predicate: `moved this request from ${origin}`,
         }
       : {
           heading: 'Booking moved',
-          predicate: `moved this booking from ${previousTime}`,
+          predicate: `moved this booking from ${origin}`,
         },
+    reassigned: {
+      heading: `Covering for ${previousStaffName}`,
+      predicate: `passed this ${wasPending ? 'request' : 'booking'} from ${previousStaffName} to ${booking.staffName}. It keeps its time`,
+    },
     updated: {
       heading: 'Booking updated',
       predicate: `changed this booking. It is now ${booking.serviceName} with ${booking.staffName}`,

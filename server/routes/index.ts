@@ -20,6 +20,7 @@ import { membershipRoutes } from './memberships';
 import { notificationRoutes } from './notifications';
 import { photoRoutes } from './photos';
 import { publicPageRoutes } from './public-page';
+import { reassignmentRoutes } from './reassignments';
 import { reviewRoutes } from './reviews';
 import { serviceRoutes } from './services';
 import { shopRoutes } from './shops';
@@ -43,6 +44,7 @@ export const routes: Route[] = [
   ...bookingSettingsRoutes,
   ...slotRoutes,
   ...bookingRoutes,
+  ...reassignmentRoutes,
   ...customerRoutes,
   ...importRoutes,
   ...exportRoutes,

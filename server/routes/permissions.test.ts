@@ -68,6 +68,8 @@ const PERMISSION_TABLE = `
   POST /shops/:shopId/bookings/:id/status     | 200   | 200     | 200   | 404       | 403        | 403      | 401
   POST /shops/:shopId/bookings/:id/reschedule | 200   | 200     | 200   | 404       | 403        | 403      | 401
   GET /shops/:shopId/booking-conflicts        | 200   | 200     | 200   | 200       | 403        | 403      | 401
+  GET /shops/:shopId/reassignments            | 200   | 200     | 403   | 403       | 403        | 403      | 401
+  POST /shops/:shopId/reassignments           | 204   | 204     | 403   | 403       | 403        | 403      | 401
   GET /shops/:shopId/customers                | 200   | 200     | 403   | 403       | 403        | 403      | 401
   POST /shops/:shopId/customers               | 201   | 201     | 403   | 403       | 403        | 403      | 401
   GET /shops/:shopId/customers/:id            | 200   | 200     | 403   | 403       | 403        | 403      | 401

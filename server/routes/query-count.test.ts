@@ -6,6 +6,7 @@ import { createConversation, sendMessage } from '../test/chat';
 import { readBody, readIds } from '../test/client';
 import { createPhoto } from '../test/photos';
 import { createAccessCode, createPublishedShop } from '../test/public-page';
+import { postReassignment } from '../test/reassignments';
 import { createReview } from '../test/reviews';
 import { createSamples, getRouteName, sendSample } from '../test/route-samples';
 import { createTimeBlock, setDateHours } from '../test/schedules';
@@ -128,6 +129,26 @@ describe('the number of queries', () => {
     }
 
     expect(await countWriteQueries(2)).toEqual(await countWriteQueries(1));
+  });
+
+  it('of a reassignment does not grow with its bookings', async () => {
+    const shop = await createPublishedShop();
+    const bookings = [];
+    for (const time of ['09:00', '10:00', '11:00']) {
+      const customerEmail = 'ava@example.com';
+      const startAt = toInstant(time);
+      bookings.push(await createBooking(shop, { startAt, customerEmail }));
+    }
+    const { staffId } = await addMember(shop, 'staff');
+
+    const one = await readWithQueryCount(
+      postReassignment(shop, bookings.slice(0, 1), staffId),
+    );
+    const two = await readWithQueryCount(
+      postReassignment(shop, bookings.slice(1), staffId),
+    );
+
+    expect(two.queryCount).toBe(one.queryCount);
   });
 
   it('of an account deletion does not grow with its past bookings', async () => {

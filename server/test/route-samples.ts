@@ -180,6 +180,10 @@ export function getSampleInput(samples, route) {
       status: 'cancelled_by_customer',
     },
     'POST /shops/:shopId/bookings/:id/reschedule': { startAt },
+    'GET /shops/:shopId/reassignments': { staffId, from: TODAY, to: TOMORROW },
+    'POST /shops/:shopId/reassignments': {
+      assignments: [{ bookingId: idByCollection.bookings, staffId }],
+    },
     'GET /shops/:shopId/customers': { limit: 10 },
     'POST /shops/:shopId/customers': { name: 'Ben' },
     'PATCH /shops/:shopId/customers/:id': { notes: 'Prefers mornings' },

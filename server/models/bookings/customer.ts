@@ -81,8 +81,13 @@ const isOwnUpcomingBooking = and(
 
 const getUpcomingQuery = definePreparedQuery((database) =>
   database
-    .select(stateColumns)
+    .select({
+      ...stateColumns,
+      serviceName: bookings.serviceName,
+      staffName: staffMembers.displayName,
+    })
     .from(bookings)
+    .innerJoin(staffMembers, eq(staffMembers.id, bookings.staffId))
     .where(isOwnUpcomingBooking)
     .prepare('select_upcoming_customer_bookings'),
 );
@@ -92,7 +97,7 @@ export function selectUpcomingCustomerBookings(
   database: Database,
   customerId: string,
   nowMs: number,
-): Promise<StateRow[]> {
+): Promise<(StateRow & Pick<Booking, 'serviceName' | 'staffName'>)[]> {
   return getUpcomingQuery(database).execute({
     customerId,
     now: toTimestamp(nowMs),

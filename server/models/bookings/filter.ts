@@ -14,6 +14,7 @@ import {
   like,
   lt,
   lte,
+  notInArray,
   or,
   sql,
   type SQL,
@@ -33,6 +34,8 @@ export interface CustomerSearch {
 
 /** A booking must match every field that is given. */
 export interface BookingFilter {
+  ids?: string[];
+  excludedIds?: string[];
   staffIds?: string[];
   serviceId?: string;
   customerProfileId?: string;
@@ -55,9 +58,11 @@ export function matchesFilter(
 ): SQL | undefined {
   const { staffIds, serviceId, customerProfileId, statuses, search } = filter;
   const { startsAtMs, startsFromMs, startsBeforeMs } = filter;
-  const { endsByMs, upcomingAtMs } = filter;
+  const { ids, excludedIds, endsByMs, upcomingAtMs } = filter;
   return and(
     eq(bookings.shopId, shopId),
+    ids && inArray(bookings.id, ids),
+    excludedIds && notInArray(bookings.id, excludedIds),
     startsAtMs && inArray(bookings.startAt, startsAtMs.map(toTimestamp)),
     staffIds && inArray(bookings.staffId, staffIds),
     statuses && inArray(bookings.status, statuses),

@@ -15,6 +15,16 @@ export interface ChangeTopic {
   /** Null if the booking is new to the recipient. */
   before: Pick<Booking, 'status' | 'startAt'> | null;
   after: BookingVersion;
+  /** What the booking had, if the change gave it to another staff member. */
+  replaced?: Pick<Booking, 'staffName' | 'serviceName'>;
+}
+
+/** The bookings that one action took from `staffId`, as they were before it. */
+export interface UnassignmentTopic {
+  type: 'unassignment';
+  staffId: string;
+  actorId: string;
+  bookings: Pick<Booking, 'id' | 'startAt' | 'serviceName'>[];
 }
 
 interface TeamChangeTopic extends ChangeTopic {
@@ -34,6 +44,7 @@ export type CustomerTopic =
 
 export type TeamTopic =
   | TeamChangeTopic
+  | UnassignmentTopic
   | { type: 'review'; reviewId: string }
   | { type: 'message'; messageId: string }
   | MessagesTopic;

@@ -14,8 +14,17 @@ export type BookingState = Pick<
   'id' | 'shopId' | 'staffId' | 'customerId' | 'status' | 'startAt'
 >;
 
+/** Notifications name what a change replaced. */
+export type PreviousBookingState = BookingState &
+  Pick<Booking, 'staffName' | 'serviceName'>;
+
 /** A creation if `before` is null, a reschedule if the status stays, and otherwise a status move. */
 export interface BookingChange {
+  before: PreviousBookingState | null;
+  after: BookingState;
+}
+
+interface BookingUpdate {
   before: BookingState | null;
   after: BookingState;
 }
@@ -58,16 +67,16 @@ export async function recordBookingChanges(
 
 export function publishBookingUpdate(
   database: Database,
-  change: BookingChange,
+  update: BookingUpdate,
 ): Promise<void> {
-  return publishLiveEvent(database, createUpdateEvent(change));
+  return publishLiveEvent(database, createUpdateEvent(update));
 }
 
 /** The event reaches those who could see the booking before the change too, so that it leaves their screens. */
 export function createUpdateEvent({
   before,
   after,
-}: BookingChange): BookingUpdatedEvent {
+}: BookingUpdate): BookingUpdatedEvent {
   const states = before ? [before, after] : [after];
   return {
     type: 'booking.updated',

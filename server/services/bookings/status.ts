@@ -8,7 +8,7 @@ import {
 import { updateBookingStatuses } from '../../models/bookings/bookings';
 import type { ShopContext, UserContext } from '../context';
 import { withShopLock } from '../shop-lock';
-import { recordBookingChanges, type BookingState } from './changes';
+import { recordBookingChanges, type PreviousBookingState } from './changes';
 import { getBookingDetail } from './read';
 import { requireBooking } from './visibility';
 
@@ -36,7 +36,7 @@ export function changeBookingStatus(
 
 export function recordStatusChange(
   context: UserContext,
-  booking: BookingState,
+  booking: PreviousBookingState,
   request: ChangeStatusRequest,
 ): Promise<void> {
   return recordStatusChanges(context, [booking], request);
@@ -45,7 +45,7 @@ export function recordStatusChange(
 /** Writes an allowed status move of each of one shop's `bookings`, with its event. Call it under the shop's lock. */
 export async function recordStatusChanges(
   context: UserContext,
-  bookings: BookingState[],
+  bookings: PreviousBookingState[],
   { status, reason }: ChangeStatusRequest,
 ): Promise<void> {
   if (bookings.length === 0) return;

@@ -134,7 +134,7 @@ describe('a change', () => {
     await postReschedule(shop, booking, { staffId, startAt: booking.startAt });
 
     expect(await runJobs()).toMatchObject([
-      { subject: expect.stringMatching(/^Updated/) },
+      { subject: expect.stringMatching(/^Now with Noor/) },
     ]);
   });
 

@@ -13,6 +13,7 @@ import type { StoredMessage } from '../../models/chat/messages';
 import {
   getBookingVersion,
   selectBookingVersions,
+  type BookingVersion,
 } from '../../models/notifications/booking-snapshot';
 import {
   insertJobs,
@@ -26,11 +27,8 @@ import {
 import type { BookingChange, BookingState } from '../bookings/changes';
 import type { UserContext } from '../context';
 import { listTeamRecipients } from './recipients';
-import {
-  createTeamJobs,
-  createTeamPushJobs,
-  type TeamDelivery,
-} from './team-jobs';
+import { createTeamJobs, createTeamPushJobs } from './team-jobs';
+import { listUnassignmentDeliveries } from './unassignments';
 
 const REMINDER_LEAD_MS = MS_PER_DAY;
 const UNREAD_EMAIL_DELAY_MS = 5 * MS_PER_MINUTE;
@@ -51,20 +49,16 @@ export async function enqueueBookingNotifications(
         listChangeRecipients(members, change, user.id).length > 0,
     )
     .map(({ after }) => after.id);
-  if (notifiedIds.length === 0) return;
+  const deliveries = listUnassignmentDeliveries(members, changes, user.id);
+  if (notifiedIds.length === 0 && deliveries.length === 0) return;
 
   const versionById = await selectBookingVersions(database, notifiedIds);
   const customerJobs: Job[] = [];
-  const deliveries: TeamDelivery[] = [];
   for (const change of changes) {
-    const { before, after: booking } = change;
+    const booking = change.after;
     const version = versionById.get(booking.id);
     if (!version) continue;
-    const topic: ChangeTopic = {
-      type: 'change',
-      before: before && { status: before.status, startAt: before.startAt },
-      after: version,
-    };
+    const topic = createChangeTopic(change, version);
     const actorSide = user.id === booking.customerId ? 'customer' : 'shop';
     customerJobs.push(...createCustomerJobs(context, booking, topic));
     deliveries.push({
@@ -75,6 +69,21 @@ export async function enqueueBookingNotifications(
   }
   const teamJobs = await createTeamJobs(context, deliveries);
   await insertJobs(database, [...customerJobs, ...teamJobs]);
+}
+
+function createChangeTopic(
+  { before, after }: BookingChange,
+  version: BookingVersion,
+): ChangeTopic {
+  if (!before) return { type: 'change', before: null, after: version };
+  const { status, startAt, staffId, staffName, serviceName } = before;
+  return {
+    type: 'change',
+    before: { status, startAt },
+    after: version,
+    replaced:
+      staffId === after.staffId ? undefined : { staffName, serviceName },
+  };
 }
 
 /** A customer's change concerns everyone who can see the booking, and a colleague's only its staff member. */

@@ -146,7 +146,7 @@ describe('a waiting notification', () => {
     expect([...(await runJobs()), ...notifications]).toEqual([]);
   });
 
-  it('does not reach a staff member who lost the booking', async () => {
+  it('is replaced by the news that the staff member lost the booking', async () => {
     const { notifications } = await enablePush();
     const { shop, booking } = await bookColleague();
     await readBody(
@@ -156,7 +156,10 @@ describe('a waiting notification', () => {
       }),
     );
 
-    expect([...(await runJobs()), ...notifications]).toEqual([]);
+    expect([...(await runJobs()), ...notifications]).toMatchObject([
+      { subject: expect.stringMatching(/^Booking reassigned/) },
+      { title: 'Booking reassigned · Studio Mia' },
+    ]);
   });
 
   it('is only pushed once emailNotifications is off', async () => {

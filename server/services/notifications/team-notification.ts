@@ -1,4 +1,4 @@
-import { getCustomerLabel } from '@dayline/core';
+import { canActForStaff, getCustomerLabel } from '@dayline/core';
 import { DeadTokenError } from '../../adapters/push-gateway';
 import type { ServerDependencies } from '../../dependencies';
 import { describeLaterChange } from '../../emails/booking-wording';
@@ -7,11 +7,14 @@ import {
   describeChangeToTeam,
   describeMessagesToTeam,
   describeReview,
+  describeUnassignment,
   toPush,
   toTeamEmailContent,
   type TeamNotification,
 } from '../../emails/team-wording';
+import { selectBookings } from '../../models/bookings/bookings';
 import { findMessage } from '../../models/chat/messages';
+import type { Database } from '../../models/database';
 import {
   applyVersion,
   findBookingSnapshot,
@@ -22,13 +25,17 @@ import type {
   TeamEmailPayload,
   TeamPushPayload,
   TeamTopic,
+  UnassignmentTopic,
 } from '../../models/notifications/jobs';
-import type { TeamRecipient } from '../../models/notifications/recipients';
+import {
+  selectTeamRecipients,
+  type TeamRecipient,
+} from '../../models/notifications/recipients';
 import { findUnreadMessages } from '../../models/notifications/unread-messages';
 import { findReview } from '../../models/public-page/reviews';
 import { deliverEmail } from './deliver-email';
 import type { JobContext } from './job-context';
-import { listPushDevices, listTeamRecipients } from './recipients';
+import { listPushDevices } from './recipients';
 
 interface AddressedNotification extends TeamNotification {
   recipient: TeamRecipient;
@@ -76,14 +83,15 @@ async function findNotification(
   const { database } = dependencies;
   const snapshot = await findBookingSnapshot(database, bookingId);
   if (!snapshot) return undefined;
-  const recipients = await listTeamRecipients(database, snapshot.booking);
-  const recipient = recipients.find((member) => member.userId === userId);
-  if (!recipient) return undefined;
+  const members = await selectTeamRecipients(database, snapshot.shop.id);
+  const recipient = members.find((member) => member.userId === userId);
+  const { staffId } = topic.type === 'unassignment' ? topic : snapshot.booking;
+  if (!recipient || !canActForStaff(recipient, staffId)) return undefined;
   const notification = await composeNotification(
     dependencies,
     snapshot,
     topic,
-    recipients,
+    members,
   );
   return notification && { ...notification, recipient };
 }
@@ -99,7 +107,7 @@ async function composeNotification(
       const actorName =
         topic.actorSide === 'customer'
           ? getCustomerLabel(snapshot.booking)
-          : members.find(({ userId }) => userId === topic.actorId)?.name;
+          : findName(members, topic.actorId);
       return {
         ...describeChangeToTeam(
           applyVersion(snapshot, topic.after),
@@ -109,6 +117,12 @@ async function composeNotification(
         notice: describeLaterChange(snapshot, topic),
       };
     }
+    case 'unassignment':
+      return describeUnassignment(
+        snapshot.shop,
+        await listStillUnassigned(database, snapshot.shop.id, topic),
+        findName(members, topic.actorId),
+      );
     case 'message': {
       const row = await findMessage(database, topic.messageId);
       if (!row) return undefined;
@@ -135,4 +149,27 @@ async function composeNotification(
       return review && describeReview(snapshot, review);
     }
   }
+}
+
+function findName(
+  members: TeamRecipient[],
+  userId: string,
+): string | null | undefined {
+  return members.find((member) => member.userId === userId)?.name;
+}
+
+/** Leaves out the bookings that have since been given back. */
+async function listStillUnassigned(
+  database: Database,
+  shopId: string,
+  { staffId, bookings }: UnassignmentTopic,
+): Promise<UnassignmentTopic['bookings']> {
+  const ownBookings = await selectBookings(
+    database,
+    shopId,
+    { ids: bookings.map(({ id }) => id), staffIds: [staffId] },
+    { order: 'asc', limit: bookings.length },
+  );
+  const ownIds = new Set(ownBookings.map(({ id }) => id));
+  return bookings.filter(({ id }) => !ownIds.has(id));
 }

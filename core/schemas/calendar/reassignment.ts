@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { MAX_REASSIGNMENT_COUNT } from '../../limits';
+import { bookingSchema } from '../booking';
+import { dateSchema, idSchema } from '../fields';
+import { reportRule } from '../validation';
+
+export const reassignmentQuerySchema = z
+  .object({ staffId: idSchema, from: dateSchema, to: dateSchema })
+  .refine(({ from, to }) => from <= to, reportRule('date_order', 'to'));
+export type ReassignmentQuery = z.infer<typeof reassignmentQuerySchema>;
+
+const assignmentSchema = z.object({
+  bookingId: idSchema,
+  /** Null leaves the booking with its staff member. */
+  staffId: idSchema.nullable(),
+});
+export type Assignment = z.infer<typeof assignmentSchema>;
+
+const freeColleagueSchema = z.object({
+  staffId: idSchema,
+  /** Before the colleague takes any other group. */
+  availableSeats: z.int(),
+});
+export type FreeColleague = z.infer<typeof freeColleagueSchema>;
+
+const coverGroupSchema = z.object({
+  /** One booking, or the attendees of one class. */
+  bookings: z.array(bookingSchema),
+  colleagues: z.array(freeColleagueSchema),
+});
+
+export const coverProposalSchema = z.object({
+  /** Ordered by `startAt`, as are `groups`. */
+  assignments: z.array(assignmentSchema),
+  groups: z.array(coverGroupSchema),
+  /** The dates hold more bookings than one request can reassign, and the later ones are left out. */
+  isTruncated: z.boolean(),
+});
+export type CoverProposal = z.infer<typeof coverProposalSchema>;
+
+export const reassignmentSchema = z.object({
+  assignments: z
+    .array(assignmentSchema)
+    .max(MAX_REASSIGNMENT_COUNT)
+    .refine(
+      (assignments) =>
+        new Set(assignments.map(({ bookingId }) => bookingId)).size ===
+        assignments.length,
+      reportRule('unique_ids'),
+    ),
+});
+export type ReassignmentRequest = z.infer<typeof reassignmentSchema>;
