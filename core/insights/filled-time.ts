@@ -1,5 +1,10 @@
 import { isOccupyingStatus } from '../booking-status';
-import { getWorkingIntervals } from '../scheduling/working-hours';
+import { getOccupiedInterval } from '../scheduling/capacity';
+import {
+  getWorkingIntervals,
+  narrowSchedule,
+  type Schedule,
+} from '../scheduling/working-hours';
 import type { Insights } from '../schemas/customers/insights';
 import { listDates, MS_PER_MINUTE } from '../time/calendar-date';
 import type { Interval } from '../time/interval';
@@ -10,16 +15,17 @@ import type { BookedStaffMember, InsightsInput } from './input';
 interface ResolvedDate {
   date: string;
   day: ZonedDay;
+  daySchedule: Schedule;
 }
 
 /** Bookings that overlap, as in a class, fill their time once. */
 export function measureFilledTime(
   input: InsightsInput,
 ): Pick<Insights, 'workingMin' | 'filledMin'> {
-  const dates = listDates(input.from, input.to).map((date) => ({
-    date,
-    day: resolveZonedDay(date, input.schedule.timezone),
-  }));
+  const dates = listDates(input.from, input.to).map((date) => {
+    const day = resolveZonedDay(date, input.schedule.timezone);
+    return { date, day, daySchedule: narrowSchedule(input.schedule, day) };
+  });
   const totals = { workingMin: 0, filledMin: 0 };
   for (const staffMember of input.staff) {
     const workingIntervals = listWorkingIntervals(input, dates, staffMember);
@@ -47,7 +53,9 @@ function listWorkingIntervals(
   const lastDate = active ? to : toWallClock(lastStartMs, timezone).date;
   return dates
     .filter(({ date }) => firstDate <= date && date <= lastDate)
-    .flatMap(({ day }) => getWorkingIntervals(schedule, id, day))
+    .flatMap(({ day, daySchedule }) =>
+      getWorkingIntervals(daySchedule, id, day),
+    )
     .filter(({ startMs }) => startMs < range.startsBeforeMs)
     .map(({ startMs, endMs }) => ({
       startMs,
@@ -64,10 +72,7 @@ function listOccupiedIntervals(
       (booking) =>
         booking.staffId === staffId && isOccupyingStatus(booking.status),
     )
-    .map(({ startMs, durationMin, bufferMin }) => ({
-      startMs,
-      endMs: startMs + (durationMin + bufferMin) * MS_PER_MINUTE,
-    }));
+    .map((booking) => getOccupiedInterval(booking.startMs, booking));
 }
 
 /** Returns the minutes that at least one of `intervals` covers. */

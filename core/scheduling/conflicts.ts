@@ -10,6 +10,7 @@ import {
   getWorkingIntervals,
   hasDayOff,
   listTimeBlocks,
+  narrowSchedule,
   type Schedule,
 } from './working-hours';
 
@@ -63,17 +64,19 @@ export function listConflicts<Booking extends PlacedBooking>(
   );
   const conflicts: Booking[] = [];
   let day: ZonedDay | undefined;
+  let daySchedule = schedule;
   const intervalsByStaffId = new Map<string, Interval[]>();
   for (const booking of sortedBookings) {
     const { staffId, startMs } = booking;
     // Resolving a day and its hours costs far more than the check, so its bookings share them.
     if (!day || startMs >= toInstantMs(day, MINUTES_PER_DAY)) {
       day = resolveZonedDayAt(startMs, schedule.timezone);
+      daySchedule = narrowSchedule(schedule, day);
       intervalsByStaffId.clear();
     }
     const workingIntervals =
       intervalsByStaffId.get(staffId) ??
-      getWorkingIntervals(schedule, staffId, day);
+      getWorkingIntervals(daySchedule, staffId, day);
     intervalsByStaffId.set(staffId, workingIntervals);
 
     const interval = getOccupiedInterval(startMs, booking);

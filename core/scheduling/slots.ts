@@ -4,26 +4,20 @@
  */
 import type { StartTime } from '../schemas/service';
 import type { Slot, SlotDay } from '../schemas/slot';
-import {
-  getUtcDate,
-  getWeekday,
-  listDates,
-  MINUTES_PER_DAY,
-  toTimestamp,
-} from '../time/calendar-date';
+import { getUtcDate, listDates, toTimestamp } from '../time/calendar-date';
 import {
   isWithinAnyInterval,
   overlapsInterval,
   type Interval,
 } from '../time/interval';
 import {
-  isInGap,
+  getDayInterval,
   resolveZonedDay,
   resolveZonedDayAt,
-  toInstantMs,
   type ZonedDay,
 } from '../time/timezone';
 import { isOutsideWindow, type BookingWindow } from './booking-window';
+import { listCandidates, type Candidate } from './candidates';
 import {
   chooseFreeStaff,
   countFreeSeats,
@@ -35,11 +29,10 @@ import {
   type StaffOccupancies,
 } from './capacity';
 import {
-  getShopRanges,
   getWorkingIntervals,
   getWorkingRanges,
   hasDayOff,
-  toInterval,
+  narrowSchedule,
   type Schedule,
 } from './working-hours';
 
@@ -70,15 +63,6 @@ export interface StaffDay extends StaffOccupancies {
   workingIntervals: Interval[];
 }
 
-interface DayStart {
-  startMin: number;
-  /** Whose class starts then; null on the grid, which is everyone's. */
-  teacherIds: string[] | null;
-}
-
-/** A start, as the interval that a new booking would occupy. */
-type Candidate = Interval & Pick<DayStart, 'teacherIds'>;
-
 export function listSlots(input: SlotRuleInput, range: SlotRange): SlotDay[] {
   const { schedule, staffIds } = input;
   const occupancies = listOccupancies(input.bookings);
@@ -90,7 +74,9 @@ export function listSlots(input: SlotRuleInput, range: SlotRange): SlotDay[] {
     for (const candidate of listCandidates(input, day)) {
       const availableSeats = Math.max(
         0,
-        ...staffDays.map((day) => countOfferedSeats(input, day, candidate)),
+        ...staffDays.map((staffDay) =>
+          countOfferedSeats(input, staffDay, candidate),
+        ),
       );
       if (availableSeats < input.partySize) continue;
       slots.push({
@@ -128,7 +114,8 @@ export function assignStaff(
 
 /**
  * Does `assignStaff` for `overrideHours`: only other bookings can refuse the start.
- * Those who work at that time come first, and those with a day off last.
+ * The order is: whom `assignStaff` chooses, whoever holds the class, those who
+ * work at that time, those with no day off, and then anyone.
  */
 export function assignStaffAtAnyTime(
   input: SlotRuleInput,
@@ -150,8 +137,12 @@ export function assignStaffAtAnyTime(
   const presentStaff = staffDays.filter(
     ({ staffId }) => !hasDayOff(schedule, staffId, date),
   );
+  const classHolders = presentStaff.filter(({ occupancies }) =>
+    holdsServiceAt(occupancies, service.id, startMs),
+  );
   return (
     assignStaff(input, startMs) ??
+    chooseFreeStaff(input, classHolders, interval) ??
     chooseFreeStaff(input, workingStaff, interval) ??
     chooseFreeStaff(input, presentStaff, interval) ??
     chooseFreeStaff(input, staffDays, interval)
@@ -165,65 +156,19 @@ function listStaffDays(
   day: ZonedDay,
   untilMs = -Infinity,
 ): StaffDay[] {
-  const { startMs, endMs } = toInterval(day, {
-    openMin: 0,
-    closeMin: MINUTES_PER_DAY,
-  });
+  const { startMs, endMs } = getDayInterval(day);
   const period = { startMs, endMs: Math.max(endMs, untilMs) };
   const dayOccupancies = occupancies.filter((occupancy) =>
     overlapsInterval(occupancy, period),
   );
+  const daySchedule = narrowSchedule(schedule, day);
   return staffIds.map((staffId) => ({
     staffId,
-    workingIntervals: getWorkingIntervals(schedule, staffId, day),
+    workingIntervals: getWorkingIntervals(daySchedule, staffId, day),
     occupancies: dayOccupancies.filter(
       ({ booking }) => booking.staffId === staffId,
     ),
   }));
-}
-
-function listCandidates(input: SlotRuleInput, day: ZonedDay): Candidate[] {
-  const { service } = input;
-  const date = getUtcDate(day.utcMidnightMs);
-  const starts =
-    service.startTimes.length > 0
-      ? listClassStarts(service.startTimes, date)
-      : listGridStarts(input, date);
-  return starts
-    .filter(({ startMin }) => !isInGap(day, startMin))
-    .map(({ startMin, teacherIds }) => {
-      const { startMs, endMs } = getOccupiedInterval(
-        toInstantMs(day, startMin),
-        service,
-      );
-      return { startMs, endMs, teacherIds };
-    });
-}
-
-function listGridStarts(
-  { schedule, slotStepMin }: SlotRuleInput,
-  date: string,
-): DayStart[] {
-  const starts: DayStart[] = [];
-  for (const { openMin, closeMin } of getShopRanges(schedule, date)) {
-    for (let startMin = openMin; startMin < closeMin; startMin += slotStepMin) {
-      starts.push({ startMin, teacherIds: null });
-    }
-  }
-  return starts;
-}
-
-function listClassStarts(startTimes: StartTime[], date: string): DayStart[] {
-  const weekday = getWeekday(date);
-  const dayTimes = startTimes.filter((time) => time.weekday === weekday);
-  return [...new Set(dayTimes.map(({ startMin }) => startMin))]
-    .sort((first, second) => first - second)
-    .map((startMin) => ({
-      startMin,
-      teacherIds: dayTimes
-        .filter((time) => time.startMin === startMin)
-        .map(({ staffId }) => staffId),
-    }));
 }
 
 /** A colleague who already holds a class, as after cover for an absence, counts as its teacher. */

@@ -6,7 +6,7 @@ import {
   subtractIntervals,
   type Interval,
 } from '../time/interval';
-import { toInstantMs, type ZonedDay } from '../time/timezone';
+import { getDayInterval, toInstantMs, type ZonedDay } from '../time/timezone';
 
 /** A shop's hours and days off. A row whose `staffId` is null is the shop's own. */
 export interface HoursSchedule {
@@ -19,6 +19,19 @@ export interface HoursSchedule {
 /** All that decides when a staff member can be booked, apart from other bookings. */
 export interface Schedule extends HoursSchedule {
   timeBlocks: (Interval & { staffId: string })[];
+}
+
+/** Drops the date hours and time blocks of other dates, so that each staff member's lookup on `day` does not scan them. */
+export function narrowSchedule(schedule: Schedule, day: ZonedDay): Schedule {
+  const date = getUtcDate(day.utcMidnightMs);
+  const interval = getDayInterval(day);
+  return {
+    ...schedule,
+    dateHours: schedule.dateHours.filter((row) => row.date === date),
+    timeBlocks: schedule.timeBlocks.filter((block) =>
+      overlapsInterval(block, interval),
+    ),
+  };
 }
 
 /** Finds the day off of `staffId`, or of the shop for null, that covers `date`. */

@@ -92,7 +92,10 @@ export function isInGap(day: ZonedDay, minuteOfDay: number): boolean {
 
 /** Returns the instants that `date` covers in `timezone`. */
 export function getDateInterval(date: string, timezone: string): Interval {
-  const day = resolveZonedDay(date, timezone);
+  return getDayInterval(resolveZonedDay(date, timezone));
+}
+
+export function getDayInterval(day: ZonedDay): Interval {
   return {
     startMs: toInstantMs(day, 0),
     endMs: toInstantMs(day, MINUTES_PER_DAY),
