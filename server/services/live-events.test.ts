@@ -11,6 +11,7 @@ import { readBody } from '../test/client';
 import { addMember, createShop } from '../test/shops';
 import {
   listReceivedData,
+  listRecipients,
   openSocket,
   waitForDeliveries,
 } from '../test/socket';
@@ -29,19 +30,13 @@ describe('booking.updated', () => {
     });
   }
 
-  /** Returns the name of an account for each frame that it receives because of `action`. */
-  async function listRecipients(action, names = Object.keys(accounts)) {
-    await waitForDeliveries();
-    const sockets = await Promise.all(
-      names.map((name) => openSocket(accounts[name])),
+  function listBookingRecipients(action, names = Object.keys(accounts)) {
+    const entries = names.map((name) => [name, accounts[name]]);
+    return listRecipients(
+      'booking.updated',
+      Object.fromEntries(entries),
+      action,
     );
-    await action();
-    const recipients = [];
-    for (const [index, socket] of sockets.entries()) {
-      const updates = await listReceivedData(socket, 'booking.updated');
-      recipients.push(...updates.map(() => names[index]));
-    }
-    return recipients;
   }
 
   beforeEach(async () => {
@@ -71,7 +66,7 @@ describe('booking.updated', () => {
   it('reaches exactly those who may see a new booking in a class', async () => {
     await createStaffConversation(accounts.otherCustomer);
 
-    const recipients = await listRecipients(createStaffConversation);
+    const recipients = await listBookingRecipients(createStaffConversation);
 
     expect(recipients).toEqual(['owner', 'manager', 'staff', 'customer']);
   });
@@ -83,7 +78,7 @@ describe('booking.updated', () => {
       staffId: accounts.colleague.staffId,
     };
 
-    const recipients = await listRecipients(() =>
+    const recipients = await listBookingRecipients(() =>
       postReschedule(shop, booking, body),
     );
 
@@ -100,7 +95,7 @@ describe('booking.updated', () => {
     const conversation = await createStaffConversation();
     const { email } = accounts.otherCustomer.user;
 
-    const recipients = await listRecipients(() =>
+    const recipients = await listBookingRecipients(() =>
       patchCustomerEmail(conversation, email),
     );
 
@@ -114,7 +109,7 @@ describe('booking.updated', () => {
   });
 
   it('skips a member who is removed while their socket is open', async () => {
-    const recipients = await listRecipients(async () => {
+    const recipients = await listBookingRecipients(async () => {
       await readBody(deleteMembership(shop.owner, accounts.manager));
       await createStaffConversation();
     });
@@ -126,7 +121,7 @@ describe('booking.updated', () => {
     const { booking } = await createStaffConversation();
     await cancelBooking(shop, booking);
 
-    const recipients = await listRecipients(
+    const recipients = await listBookingRecipients(
       () => accounts.customer.delete('/me'),
       ['staff', 'colleague'],
     );

@@ -82,3 +82,19 @@ export async function listReceivedData(socket, type) {
     .filter((frame) => frame.type === type)
     .map(({ data }) => data);
 }
+
+/** Returns the name of an account for each frame of `type` that it receives because of `action`. */
+export async function listRecipients(type, accountByName, action) {
+  await waitForDeliveries();
+  const names = Object.keys(accountByName);
+  const sockets = await Promise.all(
+    names.map((name) => openSocket(accountByName[name])),
+  );
+  await action();
+  const recipients = [];
+  for (const [index, socket] of sockets.entries()) {
+    const frames = await listReceivedData(socket, type);
+    recipients.push(...frames.map(() => names[index]));
+  }
+  return recipients;
+}

@@ -39,13 +39,16 @@ describe('the header', () => {
     expect(await findHeading('Your shops')).toBeOnTheScreen();
   });
 
-  it('disables New booking while offline', async () => {
-    const { device } = await openToday(createOpenShop());
+  it.each(['New booking', 'Walk-in'])(
+    'disables %s while offline',
+    async (name) => {
+      const { device } = await openToday(createOpenShop());
 
-    await setOnline(device, false);
+      await setOnline(device, false);
 
-    expect(screen.getByRole('button', { name: 'New booking' })).toBeDisabled();
-  });
+      expect(screen.getByRole('button', { name })).toBeDisabled();
+    },
+  );
 });
 
 describe('the summary', () => {

@@ -114,8 +114,54 @@ describe('booking.updated', () => {
     announceBookings(shop, ...bookings);
 
     await waitForStorage(bookings.at(-1).id);
-    // The memberships, the requests and eight days.
-    expect(server.requests).toHaveLength(10);
+    // The memberships, the requests, yesterday and eight days.
+    expect(server.requests).toHaveLength(11);
+  });
+});
+
+describe('schedule.updated', () => {
+  function announceSchedule({ server, profile }) {
+    server.sockets.sendFrame('schedule.updated', { shopId: profile.id });
+  }
+
+  it('shows a new time block on Today', async () => {
+    const shop = createOpenShop();
+    await openCachedShop(shop);
+
+    shop.addTimeBlock({
+      startAt: TODAY_AT_NOON,
+      endAt: '2027-06-07T13:00:00-04:00',
+    });
+    announceSchedule(shop);
+
+    expect(await screen.findByText('Lunch')).toBeOnTheScreen();
+  });
+
+  it("shows today's new closing time", async () => {
+    const shop = createOpenShop();
+    await openCachedShop(shop);
+
+    shop.addDateHours({
+      date: '2027-06-07',
+      ranges: [{ openMin: 420, closeMin: 1260 }],
+    });
+    announceSchedule(shop);
+
+    expect(await screen.findByText(/^Open until 9\sPM/)).toBeOnTheScreen();
+  });
+
+  it('refetches no bookings', async () => {
+    const shop = createOpenShop();
+    const { server } = await openCachedShop(shop);
+    server.requests = [];
+
+    shop.addDayOff({ startDate: '2027-06-07' });
+    announceSchedule(shop);
+
+    await screen.findByText('Closed today');
+    expect(server.requests.map(({ route }) => route)).not.toContain(
+      'GET /shops/:id/bookings',
+    );
   });
 });
 
