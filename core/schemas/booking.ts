@@ -167,12 +167,18 @@ export function hasRequiredName(
   return customerName !== '' || !contact;
 }
 
+/** Empty for a walk-in. */
+const optionalNameSchema = createPrintableTextSchema({
+  ...LENGTH_BOUNDS.name,
+  min: 0,
+});
+
+export const walkInCustomerSchema = bookingCustomerSchema
+  .extend({ customerName: optionalNameSchema })
+  .refine(hasRequiredName, reportRule('name_required', 'customerName'));
+
 export const createBookingSchema = newBookingSchema
-  .extend({
-    ...overridesSchema.shape,
-    /** Empty for a walk-in. */
-    customerName: createPrintableTextSchema({ ...LENGTH_BOUNDS.name, min: 0 }),
-  })
+  .extend({ ...overridesSchema.shape, customerName: optionalNameSchema })
   .refine(hasRequiredName, reportRule('name_required', 'customerName'));
 export type CreateBookingRequest = z.infer<typeof createBookingSchema>;
 

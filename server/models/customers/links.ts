@@ -11,6 +11,12 @@ export interface ProfileLink {
   suppliedProfileFields: (keyof Contact)[];
 }
 
+/** What a walk-in has in place of a `ProfileLink`. */
+export const NO_PROFILE_LINK = {
+  customerProfileId: null,
+  suppliedProfileFields: [],
+};
+
 type LinkedBooking = StateRow &
   Pick<Booking, 'customerEmail'> &
   Pick<ProfileLink, 'suppliedProfileFields'>;

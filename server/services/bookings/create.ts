@@ -9,7 +9,10 @@ import {
   findBookingIdByClientId,
   insertBooking,
 } from '../../models/bookings/bookings';
-import type { ProfileLink } from '../../models/customers/links';
+import {
+  NO_PROFILE_LINK,
+  type ProfileLink,
+} from '../../models/customers/links';
 import type { ShopContext, ShopScopedContext, UserContext } from '../context';
 import { linkTeamBooking } from '../customer-links/new-booking';
 import { Creation } from '../results';
@@ -22,11 +25,6 @@ import { assignSlot } from './slots';
 type NewBooking = Omit<CreateBookingRequest, 'customerProfileId'> &
   Pick<ProfileLink, 'suppliedProfileFields'> &
   Pick<Booking, 'customerId' | 'customerProfileId' | 'source'>;
-
-const NO_PROFILE = {
-  customerProfileId: null,
-  suppliedProfileFields: [],
-};
 
 export function createBooking(
   context: ShopContext,
@@ -43,7 +41,7 @@ export function createBooking(
       ...request,
       ...(request.customerName
         ? await linkTeamBooking(context, request)
-        : NO_PROFILE),
+        : NO_PROFILE_LINK),
       customerId: await resolveCustomerId(context, request.customerEmail),
       source: 'shop',
     });

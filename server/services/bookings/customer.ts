@@ -1,7 +1,7 @@
 import {
   ApiError,
+  hasRequiredName,
   toTimestamp,
-  type BookingCustomer,
   type BookingDetail,
   type UpdateBookingRequest,
 } from '@dayline/core';
@@ -37,7 +37,13 @@ export function editBookingCustomer(
       );
     }
     const corrected = { ...booking, ...changes };
-    requireNameWithContact(corrected);
+    if (!hasRequiredName(corrected)) {
+      const message =
+        'customerName: is required with customerPhone or customerEmail';
+      throw new ApiError('invalid_request', message, {
+        fieldErrors: { customerName: [message] },
+      });
+    }
 
     await relinkBooking(context, booking, corrected);
     const customerId =
@@ -47,6 +53,7 @@ export function editBookingCustomer(
     await updateBooking(database, bookingId, {
       ...changes,
       customerId,
+      isWalkIn: booking.isWalkIn && corrected.customerName === '',
       updatedAt: toTimestamp(clock.getNowMs()),
     });
     const after = { ...booking, customerId };
@@ -57,20 +64,6 @@ export function editBookingCustomer(
     }
     await publishBookingUpdate(database, { before: booking, after });
     return getBookingDetail(context, bookingId);
-  });
-}
-
-/** A booking with no name has no profile, so nothing could erase its phone number or email address. */
-function requireNameWithContact({
-  customerName,
-  customerPhone,
-  customerEmail,
-}: BookingCustomer): void {
-  if (customerName || !(customerPhone || customerEmail)) return;
-  const message =
-    'customerName: is required with customerPhone or customerEmail';
-  throw new ApiError('invalid_request', message, {
-    fieldErrors: { customerName: [message] },
   });
 }
 

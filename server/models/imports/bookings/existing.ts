@@ -12,6 +12,7 @@ export interface ExistingBooking extends Pick<
   | 'staffId'
   | 'staffName'
   | 'customerName'
+  | 'isWalkIn'
   | 'customerPhone'
   | 'customerEmail'
 > {
@@ -32,6 +33,7 @@ export function selectExistingBookings(
       staffId: bookings.staffId,
       staffName: staffMembers.displayName,
       customerName: bookings.customerName,
+      isWalkIn: bookings.isWalkIn,
       customerPhone: bookings.customerPhone,
       customerEmail: bookings.customerEmail,
       startMs: toEpochMs(bookings.startAt),

@@ -8,12 +8,13 @@ import { conversations } from '../../tables/chat';
 export interface ImportedBooking
   extends
     BookingTerms,
-    ProfileLink,
+    Pick<ProfileLink, 'suppliedProfileFields'>,
     Pick<
       Booking,
       | 'id'
       | 'staffId'
       | 'customerId'
+      | 'customerProfileId'
       | 'customerName'
       | 'customerPhone'
       | 'customerEmail'
@@ -42,13 +43,13 @@ export async function insertImportedBookings(
   await database.execute(sql`
     with new_bookings as (
       insert into ${bookings} (
-        shop_id, currency, updated_at, status, source, end_at,
+        shop_id, currency, updated_at, status, source, is_walk_in, end_at,
         id, client_id, service_id, service_name, staff_id,
         customer_id, customer_profile_id, supplied_profile_fields,
         customer_name, customer_phone, customer_email,
         start_at, duration_min, buffer_min, party_size, price_minor, note
       )
-      select ${shopId}, ${currency}, ${updatedAt}, 'confirmed', 'shop',
+      select ${shopId}, ${currency}, ${updatedAt}, 'confirmed', 'shop', "customerName" = '',
         "startAt" + "durationMin" * interval '1 minute', *
       from json_to_recordset(${JSON.stringify(importedBookings)}) as booking (
         id uuid, "clientId" text, "serviceId" uuid, "serviceName" text, "staffId" uuid,

@@ -1,4 +1,4 @@
-import { getNameKey, type Contact } from '@dayline/core';
+import { getNameKey, WALK_IN_LABEL, type Contact } from '@dayline/core';
 import {
   linkContact,
   type LinkedContact,
@@ -10,6 +10,11 @@ import type {
 import { ImportMatcher, sortForMatching } from '../profiles';
 import { visitInBatches } from '../rows';
 import { groupByKey } from './group';
+
+/** Tells whether `contact` is what an export writes for a walk-in, who has no profile. */
+export function isWalkInContact({ name, phone, email }: Contact): boolean {
+  return name === WALK_IN_LABEL && !phone && !email;
+}
 
 /** Links each of `entries` to its profile, which is added to `index` if it is new. */
 export async function linkProfiles<Entry extends Contact>(

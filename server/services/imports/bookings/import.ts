@@ -14,7 +14,7 @@ import { loadProfileIndex } from '../../customers/profile-index';
 import { withShopLock } from '../../shop-lock';
 import { findNameMismatch } from '../profiles';
 import { PREVIEW_ROW_COUNT, readRows } from '../rows';
-import { linkProfiles } from './customers';
+import { isWalkInContact, linkProfiles } from './customers';
 import { readBookingEntry, type BookingEntry } from './entry';
 import { readBookingFile, type BookingFile } from './file';
 import { planBookings, type AssignedEntry } from './plan';
@@ -81,11 +81,12 @@ async function importEntries(
   const { newEntries, unchangedEntries } = plan;
   const index = await loadProfileIndex(database, shop.id);
   const now = toTimestamp(clock.getNowMs());
-  const linkByEntry = await linkProfiles(index, newEntries, now);
+  const namedEntries = newEntries.filter((entry) => !isWalkInContact(entry));
+  const linkByEntry = await linkProfiles(index, namedEntries, now);
   if (!dryRun) {
     await raiseMemoryLimits(database);
     await index.saveChanges(database, shop.id);
-    await saveBookings(context, linkByEntry);
+    await saveBookings(context, newEntries, linkByEntry);
     await updateShopStatistics(database, newEntries.length);
   }
 

@@ -1,6 +1,6 @@
 /** Tells which rows the shop already has a booking for. A booking stands for one row at most. */
 import { createHash } from 'node:crypto';
-import { getNameKey, toStoredPhone } from '@dayline/core';
+import { getCustomerLabel, getNameKey, toStoredPhone } from '@dayline/core';
 import type { ExistingBooking } from '../../../models/imports/bookings/existing';
 import { visitInBatches } from '../rows';
 import type { ResolvedEntry } from './catalog';
@@ -48,8 +48,8 @@ export async function matchExistingBookings(
     ({ startMs, service, name }) => getBookingKey(startMs, service.id, name),
   );
   await visitInBatches(otherBookings, (booking) => {
-    const { startMs, serviceId, customerName, staffId } = booking;
-    const key = getBookingKey(startMs, serviceId, customerName);
+    const { startMs, serviceId, staffId } = booking;
+    const key = getBookingKey(startMs, serviceId, getCustomerLabel(booking));
     const candidates = (entriesByKey.get(key) ?? []).filter(
       (entry) =>
         !bookingByEntry.has(entry) && !isNamesake(entry, booking, countryCode),

@@ -5,6 +5,7 @@ import {
   type ImportedBooking,
 } from '../../../models/imports/bookings/insert';
 import { upsertUsers } from '../../../models/imports/bookings/users';
+import { NO_PROFILE_LINK } from '../../../models/customers/links';
 import { publishLiveEvents } from '../../../models/live-events';
 import { insertJobs } from '../../../models/notifications/jobs';
 import { createUpdateEvent, type BookingState } from '../../bookings/changes';
@@ -18,22 +19,23 @@ import type { AssignedEntry } from './plan';
 /** Writes what `recordNewBooking` does, but queues only the reminders. Call it under the shop's lock. */
 export async function saveBookings(
   context: ShopContext,
+  entries: AssignedEntry[],
   linkByEntry: Map<AssignedEntry, LinkedContact>,
 ): Promise<void> {
   const { database, shop, user, clock } = context;
   const now = toTimestamp(clock.getNowMs());
-  const emails = [...linkByEntry.keys()].flatMap(({ email }) => email ?? []);
+  const emails = entries.flatMap(({ email }) => email ?? []);
   const userIdByEmail = await upsertUsers(database, [...new Set(emails)], now);
 
   const bookings: ImportedBooking[] = [];
   const importId = randomUUID();
   // Most indexes of bookings are ordered by start.
-  const links = [...linkByEntry].sort(
-    ([left], [right]) => left.startMs - right.startMs,
+  const sortedEntries = [...entries].sort(
+    (left, right) => left.startMs - right.startMs,
   );
-  await visitInBatches(links, ([entry, linked]) => {
+  await visitInBatches(sortedEntries, (entry) => {
     const id = createOrderedId(importId, bookings.length);
-    bookings.push(toBooking(id, entry, linked, userIdByEmail));
+    bookings.push(toBooking(id, entry, linkByEntry.get(entry), userIdByEmail));
   });
   await insertImportedBookings(database, bookings, {
     shopId: shop.id,
@@ -75,25 +77,26 @@ function createOrderedId(importId: string, index: number): string {
   return `${importId.slice(0, 8)}-${indexDigits}${randomUUID().slice(13)}`;
 }
 
+/** An entry with no `linked` contact is a walk-in. */
 function toBooking(
   id: string,
   entry: AssignedEntry,
-  { profile, link }: LinkedContact,
+  linked: LinkedContact | undefined,
   userIdByEmail: Map<string | null, string>,
 ): ImportedBooking {
   return {
     id,
     clientId: entry.clientId,
     staffId: entry.assignee.id,
-    customerName: entry.name,
-    customerPhone: entry.typedPhone ?? profile.phone,
+    customerName: linked ? entry.name : '',
+    customerPhone: entry.typedPhone ?? linked?.profile.phone ?? null,
     // Never the profile's: the address decides which account sees the booking.
     customerEmail: entry.email,
     customerId: userIdByEmail.get(entry.email) ?? null,
     startAt: toTimestamp(entry.startMs),
     partySize: entry.partySize,
     note: entry.notes,
-    ...link,
+    ...(linked?.link ?? NO_PROFILE_LINK),
     ...getEntryTerms(entry),
   };
 }
