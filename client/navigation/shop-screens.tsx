@@ -3,6 +3,7 @@ import { BookingDetailScreen } from '@/app/booking-detail/booking-detail';
 import { BookingCustomerEditorScreen } from '@/app/booking-form/booking-customer-editor';
 import { NewBookingScreen } from '@/app/booking-form/new-booking';
 import { RescheduleScreen } from '@/app/booking-form/reschedule';
+import { WalkInScreen } from '@/app/booking-form/walk-in/walk-in';
 import { BookingSettingsScreen } from '@/app/booking-settings/booking-settings';
 import { BookingConflictsScreen } from '@/app/bookings/booking-conflicts';
 import { UpcomingBookingsScreen } from '@/app/bookings/upcoming-bookings';
@@ -62,6 +63,7 @@ export const memberScreens: ReactElement = (
     />
     <Stack.Group screenOptions={{ presentation: 'modal' }}>
       <Stack.Screen name="NewBooking" component={NewBookingScreen} />
+      <Stack.Screen name="WalkIn" component={WalkInScreen} />
       <Stack.Screen name="Reschedule" component={RescheduleScreen} />
       <Stack.Screen
         name="BookingCustomerEditor"

@@ -45,6 +45,33 @@ it('gives no starts for a reschedule that kept the start', () => {
   );
 });
 
+it('names both staff members of a move that kept the start', () => {
+  const event = {
+    fromStartAt: 'same',
+    toStartAt: 'same',
+    fromStaffName: 'Imani',
+    toStaffName: 'Theo',
+  };
+
+  expect(describeTestEvent(event)).toEqual({
+    title: 'Moved from Imani to Theo',
+    detail: 'Changed by Maya',
+  });
+});
+
+it('names both staff members of a move to another start', () => {
+  const event = {
+    fromStartAt: 'old',
+    toStartAt: 'new',
+    fromStaffName: 'Imani',
+    toStaffName: 'Theo',
+  };
+
+  expect(describeTestEvent(event).detail).toBe(
+    'From: <old>\nTo: <new>\nMoved from Imani to Theo',
+  );
+});
+
 it('names the team member who recorded a customer’s cancellation', () => {
   expect(describeTestEvent({ toStatus: 'cancelled_by_customer' })).toEqual({
     title: 'Cancelled by the customer',

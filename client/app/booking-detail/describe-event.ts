@@ -31,12 +31,23 @@ export function describeEvent(
   }
 
   if (fromStartAt && toStartAt) {
-    if (fromStartAt === toStartAt) {
+    const { fromStaffName, toStaffName } = event;
+    const staffChange =
+      fromStaffName && `Moved from ${fromStaffName} to ${toStaffName}`;
+    if (fromStartAt !== toStartAt) {
+      const starts = `From: ${formatStart(fromStartAt)}\nTo: ${formatStart(toStartAt)}`;
+      return {
+        title: `Rescheduled${actorSuffix}`,
+        detail: staffChange ? `${starts}\n${staffChange}` : starts,
+      };
+    }
+    // An event from before staff names were logged has none either.
+    if (!staffChange) {
       return { title: `Service or staff changed${actorSuffix}` };
     }
     return {
-      title: `Rescheduled${actorSuffix}`,
-      detail: `From: ${formatStart(fromStartAt)}\nTo: ${formatStart(toStartAt)}`,
+      title: staffChange,
+      detail: event.actorName ? `Changed${actorSuffix}` : undefined,
     };
   }
 

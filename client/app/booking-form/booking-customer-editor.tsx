@@ -1,4 +1,8 @@
-import { bookingCustomerSchema, type BookingDetail } from '@dayline/core';
+import {
+  bookingCustomerSchema,
+  walkInCustomerSchema,
+  type BookingDetail,
+} from '@dayline/core';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
 import { QueryView } from '@/components/feedback/query-view';
@@ -47,7 +51,9 @@ function CustomerForm({ booking }: { booking: BookingDetail }): ReactNode {
   const navigation = useStackNavigation();
   const [originalBooking] = useState(booking);
   const { save, isSaving } = useUpdateBooking(originalBooking);
-  const form = useZodForm(bookingCustomerSchema, {
+  const { isWalkIn } = originalBooking;
+  const schema = isWalkIn ? walkInCustomerSchema : bookingCustomerSchema;
+  const form = useZodForm(schema, {
     customerName: booking.customerName,
     customerPhone: booking.customerPhone ?? '',
     customerEmail: booking.customerEmail ?? '',
@@ -82,6 +88,7 @@ function CustomerForm({ booking }: { booking: BookingDetail }): ReactNode {
       <ScrollContent isForm>
         <CustomerFields
           control={form.control}
+          autoFocus={isWalkIn}
           hasSavedEmail={originalBooking.customerId !== null}
         />
       </ScrollContent>

@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import {
   EMAIL_FIELD_PROPS,
-  NAME_FIELD_PROPS,
   PHONE_FIELD_PROPS,
 } from '@/app/customers/contact-field-props';
 import { TextField } from '@/components/forms/text-field';
-import { ChosenCustomerCard } from './customer-picker/chosen-customer-card';
+import { NameField } from './customer-picker/name-field';
 import { SearchField } from './customer-picker/search-field';
 import type { CustomerPickerState } from './customer-picker/use-customer-picker';
 
@@ -29,21 +28,7 @@ export function CustomerFields({
 }: CustomerFieldsProps): ReactNode {
   return (
     <>
-      <SearchField
-        control={control}
-        picker={picker}
-        name="customerName"
-        label="Customer name"
-        autoFocus={autoFocus}
-        {...NAME_FIELD_PROPS}
-      >
-        {picker?.customer && (
-          <ChosenCustomerCard
-            customer={picker.customer}
-            onRemove={picker.undoChoice}
-          />
-        )}
-      </SearchField>
+      <NameField control={control} picker={picker} autoFocus={autoFocus} />
       <SearchField
         control={control}
         picker={picker}

@@ -1,11 +1,12 @@
 import type { ApiClient } from '@dayline/api-client';
 import {
-  bookingCustomerSchema,
   isRefusal,
+  walkInCustomerSchema,
   type BookingCustomer,
   type BookingDetail,
   type CreateBookingRequest,
   type RescheduleRequest,
+  type UpdateBookingRequest,
 } from '@dayline/core';
 import type { SaveAction } from '../use-save';
 import { useSaveBooking } from './bookings';
@@ -23,7 +24,7 @@ export function useCreateBooking(): SaveAction<
     useIdempotentCreate<CreateBookingRequest, BookingDetail>({
       createEntity: (request) => api.createBooking(shopId, request),
       async updateEntity({ id }, request) {
-        const customer = bookingCustomerSchema.parse(request);
+        const customer = omitEmptyName(walkInCustomerSchema.parse(request));
         const booking = await api.updateBooking(shopId, id, customer);
         return moveToRequestedSlot(api, booking, request);
       },
@@ -46,9 +47,14 @@ export function useUpdateBooking(
 ): SaveAction<BookingCustomer, BookingDetail> {
   const { api, shopId } = useShopApi();
   const updateBooking = usePartialUpdate<BookingCustomer, BookingDetail>(
-    (id, changes) => api.updateBooking(shopId, id, changes),
+    (id, changes) => api.updateBooking(shopId, id, omitEmptyName(changes)),
   );
   return useSaveBooking((customer) => updateBooking(original, customer));
+}
+
+/** A walk-in's name is empty, and the server lets no update remove a name. */
+function omitEmptyName(changes: UpdateBookingRequest): UpdateBookingRequest {
+  return { ...changes, customerName: changes.customerName || undefined };
 }
 
 async function moveToRequestedSlot(
@@ -56,14 +62,15 @@ async function moveToRequestedSlot(
   booking: BookingDetail,
   request: CreateBookingRequest,
 ): Promise<BookingDetail> {
-  const { startAt, serviceId, staffId = null, overrideWindow } = request;
+  const { startAt, serviceId, staffId = null } = request;
   const isInSlot =
     Date.parse(startAt) === Date.parse(booking.startAt) &&
     serviceId === booking.serviceId &&
     (staffId === null || staffId === booking.staffId);
   if (isInSlot) return booking;
 
-  const slot = { startAt, serviceId, staffId, overrideWindow };
+  const { overrideWindow, overrideHours } = request;
+  const slot = { startAt, serviceId, staffId, overrideWindow, overrideHours };
   try {
     return await api.rescheduleBooking(booking.shopId, booking.id, slot);
   } catch (error) {

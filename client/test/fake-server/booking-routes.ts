@@ -159,6 +159,10 @@ export const bookingRoutes = {
     const booking = getRow(shop.bookings, id);
     const previousEmail = booking.customerEmail;
     Object.assign(booking, parseRequest(updateBookingSchema, body));
+    if (booking.isWalkIn && booking.customerName) {
+      booking.isWalkIn = false;
+      shop.linkCustomer(booking);
+    }
     if (booking.customerEmail !== previousEmail)
       shop.replaceConversation(booking);
     return booking;

@@ -30,12 +30,7 @@ export function CustomerCard({
   const { shop } = useCurrentShop();
   const { nowMs } = useNow();
   const actions = useCustomerActions(booking);
-  const {
-    customerName: name,
-    customerPhone: phone,
-    customerEmail: email,
-    customerSummary: summary,
-  } = booking;
+  const { customerName: name, customerSummary: summary } = booking;
 
   return (
     <RowGroup>
@@ -47,9 +42,7 @@ export function CustomerCard({
               {getCustomerLabel(booking)}
             </Text>
             <Text variant="detail" isDense selectable>
-              {isCustomerErased(booking)
-                ? 'Details erased'
-                : getContactLine({ name, phone, email }, shop.countryCode)}
+              {describeContact(booking, shop.countryCode)}
             </Text>
           </View>
           <StatusBadge booking={booking} nowMs={nowMs} />
@@ -74,10 +67,30 @@ export function CustomerCard({
   );
 }
 
+function describeContact(booking: Booking, countryCode: string | null): string {
+  if (booking.isWalkIn) return 'No name given';
+  if (isCustomerErased(booking)) return 'Details erased';
+  const {
+    customerName: name,
+    customerPhone: phone,
+    customerEmail: email,
+  } = booking;
+  return getContactLine({ name, phone, email }, countryCode);
+}
+
 function useCustomerActions(booking: Booking): ButtonProps[] {
   const navigation = useStackNavigation();
   const { messageCustomer, callCustomer } = useContactActions(booking);
   const actions: ButtonProps[] = [];
+  if (booking.isWalkIn) {
+    actions.push({
+      label: 'Add name',
+      icon: 'user-plus',
+      requiresNetwork: true,
+      onPress: () =>
+        navigation.navigate('BookingCustomerEditor', { bookingId: booking.id }),
+    });
+  }
   if (messageCustomer) {
     actions.push({
       label: 'Message',

@@ -6,6 +6,7 @@ import {
 } from '@dayline/core';
 import { useEffect, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
 import { useLatestCustomerProfile } from '@/hooks/data/customers';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useZodForm } from '@/hooks/use-zod-form';
@@ -40,10 +41,11 @@ export interface CustomerPickerState {
 /** Holds a new booking's customer fields, and the profile that they were filled from. */
 export function useCustomerPicker(
   rebookedCustomer: ChosenCustomer | undefined,
+  schema: z.ZodType<BookingCustomer, BookingCustomer> = bookingCustomerSchema,
 ): CustomerPickerState {
   const { shop, membership } = useCurrentShop();
   const canReadProfiles = hasMinimumRole(membership, 'manager');
-  const form = useZodForm(bookingCustomerSchema, {
+  const form = useZodForm(schema, {
     ...(rebookedCustomer
       ? toContactFields(rebookedCustomer, shop.countryCode)
       : EMPTY_CONTACT_FIELDS),

@@ -3,10 +3,12 @@ import {
   assignStaff,
   assignStaffAtAnyTime,
   getOccupiedInterval,
+  listOccupancies,
   type Booking,
   type BookingSettings,
   type BookingTerms,
   type Interval,
+  type Occupancy,
   type ScheduledBooking,
   type Service,
   type SlotRuleInput,
@@ -32,7 +34,7 @@ export interface Placement extends TimedTerms {
 export interface PlacementRules {
   schedule: ShopSchedule;
   settings: BookingSettings;
-  /** Those of the placement's date, without the booking that is being moved. */
+  /** Those of the placement's date, earliest first, without the booking that is being moved. */
   bookings: Booking[];
 }
 
@@ -40,7 +42,11 @@ export function getPlacedInterval({ startAt, terms }: TimedTerms): Interval {
   return getOccupiedInterval(Date.parse(startAt), terms);
 }
 
-export function toScheduledBooking(booking: Booking): ScheduledBooking {
+export function toOccupancies(bookings: Booking[]): Occupancy[] {
+  return listOccupancies(bookings.map(toScheduledBooking));
+}
+
+function toScheduledBooking(booking: Booking): ScheduledBooking {
   return { ...booking, startMs: Date.parse(booking.startAt) };
 }
 

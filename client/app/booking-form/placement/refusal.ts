@@ -2,17 +2,11 @@ import {
   countFreeSeats,
   formatCount,
   getCustomerLabel,
-  listOccupancies,
   overlapsInterval,
   type Booking,
   type Formatter,
-  type Occupancy,
 } from '@dayline/core';
-import {
-  getPlacedInterval,
-  toScheduledBooking,
-  type Placement,
-} from './placement';
+import { getPlacedInterval, toOccupancies, type Placement } from './placement';
 
 /** Words why no override allows `placement` beside `bookings`, or returns null if one does. */
 export function describeRefusal(
@@ -63,10 +57,6 @@ export function listOverlaps(
         overlapsInterval(occupancy, interval),
       ),
   );
-}
-
-function toOccupancies(bookings: Booking[]): Occupancy[] {
-  return listOccupancies(bookings.map(toScheduledBooking));
 }
 
 function describeOverlap(

@@ -2,5 +2,5 @@ import { createStyles, GUTTER, spacing } from '@/theme';
 
 export const useStyles = createStyles(() => ({
   scrollView: { flexGrow: 0, marginHorizontal: -GUTTER },
-  chips: { gap: spacing.sm, paddingHorizontal: GUTTER },
+  choices: { gap: spacing.sm, paddingHorizontal: GUTTER },
 }));

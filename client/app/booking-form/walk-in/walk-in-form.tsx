@@ -1,0 +1,179 @@
+import {
+  MS_PER_MINUTE,
+  toTimestamp,
+  walkInCustomerSchema,
+  type Booking,
+  type CreateBookingRequest,
+} from '@dayline/core';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useDiscardGuard } from '@/components/forms/use-discard-guard';
+import { Screen } from '@/components/layout/screen';
+import { ScrollContent } from '@/components/layout/scroll-content';
+import { useCreateBooking } from '@/hooks/data/booking-edits';
+import type { Loadable } from '@/hooks/data/loadable';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useNowMs } from '@/hooks/use-now';
+import { useRuntime } from '@/hooks/use-runtime';
+import { useShowToast } from '@/hooks/use-show-toast';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import { submitForm } from '@/hooks/use-zod-form';
+import { playSelectionHaptic } from '@/services/haptics';
+import { NameField } from '../customer-picker/name-field';
+import { useCustomerPicker } from '../customer-picker/use-customer-picker';
+import type { PlacementRules } from '../placement/placement';
+import { listConflictWarnings } from '../placement/warnings';
+import { PickerSection } from '../slot-picker/picker-section';
+import type { BookableService } from '../use-catalog';
+import { getServiceAvailability } from './availability';
+import { ServiceList } from './service-list';
+import { WalkInFooter } from './walk-in-footer';
+
+type Attempt = Pick<CreateBookingRequest, 'serviceId' | 'staffId' | 'startAt'>;
+
+interface WalkInFormProps {
+  header: ReactNode;
+  services: BookableService[];
+  rules: PlacementRules;
+  query: Loadable<unknown>;
+}
+
+export function WalkInForm({
+  header,
+  services,
+  rules,
+  query,
+}: WalkInFormProps): ReactNode {
+  const navigation = useStackNavigation();
+  const formatter = useFormatter();
+  const showToast = useShowToast();
+  const { clock } = useRuntime();
+  const startAt = toFullMinute(useNowMs());
+  const [serviceId, setServiceId] = useState<string>();
+  const [staffId, setStaffId] = useState<string>();
+  // An attempt whose response is lost may be stored, and must not make its own staff member busy.
+  const [attempts, setAttempts] = useState<Attempt[]>([]);
+  const customerPicker = useCustomerPicker(undefined, walkInCustomerSchema);
+  const { form, customer } = customerPicker;
+  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { save, isSaving } = useCreateBooking();
+
+  const bookings = rules.bookings.filter(
+    (booking) => !attempts.some((attempt) => matchesAttempt(booking, attempt)),
+  );
+  const options = services.map((service) =>
+    getServiceAvailability(service, startAt, { ...rules, bookings }, formatter),
+  );
+  const option = options.find(({ service }) => service.id === serviceId);
+  const placement = option?.staff.find(
+    ({ placement: { staffMember }, state }) =>
+      staffMember.id === (staffId ?? option.defaultStaffId) && state !== 'busy',
+  )?.placement;
+
+  // The user can pick another service while the toast with Retry is showing.
+  const submitRef = useRef(submit);
+  useEffect(() => {
+    submitRef.current = submit;
+  });
+
+  function selectService(id: string): void {
+    Keyboard.dismiss();
+    playSelectionHaptic();
+    setServiceId(id);
+    setStaffId(undefined);
+  }
+
+  function showStartedBooking(booking: Booking): void {
+    allowLeaving();
+    const params = { date: formatter.getDate(booking.startAt) };
+    navigation.popTo('Tabs', { screen: 'Today', params });
+    showToast({
+      kind: 'success',
+      message: `${booking.serviceName} started with ${booking.staffName}`,
+    });
+  }
+
+  function submit(): void {
+    if (!placement) return;
+    const attempt = {
+      serviceId: placement.service.id,
+      staffId: placement.staffMember.id,
+      startAt: toFullMinute(clock.getNowMs()),
+    };
+    submitForm(form, (fields) => {
+      setAttempts([...attempts, attempt]);
+      save(
+        {
+          ...fields,
+          ...attempt,
+          customerProfileId: customer?.id,
+          overrideHours: true,
+          overrideWindow: true,
+        },
+        {
+          onSuccess: showStartedBooking,
+          onRetry: () => submitRef.current(),
+          onRefusal: {
+            slot_taken() {
+              setAttempts(attempts);
+              showToast({
+                kind: 'error',
+                message: `${placement.staffMember.displayName} is no longer free.`,
+              });
+            },
+          },
+        },
+      );
+    });
+  }
+
+  return (
+    <Screen
+      header={header}
+      query={query}
+      footer={
+        <WalkInFooter
+          option={option}
+          placement={placement}
+          warnings={
+            placement
+              ? listConflictWarnings(placement, rules.schedule, formatter)
+              : []
+          }
+          isSaving={isSaving}
+          onSelectStaff={setStaffId}
+          onStart={submit}
+          onBookLater={() => navigation.replace('NewBooking', { serviceId })}
+        />
+      }
+    >
+      <ScrollContent isForm onRefresh={query.refetch}>
+        <NameField
+          control={form.control}
+          picker={customerPicker}
+          isOptional
+          enterKeyHint="done"
+        />
+        <PickerSection title="Service">
+          <ServiceList
+            options={options}
+            selectedId={serviceId}
+            onSelect={selectService}
+          />
+        </PickerSection>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function toFullMinute(instantMs: number): string {
+  return toTimestamp(instantMs - (instantMs % MS_PER_MINUTE));
+}
+
+function matchesAttempt(booking: Booking, attempt: Attempt): boolean {
+  return (
+    booking.serviceId === attempt.serviceId &&
+    booking.staffId === attempt.staffId &&
+    booking.startAt === attempt.startAt
+  );
+}
