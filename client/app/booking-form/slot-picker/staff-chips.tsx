@@ -7,15 +7,18 @@ interface StaffChipsProps {
   staff: StaffMember[];
   /** Null for Anyone. */
   selectedId: string | null;
+  offersAnyone?: boolean;
   onSelect: (staffId: string | null) => void;
 }
 
 export function StaffChips({
   staff,
   selectedId,
+  offersAnyone = true,
   onSelect,
 }: StaffChipsProps): ReactNode {
-  const choices = [null, ...staff].map((staffMember) => {
+  const options = offersAnyone ? [null, ...staff] : staff;
+  const choices = options.map((staffMember) => {
     const id = staffMember?.id ?? null;
     const element = (
       <Chip

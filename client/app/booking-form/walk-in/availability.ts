@@ -89,9 +89,8 @@ function getStaffAvailability(
     placement.staffMember.id,
     getPlacedInterval(placement),
   );
+  if (!cause) return { placement, state: 'free', label: 'Free' };
   switch (cause) {
-    case undefined:
-      return { placement, state: 'free', label: 'Free' };
     case 'day_off':
       return { placement, state: 'day_off', label: 'Day off' };
     case 'outside_hours':
