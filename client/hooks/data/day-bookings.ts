@@ -14,11 +14,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { DateRange } from '@/components/calendar/date-range';
+import { hasOfflineDate, SHORT_RETENTION } from '@/services/offline/retention';
 import { patchQueries } from '@/services/query-client';
 import { getKeyArguments, getShopKey } from '@/services/query-keys';
 import { useNow } from '../use-now';
 import { loadAllPages } from './all-pages';
-import { hasOfflineDate, SHORT_RETENTION } from './retention';
 import { shareItemsById } from './share-items';
 import { useShopApi } from './use-shop-api';
 

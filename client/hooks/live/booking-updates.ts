@@ -9,6 +9,7 @@ import {
 import type { Query, QueryClient } from '@tanstack/react-query';
 import { findCachedMembership } from '@/services/cached-memberships';
 import { isOfflineKey } from '@/services/offline/entries';
+import { FUTURE_DAY_COUNT } from '@/services/offline/retention';
 import {
   isIdleBackgroundQuery,
   patchQueries,
@@ -17,7 +18,6 @@ import {
 import { getKeyName, getShopKey } from '@/services/query-keys';
 import type { Runtime } from '@/services/runtime';
 import { cacheDayBooking, removeDayBooking } from '../data/day-bookings';
-import { FUTURE_DAY_COUNT } from '../data/retention';
 
 /** The queries that hold bookings, or figures that follow from them. */
 const BOOKING_QUERY_NAMES = new Set<unknown>([

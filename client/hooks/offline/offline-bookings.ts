@@ -12,6 +12,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
+import { getOfflineDates } from '@/services/offline/retention';
 import { getShopKey } from '@/services/query-keys';
 import { useUser } from '../data/account';
 import {
@@ -19,7 +20,6 @@ import {
   createRangeQuery,
   removePastDays,
 } from '../data/day-bookings';
-import { getOfflineDates } from '../data/retention';
 import { removePastTimeBlocks, useTimeBlocks } from '../data/schedule';
 import { useShopApi } from '../data/use-shop-api';
 import { useCurrentShop } from '../use-current-shop';

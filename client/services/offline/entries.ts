@@ -14,6 +14,7 @@ import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import { findCachedMembership } from '../cached-memberships';
 import { getKeyName, getKeyShopId, getShopKey } from '../query-keys';
+import { SHORT_RETENTION } from './retention';
 import { storedBookingSchema, storedServiceSchema } from './stored-schemas';
 
 /** Android stores a value of more than about 2 MB, and then cannot read it. */
@@ -104,8 +105,7 @@ function listQueriesByPriority(
   openShopId: string | null,
 ): Query[] {
   function isStorable({ queryKey, state, gcTime }: Query): boolean {
-    // A date that was only browsed has a finite `gcTime`.
-    if (gcTime !== Infinity) return false;
+    if (gcTime === SHORT_RETENTION.gcTime) return false;
     if (!isOfflineKey(queryKey) || state.data === undefined) return false;
     const shopId = getKeyShopId(queryKey);
     return !shopId || findCachedMembership(queryClient, shopId) !== undefined;

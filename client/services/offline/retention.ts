@@ -3,7 +3,11 @@ import type { DateRange } from '@/components/calendar/date-range';
 
 export const FUTURE_DAY_COUNT = 7;
 
-/** Overrides the infinite `gcTime` of offline queries, which also keeps a query out of AsyncStorage. */
+/**
+ * The options of a query for dates that are only browsed, which is not stored.
+ * A query keeps the longest `gcTime` of its observers, so it is stored once its
+ * date becomes one of the offline dates.
+ */
 export const SHORT_RETENTION = { gcTime: MS_PER_MINUTE };
 
 /** Returns the dates whose data is stored for offline reading. */
