@@ -1,6 +1,7 @@
 import { createHttpClient, type HttpClientOptions } from './http-client';
 import { createAccountApi, type AccountApi } from './resources/account';
 import { createBookingsApi, type BookingsApi } from './resources/bookings';
+import { createClassesApi, type ClassesApi } from './resources/classes';
 import {
   createConversationsApi,
   type ConversationsApi,
@@ -67,6 +68,7 @@ export type { UploadFile } from './upload';
 
 export type ApiClient = AccountApi &
   BookingsApi &
+  ClassesApi &
   ConversationsApi &
   CustomerBookingsApi &
   CustomerProfilesApi &
@@ -89,6 +91,7 @@ export function createApiClient(options: HttpClientOptions): ApiClient {
   return {
     ...createAccountApi(http),
     ...createBookingsApi(http),
+    ...createClassesApi(http),
     ...createConversationsApi(http),
     ...createCustomerBookingsApi(http),
     ...createCustomerProfilesApi(http),

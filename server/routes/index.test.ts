@@ -25,8 +25,8 @@ function isPartialUpdate(route) {
   return route.method === 'patch' && route.body.safeParse({}).success;
 }
 
-function isIdempotentCreate({ body }) {
-  return takesClientId(body);
+function isIdempotentCreate({ isCreation, body }) {
+  return isCreation && takesClientId(body);
 }
 
 it('refuses an unknown shopId like a shop of others', async () => {

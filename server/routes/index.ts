@@ -6,6 +6,7 @@ import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { bookingSettingsRoutes } from './booking-settings';
 import { bookingRoutes } from './bookings';
+import { classRoutes } from './classes';
 import { conversationRoutes } from './conversations';
 import { customerBookingRoutes } from './customer-bookings';
 import { customerRoutes } from './customers';
@@ -45,6 +46,7 @@ export const routes: Route[] = [
   ...slotRoutes,
   ...bookingRoutes,
   ...reassignmentRoutes,
+  ...classRoutes,
   ...customerRoutes,
   ...importRoutes,
   ...exportRoutes,

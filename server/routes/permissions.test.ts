@@ -70,6 +70,9 @@ const PERMISSION_TABLE = `
   GET /shops/:shopId/booking-conflicts        | 200   | 200     | 200   | 200       | 403        | 403      | 401
   GET /shops/:shopId/reassignments            | 200   | 200     | 403   | 403       | 403        | 403      | 401
   POST /shops/:shopId/reassignments           | 204   | 204     | 403   | 403       | 403        | 403      | 401
+  POST /shops/:shopId/classes/complete        | 200   | 200     | 200   | 403       | 403        | 403      | 401
+  POST /shops/:shopId/classes/cancel          | 200   | 200     | 200   | 403       | 403        | 403      | 401
+  POST /shops/:shopId/classes/message         | 200   | 200     | 200   | 403       | 403        | 403      | 401
   GET /shops/:shopId/customers                | 200   | 200     | 403   | 403       | 403        | 403      | 401
   POST /shops/:shopId/customers               | 201   | 201     | 403   | 403       | 403        | 403      | 401
   GET /shops/:shopId/customers/:id            | 200   | 200     | 403   | 403       | 403        | 403      | 401

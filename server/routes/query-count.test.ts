@@ -14,6 +14,7 @@ import {
   addMember,
   createDayOff,
   createService,
+  createShop,
   createStaffMember,
   createWeek,
   SERVICE_FIELDS,
@@ -21,7 +22,7 @@ import {
 } from '../test/shops';
 import { createInvite, joinShop } from '../test/team';
 import { dependencies } from '../test/test-server';
-import { toInstant } from '../test/time';
+import { toInstant, YESTERDAY } from '../test/time';
 import { routes } from './index';
 
 /** Counts only on the pool's connections, since live events and pings run on others at any time. */
@@ -150,6 +151,36 @@ describe('the number of queries', () => {
 
     expect(two.queryCount).toBe(one.queryCount);
   });
+
+  it.each([
+    ['complete', {}],
+    ['cancel', { reason: 'Closed' }],
+    ['message', { clientId: 'draft-1', text: 'Hello' }],
+  ])(
+    'of the class action %s does not grow with the attendees',
+    async (action, fields) => {
+      async function countActionQueries(attendeeCount) {
+        const shop = await createShop({ capacity: 10 });
+        const { serviceId } = shop;
+        const { staffId } = await addMember(shop, 'staff');
+        const classKey = {
+          serviceId,
+          staffId,
+          startAt: toInstant('10:00', YESTERDAY),
+        };
+        for (let index = 0; index < attendeeCount; index++) {
+          await createConversation({ shop, ...classKey, overrideWindow: true });
+        }
+        const request = shop.owner.post(`/classes/${action}`, {
+          ...classKey,
+          ...fields,
+        });
+        return (await readWithQueryCount(request)).queryCount;
+      }
+
+      expect(await countActionQueries(2)).toBe(await countActionQueries(1));
+    },
+  );
 
   it('of an account deletion does not grow with its past bookings', async () => {
     const shop = await createPublishedShop();

@@ -143,6 +143,7 @@ export function getSampleInput(samples, route) {
   const { staffId, membershipId } = member;
   const { email } = member.user;
   const startAt = toInstant('11:00');
+  const classKey = { serviceId, staffId, startAt: toInstant('10:00', TODAY) };
   const inputByRouteName = {
     'POST /auth/code': { email },
     'POST /auth/verify': { email, code: signInCode },
@@ -183,6 +184,16 @@ export function getSampleInput(samples, route) {
     'GET /shops/:shopId/reassignments': { staffId, from: TODAY, to: TOMORROW },
     'POST /shops/:shopId/reassignments': {
       assignments: [{ bookingId: idByCollection.bookings, staffId }],
+    },
+    'POST /shops/:shopId/classes/complete': {
+      ...classKey,
+      startAt: toInstant('10:00', YESTERDAY),
+    },
+    'POST /shops/:shopId/classes/cancel': { ...classKey, reason: 'Closed' },
+    'POST /shops/:shopId/classes/message': {
+      ...classKey,
+      clientId: 'draft-1',
+      text: 'Hello',
     },
     'GET /shops/:shopId/customers': { limit: 10 },
     'POST /shops/:shopId/customers': { name: 'Ben' },

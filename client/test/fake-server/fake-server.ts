@@ -4,6 +4,7 @@ import { accessCodeRoutes } from './access-code-routes';
 import { accountRoutes, signInRoutes } from './account-routes';
 import { bookingRoutes } from './booking-routes';
 import { chatRoutes, listenForChatFrames } from './chat-routes';
+import { classRoutes } from './class-routes';
 import { customerRoutes } from './customer-routes';
 import { FakeShop } from './fake-shop';
 import { FakeSockets } from './fake-sockets';
@@ -35,6 +36,7 @@ const routes = {
   ...pageRoutes,
   ...accessCodeRoutes,
   ...bookingRoutes,
+  ...classRoutes,
   ...chatRoutes,
   ...customerRoutes,
   ...importRoutes,

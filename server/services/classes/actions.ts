@@ -1,0 +1,137 @@
+/** Actions on all attendees of a class. A repeat finds nothing left to do, so each can be retried. */
+import {
+  ApiError,
+  getCancelledClassLabel,
+  getOccupiedInterval,
+  INTEGER_BOUNDS,
+  isTransitionAllowed,
+  toTimestamp,
+  type Booking,
+  type BookingStatus,
+  type CancelClassRequest,
+  type ClassKey,
+  type ClassResult,
+  type MessageClassRequest,
+} from '@dayline/core';
+import { selectAttendees } from '../../models/bookings/attendees';
+import {
+  insertTimeBlock,
+  selectTimeBlocks,
+} from '../../models/schedule/time-blocks';
+import { requireStaffAccess } from '../access';
+import { recordStatusChanges } from '../bookings/status';
+import { broadcastMessage } from '../chat/send';
+import type { ShopContext } from '../context';
+import { requireService, requireStaffMember } from '../lookups';
+import { publishScheduleUpdate } from '../schedule/changes';
+import { withShopLock } from '../shop-lock';
+
+export function completeClass(
+  context: ShopContext,
+  classKey: ClassKey,
+): Promise<ClassResult> {
+  return withShopLock(context, async (context) => {
+    const attendees = await requireAttendees(context, classKey);
+    const isAllowed = isTransitionAllowed({
+      fromStatus: 'confirmed',
+      toStatus: 'completed',
+      startMs: Date.parse(classKey.startAt),
+      nowMs: context.clock.getNowMs(),
+    });
+    if (!isAllowed) {
+      throw new ApiError(
+        'invalid_transition',
+        `A class cannot be completed before its startAt ${classKey.startAt}`,
+      );
+    }
+
+    const confirmed = filterByStatus(attendees, 'confirmed');
+    await recordStatusChanges(context, confirmed, { status: 'completed' });
+    return toClassResult(confirmed);
+  });
+}
+
+export function cancelClass(
+  context: ShopContext,
+  { reason, blockTime = true, ...classKey }: CancelClassRequest,
+): Promise<ClassResult> {
+  return withShopLock(context, async (context) => {
+    const attendees = await requireAttendees(context, classKey);
+    const confirmed = filterByStatus(attendees, 'confirmed');
+    const pending = filterByStatus(attendees, 'pending');
+    await recordStatusChanges(context, confirmed, {
+      status: 'cancelled_by_shop',
+      reason,
+    });
+    await recordStatusChanges(context, pending, { status: 'declined', reason });
+    if (blockTime) await blockClassTime(context, classKey);
+    return toClassResult([...confirmed, ...pending]);
+  });
+}
+
+export function messageClass(
+  context: ShopContext,
+  { clientId, text, ...classKey }: MessageClassRequest,
+): Promise<ClassResult> {
+  return withShopLock(context, async (context) => {
+    const attendees = await requireAttendees(context, classKey);
+    const conversationIds = attendees.flatMap(
+      ({ conversationId }) => conversationId ?? [],
+    );
+    await broadcastMessage(context, conversationIds, { clientId, text });
+    return toClassResult(attendees);
+  });
+}
+
+/** Attendees prove that the ids are the shop's, also for a past class whose teacher has been deleted. */
+async function requireAttendees(
+  context: ShopContext,
+  classKey: ClassKey,
+): Promise<Booking[]> {
+  const { database, shop, membership } = context;
+  requireStaffAccess(membership, classKey.staffId);
+  const attendees = await selectAttendees(database, shop.id, classKey);
+  if (attendees.length === 0) {
+    await requireService(context, classKey.serviceId);
+    await requireStaffMember(context, classKey.staffId);
+  }
+  return attendees;
+}
+
+async function blockClassTime(
+  context: ShopContext,
+  { serviceId, staffId, startAt }: ClassKey,
+): Promise<void> {
+  const { database, shop } = context;
+  const { name, durationMin } = await requireService(context, serviceId);
+  const interval = getOccupiedInterval(Date.parse(startAt), {
+    durationMin,
+    bufferMin: 0,
+  });
+  const endAt = toTimestamp(interval.endMs);
+  const blocks = await selectTimeBlocks(
+    database,
+    shop.id,
+    { staffIds: [staffId], interval },
+    { limit: INTEGER_BOUNDS.pageSize.max },
+  );
+  if (blocks.some((block) => block.startAt <= startAt && endAt <= block.endAt))
+    return;
+
+  const label = getCancelledClassLabel(name);
+  await insertTimeBlock(database, shop.id, { staffId, startAt, endAt, label });
+  await publishScheduleUpdate(context, [staffId]);
+}
+
+function filterByStatus(bookings: Booking[], status: BookingStatus): Booking[] {
+  return bookings.filter((booking) => booking.status === status);
+}
+
+function toClassResult(bookings: Booking[]): ClassResult {
+  return {
+    bookingIds: bookings.map(({ id }) => id),
+    unreachedBookingIds: bookings
+      .filter(({ customerId }) => customerId === null)
+      .map(({ id }) => id),
+  };
+}
