@@ -4,7 +4,7 @@ import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { ChangeRow } from './slot-picker/change-row';
 import { useSlotLabels } from './slot-picker/use-slot-labels';
-import type { SlotChoice } from './slot-picker/use-slot-picker';
+import type { SlotChoice } from './slot-picker/custom-time';
 
 interface ChoiceSummaryProps {
   choice: SlotChoice;

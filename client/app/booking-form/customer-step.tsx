@@ -4,17 +4,20 @@ import { TimezoneNote } from '@/components/display/timezone-note';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { ChoiceSummary } from './choice-summary';
 import { CustomerFields } from './customer-fields';
 import type { CustomerPickerState } from './customer-picker/use-customer-picker';
-import type { SlotChoice } from './slot-picker/use-slot-picker';
-import { useHardwareBack } from '@/hooks/use-hardware-back';
+import type { SlotChoice } from './slot-picker/custom-time';
 
 interface CustomerStepProps {
   choice: SlotChoice;
   customerPicker: CustomerPickerState;
   isSaving: boolean;
-  onBack: () => void;
+  /** Whether the form opened at this step, which then has no earlier one. */
+  isFirstStep: boolean;
+  onChangeTime: () => void;
   onSubmit: () => void;
 }
 
@@ -22,14 +25,23 @@ export function CustomerStep({
   choice,
   customerPicker,
   isSaving,
-  onBack,
+  isFirstStep,
+  onChangeTime,
   onSubmit,
 }: CustomerStepProps): ReactNode {
   const { form } = customerPicker;
-  useHardwareBack(onBack);
+  const navigation = useStackNavigation();
+  const goBack = isFirstStep ? navigation.goBack : onChangeTime;
+  useHardwareBack(goBack);
   return (
     <Screen
-      header={<StackHeader title="New booking" onLeadingPress={onBack} />}
+      header={
+        <StackHeader
+          title="New booking"
+          leading={isFirstStep ? 'close' : 'back'}
+          onLeadingPress={goBack}
+        />
+      }
       footer={
         <Button
           label="Save booking"
@@ -40,7 +52,7 @@ export function CustomerStep({
       }
     >
       <ScrollContent isForm>
-        <ChoiceSummary choice={choice} onChange={onBack} />
+        <ChoiceSummary choice={choice} onChange={onChangeTime} />
         <TimezoneNote />
         <CustomerFields
           control={form.control}

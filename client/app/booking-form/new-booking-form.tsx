@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { QueryView } from '@/components/feedback/query-view';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { Screen } from '@/components/layout/screen';
 import { useCreateBooking } from '@/hooks/data/booking-edits';
@@ -13,8 +14,10 @@ import { CustomerStep } from './customer-step';
 import { createBookingToast } from './saving/booking-toast';
 import { useSaveSlot } from './saving/use-save-slot';
 import { ChoiceFooter } from './slot-picker/choice-footer';
+import type { SlotChoice } from './slot-picker/custom-time';
 import { SlotPicker } from './slot-picker/slot-picker';
-import { useSlotPicker, type SlotChoice } from './slot-picker/use-slot-picker';
+import { SlotPickerSkeleton } from './slot-picker/slot-picker-skeleton';
+import { useSlotPicker, type SlotPreset } from './slot-picker/use-slot-picker';
 import type { BookableService, Catalog } from './use-catalog';
 
 interface NewBookingFormProps {
@@ -22,6 +25,9 @@ interface NewBookingFormProps {
   catalog: Catalog;
   defaultService: BookableService;
   rebooking: Rebooking;
+  preset: SlotPreset;
+  /** The service, the person and the time are all given, as for a seat in a class. */
+  hasFullPreset: boolean;
   onRefresh: () => Promise<unknown>;
 }
 
@@ -30,6 +36,8 @@ export function NewBookingForm({
   catalog,
   defaultService,
   rebooking,
+  preset,
+  hasFullPreset,
   onRefresh,
 }: NewBookingFormProps): ReactNode {
   const navigation = useStackNavigation();
@@ -37,44 +45,52 @@ export function NewBookingForm({
   const picker = useSlotPicker({
     catalog,
     defaultService,
-    defaultStaffId: rebooking.staffId,
+    preset,
   });
   // The second step keeps a copy. If a save is stored but its response is lost,
   // the reloaded slots lack this time, and Retry must still send it.
   const [confirmedChoice, setConfirmedChoice] = useState<SlotChoice | null>(
     null,
   );
+  const [skipsPicker, setSkipsPicker] = useState(hasFullPreset);
   const customerPicker = useCustomerPicker(rebooking.customer);
   const { form, customer } = customerPicker;
   const { allowLeaving } = useDiscardGuard(
-    form.formState.isDirty || picker.choice !== null,
+    form.formState.isDirty ||
+      (picker.choice !== null && picker.choice.startAt !== preset.startAt),
   );
   const createBooking = useCreateBooking();
-  const { confirmStart, saveSlot } = useSaveSlot({
+  const { confirmChoice, saveSlot } = useSaveSlot({
     action: createBooking,
     settings: catalog.settings,
     onSuccess(booking, request) {
       allowLeaving();
-      navigation.replace('BookingDetail', { bookingId: booking.id });
+      if (hasFullPreset) navigation.goBack();
+      else navigation.replace('BookingDetail', { bookingId: booking.id });
       showToast(createBookingToast(booking, request));
     },
     onSlotTaken() {
       picker.changeSelection({ startAt: null });
-      setConfirmedChoice(null);
+      openPicker();
     },
     onRetry: submit,
   });
 
+  function openPicker(): void {
+    setSkipsPicker(false);
+    setConfirmedChoice(null);
+  }
+
   function openCustomerStep(): void {
     const { choice } = picker;
-    if (choice) confirmStart(choice.startAt, () => setConfirmedChoice(choice));
+    if (choice) confirmChoice(choice, () => setConfirmedChoice(choice));
   }
 
   function submit(): void {
     if (!confirmedChoice) return;
     const { terms, staffMember, startAt } = confirmedChoice;
     submitForm(form, (fields) =>
-      saveSlot({
+      saveSlot(confirmedChoice, {
         ...fields,
         customerProfileId: customer?.id,
         serviceId: terms.serviceId,
@@ -91,9 +107,26 @@ export function NewBookingForm({
         choice={confirmedChoice}
         customerPicker={customerPicker}
         isSaving={createBooking.isSaving}
-        onBack={() => setConfirmedChoice(null)}
+        isFirstStep={skipsPicker}
+        onChangeTime={openPicker}
         onSubmit={submit}
       />
+    );
+  }
+  if (skipsPicker && picker.customTimeQuery) {
+    const { data: customTime } = picker.customTimeQuery;
+    if (customTime?.choice) setConfirmedChoice(customTime.choice);
+    else if (customTime) setSkipsPicker(false);
+    return (
+      <Screen header={header}>
+        <QueryView
+          query={picker.customTimeQuery}
+          subject="that day's bookings"
+          skeleton={<SlotPickerSkeleton />}
+        >
+          {() => null}
+        </QueryView>
+      </Screen>
     );
   }
   return (

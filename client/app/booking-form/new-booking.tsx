@@ -26,7 +26,16 @@ export function NewBookingScreen({
 
   if (query.data) {
     const { catalog, rebooking } = query.data;
-    const defaultService = findDefaultService(catalog.services, rebooking);
+    const {
+      serviceId = rebooking.serviceId,
+      staffId = rebooking.staffId,
+      date,
+      startAt,
+    } = route.params ?? {};
+    const defaultService = findDefaultService(catalog.services, {
+      serviceId,
+      staffId,
+    });
     if (defaultService && isTakingBookings(shop, catalog)) {
       return (
         <NewBookingForm
@@ -34,6 +43,12 @@ export function NewBookingScreen({
           catalog={catalog}
           defaultService={defaultService}
           rebooking={rebooking}
+          preset={{ staffId, date, startAt }}
+          hasFullPreset={
+            startAt !== undefined &&
+            defaultService.id === route.params?.serviceId &&
+            defaultService.staff.some(({ id }) => id === staffId)
+          }
           onRefresh={query.refetch}
         />
       );

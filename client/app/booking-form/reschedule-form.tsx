@@ -53,7 +53,7 @@ export function RescheduleForm({
   function submit(): void {
     if (!picker.choice) return;
     const { terms, staffMember, startAt } = picker.choice;
-    saveSlot({
+    saveSlot(picker.choice, {
       serviceId: terms.serviceId,
       staffId: staffMember?.id ?? null,
       startAt,

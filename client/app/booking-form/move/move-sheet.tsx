@@ -16,8 +16,7 @@ import type { Placement, PlacementRules } from '../placement/placement';
 import { describeRefusal } from '../placement/refusal';
 import { usePlacementRules } from '../placement/use-placement-rules';
 import { WarningList } from '../placement/warning-list';
-import { listHoursWarnings } from '../placement/warnings';
-import { getWindowWarning } from '../placement/window-warning';
+import { listHoursWarnings, listWarnings } from '../placement/warnings';
 import { MoveSummary } from './move-summary';
 
 const TITLE = 'Move this booking?';
@@ -60,9 +59,10 @@ function MoveForm({
   const hoursWarnings = listHoursWarnings(placement, rules, formatter);
   const overrideWindow =
     isRefusedByWindow || isOutsideWindow(Date.parse(startAt), bookingWindow);
-  const warnings = overrideWindow
-    ? [...hoursWarnings, getWindowWarning(startAt, bookingWindow)]
-    : hoursWarnings;
+  const warnings = listWarnings(
+    { startAt, hoursWarnings, isOutsideWindow: overrideWindow },
+    bookingWindow,
+  );
 
   function closeWithRefusal(error: ApiError): void {
     closeSheet();

@@ -10,6 +10,7 @@ import {
   resolveZonedDay,
   toInterval,
   toTimestamp,
+  type BookingWindow,
   type ConflictCause,
   type Formatter,
   type MinuteRange,
@@ -22,10 +23,18 @@ import {
   type Placement,
   type PlacementRules,
 } from './placement';
+import { getWindowWarning } from './window-warning';
 
 export interface Warning {
   title: string;
   message: string;
+}
+
+/** What the team has to accept to book `startAt`. */
+export interface Exceptions {
+  startAt: string;
+  hoursWarnings: Warning[];
+  isOutsideWindow: boolean;
 }
 
 type CauseDescriber = (
@@ -39,6 +48,15 @@ const DESCRIBER_BY_CAUSE: Record<ConflictCause, CauseDescriber> = {
   outside_hours: describeOutsideHours,
   time_block: describeTimeBlocks,
 };
+
+export function listWarnings(
+  { startAt, hoursWarnings, isOutsideWindow }: Exceptions,
+  bookingWindow: BookingWindow,
+): Warning[] {
+  return isOutsideWindow
+    ? [...hoursWarnings, getWindowWarning(startAt, bookingWindow)]
+    : hoursWarnings;
+}
 
 /** Words what `overrideHours` would accept for a `placement` that has no refusal. It is empty for an offered slot. */
 export function listHoursWarnings(

@@ -9,11 +9,14 @@ import type { SaveAction } from '@/hooks/use-save';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { describeError } from '@/services/error-messages';
-import { WindowWarningSheet } from './window-warning-sheet';
+import type { Exceptions } from '../placement/warnings';
+import type { SlotChoice } from '../slot-picker/custom-time';
+import { WarningSheet } from './warning-sheet';
 
 interface SlotRequest {
   startAt: string;
   overrideWindow?: boolean;
+  overrideHours?: boolean;
 }
 
 interface SaveSlotOptions<Request> {
@@ -25,13 +28,13 @@ interface SaveSlotOptions<Request> {
 }
 
 interface SaveSlotControls<Request> {
-  /** Calls `onAccept`, after a warning if `startAt` is outside the booking window. Each start warns once. */
-  confirmStart: (startAt: string, onAccept: () => void) => void;
-  /** Sends `request` once its start is confirmed. */
-  saveSlot: (request: Request) => void;
+  /** Calls `onAccept`, after a warning if `choice` needs an override. Each choice warns once. */
+  confirmChoice: (choice: SlotChoice, onAccept: () => void) => void;
+  /** Sends `request`, which books `choice`, once that is confirmed. */
+  saveSlot: (choice: SlotChoice, request: Request) => void;
 }
 
-/** Adds the booking window's warning and the handling of `slot_taken` to a save that takes a slot. */
+/** Adds the warning before an override and the handling of `slot_taken` to a save that takes a slot. */
 export function useSaveSlot<Request extends SlotRequest>({
   action,
   settings,
@@ -42,47 +45,64 @@ export function useSaveSlot<Request extends SlotRequest>({
   const { nowMs } = useNow();
   const { openSheet } = useSheet();
   const showToast = useShowToast();
-  const acceptedStartAtRef = useRef<string | null>(null);
+  const acceptedRef = useRef<Exceptions | null>(null);
   // The user can pick another time while the toast with Retry is showing.
   const onRetryRef = useRef(onRetry);
   useEffect(() => {
     onRetryRef.current = onRetry;
   });
 
-  function showWarning(startAt: string, onAccept: () => void): void {
+  function getAcceptedExceptions(startAt: string): Exceptions | undefined {
+    const accepted = acceptedRef.current;
+    return accepted?.startAt === startAt ? accepted : undefined;
+  }
+
+  function showWarning(exceptions: Exceptions, onAccept: () => void): void {
     openSheet(
-      <WindowWarningSheet
-        startAt={startAt}
+      <WarningSheet
+        exceptions={exceptions}
         settings={settings}
         onAccept={() => {
-          acceptedStartAtRef.current = startAt;
+          acceptedRef.current = exceptions;
           onAccept();
         }}
       />,
     );
   }
 
-  function confirmStart(startAt: string, onAccept: () => void): void {
-    const needsWarning =
-      startAt !== acceptedStartAtRef.current &&
-      isOutsideWindow(Date.parse(startAt), { ...settings, nowMs });
-    if (needsWarning) {
-      showWarning(startAt, onAccept);
+  function confirmChoice(choice: SlotChoice, onAccept: () => void): void {
+    const { startAt, hoursWarnings } = choice;
+    const exceptions = {
+      startAt,
+      hoursWarnings,
+      isOutsideWindow: isOutsideWindow(Date.parse(startAt), {
+        ...settings,
+        nowMs,
+      }),
+    };
+    if (hasNewException(exceptions, getAcceptedExceptions(startAt))) {
+      showWarning(exceptions, onAccept);
     } else {
       onAccept();
     }
   }
 
-  function sendRequest(request: Request): void {
-    const overrideWindow = request.startAt === acceptedStartAtRef.current;
+  function sendRequest(choice: SlotChoice, request: Request): void {
+    const { startAt, hoursWarnings } = choice;
+    const overrides = {
+      overrideWindow: getAcceptedExceptions(startAt)?.isOutsideWindow ?? false,
+      overrideHours: hoursWarnings.length > 0,
+    };
     action.save(
-      { ...request, overrideWindow },
+      { ...request, ...overrides },
       {
         onSuccess: (booking) => onSuccess(booking, request),
         onRetry: () => onRetryRef.current(),
         onRefusal: {
           outside_window: () =>
-            showWarning(request.startAt, () => sendRequest(request)),
+            showWarning({ startAt, hoursWarnings, isOutsideWindow: true }, () =>
+              sendRequest(choice, request),
+            ),
           slot_taken(error) {
             showToast({ kind: 'error', message: describeError(error) });
             onSlotTaken();
@@ -92,9 +112,22 @@ export function useSaveSlot<Request extends SlotRequest>({
     );
   }
 
-  function saveSlot(request: Request): void {
-    confirmStart(request.startAt, () => sendRequest(request));
+  function saveSlot(choice: SlotChoice, request: Request): void {
+    confirmChoice(choice, () => sendRequest(choice, request));
   }
 
-  return { confirmStart, saveSlot };
+  return { confirmChoice, saveSlot };
+}
+
+function hasNewException(
+  exceptions: Exceptions,
+  accepted: Exceptions | undefined,
+): boolean {
+  const acceptedTitles = accepted?.hoursWarnings.map(({ title }) => title);
+  return (
+    (exceptions.isOutsideWindow && !accepted?.isOutsideWindow) ||
+    exceptions.hoursWarnings.some(
+      ({ title }) => !acceptedTitles?.includes(title),
+    )
+  );
 }

@@ -4,7 +4,7 @@ import { Button } from '@/components/controls/button';
 import { Text } from '@/components/display/text';
 import { useStyles } from './choice-footer-styles';
 import { useSlotLabels } from './use-slot-labels';
-import type { SlotChoice } from './use-slot-picker';
+import type { SlotChoice } from './custom-time';
 
 interface ChoiceFooterProps {
   choice: SlotChoice | null;

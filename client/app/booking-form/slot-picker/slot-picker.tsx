@@ -1,6 +1,8 @@
+import { listOfferedStaffIds, type StaffMember } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { TimezoneNote } from '@/components/display/timezone-note';
 import { QueryView } from '@/components/feedback/query-view';
+import { InlineSkeleton } from '@/components/feedback/skeleton';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { useReloadSlots } from '@/hooks/data/slots';
 import { DayPicker } from './days/day-picker';
@@ -8,6 +10,7 @@ import { PickerSection } from './picker-section';
 import { ServiceCard } from './service-card';
 import { StaffChips } from './staff-chips';
 import { DayTimes } from './times/day-times';
+import { OtherTimeButton, OtherTimeCard } from './times/other-time';
 import { SlotGridSkeleton } from './times/slot-grid';
 import type { SlotPickerState } from './use-slot-picker';
 
@@ -27,6 +30,7 @@ export function SlotPicker({
 }: SlotPickerProps): ReactNode {
   const reloadSlots = useReloadSlots();
   const { service, staffMember, changeSelection } = picker;
+  const otherTimeQuery = picker.isSlotSelected ? null : picker.customTimeQuery;
   return (
     <ScrollContent onRefresh={() => Promise.all([onRefresh(), reloadSlots()])}>
       {children}
@@ -34,10 +38,12 @@ export function SlotPicker({
         <ServiceCard picker={picker} />
       </PickerSection>
       {service.staff.length > 1 && (
-        <PickerSection title="Staff">
+        <PickerSection
+          title={service.startTimes.length > 0 ? 'Teacher' : 'Staff'}
+        >
           <StaffChips
             key={service.id}
-            staff={service.staff}
+            staff={listStaffOptions(picker)}
             selectedId={staffMember?.id ?? null}
             onSelect={(staffId) => changeSelection({ staffId })}
           />
@@ -54,8 +60,37 @@ export function SlotPicker({
         subject="the free times"
         skeleton={<SlotGridSkeleton />}
       >
-        {(day) => <DayTimes day={day} picker={picker} />}
+        {(day) => (
+          <>
+            {otherTimeQuery && (
+              <QueryView
+                query={otherTimeQuery}
+                subject="that day's bookings"
+                skeleton={<InlineSkeleton />}
+              >
+                {(customTime) => (
+                  <OtherTimeCard customTime={customTime} picker={picker} />
+                )}
+              </QueryView>
+            )}
+            <DayTimes day={day} picker={picker} />
+            {!otherTimeQuery && <OtherTimeButton picker={picker} />}
+          </>
+        )}
       </QueryView>
     </ScrollContent>
+  );
+}
+
+/** A class offers its teachers and whoever is selected. Anyone who performs it can take a custom time. */
+function listStaffOptions({
+  service,
+  staffMember,
+  customTimeQuery,
+}: SlotPickerState): StaffMember[] {
+  if (customTimeQuery) return service.staff;
+  const offeredIds = listOfferedStaffIds(service);
+  return service.staff.filter(
+    ({ id }) => offeredIds.includes(id) || id === staffMember?.id,
   );
 }

@@ -13,14 +13,13 @@ import { useSlots, type SlotCriteria } from '@/hooks/data/slots';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import type { PartyTerms } from '../placement/placement';
+import { usePlacementRules } from '../placement/use-placement-rules';
 import type { BookableService, Catalog } from '../use-catalog';
-
-export interface SlotChoice {
-  terms: PartyTerms;
-  /** Null for Anyone. */
-  staffMember: StaffMember | null;
-  startAt: string;
-}
+import {
+  checkCustomTime,
+  type CustomTime,
+  type SlotChoice,
+} from './custom-time';
 
 interface Selection {
   serviceId: string;
@@ -29,14 +28,23 @@ interface Selection {
   partySize: number;
   date: string;
   startAt: string | null;
+  /** Keeps `startAt` although the slots do not offer it. */
+  isCustomTime: boolean;
+}
+
+/** What is selected at first. `startAt` takes the place of `date`. */
+export interface SlotPreset {
+  /** Selected if they perform the service. */
+  staffId?: string | null;
+  date?: string;
+  startAt?: string;
 }
 
 interface SlotPickerOptions {
   catalog: Catalog;
   /** Selected at first, and whenever the selected service leaves the catalog. */
   defaultService: BookableService;
-  /** Selected at first, if they perform the service. */
-  defaultStaffId?: string | null;
+  preset?: SlotPreset;
   rescheduledBooking?: Booking;
 }
 
@@ -52,7 +60,13 @@ export interface SlotPickerState {
   dayQuery: Loadable<SlotDay>;
   /** The start that would leave the rescheduled booking as it is, and so cannot be picked. */
   currentStartAt: string | null;
-  /** Null until a time is selected that the loaded slots offer. */
+  /** The selected start, or else that of the rescheduled booking. */
+  lastStartAt: string | undefined;
+  /** Null unless a start is selected that outlasts a change of service or staff member. */
+  customTimeQuery: Loadable<CustomTime> | null;
+  /** Whether the loaded slots offer the selected start. */
+  isSlotSelected: boolean;
+  /** Null until a time is selected that can be booked. */
   choice: SlotChoice | null;
   getTerms: (service: BookableService) => PartyTerms;
   changeSelection: (changes: Partial<Selection>) => void;
@@ -62,19 +76,27 @@ export interface SlotPickerState {
 export function useSlotPicker({
   catalog,
   defaultService,
-  defaultStaffId = null,
+  preset = {},
   rescheduledBooking: booking,
 }: SlotPickerOptions): SlotPickerState {
   const formatter = useFormatter();
   const { today } = useNow();
-  const [selection, setSelection] = useState<Selection>(() => ({
-    serviceId: defaultService.id,
-    staffId: booking?.staffId ?? defaultStaffId,
-    partySize: booking?.partySize ?? 1,
-    date: booking ? formatter.getDate(booking.startAt) : today,
-    startAt: null,
-  }));
+  const [selection, setSelection] = useState<Selection>(() => {
+    const datedAt = booking?.startAt ?? preset.startAt;
+    return {
+      serviceId: defaultService.id,
+      staffId: booking?.staffId ?? preset.staffId ?? null,
+      partySize: booking?.partySize ?? 1,
+      date: datedAt ? formatter.getDate(datedAt) : (preset.date ?? today),
+      startAt: preset.startAt ?? null,
+      isCustomTime: preset.startAt !== undefined,
+    };
+  });
   const { date, startAt } = selection;
+  const customStartAt =
+    selection.isCustomTime && startAt && formatter.getDate(startAt) === date
+      ? startAt
+      : null;
 
   function changeSelection(changes: Partial<Selection>): void {
     setSelection((previous) => ({ ...previous, ...changes }));
@@ -107,9 +129,37 @@ export function useSlotPicker({
   const selectedSlot = day?.slots.find(
     (slot) => slot.startAt === startAt && slot.startAt !== currentStartAt,
   );
-  if (startAt !== null && day && !weekQuery.isFetching && !selectedSlot) {
+  const isStartGone = day && !weekQuery.isFetching && !selectedSlot;
+  if (startAt !== null && customStartAt === null && isStartGone) {
     changeSelection({ startAt: null });
   }
+
+  // Only a custom time needs the rules, and today's are already cached.
+  const rulesQuery = usePlacementRules(
+    customStartAt ? date : today,
+    booking?.id,
+  );
+
+  function getCustomTime(startAt: string): CustomTime | undefined {
+    if (startAt === currentStartAt) {
+      const refusal = 'The booking is already at that time.';
+      return { startAt, choice: null, refusal };
+    }
+    const staff = staffMember ? [staffMember] : service.staff;
+    return (
+      rulesQuery.data &&
+      checkCustomTime(
+        { service, terms, startAt },
+        staff,
+        rulesQuery.data,
+        formatter,
+      )
+    );
+  }
+
+  const customTimeQuery = customStartAt
+    ? { ...rulesQuery, data: getCustomTime(customStartAt) }
+    : null;
 
   return {
     catalog,
@@ -121,9 +171,12 @@ export function useSlotPicker({
     criteria,
     dayQuery: { ...weekQuery, data: day },
     currentStartAt,
+    lastStartAt: startAt ?? booking?.startAt,
+    customTimeQuery,
+    isSlotSelected: selectedSlot !== undefined,
     choice: selectedSlot
-      ? { terms, staffMember, startAt: selectedSlot.startAt }
-      : null,
+      ? { terms, staffMember, startAt: selectedSlot.startAt, hoursWarnings: [] }
+      : (customTimeQuery?.data?.choice ?? null),
     getTerms,
     changeSelection,
   };

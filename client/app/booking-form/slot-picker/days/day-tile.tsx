@@ -28,7 +28,7 @@ export function DayTile({
   const formatter = useFormatter();
   const isUnavailable = day?.slots.length === 0;
   const isClosed = day?.closed === true;
-  const hasNoFreeTimes = isUnavailable && !isClosed;
+  const hasNoFreeTimes = isUnavailable && !isClosed && day.hasClass !== false;
 
   function getTextColor(defaultColor: string): string {
     if (isSelected) return colors.onPrimary;

@@ -48,6 +48,17 @@ it('names the weekday on which a staff member does not work', () => {
   expect(describeMonday({})).toBe('Theo is off every Monday.');
 });
 
+it('names no weekday for a staff member who is left out of the hours of one date', () => {
+  const ranges = [{ openMin: 600, closeMin: 840 }];
+  const dateHours = [
+    { staffId: null, date: MONDAY, ranges, workingStaffIds: [] },
+  ];
+
+  expect(describeMonday({ hours: [], dateHours })).toBe(
+    "Theo doesn't work during this day's hours.",
+  );
+});
+
 it('names nobody for Anyone while the shop is open', () => {
   expect(describeMonday({ staffMember: null })).toBe(
     'Everyone who performs this service is off.',

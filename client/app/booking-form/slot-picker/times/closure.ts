@@ -1,4 +1,5 @@
 import {
+  findDateHours,
   findDayOff,
   getShopRanges,
   type DateHours,
@@ -37,8 +38,13 @@ export function describeClosure(
 
   const { id, displayName } = staffMember;
   const personalDayOff = findDayOff(daysOff, id, date);
-  return personalDayOff
-    ? appendLabel(`${displayName} has the day off`, personalDayOff)
+  if (personalDayOff)
+    return appendLabel(`${displayName} has the day off`, personalDayOff);
+  const hasDateHours = [null, id].some((staffId) =>
+    findDateHours(dateHours, staffId, date),
+  );
+  return hasDateHours
+    ? `${displayName} doesn't work during this day's hours.`
     : `${displayName} is off every ${weekday}.`;
 }
 

@@ -1,9 +1,15 @@
-import { groupSlots, type SlotDay } from '@dayline/core';
+import {
+  describeNoClass,
+  describeTimetable,
+  groupSlots,
+  type SlotDay,
+} from '@dayline/core';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
+import { useRuntime } from '@/hooks/use-runtime';
 import { PickerSection } from '../picker-section';
 import type { SlotPickerState } from '../use-slot-picker';
 import { describeClosure } from './closure';
@@ -19,7 +25,8 @@ interface DayTimesProps {
 export function DayTimes({ day, picker }: DayTimesProps): ReactNode {
   const formatter = useFormatter();
   const { shop } = useCurrentShop();
-  const { catalog, date, staffMember, terms } = picker;
+  const { firstWeekday } = useRuntime().locale;
+  const { catalog, date, service, staffMember, terms } = picker;
 
   if (day.closed) {
     const closure = { ...catalog, date, shop, staffMember };
@@ -28,6 +35,26 @@ export function DayTimes({ day, picker }: DayTimesProps): ReactNode {
         icon="moon"
         title="Closed"
         message={describeClosure(closure, formatter)}
+        picker={picker}
+      />
+    );
+  }
+  if (day.hasClass === false) {
+    const startTimes = service.startTimes.filter(
+      ({ staffId }) => !staffMember || staffId === staffMember.id,
+    );
+    const subject = staffMember
+      ? `${staffMember.displayName} usually teaches it`
+      : 'It usually runs';
+    return (
+      <UnavailableDay
+        icon="calendar"
+        title={describeNoClass(date, formatter)}
+        message={
+          startTimes.length > 0
+            ? `${subject} ${describeTimetable(startTimes, firstWeekday, formatter)}.`
+            : 'Someone else teaches this class.'
+        }
         picker={picker}
       />
     );

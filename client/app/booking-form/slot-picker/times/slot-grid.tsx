@@ -31,7 +31,10 @@ export function SlotGrid({ slots, picker }: SlotGridProps): ReactNode {
             isCurrent={slot.startAt === picker.currentStartAt}
             onPress={() => {
               playSelectionHaptic();
-              picker.changeSelection({ startAt: slot.startAt });
+              picker.changeSelection({
+                startAt: slot.startAt,
+                isCustomTime: false,
+              });
             }}
           />
         </View>

@@ -36,11 +36,13 @@ export function UnavailableDay({
         Date.parse(startAt) >= nowMs && startAt !== picker.currentStartAt,
     );
 
+  const subject = picker.service.startTimes.length > 0 ? 'class' : 'free time';
+
   function getAction(): ButtonProps | undefined {
     if (!searchQuery.data) {
       return {
         variant: 'tinted',
-        label: 'Find the next free time',
+        label: `Find the next ${subject}`,
         isLoading: searchQuery.isFetching,
         requiresNetwork: true,
         onPress: () => void searchQuery.refetch(),
@@ -49,11 +51,12 @@ export function UnavailableDay({
     if (!nextStartAt) return undefined;
     return {
       variant: 'tinted',
-      label: `Next free time: ${formatStart(nextStartAt)}`,
+      label: `Next ${subject}: ${formatStart(nextStartAt)}`,
       onPress: () =>
         picker.changeSelection({
           date: formatter.getDate(nextStartAt),
           startAt: nextStartAt,
+          isCustomTime: false,
         }),
     };
   }
