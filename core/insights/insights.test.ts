@@ -1,5 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { createSchedule, MONDAY } from '../test/slot-fixtures';
+import {
+  createDateHours,
+  createSchedule,
+  createTimeBlock,
+  MONDAY,
+} from '../test/slot-fixtures';
 import { computeInsights } from './insights';
 
 const NEXT_MONDAY = '2027-06-14';
@@ -62,9 +67,39 @@ describe('working time', () => {
 
     expect(computeFor({ schedule: { daysOff } }).workingMin).toBe(180);
   });
+
+  it('leaves out a time block', () => {
+    const timeBlocks = [createTimeBlock('mia', '11:30', '13:00')];
+
+    expect(computeFor({ schedule: { timeBlocks } }).workingMin).toBe(330);
+  });
+
+  it('follows date hours on their date', () => {
+    const dateHours = [createDateHours(null, 540, 840)];
+
+    expect(computeFor({ schedule: { dateHours } }).workingMin).toBe(480);
+  });
 });
 
 describe('filled time', () => {
+  it('leaves out the part of a booking over a time block', () => {
+    const bookings = [{ startMs: toMs('09:00') }];
+    const timeBlocks = [createTimeBlock('mia', '09:45', '11:00')];
+
+    expect(computeFor({ bookings, schedule: { timeBlocks } }).filledMin).toBe(
+      45,
+    );
+  });
+
+  it('counts a booking in a late opening', () => {
+    const bookings = [{ startMs: toMs('13:00') }];
+    const dateHours = [createDateHours(null, 540, 840)];
+
+    expect(computeFor({ bookings, schedule: { dateHours } }).filledMin).toBe(
+      60,
+    );
+  });
+
   it('leaves out the part of a booking after closing', () => {
     const bookings = [{ startMs: toMs('11:40') }];
 

@@ -1,9 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import {
+  createDateHours,
   createDayOff,
   createRange,
   createSchedule,
   MONDAY,
+  SHOP_HOURS,
 } from '../test/slot-fixtures';
 import { findDayOff, getShopRanges, getWorkingRanges } from './working-hours';
 
@@ -87,6 +89,116 @@ describe('getWorkingRanges', () => {
     const schedule = createSchedule({
       hours: [...SPLIT_HOURS, createRange('ana', 540, 720)],
       daysOff: [createDayOff(staffId)],
+    });
+
+    expect(getWorkingRanges(schedule, 'ana', MONDAY)).toEqual([]);
+  });
+});
+
+/** The shop's weekly hours are 540 to 720. */
+describe("getWorkingRanges with the shop's date hours", () => {
+  const PERSONAL_HOURS = [SHOP_HOURS, createRange('ana', 600, 660)];
+
+  it.each([
+    [
+      'gives them to someone without personal hours',
+      [SHOP_HOURS],
+      null,
+      [480, 900],
+    ],
+    ['keeps personal hours within them', PERSONAL_HOURS, null, [600, 660]],
+    [
+      'gives all of them to a listed person',
+      PERSONAL_HOURS,
+      ['ana'],
+      [480, 900],
+    ],
+    [
+      "keeps an unlisted person on the shop's weekly hours",
+      [SHOP_HOURS],
+      ['ben'],
+      [540, 720],
+    ],
+    [
+      'keeps an unlisted person on their personal hours',
+      PERSONAL_HOURS,
+      [],
+      [600, 660],
+    ],
+    ['opens a closed weekday for a listed person', [], ['ana'], [480, 900]],
+  ])('%s', (_name, hours, workingStaffIds, [openMin, closeMin]) => {
+    const dateHours = [createDateHours(null, 480, 900, workingStaffIds)];
+
+    const ranges = getWorkingRanges(
+      createSchedule({ hours, dateHours }),
+      'ana',
+      MONDAY,
+    );
+
+    expect(ranges).toEqual([{ openMin, closeMin }]);
+  });
+
+  it('leaves an unlisted person off on a closed weekday', () => {
+    const dateHours = [createDateHours(null, 480, 900, ['ben'])];
+
+    expect(
+      getWorkingRanges(createSchedule({ hours: [], dateHours }), 'ana', MONDAY),
+    ).toEqual([]);
+  });
+
+  it('shortens the day of an unlisted person', () => {
+    const dateHours = [createDateHours(null, 600, 660, ['ben'])];
+
+    expect(
+      getWorkingRanges(createSchedule({ dateHours }), 'ana', MONDAY),
+    ).toEqual([{ openMin: 600, closeMin: 660 }]);
+  });
+
+  it('leaves the same weekday of another week unchanged', () => {
+    const schedule = createSchedule({
+      dateHours: [createDateHours(null, 480, 900)],
+    });
+
+    expect(getWorkingRanges(schedule, 'ana', '2027-06-14')).toEqual([
+      { openMin: 540, closeMin: 720 },
+    ]);
+  });
+
+  it.each([null, 'ana'])('is empty on a day off with staffId %s', (staffId) => {
+    const schedule = createSchedule({
+      dateHours: [createDateHours(null, 480, 900, ['ana'])],
+      daysOff: [createDayOff(staffId)],
+    });
+
+    expect(getWorkingRanges(schedule, 'ana', MONDAY)).toEqual([]);
+  });
+});
+
+describe("getWorkingRanges with a person's date hours", () => {
+  const dateHours = [createDateHours('ana', 660, 900)];
+
+  it.each([
+    ["keeps them within the shop's hours", { dateHours }, 720],
+    [
+      'replaces their personal hours',
+      { dateHours, hours: [SHOP_HOURS, createRange('ana', 540, 600)] },
+      720,
+    ],
+    [
+      'prefers them to workingStaffIds',
+      { dateHours: [...dateHours, createDateHours(null, 480, 960, ['ana'])] },
+      900,
+    ],
+  ])('%s', (_name, overrides, closeMin) => {
+    expect(getWorkingRanges(createSchedule(overrides), 'ana', MONDAY)).toEqual([
+      { openMin: 660, closeMin },
+    ]);
+  });
+
+  it('is empty on their day off', () => {
+    const schedule = createSchedule({
+      dateHours,
+      daysOff: [createDayOff('ana')],
     });
 
     expect(getWorkingRanges(schedule, 'ana', MONDAY)).toEqual([]);

@@ -1,8 +1,9 @@
 /** Random one-day shops and sequences of commands. Every time is a multiple of 5 minutes. */
 import fc from 'fast-check';
-import { assignStaff } from '../scheduling/slots';
-import { listGridInstants } from './slot-oracle';
-import { TRANSITION_DAYS } from './timezone-oracle';
+import { assignStaff, assignStaffAtAnyTime } from '../scheduling/slots';
+import { addDays } from '../time/calendar-date';
+import { listStartInstants } from './slot-oracle';
+import { findFirstInstant, TRANSITION_DAYS } from './timezone-oracle';
 
 const STAFF_IDS = ['ana', 'ben', 'cleo'];
 const SERVICE_IDS = ['haircut', 'massage', 'yoga'];
@@ -34,13 +35,48 @@ const rangesArbitrary = fc
         ],
   );
 
+const staffIdArbitrary = fc.constantFrom(...STAFF_IDS);
+
+/** A row of the next date must have no effect. */
+const dayOffsetArbitrary = fc.constantFrom(0, 0, 0, 1);
+
+const dateHoursArbitrary = fc.tuple(
+  createDateHoursArbitrary(
+    fc.constant(null),
+    fc.option(fc.subarray(STAFF_IDS), { freq: 3 }),
+  ),
+  createDateHoursArbitrary(staffIdArbitrary, fc.constant(null)),
+);
+
+function createDateHoursArbitrary(staffId, workingStaffIds) {
+  const row = { staffId, workingStaffIds, dayOffset: dayOffsetArbitrary };
+  return fc.option(fc.record({ ...row, ranges: rangesArbitrary }), { freq: 3 });
+}
+
+/** It can overlap another, and begin on the previous date. */
+const timeBlockArbitrary = fc.record({
+  staffId: staffIdArbitrary,
+  startMin: createMinutesArbitrary(-60, 420),
+  lengthMin: createMinutesArbitrary(5, 120),
+});
+
+const startTimeArbitrary = fc.record({
+  staffId: staffIdArbitrary,
+  dayOffset: dayOffsetArbitrary,
+  /** Coarse, so that two teachers often share a start. */
+  startMin: fc.integer({ min: 0, max: 8 }).map((count) => count * 45),
+});
+
 function createServiceArbitrary(id) {
   return fc.record({
     id: fc.constant(id),
     durationMin: createMinutesArbitrary(5, 90),
     bufferMin: createMinutesArbitrary(0, 30),
     capacity: fc.integer({ min: 1, max: 5 }),
-    startTimes: fc.constant([]),
+    startTimes: fc.array(startTimeArbitrary, {
+      maxLength: id === 'yoga' ? 8 : 0,
+      size: 'max',
+    }),
   });
 }
 
@@ -53,12 +89,13 @@ const commandArbitrary = fc.record({
   bookingIndex: fc.nat(),
   serviceId: fc.constantFrom(...SERVICE_IDS),
   /** Null is Anyone. */
-  staffId: fc.option(fc.constantFrom(...STAFF_IDS), { freq: 2 }),
+  staffId: fc.option(staffIdArbitrary, { freq: 2 }),
+  overrideHours: fc.constantFrom(false, false, false, true),
   partySize: fc.constantFrom(1, 1, 1, 2, 3),
-  gridIndex: fc.nat(),
-  gridOffsetMin: fc.oneof(
-    { arbitrary: fc.constant(0), weight: 9 },
-    { arbitrary: createMinutesArbitrary(-60, 60), weight: 1 },
+  startIndex: fc.nat(),
+  startOffsetMin: fc.oneof(
+    { arbitrary: fc.constant(0), weight: 4 },
+    { arbitrary: createMinutesArbitrary(-90, 90), weight: 1 },
   ),
 });
 
@@ -69,19 +106,27 @@ export const scenarioArbitrary = fc.record({
   shopRanges: rangesArbitrary,
   personalRanges: rangesArbitrary,
   absentStaffIds: fc.subarray(STAFF_IDS, { maxLength: 1 }),
+  dateHours: dateHoursArbitrary,
+  timeBlocks: fc.array(timeBlockArbitrary, { maxLength: 4 }),
   slotStepMin: fc.constantFrom(5, 10, 15, 30, 60),
   services: fc.tuple(...SERVICE_IDS.map(createServiceArbitrary)),
   commands: fc.array(commandArbitrary, { maxLength: 60, size: 'max' }),
 });
 
 /**
- * Applies each command that `assignStaff` accepts. Returns one attempt per
+ * Applies each command that the slot rule accepts. Returns one attempt per
  * create or reschedule, with the bookings that exist after it.
  */
 export function runScenario(scenario) {
-  const { day, services, slotStepMin } = scenario;
+  const { day, slotStepMin } = scenario;
+  const services = createServices(scenario);
   const schedule = createSchedule(scenario);
-  const grid = listGridInstants({ schedule, slotStepMin }, day.date);
+  const startsByService = new Map(
+    services.map((service) => [
+      service,
+      listStartInstants({ schedule, slotStepMin, service }, day.date),
+    ]),
+  );
   const attempts = [];
   let bookings = [];
 
@@ -104,9 +149,13 @@ export function runScenario(scenario) {
       partySize,
       bookings: otherBookings,
     };
+    const starts = startsByService.get(service);
+    if (starts.length === 0) continue;
     const startMs =
-      grid[command.gridIndex % grid.length] + command.gridOffsetMin * 60_000;
-    const staffId = assignStaff(input, startMs);
+      starts[command.startIndex % starts.length] +
+      command.startOffsetMin * 60_000;
+    const assign = command.overrideHours ? assignStaffAtAnyTime : assignStaff;
+    const staffId = assign(input, startMs);
     const isAccepted = staffId !== null;
     if (isAccepted) {
       bookings = [...otherBookings, createBooking(input, staffId, startMs)];
@@ -135,15 +184,32 @@ function createBooking({ service, partySize }, staffId, startMs) {
   };
 }
 
+function createServices({ day, hoursOffsetMin, services }) {
+  const weekday = new Date(day.date).getUTCDay();
+  return services.map((service) => ({
+    ...service,
+    startTimes: service.startTimes.map(({ staffId, dayOffset, startMin }) => ({
+      staffId,
+      weekday: (weekday + dayOffset) % 7,
+      startMin: startMin + hoursOffsetMin,
+    })),
+  }));
+}
+
 function createSchedule(scenario) {
-  const { timezone, date } = scenario.day;
+  const { day, hoursOffsetMin } = scenario;
+  const { timezone, date } = day;
+  const shiftRange = ({ openMin, closeMin }) => ({
+    openMin: openMin + hoursOffsetMin,
+    closeMin: closeMin + hoursOffsetMin,
+  });
   const createHours = (staffId, ranges) =>
-    ranges.map(({ openMin, closeMin }) => ({
+    ranges.map((range) => ({
+      ...shiftRange(range),
       staffId,
       weekday: new Date(date).getUTCDay(),
-      openMin: openMin + scenario.hoursOffsetMin,
-      closeMin: closeMin + scenario.hoursOffsetMin,
     }));
+  const firstMs = findFirstInstant(timezone, date, hoursOffsetMin).instantMs;
   return {
     timezone,
     hours: [
@@ -155,7 +221,17 @@ function createSchedule(scenario) {
       startDate: date,
       endDate: date,
     })),
-    dateHours: [],
-    timeBlocks: [],
+    dateHours: scenario.dateHours
+      .filter(Boolean)
+      .map(({ dayOffset, ...row }) => ({
+        ...row,
+        date: addDays(date, dayOffset),
+        ranges: row.ranges.map(shiftRange),
+      })),
+    timeBlocks: scenario.timeBlocks.map(({ staffId, startMin, lengthMin }) => ({
+      staffId,
+      startMs: firstMs + startMin * 60_000,
+      endMs: firstMs + (startMin + lengthMin) * 60_000,
+    })),
   };
 }

@@ -37,6 +37,24 @@ export function createDayOff(staffId: string | null) {
   return { staffId, startDate: MONDAY, endDate: MONDAY };
 }
 
+export function createDateHours(
+  staffId: string | null,
+  openMin: number,
+  closeMin: number,
+  workingStaffIds: string[] | null = null,
+) {
+  const ranges = [{ openMin, closeMin }];
+  return { staffId, date: MONDAY, ranges, workingStaffIds };
+}
+
+export function createTimeBlock(staffId: string, from: string, to: string) {
+  return { staffId, startMs: getMondayMs(from), endMs: getMondayMs(to) };
+}
+
+export function createClass(startTimes) {
+  return { ...createSlotInput().service, startTimes };
+}
+
 /** One attendee asks Ana or Ben for a 60-minute class with 3 seats. */
 export function createSlotInput(
   overrides: Partial<SlotRuleInput> = {},

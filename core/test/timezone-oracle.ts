@@ -27,6 +27,7 @@ export const TRANSITION_DAYS = [
 
 const formatByTimezone = new Map();
 const samplesByDay = new Map();
+const firstInstantByTime = new Map();
 
 export function readWallClock(instantMs: number, timezone: string) {
   if (!formatByTimezone.has(timezone)) {
@@ -69,6 +70,14 @@ export function findFirstInstant(
   date: string,
   minuteOfDay: number,
 ) {
+  const timeKey = `${timezone} ${date} ${minuteOfDay}`;
+  if (!firstInstantByTime.has(timeKey)) {
+    firstInstantByTime.set(timeKey, searchSamples(timezone, date, minuteOfDay));
+  }
+  return firstInstantByTime.get(timeKey);
+}
+
+function searchSamples(timezone: string, date: string, minuteOfDay: number) {
   const sample = listSamples(timezone, date).find(
     ({ wallClock }) =>
       wallClock.date > date ||

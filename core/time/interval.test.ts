@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { containsInterval, overlapsInterval } from './interval';
+import {
+  containsInterval,
+  overlapsInterval,
+  subtractIntervals,
+} from './interval';
 
 const INTERVAL = { startMs: 10, endMs: 20 };
 
@@ -24,5 +28,30 @@ describe('containsInterval with the outer interval [10, 20)', () => {
     [10, 21, false],
   ])('judges [%i, %i) as %s', (startMs, endMs, expected) => {
     expect(containsInterval(INTERVAL, { startMs, endMs })).toBe(expected);
+  });
+});
+
+describe('subtractIntervals', () => {
+  const toIntervals = (pairs) =>
+    pairs.map(([startMs, endMs]) => ({ startMs, endMs }));
+
+  // prettier-ignore
+  it.each([
+    ['keeps an interval that gaps only touch', [[0, 10], [20, 30]], [[10, 20]]],
+    ['splits it around a gap', [[12, 15]], [[10, 12], [15, 20]]],
+    ['trims its ends', [[5, 12], [18, 25]], [[12, 18]]],
+    ['leaves no empty part', [[10, 20]], []],
+    ['accepts overlapping gaps in any order', [[14, 18], [12, 16]], [[10, 12], [18, 20]]],
+  ])('%s', (_name, gaps, expected) => {
+    expect(subtractIntervals([INTERVAL], toIntervals(gaps))).toEqual(toIntervals(expected));
+  });
+
+  it('subtracts one gap from each interval that it overlaps', () => {
+    const intervals = [INTERVAL, { startMs: 30, endMs: 40 }];
+
+    expect(subtractIntervals(intervals, [{ startMs: 15, endMs: 35 }])).toEqual([
+      { startMs: 10, endMs: 15 },
+      { startMs: 35, endMs: 40 },
+    ]);
   });
 });
