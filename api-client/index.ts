@@ -1,6 +1,10 @@
 import { createHttpClient, type HttpClientOptions } from './http-client';
 import { createAccountApi, type AccountApi } from './resources/account';
 import { createBookingsApi, type BookingsApi } from './resources/bookings';
+import {
+  createCalendarFeedApi,
+  type CalendarFeedApi,
+} from './resources/calendar-feed';
 import { createClassesApi, type ClassesApi } from './resources/classes';
 import {
   createConversationsApi,
@@ -68,6 +72,7 @@ export type { UploadFile } from './upload';
 
 export type ApiClient = AccountApi &
   BookingsApi &
+  CalendarFeedApi &
   ClassesApi &
   ConversationsApi &
   CustomerBookingsApi &
@@ -91,6 +96,7 @@ export function createApiClient(options: HttpClientOptions): ApiClient {
   return {
     ...createAccountApi(http),
     ...createBookingsApi(http),
+    ...createCalendarFeedApi(http),
     ...createClassesApi(http),
     ...createConversationsApi(http),
     ...createCustomerBookingsApi(http),

@@ -6,6 +6,8 @@ const ANDROID_TESTS = [
   'services/device/*',
   // Switch and PushRegistration
   'app/notifications/*',
+  // CalendarAppRows
+  'app/calendar-feed/*',
   // useHardwareBack
   'app/booking-form/new-booking',
 ];

@@ -30,6 +30,7 @@ export * from './schemas/access-code';
 export * from './schemas/account';
 export * from './schemas/booking';
 export * from './schemas/booking-settings';
+export * from './schemas/calendar/calendar-feed';
 export * from './schemas/calendar/class';
 export * from './schemas/calendar/date-hours';
 export * from './schemas/calendar/reassignment';

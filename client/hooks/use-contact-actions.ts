@@ -1,8 +1,7 @@
 import { toDialString, type Booking, type Contact } from '@dayline/core';
 import { useBookingNavigation } from './use-booking-navigation';
 import { useCurrentShop } from './use-current-shop';
-import { useRuntime } from './use-runtime';
-import { useShowToast } from './use-show-toast';
+import { useOpenUrl } from './use-open-url';
 
 /** Null when there is no contact detail for it. */
 type ContactAction = (() => void) | null;
@@ -24,18 +23,8 @@ export function useContactLinks({
   phone,
   email,
 }: Omit<Contact, 'name'>): ContactLinks {
-  const { links } = useRuntime();
+  const openUrl = useOpenUrl();
   const { shop } = useCurrentShop();
-  const showToast = useShowToast();
-
-  function openUrl(url: string): void {
-    links.openUrl(url).catch(() =>
-      showToast({
-        kind: 'error',
-        message: 'No app on this phone can do that.',
-      }),
-    );
-  }
 
   function createPhoneAction(scheme: 'tel' | 'sms'): ContactAction {
     const dialString = toDialString(phone ?? '', shop.countryCode);

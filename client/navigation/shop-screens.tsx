@@ -7,6 +7,7 @@ import { WalkInScreen } from '@/app/booking-form/walk-in/walk-in';
 import { BookingSettingsScreen } from '@/app/booking-settings/booking-settings';
 import { BookingConflictsScreen } from '@/app/bookings/booking-conflicts';
 import { UpcomingBookingsScreen } from '@/app/bookings/upcoming-bookings';
+import { CalendarFeedScreen } from '@/app/calendar-feed/calendar-feed';
 import { ClassAttendeesScreen } from '@/app/classes/class-attendees';
 import { CustomerEditorScreen } from '@/app/customers/customer-editor';
 import { CustomerProfileScreen } from '@/app/customers/customer-profile';
@@ -50,6 +51,7 @@ export const memberScreens: ReactElement = (
     <Stack.Screen name="ClassAttendees" component={ClassAttendeesScreen} />
     <Stack.Screen name="StaffEditor" component={StaffEditorScreen} />
     <Stack.Screen name="StaffHours" component={StaffHoursScreen} />
+    <Stack.Screen name="CalendarFeed" component={CalendarFeedScreen} />
     <Stack.Screen name="WorkPhotos" component={WorkPhotosScreen} />
     <Stack.Screen
       name="PhotoOrder"

@@ -55,6 +55,7 @@ describe('the output', () => {
     'ownerToken',
     'customerToken',
     'unsubscribeToken',
+    'feedToken',
     'inviteCode',
     'accessCode',
     'messageText',

@@ -31,6 +31,9 @@ export function createRouter(
 async function sendResult(response: Response, result: unknown): Promise<void> {
   if (result instanceof FileContent) {
     response.set('Cache-Control', result.cacheControl);
+    if (result.cacheControl === 'no-store') {
+      response.set('X-Robots-Tag', 'noindex');
+    }
     // Other origins may embed a file: with no cookies, they reach only public ones.
     response.set('Cross-Origin-Resource-Policy', 'cross-origin');
     response.type(result.contentType).send(result.content);

@@ -6,6 +6,7 @@ import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { bookingSettingsRoutes } from './booking-settings';
 import { bookingRoutes } from './bookings';
+import { calendarFeedRoutes } from './calendar-feed';
 import { classRoutes } from './classes';
 import { conversationRoutes } from './conversations';
 import { customerBookingRoutes } from './customer-bookings';
@@ -46,6 +47,7 @@ export const routes: Route[] = [
   ...slotRoutes,
   ...bookingRoutes,
   ...reassignmentRoutes,
+  ...calendarFeedRoutes,
   ...classRoutes,
   ...customerRoutes,
   ...importRoutes,

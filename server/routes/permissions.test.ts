@@ -95,6 +95,10 @@ const PERMISSION_TABLE = `
   GET /shops/:shopId/access-codes             | 200   | 200     | 403   | 403       | 403        | 403      | 401
   POST /shops/:shopId/access-codes            | 201   | 201     | 403   | 403       | 403        | 403      | 401
   PATCH /shops/:shopId/access-codes/:id       | 200   | 200     | 403   | 403       | 403        | 403      | 401
+  GET /shops/:shopId/calendar-feed            | 200   | 200     | 200   | 200       | 403        | 403      | 401
+  POST /shops/:shopId/calendar-feed           | 201   | 201     | 201   | 201       | 403        | 403      | 401
+  DELETE /shops/:shopId/calendar-feed         | 204   | 204     | 204   | 204       | 403        | 403      | 401
+  GET /calendar-feeds/:id/schedule.ics        | 200   | 200     | 200   | 200       | 200        | 200      | 200
   GET /photos/:id                             | 200   | 200     | 200   | 200       | 200        | 200      | 200
   GET /photos/:id/thumbnail                   | 200   | 200     | 200   | 200       | 200        | 200      | 200
   GET /public/shops                           | 200   | 200     | 200   | 200       | 200        | 200      | 200

@@ -1,18 +1,9 @@
 import ICAL from 'ical.js';
+import { readBody } from './client';
 
-/** Reads the one event of an iCalendar file with a parser that the server does not use. */
-export function parseCalendarEvent(content) {
-  const calendar = new ICAL.Component(ICAL.parse(content));
-  const events = calendar.getAllSubcomponents('vevent');
-  if (events.length !== 1) {
-    throw new Error(`Expected 1 VEVENT, received ${events.length}`);
-  }
-  const properties = [
-    ...calendar.getAllProperties(),
-    ...events[0].getAllProperties(),
-  ];
+function readProperties(component) {
   return Object.fromEntries(
-    properties.map((property) => {
+    component.getAllProperties().map((property) => {
       const value = property.getFirstValue();
       return [
         property.name,
@@ -20,4 +11,28 @@ export function parseCalendarEvent(content) {
       ];
     }),
   );
+}
+
+/** Reads an iCalendar file with a parser that the server does not use. */
+export function parseCalendar(content) {
+  const calendar = new ICAL.Component(ICAL.parse(content));
+  return {
+    properties: readProperties(calendar),
+    events: calendar.getAllSubcomponents('vevent').map(readProperties),
+  };
+}
+
+/** Returns the properties of a file's one event, with those of its calendar. */
+export function parseCalendarEvent(content) {
+  const { properties, events } = parseCalendar(content);
+  if (events.length !== 1) {
+    throw new Error(`Expected 1 VEVENT, received ${events.length}`);
+  }
+  return { ...properties, ...events[0] };
+}
+
+/** Turns on the calendar feed of `member`, and returns the path of its URL. */
+export async function createFeedPath(member) {
+  const { url } = await readBody(member.post('/calendar-feed'));
+  return new URL(url).pathname;
 }

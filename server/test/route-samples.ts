@@ -1,6 +1,7 @@
 /** One valid request for every route, so that a test can cover the whole route table. */
 import { requestCode } from './accounts';
 import { cancelBooking } from './bookings';
+import { createFeedPath } from './calendar';
 import { createConversation, sendMessage } from './chat';
 import { createClient, readBody } from './client';
 import { editSettings } from './customer-bookings';
@@ -86,6 +87,7 @@ export async function createSamples() {
   await setDateHours(shop);
   const photo = await createPhoto(shop, { kind: 'work', targetId: staffId });
   const accessCode = await createAccessCode(shop, { code: ACCESS_CODE });
+  const [, , feedToken] = (await createFeedPath(member)).split('/');
   const invite = await createInvite(shop);
   const duplicate = await readBody(
     shop.owner.post('/customers', { name: 'Ava C' }),
@@ -102,6 +104,7 @@ export async function createSamples() {
     idByCollection: {
       'access-codes': accessCode.id,
       bookings: booking.id,
+      'calendar-feeds': feedToken,
       conversations: conversation.id,
       'customer/bookings': booking.id,
       customers: booking.customerProfileId,
@@ -288,7 +291,9 @@ export async function readSampleBodies(samples, routes, overrides) {
   const bodyByRouteName = {};
   for (const route of routes) {
     const { body, text, type } = await sendSample(samples, route, overrides);
-    bodyByRouteName[getRouteName(route)] = type === 'text/csv' ? text : body;
+    bodyByRouteName[getRouteName(route)] = type.startsWith('text/')
+      ? text
+      : body;
   }
   return bodyByRouteName;
 }

@@ -4,6 +4,7 @@ import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { useStaffMember } from '@/hooks/data/staff';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import { CalendarFeedRow } from '../calendar-feed/calendar-feed-row';
 import { HoursRow, WorkPhotosRow } from '../staff-editor/work-rows';
 import { getBookingWarning } from '../team/booking-warning';
 
@@ -26,6 +27,7 @@ export function ShopSection({ staffId }: { staffId: string }): ReactNode {
       />
       <HoursRow staffId={staffId} />
       <WorkPhotosRow staffId={staffId} />
+      <CalendarFeedRow />
     </RowGroup>
   );
 }

@@ -3,6 +3,7 @@ import axios, { AxiosError } from 'axios';
 import { accessCodeRoutes } from './access-code-routes';
 import { accountRoutes, signInRoutes } from './account-routes';
 import { bookingRoutes } from './booking-routes';
+import { calendarFeedRoutes } from './calendar-feed-routes';
 import { chatRoutes, listenForChatFrames } from './chat-routes';
 import { classRoutes } from './class-routes';
 import { customerRoutes } from './customer-routes';
@@ -36,6 +37,7 @@ const routes = {
   ...pageRoutes,
   ...accessCodeRoutes,
   ...bookingRoutes,
+  ...calendarFeedRoutes,
   ...classRoutes,
   ...chatRoutes,
   ...customerRoutes,

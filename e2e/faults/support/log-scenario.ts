@@ -29,6 +29,7 @@ export async function sendSecrets(scenario: Scenario): Promise<Secrets> {
     ...(await sendAccessCode(scenario)),
     ...(await sendInviteCode(scenario)),
     ...(await sendUnsubscribeToken(scenario)),
+    ...(await sendFeedToken(scenario)),
     ...(await sendBadInput(scenario)),
   };
 }
@@ -125,6 +126,20 @@ async function sendUnsubscribeToken({
   await failWrites(deployment, 'users', 'unsubscribe_token');
   await fetch(url, { method: 'POST' });
   return { unsubscribeToken };
+}
+
+async function sendFeedToken({ server, shop }: Scenario): Promise<Secrets> {
+  const ownerApi = createApi(server, shop.ownerToken);
+  const { pathname } = new URL(
+    (await ownerApi.createCalendarFeed(shop.id)).url,
+  );
+  const url = server.url + pathname;
+  await fetch(url);
+  await fetch(url, { method: 'PROPFIND' });
+  await ownerApi.deleteCalendarFeed(shop.id);
+  await fetch(url);
+  const [, , feedToken = ''] = pathname.split('/');
+  return { feedToken };
 }
 
 async function sendBadInput({ server }: Scenario): Promise<Secrets> {

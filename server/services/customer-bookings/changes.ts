@@ -8,8 +8,9 @@ import {
 } from '@dayline/core';
 import { recordReschedule } from '../bookings/reschedule';
 import { recordStatusChange } from '../bookings/status';
-import type { UserContext } from '../context';
+import type { ShopScopedContext, UserContext } from '../context';
 import { requireUnblockedProfiles } from '../customer-links/block';
+import { requireService } from '../lookups';
 import { withOwnBookingLock } from './ownership';
 import { getCustomerBooking } from './read';
 
@@ -39,10 +40,20 @@ export function rescheduleCustomerBooking(
     if (!isRepeat) {
       requireChangeAllowed(context, booking, 'reschedule');
       await requireUnblockedProfiles(context, booking.customerPhone);
-      await recordReschedule(context, booking, { startAt });
+      const staffId = await getRescheduleStaffId(context, booking);
+      await recordReschedule(context, booking, { startAt, staffId });
     }
     return getCustomerBooking(context, bookingId);
   });
+}
+
+/** A booking stays with its staff member, except that another class may have another teacher: null is Anyone. */
+export async function getRescheduleStaffId(
+  context: ShopScopedContext,
+  { serviceId, staffId }: CustomerBooking,
+): Promise<string | null> {
+  const { startTimes } = await requireService(context, serviceId);
+  return startTimes.length > 0 ? null : staffId;
 }
 
 export function requireChangeAllowed(

@@ -1,3 +1,4 @@
+import { getWeekday } from '@dayline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createBooking, readSlotTimes } from '../../test/bookings';
 import { readBody } from '../../test/client';
@@ -118,5 +119,48 @@ describe('the slots for a reschedule', () => {
     expect(await listTimes(appointment, { from: TODAY, to: TODAY })).toEqual([
       '11:00',
     ]);
+  });
+});
+
+describe('a booking of a timetabled class', () => {
+  let colleague;
+  let customer;
+  let path;
+
+  beforeEach(async () => {
+    colleague = await createStaffMember(shop);
+    const weekday = getWeekday(TOMORROW);
+    await editService(shop, {
+      capacity: 4,
+      startTimes: [
+        { staffId: shop.staffId, weekday, startMin: 600 },
+        { staffId: colleague.id, weekday, startMin: 660 },
+      ],
+    });
+    ({ customer, path } = await bookAsNewCustomer(shop));
+  });
+
+  it('is offered the classes of every teacher', async () => {
+    const times = await readSlotTimes(customer.get(`${path}/slots`, DATES));
+
+    expect(times).toEqual(['10:00', '11:00']);
+  });
+
+  it('moves to the teacher of its new class', async () => {
+    const startAt = toInstant('11:00');
+
+    const booking = await readBody(
+      customer.post(`${path}/reschedule`, { startAt }),
+    );
+
+    expect(booking.staffId).toBe(colleague.id);
+  });
+
+  it('is told which days have a class', async () => {
+    const dates = { from: TODAY, to: TOMORROW };
+
+    const { days } = await readBody(customer.get(`${path}/slots`, dates));
+
+    expect(days.map(({ hasClass }) => hasClass)).toEqual([false, true]);
   });
 });

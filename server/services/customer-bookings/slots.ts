@@ -2,7 +2,7 @@ import type { PublicSlotQuery, SlotDatesQuery, SlotList } from '@dayline/core';
 import { listFreeSlots, requireUnsuspendedShop } from '../bookings/slots';
 import type { PageContext, UserContext } from '../context';
 import { requireUnblockedProfiles } from '../customer-links/block';
-import { requireChangeAllowed } from './changes';
+import { getRescheduleStaffId, requireChangeAllowed } from './changes';
 import { requireOwnBooking } from './ownership';
 
 export async function listPublicSlots(
@@ -19,14 +19,20 @@ export async function listRescheduleSlots(
   dates: SlotDatesQuery,
 ): Promise<SlotList> {
   const booking = await requireOwnBooking(context, bookingId);
-  const { shop, serviceId, staffId } = booking;
+  const { shop, serviceId } = booking;
   requireChangeAllowed(context, booking, 'reschedule');
   requireUnsuspendedShop(shop);
   await requireUnblockedProfiles({ ...context, shop }, booking.customerPhone);
+  const staffId = await getRescheduleStaffId({ ...context, shop }, booking);
   return omitOutsideWindow(
     await listFreeSlots(
       { ...context, shop },
-      { ...dates, serviceId, staffId, rescheduledBooking: booking },
+      {
+        ...dates,
+        serviceId,
+        staffId: staffId ?? undefined,
+        rescheduledBooking: booking,
+      },
     ),
   );
 }

@@ -1,0 +1,252 @@
+import { MS_PER_DAY, MS_PER_MINUTE } from '@dayline/core';
+import { beforeEach, describe, expect, it } from 'vitest';
+import {
+  cancelBooking,
+  createBooking,
+  createPendingBooking,
+  postReschedule,
+} from '../../test/bookings';
+import { createFeedPath, parseCalendar } from '../../test/calendar';
+import { createClient, readBody } from '../../test/client';
+import { editService } from '../../test/customer-bookings';
+import { createTimeBlock } from '../../test/schedules';
+import { addMember, createShop } from '../../test/shops';
+import { joinShop } from '../../test/team';
+import { advanceClock, executeSql } from '../../test/test-server';
+import { NOW, toInstant } from '../../test/time';
+
+let shop;
+let path;
+
+beforeEach(async () => {
+  shop = await createShop();
+  path = await createFeedPath(shop.owner);
+});
+
+function getFeed(feedPath = path) {
+  return createClient().get(feedPath);
+}
+
+async function readEvents() {
+  return parseCalendar((await getFeed().expect(200)).text).events;
+}
+
+describe('the state of a feed', () => {
+  it('has the time of its creation and no URL', async () => {
+    expect(await readBody(shop.owner.get('/calendar-feed'))).toEqual({
+      createdAt: NOW,
+    });
+  });
+
+  it("is off for a colleague of the feed's member", async () => {
+    const member = await addMember(shop, 'manager');
+
+    expect(await readBody(member.get('/calendar-feed'))).toEqual({
+      createdAt: null,
+    });
+  });
+
+  it('is stored without its token', async () => {
+    const [, , token] = path.split('/');
+
+    const rows = await executeSql('select * from calendar_feeds');
+
+    expect(JSON.stringify(rows)).not.toContain(token);
+  });
+});
+
+describe('the URL of a feed', () => {
+  it('may be neither cached nor indexed', async () => {
+    const { headers } = await getFeed();
+
+    expect(headers).toMatchObject({
+      'content-type': 'text/calendar; charset=utf-8',
+      'cache-control': 'no-store',
+      'x-robots-tag': 'noindex',
+    });
+  });
+
+  it('ends when the feed is turned off', async () => {
+    await shop.owner.delete('/calendar-feed').expect(204);
+
+    await getFeed().expect(404);
+  });
+
+  it('ends when a new one replaces it', async () => {
+    const newPath = await createFeedPath(shop.owner);
+
+    await getFeed().expect(404);
+    await getFeed(newPath).expect(200);
+  });
+
+  it.each([
+    [
+      'leaves',
+      (member) => member.delete(`/memberships/${member.membershipId}`),
+    ],
+    [
+      'is removed',
+      (member) => shop.owner.delete(`/memberships/${member.membershipId}`),
+    ],
+    ['deletes their account', (member) => member.account.delete('/me')],
+  ])('ends when its member %s', async (_name, endMembership) => {
+    const member = await addMember(shop, 'staff');
+    const memberPath = await createFeedPath(member);
+
+    await endMembership(member).expect(204);
+
+    await getFeed(memberPath).expect(404);
+  });
+
+  it('stays ended when its member rejoins', async () => {
+    const member = await addMember(shop, 'staff');
+    const memberPath = await createFeedPath(member);
+    await member.delete(`/memberships/${member.membershipId}`).expect(204);
+
+    await joinShop(shop, member.account);
+
+    await getFeed(memberPath).expect(404);
+  });
+});
+
+describe('the calendar of a feed', () => {
+  it("has the shop's name and a refresh interval", async () => {
+    expect(parseCalendar((await getFeed()).text).properties).toMatchObject({
+      'x-wr-calname': 'Studio Mia',
+      'x-published-ttl': 'PT15M',
+    });
+  });
+
+  it('names the customer and the service of a booking', async () => {
+    const booking = await createBooking(shop);
+
+    expect(await readEvents()).toMatchObject([
+      {
+        uid: booking.id,
+        summary: 'Ava Chen · Haircut',
+        dtstart: booking.startAt,
+        dtend: booking.endAt,
+        status: 'CONFIRMED',
+      },
+    ]);
+  });
+
+  it('marks a request as tentative', async () => {
+    await createPendingBooking(shop);
+
+    expect(await readEvents()).toMatchObject([
+      { summary: 'Request: Ava Chen · Haircut', status: 'TENTATIVE' },
+    ]);
+  });
+
+  it('omits a cancelled booking', async () => {
+    await cancelBooking(shop, await createBooking(shop));
+
+    expect(await readEvents()).toEqual([]);
+  });
+
+  it("omits a colleague's schedule, also for an owner", async () => {
+    const { staffId } = await addMember(shop, 'staff');
+    await createBooking(shop, { staffId });
+    await createTimeBlock(shop, { staffId });
+
+    expect(await readEvents()).toEqual([]);
+  });
+
+  it('is empty for a member with no staff profile', async () => {
+    await createBooking(shop);
+    await executeSql('update memberships set staff_id = null');
+
+    expect(await readEvents()).toEqual([]);
+  });
+
+  it.each([
+    [30, 2],
+    [32, 0],
+  ])('after %i days has %i of the events', async (dayCount, expected) => {
+    await createBooking(shop);
+    await createTimeBlock(shop);
+
+    advanceClock(dayCount * MS_PER_DAY);
+
+    expect(await readEvents()).toHaveLength(expected);
+  });
+
+  it('has a class as one event with its head count', async () => {
+    await editService(shop, { name: 'Yoga', capacity: 6 });
+    await createBooking(shop, { partySize: 2 });
+    await createPendingBooking(shop, { customerName: 'Ben' });
+
+    expect(await readEvents()).toMatchObject([
+      {
+        summary: 'Yoga · 3 of 6 booked',
+        description: 'Ava Chen +1\nBen (request)',
+        status: 'CONFIRMED',
+      },
+    ]);
+  });
+
+  it('has a time block under its label', async () => {
+    const { id, startAt, endAt } = await createTimeBlock(shop);
+
+    expect(await readEvents()).toMatchObject([
+      { uid: id, summary: 'Lunch', dtstart: startAt, dtend: endAt },
+    ]);
+  });
+
+  it.each([1, 6])(
+    'has no phone number, email or note at capacity %i',
+    async (capacity) => {
+      await editService(shop, { capacity });
+      await createBooking(shop, {
+        customerPhone: '212-555-0188',
+        customerEmail: 'ava@customers.example',
+        note: 'Allergic to ammonia',
+      });
+
+      const events = JSON.stringify(await readEvents());
+
+      expect(events).toContain('Ava Chen');
+      expect(events).not.toMatch(/555.0188|5550188|customers\.example|ammonia/);
+    },
+  );
+});
+
+describe('an event keeps its UID and gets a higher SEQUENCE', () => {
+  async function expectRevision(change) {
+    const [before] = await readEvents();
+    advanceClock(MS_PER_MINUTE);
+
+    await change();
+
+    const [after] = await readEvents();
+    expect(after.uid).toBe(before.uid);
+    expect(after.sequence).toBeGreaterThan(before.sequence);
+  }
+
+  it('when its booking moves', async () => {
+    const booking = await createBooking(shop);
+
+    await expectRevision(() =>
+      readBody(postReschedule(shop, booking, { startAt: toInstant('11:00') })),
+    );
+  });
+
+  it('when an attendee leaves its class', async () => {
+    await editService(shop, { capacity: 6 });
+    const booking = await createBooking(shop);
+    await createBooking(shop, { customerName: 'Ben' });
+
+    await expectRevision(() => cancelBooking(shop, booking));
+  });
+
+  it('when its time block changes', async () => {
+    const { id } = await createTimeBlock(shop);
+
+    await expectRevision(() =>
+      readBody(
+        shop.owner.patch(`/time-blocks/${id}`, { endAt: toInstant('15:00') }),
+      ),
+    );
+  });
+});
