@@ -12,7 +12,7 @@ import {
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { toEpochMs } from '../columns';
 import { getOptionalRow, type Database } from '../database';
-import { definePreparedQuery } from '../prepared-query';
+import { definePreparedQuery, hideFromPlanner } from '../prepared-query';
 import { isRequestedService, serviceColumns } from '../services';
 import { services } from '../tables/catalog';
 import { bookingSettings } from '../tables/shops';
@@ -42,8 +42,11 @@ export interface CalendarDates {
 type CalendarShop = Pick<Shop, 'id' | 'timezone'>;
 
 const shopId = sql.placeholder('shopId');
-const fromDate = sql.placeholder('fromDate');
-const toDate = sql.placeholder('toDate');
+// With years of rows, a visible range would get a new plan on every call.
+const fromDate = hideFromPlanner('fromDate', 'date');
+const toDate = hideFromPlanner('toDate', 'date');
+const blocksAfter = hideFromPlanner('blocksAfter', 'timestamptz');
+const blocksBefore = hideFromPlanner('blocksBefore', 'timestamptz');
 
 const hoursScheduleFields = sql`
   'timezone', ${sql.placeholder('timezone')}::text,
@@ -91,9 +94,7 @@ const calendarColumns = {
         'startMs', ${toEpochMs(sql`start_at`)}, 'endMs', ${toEpochMs(sql`end_at`)}
       )
       from time_blocks
-      where shop_id = ${shopId}
-        and start_at > ${sql.placeholder('blocksAfter')}
-        and start_at < ${sql.placeholder('blocksBefore')}
+      where shop_id = ${shopId} and start_at > ${blocksAfter} and start_at < ${blocksBefore}
     )
   )`,
 };
