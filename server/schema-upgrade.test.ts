@@ -31,6 +31,9 @@ const SCHEMA_QUERY = `
   union select tgname from pg_trigger where not tgisinternal
   order by 1`;
 
+/** Every dump has the same bookings on these dates. */
+const SHARED_DATES = { from: '2030-06-01' };
+
 /** Returns the rows of the job queue and of each table, by name. */
 async function readTables(databaseUrl) {
   const client = new pg.Client(databaseUrl);
@@ -136,9 +139,25 @@ describe.each(await listDumpNames())('the upgrade of dump %s', (dumpName) => {
     expect(items).toMatchObject(expected);
   });
 
+  it.runIf(dumpName >= '0014').each([
+    ['/time-blocks', [{ label: 'Lunch' }]],
+    ['/date-hours', [{ date: '2030-06-08' }, { date: '2030-06-09' }]],
+    [
+      '/bookings?to=2030-05-31',
+      [{ isWalkIn: true, overriddenConflicts: ['outside_hours'] }],
+    ],
+  ])('serves the calendar at %s', async (path, expected) => {
+    const items = await readItems(owner.get(`${shopPath}${path}`));
+
+    expect(items).toMatchObject(expected);
+  });
+
   it('serves the bookings with their history', async () => {
     const bookings = await readItems(
-      owner.get(`${shopPath}/bookings`, { includeEvents: true }),
+      owner.get(`${shopPath}/bookings`, {
+        ...SHARED_DATES,
+        includeEvents: true,
+      }),
     );
 
     expect(bookings).toMatchObject([
@@ -156,7 +175,9 @@ describe.each(await listDumpNames())('the upgrade of dump %s', (dumpName) => {
   });
 
   it('gives each booking the profile of its customer', async () => {
-    const bookings = await readItems(owner.get(`${shopPath}/bookings`));
+    const bookings = await readItems(
+      owner.get(`${shopPath}/bookings`, SHARED_DATES),
+    );
 
     const profiles = await readItems(owner.get(`${shopPath}/customers`));
 
