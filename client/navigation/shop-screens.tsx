@@ -11,6 +11,7 @@ import { CalendarFeedScreen } from '@/app/calendar-feed/calendar-feed';
 import { ClassAttendeesScreen } from '@/app/classes/class-attendees';
 import { CustomerEditorScreen } from '@/app/customers/customer-editor';
 import { CustomerProfileScreen } from '@/app/customers/customer-profile';
+import { DateHoursEditorScreen } from '@/app/hours/date-hours-editor';
 import { DayOffEditorScreen } from '@/app/hours/day-off-editor';
 import { HoursScreen } from '@/app/hours/hours';
 import { StaffHoursScreen } from '@/app/hours/staff-hours';
@@ -33,6 +34,7 @@ import { ShopProfileEditorScreen } from '@/app/shop-profile/shop-profile-editor'
 import { SetupChecklistScreen } from '@/app/shop/setup-checklist';
 import { StaffEditorScreen } from '@/app/staff-editor/staff-editor';
 import { StaffScreen } from '@/app/team/staff';
+import { TimeBlockEditorScreen } from '@/app/time-blocks/time-block-editor';
 import { Stack } from './stack';
 import { TabNavigator } from './tab-navigator';
 
@@ -66,6 +68,7 @@ export const memberScreens: ReactElement = (
     <Stack.Group screenOptions={{ presentation: 'modal' }}>
       <Stack.Screen name="NewBooking" component={NewBookingScreen} />
       <Stack.Screen name="WalkIn" component={WalkInScreen} />
+      <Stack.Screen name="TimeBlockEditor" component={TimeBlockEditorScreen} />
       <Stack.Screen name="Reschedule" component={RescheduleScreen} />
       <Stack.Screen
         name="BookingCustomerEditor"
@@ -101,6 +104,7 @@ export const managerScreens: ReactElement = (
       />
       <Stack.Screen name="ServiceEditor" component={ServiceEditorScreen} />
       <Stack.Screen name="DayOffEditor" component={DayOffEditorScreen} />
+      <Stack.Screen name="DateHoursEditor" component={DateHoursEditorScreen} />
       <Stack.Screen name="CustomerEditor" component={CustomerEditorScreen} />
     </Stack.Group>
   </>

@@ -1,6 +1,7 @@
-import { formatCount } from '@dayline/core';
+import { formatCount, type Booking, type Formatter } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/components/controls/button';
 import { TimezoneNote } from '@/components/display/timezone-note';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { Notice } from '@/components/feedback/notice';
@@ -8,10 +9,10 @@ import { QueryView } from '@/components/feedback/query-view';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { useBookingConflicts } from '@/hooks/data/bookings';
-import { useDaysOff } from '@/hooks/data/hours';
-import { combineQueries } from '@/hooks/data/loadable';
+import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps, StackParams } from '@/navigation/types';
+import { useCanFindCover } from '../hours/conflicts/use-can-find-cover';
 import { useStyles } from './booking-conflicts-styles';
 import { ConflictCard } from './conflict-card';
 import { BookingListSkeleton } from './list/booking-list-skeleton';
@@ -22,30 +23,50 @@ export function BookingConflictsScreen({
   route,
 }: ScreenProps<'BookingConflicts'>): ReactNode {
   const { nowMs } = useNow();
-  const query = combineQueries({
-    conflicts: useBookingConflicts(route.params.staffId),
-    daysOff: useDaysOff(),
-  });
+  const query = useBookingConflicts(route.params.staffId);
+  const canFindCover = useCanFindCover();
+  const formatter = useFormatter();
+  const listedConflicts = query.data ?? [];
 
   return (
-    <Screen header={<StackHeader title="Bookings to move" />} query={query}>
+    <Screen
+      header={<StackHeader title="Bookings to move" />}
+      query={query}
+      footer={
+        canFindCover &&
+        listedConflicts.length > 0 && (
+          <Button
+            variant="tinted"
+            icon="users"
+            label="Find cover"
+            requiresNetwork
+            onPress={() =>
+              navigation.navigate(
+                'Cover',
+                getAbsence(listedConflicts, formatter),
+              )
+            }
+          />
+        )
+      }
+    >
       <QueryView
         query={query}
         subject="these bookings"
         skeleton={<BookingListSkeleton rowCount={4} />}
       >
-        {({ conflicts, daysOff }) => (
+        {(conflicts) => (
           <DaySectionList
             bookings={conflicts}
             renderBooking={(booking) => (
-              <ConflictCard booking={booking} daysOff={daysOff} nowMs={nowMs} />
+              <ConflictCard booking={booking} nowMs={nowMs} />
             )}
             header={<ConflictSummary conflictCount={conflicts.length} />}
             emptyState={
               <EmptyState
                 icon="check"
                 title="All clear"
-                message="Every upcoming booking fits your hours and days off."
+                message="Every upcoming booking fits your schedule."
                 action={{ label: 'Done', onPress: navigation.goBack }}
               />
             }
@@ -55,6 +76,20 @@ export function BookingConflictsScreen({
       </QueryView>
     </Screen>
   );
+}
+
+/** Returns the person and the dates of `conflicts`, which are earliest first. For several people the user picks. */
+function getAbsence(
+  conflicts: Booking[],
+  formatter: Formatter,
+): StackParams['Cover'] {
+  const staffIds = [...new Set(conflicts.map(({ staffId }) => staffId))];
+  const dates = conflicts.map(({ startAt }) => formatter.getDate(startAt));
+  return {
+    staffId: staffIds.length === 1 ? staffIds[0] : undefined,
+    from: dates[0],
+    to: dates.at(-1),
+  };
 }
 
 function ConflictSummary({

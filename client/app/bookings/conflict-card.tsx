@@ -1,13 +1,9 @@
-import {
-  findDayOff,
-  getCustomerLabel,
-  type Booking,
-  type DayOff,
-} from '@dayline/core';
+import { getCustomerLabel, type Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
+import { useSchedule } from '@/hooks/data/schedule';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useSheet } from '@/hooks/use-sheet';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
@@ -16,22 +12,21 @@ import { ButtonPair } from '@/components/controls/button-pair';
 import { CancelSheet } from '../booking-detail/status/cancel-sheet';
 import { DeclineSheet } from '../booking-detail/status/decline-sheet';
 import { useStyles } from './conflict-card-styles';
+import { describeConflictCause } from './conflict-cause';
+import { ConflictKeepButton } from './conflict-keep-button';
 import { BookingCard } from './list/booking-card';
 
 interface ConflictCardProps {
   booking: Booking;
-  daysOff: DayOff[];
   nowMs: number;
 }
 
-export function ConflictCard({
-  booking,
-  daysOff,
-  nowMs,
-}: ConflictCardProps): ReactNode {
+export function ConflictCard({ booking, nowMs }: ConflictCardProps): ReactNode {
   const styles = useStyles();
   const color = useColors().tones.warning.foreground;
   const date = useFormatter().getDate(booking.startAt);
+  const { data: schedule } = useSchedule({ from: date, to: date });
+  const cause = schedule && describeConflictCause(schedule, booking);
   return (
     <BookingCard
       booking={booking}
@@ -43,11 +38,12 @@ export function ConflictCard({
             <Text
               variant="detail"
               color={color}
-              numberOfLines={2}
+              numberOfLines={4}
               style={styles.causeText}
             >
-              {describeCause(booking, date, daysOff)}
+              {cause ?? 'The schedule has changed'}
             </Text>
+            <ConflictKeepButton booking={booking} />
           </View>
           <ConflictActions booking={booking} />
         </>
@@ -80,15 +76,4 @@ function ConflictActions({ booking }: { booking: Booking }): ReactNode {
       }}
     />
   );
-}
-
-function describeCause(
-  { staffId, staffName }: Booking,
-  date: string,
-  daysOff: DayOff[],
-): string {
-  const shopDayOff = findDayOff(daysOff, null, date);
-  if (shopDayOff) return `Shop closed: ${shopDayOff.label || 'day off'}`;
-  if (findDayOff(daysOff, staffId, date)) return `${staffName} has the day off`;
-  return 'Outside working hours';
 }

@@ -1,12 +1,13 @@
-import type { DayOff } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
 import { QueryView } from '@/components/feedback/query-view';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
+import type { StoredHoursSchedule } from '@/hooks/data/hours';
 import type { Loadable } from '@/hooks/data/loadable';
-import { ConflictNotice } from './conflict-notice';
+import { ConflictNotice } from './conflicts/conflict-notice';
+import { DateHoursList } from './date-hours/date-hours-list';
 import { DayOffList } from './days-off/day-off-list';
 import { useStyles } from './hours-frame-styles';
 import { HoursSkeleton } from './hours-skeleton';
@@ -22,8 +23,8 @@ interface HoursFrameProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** The screen around a week: Save, the conflict notice and the days off. */
-export function HoursFrame<Data extends { daysOff: DayOff[] }>({
+/** The screen around a week: Save, the conflict notice, the days off and the hours for one date. */
+export function HoursFrame<Data extends { schedule: StoredHoursSchedule }>({
   staffId,
   query,
   form,
@@ -58,7 +59,12 @@ export function HoursFrame<Data extends { daysOff: DayOff[] }>({
             <ScrollContent onRefresh={query.refetch}>
               {children(data)}
               <DayOffList
-                daysOff={data.daysOff}
+                daysOff={data.schedule.daysOff}
+                staffId={staffId}
+                isReadOnly={form === null}
+              />
+              <DateHoursList
+                schedule={data.schedule}
                 staffId={staffId}
                 isReadOnly={form === null}
               />

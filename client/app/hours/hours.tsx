@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { TimezoneNote } from '@/components/display/timezone-note';
 import { Notice } from '@/components/feedback/notice';
-import { useDaysOff, useHours } from '@/hooks/data/hours';
+import { useHoursSchedule } from '@/hooks/data/hours';
 import { combineQueries } from '@/hooks/data/loadable';
 import { HoursFrame } from './hours-frame';
 import { useHoursForm } from './use-hours-form';
@@ -9,8 +9,8 @@ import { WeekField } from './week/week-field';
 import { SHOP_WEEK_LABELS } from './week/week-labels';
 
 export function HoursScreen(): ReactNode {
-  const query = combineQueries({ hours: useHours(), daysOff: useDaysOff() });
-  const form = useHoursForm(query.data?.hours, null);
+  const query = combineQueries({ schedule: useHoursSchedule() });
+  const form = useHoursForm(query.data?.schedule.hours, null);
 
   return (
     <HoursFrame staffId={null} query={query} form={form}>

@@ -2,7 +2,7 @@ import { hasMinimumRole } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
-import { useDaysOff, useHours } from '@/hooks/data/hours';
+import { useHoursSchedule } from '@/hooks/data/hours';
 import { combineQueries } from '@/hooks/data/loadable';
 import { useStaffMember } from '@/hooks/data/staff';
 import { useCurrentShop } from '@/hooks/use-current-shop';
@@ -19,11 +19,10 @@ export function StaffHoursScreen({
   const { staffId } = route.params;
   const canEdit = hasMinimumRole(useCurrentShop().membership, 'manager');
   const query = combineQueries({
-    hours: useHours(),
-    daysOff: useDaysOff(),
+    schedule: useHoursSchedule(),
     staffMember: useStaffMember(staffId),
   });
-  const form = useHoursForm(query.data?.hours, staffId);
+  const form = useHoursForm(query.data?.schedule.hours, staffId);
 
   if (query.data?.staffMember === null) {
     return (
@@ -34,7 +33,7 @@ export function StaffHoursScreen({
   }
   return (
     <HoursFrame staffId={staffId} query={query} form={canEdit ? form : null}>
-      {({ hours, staffMember }) =>
+      {({ schedule: { hours }, staffMember }) =>
         staffMember &&
         (canEdit ? (
           <PersonalWeekFields

@@ -6,12 +6,12 @@ import { useReplaceHours } from '@/hooks/data/hours';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';
+import { createSavedToast } from './conflicts/saved-toast';
 import {
   createHoursFormSchema,
   getPersonalValues,
   type HoursFormValues,
 } from './hours-form-schema';
-import { createSavedToast } from './saved-toast';
 import { isSameWeek, selectWeek, SUGGESTED_WEEK } from './week/week-ranges';
 
 export interface HoursForm {
@@ -69,7 +69,7 @@ export function useHoursForm(
           if (hasNewerEdits) return;
 
           reset(values);
-          if (change.conflictCount === 0 && navigation.isFocused()) {
+          if (change.conflicts?.length === 0 && navigation.isFocused()) {
             allowLeaving();
             navigation.goBack();
           }

@@ -7,6 +7,8 @@ import { MonthCalendar } from './month-calendar';
 interface DateSheetProps {
   title: string;
   selection: DateRange;
+  /** Earlier dates are disabled. */
+  minDate?: string;
   onSelectDate: (date: string) => void;
 }
 
@@ -14,6 +16,7 @@ interface DateSheetProps {
 export function DateSheet({
   title,
   selection,
+  minDate,
   onSelectDate,
 }: DateSheetProps): ReactNode {
   const { closeSheet } = useSheet();
@@ -21,6 +24,7 @@ export function DateSheet({
     <Sheet title={title}>
       <MonthCalendar
         selection={selection}
+        minDate={minDate}
         onSelectDate={(date) => {
           closeSheet();
           onSelectDate(date);

@@ -11,37 +11,30 @@ import { Touchable } from '../controls/touchable';
 import { Text } from '../display/text';
 import { FieldError } from '../forms/field-frame';
 import { TimePicker } from './time-picker';
+import { toRangeTime, type TimeRangeLabels } from './time-range';
 import { useStyles } from './time-range-picker-styles';
-
-export interface TimeRangeLabels {
-  openTime: string;
-  closeTime: string;
-}
 
 interface TimeRangePickerProps {
   range: MinuteRange;
   labels: TimeRangeLabels;
-  initialField?: keyof MinuteRange;
   errorMessage: string | undefined;
   onChange: (range: MinuteRange) => void;
 }
 
-/** Picks both times of `range`, one at a time. Midnight as `closeMin` is the end of the day. */
+/** Picks both times of `range`, one at a time. */
 export function TimeRangePicker({
   range,
   labels,
-  initialField = 'openMin',
   errorMessage,
   onChange,
 }: TimeRangePickerProps): ReactNode {
   const styles = useStyles();
-  const [activeField, setActiveField] = useState(initialField);
+  const [activeField, setActiveField] = useState<keyof MinuteRange>('openMin');
 
   function setTime(minuteOfDay: number): void {
-    const isEndOfDay = activeField === 'closeMin' && minuteOfDay === 0;
     onChange({
       ...range,
-      [activeField]: isEndOfDay ? MINUTES_PER_DAY : minuteOfDay,
+      [activeField]: toRangeTime(activeField, minuteOfDay),
     });
   }
 

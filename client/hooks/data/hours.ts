@@ -1,24 +1,36 @@
 import type {
+  Booking,
   CreateDayOffRequest,
   DateHours,
   DayOff,
   HoursRange,
+  HoursSchedule,
+  ReplaceDateHoursRequest,
   ReplaceHoursRequest,
 } from '@dayline/core';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
 import { useDeleteItem } from '../saving/use-delete-item';
+import { useCurrentShop } from '../use-current-shop';
+import { useFormatter } from '../use-formatter';
 import { useNow } from '../use-now';
 import { useSave, type SaveAction } from '../use-save';
 import { upsertItem } from '../saving/upsert-item';
 import { useIdempotentCreate } from '../saving/use-idempotent-create';
 import { usePartialUpdate } from '../saving/use-partial-update';
-import { filterByStaff } from './bookings';
+import { filterByStaff, useSaveBooking } from './bookings';
+import { combineQueries, type Loadable } from './loadable';
 import { useShopApi, useShopList } from './use-shop-api';
 
 export interface ScheduleChange {
-  /** The upcoming bookings outside the new schedule; null if they could not be loaded. */
-  conflictCount: number | null;
+  /** The conflicts that the change concerns; null if they could not be loaded. */
+  conflicts: Booking[] | null;
+}
+
+/** With the ids and labels that screens need. */
+export interface StoredHoursSchedule extends HoursSchedule {
+  hours: HoursRange[];
+  daysOff: DayOff[];
 }
 
 export function useHours(): UseQueryResult<HoursRange[]> {
@@ -37,6 +49,42 @@ export function useDateHours(): UseQueryResult<DateHours[]> {
   const { today } = useNow();
   return useShopList(['date-hours'], (shopId) =>
     api.listDateHours(shopId, { from: today }),
+  );
+}
+
+/** Loads a schedule without time blocks that is complete from today on. */
+export function useHoursSchedule(): Loadable<StoredHoursSchedule> {
+  const { timezone } = useCurrentShop().shop;
+  const query = combineQueries({
+    hours: useHours(),
+    daysOff: useDaysOff(),
+    dateHours: useDateHours(),
+  });
+  return { ...query, data: query.data && { ...query.data, timezone } };
+}
+
+export function useReplaceDateHours(): SaveAction<
+  ReplaceDateHoursRequest,
+  ScheduleChange
+> {
+  const { api, shopId } = useShopApi();
+  const queryClient = useQueryClient();
+  const formatter = useFormatter();
+  return useSaveSchedule(
+    async (request) => {
+      const saved = await api.replaceDateHours(shopId, request);
+      queryClient.setQueryData<DateHours[]>(
+        getShopKey(shopId, 'date-hours'),
+        (rows) =>
+          rows
+            ?.filter(
+              ({ staffId, date }) =>
+                staffId !== saved.staffId || date !== saved.date,
+            )
+            .concat(saved.ranges.length > 0 ? [saved] : []),
+      );
+    },
+    ({ startAt }, { date }) => formatter.getDate(startAt) === date,
   );
 }
 
@@ -59,6 +107,7 @@ export function useSaveDayOff(
 ): SaveAction<CreateDayOffRequest, ScheduleChange> {
   const { api, shopId } = useShopApi();
   const queryClient = useQueryClient();
+  const formatter = useFormatter();
   const createDayOff = useIdempotentCreate<CreateDayOffRequest, DayOff>({
     createEntity: (request) => api.createDayOff(shopId, request),
     updateEntity: ({ id }, values) => api.updateDayOff(shopId, id, values),
@@ -66,15 +115,21 @@ export function useSaveDayOff(
   const updateDayOff = usePartialUpdate<CreateDayOffRequest, DayOff>(
     (id, changes) => api.updateDayOff(shopId, id, changes),
   );
-  return useSaveSchedule(async (values) => {
-    const dayOff = original
-      ? await updateDayOff(original, values)
-      : await createDayOff(values);
-    queryClient.setQueryData<DayOff[]>(
-      getShopKey(shopId, 'days-off'),
-      (daysOff) => daysOff && upsertItem(daysOff, dayOff),
-    );
-  });
+  return useSaveSchedule(
+    async (values) => {
+      const dayOff = original
+        ? await updateDayOff(original, values)
+        : await createDayOff(values);
+      queryClient.setQueryData<DayOff[]>(
+        getShopKey(shopId, 'days-off'),
+        (daysOff) => daysOff && upsertItem(daysOff, dayOff),
+      );
+    },
+    ({ startAt }, { startDate, endDate }) => {
+      const date = formatter.getDate(startAt);
+      return startDate <= date && date <= endDate;
+    },
+  );
 }
 
 export function useDeleteDayOff(): SaveAction<string, void> {
@@ -82,18 +137,36 @@ export function useDeleteDayOff(): SaveAction<string, void> {
   return useDeleteItem(['days-off'], api.deleteDayOff);
 }
 
-/** Like `useSave`, and then counts the conflicts. A failed count does not fail the save. */
-function useSaveSchedule<Input extends { staffId?: string | null }>(
+/** Accepts the present conflicts of a booking, by a reschedule to its own start. */
+export function useKeepBooking(): SaveAction<Booking, Booking> {
+  const { api, shopId } = useShopApi();
+  return useSaveBooking(async ({ id, startAt, staffId }) => {
+    const latest = await api.getBooking(shopId, id);
+    // A colleague's move since the list loaded must not be undone.
+    if (latest.startAt !== startAt || latest.staffId !== staffId) return latest;
+    return api.rescheduleBooking(shopId, id, {
+      startAt,
+      overrideHours: true,
+      overrideWindow: true,
+    });
+  });
+}
+
+/** Like `useSave`, and then loads the conflicts of `input.staffId` for which `isAffected` holds. A failed load does not fail the save. */
+export function useSaveSchedule<Input extends { staffId?: string | null }>(
   sendRequest: (input: Input) => Promise<unknown>,
+  isAffected: (booking: Booking, input: Input) => boolean = () => true,
 ): SaveAction<Input, ScheduleChange> {
   const { api, shopId } = useShopApi();
   return useSave(async (input) => {
     await sendRequest(input);
-    const conflicts = await api.listBookingConflicts(shopId).catch(() => null);
+    const list = await api.listBookingConflicts(shopId).catch(() => null);
     return {
-      conflictCount:
-        conflicts &&
-        filterByStaff(conflicts.items, input.staffId ?? null).length,
+      conflicts:
+        list &&
+        filterByStaff(list.items, input.staffId ?? null).filter((booking) =>
+          isAffected(booking, input),
+        ),
     };
   });
 }

@@ -1,21 +1,23 @@
-import { createDayOffSchema, type DayOff } from '@dayline/core';
+import {
+  createDayOffSchema,
+  type CreateDayOffRequest,
+  type DayOff,
+} from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
 import { IconButton } from '@/components/controls/icon-button';
 import { TextField } from '@/components/forms/text-field';
-import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { useSaveDayOff } from '@/hooks/data/hours';
 import { useNow } from '@/hooks/use-now';
 import { useSheet } from '@/hooks/use-sheet';
-import { useShowToast } from '@/hooks/use-show-toast';
-import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';
-import type { Toast } from '@/stores/toast-store';
+import type { StackParams } from '@/navigation/types';
 import { useColors } from '@/theme';
-import { createSavedToast } from '../saved-toast';
+import { useCanFindCover } from '../conflicts/use-can-find-cover';
+import { useScheduleEditor } from '../conflicts/use-schedule-editor';
 import { DatesField } from './dates-field';
 import { DeleteDayOffSheet } from './delete-day-off-sheet';
 
@@ -34,8 +36,6 @@ export function DayOffForm({
   initialDate = '',
 }: DayOffFormProps): ReactNode {
   const colors = useColors();
-  const navigation = useStackNavigation();
-  const showToast = useShowToast();
   const { openSheet } = useSheet();
   const { today } = useNow();
   const { save, isSaving } = useSaveDayOff(dayOff);
@@ -45,20 +45,33 @@ export function DayOffForm({
     endDate: dayOff?.endDate ?? initialDate,
     label: dayOff?.label ?? '',
   });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const canFindCover = useCanFindCover();
+  const { closeEditor, finishSave } = useScheduleEditor(form.formState.isDirty);
   const minDate = dayOff && dayOff.startDate < today ? dayOff.startDate : today;
 
-  function closeEditor(toast: Toast): void {
-    showToast(toast);
-    allowLeaving();
-    navigation.goBack();
+  function getAbsence({
+    startDate,
+    endDate,
+  }: CreateDayOffRequest): StackParams['Cover'] | undefined {
+    if (staffId === null || !canFindCover) return undefined;
+    return {
+      staffId,
+      from: startDate < today ? today : startDate,
+      to: endDate,
+    };
   }
 
   function submit(): void {
     submitForm(form, (request) =>
       save(request, {
         onRetry: submit,
-        onSuccess: (change) => closeEditor(createSavedToast('Day off', change)),
+        onSuccess: (change) =>
+          finishSave({
+            ...change,
+            subject: 'Day off',
+            staffId,
+            absence: getAbsence(request),
+          }),
       }),
     );
   }
@@ -74,9 +87,7 @@ export function DayOffForm({
         openSheet(
           <DeleteDayOffSheet
             dayOff={dayOff}
-            onDeleted={() =>
-              closeEditor({ kind: 'success', message: 'Day off deleted' })
-            }
+            onDeleted={() => closeEditor('Day off deleted')}
           />,
         )
       }

@@ -1,14 +1,11 @@
 import { countDates, formatCount, type DayOff } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/controls/button';
 import { IconCircle } from '@/components/display/icon-circle';
-import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
-import { Section } from '@/components/layout/section';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
-import { useStyles } from './day-off-list-styles';
+import { DatedListSection } from '../dated-list-section';
 
 interface DayOffListProps {
   daysOff: DayOff[];
@@ -23,7 +20,6 @@ export function DayOffList({
   staffId,
   isReadOnly,
 }: DayOffListProps): ReactNode {
-  const styles = useStyles();
   const navigation = useStackNavigation();
   const { today } = useNow();
   const listedDaysOff = daysOff
@@ -39,47 +35,34 @@ export function DayOffList({
   }
 
   return (
-    <Section
+    <DatedListSection
       title="Days off"
-      trailing={
-        !isReadOnly && (
-          <Button
-            variant="text"
-            size="small"
-            label="Add"
-            accessibilityLabel="Add day off"
-            requiresNetwork
-            onPress={openEditor}
-            style={styles.addButton}
-          />
-        )
-      }
+      addLabel="Add day off"
+      onAdd={isReadOnly ? undefined : openEditor}
     >
-      <RowGroup>
-        {listedDaysOff.map((dayOff) => {
-          const isInherited = dayOff.staffId !== staffId;
-          const canEdit = !isReadOnly && !isInherited;
-          return (
-            <DayOffRow
-              key={dayOff.id}
-              dayOff={dayOff}
-              today={today}
-              isInherited={isInherited}
-              onPress={canEdit ? () => openEditor(dayOff.id) : undefined}
-            />
-          );
-        })}
-        {listedDaysOff.length === 0 && (
-          <Row
-            title="No days off planned"
-            subtitle={isReadOnly ? undefined : 'Add a holiday or a vacation.'}
-            leading={<IconCircle icon="sun" tone="neutral" />}
-            requiresNetwork
-            onPress={isReadOnly ? undefined : openEditor}
+      {listedDaysOff.map((dayOff) => {
+        const isInherited = dayOff.staffId !== staffId;
+        const canEdit = !isReadOnly && !isInherited;
+        return (
+          <DayOffRow
+            key={dayOff.id}
+            dayOff={dayOff}
+            today={today}
+            isInherited={isInherited}
+            onPress={canEdit ? () => openEditor(dayOff.id) : undefined}
           />
-        )}
-      </RowGroup>
-    </Section>
+        );
+      })}
+      {listedDaysOff.length === 0 && (
+        <Row
+          title="No days off planned"
+          subtitle={isReadOnly ? undefined : 'Add a holiday or a vacation.'}
+          leading={<IconCircle icon="sun" tone="neutral" />}
+          requiresNetwork
+          onPress={isReadOnly ? undefined : openEditor}
+        />
+      )}
+    </DatedListSection>
   );
 }
 

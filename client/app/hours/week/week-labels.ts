@@ -28,3 +28,16 @@ export function formatRanges(
 ): string {
   return ranges.map((range) => formatRange(formatter, range)).join(', ');
 }
+
+/** "9 AM – 1 PM, 2 PM – 6:30 PM"; empty for no ranges. */
+export function formatShortRanges(
+  formatter: Formatter,
+  ranges: MinuteRange[],
+): string {
+  return ranges
+    .map(
+      ({ openMin, closeMin }) =>
+        `${formatter.formatShortTime(openMin)} – ${formatter.formatShortTime(closeMin)}`,
+    )
+    .join(', ');
+}

@@ -3,7 +3,7 @@ import {
   intersectRanges,
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
-  weeklyRangeListSchema,
+  dateHoursSchema,
   type HoursRange,
   type MinuteRange,
   type WeeklyRange,
@@ -119,9 +119,9 @@ export function isWithinRanges(
   );
 }
 
-/** Words the first rule that `ranges` break, if any. */
-export function findErrorMessage(ranges: WeeklyRange[]): string | undefined {
-  const result = weeklyRangeListSchema.safeParse(ranges, {
+/** Words the first rule that the `ranges` of one day break, if any. */
+export function findErrorMessage(ranges: MinuteRange[]): string | undefined {
+  const result = dateHoursSchema.shape.ranges.safeParse(ranges, {
     error: describeIssue,
   });
   return result.error?.issues[0]?.message;
