@@ -1,4 +1,6 @@
 import {
+  impactAsync,
+  ImpactFeedbackStyle,
   notificationAsync,
   NotificationFeedbackType,
   selectionAsync,
@@ -14,4 +16,8 @@ export function playErrorHaptic(): void {
 
 export function playSelectionHaptic(): void {
   void selectionAsync();
+}
+
+export function playLiftHaptic(): void {
+  void impactAsync(ImpactFeedbackStyle.Medium);
 }

@@ -13,9 +13,18 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/src/mock'),
 );
-jest.mock('react-native-reanimated', () =>
-  jest.requireActual('react-native-reanimated/mock'),
-);
+// The library's mock lacks useFrameCallback, and creates refs and shared values anew on each render.
+jest.mock('react-native-reanimated', () => {
+  const library = jest.requireActual('react-native-reanimated/mock');
+  const { useRef, useState } = jest.requireActual('react');
+  const { useSharedValue: createSharedValue } = library;
+  return {
+    ...library,
+    useAnimatedRef: () => useRef(null),
+    useFrameCallback: () => useState({ setActive() {} })[0],
+    useSharedValue: (value) => useState(() => createSharedValue(value))[0],
+  };
+});
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

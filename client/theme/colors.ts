@@ -63,6 +63,8 @@ export interface Colors {
   scrim: string;
   /** A `boxShadow` value. */
   cardShadow: string;
+  /** The `boxShadow` of something that is being dragged. */
+  liftShadow: string;
   tones: Record<Tone, ToneColors>;
 }
 
@@ -104,6 +106,7 @@ export const lightColors: Colors = {
   onMedia: '#FFFFFF',
   scrim: 'rgba(17, 24, 39, 0.5)',
   cardShadow: '0 1px 3px rgba(17, 24, 39, 0.1)',
+  liftShadow: '0 6px 16px rgba(17, 24, 39, 0.3)',
   tones: {
     primary: {
       foreground: '#047857',
@@ -166,6 +169,7 @@ export const darkColors: Colors = {
   onMedia: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.65)',
   cardShadow: '0 1px 3px rgba(0, 0, 0, 0.4)',
+  liftShadow: '0 6px 16px rgba(0, 0, 0, 0.6)',
   tones: {
     primary: {
       foreground: '#6EE7B7',

@@ -27,7 +27,7 @@ describe('listColumnStaff', () => {
 });
 
 describe('getColumnWidth', () => {
-  const input = { viewportWidth: 336, laneCount: 1 };
+  const input = { kind: 'day', viewportWidth: 336, laneCount: 1 };
 
   it('divides the viewport among columns that fit', () => {
     expect(getColumnWidth({ ...input, columnCount: 2 })).toBe(168);
@@ -35,6 +35,10 @@ describe('getColumnWidth', () => {
 
   it('leaves part of the next column visible when they do not fit', () => {
     expect(getColumnWidth({ ...input, columnCount: 12 })).toBe(105);
+  });
+
+  it('fits seven days on a phone', () => {
+    expect(getColumnWidth({ ...input, kind: 'week', columnCount: 7 })).toBe(48);
   });
 
   it('widens a column for its lanes', () => {

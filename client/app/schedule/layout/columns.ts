@@ -1,7 +1,9 @@
 import type { Booking, StaffMember } from '@dayline/core';
+import { TOUCH_TARGET } from '@/theme';
+import type { TimelineView } from './timeline-view';
 
-/** Fits a typical name and a time range. */
-const MIN_LANE_WIDTH = 96;
+/** A day's lane fits a typical name and a time range. A week's lets seven days fit a phone. */
+const MIN_LANE_WIDTH_BY_KIND = { day: 96, week: TOUCH_TARGET };
 /** The visible part of the first column that does not fit, which shows that there are more. */
 const OVERFLOW_FRACTION = 0.2;
 
@@ -31,6 +33,7 @@ export function listColumnStaff(
 }
 
 interface ColumnWidthInput {
+  kind: TimelineView['kind'];
   viewportWidth: number;
   columnCount: number;
   /** The most blocks that sit side by side in this column. */
@@ -38,17 +41,19 @@ interface ColumnWidthInput {
 }
 
 export function getColumnWidth({
+  kind,
   viewportWidth,
   columnCount,
   laneCount,
 }: ColumnWidthInput): number {
-  const maxVisibleCount = viewportWidth / MIN_LANE_WIDTH;
+  const minLaneWidth = MIN_LANE_WIDTH_BY_KIND[kind];
+  const maxVisibleCount = viewportWidth / minLaneWidth;
   const visibleCount =
     columnCount <= maxVisibleCount
       ? columnCount
       : Math.floor(maxVisibleCount - OVERFLOW_FRACTION) + OVERFLOW_FRACTION;
   return Math.max(
     Math.floor(viewportWidth / visibleCount),
-    laneCount * MIN_LANE_WIDTH,
+    laneCount * minLaneWidth,
   );
 }

@@ -12,7 +12,7 @@ const MIN_HOUR_COUNT = 8;
 const DEFAULT_START_MIN = 9 * MINUTES_PER_HOUR;
 
 interface HourMark {
-  /** The wall-clock hour; 24 is the next midnight. */
+  /** The wall-clock hour; 24 is the next midnight, and 25 is 1:00 of the next date. */
   hour: number;
   instantMs: number;
 }
@@ -22,13 +22,14 @@ export function listHourMarks(
   day: ZonedDay,
   intervals: Interval[],
 ): HourMark[] {
-  const marks = listAllHourMarks(day);
   const instants =
     intervals.length > 0
       ? intervals.flatMap(({ startMs, endMs }) => [startMs, endMs])
       : [toInstantMs(day, DEFAULT_START_MIN)];
+  const latestMs = Math.max(...instants);
+  const marks = listAllHourMarks(day, latestMs);
   const earliestIndex = findMarkIndex(marks, Math.min(...instants));
-  const latestIndex = findMarkIndex(marks, Math.max(...instants));
+  const latestIndex = findMarkIndex(marks, latestMs);
 
   const lastIndex = Math.min(
     Math.max(latestIndex + 1, earliestIndex + MIN_HOUR_COUNT),
@@ -38,12 +39,16 @@ export function listHourMarks(
   return marks.slice(firstIndex, lastIndex + 1);
 }
 
-/** An hour that daylight saving skips has no mark, unless it ends the day; a repeated hour has one. */
-function listAllHourMarks(day: ZonedDay): HourMark[] {
-  return Array.from({ length: HOURS_PER_DAY + 1 }, (_, hour) => hour)
+/**
+ * Lists the hours until midnight, or until `untilMs` if that is later. An hour that
+ * daylight saving skips has no mark, unless it is the last; a repeated hour has one.
+ */
+function listAllHourMarks(day: ZonedDay, untilMs: number): HourMark[] {
+  let lastHour = HOURS_PER_DAY;
+  while (toInstantMs(day, lastHour * MINUTES_PER_HOUR) < untilMs) lastHour++;
+  return Array.from({ length: lastHour + 1 }, (_, hour) => hour)
     .filter(
-      (hour) =>
-        hour === HOURS_PER_DAY || !isInGap(day, hour * MINUTES_PER_HOUR),
+      (hour) => hour === lastHour || !isInGap(day, hour * MINUTES_PER_HOUR),
     )
     .map((hour) => ({
       hour,

@@ -1,4 +1,4 @@
-import { getNowScrollOffset } from './scroll-offset';
+import { convertScrollOffset, getNowScrollOffset } from './scroll-offset';
 
 const HOURS = [{ top: 0 }, { top: 90 }, { top: 180 }, { top: 700 }];
 const LAYOUT = { hours: HOURS, viewportHeight: 400 };
@@ -17,4 +17,21 @@ it('keeps the current time in view inside a stretched hour', () => {
 
 it('keeps what lies above contentBottom in view', () => {
   expect(getNowScrollOffset(700, { ...LAYOUT, contentBottom: 400 })).toBe(90);
+});
+
+describe('convertScrollOffset', () => {
+  function listHours(firstHour) {
+    return [0, 1, 2, 3].map((index) => ({
+      hour: firstHour + index,
+      top: index * 90,
+    }));
+  }
+
+  it('keeps the time on an axis that starts earlier', () => {
+    expect(convertScrollOffset(100, listHours(9), listHours(8))).toBe(190);
+  });
+
+  it('gives the top of an axis that starts after the time', () => {
+    expect(convertScrollOffset(100, listHours(9), listHours(12))).toBe(0);
+  });
 });

@@ -34,3 +34,15 @@ function getOffsetAbove(
   const hour = hours.find(({ top }) => minOffset <= top && top <= targetTop);
   return hour?.top ?? minOffset;
 }
+
+/** Returns the offset among `hours` of the wall-clock time that lay at `offset` among `previousHours`. */
+export function convertScrollOffset(
+  offset: number,
+  previousHours: HourLayout[],
+  hours: HourLayout[],
+): number {
+  const previous = previousHours.filter(({ top }) => top <= offset).at(-1);
+  if (!previous) return 0;
+  const current = hours.filter(({ hour }) => hour <= previous.hour).at(-1);
+  return current ? current.top + offset - previous.top : 0;
+}

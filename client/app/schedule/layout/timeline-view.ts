@@ -9,3 +9,7 @@ export interface ColumnKey {
   date: string;
   staffId: string;
 }
+
+export function listViewDays(view: TimelineView): DaySchedule[] {
+  return view.kind === 'day' ? [view.day] : view.days;
+}

@@ -7,7 +7,7 @@ import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useIsCompact } from '../use-is-compact';
 import { useStyles } from './empty-day-prompt-styles';
 
-export function EmptyDayPrompt(): ReactNode {
+export function EmptyDayPrompt({ date }: { date: string }): ReactNode {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const isCompact = useIsCompact();
@@ -19,7 +19,7 @@ export function EmptyDayPrompt(): ReactNode {
           Nothing booked
         </Text>
         <Text variant="caption" isDense>
-          Add a walk-in or a phone booking.
+          Tap a time to book or block it.
         </Text>
       </View>
       <Button
@@ -28,7 +28,7 @@ export function EmptyDayPrompt(): ReactNode {
         label="Add"
         accessibilityLabel="Add a booking"
         requiresNetwork
-        onPress={() => navigation.navigate('NewBooking')}
+        onPress={() => navigation.navigate('NewBooking', { date })}
       />
     </View>
   );

@@ -10,3 +10,6 @@ export const GRID_INSET = 14;
 export const BLOCK_INSET = { vertical: 1, horizontal: 2 };
 
 export const BLOCK_LINE_HEIGHT = 15;
+
+/** A narrower block, as in a week, shows single words in smaller type. */
+export const MIN_REGULAR_BLOCK_WIDTH = 80;

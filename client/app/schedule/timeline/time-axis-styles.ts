@@ -23,14 +23,14 @@ export const useStyles = createStyles((colors) => ({
     backgroundColor: colors.border,
     opacity: 0.7,
   },
-  nowBadge: {
+  badge: {
     width: AXIS_WIDTH - 4,
     height: ROW_HEIGHT,
     marginLeft: 4,
     justifyContent: 'center',
     borderRadius: radius.full,
-    backgroundColor: colors.alert,
   },
-  nowLabel: { fontSize: 11 },
-  nowLine: { flex: 1, height: 1.5, backgroundColor: colors.alert },
+  now: { backgroundColor: colors.alert },
+  target: { backgroundColor: colors.primary },
+  badgeLabel: { fontSize: 11 },
 }));

@@ -1,26 +1,36 @@
-import { getShopRanges, MINUTES_PER_HOUR } from '@dayline/core';
-import { useMemo, type ReactNode } from 'react';
+import { getShopRanges } from '@dayline/core';
+import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import Animated, {
-  useAnimatedScrollHandler,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useRefreshControl } from '@/components/feedback/use-refresh-control';
-import { useFormatter } from '@/hooks/use-formatter';
 import type { Now } from '@/hooks/use-now';
 import { getOffset } from '../layout/time-scale';
-import { computeTimelineLayout } from '../layout/timeline-layout';
-import type { ColumnKey, TimelineView } from '../layout/timeline-view';
+import type { TimelineLayout } from '../layout/timeline-layout';
+import {
+  listViewDays,
+  type ColumnKey,
+  type TimelineView,
+} from '../layout/timeline-view';
 import type { DaySchedule } from '../use-day-schedule';
+import { Column } from './column';
+import { ColumnHeaders } from './column-headers';
+import { ColumnsSkeleton } from './columns-skeleton';
 import { EmptyDayPrompt } from './empty-day-prompt';
-import { AXIS_WIDTH, TRAILING_INSET } from './metrics';
-import { StaffColumn } from './staff-column';
-import { StaffHeader } from './staff-header';
-import { HourLines, NowLine } from './time-axis';
+import { DragOverlay } from './gestures/drag-overlay';
+import { TargetOutline } from './gestures/target-outline';
+import { useBookingDrag } from './gestures/use-booking-drag';
+import { useFreeTimeTap } from './gestures/use-free-time-tap';
+import { useSwipe, type SwipeStep } from './gestures/use-swipe';
+import { AXIS_WIDTH, GRID_INSET, TRAILING_INSET } from './metrics';
+import { TimeAxis } from './time-axis';
 import { useStyles } from './timeline-styles';
-import { useScrollToNow } from './use-scroll-to-now';
+import { useScrollAxis } from './use-scroll-axis';
+import { useScrollPosition } from './use-scroll-position';
+import { useTimelineLayout } from './use-timeline-layout';
 
 interface TimelineProps {
+  /** Must keep its identity until its content changes. */
   view: TimelineView;
   /** Set while `view` is still that of the period before. */
   isLoading?: boolean;
@@ -28,98 +38,158 @@ interface TimelineProps {
   /** Sits above the time axis. */
   cornerButton: ReactNode;
   onRefresh: () => Promise<unknown>;
-  onSwipe?: (step: -1 | 1) => void;
-  onPressColumn?: (column: ColumnKey) => void;
+  onSwipe: (step: SwipeStep) => void;
+  onPressColumn: (column: ColumnKey) => void;
 }
 
-export function Timeline(props: TimelineProps): ReactNode {
-  const { view } = props;
-  const day = view.kind === 'day' ? view.day : view.days[0];
-  return day && <DayTimeline {...props} day={day} />;
-}
-
-function DayTimeline({
-  day,
+export function Timeline({
+  view,
+  isLoading = false,
   now,
   cornerButton,
   onRefresh,
-}: TimelineProps & { day: DaySchedule }): ReactNode {
+  onSwipe,
+  onPressColumn,
+}: TimelineProps): ReactNode {
   const styles = useStyles();
-  const formatter = useFormatter();
   const refreshControl = useRefreshControl(onRefresh);
   const viewportWidth =
     useWindowDimensions().width - AXIS_WIDTH - TRAILING_INSET;
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const layout = useTimelineLayout(view, now, viewportWidth);
+  const { width, height, hours, columns } = layout;
+  const nowTop = isLoading ? null : getNowTop(layout, now);
+  const hasClosed = listViewDays(view).every((day) => isOver(day, now));
 
-  const isToday = day.date === now.today;
-  const currentHour = isToday
-    ? Math.floor(now.minuteOfDay / MINUTES_PER_HOUR)
-    : null;
-  const { height, contentBottom, scale, hours, columns } = useMemo(
-    () => computeTimelineLayout({ day, currentHour, viewportWidth, formatter }),
-    [day, currentHour, viewportWidth, formatter],
-  );
-  const nowTop = isToday ? getOffset(scale, now.nowMs) : null;
-  const lastRange = getShopRanges(day.schedule, day.date).at(-1);
-  const hasClosed =
-    !lastRange || (isToday && now.minuteOfDay >= lastRange.closeMin);
-
-  const scrollToNowProps = useScrollToNow({
+  const [horizontal, horizontalProps] = useScrollAxis({
+    direction: 'x',
+    contentLength: width,
+    viewportLength: viewportWidth,
+  });
+  const [vertical, verticalProps] = useScrollAxis({
+    direction: 'y',
+    contentLength: height + 2 * GRID_INSET,
+    viewportLength: viewportHeight,
+  });
+  useScrollPosition({
+    vertical,
     hours,
     nowTop,
     nowMs: now.nowMs,
-    contentBottom: hasClosed ? contentBottom : undefined,
+    contentBottom: hasClosed ? layout.contentBottom : undefined,
   });
-  const scrollX = useSharedValue(0);
-  const scrollY = useSharedValue(0);
-  const trackScrollX = useAnimatedScrollHandler((event) => {
-    scrollX.set(event.contentOffset.x);
-  });
-  const trackScrollY = useAnimatedScrollHandler((event) => {
-    scrollY.set(event.contentOffset.y);
-  });
+
+  const { swipeGesture, scrollGesture, slideX } = useSwipe(horizontal, onSwipe);
+  const slideStyle = useAnimatedStyle(() => ({
+    opacity: 1 - Math.abs(slideX.get()) / viewportWidth,
+    transform: [{ translateX: slideX.get() }],
+  }));
+  const { tappedTime, openFreeTime } = useFreeTimeTap();
+  const { dragGesture, drag, position } = useBookingDrag(
+    layout,
+    horizontal,
+    vertical,
+  );
 
   return (
     <View style={styles.timeline}>
-      <StaffHeader
+      <ColumnHeaders
+        kind={view.kind}
         columns={columns}
-        scrollX={scrollX}
+        today={now.today}
+        isLoading={isLoading}
+        horizontal={horizontal}
+        slideX={slideX}
         cornerButton={cornerButton}
+        onPressColumn={onPressColumn}
       />
       <Animated.ScrollView
-        {...scrollToNowProps}
+        {...verticalProps}
         testID="timeline"
-        onScroll={trackScrollY}
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       >
-        <View style={{ height }}>
-          <HourLines hours={hours} nowTop={nowTop} />
-          <Animated.ScrollView
-            horizontal
-            scrollsToTop={false}
-            bounces={false}
-            // Android's stretch effect sends no scroll event, so the header could not follow it.
-            overScrollMode="never"
-            showsHorizontalScrollIndicator={false}
-            onScroll={trackScrollX}
-            style={styles.columns}
-            contentContainerStyle={styles.columnsContent}
-          >
-            {columns.map((column) => (
-              <StaffColumn
-                key={column.member.id}
-                layout={column}
-                nowMs={now.nowMs}
-                scrollY={scrollY}
-              />
-            ))}
-          </Animated.ScrollView>
-          {nowTop !== null && (
-            <NowLine top={nowTop} minuteOfDay={now.minuteOfDay} />
-          )}
-        </View>
+        <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+          <View style={{ height }}>
+            <TimeAxis
+              hours={hours}
+              now={nowTop === null ? null : { top: nowTop, startMs: now.nowMs }}
+              target={drag?.target ?? tappedTime}
+              scrollY={vertical.offset}
+            />
+            <GestureDetector gesture={scrollGesture} touchAction="manipulation">
+              <Animated.ScrollView
+                {...horizontalProps}
+                horizontal
+                scrollEnabled={horizontal.maxOffset > 0}
+                scrollsToTop={false}
+                bounces={false}
+                // Android's stretch effect sends no scroll event, so the headers could not follow it.
+                overScrollMode="never"
+                showsHorizontalScrollIndicator={false}
+                style={styles.viewport}
+                contentContainerStyle={styles.viewportContent}
+              >
+                <Animated.View style={[styles.columns, slideStyle]}>
+                  {isLoading ? (
+                    <ColumnsSkeleton layout={layout} />
+                  ) : (
+                    <GestureDetector
+                      gesture={dragGesture}
+                      touchAction="manipulation"
+                    >
+                      <View style={styles.columns}>
+                        {columns.map((column) => (
+                          <Column
+                            key={`${column.date} ${column.member.id}`}
+                            layout={column}
+                            nowMs={now.nowMs}
+                            nowTop={column.date === now.today ? nowTop : null}
+                            scrollY={vertical.offset}
+                            onTapFreeTime={openFreeTime}
+                          />
+                        ))}
+                        {tappedTime && (
+                          <TargetOutline frame={tappedTime.frame} />
+                        )}
+                        {drag && (
+                          <DragOverlay
+                            layout={layout}
+                            drag={drag}
+                            {...position}
+                          />
+                        )}
+                      </View>
+                    </GestureDetector>
+                  )}
+                </Animated.View>
+              </Animated.ScrollView>
+            </GestureDetector>
+          </View>
+        </GestureDetector>
       </Animated.ScrollView>
-      {day.entries.length === 0 && !hasClosed && <EmptyDayPrompt />}
+      {view.kind === 'day' &&
+        view.day.entries.length === 0 &&
+        !hasClosed &&
+        !isLoading && <EmptyDayPrompt date={view.day.date} />}
     </View>
   );
+}
+
+/** Returns null unless a column is today's. */
+function getNowTop(
+  { axis, scale, columns }: TimelineLayout,
+  { today, nowMs }: Now,
+): number | null {
+  const column = columns.find(({ date }) => date === today);
+  if (!column) return null;
+  return getOffset(scale, axis.toAxisMs(column.zonedDay, nowMs));
+}
+
+/** Tells whether the shop does not open again on the day. */
+function isOver({ schedule, date }: DaySchedule, now: Now): boolean {
+  const lastRange = getShopRanges(schedule, date).at(-1);
+  if (!lastRange || date < now.today) return true;
+  return date === now.today && now.minuteOfDay >= lastRange.closeMin;
 }

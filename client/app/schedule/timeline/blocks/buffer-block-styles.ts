@@ -1,9 +1,12 @@
 import { createStyles, radius, spacing } from '@/theme';
-import { BLOCK_INSET } from './metrics';
+import { BLOCK_INSET } from '../metrics';
 
 export const useStyles = createStyles((colors) => ({
   frame: {
     position: 'absolute',
+    top: '100%',
+    width: '100%',
+    pointerEvents: 'none',
     marginTop: -BLOCK_INSET.vertical,
     paddingHorizontal: spacing.sm,
   },

@@ -4,15 +4,14 @@ import Animated, {
   useAnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/display/text';
 import { useColors } from '@/theme';
-import type { ClosedLayout } from '../layout/timeline-layout';
+import type { ClosedLayout } from '../../layout/timeline-layout';
+import { GRID_INSET, MIN_REGULAR_BLOCK_WIDTH } from '../metrics';
 import { useStyles } from './closed-block-styles';
-import { GRID_INSET } from './metrics';
+import { Hatching } from './hatching';
+import { memoizeByValue } from './memoize-by-value';
 
-const HATCH_SPACING = 14;
-const HATCH_WIDTH = 5;
 const LABEL_HEIGHT = 26;
 
 interface ClosedBlockProps {
@@ -22,7 +21,7 @@ interface ClosedBlockProps {
 }
 
 /** Hatched time. Its label stays in view for as long as the visible part can hold it. */
-export function ClosedBlock({
+export const ClosedBlock = memoizeByValue(function ClosedBlock({
   layout: { top, height, label },
   width,
   scrollY,
@@ -41,22 +40,17 @@ export function ClosedBlock({
   return (
     <View style={[styles.frame, { top, width, height }]}>
       <View style={styles.block}>
-        <Svg width={width} height={height} style={styles.hatching}>
-          <Path
-            d={createHatchPath(width, height)}
-            stroke={colors.card}
-            strokeOpacity={0.65}
-            strokeWidth={HATCH_WIDTH}
-            strokeLinecap="square"
-          />
-        </Svg>
+        <Hatching width={width} height={height} />
         {height >= LABEL_HEIGHT && (
           <Animated.View style={stickyStyle}>
             <Text
               variant="caption"
               color={colors.body}
               isDense
-              style={styles.label}
+              style={[
+                styles.label,
+                width < MIN_REGULAR_BLOCK_WIDTH && styles.narrowLabel,
+              ]}
             >
               {label}
             </Text>
@@ -65,13 +59,4 @@ export function ClosedBlock({
       </View>
     </View>
   );
-}
-
-/** Returns SVG path data for diagonal lines that cover `width` by `height`. */
-function createHatchPath(width: number, height: number): string {
-  const lineCount = Math.ceil((width + height) / HATCH_SPACING);
-  return Array.from(
-    { length: lineCount },
-    (_, index) => `M0 ${index * HATCH_SPACING} l${width} ${-width}`,
-  ).join(' ');
-}
+});

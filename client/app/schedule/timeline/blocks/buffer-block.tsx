@@ -1,32 +1,27 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/display/text';
 import { useColors, type Tone } from '@/theme';
-import type { EntryLayout } from '../layout/timeline-layout';
+import { MIN_REGULAR_BLOCK_WIDTH } from '../metrics';
+import type { BlockSize } from './block-label';
 import { useStyles } from './buffer-block-styles';
 
 const MIN_HEIGHT_FOR_LABEL = 20;
 
-interface BufferBlockProps {
-  layout: EntryLayout;
-  tone: Tone;
-}
-
-/** The clean-up time under an entry's block. */
-export function BufferBlock({
-  layout: { frame, bufferHeight },
+/** The clean-up time, which hangs under the frame of an entry's block. */
+export const BufferBlock = memo(function BufferBlock({
+  width,
+  height,
   tone,
-}: BufferBlockProps): ReactNode {
+}: BlockSize & { tone: Tone }): ReactNode {
   const styles = useStyles();
   const { border } = useColors().tones[tone];
-  const top = frame.top + frame.height;
+  const hasLabel =
+    height >= MIN_HEIGHT_FOR_LABEL && width >= MIN_REGULAR_BLOCK_WIDTH;
   return (
-    <View
-      aria-hidden
-      style={[styles.frame, { ...frame, top, height: bufferHeight }]}
-    >
+    <View aria-hidden style={[styles.frame, { height }]}>
       <View style={[styles.block, { borderColor: border }]}>
-        {bufferHeight >= MIN_HEIGHT_FOR_LABEL && (
+        {hasLabel && (
           <Text
             variant="caption"
             align="center"
@@ -40,4 +35,4 @@ export function BufferBlock({
       </View>
     </View>
   );
-}
+});

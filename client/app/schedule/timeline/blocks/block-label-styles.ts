@@ -1,0 +1,12 @@
+import { createStyles } from '@/theme';
+import { BLOCK_LINE_HEIGHT } from '../metrics';
+
+export const useStyles = createStyles(() => ({
+  label: { paddingTop: 4, paddingLeft: 8, paddingRight: 4 },
+  narrowLabel: { paddingTop: 3, paddingLeft: 5, paddingRight: 0 },
+  titleRow: { flexDirection: 'row', gap: 1 },
+  title: { flex: 1 },
+  icon: { paddingTop: 2 },
+  line: { lineHeight: BLOCK_LINE_HEIGHT, letterSpacing: -0.1 },
+  narrowLine: { fontSize: 10, lineHeight: 12, letterSpacing: -0.3 },
+}));
