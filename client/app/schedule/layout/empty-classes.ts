@@ -11,6 +11,7 @@ import {
   type Interval,
   type Service,
 } from '@dayline/core';
+import { toScheduledBooking } from '@/app/booking-form/placement/placement';
 import { listAttendees } from '../entries';
 import type { DaySchedule } from '../use-day-schedule';
 
@@ -68,10 +69,7 @@ function isEmptyAndOffered(
     slotStepMin: DEFAULT_BOOKING_SETTINGS.slotStepMin,
     staffIds: [staffId],
     partySize: 1,
-    bookings: bookings.map((booking) => ({
-      ...booking,
-      startMs: Date.parse(booking.startAt),
-    })),
+    bookings: bookings.map(toScheduledBooking),
   };
   return assignStaff(input, startMs) !== null;
 }

@@ -1,0 +1,138 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { impactAsync, selectionAsync } from 'expo-haptics';
+import { State } from 'react-native-gesture-handler';
+import { createOpenShop } from '@/test/create-shop';
+import { pressControl, setOnline } from '@/test/render-app';
+import {
+  dragBlock,
+  HOUR_HEIGHT,
+  liftBlock,
+  moveBlock,
+  openTimeline,
+  queryDraggedBlock,
+  releaseBlock,
+  VIEWPORT_WIDTH,
+} from '@/test/timeline';
+
+jest.mock('expo-haptics');
+
+const TEN_AM = '2027-06-07T10:00:00-04:00';
+const NORA_BLOCK = /^Nora Whitfield, Cut and finish with Maya/;
+
+async function openWithBooking(fields = {}) {
+  const shop = createOpenShop();
+  const booking = shop.addBooking({ startAt: TEN_AM, ...fields });
+  return { ...(await openTimeline(shop)), booking };
+}
+
+it('shows the snapped time during a drag', async () => {
+  await openWithBooking();
+
+  await liftBlock(10);
+  await moveBlock({ y: HOUR_HEIGHT + 20 });
+
+  expect(screen.getByLabelText(/^Chosen time, 11:15\sAM/)).toBeOnTheScreen();
+});
+
+it('plays a haptic on the lift and on each new time', async () => {
+  await openWithBooking();
+
+  await liftBlock(10);
+  for (const y of [3, 20, 24, 45]) await moveBlock({ y });
+
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+  expect(selectionAsync).toHaveBeenCalledTimes(2);
+});
+
+it('keeps the block at the drop until the move is confirmed', async () => {
+  await openWithBooking();
+
+  await dragBlock(10, { y: HOUR_HEIGHT });
+  await screen.findByRole('button', { name: 'Move booking' });
+
+  expect(queryDraggedBlock()).toHaveTextContent(/11:00 – 12:00/);
+});
+
+it('returns the block when the move is dismissed', async () => {
+  await openWithBooking();
+  await dragBlock(10, { y: HOUR_HEIGHT });
+
+  await pressControl('Keep it');
+
+  await waitFor(() => expect(queryDraggedBlock()).not.toBeOnTheScreen());
+});
+
+it('asks nothing when a start off the grid is dropped where it was', async () => {
+  await openWithBooking({ startAt: '2027-06-07T10:07:00-04:00' });
+
+  await dragBlock(10.5, { y: 2 });
+
+  expect(queryDraggedBlock()).not.toBeOnTheScreen();
+});
+
+it('returns the block when the system cancels the gesture', async () => {
+  await openWithBooking();
+  await liftBlock(10);
+  await moveBlock({ y: HOUR_HEIGHT });
+
+  await releaseBlock(State.CANCELLED);
+
+  expect(queryDraggedBlock()).not.toBeOnTheScreen();
+});
+
+it('moves a booking to another date of the week', async () => {
+  const { booking } = await openWithBooking();
+  await pressControl('Week view');
+  await screen.findByRole('button', { name: 'Tuesday, Jun 8' });
+  const dayWidth = VIEWPORT_WIDTH / 7;
+
+  await liftBlock(10, 1.5 * dayWidth);
+  await moveBlock({ x: dayWidth });
+  await releaseBlock();
+  await pressControl('Move booking');
+
+  await screen.findByText('Booking moved');
+  expect(Date.parse(booking.startAt)).toBe(
+    Date.parse('2027-06-08T10:00:00-04:00'),
+  );
+});
+
+it('does not lift a completed booking', async () => {
+  await openWithBooking({ status: 'completed' });
+
+  await liftBlock(10);
+
+  expect(queryDraggedBlock()).not.toBeOnTheScreen();
+});
+
+it('does not lift a booking while offline', async () => {
+  const { device } = await openWithBooking();
+  await setOnline(device, false);
+
+  await liftBlock(10);
+
+  expect(queryDraggedBlock()).not.toBeOnTheScreen();
+});
+
+it('says why a class with several attendees does not lift', async () => {
+  const shop = createOpenShop({ name: 'Braiding', capacity: 6 });
+  shop.addBooking({ startAt: TEN_AM });
+  shop.addBooking({ startAt: TEN_AM, customerName: 'Leo Park' });
+  await openTimeline(shop);
+
+  fireEvent(screen.getByLabelText(/^Braiding, 2 of 6/), 'longPress');
+
+  expect(screen.getByText(/^Several people are booked/)).toBeOnTheScreen();
+});
+
+it('offers Reschedule to a screen reader', async () => {
+  await openWithBooking();
+
+  fireEvent(screen.getByLabelText(NORA_BLOCK), 'accessibilityAction', {
+    nativeEvent: { actionName: 'reschedule' },
+  });
+
+  expect(
+    await screen.findByRole('heading', { name: 'Reschedule' }),
+  ).toBeOnTheScreen();
+});
