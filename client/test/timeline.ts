@@ -28,7 +28,9 @@ function getY(hour) {
 
 export async function tapFreeTime({ staffId, date = '2027-06-07', hour }) {
   const tap = getByGestureTestId(`free-time-${staffId}-${date}`);
-  await act(async () => fireGestureHandler(tap, [{ y: getY(hour) }]));
+  await act(async () =>
+    fireGestureHandler(tap, [{ state: State.ACTIVE, y: getY(hour) }]),
+  );
 }
 
 export async function swipeTimeline(translationX) {

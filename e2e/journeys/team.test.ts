@@ -37,7 +37,9 @@ test('a staff member sees only their own bookings', async ({
   await test.step('on Today', async () => {
     await expect(getBookingRow(page, 'Omar Haddad')).toBeVisible();
     await expect(page.getByText('Nora Whitfield')).toHaveCount(0);
-    await expect(page.getByRole('button', { name: 'Maya', exact: true })).toHaveCount(0);
+    await expect(
+      page.getByRole('button', { name: 'Maya', exact: true }),
+    ).toHaveCount(0);
   });
 
   await test.step('in the counts', async () => {

@@ -46,7 +46,9 @@ test('scrolled to the last column', async ({ page, backend }) => {
     .getByRole('button', { name: /with Priya/ })
     .last()
     .scrollIntoViewIfNeeded();
-  await expect(page.getByRole('button', { name: 'Priya', exact: true })).toBeInViewport();
+  await expect(
+    page.getByRole('button', { name: 'Priya', exact: true }),
+  ).toBeInViewport();
   await captureScreen(page, 'today', 'summary-hidden');
 });
 
@@ -76,7 +78,9 @@ test('overlapping bookings and a day off', async ({ page, backend }) => {
 
 test('as a staff member', async ({ page, backend }) => {
   await launchApp(page, await createSeededShop(backend, TEST_LOGINS.staff));
-  await expect(page.getByRole('button', { name: 'Theo', exact: true })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Theo', exact: true }),
+  ).toBeVisible();
   await captureScreen(page, 'today', 'staff-role');
 });
 

@@ -1,9 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 
 /** gesture-handler takes a first step of 15 px or more for a scroll. */
-const MAX_STEP_PX = 10;
+export const MAX_STEP_PX = 10;
 
-interface Point {
+export interface Point {
   x: number;
   y: number;
 }
@@ -42,7 +42,7 @@ export function getHandle(page: Page, label: string): Locator {
   return page.getByRole('button', { name: `Reorder ${label}`, exact: true });
 }
 
-async function getCenter(locator: Locator): Promise<Point> {
+export async function getCenter(locator: Locator): Promise<Point> {
   const box = await locator.boundingBox();
   if (!box) throw new Error(`${locator.toString()} is not visible`);
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };

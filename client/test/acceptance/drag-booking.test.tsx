@@ -32,7 +32,10 @@ it('moves a booking to the time and person that it is dragged to', async () => {
 
 it('returns a block that is dropped on another booking, and says why', async () => {
   const shop = createShop();
-  shop.addBooking({ startAt: '2027-06-07T14:00:00-04:00', customerName: 'Leo' });
+  shop.addBooking({
+    startAt: '2027-06-07T14:00:00-04:00',
+    customerName: 'Leo',
+  });
   await openTimeline(shop);
 
   await dragBlock(10, { y: 4 * HOUR_HEIGHT });

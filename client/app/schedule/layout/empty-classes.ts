@@ -11,7 +11,6 @@ import {
   type Interval,
   type Service,
 } from '@dayline/core';
-import { toScheduledBooking } from '@/app/booking-form/placement/placement';
 import { listAttendees } from '../entries';
 import type { DaySchedule } from '../use-day-schedule';
 
@@ -69,7 +68,10 @@ function isEmptyAndOffered(
     slotStepMin: DEFAULT_BOOKING_SETTINGS.slotStepMin,
     staffIds: [staffId],
     partySize: 1,
-    bookings: bookings.map(toScheduledBooking),
+    bookings: bookings.map((booking) => ({
+      ...booking,
+      startMs: Date.parse(booking.startAt),
+    })),
   };
   return assignStaff(input, startMs) !== null;
 }

@@ -43,7 +43,8 @@ function listBlockProps() {
 function watchRenders() {
   const initialProps = new Set(listBlockProps());
   expect(initialProps.size).toBe(BOOKING_COUNT);
-  return () => listBlockProps().filter((props) => !initialProps.has(props)).length;
+  return () =>
+    listBlockProps().filter((props) => !initialProps.has(props)).length;
 }
 
 it('renders only the block that a live update changes', async () => {
