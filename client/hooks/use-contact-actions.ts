@@ -1,4 +1,5 @@
 import { toDialString, type Booking, type Contact } from '@dayline/core';
+import { Platform } from 'react-native';
 import { useBookingNavigation } from './use-booking-navigation';
 import { useCurrentShop } from './use-current-shop';
 import { useOpenUrl } from './use-open-url';
@@ -18,22 +19,22 @@ interface ContactActions {
   messageCustomer: ContactAction;
 }
 
-/** Each action opens another app. */
-export function useContactLinks({
-  phone,
-  email,
-}: Omit<Contact, 'name'>): ContactLinks {
+/** Each action opens another app. A text message starts with `smsDraft`. */
+export function useContactLinks(
+  { phone, email }: Omit<Contact, 'name'>,
+  smsDraft = '',
+): ContactLinks {
   const openUrl = useOpenUrl();
   const { shop } = useCurrentShop();
 
-  function createPhoneAction(scheme: 'tel' | 'sms'): ContactAction {
+  function createPhoneAction(scheme: 'tel' | 'sms', query = ''): ContactAction {
     const dialString = toDialString(phone ?? '', shop.countryCode);
-    return dialString ? () => openUrl(`${scheme}:${dialString}`) : null;
+    return dialString ? () => openUrl(`${scheme}:${dialString}${query}`) : null;
   }
 
   return {
     callCustomer: createPhoneAction('tel'),
-    textCustomer: createPhoneAction('sms'),
+    textCustomer: createPhoneAction('sms', toSmsQuery(smsDraft)),
     emailCustomer: email ? () => openUrl(toMailtoUrl(email)) : null,
   };
 }
@@ -51,6 +52,12 @@ export function useContactActions(booking: Booking): ContactActions {
       ? () => openThread(conversationId)
       : textCustomer,
   };
+}
+
+/** Android reads the body after `?`, and iOS after `&`. */
+function toSmsQuery(body: string): string {
+  if (!body) return '';
+  return `${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(body)}`;
 }
 
 function toMailtoUrl(email: string): string {

@@ -1,3 +1,4 @@
+import type { Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryView } from '@/components/feedback/query-view';
@@ -6,6 +7,7 @@ import {
   SkeletonBlock,
   SkeletonCard,
 } from '@/components/feedback/skeleton';
+import { UnavailableState } from '@/components/feedback/unavailable-state';
 import { RowGroup } from '@/components/layout/card';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
@@ -13,76 +15,105 @@ import { ScrollContent } from '@/components/layout/scroll-content';
 import { SectionHeader } from '@/components/layout/section-header';
 import { useDayBookings } from '@/hooks/data/day-bookings';
 import { combineQueries } from '@/hooks/data/loadable';
+import { useSchedule } from '@/hooks/data/schedule';
 import { useServices } from '@/hooks/data/services';
+import { useStaff } from '@/hooks/data/staff';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import type { ScreenProps } from '@/navigation/types';
 import { radius } from '@/theme';
+import { ClassMenuButton } from './actions/class-menu-button';
+import { CompleteClassButton } from './actions/complete-class-button';
 import { AttendeeRow } from './attendee-row';
 import { ClassCard } from './class-card';
-import { countSeats, getCapacity, listAttendees } from '@/app/schedule/entries';
+import { ClassNotice } from './class-notice';
+import { buildScheduledClass } from './scheduled-class';
 
 export function ClassAttendeesScreen({
-  navigation,
   route: { params },
 }: ScreenProps<'ClassAttendees'>): ReactNode {
-  const formatter = useFormatter();
-  const { nowMs, today } = useNow();
+  const date = useFormatter().getDate(params.startAt);
   const query = combineQueries({
-    bookings: useDayBookings(formatter.getDate(params.startAt)),
+    bookings: useDayBookings(date),
     services: useServices(),
+    staff: useStaff(),
+    schedule: useSchedule({ from: date, to: date }),
   });
+  const scheduledClass = query.data && buildScheduledClass(params, query.data);
+  const hasConfirmed = scheduledClass?.attendees.some(
+    ({ status }) => status === 'confirmed',
+  );
 
   return (
-    <Screen header={<StackHeader title="Class" />} query={query}>
+    <Screen
+      header={
+        <StackHeader
+          title="Class"
+          trailing={
+            scheduledClass && (
+              <ClassMenuButton scheduledClass={scheduledClass} />
+            )
+          }
+        />
+      }
+      footer={
+        scheduledClass &&
+        hasConfirmed && <CompleteClassButton scheduledClass={scheduledClass} />
+      }
+      query={query}
+    >
       <QueryView
         query={query}
         subject="this class"
         skeleton={<ClassSkeleton />}
       >
-        {({ bookings, services }) => {
-          const attendees = listAttendees(bookings, params);
-          const capacity = getCapacity(services, params.serviceId);
-          return attendees[0] ? (
+        {() =>
+          scheduledClass ? (
             <ScrollContent onRefresh={query.refetch}>
-              <ClassCard
-                booking={attendees[0]}
-                seats={countSeats(attendees, capacity)}
-                today={today}
-              />
-              <SectionHeader title="Attendees" />
-              <RowGroup>
-                {attendees.map((booking) => (
-                  <AttendeeRow
-                    key={booking.id}
-                    booking={booking}
-                    nowMs={nowMs}
-                  />
-                ))}
-              </RowGroup>
+              <ClassCard scheduledClass={scheduledClass} />
+              <ClassNotice scheduledClass={scheduledClass} />
+              <AttendeeList attendees={scheduledClass.attendees} />
             </ScrollContent>
           ) : (
-            <EmptyState
+            <UnavailableState
               icon="users"
-              title="No one is booked"
-              message="Every booking for this class was moved or cancelled."
-              action={{
-                label: 'New booking',
-                requiresNetwork: true,
-                onPress: () => navigation.navigate('NewBooking'),
-              }}
+              title="This class no longer exists"
+              message="Its service or its teacher was deleted."
             />
-          );
-        }}
+          )
+        }
       </QueryView>
     </Screen>
+  );
+}
+
+function AttendeeList({ attendees }: { attendees: Booking[] }): ReactNode {
+  const { nowMs } = useNow();
+  if (attendees.length === 0) {
+    return (
+      <EmptyState
+        icon="users"
+        title="No one is booked"
+        message="People appear here when they book or you add them."
+      />
+    );
+  }
+  return (
+    <>
+      <SectionHeader title="Attendees" />
+      <RowGroup>
+        {attendees.map((booking) => (
+          <AttendeeRow key={booking.id} booking={booking} nowMs={nowMs} />
+        ))}
+      </RowGroup>
+    </>
   );
 }
 
 function ClassSkeleton(): ReactNode {
   return (
     <Skeleton>
-      <SkeletonBlock height={170} borderRadius={radius.card} />
+      <SkeletonBlock height={230} borderRadius={radius.card} />
       <SkeletonCard />
       <SkeletonCard />
     </Skeleton>

@@ -27,4 +27,11 @@ export const useStyles = createStyles((colors) => ({
     borderRadius: radius.full,
     backgroundColor: colors.accent,
   },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
+  action: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.sm },
 }));

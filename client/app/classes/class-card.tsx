@@ -1,30 +1,40 @@
-import { formatCount, formatDuration, type Booking } from '@dayline/core';
+import { formatDuration, formatSeatsLeft } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { formatSeats } from '@/app/schedule/entries';
+import { Button } from '@/components/controls/button';
 import { Icon } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
 import { TimezoneNote } from '@/components/display/timezone-note';
 import { Card } from '@/components/layout/card';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useNow } from '@/hooks/use-now';
+import { useSheet } from '@/hooks/use-sheet';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import { MessageClassSheet } from './actions/message-class-sheet';
 import { useStyles } from './class-card-styles';
-import { formatSeats, type Seats } from '@/app/schedule/entries';
+import type { ClassProps } from './scheduled-class';
 
-interface ClassCardProps {
-  /** Any booking of the class. */
-  booking: Booking;
-  seats: Seats;
-  today: string;
-}
-
-export function ClassCard({
-  booking,
-  seats,
-  today,
-}: ClassCardProps): ReactNode {
+export function ClassCard({ scheduledClass }: ClassProps): ReactNode {
   const styles = useStyles();
   const formatter = useFormatter();
-  const { serviceName, staffName, startAt, endAt, durationMin } = booking;
-  const date = formatter.formatRelativeDate(formatter.getDate(startAt), today);
+  const navigation = useStackNavigation();
+  const { openSheet } = useSheet();
+  const { today } = useNow();
+  const {
+    key,
+    serviceName,
+    staffName,
+    endAt,
+    durationMin,
+    attendees,
+    seats,
+    isBookable,
+  } = scheduledClass;
+  const date = formatter.formatRelativeDate(
+    formatter.getDate(key.startAt),
+    today,
+  );
   const freeCount = seats.capacity - seats.bookedCount;
   const bookedPercent = (100 * seats.bookedCount) / seats.capacity;
 
@@ -41,7 +51,7 @@ export function ClassCard({
       <View style={styles.line}>
         <Icon name="clock" />
         <Text weight="medium" style={styles.lineText}>
-          {date}, {formatter.formatTimeRange(startAt, endAt)}
+          {date}, {formatter.formatTimeRange(key.startAt, endAt)}
         </Text>
       </View>
       <TimezoneNote />
@@ -49,12 +59,37 @@ export function ClassCard({
         <View style={styles.seatCounts}>
           <Text variant="label">{formatSeats(seats)}</Text>
           <Text variant="detail">
-            {freeCount > 0 ? `${formatCount(freeCount, 'seat')} left` : 'Full'}
+            {freeCount > 0 ? formatSeatsLeft(freeCount) : 'Full'}
           </Text>
         </View>
         <View style={styles.track}>
           <View style={[styles.progress, { width: `${bookedPercent}%` }]} />
         </View>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          variant="tinted"
+          size="small"
+          icon="user-plus"
+          label="Add a person"
+          isDisabled={freeCount <= 0 || !isBookable}
+          requiresNetwork
+          style={styles.action}
+          onPress={() => navigation.navigate('NewBooking', key)}
+        />
+        {attendees.length > 0 && (
+          <Button
+            variant="tinted"
+            size="small"
+            icon="message-circle"
+            label="Message everyone"
+            requiresNetwork
+            style={styles.action}
+            onPress={() =>
+              openSheet(<MessageClassSheet scheduledClass={scheduledClass} />)
+            }
+          />
+        )}
       </View>
     </Card>
   );

@@ -8,12 +8,12 @@ export const useStyles = createStyles(() => ({
     paddingRight: spacing.lg,
   },
   summary: { flex: 1, paddingRight: spacing.md, paddingVertical: 14 },
-  warning: {
+  timetable: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     marginTop: spacing.xs,
   },
-  warningText: { flexShrink: 1 },
+  timetableText: { flexShrink: 1 },
   skeletonLines: { gap: spacing.md, marginLeft: TOUCH_TARGET },
 }));

@@ -1,4 +1,5 @@
 import {
+  describeTimetable,
   formatDuration,
   listBookableStaff,
   type Service,
@@ -15,8 +16,10 @@ import { Card } from '@/components/layout/card';
 import { useSetServiceActive } from '@/hooks/data/services';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useRuntime } from '@/hooks/use-runtime';
 import { radius, useColors } from '@/theme';
 import { useStyles } from './service-card-styles';
+import { WarningLine } from './warning-line';
 
 interface ServiceCardProps {
   service: Service;
@@ -36,9 +39,11 @@ export function ServiceCard({
   const formatter = useFormatter();
   const { shop } = useCurrentShop();
   const { isActive, changeActive } = useActiveSwitch(service);
-  const needsStaff =
-    service.active && listBookableStaff(service, staff).length === 0;
-  const warningColor = colors.tones.warning.foreground;
+  const { firstWeekday } = useRuntime().locale;
+  const offeredTimes = service.startTimes.filter(({ staffId }) =>
+    service.staffIds.includes(staffId),
+  );
+  const warning = describeStaffWarning(service, staff);
 
   return (
     <Card style={styles.card}>
@@ -62,19 +67,15 @@ export function ServiceCard({
           {` · ${formatDuration(service.durationMin)}`}
           {service.capacity > 1 && ` · up to ${service.capacity} people`}
         </Text>
-        {needsStaff && (
-          <View style={styles.warning}>
-            <Icon name="alert-triangle" size={14} color={warningColor} />
-            <Text
-              variant="caption"
-              weight="medium"
-              color={warningColor}
-              style={styles.warningText}
-            >
-              Can't be booked: no staff
+        {offeredTimes.length > 0 && (
+          <View style={styles.timetable}>
+            <Icon name="calendar" size={14} />
+            <Text variant="detail" style={styles.timetableText}>
+              {describeTimetable(offeredTimes, firstWeekday, formatter)}
             </Text>
           </View>
         )}
+        {warning && <WarningLine message={warning} />}
       </Touchable>
       <Switch
         label={`Offer ${service.name}`}
@@ -83,6 +84,20 @@ export function ServiceCard({
       />
     </Card>
   );
+}
+
+function describeStaffWarning(
+  service: Service,
+  staff: StaffMember[],
+): string | null {
+  if (!service.active) return null;
+  const bookableIds = listBookableStaff(service, staff).map(({ id }) => id);
+  if (bookableIds.length === 0) return "Can't be booked: no staff";
+  return service.startTimes.some(
+    ({ staffId }) => !bookableIds.includes(staffId),
+  )
+    ? 'A class time needs a teacher'
+    : null;
 }
 
 /** The shape of a `ServiceCard`, for a `Skeleton`. */

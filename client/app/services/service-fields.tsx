@@ -18,6 +18,7 @@ import { useColors } from '@/theme';
 import { listDurationOptions } from './duration-options';
 import { useStyles } from './service-fields-styles';
 import type { ServiceFormValues } from './service-form-schema';
+import { TimetableFields } from './timetable/timetable-fields';
 
 interface ServiceFieldsProps {
   control: Control<ServiceFormValues, unknown, unknown>;
@@ -105,6 +106,11 @@ export function ServiceFields({
           />
         )}
       </FormField>
+      <TimetableFields
+        control={control}
+        serviceId={service?.id}
+        staff={staff}
+      />
       <TextField
         control={control}
         name="description"

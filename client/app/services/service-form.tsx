@@ -45,7 +45,7 @@ export function ServiceForm({
     [service, currency],
   );
   const form = useZodForm(
-    createServiceFormSchema(currency),
+    createServiceFormSchema(currency, service?.startTimes),
     storedValues ?? getNewServiceValues(staff),
   );
   useStoredValues(form, storedValues);

@@ -9,6 +9,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { useSheet } from '@/hooks/use-sheet';
 import { ButtonPair } from '@/components/controls/button-pair';
+import { formatStart } from './format-start';
 import { NoShowSheet } from './no-show-sheet';
 import { useStatusChange } from './use-status-change';
 
@@ -32,18 +33,12 @@ export function AttendanceActions({
     });
   }
 
-  function formatStart(): string {
-    const time = formatter.formatTime(booking.startAt);
-    const date = formatter.getDate(booking.startAt);
-    if (date === today) return time;
-    return `${time} on ${formatter.formatDate(date, 'short')}`;
-  }
-
   return (
     <>
       {!canChangeTo('completed') && (
         <Text variant="caption" align="center" isDense>
-          Available once the booking starts at {formatStart()}
+          Available once the booking starts at{' '}
+          {formatStart(booking.startAt, today, formatter)}
         </Text>
       )}
       <ButtonPair

@@ -1,8 +1,7 @@
 import type { Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Chip } from '@/components/controls/chip';
-import { ChipGroup } from '@/components/controls/chip-group';
+import { SuggestionChips } from '@/components/forms/suggestion-chips';
 import { TextField } from '@/components/forms/text-field';
 import type { StatusForm } from './use-status-form';
 
@@ -34,19 +33,13 @@ export function ReasonField({
         autoComplete="off"
         enterKeyHint="done"
       />
-      <ChipGroup label="Suggestions">
-        {suggestions.map((suggestion) => (
-          <Chip
-            key={suggestion}
-            role="radio"
-            label={suggestion}
-            isSelected={suggestion === reason}
-            onPress={() =>
-              form.setValue('reason', suggestion, { shouldValidate: true })
-            }
-          />
-        ))}
-      </ChipGroup>
+      <SuggestionChips
+        suggestions={suggestions}
+        value={reason}
+        onSelect={(suggestion) =>
+          form.setValue('reason', suggestion, { shouldValidate: true })
+        }
+      />
     </>
   );
 }
