@@ -29,6 +29,7 @@ const SERVICE = {
   durationMin: 60,
   capacity: 1,
   staffIds: [STAFF_ID],
+  startTimes: [],
   active: true,
 };
 
@@ -119,6 +120,10 @@ describe('buildPublicPage', () => {
 
   it.each([
     ['is inactive', { active: false }],
+    [
+      'has no active teacher',
+      { startTimes: [{ staffId: OTHER_STAFF_ID, weekday: 1, startMin: 600 }] },
+    ],
     ['has no active staff member', { staffIds: [OTHER_STAFF_ID] }],
   ])('omits a service that %s, with its photos', (_, fields) => {
     const page = buildPage({
@@ -142,6 +147,28 @@ describe('buildPublicPage', () => {
     const photos = [createPhoto('staff', OTHER_STAFF_ID)];
 
     expect(buildPage({ photos }).photos).toEqual([]);
+  });
+
+  it('omits the class times of an inactive teacher', () => {
+    const startTime = { staffId: STAFF_ID, weekday: 1, startMin: 600 };
+    const startTimes = [startTime, { ...startTime, staffId: OTHER_STAFF_ID }];
+
+    expect(
+      buildPage({ services: [{ ...SERVICE, startTimes }] }).services,
+    ).toMatchObject([{ startTimes: [startTime] }]);
+  });
+
+  it("shows only the shop's own date hours, without who works", () => {
+    const hours = {
+      date: '2027-06-07',
+      ranges: [{ openMin: 540, closeMin: 720 }],
+    };
+    const dateHours = [
+      { ...hours, staffId: null, workingStaffIds: [STAFF_ID] },
+      { ...hours, staffId: STAFF_ID, workingStaffIds: null },
+    ];
+
+    expect(buildPage({ dateHours }).dateHours).toEqual([hours]);
   });
 
   it('omits personal hours', () => {

@@ -18,7 +18,7 @@ export function CalendarAppRows({ url }: { url: string }): ReactNode {
         {Platform.OS !== 'android' && (
           <Row
             title="Apple Calendar"
-            subtitle="Opens Calendar. Tap Subscribe there."
+            subtitle="Subscribe on this phone"
             leading={<RowIcon icon="calendar" tone="pink" />}
             onPress={() => openUrl(getWebcalUrl(url))}
           />

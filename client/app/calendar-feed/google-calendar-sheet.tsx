@@ -12,7 +12,7 @@ import { useStyles } from './google-calendar-sheet-styles';
 import { getGoogleCalendarUrl } from './subscription-urls';
 
 const STEPS = [
-  'Send this link to yourself and open it on a computer.',
+  'Send yourself the link and open it on a computer.',
   'Choose Add when Google Calendar asks.',
   'In the Google Calendar app, open Settings, pick the new calendar and turn on Sync.',
 ];

@@ -11,7 +11,7 @@ export function SharedDataRows(): ReactNode {
       <RowGroup>
         <Row
           title="Your bookings and requests"
-          subtitle={`Time, service and customer name, from ${CALENDAR_FEED_PAST_DAYS} days ago on`}
+          subtitle={`Time, service and customer name. Past ones stay for ${CALENDAR_FEED_PAST_DAYS} days.`}
           leading={<RowIcon icon="check" />}
         />
         <Row

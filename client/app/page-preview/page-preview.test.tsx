@@ -133,6 +133,32 @@ describe('the sections', () => {
     expect(screen.getByText(/Nora/)).toHaveTextContent('Nora W.');
   });
 
+  it("lists a class's times with their teacher", async () => {
+    const shop = createOpenShop({ name: 'Yoga' });
+    shop.services[0].startTimes = [
+      { staffId: shop.staff[0].id, weekday: 2, startMin: 600 },
+    ];
+    await openPreview(shop);
+
+    await pressControl(/^Yoga/);
+
+    expect(await screen.findByText(/^10:00.AM with Maya/)).toBeOnTheScreen();
+  });
+
+  it('lists the hours for one date', async () => {
+    const shop = createOpenShop();
+    shop.addDateHours({
+      date: '2027-06-11',
+      ranges: [{ openMin: 540, closeMin: 1260 }],
+    });
+    await openPreview(shop);
+
+    await pressControl('About', 'tab');
+
+    expect(screen.getByText('Fri, Jun 11')).toBeOnTheScreen();
+    expect(screen.getByText('9:00 AM – 9:00 PM')).toBeOnTheScreen();
+  });
+
   it('lists both ranges of a day with a break', async () => {
     const shop = new FakeServer().addShop();
     shop.addHours({ weekdays: [2], openMin: 540, closeMin: 720 });

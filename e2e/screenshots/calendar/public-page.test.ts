@@ -40,11 +40,12 @@ test("the site's timetable and special hours", async ({
   await addSpecialHours(shop);
   await sitePage.goto(`/book/${shop.slug}`);
   await sitePage.getByText(/until 9\sPM/).waitFor();
-  await captureSitePage(sitePage, 'shop', 'special-hours');
-
   await pressControl(sitePage, 'Braiding class');
   await sitePage.getByText('Every week').waitFor();
   await captureSitePage(sitePage, 'shop', 'timetable');
+  await pressControl(sitePage, 'Close');
+
+  await captureSitePage(sitePage, 'shop', 'special-hours', { fullPage: true });
 });
 
 test("the site's class picker", async ({ sitePage, backend }) => {
