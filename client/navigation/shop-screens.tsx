@@ -9,6 +9,7 @@ import { BookingConflictsScreen } from '@/app/bookings/booking-conflicts';
 import { UpcomingBookingsScreen } from '@/app/bookings/upcoming-bookings';
 import { CalendarFeedScreen } from '@/app/calendar-feed/calendar-feed';
 import { ClassAttendeesScreen } from '@/app/classes/class-attendees';
+import { CoverScreen } from '@/app/cover/cover';
 import { CustomerEditorScreen } from '@/app/customers/customer-editor';
 import { CustomerProfileScreen } from '@/app/customers/customer-profile';
 import { DateHoursEditorScreen } from '@/app/hours/date-hours-editor';
@@ -85,6 +86,7 @@ export const managerScreens: ReactElement = (
     <Stack.Screen name="Services" component={ServicesScreen} />
     <Stack.Screen name="Staff" component={StaffScreen} />
     <Stack.Screen name="Hours" component={HoursScreen} />
+    <Stack.Screen name="Cover" component={CoverScreen} />
     <Stack.Screen name="Photos" component={PhotosScreen} />
     <Stack.Screen name="Reviews" component={ReviewsScreen} />
     <Stack.Screen name="PublicContent" component={PublicContentScreen} />

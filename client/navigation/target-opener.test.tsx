@@ -64,6 +64,20 @@ it.each([
   expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
 });
 
+it('opens the day of a booking that went to a colleague', async () => {
+  const shop = createOpenShop();
+  const { shopId } = addTarget(shop);
+  const { device } = await openShop(shop);
+
+  await tapNotification(device, {
+    subject: 'schedule',
+    shopId,
+    date: '2027-06-09',
+  });
+
+  expect(await screen.findByText('Nora Whitfield')).toBeOnTheScreen();
+});
+
 it('refetches Reviews when the push of a review arrives', async () => {
   const shop = createOpenShop();
   const { device } = await openReviews(shop);

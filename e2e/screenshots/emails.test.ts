@@ -1,5 +1,6 @@
 import { getBookingVersion } from '@dayline/server/models/notifications/booking-snapshot';
 import { sendCustomerEmail } from '@dayline/server/services/notifications/customer-email';
+import { signIn } from '../support/backend';
 import { SCREENSHOT_DIRECTORY } from '../support/capture';
 import { sendMessages } from '../support/chat';
 import {
@@ -98,6 +99,36 @@ test('changes by the shop', async ({ backend, captureEmail }) => {
     'We’re closed for repairs. Sorry!',
   );
   await captureEmail('customer-cancelled', /^Cancelled/);
+});
+
+test('cover for an absence', async ({ backend, captureEmail }) => {
+  const { owner, booking } = await createConfirmedScenario(backend);
+  const { api, shopId, haircutId, theoId } = owner;
+  const imani = await api.createStaffMember(shopId, {
+    displayName: 'Imani',
+    serviceIds: [haircutId],
+  });
+  for (const staffId of [theoId, imani.id]) {
+    const { code } = await api.createInvite(shopId, { role: 'staff', staffId });
+    const member = await signIn(backend, `${staffId}@juniper.example`);
+    await member.api.redeemInvite({ code });
+  }
+  const laterBooking = await api.createBooking(shopId, {
+    serviceId: haircutId,
+    staffId: theoId,
+    startAt: '2027-01-11T14:00:00-08:00',
+    customerName: 'Sam Ortiz',
+  });
+
+  await api.reassignBookings(shopId, {
+    assignments: [booking, laterBooking].map(({ id }) => ({
+      bookingId: id,
+      staffId: imani.id,
+    })),
+  });
+  await captureEmail('customer-reassigned', /^Now with Imani/);
+  await captureEmail('team-covering', /^Covering for Theo: Nora/);
+  await captureEmail('team-unassigned', /^2 bookings reassigned/);
 });
 
 test('a confirmation sent after a move', async ({ backend, captureEmail }) => {

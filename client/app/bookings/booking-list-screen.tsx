@@ -14,6 +14,8 @@ interface BookingListScreenProps {
   bookingQuery: Partial<BookingQuery>;
   emptyTitle: string;
   emptyMessage: string;
+  /** Shown while there are bookings. */
+  footer?: ReactNode;
 }
 
 /** A pushed screen of bookings to act on. When none is left, it offers to go back. */
@@ -22,11 +24,17 @@ export function BookingListScreen({
   bookingQuery,
   emptyTitle,
   emptyMessage,
+  footer,
 }: BookingListScreenProps): ReactNode {
   const navigation = useStackNavigation();
   const query = useBookingPages(bookingQuery);
+  const hasBookings = query.data?.pages.some(({ items }) => items.length > 0);
   return (
-    <Screen header={<StackHeader title={title} />} query={query}>
+    <Screen
+      footer={hasBookings && footer}
+      header={<StackHeader title={title} />}
+      query={query}
+    >
       <QueryView
         query={query}
         subject="these bookings"

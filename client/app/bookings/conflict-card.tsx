@@ -52,7 +52,7 @@ export function ConflictCard({ booking, nowMs }: ConflictCardProps): ReactNode {
   );
 }
 
-function ConflictActions({ booking }: { booking: Booking }): ReactNode {
+export function ConflictActions({ booking }: { booking: Booking }): ReactNode {
   const navigation = useStackNavigation();
   const { openSheet } = useSheet();
   const customerLabel = getCustomerLabel(booking);

@@ -1,6 +1,7 @@
 import { getCustomerLabel, type Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Avatar } from '@/components/display/avatar';
+import { IconCircle } from '@/components/display/icon-circle';
 import { Notice } from '@/components/feedback/notice';
 import { QueryView } from '@/components/feedback/query-view';
 import { InlineSkeleton } from '@/components/feedback/skeleton';
@@ -11,6 +12,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import type { StackParams } from '@/navigation/types';
+import { HANDOVER_LABEL, useOpenHandover } from '../cover/use-open-handover';
 import { mergePages } from './list/merge-pages';
 
 const PREVIEW_ROW_COUNT = 3;
@@ -22,6 +24,7 @@ export function UpcomingBookingsPreview({
   filter: StackParams['UpcomingBookings'];
 }): ReactNode {
   const navigation = useStackNavigation();
+  const openHandover = useOpenHandover(filter.staffId);
   const query = useBookingPages({ ...filter, upcoming: true });
   const bookings = mergePages(query.data?.pages ?? []);
 
@@ -48,6 +51,14 @@ export function UpcomingBookingsPreview({
                 title="See all"
                 value={`${bookings.length}${query.hasNextPage ? '+' : ''}`}
                 onPress={() => navigation.navigate('UpcomingBookings', filter)}
+              />
+            )}
+            {openHandover && (
+              <Row
+                title={HANDOVER_LABEL}
+                leading={<IconCircle icon="users" tone="primary" />}
+                requiresNetwork
+                onPress={openHandover}
               />
             )}
           </RowGroup>

@@ -31,6 +31,13 @@ export function WorkSection({
           leading={<RowIcon icon="calendar" tone="blue" />}
           onPress={() => navigation.navigate('UpcomingBookings', { staffId })}
         />
+        {canManage && (
+          <Row
+            title="Cover an absence"
+            leading={<RowIcon icon="users" />}
+            onPress={() => navigation.navigate('Cover', { staffId })}
+          />
+        )}
         <WorkPhotosRow staffId={staffId} />
       </RowGroup>
     </Section>

@@ -24,6 +24,7 @@ const BOOKING_QUERY_NAMES = new Set<unknown>([
   'booking',
   'booking-conflicts',
   'booking-pages',
+  'cover-proposal',
   'customers',
   'day-bookings',
   'insights',

@@ -5,6 +5,7 @@ import { getKeyName, getShopKey } from '@/services/query-keys';
 /** The queries that hold a part of the schedule, or figures that follow from it. */
 const SCHEDULE_QUERY_NAMES = new Set<unknown>([
   'booking-conflicts',
+  'cover-proposal',
   'date-hours',
   'days-off',
   'hours',

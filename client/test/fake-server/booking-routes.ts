@@ -35,7 +35,7 @@ export function listVisibleBookings(shop) {
     .sort((first, second) => first.startAt.localeCompare(second.startAt));
 }
 
-function toScheduledBooking(booking) {
+export function toScheduledBooking(booking) {
   return { ...booking, startMs: Date.parse(booking.startAt) };
 }
 

@@ -14,6 +14,7 @@ import { importRoutes } from './import-routes';
 import { insightsRoutes } from './insights-routes';
 import { pageRoutes } from './page-routes';
 import { photoRoutes } from './photo-routes';
+import { reassignmentRoutes } from './reassignment-routes';
 import { scheduleRoutes } from './schedule-routes';
 import { shopRoutes } from './shop-routes';
 import { staffRoutes } from './staff-routes';
@@ -38,6 +39,7 @@ const routes = {
   ...accessCodeRoutes,
   ...bookingRoutes,
   ...calendarFeedRoutes,
+  ...reassignmentRoutes,
   ...classRoutes,
   ...chatRoutes,
   ...customerRoutes,

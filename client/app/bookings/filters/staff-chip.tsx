@@ -1,3 +1,4 @@
+import type { StaffMember } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Chip } from '@/components/controls/chip';
 import { Avatar } from '@/components/display/avatar';
@@ -9,6 +10,20 @@ import { useSheet } from '@/hooks/use-sheet';
 interface StaffChipProps {
   staffId: string | null;
   onChange: (staffId: string | null) => void;
+}
+
+export function toStaffOption({
+  id,
+  displayName,
+  title,
+  photoId,
+}: StaffMember): Option<string> {
+  return {
+    value: id,
+    label: displayName,
+    detail: title,
+    leading: <Avatar name={displayName} photoId={photoId} />,
+  };
 }
 
 /** Renders nothing until the staff have loaded. */
@@ -23,12 +38,7 @@ export function StaffChip({ staffId, onChange }: StaffChipProps): ReactNode {
       label: 'Everyone',
       leading: <IconCircle icon="users" tone="neutral" />,
     },
-    ...staff.map(({ id, displayName, title, photoId }) => ({
-      value: id,
-      label: displayName,
-      detail: title,
-      leading: <Avatar name={displayName} photoId={photoId} />,
-    })),
+    ...staff.map(toStaffOption),
   ];
   const selectedMember = staff.find(({ id }) => id === staffId);
   return (

@@ -9,12 +9,18 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { spacing } from '@/theme';
 import { useStyles } from './day-section-list-styles';
-import { formatSectionCount, groupByDay } from './day-sections';
+import {
+  formatSectionCount,
+  groupByDay,
+  type DaySection,
+} from './day-sections';
 
 interface DaySectionListProps {
   /** Sorted by start, in either direction. */
   bookings: Booking[];
   renderBooking: (booking: Booking) => ReactNode;
+  /** The text beside a day's title; by default its number of bookings. */
+  describeSection?: (section: DaySection) => string;
   emptyState: ReactElement;
   header?: ReactElement | null;
   footer?: ReactElement | null;
@@ -27,6 +33,7 @@ interface DaySectionListProps {
 export function DaySectionList({
   bookings,
   renderBooking,
+  describeSection = formatSectionCount,
   emptyState,
   header,
   footer,
@@ -56,7 +63,7 @@ export function DaySectionList({
             title={formatter.formatRelativeDate(section.key, today)}
             trailing={
               <Text variant="detail" isDense>
-                {formatSectionCount(section)}
+                {describeSection(section)}
               </Text>
             }
           />

@@ -1,0 +1,82 @@
+import { formatDuration, getCustomerLabel, type Booking } from '@dayline/core';
+import type { ReactNode } from 'react';
+import { ButtonPair } from '@/components/controls/button-pair';
+import { Avatar } from '@/components/display/avatar';
+import { Badge } from '@/components/display/badge';
+import { OptionSheet } from '@/components/sheets/option-sheet';
+import { useSheet } from '@/hooks/use-sheet';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import { TimedCard } from '../bookings/list/timed-card';
+
+interface ClassProps {
+  /** Any one of `attendees`. */
+  booking: Booking;
+  attendees: Booking[];
+}
+
+export function ClassCoverCard({
+  booking: { serviceId, serviceName, staffId, staffName, startAt, durationMin },
+  attendees,
+  footer,
+}: ClassProps & { footer: ReactNode }): ReactNode {
+  const navigation = useStackNavigation();
+  return (
+    <TimedCard
+      startAt={startAt}
+      title={serviceName}
+      tone="primary"
+      statusLabel="Class"
+      badge={<Badge label="Class" tone="primary" />}
+      details={[
+        `${attendees.length} bookings`,
+        formatDuration(durationMin),
+        staffName,
+      ]}
+      footer={footer}
+      onPress={() =>
+        navigation.navigate('ClassAttendees', { serviceId, staffId, startAt })
+      }
+    />
+  );
+}
+
+/** A class is cancelled as a whole, and rescheduled one attendee at a time. */
+export function ClassActions({ booking, attendees }: ClassProps): ReactNode {
+  const navigation = useStackNavigation();
+  const { openSheet } = useSheet();
+  const attendeeSheet = (
+    <OptionSheet
+      title="Who do you want to reschedule?"
+      options={attendees.map((attendee) => ({
+        value: attendee.id,
+        label: getCustomerLabel(attendee),
+        leading: <Avatar name={attendee.customerName} />,
+      }))}
+      value={undefined}
+      onSelect={(bookingId: string) =>
+        navigation.navigate('Reschedule', { bookingId })
+      }
+    />
+  );
+  return (
+    <ButtonPair
+      size="small"
+      leading={{
+        variant: 'outline',
+        label: 'Cancel class',
+        accessibilityLabel: `Cancel ${booking.serviceName}`,
+        onPress: () =>
+          navigation.navigate('ClassAttendees', {
+            serviceId: booking.serviceId,
+            staffId: booking.staffId,
+            startAt: booking.startAt,
+          }),
+      }}
+      trailing={{
+        label: 'Reschedule',
+        accessibilityLabel: `Reschedule ${booking.serviceName}`,
+        onPress: () => openSheet(attendeeSheet),
+      }}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+import { createCoverShop, openCover } from '@/test/open-cover';
+import { openStaffEditor } from '@/test/open-staff-profile';
+import { pressControl } from '@/test/render-app';
+
+async function chooseColleague(name) {
+  await pressControl(/^Nora Whitfield: .+ Change$/);
+  await pressControl(name, 'radio');
+}
+
+it('applies the colleague whom the manager chose instead', async () => {
+  const { shop, imani, booking } = createCoverShop();
+  await openCover(shop);
+
+  await chooseColleague(/Imani/);
+  await pressControl('Reassign 1 booking');
+
+  await screen.findByText('Theo has no upcoming bookings left on these dates.');
+  expect(booking.staffId).toBe(imani.id);
+});
+
+it('offers Reschedule for a booking that is left as it is', async () => {
+  await openCover(createCoverShop().shop);
+
+  await chooseColleague(/Leave as it is/);
+
+  await screen.findByRole('button', { name: 'Reschedule Nora Whitfield' });
+  expect(screen.queryByText(/^Reassign/)).not.toBeOnTheScreen();
+});
+
+it('shows a class as one choice', async () => {
+  const { shop, theo, addBooking } = createCoverShop({ capacity: 3 });
+  addBooking(theo, '10:00', { customerName: 'Leo Park' });
+
+  await openCover(shop);
+
+  expect(screen.getAllByText('Goes to Maya')).toHaveLength(1);
+  expect(screen.getByText('Reassign 2 bookings')).toBeOnTheScreen();
+});
+
+it('says why a proposal was refused, and shows the new one', async () => {
+  const { shop, maya, addBooking } = createCoverShop();
+  await openCover(shop);
+  addBooking(maya, '10:00');
+
+  await pressControl('Reassign 1 booking');
+
+  await screen.findByText(/^A colleague is no longer free/);
+  expect(await screen.findByText('Goes to Imani')).toBeOnTheScreen();
+});
+
+it('retries with the choice that was made after the failure', async () => {
+  const { shop, imani, booking } = createCoverShop();
+  await openCover(shop);
+  const restoreRoute = shop.server.failRoute('POST /shops/:id/reassignments');
+  await pressControl('Reassign 1 booking');
+  await screen.findByText(/^Couldn't reassign/);
+  restoreRoute();
+  await chooseColleague(/Imani/);
+
+  await pressControl('Retry');
+
+  await screen.findByText('1 booking reassigned');
+  expect(booking.staffId).toBe(imani.id);
+});
+
+it('adds the missing day off', async () => {
+  const { shop, theo } = createCoverShop();
+  await openCover(shop);
+
+  await pressControl('Add day off');
+
+  await screen.findByText('Added the day off');
+  expect(screen.queryByText(/can still be booked/)).not.toBeOnTheScreen();
+  expect(shop.daysOff).toMatchObject([
+    { staffId: theo.id, startDate: '2027-06-07', endDate: '2027-06-07' },
+  ]);
+});
+
+it('hands over all dates from the list of upcoming bookings', async () => {
+  const { shop, theo } = createCoverShop();
+  shop.addBooking({ staffId: theo.id, startAt: '2027-09-01T10:00:00-04:00' });
+  await openStaffEditor(shop, /Theo/);
+  await pressControl('Upcoming bookings');
+
+  await pressControl('Hand over to colleagues');
+
+  expect(await screen.findByText('Reassign 2 bookings')).toBeOnTheScreen();
+});
