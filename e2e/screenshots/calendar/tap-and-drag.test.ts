@@ -71,6 +71,7 @@ test('a week, and a drag to another date', async ({ page, backend }) => {
   await pressControl(page, 'Hide summary');
   await pressControl(page, 'Week view');
   await page.getByRole('button', { name: 'Monday, Jan 4' }).waitFor();
+  await getBlock(page, /^Nora Whitfield.*Confirmed$/).waitFor();
   await captureScreen(page, 'timeline', 'week');
 
   await dragBlock(page, getBlock(page, /^Nora Whitfield.*Confirmed$/), {
@@ -79,12 +80,12 @@ test('a week, and a drag to another date', async ({ page, backend }) => {
   });
   await expect(page.getByLabel(/^Chosen time, 11:30/)).toBeVisible();
   await captureScreen(page, 'timeline', 'week-dragging');
-  await captureCrowdedScreen(page, 'timeline', 'week-crowded');
 });
 
 test('12 staff, scrolled sideways', async ({ page, backend }) => {
   await launchApp(page, await createCrowdedShop(backend));
   await closeSetupChecklist(page);
+  await pressControl(page, 'Hide summary');
   await getBlock(page, /with Maya, 11:05/).hover();
   await page.mouse.wheel(60, 0);
   await expect(page.getByRole('button', { name: /^Stylist 3/ })).toBeInViewport(

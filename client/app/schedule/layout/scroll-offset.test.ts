@@ -20,15 +20,19 @@ it('keeps what lies above contentBottom in view', () => {
 });
 
 describe('convertScrollOffset', () => {
-  function listHours(firstHour) {
+  function listHours(firstHour, hourHeight = 90) {
     return [0, 1, 2, 3].map((index) => ({
       hour: firstHour + index,
-      top: index * 90,
+      top: index * hourHeight,
     }));
   }
 
   it('keeps the time on an axis that starts earlier', () => {
     expect(convertScrollOffset(100, listHours(9), listHours(8))).toBe(190);
+  });
+
+  it('keeps the time on an axis that is stretched less', () => {
+    expect(convertScrollOffset(200, listHours(9, 400), listHours(9))).toBe(45);
   });
 
   it('gives the top of an axis that starts after the time', () => {

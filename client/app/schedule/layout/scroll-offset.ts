@@ -44,5 +44,16 @@ export function convertScrollOffset(
   const previous = previousHours.filter(({ top }) => top <= offset).at(-1);
   if (!previous) return 0;
   const current = hours.filter(({ hour }) => hour <= previous.hour).at(-1);
-  return current ? current.top + offset - previous.top : 0;
+  if (!current) return 0;
+  // Short bookings stretch an hour, so its height can differ.
+  const previousHeight = getHourHeight(previous, previousHours);
+  const fraction =
+    previousHeight > 0 ? (offset - previous.top) / previousHeight : 0;
+  return current.top + fraction * getHourHeight(current, hours);
+}
+
+/** The last of `hours` ends the axis, and has no height. */
+function getHourHeight(hour: HourLayout, hours: HourLayout[]): number {
+  const next = hours[hours.indexOf(hour) + 1];
+  return next ? next.top - hour.top : 0;
 }

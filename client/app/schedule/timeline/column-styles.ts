@@ -1,6 +1,7 @@
 import { createStyles } from '@/theme';
 
 export const useStyles = createStyles((colors) => ({
+  columns: { flexDirection: 'row' },
   background: { flex: 1 },
   divider: { flex: 1, width: 1, backgroundColor: colors.border, opacity: 0.7 },
   frame: { position: 'absolute' },

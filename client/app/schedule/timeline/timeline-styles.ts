@@ -6,5 +6,4 @@ export const useStyles = createStyles((colors) => ({
   content: { paddingVertical: GRID_INSET },
   viewport: { marginLeft: AXIS_WIDTH },
   viewportContent: { paddingRight: TRAILING_INSET },
-  columns: { flexDirection: 'row' },
 }));

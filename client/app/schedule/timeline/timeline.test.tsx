@@ -17,7 +17,8 @@ describe('a tap on free time', () => {
     const shop = createOpenShop();
     const app = await openTimeline(shop);
     await tapFreeTime({ staffId: shop.staff[0].id, hour });
-    return { ...app, shop };
+    await screen.findByRole('button', { name: 'Block time' });
+    return app;
   }
 
   it('snaps to the start above it', async () => {

@@ -13,12 +13,10 @@ import {
   type TimelineView,
 } from '../layout/timeline-view';
 import type { DaySchedule } from '../use-day-schedule';
-import { Column } from './column';
 import { ColumnHeaders } from './column-headers';
+import { Columns } from './columns';
 import { ColumnsSkeleton } from './columns-skeleton';
 import { EmptyDayPrompt } from './empty-day-prompt';
-import { DragOverlay } from './gestures/drag-overlay';
-import { TargetOutline } from './gestures/target-outline';
 import { useBookingDrag } from './gestures/use-booking-drag';
 import { useFreeTimeTap } from './gestures/use-free-time-tap';
 import { useSwipe, type SwipeStep } from './gestures/use-swipe';
@@ -84,12 +82,8 @@ export function Timeline({
     opacity: 1 - Math.abs(slideX.get()) / viewportWidth,
     transform: [{ translateX: slideX.get() }],
   }));
-  const { tappedTime, openFreeTime } = useFreeTimeTap();
-  const { dragGesture, drag, position } = useBookingDrag(
-    layout,
-    horizontal,
-    vertical,
-  );
+  const freeTimeTap = useFreeTimeTap();
+  const bookingDrag = useBookingDrag(layout, horizontal, vertical);
 
   return (
     <View style={styles.timeline}>
@@ -115,7 +109,7 @@ export function Timeline({
             <TimeAxis
               hours={hours}
               now={nowTop === null ? null : { top: nowTop, startMs: now.nowMs }}
-              target={drag?.target ?? tappedTime}
+              target={bookingDrag.drag?.target ?? freeTimeTap.tappedTime}
               scrollY={vertical.offset}
             />
             <GestureDetector gesture={scrollGesture} touchAction="manipulation">
@@ -131,37 +125,18 @@ export function Timeline({
                 style={styles.viewport}
                 contentContainerStyle={styles.viewportContent}
               >
-                <Animated.View style={[styles.columns, slideStyle]}>
+                <Animated.View style={slideStyle}>
                   {isLoading ? (
                     <ColumnsSkeleton layout={layout} />
                   ) : (
-                    <GestureDetector
-                      gesture={dragGesture}
-                      touchAction="manipulation"
-                    >
-                      <View style={styles.columns}>
-                        {columns.map((column) => (
-                          <Column
-                            key={`${column.date} ${column.member.id}`}
-                            layout={column}
-                            nowMs={now.nowMs}
-                            nowTop={column.date === now.today ? nowTop : null}
-                            scrollY={vertical.offset}
-                            onTapFreeTime={openFreeTime}
-                          />
-                        ))}
-                        {tappedTime && (
-                          <TargetOutline frame={tappedTime.frame} />
-                        )}
-                        {drag && (
-                          <DragOverlay
-                            layout={layout}
-                            drag={drag}
-                            {...position}
-                          />
-                        )}
-                      </View>
-                    </GestureDetector>
+                    <Columns
+                      layout={layout}
+                      now={now}
+                      nowTop={nowTop}
+                      scrollY={vertical.offset}
+                      freeTimeTap={freeTimeTap}
+                      bookingDrag={bookingDrag}
+                    />
                   )}
                 </Animated.View>
               </Animated.ScrollView>

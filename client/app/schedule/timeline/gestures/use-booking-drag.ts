@@ -31,7 +31,7 @@ export interface Drag {
   isDropped: boolean;
 }
 
-interface BookingDrag {
+export interface BookingDrag {
   dragGesture: PanGesture;
   drag: Drag | null;
   /** The top left corner of the lifted block. */
