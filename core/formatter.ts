@@ -38,6 +38,8 @@ const DATE_STYLES = {
   shortWithYear: { month: 'short', day: 'numeric', year: 'numeric' },
   /** January 2027 */
   month: { month: 'long', year: 'numeric' },
+  /** Jan 2027 */
+  shortMonth: { month: 'short', year: 'numeric' },
   /** J */
   narrowMonth: { month: 'narrow' },
   /** 2027 */

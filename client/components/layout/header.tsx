@@ -65,7 +65,13 @@ export function TabHeader({
   return (
     <View style={[styles.tabHeader, { marginTop: insets.top }]}>
       <View style={styles.tabTitles}>
-        <Text variant="title" role="heading" isDense>
+        <Text
+          variant="title"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          isDense
+        >
           {title}
         </Text>
         {subtitle}
