@@ -57,6 +57,24 @@ describe('createBookingSchema', () => {
     ]);
   });
 
+  it('accepts a walk-in with an empty name', () => {
+    expect(
+      listIssues(createBookingSchema, { ...request, customerName: '' }),
+    ).toEqual([]);
+  });
+
+  it.each([
+    { customerPhone: '503 555 0142' },
+    { customerEmail: 'maya@example.com' },
+    { customerProfileId: SERVICE_ID },
+  ])('requires a name with %j', (contact) => {
+    const body = { ...request, ...contact, customerName: '' };
+
+    expect(listIssues(createBookingSchema, body)).toEqual([
+      'customerName name_required',
+    ]);
+  });
+
   it('drops a price and a status that the caller sends', () => {
     const body = { ...request, priceMinor: 0, status: 'completed' };
 

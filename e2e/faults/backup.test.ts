@@ -79,6 +79,21 @@ async function createBookingWithChat(server) {
   return { id, conversationId };
 }
 
+async function createCalendarRows(api) {
+  await api.createTimeBlock(shop.id, {
+    staffId: shop.staffId,
+    startAt: toStartAt('13:00'),
+    endAt: toStartAt('14:00'),
+    label: 'Lunch',
+  });
+  await api.replaceDateHours(shop.id, {
+    staffId: null,
+    date: toStartAt('13:00').slice(0, 10),
+    ranges: [{ openMin: 480, closeMin: 1320 }],
+    workingStaffIds: [shop.staffId],
+  });
+}
+
 async function replaceShopPhoto(api) {
   const [oldPhoto] = (await api.listPhotos(shop.id, {})).items;
   await api.uploadPhoto(shop.id, { kind: 'shop' }, await createPhotoFile());
@@ -104,7 +119,9 @@ async function readShop(server) {
       .flatMap(({ url, thumbnailUrl }) => [url, thumbnailUrl])
       .map((path) => readFileBytes(server, path)),
   );
-  return { bookings, messages, photos, files };
+  const { items: timeBlocks } = await api.listTimeBlocks(shop.id, {});
+  const { items: dateHours } = await api.listDateHours(shop.id, {});
+  return { bookings, messages, photos, files, timeBlocks, dateHours };
 }
 
 beforeAll(async () => {
@@ -116,6 +133,7 @@ beforeAll(async () => {
   const server = await source.startServer();
   shop = await createPublishedShop(source, server);
   booking = await createBookingWithChat(server);
+  await createCalendarRows(createApi(server, shop.ownerToken));
   await writeFile(join(source.photoDirectory, STRAY_FILE_NAME), '');
   await changeDuringDump(
     source,
@@ -146,6 +164,8 @@ describe('a server restored from a backup during which a photo was replaced', ()
     ['messages', 1],
     ['photos', 2],
     ['files', 4],
+    ['timeBlocks', 1],
+    ['dateHours', 1],
   ])('has the same %s', (name, count) => {
     expect(restored[name]).toEqual(expected[name]);
     expect(restored[name]).toHaveLength(count);

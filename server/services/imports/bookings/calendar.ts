@@ -1,11 +1,12 @@
 import {
   addDays,
   chooseFreeStaff,
-  getDateInterval,
+  getDayInterval,
   getOccupiedInterval,
   getWorkingIntervals,
   isWithinAnyInterval,
   listOccupancies,
+  narrowSchedule,
   resolveZonedDay,
   toWallClock,
   type Interval,
@@ -13,6 +14,7 @@ import {
   type ScheduledBooking,
   type SlotRuleInput,
   type StaffDay,
+  type ZonedDay,
 } from '@dayline/core';
 
 interface SeatRequest extends Pick<SlotRuleInput, 'staffIds' | 'partySize'> {
@@ -22,7 +24,9 @@ interface SeatRequest extends Pick<SlotRuleInput, 'staffIds' | 'partySize'> {
 
 interface CalendarDay {
   date: string;
+  zonedDay: ZonedDay;
   endMs: number;
+  schedule: Schedule;
   staffDayById: Map<string, StaffDay>;
 }
 
@@ -74,23 +78,29 @@ export class BookingCalendar {
   }
 
   private getDay(date: string): CalendarDay {
-    const day = this.dayByDate.get(date) ?? {
-      date,
-      endMs: getDateInterval(date, this.schedule.timezone).endMs,
-      staffDayById: new Map(),
-    };
+    const day = this.dayByDate.get(date) ?? this.createDay(date);
     this.dayByDate.set(date, day);
     return day;
   }
 
+  private createDay(date: string): CalendarDay {
+    const zonedDay = resolveZonedDay(date, this.schedule.timezone);
+    return {
+      date,
+      zonedDay,
+      endMs: getDayInterval(zonedDay).endMs,
+      schedule: narrowSchedule(this.schedule, zonedDay),
+      staffDayById: new Map(),
+    };
+  }
+
   private getStaffDay(day: CalendarDay, staffId: string): StaffDay {
-    const { schedule } = this;
     const staffDay = day.staffDayById.get(staffId) ?? {
       staffId,
       workingIntervals: getWorkingIntervals(
-        schedule,
+        day.schedule,
         staffId,
-        resolveZonedDay(day.date, schedule.timezone),
+        day.zonedDay,
       ),
       occupancies: [],
     };
