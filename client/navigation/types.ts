@@ -7,8 +7,8 @@ import type {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParams = {
-  /** `date` is the day to show; today by default. */
-  Today: { date?: string } | undefined;
+  /** `date` is the day to show; today by default. The timeline scrolls to `bookingId`. */
+  Today: { date?: string; bookingId?: string } | undefined;
   /** `requests` lists every pending booking, overdue ones included. */
   Bookings: { preset?: 'requests' } | undefined;
   Messages: undefined;

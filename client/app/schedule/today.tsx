@@ -35,6 +35,11 @@ export function TodayScreen(props: TabScreenProps<'Today'>): ReactNode {
     memberships: useMemberships(),
   });
   const weekStaffId = period.range.staffId;
+  const bookingId = props.route.params?.bookingId;
+
+  function clearBookingId(): void {
+    props.navigation.setParams({ bookingId: undefined });
+  }
 
   function openColumn({ date, staffId }: ColumnKey): void {
     if (weekStaffId) period.showDay(date);
@@ -72,6 +77,11 @@ export function TodayScreen(props: TabScreenProps<'Today'>): ReactNode {
               view={view}
               isLoading={viewQuery.isPlaceholder}
               now={now}
+              revealRequest={
+                bookingId
+                  ? { bookingId, onRevealed: clearBookingId }
+                  : undefined
+              }
               onRefresh={query.refetch}
               onSwipe={period.shiftPeriod}
               onPressColumn={openColumn}

@@ -13,7 +13,6 @@ import {
   type TimeBlock,
 } from '@dayline/core';
 import {
-  skipToken,
   useQueries,
   useQuery,
   type QueryClient,
@@ -116,10 +115,8 @@ function usePastDateHours(
   };
   return useQuery({
     queryKey: getShopKey(shopId, 'past-date-hours', dates),
-    queryFn:
-      from < today
-        ? async () => (await api.listDateHours(shopId, dates)).items
-        : skipToken,
+    queryFn: async () => (await api.listDateHours(shopId, dates)).items,
+    enabled: from < today,
   });
 }
 

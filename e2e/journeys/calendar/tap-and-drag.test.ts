@@ -95,3 +95,21 @@ test('a swipe changes the day and keeps the time in view', async ({
   await expect(page.getByRole('heading', { name: /Jan 7/ })).toBeVisible();
   await expect.poll(() => lunch.boundingBox()).toEqual(todayBox);
 });
+
+test('a tap on free time starts a booking with the person and time filled in', async ({
+  page,
+  backend,
+}) => {
+  await openWithBooking(page, backend);
+  const block = getBlock(page, NORA_BLOCK);
+  await block.hover();
+  const { x, y } = await block.boundingBox();
+
+  await page.touchscreen.tap(x + COLUMN_WIDTH * 1.5, y + HOUR_HEIGHT + 5);
+  const sheet = page.getByRole('dialog', { name: /^Today, 12:00/ });
+  await sheet.getByRole('button', { name: 'New booking' }).click();
+  await pressControl(page, /^Cut and finish/);
+
+  await expect(getVisibleText(page, /12:00\sPM/)).toBeVisible();
+  await expect(getVisibleText(page, /^Theo · /)).toBeVisible();
+});

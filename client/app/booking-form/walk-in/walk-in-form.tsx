@@ -85,7 +85,10 @@ export function WalkInForm({
 
   function showStartedBooking(booking: Booking): void {
     allowLeaving();
-    const params = { date: formatter.getDate(booking.startAt) };
+    const params = {
+      date: formatter.getDate(booking.startAt),
+      bookingId: booking.id,
+    };
     navigation.popTo('Tabs', { screen: 'Today', params });
     showToast({
       kind: 'success',

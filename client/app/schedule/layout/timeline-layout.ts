@@ -7,6 +7,7 @@ import {
   type Interval,
   type ZonedDay,
 } from '@dayline/core';
+import type { ScheduleEntry } from '../entries';
 import { toAxisInterval, type Axis } from './axis';
 import { listClosedPeriods } from './closed-periods';
 import {
@@ -38,6 +39,13 @@ export interface BlockLayout {
   /** Relative to the column. */
   frame: Frame;
   bufferHeight: number;
+}
+
+interface EntryLayout {
+  entry: ScheduleEntry;
+  columnIndex: number;
+  /** Relative to the first column. */
+  frame: Frame;
 }
 
 export interface ClosedLayout extends VerticalSpan {
@@ -151,6 +159,25 @@ export function getColumnSpan(
   interval: Interval,
 ): VerticalSpan {
   return getSpan(scale, toAxisInterval(axis, zonedDay, interval));
+}
+
+export function listEntryBlocks({ columns }: TimelineLayout): EntryLayout[] {
+  return columns.flatMap((column, columnIndex) =>
+    column.blocks.flatMap(({ item, frame }) => {
+      if (item.kind !== 'entry') return [];
+      const left = column.left + frame.left;
+      return { entry: item.entry, columnIndex, frame: { ...frame, left } };
+    }),
+  );
+}
+
+export function findBookingBlock(
+  layout: TimelineLayout,
+  bookingId: string,
+): EntryLayout | undefined {
+  return listEntryBlocks(layout).find(
+    ({ entry }) => entry.booking.id === bookingId,
+  );
 }
 
 /** Lists what the axis must enclose. A time block that shows within the opening hours is clipped instead. */

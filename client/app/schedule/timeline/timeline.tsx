@@ -23,6 +23,7 @@ import { useSwipe, type SwipeStep } from './gestures/use-swipe';
 import { AXIS_WIDTH, GRID_INSET, TRAILING_INSET } from './metrics';
 import { TimeAxis } from './time-axis';
 import { useStyles } from './timeline-styles';
+import { useRevealBooking, type RevealRequest } from './use-reveal-booking';
 import { useScrollAxis } from './use-scroll-axis';
 import { useScrollPosition } from './use-scroll-position';
 import { useTimelineLayout } from './use-timeline-layout';
@@ -33,6 +34,8 @@ interface TimelineProps {
   /** Set while `view` is still that of the period before. */
   isLoading?: boolean;
   now: Now;
+  /** A booking to scroll to. */
+  revealRequest?: RevealRequest;
   /** Sits above the time axis. */
   cornerButton: ReactNode;
   onRefresh: () => Promise<unknown>;
@@ -44,6 +47,7 @@ export function Timeline({
   view,
   isLoading = false,
   now,
+  revealRequest,
   cornerButton,
   onRefresh,
   onSwipe,
@@ -76,6 +80,7 @@ export function Timeline({
     nowMs: now.nowMs,
     contentBottom: hasClosed ? layout.contentBottom : undefined,
   });
+  useRevealBooking({ request: revealRequest, layout, horizontal, vertical });
 
   const { swipeGesture, scrollGesture, slideX } = useSwipe(horizontal, onSwipe);
   const slideStyle = useAnimatedStyle(() => ({

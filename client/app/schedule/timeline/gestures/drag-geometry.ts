@@ -1,6 +1,10 @@
 /** The arithmetic of a drag, in the coordinates of the columns' content. Worklets come before their callers, since they are not hoisted. */
 import type { SnapPoint } from '../../layout/snap-points';
-import type { Frame, TimelineLayout } from '../../layout/timeline-layout';
+import {
+  listEntryBlocks,
+  type Frame,
+  type TimelineLayout,
+} from '../../layout/timeline-layout';
 import { getDragRefusal } from './drag-rules';
 
 /** Auto-scroll starts this far from an edge of the viewport. */
@@ -40,20 +44,17 @@ export interface Point {
 }
 
 export function createDragGeometry(
-  { width, height, columns }: TimelineLayout,
+  layout: TimelineLayout,
   isOnline: boolean,
 ): DragGeometry {
-  const blocks = columns.flatMap((column, columnIndex) =>
-    column.blocks.flatMap(({ item, frame }) => {
-      if (item.kind !== 'entry') return [];
-      if (getDragRefusal(item.entry, isOnline)) return [];
-      return {
-        bookingId: item.entry.booking.id,
-        frame: { ...frame, left: column.left + frame.left },
-        origin: { columnIndex, top: frame.top, startMs: item.entry.startMs },
-      };
-    }),
-  );
+  const { width, height, columns } = layout;
+  const blocks = listEntryBlocks(layout)
+    .filter(({ entry }) => getDragRefusal(entry, isOnline) === null)
+    .map(({ entry, columnIndex, frame }) => ({
+      bookingId: entry.booking.id,
+      frame,
+      origin: { columnIndex, top: frame.top, startMs: entry.startMs },
+    }));
   return {
     width,
     height,

@@ -11,7 +11,10 @@ import { useMoveBooking } from '@/app/booking-form/move/use-move-booking';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { playLiftHaptic, playSelectionHaptic } from '@/services/haptics';
 import type { ScheduleEntry } from '../../entries';
-import type { TimelineLayout } from '../../layout/timeline-layout';
+import {
+  findBookingBlock,
+  type TimelineLayout,
+} from '../../layout/timeline-layout';
 import type { ScrollAxis } from '../use-scroll-axis';
 import {
   createDragGeometry,
@@ -55,7 +58,7 @@ export function useBookingDrag(
   );
 
   function liftBlock(block: DraggableBlock): void {
-    const entry = findEntry(layout, block.bookingId);
+    const entry = findBookingBlock(layout, block.bookingId)?.entry;
     if (!entry) return;
     playLiftHaptic();
     setDrag({ entry, block, target: block.origin, isDropped: false });
@@ -85,7 +88,7 @@ export function useBookingDrag(
     target: DropTarget,
   ): Promise<void> {
     // A live update may have removed the booking or the column during the drag.
-    const entry = findEntry(layout, block.bookingId);
+    const entry = findBookingBlock(layout, block.bookingId)?.entry;
     const column = layout.columns[target.columnIndex];
     if (!entry || !column || isSameTarget(target, block.origin)) {
       return returnBlock(block);
@@ -116,14 +119,4 @@ export function useBookingDrag(
     onDrop: (block, target) => void dropBlock(block, target),
   });
   return { dragGesture, drag, position: { left, top } };
-}
-
-function findEntry(
-  { columns }: TimelineLayout,
-  bookingId: string,
-): ScheduleEntry | undefined {
-  return columns
-    .flatMap(({ blocks }) => blocks)
-    .flatMap(({ item }) => (item.kind === 'entry' ? item.entry : []))
-    .find(({ booking }) => booking.id === bookingId);
 }
