@@ -8,6 +8,8 @@ const ANDROID_TESTS = [
   'app/notifications/*',
   // CalendarAppRows
   'app/calendar-feed/*',
+  // useContactLinks
+  'app/classes/actions/unreachable-list',
   // useHardwareBack
   'app/booking-form/new-booking',
 ];
