@@ -145,3 +145,28 @@ it('lists the first of ten services while the last is selected', async () => {
     screen.getByRole('radio', { name: /^Cut and finish/ }),
   ).toBeOnTheScreen();
 });
+
+describe('for a class on Wednesdays with Theo', () => {
+  function createClassShop() {
+    const { shop, theo } = createShop();
+    const startTimes = [{ staffId: theo.id, weekday: 3, startMin: 600 }];
+    Object.assign(shop.services[0], { capacity: 6, startTimes });
+    return shop;
+  }
+
+  it('says that Monday has no class and leads to the next one', async () => {
+    await openNewBooking(createClassShop());
+    await screen.findByText('No class on Mon, Jun 7');
+
+    await pressControl('Next class: Wed, Jun 9, 10:00 AM');
+
+    expect(await findRadio('10:00 AM, 6 seats left')).toBeChecked();
+  });
+
+  it('offers only its teacher', async () => {
+    await openNewBooking(createClassShop());
+
+    expect(await findRadio('Theo')).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'Maya' })).toBeNull();
+  });
+});

@@ -1,0 +1,131 @@
+import { screen } from '@testing-library/react-native';
+import { createOpenShop } from '@/test/create-shop';
+import { openBookings } from '@/test/open-bookings';
+import { createTwoPersonShop, toTodayInstant } from '@/test/placement';
+import { fillField, openShop, pressControl } from '@/test/render-app';
+
+const CREATE_ROUTE = 'POST /shops/:id/bookings';
+
+async function selectService(shop, time = '10:42') {
+  shop.server.nowMs = Date.parse(toTodayInstant(time));
+  await openShop(shop);
+  await pressControl('Walk-in');
+  await pressControl(/^Cut and finish/, 'radio');
+}
+
+async function startWalkIn() {
+  await pressControl('Start now');
+  await screen.findByText(/^Cut and finish started with/);
+}
+
+it('books the chosen person under the typed name', async () => {
+  const { shop } = createTwoPersonShop();
+  await selectService(shop);
+  await fillField('Customer name', 'June Alvarez');
+  await pressControl('Theo, Free', 'radio');
+
+  await startWalkIn();
+
+  expect(shop.bookings).toMatchObject([
+    { customerName: 'June Alvarez', isWalkIn: false, staffName: 'Theo' },
+  ]);
+});
+
+it('starts at the minute of the press', async () => {
+  const shop = createOpenShop();
+  await selectService(shop);
+  shop.server.nowMs = Date.parse(toTodayInstant('10:45'));
+
+  await startWalkIn();
+
+  expect(shop.bookings).toMatchObject([{ startAt: toTodayInstant('10:45') }]);
+});
+
+it('warns when the preselected person is outside their hours', async () => {
+  await selectService(createOpenShop(), '17:40');
+
+  expect(screen.getByText('This is outside opening hours.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Start now' })).toBeEnabled();
+});
+
+it('offers a later time when nobody is free', async () => {
+  const shop = createOpenShop();
+  shop.addBooking({ startAt: toTodayInstant('10:00') });
+  await selectService(shop);
+
+  await pressControl('Book a later time');
+
+  expect(
+    await screen.findByRole('heading', { name: 'New booking' }),
+  ).toBeOnTheScreen();
+});
+
+it('preselects a colleague when the person was just taken', async () => {
+  const { shop } = createTwoPersonShop();
+  await selectService(shop);
+  shop.addBooking({ startAt: toTodayInstant('10:42') });
+
+  await pressControl('Start now');
+
+  await screen.findByText('Maya is no longer free.');
+  expect(
+    await screen.findByRole('radio', { name: 'Theo, Free', checked: true }),
+  ).toBeOnTheScreen();
+});
+
+it('stores one unmoved booking when a lost response is retried', async () => {
+  const { shop } = createTwoPersonShop();
+  shop.server.loseNextResponse(CREATE_ROUTE);
+  await selectService(shop);
+  await pressControl('Start now');
+  await screen.findByText('Retry');
+
+  await startWalkIn();
+
+  expect(shop.bookings).toHaveLength(1);
+  expect(shop.bookings[0].events).toHaveLength(1);
+});
+
+describe('the detail of a walk-in', () => {
+  async function openNameEditor() {
+    const shop = createOpenShop();
+    const booking = shop.addBooking({
+      startAt: toTodayInstant('10:42'),
+      customerName: '',
+      isWalkIn: true,
+    });
+    await openBookings(shop);
+    await pressControl(/^Walk-in,/);
+    await pressControl('Add name');
+    return booking;
+  }
+
+  it('takes a name', async () => {
+    await openNameEditor();
+    await fillField('Customer name', 'June Alvarez');
+
+    await pressControl('Save');
+
+    await screen.findByRole('heading', { name: 'Booking' });
+    expect(screen.getByText('June Alvarez')).toBeOnTheScreen();
+  });
+
+  it('takes a note without a name', async () => {
+    const booking = await openNameEditor();
+    await fillField('Note', 'Red coat');
+
+    await pressControl('Save');
+
+    await screen.findByRole('heading', { name: 'Booking' });
+    expect(booking).toMatchObject({ note: 'Red coat', isWalkIn: true });
+  });
+
+  it('takes no phone number without a name', async () => {
+    await openNameEditor();
+    await fillField('Phone', '503 555 0142');
+
+    await pressControl('Save');
+
+    expect(await screen.findByText(/^Add a name to save/)).toBeOnTheScreen();
+  });
+});
