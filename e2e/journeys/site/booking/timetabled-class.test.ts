@@ -1,5 +1,5 @@
-import { CUSTOMER, listShopBookings } from '../../support/bookable-shop';
-import { expect, test } from '../../support/fixtures';
+import { CUSTOMER, listShopBookings } from '../../../support/bookable-shop';
+import { expect, test } from '../../../support/fixtures';
 import {
   chooseService,
   enterEmailedCode,
@@ -7,11 +7,11 @@ import {
   getOption,
   getSubmitButton,
   waitForBookingPage,
-} from '../../support/site/booking';
+} from '../../../support/site/booking';
 import {
   CLASS_START_AT,
   createTimetabledShop,
-} from '../../support/site/timetabled-shop';
+} from '../../../support/site/timetabled-shop';
 
 test('a customer books the last seats of a timetabled class', async ({
   sitePage,
