@@ -13,12 +13,6 @@ import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { SectionHeader } from '@/components/layout/section-header';
-import { useDayBookings } from '@/hooks/data/day-bookings';
-import { combineQueries } from '@/hooks/data/loadable';
-import { useSchedule } from '@/hooks/data/schedule';
-import { useServices } from '@/hooks/data/services';
-import { useStaff } from '@/hooks/data/staff';
-import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import type { ScreenProps } from '@/navigation/types';
 import { radius } from '@/theme';
@@ -27,19 +21,13 @@ import { CompleteClassButton } from './actions/complete-class-button';
 import { AttendeeRow } from './attendee-row';
 import { ClassCard } from './class-card';
 import { ClassNotice } from './class-notice';
-import { buildScheduledClass } from './scheduled-class';
+import { useScheduledClass } from './use-scheduled-class';
 
 export function ClassAttendeesScreen({
   route: { params },
 }: ScreenProps<'ClassAttendees'>): ReactNode {
-  const date = useFormatter().getDate(params.startAt);
-  const query = combineQueries({
-    bookings: useDayBookings(date),
-    services: useServices(),
-    staff: useStaff(),
-    schedule: useSchedule({ from: date, to: date }),
-  });
-  const scheduledClass = query.data && buildScheduledClass(params, query.data);
+  const query = useScheduledClass(params);
+  const scheduledClass = query.data;
   const hasConfirmed = scheduledClass?.attendees.some(
     ({ status }) => status === 'confirmed',
   );

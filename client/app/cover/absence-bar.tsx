@@ -55,7 +55,9 @@ export function AbsenceBar({
           }
         />
       </View>
-      <DatesChip dates={dates} onSelect={onSelectDates} />
+      <View style={styles.datesChip}>
+        <DatesChip dates={dates} onSelect={onSelectDates} />
+      </View>
     </View>
   );
 }

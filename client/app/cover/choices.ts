@@ -4,6 +4,7 @@ import {
   type CoverProposal,
   type GroupChoice,
 } from '@dayline/core';
+import { listUnreachable } from '../classes/scheduled-class';
 
 export interface CoverChoice extends GroupChoice {
   /** The group's first booking, which stands for it. */
@@ -48,4 +49,15 @@ export function listBookings(choices: GroupChoice[]): Booking[] {
 
 export function listCoveredBookings(choices: GroupChoice[]): Booking[] {
   return listBookings(choices.filter(({ staffId }) => staffId !== null));
+}
+
+/** Lists one of `bookings` for each customer who gets no email. */
+export function listUnreachableCustomers(bookings: Booking[]): Booking[] {
+  const bookingByCustomer = new Map(
+    listUnreachable(bookings).map((booking) => [
+      booking.customerProfileId ?? booking.id,
+      booking,
+    ]),
+  );
+  return [...bookingByCustomer.values()];
 }

@@ -7,6 +7,8 @@ import { OptionSheet } from '@/components/sheets/option-sheet';
 import { useSheet } from '@/hooks/use-sheet';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { TimedCard } from '../bookings/list/timed-card';
+import { CancelClassSheet } from '../classes/actions/cancel-class-sheet';
+import { useScheduledClass } from '../classes/use-scheduled-class';
 
 interface ClassProps {
   /** Any one of `attendees`. */
@@ -44,6 +46,12 @@ export function ClassCoverCard({
 export function ClassActions({ booking, attendees }: ClassProps): ReactNode {
   const navigation = useStackNavigation();
   const { openSheet } = useSheet();
+  const { serviceId, staffId, startAt } = booking;
+  const { data: scheduledClass } = useScheduledClass({
+    serviceId,
+    staffId,
+    startAt,
+  });
   const attendeeSheet = (
     <OptionSheet
       title="Who do you want to reschedule?"
@@ -65,12 +73,10 @@ export function ClassActions({ booking, attendees }: ClassProps): ReactNode {
         variant: 'outline',
         label: 'Cancel class',
         accessibilityLabel: `Cancel ${booking.serviceName}`,
+        isDisabled: !scheduledClass,
         onPress: () =>
-          navigation.navigate('ClassAttendees', {
-            serviceId: booking.serviceId,
-            staffId: booking.staffId,
-            startAt: booking.startAt,
-          }),
+          scheduledClass &&
+          openSheet(<CancelClassSheet scheduledClass={scheduledClass} />),
       }}
       trailing={{
         label: 'Reschedule',

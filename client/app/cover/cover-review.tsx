@@ -6,6 +6,7 @@ import {
 import { useMemo, useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryView } from '@/components/feedback/query-view';
+import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { Screen } from '@/components/layout/screen';
 import { useCoverProposal } from '@/hooks/data/reassignments';
 import { useNowMs } from '@/hooks/use-now';
@@ -52,6 +53,11 @@ export function CoverReview({
   );
   const { applyCover, isSaving, hasApplied } = useApplyCover(choices);
   const coveredBookings = listCoveredBookings(choices);
+  useDiscardGuard(
+    coveredBookings.some(({ id }) =>
+      edits.some(({ bookingId }) => bookingId === id),
+    ),
+  );
 
   function findChoices(bookings: Booking[]): CoverChoice[] {
     return choices.filter(({ booking }) => bookings.includes(booking));

@@ -12,6 +12,7 @@ export const useStyles = createStyles(() => ({
     paddingBottom: spacing.sm,
   },
   memberChip: { flexShrink: 1, minWidth: 96 },
+  datesChip: { maxWidth: '62%' },
   summary: {
     gap: spacing.md,
     paddingHorizontal: GUTTER,

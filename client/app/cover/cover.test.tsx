@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createCoverShop, openCover } from '@/test/open-cover';
 import { openStaffEditor } from '@/test/open-staff-profile';
-import { pressControl } from '@/test/render-app';
+import { fillField, pressControl } from '@/test/render-app';
 
 async function chooseColleague(name) {
   await pressControl(/^Nora Whitfield: .+ Change$/);
@@ -38,6 +38,37 @@ it('shows a class as one choice', async () => {
   expect(screen.getByText('Reassign 2 bookings')).toBeOnTheScreen();
 });
 
+it('cancels a class that no colleague teaches', async () => {
+  const { shop, theo, booking, addBooking } = createCoverShop({ capacity: 3 });
+  shop.services[0].staffIds = [theo.id];
+  addBooking(theo, '10:00', { customerEmail: 'leo@example.com' });
+  await openCover(shop);
+  const name = 'Cancel Cut and finish';
+  await screen.findByRole('button', { name, disabled: false });
+
+  await pressControl(name);
+  await fillField('Reason', 'Theo is ill');
+  await pressControl('Cancel class');
+
+  await screen.findByText(/^Theo has no upcoming bookings/);
+  expect(booking.status).toBe('cancelled_by_shop');
+});
+
+it('offers to text a customer who has no email', async () => {
+  const { shop, theo, addBooking } = createCoverShop();
+  addBooking(theo, '14:00', {
+    customerName: 'Leo Park',
+    customerPhone: '+12125550142',
+  });
+  await openCover(shop);
+
+  await pressControl('Reassign 2 bookings');
+
+  expect(
+    await screen.findByRole('button', { name: 'Text Leo Park' }),
+  ).toBeOnTheScreen();
+});
+
 it('says why a proposal was refused, and shows the new one', async () => {
   const { shop, maya, addBooking } = createCoverShop();
   await openCover(shop);
@@ -71,7 +102,7 @@ it('adds the missing day off', async () => {
   await pressControl('Add day off');
 
   await screen.findByText('Added the day off');
-  expect(screen.queryByText(/can still be booked/)).not.toBeOnTheScreen();
+  expect(screen.queryByText(/Can still be booked/)).not.toBeOnTheScreen();
   expect(shop.daysOff).toMatchObject([
     { staffId: theo.id, startDate: '2027-06-07', endDate: '2027-06-07' },
   ]);

@@ -19,7 +19,7 @@ export function DayOffOffer({ absence }: { absence: Absence }): ReactNode {
   const { today } = useNow();
   const { data: daysOff } = useDaysOff();
   const { save, isSaving } = useSaveDayOff(undefined);
-  const { id: staffId, displayName } = absence.member;
+  const staffId = absence.member.id;
   const dates = daysOff ? listBookableDates(absence, daysOff, today) : [];
   const startDate = dates[0];
   const endDate = dates.at(-1);
@@ -30,9 +30,7 @@ export function DayOffOffer({ absence }: { absence: Absence }): ReactNode {
   return (
     <Card style={styles.offer}>
       <View style={styles.offerTexts}>
-        <Text variant="label" numberOfLines={3}>
-          {displayName} can still be booked
-        </Text>
+        <Text variant="label">Can still be booked</Text>
         <Text variant="detail">
           {formatter.formatDateRange(startDate, endDate, today)}
         </Text>

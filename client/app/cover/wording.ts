@@ -4,16 +4,20 @@ import {
   type GroupChoice,
   type StaffMember,
 } from '@dayline/core';
-import { listBookings, listCoveredBookings } from './choices';
+import {
+  listBookings,
+  listCoveredBookings,
+  listUnreachableCustomers,
+} from './choices';
 
-/** "All covered" or "5 of 6 covered" */
+/** "Cover for all" or "Cover for 5 of 6" */
 export function describeCoverage(choices: GroupChoice[]): string {
   const bookingCount = listBookings(choices).length;
   const coveredCount = listCoveredBookings(choices).length;
   if (coveredCount === 0) return `${bookingCount} not covered`;
   return coveredCount === bookingCount
-    ? 'All covered'
-    : `${coveredCount} of ${bookingCount} covered`;
+    ? 'Cover for all'
+    : `Cover for ${coveredCount} of ${bookingCount}`;
 }
 
 /** Says who learns that `bookings` are reassigned. A customer with several counts once. */
@@ -21,11 +25,7 @@ export function describeNotifications(bookings: Booking[]): string {
   const emailCount = new Set(
     bookings.flatMap(({ customerId }) => customerId ?? []),
   ).size;
-  const noEmailCount = new Set(
-    bookings
-      .filter(({ customerId }) => customerId === null)
-      .map(({ id, customerProfileId }) => customerProfileId ?? id),
-  ).size;
+  const noEmailCount = listUnreachableCustomers(bookings).length;
   const told = `${formatCount(emailCount, 'customer')} ${emailCount === 1 ? 'gets' : 'get'} an email.`;
   const notTold = `${noEmailCount === 1 ? 'has' : 'have'} no email and won't be told.`;
   if (noEmailCount === 0) return told;

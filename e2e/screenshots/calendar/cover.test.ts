@@ -1,4 +1,4 @@
-import { getVisibleText, pressControl } from '../../support/app';
+import { getVisibleText, launchApp, pressControl } from '../../support/app';
 import { createBookableShop } from '../../support/bookable-shop';
 import { captureCrowdedScreen, captureScreen } from '../../support/capture';
 import { openCover } from '../../support/cover';
@@ -47,7 +47,7 @@ async function captureWithText(page, text, state) {
 
 test('review and apply', async ({ page, backend }) => {
   await openCover(page, await createAbsenceShop(backend), /Maya/);
-  await expect(getVisibleText(page, 'can still be booked')).toBeVisible();
+  await expect(getVisibleText(page, 'Can still be booked')).toBeVisible();
   await captureWithText(page, 'Reassign 2 bookings', 'default');
 
   await pressControl(page, /^Nora Whitfield: .+ Change$/);
@@ -111,8 +111,33 @@ test('loading and load failed', async ({ page, backend }) => {
   await captureWithText(page, "Couldn't load their bookings", 'load-failed');
 });
 
+test('from Today, for a customer with no email', async ({ page, backend }) => {
+  const shop = await createBookableShop(backend);
+  await shop.api.createBooking(shop.shopId, {
+    serviceId: shop.haircutId,
+    staffId: shop.theoId,
+    startAt: '2027-01-08T14:00:00-08:00',
+    customerName: 'Sam Ortiz',
+    customerPhone: '503 555 0142',
+  });
+  await launchApp(page, shop);
+  await pressControl(page, 'Calendar actions');
+  await pressControl(page, /Cover an absence/);
+  await captureWithText(page, 'Who is away?', 'staff');
+
+  await pressControl(page, /Theo/);
+  await pressControl(page, 'Reassign 1 booking');
+  await captureWithText(page, 'tell them yourself', 'no-email');
+});
+
 test('crowded', async ({ page, backend }) => {
   await openCover(page, await createCrowdedShop(backend), /Stylist 1 /);
   await expect(getVisibleText(page, /^Reassign \d/)).toBeVisible();
   await captureCrowdedScreen(page, 'cover');
+
+  await page
+    .getByLabel(/: Goes to /)
+    .first()
+    .scrollIntoViewIfNeeded();
+  await captureCrowdedScreen(page, 'cover', 'crowded-booking');
 });

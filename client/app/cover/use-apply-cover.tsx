@@ -1,8 +1,16 @@
-import { formatCount, toAssignments, type GroupChoice } from '@dayline/core';
+import {
+  formatCount,
+  toAssignments,
+  type Booking,
+  type GroupChoice,
+} from '@dayline/core';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useReassignBookings } from '@/hooks/data/reassignments';
+import { useCurrentShop } from '@/hooks/use-current-shop';
+import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
-import { listCoveredBookings } from './choices';
+import { UnreachedSheet } from '../classes/actions/unreachable-list';
+import { listCoveredBookings, listUnreachableCustomers } from './choices';
 
 interface CoverApplication {
   applyCover: () => void;
@@ -12,6 +20,8 @@ interface CoverApplication {
 
 /** After a refusal `useSave` reloads the proposal, so the toast asks for another look. */
 export function useApplyCover(choices: GroupChoice[]): CoverApplication {
+  const { shop } = useCurrentShop();
+  const { openSheet } = useSheet();
   const showToast = useShowToast();
   const { save, isSaving } = useReassignBookings();
   const [hasApplied, setHasApplied] = useState(false);
@@ -21,20 +31,30 @@ export function useApplyCover(choices: GroupChoice[]): CoverApplication {
     choicesRef.current = choices;
   }, [choices]);
 
+  function reportSuccess(bookings: Booking[]): void {
+    setHasApplied(true);
+    const message = `${formatCount(bookings.length, 'booking')} reassigned`;
+    const unreachable = listUnreachableCustomers(bookings);
+    if (unreachable.some(({ customerPhone }) => customerPhone)) {
+      const draft = `Your booking at ${shop.name} is now with another member of our team. The time stays the same.`;
+      openSheet(
+        <UnreachedSheet title={message} bookings={unreachable} draft={draft} />,
+      );
+    } else {
+      showToast({ kind: 'success', message });
+    }
+  }
+
   function reportRefusal(cause: string): void {
     const message = `${cause} Nothing was reassigned. Check the new plan.`;
     showToast({ kind: 'error', message });
   }
 
   function applyCover(): void {
-    const bookingCount = listCoveredBookings(choicesRef.current).length;
-    if (bookingCount === 0) return;
+    const bookings = listCoveredBookings(choicesRef.current);
+    if (bookings.length === 0) return;
     save(toAssignments(choicesRef.current), {
-      onSuccess: () => {
-        setHasApplied(true);
-        const message = `${formatCount(bookingCount, 'booking')} reassigned`;
-        showToast({ kind: 'success', message });
-      },
+      onSuccess: () => reportSuccess(bookings),
       onRefusal: {
         slot_taken: () => reportRefusal('A colleague is no longer free.'),
         invalid_transition: () => reportRefusal('A booking has just changed.'),
