@@ -1,50 +1,80 @@
 import { screen } from '@testing-library/react-native';
-import { createOpenShop } from '@/test/create-shop';
-import { openShop, pressControl } from '@/test/render-app';
+import { CLASS_START_AT, createClassShop, openClass } from '@/test/open-class';
+import { fillField, pressControl } from '@/test/render-app';
 
-async function openClass() {
-  const startAt = '2027-06-07T10:00:00-04:00';
-  const shop = createOpenShop({ name: 'Braiding class', capacity: 6 });
-  shop.addBooking({ startAt, customerName: 'Tessa Moore' });
-  shop.addBooking({
-    startAt,
-    customerName: 'Yuki Tanaka',
-    partySize: 3,
-    status: 'pending',
-    note: 'We are beginners.',
-  });
-  shop.addBooking({
-    startAt: '2027-06-07T14:00:00-04:00',
-    customerName: 'Zara Okafor',
-  });
-  await openShop(shop);
-  await pressControl(/^Braiding class, 4 of 6 booked/);
-  await screen.findByRole('heading', { name: 'Attendees' });
-}
+const TESSA = { customerName: 'Tessa Moore' };
+const YUKI = {
+  customerName: 'Yuki Tanaka',
+  partySize: 3,
+  status: 'pending',
+  note: 'We are beginners.',
+};
 
 it('shows the seats that are left', async () => {
-  await openClass();
+  await openClass(createClassShop(TESSA, YUKI));
 
   expect(screen.getByText('2 seats left')).toBeOnTheScreen();
 });
 
 it("shows an attendee's party size and status", async () => {
-  await openClass();
+  await openClass(createClassShop(YUKI));
 
   const row = screen.getByRole('button', { name: /Yuki Tanaka/ });
   expect(row).toHaveTextContent(/3 people.*Pending/);
 });
 
 it('omits the attendees of a later start', async () => {
-  await openClass();
+  await openClass(
+    createClassShop(TESSA, { ...YUKI, startAt: '2027-06-07T14:00:00-04:00' }),
+  );
 
-  expect(screen.queryByText('Zara Okafor')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Yuki Tanaka')).not.toBeOnTheScreen();
 });
 
 it("opens an attendee's booking", async () => {
-  await openClass();
+  await openClass(createClassShop(YUKI));
 
   await pressControl(/Yuki Tanaka/);
 
   expect(await screen.findByText('We are beginners.')).toBeOnTheScreen();
+});
+
+it('lists someone who books while it is open', async () => {
+  const shop = createClassShop(TESSA);
+  await openClass(shop);
+
+  const { shopId, id: bookingId } = shop.addBooking({
+    ...YUKI,
+    startAt: CLASS_START_AT,
+  });
+  shop.server.sockets.sendFrame('booking.updated', { shopId, bookingId });
+
+  expect(await screen.findByText('Yuki Tanaka')).toBeOnTheScreen();
+});
+
+it('says that the teacher is off that day', async () => {
+  const shop = createClassShop(TESSA);
+  shop.addDayOff({ staffId: shop.staff[0].id, startDate: '2027-06-07' });
+
+  await openClass(shop);
+
+  expect(screen.getByText('Maya is off that day')).toBeOnTheScreen();
+});
+
+describe('Add a person', () => {
+  it('returns to the class with the new attendee', async () => {
+    await openClass(createClassShop(TESSA));
+
+    await pressControl('Add a person');
+    await fillField('Customer name', 'Zara Okafor');
+    await pressControl('Save booking');
+
+    expect(await screen.findByText('4 seats left')).toBeOnTheScreen();
+  });
+
+  it('is disabled for a full class', async () => {
+    await openClass(createClassShop({ partySize: 6 }));
+
+    expect(screen.getByRole('button', { name: 'Add a person' })).toBeDisabled();
+  });
 });

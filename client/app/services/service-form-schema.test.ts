@@ -31,3 +31,18 @@ it.each([
     { path: ['price'], message },
   ]);
 });
+
+it('refuses a changed timetable whose teacher does not perform the service', () => {
+  const staffId = '3f2b8c1e-5d4a-4b6f-9a7c-2e1d0f9b8a7c';
+  const values = {
+    ...getNewServiceValues([]),
+    name: 'Braiding class',
+    price: '40',
+    hasTimetable: true,
+    startTimes: [{ staffId, weekday: 1, startMin: 600 }],
+  };
+
+  const { error } = createServiceFormSchema('USD').safeParse(values);
+
+  expect(error.issues).toMatchObject([{ path: ['startTimes'] }]);
+});
