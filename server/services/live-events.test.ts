@@ -9,12 +9,7 @@ import {
 } from '../test/chat';
 import { readBody } from '../test/client';
 import { addMember, createShop } from '../test/shops';
-import {
-  listReceivedData,
-  listRecipients,
-  openSocket,
-  waitForDeliveries,
-} from '../test/socket';
+import { listRecipients, openSocket, waitForDeliveries } from '../test/socket';
 import { deleteMembership } from '../test/team';
 import { executeSql } from '../test/test-server';
 

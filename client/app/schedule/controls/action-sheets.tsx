@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '@/components/display/icon';
 import { IconCircle } from '@/components/display/icon-circle';
+import { Text } from '@/components/display/text';
 import { Row } from '@/components/layout/row';
 import { Sheet } from '@/components/sheets/sheet';
 import { useStaff } from '@/hooks/data/staff';
@@ -17,6 +18,19 @@ import { useViewToggle } from './use-view-toggle';
 
 const ICON_SIZE = 36;
 
+const WEEK_VIEW_ROW: ActionRowContent = {
+  title: 'Week view',
+  subtitle: 'One person, seven days',
+  icon: 'columns',
+  tone: 'blue',
+};
+const DAY_VIEW_ROW: ActionRowContent = {
+  title: 'Day view',
+  subtitle: 'One day at a time',
+  icon: 'square',
+  tone: 'blue',
+};
+
 interface PeriodProps {
   period: CalendarPeriod;
 }
@@ -29,10 +43,7 @@ export function CalendarActionSheet({ period }: PeriodProps): ReactNode {
       <View>
         {toggleView && (
           <ActionRow
-            title={isWeek ? 'Day view' : 'Week view'}
-            subtitle={isWeek ? 'Everyone, one day' : 'One person, seven days'}
-            icon="columns"
-            tone="blue"
+            {...(isWeek ? DAY_VIEW_ROW : WEEK_VIEW_ROW)}
             onPress={toggleView}
           />
         )}
@@ -48,21 +59,21 @@ export function StaffDaySheet({
   staffId,
 }: PeriodProps & { staffId: string }): ReactNode {
   const member = useStaff().data?.find(({ id }) => id === staffId);
+  if (!member) {
+    return (
+      <Sheet title="Former staff member">
+        <Text>Their past bookings stay on the calendar.</Text>
+      </Sheet>
+    );
+  }
   return (
-    <Sheet title={member?.displayName ?? 'Former staff member'}>
+    <Sheet title={member.displayName}>
       <View>
-        {member && (
-          <>
-            <ActionRow
-              title="Week view"
-              subtitle="One person, seven days"
-              icon="columns"
-              tone="blue"
-              onPress={() => period.showWeek(staffId)}
-            />
-            <ScheduleRows date={period.date} staffId={staffId} />
-          </>
-        )}
+        <ActionRow
+          {...WEEK_VIEW_ROW}
+          onPress={() => period.showWeek(staffId)}
+        />
+        <ScheduleRows date={period.date} staffId={staffId} />
       </View>
     </Sheet>
   );
@@ -135,11 +146,14 @@ function ScheduleRows({ date, staffId }: ScheduleRowsProps): ReactNode {
   );
 }
 
-interface ActionRowProps {
+interface ActionRowContent {
   title: string;
   subtitle: string;
   icon: IconName;
   tone: Tone;
+}
+
+interface ActionRowProps extends ActionRowContent {
   requiresNetwork?: boolean;
   onPress: () => void;
 }

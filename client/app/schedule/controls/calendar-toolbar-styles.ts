@@ -4,10 +4,10 @@ export const useStyles = createStyles((colors) => ({
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: 6,
+    paddingTop: spacing.xs,
     paddingHorizontal: GUTTER,
   },
-  narrowToolbar: { gap: 0, paddingRight: spacing.sm },
   stepper: { flexDirection: 'row', marginRight: 'auto' },
   // Inset, so that a control of 44 pt looks lighter than the header's buttons.
   pill: {
@@ -21,10 +21,8 @@ export const useStyles = createStyles((colors) => ({
     boxShadow: colors.cardShadow,
   },
   button: {
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
   },

@@ -34,7 +34,7 @@ export function CalendarToolbar({
   const { isWeek, toggleView } = useViewToggle(period);
 
   return (
-    <View style={[styles.toolbar, isNarrow && styles.narrowToolbar]}>
+    <View style={styles.toolbar}>
       <PeriodStepper period={period} today={today} />
       {toggleView && (isWeek || !isNarrow) && (
         <PillButton
@@ -52,12 +52,15 @@ export function CalendarToolbar({
           onPress={() => navigation.navigate('WalkIn')}
         />
       )}
-      <IconButton
-        icon="more-horizontal"
-        label="Calendar actions"
-        color={colors.body}
-        onPress={() => openSheet(<CalendarActionSheet period={period} />)}
-      />
+      <View>
+        <View style={styles.pill} />
+        <IconButton
+          icon="more-horizontal"
+          label="Calendar actions"
+          color={colors.body}
+          onPress={() => openSheet(<CalendarActionSheet period={period} />)}
+        />
+      </View>
     </View>
   );
 }

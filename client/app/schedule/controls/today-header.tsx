@@ -1,5 +1,6 @@
-import { isSameYear } from '@dayline/core';
-import type { ReactNode } from 'react';
+import { isSameYear, type Formatter } from '@dayline/core';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { DateSheet } from '@/components/calendar/date-sheet';
 import { IconButton } from '@/components/controls/icon-button';
 import { Touchable } from '@/components/controls/touchable';
@@ -29,14 +30,10 @@ export function TodayHeader({ period, today }: TodayHeaderProps): ReactNode {
   const { shop } = useCurrentShop();
   const { openSheet } = useSheet();
   const { date, range } = period;
-
-  function formatTitle(): string {
-    if (range.staffId)
-      return formatter.formatDateRange(range.from, range.to, today);
-    if (!isSameYear(date, today))
-      return formatter.formatDate(date, 'shortWithYear');
-    return formatter.formatDate(date, isCompact ? 'medium' : 'heading');
-  }
+  const title = range.staffId
+    ? formatWeekTitle(period, today, isCompact, formatter)
+    : formatDayTitle(date, today, isCompact, formatter);
+  useChangeAnnouncement(title);
 
   function openCalendar(): void {
     openSheet(
@@ -50,7 +47,7 @@ export function TodayHeader({ period, today }: TodayHeaderProps): ReactNode {
 
   return (
     <TabHeader
-      title={formatTitle()}
+      title={title}
       subtitle={
         <Touchable
           aria-label={`${shop.name}, switch shop`}
@@ -93,4 +90,38 @@ export function TodayHeader({ period, today }: TodayHeaderProps): ReactNode {
       }
     />
   );
+}
+
+function formatDayTitle(
+  date: string,
+  today: string,
+  isCompact: boolean,
+  formatter: Formatter,
+): string {
+  if (!isSameYear(date, today))
+    return formatter.formatDate(date, 'shortWithYear');
+  return formatter.formatDate(date, isCompact ? 'medium' : 'heading');
+}
+
+/** Names only the month where both dates would not fit, since the columns number the days. */
+function formatWeekTitle(
+  { date, range: { from, to } }: CalendarPeriod,
+  today: string,
+  isCompact: boolean,
+  formatter: Formatter,
+): string {
+  const needsYear = !isSameYear(from, today) || !isSameYear(to, today);
+  return isCompact || needsYear
+    ? formatter.formatDate(date, 'shortMonth')
+    : formatter.formatDateRange(from, to, today);
+}
+
+/** Has a screen reader speak `text` when it changes, while its focus stays on the control that changed it. */
+function useChangeAnnouncement(text: string): void {
+  const previousTextRef = useRef(text);
+  useEffect(() => {
+    if (text === previousTextRef.current) return;
+    previousTextRef.current = text;
+    AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
 }

@@ -35,7 +35,7 @@ export function PeriodSummary({
 
   return (
     <View style={styles.summary}>
-      <ShopStatusNotice isCompact={isCompact} />
+      {isDay && isToday && <ShopStatusNotice isCompact={isCompact} />}
       <StatTiles
         bookings={days?.flatMap(({ bookings }) => bookings)}
         onOpenRequests={onOpenRequests}
