@@ -9,3 +9,16 @@ export async function openHours(shop, options = {}) {
   await screen.findByText('Days off');
   return app;
 }
+
+/** Presses a row of Today's action sheet. */
+export async function pressCalendarAction(name) {
+  await pressControl('Calendar actions');
+  await pressControl(name);
+}
+
+/** Sets the hour of a time field through its sheet. */
+export async function pickTime(fieldName, hourName) {
+  await pressControl(fieldName);
+  await pressControl(hourName, 'radio');
+  await pressControl('Done');
+}

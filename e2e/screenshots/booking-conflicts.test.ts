@@ -33,11 +33,30 @@ test('with a new day off', async ({ page, backend }) => {
   await openTab(page, 'Shop');
   await pressControl(page, /^Hours/);
   await openConflictsFromHours(page);
+  await expect(getVisibleText(page, 'Floor repairs')).toBeVisible();
   await captureScreen(page, 'booking-conflicts', 'default');
 
   await page.context().setOffline(true);
   await expect(getVisibleText(page, "You're offline.")).toBeVisible();
   await captureScreen(page, 'booking-conflicts', 'offline');
+});
+
+test('under a time block', async ({ page, backend }) => {
+  const account = await createSeededShop(backend);
+  const { api, shopId } = account;
+  const [{ staffId }] = (await api.listMemberships()).items;
+  await api.createTimeBlock(shopId, {
+    staffId,
+    startAt: '2027-01-09T09:00:00-08:00',
+    endAt: '2027-01-09T18:00:00-08:00',
+    label: 'Trade show',
+  });
+  await launchApp(page, account);
+  await openTab(page, 'Shop');
+  await pressControl(page, /^Hours/);
+  await openConflictsFromHours(page);
+  await expect(getVisibleText(page, 'Time blocked')).toBeVisible();
+  await captureScreen(page, 'booking-conflicts', 'time-block');
 });
 
 test('all clear', async ({ page, backend }) => {

@@ -66,6 +66,10 @@ test('a day off with bookings', async ({ page, backend }) => {
   await captureScreen(page, 'day-off-editor', 'personal');
 
   await pressControl(page, 'Save day off');
+  await expect(getVisibleText(page, 'Find cover')).toBeVisible();
+  await captureScreen(page, 'day-off-editor', 'cover-offer');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await expect(getVisibleText(page, 'outside these hours')).toBeVisible();
   await getVisibleText(page, '3 days').scrollIntoViewIfNeeded();
   await captureScreen(page, 'staff-hours', 'conflicts');

@@ -23,7 +23,7 @@ async function openConflicts(shop) {
 it('says that a booking is outside the working hours', async () => {
   await openConflicts(createShopWithConflict());
 
-  expect(screen.getByText('Outside working hours')).toBeOnTheScreen();
+  expect(await screen.findByText('Outside working hours')).toBeOnTheScreen();
 });
 
 it('names the day off that a booking falls on', async () => {
@@ -32,7 +32,9 @@ it('names the day off that a booking falls on', async () => {
 
   await openConflicts(shop);
 
-  expect(screen.getByText('Shop closed: Team training')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Shop closed: Team training'),
+  ).toBeOnTheScreen();
 });
 
 it('offers Decline instead of Cancel for a request', async () => {
@@ -64,4 +66,49 @@ it('shows All clear as soon as the last conflict is cancelled', async () => {
   await pressControl('Cancel booking');
 
   expect(await screen.findByText('All clear')).toBeOnTheScreen();
+});
+
+it('keeps a booking at its time', async () => {
+  const shop = createShopWithConflict();
+  await openConflicts(shop);
+
+  await pressControl('Keep Leo Park');
+
+  await screen.findByText('All clear');
+  expect(shop.bookings).toMatchObject([
+    {
+      startAt: '2027-06-08T23:00:00.000Z',
+      overriddenConflicts: ['outside_hours'],
+    },
+  ]);
+});
+
+it('does not undo a colleague’s reschedule by Keep', async () => {
+  const shop = createShopWithConflict();
+  await openConflicts(shop);
+  const startAt = '2027-06-08T14:00:00.000Z';
+  shop.bookings[0].startAt = startAt;
+
+  await pressControl('Keep Leo Park');
+
+  await screen.findByText('All clear');
+  expect(shop.bookings).toMatchObject([{ startAt }]);
+});
+
+it('offers no cover in a shop of one', async () => {
+  await openConflicts(createShopWithConflict());
+
+  expect(screen.queryByText('Find cover')).toBeNull();
+});
+
+it('opens cover for the person of the conflicts', async () => {
+  const shop = createShopWithConflict();
+  shop.addStaffMember({ displayName: 'Theo' });
+  await openConflicts(shop);
+
+  await pressControl('Find cover');
+
+  expect(
+    await screen.findByRole('heading', { name: /^Cover/ }),
+  ).toBeOnTheScreen();
 });

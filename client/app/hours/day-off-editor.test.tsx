@@ -72,6 +72,7 @@ it('warns about a booking on the new day off', async () => {
   await pressControl('Add day off');
   await pressControl('Tuesday, Jun 8');
   await saveDayOff();
+  await pressControl('Later');
 
   expect(
     await screen.findByText('1 booking outside your hours'),

@@ -117,6 +117,22 @@ describe('the days off', () => {
     expect(shop.daysOff).toMatchObject([{ staffId: shop.staff[0].id }]);
   });
 
+  it('offers cover for one that has a booking', async () => {
+    const shop = createOpenShop();
+    shop.addStaffMember({ displayName: 'Theo' });
+    shop.addBooking({ startAt: TUESDAY_AT_TEN });
+    await openPersonalHours(shop);
+    await pressControl('Add day off');
+    await pressControl('Tuesday, Jun 8');
+    await pressControl('Save day off');
+
+    await pressControl('Find cover');
+
+    expect(
+      await screen.findByRole('heading', { name: /^Cover/ }),
+    ).toBeOnTheScreen();
+  });
+
   it("omits a colleague's", async () => {
     const shop = createOpenShop();
     const theo = shop.addStaffMember({ displayName: 'Theo' });
