@@ -86,4 +86,10 @@ test('crowded', async ({ page, backend }) => {
   await pressControl(page, /Opening hours/);
   await openConflictsFromHours(page);
   await captureCrowdedScreen(page, 'booking-conflicts');
+
+  await page
+    .getByRole('button', { name: /^Reschedule/ })
+    .first()
+    .scrollIntoViewIfNeeded();
+  await captureCrowdedScreen(page, 'booking-conflicts', 'crowded-actions');
 });

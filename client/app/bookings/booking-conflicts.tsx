@@ -1,4 +1,9 @@
-import { formatCount, type Booking, type Formatter } from '@dayline/core';
+import {
+  findDayOff,
+  formatCount,
+  type Booking,
+  type Formatter,
+} from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
@@ -9,6 +14,7 @@ import { QueryView } from '@/components/feedback/query-view';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { useBookingConflicts } from '@/hooks/data/bookings';
+import { useDaysOff } from '@/hooks/data/hours';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import type { ScreenProps, StackParams } from '@/navigation/types';
@@ -26,7 +32,11 @@ export function BookingConflictsScreen({
   const query = useBookingConflicts(route.params.staffId);
   const canFindCover = useCanFindCover();
   const formatter = useFormatter();
-  const listedConflicts = query.data ?? [];
+  const { data: daysOff = [] } = useDaysOff();
+  // No colleague works on a day off of the shop.
+  const coverableConflicts = (query.data ?? []).filter(
+    ({ startAt }) => !findDayOff(daysOff, null, formatter.getDate(startAt)),
+  );
 
   return (
     <Screen
@@ -34,7 +44,7 @@ export function BookingConflictsScreen({
       query={query}
       footer={
         canFindCover &&
-        listedConflicts.length > 0 && (
+        coverableConflicts.length > 0 && (
           <Button
             variant="tinted"
             icon="users"
@@ -43,7 +53,7 @@ export function BookingConflictsScreen({
             onPress={() =>
               navigation.navigate(
                 'Cover',
-                getAbsence(listedConflicts, formatter),
+                getAbsence(coverableConflicts, formatter),
               )
             }
           />

@@ -1,6 +1,7 @@
 import { getCustomerLabel, type Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/components/controls/button';
 import { Icon } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
 import { useSchedule } from '@/hooks/data/schedule';
@@ -13,8 +14,8 @@ import { CancelSheet } from '../booking-detail/status/cancel-sheet';
 import { DeclineSheet } from '../booking-detail/status/decline-sheet';
 import { useStyles } from './conflict-card-styles';
 import { describeConflictCause } from './conflict-cause';
-import { ConflictKeepButton } from './conflict-keep-button';
 import { BookingCard } from './list/booking-card';
+import { useKeepBooking } from './use-keep-booking';
 
 interface ConflictCardProps {
   booking: Booking;
@@ -26,6 +27,7 @@ export function ConflictCard({ booking, nowMs }: ConflictCardProps): ReactNode {
   const color = useColors().tones.warning.foreground;
   const date = useFormatter().getDate(booking.startAt);
   const { data: schedule } = useSchedule({ from: date, to: date });
+  const { keepBooking, isSaving } = useKeepBooking(booking);
   const cause = schedule && describeConflictCause(schedule, booking);
   return (
     <BookingCard
@@ -43,7 +45,15 @@ export function ConflictCard({ booking, nowMs }: ConflictCardProps): ReactNode {
             >
               {cause ?? 'The schedule has changed'}
             </Text>
-            <ConflictKeepButton booking={booking} />
+            <Button
+              variant="tinted"
+              size="small"
+              label="Keep"
+              accessibilityLabel={`Keep ${getCustomerLabel(booking)}`}
+              isLoading={isSaving}
+              requiresNetwork
+              onPress={keepBooking}
+            />
           </View>
           <ConflictActions booking={booking} />
         </>

@@ -70,9 +70,7 @@ describe('the shop’s hours', () => {
 
     await openShopFriday(shop);
 
-    expect(
-      screen.getByText('The shop has the day off: Repairs'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Shop closed: Repairs')).toBeOnTheScreen();
   });
 
   it('lead to a booking that they leave out', async () => {

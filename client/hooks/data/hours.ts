@@ -18,7 +18,7 @@ import { useSave, type SaveAction } from '../use-save';
 import { upsertItem } from '../saving/upsert-item';
 import { useIdempotentCreate } from '../saving/use-idempotent-create';
 import { usePartialUpdate } from '../saving/use-partial-update';
-import { filterByStaff, useSaveBooking } from './bookings';
+import { filterByStaff } from './bookings';
 import { combineQueries, type Loadable } from './loadable';
 import { useShopApi, useShopList } from './use-shop-api';
 
@@ -135,21 +135,6 @@ export function useSaveDayOff(
 export function useDeleteDayOff(): SaveAction<string, void> {
   const { api } = useShopApi();
   return useDeleteItem(['days-off'], api.deleteDayOff);
-}
-
-/** Accepts the present conflicts of a booking, by a reschedule to its own start. */
-export function useKeepBooking(): SaveAction<Booking, Booking> {
-  const { api, shopId } = useShopApi();
-  return useSaveBooking(async ({ id, startAt, staffId }) => {
-    const latest = await api.getBooking(shopId, id);
-    // A colleague's move since the list loaded must not be undone.
-    if (latest.startAt !== startAt || latest.staffId !== staffId) return latest;
-    return api.rescheduleBooking(shopId, id, {
-      startAt,
-      overrideHours: true,
-      overrideWindow: true,
-    });
-  });
 }
 
 /** Like `useSave`, and then loads the conflicts of `input.staffId` for which `isAffected` holds. A failed load does not fail the save. */

@@ -36,7 +36,7 @@ test('the shop', async ({ page, backend }) => {
   await captureScreen(page, SCREEN, 'closed-weekday');
 
   await pickDate(page, 'Wednesday, Jan 13');
-  await expect(getVisibleText(page, 'has the day off')).toBeVisible();
+  await expect(getVisibleText(page, 'A day off wins')).toBeVisible();
   await captureScreen(page, SCREEN, 'day-off');
 
   await pickDate(page, 'Thursday, Jan 14');
@@ -74,7 +74,7 @@ test('one person', async ({ page, backend }) => {
   await openMyProfile(page, await createUnbookedShop(backend));
   await pressControl(page, /^Hours and days off/);
   await pressControl(page, 'Add hours for one date');
-  await pressControl(page, 'Tuesday, Jan 12');
+  await pressControl(page, 'Monday, Jan 11');
   await pickTime(page, /^Ends/, '9 PM');
   await pressControl(page, 'Add a break');
   await expect(getVisibleText(page, 'open only')).toBeVisible();

@@ -122,14 +122,6 @@ export function DateHoursForm({
             draft={draft}
           />
         )}
-        {!staffMember && activeStaff.length > 0 && (
-          <WorkingStaffField
-            schedule={schedule}
-            staff={activeStaff}
-            draft={draft}
-            onChange={setIsWorking}
-          />
-        )}
         {findDateHours(schedule.dateHours, staffId, date) && (
           <Button
             variant="outline"
@@ -146,6 +138,14 @@ export function DateHoursForm({
                 />,
               )
             }
+          />
+        )}
+        {!staffMember && activeStaff.length > 0 && (
+          <WorkingStaffField
+            schedule={schedule}
+            staff={activeStaff}
+            draft={draft}
+            onChange={setIsWorking}
           />
         )}
       </ScrollContent>

@@ -37,14 +37,16 @@ export function DateHoursNotice({
     findDayOff(schedule.daysOff, null, date) ??
     findDayOff(schedule.daysOff, staffId, date);
   if (dayOff) {
-    const subject =
-      dayOff.staffId === null ? 'The shop' : staffMember?.displayName;
+    const status =
+      dayOff.staffId === null
+        ? 'Shop closed'
+        : `${staffMember?.displayName} has the day off`;
     return (
       <Notice
         tone="warning"
         icon="sun"
-        title={`${subject} has the day off${dayOff.label && `: ${dayOff.label}`}`}
-        message="These hours won't apply until you change that day off."
+        title={dayOff.label ? `${status}: ${dayOff.label}` : status}
+        message="A day off wins. These hours apply once you change it."
         onPress={() =>
           navigation.navigate('DayOffEditor', { dayOffId: dayOff.id })
         }

@@ -10,5 +10,5 @@ export const useStyles = createStyles(() => ({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  usualHours: { flexShrink: 1 },
+  usualHours: { flexShrink: 1, paddingVertical: spacing.sm },
 }));

@@ -34,7 +34,7 @@ export function WorkingStaffField({
   return (
     <FieldFrame
       label="Who works these hours?"
-      hint="Anyone switched off keeps their usual hours while the shop is open."
+      hint="Anyone switched off keeps their usual hours."
     >
       <RowGroup>
         {staff.map((staffMember) => (
@@ -72,6 +72,7 @@ function StaffRow({
   const hours = formatShortRanges(
     formatter,
     getWorkingRanges(schedule, id, date),
+    '\n',
   );
   const rowProps = {
     title: displayName,
@@ -85,7 +86,7 @@ function StaffRow({
     return (
       <Row
         {...rowProps}
-        subtitle={`${hours || 'Not working'} · own hours for this date`}
+        subtitle={`${hours || 'Not working'}\nOwn hours for this date`}
       />
     );
   }

@@ -33,11 +33,12 @@ export function formatRanges(
 export function formatShortRanges(
   formatter: Formatter,
   ranges: MinuteRange[],
+  separator = ', ',
 ): string {
   return ranges
     .map(
       ({ openMin, closeMin }) =>
         `${formatter.formatShortTime(openMin)} – ${formatter.formatShortTime(closeMin)}`,
     )
-    .join(', ');
+    .join(separator);
 }
