@@ -113,3 +113,14 @@ test('a tap on free time starts a booking with the person and time filled in', a
   await expect(getVisibleText(page, /12:00\sPM/)).toBeVisible();
   await expect(getVisibleText(page, /^Theo · /)).toBeVisible();
 });
+
+test('a walk-in scrolls into view', async ({ page, backend }) => {
+  await launchApp(page, await createUnbookedShop(backend));
+
+  await pressControl(page, 'Walk-in');
+  await pressControl(page, /^Cut and finish/, 'radio');
+  await pressControl(page, /^Priya/, 'radio');
+  await pressControl(page, 'Start now');
+
+  await expect(getBlock(page, /^Walk-in/)).toBeInViewport({ ratio: 0.9 });
+});

@@ -120,7 +120,7 @@ it('opens the editor of a time block', async () => {
 
   await pressControl(/^Lunch, blocked time for Maya, 1:00\sPM to 1:45\sPM/);
 
-  expect(await screen.findByDisplayValue('Lunch')).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'Lunch' })).toBeChecked();
 });
 
 it('opens a class that nobody has booked', async () => {

@@ -27,14 +27,15 @@ export const BlockedTime = memoizeByValue(function BlockedTime({
   const colors = useColors();
   const navigation = useStackNavigation();
   const times = formatBlockTimes(timeBlock, useFormatter());
+  const title = timeBlock.label || 'Blocked';
   const text = {
-    title: timeBlock.label,
+    title,
     details: [times.range],
     shortDetails: [times.start],
   };
   return (
     <Touchable
-      aria-label={`${timeBlock.label}, blocked time for ${staffName}, ${times.spokenRange}`}
+      aria-label={`${title}, blocked time for ${staffName}, ${times.spokenRange}`}
       onPress={() => navigation.navigate('TimeBlockEditor', { timeBlock })}
       style={styles.frame}
     >
