@@ -52,7 +52,7 @@ export function DragOverlay({
   const span = getColumnSpan(layout, column, { startMs, endMs });
   // The scale is not linear, so the same booking can be taller or shorter here.
   const size = {
-    width: column.width,
+    width: Math.min(block.frame.width, column.width),
     height: Math.max(span.height, TOUCH_TARGET),
   };
   const times = formatBlockTimes(
