@@ -12,6 +12,7 @@ import type { Push } from '../adapters/push-gateway';
 import type { BookingSnapshot } from '../models/notifications/booking-snapshot';
 import type {
   ChangeTopic,
+  ClassTopic,
   UnassignmentTopic,
 } from '../models/notifications/jobs';
 import type { UnreadMessages } from '../models/notifications/unread-messages';
@@ -109,6 +110,32 @@ export function describeUnassignment(
     quotes: [{ label: 'No longer yours', text: lines.join('\n') }],
     pushTitle: heading,
     pushMessage: `No longer yours: ${lines.join('\n')}`,
+    data: { subject: 'schedule', shopId: shop.id, date },
+  };
+}
+
+export function describeClassAction(
+  { shop, booking }: BookingSnapshot,
+  { outcome, bookingCount }: ClassTopic,
+  actorName: string | null | undefined,
+): TeamNotification {
+  const { serviceName, startAt, statusReason } = booking;
+  const heading = `Class ${outcome}`;
+  const time = formatShopTime(shop, startAt);
+  const description = `${time} · ${serviceName} · ${formatCount(bookingCount, 'booking')}`;
+  const predicate =
+    outcome === 'cancelled'
+      ? 'cancelled your class'
+      : 'marked your class as completed';
+  const { date } = toWallClock(Date.parse(startAt), shop.timezone);
+  return {
+    shop,
+    subject: `${heading}: ${serviceName}, ${time}`,
+    heading,
+    summary: `${actorName ?? 'A colleague'} ${predicate}.`,
+    quotes: toLabeledTexts({ Class: description, Reason: statusReason }),
+    pushTitle: heading,
+    pushMessage: description,
     data: { subject: 'schedule', shopId: shop.id, date },
   };
 }

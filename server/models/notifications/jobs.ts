@@ -27,6 +27,14 @@ export interface UnassignmentTopic {
   bookings: Pick<Booking, 'id' | 'startAt' | 'serviceName'>[];
 }
 
+/** One action on a whole class, of which the job's booking is an attendee. */
+export interface ClassTopic {
+  type: 'class';
+  outcome: 'completed' | 'cancelled';
+  actorId: string;
+  bookingCount: number;
+}
+
 interface TeamChangeTopic extends ChangeTopic {
   actorId: string;
   actorSide: ChatSide;
@@ -45,6 +53,7 @@ export type CustomerTopic =
 export type TeamTopic =
   | TeamChangeTopic
   | UnassignmentTopic
+  | ClassTopic
   | { type: 'review'; reviewId: string }
   | { type: 'message'; messageId: string }
   | MessagesTopic;

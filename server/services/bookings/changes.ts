@@ -22,6 +22,8 @@ export type PreviousBookingState = BookingState &
 export interface BookingChange {
   before: PreviousBookingState | null;
   after: BookingState;
+  /** The caller tells the team about this and other changes in one notification. */
+  isSummarized?: boolean;
 }
 
 interface BookingUpdate {

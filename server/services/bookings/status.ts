@@ -8,7 +8,11 @@ import {
 import { updateBookingStatuses } from '../../models/bookings/bookings';
 import type { ShopContext, UserContext } from '../context';
 import { withShopLock } from '../shop-lock';
-import { recordBookingChanges, type PreviousBookingState } from './changes';
+import {
+  recordBookingChanges,
+  type BookingChange,
+  type PreviousBookingState,
+} from './changes';
 import { getBookingDetail } from './read';
 import { requireBooking } from './visibility';
 
@@ -47,6 +51,7 @@ export async function recordStatusChanges(
   context: UserContext,
   bookings: PreviousBookingState[],
   { status, reason }: ChangeStatusRequest,
+  { isSummarized }: Pick<BookingChange, 'isSummarized'> = {},
 ): Promise<void> {
   if (bookings.length === 0) return;
   await updateBookingStatuses(
@@ -60,6 +65,10 @@ export async function recordStatusChanges(
   );
   await recordBookingChanges(
     context,
-    bookings.map((before) => ({ before, after: { ...before, status } })),
+    bookings.map((before) => ({
+      before,
+      after: { ...before, status },
+      isSummarized,
+    })),
   );
 }

@@ -3,6 +3,7 @@ import { signIn } from '../../test/accounts';
 import {
   cancelBooking,
   createBooking,
+  createBookings,
   createPendingBooking,
   getBooking,
   listSlotTimes,
@@ -12,7 +13,12 @@ import {
 import { createConversation, listMessages, sendMessage } from '../../test/chat';
 import { readBody, readItems, sendInParallel } from '../../test/client';
 import { listAddresses, runJobs } from '../../test/notifications';
-import { createService, createShop, createStaffMember } from '../../test/shops';
+import {
+  addMember,
+  createService,
+  createShop,
+  createStaffMember,
+} from '../../test/shops';
 import { listReceivedData, openSocket } from '../../test/socket';
 import { expectNoChange } from '../../test/stored-state';
 import { setClock } from '../../test/test-server';
@@ -305,6 +311,26 @@ describe('messaging a class', () => {
     expect(await listMessages(conversation)).toEqual([]);
   });
 });
+
+it.each([
+  ['complete', 'Class completed: Braiding'],
+  ['cancel', 'Class cancelled: Braiding'],
+])(
+  'tells the teacher once when a colleague sends %s',
+  async (action, subject) => {
+    const shop = await createClassShop();
+    const { staffId, user } = await addMember(shop, 'staff');
+    await createBookings(shop, { count: 2, staffId });
+    await runJobs();
+    setClock(START_AT);
+
+    await runAction(shop, action, { staffId });
+
+    const emails = await runJobs();
+    expect(listAddresses(emails)).toEqual([user.email]);
+    expect(emails[0].subject).toContain(subject);
+  },
+);
 
 it.each(Object.keys(FIELDS_BY_ACTION))(
   'stores nothing when %s is repeated',

@@ -23,8 +23,12 @@ import { recordStatusChanges } from '../bookings/status';
 import { broadcastMessage } from '../chat/send';
 import type { ShopContext } from '../context';
 import { requireService, requireStaffMember } from '../lookups';
+import { enqueueClassNotifications } from '../notifications/enqueue';
 import { publishScheduleUpdate } from '../schedule/changes';
 import { withShopLock } from '../shop-lock';
+
+/** The teacher gets one notification instead of one per attendee. */
+const SUMMARIZED = { isSummarized: true };
 
 export function completeClass(
   context: ShopContext,
@@ -46,7 +50,13 @@ export function completeClass(
     }
 
     const confirmed = filterByStatus(attendees, 'confirmed');
-    await recordStatusChanges(context, confirmed, { status: 'completed' });
+    await recordStatusChanges(
+      context,
+      confirmed,
+      { status: 'completed' },
+      SUMMARIZED,
+    );
+    await enqueueClassNotifications(context, confirmed, 'completed');
     return toClassResult(confirmed);
   });
 }
@@ -59,13 +69,22 @@ export function cancelClass(
     const attendees = await requireAttendees(context, classKey);
     const confirmed = filterByStatus(attendees, 'confirmed');
     const pending = filterByStatus(attendees, 'pending');
-    await recordStatusChanges(context, confirmed, {
-      status: 'cancelled_by_shop',
-      reason,
-    });
-    await recordStatusChanges(context, pending, { status: 'declined', reason });
+    const bookings = [...confirmed, ...pending];
+    await recordStatusChanges(
+      context,
+      confirmed,
+      { status: 'cancelled_by_shop', reason },
+      SUMMARIZED,
+    );
+    await recordStatusChanges(
+      context,
+      pending,
+      { status: 'declined', reason },
+      SUMMARIZED,
+    );
+    await enqueueClassNotifications(context, bookings, 'cancelled');
     if (blockTime) await blockClassTime(context, classKey);
-    return toClassResult([...confirmed, ...pending]);
+    return toClassResult(bookings);
   });
 }
 

@@ -18,6 +18,7 @@ import {
 import {
   insertJobs,
   type ChangeTopic,
+  type ClassTopic,
   type Job,
 } from '../../models/notifications/jobs';
 import {
@@ -89,9 +90,10 @@ function createChangeTopic(
 /** A customer's change concerns everyone who can see the booking, and a colleague's only its staff member. */
 function listChangeRecipients(
   members: TeamRecipient[],
-  { after: booking }: BookingChange,
+  { after: booking, isSummarized }: BookingChange,
   actorId: string,
 ): TeamRecipient[] {
+  if (isSummarized) return [];
   return members
     .filter(({ userId }) => userId !== actorId)
     .filter((member) =>
@@ -99,6 +101,31 @@ function listChangeRecipients(
         ? canActForStaff(member, booking.staffId)
         : member.staffId === booking.staffId,
     );
+}
+
+/** Tells a class's teacher, unless they acted, about the new status of all of `bookings` at once. */
+export async function enqueueClassNotifications(
+  context: UserContext,
+  bookings: BookingState[],
+  outcome: ClassTopic['outcome'],
+): Promise<void> {
+  const { database, user } = context;
+  const [booking] = bookings;
+  if (!booking) return;
+  const members = await listTeamRecipients(database, booking, user.id);
+  const jobs = await createTeamJobs(context, [
+    {
+      recipients: members.filter(({ staffId }) => staffId === booking.staffId),
+      bookingId: booking.id,
+      topic: {
+        type: 'class',
+        outcome,
+        actorId: user.id,
+        bookingCount: bookings.length,
+      },
+    },
+  ]);
+  await insertJobs(database, jobs);
 }
 
 /** Gives an added or corrected email address the confirmation and reminder of an upcoming booking. */

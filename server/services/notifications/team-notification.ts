@@ -5,6 +5,7 @@ import { describeLaterChange } from '../../emails/booking-wording';
 import { renderEmail } from '../../emails/render-email';
 import {
   describeChangeToTeam,
+  describeClassAction,
   describeMessagesToTeam,
   describeReview,
   describeUnassignment,
@@ -121,6 +122,12 @@ async function composeNotification(
       return describeUnassignment(
         snapshot.shop,
         await listStillUnassigned(database, snapshot.shop.id, topic),
+        findName(members, topic.actorId),
+      );
+    case 'class':
+      return describeClassAction(
+        snapshot,
+        topic,
         findName(members, topic.actorId),
       );
     case 'message': {
