@@ -1,50 +1,91 @@
-import { closeSetupChecklist, getVisibleText, launchApp } from '../../support/app';
+import {
+  closeSetupChecklist,
+  fillField,
+  getVisibleText,
+  launchApp,
+  pressControl,
+  pressMenuAction,
+} from '../../support/app';
 import { captureCrowdedScreen, captureScreen } from '../../support/capture';
+import { bookClass, CLASS_ATTENDEES, openClass } from '../../support/classes';
 import { expect, test } from '../../support/fixtures';
-import { createCrowdedShop, createSeededShop } from '../../support/shops';
+import { failRequests } from '../../support/network';
+import { createCrowdedShop, createUnbookedShop } from '../../support/shops';
 
-async function openFirstClass(page) {
-  await page
-    .getByTestId('timeline')
-    .getByRole('button', { name: /\d+ of \d+ booked/ })
-    .first()
-    .click();
-  await expect(getVisibleText(page, 'Attendees')).toBeVisible();
+const SCREEN = 'class-attendees';
+
+async function launchClass(page, backend, attendees, time?) {
+  const account = await createUnbookedShop(backend);
+  await bookClass(account, attendees, time);
+  await launchApp(page, account);
+  await openClass(page, attendees.length);
+}
+
+async function openCancelSheet(page) {
+  await pressControl(page, 'More actions');
+  await pressMenuAction(page, 'Cancel class');
+  await expect(getVisibleText(page, 'Cancel this class?')).toBeVisible();
 }
 
 test('with attendees', async ({ page, backend }) => {
-  await launchApp(page, await createSeededShop(backend));
-  await openFirstClass(page);
-  await captureScreen(page, 'class-attendees', 'default');
+  await launchClass(page, backend, CLASS_ATTENDEES);
+  await captureScreen(page, SCREEN, 'default');
 
   await page.context().setOffline(true);
   await expect(getVisibleText(page, "You're offline.")).toBeVisible();
-  await captureScreen(page, 'class-attendees', 'offline');
+  await captureScreen(page, SCREEN, 'offline');
 
   await page.context().setOffline(false);
-  await captureCrowdedScreen(page, 'class-attendees', 'large-text');
+  await captureCrowdedScreen(page, SCREEN, 'large-text');
 });
 
-test('after everyone cancelled', async ({ page, backend }) => {
-  const account = await createSeededShop(backend);
-  const { api, shopId } = account;
-  await launchApp(page, account);
-  await openFirstClass(page);
-  await page.context().setOffline(true);
-  const { items } = await api.listBookings(shopId, {
-    from: '2027-01-08',
-    to: '2027-01-08',
-    status: ['confirmed'],
-  });
-  for (const { id } of items) {
-    await api.changeBookingStatus(shopId, id, {
-      status: 'cancelled_by_customer',
-    });
-  }
+test('messaging everyone', async ({ page, backend }) => {
+  await launchClass(page, backend, CLASS_ATTENDEES);
+  await pressControl(page, 'Message everyone');
+  await fillField(page, 'Message', 'Please bring a comb and two hair ties.');
+  await captureScreen(page, SCREEN, 'message');
 
-  await page.context().setOffline(false);
-  await expect(getVisibleText(page, 'No one is booked')).toBeVisible();
-  await captureScreen(page, 'class-attendees', 'empty');
+  await failRequests(page, 'POST', /classes/);
+  await pressControl(page, 'Send to 2 people');
+  await expect(getVisibleText(page, 'Retry')).toBeVisible();
+  await captureScreen(page, SCREEN, 'message-failed');
+});
+
+test('cancelling', async ({ page, backend }) => {
+  await launchClass(page, backend, CLASS_ATTENDEES);
+  await openCancelSheet(page);
+  await pressControl(page, 'Teacher unavailable', 'radio');
+  await captureScreen(page, SCREEN, 'cancel');
+
+  await pressControl(page, 'Cancel class');
+  await expect(getVisibleText(page, 'Cancelled: Braiding class')).toBeVisible();
+  await captureScreen(page, SCREEN, 'unreached');
+
+  await pressControl(page, 'Done');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, SCREEN, 'cancelled');
+});
+
+test('full and started', async ({ page, backend }) => {
+  const attendees = [
+    ...CLASS_ATTENDEES,
+    { customerName: 'Omar Haddad' },
+    { customerName: '' },
+  ];
+  await launchClass(page, backend, attendees, '10:00');
+  await captureScreen(page, SCREEN, 'full');
+
+  await pressControl(page, 'Mark everyone completed');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, SCREEN, 'complete');
+});
+
+test('with nobody booked', async ({ page, backend }) => {
+  await launchClass(page, backend, []);
+  await captureScreen(page, SCREEN, 'empty');
+
+  await openCancelSheet(page);
+  await captureScreen(page, SCREEN, 'cancel-empty');
 });
 
 test('crowded', async ({ page, backend }) => {
@@ -54,6 +95,14 @@ test('crowded', async ({ page, backend }) => {
   await api.updateService(shopId, service.id, { capacity: 50 });
   await launchApp(page, account);
   await closeSetupChecklist(page);
-  await openFirstClass(page);
-  await captureCrowdedScreen(page, 'class-attendees');
+  await openClass(page, 1);
+  await captureCrowdedScreen(page, SCREEN);
+
+  await pressControl(page, 'Message everyone');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureCrowdedScreen(page, SCREEN, 'crowded-message');
+
+  await pressControl(page, 'Close');
+  await openCancelSheet(page);
+  await captureCrowdedScreen(page, SCREEN, 'crowded-cancel');
 });
