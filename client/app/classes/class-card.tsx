@@ -36,6 +36,7 @@ export function ClassCard({ scheduledClass }: ClassProps): ReactNode {
     today,
   );
   const freeCount = seats.capacity - seats.bookedCount;
+  const availability = freeCount > 0 ? formatSeatsLeft(freeCount) : 'Full';
   const bookedPercent = (100 * seats.bookedCount) / seats.capacity;
 
   return (
@@ -59,7 +60,7 @@ export function ClassCard({ scheduledClass }: ClassProps): ReactNode {
         <View style={styles.seatCounts}>
           <Text variant="label">{formatSeats(seats)}</Text>
           <Text variant="detail">
-            {freeCount > 0 ? formatSeatsLeft(freeCount) : 'Full'}
+            {scheduledClass.timeBlock ? 'Blocked' : availability}
           </Text>
         </View>
         <View style={styles.track}>

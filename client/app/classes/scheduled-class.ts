@@ -1,4 +1,5 @@
 import {
+  getCustomerLabel,
   getOccupiedInterval,
   listBookableStaff,
   listConflictCauses,
@@ -57,7 +58,7 @@ export function buildScheduledClass(
   const service = services.find(({ id }) => id === key.serviceId);
   const teacher = staff.find(({ id }) => id === key.staffId);
   const attendees = listAttendees(bookings, key).sort((first, second) =>
-    first.customerName.localeCompare(second.customerName),
+    getCustomerLabel(first).localeCompare(getCustomerLabel(second)),
   );
   // A booking keeps the terms that it was made with.
   const terms =

@@ -71,6 +71,7 @@ export function ServiceCard({
           <View style={styles.timetable}>
             <Icon name="calendar" size={14} />
             <Text variant="detail" style={styles.timetableText}>
+              Classes:{' '}
               {describeTimetable(offeredTimes, firstWeekday, formatter)}
             </Text>
           </View>

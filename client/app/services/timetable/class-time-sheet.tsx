@@ -4,6 +4,7 @@ import { Button } from '@/components/controls/button';
 import { ButtonPair } from '@/components/controls/button-pair';
 import { Chip } from '@/components/controls/chip';
 import { ChipGroup } from '@/components/controls/chip-group';
+import { Text } from '@/components/display/text';
 import { FieldFrame } from '@/components/forms/field-frame';
 import { Sheet } from '@/components/sheets/sheet';
 import { TimePicker } from '@/components/time/time-picker';
@@ -11,6 +12,7 @@ import { useSheet } from '@/hooks/use-sheet';
 import { WarningLine } from '../warning-line';
 import { describeWarning, type TimetableRules } from './class-time-warning';
 import { addClassTime, removeClassTime, type ClassTime } from './class-times';
+import { useStyles } from './timetable-styles';
 import { WeekdayPicker } from './weekday-picker';
 
 const DEFAULT_START_MIN = 10 * MINUTES_PER_HOUR;
@@ -27,6 +29,7 @@ export function ClassTimeSheet({
   rules,
   onChange,
 }: ClassTimeSheetProps): ReactNode {
+  const styles = useStyles();
   const { closeSheet } = useSheet();
   const { service, staff, firstWeekday, formatter } = rules;
   const teachers = staff.filter(({ id }) => service.staffIds.includes(id));
@@ -63,7 +66,15 @@ export function ClassTimeSheet({
       title={`Class at ${formatter.formatMinuteOfDay(classTime.startMin)}`}
       footer={
         <>
-          {warning && <WarningLine message={warning} />}
+          {warning ? (
+            <WarningLine message={warning} />
+          ) : (
+            <Text variant="caption" style={styles.summary}>
+              {classTime.weekdays.length === 0
+                ? 'Choose one or more days'
+                : `Ends at ${formatter.formatMinuteOfDay(classTime.startMin + service.durationMin)}`}
+            </Text>
+          )}
           {original ? (
             <ButtonPair
               size="large"

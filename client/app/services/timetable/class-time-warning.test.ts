@@ -67,13 +67,16 @@ it('names the weekday on which the shop is closed', () => {
 it('names the weekday on which the teacher is off', () => {
   const hours = [...createHours(null, [1, 2]), ...createHours('maya', [2])];
 
-  expect(getWarning({ hours })).toBe("Outside Maya's hours on Mon");
+  expect(getWarning({ hours })).toBe("Outside the teacher's hours on Mon");
 });
 
 it.each([
-  [{ staff: [] }, 'Choose another teacher: this one has left'],
-  [{ staff: [{ ...MAYA, active: false }] }, 'Maya is inactive'],
-  [{ service: { staffIds: [] } }, 'Maya no longer performs this service'],
+  [{ staff: [] }, 'The teacher has left. Choose another'],
+  [{ staff: [{ ...MAYA, active: false }] }, 'The teacher is inactive'],
+  [
+    { service: { staffIds: [] } },
+    'The teacher no longer performs this service',
+  ],
 ])('flags a missing teacher for %j', (rules, expected) => {
   expect(getWarning(rules)).toBe(expected);
 });
@@ -85,13 +88,13 @@ it('flags an overlap within the timetable', () => {
   });
 
   expect(getWarning({ service: { startTimes } })).toBe(
-    "Overlaps Maya's 10:30 class on Mon",
+    "Overlaps the teacher's 10:30 class on Mon",
   );
 });
 
 it("flags an overlap with the teacher's other service", () => {
   expect(getWarning({ otherServices: [createYoga()] })).toBe(
-    "Overlaps Maya's 10:30 Yoga on Tue",
+    "Overlaps the teacher's 10:30 Yoga on Tue",
   );
 });
 

@@ -37,21 +37,18 @@ export function describeWarning(
   rules: TimetableRules,
 ): string | null {
   const teacher = rules.staff.find(({ id }) => id === classTime.staffId);
-  if (!teacher) return 'Choose another teacher: this one has left';
-  const name = teacher.displayName;
+  if (!teacher) return 'The teacher has left. Choose another';
   if (!rules.service.staffIds.includes(teacher.id)) {
-    return `${name} no longer performs this service`;
+    return 'The teacher no longer performs this service';
   }
-  if (!teacher.active) return `${name} is inactive`;
+  if (!teacher.active) return 'The teacher is inactive';
   return (
-    describeHoursWarning(classTime, name, rules) ??
-    describeOverlap(classTime, name, rules)
+    describeHoursWarning(classTime, rules) ?? describeOverlap(classTime, rules)
   );
 }
 
 function describeHoursWarning(
   classTime: ClassTime,
-  teacherName: string,
   rules: TimetableRules,
 ): string | null {
   const { schedule, service } = rules;
@@ -79,13 +76,12 @@ function describeHoursWarning(
     getWorkingRanges(schedule, classTime.staffId, date),
   );
   return absentDays.length > 0
-    ? `Outside ${teacherName}'s hours${describeDays(absentDays, classTime, rules)}`
+    ? `Outside the teacher's hours${describeDays(absentDays, classTime, rules)}`
     : null;
 }
 
 function describeOverlap(
   classTime: ClassTime,
-  teacherName: string,
   rules: TimetableRules,
 ): string | null {
   const { service, otherServices, formatter } = rules;
@@ -113,7 +109,7 @@ function describeOverlap(
     );
     if (!overlap) continue;
     const time = formatter.formatMinuteOfDay(overlap.startMin);
-    return `Overlaps ${teacherName}'s ${time} ${timetable.name}${describeDays([overlap.weekday], classTime, rules)}`;
+    return `Overlaps the teacher's ${time} ${timetable.name}${describeDays([overlap.weekday], classTime, rules)}`;
   }
   return null;
 }

@@ -95,5 +95,5 @@ it('does not send the times of a former teacher with another edit', async () => 
 it('shows the timetable in the list of services', async () => {
   await openServices(createClassShop());
 
-  expect(await screen.findByText(/^Mon at 10\sAM$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Classes: Mon at 10\sAM$/)).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import type { StaffMember, StartTime } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
+import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { SegmentedControl } from '@/components/controls/segmented-control';
 import { FormField } from '@/components/forms/form-field';
@@ -11,6 +12,7 @@ import { ClassTimeRow } from './class-time-row';
 import { ClassTimeSheet } from './class-time-sheet';
 import type { TimetableRules } from './class-time-warning';
 import { listClassTimes, type ClassTime } from './class-times';
+import { useStyles } from './timetable-styles';
 import { useTimetableRules } from './use-timetable-rules';
 
 const MODE_LABEL = 'When it can be booked';
@@ -76,6 +78,7 @@ interface ClassTimeListProps {
 }
 
 function ClassTimeList({ rules, onChange }: ClassTimeListProps): ReactNode {
+  const styles = useStyles();
   const { openSheet } = useSheet();
   const classTimes = listClassTimes(
     rules.service.startTimes,
@@ -89,7 +92,7 @@ function ClassTimeList({ rules, onChange }: ClassTimeListProps): ReactNode {
   }
 
   return (
-    <>
+    <View style={styles.list}>
       {classTimes.length > 0 && (
         <RowGroup>
           {classTimes.map((classTime) => (
@@ -110,6 +113,6 @@ function ClassTimeList({ rules, onChange }: ClassTimeListProps): ReactNode {
         isDisabled={rules.service.staffIds.length === 0}
         onPress={openEditor}
       />
-    </>
+    </View>
   );
 }
