@@ -30,9 +30,9 @@ export function DayOffOffer({ absence }: { absence: Absence }): ReactNode {
   return (
     <Card style={styles.offer}>
       <View style={styles.offerTexts}>
-        <Text variant="label">Can still be booked</Text>
+        <Text variant="label">No {noun} yet</Text>
         <Text variant="detail">
-          {formatter.formatDateRange(startDate, endDate, today)}
+          Still bookable {formatter.formatDateRange(startDate, endDate, today)}
         </Text>
       </View>
       <Button

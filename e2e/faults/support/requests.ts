@@ -32,6 +32,10 @@ export async function sendRequest(
   });
   outgoingRequest.end(JSON.stringify(body));
   const [response] = await once(outgoingRequest, 'response');
+  if (response.statusCode === 204) {
+    response.resume();
+    return '204';
+  }
   const { code } = (await json(response)) as Partial<ErrorResponse>;
   return code ? `${response.statusCode} ${code}` : String(response.statusCode);
 }

@@ -47,7 +47,7 @@ async function captureWithText(page, text, state) {
 
 test('review and apply', async ({ page, backend }) => {
   await openCover(page, await createAbsenceShop(backend), /Maya/);
-  await expect(getVisibleText(page, 'Can still be booked')).toBeVisible();
+  await expect(getVisibleText(page, 'No day off yet')).toBeVisible();
   await captureWithText(page, 'Reassign 2 bookings', 'default');
 
   await pressControl(page, /^Nora Whitfield: .+ Change$/);
