@@ -109,9 +109,8 @@ test('a tap on free time starts a booking with the person and time filled in', a
   const sheet = page.getByRole('dialog', { name: /^Today, 12:00/ });
   await sheet.getByRole('button', { name: 'New booking' }).click();
 
-  await page.getByRole('heading', { name: 'New booking' }).waitFor();
-  await expect(getVisibleText(page, /Today, 12:00\sPM/)).toBeVisible();
-  await expect(getVisibleText(page, /Theo · /)).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Theo' })).toBeChecked();
+  await expect(page.getByRole('radio', { name: /^12:00\sPM/ })).toBeChecked();
 });
 
 test('a walk-in scrolls into view', async ({ page, backend }) => {
