@@ -7,7 +7,7 @@ import { checkProperty } from './property';
 
 function checkField(samples, field, { createValues, runCount }) {
   const sampleValue = getFieldValue(field.endpoint.getSample(samples), field);
-  const arbitrary = createValues(field, sampleValue);
+  const arbitrary = createValues(field, sampleValue ?? undefined);
   const namePattern = new RegExp(`(^|; )${field.path.join('\\.')}\\b`);
   return checkProperty(
     { label: field.label, arbitrary, runCount },
