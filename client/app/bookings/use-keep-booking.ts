@@ -16,7 +16,7 @@ export function useKeepBooking(booking: Booking): KeepAction {
   const queryClient = useQueryClient();
   const showToast = useShowToast();
   const { id, startAt, staffId, staffName } = booking;
-  const { save, isSaving } = useSaveBooking<void>(async () => {
+  const { save, isSaving } = useSaveBooking<undefined>(async () => {
     const latest = await api.getBooking(shopId, id);
     // A colleague's move since the list loaded must not be undone.
     if (hasMoved(latest)) return latest;

@@ -6,7 +6,6 @@ import {
 } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
-import { IconButton } from '@/components/controls/icon-button';
 import { Avatar } from '@/components/display/avatar';
 import { TimezoneNote } from '@/components/display/timezone-note';
 import { SelectField } from '@/components/forms/select-field';
@@ -14,10 +13,9 @@ import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { useSaveTimeBlock } from '@/hooks/data/time-blocks';
-import { useSheet } from '@/hooks/use-sheet';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';
-import { useColors } from '@/theme';
 import { useScheduleEditor } from '../hours/conflicts/use-schedule-editor';
+import { DeleteButton } from '../hours/delete-button';
 import { DeleteTimeBlockSheet } from './delete-time-block-sheet';
 import { LabelField } from './label-field';
 import { OverlapNotice } from './overlap-notice';
@@ -40,8 +38,6 @@ export function TimeBlockForm({
   initialValues: { staffId, startAt, endAt, label },
   staff,
 }: TimeBlockFormProps): ReactNode {
-  const colors = useColors();
-  const { openSheet } = useSheet();
   const { save, isSaving } = useSaveTimeBlock(timeBlock);
   const form = useZodForm(createTimeBlockSchema, {
     staffId,
@@ -66,19 +62,14 @@ export function TimeBlockForm({
   }
 
   const deleteButton = timeBlock && (
-    <IconButton
-      icon="trash-2"
+    <DeleteButton
       label="Delete time block"
-      color={colors.danger}
       isDisabled={isSaving}
-      requiresNetwork
-      onPress={() =>
-        openSheet(
-          <DeleteTimeBlockSheet
-            timeBlock={timeBlock}
-            onDeleted={() => closeEditor('Time block deleted')}
-          />,
-        )
+      sheet={
+        <DeleteTimeBlockSheet
+          timeBlock={timeBlock}
+          onDeleted={() => closeEditor('Time block deleted')}
+        />
       }
     />
   );

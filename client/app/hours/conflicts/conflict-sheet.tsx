@@ -1,14 +1,14 @@
-import { getCustomerLabel, type Booking } from '@dayline/core';
+import { formatCount, getCustomerLabel, type Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/controls/button';
 import { Avatar } from '@/components/display/avatar';
+import { Text } from '@/components/display/text';
 import { Notice } from '@/components/feedback/notice';
 import { Row } from '@/components/layout/row';
 import { Sheet } from '@/components/sheets/sheet';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
-import { Text } from '@/components/display/text';
-import { View } from 'react-native';
 import { describeConflictCount } from './saved-toast';
 
 const PREVIEW_ROW_COUNT = 3;
@@ -58,7 +58,11 @@ export function ConflictSheet({
       <Notice
         tone="warning"
         icon="alert-triangle"
-        title={describeConflictCount(conflicts.length)}
+        title={
+          onFindCover
+            ? `${formatCount(conflicts.length, 'booking')} to cover`
+            : describeConflictCount(conflicts.length)
+        }
         message={
           onFindCover
             ? 'A colleague who is free could take over. No customer has been told yet.'

@@ -5,19 +5,17 @@ import {
 } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
-import { IconButton } from '@/components/controls/icon-button';
 import { TextField } from '@/components/forms/text-field';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { useSaveDayOff } from '@/hooks/data/hours';
 import { useNow } from '@/hooks/use-now';
-import { useSheet } from '@/hooks/use-sheet';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';
 import type { StackParams } from '@/navigation/types';
-import { useColors } from '@/theme';
 import { useCanFindCover } from '../conflicts/use-can-find-cover';
 import { useScheduleEditor } from '../conflicts/use-schedule-editor';
+import { DeleteButton } from '../delete-button';
 import { DatesField } from './dates-field';
 import { DeleteDayOffSheet } from './delete-day-off-sheet';
 
@@ -35,8 +33,6 @@ export function DayOffForm({
   staffId,
   initialDate = '',
 }: DayOffFormProps): ReactNode {
-  const colors = useColors();
-  const { openSheet } = useSheet();
   const { today } = useNow();
   const { save, isSaving } = useSaveDayOff(dayOff);
   const form = useZodForm(createDayOffSchema, {
@@ -77,19 +73,14 @@ export function DayOffForm({
   }
 
   const deleteButton = dayOff && (
-    <IconButton
-      icon="trash-2"
+    <DeleteButton
       label="Delete day off"
-      color={colors.danger}
       isDisabled={isSaving}
-      requiresNetwork
-      onPress={() =>
-        openSheet(
-          <DeleteDayOffSheet
-            dayOff={dayOff}
-            onDeleted={() => closeEditor('Day off deleted')}
-          />,
-        )
+      sheet={
+        <DeleteDayOffSheet
+          dayOff={dayOff}
+          onDeleted={() => closeEditor('Day off deleted')}
+        />
       }
     />
   );
