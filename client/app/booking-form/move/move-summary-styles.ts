@@ -3,11 +3,13 @@ import { createStyles, radius, spacing } from '@/theme';
 export const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
-  tiles: { flexDirection: 'row', gap: spacing.sm },
+  tiles: { flexDirection: 'row', gap: spacing.xs },
   arrow: { justifyContent: 'center' },
   tile: {
     flex: 1,
-    padding: spacing.md,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
     borderWidth: 1,
     borderColor: colors.fill,
     borderRadius: radius.control,

@@ -25,10 +25,10 @@ export function MoveSummary({
       <View style={styles.row}>
         <Avatar name={booking.customerName} />
         <View style={styles.texts}>
-          <Text variant="row" numberOfLines={2}>
+          <Text variant="row" numberOfLines={1} isDense>
             {getCustomerLabel(booking)}
           </Text>
-          <Text variant="detail" numberOfLines={2}>
+          <Text variant="detail" numberOfLines={1} isDense>
             {booking.serviceName} · {formatDuration(booking.durationMin)}
           </Text>
         </View>
@@ -83,7 +83,7 @@ function PlacementTile({
       <Text variant="section" color={accentColor} isTabular isDense>
         {time}
       </Text>
-      <Text variant="detail" color={colors.body} numberOfLines={2} isDense>
+      <Text variant="detail" color={colors.body} numberOfLines={1} isDense>
         {staffName}
       </Text>
     </View>

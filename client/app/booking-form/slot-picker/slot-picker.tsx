@@ -73,7 +73,10 @@ export function SlotPicker({
                 )}
               </QueryView>
             )}
-            <DayTimes day={day} picker={picker} />
+            {/* "Closed" or "No free times" would contradict a chosen time. */}
+            {(day.slots.length > 0 || !picker.choice) && (
+              <DayTimes day={day} picker={picker} />
+            )}
             {!otherTimeQuery && <OtherTimeButton picker={picker} />}
           </>
         )}

@@ -1,6 +1,7 @@
 import {
   MS_PER_MINUTE,
   toTimestamp,
+  WALK_IN_LABEL,
   walkInCustomerSchema,
   type Booking,
   type CreateBookingRequest,
@@ -155,6 +156,7 @@ export function WalkInForm({
           control={form.control}
           picker={customerPicker}
           isOptional
+          placeholder={WALK_IN_LABEL}
           enterKeyHint="done"
         />
         <PickerSection title="Service">

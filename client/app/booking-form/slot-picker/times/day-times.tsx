@@ -43,16 +43,14 @@ export function DayTimes({ day, picker }: DayTimesProps): ReactNode {
     const startTimes = service.startTimes.filter(
       ({ staffId }) => !staffMember || staffId === staffMember.id,
     );
-    const subject = staffMember
-      ? `${staffMember.displayName} usually teaches it`
-      : 'It usually runs';
+    const teacherSuffix = staffMember ? ` with ${staffMember.displayName}` : '';
     return (
       <UnavailableDay
         icon="calendar"
         title={describeNoClass(date, formatter)}
         message={
           startTimes.length > 0
-            ? `${subject} ${describeTimetable(startTimes, firstWeekday, formatter)}.`
+            ? `Usually ${describeTimetable(startTimes, firstWeekday, formatter)}${teacherSuffix}.`
             : 'Someone else teaches this class.'
         }
         picker={picker}

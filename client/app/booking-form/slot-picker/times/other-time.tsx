@@ -56,7 +56,9 @@ export function OtherTimeCard({
           subject="time"
           title={formatter.formatTime(startAt)}
           subtitle={
-            choice ? `with ${choice.staffMember?.displayName}` : 'Not available'
+            choice
+              ? `An exception, with ${choice.staffMember?.displayName}`
+              : 'Not available'
           }
           onPress={openTimeSheet}
         />
