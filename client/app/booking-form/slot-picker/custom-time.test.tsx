@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { findBookingDetail, openNewBooking } from '@/test/booking-form';
 import { createOpenShop } from '@/test/create-shop';
 import { openBookingDetail } from '@/test/open-bookings';
-import { toTodayInstant } from '@/test/placement';
+import { createTwoPersonShop, toTodayInstant } from '@/test/placement';
 import { fillField, pressControl } from '@/test/render-app';
+import { openTimeline, tapFreeTime } from '@/test/timeline';
 
 /** The sheet opens at noon, so `hourName` is an afternoon's. */
 async function pickOtherTime(hourName) {
@@ -81,4 +82,29 @@ it('reschedules a booking over a time block', async () => {
 
   await findBookingDetail();
   expect(booking.overriddenConflicts).toEqual(['time_block']);
+});
+
+describe("after a tap on Theo's free time after closing", () => {
+  async function openPrefilledForm() {
+    const { shop, theo } = createTwoPersonShop();
+    await openTimeline(shop);
+    await tapFreeTime({ staffId: theo.id, hour: 18.5 });
+    await screen.findByRole('button', { name: 'Block time' });
+    await pressControl('New booking');
+    return screen.findByRole('button', { name: /^Change time/ });
+  }
+
+  it('starts with that person and time', async () => {
+    expect(await openPrefilledForm()).toHaveAccessibleName(
+      /6:30\sPM, .* with Theo$/,
+    );
+  });
+
+  it('closes without a question', async () => {
+    await openPrefilledForm();
+
+    await pressControl('Close');
+
+    expect(await screen.findByTestId('timeline')).toBeOnTheScreen();
+  });
 });

@@ -72,10 +72,7 @@ export function WalkInForm({
   )?.placement;
 
   // The user can pick another service while the toast with Retry is showing.
-  const submitRef = useRef(submit);
-  useEffect(() => {
-    submitRef.current = submit;
-  });
+  const submitRef = useRef<() => void>(null);
 
   function selectService(id: string): void {
     Keyboard.dismiss();
@@ -116,7 +113,7 @@ export function WalkInForm({
         },
         {
           onSuccess: showStartedBooking,
-          onRetry: () => submitRef.current(),
+          onRetry: () => submitRef.current?.(),
           onRefusal: {
             slot_taken() {
               setAttempts(attempts);
@@ -130,6 +127,10 @@ export function WalkInForm({
       );
     });
   }
+
+  useEffect(() => {
+    submitRef.current = submit;
+  });
 
   return (
     <Screen
