@@ -19,6 +19,7 @@ import { requireDayOff, requireStaffMember } from '../lookups';
 import { Creation } from '../results';
 import { withShopLock } from '../shop-lock';
 import { publishScheduleUpdate } from './changes';
+import { revokeDayOffOverrides } from './overrides';
 
 export async function listDaysOff({
   database,
@@ -39,8 +40,10 @@ export function createDayOff(
     if (existing) return new Creation(existing, { isRepeat: true });
 
     if (request.staffId) await requireStaffMember(context, request.staffId);
+    const dayOff = await insertDayOff(database, shop.id, request);
+    await revokeDayOffOverrides(context, dayOff);
     await publishScheduleUpdate(context);
-    return new Creation(await insertDayOff(database, shop.id, request));
+    return new Creation(dayOff);
   });
 }
 
@@ -55,6 +58,7 @@ export function editDayOff(
     // One changed date can be out of order with the stored other one.
     parseRequest(createDayOffSchema, editedDayOff);
     if (changes.staffId) await requireStaffMember(context, changes.staffId);
+    await revokeDayOffOverrides(context, editedDayOff, dayOff);
     await publishScheduleUpdate(context);
     return updateDayOff(context.database, editedDayOff);
   });

@@ -33,6 +33,7 @@ import { loadPage, timeSortKeySchema } from '../paging';
 import { Creation } from '../results';
 import { withShopLock } from '../shop-lock';
 import { publishScheduleUpdate } from './changes';
+import { revokeTimeBlockOverrides } from './overrides';
 
 export function listTimeBlocks(
   { database, shop, membership }: ShopContext,
@@ -68,8 +69,10 @@ export function createTimeBlock(
       return new Creation(timeBlock, { isRepeat: true });
     }
 
+    const timeBlock = await insertTimeBlock(database, shop.id, request);
+    await revokeTimeBlockOverrides(context, timeBlock);
     await publishScheduleUpdate(context, [staffId]);
-    return new Creation(await insertTimeBlock(database, shop.id, request));
+    return new Creation(timeBlock);
   });
 }
 
@@ -84,6 +87,7 @@ export function editTimeBlock(
     // One changed time can be out of order with the stored other one.
     parseRequest(createTimeBlockSchema, editedBlock);
     if (changes.staffId) await requireBlockableStaff(context, changes.staffId);
+    await revokeTimeBlockOverrides(context, editedBlock, timeBlock);
     await publishScheduleUpdate(context, [
       timeBlock.staffId,
       editedBlock.staffId,
