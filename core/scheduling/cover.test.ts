@@ -42,6 +42,10 @@ function toStoredBookings(bookings) {
   }));
 }
 
+function toChanges(bookings, staffId) {
+  return bookings.map((before) => ({ before, after: { ...before, staffId } }));
+}
+
 function listProposedStaffIds(input, ...bookings) {
   const groups = listCoverGroups(input, toStoredBookings(bookings));
   return proposeCover(input, groups).map(({ staffId }) => staffId);
@@ -197,12 +201,9 @@ describe('two overlapping bookings', () => {
   });
 
   it('cannot go to one colleague', () => {
-    const assignments = bookings.map(({ id }) => ({
-      bookingId: id,
-      staffId: 'ana',
-    }));
+    const changes = toChanges(bookings, 'ana');
 
-    expect(() => requireValidCover([first, second], assignments)).toThrow(
+    expect(() => requireValidCover(createInput(), changes)).toThrow(
       'staffId ana cannot take bookingId booking-1',
     );
   });
@@ -247,7 +248,7 @@ describe('any proposal', () => {
       const movedBookings = bookings
         .filter(findStaffId)
         .map((booking) => ({ ...booking, staffId: findStaffId(booking) }));
-      return { input, assignments, choices, movedBookings };
+      return { input, choices, movedBookings };
     });
 
   function isOccupiedAt({ startMs, durationMin, bufferMin }, instantMs) {
@@ -281,12 +282,12 @@ describe('any proposal', () => {
 
   it('passes the check at saving', () => {
     fc.assert(
-      fc.property(scenarioArbitrary, ({ assignments, choices }) => {
-        const coveredGroups = choices
-          .filter(({ staffId }) => staffId)
-          .map(({ group }) => group);
+      fc.property(scenarioArbitrary, ({ input, choices }) => {
+        const changes = choices.flatMap(({ group, staffId }) =>
+          staffId ? toChanges(group.bookings, staffId) : [],
+        );
 
-        requireValidCover(coveredGroups, assignments);
+        requireValidCover(input, changes);
       }),
     );
   });

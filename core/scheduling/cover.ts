@@ -46,6 +46,11 @@ export interface GroupChoice {
   staffId: string | null;
 }
 
+export interface StaffChange {
+  before: Booking;
+  after: Booking;
+}
+
 /** A group as the one booking that it would be for `staffId`. */
 interface Placement extends Occupancy, FreeColleague {}
 
@@ -111,45 +116,34 @@ export function toAssignments(choices: GroupChoice[]): Assignment[] {
   );
 }
 
-/**
- * Throws unless all of `assignments` can be applied together. `groups` hold the
- * assigned bookings and the other attendees of their classes.
- */
+/** Throws unless all of `changes` can be applied together. They may split a class, which a proposal never does. */
 export function requireValidCover(
-  groups: CoverGroup[],
-  assignments: Assignment[],
+  input: CoverRuleInput,
+  changes: StaffChange[],
 ): void {
-  const staffIdByBookingId = new Map(
-    assignments.map(({ bookingId, staffId }) => [bookingId, staffId]),
-  );
-  const placements: Placement[] = [];
-  for (const group of groups) {
-    const bookingIds = group.bookings.map(({ id }) => id);
-    const staffIds = new Set(
-      bookingIds.map((id) => staffIdByBookingId.get(id)),
-    );
-    if (staffIds.size > 1) {
-      throw new ApiError(
-        'invalid_transition',
-        `bookingId ${bookingIds.join(', ')} are one class and need the same staffId`,
+  for (const staffId of new Set(changes.map(({ after }) => after.staffId))) {
+    const bookings = changes
+      .filter(({ after }) => after.staffId === staffId)
+      .map(({ before }) => before);
+    const placements: Placement[] = [];
+    for (const group of listCoverGroups(input, bookings)) {
+      const placement = listPlacements(group, placements).find(
+        (option) => option.staffId === staffId,
       );
+      if (!placement) {
+        const bookingIds = group.bookings.map(({ id }) => id).join(', ');
+        throw new ApiError(
+          'slot_taken',
+          `staffId ${staffId} cannot take bookingId ${bookingIds}`,
+        );
+      }
+      placements.push(placement);
     }
-    const [staffId] = staffIds;
-    const placement = listPlacements(group, placements).find(
-      (option) => option.staffId === staffId,
-    );
-    if (!placement) {
-      throw new ApiError(
-        'slot_taken',
-        `staffId ${staffId} cannot take bookingId ${bookingIds.join(', ')}`,
-      );
-    }
-    placements.push(placement);
   }
 }
 
 /** Equal for the attendees of one class. */
-export function getGroupKey({ staffId, serviceId, startAt }: Booking): string {
+function getGroupKey({ staffId, serviceId, startAt }: Booking): string {
   return `${staffId} ${serviceId} ${startAt}`;
 }
 

@@ -3,18 +3,13 @@ import {
   formatPhone,
   getCustomerLabel,
   INTEGER_BOUNDS,
-  toWallClock,
   type PushData,
   type Review,
   type Shop,
 } from '@dayline/core';
 import type { Push } from '../adapters/push-gateway';
 import type { BookingSnapshot } from '../models/notifications/booking-snapshot';
-import type {
-  ChangeTopic,
-  ClassTopic,
-  UnassignmentTopic,
-} from '../models/notifications/jobs';
+import type { ChangeTopic } from '../models/notifications/jobs';
 import type { UnreadMessages } from '../models/notifications/unread-messages';
 import {
   createBookingCard,
@@ -30,7 +25,6 @@ import { TONES } from './theme';
 
 /** In code points. APNs and FCM refuse a payload over 4 KB. */
 const MAX_PUSH_MESSAGE_LENGTH = 240;
-const MAX_LISTED_BOOKING_COUNT = 20;
 
 const ACTION_LABELS: Record<PushData['subject'], string> = {
   booking: 'Open in Dayline',
@@ -79,64 +73,6 @@ export function describeChangeToTeam(
     pushTitle: heading,
     pushMessage: `${customerName} · ${time} · ${booking.serviceName} with ${booking.staffName}`,
     data: { subject: 'booking', shopId: shop.id, bookingId: booking.id },
-  };
-}
-
-/** Its reader may no longer see `bookings`, so it names no customer, colleague or new time. Undefined for no bookings. */
-export function describeUnassignment(
-  shop: Shop,
-  bookings: UnassignmentTopic['bookings'],
-  actorName: string | null | undefined,
-): TeamNotification | undefined {
-  const [firstBooking] = bookings;
-  if (!firstBooking) return undefined;
-  const isSingle = bookings.length === 1;
-  const heading = `${isSingle ? 'Booking' : `${bookings.length} bookings`} reassigned`;
-  const lines = bookings
-    .slice(0, MAX_LISTED_BOOKING_COUNT)
-    .map(
-      ({ startAt, serviceName }) =>
-        `${formatShopTime(shop, startAt)} · ${serviceName}`,
-    );
-  const omittedCount = bookings.length - lines.length;
-  if (omittedCount > 0) lines.push(`and ${omittedCount} more`);
-  const firstTime = formatShopTime(shop, firstBooking.startAt);
-  const { date } = toWallClock(Date.parse(firstBooking.startAt), shop.timezone);
-  return {
-    shop,
-    subject: `${heading}: ${isSingle ? '' : 'from '}${firstTime}`,
-    heading,
-    summary: `${actorName ?? 'A colleague'} took ${isSingle ? 'this booking' : 'these bookings'} off your schedule. Someone else is covering.`,
-    quotes: [{ label: 'No longer yours', text: lines.join('\n') }],
-    pushTitle: heading,
-    pushMessage: `No longer yours: ${lines.join('\n')}`,
-    data: { subject: 'schedule', shopId: shop.id, date },
-  };
-}
-
-export function describeClassAction(
-  { shop, booking }: BookingSnapshot,
-  { outcome, bookingCount }: ClassTopic,
-  actorName: string | null | undefined,
-): TeamNotification {
-  const { serviceName, startAt, statusReason } = booking;
-  const heading = `Class ${outcome}`;
-  const time = formatShopTime(shop, startAt);
-  const description = `${time} · ${serviceName} · ${formatCount(bookingCount, 'booking')}`;
-  const predicate =
-    outcome === 'cancelled'
-      ? 'cancelled your class'
-      : 'marked your class as completed';
-  const { date } = toWallClock(Date.parse(startAt), shop.timezone);
-  return {
-    shop,
-    subject: `${heading}: ${serviceName}, ${time}`,
-    heading,
-    summary: `${actorName ?? 'A colleague'} ${predicate}.`,
-    quotes: toLabeledTexts({ Class: description, Reason: statusReason }),
-    pushTitle: heading,
-    pushMessage: description,
-    data: { subject: 'schedule', shopId: shop.id, date },
   };
 }
 

@@ -46,6 +46,17 @@ export function insertShop(
     .then(getOnlyRow);
 }
 
+export function findShop(
+  database: Database,
+  shopId: string,
+): Promise<Shop | undefined> {
+  return database
+    .select(shopColumns)
+    .from(shops)
+    .where(eq(shops.id, shopId))
+    .then(getOptionalRow);
+}
+
 export function findShopBySlug(
   database: Database,
   slug: string,

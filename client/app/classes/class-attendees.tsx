@@ -1,4 +1,3 @@
-import type { Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryView } from '@/components/feedback/query-view';
@@ -21,6 +20,7 @@ import { CompleteClassButton } from './actions/complete-class-button';
 import { AttendeeRow } from './attendee-row';
 import { ClassCard } from './class-card';
 import { ClassNotice } from './class-notice';
+import type { ClassProps } from './scheduled-class';
 import { useScheduledClass } from './use-scheduled-class';
 
 export function ClassAttendeesScreen({
@@ -60,7 +60,7 @@ export function ClassAttendeesScreen({
             <ScrollContent onRefresh={query.refetch}>
               <ClassCard scheduledClass={scheduledClass} />
               <ClassNotice scheduledClass={scheduledClass} />
-              <AttendeeList attendees={scheduledClass.attendees} />
+              <AttendeeList scheduledClass={scheduledClass} />
             </ScrollContent>
           ) : (
             <UnavailableState
@@ -75,14 +75,20 @@ export function ClassAttendeesScreen({
   );
 }
 
-function AttendeeList({ attendees }: { attendees: Booking[] }): ReactNode {
+function AttendeeList({
+  scheduledClass: { attendees, timeBlock },
+}: ClassProps): ReactNode {
   const { nowMs } = useNow();
   if (attendees.length === 0) {
     return (
       <EmptyState
         icon="users"
         title="No one is booked"
-        message="People appear here when they book or you add them."
+        message={
+          timeBlock
+            ? 'Any cancelled bookings are in the Bookings tab.'
+            : 'People appear here when they book or you add them.'
+        }
       />
     );
   }

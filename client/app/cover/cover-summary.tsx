@@ -7,6 +7,7 @@ import type { Absence } from './absence';
 import { listBookings } from './choices';
 import { useStyles } from './cover-styles';
 import { DayOffOffer } from './day-off-offer';
+import { TimetableNotice } from './timetable-notice';
 
 interface CoverSummaryProps {
   absence: Absence;
@@ -43,6 +44,7 @@ export function CoverSummary({
         />
       )}
       <DayOffOffer absence={absence} />
+      <TimetableNotice absence={absence} />
       <TimezoneNote />
     </View>
   );

@@ -1,3 +1,4 @@
+import { getWeekday } from '@dayline/core';
 import { screen } from '@testing-library/react-native';
 import { createCoverShop, openCover } from '@/test/open-cover';
 import { openStaffEditor } from '@/test/open-staff-profile';
@@ -106,6 +107,18 @@ it('adds the missing day off', async () => {
   expect(shop.daysOff).toMatchObject([
     { staffId: theo.id, startDate: '2027-06-07', endDate: '2027-06-07' },
   ]);
+});
+
+it('says that class times with no bookings are not covered', async () => {
+  const { shop, theo } = createCoverShop();
+  const weekday = getWeekday('2027-06-07');
+  shop.services[0].startTimes = [{ staffId: theo.id, weekday, startMin: 900 }];
+
+  await openCover(shop);
+
+  expect(
+    await screen.findByText('Only booked classes get cover'),
+  ).toBeOnTheScreen();
 });
 
 it('hands over all dates from the list of upcoming bookings', async () => {

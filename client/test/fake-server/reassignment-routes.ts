@@ -49,8 +49,11 @@ export const reassignmentRoutes = {
       .filter(({ booking, staffId }) => staffId && staffId !== booking.staffId);
     const bookings = moves.map(({ booking }) => booking);
     requireValidCover(
-      listCoverGroups(getRuleInput(shop, bookings), bookings),
-      assignments,
+      getRuleInput(shop, bookings),
+      moves.map(({ booking, staffId }) => ({
+        before: booking,
+        after: { ...booking, staffId },
+      })),
     );
     for (const { booking, staffId } of moves) {
       const staffName = getRow(shop.staff, staffId).displayName;

@@ -4,7 +4,7 @@ import { captureCrowdedScreen, captureScreen } from '../../support/capture';
 import { openCover } from '../../support/cover';
 import { expect, test } from '../../support/fixtures';
 import { failRequests, stallRequests } from '../../support/network';
-import { createCrowdedShop } from '../../support/shops';
+import { createCrowdedShop, createUnbookedShop } from '../../support/shops';
 
 const PATH_PATTERN = /\/reassignments$/;
 
@@ -109,6 +109,37 @@ test('loading and load failed', async ({ page, backend }) => {
   await pressControl(page, 'Today');
   await pressControl(page, 'Tomorrow', 'radio');
   await captureWithText(page, "Couldn't load their bookings", 'load-failed');
+});
+
+/** Today has already loaded a class that is opened from there, so this opens one of tomorrow. */
+async function openTomorrowClass(page, backend, interceptRequests) {
+  await openCover(page, await createAbsenceShop(backend), /Maya/);
+  await expect(getVisibleText(page, 'Reassign 2 bookings')).toBeVisible();
+  await interceptRequests(page, 'GET', /\/bookings$/);
+  await pressControl(page, 'Today');
+  await pressControl(page, 'Tomorrow', 'radio');
+  await getVisibleText(page, 'Braiding class').click();
+  await page.getByRole('heading', { name: 'Class', exact: true }).waitFor();
+}
+
+test('a class that is loading', async ({ page, backend }) => {
+  await openTomorrowClass(page, backend, stallRequests);
+  await captureScreen(page, 'class-attendees', 'loading');
+});
+
+test('a class that failed to load', async ({ page, backend }) => {
+  await openTomorrowClass(page, backend, failRequests);
+  await expect(getVisibleText(page, "Couldn't load this class")).toBeVisible();
+  await captureScreen(page, 'class-attendees', 'load-failed');
+});
+
+test('a teacher with a timetable', async ({ page, backend }) => {
+  await openCover(page, await createUnbookedShop(backend), /Imani/);
+  await captureWithText(page, 'Only booked classes get cover', 'timetable');
+
+  await pressControl(page, 'Today');
+  await pressControl(page, 'From today on', 'radio');
+  await captureWithText(page, 'Choose another teacher', 'timetable-handover');
 });
 
 test('from Today, for a customer with no email', async ({ page, backend }) => {

@@ -19,18 +19,23 @@ export interface ChangeTopic {
   replaced?: Pick<Booking, 'staffName' | 'serviceName'>;
 }
 
-/** The bookings that one action took from `staffId`, as they were before it. */
-export interface UnassignmentTopic {
-  type: 'unassignment';
+/** The bookings that one action gave to or took from `staffId`, as they were before it. */
+export interface HandoverTopic {
+  type: 'assignment' | 'unassignment';
   staffId: string;
   actorId: string;
-  bookings: Pick<Booking, 'id' | 'startAt' | 'serviceName'>[];
+  actorSide: ChatSide;
+  bookings: Pick<Booking, 'id' | 'startAt' | 'serviceName' | 'staffName'>[];
 }
 
-/** One action on a whole class, of which the job's booking is an attendee. */
-export interface ClassTopic {
+/** One action on a whole class of `staffId`, which can have no bookings. */
+export interface ClassTopic extends Pick<
+  Booking,
+  'staffId' | 'startAt' | 'serviceName'
+> {
   type: 'class';
   outcome: 'completed' | 'cancelled';
+  reason?: string;
   actorId: string;
   bookingCount: number;
 }
@@ -50,13 +55,18 @@ export interface MessagesTopic {
 export type CustomerTopic =
   ChangeTopic | { type: 'reminder'; startAt: string } | MessagesTopic;
 
-export type TeamTopic =
+export type TeamBookingTopic =
   | TeamChangeTopic
-  | UnassignmentTopic
-  | ClassTopic
   | { type: 'review'; reviewId: string }
   | { type: 'message'; messageId: string }
   | MessagesTopic;
+
+export type ScheduleTopic = HandoverTopic | ClassTopic;
+
+/** The team is told about one booking, or about one member's schedule. */
+export type TeamSubject =
+  | { bookingId: string; topic: TeamBookingTopic }
+  | { shopId: string; topic: ScheduleTopic };
 
 export interface CustomerEmailPayload {
   userId: string;
@@ -64,15 +74,9 @@ export interface CustomerEmailPayload {
   topic: CustomerTopic;
 }
 
-export interface TeamEmailPayload {
-  userId: string;
-  bookingId: string;
-  topic: TeamTopic;
-}
+export type TeamEmailPayload = TeamSubject & { userId: string };
 
-export interface TeamPushPayload extends TeamEmailPayload {
-  sessionTokenHash: string;
-}
+export type TeamPushPayload = TeamEmailPayload & { sessionTokenHash: string };
 
 export interface UnreadCheckPayload {
   conversationId: string;
@@ -113,7 +117,7 @@ const getInsertQuery = definePreparedQuery((database) =>
       sql`graphile_worker.add_jobs(array(
         select (
           task, payload, null, now() + "delayMs" * interval '1 millisecond', ${MAX_ATTEMPT_COUNT}, key, null,
-          array[coalesce(payload->>'bookingId', payload->>'conversationId')]
+          array[coalesce(payload->>'bookingId', payload->>'conversationId', payload->>'shopId')]
         )::graphile_worker.job_spec
         from json_to_recordset(${sql.placeholder('jobs')})
           as (task text, payload json, "delayMs" bigint, key text)

@@ -3,7 +3,6 @@ import { describe, expect, it } from 'vitest';
 import {
   cancelBooking,
   createBooking,
-  createBookings,
   createPendingBooking,
   getBooking,
   postBooking,
@@ -219,15 +218,29 @@ describe('POST /reassignments', () => {
     );
   });
 
-  it('refuses to split a class', async () => {
+  it('leaves the attendees of a class whom it does not name', async () => {
     const { shop, booking, colleagueId } = await createScenario({
       capacity: 3,
     });
-    await createBookings(shop, { count: 2, staffId: shop.staffId });
+    const otherAttendee = await bookOwner(shop, '10:00');
+
+    await readBody(postReassignment(shop, [booking], colleagueId));
+
+    expect((await getProposal(shop)).assignments).toEqual([
+      { bookingId: otherAttendee.id, staffId: colleagueId },
+    ]);
+  });
+
+  it('refuses a class that exceeds the seats of the colleague', async () => {
+    const { shop, booking, colleagueId } = await createScenario({
+      capacity: 2,
+    });
+    const otherAttendee = await bookOwner(shop, '10:00');
+    await createBooking(shop, { staffId: colleagueId });
 
     await expectRefusal(
-      postReassignment(shop, [booking], colleagueId),
-      'invalid_transition',
+      postReassignment(shop, [booking, otherAttendee], colleagueId),
+      'slot_taken',
     );
   });
 

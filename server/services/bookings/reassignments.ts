@@ -2,7 +2,6 @@
 import {
   ApiError,
   getDateInterval,
-  getGroupKey,
   isActiveStatus,
   listCoverGroups,
   MAX_REASSIGNMENT_COUNT,
@@ -17,9 +16,9 @@ import {
   type CoverRuleInput,
   type ReassignmentQuery,
   type ReassignmentRequest,
+  type StaffChange,
 } from '@dayline/core';
 import { selectBookings } from '../../models/bookings/bookings';
-import type { BookingFilter } from '../../models/bookings/filter';
 import { updateBookingStaff } from '../../models/bookings/reassignments';
 import { selectScheduledBookings } from '../../models/bookings/scheduled';
 import { selectServices } from '../../models/services';
@@ -31,23 +30,25 @@ import {
   requireStaffMember,
 } from '../lookups';
 import { withShopLock } from '../shop-lock';
-import { recordBookingChanges } from './changes';
+import { recordBookingChanges, type BookingChange } from './changes';
 import { toDateFilter } from './read';
 import { MAX_OCCUPIED_MS, requireUnsuspendedShop } from './slots';
-
-interface StaffChange {
-  before: Booking;
-  after: Booking;
-}
 
 export async function getCoverProposal(
   context: ShopContext,
   { staffId, from, to }: ReassignmentQuery,
 ): Promise<CoverProposal> {
-  const upcoming = await selectUpcomingBookings(context, {
-    staffIds: [staffId],
-    ...toDateFilter({ from, to }, context.shop.timezone),
-  });
+  const { database, shop, clock } = context;
+  const upcoming = await selectBookings(
+    database,
+    shop.id,
+    {
+      staffIds: [staffId],
+      upcomingAtMs: clock.getNowMs(),
+      ...toDateFilter({ from, to }, shop.timezone),
+    },
+    { order: 'asc', limit: MAX_REASSIGNMENT_COUNT + 1 },
+  );
   if (upcoming.length === 0) {
     await requireStaffMember(context, staffId);
     return { assignments: [], groups: [], isTruncated: false };
@@ -86,15 +87,11 @@ export function reassignBookings(
       reassignedBookings.map(({ staffId }) => staffId),
       input.staff,
     );
-    const otherAttendees = await selectOtherAttendees(context, bookings);
-    requireValidCover(
-      listCoverGroups(input, [...bookings, ...otherAttendees]),
-      assignments,
-    );
+    requireValidCover(input, changes);
 
     const now = toTimestamp(clock.getNowMs());
     await updateBookingStaff(database, shop.id, reassignedBookings, now);
-    await recordBookingChanges(context, changes);
+    await recordBookingChanges(context, markSummarized(changes));
   });
 }
 
@@ -129,31 +126,15 @@ function requireUpcoming({ id, status, endAt }: Booking, nowMs: number): void {
   }
 }
 
-/** Selects who else is in the classes of `bookings`, such as someone who joined after the proposal. */
-async function selectOtherAttendees(
-  context: ShopContext,
-  bookings: Booking[],
-): Promise<Booking[]> {
-  const groupKeys = new Set(bookings.map(getGroupKey));
-  const candidates = await selectUpcomingBookings(context, {
-    staffIds: [...new Set(bookings.map(({ staffId }) => staffId))],
-    startsAtMs: bookings.map(({ startAt }) => Date.parse(startAt)),
-    excludedIds: bookings.map(({ id }) => id),
-  });
-  return candidates.filter((booking) => groupKeys.has(getGroupKey(booking)));
-}
-
-/** Selects at most one more than a request can reassign, earliest first. */
-function selectUpcomingBookings(
-  { database, shop, clock }: ShopContext,
-  filter: BookingFilter,
-): Promise<Booking[]> {
-  return selectBookings(
-    database,
-    shop.id,
-    { ...filter, upcomingAtMs: clock.getNowMs() },
-    { order: 'asc', limit: MAX_REASSIGNMENT_COUNT + 1 },
-  );
+/** A colleague who gets several bookings is told about them in one notification. */
+function markSummarized(changes: StaffChange[]): BookingChange[] {
+  return changes.map((change) => ({
+    ...change,
+    isSummarized: changes.some(
+      (other) =>
+        other !== change && other.after.staffId === change.after.staffId,
+    ),
+  }));
 }
 
 /** Loads the dates of `bookings`, which must not be empty. Their own time counts as free. */

@@ -213,6 +213,30 @@ describe('cancelling a class', () => {
     expect(await listSlotTimes(shop)).toContain('10:00');
   });
 
+  it('works after it ended and its service was deleted', async () => {
+    const shop = await createClassShop();
+    const booking = await createBooking(shop);
+    setClock(toInstant('12:00'));
+    await readBody(shop.owner.delete(`/services/${shop.serviceId}`));
+
+    const { bookingIds } = await runAction(shop, 'cancel');
+
+    expect(bookingIds).toEqual([booking.id]);
+  });
+
+  it('tells the teacher once when nobody is booked, also if it is repeated', async () => {
+    const shop = await createClassShop();
+    const { staffId, user } = await addMember(shop, 'staff');
+    await runJobs();
+
+    await runAction(shop, 'cancel', { staffId });
+    await runAction(shop, 'cancel', { staffId });
+
+    expect(await runJobs()).toMatchObject([
+      { to: user.email, text: expect.stringContaining('No bookings') },
+    ]);
+  });
+
   it('requires a reason', async () => {
     const shop = await createClassShop();
 

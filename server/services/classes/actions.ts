@@ -27,6 +27,10 @@ import { enqueueClassNotifications } from '../notifications/enqueue';
 import { publishScheduleUpdate } from '../schedule/changes';
 import { withShopLock } from '../shop-lock';
 
+interface StoredClass extends Pick<Booking, 'serviceName' | 'durationMin'> {
+  attendees: Booking[];
+}
+
 /** The teacher gets one notification instead of one per attendee. */
 const SUMMARIZED = { isSummarized: true };
 
@@ -35,7 +39,7 @@ export function completeClass(
   classKey: ClassKey,
 ): Promise<ClassResult> {
   return withShopLock(context, async (context) => {
-    const attendees = await requireAttendees(context, classKey);
+    const { serviceName, attendees } = await requireClass(context, classKey);
     const isAllowed = isTransitionAllowed({
       fromStatus: 'confirmed',
       toStatus: 'completed',
@@ -56,7 +60,14 @@ export function completeClass(
       { status: 'completed' },
       SUMMARIZED,
     );
-    await enqueueClassNotifications(context, confirmed, 'completed');
+    if (confirmed.length > 0) {
+      await enqueueClassNotifications(context, {
+        ...classKey,
+        serviceName,
+        outcome: 'completed',
+        bookingCount: confirmed.length,
+      });
+    }
     return toClassResult(confirmed);
   });
 }
@@ -66,7 +77,8 @@ export function cancelClass(
   { reason, blockTime = true, ...classKey }: CancelClassRequest,
 ): Promise<ClassResult> {
   return withShopLock(context, async (context) => {
-    const attendees = await requireAttendees(context, classKey);
+    const storedClass = await requireClass(context, classKey);
+    const { serviceName, attendees } = storedClass;
     const confirmed = filterByStatus(attendees, 'confirmed');
     const pending = filterByStatus(attendees, 'pending');
     const bookings = [...confirmed, ...pending];
@@ -82,8 +94,17 @@ export function cancelClass(
       { status: 'declined', reason },
       SUMMARIZED,
     );
-    await enqueueClassNotifications(context, bookings, 'cancelled');
-    if (blockTime) await blockClassTime(context, classKey);
+    const isNewlyBlocked =
+      blockTime && (await blockClassTime(context, classKey, storedClass));
+    if (bookings.length > 0 || isNewlyBlocked) {
+      await enqueueClassNotifications(context, {
+        ...classKey,
+        serviceName,
+        outcome: 'cancelled',
+        reason,
+        bookingCount: bookings.length,
+      });
+    }
     return toClassResult(bookings);
   });
 }
@@ -93,7 +114,7 @@ export function messageClass(
   { clientId, text, ...classKey }: MessageClassRequest,
 ): Promise<ClassResult> {
   return withShopLock(context, async (context) => {
-    const attendees = await requireAttendees(context, classKey);
+    const { attendees } = await requireClass(context, classKey);
     const conversationIds = attendees.flatMap(
       ({ conversationId }) => conversationId ?? [],
     );
@@ -103,30 +124,36 @@ export function messageClass(
 }
 
 /** Attendees prove that the ids are the shop's, also for a past class whose teacher has been deleted. */
-async function requireAttendees(
+async function requireClass(
   context: ShopContext,
   classKey: ClassKey,
-): Promise<Booking[]> {
+): Promise<StoredClass> {
   const { database, shop, membership } = context;
   requireStaffAccess(membership, classKey.staffId);
   const attendees = await selectAttendees(database, shop.id, classKey);
-  if (attendees.length === 0) {
-    await requireService(context, classKey.serviceId);
-    await requireStaffMember(context, classKey.staffId);
+  if (attendees[0]) {
+    const { serviceName, durationMin } = attendees[0];
+    return { serviceName, durationMin, attendees };
   }
-  return attendees;
+  const service = await requireService(context, classKey.serviceId);
+  await requireStaffMember(context, classKey.staffId);
+  const { name: serviceName, durationMin } = service;
+  return { serviceName, durationMin, attendees };
 }
 
+/** Returns false if the class has ended or its start is blocked already. */
 async function blockClassTime(
   context: ShopContext,
-  { serviceId, staffId, startAt }: ClassKey,
-): Promise<void> {
-  const { database, shop } = context;
-  const { name, durationMin } = await requireService(context, serviceId);
+  { staffId, startAt }: ClassKey,
+  { serviceName, durationMin }: StoredClass,
+): Promise<boolean> {
+  const { database, shop, clock } = context;
   const interval = getOccupiedInterval(Date.parse(startAt), {
     durationMin,
     bufferMin: 0,
   });
+  if (interval.endMs <= clock.getNowMs()) return false;
+
   const endAt = toTimestamp(interval.endMs);
   const blocks = await selectTimeBlocks(
     database,
@@ -134,12 +161,12 @@ async function blockClassTime(
     { staffIds: [staffId], interval },
     { limit: INTEGER_BOUNDS.pageSize.max },
   );
-  if (blocks.some((block) => block.startAt <= startAt && endAt <= block.endAt))
-    return;
+  if (blocks.some((block) => block.startAt <= startAt)) return false;
 
-  const label = getCancelledClassLabel(name);
+  const label = getCancelledClassLabel(serviceName);
   await insertTimeBlock(database, shop.id, { staffId, startAt, endAt, label });
   await publishScheduleUpdate(context, [staffId]);
+  return true;
 }
 
 function filterByStatus(bookings: Booking[], status: BookingStatus): Booking[] {

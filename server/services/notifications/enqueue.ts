@@ -26,10 +26,10 @@ import {
   type TeamRecipient,
 } from '../../models/notifications/recipients';
 import type { BookingChange, BookingState } from '../bookings/changes';
-import type { UserContext } from '../context';
+import type { ShopContext, UserContext } from '../context';
+import { listHandoverDeliveries } from './handovers';
 import { listTeamRecipients } from './recipients';
 import { createTeamJobs, createTeamPushJobs } from './team-jobs';
-import { listUnassignmentDeliveries } from './unassignments';
 
 const REMINDER_LEAD_MS = MS_PER_DAY;
 const UNREAD_EMAIL_DELAY_MS = 5 * MS_PER_MINUTE;
@@ -50,7 +50,7 @@ export async function enqueueBookingNotifications(
         listChangeRecipients(members, change, user.id).length > 0,
     )
     .map(({ after }) => after.id);
-  const deliveries = listUnassignmentDeliveries(members, changes, user.id);
+  const deliveries = listHandoverDeliveries(members, changes, user.id);
   if (notifiedIds.length === 0 && deliveries.length === 0) return;
 
   const versionById = await selectBookingVersions(database, notifiedIds);
@@ -103,27 +103,19 @@ function listChangeRecipients(
     );
 }
 
-/** Tells a class's teacher, unless they acted, about the new status of all of `bookings` at once. */
+/** Tells a class's teacher, unless they acted, about all of its bookings at once. */
 export async function enqueueClassNotifications(
-  context: UserContext,
-  bookings: BookingState[],
-  outcome: ClassTopic['outcome'],
+  context: ShopContext,
+  action: Omit<ClassTopic, 'type' | 'actorId'>,
 ): Promise<void> {
-  const { database, user } = context;
-  const [booking] = bookings;
-  if (!booking) return;
-  const members = await listTeamRecipients(database, booking, user.id);
+  const { database, shop, user } = context;
+  const members = await selectTeamRecipients(database, shop.id);
+  const recipients = members.filter(
+    ({ userId, staffId }) => userId !== user.id && staffId === action.staffId,
+  );
+  const topic: ClassTopic = { ...action, type: 'class', actorId: user.id };
   const jobs = await createTeamJobs(context, [
-    {
-      recipients: members.filter(({ staffId }) => staffId === booking.staffId),
-      bookingId: booking.id,
-      topic: {
-        type: 'class',
-        outcome,
-        actorId: user.id,
-        bookingCount: bookings.length,
-      },
-    },
+    { recipients, shopId: shop.id, topic },
   ]);
   await insertJobs(database, jobs);
 }

@@ -1,7 +1,9 @@
+import { getWeekday } from '@dayline/core';
 import { describe, expect, it } from 'vitest';
 import { createBooking, postReschedule } from '../../test/bookings';
 import { parseCalendarEvent } from '../../test/calendar';
 import { readBody } from '../../test/client';
+import { bookAsNewCustomer, editService } from '../../test/customer-bookings';
 import {
   CUSTOMER_EMAIL,
   enablePush,
@@ -11,6 +13,7 @@ import {
   runJobs,
   runJobsAt,
 } from '../../test/notifications';
+import { createPublishedShop } from '../../test/public-page';
 import { postReassignment } from '../../test/reassignments';
 import { addMember, createShop } from '../../test/shops';
 import { deleteMembership } from '../../test/team';
@@ -48,6 +51,43 @@ async function moveToTheo() {
   const request = { startAt: toInstant('11:00'), staffId: theo.staffId };
   await readBody(postReschedule(shop, booking, request));
   return scenario;
+}
+
+/** Maya loses her bookings of 10:00 and 09:00 in one action. */
+async function reassignTwoToTheo() {
+  const scenario = await bookMaya();
+  const { shop, maya, theo, booking } = scenario;
+  const earlierBooking = await createBooking(shop, {
+    staffId: maya.staffId,
+    startAt: toInstant('09:00'),
+  });
+  await runJobs();
+  await readBody(
+    postReassignment(shop, [booking, earlierBooking], theo.staffId),
+  );
+  return scenario;
+}
+
+/** Returns the previous teacher's emails after a customer moved to the owner's class. */
+async function listEmailsOfClassMove(role) {
+  const shop = await createPublishedShop();
+  const teacher = await addMember(shop, role);
+  const weekday = getWeekday(TOMORROW);
+  await editService(shop, {
+    startTimes: [
+      { staffId: teacher.staffId, weekday, startMin: 10 * 60 },
+      { staffId: shop.staffId, weekday, startMin: 11 * 60 },
+    ],
+  });
+  const { customer, path } = await bookAsNewCustomer(shop);
+  await runJobs();
+  const startAt = toInstant('11:00');
+  await readBody(customer.post(`${path}/reschedule`, { startAt }));
+  return runJobsFor(teacher);
+}
+
+async function runJobsFor(member) {
+  return (await runJobs()).filter(({ to }) => to === member.user.email);
 }
 
 function findCustomerEmail(emails) {
@@ -96,31 +136,44 @@ describe('the customer', () => {
   });
 });
 
-it('tells the new staff member whom they cover for', async () => {
-  const { theo } = await reassignToTheo();
+describe('the new staff member', () => {
+  it('is told whom they cover for', async () => {
+    const { theo } = await reassignToTheo();
 
-  expect(findEmailTo(await runJobs(), theo).subject).toMatch(
-    /^Covering for Maya: Ava Chen/,
-  );
+    expect(await runJobsFor(theo)).toMatchObject([
+      { subject: expect.stringMatching(/^Covering for Maya: Ava Chen/) },
+    ]);
+  });
+
+  it('gets one email for several bookings', async () => {
+    const { theo } = await reassignTwoToTheo();
+
+    expect(await runJobsFor(theo)).toMatchObject([
+      {
+        subject: expect.stringMatching(/^Covering for Maya: from .+9:00/),
+        text: expect.stringContaining('passed 2 bookings from Maya to you'),
+      },
+    ]);
+  });
 });
 
 describe('the previous staff member', () => {
   it('gets one email for all of their bookings', async () => {
-    const { shop, maya, theo, booking } = await bookMaya();
-    const earlierBooking = await createBooking(shop, {
-      staffId: maya.staffId,
-      startAt: toInstant('09:00'),
-    });
-    await runJobs();
+    const { maya } = await reassignTwoToTheo();
 
-    await readBody(
-      postReassignment(shop, [booking, earlierBooking], theo.staffId),
-    );
-
-    const emails = (await runJobs()).filter(({ to }) => to === maya.user.email);
-    expect(emails).toMatchObject([
+    expect(await runJobsFor(maya)).toMatchObject([
       { subject: expect.stringMatching(/^2 bookings reassigned: from .+9:00/) },
     ]);
+  });
+
+  it('is told that the customer moved to another class', async () => {
+    expect(await listEmailsOfClassMove('staff')).toMatchObject([
+      { text: expect.stringContaining('The customer moved this booking') },
+    ]);
+  });
+
+  it('is told of a customer’s move once as a manager', async () => {
+    expect(await listEmailsOfClassMove('manager')).toHaveLength(1);
   });
 
   it('learns only the previous time of a booking that moved', async () => {
@@ -156,7 +209,7 @@ describe('the previous staff member', () => {
     const { shop, maya, booking } = await reassignToTheo();
     await readBody(postReassignment(shop, [booking], maya.staffId));
 
-    const emails = (await runJobs()).filter(({ to }) => to === maya.user.email);
+    const emails = await runJobsFor(maya);
 
     expect(emails.map(({ subject }) => subject)).not.toContainEqual(
       expect.stringContaining('reassigned'),

@@ -24,6 +24,13 @@ export async function listTeamRecipients(
   );
 }
 
+export function findMemberName(
+  members: TeamRecipient[],
+  userId: string,
+): string | null | undefined {
+  return members.find((member) => member.userId === userId)?.name;
+}
+
 /** Lists the devices in the unexpired sessions of `userIds`; none without a push gateway. */
 export async function listPushDevices(
   { database, clock, pushGateway }: ServerDependencies,

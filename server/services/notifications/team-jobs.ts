@@ -1,14 +1,10 @@
 /** One job for each address and each device, so that a retry repeats nothing for the others. */
 import type { ServerDependencies } from '../../dependencies';
-import type { Job, TeamTopic } from '../../models/notifications/jobs';
+import type { Job, TeamSubject } from '../../models/notifications/jobs';
 import type { TeamRecipient } from '../../models/notifications/recipients';
 import { listPushDevices } from './recipients';
 
-export interface TeamDelivery {
-  recipients: TeamRecipient[];
-  bookingId: string;
-  topic: TeamTopic;
-}
+export type TeamDelivery = TeamSubject & { recipients: TeamRecipient[] };
 
 export async function createTeamJobs(
   dependencies: ServerDependencies,
@@ -20,14 +16,13 @@ export async function createTeamJobs(
 
 export function createTeamEmailJobs({
   recipients,
-  bookingId,
-  topic,
+  ...subject
 }: TeamDelivery): Job[] {
   return recipients
     .filter(({ emailNotifications }) => emailNotifications)
     .map(({ userId }) => ({
       task: 'send_team_email',
-      payload: { userId, bookingId, topic },
+      payload: { userId, ...subject },
     }));
 }
 
@@ -39,14 +34,14 @@ export async function createTeamPushJobs(
     recipients.map(({ userId }) => userId),
   );
   const devices = await listPushDevices(dependencies, [...new Set(userIds)]);
-  return deliveries.flatMap(({ recipients, bookingId, topic }) =>
+  return deliveries.flatMap(({ recipients, ...subject }) =>
     devices
       .filter((device) =>
         recipients.some(({ userId }) => userId === device.userId),
       )
       .map(({ userId, sessionTokenHash }) => ({
         task: 'send_team_push',
-        payload: { userId, sessionTokenHash, bookingId, topic },
+        payload: { userId, sessionTokenHash, ...subject },
       })),
   );
 }

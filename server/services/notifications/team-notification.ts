@@ -5,17 +5,13 @@ import { describeLaterChange } from '../../emails/booking-wording';
 import { renderEmail } from '../../emails/render-email';
 import {
   describeChangeToTeam,
-  describeClassAction,
   describeMessagesToTeam,
   describeReview,
-  describeUnassignment,
   toPush,
   toTeamEmailContent,
   type TeamNotification,
 } from '../../emails/team-wording';
-import { selectBookings } from '../../models/bookings/bookings';
 import { findMessage } from '../../models/chat/messages';
-import type { Database } from '../../models/database';
 import {
   applyVersion,
   findBookingSnapshot,
@@ -23,10 +19,9 @@ import {
 } from '../../models/notifications/booking-snapshot';
 import { deleteDeviceByToken } from '../../models/notifications/devices';
 import type {
+  TeamBookingTopic,
   TeamEmailPayload,
   TeamPushPayload,
-  TeamTopic,
-  UnassignmentTopic,
 } from '../../models/notifications/jobs';
 import {
   selectTeamRecipients,
@@ -34,9 +29,11 @@ import {
 } from '../../models/notifications/recipients';
 import { findUnreadMessages } from '../../models/notifications/unread-messages';
 import { findReview } from '../../models/public-page/reviews';
+import { findShop } from '../../models/shops';
 import { deliverEmail } from './deliver-email';
 import type { JobContext } from './job-context';
-import { listPushDevices } from './recipients';
+import { findMemberName, listPushDevices } from './recipients';
+import { composeScheduleNotification } from './schedule-notification';
 
 interface AddressedNotification extends TeamNotification {
   recipient: TeamRecipient;
@@ -76,19 +73,34 @@ export async function sendTeamPush(
   }
 }
 
-/** Finds nothing if the user may no longer see the booking, or the messages have been read. */
+/** Finds nothing if the user may no longer see the booking or the schedule, or the messages have been read. */
 async function findNotification(
   dependencies: ServerDependencies,
-  { userId, bookingId, topic }: TeamEmailPayload,
+  payload: TeamEmailPayload,
 ): Promise<AddressedNotification | undefined> {
   const { database } = dependencies;
+  if ('shopId' in payload) {
+    const { userId, shopId, topic } = payload;
+    const shop = await findShop(database, shopId);
+    const members = await selectTeamRecipients(database, shopId);
+    const recipient = findRecipient(members, userId, topic.staffId);
+    if (!shop || !recipient) return undefined;
+    const notification = await composeScheduleNotification(
+      database,
+      shop,
+      topic,
+      members,
+    );
+    return notification && { ...notification, recipient };
+  }
+
+  const { userId, bookingId, topic } = payload;
   const snapshot = await findBookingSnapshot(database, bookingId);
   if (!snapshot) return undefined;
   const members = await selectTeamRecipients(database, snapshot.shop.id);
-  const recipient = members.find((member) => member.userId === userId);
-  const { staffId } = topic.type === 'unassignment' ? topic : snapshot.booking;
-  if (!recipient || !canActForStaff(recipient, staffId)) return undefined;
-  const notification = await composeNotification(
+  const recipient = findRecipient(members, userId, snapshot.booking.staffId);
+  if (!recipient) return undefined;
+  const notification = await composeBookingNotification(
     dependencies,
     snapshot,
     topic,
@@ -97,10 +109,20 @@ async function findNotification(
   return notification && { ...notification, recipient };
 }
 
-async function composeNotification(
+function findRecipient(
+  members: TeamRecipient[],
+  userId: string,
+  staffId: string,
+): TeamRecipient | undefined {
+  return members.find(
+    (member) => member.userId === userId && canActForStaff(member, staffId),
+  );
+}
+
+async function composeBookingNotification(
   { database }: ServerDependencies,
   snapshot: BookingSnapshot,
-  topic: TeamTopic,
+  topic: TeamBookingTopic,
   members: TeamRecipient[],
 ): Promise<TeamNotification | undefined> {
   switch (topic.type) {
@@ -108,7 +130,7 @@ async function composeNotification(
       const actorName =
         topic.actorSide === 'customer'
           ? getCustomerLabel(snapshot.booking)
-          : findName(members, topic.actorId);
+          : findMemberName(members, topic.actorId);
       return {
         ...describeChangeToTeam(
           applyVersion(snapshot, topic.after),
@@ -118,18 +140,6 @@ async function composeNotification(
         notice: describeLaterChange(snapshot, topic),
       };
     }
-    case 'unassignment':
-      return describeUnassignment(
-        snapshot.shop,
-        await listStillUnassigned(database, snapshot.shop.id, topic),
-        findName(members, topic.actorId),
-      );
-    case 'class':
-      return describeClassAction(
-        snapshot,
-        topic,
-        findName(members, topic.actorId),
-      );
     case 'message': {
       const row = await findMessage(database, topic.messageId);
       if (!row) return undefined;
@@ -156,27 +166,4 @@ async function composeNotification(
       return review && describeReview(snapshot, review);
     }
   }
-}
-
-function findName(
-  members: TeamRecipient[],
-  userId: string,
-): string | null | undefined {
-  return members.find((member) => member.userId === userId)?.name;
-}
-
-/** Leaves out the bookings that have since been given back. */
-async function listStillUnassigned(
-  database: Database,
-  shopId: string,
-  { staffId, bookings }: UnassignmentTopic,
-): Promise<UnassignmentTopic['bookings']> {
-  const ownBookings = await selectBookings(
-    database,
-    shopId,
-    { ids: bookings.map(({ id }) => id), staffIds: [staffId] },
-    { order: 'asc', limit: bookings.length },
-  );
-  const ownIds = new Set(ownBookings.map(({ id }) => id));
-  return bookings.filter(({ id }) => !ownIds.has(id));
 }

@@ -127,8 +127,8 @@ export function CancelClassSheet({ scheduledClass }: ClassProps): ReactNode {
           title={BLOCK_LABEL}
           subtitle={
             blockTime
-              ? 'Nobody can book this class again.'
-              : 'Customers can book this class again.'
+              ? 'It takes no new bookings.'
+              : 'Customers can book it again.'
           }
           trailing={
             <Switch
