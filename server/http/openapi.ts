@@ -144,9 +144,15 @@ function describeSuccess({
   response,
   isCreation,
   fileType,
+  isConditional,
 }: Route): RouteConfig['responses'] {
   if (fileType) {
-    return { 200: describeResponse('The file', { [fileType]: {} }) };
+    const fileResponse = describeResponse('The file', { [fileType]: {} });
+    if (!isConditional) return { 200: fileResponse };
+    return {
+      200: fileResponse,
+      304: describeResponse('The file still has the ETag in If-None-Match'),
+    };
   }
   if (!response) return { 204: describeResponse('No content') };
   if (!isCreation) return { 200: describeJsonResponse('OK', response) };

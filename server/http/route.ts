@@ -9,7 +9,12 @@ import type {
   UserContext,
 } from '../services/context';
 import { requirePageAccess } from '../services/public-page/access';
-import type { Creation, FileContent, FileStream } from '../services/results';
+import type {
+  ConditionalFile,
+  Creation,
+  FileContent,
+  FileStream,
+} from '../services/results';
 
 export interface RouteInput<Query, Body> {
   /** The `:id` of the path; empty when the path has none. */
@@ -39,6 +44,8 @@ export interface RouteContract<
   isCreation?: boolean;
   /** The handler returns a `FileContent` or a `FileStream` of this media type. */
   fileType?: string;
+  /** The file of `fileType` is a `ConditionalFile`. */
+  isConditional?: boolean;
   /** The route is public, but a token or an access code can make it find more. */
   takesOptionalCredentials?: boolean;
 }
@@ -52,7 +59,11 @@ interface RouteDefinition<Context, Query, Body, Result> extends RouteContract<
     context: Context,
     input: RouteInput<Query, Body>,
   ): Promise<
-    NoInfer<Result> | Creation<NoInfer<Result>> | FileContent | FileStream
+    | NoInfer<Result>
+    | Creation<NoInfer<Result>>
+    | FileContent
+    | FileStream
+    | ConditionalFile
   >;
 }
 

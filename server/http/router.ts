@@ -1,6 +1,11 @@
 import { Router, type Response } from 'express';
 import type { ServerDependencies } from '../dependencies';
-import { Creation, FileContent, FileStream } from '../services/results';
+import {
+  ConditionalFile,
+  Creation,
+  FileContent,
+  FileStream,
+} from '../services/results';
 import { sendFileStream } from './file-stream';
 import { parseJsonBody } from './json-body';
 import { admitRequest } from './request-context';
@@ -28,6 +33,16 @@ export function createRouter(
   return router;
 }
 
+function sendConditionalFile(response: Response, file: ConditionalFile): void {
+  response.set({
+    'Cache-Control': 'private, no-cache',
+    'X-Robots-Tag': 'noindex',
+    ETag: `W/"${file.version}"`,
+  });
+  if (response.req.fresh) response.status(304).end();
+  else response.type(file.contentType).send(file.render());
+}
+
 async function sendResult(response: Response, result: unknown): Promise<void> {
   if (result instanceof FileContent) {
     response.set('Cache-Control', result.cacheControl);
@@ -37,6 +52,10 @@ async function sendResult(response: Response, result: unknown): Promise<void> {
     // Other origins may embed a file: with no cookies, they reach only public ones.
     response.set('Cross-Origin-Resource-Policy', 'cross-origin');
     response.type(result.contentType).send(result.content);
+    return;
+  }
+  if (result instanceof ConditionalFile) {
+    sendConditionalFile(response, result);
     return;
   }
   response.set('Cache-Control', 'no-store');

@@ -36,6 +36,7 @@ export const calendarFeedRoutes: Route[] = [
     path: '/calendar-feeds/:id/schedule.ics',
     summary: "Download a member's schedule with the token of their feed",
     fileType: CALENDAR_CONTENT_TYPE,
+    isConditional: true,
     handle: (context, { id }) => downloadCalendarFeed(context, id),
   }),
 ];

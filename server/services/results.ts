@@ -22,6 +22,19 @@ export class FileContent {
   }
 }
 
+/** A private file that is rendered only for a client that does not have its `version`. */
+export class ConditionalFile {
+  readonly version: string;
+  readonly contentType: string;
+  readonly render: () => string;
+
+  constructor({ version, contentType, render }: ConditionalFile) {
+    this.version = version;
+    this.contentType = contentType;
+    this.render = render;
+  }
+}
+
 /** A result that is sent as a download, while its text is still being produced. */
 export class FileStream {
   readonly chunks: AsyncIterable<string>;

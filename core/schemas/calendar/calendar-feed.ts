@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { timestampSchema } from '../fields';
 
 /** How far back a feed reaches. */
-export const CALENDAR_FEED_PAST_DAYS = 30;
+export const CALENDAR_FEED_PAST_DAYS = 7;
 
 export const calendarFeedSchema = z.object({
   /** When the present URL was created; null while the feed is off. */

@@ -1,5 +1,10 @@
-import { OCCUPYING_STATUSES, type Booking } from '@dayline/core';
-import { and, eq, gte, inArray, sql } from 'drizzle-orm';
+import {
+  OCCUPYING_STATUSES,
+  toTimestamp,
+  type Booking,
+  type Interval,
+} from '@dayline/core';
+import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
 import { getOptionalRow, type Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
 import { bookings } from '../tables/bookings';
@@ -101,6 +106,7 @@ const getBookingsQuery = definePreparedQuery((database) =>
       and(
         eq(bookings.staffId, sql.placeholder('staffId')),
         gte(bookings.startAt, sql.placeholder('startsFrom')),
+        lt(bookings.startAt, sql.placeholder('startsBefore')),
         inArray(bookings.status, OCCUPYING_STATUSES).inlineParams(),
       ),
     )
@@ -108,10 +114,15 @@ const getBookingsQuery = definePreparedQuery((database) =>
     .prepare('select_feed_bookings'),
 );
 
+/** Selects the occupying bookings that start within `interval`. */
 export function selectFeedBookings(
   database: Database,
   staffId: string,
-  startsFrom: string,
+  interval: Interval,
 ): Promise<FeedBooking[]> {
-  return getBookingsQuery(database).execute({ staffId, startsFrom });
+  return getBookingsQuery(database).execute({
+    staffId,
+    startsFrom: toTimestamp(interval.startMs),
+    startsBefore: toTimestamp(interval.endMs),
+  });
 }

@@ -1,35 +1,41 @@
+import { createHash } from 'node:crypto';
 import { getCustomerLabel, type TimeBlock } from '@dayline/core';
 import type { FeedBooking } from '../../models/schedule/calendar-feeds';
 
-export interface FeedEvent {
-  uid: string;
+interface EventContent {
   startAt: string;
   endAt: string;
   title: string;
   descriptionLines: string[];
   isTentative: boolean;
-  /** Never earlier than the event's last change. */
-  revisedAt: string;
+}
+
+export interface FeedEvent extends EventContent {
+  uid: string;
+  /** Null for an event whose `uid` changes with its content. */
+  revisedAt: string | null;
 }
 
 type Attendees = [FeedBooking, ...FeedBooking[]];
 
-/**
- * Nothing records when a time block last changed, or when an attendee left a
- * class, so those events count as revised `now`.
- */
+/** Earliest first. */
 export function listFeedEvents(
   bookings: FeedBooking[],
   timeBlocks: TimeBlock[],
-  now: string,
 ): FeedEvent[] {
   const appointments = bookings.filter(({ capacity }) => capacity === 1);
   const classes = groupByClass(bookings.filter(({ capacity }) => capacity > 1));
   return [
     ...appointments.map(toAppointmentEvent),
-    ...classes.map((attendees) => toClassEvent(attendees, now)),
-    ...timeBlocks.map((timeBlock) => toTimeBlockEvent(timeBlock, now)),
-  ];
+    ...classes.map(toClassEvent),
+    ...timeBlocks.map(toTimeBlockEvent),
+  ].sort((first, second) => first.startAt.localeCompare(second.startAt));
+}
+
+/** Returns 128 bits of the SHA-256 of `value`'s JSON, in hexadecimal. */
+export function hashJson(value: unknown): string {
+  const hash = createHash('sha256').update(JSON.stringify(value));
+  return hash.digest('hex').slice(0, 32);
 }
 
 function toAppointmentEvent(booking: FeedBooking): FeedEvent {
@@ -47,36 +53,34 @@ function toAppointmentEvent(booking: FeedBooking): FeedEvent {
   };
 }
 
-function getClassUid({ serviceId, staffId, startAt }: FeedBooking): string {
+function getClassKey({ serviceId, staffId, startAt }: FeedBooking): string {
   return `${serviceId}-${staffId}-${Date.parse(startAt)}`;
 }
 
 function groupByClass(bookings: FeedBooking[]): Attendees[] {
-  const attendeesByUid = new Map<string, Attendees>();
+  const attendeesByKey = new Map<string, Attendees>();
   for (const booking of bookings) {
-    const uid = getClassUid(booking);
-    const attendees = attendeesByUid.get(uid);
+    const key = getClassKey(booking);
+    const attendees = attendeesByKey.get(key);
     if (attendees) attendees.push(booking);
-    else attendeesByUid.set(uid, [booking]);
+    else attendeesByKey.set(key, [booking]);
   }
-  return [...attendeesByUid.values()];
+  return [...attendeesByKey.values()];
 }
 
-function toClassEvent(attendees: Attendees, now: string): FeedEvent {
+function toClassEvent(attendees: Attendees): FeedEvent {
   const [booking] = attendees;
   const headCount = attendees.reduce(
     (sum, { partySize }) => sum + partySize,
     0,
   );
-  return {
-    uid: getClassUid(booking),
+  return createImmutableEvent(getClassKey(booking), {
     startAt: booking.startAt,
     endAt: booking.endAt,
     title: `${booking.serviceName} · ${headCount} of ${booking.capacity} booked`,
     descriptionLines: attendees.map(describeAttendee).sort(),
     isTentative: attendees.every(({ status }) => status === 'pending'),
-    revisedAt: now,
-  };
+  });
 }
 
 /** "Ava Chen", or "Ava Chen +2 (request)" */
@@ -86,14 +90,21 @@ function describeAttendee(booking: FeedBooking): string {
   return getCustomerLabel(booking) + guests + request;
 }
 
-function toTimeBlockEvent(timeBlock: TimeBlock, now: string): FeedEvent {
-  return {
-    uid: timeBlock.id,
+function toTimeBlockEvent(timeBlock: TimeBlock): FeedEvent {
+  return createImmutableEvent(timeBlock.id, {
     startAt: timeBlock.startAt,
     endAt: timeBlock.endAt,
     title: timeBlock.label || 'Blocked',
     descriptionLines: [],
     isTentative: false,
-    revisedAt: now,
-  };
+  });
+}
+
+/**
+ * A calendar app may ignore a change that does not raise the SEQUENCE, and nothing
+ * records when a time block changed or an attendee left a class. So a change gives
+ * such an event a new UID, and the app replaces it.
+ */
+function createImmutableEvent(key: string, content: EventContent): FeedEvent {
+  return { ...content, uid: hashJson([key, content]), revisedAt: null };
 }

@@ -56,12 +56,12 @@ describe('the state of a feed', () => {
 });
 
 describe('the URL of a feed', () => {
-  it('may be neither cached nor indexed', async () => {
+  it('may be neither in a shared cache nor indexed', async () => {
     const { headers } = await getFeed();
 
     expect(headers).toMatchObject({
       'content-type': 'text/calendar; charset=utf-8',
-      'cache-control': 'no-store',
+      'cache-control': 'private, no-cache',
       'x-robots-tag': 'noindex',
     });
   });
@@ -161,13 +161,25 @@ describe('the calendar of a feed', () => {
   });
 
   it.each([
-    [30, 2],
-    [32, 0],
+    [7, 2],
+    [9, 0],
   ])('after %i days has %i of the events', async (dayCount, expected) => {
     await createBooking(shop);
     await createTimeBlock(shop);
 
     advanceClock(dayCount * MS_PER_DAY);
+
+    expect(await readEvents()).toHaveLength(expected);
+  });
+
+  it.each([
+    [364, 2],
+    [366, 0],
+  ])('%i days earlier has %i of the events', async (dayCount, expected) => {
+    await createBooking(shop);
+    await createTimeBlock(shop);
+
+    advanceClock(-dayCount * MS_PER_DAY);
 
     expect(await readEvents()).toHaveLength(expected);
   });
@@ -187,10 +199,10 @@ describe('the calendar of a feed', () => {
   });
 
   it('has a time block under its label', async () => {
-    const { id, startAt, endAt } = await createTimeBlock(shop);
+    const { startAt, endAt } = await createTimeBlock(shop);
 
     expect(await readEvents()).toMatchObject([
-      { uid: id, summary: 'Lunch', dtstart: startAt, dtend: endAt },
+      { summary: 'Lunch', dtstart: startAt, dtend: endAt },
     ]);
   });
 
@@ -212,41 +224,72 @@ describe('the calendar of a feed', () => {
   );
 });
 
-describe('an event keeps its UID and gets a higher SEQUENCE', () => {
-  async function expectRevision(change) {
+describe('an unchanged schedule', () => {
+  let firstResponse;
+
+  beforeEach(async () => {
+    await editService(shop, { capacity: 6 });
+    await createBooking(shop);
+    await createTimeBlock(shop);
+    firstResponse = await getFeed();
+    advanceClock(MS_PER_MINUTE);
+  });
+
+  it('gives the same bytes', async () => {
+    expect((await getFeed()).text).toBe(firstResponse.text);
+  });
+
+  it('answers 304 to its ETag', async () => {
+    await getFeed()
+      .set('If-None-Match', firstResponse.headers.etag)
+      .expect(304);
+  });
+});
+
+describe('a change', () => {
+  it('answers 200 to the earlier ETag', async () => {
+    const { headers } = await getFeed();
+
+    await createBooking(shop);
+
+    await getFeed().set('If-None-Match', headers.etag).expect(200);
+  });
+
+  it('of a booking keeps its UID and raises its SEQUENCE', async () => {
+    const booking = await createBooking(shop);
     const [before] = await readEvents();
     advanceClock(MS_PER_MINUTE);
 
-    await change();
-
-    const [after] = await readEvents();
-    expect(after.uid).toBe(before.uid);
-    expect(after.sequence).toBeGreaterThan(before.sequence);
-  }
-
-  it('when its booking moves', async () => {
-    const booking = await createBooking(shop);
-
-    await expectRevision(() =>
-      readBody(postReschedule(shop, booking, { startAt: toInstant('11:00') })),
+    await readBody(
+      postReschedule(shop, booking, { startAt: toInstant('11:00') }),
     );
+
+    expect(await readEvents()).toMatchObject([
+      { uid: before.uid, sequence: before.sequence + 60 },
+    ]);
   });
 
-  it('when an attendee leaves its class', async () => {
+  it("of a class's attendees gives it a new UID", async () => {
     await editService(shop, { capacity: 6 });
     const booking = await createBooking(shop);
     await createBooking(shop, { customerName: 'Ben' });
+    const [before] = await readEvents();
 
-    await expectRevision(() => cancelBooking(shop, booking));
+    await cancelBooking(shop, booking);
+
+    const [after] = await readEvents();
+    expect(after.uid).not.toBe(before.uid);
   });
 
-  it('when its time block changes', async () => {
+  it('of a time block gives it a new UID', async () => {
     const { id } = await createTimeBlock(shop);
+    const [before] = await readEvents();
 
-    await expectRevision(() =>
-      readBody(
-        shop.owner.patch(`/time-blocks/${id}`, { endAt: toInstant('15:00') }),
-      ),
+    await readBody(
+      shop.owner.patch(`/time-blocks/${id}`, { endAt: toInstant('15:00') }),
     );
+
+    const [after] = await readEvents();
+    expect(after.uid).not.toBe(before.uid);
   });
 });

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import {
   ApiError,
   CALENDAR_FEED_PAST_DAYS,
+  getUtcDate,
   getUtcMidnightMs,
-  MAX_DATE,
+  INTEGER_BOUNDS,
   MS_PER_DAY,
   toTimestamp,
   type CalendarFeed,
@@ -20,13 +21,16 @@ import { selectTimeBlocks } from '../../models/schedule/time-blocks';
 import { hashSecret } from '../access';
 import type { RequestContext, ShopContext } from '../context';
 import { CALENDAR_CONTENT_TYPE } from '../customer-bookings/read';
-import { Creation, FileContent } from '../results';
+import { ConditionalFile, Creation } from '../results';
 import { withShopLock } from '../shop-lock';
-import { listFeedEvents, type FeedEvent } from './events';
+import { hashJson, listFeedEvents, type FeedEvent } from './events';
 import { renderFeed } from './render';
 
-/** The earliest are kept. */
-const MAX_TIME_BLOCK_COUNT = 2000;
+/** As far as any shop takes online bookings. */
+const FUTURE_DAY_COUNT = INTEGER_BOUNDS.advanceDays.max;
+
+/** The earliest are kept. Rendering blocks the process for about 0.25 ms per event. */
+const MAX_EVENT_COUNT = 1000;
 
 export async function getCalendarFeed({
   database,
@@ -67,17 +71,17 @@ export function removeCalendarFeed(context: ShopContext): Promise<void> {
 export async function downloadCalendarFeed(
   context: RequestContext,
   token: string,
-): Promise<FileContent> {
+): Promise<ConditionalFile> {
   const source = await findFeedSource(context.database, hashSecret(token));
   if (!source) {
     throw new ApiError('not_found', 'No calendar feed has the token in id');
   }
   const { shopId, shopName, staffId } = source;
   const events = staffId ? await loadEvents(context, shopId, staffId) : [];
-  return new FileContent({
-    content: Buffer.from(renderFeed(shopName, events)),
+  return new ConditionalFile({
+    version: hashJson([shopName, events]),
     contentType: CALENDAR_CONTENT_TYPE,
-    cacheControl: 'no-store',
+    render: () => renderFeed(shopName, events),
   });
 }
 
@@ -86,19 +90,18 @@ async function loadEvents(
   shopId: string,
   staffId: string,
 ): Promise<FeedEvent[]> {
-  const nowMs = clock.getNowMs();
-  const startMs = nowMs - CALENDAR_FEED_PAST_DAYS * MS_PER_DAY;
-  const interval = { startMs, endMs: getUtcMidnightMs(MAX_DATE) };
-  const bookings = await selectFeedBookings(
-    database,
-    staffId,
-    toTimestamp(startMs),
-  );
+  // Whole days, so that the passing of time changes a feed only once a day.
+  const todayMs = getUtcMidnightMs(getUtcDate(clock.getNowMs()));
+  const interval = {
+    startMs: todayMs - CALENDAR_FEED_PAST_DAYS * MS_PER_DAY,
+    endMs: todayMs + (FUTURE_DAY_COUNT + 1) * MS_PER_DAY,
+  };
+  const bookings = await selectFeedBookings(database, staffId, interval);
   const timeBlocks = await selectTimeBlocks(
     database,
     shopId,
     { staffIds: [staffId], interval },
-    { limit: MAX_TIME_BLOCK_COUNT },
+    { limit: MAX_EVENT_COUNT },
   );
-  return listFeedEvents(bookings, timeBlocks, toTimestamp(nowMs));
+  return listFeedEvents(bookings, timeBlocks).slice(0, MAX_EVENT_COUNT);
 }
