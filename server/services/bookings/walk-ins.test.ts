@@ -192,6 +192,17 @@ describe('an exported walk-in', () => {
     expect(result).toMatchObject({ createdCount: 0, unchangedCount: 1 });
   });
 
+  it.each(['Walk-In', 'walk in', 'WALKIN'])(
+    'can be spelled %s',
+    async (name) => {
+      const shop = await createShop();
+
+      await importRows(shop, [{ name }]);
+
+      expect(await listBookings(shop)).toMatchObject([{ isWalkIn: true }]);
+    },
+  );
+
   it('is told from a customer of that name by a phone number', async () => {
     const shop = await createShop();
 

@@ -1,4 +1,4 @@
-import { getNameKey, WALK_IN_LABEL, type Contact } from '@dayline/core';
+import { getNameKey, type Contact } from '@dayline/core';
 import {
   linkContact,
   type LinkedContact,
@@ -11,9 +11,12 @@ import { ImportMatcher, sortForMatching } from '../profiles';
 import { visitInBatches } from '../rows';
 import { groupByKey } from './group';
 
-/** Tells whether `contact` is what an export writes for a walk-in, who has no profile. */
+/** Dayline exports `WALK_IN_LABEL`, and other tools and people write "Walk-In" or "walk in". */
+const WALK_IN_NAME_PATTERN = /^walk[ -]?in$/;
+
+/** Tells whether `contact` stands for a walk-in, who has no profile. */
 export function isWalkInContact({ name, phone, email }: Contact): boolean {
-  return name === WALK_IN_LABEL && !phone && !email;
+  return !phone && !email && WALK_IN_NAME_PATTERN.test(getNameKey(name));
 }
 
 /** Links each of `entries` to its profile, which is added to `index` if it is new. */
