@@ -1,4 +1,5 @@
 import { Formatter, getBookingTerms } from '@dayline/core';
+import { listServiceAvailability } from '@/app/booking-form/walk-in/availability';
 import { createOpenShop } from './create-shop';
 
 export const formatter = new Formatter({
@@ -39,4 +40,15 @@ export function createPlacement(shop, time, partySize = 1) {
 export function getPlacementRules(shop) {
   const { settings, bookings } = shop;
   return { schedule: shop.getSchedule(), settings, bookings };
+}
+
+/** Tells who of the whole staff can take the shop's first service at `time`. */
+export function getWalkInAvailability(shop, time) {
+  const service = { ...shop.services[0], staff: shop.staff };
+  const [availability] = listServiceAvailability(
+    [service],
+    toTodayInstant(time),
+    getPlacementRules(shop),
+  );
+  return availability;
 }

@@ -19,6 +19,24 @@ export function useCreateBooking(): SaveAction<
   CreateBookingRequest,
   BookingDetail
 > {
+  return useBookingCreation(isInRequestedSlot);
+}
+
+/** Like `useCreateBooking`, but a retry in a later minute keeps the start of the attempt that was stored. */
+export function useCreateWalkIn(): SaveAction<
+  CreateBookingRequest,
+  BookingDetail
+> {
+  return useBookingCreation(hasRequestedServiceAndStaff);
+}
+
+/** A retry moves the booking that an earlier attempt stored unless it `matchesRequest`. */
+function useBookingCreation(
+  matchesRequest: (
+    booking: BookingDetail,
+    request: CreateBookingRequest,
+  ) => boolean,
+): SaveAction<CreateBookingRequest, BookingDetail> {
   const { api, shopId } = useShopApi();
   return useSaveBooking(
     useIdempotentCreate<CreateBookingRequest, BookingDetail>({
@@ -26,7 +44,9 @@ export function useCreateBooking(): SaveAction<
       async updateEntity({ id }, request) {
         const customer = omitEmptyName(walkInCustomerSchema.parse(request));
         const booking = await api.updateBooking(shopId, id, customer);
-        return moveToRequestedSlot(api, booking, request);
+        return matchesRequest(booking, request)
+          ? booking
+          : moveToRequestedSlot(api, booking, request);
       },
     }),
   );
@@ -57,18 +77,29 @@ function omitEmptyName(changes: UpdateBookingRequest): UpdateBookingRequest {
   return { ...changes, customerName: changes.customerName || undefined };
 }
 
+function hasRequestedServiceAndStaff(
+  booking: BookingDetail,
+  { serviceId, staffId = booking.staffId }: CreateBookingRequest,
+): boolean {
+  return serviceId === booking.serviceId && staffId === booking.staffId;
+}
+
+function isInRequestedSlot(
+  booking: BookingDetail,
+  request: CreateBookingRequest,
+): boolean {
+  return (
+    Date.parse(request.startAt) === Date.parse(booking.startAt) &&
+    hasRequestedServiceAndStaff(booking, request)
+  );
+}
+
 async function moveToRequestedSlot(
   api: ApiClient,
   booking: BookingDetail,
   request: CreateBookingRequest,
 ): Promise<BookingDetail> {
   const { startAt, serviceId, staffId = null } = request;
-  const isInSlot =
-    Date.parse(startAt) === Date.parse(booking.startAt) &&
-    serviceId === booking.serviceId &&
-    (staffId === null || staffId === booking.staffId);
-  if (isInSlot) return booking;
-
   const { overrideWindow, overrideHours } = request;
   const slot = { startAt, serviceId, staffId, overrideWindow, overrideHours };
   try {

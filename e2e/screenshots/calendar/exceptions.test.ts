@@ -28,7 +28,12 @@ test('booking another time', async ({ page, backend }) => {
   await pressControl(page, /^Sunday/, 'radio');
   await pressControl(page, 'Other time');
   await pressControl(page, 'Done');
-  await captureWithText(page, /^An exception/, 'new-booking', 'other-time');
+  await captureWithText(
+    page,
+    'The shop is closed',
+    'new-booking',
+    'other-time',
+  );
 
   await pressControl(page, 'Continue');
   await captureWithText(page, 'Use this time', 'new-booking', 'hours-warning');

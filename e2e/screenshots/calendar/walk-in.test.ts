@@ -37,7 +37,7 @@ test('on a busy morning', async ({ page, backend }) => {
   await captureWithText(page, 'Fringe trim', 'default');
 
   await pressControl(page, /^Skin fade/, 'radio');
-  await captureWithText(page, 'Book a later time', 'nobody-free');
+  await captureWithText(page, /^Book for /, 'free-later');
 
   await pressControl(page, /^Cut and finish/, 'radio');
   await captureWithText(page, 'Start now', 'service-selected');

@@ -30,8 +30,10 @@ interface MoveSheetProps {
 
 export function MoveSheet(props: MoveSheetProps): ReactNode {
   const { booking, placement, onEnd } = props;
-  const date = useFormatter().getDate(placement.startAt);
-  const rulesQuery = usePlacementRules(date, booking.id);
+  const rulesQuery = usePlacementRules(
+    Date.parse(placement.startAt),
+    booking.id,
+  );
   useEffect(() => () => onEnd(false), [onEnd]);
 
   if (rulesQuery.data) return <MoveForm {...props} rules={rulesQuery.data} />;

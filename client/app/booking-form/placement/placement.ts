@@ -34,7 +34,7 @@ export interface Placement extends TimedTerms {
 export interface PlacementRules {
   schedule: ShopSchedule;
   settings: BookingSettings;
-  /** Those of the placement's date, earliest first, without the booking that is being moved. */
+  /** Those that can overlap the placement and the rest of its date, earliest first, without the booking that is being moved. */
   bookings: Booking[];
 }
 

@@ -136,13 +136,16 @@ function describeOutsideHours(
     return `${joinWithAnd(times)}. ${describeEnd(placement, formatter)}`;
   }
 
+  if (shopRanges.length === 0) {
+    return {
+      title: 'The shop is closed',
+      message: 'It has no opening hours that day.',
+    };
+  }
   if (!isShopOpen) {
     return {
       title: 'This is outside opening hours',
-      message:
-        shopRanges.length > 0
-          ? `The shop is open ${describeRanges(shopRanges)}`
-          : 'The shop is closed all day.',
+      message: `The shop is open ${describeRanges(shopRanges)}`,
     };
   }
   const workingRanges = getWorkingRanges(hours, staffId, date);

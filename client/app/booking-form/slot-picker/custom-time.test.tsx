@@ -95,8 +95,13 @@ describe("after a tap on Theo's free time after closing", () => {
   }
 
   it('starts with that person and time', async () => {
+    expect(await openPrefilledForm()).toHaveAccessibleName(/6:30\sPM/);
+    expect(screen.getByRole('radio', { name: 'Theo' })).toBeChecked();
+  });
+
+  it('names the cause of the exception', async () => {
     expect(await openPrefilledForm()).toHaveAccessibleName(
-      /6:30\sPM, .* with Theo$/,
+      /This is outside opening hours$/,
     );
   });
 

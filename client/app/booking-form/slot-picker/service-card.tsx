@@ -9,7 +9,7 @@ import { ChangeRow } from './change-row';
 import { useSlotLabels } from './use-slot-labels';
 import type { SlotPickerState } from './use-slot-picker';
 
-const MAX_SERVICE_COUNT_WITHOUT_SEARCH = 10;
+export const MAX_SERVICE_COUNT_WITHOUT_SEARCH = 10;
 
 export function ServiceCard({
   picker,

@@ -80,7 +80,7 @@ export function useSlotPicker({
   rescheduledBooking: booking,
 }: SlotPickerOptions): SlotPickerState {
   const formatter = useFormatter();
-  const { today } = useNow();
+  const { today, nowMs } = useNow();
   const [selection, setSelection] = useState<Selection>(() => {
     const datedAt = booking?.startAt ?? preset.startAt;
     return {
@@ -136,7 +136,7 @@ export function useSlotPicker({
 
   // Only a custom time needs the rules, and today's are already cached.
   const rulesQuery = usePlacementRules(
-    customStartAt ? date : today,
+    customStartAt ? Date.parse(customStartAt) : nowMs,
     booking?.id,
   );
 

@@ -1,13 +1,17 @@
-/** Tells who can start a service at once. */
+/** Tells who can start a service at once, and when the others can. */
 import {
+  countFreeSeats,
   getBookingTerms,
-  listConflictCauses,
-  listTimeBlocks,
+  getOccupiedInterval,
+  getWorkingIntervals,
+  hasDayOff,
+  isWithinAnyInterval,
+  resolveZonedDay,
   toTimestamp,
-  type Booking,
-  type Formatter,
+  toWallClock,
+  type StaffDay,
+  type StaffMember,
 } from '@dayline/core';
-import type { ShopSchedule } from '@/hooks/data/schedule';
 import {
   findAssignee,
   getPlacedInterval,
@@ -15,128 +19,161 @@ import {
   type PartyTerms,
   type Placement,
   type PlacementRules,
+  type TimedTerms,
 } from '../placement/placement';
-import { describeRefusal, listOverlaps } from '../placement/refusal';
 import type { BookableService } from '../use-catalog';
 
+/**
+ * In the order of the staff tiles. `away` and `day_off` can start at once after
+ * a warning. A booking is in the way of `free_later`, and of `busy` all day.
+ */
+const STATES = ['free', 'free_later', 'away', 'busy', 'day_off'] as const;
+
 export interface StaffAvailability {
+  state: (typeof STATES)[number];
+  /** Starts at once, except for `free_later`. */
   placement: Placement;
-  /** `away` and `day_off` can be booked after a warning; `busy` cannot. */
-  state: 'free' | 'away' | 'day_off' | 'busy';
-  /** "Free", "Lunch" or "Busy until 11:15 AM" */
-  label: string;
 }
 
-export interface ServiceAvailability {
+export interface ServiceAvailability extends TimedTerms {
   service: BookableService;
-  terms: PartyTerms;
   /** Those who can take it soonest come first. */
   staff: StaffAvailability[];
-  /** Whom the slot rule picks, leaving out anyone with a day off. */
-  defaultStaffId: string | undefined;
 }
 
-const STATE_ORDER: StaffAvailability['state'][] = [
-  'free',
-  'away',
-  'busy',
-  'day_off',
-];
+interface WorkDay extends StaffDay {
+  isDayOff: boolean;
+}
 
-export function getServiceAvailability(
-  service: BookableService,
+export function listServiceAvailability(
+  services: BookableService[],
   startAt: string,
   rules: PlacementRules,
-  formatter: Formatter,
-): ServiceAvailability {
-  const terms = { ...getBookingTerms(service, 1), partySize: 1 };
-  const timedTerms = { service, terms, startAt };
-  const staff = service.staff
-    .map((staffMember) =>
-      getStaffAvailability({ ...timedTerms, staffMember }, rules, formatter),
-    )
-    .sort(
-      (first, second) =>
-        STATE_ORDER.indexOf(first.state) - STATE_ORDER.indexOf(second.state),
+): ServiceAvailability[] {
+  // This runs on each keystroke in the name field, so the services share each person's day.
+  const workDayByStaffId = new Map<string, WorkDay>();
+
+  function getWorkDay({ id }: StaffMember): WorkDay {
+    const workDay =
+      workDayByStaffId.get(id) ?? createWorkDay(id, startAt, rules);
+    workDayByStaffId.set(id, workDay);
+    return workDay;
+  }
+
+  return services.map((service) => {
+    const terms: PartyTerms = { ...getBookingTerms(service, 1), partySize: 1 };
+    const timedTerms = { service, terms, startAt };
+    const staff = service.staff.map((staffMember) =>
+      getStaffAvailability(
+        { ...timedTerms, staffMember },
+        getWorkDay(staffMember),
+      ),
     );
-  const presentStaff = staff
-    .filter(({ state }) => state !== 'day_off')
-    .map(({ placement }) => placement.staffMember);
-  const defaultStaffId = findAssignee(timedTerms, presentStaff, rules)?.id;
-  return { service, terms, staff, defaultStaffId };
+    return { ...timedTerms, staff: staff.sort(compareAvailability) };
+  });
 }
 
-/** "Theo is free", "3 people are free" or "Nobody is free" */
-export function describeFreeStaff({ staff }: ServiceAvailability): string {
-  const [first, ...others] = staff.filter(({ state }) => state === 'free');
-  if (!first) return 'Nobody is free';
-  return others.length === 0
-    ? `${first.placement.staffMember.displayName} is free`
-    : `${others.length + 1} people are free`;
+/** Finds the entry of `selectedStaffId` if they can be booked, or else that of the default person. */
+export function findStaffAvailability(
+  availability: ServiceAvailability,
+  selectedStaffId: string | undefined,
+  rules: PlacementRules,
+): StaffAvailability | undefined {
+  function findBookable(
+    staffId: string | undefined,
+  ): StaffAvailability | undefined {
+    return availability.staff.find(
+      ({ state, placement }) =>
+        state !== 'busy' && placement.staffMember.id === staffId,
+    );
+  }
+
+  return (
+    findBookable(selectedStaffId) ??
+    findBookable(findDefaultStaffId(availability, rules))
+  );
+}
+
+/** Finds whom the slot rule picks among the free, or else the first person with no day off who can be booked. */
+function findDefaultStaffId(
+  availability: ServiceAvailability,
+  rules: PlacementRules,
+): string | undefined {
+  const freeStaff = listFreeStaff(availability);
+  if (freeStaff.length > 0) {
+    return findAssignee(availability, freeStaff, rules)?.id;
+  }
+  return availability.staff.find(
+    ({ state }) => state === 'free_later' || state === 'away',
+  )?.placement.staffMember.id;
+}
+
+export function listFreeStaff({ staff }: ServiceAvailability): StaffMember[] {
+  return staff
+    .filter(({ state }) => state === 'free')
+    .map(({ placement }) => placement.staffMember);
+}
+
+function createWorkDay(
+  staffId: string,
+  startAt: string,
+  { schedule, bookings }: PlacementRules,
+): WorkDay {
+  const { date } = toWallClock(Date.parse(startAt), schedule.timezone);
+  const day = resolveZonedDay(date, schedule.timezone);
+  return {
+    staffId,
+    isDayOff: hasDayOff(schedule, staffId, date),
+    workingIntervals: getWorkingIntervals(schedule, staffId, day),
+    occupancies: toOccupancies(
+      bookings.filter((booking) => booking.staffId === staffId),
+    ),
+  };
 }
 
 function getStaffAvailability(
   placement: Placement,
-  { schedule, bookings }: PlacementRules,
-  formatter: Formatter,
+  workDay: WorkDay,
 ): StaffAvailability {
-  if (describeRefusal(placement, bookings, formatter)) {
-    const label = describeBusyTime(placement, bookings, formatter);
-    return { placement, state: 'busy', label };
-  }
-  const [cause] = listConflictCauses(
-    schedule,
-    placement.staffMember.id,
-    getPlacedInterval(placement),
-  );
-  if (!cause) return { placement, state: 'free', label: 'Free' };
-  switch (cause) {
-    case 'day_off':
-      return { placement, state: 'day_off', label: 'Day off' };
-    case 'outside_hours':
-      return { placement, state: 'away', label: 'Outside hours' };
-    case 'time_block': {
-      const label = describeTimeBlock(placement, schedule, formatter);
-      return { placement, state: 'away', label };
-    }
-  }
-}
-
-/** Gives the end of the bookings that run back to back from now, or else the start of the one that leaves too little time. */
-function describeBusyTime(
-  placement: Placement,
-  bookings: Booking[],
-  formatter: Formatter,
-): string {
-  const nowMs = Date.parse(placement.startAt);
-  const [firstOverlap] = listOverlaps(placement, bookings);
-  if (firstOverlap && Date.parse(firstOverlap.startAt) > nowMs) {
-    return `Booked at ${formatter.formatTime(firstOverlap.startAt)}`;
-  }
-  const ownBookings = bookings.filter(
-    ({ staffId }) => staffId === placement.staffMember.id,
-  );
-  let freeMs = nowMs;
-  for (const { startMs, endMs } of toOccupancies(ownBookings)) {
-    if (startMs <= freeMs) freeMs = Math.max(freeMs, endMs);
-  }
-  return `Busy until ${formatter.formatTime(toTimestamp(freeMs))}`;
-}
-
-function describeTimeBlock(
-  placement: Placement,
-  { timeBlocks }: ShopSchedule,
-  formatter: Formatter,
-): string {
   const interval = getPlacedInterval(placement);
-  const [block] = listTimeBlocks(
-    timeBlocks,
-    placement.staffMember.id,
-    interval,
+  if (countFreeSeats(placement.service, workDay.occupancies, interval) < 1) {
+    const startAt = findLaterStart(placement, workDay);
+    return startAt
+      ? { state: 'free_later', placement: { ...placement, startAt } }
+      : { state: 'busy', placement };
+  }
+  if (workDay.isDayOff) return { state: 'day_off', placement };
+  const isWorking = isWithinAnyInterval(interval, workDay.workingIntervals);
+  return { state: isWorking ? 'free' : 'away', placement };
+}
+
+/** Finds the first free working time that is long enough. It begins where a booking ends or work resumes. */
+function findLaterStart(
+  { service, terms, startAt }: Placement,
+  { occupancies, workingIntervals }: StaffDay,
+): string | undefined {
+  const earliestMs = Date.parse(startAt);
+  const interval = [
+    ...occupancies.map(({ endMs }) => endMs),
+    ...workingIntervals.map(({ startMs }) => startMs),
+  ]
+    .filter((startMs) => startMs > earliestMs)
+    .sort((first, second) => first - second)
+    .map((startMs) => getOccupiedInterval(startMs, terms))
+    .find(
+      (candidate) =>
+        isWithinAnyInterval(candidate, workingIntervals) &&
+        countFreeSeats(service, occupancies, candidate) >= 1,
+    );
+  return interval && toTimestamp(interval.startMs);
+}
+
+function compareAvailability(
+  first: StaffAvailability,
+  second: StaffAvailability,
+): number {
+  return (
+    STATES.indexOf(first.state) - STATES.indexOf(second.state) ||
+    Date.parse(first.placement.startAt) - Date.parse(second.placement.startAt)
   );
-  if (!block) return 'Blocked';
-  const label = block.label || 'Blocked';
-  return block.startMs > interval.startMs
-    ? `${label} at ${formatter.formatTime(block.startAt)}`
-    : `${label} until ${formatter.formatTime(block.endAt)}`;
 }

@@ -1,13 +1,19 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { SearchInput } from '@/components/controls/search-input';
 import { SelectionMark } from '@/components/controls/selection-mark';
 import { Touchable } from '@/components/controls/touchable';
 import { Text } from '@/components/display/text';
+import { EmptyState } from '@/components/feedback/empty-state';
 import { RowGroup } from '@/components/layout/card';
+import { useFormatter } from '@/hooks/use-formatter';
+import { normalizeForSearch } from '@/services/search-text';
 import { useColors } from '@/theme';
+import { MAX_SERVICE_COUNT_WITHOUT_SEARCH } from '../slot-picker/service-card';
 import { useSlotLabels } from '../slot-picker/use-slot-labels';
-import { describeFreeStaff, type ServiceAvailability } from './availability';
+import { listFreeStaff, type ServiceAvailability } from './availability';
 import { useStyles } from './service-list-styles';
+import { describeServiceAvailability } from './wording';
 
 interface ServiceListProps {
   options: ServiceAvailability[];
@@ -22,14 +28,22 @@ export function ServiceList({
 }: ServiceListProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const formatter = useFormatter();
   const { formatTerms } = useSlotLabels();
+  const [searchText, setSearchText] = useState('');
+  const searchTerm = normalizeForSearch(searchText.trim());
+  // The footer books the selected service, so a search does not hide it.
+  const visibleOptions = options.filter(
+    ({ service: { id, name } }) =>
+      id === selectedId || normalizeForSearch(name).includes(searchTerm),
+  );
 
   function renderRow(option: ServiceAvailability): ReactNode {
     const { id, name } = option.service;
     const isSelected = id === selectedId;
     const terms = formatTerms(option.terms);
-    const freeStaff = describeFreeStaff(option);
-    const hasFreeStaff = option.staff.some(({ state }) => state === 'free');
+    const freeStaff = describeServiceAvailability(option, formatter);
+    const hasFreeStaff = listFreeStaff(option).length > 0;
     return (
       <Touchable
         key={id}
@@ -62,8 +76,26 @@ export function ServiceList({
   }
 
   return (
-    <View role="radiogroup" aria-label="Service">
-      <RowGroup>{options.map(renderRow)}</RowGroup>
-    </View>
+    <>
+      {options.length > MAX_SERVICE_COUNT_WITHOUT_SEARCH && (
+        <SearchInput
+          placeholder="Search services"
+          value={searchText}
+          onChange={setSearchText}
+        />
+      )}
+      {visibleOptions.length > 0 ? (
+        <View role="radiogroup" aria-label="Service">
+          <RowGroup>{visibleOptions.map(renderRow)}</RowGroup>
+        </View>
+      ) : (
+        <EmptyState
+          icon="search"
+          tone="neutral"
+          title="No matches"
+          message="Check the spelling, or try another word."
+        />
+      )}
+    </>
   );
 }

@@ -3,14 +3,18 @@ import { View } from 'react-native';
 import { Touchable } from '@/components/controls/touchable';
 import { Avatar } from '@/components/display/avatar';
 import { Text } from '@/components/display/text';
+import type { ShopSchedule } from '@/hooks/data/schedule';
+import { useFormatter } from '@/hooks/use-formatter';
 import { playSelectionHaptic } from '@/services/haptics';
 import { useColors, type Tone } from '@/theme';
 import { ChoiceStrip } from '../slot-picker/choice-strip';
 import type { StaffAvailability } from './availability';
 import { useStyles } from './staff-tiles-styles';
+import { describeStaffAvailability } from './wording';
 
 const TONE_BY_STATE: Record<StaffAvailability['state'], Tone> = {
   free: 'primary',
+  free_later: 'neutral',
   away: 'warning',
   day_off: 'warning',
   busy: 'neutral',
@@ -18,23 +22,24 @@ const TONE_BY_STATE: Record<StaffAvailability['state'], Tone> = {
 
 interface StaffTilesProps {
   staff: StaffAvailability[];
+  schedule: ShopSchedule;
   selectedId: string | undefined;
   onSelect: (staffId: string) => void;
 }
 
 export function StaffTiles({
   staff,
+  schedule,
   selectedId,
   onSelect,
 }: StaffTilesProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const formatter = useFormatter();
 
-  function renderTile({
-    placement,
-    state,
-    label,
-  }: StaffAvailability): ReactNode {
+  function renderTile(availability: StaffAvailability): ReactNode {
+    const { placement, state } = availability;
+    const label = describeStaffAvailability(availability, schedule, formatter);
     const { id, displayName, photoId } = placement.staffMember;
     const isBusy = state === 'busy';
     return (

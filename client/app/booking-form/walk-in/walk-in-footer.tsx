@@ -4,88 +4,139 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '@/components/controls/button';
 import { Icon } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
-import { useColors } from '@/theme';
-import type { Placement } from '../placement/placement';
-import type { Warning } from '../placement/warnings';
-import type { ServiceAvailability } from './availability';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useColors, type Tone } from '@/theme';
+import type { PlacementRules } from '../placement/placement';
+import { listConflictWarnings } from '../placement/warnings';
+import type { ServiceAvailability, StaffAvailability } from './availability';
 import { StaffTiles } from './staff-tiles';
 import { useStyles } from './walk-in-footer-styles';
+import { describeObstacle } from './wording';
 
 interface WalkInFooterProps {
-  /** The selected service. */
-  option: ServiceAvailability | undefined;
-  /** Undefined until someone who can start the service is selected. */
-  placement: Placement | undefined;
-  warnings: Warning[];
+  /** That of the selected service. */
+  availability: ServiceAvailability | undefined;
+  /** Undefined until someone who can take the service is selected. */
+  assignee: StaffAvailability | undefined;
+  rules: PlacementRules;
   isSaving: boolean;
   onSelectStaff: (staffId: string) => void;
-  onStart: () => void;
-  onBookLater: () => void;
+  onSubmit: () => void;
+  onBookAnotherDay: () => void;
 }
 
 export function WalkInFooter({
-  option,
-  placement,
-  warnings,
+  availability,
+  assignee,
+  rules,
   isSaving,
   onSelectStaff,
-  onStart,
-  onBookLater,
+  onSubmit,
+  onBookAnotherDay,
 }: WalkInFooterProps): ReactNode {
-  // The tiles would cover the name's suggestions.
+  const formatter = useFormatter();
+  // The tiles would cover the name's suggestions and the search results.
   const isTyping = useKeyboardState(({ isVisible }) => isVisible);
-  const isUnavailable = option && !placement && !option.defaultStaffId;
+  const laterStartAt =
+    assignee?.state === 'free_later' ? assignee.placement.startAt : undefined;
   return (
     <>
-      {option && !isTyping && (
+      {availability && !isTyping && (
         <StaffTiles
-          key={option.service.id}
-          staff={option.staff}
-          selectedId={placement?.staffMember.id}
+          key={availability.service.id}
+          staff={availability.staff}
+          schedule={rules.schedule}
+          selectedId={assignee?.placement.staffMember.id}
           onSelect={onSelectStaff}
         />
       )}
-      {warnings.length > 0 && (
-        <WarningLine
-          text={warnings.map(({ title }) => `${title}.`).join(' ')}
+      {availability && assignee && (
+        <AssigneeNotice
+          assignee={assignee}
+          currentStartAt={availability.startAt}
+          rules={rules}
         />
       )}
-      {isUnavailable ? (
+      {availability && !assignee ? (
         <>
-          <WarningLine text="Nobody is free for this right now." />
+          <NoticeLine tone="warning" text="Nobody is free for this today." />
           <Button
             variant="tinted"
-            label="Book a later time"
+            label="Book another day"
             requiresNetwork
-            onPress={onBookLater}
+            onPress={onBookAnotherDay}
           />
         </>
       ) : (
         <Button
-          label="Start now"
-          icon="play"
-          isDisabled={!placement}
+          label={
+            laterStartAt
+              ? `Book for ${formatter.formatTime(laterStartAt)}`
+              : 'Start now'
+          }
+          icon={laterStartAt ? 'clock' : 'play'}
+          isDisabled={!assignee}
           isLoading={isSaving}
           requiresNetwork
-          onPress={onStart}
+          onPress={onSubmit}
         />
       )}
     </>
   );
 }
 
-function WarningLine({ text }: { text: string }): ReactNode {
+interface AssigneeNoticeProps {
+  assignee: StaffAvailability;
+  currentStartAt: string;
+  rules: PlacementRules;
+}
+
+/** Says why `assignee` cannot start at once, or what starting would override. */
+function AssigneeNotice({
+  assignee: { state, placement },
+  currentStartAt,
+  rules: { schedule, bookings },
+}: AssigneeNoticeProps): ReactNode {
+  const formatter = useFormatter();
+  if (state === 'free_later') {
+    const currentPlacement = { ...placement, startAt: currentStartAt };
+    const obstacle = describeObstacle(currentPlacement, bookings, formatter);
+    return obstacle && <NoticeLine tone="neutral" text={obstacle} />;
+  }
+
+  const warnings = listConflictWarnings(placement, schedule, formatter);
+  if (warnings.length === 0) return null;
+  const text = warnings.map(({ title }) => `${title}.`).join(' ');
+  return <NoticeLine tone="warning" text={text} />;
+}
+
+interface NoticeLineProps {
+  tone: Extract<Tone, 'neutral' | 'warning'>;
+  text: string;
+}
+
+function NoticeLine({ tone, text }: NoticeLineProps): ReactNode {
   const styles = useStyles();
-  const { foreground } = useColors().tones.warning;
+  const { foreground, background } = useColors().tones[tone];
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.warning}>
-      <Icon name="alert-triangle" size={16} color={foreground} />
+    <View
+      accessible
+      role="alert"
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: background }]}
+    >
+      <Icon
+        name={tone === 'warning' ? 'alert-triangle' : 'info'}
+        size={16}
+        color={foreground}
+      />
       <Text
         variant="label"
         weight="medium"
         color={foreground}
+        numberOfLines={3}
         isDense
-        style={styles.warningText}
+        style={styles.noticeText}
       >
         {text}
       </Text>

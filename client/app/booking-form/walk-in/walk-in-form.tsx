@@ -11,7 +11,7 @@ import { Keyboard } from 'react-native';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { useCreateBooking } from '@/hooks/data/booking-edits';
+import { useCreateWalkIn } from '@/hooks/data/booking-edits';
 import type { Loadable } from '@/hooks/data/loadable';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNowMs } from '@/hooks/use-now';
@@ -23,12 +23,12 @@ import { playSelectionHaptic } from '@/services/haptics';
 import { NameField } from '../customer-picker/name-field';
 import { useCustomerPicker } from '../customer-picker/use-customer-picker';
 import type { PlacementRules } from '../placement/placement';
-import { listConflictWarnings } from '../placement/warnings';
 import { PickerSection } from '../slot-picker/picker-section';
 import type { BookableService } from '../use-catalog';
-import { getServiceAvailability } from './availability';
+import { findStaffAvailability, listServiceAvailability } from './availability';
 import { ServiceList } from './service-list';
 import { WalkInFooter } from './walk-in-footer';
+import { describeSavedWalkIn } from './wording';
 
 type Attempt = Pick<CreateBookingRequest, 'serviceId' | 'staffId' | 'startAt'>;
 
@@ -42,7 +42,7 @@ interface WalkInFormProps {
 export function WalkInForm({
   header,
   services,
-  rules,
+  rules: loadedRules,
   query,
 }: WalkInFormProps): ReactNode {
   const navigation = useStackNavigation();
@@ -57,19 +57,16 @@ export function WalkInForm({
   const customerPicker = useCustomerPicker(undefined, walkInCustomerSchema);
   const { form, customer } = customerPicker;
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
-  const { save, isSaving } = useCreateBooking();
+  const { save, isSaving } = useCreateWalkIn();
 
-  const bookings = rules.bookings.filter(
+  const bookings = loadedRules.bookings.filter(
     (booking) => !attempts.some((attempt) => matchesAttempt(booking, attempt)),
   );
-  const options = services.map((service) =>
-    getServiceAvailability(service, startAt, { ...rules, bookings }, formatter),
-  );
-  const option = options.find(({ service }) => service.id === serviceId);
-  const placement = option?.staff.find(
-    ({ placement: { staffMember }, state }) =>
-      staffMember.id === (staffId ?? option.defaultStaffId) && state !== 'busy',
-  )?.placement;
+  const rules = { ...loadedRules, bookings };
+  const options = listServiceAvailability(services, startAt, rules);
+  const availability = options.find(({ service }) => service.id === serviceId);
+  const assignee =
+    availability && findStaffAvailability(availability, staffId, rules);
 
   // The user can pick another service while the toast with Retry is showing.
   const submitRef = useRef<() => void>(null);
@@ -81,7 +78,7 @@ export function WalkInForm({
     setStaffId(undefined);
   }
 
-  function showStartedBooking(booking: Booking): void {
+  function showSavedBooking(booking: Booking): void {
     allowLeaving();
     const params = {
       date: formatter.getDate(booking.startAt),
@@ -90,19 +87,25 @@ export function WalkInForm({
     navigation.popTo('Tabs', { screen: 'Today', params });
     showToast({
       kind: 'success',
-      message: `${booking.serviceName} started with ${booking.staffName}`,
+      message: describeSavedWalkIn(booking, clock.getNowMs(), formatter),
     });
   }
 
   function submit(): void {
-    if (!placement) return;
+    if (!assignee) return;
+    const { placement, state } = assignee;
     const attempt = {
       serviceId: placement.service.id,
       staffId: placement.staffMember.id,
-      startAt: toFullMinute(clock.getNowMs()),
+      startAt:
+        state === 'free_later'
+          ? placement.startAt
+          : toFullMinute(clock.getNowMs()),
     };
     submitForm(form, (fields) => {
       setAttempts([...attempts, attempt]);
+      // Retry goes to the same person, whoever else has become free.
+      setStaffId(attempt.staffId);
       save(
         {
           ...fields,
@@ -112,11 +115,12 @@ export function WalkInForm({
           overrideWindow: true,
         },
         {
-          onSuccess: showStartedBooking,
+          onSuccess: showSavedBooking,
           onRetry: () => submitRef.current?.(),
           onRefusal: {
             slot_taken() {
-              setAttempts(attempts);
+              setAttempts([]);
+              setStaffId(undefined);
               showToast({
                 kind: 'error',
                 message: `${placement.staffMember.displayName} is no longer free.`,
@@ -138,17 +142,15 @@ export function WalkInForm({
       query={query}
       footer={
         <WalkInFooter
-          option={option}
-          placement={placement}
-          warnings={
-            placement
-              ? listConflictWarnings(placement, rules.schedule, formatter)
-              : []
-          }
+          availability={availability}
+          assignee={assignee}
+          rules={rules}
           isSaving={isSaving}
           onSelectStaff={setStaffId}
-          onStart={submit}
-          onBookLater={() => navigation.replace('NewBooking', { serviceId })}
+          onSubmit={submit}
+          onBookAnotherDay={() =>
+            navigation.replace('NewBooking', { serviceId })
+          }
         />
       }
     >

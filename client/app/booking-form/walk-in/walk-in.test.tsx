@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { createOpenShop } from '@/test/create-shop';
 import { openBookings } from '@/test/open-bookings';
 import { createTwoPersonShop, toTodayInstant } from '@/test/placement';
@@ -48,16 +49,67 @@ it('warns when the preselected person is outside their hours', async () => {
   expect(screen.getByRole('button', { name: 'Start now' })).toBeEnabled();
 });
 
-it('offers a later time when nobody is free', async () => {
+it('books the first free time of a busy person', async () => {
   const shop = createOpenShop();
-  shop.addBooking({ startAt: toTodayInstant('10:00') });
+  shop.addBooking({ startAt: toTodayInstant('10:05') });
   await selectService(shop);
 
-  await pressControl('Book a later time');
+  await pressControl(/^Book for 11:05/);
+
+  await screen.findByText(/^Cut and finish booked for 11:05/);
+  expect(shop.bookings).toContainEqual(
+    expect.objectContaining({
+      isWalkIn: true,
+      startAt: toTodayInstant('11:05'),
+    }),
+  );
+});
+
+it('waits for a booking that runs on from before midnight', async () => {
+  const shop = createOpenShop();
+  shop.addBooking({ startAt: '2027-06-07T03:45:00.000Z' });
+
+  await selectService(shop, '00:10');
+
+  expect(
+    await screen.findByText(/^Maya is busy until 12:45/),
+  ).toBeOnTheScreen();
+});
+
+it('offers another day when nobody has time left', async () => {
+  const shop = createOpenShop();
+  shop.addBooking({ startAt: toTodayInstant('17:00') });
+  await selectService(shop, '17:10');
+
+  await pressControl('Book another day');
 
   expect(
     await screen.findByRole('heading', { name: 'New booking' }),
   ).toBeOnTheScreen();
+});
+
+it('searches a long list of services', async () => {
+  const shop = createOpenShop();
+  for (let index = 0; index < 10; index++) {
+    shop.addService({ name: `Colour ${index}` });
+  }
+  await openShop(shop);
+  await pressControl('Walk-in');
+
+  await fillField('Search services', 'finish');
+
+  expect(screen.getAllByRole('radio')).toHaveLength(1);
+});
+
+it('hides the staff tiles while the keyboard is open', async () => {
+  await selectService(createOpenShop());
+
+  await jest.mocked(useKeyboardState).withImplementation(
+    (select) => select({ isVisible: true }),
+    () => fillField('Customer name', 'J'),
+  );
+
+  expect(screen.queryByRole('radio', { name: 'Maya, Free' })).toBeNull();
 });
 
 it('preselects a colleague when the person was just taken', async () => {
@@ -73,12 +125,13 @@ it('preselects a colleague when the person was just taken', async () => {
   ).toBeOnTheScreen();
 });
 
-it('stores one unmoved booking when a lost response is retried', async () => {
+it('stores one unmoved booking when a lost response is retried in a later minute', async () => {
   const { shop } = createTwoPersonShop();
   shop.server.loseNextResponse(CREATE_ROUTE);
   await selectService(shop);
   await pressControl('Start now');
   await screen.findByText('Retry');
+  shop.server.nowMs = Date.parse(toTodayInstant('10:44'));
 
   await startWalkIn();
 

@@ -10,7 +10,7 @@ import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { combineQueries } from '@/hooks/data/loadable';
 import { useCurrentShop } from '@/hooks/use-current-shop';
-import { useNow } from '@/hooks/use-now';
+import { useNowMs } from '@/hooks/use-now';
 import type { ScreenProps } from '@/navigation/types';
 import { radius, TOUCH_TARGET } from '@/theme';
 import { BookingBlocker, isTakingBookings } from '../booking-blocker';
@@ -22,10 +22,9 @@ const HEADER = <StackHeader title="Walk-in" leading="close" />;
 
 export function WalkInScreen({ navigation }: ScreenProps<'WalkIn'>): ReactNode {
   const { shop } = useCurrentShop();
-  const { today } = useNow();
   const query = combineQueries({
     catalog: useCatalog(),
-    rules: usePlacementRules(today),
+    rules: usePlacementRules(useNowMs()),
   });
 
   if (query.data && isTakingBookings(shop, query.data.catalog)) {

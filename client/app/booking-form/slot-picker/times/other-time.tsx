@@ -57,7 +57,7 @@ export function OtherTimeCard({
           title={formatter.formatTime(startAt)}
           subtitle={
             choice
-              ? `An exception, with ${choice.staffMember?.displayName}`
+              ? (choice.hoursWarnings[0]?.title ?? 'Free')
               : 'Not available'
           }
           onPress={openTimeSheet}

@@ -1,0 +1,68 @@
+import { createOpenShop } from '@/test/create-shop';
+import {
+  createPlacement,
+  formatter,
+  getWalkInAvailability,
+  normalizeSpaces,
+  toTodayInstant,
+} from '@/test/placement';
+import {
+  describeObstacle,
+  describeServiceAvailability,
+  describeStaffAvailability,
+} from './wording';
+
+it.each([
+  ['09:30', 'confirmed', "It doesn't fit before Maya's 10:00 AM booking."],
+  ['10:30', 'confirmed', 'Maya is busy until 11:15 AM.'],
+  [
+    '10:30',
+    'completed',
+    'Maya finished early, but that booking keeps its time until 11:15 AM.',
+  ],
+  ['11:05', 'completed', "Maya's clean-up time runs until 11:15 AM."],
+])('explains the wait at %s for a %s booking', (time, status, expectedText) => {
+  const shop = createOpenShop({ bufferMin: 15 });
+  shop.addBooking({ startAt: toTodayInstant('10:00'), status });
+
+  const text = describeObstacle(
+    createPlacement(shop, time),
+    shop.bookings,
+    formatter,
+  );
+
+  expect(normalizeSpaces(text)).toBe(expectedText);
+});
+
+it.each([
+  ['11:30', 'Lunch at 12:00 PM'],
+  ['12:10', 'Lunch until 12:30 PM'],
+  ['17:30', 'Outside hours'],
+])('says why a person is away at %s', (time, expectedText) => {
+  const shop = createOpenShop();
+  shop.addTimeBlock({
+    startAt: toTodayInstant('12:00'),
+    endAt: toTodayInstant('12:30'),
+  });
+  const [maya] = getWalkInAvailability(shop, time).staff;
+
+  const text = describeStaffAvailability(maya, shop.getSchedule(), formatter);
+
+  expect(normalizeSpaces(text)).toBe(expectedText);
+});
+
+it.each([
+  ['09:00', 'Maya is free'],
+  ['10:30', 'Free at 11:00 AM'],
+  ['17:30', 'Nobody is free'],
+])('sums up a service at %s', (time, expectedText) => {
+  const shop = createOpenShop();
+  shop.addBooking({ startAt: toTodayInstant('10:00') });
+
+  const text = describeServiceAvailability(
+    getWalkInAvailability(shop, time),
+    formatter,
+  );
+
+  expect(normalizeSpaces(text)).toBe(expectedText);
+});
