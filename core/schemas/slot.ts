@@ -37,6 +37,8 @@ const slotSchema = z.object({
   startAt: timestampSchema,
   availableSeats: z.int(),
   outsideWindow: z.boolean(),
+  /** Only for a service with `startTimes`: whom a booking at this start would get. */
+  teacherName: z.string().optional(),
 });
 export type Slot = z.infer<typeof slotSchema>;
 

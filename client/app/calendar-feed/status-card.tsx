@@ -40,7 +40,8 @@ export function StatusCard({ createdAt, url }: StatusCardProps): ReactNode {
       ) : (
         <Text variant="detail">
           Calendars that have your link keep updating. To keep it private, it
-          isn&apos;t shown again, so get a new one to add another calendar.
+          isn&apos;t shown again. To add another calendar, get a new link and
+          use it in all of them.
         </Text>
       )}
     </Card>

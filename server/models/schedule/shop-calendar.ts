@@ -21,7 +21,7 @@ import { bookingSettings } from '../tables/shops';
 export interface ShopCalendar {
   settings: BookingSettings;
   /** In creation order, which breaks ties when a booking is assigned. */
-  staff: Pick<StaffMember, 'id' | 'active'>[];
+  staff: Pick<StaffMember, 'id' | 'displayName' | 'active'>[];
   schedule: Schedule;
 }
 
@@ -81,7 +81,7 @@ const hoursScheduleFields = sql`
 const calendarColumns = {
   settings: getTableColumns(bookingSettings),
   staff: sql<ShopCalendar['staff']>`array_to_json(array(
-    select json_build_object('id', id, 'active', active)
+    select json_build_object('id', id, 'displayName', display_name, 'active', active)
     from staff_members
     where shop_id = ${shopId} and deleted_at is null
     order by creation_order

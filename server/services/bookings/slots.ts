@@ -23,13 +23,17 @@ import {
   type BookingWindow,
   type ConflictCause,
   type Shop,
+  type Slot,
   type SlotDatesQuery,
   type SlotList,
   type SlotQuery,
   type SlotRuleInput,
 } from '@dayline/core';
 import { selectOccupyingBookings } from '../../models/bookings/scheduled';
-import { findServiceCalendar } from '../../models/schedule/shop-calendar';
+import {
+  findServiceCalendar,
+  type ShopCalendar,
+} from '../../models/schedule/shop-calendar';
 import { requireStaffAccess } from '../access';
 import type { ShopContext, ShopScopedContext } from '../context';
 import { createNotFoundError, requireIds } from '../lookups';
@@ -56,7 +60,7 @@ interface SlotRequest extends SlotCriteria {
   overrideHours?: boolean;
 }
 
-interface Availability {
+interface Availability extends Pick<ShopCalendar, 'staff'> {
   ruleInput: SlotRuleInput;
   bookingWindow: BookingWindow;
   terms: BookingTerms;
@@ -91,12 +95,22 @@ export async function listFreeSlots(
   context: ShopScopedContext,
   { from, to, ...criteria }: SlotCriteria & SlotDatesQuery,
 ): Promise<SlotList> {
-  const { ruleInput, bookingWindow } = await loadAvailability(
+  const { ruleInput, bookingWindow, staff } = await loadAvailability(
     context,
     criteria,
     { from, to },
   );
-  return { days: listSlotDays(ruleInput, { from, to, bookingWindow }) };
+  const days = listSlotDays(ruleInput, { from, to, bookingWindow });
+  if (ruleInput.service.startTimes.length === 0) return { days };
+
+  function addTeacherName(slot: Slot): Slot {
+    const teacherId = assignStaff(ruleInput, Date.parse(slot.startAt));
+    const teacher = staff.find(({ id }) => id === teacherId);
+    return { ...slot, teacherName: teacher?.displayName };
+  }
+  return {
+    days: days.map((day) => ({ ...day, slots: day.slots.map(addTeacherName) })),
+  };
 }
 
 /** Checks that `request.startAt` can be booked and picks who takes it. Call it under the shop's lock. */
@@ -197,6 +211,7 @@ async function loadAvailability(
   return {
     terms,
     confirmMode,
+    staff: calendar.staff,
     bookingWindow: { nowMs: clock.getNowMs(), leadTimeMin, advanceDays },
     ruleInput: {
       schedule: calendar.schedule,

@@ -146,6 +146,12 @@ describe('a booking of a timetabled class', () => {
     expect(times).toEqual(['10:00', '11:00']);
   });
 
+  it('is told the teacher of each class', async () => {
+    const { days } = await readBody(customer.get(`${path}/slots`, DATES));
+
+    expect(days[0].slots[1].teacherName).toBe(colleague.displayName);
+  });
+
   it('moves to the teacher of its new class', async () => {
     const startAt = toInstant('11:00');
 

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { AppointmentRows } from '@/components/display/appointment-rows';
 import { usePublicPage } from '@/hooks/data/shop-page';
 import { getTotalPriceMinor, type Choice } from './choice';
+import { useChoiceSlots } from './use-choice';
 
 export function ChoiceRows({ choice }: { choice: Choice }): ReactNode {
   const { shop } = usePublicPage();
   const { service, staffMember, partySize, startAt } = choice;
+  const { teacherName } = useChoiceSlots(choice);
 
   return (
     <AppointmentRows
@@ -14,7 +16,8 @@ export function ChoiceRows({ choice }: { choice: Choice }): ReactNode {
         durationMin: service.durationMin,
         shop,
         serviceName: service.name,
-        staffName: staffMember?.displayName ?? 'anyone available',
+        staffName:
+          staffMember?.displayName ?? teacherName ?? 'anyone available',
         priceMinor: getTotalPriceMinor(choice),
         currency: shop.currency,
         partySize,

@@ -78,8 +78,7 @@ function RescheduleForm({ booking }: { booking: CustomerBooking }): ReactNode {
   });
   const isSlotTaken = picker.isStartLost || isSlotRefusal(reschedule.error);
   const { startAt } = picker;
-  // Another class may have another teacher.
-  const staffName = picker.isTimetabled ? 'its teacher' : booking.staffName;
+  const staffName = picker.teacherName ?? booking.staffName;
 
   // Also true once a refetch shows that a request with a lost response succeeded.
   if (booking.startAt === reschedule.variables?.startAt) {

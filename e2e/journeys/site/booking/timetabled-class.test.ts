@@ -24,7 +24,7 @@ test('a customer books the last seats of a timetabled class', async ({
   await chooseService(sitePage, 'Braiding class');
   await expect(getOption(sitePage, 'Tuesday')).toBeChecked();
   await expect(getOption(sitePage, 'Monday, Jan 11, no class')).toBeVisible();
-  await getOption(sitePage, '10:00.AM, 2 seats left').check();
+  await getOption(sitePage, '10:00.AM, 2 seats left, with Maya').check();
   const increaseButton = sitePage.getByRole('button', { name: 'Increase' });
   await increaseButton.click();
   await expect(increaseButton).toBeDisabled();

@@ -12,7 +12,7 @@
 .grid .class {
   grid-column: 1 / -1;
   flex-direction: row;
-  justify-content: space-between;
+  gap: var(--space-2);
   min-height: 56px;
   padding-inline: var(--space-4);
   border-radius: var(--radius-control);
@@ -21,6 +21,13 @@
 
 .grid .class small {
   font: var(--text-detail);
+}
+
+.teacher {
+  flex: 1;
+  min-width: 0;
+  overflow: hidden;
+  text-overflow: ellipsis;
 }
 
 @media (width >= 900px) {

@@ -5,7 +5,6 @@ import {
   type Slot,
   type SlotDay,
 } from '@dayline/core';
-import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { ChoiceTile } from '@/components/controls/choice-tile';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
@@ -33,37 +32,42 @@ export function SlotGrid({
 }: SlotGridProps): ReactNode {
   const formatter = useFormatter(picker.timezone);
 
-  function renderSlot({ startAt, availableSeats }: Slot): ReactNode {
+  function renderSlot({
+    startAt,
+    availableSeats,
+    teacherName,
+  }: Slot): ReactNode {
     const isCurrent = startAt === currentStartAt;
     const time = formatter.formatTime(startAt);
     const { label, digits, caption } = getSlotLabels({
       time,
       isCurrent,
-      seatCount: showsSeats || day.hasClass ? availableSeats : null,
+      seatCount: showsSeats || teacherName ? availableSeats : null,
     });
+    const tileProps = {
+      name: 'start',
+      checked: startAt === picker.startAt,
+      disabled: isCurrent,
+      onChange: () => onSelectStart(startAt),
+    };
+    if (!teacherName) {
+      return (
+        <ChoiceTile key={startAt} label={label} {...tileProps}>
+          <span>{digits}</span>
+          {caption && <small>{caption}</small>}
+        </ChoiceTile>
+      );
+    }
     return (
       <ChoiceTile
         key={startAt}
-        name="start"
-        label={label}
-        checked={startAt === picker.startAt}
-        disabled={isCurrent}
-        onChange={() => onSelectStart(startAt)}
-        className={clsx(day.hasClass && styles.class)}
+        label={`${label}, with ${teacherName}`}
+        className={styles.class}
+        {...tileProps}
       >
-        {day.hasClass ? (
-          <>
-            <span>{time}</span>
-            <small>
-              {isCurrent ? caption : formatSeatsLeft(availableSeats)}
-            </small>
-          </>
-        ) : (
-          <>
-            <span>{digits}</span>
-            {caption && <small>{caption}</small>}
-          </>
-        )}
+        <span>{time}</span>
+        <small className={styles.teacher}>with {teacherName}</small>
+        <small>{isCurrent ? caption : formatSeatsLeft(availableSeats)}</small>
       </ChoiceTile>
     );
   }

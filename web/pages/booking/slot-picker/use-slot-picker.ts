@@ -41,6 +41,8 @@ export interface SlotPickerState extends BookableDates {
   startAt: string | null;
   /** The seats left at `startAt`. */
   seatCount: number | null;
+  /** The teacher at `startAt`, for a service with fixed class times. */
+  teacherName: string | null;
   /** Whether a start is selected that the loaded slots do not offer. */
   isStartLost: boolean;
 }
@@ -87,6 +89,7 @@ export function useSlotPicker(
     dayQuery: { data: day, error, refetch },
     startAt: slot?.startAt ?? null,
     seatCount: slot?.availableSeats ?? null,
+    teacherName: slot?.teacherName ?? null,
     isStartLost: Boolean(selection.startAt && day && !slot),
   };
 }
