@@ -22,8 +22,8 @@ function createDayOff({ api, shopId }, date, label) {
 }
 
 async function openConflictsFromHours(page) {
-  await pressControl(page, /outside your hours/);
-  await expect(getVisibleText(page, 'keeps its time')).toBeVisible();
+  await pressControl(page, /needs? a new time/);
+  await expect(getVisibleText(page, 'Nothing changes until')).toBeVisible();
 }
 
 test('with a new day off', async ({ page, backend }) => {
@@ -57,6 +57,25 @@ test('under a time block', async ({ page, backend }) => {
   await openConflictsFromHours(page);
   await expect(getVisibleText(page, 'Time blocked')).toBeVisible();
   await captureScreen(page, 'booking-conflicts', 'time-block');
+});
+
+test('on a personal day off', async ({ page, backend }) => {
+  const account = await createSeededShop(backend);
+  const { api, shopId } = account;
+  const [{ staffId }] = (await api.listMemberships()).items;
+  const date = '2027-01-09';
+  await api.createDayOff(shopId, {
+    staffId,
+    startDate: date,
+    endDate: date,
+    label: '',
+  });
+  await launchApp(page, account);
+  await openTab(page, 'Shop');
+  await pressControl(page, /^Hours/);
+  await openConflictsFromHours(page);
+  await expect(getVisibleText(page, 'has the day off')).toBeVisible();
+  await captureScreen(page, 'booking-conflicts', 'personal-day-off');
 });
 
 test('all clear', async ({ page, backend }) => {

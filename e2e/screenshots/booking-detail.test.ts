@@ -93,7 +93,7 @@ test('without data', async ({ page, backend }) => {
   await launchApp(page, account);
   await openTab(page, 'Shop');
   await pressControl(page, /^Hours/);
-  await pressControl(page, /outside your hours/);
+  await pressControl(page, /needs? a new time/);
   await stallRequests(page, 'GET', BOOKING_PATH);
   const rows = page
     .getByTestId('booking-list')

@@ -16,7 +16,7 @@ function createShopWithConflict(bookingFields = {}) {
 
 async function openConflicts(shop) {
   await openHours(shop);
-  await pressControl(/outside your hours/);
+  await pressControl(/needs? a new time/);
   await screen.findByText('Leo Park');
 }
 
@@ -95,20 +95,42 @@ it('does not undo a colleague’s reschedule by Keep', async () => {
   expect(shop.bookings).toMatchObject([{ startAt }]);
 });
 
-it('offers no cover in a shop of one', async () => {
-  await openConflicts(createShopWithConflict());
+describe('Find cover', () => {
+  function addPersonalDayOff(shop) {
+    shop.addDayOff({ staffId: shop.staff[0].id, startDate: '2027-06-08' });
+  }
 
-  expect(screen.queryByText('Find cover')).toBeNull();
-});
+  it('opens for a person’s day off', async () => {
+    const shop = createShopWithConflict();
+    shop.addStaffMember({ displayName: 'Theo' });
+    addPersonalDayOff(shop);
+    await openConflicts(shop);
 
-it('opens cover for the person of the conflicts', async () => {
-  const shop = createShopWithConflict();
-  shop.addStaffMember({ displayName: 'Theo' });
-  await openConflicts(shop);
+    await pressControl('Find cover');
 
-  await pressControl('Find cover');
+    expect(
+      await screen.findByRole('heading', { name: /^Cover/ }),
+    ).toBeOnTheScreen();
+  });
 
-  expect(
-    await screen.findByRole('heading', { name: /^Cover/ }),
-  ).toBeOnTheScreen();
+  it('is not offered without an active colleague', async () => {
+    const shop = createShopWithConflict();
+    shop.addStaffMember({ displayName: 'Theo', active: false });
+    addPersonalDayOff(shop);
+
+    await openConflicts(shop);
+
+    await screen.findByText('Maya has the day off');
+    expect(screen.queryByText('Find cover')).toBeNull();
+  });
+
+  it('is not offered for a booking outside the hours', async () => {
+    const shop = createShopWithConflict();
+    shop.addStaffMember({ displayName: 'Theo' });
+
+    await openConflicts(shop);
+
+    await screen.findByText('Outside working hours');
+    expect(screen.queryByText('Find cover')).toBeNull();
+  });
 });

@@ -1,7 +1,7 @@
 import {
   findDayOff,
-  formatCount,
   type Booking,
+  type DayOff,
   type Formatter,
 } from '@dayline/core';
 import type { ReactNode } from 'react';
@@ -17,8 +17,9 @@ import { useBookingConflicts } from '@/hooks/data/bookings';
 import { useDaysOff } from '@/hooks/data/hours';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
-import type { ScreenProps, StackParams } from '@/navigation/types';
-import { useCanFindCover } from '../hours/conflicts/use-can-find-cover';
+import type { ScreenProps } from '@/navigation/types';
+import { describeConflictCount } from '../hours/conflicts/saved-toast';
+import { useCoverableAbsence } from '../hours/conflicts/use-coverable-absence';
 import { useStyles } from './booking-conflicts-styles';
 import { ConflictCard } from './conflict-card';
 import { BookingListSkeleton } from './list/booking-list-skeleton';
@@ -30,32 +31,24 @@ export function BookingConflictsScreen({
 }: ScreenProps<'BookingConflicts'>): ReactNode {
   const { nowMs } = useNow();
   const query = useBookingConflicts(route.params.staffId);
-  const canFindCover = useCanFindCover();
+  const getAbsence = useCoverableAbsence();
   const formatter = useFormatter();
   const { data: daysOff = [] } = useDaysOff();
-  // No colleague works on a day off of the shop.
-  const coverableConflicts = (query.data ?? []).filter(
-    ({ startAt }) => !findDayOff(daysOff, null, formatter.getDate(startAt)),
-  );
+  const dayOff = findDayOffToCover(query.data ?? [], daysOff, formatter);
+  const absence = dayOff && getAbsence(dayOff);
 
   return (
     <Screen
       header={<StackHeader title="Bookings to move" />}
       query={query}
       footer={
-        canFindCover &&
-        coverableConflicts.length > 0 && (
+        absence && (
           <Button
             variant="tinted"
             icon="users"
             label="Find cover"
             requiresNetwork
-            onPress={() =>
-              navigation.navigate(
-                'Cover',
-                getAbsence(coverableConflicts, formatter),
-              )
-            }
+            onPress={() => navigation.navigate('Cover', absence)}
           />
         )
       }
@@ -88,18 +81,21 @@ export function BookingConflictsScreen({
   );
 }
 
-/** Returns the person and the dates of `conflicts`, which are earliest first. For several people the user picks. */
-function getAbsence(
+/**
+ * Finds the earliest personal day off that holds one of `conflicts` while the shop is open.
+ * Cover takes every booking of its dates, so for another cause it would also move those that fit.
+ */
+function findDayOffToCover(
   conflicts: Booking[],
+  daysOff: DayOff[],
   formatter: Formatter,
-): StackParams['Cover'] {
-  const staffIds = [...new Set(conflicts.map(({ staffId }) => staffId))];
-  const dates = conflicts.map(({ startAt }) => formatter.getDate(startAt));
-  return {
-    staffId: staffIds.length === 1 ? staffIds[0] : undefined,
-    from: dates[0],
-    to: dates.at(-1),
-  };
+): DayOff | undefined {
+  for (const { staffId, startAt } of conflicts) {
+    const date = formatter.getDate(startAt);
+    const dayOff = findDayOff(daysOff, staffId, date);
+    if (dayOff && !findDayOff(daysOff, null, date)) return dayOff;
+  }
+  return undefined;
 }
 
 function ConflictSummary({
@@ -114,8 +110,8 @@ function ConflictSummary({
       <Notice
         tone="warning"
         icon="alert-triangle"
-        title={`${formatCount(conflictCount, 'booking')} outside your hours`}
-        message="A booking keeps its time until you reschedule or cancel it."
+        title={describeConflictCount(conflictCount)}
+        message="Nothing changes until you reschedule, cancel or keep each one."
       />
       <TimezoneNote />
     </View>

@@ -56,6 +56,15 @@ describe('the shop’s hours', () => {
     expect(screen.getByText('Nobody works 6 PM – 9 PM')).toBeOnTheScreen();
   });
 
+  it('show that someone switched off still works their usual hours', async () => {
+    await openShopFriday(createOpenShop());
+
+    await pickTime(/^Closes/, /^9\sPM/);
+    await toggleSwitch('Maya works these hours');
+
+    expect(screen.getByText('Still works 9 AM – 6 PM')).toBeOnTheScreen();
+  });
+
   it('cannot close before they open', async () => {
     await openShopFriday(createOpenShop());
 
@@ -107,7 +116,7 @@ describe('the shop’s hours', () => {
     await openHours(shop);
 
     await pressControl(/^Fri, Jun 11/);
-    await pressControl('Use usual hours');
+    await pressControl('Restore usual hours');
     await pressControl('Restore hours');
 
     expect(await screen.findByText('No changes planned')).toBeOnTheScreen();
@@ -136,7 +145,9 @@ describe('a person’s hours', () => {
 
     await pressControl(/^The shop is open only/);
 
-    expect(await screen.findByText('Who works these hours?')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Who works all of these hours?'),
+    ).toBeOnTheScreen();
   });
 
   it('are read-only for the staff role', async () => {

@@ -188,7 +188,7 @@ describe('saving', () => {
 
     await toggleSwitch('Tuesday');
     await saveHours();
-    await pressControl(/1 booking outside your hours/);
+    await pressControl(/1 booking needs a new time/);
 
     expect(await screen.findByText('Nora Whitfield')).toBeOnTheScreen();
   });

@@ -97,7 +97,7 @@ describe('the conflicts', () => {
   it('are listed for this person only', async () => {
     await saveTuesdayOff();
 
-    await pressControl('1 booking outside these hours');
+    await pressControl('1 booking needs a new time');
 
     expect(await screen.findByText('Nora Whitfield')).toBeOnTheScreen();
     expect(screen.queryByText('Leo Park')).toBeNull();

@@ -18,6 +18,7 @@ export function LabelField({ control }: TimeBlockFieldProps): ReactNode {
   const {
     field: { value: label, onChange },
   } = useController({ control, name: 'label' });
+  const [initialLabel] = useState(label);
   const [isCustom, setIsCustom] = useState(!QUICK_LABELS.includes(label));
 
   function selectLabel(newLabel: string): void {
@@ -55,7 +56,8 @@ export function LabelField({ control }: TimeBlockFieldProps): ReactNode {
           hint={HINT}
           placeholder="Dentist, stock take…"
           isOptional
-          autoFocus={label === ''}
+          // Opening a stored block must not raise the keyboard.
+          autoFocus={label !== initialLabel}
           autoCapitalize="sentences"
           autoComplete="off"
           enterKeyHint="done"

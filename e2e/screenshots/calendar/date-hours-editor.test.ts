@@ -36,7 +36,7 @@ test('the shop', async ({ page, backend }) => {
   await captureScreen(page, SCREEN, 'closed-weekday');
 
   await pickDate(page, 'Wednesday, Jan 13');
-  await expect(getVisibleText(page, 'A day off wins')).toBeVisible();
+  await expect(getVisibleText(page, 'change that day off')).toBeVisible();
   await captureScreen(page, SCREEN, 'day-off');
 
   await pickDate(page, 'Thursday, Jan 14');
@@ -65,7 +65,7 @@ test('the shop', async ({ page, backend }) => {
   await captureScreen(page, 'hours', 'date-hours');
 
   await pressControl(page, /^Thu, Jan 14/);
-  await pressControl(page, 'Use usual hours');
+  await pressControl(page, 'Restore usual hours');
   await expect(getVisibleText(page, 'Keep these hours')).toBeVisible();
   await captureScreen(page, SCREEN, 'restore');
 });

@@ -1,10 +1,10 @@
-import { formatCount } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Notice } from '@/components/feedback/notice';
 import { useBookingConflicts } from '@/hooks/data/bookings';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useStyles } from './conflict-notice-styles';
+import { describeConflictCount } from './saved-toast';
 
 /** Goes above the scrolling content, so that it is in view after any save. */
 export function ConflictNotice({
@@ -24,7 +24,7 @@ export function ConflictNotice({
         <Notice
           tone="warning"
           icon="alert-triangle"
-          title={`${formatCount(conflictCount, 'booking')} outside ${staffId === null ? 'your' : 'these'} hours`}
+          title={describeConflictCount(conflictCount)}
           onPress={() => navigation.navigate('BookingConflicts', { staffId })}
         />
       ) : (

@@ -126,7 +126,7 @@ export function DateHoursForm({
           <Button
             variant="outline"
             icon="rotate-ccw"
-            label="Use usual hours"
+            label="Restore usual hours"
             isDisabled={isSaving}
             requiresNetwork
             onPress={() =>
@@ -140,7 +140,7 @@ export function DateHoursForm({
             }
           />
         )}
-        {!staffMember && activeStaff.length > 0 && (
+        {isValid && !staffMember && activeStaff.length > 0 && (
           <WorkingStaffField
             schedule={schedule}
             staff={activeStaff}

@@ -46,7 +46,7 @@ export function DateHoursNotice({
         tone="warning"
         icon="sun"
         title={dayOff.label ? `${status}: ${dayOff.label}` : status}
-        message="A day off wins. These hours apply once you change it."
+        message="These hours apply only if you change that day off."
         onPress={() =>
           navigation.navigate('DayOffEditor', { dayOffId: dayOff.id })
         }

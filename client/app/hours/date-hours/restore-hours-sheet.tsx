@@ -24,7 +24,7 @@ export function RestoreHoursSheet({
     (staffId === null ? 'being closed' : 'being a free day');
   return (
     <ConfirmSheet
-      title="Use usual hours?"
+      title="Restore usual hours?"
       message={`${formatter.formatDate(date, 'heading')} goes back to ${usualHours}. Bookings stay where they are.`}
       action={{
         variant: 'primary',

@@ -33,8 +33,8 @@ export function WorkingStaffField({
   const draftSchedule = applyDraft(schedule, draft);
   return (
     <FieldFrame
-      label="Who works these hours?"
-      hint="Anyone switched off keeps their usual hours."
+      label="Who works all of these hours?"
+      hint="Anyone switched off keeps their usual hours. For a whole day away, add a day off."
     >
       <RowGroup>
         {staff.map((staffMember) => (
@@ -93,7 +93,9 @@ function StaffRow({
   return (
     <Row
       {...rowProps}
-      subtitle={hours || 'Not working'}
+      subtitle={
+        hours && !isWorking ? `Still works ${hours}` : hours || 'Not working'
+      }
       trailing={
         <Switch
           label={`${displayName} works these hours`}

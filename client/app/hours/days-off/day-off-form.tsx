@@ -1,8 +1,4 @@
-import {
-  createDayOffSchema,
-  type CreateDayOffRequest,
-  type DayOff,
-} from '@dayline/core';
+import { createDayOffSchema, type DayOff } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
 import { TextField } from '@/components/forms/text-field';
@@ -12,8 +8,7 @@ import { ScrollContent } from '@/components/layout/scroll-content';
 import { useSaveDayOff } from '@/hooks/data/hours';
 import { useNow } from '@/hooks/use-now';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';
-import type { StackParams } from '@/navigation/types';
-import { useCanFindCover } from '../conflicts/use-can-find-cover';
+import { useCoverableAbsence } from '../conflicts/use-coverable-absence';
 import { useScheduleEditor } from '../conflicts/use-schedule-editor';
 import { DeleteButton } from '../delete-button';
 import { DatesField } from './dates-field';
@@ -41,21 +36,9 @@ export function DayOffForm({
     endDate: dayOff?.endDate ?? initialDate,
     label: dayOff?.label ?? '',
   });
-  const canFindCover = useCanFindCover();
+  const getAbsence = useCoverableAbsence();
   const { closeEditor, finishSave } = useScheduleEditor(form.formState.isDirty);
   const minDate = dayOff && dayOff.startDate < today ? dayOff.startDate : today;
-
-  function getAbsence({
-    startDate,
-    endDate,
-  }: CreateDayOffRequest): StackParams['Cover'] | undefined {
-    if (staffId === null || !canFindCover) return undefined;
-    return {
-      staffId,
-      from: startDate < today ? today : startDate,
-      to: endDate,
-    };
-  }
 
   function submit(): void {
     submitForm(form, (request) =>
