@@ -103,7 +103,7 @@ it('adds the missing day off', async () => {
   await pressControl('Add day off');
 
   await screen.findByText('Added the day off');
-  expect(screen.queryByText(/No day off yet/)).not.toBeOnTheScreen();
+  expect(screen.queryByText(/has no day off yet/)).not.toBeOnTheScreen();
   expect(shop.daysOff).toMatchObject([
     { staffId: theo.id, startDate: '2027-06-07', endDate: '2027-06-07' },
   ]);

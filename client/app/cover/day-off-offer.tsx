@@ -30,9 +30,12 @@ export function DayOffOffer({ absence }: { absence: Absence }): ReactNode {
   return (
     <Card style={styles.offer}>
       <View style={styles.offerTexts}>
-        <Text variant="label">No {noun} yet</Text>
+        <Text variant="label" numberOfLines={3}>
+          {absence.member.displayName} has no {noun} yet
+        </Text>
         <Text variant="detail">
-          Still bookable {formatter.formatDateRange(startDate, endDate, today)}
+          Customers can still book{' '}
+          {formatter.formatDateRange(startDate, endDate, today)}
         </Text>
       </View>
       <Button

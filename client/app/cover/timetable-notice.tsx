@@ -30,7 +30,7 @@ export function TimetableNotice({ absence }: { absence: Absence }): ReactNode {
       message={
         isLeaving
           ? `Choose another teacher in the timetable of ${names}.`
-          : `With a day off, nobody can book their ${names}.`
+          : `A day off closes ${absence.member.displayName}'s times for ${names}.`
       }
       onPress={isLeaving ? () => navigation.navigate('Services') : undefined}
     />

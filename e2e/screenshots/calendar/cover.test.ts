@@ -47,7 +47,7 @@ async function captureWithText(page, text, state) {
 
 test('review and apply', async ({ page, backend }) => {
   await openCover(page, await createAbsenceShop(backend), /Maya/);
-  await expect(getVisibleText(page, 'No day off yet')).toBeVisible();
+  await expect(getVisibleText(page, 'Maya has no day off yet')).toBeVisible();
   await captureWithText(page, 'Reassign 2 bookings', 'default');
 
   await pressControl(page, /^Nora Whitfield: .+ Change$/);
@@ -111,24 +111,32 @@ test('loading and load failed', async ({ page, backend }) => {
   await captureWithText(page, "Couldn't load their bookings", 'load-failed');
 });
 
-/** Today has already loaded a class that is opened from there, so this opens one of tomorrow. */
-async function openTomorrowClass(page, backend, interceptRequests) {
-  await openCover(page, await createAbsenceShop(backend), /Maya/);
-  await expect(getVisibleText(page, 'Reassign 2 bookings')).toBeVisible();
+/** Opens a class of next month, whose date the app has not loaded ahead. */
+async function openLaterClass(page, backend, interceptRequests) {
+  const shop = await createBookableShop(backend);
+  for (const customerName of ['Jo Marsh', 'Kit Lowe']) {
+    await shop.api.createBooking(shop.shopId, {
+      serviceId: shop.classId,
+      startAt: '2027-02-05T10:00:00-08:00',
+      customerName,
+    });
+  }
+  await openCover(page, shop, /Maya/);
+  await expect(getVisibleText(page, 'Nothing to cover')).toBeVisible();
   await interceptRequests(page, 'GET', /\/bookings$/);
   await pressControl(page, 'Today');
-  await pressControl(page, 'Tomorrow', 'radio');
+  await pressControl(page, 'From today on', 'radio');
   await getVisibleText(page, 'Braiding class').click();
   await page.getByRole('heading', { name: 'Class', exact: true }).waitFor();
 }
 
 test('a class that is loading', async ({ page, backend }) => {
-  await openTomorrowClass(page, backend, stallRequests);
+  await openLaterClass(page, backend, stallRequests);
   await captureScreen(page, 'class-attendees', 'loading');
 });
 
 test('a class that failed to load', async ({ page, backend }) => {
-  await openTomorrowClass(page, backend, failRequests);
+  await openLaterClass(page, backend, failRequests);
   await expect(getVisibleText(page, "Couldn't load this class")).toBeVisible();
   await captureScreen(page, 'class-attendees', 'load-failed');
 });
