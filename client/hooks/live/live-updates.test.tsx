@@ -137,6 +137,18 @@ describe('schedule.updated', () => {
     expect(await screen.findByText('Lunch')).toBeOnTheScreen();
   });
 
+  it('shows the column of a new staff member', async () => {
+    const shop = createOpenShop();
+    await openCachedShop(shop);
+
+    shop.addStaffMember({ displayName: 'Theo' });
+    announceSchedule(shop);
+
+    expect(
+      await screen.findByRole('button', { name: 'Theo' }),
+    ).toBeOnTheScreen();
+  });
+
   it("shows today's new closing time", async () => {
     const shop = createOpenShop();
     await openCachedShop(shop);

@@ -12,6 +12,7 @@ const SCHEDULE_QUERY_NAMES = new Set<unknown>([
   'past-date-hours',
   'services',
   'slots',
+  'staff',
   'time-blocks',
 ]);
 

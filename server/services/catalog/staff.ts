@@ -38,6 +38,7 @@ import {
 } from '../lookups';
 import { deletePhotoFiles } from '../photos/files';
 import { Creation } from '../results';
+import { publishScheduleUpdate } from '../schedule/changes';
 import { withShopLock } from '../shop-lock';
 
 export async function listStaff({
@@ -61,6 +62,7 @@ export function createStaffMember(
 
     if (serviceIds) await requireServiceIds(context, serviceIds);
     if (photoId) await requirePhoto(context, photoId);
+    await publishScheduleUpdate(context);
     return new Creation(await insertStaffMember(database, shop.id, request));
   });
 }
@@ -80,6 +82,7 @@ export function editStaffMember(
     if (photoId && photoId !== staffMember.photoId) {
       await requirePortrait(context, photoId, staffId);
     }
+    await publishScheduleUpdate(context);
     return updateStaffMember(database, { ...staffMember, ...changes });
   });
 }
@@ -109,6 +112,7 @@ export async function removeStaffMember(
     await unlinkMembership(context, staffId);
     await unlinkWorkPhotos(database, shop.id, staffId);
     await deletePhotos(database, shop.id, photos);
+    await publishScheduleUpdate(context);
     return photos;
   });
   await deletePhotoFiles(context, deletedPhotos);

@@ -7,6 +7,7 @@ import {
   createDayOff,
   createService,
   createShop,
+  createStaffMember,
   createWeek,
   DAY_OFF_FIELDS,
   setHours,
@@ -66,6 +67,7 @@ describe('schedule.updated', () => {
     ['days-off', () => createDayOff(shop), { label: 'Training' }],
     ['time-blocks', () => createTimeBlock(), { label: 'Lunch' }],
     ['services', () => createService(shop), { startTimes: [] }],
+    ['staff', () => createStaffMember(shop), { active: false }],
   ])(
     'follows a create, an edit and a delete in /%s',
     async (path, createEntity, changes) => {
