@@ -12,6 +12,7 @@ const ANDROID_TESTS = [
   'app/classes/actions/unreachable-list',
   // useHardwareBack
   'app/booking-form/new-booking',
+  'app/schedule/week',
 ];
 
 function createProject(platform) {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
 import { radius } from '@/theme';
+import { CARD_HEIGHT } from './summary/period-summary-styles';
 import { useStyles } from './today-skeleton-styles';
 
 const TILE_COUNT = 3;
@@ -22,7 +23,7 @@ export function TodaySkeleton(): ReactNode {
           </View>
         ))}
       </View>
-      <SkeletonBlock height={84} borderRadius={radius.card} />
+      <SkeletonBlock height={CARD_HEIGHT} borderRadius={radius.card} />
       <View style={styles.timeline}>
         {BLOCK_HEIGHTS_BY_COLUMN.map((heights, columnIndex) => (
           <View key={columnIndex} style={styles.column}>

@@ -20,6 +20,10 @@ async function waitForBookings(page) {
   await expect(page.getByLabel(/^\d+ Bookings?$/)).toBeVisible();
 }
 
+async function waitForWeek(page) {
+  await expect(getVisibleText(page, /^\d+ bookings? · /)).toBeVisible();
+}
+
 test('days and weeks', async ({ page, backend }) => {
   await launchApp(page, await createSeededShop(backend));
   await waitForBookings(page);
@@ -40,14 +44,14 @@ test('days and weeks', async ({ page, backend }) => {
 
   await pressControl(page, 'Go to today');
   await pressControl(page, 'Week view');
-  await waitForBookings(page);
+  await waitForWeek(page);
   await captureScreen(page, 'today', 'week');
 });
 
 test('a week as a staff member', async ({ page, backend }) => {
   await launchApp(page, await createSeededShop(backend, TEST_LOGINS.staff));
   await pressControl(page, 'Week view');
-  await waitForBookings(page);
+  await waitForWeek(page);
   await captureScreen(page, 'today', 'week-staff-role');
 });
 
@@ -70,7 +74,7 @@ test('dates that are not cached', async ({ page, backend }) => {
 
   await goToDate(page, 'Tuesday, Jan 12');
   await pressControl(page, 'Week view');
-  await waitForBookings(page);
+  await waitForWeek(page);
   await captureScreen(page, 'today', 'week-offline');
 });
 
@@ -78,7 +82,7 @@ test('crowded', async ({ page, backend }) => {
   await launchApp(page, await createCrowdedShop(backend));
   await closeSetupChecklist(page);
   await pressControl(page, 'Week view');
-  await waitForBookings(page);
+  await waitForWeek(page);
   await captureCrowdedScreen(page, 'today', 'week-crowded');
 
   await pressControl(page, 'Day view');

@@ -2,6 +2,7 @@ import { createStyles, radius, spacing } from '@/theme';
 
 export const useStyles = createStyles(() => ({
   card: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     overflow: 'hidden',
@@ -9,9 +10,10 @@ export const useStyles = createStyles(() => ({
   },
   texts: {
     flex: 1,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
   },
-  compactTexts: { paddingVertical: spacing.sm, paddingRight: spacing.sm },
   trailing: { marginRight: spacing.lg },
 }));

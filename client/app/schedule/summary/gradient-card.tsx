@@ -16,6 +16,7 @@ interface GradientCardProps {
   onPress?: () => void;
 }
 
+/** Fills the height of its parent. */
 export function GradientCard({
   overline,
   title,
@@ -26,7 +27,6 @@ export function GradientCard({
   const styles = useStyles();
   const colors = useColors();
   const isCompact = useIsCompact();
-  const textsStyle = [styles.texts, isCompact && styles.compactTexts];
   const texts = (
     <>
       {Boolean(overline) && (
@@ -69,11 +69,11 @@ export function GradientCard({
       style={styles.card}
     >
       {onPress ? (
-        <Touchable onPress={onPress} style={textsStyle}>
+        <Touchable onPress={onPress} style={styles.texts}>
           {texts}
         </Touchable>
       ) : (
-        <View style={textsStyle}>{texts}</View>
+        <View style={styles.texts}>{texts}</View>
       )}
       {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
     </LinearGradient>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ShopStatusNotice } from '@/app/shop/shop-status-notice';
 import type { Now } from '@/hooks/use-now';
 import { findNextEntry } from '../entries';
-import type { TimelineView } from '../layout/timeline-view';
+import { listViewDays, type TimelineView } from '../layout/timeline-view';
 import type { CalendarPeriod } from '../use-calendar-period';
 import type { DaySchedule } from '../use-day-schedule';
 import { useIsCompact } from '../use-is-compact';
@@ -12,6 +12,7 @@ import { DayStrip } from './day-strip';
 import { NextBookingCard } from './next-booking-card';
 import { useStyles } from './period-summary-styles';
 import { StatTiles } from './stat-tiles';
+import { WeekTotals } from './week-totals';
 
 interface PeriodSummaryProps {
   period: CalendarPeriod;
@@ -29,21 +30,24 @@ export function PeriodSummary({
 }: PeriodSummaryProps): ReactNode {
   const styles = useStyles();
   const isCompact = useIsCompact();
-  const days = view?.kind === 'day' ? [view.day] : view?.days;
-  const isDay = period.range.staffId === undefined;
-  const isToday = period.date === now.today;
+  const days = view && listViewDays(view);
+  const bookings = days?.flatMap((day) => day.bookings);
+  if (period.range.staffId) return <WeekTotals bookings={bookings} />;
 
   return (
     <View style={styles.summary}>
-      {isDay && isToday && <ShopStatusNotice isCompact={isCompact} />}
-      <StatTiles
-        bookings={days?.flatMap(({ bookings }) => bookings)}
-        onOpenRequests={onOpenRequests}
-      />
-      {isToday && view?.kind === 'day' && <NowCard day={view.day} now={now} />}
-      {isDay && !isToday && (
-        <DayStrip selectedDate={period.date} onSelectDate={period.selectDate} />
-      )}
+      <ShopStatusNotice isCompact={isCompact} />
+      <StatTiles bookings={bookings} onOpenRequests={onOpenRequests} />
+      <View style={isCompact ? styles.compactCardSlot : styles.cardSlot}>
+        {period.date === now.today ? (
+          view?.kind === 'day' && <NowCard day={view.day} now={now} />
+        ) : (
+          <DayStrip
+            selectedDate={period.date}
+            onSelectDate={period.selectDate}
+          />
+        )}
+      </View>
     </View>
   );
 }

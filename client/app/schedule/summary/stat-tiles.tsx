@@ -1,4 +1,4 @@
-import { isOccupyingStatus, type Booking } from '@dayline/core';
+import type { Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '@/components/controls/touchable';
@@ -9,6 +9,7 @@ import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { Tone } from '@/theme';
 import { useIsCompact } from '../use-is-compact';
+import { getBookedMinor } from './booked-total';
 import { useStyles } from './stat-tiles-styles';
 
 const LOADING_VALUE = '–';
@@ -26,9 +27,6 @@ export function StatTiles({
   const styles = useStyles();
   const formatter = useFormatter();
   const { shop, membership } = useCurrentShop();
-  const bookedMinor = (bookings ?? [])
-    .filter(({ status }) => isOccupyingStatus(status))
-    .reduce((sum, { priceMinor }) => sum + priceMinor, 0);
 
   return (
     <View style={styles.tiles}>
@@ -50,7 +48,7 @@ export function StatTiles({
         tone="primary"
         value={
           bookings
-            ? formatter.formatPrice(bookedMinor, shop.currency)
+            ? formatter.formatPrice(getBookedMinor(bookings), shop.currency)
             : LOADING_VALUE
         }
         label="Booked"

@@ -12,6 +12,7 @@ export const useStyles = createStyles((colors) => ({
     paddingBottom: spacing.sm,
   },
   tile: {
+    flexGrow: 1,
     minHeight: DAY_TILE_HEIGHT,
     paddingVertical: spacing.sm,
     borderRadius: radius.control,

@@ -8,5 +8,5 @@ export const useStyles = createStyles(() => ({
   title: { flex: 1 },
   icon: { paddingTop: 2 },
   line: { lineHeight: BLOCK_LINE_HEIGHT, letterSpacing: -0.1 },
-  narrowLine: { fontSize: 10, lineHeight: 12, letterSpacing: -0.3 },
+  narrowLine: { fontSize: 11, lineHeight: 13, letterSpacing: -0.3 },
 }));
