@@ -33,15 +33,18 @@ export async function tapFreeTime({ staffId, date = '2027-06-07', hour }) {
   );
 }
 
-export async function swipeTimeline(translationX) {
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId('timeline-swipe'), [
-      { state: State.BEGAN },
-      { state: State.ACTIVE },
-      { state: State.ACTIVE, translationX },
-      { state: State.END, translationX },
-    ]),
-  );
+/** Plays one swipe per translation, with no render between them. */
+export async function swipeTimeline(...translations) {
+  await act(async () => {
+    for (const translationX of translations) {
+      fireGestureHandler(getByGestureTestId('timeline-swipe'), [
+        { state: State.BEGAN },
+        { state: State.ACTIVE },
+        { state: State.ACTIVE, translationX },
+        { state: State.END, translationX },
+      ]);
+    }
+  });
 }
 
 /** Sends one event of the drag, since `fireGestureHandler` always plays a gesture to its end. */

@@ -21,6 +21,8 @@ export interface ScheduleEntry extends Interval {
   seats: Seats | null;
   /** Equal to `endMs` when no buffer follows. */
   bufferEndMs: number;
+  /** Set on the date after its start, for an entry that runs past midnight. */
+  isContinuation?: boolean;
 }
 
 /** Groups `bookings` into entries, and keeps their order. */

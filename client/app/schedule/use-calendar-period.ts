@@ -56,17 +56,19 @@ export function useCalendarPeriod(
     [navigation],
   );
 
-  function getAdjacentRange(step: number): BookingRange {
-    const shiftedDate = addDays(date, step * dayCount);
-    if (!staffId) return { from: shiftedDate, to: shiftedDate };
-    const { from, to } = getPeriod('week', shiftedDate, firstWeekday);
+  function getRange(rangeDate: string): BookingRange {
+    if (!staffId) return { from: rangeDate, to: rangeDate };
+    const { from, to } = getPeriod('week', rangeDate, firstWeekday);
     return { from, to, staffId };
   }
 
   function shiftPeriod(step: number): void {
-    const { from, to } = getAdjacentRange(step);
-    if (from < MIN_DATE || to > MAX_DATE) return;
-    setSelectedDate(addDays(date, step * dayCount));
+    // An updater, because a second swipe can end before the first has rendered.
+    setSelectedDate((currentDate) => {
+      const shiftedDate = addDays(currentDate ?? today, step * dayCount);
+      const { from, to } = getRange(shiftedDate);
+      return from < MIN_DATE || to > MAX_DATE ? currentDate : shiftedDate;
+    });
   }
 
   function showDay(newDate: string): void {
@@ -76,8 +78,8 @@ export function useCalendarPeriod(
 
   return {
     date,
-    range: getAdjacentRange(0),
-    getAdjacentRange,
+    range: getRange(date),
+    getAdjacentRange: (step) => getRange(addDays(date, step * dayCount)),
     shiftPeriod,
     selectDate: setSelectedDate,
     showDay,

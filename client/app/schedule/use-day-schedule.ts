@@ -2,6 +2,7 @@ import {
   canActForStaff,
   listDates,
   SCHEDULED_STATUSES,
+  toTimestamp,
   type Booking,
   type Formatter,
   type Service,
@@ -11,6 +12,7 @@ import { useMemo } from 'react';
 import type { DateRange } from '@/components/calendar/date-range';
 import { useRangeBookings, type BookingRange } from '@/hooks/data/day-bookings';
 import { combineQueries, type Loadable } from '@/hooks/data/loadable';
+import { usePreviousBookings } from '@/hooks/data/range-prefetch';
 import { useSchedule, type ShopSchedule } from '@/hooks/data/schedule';
 import { useServices } from '@/hooks/data/services';
 import { useStaff } from '@/hooks/data/staff';
@@ -28,6 +30,8 @@ export interface DaySchedule {
   services: Service[];
   bookings: Booking[];
   entries: ScheduleEntry[];
+  /** The entries of the day before that end on `date`. They are not in `bookings`. */
+  continuedEntries: ScheduleEntry[];
 }
 
 /** Loads a schedule for each date of `range`. `data` keeps its identity until the server's data changes, so the timeline's layout can be memoized. */
@@ -43,6 +47,7 @@ export function useDaySchedules(range: BookingRange): Loadable<DaySchedule[]> {
   });
   const { bookings, services, staff, schedule } = query.data ?? {};
   const { from, to } = dates;
+  const previousBookings = usePreviousBookings(range);
 
   const data = useMemo(() => {
     if (!bookings || !services || !staff || !schedule) return;
@@ -50,8 +55,16 @@ export function useDaySchedules(range: BookingRange): Loadable<DaySchedule[]> {
       canActForStaff(membership, id),
     );
     const bookingsByDate = groupByDate(bookings, formatter);
+    const overnightBookings = listOvernightBookings(
+      previousBookings,
+      bookings,
+      formatter,
+    );
     return listDates(from, to).map((date) => {
       const dayBookings = bookingsByDate.get(date) ?? [];
+      const continuedBookings = overnightBookings.filter(
+        ({ endAt }) => formatter.getDate(endAt) === date,
+      );
       return {
         date,
         schedule,
@@ -59,9 +72,22 @@ export function useDaySchedules(range: BookingRange): Loadable<DaySchedule[]> {
         services,
         bookings: dayBookings,
         entries: listEntries(dayBookings, services),
+        continuedEntries: listEntries(continuedBookings, services).map(
+          (entry) => ({ ...entry, isContinuation: true }),
+        ),
       };
     });
-  }, [from, to, membership, formatter, bookings, services, staff, schedule]);
+  }, [
+    from,
+    to,
+    membership,
+    formatter,
+    bookings,
+    previousBookings,
+    services,
+    staff,
+    schedule,
+  ]);
 
   return { ...query, data };
 }
@@ -88,6 +114,21 @@ function useAvailableBookings({ from, to, staffId }: BookingRange): {
     bookingsQuery: { ...query, data: bookings, dataUpdatedAt },
     dates: partialRange ?? { from, to },
   };
+}
+
+/** Lists the bookings that run past a midnight. One that has just moved can be in both arguments, and `bookings` is the newer. */
+function listOvernightBookings(
+  previousBookings: Booking[],
+  bookings: Booking[],
+  formatter: Formatter,
+): Booking[] {
+  const bookingById = new Map(
+    [...previousBookings, ...bookings].map((booking) => [booking.id, booking]),
+  );
+  return [...bookingById.values()].filter(({ startAt, endAt }) => {
+    const lastInstant = toTimestamp(Date.parse(endAt) - 1);
+    return formatter.getDate(lastInstant) !== formatter.getDate(startAt);
+  });
 }
 
 function groupByDate(

@@ -74,7 +74,7 @@ export function useDayBookings(date: string): UseQueryResult<Booking[]> {
   return useRangeBookings({ from: date, to: date });
 }
 
-function selectScheduledBookings(bookings: BookingDetail[]): Booking[] {
+export function selectScheduledBookings(bookings: BookingDetail[]): Booking[] {
   return bookings.filter(({ status }) => SCHEDULED_STATUSES.includes(status));
 }
 

@@ -89,13 +89,13 @@ function listItems(
   staffId: string,
   dateInterval: Interval,
 ): TimelineItem[] {
-  const entries = day.entries
+  const entries = [...day.continuedEntries, ...day.entries]
     .filter(({ booking }) => booking.staffId === staffId)
     .map<TimelineItem>((entry) => ({
       kind: 'entry',
       key: entry.booking.id,
       entry,
-      startMs: entry.startMs,
+      startMs: Math.max(entry.startMs, dateInterval.startMs),
       endMs: entry.endMs,
     }));
   const emptyClasses = listEmptyClasses(day, staffId).map<TimelineItem>(

@@ -33,6 +33,7 @@ function computeLayout({
       services: shop.services,
       bookings,
       entries: listEntries(bookings, shop.services),
+      continuedEntries: [],
     };
   });
   const layout = computeTimelineLayout({

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import type { Now } from '@/hooks/use-now';
 import { TOUCH_TARGET } from '@/theme';
@@ -28,34 +27,32 @@ export function Columns({
   nowTop,
   scrollY,
   freeTimeTap: { tappedTime, tapFreeTime },
-  bookingDrag: { dragGesture, drag, position },
+  bookingDrag: { drag, position },
 }: ColumnsProps): ReactNode {
   const styles = useStyles();
   return (
-    <GestureDetector gesture={dragGesture} touchAction="manipulation">
-      <View style={[styles.columns, { height: layout.height }]}>
-        {layout.columns.map((column) => (
-          <Column
-            key={`${column.date} ${column.member.id}`}
-            layout={column}
-            nowMs={now.nowMs}
-            nowTop={column.date === now.today ? nowTop : null}
-            scrollY={scrollY}
-            onTapFreeTime={tapFreeTime}
-          />
-        ))}
-        {tappedTime && (
-          <TargetOutline
-            frame={{
-              left: tappedTime.column.left,
-              width: tappedTime.column.width,
-              top: tappedTime.top,
-              height: TOUCH_TARGET,
-            }}
-          />
-        )}
-        {drag && <DragOverlay layout={layout} drag={drag} {...position} />}
-      </View>
-    </GestureDetector>
+    <View style={[styles.columns, { height: layout.height }]}>
+      {layout.columns.map((column) => (
+        <Column
+          key={`${column.date} ${column.member.id}`}
+          layout={column}
+          nowMs={now.nowMs}
+          nowTop={column.date === now.today ? nowTop : null}
+          scrollY={scrollY}
+          onTapFreeTime={tapFreeTime}
+        />
+      ))}
+      {tappedTime && (
+        <TargetOutline
+          frame={{
+            left: tappedTime.column.left,
+            width: tappedTime.column.width,
+            top: tappedTime.top,
+            height: TOUCH_TARGET,
+          }}
+        />
+      )}
+      {drag && <DragOverlay layout={layout} drag={drag} {...position} />}
+    </View>
   );
 }

@@ -63,6 +63,8 @@ it('renders only the block that a live update changes', async () => {
     bookingId: booking.id,
   });
   await screen.findByLabelText(/^Customer 0, .*5:00\sPM to/);
+  // The same frame also refetches the memberships and the booking itself.
+  await act(() => jest.advanceTimersByTimeAsync(1000));
 
   expect(countRenders()).toBe(1);
 });
@@ -86,6 +88,7 @@ it('renders no block during a drag', async () => {
   await moveBlock({ x: 200, y: HOUR_HEIGHT });
   await moveBlock({ y: 8 * HOUR_HEIGHT });
   await releaseBlock();
+  await screen.findByRole('button', { name: /^Move (booking|anyway)$/ });
 
   expect(queryDraggedBlock()).toBeOnTheScreen();
   expect(countRenders()).toBe(0);

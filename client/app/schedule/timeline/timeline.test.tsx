@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { pressControl, setOnline } from '@/test/render-app';
 import {
@@ -85,6 +85,14 @@ describe('a swipe', () => {
     expect(await findHeading(/Jun 8/)).toBeOnTheScreen();
   });
 
+  it('counts when it ends before the previous one has rendered', async () => {
+    await openTimeline(createOpenShop());
+
+    await swipeTimeline(-VIEWPORT_WIDTH / 2, -VIEWPORT_WIDTH / 2);
+
+    expect(await findHeading(/Jun 9/)).toBeOnTheScreen();
+  });
+
   it('stays on the day if it is short', async () => {
     await openTimeline(createOpenShop());
 
@@ -107,6 +115,36 @@ describe('a swipe', () => {
     await swipeTimeline(VIEWPORT_WIDTH / 2);
 
     expect(await findHeading(/Jun 6/)).toBeOnTheScreen();
+  });
+});
+
+describe('the day after a late booking', () => {
+  async function openNextDay(startAt) {
+    const shop = createOpenShop();
+    shop.addBooking({ startAt });
+    await openTimeline(shop);
+    await pressControl('Next day');
+    await screen.findByLabelText('0 Bookings');
+  }
+
+  it('shows the part after midnight', async () => {
+    await openNextDay('2027-06-07T23:30:00-04:00');
+
+    expect(screen.getByLabelText(/^Nora.* to 12:30\sAM/)).toBeOnTheScreen();
+  });
+
+  it('says why that part does not lift', async () => {
+    await openNextDay('2027-06-07T23:30:00-04:00');
+
+    fireEvent(screen.getByLabelText(/^Nora/), 'longPress');
+
+    expect(screen.getByText(/starts the day before/)).toBeOnTheScreen();
+  });
+
+  it('shows nothing of one that ends at midnight', async () => {
+    await openNextDay('2027-06-07T23:00:00-04:00');
+
+    expect(screen.queryByLabelText(/^Nora/)).not.toBeOnTheScreen();
   });
 });
 

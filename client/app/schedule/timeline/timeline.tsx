@@ -88,7 +88,12 @@ export function Timeline({
     transform: [{ translateX: slideX.get() }],
   }));
   const freeTimeTap = useFreeTimeTap();
-  const bookingDrag = useBookingDrag(layout, horizontal, vertical);
+  const bookingDrag = useBookingDrag({
+    layout,
+    isLoading,
+    horizontal,
+    vertical,
+  });
 
   return (
     <View style={styles.timeline}>
@@ -130,20 +135,26 @@ export function Timeline({
                 style={styles.viewport}
                 contentContainerStyle={styles.viewportContent}
               >
-                <Animated.View style={slideStyle}>
-                  {isLoading ? (
-                    <ColumnsSkeleton layout={layout} />
-                  ) : (
-                    <Columns
-                      layout={layout}
-                      now={now}
-                      nowTop={nowTop}
-                      scrollY={vertical.offset}
-                      freeTimeTap={freeTimeTap}
-                      bookingDrag={bookingDrag}
-                    />
-                  )}
-                </Animated.View>
+                {/* Stays mounted while a period loads, since a removed gesture reports no end. */}
+                <GestureDetector
+                  gesture={bookingDrag.dragGesture}
+                  touchAction="manipulation"
+                >
+                  <Animated.View style={slideStyle}>
+                    {isLoading ? (
+                      <ColumnsSkeleton layout={layout} />
+                    ) : (
+                      <Columns
+                        layout={layout}
+                        now={now}
+                        nowTop={nowTop}
+                        scrollY={vertical.offset}
+                        freeTimeTap={freeTimeTap}
+                        bookingDrag={bookingDrag}
+                      />
+                    )}
+                  </Animated.View>
+                </GestureDetector>
               </Animated.ScrollView>
             </GestureDetector>
           </View>

@@ -79,6 +79,14 @@ export function isSameTarget(first: DropTarget, second: DropTarget): boolean {
   );
 }
 
+export function findBlockById(
+  { blocks }: DragGeometry,
+  bookingId: string,
+): DraggableBlock | undefined {
+  'worklet';
+  return blocks.find((block) => block.bookingId === bookingId);
+}
+
 export function findBlockAt(
   { blocks }: DragGeometry,
   { x, y }: Point,

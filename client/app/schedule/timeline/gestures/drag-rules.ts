@@ -6,7 +6,7 @@ export const LIFT_DELAY_MS = 350;
 
 /** Returns why `entry` cannot be dragged, in the user's words, or null if it can. */
 export function getDragRefusal(
-  { booking, seats }: ScheduleEntry,
+  { booking, seats, isContinuation }: ScheduleEntry,
   isOnline: boolean,
 ): string | null {
   if (!isActiveStatus(booking.status)) {
@@ -14,6 +14,9 @@ export function getDragRefusal(
   }
   if (seats && seats.bookedCount > booking.partySize) {
     return 'Several people are booked on this class. Open it to reschedule each of them.';
+  }
+  if (isContinuation) {
+    return 'This booking starts the day before. Move it from there.';
   }
   return isOnline ? null : "You're offline. Reconnect to move a booking.";
 }

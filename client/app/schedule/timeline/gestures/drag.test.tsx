@@ -22,7 +22,11 @@ const NORA_BLOCK = /^Nora Whitfield, Cut and finish with Maya/;
 async function openWithBooking(fields = {}) {
   const shop = createOpenShop();
   const booking = shop.addBooking({ startAt: TEN_AM, ...fields });
-  return { ...(await openTimeline(shop)), booking };
+  return { ...(await openTimeline(shop)), shop, booking };
+}
+
+function announceBooking(server, { shopId, id: bookingId }) {
+  server.sockets.sendFrame('booking.updated', { shopId, bookingId });
 }
 
 it('shows the snapped time during a drag', async () => {
@@ -78,6 +82,56 @@ it('returns the block when the system cancels the gesture', async () => {
   await releaseBlock(State.CANCELLED);
 
   expect(queryDraggedBlock()).not.toBeOnTheScreen();
+});
+
+it('returns the block and says why when the server refuses the move', async () => {
+  const { shop } = await openWithBooking();
+  await dragBlock(10, { y: HOUR_HEIGHT });
+  await screen.findByRole('button', { name: 'Move booking' });
+  shop.addBooking({ startAt: '2027-06-07T11:00:00-04:00' });
+
+  await pressControl('Move booking');
+
+  expect(await screen.findByText(/taken/)).toBeOnTheScreen();
+  await waitFor(() => expect(queryDraggedBlock()).not.toBeOnTheScreen());
+});
+
+describe('during a drag', () => {
+  it.each(['cancelled', 'completed'])(
+    'a booking that becomes %s is no longer lifted',
+    async (status) => {
+      const { server, booking } = await openWithBooking();
+      await liftBlock(10);
+
+      booking.status = status;
+      announceBooking(server, booking);
+
+      await waitFor(() => expect(queryDraggedBlock()).not.toBeOnTheScreen());
+    },
+  );
+
+  it('a change of date leaves no lifted block', async () => {
+    await openWithBooking();
+    await liftBlock(10);
+
+    await pressControl('Next day');
+    await screen.findByLabelText('0 Bookings');
+
+    expect(queryDraggedBlock()).not.toBeOnTheScreen();
+  });
+
+  it('a live update that extends the axis changes the snapped time', async () => {
+    const { server, shop } = await openWithBooking();
+    await liftBlock(10);
+    const startAt = '2027-06-07T07:00:00-04:00';
+    announceBooking(server, shop.addBooking({ startAt, customerName: 'Leo' }));
+    await screen.findByLabelText(/^Leo, /);
+
+    // An hour was added above, so the lifted block is now level with 9:00.
+    await moveBlock({ y: 1 });
+
+    expect(screen.getByLabelText(/^Chosen time, 9:00\sAM/)).toBeOnTheScreen();
+  });
 });
 
 it('moves a booking to another date of the week', async () => {

@@ -18,6 +18,7 @@ import {
 import type { ScrollAxis } from '../use-scroll-axis';
 import {
   createDragGeometry,
+  findBlockById,
   isSameTarget,
   type DraggableBlock,
   type DropTarget,
@@ -26,12 +27,26 @@ import { useDragGesture } from './use-drag-gesture';
 
 const SETTLE = { duration: 180 };
 
-export interface Drag {
-  entry: ScheduleEntry;
-  block: DraggableBlock;
+interface DragState {
+  bookingId: string;
   target: DropTarget;
   /** From the release until the move is saved or the block is back. */
   isDropped: boolean;
+}
+
+interface DraggedBooking {
+  entry: ScheduleEntry;
+  block: DraggableBlock;
+}
+
+export type Drag = DragState & DraggedBooking;
+
+interface BookingDragOptions {
+  layout: TimelineLayout;
+  /** Set while `layout` is still that of the period before. */
+  isLoading: boolean;
+  horizontal: ScrollAxis;
+  vertical: ScrollAxis;
 }
 
 export interface BookingDrag {
@@ -42,14 +57,15 @@ export interface BookingDrag {
 }
 
 /** Lifts a booking on a long press. After the drop the block waits for the confirmation, and returns without one. */
-export function useBookingDrag(
-  layout: TimelineLayout,
-  horizontal: ScrollAxis,
-  vertical: ScrollAxis,
-): BookingDrag {
+export function useBookingDrag({
+  layout,
+  isLoading,
+  horizontal,
+  vertical,
+}: BookingDragOptions): BookingDrag {
   const isOnline = useIsOnline();
   const { moveBooking } = useMoveBooking();
-  const [drag, setDrag] = useState<Drag | null>(null);
+  const [state, setState] = useState<DragState | null>(null);
   const left = useSharedValue(0);
   const top = useSharedValue(0);
   const geometry = useMemo(
@@ -57,24 +73,30 @@ export function useBookingDrag(
     [layout, isOnline],
   );
 
-  function liftBlock(block: DraggableBlock): void {
-    const entry = findBookingBlock(layout, block.bookingId)?.entry;
-    if (!entry) return;
+  /** Returns undefined once the booking is off the timeline or can no longer move, as after a live update or a change of date. */
+  function findDraggedBooking(bookingId: string): DraggedBooking | undefined {
+    if (isLoading) return undefined;
+    const block = findBlockById(geometry, bookingId);
+    const entry = findBookingBlock(layout, bookingId)?.entry;
+    return block && entry && { entry, block };
+  }
+
+  function liftBlock({ bookingId, origin }: DraggableBlock): void {
     playLiftHaptic();
-    setDrag({ entry, block, target: block.origin, isDropped: false });
+    setState({ bookingId, target: origin, isDropped: false });
   }
 
   const showTarget = useCallback((target: DropTarget): void => {
     playSelectionHaptic();
-    setDrag((current) => current && { ...current, target });
+    setState((current) => current && { ...current, target });
   }, []);
 
   function endDrag(): void {
-    setDrag(null);
+    setState(null);
   }
 
   function markDropped(target: DropTarget): void {
-    setDrag((current) => current && { ...current, target, isDropped: true });
+    setState((current) => current && { ...current, target, isDropped: true });
   }
 
   function returnBlock({ frame, origin }: DraggableBlock): void {
@@ -84,13 +106,14 @@ export function useBookingDrag(
   }
 
   async function dropBlock(
-    block: DraggableBlock,
-    target: DropTarget,
+    bookingId: string,
+    target: DropTarget | null,
   ): Promise<void> {
-    // A live update may have removed the booking or the column during the drag.
-    const entry = findBookingBlock(layout, block.bookingId)?.entry;
-    const column = layout.columns[target.columnIndex];
-    if (!entry || !column || isSameTarget(target, block.origin)) {
+    const dragged = findDraggedBooking(bookingId);
+    if (!dragged) return endDrag();
+    const { entry, block } = dragged;
+    const column = target && layout.columns[target.columnIndex];
+    if (!column || isSameTarget(target, block.origin)) {
       return returnBlock(block);
     }
 
@@ -106,17 +129,20 @@ export function useBookingDrag(
     else returnBlock(block);
   }
 
+  const dragged = state && findDraggedBooking(state.bookingId);
+  const drag = dragged ? { ...state, ...dragged } : null;
+  const isLifted = drag !== null && !drag.isDropped;
   const dragGesture = useDragGesture({
     geometry,
     horizontal,
     vertical,
     left,
     top,
-    isLifted: drag !== null && !drag.isDropped,
-    isEnabled: !drag?.isDropped,
+    isLifted,
+    isEnabled: state ? isLifted : !isLoading,
     onLift: liftBlock,
     onSnap: showTarget,
-    onDrop: (block, target) => void dropBlock(block, target),
+    onDrop: (bookingId, target) => void dropBlock(bookingId, target),
   });
   return { dragGesture, drag, position: { left, top } };
 }

@@ -13,6 +13,7 @@ import type { ScrollAxis } from '../use-scroll-axis';
 import {
   clampValue,
   findBlockAt,
+  findBlockById,
   getDropTarget,
   getScrollSpeed,
   isSameTarget,
@@ -25,6 +26,7 @@ import { LIFT_DELAY_MS } from './drag-rules';
 
 /** A drag in progress, on the UI thread. */
 interface DragSession {
+  /** As it was at the lift. */
   block: DraggableBlock;
   /** Where the finger was in the content, and the scroll offsets, at the lift. */
   startFinger: Point;
@@ -40,14 +42,15 @@ interface DragGestureOptions {
   /** The gesture moves these: the top left corner of the lifted block. */
   left: SharedValue<number>;
   top: SharedValue<number>;
+  /** Clearing it cancels a drag in progress. */
   isEnabled: boolean;
   /** Set from `onLift` to `onDrop`. Auto-scroll checks each frame only then. */
   isLifted: boolean;
   onLift: (block: DraggableBlock) => void;
   /** Must keep its identity. */
   onSnap: (target: DropTarget) => void;
-  /** If the system cancels the gesture, `target` is the block's origin. */
-  onDrop: (block: DraggableBlock, target: DropTarget) => void;
+  /** `target` is null if the gesture was cancelled. */
+  onDrop: (bookingId: string, target: DropTarget | null) => void;
 }
 
 /** Returns the offset of `axis` after `elapsedMs` of auto-scroll. */
@@ -93,7 +96,12 @@ export function useDragGesture({
       top.set(blockTop);
 
       const fingerX = startFinger.x + deltaX;
-      const target = getDropTarget(geometry, block, { fingerX, blockTop });
+      // A live update can shift the block's origin.
+      const currentBlock = findBlockById(geometry, block.bookingId) ?? block;
+      const target = getDropTarget(geometry, currentBlock, {
+        fingerX,
+        blockTop,
+      });
       session.set({ ...drag, target });
       if (!isSameTarget(target, drag.target)) scheduleOnRN(onSnap, target);
     },
@@ -166,6 +174,6 @@ export function useDragGesture({
       if (!drag) return;
       session.set(null);
       const { block, target } = drag;
-      scheduleOnRN(onDrop, block, isCompleted ? target : block.origin);
+      scheduleOnRN(onDrop, block.bookingId, isCompleted ? target : null);
     });
 }
