@@ -184,6 +184,25 @@ describe('the calendar of a feed', () => {
     expect(await readEvents()).toHaveLength(expected);
   });
 
+  it('keeps the earliest 1,000 events', async () => {
+    await createBooking(shop, { startAt: toInstant('10:00') });
+    await createTimeBlock(shop, {
+      startAt: toInstant('09:00'),
+      endAt: toInstant('09:30'),
+    });
+    await executeSql(`
+      insert into time_blocks (shop_id, staff_id, start_at, end_at, label)
+      select shop_id, staff_id, start_at, end_at, label
+      from time_blocks, generate_series(1, 999)
+    `);
+
+    const events = await readEvents();
+
+    expect(events.map(({ summary }) => summary)).toEqual(
+      Array(1000).fill('Lunch'),
+    );
+  });
+
   it('has a class as one event with its head count', async () => {
     await editService(shop, { name: 'Yoga', capacity: 6 });
     await createBooking(shop, { partySize: 2 });

@@ -25,7 +25,8 @@
 
 .teacher {
   flex: 1;
-  min-width: 0;
+  /* Keeps a long name from widening the grid. */
+  width: 0;
   overflow: hidden;
   text-overflow: ellipsis;
 }
