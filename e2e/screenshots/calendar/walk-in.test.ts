@@ -36,6 +36,9 @@ test('on a busy morning', async ({ page, backend }) => {
   await pressControl(page, 'Walk-in');
   await captureWithText(page, 'Fringe trim', 'default');
 
+  await pressControl(page, /^Balayage/, 'radio');
+  await captureWithText(page, 'Book another day', 'nobody-free');
+
   await pressControl(page, /^Skin fade/, 'radio');
   await captureWithText(page, /^Book for /, 'free-later');
 
@@ -71,6 +74,29 @@ test('over a time block, offline and failing', async ({ page, backend }) => {
 
   await page.context().setOffline(true);
   await captureWithText(page, "You're offline.", 'offline');
+});
+
+test('with many services', async ({ page, backend }) => {
+  const account = await createUnbookedShop(backend);
+  const { api, shopId } = account;
+  const { items: staff } = await api.listStaff(shopId);
+  for (const area of ['Brow', 'Lash', 'Root']) {
+    for (const treatment of ['tint', 'lift']) {
+      await api.createService(shopId, {
+        name: `${area} ${treatment}`,
+        durationMin: 30,
+        bufferMin: 0,
+        capacity: 1,
+        priceMinor: 2500,
+        staffIds: staff.map(({ id }) => id),
+      });
+    }
+  }
+  await launchApp(page, account);
+  await pressControl(page, 'Walk-in');
+  await fillField(page, 'Search services', 'tint');
+  await pressControl(page, /^Lash tint/, 'radio');
+  await captureWithText(page, 'Start now', 'search');
 });
 
 test('loading', async ({ page, backend }) => {

@@ -13,14 +13,14 @@ import {
 } from './wording';
 
 it.each([
-  ['09:30', 'confirmed', "It doesn't fit before Maya's 10:00 AM booking."],
-  ['10:30', 'confirmed', 'Maya is busy until 11:15 AM.'],
+  ['09:30', 'confirmed', "This doesn't fit before their 10:00 AM booking."],
+  ['10:30', 'confirmed', "They're with another customer now."],
   [
     '10:30',
     'completed',
-    'Maya finished early, but that booking keeps its time until 11:15 AM.',
+    'They finished early, but a completed booking keeps its time.',
   ],
-  ['11:05', 'completed', "Maya's clean-up time runs until 11:15 AM."],
+  ['11:05', 'completed', 'Their clean-up time is still running.'],
 ])('explains the wait at %s for a %s booking', (time, status, expectedText) => {
   const shop = createOpenShop({ bufferMin: 15 });
   shop.addBooking({ startAt: toTodayInstant('10:00'), status });

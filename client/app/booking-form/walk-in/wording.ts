@@ -1,10 +1,4 @@
-import {
-  getOccupiedInterval,
-  listTimeBlocks,
-  toTimestamp,
-  type Booking,
-  type Formatter,
-} from '@dayline/core';
+import { listTimeBlocks, type Booking, type Formatter } from '@dayline/core';
 import type { ShopSchedule } from '@/hooks/data/schedule';
 import { getPlacedInterval, type Placement } from '../placement/placement';
 import { listOverlaps } from '../placement/refusal';
@@ -59,19 +53,16 @@ export function describeObstacle(
 ): string | null {
   const [obstacle] = listOverlaps(placement, bookings);
   if (!obstacle) return null;
-  const { displayName } = placement.staffMember;
   const startMs = Date.parse(placement.startAt);
   if (startMs < Date.parse(obstacle.startAt)) {
-    return `It doesn't fit before ${displayName}'s ${formatter.formatTime(obstacle.startAt)} booking.`;
+    return `This doesn't fit before their ${formatter.formatTime(obstacle.startAt)} booking.`;
   }
-  const { endMs } = getOccupiedInterval(Date.parse(obstacle.startAt), obstacle);
-  const time = formatter.formatTime(toTimestamp(endMs));
   if (startMs >= Date.parse(obstacle.endAt)) {
-    return `${displayName}'s clean-up time runs until ${time}.`;
+    return 'Their clean-up time is still running.';
   }
   return obstacle.status === 'completed'
-    ? `${displayName} finished early, but that booking keeps its time until ${time}.`
-    : `${displayName} is busy until ${time}.`;
+    ? 'They finished early, but a completed booking keeps its time.'
+    : "They're with another customer now.";
 }
 
 /** "Skin fade started with Theo" or "Skin fade booked for 11:15 AM with Theo" */
