@@ -30,7 +30,7 @@ export function DayOffOffer({ absence }: { absence: Absence }): ReactNode {
   return (
     <Card style={styles.offer}>
       <View style={styles.offerTexts}>
-        <Text variant="label" numberOfLines={3}>
+        <Text variant="label">
           {absence.member.displayName} has no {noun} yet
         </Text>
         <Text variant="detail">
