@@ -95,6 +95,8 @@ it('refetches none of the later days after a save', async () => {
   await pressControl('Confirm Clara Voss');
   await screen.findByText("You're all caught up");
 
-  const requestedDates = server.requests.flatMap(({ query }) => query.to ?? []);
+  const requestedDates = server.requests
+    .filter(({ route }) => route === 'GET /shops/:id/bookings')
+    .flatMap(({ query }) => query.to ?? []);
   expect(requestedDates).toEqual(['2027-06-07']);
 });
