@@ -5,7 +5,7 @@ export const useStyles = createStyles((colors) => ({
   skeleton: {
     flex: 1,
     gap: spacing.sm,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.xs,
     paddingBottom: 0,
   },
   tiles: { flexDirection: 'row', gap: spacing.sm },
@@ -14,7 +14,6 @@ export const useStyles = createStyles((colors) => ({
     flex: 1,
     flexDirection: 'row',
     gap: spacing.sm,
-    marginTop: spacing.xs,
     marginHorizontal: -GUTTER,
     padding: spacing.sm,
     paddingLeft: AXIS_WIDTH,

@@ -86,6 +86,7 @@ test('a swipe changes the day and keeps the time in view', async ({
   backend,
 }) => {
   await openWithBooking(page, backend);
+  // Today's summary differs from that of other dates, but not in height.
   await pressControl(page, 'Show summary');
   const lunch = getBlock(page, /^Lunch, blocked time for Maya/);
   await lunch.hover();

@@ -4,7 +4,7 @@ export const useStyles = createStyles((colors) => ({
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: spacing.xs,
     paddingTop: spacing.xs,
     paddingHorizontal: GUTTER,
   },
@@ -26,6 +26,6 @@ export const useStyles = createStyles((colors) => ({
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
   },
-  pillButton: { paddingHorizontal: spacing.md },
+  pillButton: { paddingHorizontal: 10 },
   disabled: { opacity: 0.5 },
 }));

@@ -14,7 +14,7 @@ import { useStyles } from './calendar-toolbar-styles';
 import { useViewToggle } from './use-view-toggle';
 
 /** A narrower window has room for one of Walk-in and the view toggle. */
-const MIN_REGULAR_WIDTH = 375;
+const MIN_REGULAR_WIDTH = 360;
 
 interface CalendarToolbarProps {
   period: CalendarPeriod;

@@ -43,7 +43,7 @@ describe('getColumnWidth', () => {
 
   it('widens a column for its lanes', () => {
     expect(getColumnWidth({ ...input, columnCount: 3, laneCount: 3 })).toBe(
-      288,
+      282,
     );
   });
 });

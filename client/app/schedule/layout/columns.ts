@@ -2,8 +2,8 @@ import type { Booking, StaffMember } from '@dayline/core';
 import { TOUCH_TARGET } from '@/theme';
 import type { TimelineView } from './timeline-view';
 
-/** A day's lane fits a typical name and a time range. A week's lets seven days fit a phone. */
-const MIN_LANE_WIDTH_BY_KIND = { day: 96, week: TOUCH_TARGET };
+/** A day's lane fits a typical name and a time range, and three fit a 360 pt phone. A week's lets seven days fit a phone. */
+const MIN_LANE_WIDTH_BY_KIND = { day: 94, week: TOUCH_TARGET };
 /** The visible part of the first column that does not fit, which shows that there are more. */
 const OVERFLOW_FRACTION = 0.2;
 
