@@ -94,7 +94,7 @@ test('with many services', async ({ page, backend }) => {
   }
   await launchApp(page, account);
   await pressControl(page, 'Walk-in');
-  await fillField(page, 'Search services', 'tint');
+  await page.getByRole('searchbox', { name: 'Search services' }).fill('tint');
   await pressControl(page, /^Lash tint/, 'radio');
   await captureWithText(page, 'Start now', 'search');
 });

@@ -5,11 +5,11 @@ import {
   type StaffMember,
 } from '@dayline/core';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect, useRef } from 'react';
 import { listCachedBookings } from '@/hooks/data/day-bookings';
 import { useServices } from '@/hooks/data/services';
 import { useStaff } from '@/hooks/data/staff';
 import { useShopApi } from '@/hooks/data/use-shop-api';
+import { useLatestCallback } from '@/hooks/saving/use-latest-callback';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
@@ -76,15 +76,7 @@ export function useMoveBooking(): { moveBooking: MoveBooking } {
     );
   }
 
-  const confirmMoveRef = useRef(confirmMove);
-  useEffect(() => {
-    confirmMoveRef.current = confirmMove;
-  });
-  const moveBooking = useCallback<MoveBooking>(
-    (move) => confirmMoveRef.current(move),
-    [],
-  );
-  return { moveBooking };
+  return { moveBooking: useLatestCallback(confirmMove) };
 }
 
 function toPlacement(

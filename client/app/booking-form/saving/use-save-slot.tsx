@@ -3,7 +3,8 @@ import {
   type BookingDetail,
   type BookingSettings,
 } from '@dayline/core';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
+import { useLatestCallback } from '@/hooks/saving/use-latest-callback';
 import { useNow } from '@/hooks/use-now';
 import type { SaveAction } from '@/hooks/use-save';
 import { useSheet } from '@/hooks/use-sheet';
@@ -47,10 +48,7 @@ export function useSaveSlot<Request extends SlotRequest>({
   const showToast = useShowToast();
   const acceptedRef = useRef<Exceptions | null>(null);
   // The user can pick another time while the toast with Retry is showing.
-  const onRetryRef = useRef(onRetry);
-  useEffect(() => {
-    onRetryRef.current = onRetry;
-  });
+  const retrySave = useLatestCallback(onRetry);
 
   function getAcceptedExceptions(startAt: string): Exceptions | undefined {
     const accepted = acceptedRef.current;
@@ -97,7 +95,7 @@ export function useSaveSlot<Request extends SlotRequest>({
       { ...request, ...overrides },
       {
         onSuccess: (booking) => onSuccess(booking, request),
-        onRetry: () => onRetryRef.current(),
+        onRetry: retrySave,
         onRefusal: {
           outside_window: () =>
             showWarning({ startAt, hoursWarnings, isOutsideWindow: true }, () =>

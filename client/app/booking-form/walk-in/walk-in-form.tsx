@@ -6,13 +6,14 @@ import {
   type Booking,
   type CreateBookingRequest,
 } from '@dayline/core';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { useCreateWalkIn } from '@/hooks/data/booking-edits';
 import type { Loadable } from '@/hooks/data/loadable';
+import { useLatestCallback } from '@/hooks/saving/use-latest-callback';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNowMs } from '@/hooks/use-now';
 import { useRuntime } from '@/hooks/use-runtime';
@@ -69,7 +70,7 @@ export function WalkInForm({
     availability && findStaffAvailability(availability, staffId, rules);
 
   // The user can pick another service while the toast with Retry is showing.
-  const submitRef = useRef<() => void>(null);
+  const retrySubmit = useLatestCallback(submit);
 
   function selectService(id: string): void {
     Keyboard.dismiss();
@@ -116,7 +117,7 @@ export function WalkInForm({
         },
         {
           onSuccess: showSavedBooking,
-          onRetry: () => submitRef.current?.(),
+          onRetry: retrySubmit,
           onRefusal: {
             slot_taken() {
               setAttempts([]);
@@ -131,10 +132,6 @@ export function WalkInForm({
       );
     });
   }
-
-  useEffect(() => {
-    submitRef.current = submit;
-  });
 
   return (
     <Screen
