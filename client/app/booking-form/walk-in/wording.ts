@@ -39,7 +39,7 @@ export function describeStaffAvailability(
     case 'away':
       return describeAbsence(placement, schedule, formatter);
     case 'busy':
-      return 'No time left today';
+      return 'No gap long enough';
     case 'day_off':
       return 'Day off';
   }
