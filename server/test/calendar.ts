@@ -1,5 +1,4 @@
 import ICAL from 'ical.js';
-import { readBody } from './client';
 
 function readProperties(component) {
   return Object.fromEntries(
@@ -29,10 +28,4 @@ export function parseCalendarEvent(content) {
     throw new Error(`Expected 1 VEVENT, received ${events.length}`);
   }
   return { ...properties, ...events[0] };
-}
-
-/** Turns on the calendar feed of `member`, and returns the path of its URL. */
-export async function createFeedPath(member) {
-  const { url } = await readBody(member.post('/calendar-feed'));
-  return new URL(url).pathname;
 }

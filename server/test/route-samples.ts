@@ -1,7 +1,7 @@
 /** One valid request for every route, so that a test can cover the whole route table. */
 import { requestCode } from './accounts';
 import { cancelBooking } from './bookings';
-import { createFeedPath } from './calendar';
+import { createFeedPath } from './calendar-feed';
 import { createConversation, sendMessage } from './chat';
 import { createClient, readBody } from './client';
 import { editSettings } from './customer-bookings';

@@ -6,7 +6,8 @@ import {
   createPendingBooking,
   postReschedule,
 } from '../../test/bookings';
-import { createFeedPath, parseCalendar } from '../../test/calendar';
+import { parseCalendar } from '../../test/calendar';
+import { createFeedPath } from '../../test/calendar-feed';
 import { createClient, readBody } from '../../test/client';
 import { editService } from '../../test/customer-bookings';
 import { createTimeBlock } from '../../test/schedules';
