@@ -4,8 +4,9 @@ import {
   type Booking,
   type GroupChoice,
 } from '@dayline/core';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useReassignBookings } from '@/hooks/data/reassignments';
+import { useLatestCallback } from '@/hooks/saving/use-latest-callback';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
@@ -26,10 +27,7 @@ export function useApplyCover(choices: GroupChoice[]): CoverApplication {
   const { save, isSaving } = useReassignBookings();
   const [hasApplied, setHasApplied] = useState(false);
   // Retry sends what is on screen by then.
-  const choicesRef = useRef(choices);
-  useLayoutEffect(() => {
-    choicesRef.current = choices;
-  }, [choices]);
+  const retry = useLatestCallback(applyCover);
 
   function reportSuccess(bookings: Booking[]): void {
     setHasApplied(true);
@@ -51,16 +49,16 @@ export function useApplyCover(choices: GroupChoice[]): CoverApplication {
   }
 
   function applyCover(): void {
-    const bookings = listCoveredBookings(choicesRef.current);
+    const bookings = listCoveredBookings(choices);
     if (bookings.length === 0) return;
-    save(toAssignments(choicesRef.current), {
+    save(toAssignments(choices), {
       onSuccess: () => reportSuccess(bookings),
       onRefusal: {
         slot_taken: () => reportRefusal('A colleague is no longer free.'),
         invalid_transition: () => reportRefusal('A booking has just changed.'),
         not_found: () => reportRefusal('A colleague has been removed.'),
       },
-      onRetry: applyCover,
+      onRetry: retry,
       failureMessage: "Couldn't reassign. Your choices are still here.",
     });
   }

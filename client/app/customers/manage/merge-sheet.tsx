@@ -1,5 +1,5 @@
 import { formatCount, formatPhone, type CustomerProfile } from '@dayline/core';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/display/avatar';
 import { Icon, type IconName } from '@/components/display/icon';
@@ -7,6 +7,7 @@ import { Text } from '@/components/display/text';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
 import { OptionRow } from '@/components/sheets/option-row';
 import { useMergeCustomers } from '@/hooks/data/customers';
+import { useLatestCallback } from '@/hooks/saving/use-latest-callback';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
@@ -34,10 +35,7 @@ export function MergeSheet({
   const [keptProfile, setKeptProfile] = useState(customer);
   const duplicate = keptProfile === customer ? candidate : customer;
   // The user can select the other profile while the toast with Retry is showing.
-  const mergeCustomersRef = useRef(mergeCustomers);
-  useEffect(() => {
-    mergeCustomersRef.current = mergeCustomers;
-  });
+  const retry = useLatestCallback(mergeCustomers);
 
   function mergeCustomers(): void {
     save(
@@ -58,7 +56,7 @@ export function MergeSheet({
           },
         },
         failureMessage: "Couldn't merge these customers.",
-        onRetry: () => mergeCustomersRef.current(),
+        onRetry: retry,
       },
     );
   }

@@ -1,5 +1,5 @@
 import { findDateHours, type StaffMember } from '@dayline/core';
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { DateField } from '@/components/calendar/date-field';
 import { Button } from '@/components/controls/button';
 import { Avatar } from '@/components/display/avatar';
@@ -14,6 +14,7 @@ import {
   type ScheduleChange,
   type StoredHoursSchedule,
 } from '@/hooks/data/hours';
+import { useLatestCallback } from '@/hooks/saving/use-latest-callback';
 import { useNow } from '@/hooks/use-now';
 import { useSheet } from '@/hooks/use-sheet';
 import { useScheduleEditor } from '../conflicts/use-schedule-editor';
@@ -63,10 +64,7 @@ export function DateHoursForm({
   const isValid = errorMessage === undefined;
 
   // Retry must send the edits made since the failure.
-  const submitRef = useRef(submit);
-  useEffect(() => {
-    submitRef.current = submit;
-  });
+  const retry = useLatestCallback(submit);
 
   function handleSaved(change: ScheduleChange): void {
     finishSave({ ...change, subject: 'Hours', staffId });
@@ -74,7 +72,7 @@ export function DateHoursForm({
 
   function submit(): void {
     if (!isValid) return;
-    save(draft, { onSuccess: handleSaved, onRetry: () => submitRef.current() });
+    save(draft, { onSuccess: handleSaved, onRetry: retry });
   }
 
   return (
