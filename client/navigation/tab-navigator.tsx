@@ -12,7 +12,7 @@ import { TodayScreen } from '@/app/schedule/today';
 import { ShopScreen } from '@/app/shop/shop';
 import { Icon, type IconName } from '@/components/display/icon';
 import { WithoutBottomInset } from '@/components/layout/without-bottom-inset';
-import { hasCachedDays } from '@/hooks/data/day-bookings';
+import { hasCachedDays } from '@/hooks/data/bookings/day-bookings';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useColors } from '@/theme';
 import { useStyles } from './tab-navigator-styles';

@@ -6,7 +6,7 @@ import { UnavailableState } from '@/components/feedback/unavailable-state';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { useBooking } from '@/hooks/data/bookings';
+import { useBooking } from '@/hooks/data/bookings/bookings';
 import type { ScreenProps } from '@/navigation/types';
 import { AppointmentCard } from './appointment-card';
 import { BookAgainButton } from './book-again-button';

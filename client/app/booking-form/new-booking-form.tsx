@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { QueryView } from '@/components/feedback/query-view';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { Screen } from '@/components/layout/screen';
-import { useCreateBooking } from '@/hooks/data/booking-edits';
+import { useCreateBooking } from '@/hooks/data/bookings/booking-edits';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { submitForm } from '@/hooks/use-zod-form';

@@ -4,7 +4,7 @@ import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { describeNotification } from '@/app/booking-detail/describe-notification';
 import { Text } from '@/components/display/text';
 import { Screen } from '@/components/layout/screen';
-import { useRescheduleBooking } from '@/hooks/data/booking-edits';
+import { useRescheduleBooking } from '@/hooks/data/bookings/booking-edits';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { CurrentBooking } from './current-booking';

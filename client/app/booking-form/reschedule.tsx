@@ -5,7 +5,7 @@ import { QueryView } from '@/components/feedback/query-view';
 import { UnavailableState } from '@/components/feedback/unavailable-state';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
-import { useLatestBooking } from '@/hooks/data/bookings';
+import { useLatestBooking } from '@/hooks/data/bookings/bookings';
 import { combineQueries } from '@/hooks/data/loadable';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import type { ScreenProps } from '@/navigation/types';

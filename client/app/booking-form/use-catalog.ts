@@ -8,7 +8,11 @@ import {
   type Service,
   type StaffMember,
 } from '@dayline/core';
-import { useDateHours, useDaysOff, useHours } from '@/hooks/data/hours';
+import {
+  useDateHours,
+  useDaysOff,
+  useHours,
+} from '@/hooks/data/schedule/hours';
 import { combineQueries, type Loadable } from '@/hooks/data/loadable';
 import { useServices } from '@/hooks/data/services';
 import { useBookingSettings } from '@/hooks/data/booking-settings';

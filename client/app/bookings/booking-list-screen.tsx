@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryView } from '@/components/feedback/query-view';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
-import { useBookingPages } from '@/hooks/data/bookings';
+import { useBookingPages } from '@/hooks/data/bookings/bookings';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { BookingListSkeleton } from './list/booking-list-skeleton';
 import { PagedBookingList } from './list/paged-booking-list';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { Icon } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
-import { useSchedule } from '@/hooks/data/schedule';
+import { useSchedule } from '@/hooks/data/schedule/schedule';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useSheet } from '@/hooks/use-sheet';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';

@@ -7,7 +7,7 @@ import {
   toWallClock,
   type Booking,
 } from '@dayline/core';
-import type { ShopSchedule } from '@/hooks/data/schedule';
+import type { ShopSchedule } from '@/hooks/data/schedule/schedule';
 
 /** Words the first cause of the conflict of `booking`; undefined if `schedule` gives none. */
 export function describeConflictCause(

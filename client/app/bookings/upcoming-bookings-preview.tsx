@@ -7,7 +7,7 @@ import { QueryView } from '@/components/feedback/query-view';
 import { InlineSkeleton } from '@/components/feedback/skeleton';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
-import { useBookingPages } from '@/hooks/data/bookings';
+import { useBookingPages } from '@/hooks/data/bookings/bookings';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';

@@ -1,6 +1,6 @@
 import type { Booking } from '@dayline/core';
 import { useQueryClient } from '@tanstack/react-query';
-import { useSaveBooking } from '@/hooks/data/bookings';
+import { useSaveBooking } from '@/hooks/data/bookings/bookings';
 import { useShopApi } from '@/hooks/data/use-shop-api';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { getShopKey } from '@/services/query-keys';

@@ -10,7 +10,7 @@ import { ScrollContent } from '@/components/layout/scroll-content';
 import {
   useCalendarFeed,
   useCreateCalendarFeed,
-} from '@/hooks/data/calendar-feed';
+} from '@/hooks/data/schedule/calendar-feed';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { CalendarAppRows } from './calendar-app-rows';
 import { IntroCard } from './intro-card';

@@ -7,7 +7,7 @@ import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
 import {
   useCreateCalendarFeed,
   useDeleteCalendarFeed,
-} from '@/hooks/data/calendar-feed';
+} from '@/hooks/data/schedule/calendar-feed';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
 

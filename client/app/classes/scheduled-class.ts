@@ -19,7 +19,7 @@ import {
   listAttendees,
   type Seats,
 } from '@/app/schedule/entries';
-import type { ShopSchedule } from '@/hooks/data/schedule';
+import type { ShopSchedule } from '@/hooks/data/schedule/schedule';
 
 export interface ScheduledClass {
   key: ClassKey;

@@ -1,7 +1,7 @@
 import type { ClassKey } from '@dayline/core';
-import { useDayBookings } from '@/hooks/data/day-bookings';
+import { useDayBookings } from '@/hooks/data/bookings/day-bookings';
 import { combineQueries, type Loadable } from '@/hooks/data/loadable';
-import { useSchedule } from '@/hooks/data/schedule';
+import { useSchedule } from '@/hooks/data/schedule/schedule';
 import { useServices } from '@/hooks/data/services';
 import { useStaff } from '@/hooks/data/staff';
 import { useFormatter } from '@/hooks/use-formatter';

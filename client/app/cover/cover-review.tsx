@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryView } from '@/components/feedback/query-view';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { Screen } from '@/components/layout/screen';
-import { useCoverProposal } from '@/hooks/data/reassignments';
+import { useCoverProposal } from '@/hooks/data/bookings/reassignments';
 import { useNowMs } from '@/hooks/use-now';
 import { useSheet } from '@/hooks/use-sheet';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';
-import { useDaysOff, useSaveDayOff } from '@/hooks/data/hours';
+import { useDaysOff, useSaveDayOff } from '@/hooks/data/schedule/hours';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { useShowToast } from '@/hooks/use-show-toast';

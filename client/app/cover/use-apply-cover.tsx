@@ -5,7 +5,7 @@ import {
   type GroupChoice,
 } from '@dayline/core';
 import { useState } from 'react';
-import { useReassignBookings } from '@/hooks/data/reassignments';
+import { useReassignBookings } from '@/hooks/data/bookings/reassignments';
 import { useLatestCallback } from '@/hooks/saving/use-latest-callback';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useSheet } from '@/hooks/use-sheet';

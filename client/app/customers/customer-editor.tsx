@@ -4,7 +4,7 @@ import { QueryView } from '@/components/feedback/query-view';
 import { FormSkeleton } from '@/components/forms/form-skeleton';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
-import { useCustomerProfile } from '@/hooks/data/customers';
+import { useCustomerProfile } from '@/hooks/data/customers/customers';
 import type { ScreenProps } from '@/navigation/types';
 import { CustomerForm } from './customer-form';
 import { CustomerNotFound } from './customer-not-found';

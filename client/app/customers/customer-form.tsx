@@ -6,7 +6,7 @@ import { TextField } from '@/components/forms/text-field';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { useSaveCustomer } from '@/hooks/data/customers';
+import { useSaveCustomer } from '@/hooks/data/customers/customers';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';

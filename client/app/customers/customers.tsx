@@ -5,7 +5,7 @@ import { ChipGroup } from '@/components/controls/chip-group';
 import { SearchInput } from '@/components/controls/search-input';
 import { QueryView } from '@/components/feedback/query-view';
 import { Screen } from '@/components/layout/screen';
-import { useCustomerPages } from '@/hooks/data/customers';
+import { useCustomerPages } from '@/hooks/data/customers/customers';
 import { ignoreNextPage } from '@/hooks/data/loadable';
 import { useStyles } from './customers-styles';
 import { CustomerList } from './list/customer-list';

@@ -6,7 +6,7 @@ import { FormSkeleton } from '@/components/forms/form-skeleton';
 import { Card } from '@/components/layout/card';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { useHoursSchedule } from '@/hooks/data/hours';
+import { useHoursSchedule } from '@/hooks/data/schedule/hours';
 import { combineQueries } from '@/hooks/data/loadable';
 import { useStaff } from '@/hooks/data/staff';
 import { useNow } from '@/hooks/use-now';

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { UnavailableState } from '@/components/feedback/unavailable-state';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
-import { useDaysOff } from '@/hooks/data/hours';
+import { useDaysOff } from '@/hooks/data/schedule/hours';
 import type { ScreenProps } from '@/navigation/types';
 import { DayOffForm } from './days-off/day-off-form';
 

@@ -4,7 +4,7 @@ import { QueryView } from '@/components/feedback/query-view';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import type { StoredHoursSchedule } from '@/hooks/data/hours';
+import type { StoredHoursSchedule } from '@/hooks/data/schedule/hours';
 import type { Loadable } from '@/hooks/data/loadable';
 import { ConflictNotice } from './conflicts/conflict-notice';
 import { DateHoursList } from './date-hours/date-hours-list';

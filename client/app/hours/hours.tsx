@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { TimezoneNote } from '@/components/display/timezone-note';
 import { Notice } from '@/components/feedback/notice';
-import { useHoursSchedule } from '@/hooks/data/hours';
+import { useHoursSchedule } from '@/hooks/data/schedule/hours';
 import { combineQueries } from '@/hooks/data/loadable';
 import { HoursFrame } from './hours-frame';
 import { useHoursForm } from './use-hours-form';

@@ -2,7 +2,7 @@ import { hasMinimumRole } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
-import { useHoursSchedule } from '@/hooks/data/hours';
+import { useHoursSchedule } from '@/hooks/data/schedule/hours';
 import { combineQueries } from '@/hooks/data/loadable';
 import { useStaffMember } from '@/hooks/data/staff';
 import { useCurrentShop } from '@/hooks/use-current-shop';

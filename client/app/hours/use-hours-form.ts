@@ -2,7 +2,7 @@ import type { HoursRange, ReplaceHoursRequest } from '@dayline/core';
 import { useLayoutEffect, useMemo, useState } from 'react';
 import type { Control } from 'react-hook-form';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
-import { useReplaceHours } from '@/hooks/data/hours';
+import { useReplaceHours } from '@/hooks/data/schedule/hours';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';

@@ -9,7 +9,7 @@ import { Row } from '@/components/layout/row';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { Section } from '@/components/layout/section';
-import { useExport } from '@/hooks/data/exports';
+import { useExport } from '@/hooks/data/customers/exports';
 import type { ScreenProps } from '@/navigation/types';
 import { useColors } from '@/theme';
 

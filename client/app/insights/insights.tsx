@@ -4,7 +4,7 @@ import { QueryView } from '@/components/feedback/query-view';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { useExport } from '@/hooks/data/exports';
+import { useExport } from '@/hooks/data/customers/exports';
 import { useNow } from '@/hooks/use-now';
 import { InsightsCards } from './insights-cards';
 import { InsightsSkeleton } from './insights-skeleton';

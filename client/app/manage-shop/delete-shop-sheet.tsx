@@ -5,7 +5,7 @@ import { Text } from '@/components/display/text';
 import { FieldFrame } from '@/components/forms/field-frame';
 import { LoadingSheet } from '@/components/sheets/loading-sheet';
 import { Sheet } from '@/components/sheets/sheet';
-import { useHasUpcomingBookings } from '@/hooks/data/bookings';
+import { useHasUpcomingBookings } from '@/hooks/data/bookings/bookings';
 import { useDeleteShop } from '@/hooks/data/team';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useSheet } from '@/hooks/use-sheet';

@@ -8,7 +8,7 @@ import { QueryView } from '@/components/feedback/query-view';
 import { UnavailableState } from '@/components/feedback/unavailable-state';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
-import { useBooking } from '@/hooks/data/bookings';
+import { useBooking } from '@/hooks/data/bookings/bookings';
 import { useChatThread, useThreadLoading } from '@/hooks/data/chat-thread';
 import { useConversation } from '@/hooks/data/conversations';
 import { combineQueries } from '@/hooks/data/loadable';

@@ -1,7 +1,7 @@
 import { addDays, DAYS_PER_WEEK, MAX_DATE, MIN_DATE } from '@dayline/core';
 import { useEffect, useState } from 'react';
 import { getPeriod } from '@/app/insights/period/periods';
-import type { BookingRange } from '@/hooks/data/day-bookings';
+import type { BookingRange } from '@/hooks/data/bookings/day-bookings';
 import { useStaff } from '@/hooks/data/staff';
 import { useRuntime } from '@/hooks/use-runtime';
 import type { TabScreenProps } from '@/navigation/types';

@@ -10,10 +10,13 @@ import {
 } from '@dayline/core';
 import { useMemo } from 'react';
 import type { DateRange } from '@/components/calendar/date-range';
-import { useRangeBookings, type BookingRange } from '@/hooks/data/day-bookings';
+import {
+  useRangeBookings,
+  type BookingRange,
+} from '@/hooks/data/bookings/day-bookings';
 import { combineQueries, type Loadable } from '@/hooks/data/loadable';
-import { usePreviousBookings } from '@/hooks/data/range-prefetch';
-import { useSchedule, type ShopSchedule } from '@/hooks/data/schedule';
+import { usePreviousBookings } from '@/hooks/data/bookings/range-prefetch';
+import { useSchedule, type ShopSchedule } from '@/hooks/data/schedule/schedule';
 import { useServices } from '@/hooks/data/services';
 import { useStaff } from '@/hooks/data/staff';
 import { useCachedList } from '@/hooks/offline/offline-bookings';

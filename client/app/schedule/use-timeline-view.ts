@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import type { Loadable } from '@/hooks/data/loadable';
-import { useRangePrefetch } from '@/hooks/data/range-prefetch';
+import { useRangePrefetch } from '@/hooks/data/bookings/range-prefetch';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { TimelineView } from './layout/timeline-view';
 import type { CalendarPeriod } from './use-calendar-period';

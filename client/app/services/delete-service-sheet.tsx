@@ -6,7 +6,7 @@ import { Text } from '@/components/display/text';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
 import { LoadingSheet } from '@/components/sheets/loading-sheet';
 import { Sheet } from '@/components/sheets/sheet';
-import { useHasUpcomingBookings } from '@/hooks/data/bookings';
+import { useHasUpcomingBookings } from '@/hooks/data/bookings/bookings';
 import { usePhotos } from '@/hooks/data/photos';
 import { useDeleteService, useSetServiceActive } from '@/hooks/data/services';
 import { useSheet } from '@/hooks/use-sheet';

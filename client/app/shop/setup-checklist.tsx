@@ -10,7 +10,7 @@ import { Row } from '@/components/layout/row';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { SectionHeader } from '@/components/layout/section-header';
-import { useHours } from '@/hooks/data/hours';
+import { useHours } from '@/hooks/data/schedule/hours';
 import { combineQueries } from '@/hooks/data/loadable';
 import { usePhotos } from '@/hooks/data/photos';
 import { useServices } from '@/hooks/data/services';

@@ -3,7 +3,11 @@ import type { ReactNode } from 'react';
 import { RowIcon } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
-import { useDateHours, useDaysOff, useHours } from '@/hooks/data/hours';
+import {
+  useDateHours,
+  useDaysOff,
+  useHours,
+} from '@/hooks/data/schedule/hours';
 import { usePhotos } from '@/hooks/data/photos';
 import { useReviewSummary } from '@/hooks/data/reviews';
 import { useServices } from '@/hooks/data/services';

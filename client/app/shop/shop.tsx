@@ -7,7 +7,7 @@ import { TabHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { useUser } from '@/hooks/data/account';
-import { useDaysOff, useHours } from '@/hooks/data/hours';
+import { useDaysOff, useHours } from '@/hooks/data/schedule/hours';
 import { combineQueries } from '@/hooks/data/loadable';
 import { usePhotos } from '@/hooks/data/photos';
 import { useReviewSummary } from '@/hooks/data/reviews';

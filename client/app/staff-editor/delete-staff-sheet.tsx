@@ -5,7 +5,7 @@ import { Text } from '@/components/display/text';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
 import { LoadingSheet } from '@/components/sheets/loading-sheet';
 import { Sheet } from '@/components/sheets/sheet';
-import { useHasUpcomingBookings } from '@/hooks/data/bookings';
+import { useHasUpcomingBookings } from '@/hooks/data/bookings/bookings';
 import { useDeleteStaffMember, useSetStaffActive } from '@/hooks/data/staff';
 import { useTeamMembers } from '@/hooks/data/team';
 import { useCurrentShop } from '@/hooks/use-current-shop';

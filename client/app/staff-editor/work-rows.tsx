@@ -2,7 +2,7 @@ import { findDayOff } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { RowIcon } from '@/components/display/icon-circle';
 import { Row } from '@/components/layout/row';
-import { useDaysOff, useHours } from '@/hooks/data/hours';
+import { useDaysOff, useHours } from '@/hooks/data/schedule/hours';
 import { usePhotos } from '@/hooks/data/photos';
 import { useNow } from '@/hooks/use-now';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';

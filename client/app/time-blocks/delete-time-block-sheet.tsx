@@ -1,7 +1,7 @@
 import type { TimeBlock } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
-import { useDeleteTimeBlock } from '@/hooks/data/time-blocks';
+import { useDeleteTimeBlock } from '@/hooks/data/schedule/time-blocks';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 

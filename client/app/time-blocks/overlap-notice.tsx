@@ -2,8 +2,8 @@ import { formatCount, getCustomerLabel, isActiveStatus } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Notice } from '@/components/feedback/notice';
-import { useDayBookings } from '@/hooks/data/day-bookings';
-import { overlapsTimeBlock } from '@/hooks/data/time-blocks';
+import { useDayBookings } from '@/hooks/data/bookings/day-bookings';
+import { overlapsTimeBlock } from '@/hooks/data/schedule/time-blocks';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { TimeBlockFieldProps } from './field-props';
 

@@ -5,7 +5,7 @@ import { UnavailableState } from '@/components/feedback/unavailable-state';
 import { FormSkeleton } from '@/components/forms/form-skeleton';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
-import { useDayBookings } from '@/hooks/data/day-bookings';
+import { useDayBookings } from '@/hooks/data/bookings/day-bookings';
 import { useStaff } from '@/hooks/data/staff';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';

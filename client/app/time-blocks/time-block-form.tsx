@@ -12,7 +12,7 @@ import { SelectField } from '@/components/forms/select-field';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { useSaveTimeBlock } from '@/hooks/data/time-blocks';
+import { useSaveTimeBlock } from '@/hooks/data/schedule/time-blocks';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';
 import { useScheduleEditor } from '../hours/conflicts/use-schedule-editor';
 import { DeleteButton } from '../hours/delete-button';

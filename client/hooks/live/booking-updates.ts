@@ -17,7 +17,10 @@ import {
 } from '@/services/query-client';
 import { getKeyName, getShopKey } from '@/services/query-keys';
 import type { Runtime } from '@/services/runtime';
-import { cacheDayBooking, removeDayBooking } from '../data/day-bookings';
+import {
+  cacheDayBooking,
+  removeDayBooking,
+} from '../data/bookings/day-bookings';
 
 /** The queries that hold bookings, or figures that follow from them. */
 const BOOKING_QUERY_NAMES = new Set<unknown>([

@@ -8,7 +8,7 @@ import {
 } from '@dayline/core';
 import type { DateRange } from '@/components/calendar/date-range';
 import { normalizeForSearch } from '@/services/search-text';
-import { compareBookings } from '../data/day-bookings';
+import { compareBookings } from '../data/bookings/day-bookings';
 
 export interface BookingSnapshot {
   bookings: Booking[];

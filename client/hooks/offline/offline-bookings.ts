@@ -19,8 +19,8 @@ import {
   BACKGROUND_OPTIONS,
   createRangeQuery,
   removePastDays,
-} from '../data/day-bookings';
-import { removePastTimeBlocks, useTimeBlocks } from '../data/schedule';
+} from '../data/bookings/day-bookings';
+import { removePastTimeBlocks, useTimeBlocks } from '../data/schedule/schedule';
 import { useShopApi } from '../data/use-shop-api';
 import { useCurrentShop } from '../use-current-shop';
 import { useNow } from '../use-now';

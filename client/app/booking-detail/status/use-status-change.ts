@@ -5,7 +5,7 @@ import type {
   ChangeStatusRequest,
 } from '@dayline/core';
 import { APPEARANCE_BY_STATUS } from '@/components/display/status-badge';
-import { useChangeBookingStatus } from '@/hooks/data/bookings';
+import { useChangeBookingStatus } from '@/hooks/data/bookings/bookings';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { describeError } from '@/services/error-messages';
 

@@ -3,8 +3,8 @@ import {
   type BookingDetail,
   type CustomerProfileDetail,
 } from '@dayline/core';
-import { useLatestBooking } from '@/hooks/data/bookings';
-import { useLatestCustomerProfile } from '@/hooks/data/customers';
+import { useLatestBooking } from '@/hooks/data/bookings/bookings';
+import { useLatestCustomerProfile } from '@/hooks/data/customers/customers';
 import { combineQueries, type Loadable } from '@/hooks/data/loadable';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import type { StackParams } from '@/navigation/types';

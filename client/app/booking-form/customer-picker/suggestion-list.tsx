@@ -8,7 +8,7 @@ import { Badge } from '@/components/display/badge';
 import { Text } from '@/components/display/text';
 import { RowGroup } from '@/components/layout/card';
 import { WrappingRow } from '@/components/layout/wrapping-row';
-import { useCustomerSuggestions } from '@/hooks/data/customer-suggestions';
+import { useCustomerSuggestions } from '@/hooks/data/customers/customer-suggestions';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 
 interface SuggestionListProps {

@@ -7,7 +7,7 @@ import {
 import { useEffect, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { useLatestCustomerProfile } from '@/hooks/data/customers';
+import { useLatestCustomerProfile } from '@/hooks/data/customers/customers';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useZodForm } from '@/hooks/use-zod-form';
 import {

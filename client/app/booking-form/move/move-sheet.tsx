@@ -6,7 +6,7 @@ import { Text } from '@/components/display/text';
 import { Notice } from '@/components/feedback/notice';
 import { LoadingSheet } from '@/components/sheets/loading-sheet';
 import { Sheet } from '@/components/sheets/sheet';
-import { useRescheduleBooking } from '@/hooks/data/booking-edits';
+import { useRescheduleBooking } from '@/hooks/data/bookings/booking-edits';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNowMs } from '@/hooks/use-now';
 import { useSheet } from '@/hooks/use-sheet';

@@ -5,7 +5,7 @@ import {
   type StaffMember,
 } from '@dayline/core';
 import { useQueryClient } from '@tanstack/react-query';
-import { listCachedBookings } from '@/hooks/data/day-bookings';
+import { listCachedBookings } from '@/hooks/data/bookings/day-bookings';
 import { useServices } from '@/hooks/data/services';
 import { useStaff } from '@/hooks/data/staff';
 import { useShopApi } from '@/hooks/data/use-shop-api';

@@ -14,7 +14,7 @@ import {
   type SlotRuleInput,
   type StaffMember,
 } from '@dayline/core';
-import type { ShopSchedule } from '@/hooks/data/schedule';
+import type { ShopSchedule } from '@/hooks/data/schedule/schedule';
 
 export interface PartyTerms extends BookingTerms {
   partySize: number;

@@ -1,8 +1,8 @@
 import { MS_PER_MINUTE, toTimestamp, type Booking } from '@dayline/core';
 import { useBookingSettings } from '@/hooks/data/booking-settings';
-import { useDayBookings } from '@/hooks/data/day-bookings';
+import { useDayBookings } from '@/hooks/data/bookings/day-bookings';
 import { combineQueries, type Loadable } from '@/hooks/data/loadable';
-import { useSchedule } from '@/hooks/data/schedule';
+import { useSchedule } from '@/hooks/data/schedule/schedule';
 import { useServices } from '@/hooks/data/services';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { PlacementRules } from './placement';

@@ -15,7 +15,7 @@ import {
   type Formatter,
   type MinuteRange,
 } from '@dayline/core';
-import type { ShopSchedule } from '@/hooks/data/schedule';
+import type { ShopSchedule } from '@/hooks/data/schedule/schedule';
 import { joinWithAnd } from '@/services/join-with-and';
 import {
   getPlacedInterval,

@@ -4,7 +4,7 @@ import { TimezoneNote } from '@/components/display/timezone-note';
 import { QueryView } from '@/components/feedback/query-view';
 import { InlineSkeleton } from '@/components/feedback/skeleton';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { useReloadSlots } from '@/hooks/data/slots';
+import { useReloadSlots } from '@/hooks/data/bookings/slots';
 import { DayPicker } from './days/day-picker';
 import { PickerSection } from './picker-section';
 import { ServiceCard } from './service-card';

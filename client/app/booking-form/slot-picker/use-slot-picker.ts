@@ -9,7 +9,7 @@ import {
 } from '@dayline/core';
 import { useState } from 'react';
 import type { Loadable } from '@/hooks/data/loadable';
-import { useSlots, type SlotCriteria } from '@/hooks/data/slots';
+import { useSlots, type SlotCriteria } from '@/hooks/data/bookings/slots';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import type { PartyTerms } from '../placement/placement';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Touchable } from '@/components/controls/touchable';
 import { Avatar } from '@/components/display/avatar';
 import { Text } from '@/components/display/text';
-import type { ShopSchedule } from '@/hooks/data/schedule';
+import type { ShopSchedule } from '@/hooks/data/schedule/schedule';
 import { useFormatter } from '@/hooks/use-formatter';
 import { playSelectionHaptic } from '@/services/haptics';
 import { useColors, type Tone } from '@/theme';

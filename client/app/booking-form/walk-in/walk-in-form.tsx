@@ -11,7 +11,7 @@ import { Keyboard } from 'react-native';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { useCreateWalkIn } from '@/hooks/data/booking-edits';
+import { useCreateWalkIn } from '@/hooks/data/bookings/booking-edits';
 import type { Loadable } from '@/hooks/data/loadable';
 import { useLatestCallback } from '@/hooks/saving/use-latest-callback';
 import { useFormatter } from '@/hooks/use-formatter';

@@ -1,5 +1,5 @@
 import { listTimeBlocks, type Booking, type Formatter } from '@dayline/core';
-import type { ShopSchedule } from '@/hooks/data/schedule';
+import type { ShopSchedule } from '@/hooks/data/schedule/schedule';
 import { getPlacedInterval, type Placement } from '../placement/placement';
 import { listOverlaps } from '../placement/refusal';
 import {

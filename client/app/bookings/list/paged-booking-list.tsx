@@ -3,7 +3,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { RequestActions } from '@/app/booking-detail/status/request-actions';
 import { NextPageFooter } from '@/components/feedback/next-page-footer';
 import { useMemberships } from '@/hooks/data/account';
-import type { BookingPages } from '@/hooks/data/bookings';
+import type { BookingPages } from '@/hooks/data/bookings/bookings';
 import { useNextPageRequest } from '@/hooks/data/use-next-page-request';
 import type { CachedList } from '@/hooks/offline/cached-list';
 import { useNow } from '@/hooks/use-now';

@@ -1,7 +1,10 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { QueryFreshness } from '@/components/feedback/stale-data-banner';
-import { useBookingPages, type BookingPages } from '@/hooks/data/bookings';
+import {
+  useBookingPages,
+  type BookingPages,
+} from '@/hooks/data/bookings/bookings';
 import {
   extendLoadedPages,
   type CachedList,

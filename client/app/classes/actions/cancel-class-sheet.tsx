@@ -10,7 +10,7 @@ import { Row } from '@/components/layout/row';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
 import { Sheet } from '@/components/sheets/sheet';
 import { useSheetDiscardGuard } from '@/components/sheets/use-sheet-discard-guard';
-import { useCancelClass } from '@/hooks/data/classes';
+import { useCancelClass } from '@/hooks/data/bookings/classes';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { useSheet } from '@/hooks/use-sheet';

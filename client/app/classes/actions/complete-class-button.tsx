@@ -4,7 +4,7 @@ import { formatStart } from '@/app/booking-detail/status/format-start';
 import { Button } from '@/components/controls/button';
 import { Text } from '@/components/display/text';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
-import { useCompleteClass } from '@/hooks/data/classes';
+import { useCompleteClass } from '@/hooks/data/bookings/classes';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { useSheet } from '@/hooks/use-sheet';

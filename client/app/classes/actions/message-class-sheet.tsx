@@ -5,7 +5,7 @@ import { Button } from '@/components/controls/button';
 import { TextField } from '@/components/forms/text-field';
 import { Sheet } from '@/components/sheets/sheet';
 import { useSheetDiscardGuard } from '@/components/sheets/use-sheet-discard-guard';
-import { useMessageClass } from '@/hooks/data/classes';
+import { useMessageClass } from '@/hooks/data/bookings/classes';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';

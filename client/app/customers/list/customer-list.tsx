@@ -5,7 +5,7 @@ import { useRefreshControl } from '@/components/feedback/use-refresh-control';
 import { Card } from '@/components/layout/card';
 import { CardSegment } from '@/components/lists/card-segment';
 import { PagedList } from '@/components/lists/paged-list';
-import type { CustomerPages } from '@/hooks/data/customers';
+import type { CustomerPages } from '@/hooks/data/customers/customers';
 import { useNow } from '@/hooks/use-now';
 import { CustomerActions } from '../customer-actions';
 import { useStyles } from './customer-list-styles';

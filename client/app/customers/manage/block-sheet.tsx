@@ -2,7 +2,7 @@ import type { CustomerProfile } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/feedback/notice';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
-import { useSetCustomerBlocked } from '@/hooks/data/customers';
+import { useSetCustomerBlocked } from '@/hooks/data/customers/customers';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
 

@@ -12,7 +12,10 @@ import { SectionHeader } from '@/components/layout/section-header';
 import { WrappingRow } from '@/components/layout/wrapping-row';
 import { PagedList } from '@/components/lists/paged-list';
 import { Sheet } from '@/components/sheets/sheet';
-import { useCustomerPages, useCustomerSearches } from '@/hooks/data/customers';
+import {
+  useCustomerPages,
+  useCustomerSearches,
+} from '@/hooks/data/customers/customers';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useSheet } from '@/hooks/use-sheet';
 import { getContactLine } from '../contact-line';

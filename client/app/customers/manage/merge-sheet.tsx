@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
 import { OptionRow } from '@/components/sheets/option-row';
-import { useMergeCustomers } from '@/hooks/data/customers';
+import { useMergeCustomers } from '@/hooks/data/customers/customers';
 import { useLatestCallback } from '@/hooks/saving/use-latest-callback';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useShowToast } from '@/hooks/use-show-toast';

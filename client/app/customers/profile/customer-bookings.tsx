@@ -14,7 +14,7 @@ import { SectionHeader } from '@/components/layout/section-header';
 import { WrappingRow } from '@/components/layout/wrapping-row';
 import { CardSegment } from '@/components/lists/card-segment';
 import { PagedList } from '@/components/lists/paged-list';
-import type { BookingPages } from '@/hooks/data/bookings';
+import type { BookingPages } from '@/hooks/data/bookings/bookings';
 import { useBookingNavigation } from '@/hooks/use-booking-navigation';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Notice } from '@/components/feedback/notice';
-import { useBookingConflicts } from '@/hooks/data/bookings';
+import { useBookingConflicts } from '@/hooks/data/bookings/bookings';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useStyles } from './conflict-notice-styles';
 import { describeConflictCount } from './saved-toast';

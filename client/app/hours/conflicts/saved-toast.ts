@@ -1,5 +1,5 @@
 import { formatCount } from '@dayline/core';
-import type { ScheduleChange } from '@/hooks/data/hours';
+import type { ScheduleChange } from '@/hooks/data/schedule/hours';
 import type { Toast } from '@/stores/toast-store';
 
 export function describeConflictCount(conflictCount: number): string {

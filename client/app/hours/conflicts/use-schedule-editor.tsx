@@ -1,5 +1,5 @@
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
-import type { ScheduleChange } from '@/hooks/data/hours';
+import type { ScheduleChange } from '@/hooks/data/schedule/hours';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';

@@ -9,7 +9,7 @@ import {
   type HoursSchedule,
   type MinuteRange,
 } from '@dayline/core';
-import type { StoredHoursSchedule } from '@/hooks/data/hours';
+import type { StoredHoursSchedule } from '@/hooks/data/schedule/hours';
 import { isWithinRanges, proposeDay, selectWeek } from '../week/week-ranges';
 
 export type DateHoursKey = Pick<DateHours, 'staffId' | 'date'>;

@@ -13,7 +13,7 @@ import {
   useReplaceDateHours,
   type ScheduleChange,
   type StoredHoursSchedule,
-} from '@/hooks/data/hours';
+} from '@/hooks/data/schedule/hours';
 import { useLatestCallback } from '@/hooks/saving/use-latest-callback';
 import { useNow } from '@/hooks/use-now';
 import { useSheet } from '@/hooks/use-sheet';

@@ -6,7 +6,7 @@ import {
 } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/feedback/notice';
-import type { StoredHoursSchedule } from '@/hooks/data/hours';
+import type { StoredHoursSchedule } from '@/hooks/data/schedule/hours';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { formatShortRanges } from '../week/week-labels';

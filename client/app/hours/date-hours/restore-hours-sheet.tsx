@@ -1,7 +1,10 @@
 import type { MinuteRange } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
-import { useReplaceDateHours, type ScheduleChange } from '@/hooks/data/hours';
+import {
+  useReplaceDateHours,
+  type ScheduleChange,
+} from '@/hooks/data/schedule/hours';
 import { useFormatter } from '@/hooks/use-formatter';
 import { formatShortRanges } from '../week/week-labels';
 import type { DateHoursKey } from './date-hours-draft';

@@ -1,6 +1,6 @@
 import type { DateHours, MinuteRange } from '@dayline/core';
 import { useState } from 'react';
-import type { StoredHoursSchedule } from '@/hooks/data/hours';
+import type { StoredHoursSchedule } from '@/hooks/data/schedule/hours';
 import {
   proposeRanges,
   proposeWorkingStaffIds,

@@ -5,7 +5,7 @@ import { TextField } from '@/components/forms/text-field';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { useSaveDayOff } from '@/hooks/data/hours';
+import { useSaveDayOff } from '@/hooks/data/schedule/hours';
 import { useNow } from '@/hooks/use-now';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';
 import { useCoverableAbsence } from '../conflicts/use-coverable-absence';

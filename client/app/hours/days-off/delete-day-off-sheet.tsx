@@ -1,7 +1,7 @@
 import type { DayOff } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
-import { useDeleteDayOff } from '@/hooks/data/hours';
+import { useDeleteDayOff } from '@/hooks/data/schedule/hours';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 

@@ -1,5 +1,8 @@
 import type { BookingImportResult } from '@dayline/core';
-import type { ImportChoices, ImportReport } from '@/hooks/data/imports';
+import type {
+  ImportChoices,
+  ImportReport,
+} from '@/hooks/data/customers/imports';
 
 export type AmbiguousDate = NonNullable<BookingImportResult['ambiguousDate']>;
 

@@ -5,7 +5,7 @@ import {
   type ImportChoices,
   type ImportKind,
   type ImportReport,
-} from '@/hooks/data/imports';
+} from '@/hooks/data/customers/imports';
 import { useCancellableTask } from '@/hooks/use-cancellable-task';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRuntime } from '@/hooks/use-runtime';

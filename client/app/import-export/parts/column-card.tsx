@@ -13,7 +13,7 @@ import { Text } from '@/components/display/text';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
 import { Card } from '@/components/layout/card';
 import { OptionSheet, type Option } from '@/components/sheets/option-sheet';
-import type { ImportKind } from '@/hooks/data/imports';
+import type { ImportKind } from '@/hooks/data/customers/imports';
 import { useSheet } from '@/hooks/use-sheet';
 import { getColumnName, LABEL_BY_FIELD } from '../wording/fields';
 import { useStyles } from './column-card-styles';

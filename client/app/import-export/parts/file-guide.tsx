@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';
-import type { ImportKind } from '@/hooks/data/imports';
+import type { ImportKind } from '@/hooks/data/customers/imports';
 import { useColors } from '@/theme';
 import { useStyles } from './file-guide-styles';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
-import type { ImportKind } from '@/hooks/data/imports';
+import type { ImportKind } from '@/hooks/data/customers/imports';
 
 interface StepScreenProps {
   kind: ImportKind;

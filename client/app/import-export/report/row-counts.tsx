@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { FigureCard, type Figure } from '@/components/display/figure-card';
 import { Notice } from '@/components/feedback/notice';
-import type { ImportKind, ImportReport } from '@/hooks/data/imports';
+import type { ImportKind, ImportReport } from '@/hooks/data/customers/imports';
 import { useFormatter } from '@/hooks/use-formatter';
 import { joinWithAnd } from '@/services/join-with-and';
 

@@ -7,7 +7,7 @@ import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';
 import { useContentStyle } from '@/components/layout/scroll-content';
 import { SectionHeader } from '@/components/layout/section-header';
-import type { ImportReport } from '@/hooks/data/imports';
+import type { ImportReport } from '@/hooks/data/customers/imports';
 import { useColors, type Tone } from '@/theme';
 import {
   describeSkippedRow,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Notice } from '@/components/feedback/notice';
 import { useContentStyle } from '@/components/layout/scroll-content';
-import type { ImportReport } from '@/hooks/data/imports';
+import type { ImportReport } from '@/hooks/data/customers/imports';
 import { joinWithAnd } from '@/services/join-with-and';
 import { assignField, canSupplyField } from '../flow/column-mapping';
 import type { StepProps } from '../flow/use-import-flow';

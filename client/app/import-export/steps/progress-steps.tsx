@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import type { ImportReport } from '@/hooks/data/imports';
+import type { ImportReport } from '@/hooks/data/customers/imports';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { PickedFile } from '@/services/dependencies';
 import type { ImportFlow } from '../flow/use-import-flow';

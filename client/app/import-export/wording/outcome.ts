@@ -1,6 +1,6 @@
 import type { Formatter } from '@dayline/core';
 import type { IconName } from '@/components/display/icon';
-import type { ImportKind, ImportReport } from '@/hooks/data/imports';
+import type { ImportKind, ImportReport } from '@/hooks/data/customers/imports';
 import type { Tone } from '@/theme';
 import { countChangedRows } from '../flow/import-steps';
 import { needsFix } from './skipped-rows';

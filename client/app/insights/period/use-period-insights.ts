@@ -1,5 +1,5 @@
 import type { Insights } from '@dayline/core';
-import { useInsights } from '@/hooks/data/insights';
+import { useInsights } from '@/hooks/data/customers/insights';
 import { combineQueries, type Loadable } from '@/hooks/data/loadable';
 import { getComparisonQuery, getPeriodQuery, type Period } from './periods';
 

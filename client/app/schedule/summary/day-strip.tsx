@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { DayTile } from '@/app/booking-form/slot-picker/days/day-tile';
 import { getPeriod } from '@/app/insights/period/periods';
-import { useSchedule } from '@/hooks/data/schedule';
+import { useSchedule } from '@/hooks/data/schedule/schedule';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useStyles } from './day-strip-styles';
 

@@ -1,6 +1,6 @@
 import type { StaffMember } from '@dayline/core';
 import { useWatch, type Control } from 'react-hook-form';
-import { useHours } from '@/hooks/data/hours';
+import { useHours } from '@/hooks/data/schedule/hours';
 import { useServices } from '@/hooks/data/services';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { DateSheet } from '@/components/calendar/date-sheet';
 import { IconButton } from '@/components/controls/icon-button';
 import { Text } from '@/components/display/text';
-import type { SlotCriteria } from '@/hooks/data/slots';
+import type { SlotCriteria } from '@/hooks/data/bookings/slots';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { useSheet } from '@/hooks/use-sheet';

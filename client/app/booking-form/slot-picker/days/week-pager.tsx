@@ -1,7 +1,7 @@
 import { addDays, DAYS_PER_WEEK, getWeek, listDates } from '@dayline/core';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useSlots, type SlotCriteria } from '@/hooks/data/slots';
+import { useSlots, type SlotCriteria } from '@/hooks/data/bookings/slots';
 import { DayTile } from './day-tile';
 import { useStyles } from './week-pager-styles';
 

@@ -5,7 +5,7 @@ import type { ButtonProps } from '@/components/controls/button';
 import type { IconName } from '@/components/display/icon';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { Notice } from '@/components/feedback/notice';
-import { useSlots } from '@/hooks/data/slots';
+import { useSlots } from '@/hooks/data/bookings/slots';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { useSlotLabels } from '../use-slot-labels';

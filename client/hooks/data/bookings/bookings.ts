@@ -20,12 +20,12 @@ import {
 import { useMemo } from 'react';
 import { findCachedMembership } from '@/services/cached-memberships';
 import { getShopKey } from '@/services/query-keys';
-import { findListedBooking } from '../offline/listed-booking';
-import { useFormatter } from '../use-formatter';
-import { useSave, type SaveAction } from '../use-save';
+import { findListedBooking } from '../../offline/listed-booking';
+import { useFormatter } from '../../use-formatter';
+import { useSave, type SaveAction } from '../../use-save';
 import { cacheDayBooking } from './day-bookings';
-import type { Loadable } from './loadable';
-import { useShopApi, useShopList, useShopPages } from './use-shop-api';
+import type { Loadable } from '../loadable';
+import { useShopApi, useShopList, useShopPages } from '../use-shop-api';
 
 export type BookingPages = InfiniteData<List<BookingDetail>>;
 

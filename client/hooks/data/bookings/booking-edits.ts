@@ -8,11 +8,11 @@ import {
   type RescheduleRequest,
   type UpdateBookingRequest,
 } from '@dayline/core';
-import type { SaveAction } from '../use-save';
+import type { SaveAction } from '../../use-save';
 import { useSaveBooking } from './bookings';
-import { useIdempotentCreate } from '../saving/use-idempotent-create';
-import { usePartialUpdate } from '../saving/use-partial-update';
-import { useShopApi } from './use-shop-api';
+import { useIdempotentCreate } from '../../saving/use-idempotent-create';
+import { usePartialUpdate } from '../../saving/use-partial-update';
+import { useShopApi } from '../use-shop-api';
 
 /** The result keeps the `partySize` of the attempt that was stored, which no request can change. */
 export function useCreateBooking(): SaveAction<

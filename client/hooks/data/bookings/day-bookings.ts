@@ -17,10 +17,10 @@ import type { DateRange } from '@/components/calendar/date-range';
 import { hasOfflineDate, SHORT_RETENTION } from '@/services/offline/retention';
 import { patchQueries } from '@/services/query-client';
 import { getKeyArguments, getShopKey } from '@/services/query-keys';
-import { useNow } from '../use-now';
-import { loadAllPages } from './all-pages';
+import { useNow } from '../../use-now';
+import { loadAllPages } from '../all-pages';
 import { shareItemsById } from './share-items';
-import { useShopApi } from './use-shop-api';
+import { useShopApi } from '../use-shop-api';
 
 const BACKGROUND_INTERVAL_MS = 15 * MS_PER_MINUTE;
 

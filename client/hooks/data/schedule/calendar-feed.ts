@@ -6,8 +6,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
-import { useSave, type SaveAction } from '../use-save';
-import { useShopApi } from './use-shop-api';
+import { useSave, type SaveAction } from '../../use-save';
+import { useShopApi } from '../use-shop-api';
 
 function getFeedKey(shopId: string): QueryKey {
   return getShopKey(shopId, 'calendar-feed');

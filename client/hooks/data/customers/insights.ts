@@ -1,7 +1,7 @@
 import type { Insights, InsightsQuery } from '@dayline/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
-import { useShopApi } from './use-shop-api';
+import { useShopApi } from '../use-shop-api';
 
 export function useInsights(query: InsightsQuery): UseQueryResult<Insights> {
   const { api, shopId } = useShopApi();

@@ -5,9 +5,9 @@ import type { Toast } from '@/stores/toast-store';
 import {
   useCancellableTask,
   type CancellableTask,
-} from '../use-cancellable-task';
-import { useCurrentShop } from '../use-current-shop';
-import { useRuntime } from '../use-runtime';
+} from '../../use-cancellable-task';
+import { useCurrentShop } from '../../use-current-shop';
+import { useRuntime } from '../../use-runtime';
 
 /** Without `period`, every booking is exported. */
 type ExportSelection =

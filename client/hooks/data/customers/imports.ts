@@ -10,10 +10,10 @@ import { getShopKey } from '@/services/query-keys';
 import {
   useCancellableTask,
   type CancellableTask,
-} from '../use-cancellable-task';
-import { useRuntime } from '../use-runtime';
-import { useSave, type SaveAction } from '../use-save';
-import { useShopApi } from './use-shop-api';
+} from '../../use-cancellable-task';
+import { useRuntime } from '../../use-runtime';
+import { useSave, type SaveAction } from '../../use-save';
+import { useShopApi } from '../use-shop-api';
 
 export type ImportKind = 'customers' | 'bookings';
 

@@ -1,8 +1,8 @@
 import type { CancelClassRequest, ClassKey, ClassResult } from '@dayline/core';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
-import { useSave, type SaveAction } from '../use-save';
-import { useShopApi } from './use-shop-api';
+import { useSave, type SaveAction } from '../../use-save';
+import { useShopApi } from '../use-shop-api';
 
 export function useCompleteClass(): SaveAction<ClassKey, ClassResult> {
   const { api, shopId } = useShopApi();

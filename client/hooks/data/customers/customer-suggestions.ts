@@ -1,7 +1,7 @@
 import type { CustomerProfile } from '@dayline/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
-import { useShopApi } from './use-shop-api';
+import { useShopApi } from '../use-shop-api';
 
 /** About as many as fit between a field and the keyboard. */
 const SUGGESTION_COUNT = 4;

@@ -23,12 +23,12 @@ import { useMemo } from 'react';
 import type { DateRange } from '@/components/calendar/date-range';
 import { hasOfflineDate, SHORT_RETENTION } from '@/services/offline/retention';
 import { getKeyArguments, getShopKey } from '@/services/query-keys';
-import { useCurrentShop } from '../use-current-shop';
-import { useNow } from '../use-now';
-import { loadAllPages } from './all-pages';
+import { useCurrentShop } from '../../use-current-shop';
+import { useNow } from '../../use-now';
+import { loadAllPages } from '../all-pages';
 import { useDateHours, useDaysOff, useHours } from './hours';
-import { combineQueries, type Loadable } from './loadable';
-import { useShopApi } from './use-shop-api';
+import { combineQueries, type Loadable } from '../loadable';
+import { useShopApi } from '../use-shop-api';
 
 /** The slot rule's schedule, with the ids and labels that screens need. */
 export interface ShopSchedule extends Schedule {

@@ -22,11 +22,11 @@ import {
   eraseCachedCustomer,
 } from '@/services/customer-cache';
 import { getShopKey } from '@/services/query-keys';
-import { useIdempotentCreate } from '../saving/use-idempotent-create';
-import { usePartialUpdate } from '../saving/use-partial-update';
-import { useRuntime } from '../use-runtime';
-import { useSave, type SaveAction } from '../use-save';
-import { useShopApi, useShopPages } from './use-shop-api';
+import { useIdempotentCreate } from '../../saving/use-idempotent-create';
+import { usePartialUpdate } from '../../saving/use-partial-update';
+import { useRuntime } from '../../use-runtime';
+import { useSave, type SaveAction } from '../../use-save';
+import { useShopApi, useShopPages } from '../use-shop-api';
 
 export type CustomerPages = InfiniteData<List<CustomerProfile>>;
 

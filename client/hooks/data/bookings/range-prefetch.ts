@@ -1,14 +1,14 @@
 import { addDays, listDates, type Booking } from '@dayline/core';
 import { useQuery } from '@tanstack/react-query';
-import { useNow } from '../use-now';
+import { useNow } from '../../use-now';
 import {
   BACKGROUND_OPTIONS,
   createRangeQuery,
   selectScheduledBookings,
   type BookingRange,
 } from './day-bookings';
-import { useSchedule } from './schedule';
-import { useShopApi } from './use-shop-api';
+import { useSchedule } from '../schedule/schedule';
+import { useShopApi } from '../use-shop-api';
 
 const NO_BOOKINGS: Booking[] = [];
 

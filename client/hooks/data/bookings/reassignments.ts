@@ -10,8 +10,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
-import { useSave, type SaveAction } from '../use-save';
-import { useShopApi } from './use-shop-api';
+import { useSave, type SaveAction } from '../../use-save';
+import { useShopApi } from '../use-shop-api';
 
 /** Uses no cached copy, since any booking can outdate it. Loads nothing without `query`. */
 export function useCoverProposal(

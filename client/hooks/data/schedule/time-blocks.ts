@@ -12,12 +12,12 @@ import {
 import { useQueryClient } from '@tanstack/react-query';
 import { patchQueries } from '@/services/query-client';
 import { getShopKey } from '@/services/query-keys';
-import { useIdempotentCreate } from '../saving/use-idempotent-create';
-import { usePartialUpdate } from '../saving/use-partial-update';
-import { useCurrentShop } from '../use-current-shop';
-import { useSave, type SaveAction } from '../use-save';
+import { useIdempotentCreate } from '../../saving/use-idempotent-create';
+import { usePartialUpdate } from '../../saving/use-partial-update';
+import { useCurrentShop } from '../../use-current-shop';
+import { useSave, type SaveAction } from '../../use-save';
 import { useSaveSchedule, type ScheduleChange } from './hours';
-import { useShopApi } from './use-shop-api';
+import { useShopApi } from '../use-shop-api';
 
 type BlockPlacement = Pick<TimeBlock, 'staffId' | 'startAt' | 'endAt'>;
 

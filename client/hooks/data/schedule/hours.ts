@@ -10,17 +10,17 @@ import type {
 } from '@dayline/core';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
-import { useDeleteItem } from '../saving/use-delete-item';
-import { useCurrentShop } from '../use-current-shop';
-import { useFormatter } from '../use-formatter';
-import { useNow } from '../use-now';
-import { useSave, type SaveAction } from '../use-save';
-import { upsertItem } from '../saving/upsert-item';
-import { useIdempotentCreate } from '../saving/use-idempotent-create';
-import { usePartialUpdate } from '../saving/use-partial-update';
-import { filterByStaff } from './bookings';
-import { combineQueries, type Loadable } from './loadable';
-import { useShopApi, useShopList } from './use-shop-api';
+import { useDeleteItem } from '../../saving/use-delete-item';
+import { useCurrentShop } from '../../use-current-shop';
+import { useFormatter } from '../../use-formatter';
+import { useNow } from '../../use-now';
+import { useSave, type SaveAction } from '../../use-save';
+import { upsertItem } from '../../saving/upsert-item';
+import { useIdempotentCreate } from '../../saving/use-idempotent-create';
+import { usePartialUpdate } from '../../saving/use-partial-update';
+import { filterByStaff } from '../bookings/bookings';
+import { combineQueries, type Loadable } from '../loadable';
+import { useShopApi, useShopList } from '../use-shop-api';
 
 export interface ScheduleChange {
   /** The conflicts that the change concerns; null if they could not be loaded. */

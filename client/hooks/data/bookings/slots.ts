@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { getShopKey } from '@/services/query-keys';
-import { useShopApi } from './use-shop-api';
+import { useShopApi } from '../use-shop-api';
 
 /** What is being booked: a slot query without its dates. */
 export type SlotCriteria = Omit<SlotQuery, 'from' | 'to'>;
