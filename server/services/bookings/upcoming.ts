@@ -39,15 +39,14 @@ export async function listBookingConflicts(
   const nowMs = clock.getNowMs();
   // A booking in progress can have started before midnight.
   const from = addDays(toWallClock(nowMs, shop.timezone).date, -1);
-  const { schedule } = await requireShopCalendar(context, {
-    from,
-    to: MAX_DATE,
-  });
   const filter = {
     staffIds: getVisibleStaffIds(membership),
     upcomingAtMs: nowMs,
   };
-  const upcoming = await selectScheduledBookings(database, shop.id, filter);
+  const [upcoming, { schedule }] = await Promise.all([
+    selectScheduledBookings(database, shop.id, filter),
+    requireShopCalendar(context, { from, to: MAX_DATE }),
+  ]);
 
   // Whole rows are costly, so only those with the staff member and start of a conflict are read.
   const conflicts = listConflicts(schedule, upcoming);
