@@ -9,9 +9,8 @@ import type {
   FreeColleague,
 } from '../schemas/calendar/reassignment';
 import { listBookableStaff } from '../shop-setup';
-import { MINUTES_PER_DAY } from '../time/calendar-date';
 import { isWithinAnyInterval, overlapsInterval } from '../time/interval';
-import { resolveZonedDayAt } from '../time/timezone';
+import { getDayInterval, resolveZonedDayAt } from '../time/timezone';
 import {
   chooseFreeStaff,
   countFreeSeats,
@@ -20,11 +19,7 @@ import {
   type Occupancy,
   type ScheduledBooking,
 } from './capacity';
-import {
-  getWorkingIntervals,
-  toInterval,
-  type Schedule,
-} from './working-hours';
+import { getWorkingIntervals, type Schedule } from './working-hours';
 
 export interface CoverRuleInput {
   schedule: Schedule;
@@ -256,9 +251,8 @@ function choosePlacement(
 ): Placement | undefined {
   const [candidate] = options;
   if (!candidate) return undefined;
-  const date = toInterval(
+  const date = getDayInterval(
     resolveZonedDayAt(candidate.startMs, schedule.timezone),
-    { openMin: 0, closeMin: MINUTES_PER_DAY },
   );
   const dayOccupancies = occupancies.filter((occupancy) =>
     overlapsInterval(occupancy, date),

@@ -1,7 +1,7 @@
 import {
+  getDayInterval,
   getShopRanges,
   listTimeBlocks,
-  MINUTES_PER_DAY,
   resolveZonedDay,
   toInterval,
   type Interval,
@@ -42,8 +42,6 @@ interface TimelineContent {
   contents: ColumnContent[];
 }
 
-const WHOLE_DAY = { openMin: 0, closeMin: MINUTES_PER_DAY };
-
 export function getTimelineContent(view: TimelineView): TimelineContent {
   if (view.kind === 'day') {
     const { day } = view;
@@ -75,7 +73,7 @@ function getColumnContent(
   axis: Axis,
 ): ColumnContent {
   const zonedDay = resolveZonedDay(day.date, day.schedule.timezone);
-  const items = listItems(day, member.id, toInterval(zonedDay, WHOLE_DAY))
+  const items = listItems(day, member.id, getDayInterval(zonedDay))
     .map((item) => ({ ...item, ...toAxisInterval(axis, zonedDay, item) }))
     .sort((first, second) => first.startMs - second.startMs);
   const openIntervals = getShopRanges(day.schedule, day.date).map((range) =>
