@@ -8,6 +8,7 @@ import { useDaysOff, useSaveDayOff } from '@/hooks/data/schedule/hours';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { useShowToast } from '@/hooks/use-show-toast';
+import { preventLineBreaks } from '@/services/prevent-line-breaks';
 import type { Absence } from './absence';
 import { useStyles } from './cover-styles';
 
@@ -35,7 +36,9 @@ export function DayOffOffer({ absence }: { absence: Absence }): ReactNode {
         </Text>
         <Text variant="detail">
           Customers can still book{' '}
-          {formatter.formatDateRange(startDate, endDate, today)}
+          {preventLineBreaks(
+            formatter.formatDateRange(startDate, endDate, today),
+          )}
         </Text>
       </View>
       <Button

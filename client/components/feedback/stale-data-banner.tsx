@@ -6,12 +6,11 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useIsSlow } from '@/hooks/use-is-slow';
 import { useNowMs } from '@/hooks/use-now';
+import { preventLineBreaks } from '@/services/prevent-line-breaks';
 import { useColors } from '@/theme';
 import { Icon } from '../display/icon';
 import { Text } from '../display/text';
 import { useStyles } from './stale-data-banner-styles';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 export interface QueryFreshness extends Pick<
   Loadable<unknown>,
@@ -71,5 +70,5 @@ function DataAge({ updatedAtMs }: { updatedAtMs: number }): string {
   const time = formatter.formatTime(updatedAt);
   const label =
     date === today ? time : `${formatter.formatDate(date, 'short')}, ${time}`;
-  return `Showing data from ${label.replace(/ /g, NO_BREAK_SPACE)}.`;
+  return `Showing data from ${preventLineBreaks(label)}.`;
 }

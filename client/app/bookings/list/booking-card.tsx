@@ -6,9 +6,8 @@ import {
   StatusBadge,
 } from '@/components/display/status-badge';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import { preventLineBreaks } from '@/services/prevent-line-breaks';
 import { TimedCard } from './timed-card';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 interface BookingCardProps {
   booking: Booking;
@@ -27,7 +26,7 @@ export const BookingCard = memo(function BookingCard({
   const status = getStatusAppearance(booking, nowMs);
   const details = [
     booking.serviceName,
-    formatDuration(booking.durationMin).replaceAll(' ', NO_BREAK_SPACE),
+    preventLineBreaks(formatDuration(booking.durationMin)),
     booking.staffName,
     booking.partySize > 1 ? `${booking.partySize} people` : '',
   ].filter(Boolean);
