@@ -127,7 +127,7 @@ test('cover for an absence', async ({ backend, captureEmail }) => {
     })),
   });
   await captureEmail('customer-reassigned', /^Now with Imani/);
-  await captureEmail('team-covering', /^Covering for Theo: Nora/);
+  await captureEmail('team-covering', /^Covering for Theo: from/);
   await captureEmail('team-unassigned', /^2 bookings reassigned/);
 });
 
