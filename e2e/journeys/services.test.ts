@@ -4,6 +4,7 @@ import {
   openTab,
   pressControl,
 } from '../support/app';
+import { waitForPaint } from '../support/capture';
 import { dragRow, dropRow, getHandle, moveMouse } from '../support/drag';
 import { expect, test } from '../support/fixtures';
 import { createSeededShop, createUnbookedShop } from '../support/shops';
@@ -40,13 +41,16 @@ test('a row that was put back drags normally after a scroll', async ({
   page,
   backend,
 }) => {
-  await page.setViewportSize({ width: 390, height: 480 });
+  // The list must scroll, and the drop must be clear of the bottom edge, where it auto-scrolls.
+  await page.setViewportSize({ width: 390, height: 560 });
   const account = await createUnbookedShop(backend);
   await openServices(page, account);
   const [first, second, third, fourth, fifth, ...others] =
     await listServiceNames(account);
   await dragRow(page, fourth, fourth);
   await dropRow(page);
+  // The list disables scrolling during a drag, and a wheel event acts on the last painted frame.
+  await waitForPaint(page);
   await page.mouse.wheel(0, 180);
   await expect(getHandle(page, second)).not.toBeInViewport();
 
