@@ -6,15 +6,15 @@ import {
   createBookingSchema,
   updateBookingSchema,
 } from './schemas/booking';
-import { updateBookingSettingsSchema } from './schemas/booking-settings';
-import { createDayOffSchema } from './schemas/day-off';
-import { hoursRangeSchema } from './schemas/hours';
+import { updateBookingSettingsSchema } from './schemas/shop/booking-settings';
+import { createDayOffSchema } from './schemas/calendar/day-off';
+import { hoursRangeSchema } from './schemas/calendar/hours';
 import { pageQuerySchema } from './schemas/list';
-import { uploadPhotoSchema } from './schemas/photo';
-import { createServiceSchema } from './schemas/service';
-import { createShopSchema } from './schemas/shop';
-import { slotQuerySchema } from './schemas/slot';
-import { createStaffMemberSchema } from './schemas/staff';
+import { uploadPhotoSchema } from './schemas/shop/photo';
+import { createServiceSchema } from './schemas/shop/service';
+import { createShopSchema } from './schemas/shop/shop';
+import { slotQuerySchema } from './schemas/calendar/slot';
+import { createStaffMemberSchema } from './schemas/shop/staff';
 import { listIssues } from './test/schema-fixtures';
 
 describe.each([

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildPublicPage, getPageAccess } from './public-page';
-import { DEFAULT_BOOKING_SETTINGS } from './schemas/booking-settings';
+import { DEFAULT_BOOKING_SETTINGS } from './schemas/shop/booking-settings';
 import { getPhotoUrls } from './urls';
 import { SERVICE_ID, STAFF_ID } from './test/schema-fixtures';
 

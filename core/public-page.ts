@@ -1,17 +1,17 @@
 import { toPublicReview } from './reviews';
 import type { DateHours } from './schemas/calendar/date-hours';
-import type { DayOff } from './schemas/day-off';
-import type { HoursRange } from './schemas/hours';
-import type { Photo } from './schemas/photo';
+import type { DayOff } from './schemas/calendar/day-off';
+import type { HoursRange } from './schemas/calendar/hours';
+import type { Photo } from './schemas/shop/photo';
 import {
   publicPageSchema,
   type PageAccess,
   type PublicPage,
-} from './schemas/public-page';
-import type { Rating, Review } from './schemas/review';
-import type { Service } from './schemas/service';
-import type { Shop } from './schemas/shop';
-import type { StaffMember } from './schemas/staff';
+} from './schemas/shop/public-page';
+import type { Rating, Review } from './schemas/shop/review';
+import type { Service } from './schemas/shop/service';
+import type { Shop } from './schemas/shop/shop';
+import type { StaffMember } from './schemas/shop/staff';
 import { listBookableStaff } from './shop-setup';
 
 export const PAGE_REVIEW_COUNT = 10;

@@ -1,5 +1,5 @@
-import type { PublicReview } from './schemas/public-page';
-import type { Review, ReviewSummary } from './schemas/review';
+import type { PublicReview } from './schemas/shop/public-page';
+import type { Review, ReviewSummary } from './schemas/shop/review';
 
 const RATINGS_DESCENDING = [5, 4, 3, 2, 1];
 

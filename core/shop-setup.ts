@@ -1,4 +1,4 @@
-import type { ShopSetup } from './schemas/shop';
+import type { ShopSetup } from './schemas/shop/shop';
 
 interface SetupInput {
   shop: { name: string };

@@ -1,5 +1,5 @@
 /** The paths that the server and the booking site both build, relative to `PUBLIC_URL`. */
-import type { Photo } from './schemas/photo';
+import type { Photo } from './schemas/shop/photo';
 
 /** A private shop's code travels in this header, so that no URL holds it. */
 export const ACCESS_CODE_HEADER = 'X-Access-Code';

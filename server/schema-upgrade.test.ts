@@ -7,7 +7,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createRunnerOptions } from './jobs/runner-options';
 import { openDatabase } from './models/database';
 import { createTaskLists } from './services/notifications/tasks';
-import { readSlotTimes } from './test/bookings';
+import { readSlotTimes } from './test/fixtures/bookings';
 import { createClient, readBody, readItems } from './test/client';
 import {
   getPhotoDirectory,

@@ -1,10 +1,10 @@
 import { MAX_JSON_BODY_BYTES } from '@dayline/core';
 import { describe, expect, it } from 'vitest';
 import { createSecurityHeaders } from './security-headers';
-import { signIn } from './test/accounts';
+import { signIn } from './test/fixtures/accounts';
 import { createClient } from './test/client';
-import { createPhoto, getPhotoFile } from './test/photos';
-import { createEmptyShop } from './test/shops';
+import { createPhoto, getPhotoFile } from './test/fixtures/photos';
+import { createEmptyShop } from './test/fixtures/shops';
 import { requestUpgrade } from './test/socket';
 
 function listDirectives(publicUrl) {

@@ -4,9 +4,9 @@ import { text } from 'node:stream/consumers';
 import { describe, expect, it } from 'vitest';
 import { liftSuspension, suspendShop } from './services/shops/suspension';
 import { readBody } from './test/client';
-import { createPhoto } from './test/photos';
+import { createPhoto } from './test/fixtures/photos';
 import { runDuringLockWait } from './test/shop-lock';
-import { createEmptyShop, createShop } from './test/shops';
+import { createEmptyShop, createShop } from './test/fixtures/shops';
 import { dependencies, executeSql } from './test/test-server';
 
 async function runCommand(

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { createId } from '@/test/fake-server/ids';
-import { addReview } from '@/test/fake-server/page-routes';
+import { addReview } from '@/test/fake-server/routes/page';
 import { openCachedShop, relaunchApp } from '@/test/offline';
-import { openReviews } from '@/test/open-reviews';
-import { openMyProfile } from '@/test/open-staff-profile';
+import { openReviews } from '@/test/screens/open-reviews';
+import { openMyProfile } from '@/test/screens/open-staff-profile';
 import {
   fillField,
   openShop,

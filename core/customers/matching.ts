@@ -1,4 +1,4 @@
-import { extractDigits } from '../phone';
+import { extractDigits } from '../formats/phone';
 
 /** What identifies a person. `phone` is the result of `toStoredPhone`, and `email` is lower-cased. */
 export interface Contact {

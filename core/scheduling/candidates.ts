@@ -1,5 +1,5 @@
 /** The starts of a service on one date, before anyone's hours and bookings are considered. */
-import type { StartTime } from '../schemas/service';
+import type { StartTime } from '../schemas/shop/service';
 import { getUtcDate, getWeekday } from '../time/calendar-date';
 import type { Interval } from '../time/interval';
 import { isInGap, toInstantMs, type ZonedDay } from '../time/timezone';

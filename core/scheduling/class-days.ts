@@ -1,4 +1,4 @@
-import type { SlotDay } from '../schemas/slot';
+import type { SlotDay } from '../schemas/calendar/slot';
 import { listSlots, type SlotRange, type SlotRuleInput } from './slots';
 
 /** Does `listSlots`, and for a service with `startTimes` also sets `hasClass`. */

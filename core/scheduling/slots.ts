@@ -2,8 +2,8 @@
  * The slot rule. `listSlots` offers starts and `assignStaff` accepts one. Both
  * read the same candidates and seat counts, so every listed start can be saved.
  */
-import type { StartTime } from '../schemas/service';
-import type { Slot, SlotDay } from '../schemas/slot';
+import type { StartTime } from '../schemas/shop/service';
+import type { Slot, SlotDay } from '../schemas/calendar/slot';
 import { getUtcDate, listDates, toTimestamp } from '../time/calendar-date';
 import {
   isWithinAnyInterval,

@@ -1,5 +1,5 @@
 import type { DateHours } from '../schemas/calendar/date-hours';
-import type { MinuteRange } from '../schemas/hours';
+import type { MinuteRange } from '../schemas/calendar/hours';
 import { getUtcDate, getWeekday } from '../time/calendar-date';
 import {
   overlapsInterval,

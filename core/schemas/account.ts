@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { SIGN_IN_CODE } from '../limits';
 import { emailSchema, idSchema, nameSchema, timestampSchema } from './fields';
-import { SHOP_STATUSES } from './shop';
+import { SHOP_STATUSES } from './shop/shop';
 
 export const ROLES = ['owner', 'manager', 'staff'] as const;
 export type Role = (typeof ROLES)[number];

@@ -7,7 +7,7 @@ import {
   timestampSchema,
 } from './fields';
 import { pageQuerySchema } from './list';
-import { photoSchema, uploadPhotoSchema } from './photo';
+import { photoSchema, uploadPhotoSchema } from './shop/photo';
 import { reportRule } from './validation';
 
 /** The team is one side: a message that one member has read is read for all of them. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LENGTH_BOUNDS } from '../limits';
-import { normalizeCode } from '../normalize-code';
+import { normalizeCode } from '../input/normalize-code';
 import { createTextSchema } from './fields';
 
 /** The body that redeems an invite or enters an access code. */

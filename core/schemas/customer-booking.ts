@@ -6,7 +6,7 @@ import {
   publicBookingSettingsSchema,
   publicReviewSchema,
   publicShopSchema,
-} from './public-page';
+} from './shop/public-page';
 
 export const customerBookingSchema = bookingSchema
   .pick({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LENGTH_BOUNDS, MAX_DATE, MIN_DATE, type Bounds } from '../limits';
-import { extractDigits, normalizePhone } from '../phone';
+import { extractDigits, normalizePhone } from '../formats/phone';
 import { addDays, getUtcDate, toTimestamp } from '../time/calendar-date';
 import { reportRule } from './validation';
 

@@ -2,11 +2,11 @@ import { describe, expect, it } from 'vitest';
 import { STAFF_ID } from '../test/schema-fixtures';
 import { updateUserSchema } from './account';
 import { updateBookingSchema } from './booking';
-import { updateBookingSettingsSchema } from './booking-settings';
-import { updateDayOffSchema } from './day-off';
-import { updateServiceSchema } from './service';
-import { updateShopSchema } from './shop';
-import { updateStaffMemberSchema } from './staff';
+import { updateBookingSettingsSchema } from './shop/booking-settings';
+import { updateDayOffSchema } from './calendar/day-off';
+import { updateServiceSchema } from './shop/service';
+import { updateShopSchema } from './shop/shop';
+import { updateStaffMemberSchema } from './shop/staff';
 
 const READ_ONLY_FIELDS = {
   id: STAFF_ID,

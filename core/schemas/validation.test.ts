@@ -3,9 +3,9 @@ import { ApiError } from '../errors';
 import { SERVICE_ID } from '../test/schema-fixtures';
 import { sendCodeSchema, verifyCodeSchema } from './account';
 import { bookingQuerySchema, changeStatusSchema } from './booking';
-import { replaceHoursSchema } from './hours';
-import { updateServiceSchema } from './service';
-import { slotQuerySchema } from './slot';
+import { replaceHoursSchema } from './calendar/hours';
+import { updateServiceSchema } from './shop/service';
+import { slotQuerySchema } from './calendar/slot';
 import { parseRequest } from './validation';
 
 function captureError(schema, input) {

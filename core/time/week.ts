@@ -1,4 +1,4 @@
-import type { SlotDatesQuery } from '../schemas/slot';
+import type { SlotDatesQuery } from '../schemas/calendar/slot';
 import { addDays, countDates } from './calendar-date';
 
 export const DAYS_PER_WEEK = 7;

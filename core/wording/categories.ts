@@ -1,4 +1,4 @@
-import type { ShopCategory } from '../schemas/shop';
+import type { ShopCategory } from '../schemas/shop/shop';
 
 export const LABEL_BY_CATEGORY: Record<ShopCategory, string> = {
   beauty: 'Beauty',

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { Formatter } from '../formatter';
+import { Formatter } from '../formats/formatter';
 import {
   describeDayHours,
   describeOpenStatus,

@@ -1,11 +1,11 @@
-import type { Formatter } from '../formatter';
+import type { Formatter } from '../formats/formatter';
 import {
   findDayOff,
   getShopRanges,
   type HoursSchedule,
 } from '../scheduling/working-hours';
-import type { MinuteRange } from '../schemas/hours';
-import type { PublicPage } from '../schemas/public-page';
+import type { MinuteRange } from '../schemas/calendar/hours';
+import type { PublicPage } from '../schemas/shop/public-page';
 import {
   getWeekday,
   listWeekdays,

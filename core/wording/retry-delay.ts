@@ -1,5 +1,5 @@
 import type { ApiError } from '../errors';
-import { formatDuration } from '../formatter';
+import { formatDuration } from '../formats/formatter';
 
 /** Adds how long to wait, if `error` says. */
 export function appendRetryDelay(

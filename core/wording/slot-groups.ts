@@ -1,4 +1,4 @@
-import type { Slot } from '../schemas/slot';
+import type { Slot } from '../schemas/calendar/slot';
 import { MINUTES_PER_HOUR } from '../time/calendar-date';
 import { resolveZonedDay, toInstantMs } from '../time/timezone';
 

@@ -1,5 +1,9 @@
-import { formatCount, splitDayPeriod, type Formatter } from '../formatter';
-import type { SlotDay } from '../schemas/slot';
+import {
+  formatCount,
+  splitDayPeriod,
+  type Formatter,
+} from '../formats/formatter';
+import type { SlotDay } from '../schemas/calendar/slot';
 
 /** Names a day tile for a screen reader. `day` is undefined until the slots have loaded. */
 export function formatDayLabel(

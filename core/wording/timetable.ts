@@ -1,5 +1,5 @@
-import type { Formatter } from '../formatter';
-import type { StartTime } from '../schemas/service';
+import type { Formatter } from '../formats/formatter';
+import type { StartTime } from '../schemas/shop/service';
 import { listWeekdays } from '../time/calendar-date';
 import { describeWeekdays } from './hours-summary';
 

@@ -7,7 +7,7 @@ export default defineProject({
   test: {
     name: 'faults',
     globalSetup: './support/build-server.ts',
-    setupFiles: './support/disable-keep-alive.ts',
+    setupFiles: `${import.meta.dirname}/support/disable-keep-alive.ts`,
     testTimeout: TIMEOUT_MS,
     hookTimeout: TIMEOUT_MS,
     expect: { poll: { timeout: TIMEOUT_MS / 2 } },

@@ -5,7 +5,7 @@ import { expect, test } from '../support/fixtures';
 import {
   chooseFromLibrary,
   renderSamplePhotos,
-} from '../support/photo-library';
+} from '../support/features/photo-library';
 
 const EMAIL = 'alex@fern.example';
 

@@ -8,7 +8,7 @@ import {
   pressMenuAction,
 } from '../support/app';
 import { signIn } from '../support/backend';
-import { getBookingRow, openBookings } from '../support/bookings';
+import { getBookingRow, openBookings } from '../support/features/bookings';
 import { expect, test } from '../support/fixtures';
 import { failRequests } from '../support/network';
 import {

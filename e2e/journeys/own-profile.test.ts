@@ -2,7 +2,7 @@ import { TEST_LOGINS } from '@dayline/dev/test-logins';
 import { fillField, getVisibleText, pressControl } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { createUnbookedShop } from '../support/shops';
-import { choosePortrait, openMyProfile } from '../support/staff';
+import { choosePortrait, openMyProfile } from '../support/features/staff';
 
 async function getTheo({ api, shopId }) {
   const { items } = await api.listStaff(shopId);

@@ -1,9 +1,9 @@
-import { createImage } from '@dayline/server/test/images';
+import { createImage } from '@dayline/server/test/fixtures/images';
 import { fillField, getVisibleText, pressControl } from '../support/app';
 import { dragRow, dropRow } from '../support/drag';
 import { expect, test } from '../support/fixtures';
-import { chooseFromLibrary } from '../support/photo-library';
-import { openPhotos, waitForTiles } from '../support/photos';
+import { chooseFromLibrary } from '../support/features/photo-library';
+import { openPhotos, waitForTiles } from '../support/features/photos';
 import { createEmptyShop } from '../support/shops';
 
 test('an owner uploads, captions, reorders and deletes photos', async ({

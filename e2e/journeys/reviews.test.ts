@@ -4,7 +4,7 @@ import {
   createCustomerReview,
   navigateToPreview,
   openReviews,
-} from '../support/reviews';
+} from '../support/features/reviews';
 import { createSeededShop } from '../support/shops';
 
 const REVIEW_TEXT = 'I waited an hour for <b>one</b> trim.';

@@ -9,10 +9,10 @@ import {
   pressControl,
 } from '../support/app';
 import { signIn } from '../support/backend';
-import { getBookingRow } from '../support/bookings';
+import { getBookingRow } from '../support/features/bookings';
 import { expect, test } from '../support/fixtures';
 import { createEmptyShop, createSeededShop } from '../support/shops';
-import { addTeamMember } from '../support/team';
+import { addTeamMember } from '../support/features/team';
 
 const NEW_MEMBER_EMAIL = 'jonas@juniper.example';
 const ACCESS_ERROR = 'Your access to this shop has changed.';

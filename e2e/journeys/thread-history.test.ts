@@ -4,7 +4,7 @@ import {
   openThread,
   scrollThreadTo,
   sendMessages,
-} from '../support/chat';
+} from '../support/features/chat';
 import { expect, test } from '../support/fixtures';
 import { createSeededShop } from '../support/shops';
 

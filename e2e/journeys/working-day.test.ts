@@ -4,7 +4,7 @@ import {
   launchApp,
   pressControl,
 } from '../support/app';
-import { getBookingRow, openBookings } from '../support/bookings';
+import { getBookingRow, openBookings } from '../support/features/bookings';
 import { expect, test } from '../support/fixtures';
 import { createSeededShop } from '../support/shops';
 

@@ -1,8 +1,8 @@
 import { getBookingVersion } from '@dayline/server/models/notifications/booking-snapshot';
 import { sendCustomerEmail } from '@dayline/server/services/notifications/customer-email';
 import { signIn } from '../support/backend';
-import { SCREENSHOT_DIRECTORY } from '../support/capture';
-import { sendMessages } from '../support/chat';
+import { SCREENSHOT_DIRECTORY } from '../support/write-screenshot';
+import { sendMessages } from '../support/features/chat';
 import {
   createRequestScenario,
   skipJobDelays,

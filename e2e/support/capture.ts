@@ -1,14 +1,14 @@
-import { fileURLToPath } from 'node:url';
 import { expect, type Page } from '@playwright/test';
 import { darkColors, lightColors } from '../../client/theme/colors';
 import { MAX_FONT_SCALE } from '../../client/theme/metrics';
 import { pressControl } from './app';
+import {
+  COLOR_SCHEMES,
+  writeScreenshot,
+  type ColorScheme,
+} from './write-screenshot';
 
-export const SCREENSHOT_DIRECTORY = fileURLToPath(
-  new URL('../../screenshots', import.meta.url),
-);
-const SMALL_PHONE_VIEWPORT = { width: 320, height: 693 };
-const COLOR_SCHEMES = ['dark', 'light'] as const;
+export const SMALL_PHONE_VIEWPORT = { width: 320, height: 693 };
 
 /** Writes `screenshots/<screen>--<state>--<light|dark>.png`. Wait for the state before calling it. */
 export async function captureScreen(
@@ -23,7 +23,7 @@ export async function captureScreen(
   );
   for (const colorScheme of COLOR_SCHEMES) {
     await setColorScheme(page, colorScheme);
-    await writeScreenshot(page, [screen, state, colorScheme]);
+    await writeScreenshot(page, screen, state, colorScheme);
   }
 }
 
@@ -40,7 +40,7 @@ export async function captureActionMenu(
     await pressControl(page, buttonName);
     // A trial click waits for the menu to stop sliding.
     await closeAction.click({ trial: true });
-    await writeScreenshot(page, [screen, state, colorScheme]);
+    await writeScreenshot(page, screen, state, colorScheme);
     await closeAction.click();
     await closeAction.waitFor({ state: 'hidden' });
   }
@@ -83,7 +83,7 @@ function enlargeText(maxFontScale: typeof MAX_FONT_SCALE): void {
 /** Retries, because the app can miss the media query's change event while it renders. */
 async function setColorScheme(
   page: Page,
-  colorScheme: 'dark' | 'light',
+  colorScheme: ColorScheme,
 ): Promise<void> {
   const isDark = colorScheme === 'dark';
   const { background } = isDark ? darkColors : lightColors;
@@ -105,13 +105,6 @@ function hasBackgroundColor(color: string): boolean {
     (element) =>
       getComputedStyle(element).backgroundColor === style.backgroundColor,
   );
-}
-
-async function writeScreenshot(page: Page, nameParts: string[]): Promise<void> {
-  await page.screenshot({
-    path: `${SCREENSHOT_DIRECTORY}/${nameParts.join('--')}.png`,
-    animations: 'disabled',
-  });
 }
 
 export async function waitForPaint(page: Page): Promise<void> {

@@ -7,7 +7,7 @@ import {
   CUSTOMER,
   MONDAY_START_AT,
   type BookableShop,
-} from './bookable-shop';
+} from './features/bookable-shop';
 
 interface RequestScenario {
   owner: BookableShop;

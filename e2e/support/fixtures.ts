@@ -29,7 +29,7 @@ export interface WorkerFixtures {
   workerDependencies: ServerDependencies;
 }
 
-/** Gives each test its own server and a phone-like page, and fails it on a console error. */
+/** Gives each test its own server and a phone-like page, and fails it on a console error or warning. */
 export const test = baseTest.extend<Fixtures, WorkerFixtures>({
   expectedErrorPrefix: [null, { option: true }],
   hasJobWorker: [false, { option: true }],
@@ -75,7 +75,7 @@ export const test = baseTest.extend<Fixtures, WorkerFixtures>({
   },
 });
 
-/** Returns the array to which each unexpected error of `page` is appended. */
+/** Returns the array to which each unexpected error or warning of `page` is appended. */
 function collectErrors(
   page: Page,
   expectedErrorPrefix: string | null,
@@ -87,7 +87,10 @@ function collectErrors(
   const errorMessages: string[] = [];
   page.on('pageerror', (error) => errorMessages.push(error.message));
   page.on('console', (message) => {
-    if (message.type() === 'error' && !isExpectedError(message.text())) {
+    if (
+      ['error', 'warning'].includes(message.type()) &&
+      !isExpectedError(message.text())
+    ) {
       errorMessages.push(message.text());
     }
   });

@@ -1,5 +1,5 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { signIn } from '../test/accounts';
+import { signIn } from '../test/fixtures/accounts';
 import { createClient } from '../test/client';
 import { executeSql, logLines } from '../test/test-server';
 

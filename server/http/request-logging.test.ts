@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { expect, it, vi } from 'vitest';
-import { signIn } from '../test/accounts';
+import { signIn } from '../test/fixtures/accounts';
 import { createClient } from '../test/client';
 import { POLL_OPTIONS } from '../test/shop-lock';
 import { createWebSocket } from '../test/socket';

@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { createClient, readBody } from '../test/client';
 import { startDatabaseProxy } from '../test/database-proxy';
-import { createPhoto } from '../test/photos';
+import { createPhoto } from '../test/fixtures/photos';
 import {
   createPrivateShop,
   createPublishedShop,
   getHtml,
-} from '../test/public-page';
+} from '../test/fixtures/public-page';
 import {
   dependencies,
   executeSql,

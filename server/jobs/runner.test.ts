@@ -3,9 +3,9 @@ import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { openDatabase } from '../models/database';
 import { startDatabaseProxy } from '../test/database-proxy';
 import { bookToday, startWorker, waitForEmptyQueue } from '../test/jobs';
-import { listJobs } from '../test/notifications';
+import { listJobs } from '../test/fixtures/notifications';
 import { POLL_OPTIONS } from '../test/shop-lock';
-import { createShop } from '../test/shops';
+import { createShop } from '../test/fixtures/shops';
 import { dependencies, executeSql, logLines } from '../test/test-server';
 
 let proxy;

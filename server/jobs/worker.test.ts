@@ -4,8 +4,8 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { RecipientRejectedError } from '../adapters/mailer';
 import { withTransaction } from '../models/database';
 import { enqueueBookingNotifications } from '../services/notifications/enqueue';
-import { requestCode } from '../test/accounts';
-import { createBooking, createBookings } from '../test/bookings';
+import { requestCode } from '../test/fixtures/accounts';
+import { createBooking, createBookings } from '../test/fixtures/bookings';
 import { bookToday, startWorker, waitForEmptyQueue } from '../test/jobs';
 import {
   CUSTOMER_EMAIL,
@@ -15,9 +15,9 @@ import {
   listJobs,
   registerDevice,
   runJobs,
-} from '../test/notifications';
+} from '../test/fixtures/notifications';
 import { POLL_OPTIONS } from '../test/shop-lock';
-import { addMember, createShop } from '../test/shops';
+import { addMember, createShop } from '../test/fixtures/shops';
 import {
   advanceClock,
   dependencies,

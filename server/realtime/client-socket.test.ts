@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { signIn } from '../test/accounts';
-import { createConversation, listMessages } from '../test/chat';
+import { signIn } from '../test/fixtures/accounts';
+import { createConversation, listMessages } from '../test/fixtures/chat';
 import { openSocket } from '../test/socket';
 import { PING_INTERVAL_MS } from './client-socket';
 

@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import { createConversation, sendMessage } from '../test/chat';
+import { createConversation, sendMessage } from '../test/fixtures/chat';
 import { startDatabaseProxy } from '../test/database-proxy';
 import { POLL_OPTIONS } from '../test/shop-lock';
 import { openSocket, requestUpgrade } from '../test/socket';

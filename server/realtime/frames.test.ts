@@ -4,7 +4,7 @@ import {
   listMessages,
   sendMessage,
   sendOnSocket,
-} from '../test/chat';
+} from '../test/fixtures/chat';
 import { createClient, readBody } from '../test/client';
 import { startDatabaseProxy } from '../test/database-proxy';
 import { openSocket } from '../test/socket';

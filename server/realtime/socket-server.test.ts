@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { createConversation, getMessages, sendMessage } from '../test/chat';
+import {
+  createConversation,
+  getMessages,
+  sendMessage,
+} from '../test/fixtures/chat';
 import { readItems } from '../test/client';
 import { openSocket } from '../test/socket';
 import { startSecondServer } from '../test/test-server';

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { describe, expect, it } from 'vitest';
-import { signIn } from '../test/accounts';
+import { signIn } from '../test/fixtures/accounts';
 import { readBody } from '../test/client';
 import { startDatabaseProxy } from '../test/database-proxy';
 import { createWebSocket, requestUpgrade } from '../test/socket';

@@ -1,7 +1,7 @@
 /** The rules that hold for every route in the table, a new one included. */
 import { describe, expect, it } from 'vitest';
 import { takesClientId } from '../http/route';
-import { signIn } from '../test/accounts';
+import { signIn } from '../test/fixtures/accounts';
 import { countStatuses, sendInParallel } from '../test/client';
 import {
   createSamples,
@@ -12,7 +12,7 @@ import {
   sendSample,
   toRouteCases,
 } from '../test/route-samples';
-import { createShop } from '../test/shops';
+import { createShop } from '../test/fixtures/shops';
 import { expectNoChange } from '../test/stored-state';
 import { advanceClock } from '../test/test-server';
 import { routes } from '.';

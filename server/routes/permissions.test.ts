@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { loadSamples, getRouteName, sendSample } from '../test/route-samples';
-import { addMember, createEmptyShop } from '../test/shops';
+import { addMember, createEmptyShop } from '../test/fixtures/shops';
 import { routes } from '.';
 
 /**

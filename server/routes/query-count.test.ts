@@ -1,15 +1,18 @@
 import pg from 'pg';
 import { describe, expect, it, vi } from 'vitest';
-import { signIn } from '../test/accounts';
-import { cancelBooking, createBooking } from '../test/bookings';
-import { createConversation, sendMessage } from '../test/chat';
+import { signIn } from '../test/fixtures/accounts';
+import { cancelBooking, createBooking } from '../test/fixtures/bookings';
+import { createConversation, sendMessage } from '../test/fixtures/chat';
 import { readBody, readIds } from '../test/client';
-import { createPhoto } from '../test/photos';
-import { createAccessCode, createPublishedShop } from '../test/public-page';
-import { postReassignment } from '../test/reassignments';
-import { createReview } from '../test/reviews';
+import { createPhoto } from '../test/fixtures/photos';
+import {
+  createAccessCode,
+  createPublishedShop,
+} from '../test/fixtures/public-page';
+import { postReassignment } from '../test/fixtures/reassignments';
+import { createReview } from '../test/fixtures/reviews';
 import { createSamples, getRouteName, sendSample } from '../test/route-samples';
-import { createTimeBlock, setDateHours } from '../test/schedules';
+import { createTimeBlock, setDateHours } from '../test/fixtures/schedules';
 import {
   addMember,
   createDayOff,
@@ -19,8 +22,8 @@ import {
   createWeek,
   SERVICE_FIELDS,
   setHours,
-} from '../test/shops';
-import { createInvite, joinShop } from '../test/team';
+} from '../test/fixtures/shops';
+import { createInvite, joinShop } from '../test/fixtures/team';
 import { dependencies } from '../test/test-server';
 import { toInstant, YESTERDAY } from '../test/time';
 import { routes } from './index';

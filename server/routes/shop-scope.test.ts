@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createBooking } from '../test/bookings';
+import { createBooking } from '../test/fixtures/bookings';
 import { readBody } from '../test/client';
 import {
   createSamples,
@@ -11,7 +11,7 @@ import {
   createEmptyShop,
   createWeek,
   setHours,
-} from '../test/shops';
+} from '../test/fixtures/shops';
 import { routes } from '.';
 
 const readRoutes = routes.filter(

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { createBooking, createPendingBooking } from '../test/bookings';
-import { createConversation, sendMessage } from '../test/chat';
+import { createBooking, createPendingBooking } from '../test/fixtures/bookings';
+import { createConversation, sendMessage } from '../test/fixtures/chat';
 import { createSamples, readSampleBodies } from '../test/route-samples';
 import { executeSql } from '../test/test-server';
 import { toInstant } from '../test/time';

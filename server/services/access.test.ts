@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from '@dayline/core';
 import { describe, expect, it } from 'vitest';
-import { signIn } from '../test/accounts';
+import { signIn } from '../test/fixtures/accounts';
 import { createClient } from '../test/client';
 import { expectNoChange } from '../test/stored-state';
 import { advanceClock } from '../test/test-server';

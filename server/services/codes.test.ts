@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { MS_PER_MINUTE } from '@dayline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { signIn } from '../test/accounts';
+import { signIn } from '../test/fixtures/accounts';
 import { countStatuses, createClient, sendInParallel } from '../test/client';
 import {
   ACCESS_CODE,
@@ -9,7 +9,7 @@ import {
   editAccessCode,
   enterCode,
   getPublic,
-} from '../test/public-page';
+} from '../test/fixtures/public-page';
 import {
   advanceClock,
   dumpDatabase,

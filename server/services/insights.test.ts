@@ -1,14 +1,18 @@
 import { describe, expect, it } from 'vitest';
-import { cancelBooking, createBooking, postStatus } from '../test/bookings';
+import {
+  cancelBooking,
+  createBooking,
+  postStatus,
+} from '../test/fixtures/bookings';
 import { readBody } from '../test/client';
-import { listProfiles } from '../test/customers';
+import { listProfiles } from '../test/fixtures/customers';
 import {
   createService,
   createShop,
   createStaffMember,
   createWeek,
   setHours,
-} from '../test/shops';
+} from '../test/fixtures/shops';
 import { setClock } from '../test/test-server';
 import { toInstant, TOMORROW } from '../test/time';
 

@@ -1,16 +1,16 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { signIn } from '../test/accounts';
-import { cancelBooking, postReschedule } from '../test/bookings';
+import { signIn } from '../test/fixtures/accounts';
+import { cancelBooking, postReschedule } from '../test/fixtures/bookings';
 import {
   createConversation,
   listMessages,
   patchCustomerEmail,
   sendOnSocket,
-} from '../test/chat';
+} from '../test/fixtures/chat';
 import { readBody } from '../test/client';
-import { addMember, createShop } from '../test/shops';
+import { addMember, createShop } from '../test/fixtures/shops';
 import { listRecipients, openSocket, waitForDeliveries } from '../test/socket';
-import { deleteMembership } from '../test/team';
+import { deleteMembership } from '../test/fixtures/team';
 import { executeSql } from '../test/test-server';
 
 describe('booking.updated', () => {

@@ -1,15 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import { routes } from '../routes';
-import { createBooking } from '../test/bookings';
+import { createBooking } from '../test/fixtures/bookings';
 import { readIds } from '../test/client';
-import { postPhoto } from '../test/photos';
+import { postPhoto } from '../test/fixtures/photos';
 import {
   createSamples,
   getRouteName,
   getSampleInput,
   sendSample,
 } from '../test/route-samples';
-import { createShop } from '../test/shops';
+import { createShop } from '../test/fixtures/shops';
 import { expectNoChange } from '../test/stored-state';
 
 /** Lists the fields of the body or the query of `route` that name entities. */

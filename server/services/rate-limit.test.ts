@@ -1,6 +1,6 @@
 import { MS_PER_MINUTE } from '@dayline/core';
 import { describe, expect, it } from 'vitest';
-import { postCode, signIn } from '../test/accounts';
+import { postCode, signIn } from '../test/fixtures/accounts';
 import { countStatuses, createClient, sendInParallel } from '../test/client';
 import { expectNoChange } from '../test/stored-state';
 import { executeSql, sentEmails, startSecondServer } from '../test/test-server';

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { postBooking } from '../test/bookings';
+import { postBooking } from '../test/fixtures/bookings';
 import { queueAtShopLock, runDuringLockWait } from '../test/shop-lock';
-import { addMember, createShop, suspendShop } from '../test/shops';
+import { addMember, createShop, suspendShop } from '../test/fixtures/shops';
 import { dependencies, executeSql } from '../test/test-server';
 
 it('serves another shop while more requests wait for one lock than the pool has connections', async () => {

@@ -1,7 +1,7 @@
 import { expect, onTestFinished, vi } from 'vitest';
 import { startJobWorker } from '../jobs/worker';
-import { createBooking } from './bookings';
-import { CUSTOMER_EMAIL, listJobs } from './notifications';
+import { createBooking } from './fixtures/bookings';
+import { CUSTOMER_EMAIL, listJobs } from './fixtures/notifications';
 import { POLL_OPTIONS } from './shop-lock';
 import { dependencies } from './test-server';
 import { TODAY, toInstant } from './time';

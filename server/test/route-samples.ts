@@ -1,24 +1,24 @@
 /** One valid request for every route, so that a test can cover the whole route table. */
-import { requestCode } from './accounts';
-import { cancelBooking } from './bookings';
-import { createFeedPath } from './calendar-feed';
-import { createConversation, sendMessage } from './chat';
+import { requestCode } from './fixtures/accounts';
+import { cancelBooking } from './fixtures/bookings';
+import { createFeedPath } from './fixtures/calendar-feed';
+import { createConversation, sendMessage } from './fixtures/chat';
 import { createClient, readBody } from './client';
-import { editSettings } from './customer-bookings';
-import { JPEG_FILE } from './images';
-import { createPhoto } from './photos';
+import { editSettings } from './fixtures/customer-bookings';
+import { JPEG_FILE } from './fixtures/images';
+import { createPhoto } from './fixtures/photos';
 import {
   ACCESS_CODE,
   createAccessCode,
   createPublishedShop,
-} from './public-page';
-import { createReview, createVisit } from './reviews';
+} from './fixtures/public-page';
+import { createReview, createVisit } from './fixtures/reviews';
 import {
   createTimeBlock,
   DATE_HOURS_FIELDS,
   setDateHours,
   TIME_BLOCK_FIELDS,
-} from './schedules';
+} from './fixtures/schedules';
 import {
   addMember,
   createDayOff,
@@ -26,9 +26,9 @@ import {
   DAY_OFF_FIELDS,
   SERVICE_FIELDS,
   SHOP_PROFILE,
-} from './shops';
+} from './fixtures/shops';
 import { createSnapshot, restoreSnapshot } from './snapshot';
-import { createInvite } from './team';
+import { createInvite } from './fixtures/team';
 import { dependencies, executeSql } from './test-server';
 import { TODAY, toInstant, TOMORROW, YESTERDAY } from './time';
 

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { createSamples } from './route-samples';
-import { createShop } from './shops';
+import { createShop } from './fixtures/shops';
 import { createSnapshot, restoreSnapshot } from './snapshot';
 import { dumpDatabase } from './test-server';
 

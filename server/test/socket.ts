@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { json } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
-import { signIn } from './accounts';
+import { signIn } from './fixtures/accounts';
 import { readBody } from './client';
 import { serverUrl } from './test-server';
 

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { listJobs } from './notifications';
+import { listJobs } from './fixtures/notifications';
 import { dumpDatabase, listPhotoFiles, sentEmails } from './test-server';
 
 async function readStoredState() {

@@ -7,7 +7,7 @@ import { FieldError } from '@/components/forms/field-frame';
 import { useSignIn } from '@/hooks/data/account';
 import { describeError } from '@/services/error-messages';
 import { useColors } from '@/theme';
-import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useHardwareBack } from '@/hooks/device/use-hardware-back';
 import { CodeInput } from './code-input';
 import { ResendCode } from './resend-code';
 import { useStyles } from './step-styles';

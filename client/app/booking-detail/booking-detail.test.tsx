@@ -4,7 +4,7 @@ import {
   findBookingRow,
   openBookingDetail,
   openBookings,
-} from '@/test/open-bookings';
+} from '@/test/screens/open-bookings';
 import { pressControl, pressMenuAction, setOnline } from '@/test/render-app';
 
 const startAt = '2027-06-07T11:00:00-04:00';

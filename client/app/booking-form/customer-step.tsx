@@ -4,7 +4,7 @@ import { TimezoneNote } from '@/components/display/timezone-note';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useHardwareBack } from '@/hooks/device/use-hardware-back';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { ChoiceSummary } from './choice-summary';
 import { CustomerFields } from './customer-fields';

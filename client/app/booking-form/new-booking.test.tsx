@@ -5,7 +5,7 @@ import {
   findBookingDetail,
   getSlotNames,
   openNewBooking,
-} from '@/test/booking-form';
+} from '@/test/screens/booking-form';
 import { createOpenShop } from '@/test/create-shop';
 import { fillField, pressControl, setOnline } from '@/test/render-app';
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { findBookingDetail } from '@/test/booking-form';
+import { findBookingDetail } from '@/test/screens/booking-form';
 import { FakeServer } from '@/test/fake-server/fake-server';
 import { openShop, openTab, pressControl } from '@/test/render-app';
 

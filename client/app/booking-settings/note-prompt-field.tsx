@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { Chip } from '@/components/controls/chip';
-import { ChipGroup } from '@/components/controls/chip-group';
+import { Chip } from '@/components/choices/chip';
+import { ChipGroup } from '@/components/choices/chip-group';
 import { TextField } from '@/components/forms/text-field';
 import { useStyles } from './setting-card-styles';
 import type { SettingsControl } from './settings-form-schema';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { openHours } from '@/test/open-hours';
+import { openHours } from '@/test/screens/open-hours';
 import { pressControl } from '@/test/render-app';
 
 /** Leo's booking starts an hour after the shop closes. */

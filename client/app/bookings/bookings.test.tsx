@@ -4,7 +4,7 @@ import {
   findBookingRow,
   openBookingDetail,
   openBookings,
-} from '@/test/open-bookings';
+} from '@/test/screens/open-bookings';
 import { pressControl, setOnline } from '@/test/render-app';
 
 const LIST_ROUTE = 'GET /shops/:id/bookings';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { openServices } from '@/test/open-services';
+import { openServices } from '@/test/screens/open-services';
 import { pressControl } from '@/test/render-app';
 
 const START_AT = '2027-06-08T14:00:00Z';

@@ -4,7 +4,7 @@ import { RowIcon } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
-import { useOpenUrl } from '@/hooks/use-open-url';
+import { useOpenUrl } from '@/hooks/device/use-open-url';
 import { useSheet } from '@/hooks/use-sheet';
 import { GoogleCalendarSheet } from './google-calendar-sheet';
 import { getWebcalUrl } from './subscription-urls';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { openMyProfile } from '@/test/open-staff-profile';
+import { openMyProfile } from '@/test/screens/open-staff-profile';
 import { pressControl, setOnline } from '@/test/render-app';
 
 async function openFeed(shop) {

@@ -5,7 +5,7 @@ import { IconCircle } from '@/components/display/icon-circle';
 import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useSharing } from '@/hooks/use-sharing';
+import { useSharing } from '@/hooks/device/use-sharing';
 import { useColors } from '@/theme';
 import { useStyles } from './status-card-styles';
 

@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { CLASS_START_AT, createClassShop, openClass } from '@/test/open-class';
+import {
+  CLASS_START_AT,
+  createClassShop,
+  openClass,
+} from '@/test/screens/open-class';
 import { fillField, pressControl } from '@/test/render-app';
 
 const TESSA = { customerName: 'Tessa Moore' };

@@ -7,7 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { DateRange } from '@/components/calendar/date-range';
-import { Chip } from '@/components/controls/chip';
+import { Chip } from '@/components/choices/chip';
 import { OptionSheet } from '@/components/sheets/option-sheet';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';

@@ -1,7 +1,7 @@
 import { getWeekday } from '@dayline/core';
 import { screen } from '@testing-library/react-native';
-import { createCoverShop, openCover } from '@/test/open-cover';
-import { openStaffEditor } from '@/test/open-staff-profile';
+import { createCoverShop, openCover } from '@/test/screens/open-cover';
+import { openStaffEditor } from '@/test/screens/open-staff-profile';
 import { fillField, pressControl } from '@/test/render-app';
 
 async function chooseColleague(name) {

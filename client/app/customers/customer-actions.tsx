@@ -2,7 +2,7 @@ import type { CustomerProfile } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/controls/button';
-import { useContactLinks } from '@/hooks/use-contact-actions';
+import { useContactLinks } from '@/hooks/device/use-contact-actions';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useStyles } from './customer-actions-styles';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { openCustomers, openProfile } from '@/test/open-customers';
+import { openCustomers, openProfile } from '@/test/screens/open-customers';
 import { fillField, pressControl } from '@/test/render-app';
 
 async function enterNewCustomer(shop) {

@@ -6,7 +6,7 @@ import {
   openCustomers,
   openProfile,
   pressProfileAction,
-} from '@/test/open-customers';
+} from '@/test/screens/open-customers';
 import { pressControl, setOnline } from '@/test/render-app';
 
 function createShopWithCustomer(fields = {}) {

@@ -5,7 +5,7 @@ import {
   addVisit,
   findCustomerRow,
   openCustomers,
-} from '@/test/open-customers';
+} from '@/test/screens/open-customers';
 import { fillField, pressControl } from '@/test/render-app';
 
 async function openDueList() {

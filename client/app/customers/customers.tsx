@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Chip } from '@/components/controls/chip';
-import { ChipGroup } from '@/components/controls/chip-group';
+import { Chip } from '@/components/choices/chip';
+import { ChipGroup } from '@/components/choices/chip-group';
 import { SearchInput } from '@/components/controls/search-input';
 import { QueryView } from '@/components/feedback/query-view';
 import { Screen } from '@/components/layout/screen';

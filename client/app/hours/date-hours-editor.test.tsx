@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { openHours, pickTime } from '@/test/open-hours';
-import { openMyProfile } from '@/test/open-staff-profile';
+import { openHours, pickTime } from '@/test/screens/open-hours';
+import { openMyProfile } from '@/test/screens/open-staff-profile';
 import { pressControl, toggleSwitch } from '@/test/render-app';
 
 const FRIDAY = '2027-06-11';

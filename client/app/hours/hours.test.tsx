@@ -1,7 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { FakeServer } from '@/test/fake-server/fake-server';
-import { openHours } from '@/test/open-hours';
+import { openHours } from '@/test/screens/open-hours';
 import {
   pressControl,
   pressMenuAction,

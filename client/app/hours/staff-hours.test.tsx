@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { openMyProfile } from '@/test/open-staff-profile';
+import { openMyProfile } from '@/test/screens/open-staff-profile';
 import { pressControl, toggleSwitch } from '@/test/render-app';
 
 const MONDAY = 1;

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { openImportAndExport } from '@/test/open-import-export';
+import { openImportAndExport } from '@/test/screens/open-import-export';
 import { pressControl } from '@/test/render-app';
 
 /** Returns the arguments of `shareCsvDownload`. */

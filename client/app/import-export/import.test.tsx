@@ -8,7 +8,7 @@ import {
   IMPORT_ROUTE,
   openImport,
   openPreview,
-} from '@/test/open-import-export';
+} from '@/test/screens/open-import-export';
 import { pressControl } from '@/test/render-app';
 
 describe('choosing a file', () => {

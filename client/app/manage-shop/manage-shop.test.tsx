@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { addTeamMember } from '@/test/fake-server/team-routes';
+import { addTeamMember } from '@/test/fake-server/routes/team';
 import { fillField, openShop, openTab, pressControl } from '@/test/render-app';
 
 const NAME_LABEL = "Type the shop's name to confirm";

@@ -13,7 +13,7 @@ import {
   findConversationRow,
   openMessages,
   receiveText,
-} from '@/test/open-messages';
+} from '@/test/screens/open-messages';
 import { openShop, pressControl } from '@/test/render-app';
 
 const LIST_ROUTE = 'GET /shops/:id/conversations';

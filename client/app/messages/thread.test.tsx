@@ -8,16 +8,16 @@ import {
   within,
 } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { eraseCustomer } from '@/test/fake-server/customer-routes';
+import { eraseCustomer } from '@/test/fake-server/routes/customer';
 import { createId } from '@/test/fake-server/ids';
-import { openBookingDetail } from '@/test/open-bookings';
+import { openBookingDetail } from '@/test/screens/open-bookings';
 import {
   addConversation,
   createShopWithConversation,
   findConversationRow,
   openMessages,
   openThread,
-} from '@/test/open-messages';
+} from '@/test/screens/open-messages';
 import { openShop, pressControl, pressMenuAction } from '@/test/render-app';
 
 const MESSAGES_ROUTE = 'GET /conversations/:id/messages';

@@ -13,7 +13,7 @@ import { useChatThread, useThreadLoading } from '@/hooks/data/chat-thread';
 import { useConversation } from '@/hooks/data/conversations';
 import { combineQueries } from '@/hooks/data/loadable';
 import { useMutedConversation } from '@/hooks/data/push';
-import { useContactActions } from '@/hooks/use-contact-actions';
+import { useContactActions } from '@/hooks/device/use-contact-actions';
 import type { ScreenProps } from '@/navigation/types';
 import { Composer } from './composer/composer';
 import { AboveKeyboard } from './thread/above-keyboard';

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { choosePortrait, openMyProfile } from '@/test/open-staff-profile';
+import {
+  choosePortrait,
+  openMyProfile,
+} from '@/test/screens/open-staff-profile';
 import {
   fillField,
   openShop,

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { relaunchApp } from '@/test/offline';
-import { openMyProfile } from '@/test/open-staff-profile';
+import { openMyProfile } from '@/test/screens/open-staff-profile';
 import { openTab, pressControl, toggleSwitch } from '@/test/render-app';
 
 const PUSH = 'Push notifications';

@@ -7,7 +7,7 @@ import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
 import { useSaveEmailNotifications } from '@/hooks/data/account';
 import { usePushStatus } from '@/hooks/data/push';
-import { useScaledWindowSize } from '@/hooks/use-scaled-window-size';
+import { useScaledWindowSize } from '@/hooks/device/use-scaled-window-size';
 import { usePushSwitch } from './use-push-switch';
 
 /** In a narrower window, the text needs the icon's space. */

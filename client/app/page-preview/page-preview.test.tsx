@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { FakeServer } from '@/test/fake-server/fake-server';
-import { addReview } from '@/test/fake-server/page-routes';
-import { navigateToPreview } from '@/test/open-reviews';
+import { addReview } from '@/test/fake-server/routes/page';
+import { navigateToPreview } from '@/test/screens/open-reviews';
 import { openShop, openTab, pressControl } from '@/test/render-app';
 
 async function openPreview(shop) {

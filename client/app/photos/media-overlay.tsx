@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/controls/icon-button';
 import { Text } from '@/components/display/text';
 import { ToastHost } from '@/components/feedback/toast-host';
-import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useHardwareBack } from '@/hooks/device/use-hardware-back';
 import { useSheet } from '@/hooks/use-sheet';
 import { useColors } from '@/theme';
 import { useStyles } from './media-overlay-styles';

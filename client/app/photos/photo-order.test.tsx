@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { openPhotos } from '@/test/open-photos';
+import { openPhotos } from '@/test/screens/open-photos';
 import { pressControl } from '@/test/render-app';
 import { listRowLabels, moveRow } from '@/test/reorder';
 

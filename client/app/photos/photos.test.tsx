@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { createShopWithPhotos, openPhotos } from '@/test/open-photos';
+import { createShopWithPhotos, openPhotos } from '@/test/screens/open-photos';
 import { pressControl, setOnline } from '@/test/render-app';
 
 it('marks only the first photo as the cover', async () => {

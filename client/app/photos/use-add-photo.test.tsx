@@ -5,7 +5,7 @@ import {
   createShopWithPhotos,
   openCamera,
   openPhotos,
-} from '@/test/open-photos';
+} from '@/test/screens/open-photos';
 import { pressControl, pressMenuAction } from '@/test/render-app';
 
 function findCover() {

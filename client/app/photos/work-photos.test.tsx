@@ -1,6 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { chooseFromLibrary, deleteViewedPhoto } from '@/test/open-photos';
+import {
+  chooseFromLibrary,
+  deleteViewedPhoto,
+} from '@/test/screens/open-photos';
 import { openShop, openTab, pressControl } from '@/test/render-app';
 import { moveRow } from '@/test/reorder';
 

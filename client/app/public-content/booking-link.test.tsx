@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { addAccessCode } from '@/test/fake-server/access-code-routes';
-import { createPrivateShop } from '@/test/open-public-content';
+import { addAccessCode } from '@/test/fake-server/routes/access-code';
+import { createPrivateShop } from '@/test/screens/open-public-content';
 import { openShop, openTab, pressControl } from '@/test/render-app';
 
 const BOOKING_URL = 'https://dayline.example/book/juniper-studio';

@@ -10,7 +10,7 @@ import { ScrollContent } from '@/components/layout/scroll-content';
 import { combineQueries } from '@/hooks/data/loadable';
 import { usePreview } from '@/hooks/data/preview';
 import { useSelectedShop } from '@/hooks/data/shops';
-import { useSharing } from '@/hooks/use-sharing';
+import { useSharing } from '@/hooks/device/use-sharing';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { describeAccess } from './describe-access';
 import { LinkCard, LinkSkeleton } from './link-card';

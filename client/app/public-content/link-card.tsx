@@ -7,7 +7,7 @@ import { ButtonPair } from '@/components/controls/button-pair';
 import { Text } from '@/components/display/text';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
 import { Card } from '@/components/layout/card';
-import { useSharing } from '@/hooks/use-sharing';
+import { useSharing } from '@/hooks/device/use-sharing';
 import { qrCodeColors, radius, TOUCH_TARGET, useColors } from '@/theme';
 import { renderCounterSign } from './counter-sign';
 import { useStyles } from './link-card-styles';

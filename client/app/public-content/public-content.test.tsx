@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { addAccessCode } from '@/test/fake-server/access-code-routes';
+import { addAccessCode } from '@/test/fake-server/routes/access-code';
 import {
   createPrivateShop,
   openPublicContent,
-} from '@/test/open-public-content';
+} from '@/test/screens/open-public-content';
 import { pressControl, setOnline } from '@/test/render-app';
 
 it('offers a code as the fix when nobody can open the page', async () => {

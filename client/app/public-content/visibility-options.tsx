@@ -1,7 +1,7 @@
 import type { ShopVisibility } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { SelectionMark } from '@/components/controls/selection-mark';
+import { SelectionMark } from '@/components/choices/selection-mark';
 import { Touchable } from '@/components/controls/touchable';
 import type { IconName } from '@/components/display/icon';
 import { RowIcon } from '@/components/display/icon-circle';

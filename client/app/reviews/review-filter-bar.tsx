@@ -1,8 +1,8 @@
 import { formatCount } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { Chip } from '@/components/controls/chip';
-import { ChipGroup } from '@/components/controls/chip-group';
+import { Chip } from '@/components/choices/chip';
+import { ChipGroup } from '@/components/choices/chip-group';
 import { OptionSheet, type Option } from '@/components/sheets/option-sheet';
 import type { ReviewFilters } from '@/hooks/data/reviews';
 import { useSheet } from '@/hooks/use-sheet';

@@ -1,8 +1,8 @@
 import { DEFAULT_PAGE_SIZE } from '@dayline/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { addReview } from '@/test/fake-server/page-routes';
-import { openReviews } from '@/test/open-reviews';
+import { addReview } from '@/test/fake-server/routes/page';
+import { openReviews } from '@/test/screens/open-reviews';
 import { pressControl } from '@/test/render-app';
 
 const LIST_ROUTE = 'GET /shops/:id/reviews';

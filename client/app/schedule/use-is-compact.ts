@@ -1,4 +1,4 @@
-import { useScaledWindowSize } from '@/hooks/use-scaled-window-size';
+import { useScaledWindowSize } from '@/hooks/device/use-scaled-window-size';
 
 const MIN_REGULAR_WIDTH = 375;
 const MIN_REGULAR_HEIGHT = 740;

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { FakeServer } from '@/test/fake-server/fake-server';
-import { chooseFromLibrary } from '@/test/open-photos';
-import { openServices } from '@/test/open-services';
+import { chooseFromLibrary } from '@/test/screens/open-photos';
+import { openServices } from '@/test/screens/open-services';
 import { fillField, pressControl, setOnline } from '@/test/render-app';
 
 async function fillNewService(shop) {

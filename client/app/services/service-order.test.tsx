@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { FakeServer } from '@/test/fake-server/fake-server';
-import { openServices } from '@/test/open-services';
+import { openServices } from '@/test/screens/open-services';
 import { pressControl, setOnline } from '@/test/render-app';
 import { listRowLabels, moveRow } from '@/test/reorder';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { chooseFromLibrary } from '@/test/open-photos';
-import { openServices } from '@/test/open-services';
+import { chooseFromLibrary } from '@/test/screens/open-photos';
+import { openServices } from '@/test/screens/open-services';
 import { pressControl } from '@/test/render-app';
 import { listRowLabels } from '@/test/reorder';
 

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { FakeServer } from '@/test/fake-server/fake-server';
-import { openServices } from '@/test/open-services';
+import { openServices } from '@/test/screens/open-services';
 import { pressControl, setOnline, toggleSwitch } from '@/test/render-app';
 
 const UPDATE_ROUTE = 'PATCH /shops/:id/services/:id';

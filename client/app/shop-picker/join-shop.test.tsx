@@ -1,7 +1,7 @@
 import { ApiError, Formatter } from '@dayline/core';
 import { screen } from '@testing-library/react-native';
 import { FakeServer } from '@/test/fake-server/fake-server';
-import { addInvite, addInvitingShop } from '@/test/fake-server/team-routes';
+import { addInvite, addInvitingShop } from '@/test/fake-server/routes/team';
 import { fillField, pressControl, renderApp } from '@/test/render-app';
 import { createInviteMessage } from '../team/invites/invite-text';
 

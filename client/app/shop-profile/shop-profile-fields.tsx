@@ -5,8 +5,8 @@ import {
 } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { Chip } from '@/components/controls/chip';
-import { ChipGroup } from '@/components/controls/chip-group';
+import { Chip } from '@/components/choices/chip';
+import { ChipGroup } from '@/components/choices/chip-group';
 import { FormField } from '@/components/forms/form-field';
 import { TextField } from '@/components/forms/text-field';
 import { RegionFields, type RegionFieldsProps } from './region-fields';

@@ -1,6 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { openMyProfile, openStaffEditor } from '@/test/open-staff-profile';
+import {
+  openMyProfile,
+  openStaffEditor,
+} from '@/test/screens/open-staff-profile';
 import {
   fillField,
   pressControl,

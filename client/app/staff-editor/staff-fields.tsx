@@ -5,8 +5,8 @@ import type {
 } from '@dayline/core';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
-import { Chip } from '@/components/controls/chip';
-import { ChipGroup } from '@/components/controls/chip-group';
+import { Chip } from '@/components/choices/chip';
+import { ChipGroup } from '@/components/choices/chip-group';
 import { Text } from '@/components/display/text';
 import { Notice } from '@/components/feedback/notice';
 import { FieldFrame } from '@/components/forms/field-frame';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { addTeamMember } from '@/test/fake-server/team-routes';
-import { openStaff } from '@/test/open-team';
+import { addTeamMember } from '@/test/fake-server/routes/team';
+import { openStaff } from '@/test/screens/open-team';
 import { fillField, pressControl } from '@/test/render-app';
 
 const TEN_AM = '2027-06-07T10:00:00-04:00';

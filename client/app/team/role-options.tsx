@@ -1,7 +1,7 @@
 import type { Role } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { SelectionMark } from '@/components/controls/selection-mark';
+import { SelectionMark } from '@/components/choices/selection-mark';
 import { Touchable } from '@/components/controls/touchable';
 import { Text } from '@/components/display/text';
 import { LABEL_BY_ROLE } from '@/services/role-labels';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { addInvite, addTeamMember } from '@/test/fake-server/team-routes';
-import { openStaff } from '@/test/open-team';
+import { addInvite, addTeamMember } from '@/test/fake-server/routes/team';
+import { openStaff } from '@/test/screens/open-team';
 import { pressControl, setOnline } from '@/test/render-app';
 
 function findPersonRow(name) {

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { Chip } from '@/components/controls/chip';
-import { ChipGroup } from '@/components/controls/chip-group';
+import { Chip } from '@/components/choices/chip';
+import { ChipGroup } from '@/components/choices/chip-group';
 import { FieldFrame } from '@/components/forms/field-frame';
 import { TextField } from '@/components/forms/text-field';
 import { playSelectionHaptic } from '@/services/haptics';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { pickTime, pressCalendarAction } from '@/test/open-hours';
+import { pickTime, pressCalendarAction } from '@/test/screens/open-hours';
 import { fillField, openShop, pressControl } from '@/test/render-app';
 
 const LUNCH = {

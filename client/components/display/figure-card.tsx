@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useScaledWindowSize } from '@/hooks/use-scaled-window-size';
+import { useScaledWindowSize } from '@/hooks/device/use-scaled-window-size';
 import { useColors, type Tone } from '@/theme';
 import { Card } from '../layout/card';
 import { useStyles } from './figure-card-styles';

@@ -1,7 +1,7 @@
 import type { Photo } from '@dayline/core';
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
-import { usePhotoSource } from '@/hooks/use-photo-source';
+import { usePhotoSource } from '@/hooks/device/use-photo-source';
 import { useColors } from '@/theme';
 
 interface PhotoImageProps extends Pick<ImageProps, 'style' | 'contentFit'> {

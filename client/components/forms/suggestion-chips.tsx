@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Chip } from '../controls/chip';
-import { ChipGroup } from '../controls/chip-group';
+import { Chip } from '../choices/chip';
+import { ChipGroup } from '../choices/chip-group';
 
 interface SuggestionChipsProps {
   suggestions: string[];

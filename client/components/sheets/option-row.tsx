@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { SelectionMark } from '../controls/selection-mark';
+import { SelectionMark } from '../choices/selection-mark';
 import { Touchable } from '../controls/touchable';
 import { Text } from '../display/text';
 import { useStyles } from './option-row-styles';

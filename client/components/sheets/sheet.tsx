@@ -3,7 +3,7 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useHardwareBack } from '@/hooks/device/use-hardware-back';
 import { useSheet } from '@/hooks/use-sheet';
 import { IconButton } from '../controls/icon-button';
 import { Text } from '../display/text';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useChoiceTileStyles } from '../controls/choice-tile-styles';
+import { useChoiceTileStyles } from '../choices/choice-tile-styles';
 import { Touchable } from '../controls/touchable';
 import { Text } from '../display/text';
 import { useFormatter } from '@/hooks/use-formatter';

@@ -6,7 +6,7 @@ import {
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useScaledWindowSize } from '@/hooks/use-scaled-window-size';
+import { useScaledWindowSize } from '@/hooks/device/use-scaled-window-size';
 import { useSheet } from '@/hooks/use-sheet';
 import { SelectButton } from '../controls/select-button';
 import { FieldFrame } from '../forms/field-frame';

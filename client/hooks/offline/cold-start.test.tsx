@@ -8,7 +8,7 @@ import {
   relaunchApp,
   WEDNESDAY_MORNING_MS,
 } from '@/test/offline';
-import { findBookingRow } from '@/test/open-bookings';
+import { findBookingRow } from '@/test/screens/open-bookings';
 import { openTab, pressControl, setOnline } from '@/test/render-app';
 
 const SLOW_REQUEST_MS = 3000;

@@ -8,7 +8,7 @@ import {
   readStorage,
   relaunchApp,
 } from '@/test/offline';
-import { findBookingRow, openBookings } from '@/test/open-bookings';
+import { findBookingRow, openBookings } from '@/test/screens/open-bookings';
 import { openTab, pressControl, setOnline } from '@/test/render-app';
 
 const writePairs = AsyncStorage.multiSet.getMockImplementation();

@@ -3,7 +3,7 @@ import {
   fillBooking,
   findBookingDetail,
   openNewBooking,
-} from '../booking-form';
+} from '../screens/booking-form';
 import { createOpenShop } from '../create-shop';
 import { pressControl } from '../render-app';
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { getSlotNames, openNewBooking } from '../booking-form';
+import { getSlotNames, openNewBooking } from '../screens/booking-form';
 import { createOpenShop } from '../create-shop';
 import { pressControl } from '../render-app';
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createCoverShop, openCover } from '../open-cover';
+import { createCoverShop, openCover } from '../screens/open-cover';
 import { pressControl } from '../render-app';
 
 it('reassigns what a colleague can take, and keeps the rest listed with Reschedule and Cancel', async () => {

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from '../create-shop';
-import { findCustomerRow, openCustomers } from '../open-customers';
+import { findCustomerRow, openCustomers } from '../screens/open-customers';
 import { fillField } from '../render-app';
 
 it('finds a customer by part of their name', async () => {

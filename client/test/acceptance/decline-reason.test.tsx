@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '../create-shop';
-import { openBookingDetail } from '../open-bookings';
+import { openBookingDetail } from '../screens/open-bookings';
 import { fillField, pressControl } from '../render-app';
 
 async function openDeclineSheet() {

@@ -7,7 +7,7 @@ import {
   openTimeline,
   queryDraggedBlock,
   VIEWPORT_WIDTH,
-} from '../timeline';
+} from '../screens/timeline';
 
 /** Nora is with Maya at 10:00 AM, and Theo has the second column. */
 function createShop() {

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { createOpenShop } from '../create-shop';
-import { openBookingDetail } from '../open-bookings';
+import { openBookingDetail } from '../screens/open-bookings';
 
 const START_AT = '2027-06-07T10:00:00-04:00';
 

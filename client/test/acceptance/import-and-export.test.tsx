@@ -1,5 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openImportAndExport, openPreview } from '../open-import-export';
+import {
+  openImportAndExport,
+  openPreview,
+} from '../screens/open-import-export';
 import { pressControl } from '../render-app';
 
 it('imports a customer list, apart from the row that it reports', async () => {

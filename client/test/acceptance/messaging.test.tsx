@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '../create-shop';
-import { openBookingDetail } from '../open-bookings';
-import { addConversation, sendText } from '../open-messages';
+import { openBookingDetail } from '../screens/open-bookings';
+import { addConversation, sendText } from '../screens/open-messages';
 import { pressControl } from '../render-app';
 
 it('sends a message from a confirmed booking to its thread and the customer', async () => {

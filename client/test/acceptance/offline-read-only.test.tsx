@@ -4,7 +4,7 @@ import {
   findBookingRow,
   openBookingDetail,
   openBookings,
-} from '../open-bookings';
+} from '../screens/open-bookings';
 import {
   fillField,
   pressControl,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '../create-shop';
-import { chooseFromLibrary, openPhotos } from '../open-photos';
+import { chooseFromLibrary, openPhotos } from '../screens/open-photos';
 import { pressControl } from '../render-app';
 
 async function uploadWithLibraryDenied() {

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { addAccessCode } from '../fake-server/access-code-routes';
-import { createPrivateShop, openPublicContent } from '../open-public-content';
+import { addAccessCode } from '../fake-server/routes/access-code';
+import {
+  createPrivateShop,
+  openPublicContent,
+} from '../screens/open-public-content';
 import { pressControl } from '../render-app';
 
 const NO_ACCESS_TEXT = 'Not accessible without code';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '../create-shop';
-import { addReview } from '../fake-server/page-routes';
-import { navigateToPreview, openReviews } from '../open-reviews';
+import { addReview } from '../fake-server/routes/page';
+import { navigateToPreview, openReviews } from '../screens/open-reviews';
 import { fillField, pressControl } from '../render-app';
 
 async function openTwoReviews() {

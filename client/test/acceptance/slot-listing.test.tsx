@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { getSlotNames, openNewBooking } from '../booking-form';
+import { getSlotNames, openNewBooking } from '../screens/booking-form';
 import { FakeServer } from '../fake-server/fake-server';
 
 it('lists only 9:00 and 11:00 around a booking at 10:00', async () => {

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createOpenShop } from '../create-shop';
-import { findBookingRow, openBookings } from '../open-bookings';
+import { findBookingRow, openBookings } from '../screens/open-bookings';
 import { openShop, pressControl } from '../render-app';
 
 /** The user has the staff role and a request from Nora; a colleague has one from Leo. */

@@ -1,27 +1,27 @@
 import { ApiError, toTimestamp } from '@dayline/core';
 import axios, { AxiosError } from 'axios';
-import { accessCodeRoutes } from './access-code-routes';
-import { accountRoutes, signInRoutes } from './account-routes';
-import { bookingRoutes } from './booking-routes';
-import { calendarFeedRoutes } from './calendar-feed-routes';
-import { chatRoutes, listenForChatFrames } from './chat-routes';
-import { classRoutes } from './class-routes';
-import { customerRoutes } from './customer-routes';
+import { accessCodeRoutes } from './routes/access-code';
+import { accountRoutes, signInRoutes } from './routes/account';
+import { bookingRoutes } from './routes/booking';
+import { calendarFeedRoutes } from './routes/calendar-feed';
+import { chatRoutes, listenForChatFrames } from './routes/chat';
+import { classRoutes } from './routes/class';
+import { customerRoutes } from './routes/customer';
 import { FakeShop } from './fake-shop';
 import { FakeSockets } from './fake-sockets';
 import { createId } from './ids';
-import { importRoutes } from './import-routes';
-import { insightsRoutes } from './insights-routes';
-import { pageRoutes } from './page-routes';
-import { photoRoutes } from './photo-routes';
-import { reassignmentRoutes } from './reassignment-routes';
-import { scheduleRoutes } from './schedule-routes';
-import { shopRoutes } from './shop-routes';
-import { staffRoutes } from './staff-routes';
-import { teamRoutes } from './team-routes';
+import { importRoutes } from './routes/import';
+import { insightsRoutes } from './routes/insights';
+import { pageRoutes } from './routes/page';
+import { photoRoutes } from './routes/photo';
+import { reassignmentRoutes } from './routes/reassignment';
+import { scheduleRoutes } from './routes/schedule';
+import { shopRoutes } from './routes/shop';
+import { staffRoutes } from './routes/staff';
+import { teamRoutes } from './routes/team';
 
 /** Monday, 8:00 AM in New York. */
-export const DEFAULT_NOW = '2027-06-07T12:00:00.000Z';
+const DEFAULT_NOW = '2027-06-07T12:00:00.000Z';
 
 /** For `failRoute` and `pauseRoute`. */
 export const EVERY_ROUTE = '*';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { dateSchema, idListSchema, idSchema } from '../fields';
-import { createRangeListSchema, minuteRangeSchema } from '../hours';
+import { createRangeListSchema, minuteRangeSchema } from './hours';
 import { reportRule } from '../validation';
 
 /** The hours of one date, in place of those of its weekday. */

@@ -5,7 +5,7 @@ import {
   pressControl,
   pressMenuAction,
 } from '../../support/app';
-import { openClass } from '../../support/classes';
+import { openClass } from '../../support/features/classes';
 import { expect, test } from '../../support/fixtures';
 import { createUnbookedShop } from '../../support/shops';
 

@@ -1,6 +1,9 @@
 import { getVisibleText, pressControl } from '../../support/app';
-import { createBookableShop, CUSTOMER } from '../../support/bookable-shop';
-import { openCover } from '../../support/cover';
+import {
+  createBookableShop,
+  CUSTOMER,
+} from '../../support/features/bookable-shop';
+import { openCover } from '../../support/features/cover';
 import { waitForEmail } from '../../support/emails';
 import { expect, test } from '../../support/fixtures';
 

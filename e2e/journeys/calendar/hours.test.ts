@@ -1,7 +1,7 @@
 import { getVisibleText, launchApp, pressControl } from '../../support/app';
-import { createBookableShop } from '../../support/bookable-shop';
+import { createBookableShop } from '../../support/features/bookable-shop';
 import { expect, test } from '../../support/fixtures';
-import { pickTime, pressCalendarAction } from '../../support/hours';
+import { pickTime, pressCalendarAction } from '../../support/features/hours';
 import { getOption } from '../../support/site/booking';
 
 async function pickSunday(page) {

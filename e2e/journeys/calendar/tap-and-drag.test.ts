@@ -8,7 +8,7 @@ import {
   HOUR_HEIGHT,
   liftBlock,
   swipeFrom,
-} from '../../support/timeline';
+} from '../../support/features/timeline';
 
 const COLUMN_WIDTH = 104;
 const NORA_BLOCK = /^Nora Whitfield/;

@@ -1,7 +1,7 @@
 import { launchApp, pressControl } from '../../support/app';
 import { expect, test } from '../../support/fixtures';
 import { createUnbookedShop } from '../../support/shops';
-import { getBlock } from '../../support/timeline';
+import { getBlock } from '../../support/features/timeline';
 
 /** Runs in the page. */
 function countTaps() {

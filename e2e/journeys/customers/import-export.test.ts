@@ -11,7 +11,7 @@ import {
   createCsvFile,
   getSamplePath,
   openImport,
-} from '../../support/import-export';
+} from '../../support/features/import-export';
 import { createEmptyShop, createUnbookedShop } from '../../support/shops';
 
 test('an owner imports a workbook of customers and exports them again', async ({

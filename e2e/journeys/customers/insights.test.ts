@@ -1,12 +1,12 @@
 import { getVisibleText, pressControl } from '../../support/app';
-import { getBookingRow } from '../../support/bookings';
+import { getBookingRow } from '../../support/features/bookings';
 import { expect, test } from '../../support/fixtures';
 import {
   createAlwaysOpenShop,
   createHourlyService,
   createPastBooking,
   openInsights,
-} from '../../support/insights';
+} from '../../support/features/insights';
 
 async function openWithBookings(page, backend, bookings) {
   const account = await createAlwaysOpenShop(backend);

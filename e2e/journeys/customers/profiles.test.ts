@@ -6,7 +6,7 @@ import {
 import {
   pressProfileAction,
   searchCustomers,
-} from '../../support/customer-profiles';
+} from '../../support/features/customer-profiles';
 import { expect, test } from '../../support/fixtures';
 import { createEmptyShop } from '../../support/shops';
 

@@ -1,6 +1,6 @@
-import { CUSTOMER } from '../../support/bookable-shop';
+import { CUSTOMER } from '../../support/features/bookable-shop';
 import { expect, test } from '../../support/fixtures';
-import { addSamplePhotos } from '../../support/photos';
+import { addSamplePhotos } from '../../support/features/photos';
 import {
   ACCESS_CODE,
   deactivateAccessCodes,

@@ -1,4 +1,4 @@
-import { createBookableShop } from '../../support/bookable-shop';
+import { createBookableShop } from '../../support/features/bookable-shop';
 import { expect, test } from '../../support/fixtures';
 import { failRequests } from '../../support/network';
 import { getOption } from '../../support/site/booking';

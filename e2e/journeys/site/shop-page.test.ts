@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import { expect, test } from '../../support/fixtures';
 import { failRequests } from '../../support/network';
-import { createCustomerReview } from '../../support/reviews';
+import { createCustomerReview } from '../../support/features/reviews';
 import {
   PUBLIC_SHOP_PATH,
   publishMinimalShop,

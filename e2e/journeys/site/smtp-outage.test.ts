@@ -1,4 +1,7 @@
-import { createBookableShop, CUSTOMER } from '../../support/bookable-shop';
+import {
+  createBookableShop,
+  CUSTOMER,
+} from '../../support/features/bookable-shop';
 import { expect, test } from '../../support/fixtures';
 import { fillDetails, getSubmitButton } from '../../support/site/booking';
 

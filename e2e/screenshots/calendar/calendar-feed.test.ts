@@ -3,7 +3,7 @@ import { captureCrowdedScreen, captureScreen } from '../../support/capture';
 import { expect, test } from '../../support/fixtures';
 import { failRequests, stallRequests } from '../../support/network';
 import { createEmptyShop } from '../../support/shops';
-import { openMyProfile } from '../../support/staff';
+import { openMyProfile } from '../../support/features/staff';
 
 const SCREEN = 'calendar-feed';
 const FEED_PATH = /\/calendar-feed$/;

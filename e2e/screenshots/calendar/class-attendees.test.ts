@@ -7,7 +7,11 @@ import {
   pressMenuAction,
 } from '../../support/app';
 import { captureCrowdedScreen, captureScreen } from '../../support/capture';
-import { bookClass, CLASS_ATTENDEES, openClass } from '../../support/classes';
+import {
+  bookClass,
+  CLASS_ATTENDEES,
+  openClass,
+} from '../../support/features/classes';
 import { expect, test } from '../../support/fixtures';
 import { failRequests } from '../../support/network';
 import { createCrowdedShop, createUnbookedShop } from '../../support/shops';

@@ -1,7 +1,7 @@
 import { getVisibleText, launchApp, pressControl } from '../../support/app';
-import { createBookableShop } from '../../support/bookable-shop';
+import { createBookableShop } from '../../support/features/bookable-shop';
 import { captureCrowdedScreen, captureScreen } from '../../support/capture';
-import { openCover } from '../../support/cover';
+import { openCover } from '../../support/features/cover';
 import { expect, test } from '../../support/fixtures';
 import { failRequests, stallRequests } from '../../support/network';
 import { createCrowdedShop, createUnbookedShop } from '../../support/shops';

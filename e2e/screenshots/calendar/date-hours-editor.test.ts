@@ -7,10 +7,10 @@ import {
 } from '../../support/app';
 import { captureCrowdedScreen, captureScreen } from '../../support/capture';
 import { expect, test } from '../../support/fixtures';
-import { pickTime, pressCalendarAction } from '../../support/hours';
+import { pickTime, pressCalendarAction } from '../../support/features/hours';
 import { failRequests, stallRequests } from '../../support/network';
 import { createCrowdedShop, createUnbookedShop } from '../../support/shops';
-import { openMyProfile } from '../../support/staff';
+import { openMyProfile } from '../../support/features/staff';
 
 const SCREEN = 'date-hours-editor';
 

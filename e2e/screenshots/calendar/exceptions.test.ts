@@ -8,7 +8,11 @@ import {
 import { captureCrowdedScreen, captureScreen } from '../../support/capture';
 import { expect, test } from '../../support/fixtures';
 import { createCrowdedShop, createSeededShop } from '../../support/shops';
-import { dragBlock, getBlock, HOUR_HEIGHT } from '../../support/timeline';
+import {
+  dragBlock,
+  getBlock,
+  HOUR_HEIGHT,
+} from '../../support/features/timeline';
 
 async function captureWithText(page, text, screen, state) {
   await expect(getVisibleText(page, text)).toBeVisible();

@@ -1,10 +1,10 @@
 import { getBookingPath } from '@dayline/core';
 import { getVisibleText, pressControl } from '../../support/app';
 import { signIn } from '../../support/backend';
-import { CUSTOMER } from '../../support/bookable-shop';
+import { CUSTOMER } from '../../support/features/bookable-shop';
 import { captureCrowdedScreen, captureScreen } from '../../support/capture';
 import { test } from '../../support/fixtures';
-import { openPreview } from '../../support/reviews';
+import { openPreview } from '../../support/features/reviews';
 import { createLongName } from '../../support/shops';
 import { getOption } from '../../support/site/booking';
 import { captureSitePage, openSiteAs } from '../../support/site/pages';

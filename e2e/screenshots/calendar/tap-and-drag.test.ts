@@ -16,7 +16,7 @@ import {
   getBlock,
   getDraggedBlock,
   HOUR_HEIGHT,
-} from '../../support/timeline';
+} from '../../support/features/timeline';
 
 /** Taps `offsetY` below the top of `block`. */
 async function tapBelow(page, block, offsetY) {

@@ -8,7 +8,7 @@ import {
 } from '../../support/app';
 import { captureCrowdedScreen, captureScreen } from '../../support/capture';
 import { expect, test } from '../../support/fixtures';
-import { pickTime, pressCalendarAction } from '../../support/hours';
+import { pickTime, pressCalendarAction } from '../../support/features/hours';
 import { failRequests, stallRequests } from '../../support/network';
 import {
   createCrowdedShop,

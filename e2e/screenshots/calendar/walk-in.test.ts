@@ -13,7 +13,7 @@ import {
   createSeededShop,
   createUnbookedShop,
 } from '../../support/shops';
-import { getBlock } from '../../support/timeline';
+import { getBlock } from '../../support/features/timeline';
 
 const SCREEN = 'walk-in';
 

@@ -5,11 +5,14 @@ import {
   launchApp,
   pressControl,
 } from '../../support/app';
-import { getBookingRow, openBookings } from '../../support/bookings';
+import { getBookingRow, openBookings } from '../../support/features/bookings';
 import { captureCrowdedScreen, captureScreen } from '../../support/capture';
 import { expect, test } from '../../support/fixtures';
 import { failRequests, stallRequests } from '../../support/network';
-import { createCustomerReview, openReviews } from '../../support/reviews';
+import {
+  createCustomerReview,
+  openReviews,
+} from '../../support/features/reviews';
 import {
   createCrowdedShop,
   createLongName,

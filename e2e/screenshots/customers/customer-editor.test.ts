@@ -5,7 +5,7 @@ import {
   pressControl,
 } from '../../support/app';
 import { captureCrowdedScreen, captureScreen } from '../../support/capture';
-import { navigateToProfile } from '../../support/customer-profiles';
+import { navigateToProfile } from '../../support/features/customer-profiles';
 import { expect, test } from '../../support/fixtures';
 import { failRequests, stallRequests } from '../../support/network';
 import { createEmptyShop, createLongName } from '../../support/shops';

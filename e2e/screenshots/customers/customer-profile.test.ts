@@ -13,7 +13,7 @@ import {
   navigateToProfile,
   openProfile,
   pressProfileAction,
-} from '../../support/customer-profiles';
+} from '../../support/features/customer-profiles';
 import { expect, test } from '../../support/fixtures';
 import { failRequests, stallRequests } from '../../support/network';
 import {

@@ -4,7 +4,7 @@ import {
   openProfile,
   pressProfileAction,
   searchCustomers,
-} from '../../support/customer-profiles';
+} from '../../support/features/customer-profiles';
 import { expect, test } from '../../support/fixtures';
 import { failRequests } from '../../support/network';
 import { createSeededShop } from '../../support/shops';

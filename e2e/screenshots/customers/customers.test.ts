@@ -7,7 +7,7 @@ import { captureCrowdedScreen, captureScreen } from '../../support/capture';
 import {
   getCustomerRow,
   searchCustomers,
-} from '../../support/customer-profiles';
+} from '../../support/features/customer-profiles';
 import { expect, test } from '../../support/fixtures';
 import { failRequests, stallRequests } from '../../support/network';
 import {

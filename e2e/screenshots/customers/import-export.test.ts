@@ -8,7 +8,7 @@ import {
   getSamplePath,
   openImport,
   openImportAndExport,
-} from '../../support/import-export';
+} from '../../support/features/import-export';
 import {
   dropNextResponse,
   failRequests,

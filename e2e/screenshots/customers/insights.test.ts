@@ -7,7 +7,7 @@ import {
   createHourlyService,
   createPastBooking,
   openInsights,
-} from '../../support/insights';
+} from '../../support/features/insights';
 import { failRequests, stallRequests } from '../../support/network';
 import { createEmptyShop, createEstablishedShop } from '../../support/shops';
 

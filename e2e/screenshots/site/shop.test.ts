@@ -1,7 +1,7 @@
 import { expect, test } from '../../support/fixtures';
 import { failRequests, stallRequests } from '../../support/network';
-import { addSamplePhotos } from '../../support/photos';
-import { createCustomerReview } from '../../support/reviews';
+import { addSamplePhotos } from '../../support/features/photos';
+import { createCustomerReview } from '../../support/features/reviews';
 import {
   ACCESS_CODE,
   deactivateAccessCodes,

@@ -13,7 +13,7 @@ import {
   createBookableShop,
   CUSTOMER,
   type BookableShop,
-} from '../bookable-shop';
+} from '../features/bookable-shop';
 import { test as baseTest } from '../fixtures';
 import { createLongName } from '../shops';
 import { openSiteAs } from './pages';

@@ -5,8 +5,8 @@ import type { Locator, Page } from '@playwright/test';
 import { WebSocket } from 'ws';
 import { fillField, pressControl } from '../app';
 import type { Backend } from '../backend';
-import { findConversation, sendMessages } from '../chat';
-import { renderSamplePhotos } from '../photo-library';
+import { findConversation, sendMessages } from '../features/chat';
+import { renderSamplePhotos } from '../features/photo-library';
 import type { ShopAccount } from '../shops';
 
 export function getConversation(page: Page): Locator {

@@ -2,13 +2,14 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import type { Account } from '../backend';
-import { SCREENSHOT_DIRECTORY, waitForPaint } from '../capture';
+import { waitForPaint } from '../capture';
+import { writeScreenshot } from '../write-screenshot';
 
 /** The last is the fixture's default, so a capture leaves the page as it found it. */
 const VARIANTS = [
-  { width: 1280, height: 800, colorScheme: 'light' },
-  { width: 390, height: 844, colorScheme: 'dark' },
-  { width: 390, height: 844, colorScheme: 'light' },
+  { width: 1280, height: 800, colorScheme: 'light', suffix: '-wide' },
+  { width: 390, height: 844, colorScheme: 'dark', suffix: '' },
+  { width: 390, height: 844, colorScheme: 'light', suffix: '' },
 ] as const;
 
 /** Opens `path` in the session of `account`. */
@@ -38,8 +39,8 @@ export async function expectNoAxeViolations(page: Page): Promise<void> {
 }
 
 /**
- * Writes `screenshots/site-<pageName>--<state>--<width>-<scheme>.png` and checks
- * each with axe. Wait for the state before calling it.
+ * Captures `site-<pageName>` on a phone, and on a desktop as `<state>-wide`, and
+ * checks each with axe. Wait for the state before calling it.
  */
 export async function captureSitePage(
   page: Page,
@@ -47,16 +48,18 @@ export async function captureSitePage(
   state: string,
   { fullPage } = { fullPage: false },
 ): Promise<void> {
-  for (const { width, height, colorScheme } of VARIANTS) {
+  for (const { width, height, colorScheme, suffix } of VARIANTS) {
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
     if (fullPage) await fitViewportToPage(page, width);
     await waitForPaint(page);
     await page.waitForFunction(areVisibleImagesLoaded);
-    await page.screenshot({
-      path: `${SCREENSHOT_DIRECTORY}/site-${pageName}--${state}--${width}-${colorScheme}.png`,
-      animations: 'disabled',
-    });
+    await writeScreenshot(
+      page,
+      `site-${pageName}`,
+      state + suffix,
+      colorScheme,
+    );
     await expectNoAxeViolations(page);
     await page.setViewportSize({ width, height });
   }

@@ -2,7 +2,7 @@
 import { getShopPath, listWeekdays } from '@dayline/core';
 import type { Page } from '@playwright/test';
 import type { Backend } from '../backend';
-import { addSamplePhotos } from '../photos';
+import { addSamplePhotos } from '../features/photos';
 import { createEmptyShop, type ShopAccount } from '../shops';
 
 export const PUBLIC_SHOP_PATH = '/book/juniper-studio';

@@ -1,5 +1,8 @@
 import type { Backend } from '../backend';
-import { createBookableShop, type BookableShop } from '../bookable-shop';
+import {
+  createBookableShop,
+  type BookableShop,
+} from '../features/bookable-shop';
 
 export interface TimetabledShop extends BookableShop {
   mayaId: string;

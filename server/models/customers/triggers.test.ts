@@ -1,14 +1,14 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { postStatus } from '../../test/bookings';
+import { postStatus } from '../../test/fixtures/bookings';
 import { readItems } from '../../test/client';
 import {
   createProfile,
   getProfile,
   insertProfileBookings,
-} from '../../test/customers';
+} from '../../test/fixtures/customers';
 import { queueAtLock } from '../../test/shop-lock';
-import { createShop } from '../../test/shops';
+import { createShop } from '../../test/fixtures/shops';
 import { executeSql } from '../../test/test-server';
 import { toInstant, YESTERDAY } from '../../test/time';
 

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { readBody } from '../../test/client';
 import { postImport } from '../../test/imports/files';
-import { createShop } from '../../test/shops';
+import { createShop } from '../../test/fixtures/shops';
 import { dependencies } from '../../test/test-server';
 
 it("adds a shop to the planner's statistics after a large import", async () => {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { createReview, createVisit } from '../../test/reviews';
-import { createShop } from '../../test/shops';
+import { createReview, createVisit } from '../../test/fixtures/reviews';
+import { createShop } from '../../test/fixtures/shops';
 import { executeSql } from '../../test/test-server';
 
 const GROUP_COLUMNS = 'shop_id, rating, hidden, has_reply';

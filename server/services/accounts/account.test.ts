@@ -1,8 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
-import { createBooking, createPendingBooking } from '../../test/bookings';
+import { signIn } from '../../test/fixtures/accounts';
+import {
+  createBooking,
+  createPendingBooking,
+} from '../../test/fixtures/bookings';
 import { createClient, readBody, readItems } from '../../test/client';
-import { addMember, createShop, SHOP_PROFILE } from '../../test/shops';
+import { addMember, createShop, SHOP_PROFILE } from '../../test/fixtures/shops';
 import { setClock } from '../../test/test-server';
 import { toInstant } from '../../test/time';
 

@@ -1,7 +1,12 @@
 import { MS_PER_MINUTE } from '@dayline/core';
 import { describe, expect, it, vi } from 'vitest';
 import { RecipientRejectedError } from '../../adapters/mailer';
-import { postCode, postVerify, requestCode, signIn } from '../../test/accounts';
+import {
+  postCode,
+  postVerify,
+  requestCode,
+  signIn,
+} from '../../test/fixtures/accounts';
 import { countStatuses, sendInParallel } from '../../test/client';
 import {
   advanceClock,

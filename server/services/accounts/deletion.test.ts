@@ -1,19 +1,19 @@
 import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { postVerify, requestCode, signIn } from '../../test/accounts';
+import { postVerify, requestCode, signIn } from '../../test/fixtures/accounts';
 import {
   createBooking,
   createPendingBooking,
   getBooking,
   postBooking,
-} from '../../test/bookings';
+} from '../../test/fixtures/bookings';
 import { countStatuses, readBody, sendInParallel } from '../../test/client';
 import {
   queueAtLock,
   queueAtShopLock,
   runDuringLockWait,
 } from '../../test/shop-lock';
-import { createShop, SHOP_PROFILE } from '../../test/shops';
+import { createShop, SHOP_PROFILE } from '../../test/fixtures/shops';
 import {
   createInvite,
   deleteMembership,
@@ -22,7 +22,7 @@ import {
   listRoles,
   postRedeem,
   redeemAsNewUser,
-} from '../../test/team';
+} from '../../test/fixtures/team';
 import { dumpDatabase, setClock } from '../../test/test-server';
 import { toInstant } from '../../test/time';
 

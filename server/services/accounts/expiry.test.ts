@@ -1,6 +1,6 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '@dayline/core';
 import { describe, expect, it } from 'vitest';
-import { requestCode, signIn } from '../../test/accounts';
+import { requestCode, signIn } from '../../test/fixtures/accounts';
 import { advanceClock, dependencies, executeSql } from '../../test/test-server';
 import { removeExpiredCredentials } from './expiry';
 

@@ -4,13 +4,13 @@ import {
   createBooking,
   createBookings,
   postBooking,
-} from '../../test/bookings';
+} from '../../test/fixtures/bookings';
 import {
   createDayOff,
   createShop,
   createStaffMember,
   suspendShop,
-} from '../../test/shops';
+} from '../../test/fixtures/shops';
 import { setClock } from '../../test/test-server';
 import { NOW, TODAY, toInstant, YESTERDAY } from '../../test/time';
 

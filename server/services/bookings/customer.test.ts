@@ -1,7 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
-import { createBooking, createPendingBooking } from '../../test/bookings';
-import { createShop } from '../../test/shops';
+import { signIn } from '../../test/fixtures/accounts';
+import {
+  createBooking,
+  createPendingBooking,
+} from '../../test/fixtures/bookings';
+import { createShop } from '../../test/fixtures/shops';
 
 const customerEmail = 'ava@example.com';
 

@@ -1,18 +1,18 @@
 import { describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
+import { signIn } from '../../test/fixtures/accounts';
 import {
   createBooking,
   getBooking,
   postBooking,
   postReschedule,
-} from '../../test/bookings';
+} from '../../test/fixtures/bookings';
 import { readBody, readIds } from '../../test/client';
 import {
   bookAsNewCustomer,
   postCustomerBooking,
-} from '../../test/customer-bookings';
-import { createPublishedShop } from '../../test/public-page';
-import { createTimeBlock } from '../../test/schedules';
+} from '../../test/fixtures/customer-bookings';
+import { createPublishedShop } from '../../test/fixtures/public-page';
+import { createTimeBlock } from '../../test/fixtures/schedules';
 import {
   addMember,
   createDayOff,
@@ -21,7 +21,7 @@ import {
   createStaffMember,
   createWeek,
   setHours,
-} from '../../test/shops';
+} from '../../test/fixtures/shops';
 import { TODAY, toInstant, YESTERDAY } from '../../test/time';
 
 function overrideAt(time, date?) {

@@ -4,7 +4,7 @@ import {
   createBooking,
   createBookings,
   createPendingBooking,
-} from '../../test/bookings';
+} from '../../test/fixtures/bookings';
 import { readBody, readIds } from '../../test/client';
 import {
   createService,
@@ -12,7 +12,7 @@ import {
   createStaffMember,
   createWeek,
   setHours,
-} from '../../test/shops';
+} from '../../test/fixtures/shops';
 import { setClock } from '../../test/test-server';
 import { TODAY, toInstant, TOMORROW } from '../../test/time';
 

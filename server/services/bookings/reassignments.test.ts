@@ -6,9 +6,12 @@ import {
   createPendingBooking,
   getBooking,
   postBooking,
-} from '../../test/bookings';
+} from '../../test/fixtures/bookings';
 import { readBody, readItems } from '../../test/client';
-import { getProposal, postReassignment } from '../../test/reassignments';
+import {
+  getProposal,
+  postReassignment,
+} from '../../test/fixtures/reassignments';
 import { queueAtShopLock } from '../../test/shop-lock';
 import {
   addMember,
@@ -16,7 +19,7 @@ import {
   createShop,
   createStaffMember,
   suspendShop,
-} from '../../test/shops';
+} from '../../test/fixtures/shops';
 import { expectNoChange } from '../../test/stored-state';
 import { executeSql } from '../../test/test-server';
 import { toInstant, TODAY, YESTERDAY } from '../../test/time';

@@ -5,13 +5,13 @@ import {
   createPendingBooking,
   getBooking,
   postReschedule,
-} from '../../test/bookings';
+} from '../../test/fixtures/bookings';
 import {
   createService,
   createShop,
   createStaffMember,
   suspendShop,
-} from '../../test/shops';
+} from '../../test/fixtures/shops';
 import { setClock } from '../../test/test-server';
 import { toInstant, YESTERDAY } from '../../test/time';
 

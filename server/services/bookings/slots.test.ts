@@ -6,7 +6,7 @@ import {
   getSlots,
   listSlotTimes,
   postBooking,
-} from '../../test/bookings';
+} from '../../test/fixtures/bookings';
 import { readBody } from '../../test/client';
 import {
   createDayOff,
@@ -15,7 +15,7 @@ import {
   createStaffMember,
   createWeek,
   setHours,
-} from '../../test/shops';
+} from '../../test/fixtures/shops';
 import { executeSql, setClock } from '../../test/test-server';
 import { TODAY, toInstant, TOMORROW } from '../../test/time';
 

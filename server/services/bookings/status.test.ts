@@ -5,9 +5,9 @@ import {
   createPendingBooking,
   getBooking,
   postStatus,
-} from '../../test/bookings';
+} from '../../test/fixtures/bookings';
 import { createClient } from '../../test/client';
-import { createShop, suspendShop } from '../../test/shops';
+import { createShop, suspendShop } from '../../test/fixtures/shops';
 import { setClock } from '../../test/test-server';
 
 describe('changing the status', () => {

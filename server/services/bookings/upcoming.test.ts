@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { cancelBooking, createBooking, getBooking } from '../../test/bookings';
+import {
+  cancelBooking,
+  createBooking,
+  getBooking,
+} from '../../test/fixtures/bookings';
 import { readIds, readItems } from '../../test/client';
 import {
   createDayOff,
@@ -7,7 +11,7 @@ import {
   createStaffMember,
   createWeek,
   setHours,
-} from '../../test/shops';
+} from '../../test/fixtures/shops';
 import { setClock } from '../../test/test-server';
 import { toInstant } from '../../test/time';
 

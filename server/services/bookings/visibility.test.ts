@@ -5,9 +5,9 @@ import {
   listSlotTimes,
   postBooking,
   postReschedule,
-} from '../../test/bookings';
+} from '../../test/fixtures/bookings';
 import { readIds } from '../../test/client';
-import { addMember, createDayOff, createShop } from '../../test/shops';
+import { addMember, createDayOff, createShop } from '../../test/fixtures/shops';
 import { executeSql } from '../../test/test-server';
 import { toInstant } from '../../test/time';
 

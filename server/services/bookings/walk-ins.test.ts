@@ -1,22 +1,26 @@
 import { describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
+import { signIn } from '../../test/fixtures/accounts';
 import {
   createBooking,
   getBooking,
   postBooking,
   postStatus,
-} from '../../test/bookings';
+} from '../../test/fixtures/bookings';
 import { readBody, readIds } from '../../test/client';
-import { postCustomerBooking } from '../../test/customer-bookings';
-import { createProfile, getProfile, listProfiles } from '../../test/customers';
+import { postCustomerBooking } from '../../test/fixtures/customer-bookings';
+import {
+  createProfile,
+  getProfile,
+  listProfiles,
+} from '../../test/fixtures/customers';
 import {
   importFile,
   importRows,
   listBookings,
 } from '../../test/imports/bookings/requests';
-import { runJobs } from '../../test/notifications';
-import { createPublishedShop } from '../../test/public-page';
-import { addMember, createShop } from '../../test/shops';
+import { runJobs } from '../../test/fixtures/notifications';
+import { createPublishedShop } from '../../test/fixtures/public-page';
+import { addMember, createShop } from '../../test/fixtures/shops';
 import { toInstant, YESTERDAY } from '../../test/time';
 
 function createWalkIn(shop, fields = {}) {

@@ -5,14 +5,14 @@ import {
   createBooking,
   createPendingBooking,
   postReschedule,
-} from '../../test/bookings';
+} from '../../test/fixtures/bookings';
 import { parseCalendar } from '../../test/calendar';
-import { createFeedPath } from '../../test/calendar-feed';
+import { createFeedPath } from '../../test/fixtures/calendar-feed';
 import { createClient, readBody } from '../../test/client';
-import { editService } from '../../test/customer-bookings';
-import { createTimeBlock } from '../../test/schedules';
-import { addMember, createShop } from '../../test/shops';
-import { joinShop } from '../../test/team';
+import { editService } from '../../test/fixtures/customer-bookings';
+import { createTimeBlock } from '../../test/fixtures/schedules';
+import { addMember, createShop } from '../../test/fixtures/shops';
+import { joinShop } from '../../test/fixtures/team';
 import { advanceClock, executeSql } from '../../test/test-server';
 import { NOW, toInstant } from '../../test/time';
 

@@ -5,16 +5,16 @@ import {
   createPendingBooking,
   getBooking,
   postBooking,
-} from '../../test/bookings';
+} from '../../test/fixtures/bookings';
 import { readIds, readItems } from '../../test/client';
-import { createPhoto } from '../../test/photos';
+import { createPhoto } from '../../test/fixtures/photos';
 import {
   createEmptyShop,
   createService,
   createShop,
   createStaffMember,
   SERVICE_FIELDS,
-} from '../../test/shops';
+} from '../../test/fixtures/shops';
 import { listPhotoFiles, setClock } from '../../test/test-server';
 import { toInstant } from '../../test/time';
 

@@ -1,7 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { createBooking, getBooking, postBooking } from '../../test/bookings';
+import {
+  createBooking,
+  getBooking,
+  postBooking,
+} from '../../test/fixtures/bookings';
 import { createClient, readIds, readItems } from '../../test/client';
-import { createPhoto } from '../../test/photos';
+import { createPhoto } from '../../test/fixtures/photos';
 import {
   addMember,
   createDayOff,
@@ -9,7 +13,7 @@ import {
   createStaffMember,
   createWeek,
   setHours,
-} from '../../test/shops';
+} from '../../test/fixtures/shops';
 import { listPhotoFiles, setClock } from '../../test/test-server';
 
 describe('creating a staff member', () => {

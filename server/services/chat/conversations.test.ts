@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { postReschedule } from '../../test/bookings';
+import { postReschedule } from '../../test/fixtures/bookings';
 import {
   closeConversation,
   createConversation,
@@ -7,10 +7,10 @@ import {
   markRead,
   sendMessage,
   sendMessages,
-} from '../../test/chat';
+} from '../../test/fixtures/chat';
 import { readBody, readIds, readItems } from '../../test/client';
 import { readPageIds } from '../../test/paging';
-import { addMember, createShop } from '../../test/shops';
+import { addMember, createShop } from '../../test/fixtures/shops';
 import { advanceClock } from '../../test/test-server';
 import { NOW } from '../../test/time';
 

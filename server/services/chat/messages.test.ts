@@ -1,5 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createConversation, getMessages, sendMessages } from '../../test/chat';
+import {
+  createConversation,
+  getMessages,
+  sendMessages,
+} from '../../test/fixtures/chat';
 import { readBody, readIds } from '../../test/client';
 import { readPageIds } from '../../test/paging';
 

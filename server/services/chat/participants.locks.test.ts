@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { acquireConversationLock } from '../../models/chat/conversation-state';
-import { cancelBooking, postReschedule } from '../../test/bookings';
+import { cancelBooking, postReschedule } from '../../test/fixtures/bookings';
 import {
   createConversation,
   listMessages,
   patchCustomerEmail,
-} from '../../test/chat';
+} from '../../test/fixtures/chat';
 import { queueAtLock } from '../../test/shop-lock';
-import { addMember } from '../../test/shops';
+import { addMember } from '../../test/fixtures/shops';
 import { dependencies } from '../../test/test-server';
 import { sendMessage } from './send';
 

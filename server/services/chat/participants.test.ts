@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
-import { postReschedule } from '../../test/bookings';
+import { signIn } from '../../test/fixtures/accounts';
+import { postReschedule } from '../../test/fixtures/bookings';
 import {
   createConversation,
   createMessagePhoto,
@@ -10,12 +10,12 @@ import {
   postMessagePhoto,
   sendMessage,
   sendOnSocket,
-} from '../../test/chat';
+} from '../../test/fixtures/chat';
 import { readBody } from '../../test/client';
-import { getPhotoFile } from '../../test/photos';
-import { addMember, createShop } from '../../test/shops';
+import { getPhotoFile } from '../../test/fixtures/photos';
+import { addMember, createShop } from '../../test/fixtures/shops';
 import { listReceivedData, openSocket } from '../../test/socket';
-import { deleteMembership, patchRole } from '../../test/team';
+import { deleteMembership, patchRole } from '../../test/fixtures/team';
 import { NOW } from '../../test/time';
 
 const ALL_ACTIONS = ['list', 'download', 'upload', 'send', 'receive'];

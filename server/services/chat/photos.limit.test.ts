@@ -4,7 +4,7 @@ import {
   createConversation,
   createMessagePhoto,
   postMessagePhoto,
-} from '../../test/chat';
+} from '../../test/fixtures/chat';
 import { countStatuses, sendInParallel } from '../../test/client';
 import {
   advanceClock,

@@ -1,8 +1,8 @@
 import { messagePhotoSchema, PHOTO_LIMITS } from '@dayline/core';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
-import { cancelBooking } from '../../test/bookings';
+import { signIn } from '../../test/fixtures/accounts';
+import { cancelBooking } from '../../test/fixtures/bookings';
 import {
   closeConversation,
   createConversation,
@@ -10,17 +10,17 @@ import {
   listMessages,
   postMessagePhoto,
   sendMessage,
-} from '../../test/chat';
+} from '../../test/fixtures/chat';
 import {
   countStatuses,
   readBody,
   readItems,
   sendInParallel,
 } from '../../test/client';
-import { createImage } from '../../test/images';
-import { getPhotoFile, postPhoto } from '../../test/photos';
+import { createImage } from '../../test/fixtures/images';
+import { getPhotoFile, postPhoto } from '../../test/fixtures/photos';
 import { queueAtShopLock } from '../../test/shop-lock';
-import { createShopClient } from '../../test/shops';
+import { createShopClient } from '../../test/fixtures/shops';
 import { listPhotoFiles } from '../../test/test-server';
 
 describe('POST /photos with kind message', () => {

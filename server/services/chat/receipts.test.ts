@@ -6,9 +6,9 @@ import {
   markRead,
   sendMessage,
   sendMessages,
-} from '../../test/chat';
+} from '../../test/fixtures/chat';
 import { readBody } from '../../test/client';
-import { addMember } from '../../test/shops';
+import { addMember } from '../../test/fixtures/shops';
 import { openSocket } from '../../test/socket';
 import { executeSql } from '../../test/test-server';
 import { NOW, toInstant } from '../../test/time';

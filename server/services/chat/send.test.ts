@@ -6,9 +6,9 @@ import {
   listMessages,
   sendMessage,
   sendMessages,
-} from '../../test/chat';
+} from '../../test/fixtures/chat';
 import { readBody, sendInParallel } from '../../test/client';
-import { createShop, suspendShop } from '../../test/shops';
+import { createShop, suspendShop } from '../../test/fixtures/shops';
 import { listReceivedData, openSocket } from '../../test/socket';
 import { advanceClock, dumpDatabase } from '../../test/test-server';
 import { NOW } from '../../test/time';

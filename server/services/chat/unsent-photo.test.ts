@@ -5,9 +5,9 @@ import {
   createMessagePhoto,
   postMessagePhoto,
   sendMessage,
-} from '../../test/chat';
-import { listJobs, runJobs } from '../../test/notifications';
-import { getPhotoFile } from '../../test/photos';
+} from '../../test/fixtures/chat';
+import { listJobs, runJobs } from '../../test/fixtures/notifications';
+import { getPhotoFile } from '../../test/fixtures/photos';
 import { listPhotoFiles } from '../../test/test-server';
 
 describe('a chat image that no message shows', () => {

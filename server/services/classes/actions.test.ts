@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
+import { signIn } from '../../test/fixtures/accounts';
 import {
   cancelBooking,
   createBooking,
@@ -9,16 +9,20 @@ import {
   listSlotTimes,
   postBooking,
   postStatus,
-} from '../../test/bookings';
-import { createConversation, listMessages, sendMessage } from '../../test/chat';
+} from '../../test/fixtures/bookings';
+import {
+  createConversation,
+  listMessages,
+  sendMessage,
+} from '../../test/fixtures/chat';
 import { readBody, readItems, sendInParallel } from '../../test/client';
-import { listAddresses, runJobs } from '../../test/notifications';
+import { listAddresses, runJobs } from '../../test/fixtures/notifications';
 import {
   addMember,
   createService,
   createShop,
   createStaffMember,
-} from '../../test/shops';
+} from '../../test/fixtures/shops';
 import { listReceivedData, openSocket } from '../../test/socket';
 import { expectNoChange } from '../../test/stored-state';
 import { setClock } from '../../test/test-server';

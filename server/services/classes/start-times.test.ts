@@ -1,22 +1,22 @@
 import { getWeekday } from '@dayline/core';
 import { describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
+import { signIn } from '../../test/fixtures/accounts';
 import {
   createBooking,
   getSlots,
   listSlotTimes,
   postBooking,
   readSlotTimes,
-} from '../../test/bookings';
+} from '../../test/fixtures/bookings';
 import { readBody } from '../../test/client';
 import {
   bookAsNewCustomer,
   createCustomerBooking,
   editService,
   postCustomerBooking,
-} from '../../test/customer-bookings';
-import { createPublishedShop } from '../../test/public-page';
-import { createTimeBlock } from '../../test/schedules';
+} from '../../test/fixtures/customer-bookings';
+import { createPublishedShop } from '../../test/fixtures/public-page';
+import { createTimeBlock } from '../../test/fixtures/schedules';
 import {
   createDayOff,
   createShop,
@@ -24,7 +24,7 @@ import {
   createWeek,
   SERVICE_FIELDS,
   setHours,
-} from '../../test/shops';
+} from '../../test/fixtures/shops';
 import { toInstant, TOMORROW } from '../../test/time';
 
 const TOMORROW_DATES = { from: TOMORROW, to: TOMORROW };

@@ -1,25 +1,29 @@
 import { ACCESS_CODE_HEADER, addDays } from '@dayline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
-import { cancelBooking, createBooking, getBooking } from '../../test/bookings';
+import { signIn } from '../../test/fixtures/accounts';
+import {
+  cancelBooking,
+  createBooking,
+  getBooking,
+} from '../../test/fixtures/bookings';
 import { countStatuses, readBody } from '../../test/client';
 import {
   bookAsNewCustomer,
   editService,
   editSettings,
   postCustomerBooking,
-} from '../../test/customer-bookings';
+} from '../../test/fixtures/customer-bookings';
 import {
   ACCESS_CODE,
   createPrivateShop,
   createPublishedShop,
   editAccessCode,
-} from '../../test/public-page';
+} from '../../test/fixtures/public-page';
 import {
   createService,
   createStaffMember,
   suspendShop,
-} from '../../test/shops';
+} from '../../test/fixtures/shops';
 import { setClock } from '../../test/test-server';
 import { TODAY, toInstant, TOMORROW } from '../../test/time';
 

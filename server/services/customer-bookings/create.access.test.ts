@@ -1,16 +1,19 @@
 import { ACCESS_CODE_HEADER } from '@dayline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { deleteUser } from '../../models/accounts/users';
-import { signIn } from '../../test/accounts';
+import { signIn } from '../../test/fixtures/accounts';
 import { countStatuses, readBody, sendInParallel } from '../../test/client';
-import { postCustomerBooking } from '../../test/customer-bookings';
-import { ACCESS_CODE, createPrivateShop } from '../../test/public-page';
+import { postCustomerBooking } from '../../test/fixtures/customer-bookings';
+import {
+  ACCESS_CODE,
+  createPrivateShop,
+} from '../../test/fixtures/public-page';
 import {
   queueAtLock,
   queueAtShopLock,
   runDuringLockWait,
 } from '../../test/shop-lock';
-import { suspendShop } from '../../test/shops';
+import { suspendShop } from '../../test/fixtures/shops';
 import { executeSql } from '../../test/test-server';
 
 let shop;

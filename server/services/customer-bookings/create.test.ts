@@ -1,12 +1,12 @@
 import { addDays } from '@dayline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
+import { signIn } from '../../test/fixtures/accounts';
 import {
   cancelBooking,
   createBooking,
   getBooking,
   postBooking,
-} from '../../test/bookings';
+} from '../../test/fixtures/bookings';
 import {
   countStatuses,
   createClient,
@@ -19,9 +19,9 @@ import {
   editService,
   editSettings,
   postCustomerBooking,
-} from '../../test/customer-bookings';
-import { createPublishedShop } from '../../test/public-page';
-import { addMember, createDayOff, createShop } from '../../test/shops';
+} from '../../test/fixtures/customer-bookings';
+import { createPublishedShop } from '../../test/fixtures/public-page';
+import { addMember, createDayOff, createShop } from '../../test/fixtures/shops';
 import { setClock } from '../../test/test-server';
 import { TODAY, toInstant, TOMORROW, YESTERDAY } from '../../test/time';
 

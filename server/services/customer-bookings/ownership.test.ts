@@ -1,14 +1,14 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { routes } from '../../routes';
-import { signIn } from '../../test/accounts';
-import { getBooking } from '../../test/bookings';
+import { signIn } from '../../test/fixtures/accounts';
+import { getBooking } from '../../test/fixtures/bookings';
 import { readBody, readIds } from '../../test/client';
 import {
   bookAsNewCustomer,
   createLinkedBooking,
   editService,
-} from '../../test/customer-bookings';
-import { createPublishedShop } from '../../test/public-page';
+} from '../../test/fixtures/customer-bookings';
+import { createPublishedShop } from '../../test/fixtures/public-page';
 import { toRouteCases } from '../../test/route-samples';
 import { queueAtShopLock } from '../../test/shop-lock';
 import { toInstant, TOMORROW } from '../../test/time';

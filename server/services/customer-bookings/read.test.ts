@@ -1,7 +1,7 @@
 import { MAX_DATE } from '@dayline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
-import { cancelBooking, createBooking } from '../../test/bookings';
+import { signIn } from '../../test/fixtures/accounts';
+import { cancelBooking, createBooking } from '../../test/fixtures/bookings';
 import {
   readBody,
   readIds,
@@ -12,11 +12,15 @@ import {
   createCustomerBooking,
   createLinkedBooking,
   editService,
-} from '../../test/customer-bookings';
+} from '../../test/fixtures/customer-bookings';
 import { readPageIds } from '../../test/paging';
-import { createPublishedShop } from '../../test/public-page';
-import { createVisit, editReview, postReview } from '../../test/reviews';
-import { createWeek, setHours } from '../../test/shops';
+import { createPublishedShop } from '../../test/fixtures/public-page';
+import {
+  createVisit,
+  editReview,
+  postReview,
+} from '../../test/fixtures/reviews';
+import { createWeek, setHours } from '../../test/fixtures/shops';
 import { executeSql, setClock } from '../../test/test-server';
 import { toInstant } from '../../test/time';
 

@@ -1,14 +1,17 @@
 import { getWeekday } from '@dayline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createBooking, readSlotTimes } from '../../test/bookings';
+import { createBooking, readSlotTimes } from '../../test/fixtures/bookings';
 import { readBody } from '../../test/client';
 import {
   bookAsNewCustomer,
   editService,
   editSettings,
-} from '../../test/customer-bookings';
-import { createPublishedShop, getPublic } from '../../test/public-page';
-import { createDayOff, createStaffMember } from '../../test/shops';
+} from '../../test/fixtures/customer-bookings';
+import {
+  createPublishedShop,
+  getPublic,
+} from '../../test/fixtures/public-page';
+import { createDayOff, createStaffMember } from '../../test/fixtures/shops';
 import { TODAY, toInstant, TOMORROW } from '../../test/time';
 
 const DATES = { from: TOMORROW, to: TOMORROW };

@@ -1,16 +1,20 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
+import { signIn } from '../../test/fixtures/accounts';
 import { readBody } from '../../test/client';
-import { postCustomerBooking } from '../../test/customer-bookings';
+import { postCustomerBooking } from '../../test/fixtures/customer-bookings';
 import {
   AVA,
   BEN,
   bookContact,
   createHighCapacityShop,
   mergeProfiles,
-} from '../../test/customer-links';
-import { createProfile, editProfile, getProfile } from '../../test/customers';
-import { createEmptyShop } from '../../test/shops';
+} from '../../test/fixtures/customer-links';
+import {
+  createProfile,
+  editProfile,
+  getProfile,
+} from '../../test/fixtures/customers';
+import { createEmptyShop } from '../../test/fixtures/shops';
 import { expectNoChange } from '../../test/stored-state';
 import { dumpDatabase } from '../../test/test-server';
 import { toInstant, TOMORROW } from '../../test/time';

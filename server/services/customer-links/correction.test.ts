@@ -6,9 +6,13 @@ import {
   bookContact,
   mergeProfiles,
   toBookingFields,
-} from '../../test/customer-links';
-import { createProfile, editProfile, listProfiles } from '../../test/customers';
-import { createShop } from '../../test/shops';
+} from '../../test/fixtures/customer-links';
+import {
+  createProfile,
+  editProfile,
+  listProfiles,
+} from '../../test/fixtures/customers';
+import { createShop } from '../../test/fixtures/shops';
 
 const MISSPELLED_EMAIL = 'ava@exmaple.com';
 

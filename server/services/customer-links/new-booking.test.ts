@@ -1,23 +1,23 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
-import { createBooking, postBooking } from '../../test/bookings';
+import { signIn } from '../../test/fixtures/accounts';
+import { createBooking, postBooking } from '../../test/fixtures/bookings';
 import { readBody, readIds, readItems } from '../../test/client';
-import { createCustomerBooking } from '../../test/customer-bookings';
+import { createCustomerBooking } from '../../test/fixtures/customer-bookings';
 import {
   AVA,
   BEN,
   bookContact,
   createHighCapacityShop,
   createPastBooking,
-} from '../../test/customer-links';
+} from '../../test/fixtures/customer-links';
 import {
   createProfile,
   editProfile,
   getProfile,
   listProfiles,
-} from '../../test/customers';
-import { runJobs } from '../../test/notifications';
-import { addMember, createEmptyShop } from '../../test/shops';
+} from '../../test/fixtures/customers';
+import { runJobs } from '../../test/fixtures/notifications';
+import { addMember, createEmptyShop } from '../../test/fixtures/shops';
 import { listReceivedData, openSocket } from '../../test/socket';
 import { toInstant, YESTERDAY } from '../../test/time';
 

@@ -1,9 +1,13 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
-import { createBooking, getBooking, postStatus } from '../../test/bookings';
-import { createMessagePhoto, sendMessage } from '../../test/chat';
+import { signIn } from '../../test/fixtures/accounts';
+import {
+  createBooking,
+  getBooking,
+  postStatus,
+} from '../../test/fixtures/bookings';
+import { createMessagePhoto, sendMessage } from '../../test/fixtures/chat';
 import { readBody, readItems } from '../../test/client';
-import { createCustomerBooking } from '../../test/customer-bookings';
+import { createCustomerBooking } from '../../test/fixtures/customer-bookings';
 import {
   AVA,
   BEN,
@@ -12,12 +16,16 @@ import {
   createPastBooking,
   mergeProfiles,
   toBookingFields,
-} from '../../test/customer-links';
-import { createProfile, editProfile, listProfiles } from '../../test/customers';
-import { listJobs, runJobs } from '../../test/notifications';
-import { getPublic } from '../../test/public-page';
-import { editReview, postReview } from '../../test/reviews';
-import { addMember, createShop } from '../../test/shops';
+} from '../../test/fixtures/customer-links';
+import {
+  createProfile,
+  editProfile,
+  listProfiles,
+} from '../../test/fixtures/customers';
+import { listJobs, runJobs } from '../../test/fixtures/notifications';
+import { getPublic } from '../../test/fixtures/public-page';
+import { editReview, postReview } from '../../test/fixtures/reviews';
+import { addMember, createShop } from '../../test/fixtures/shops';
 import {
   listReceivedData,
   openSocket,

@@ -1,6 +1,6 @@
 import { addDays, MS_PER_DAY, MS_PER_MINUTE, toTimestamp } from '@dayline/core';
 import { describe, expect, it } from 'vitest';
-import { postStatus } from '../../test/bookings';
+import { postStatus } from '../../test/fixtures/bookings';
 import { readBody, readItems } from '../../test/client';
 import {
   createProfile,
@@ -9,9 +9,13 @@ import {
   insertProfileBookings,
   listProfileNames,
   listProfiles,
-} from '../../test/customers';
+} from '../../test/fixtures/customers';
 import { readPageIds } from '../../test/paging';
-import { createService, createShop, createStaffMember } from '../../test/shops';
+import {
+  createService,
+  createShop,
+  createStaffMember,
+} from '../../test/fixtures/shops';
 import { advanceClock } from '../../test/test-server';
 import { NOW, TODAY, toInstant } from '../../test/time';
 

@@ -1,10 +1,10 @@
 import { MS_PER_MINUTE } from '@dayline/core';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { LINK_BATCH_SIZE } from '../../models/customers/unlinked';
-import { createBooking } from '../../test/bookings';
-import { AVA, bookContact } from '../../test/customer-links';
-import { createProfile, listProfiles } from '../../test/customers';
-import { createShop } from '../../test/shops';
+import { createBooking } from '../../test/fixtures/bookings';
+import { AVA, bookContact } from '../../test/fixtures/customer-links';
+import { createProfile, listProfiles } from '../../test/fixtures/customers';
+import { createShop } from '../../test/fixtures/shops';
 import { expectNoChange } from '../../test/stored-state';
 import {
   advanceClock,

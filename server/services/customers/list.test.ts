@@ -1,14 +1,14 @@
 import { LENGTH_BOUNDS } from '@dayline/core';
 import { describe, expect, it } from 'vitest';
 import { readBody } from '../../test/client';
-import { mergeProfiles } from '../../test/customer-links';
+import { mergeProfiles } from '../../test/fixtures/customer-links';
 import {
   createProfile,
   editProfile,
   listProfileNames,
-} from '../../test/customers';
+} from '../../test/fixtures/customers';
 import { readPageIds } from '../../test/paging';
-import { createEmptyShop } from '../../test/shops';
+import { createEmptyShop } from '../../test/fixtures/shops';
 
 /** Returns a new shop, and the ids of its profiles in the order of `names`. */
 async function createShopWithProfiles(names) {

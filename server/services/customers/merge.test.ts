@@ -1,6 +1,6 @@
 import { MS_PER_MINUTE } from '@dayline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
+import { signIn } from '../../test/fixtures/accounts';
 import { readIds } from '../../test/client';
 import {
   AVA,
@@ -9,9 +9,13 @@ import {
   createPastBooking,
   mergeProfiles,
   postMerge,
-} from '../../test/customer-links';
-import { createProfile, editProfile, listProfiles } from '../../test/customers';
-import { createEmptyShop, createShop } from '../../test/shops';
+} from '../../test/fixtures/customer-links';
+import {
+  createProfile,
+  editProfile,
+  listProfiles,
+} from '../../test/fixtures/customers';
+import { createEmptyShop, createShop } from '../../test/fixtures/shops';
 import {
   listReceivedData,
   openSocket,

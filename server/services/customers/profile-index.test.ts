@@ -1,7 +1,7 @@
 import { findMatchingContact } from '@dayline/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { AVA, BEN } from '../../test/customer-links';
+import { AVA, BEN } from '../../test/fixtures/customer-links';
 import { NOW } from '../../test/time';
 import { ProfileIndex } from './profile-index';
 

@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { countStatuses, sendInParallel } from '../../test/client';
-import { mergeProfiles } from '../../test/customer-links';
+import { mergeProfiles } from '../../test/fixtures/customer-links';
 import {
   createProfile,
   editProfile,
   patchProfile,
   postProfile,
-} from '../../test/customers';
-import { createEmptyShop } from '../../test/shops';
+} from '../../test/fixtures/customers';
+import { createEmptyShop } from '../../test/fixtures/shops';
 import { expectNoChange } from '../../test/stored-state';
 import { NOW } from '../../test/time';
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { cancelBooking, createBooking } from '../../test/bookings';
+import { cancelBooking, createBooking } from '../../test/fixtures/bookings';
 import { readBody } from '../../test/client';
-import { createShop, createWeek, setHours } from '../../test/shops';
+import { createShop, createWeek, setHours } from '../../test/fixtures/shops';
 import { TODAY, toInstant } from '../../test/time';
 
 async function readLines(shop, query) {

@@ -4,9 +4,9 @@ import {
   createProfile,
   insertProfileBookings,
   listProfiles,
-} from '../../test/customers';
+} from '../../test/fixtures/customers';
 import { postImport } from '../../test/imports/files';
-import { createEmptyShop, createShop } from '../../test/shops';
+import { createEmptyShop, createShop } from '../../test/fixtures/shops';
 import { expectNoChange } from '../../test/stored-state';
 import { toInstant, YESTERDAY } from '../../test/time';
 

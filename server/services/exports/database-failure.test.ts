@@ -3,9 +3,9 @@ import { connect } from 'node:net';
 import { finished } from 'node:stream/promises';
 import { describe, expect, it, vi } from 'vitest';
 import { withTransaction } from '../../models/database';
-import { createProfile } from '../../test/customers';
+import { createProfile } from '../../test/fixtures/customers';
 import { POLL_OPTIONS } from '../../test/shop-lock';
-import { createEmptyShop } from '../../test/shops';
+import { createEmptyShop } from '../../test/fixtures/shops';
 import {
   dependencies,
   executeSql,

@@ -1,8 +1,11 @@
 import { expect, it } from 'vitest';
-import { createBooking, createPendingBooking } from '../../test/bookings';
+import {
+  createBooking,
+  createPendingBooking,
+} from '../../test/fixtures/bookings';
 import { parseCalendarEvent } from '../../test/calendar';
 import { readBody } from '../../test/client';
-import { createShop } from '../../test/shops';
+import { createShop } from '../../test/fixtures/shops';
 import { dependencies } from '../../test/test-server';
 import { toInstant } from '../../test/time';
 import { renderCalendarEvent } from './calendar-event';

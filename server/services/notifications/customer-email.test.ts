@@ -1,22 +1,25 @@
 import { describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
+import { signIn } from '../../test/fixtures/accounts';
 import {
   cancelBooking,
   createBooking,
   postReschedule,
   postStatus,
-} from '../../test/bookings';
+} from '../../test/fixtures/bookings';
 import { readBody } from '../../test/client';
-import { bookAsNewCustomer, editSettings } from '../../test/customer-bookings';
+import {
+  bookAsNewCustomer,
+  editSettings,
+} from '../../test/fixtures/customer-bookings';
 import {
   CUSTOMER_EMAIL,
   findEmailTo,
   listAddresses,
   runJobs,
   runJobsAt,
-} from '../../test/notifications';
-import { createPublishedShop } from '../../test/public-page';
-import { createShop, createStaffMember } from '../../test/shops';
+} from '../../test/fixtures/notifications';
+import { createPublishedShop } from '../../test/fixtures/public-page';
+import { createShop, createStaffMember } from '../../test/fixtures/shops';
 import { setClock } from '../../test/test-server';
 import { toInstant } from '../../test/time';
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
+import { signIn } from '../../test/fixtures/accounts';
 import {
   countStatuses,
   readBody,

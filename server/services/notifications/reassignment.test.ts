@@ -1,9 +1,12 @@
 import { getWeekday } from '@dayline/core';
 import { describe, expect, it } from 'vitest';
-import { createBooking, postReschedule } from '../../test/bookings';
+import { createBooking, postReschedule } from '../../test/fixtures/bookings';
 import { parseCalendarEvent } from '../../test/calendar';
 import { readBody } from '../../test/client';
-import { bookAsNewCustomer, editService } from '../../test/customer-bookings';
+import {
+  bookAsNewCustomer,
+  editService,
+} from '../../test/fixtures/customer-bookings';
 import {
   CUSTOMER_EMAIL,
   enablePush,
@@ -12,11 +15,11 @@ import {
   registerDevice,
   runJobs,
   runJobsAt,
-} from '../../test/notifications';
-import { createPublishedShop } from '../../test/public-page';
-import { postReassignment } from '../../test/reassignments';
-import { addMember, createShop } from '../../test/shops';
-import { deleteMembership } from '../../test/team';
+} from '../../test/fixtures/notifications';
+import { createPublishedShop } from '../../test/fixtures/public-page';
+import { postReassignment } from '../../test/fixtures/reassignments';
+import { addMember, createShop } from '../../test/fixtures/shops';
+import { deleteMembership } from '../../test/fixtures/team';
 import { toInstant, TODAY, TOMORROW } from '../../test/time';
 
 async function addNamedMember(shop, displayName) {

@@ -1,22 +1,25 @@
 import { MS_PER_DAY } from '@dayline/core';
 import { describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
+import { signIn } from '../../test/fixtures/accounts';
 import {
   cancelBooking,
   createBooking,
   postReschedule,
   postStatus,
-} from '../../test/bookings';
+} from '../../test/fixtures/bookings';
 import { createClient, readBody } from '../../test/client';
-import { bookAsNewCustomer, editSettings } from '../../test/customer-bookings';
+import {
+  bookAsNewCustomer,
+  editSettings,
+} from '../../test/fixtures/customer-bookings';
 import {
   CUSTOMER_EMAIL,
   listAddresses,
   runJobs,
   runJobsAt,
-} from '../../test/notifications';
-import { createPublishedShop } from '../../test/public-page';
-import { createShop } from '../../test/shops';
+} from '../../test/fixtures/notifications';
+import { createPublishedShop } from '../../test/fixtures/public-page';
+import { createShop } from '../../test/fixtures/shops';
 import { toInstant } from '../../test/time';
 
 const START_AT = toInstant('10:00', '2030-06-06');

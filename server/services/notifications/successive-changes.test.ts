@@ -5,18 +5,21 @@ import {
   createBooking,
   postReschedule,
   postStatus,
-} from '../../test/bookings';
+} from '../../test/fixtures/bookings';
 import { parseCalendarEvent } from '../../test/calendar';
 import { readBody } from '../../test/client';
-import { bookAsNewCustomer, editSettings } from '../../test/customer-bookings';
+import {
+  bookAsNewCustomer,
+  editSettings,
+} from '../../test/fixtures/customer-bookings';
 import {
   CUSTOMER_EMAIL,
   enablePush,
   registerDevice,
   runJobs,
-} from '../../test/notifications';
-import { createPublishedShop } from '../../test/public-page';
-import { createShop, createStaffMember } from '../../test/shops';
+} from '../../test/fixtures/notifications';
+import { createPublishedShop } from '../../test/fixtures/public-page';
+import { createShop, createStaffMember } from '../../test/fixtures/shops';
 import { toInstant } from '../../test/time';
 
 /** Books 10:00 and moves the booking to 11:00. */

@@ -1,11 +1,11 @@
 import { MS_PER_MINUTE } from '@dayline/core';
 import { describe, expect, it } from 'vitest';
-import { createBooking, postReschedule } from '../../test/bookings';
+import { createBooking, postReschedule } from '../../test/fixtures/bookings';
 import { readBody, readItems } from '../../test/client';
 import {
   bookAsNewCustomer,
   postCustomerBooking,
-} from '../../test/customer-bookings';
+} from '../../test/fixtures/customer-bookings';
 import {
   enablePush,
   findEmailTo,
@@ -13,12 +13,12 @@ import {
   listJobs,
   registerDevice,
   runJobs,
-} from '../../test/notifications';
-import { createPublishedShop } from '../../test/public-page';
+} from '../../test/fixtures/notifications';
+import { createPublishedShop } from '../../test/fixtures/public-page';
 import { createGorushResponse } from '../../test/push-gateway';
-import { createReview } from '../../test/reviews';
-import { addMember, createShop } from '../../test/shops';
-import { deleteMembership } from '../../test/team';
+import { createReview } from '../../test/fixtures/reviews';
+import { addMember, createShop } from '../../test/fixtures/shops';
+import { deleteMembership } from '../../test/fixtures/team';
 import { executeSql } from '../../test/test-server';
 
 function toAddresses(...accounts) {

@@ -7,13 +7,13 @@ import {
   markRead,
   sendMessage,
   sendMessages,
-} from '../../test/chat';
+} from '../../test/fixtures/chat';
 import {
   enablePush,
   failEmailsTo,
   registerDevice,
   runJobs,
-} from '../../test/notifications';
+} from '../../test/fixtures/notifications';
 
 /** Returns a conversation whose booking has been announced. */
 async function startConversation() {

@@ -1,8 +1,12 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { createImage } from '../../test/images';
-import { createPhoto, getPhotoFile } from '../../test/photos';
-import { addMember, createEmptyShop, createShop } from '../../test/shops';
+import { createImage } from '../../test/fixtures/images';
+import { createPhoto, getPhotoFile } from '../../test/fixtures/photos';
+import {
+  addMember,
+  createEmptyShop,
+  createShop,
+} from '../../test/fixtures/shops';
 import { executeSql } from '../../test/test-server';
 
 async function createShopWithPhoto({ status, visibility }) {

@@ -1,7 +1,11 @@
 import { describe, expect, it, vi } from 'vitest';
 import { readIds } from '../../test/client';
-import { createPhoto, getPhotoFile, postPhoto } from '../../test/photos';
-import { createEmptyShop } from '../../test/shops';
+import {
+  createPhoto,
+  getPhotoFile,
+  postPhoto,
+} from '../../test/fixtures/photos';
+import { createEmptyShop } from '../../test/fixtures/shops';
 import { dependencies, listPhotoFiles } from '../../test/test-server';
 import { deletePhotoFiles } from './files';
 

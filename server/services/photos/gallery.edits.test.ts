@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { readBody, readIds, readItems } from '../../test/client';
-import { createPhoto } from '../../test/photos';
-import { createEmptyShop } from '../../test/shops';
+import { createPhoto } from '../../test/fixtures/photos';
+import { createEmptyShop } from '../../test/fixtures/shops';
 
 async function createPhotoIds(shop, kinds) {
   const ids = [];

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { createPhoto, postPhoto } from '../../test/photos';
-import { addMember, createShop } from '../../test/shops';
+import { createPhoto, postPhoto } from '../../test/fixtures/photos';
+import { addMember, createShop } from '../../test/fixtures/shops';
 
 const ACTIONS = [
   ['upload', (member, _photo, fields) => postPhoto(member, fields)],

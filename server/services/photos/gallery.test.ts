@@ -6,9 +6,17 @@ import {
   readItems,
   sendInParallel,
 } from '../../test/client';
-import { createImage, createTruncatedFile, SVG_FILE } from '../../test/images';
-import { createPhoto, getPhotoFile, postPhoto } from '../../test/photos';
-import { createEmptyShop, createShop } from '../../test/shops';
+import {
+  createImage,
+  createTruncatedFile,
+  SVG_FILE,
+} from '../../test/fixtures/images';
+import {
+  createPhoto,
+  getPhotoFile,
+  postPhoto,
+} from '../../test/fixtures/photos';
+import { createEmptyShop, createShop } from '../../test/fixtures/shops';
 import { listPhotoFiles } from '../../test/test-server';
 
 const FILES_PER_PHOTO = 2;

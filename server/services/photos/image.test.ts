@@ -5,7 +5,7 @@ import {
   createTruncatedFile,
   JPEG_FILE,
   SVG_FILE,
-} from '../../test/images';
+} from '../../test/fixtures/images';
 import { encodeImage } from './image';
 
 /** A 2x2 grid of grey levels, row by row, as a camera stores it for each EXIF orientation. */

@@ -7,8 +7,8 @@ import {
   editAccessCode,
   enterCode,
   postAccessCode,
-} from '../../test/public-page';
-import { createEmptyShop } from '../../test/shops';
+} from '../../test/fixtures/public-page';
+import { createEmptyShop } from '../../test/fixtures/shops';
 
 let shop;
 

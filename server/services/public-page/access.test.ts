@@ -7,8 +7,8 @@ import {
   editAccessCode,
   enterCode,
   getPublic,
-} from '../../test/public-page';
-import { createEmptyShop } from '../../test/shops';
+} from '../../test/fixtures/public-page';
+import { createEmptyShop } from '../../test/fixtures/shops';
 import { executeSql } from '../../test/test-server';
 
 let shop;

@@ -5,9 +5,13 @@ import {
   createPublishedShop,
   editAccessCode,
   getPublic,
-} from '../../test/public-page';
-import { createReview, editReview } from '../../test/reviews';
-import { createDayOff, createEmptyShop, setHours } from '../../test/shops';
+} from '../../test/fixtures/public-page';
+import { createReview, editReview } from '../../test/fixtures/reviews';
+import {
+  createDayOff,
+  createEmptyShop,
+  setHours,
+} from '../../test/fixtures/shops';
 import { setClock } from '../../test/test-server';
 import { TODAY, toInstant, TOMORROW, YESTERDAY } from '../../test/time';
 

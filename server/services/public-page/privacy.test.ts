@@ -7,8 +7,12 @@ import {
   createPrivateShop,
   editAccessCode,
   getHtml,
-} from '../../test/public-page';
-import { SERVICE_FIELDS, SHOP_PROFILE, suspendShop } from '../../test/shops';
+} from '../../test/fixtures/public-page';
+import {
+  SERVICE_FIELDS,
+  SHOP_PROFILE,
+  suspendShop,
+} from '../../test/fixtures/shops';
 import { toInstant, TOMORROW } from '../../test/time';
 
 const PAGE_ROUTES = routes.filter(({ path }) =>

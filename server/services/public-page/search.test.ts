@@ -1,10 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { createClient, readBody, readIds, readItems } from '../../test/client';
 import { readPageIds } from '../../test/paging';
-import { createPhoto } from '../../test/photos';
-import { createPrivateShop, createPublishedShop } from '../../test/public-page';
-import { createReview } from '../../test/reviews';
-import { createShop, suspendShop } from '../../test/shops';
+import { createPhoto } from '../../test/fixtures/photos';
+import {
+  createPrivateShop,
+  createPublishedShop,
+} from '../../test/fixtures/public-page';
+import { createReview } from '../../test/fixtures/reviews';
+import { createShop, suspendShop } from '../../test/fixtures/shops';
 
 function searchShops(query) {
   return createClient().get('/public/shops', query);

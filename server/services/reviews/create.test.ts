@@ -1,10 +1,14 @@
 import { BOOKING_STATUSES } from '@dayline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
+import { signIn } from '../../test/fixtures/accounts';
 import { countStatuses, readBody, sendInParallel } from '../../test/client';
-import { createVisit, editReview, postReview } from '../../test/reviews';
+import {
+  createVisit,
+  editReview,
+  postReview,
+} from '../../test/fixtures/reviews';
 import { runDuringLockWait } from '../../test/shop-lock';
-import { createShop, createStaffMember } from '../../test/shops';
+import { createShop, createStaffMember } from '../../test/fixtures/shops';
 import { executeSql } from '../../test/test-server';
 import { NOW } from '../../test/time';
 

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createReview, editReview } from '../../test/reviews';
-import { createShop } from '../../test/shops';
+import { createReview, editReview } from '../../test/fixtures/reviews';
+import { createShop } from '../../test/fixtures/shops';
 import { setClock } from '../../test/test-server';
 import { toInstant } from '../../test/time';
 

@@ -1,9 +1,12 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createClient, readBody, readItems } from '../../test/client';
 import { readPageIds } from '../../test/paging';
-import { createPublishedShop, getPublic } from '../../test/public-page';
-import { createReview } from '../../test/reviews';
-import { createShop } from '../../test/shops';
+import {
+  createPublishedShop,
+  getPublic,
+} from '../../test/fixtures/public-page';
+import { createReview } from '../../test/fixtures/reviews';
+import { createShop } from '../../test/fixtures/shops';
 import { executeSql } from '../../test/test-server';
 import { NOW } from '../../test/time';
 

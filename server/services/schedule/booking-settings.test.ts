@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
+import { signIn } from '../../test/fixtures/accounts';
 import { readBody } from '../../test/client';
 import {
   editSettings,
   postCustomerBooking,
-} from '../../test/customer-bookings';
-import { createPublishedShop } from '../../test/public-page';
-import { createEmptyShop } from '../../test/shops';
+} from '../../test/fixtures/customer-bookings';
+import { createPublishedShop } from '../../test/fixtures/public-page';
+import { createEmptyShop } from '../../test/fixtures/shops';
 
 describe('the booking settings', () => {
   it('of a new shop are the defaults', async () => {

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
-import { createConversation } from '../../test/chat';
+import { signIn } from '../../test/fixtures/accounts';
+import { createConversation } from '../../test/fixtures/chat';
 import { readBody } from '../../test/client';
 import {
   addMember,
@@ -11,7 +11,7 @@ import {
   createWeek,
   DAY_OFF_FIELDS,
   setHours,
-} from '../../test/shops';
+} from '../../test/fixtures/shops';
 import {
   listReceivedData,
   listRecipients,

@@ -3,17 +3,21 @@ import {
   createBooking,
   listSlotTimes,
   readSlotTimes,
-} from '../../test/bookings';
+} from '../../test/fixtures/bookings';
 import { createClient, readBody, readIds, readItems } from '../../test/client';
-import { createPublishedShop } from '../../test/public-page';
-import { createRange, putDateHours, setDateHours } from '../../test/schedules';
+import { createPublishedShop } from '../../test/fixtures/public-page';
+import {
+  createRange,
+  putDateHours,
+  setDateHours,
+} from '../../test/fixtures/schedules';
 import {
   createDayOff,
   createShop,
   createStaffMember,
   createWeek,
   setHours,
-} from '../../test/shops';
+} from '../../test/fixtures/shops';
 import { TODAY, TOMORROW, YESTERDAY } from '../../test/time';
 
 const USUAL_TIMES = ['09:00', '10:00', '11:00'];

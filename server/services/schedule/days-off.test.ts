@@ -4,7 +4,7 @@ import {
   createDayOff,
   createEmptyShop,
   DAY_OFF_FIELDS,
-} from '../../test/shops';
+} from '../../test/fixtures/shops';
 import { TODAY, TOMORROW } from '../../test/time';
 
 describe('a day off', () => {

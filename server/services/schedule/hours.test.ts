@@ -1,6 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { readBody, readItems, sendInParallel } from '../../test/client';
-import { createEmptyShop, createWeek, setHours } from '../../test/shops';
+import {
+  createEmptyShop,
+  createWeek,
+  setHours,
+} from '../../test/fixtures/shops';
 
 const MORNING = { weekday: 1, openMin: 540, closeMin: 720 };
 const EVENING = { weekday: 1, openMin: 1080, closeMin: 1440 };

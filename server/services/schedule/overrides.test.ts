@@ -1,8 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { createBooking } from '../../test/bookings';
+import { createBooking } from '../../test/fixtures/bookings';
 import { readBody, readIds } from '../../test/client';
-import { createTimeBlock } from '../../test/schedules';
-import { createDayOff, createShop, createStaffMember } from '../../test/shops';
+import { createTimeBlock } from '../../test/fixtures/schedules';
+import {
+  createDayOff,
+  createShop,
+  createStaffMember,
+} from '../../test/fixtures/shops';
 import { toInstant, TODAY } from '../../test/time';
 
 function createTimes(startTime, endTime) {

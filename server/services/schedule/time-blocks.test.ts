@@ -1,13 +1,13 @@
 import { getShopPath } from '@dayline/core';
 import { describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
+import { signIn } from '../../test/fixtures/accounts';
 import {
   createBooking,
   listSlotTimes,
   postBooking,
   postReschedule,
   readSlotTimes,
-} from '../../test/bookings';
+} from '../../test/fixtures/bookings';
 import {
   countStatuses,
   createClient,
@@ -16,15 +16,19 @@ import {
   readItems,
   sendInParallel,
 } from '../../test/client';
-import { postCustomerBooking } from '../../test/customer-bookings';
+import { postCustomerBooking } from '../../test/fixtures/customer-bookings';
 import { readPageIds } from '../../test/paging';
-import { createPublishedShop, getHtml } from '../../test/public-page';
+import { createPublishedShop, getHtml } from '../../test/fixtures/public-page';
 import {
   createTimeBlock,
   postTimeBlock,
   TIME_BLOCK_FIELDS,
-} from '../../test/schedules';
-import { addMember, createShop, createStaffMember } from '../../test/shops';
+} from '../../test/fixtures/schedules';
+import {
+  addMember,
+  createShop,
+  createStaffMember,
+} from '../../test/fixtures/shops';
 import { toInstant, TODAY, TOMORROW, YESTERDAY } from '../../test/time';
 
 const AT_TEN = { startAt: toInstant('10:00'), endAt: toInstant('10:30') };

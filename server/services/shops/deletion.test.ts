@@ -5,12 +5,12 @@ import {
   createBooking,
   createPendingBooking,
   postBooking,
-} from '../../test/bookings';
+} from '../../test/fixtures/bookings';
 import { readBody } from '../../test/client';
-import { postPhoto } from '../../test/photos';
+import { postPhoto } from '../../test/fixtures/photos';
 import { createSamples } from '../../test/route-samples';
 import { queueAtLock, queueAtShopLock } from '../../test/shop-lock';
-import { createShop } from '../../test/shops';
+import { createShop } from '../../test/fixtures/shops';
 import { dumpDatabase, listPhotoFiles, setClock } from '../../test/test-server';
 import { toInstant, TODAY } from '../../test/time';
 

@@ -1,8 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
-import { cancelBooking, createBooking } from '../../test/bookings';
+import { signIn } from '../../test/fixtures/accounts';
+import { cancelBooking, createBooking } from '../../test/fixtures/bookings';
 import { createClient, readBody, readItems } from '../../test/client';
-import { createEmptyShop, createShop, SHOP_PROFILE } from '../../test/shops';
+import {
+  createEmptyShop,
+  createShop,
+  SHOP_PROFILE,
+} from '../../test/fixtures/shops';
 import { setClock } from '../../test/test-server';
 
 describe('creating a shop', () => {

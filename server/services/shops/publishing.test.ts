@@ -1,7 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { readBody } from '../../test/client';
-import { createPhoto } from '../../test/photos';
-import { createEmptyShop, createShop, suspendShop } from '../../test/shops';
+import { createPhoto } from '../../test/fixtures/photos';
+import {
+  createEmptyShop,
+  createShop,
+  suspendShop,
+} from '../../test/fixtures/shops';
 
 function getSetup(shop) {
   return readBody(shop.owner.get('/setup'));

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
+import { signIn } from '../../test/fixtures/accounts';
 import { readBody } from '../../test/client';
-import { SHOP_PROFILE } from '../../test/shops';
+import { SHOP_PROFILE } from '../../test/fixtures/shops';
 
 async function createSlug(account, name) {
   const shop = await readBody(

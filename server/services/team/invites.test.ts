@@ -1,7 +1,11 @@
 import { MS_PER_DAY } from '@dayline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { readBody, readIds, readItems } from '../../test/client';
-import { addMember, createShop, createStaffMember } from '../../test/shops';
+import {
+  addMember,
+  createShop,
+  createStaffMember,
+} from '../../test/fixtures/shops';
 import {
   createInvite,
   deleteMembership,
@@ -9,7 +13,7 @@ import {
   postInvite,
   postTransfer,
   redeemAsNewUser,
-} from '../../test/team';
+} from '../../test/fixtures/team';
 import { advanceClock } from '../../test/test-server';
 
 let shop;

@@ -1,15 +1,15 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createBooking, getBooking } from '../../test/bookings';
+import { createBooking, getBooking } from '../../test/fixtures/bookings';
 import { readBody, readIds, readItems } from '../../test/client';
 import { queueAtShopLock } from '../../test/shop-lock';
-import { addMember, createShop } from '../../test/shops';
+import { addMember, createShop } from '../../test/fixtures/shops';
 import {
   deleteMembership,
   getStaffMember,
   joinShop,
   listRoles,
   patchRole,
-} from '../../test/team';
+} from '../../test/fixtures/team';
 
 let shop;
 

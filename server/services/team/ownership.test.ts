@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
+import { signIn } from '../../test/fixtures/accounts';
 import { readBody } from '../../test/client';
 import { queueAtShopLock } from '../../test/shop-lock';
 import {
@@ -7,7 +7,7 @@ import {
   createShop,
   createShopClient,
   SHOP_PROFILE,
-} from '../../test/shops';
+} from '../../test/fixtures/shops';
 import {
   deleteMembership,
   getOwnerId,
@@ -15,7 +15,7 @@ import {
   listRoles,
   patchRole,
   postTransfer,
-} from '../../test/team';
+} from '../../test/fixtures/team';
 import { dumpDatabase } from '../../test/test-server';
 
 /** The requests by which an owner gives up the role without naming a successor. */

@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from '@dayline/core';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { signIn } from '../../test/accounts';
+import { signIn } from '../../test/fixtures/accounts';
 import {
   countStatuses,
   readBody,
@@ -8,7 +8,11 @@ import {
   sendInParallel,
 } from '../../test/client';
 import { queueAtShopLock } from '../../test/shop-lock';
-import { addMember, createShop, createStaffMember } from '../../test/shops';
+import {
+  addMember,
+  createShop,
+  createStaffMember,
+} from '../../test/fixtures/shops';
 import { expectNoChange } from '../../test/stored-state';
 import {
   createInvite,
@@ -18,7 +22,7 @@ import {
   listRoles,
   postRedeem,
   redeemAsNewUser,
-} from '../../test/team';
+} from '../../test/fixtures/team';
 import { advanceClock, dumpDatabase } from '../../test/test-server';
 
 let shop;

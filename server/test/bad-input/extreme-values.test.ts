@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { routes } from '../../routes';
-import { createBooking, getSlots } from '../bookings';
+import { createBooking, getSlots } from '../fixtures/bookings';
 import { readBody, readItems } from '../client';
-import { editService } from '../customer-bookings';
-import { listJobs, runJobs } from '../notifications';
+import { editService } from '../fixtures/customer-bookings';
+import { listJobs, runJobs } from '../fixtures/notifications';
 import { sendSample } from '../route-samples';
-import { createShop, createWeek, setHours } from '../shops';
+import { createShop, createWeek, setHours } from '../fixtures/shops';
 import {
   endpoints,
   loadEndpointSamples,

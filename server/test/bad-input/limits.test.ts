@@ -2,19 +2,22 @@
 import { MS_PER_MINUTE } from '@dayline/core';
 import { describe, expect, it } from 'vitest';
 import { routes } from '../../routes';
-import { postVerify, requestCode, signIn } from '../accounts';
+import { postVerify, requestCode, signIn } from '../fixtures/accounts';
 import { sendInParallel } from '../client';
-import { editService, postCustomerBooking } from '../customer-bookings';
-import { JPEG_FILE } from '../images';
-import { postPhoto } from '../photos';
-import { createPublishedShop } from '../public-page';
+import {
+  editService,
+  postCustomerBooking,
+} from '../fixtures/customer-bookings';
+import { JPEG_FILE } from '../fixtures/images';
+import { postPhoto } from '../fixtures/photos';
+import { createPublishedShop } from '../fixtures/public-page';
 import {
   loadSamples,
   getSampleInput,
   listUnionSamples,
   sendSample,
 } from '../route-samples';
-import { createEmptyShop } from '../shops';
+import { createEmptyShop } from '../fixtures/shops';
 import { expectNoChange } from '../stored-state';
 import { advanceClock, dumpDatabase } from '../test-server';
 import {

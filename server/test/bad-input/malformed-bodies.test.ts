@@ -2,7 +2,7 @@ import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { routes } from '../../routes';
-import { JPEG_FILE } from '../images';
+import { JPEG_FILE } from '../fixtures/images';
 import { getSampleInput, listUnionSamples, sendSample } from '../route-samples';
 import { expectNoChange } from '../stored-state';
 import { createMalformedJson, insertInto, truncateData } from './arbitraries';

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, it } from 'vitest';
 import { routes } from '../../routes';
 import { readBody } from '../client';
-import { ACCESS_CODE, getHtml } from '../public-page';
+import { ACCESS_CODE, getHtml } from '../fixtures/public-page';
 import { loadSamples, sendSample } from '../route-samples';
 import { requestUpgrade } from '../socket';
 import { executeSql } from '../test-server';

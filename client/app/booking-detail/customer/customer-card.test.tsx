@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { openCachedShop, relaunchApp } from '@/test/offline';
-import { openBookingDetail } from '@/test/open-bookings';
+import { openBookingDetail } from '@/test/screens/open-bookings';
 import { openShop, openTab, pressControl } from '@/test/render-app';
 
 const startAt = '2027-06-07T11:00:00-04:00';

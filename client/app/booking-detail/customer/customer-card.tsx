@@ -12,7 +12,7 @@ import { Avatar } from '@/components/display/avatar';
 import { StatusBadge } from '@/components/display/status-badge';
 import { Text } from '@/components/display/text';
 import { RowGroup } from '@/components/layout/card';
-import { useContactActions } from '@/hooks/use-contact-actions';
+import { useContactActions } from '@/hooks/device/use-contact-actions';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useNow } from '@/hooks/use-now';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';

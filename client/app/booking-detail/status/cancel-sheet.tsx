@@ -4,8 +4,8 @@ import {
   type BookingStatus,
 } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { Chip } from '@/components/controls/chip';
-import { ChipGroup } from '@/components/controls/chip-group';
+import { Chip } from '@/components/choices/chip';
+import { ChipGroup } from '@/components/choices/chip-group';
 import { FieldFrame } from '@/components/forms/field-frame';
 import { FinalStatusSheet } from './final-status-sheet';
 import { ReasonField } from './reason-field';

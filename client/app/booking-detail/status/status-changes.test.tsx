@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { openBookingDetail } from '@/test/open-bookings';
+import { openBookingDetail } from '@/test/screens/open-bookings';
 import { fillField, pressControl, pressMenuAction } from '@/test/render-app';
 
 const STATUS_ROUTE = 'POST /shops/:id/bookings/:id/status';

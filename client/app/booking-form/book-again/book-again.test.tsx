@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { findBookingDetail } from '@/test/booking-form';
+import { findBookingDetail } from '@/test/screens/booking-form';
 import { createOpenShop } from '@/test/create-shop';
-import { openBookingDetail } from '@/test/open-bookings';
-import { openProfile } from '@/test/open-customers';
+import { openBookingDetail } from '@/test/screens/open-bookings';
+import { openProfile } from '@/test/screens/open-customers';
 import { pressControl } from '@/test/render-app';
 
 /** Nora's last visit was a cut with Maya. Today she cancelled a balayage with Theo. */

@@ -3,7 +3,7 @@ import {
   fillBooking,
   findBookingDetail,
   openNewBooking,
-} from '@/test/booking-form';
+} from '@/test/screens/booking-form';
 import { createOpenShop } from '@/test/create-shop';
 import { fillField, pressControl } from '@/test/render-app';
 

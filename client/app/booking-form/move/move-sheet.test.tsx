@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { toTodayInstant } from '@/test/placement';
+import { toTodayInstant } from '@/test/screens/placement';
 import { pressControl } from '@/test/render-app';
-import { dragBlock, HOUR_HEIGHT, openTimeline } from '@/test/timeline';
+import { dragBlock, HOUR_HEIGHT, openTimeline } from '@/test/screens/timeline';
 
 /** Drags a booking from 10:00 to 11:00 AM. */
 async function dragBooking(shop) {

@@ -4,7 +4,7 @@ import {
   formatter,
   normalizeSpaces,
   toTodayInstant,
-} from '@/test/placement';
+} from '@/test/screens/placement';
 import { describeRefusal } from './refusal';
 
 /** Omar has the service from 11:00 AM to noon. */

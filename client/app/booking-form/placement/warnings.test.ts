@@ -5,7 +5,7 @@ import {
   getPlacementRules,
   normalizeSpaces,
   toTodayInstant,
-} from '@/test/placement';
+} from '@/test/screens/placement';
 import { listHoursWarnings } from './warnings';
 
 function listWarningTexts(shop, time) {

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { findBookingDetail, openNewBooking } from '@/test/booking-form';
+import { findBookingDetail, openNewBooking } from '@/test/screens/booking-form';
 import { createOpenShop } from '@/test/create-shop';
-import { openBookingDetail } from '@/test/open-bookings';
-import { createTwoPersonShop, toTodayInstant } from '@/test/placement';
+import { openBookingDetail } from '@/test/screens/open-bookings';
+import { createTwoPersonShop, toTodayInstant } from '@/test/screens/placement';
 import { fillField, pressControl } from '@/test/render-app';
-import { openTimeline, tapFreeTime } from '@/test/timeline';
+import { openTimeline, tapFreeTime } from '@/test/screens/timeline';
 
 /** The sheet opens at noon, so `hourName` is an afternoon's. */
 async function pickOtherTime(hourName) {

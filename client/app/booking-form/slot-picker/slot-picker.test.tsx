@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { getSlotNames, openNewBooking } from '@/test/booking-form';
+import { getSlotNames, openNewBooking } from '@/test/screens/booking-form';
 import { FakeServer } from '@/test/fake-server/fake-server';
 import { pressControl } from '@/test/render-app';
 

@@ -1,6 +1,6 @@
 import type { StaffMember } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { Chip } from '@/components/controls/chip';
+import { Chip } from '@/components/choices/chip';
 import { ChoiceStrip } from './choice-strip';
 
 interface StaffChipsProps {

@@ -3,7 +3,7 @@ import {
   getWalkInAvailability,
   getPlacementRules,
   toTodayInstant,
-} from '@/test/placement';
+} from '@/test/screens/placement';
 import { findStaffAvailability } from './availability';
 
 function findAssignee(shop, selectedStaffId?) {

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SearchInput } from '@/components/controls/search-input';
-import { SelectionMark } from '@/components/controls/selection-mark';
+import { SelectionMark } from '@/components/choices/selection-mark';
 import { Touchable } from '@/components/controls/touchable';
 import { Text } from '@/components/display/text';
 import { EmptyState } from '@/components/feedback/empty-state';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { createOpenShop } from '@/test/create-shop';
-import { openBookings } from '@/test/open-bookings';
-import { createTwoPersonShop, toTodayInstant } from '@/test/placement';
+import { openBookings } from '@/test/screens/open-bookings';
+import { createTwoPersonShop, toTodayInstant } from '@/test/screens/placement';
 import { fillField, openShop, pressControl } from '@/test/render-app';
 
 const CREATE_ROUTE = 'POST /shops/:id/bookings';

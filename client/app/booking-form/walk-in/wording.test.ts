@@ -5,7 +5,7 @@ import {
   getWalkInAvailability,
   normalizeSpaces,
   toTodayInstant,
-} from '@/test/placement';
+} from '@/test/screens/placement';
 import {
   describeObstacle,
   describeServiceAvailability,

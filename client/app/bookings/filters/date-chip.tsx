@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Chip } from '@/components/controls/chip';
+import { Chip } from '@/components/choices/chip';
 import { OptionSheet, type Option } from '@/components/sheets/option-sheet';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { openBookings } from '@/test/open-bookings';
+import { openBookings } from '@/test/screens/open-bookings';
 import { fillField, openTab, pressControl } from '@/test/render-app';
 
 /** Ava had a request yesterday, Ben is confirmed today, and Cleo has a request with Theo tomorrow. */

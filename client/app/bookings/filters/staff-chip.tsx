@@ -1,6 +1,6 @@
 import type { StaffMember } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { Chip } from '@/components/controls/chip';
+import { Chip } from '@/components/choices/chip';
 import { Avatar } from '@/components/display/avatar';
 import { IconCircle } from '@/components/display/icon-circle';
 import { OptionSheet, type Option } from '@/components/sheets/option-sheet';

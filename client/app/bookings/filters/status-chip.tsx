@@ -2,7 +2,7 @@ import { BOOKING_STATUSES, type BookingStatus } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
-import { Chip } from '@/components/controls/chip';
+import { Chip } from '@/components/choices/chip';
 import { APPEARANCE_BY_STATUS } from '@/components/display/status-badge';
 import { OptionRow } from '@/components/sheets/option-row';
 import { Sheet } from '@/components/sheets/sheet';

@@ -1,7 +1,7 @@
 import { DEFAULT_PAGE_SIZE } from '@dayline/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { findBookingRow, openBookings } from '@/test/open-bookings';
+import { findBookingRow, openBookings } from '@/test/screens/open-bookings';
 import { pressControl } from '@/test/render-app';
 
 const LIST_ROUTE = 'GET /shops/:id/bookings';

@@ -1,7 +1,7 @@
 import { DEFAULT_PAGE_SIZE } from '@dayline/core';
 import { screen, userEvent } from '@testing-library/react-native';
 import { createBookedShop, openCachedShop } from '@/test/offline';
-import { findBookingRow } from '@/test/open-bookings';
+import { findBookingRow } from '@/test/screens/open-bookings';
 import { openTab, pressControl, setOnline } from '@/test/render-app';
 
 async function openBookingsOffline() {

@@ -4,7 +4,7 @@ import {
   createClassShop,
   openCancelSheet,
   openClass,
-} from '@/test/open-class';
+} from '@/test/screens/open-class';
 import { fillField, pressControl, toggleSwitch } from '@/test/render-app';
 
 const TESSA = {

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { createClassShop, openCancelSheet, openClass } from '@/test/open-class';
+import {
+  createClassShop,
+  openCancelSheet,
+  openClass,
+} from '@/test/screens/open-class';
 import { fillField, pressControl } from '@/test/render-app';
 
 const TESSA = { customerName: 'Tessa Moore', customerPhone: '+12125550142' };

@@ -6,7 +6,7 @@ import { Avatar } from '@/components/display/avatar';
 import { Text } from '@/components/display/text';
 import { Row } from '@/components/layout/row';
 import { Sheet } from '@/components/sheets/sheet';
-import { useContactLinks } from '@/hooks/use-contact-actions';
+import { useContactLinks } from '@/hooks/device/use-contact-actions';
 import { useSheet } from '@/hooks/use-sheet';
 import { useColors } from '@/theme';
 

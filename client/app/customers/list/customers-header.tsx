@@ -5,7 +5,7 @@ import {
   useActionMenu,
   type MenuAction,
 } from '@/components/sheets/use-action-menu';
-import { useScaledWindowSize } from '@/hooks/use-scaled-window-size';
+import { useScaledWindowSize } from '@/hooks/device/use-scaled-window-size';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 
 const MIN_WIDTH_FOR_THREE_BUTTONS = 340;

@@ -1,14 +1,17 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { openCachedShop, readStorage } from '@/test/offline';
-import { findBookingRow } from '@/test/open-bookings';
+import { findBookingRow } from '@/test/screens/open-bookings';
 import {
   addVisit,
   findCustomerRow,
   navigateToProfile,
   pressProfileAction,
-} from '@/test/open-customers';
-import { addConversation, findConversationRow } from '@/test/open-messages';
+} from '@/test/screens/open-customers';
+import {
+  addConversation,
+  findConversationRow,
+} from '@/test/screens/open-messages';
 import { fillField, openTab, pressControl } from '@/test/render-app';
 
 const LIST_ROUTES = ['bookings', 'conversations', 'customers'].map(

@@ -6,7 +6,7 @@ import {
   findCustomerRow,
   openProfile,
   pressProfileAction,
-} from '@/test/open-customers';
+} from '@/test/screens/open-customers';
 import { fillField, pressControl } from '@/test/render-app';
 
 async function openDuplicateSheet() {

@@ -5,7 +5,7 @@ import { Switch } from '@/components/controls/switch';
 import { Text } from '@/components/display/text';
 import { FieldError } from '@/components/forms/field-frame';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useScaledWindowSize } from '@/hooks/use-scaled-window-size';
+import { useScaledWindowSize } from '@/hooks/device/use-scaled-window-size';
 import { useSheet } from '@/hooks/use-sheet';
 import { DayRanges } from './day-ranges';
 import { useStyles } from './day-row-styles';

@@ -1,7 +1,7 @@
 import type { SkippedRow } from '@dayline/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
-import { SegmentedControl } from '@/components/controls/segmented-control';
+import { SegmentedControl } from '@/components/choices/segmented-control';
 import { Badge } from '@/components/display/badge';
 import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';

@@ -4,7 +4,7 @@ import { IconButton } from '@/components/controls/icon-button';
 import {
   SegmentedControl,
   type Segment,
-} from '@/components/controls/segmented-control';
+} from '@/components/choices/segmented-control';
 import { Text } from '@/components/display/text';
 import { useFormatter } from '@/hooks/use-formatter';
 import { describePeriodDates, getPeriodTitle } from './period-labels';

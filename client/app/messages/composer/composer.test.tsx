@@ -5,7 +5,7 @@ import {
   findConversationRow,
   openThread,
   sendText,
-} from '@/test/open-messages';
+} from '@/test/screens/open-messages';
 import {
   fillField,
   pressControl,

@@ -11,7 +11,7 @@ import { Text } from '@/components/display/text';
 import { useBookingNavigation } from '@/hooks/use-booking-navigation';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
-import { useScaledWindowSize } from '@/hooks/use-scaled-window-size';
+import { useScaledWindowSize } from '@/hooks/device/use-scaled-window-size';
 import { useStyles } from './pinned-booking-styles';
 
 const MIN_WIDTH_FOR_ICON = 340;

@@ -4,7 +4,7 @@ import {
   createShopWithConversation,
   openThread,
   receiveText,
-} from '@/test/open-messages';
+} from '@/test/screens/open-messages';
 import { pressControl, setOnline } from '@/test/render-app';
 
 function waitUntilRead(conversation) {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Keyboard, Pressable } from 'react-native';
 import { Text } from '@/components/display/text';
 import { useActionMenu } from '@/components/sheets/use-action-menu';
-import { useSharing } from '@/hooks/use-sharing';
+import { useSharing } from '@/hooks/device/use-sharing';
 import { playSelectionHaptic } from '@/services/haptics';
 import { useColors } from '@/theme';
 import { useStyles } from './text-bubble-styles';

@@ -5,7 +5,7 @@ import {
   createShopWithPhotos,
   deleteViewedPhoto,
   openPhotos,
-} from '@/test/open-photos';
+} from '@/test/screens/open-photos';
 import { fillField, pressControl, setOnline } from '@/test/render-app';
 
 async function openViewer(shop, tileLabel) {

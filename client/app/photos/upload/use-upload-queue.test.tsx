@@ -1,7 +1,7 @@
 import { ApiError } from '@dayline/core';
 import { screen, userEvent } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { chooseFromLibrary, openPhotos } from '@/test/open-photos';
+import { chooseFromLibrary, openPhotos } from '@/test/screens/open-photos';
 import { pressControl } from '@/test/render-app';
 
 const UPLOAD_ROUTE = 'POST /shops/:id/photos';

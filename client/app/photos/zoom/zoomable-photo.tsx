@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { usePhotoSource } from '@/hooks/use-photo-source';
+import { usePhotoSource } from '@/hooks/device/use-photo-source';
 import { useZoomGesture, type ZoomOptions } from './use-zoom-gesture';
 import { useStyles } from './zoomable-photo-styles';
 

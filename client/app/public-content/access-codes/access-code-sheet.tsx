@@ -9,7 +9,7 @@ import {
   useSetAccessCodeActive,
 } from '@/hooks/data/access-codes';
 import { usePreview } from '@/hooks/data/preview';
-import { useSharing } from '@/hooks/use-sharing';
+import { useSharing } from '@/hooks/device/use-sharing';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { createShareMessage } from '../share-message';

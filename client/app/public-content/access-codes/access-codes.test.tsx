@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import {
   addAccessCode,
   GENERATED_ACCESS_CODE,
-} from '@/test/fake-server/access-code-routes';
+} from '@/test/fake-server/routes/access-code';
 import {
   createPrivateShop,
   openPublicContent,
-} from '@/test/open-public-content';
+} from '@/test/screens/open-public-content';
 import { fillField, pressControl, setOnline } from '@/test/render-app';
 
 async function openNewCode(shop = createPrivateShop()) {

@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { addReview } from '@/test/fake-server/page-routes';
-import { openReviews } from '@/test/open-reviews';
+import { addReview } from '@/test/fake-server/routes/page';
+import { openReviews } from '@/test/screens/open-reviews';
 import { fillField, pressControl, setOnline } from '@/test/render-app';
 
 const UPDATE_ROUTE = 'PATCH /shops/:id/reviews/:id';

@@ -4,7 +4,7 @@ import { IconButton } from '@/components/controls/icon-button';
 import { Touchable } from '@/components/controls/touchable';
 import { Text } from '@/components/display/text';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useScaledWindowSize } from '@/hooks/use-scaled-window-size';
+import { useScaledWindowSize } from '@/hooks/device/use-scaled-window-size';
 import { useSheet } from '@/hooks/use-sheet';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useColors } from '@/theme';

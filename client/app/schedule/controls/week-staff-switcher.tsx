@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StaffChips } from '@/app/booking-form/slot-picker/staff-chips';
-import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useHardwareBack } from '@/hooks/device/use-hardware-back';
 import type { CalendarPeriod } from '../use-calendar-period';
 import { useWeekStaff } from './use-view-toggle';
 import { useStyles } from './week-staff-switcher-styles';

@@ -2,7 +2,7 @@ import { formatDuration, MS_PER_MINUTE } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/controls/icon-button';
-import { useContactActions } from '@/hooks/use-contact-actions';
+import { useContactActions } from '@/hooks/device/use-contact-actions';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useColors } from '@/theme';
 import { formatSeats, getEntryTitle, type ScheduleEntry } from '../entries';

@@ -8,7 +8,7 @@ import {
   openTimeline,
   queryDraggedBlock,
   releaseBlock,
-} from '@/test/timeline';
+} from '@/test/screens/timeline';
 
 const STAFF_COUNT = 12;
 const BOOKING_COUNT = 150;

@@ -6,7 +6,7 @@ import {
   swipeTimeline,
   tapFreeTime,
   VIEWPORT_WIDTH,
-} from '@/test/timeline';
+} from '@/test/screens/timeline';
 
 function findHeading(name) {
   return screen.findByRole('heading', { name });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { openServices } from '@/test/open-services';
+import { openServices } from '@/test/screens/open-services';
 import { fillField, pressControl } from '@/test/render-app';
 
 /** Creates a shop whose one service Theo teaches on Mondays at 10:00, and Maya performs too. */

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
-import { SegmentedControl } from '@/components/controls/segmented-control';
+import { SegmentedControl } from '@/components/choices/segmented-control';
 import { FormField } from '@/components/forms/form-field';
 import { RowGroup } from '@/components/layout/card';
 import { useSheet } from '@/hooks/use-sheet';

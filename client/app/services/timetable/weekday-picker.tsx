@@ -1,7 +1,7 @@
 import { listWeekdays } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useChoiceTileStyles } from '@/components/controls/choice-tile-styles';
+import { useChoiceTileStyles } from '@/components/choices/choice-tile-styles';
 import { Touchable } from '@/components/controls/touchable';
 import { Text } from '@/components/display/text';
 import { useFormatter } from '@/hooks/use-formatter';

@@ -1,7 +1,10 @@
 import { ApiError } from '@dayline/core';
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { choosePortrait, openStaffEditor } from '@/test/open-staff-profile';
+import {
+  choosePortrait,
+  openStaffEditor,
+} from '@/test/screens/open-staff-profile';
 import { fillField, pressControl } from '@/test/render-app';
 
 const UPLOAD_ROUTE = 'POST /shops/:id/photos';

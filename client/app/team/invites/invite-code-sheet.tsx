@@ -7,7 +7,7 @@ import { Text } from '@/components/display/text';
 import { Sheet } from '@/components/sheets/sheet';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useSharing } from '@/hooks/use-sharing';
+import { useSharing } from '@/hooks/device/use-sharing';
 import { useSheet } from '@/hooks/use-sheet';
 import { LABEL_BY_ROLE } from '@/services/role-labels';
 import {

@@ -1,8 +1,8 @@
 import type { CreateInviteRequest } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { Chip } from '@/components/controls/chip';
-import { ChipGroup } from '@/components/controls/chip-group';
+import { Chip } from '@/components/choices/chip';
+import { ChipGroup } from '@/components/choices/chip-group';
 import { FieldFrame } from '@/components/forms/field-frame';
 import { listPeople, useTeam, type Person } from '../people';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
-import { addInvite } from '@/test/fake-server/team-routes';
-import { openStaff } from '@/test/open-team';
+import { addInvite } from '@/test/fake-server/routes/team';
+import { openStaff } from '@/test/screens/open-team';
 import { pressControl } from '@/test/render-app';
 
 async function openInviteSheet(shop) {

@@ -3,7 +3,7 @@ import { getBookingPath } from '@dayline/core';
 import { readSignInCode } from '@dayline/dev/smtp-inbox';
 import { fillField, pressControl } from '../../../support/app';
 import { signIn } from '../../../support/backend';
-import { CUSTOMER } from '../../../support/bookable-shop';
+import { CUSTOMER } from '../../../support/features/bookable-shop';
 import { expect } from '../../../support/fixtures';
 import { dropNextResponse, failRequests } from '../../../support/network';
 import { expectNoAxeViolations, openSiteAs } from '../../../support/site/pages';

@@ -6,7 +6,7 @@ import {
   listShopBookings,
   MONDAY_START_AT,
   openDetailsSignedIn,
-} from '../../../support/bookable-shop';
+} from '../../../support/features/bookable-shop';
 import { expect, test } from '../../../support/fixtures';
 import { expectNoAxeViolations, openSiteAs } from '../../../support/site/pages';
 import {

@@ -5,7 +5,7 @@ import {
   MONDAY_START_AT,
   occupySlot,
   openDetailsSignedIn,
-} from '../../../support/bookable-shop';
+} from '../../../support/features/bookable-shop';
 import { expect, test } from '../../../support/fixtures';
 import {
   chooseTime,

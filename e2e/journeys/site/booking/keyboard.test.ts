@@ -3,7 +3,7 @@ import {
   createBookableShop,
   CUSTOMER,
   listShopBookings,
-} from '../../../support/bookable-shop';
+} from '../../../support/features/bookable-shop';
 import { expect, test } from '../../../support/fixtures';
 import { getOption, waitForBookingPage } from '../../../support/site/booking';
 

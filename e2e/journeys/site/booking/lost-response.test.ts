@@ -3,7 +3,7 @@ import {
   listShopBookings,
   MONDAY_START_AT,
   openDetailsSignedIn,
-} from '../../../support/bookable-shop';
+} from '../../../support/features/bookable-shop';
 import { expect, test } from '../../../support/fixtures';
 import { dropNextResponse, stallRequests } from '../../../support/network';
 import {

@@ -4,7 +4,7 @@ import {
   listShopBookings,
   occupySlot,
   openReschedule,
-} from '../../../support/bookable-shop';
+} from '../../../support/features/bookable-shop';
 import { expect, test } from '../../../support/fixtures';
 import { dropNextResponse } from '../../../support/network';
 import { expectNoAxeViolations } from '../../../support/site/pages';

@@ -1,4 +1,7 @@
-import { createBookableShop, occupyDay } from '../../../support/bookable-shop';
+import {
+  createBookableShop,
+  occupyDay,
+} from '../../../support/features/bookable-shop';
 import { expect, test } from '../../../support/fixtures';
 import { failRequests } from '../../../support/network';
 import { chooseService, getOption } from '../../../support/site/booking';

@@ -1,4 +1,7 @@
-import { CUSTOMER, listShopBookings } from '../../../support/bookable-shop';
+import {
+  CUSTOMER,
+  listShopBookings,
+} from '../../../support/features/bookable-shop';
 import { expect, test } from '../../../support/fixtures';
 import {
   chooseService,

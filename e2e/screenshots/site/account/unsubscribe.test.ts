@@ -1,6 +1,6 @@
 import { pressControl } from '../../../support/app';
 import { signIn } from '../../../support/backend';
-import { CUSTOMER } from '../../../support/bookable-shop';
+import { CUSTOMER } from '../../../support/features/bookable-shop';
 import { failRequests } from '../../../support/network';
 import { openUnsubscribePage, test } from '../../../support/site/account';
 import { createStateCapturer } from '../../../support/site/states';

@@ -2,10 +2,10 @@ import {
   createBookableShop,
   occupyDay,
   occupySlot,
-} from '../../../support/bookable-shop';
+} from '../../../support/features/bookable-shop';
 import { expect, test } from '../../../support/fixtures';
 import { failRequests, stallRequests } from '../../../support/network';
-import { addSamplePhotos } from '../../../support/photos';
+import { addSamplePhotos } from '../../../support/features/photos';
 import { createCrowdedShop, createSeededShop } from '../../../support/shops';
 import { captureSitePage } from '../../../support/site/pages';
 import {

@@ -4,7 +4,7 @@ import {
   createBookableShop,
   CUSTOMER,
   openDetailsSignedIn,
-} from '../../../support/bookable-shop';
+} from '../../../support/features/bookable-shop';
 import { expect, test } from '../../../support/fixtures';
 import { dropNextResponse, stallRequests } from '../../../support/network';
 import { captureSitePage } from '../../../support/site/pages';

@@ -1,7 +1,7 @@
 import {
   createBookableShop,
   openReschedule,
-} from '../../../support/bookable-shop';
+} from '../../../support/features/bookable-shop';
 import { test } from '../../../support/fixtures';
 import { failRequests, stallRequests } from '../../../support/network';
 import { captureSitePage } from '../../../support/site/pages';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getBookingTerms } from '@dayline/core';
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { createShop, SERVICE_FIELDS } from '../../../test/shops';
+import { createShop, SERVICE_FIELDS } from '../../../test/fixtures/shops';
 import { dependencies } from '../../../test/test-server';
 import { NOW } from '../../../test/time';
 import { withTransaction } from '../../database';

@@ -6,7 +6,7 @@ import {
   postRows,
 } from '../../../test/imports/bookings/requests';
 import { createXlsx, postImport } from '../../../test/imports/files';
-import { createShop } from '../../../test/shops';
+import { createShop } from '../../../test/fixtures/shops';
 import { toInstant, TOMORROW } from '../../../test/time';
 
 const JULY_8 = toInstant('10:00', '2030-07-08');

@@ -3,7 +3,7 @@ import {
   cancelBooking,
   createBooking,
   createPendingBooking,
-} from '../../../test/bookings';
+} from '../../../test/fixtures/bookings';
 import {
   importFile,
   importRows,
@@ -18,7 +18,7 @@ import {
   createShop,
   createStaffMember,
   suspendShop,
-} from '../../../test/shops';
+} from '../../../test/fixtures/shops';
 import { expectNoChange } from '../../../test/stored-state';
 import { executeSql } from '../../../test/test-server';
 import { toInstant, TOMORROW } from '../../../test/time';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { cancelBooking, createBooking } from '../../../test/bookings';
+import { cancelBooking, createBooking } from '../../../test/fixtures/bookings';
 import { readItems } from '../../../test/client';
 import {
   importRows,
@@ -10,7 +10,7 @@ import {
   createService,
   createShop,
   createStaffMember,
-} from '../../../test/shops';
+} from '../../../test/fixtures/shops';
 import { TODAY, toInstant } from '../../../test/time';
 
 /** Imports `rows`, each for another customer, and returns the indexes of those that would double-book. */

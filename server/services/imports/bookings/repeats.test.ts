@@ -3,13 +3,17 @@ import {
   cancelBooking,
   createBooking,
   postReschedule,
-} from '../../../test/bookings';
+} from '../../../test/fixtures/bookings';
 import { readBody } from '../../../test/client';
 import {
   importRows,
   listBookings,
 } from '../../../test/imports/bookings/requests';
-import { addMember, createShop, createStaffMember } from '../../../test/shops';
+import {
+  addMember,
+  createShop,
+  createStaffMember,
+} from '../../../test/fixtures/shops';
 import { expectNoChange } from '../../../test/stored-state';
 import { toInstant, YESTERDAY } from '../../../test/time';
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { signIn } from '../../../test/accounts';
-import { createBooking, getBooking } from '../../../test/bookings';
+import { signIn } from '../../../test/fixtures/accounts';
+import { createBooking, getBooking } from '../../../test/fixtures/bookings';
 import { readItems } from '../../../test/client';
 import {
   importRows,
@@ -13,8 +13,8 @@ import {
   listJobs,
   registerDevice,
   runJobsAt,
-} from '../../../test/notifications';
-import { addMember, createShop } from '../../../test/shops';
+} from '../../../test/fixtures/notifications';
+import { addMember, createShop } from '../../../test/fixtures/shops';
 import { listReceivedData, openSocket } from '../../../test/socket';
 import { TODAY, toInstant } from '../../../test/time';
 

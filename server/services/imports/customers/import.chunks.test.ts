@@ -1,8 +1,8 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { readBody } from '../../../test/client';
-import { listProfiles } from '../../../test/customers';
+import { listProfiles } from '../../../test/fixtures/customers';
 import { postImport } from '../../../test/imports/files';
-import { createEmptyShop } from '../../../test/shops';
+import { createEmptyShop } from '../../../test/fixtures/shops';
 import { executeSql } from '../../../test/test-server';
 import { CHUNK_ROW_COUNT } from './import';
 

@@ -6,9 +6,9 @@ import {
   postImport,
   readSample,
 } from '../../../test/imports/files';
-import { listJobs } from '../../../test/notifications';
+import { listJobs } from '../../../test/fixtures/notifications';
 import { queueAtShopLock } from '../../../test/shop-lock';
-import { createEmptyShop } from '../../../test/shops';
+import { createEmptyShop } from '../../../test/fixtures/shops';
 import { expectNoChange } from '../../../test/stored-state';
 import { executeSql, sentEmails } from '../../../test/test-server';
 

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
-import { JPEG_FILE } from '../../../test/images';
+import { JPEG_FILE } from '../../../test/fixtures/images';
 import {
   readCustomers,
   readFileProblem,

@@ -1,7 +1,7 @@
 import { getSlotLabels, type Slot } from '@dayline/core';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useChoiceTileStyles } from '@/components/controls/choice-tile-styles';
+import { useChoiceTileStyles } from '@/components/choices/choice-tile-styles';
 import { Touchable } from '@/components/controls/touchable';
 import { Text } from '@/components/display/text';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';

@@ -12,7 +12,7 @@ import {
   queryDraggedBlock,
   releaseBlock,
   VIEWPORT_WIDTH,
-} from '@/test/timeline';
+} from '@/test/screens/timeline';
 
 jest.mock('expo-haptics');
 

@@ -1,0 +1,18 @@
+import { getVisibleText, launchApp } from '../../support/app';
+import { captureCrowdedScreen, captureScreen } from '../../support/capture';
+import { expect, test } from '../../support/fixtures';
+import { createEmptyShop } from '../../support/shops';
+
+test.use({ expectedErrorPrefix: 'RangeError: Invalid time zone' });
+
+test('a timezone that the phone does not know', async ({ page, backend }) => {
+  const account = await createEmptyShop(backend);
+  const shop = await account.api.getShop(account.shopId);
+  await page.route(`**/shops/${shop.id}`, (route) =>
+    route.fulfill({ json: { ...shop, timezone: 'Europe/Unknown' } }),
+  );
+  await launchApp(page, account);
+  await expect(getVisibleText(page, 'Go to your shops')).toBeVisible();
+  await captureScreen(page, 'crash', 'default');
+  await captureCrowdedScreen(page, 'crash');
+});
