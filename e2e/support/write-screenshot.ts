@@ -32,18 +32,22 @@ export async function writeScreenshot(
  */
 function listSidewaysOverflows(): string[] {
   const { scrollWidth, clientWidth } = document.documentElement;
-  const isInHorizontalScroller = (element: Element | null): boolean =>
+  // The timeline's headers follow its scroll position by a translation.
+  const isScrollableSideways = (element: HTMLElement | null): boolean =>
     element !== null &&
     (['auto', 'scroll'].includes(getComputedStyle(element).overflowX) ||
-      isInHorizontalScroller(element.parentElement));
+      element.style.transform.includes('translateX') ||
+      isScrollableSideways(element.parentElement));
 
-  const clippedTexts = [...document.querySelectorAll('[dir="auto"]')]
+  const clippedTexts = [
+    ...document.querySelectorAll<HTMLElement>('[dir="auto"]'),
+  ]
     .filter((element) => {
       const { left, right } = element.getBoundingClientRect();
       return (
         (left < -1 || right > clientWidth + 1) &&
         element.checkVisibility({ opacityProperty: true }) &&
-        !isInHorizontalScroller(element)
+        !isScrollableSideways(element)
       );
     })
     .map((element) => `Text "${element.textContent}"`);
