@@ -52,17 +52,17 @@ test("the site's class picker", async ({ sitePage, backend }) => {
   const shop = await createTimetabledShop(backend);
   await sitePage.goto(shop.classPath);
   await getOption(sitePage, '10:00').check();
-  await captureSitePage(sitePage, 'time', 'timetable');
+  await captureSitePage(sitePage, 'time-step', 'timetable');
 
   await getOption(sitePage, 'Monday').check();
   await sitePage.getByText('Next class:').waitFor();
-  await captureSitePage(sitePage, 'time', 'no-class');
+  await captureSitePage(sitePage, 'time-step', 'no-class');
 
   await sitePage.goto(
     `${shop.classPath}&staff=${shop.mayaId}&party=3&date=2027-01-12`,
   );
   await sitePage.getByText('Next class:').waitFor();
-  await captureSitePage(sitePage, 'time', 'no-room');
+  await captureSitePage(sitePage, 'time-step', 'no-room');
 });
 
 test('rescheduling a class on the site', async ({ sitePage, backend }) => {

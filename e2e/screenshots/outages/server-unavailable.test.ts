@@ -109,7 +109,7 @@ test.describe('the site', () => {
     await openDetailsSignedIn(sitePage, backend, shop);
     await startOutage(sitePage);
     await getSubmitButton(sitePage).click();
-    await captureSiteFailure(sitePage, 'details');
+    await captureSiteFailure(sitePage, 'details-step');
   });
 
   test('My bookings', async ({ sitePage, backend }) => {

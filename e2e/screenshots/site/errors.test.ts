@@ -5,7 +5,7 @@ test('unknown address', async ({ sitePage }) => {
   await sitePage.goto('/account/unknown');
 
   await expect(sitePage.getByText("This page doesn't exist")).toBeVisible();
-  await captureSitePage(sitePage, 'error', 'not-found');
+  await captureSitePage(sitePage, 'not-found', 'default');
 });
 
 test.describe(() => {
@@ -18,6 +18,6 @@ test.describe(() => {
     await sitePage.getByRole('link', { name: 'Find a shop' }).click();
 
     await expect(sitePage.getByText("Couldn't open this page")).toBeVisible();
-    await captureSitePage(sitePage, 'error', 'download-failed');
+    await captureSitePage(sitePage, 'crash', 'download-failed');
   });
 });

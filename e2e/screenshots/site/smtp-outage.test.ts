@@ -19,12 +19,12 @@ test('a code that cannot be sent', async ({ sitePage, backend }) => {
   await backend.inbox.close();
 
   await sitePage.getByRole('button', { name: 'Send a new code' }).click();
-  await captureFailure(sitePage, 'details', 'new-code-not-sent');
+  await captureFailure(sitePage, 'details-step', 'new-code-not-sent');
 
   await sitePage.getByRole('button', { name: 'Change email' }).click();
   await sitePage.getByLabel('Name').waitFor();
   await getSubmitButton(sitePage).click();
-  await captureFailure(sitePage, 'details', 'code-not-sent');
+  await captureFailure(sitePage, 'details-step', 'code-not-sent');
 
   await sitePage.goto('/account');
   await sitePage.getByLabel('Email').fill(CUSTOMER.email);

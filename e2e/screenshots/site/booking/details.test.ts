@@ -15,26 +15,30 @@ const CREATE_PATH = /^\/public\/.*\/bookings$/;
 test('signed out', async ({ sitePage, backend }) => {
   await sitePage.goto((await createBookableShop(backend)).detailsPath);
   await sitePage.getByLabel('Name').waitFor();
-  await captureSitePage(sitePage, 'details', 'default', { fullPage: true });
+  await captureSitePage(sitePage, 'details-step', 'default', {
+    fullPage: true,
+  });
 
   await getSubmitButton(sitePage).click();
   await expect(sitePage.getByLabel('Name')).toBeFocused();
-  await captureSitePage(sitePage, 'details', 'invalid');
+  await captureSitePage(sitePage, 'details-step', 'invalid');
 
   await fillDetails(sitePage, CUSTOMER);
   await getSubmitButton(sitePage).click();
   await sitePage.getByLabel('Sign-in code').waitFor();
-  await captureSitePage(sitePage, 'details', 'code');
+  await captureSitePage(sitePage, 'details-step', 'code');
 });
 
 test('signed in', async ({ sitePage, backend }) => {
   const shop = await createBookableShop(backend, { confirmMode: 'manual' });
   await openDetailsSignedIn(sitePage, backend, shop);
-  await captureSitePage(sitePage, 'details', 'request', { fullPage: true });
+  await captureSitePage(sitePage, 'details-step', 'request', {
+    fullPage: true,
+  });
 
   await sitePage.context().setOffline(true);
   await expect(getSubmitButton(sitePage)).toBeDisabled();
-  await captureSitePage(sitePage, 'details', 'offline');
+  await captureSitePage(sitePage, 'details-step', 'offline');
 });
 
 test('slow server', async ({ sitePage, backend }) => {
@@ -46,12 +50,12 @@ test('slow server', async ({ sitePage, backend }) => {
   await stallRequests(sitePage, 'POST', CREATE_PATH);
   await getSubmitButton(sitePage).click();
   await expect(getSubmitButton(sitePage)).toHaveAttribute('aria-busy', 'true');
-  await captureSitePage(sitePage, 'details', 'saving');
+  await captureSitePage(sitePage, 'details-step', 'saving');
 
   await stallRequests(sitePage, 'GET', /^\/me$/);
   await sitePage.reload();
   await sitePage.getByText('Pay at the shop').waitFor();
-  await captureSitePage(sitePage, 'details', 'loading');
+  await captureSitePage(sitePage, 'details-step', 'loading');
 });
 
 test('lost response', async ({ sitePage, backend }) => {
@@ -63,12 +67,12 @@ test('lost response', async ({ sitePage, backend }) => {
   await dropNextResponse(sitePage, CREATE_PATH);
   await getSubmitButton(sitePage).click();
   await sitePage.getByRole('alert').waitFor();
-  await captureSitePage(sitePage, 'details', 'save-failed');
+  await captureSitePage(sitePage, 'details-step', 'save-failed');
 
   await sitePage.getByLabel('Phone').fill(CUSTOMER.phone);
   await getSubmitButton(sitePage).click();
   await sitePage.getByRole('dialog').waitFor();
-  await captureSitePage(sitePage, 'details', 'earlier-booking');
+  await captureSitePage(sitePage, 'details-step', 'earlier-booking');
 });
 
 test('booking limit', async ({ sitePage, backend }) => {
@@ -82,7 +86,7 @@ test('booking limit', async ({ sitePage, backend }) => {
   await getSubmitButton(sitePage).click();
 
   await sitePage.getByText('You already have 10 upcoming bookings').waitFor();
-  await captureSitePage(sitePage, 'details', 'limit-reached');
+  await captureSitePage(sitePage, 'details-step', 'limit-reached');
 });
 
 test('blocked customer', async ({ sitePage, backend }) => {
@@ -97,5 +101,5 @@ test('blocked customer', async ({ sitePage, backend }) => {
   await expect(
     sitePage.getByRole('link', { name: 'Call (503) 555-0100' }),
   ).toHaveAttribute('href', 'tel:5035550100');
-  await captureSitePage(sitePage, 'details', 'contact-shop');
+  await captureSitePage(sitePage, 'details-step', 'contact-shop');
 });

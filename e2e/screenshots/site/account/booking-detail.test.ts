@@ -20,7 +20,7 @@ import {
 } from '../../../support/site/states';
 
 const BOOKING_PATTERN = /^\/customer\/bookings\//;
-const captureState = createStateCapturer('booking');
+const captureState = createStateCapturer('booking-detail');
 
 /** Reloads with the router state that the booking flow and a reschedule end with. */
 async function reloadWithState(page, state) {
@@ -178,5 +178,5 @@ test('crowded', async ({ sitePage, salon }) => {
     await requestAsCustomer(salon, { note: MARKUP_TEXT }),
   );
   await sitePage.getByText('Your note').waitFor();
-  await captureCrowdedPage(sitePage, 'booking');
+  await captureCrowdedPage(sitePage, 'booking-detail');
 });

@@ -14,7 +14,7 @@ import {
   createStateCapturer,
 } from '../../../support/site/states';
 
-const captureState = createStateCapturer('my-bookings');
+const captureState = createStateCapturer('bookings');
 
 test('upcoming and past', async ({ sitePage, backend, salon }) => {
   const spa = await createSalon(backend, {
@@ -60,5 +60,5 @@ test('crowded', async ({ sitePage, salon }) => {
   await createPastVisit(salon, '2026-11-20');
   await openSiteAs(sitePage, salon.customer, '/account');
   await sitePage.getByText('Book again').waitFor();
-  await captureCrowdedPage(sitePage, 'my-bookings');
+  await captureCrowdedPage(sitePage, 'bookings');
 });

@@ -11,7 +11,7 @@ import {
   createStateCapturer,
 } from '../../../support/site/states';
 
-const captureState = createStateCapturer('write-review');
+const captureState = createStateCapturer('review');
 
 test('writing and posting', async ({ sitePage, salon }) => {
   await openBookingPage(
@@ -63,5 +63,5 @@ test('crowded', async ({ sitePage, salon }) => {
     'review',
   );
   await sitePage.getByRole('radiogroup').waitFor();
-  await captureCrowdedPage(sitePage, 'write-review');
+  await captureCrowdedPage(sitePage, 'review');
 });
