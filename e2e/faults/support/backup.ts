@@ -20,12 +20,12 @@ interface OwnerRole {
   drop(): Promise<void>;
 }
 
-/** Runs the first shell block under `heading` in docs/backups.md, and rejects if a command fails. */
+/** Runs the first shell block under `heading` in docs/operations.md, and rejects if a command fails. */
 export async function runDocumentedCommands(
   heading: string,
   settings: BackupSettings,
 ): Promise<void> {
-  const page = await readFile(new URL('docs/backups.md', ROOT_URL), 'utf8');
+  const page = await readFile(new URL('docs/operations.md', ROOT_URL), 'utf8');
   const section = page.split(`\n## ${heading}\n`)[1];
   const commands = section?.match(/```sh\n(.*?)```/s)?.[1];
   if (!commands) throw new Error(`No shell block follows "## ${heading}"`);
