@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ButtonPair } from '@/components/controls/button-pair';
+import { LinkButtons } from '@/components/controls/link-buttons';
 import { IconCircle } from '@/components/display/icon-circle';
 import { Text } from '@/components/display/text';
 import { Card } from '@/components/layout/card';
@@ -51,7 +51,7 @@ export function StatusCard({ createdAt, url }: StatusCardProps): ReactNode {
 function FeedLink({ url }: { url: string }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const { copyText, shareText } = useSharing();
+  const { shareText } = useSharing();
   return (
     <>
       <View style={styles.link}>
@@ -64,20 +64,11 @@ function FeedLink({ url }: { url: string }): ReactNode {
           {url}
         </Text>
       </View>
-      <ButtonPair
-        size="small"
-        leading={{
-          variant: 'tinted',
-          icon: 'copy',
-          label: 'Copy link',
-          requiresNetwork: false,
-          onPress: () => copyText(url, 'Link'),
-        }}
+      <LinkButtons
+        url={url}
         trailing={{
-          variant: 'tinted',
           icon: 'share',
           label: 'Share link',
-          requiresNetwork: false,
           onPress: () => shareText(url),
         }}
       />

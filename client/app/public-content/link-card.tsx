@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { ButtonPair } from '@/components/controls/button-pair';
+import { LinkButtons } from '@/components/controls/link-buttons';
 import { Text } from '@/components/display/text';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
 import { Card } from '@/components/layout/card';
@@ -25,7 +25,7 @@ interface LinkCardProps {
 export function LinkCard({ shop, bookingUrl }: LinkCardProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const { copyText, printHtml, isPrinting } = useSharing();
+  const { printHtml, isPrinting } = useSharing();
   return (
     <Card style={styles.card}>
       <LinearGradient colors={colors.brandGradient} style={styles.poster}>
@@ -67,20 +67,11 @@ export function LinkCard({ shop, bookingUrl }: LinkCardProps): ReactNode {
         >
           {bookingUrl}
         </Text>
-        <ButtonPair
-          size="small"
-          leading={{
-            variant: 'tinted',
-            icon: 'copy',
-            label: 'Copy link',
-            requiresNetwork: false,
-            onPress: () => copyText(bookingUrl, 'Link'),
-          }}
+        <LinkButtons
+          url={bookingUrl}
           trailing={{
-            variant: 'tinted',
             icon: 'printer',
             label: 'Print a sign',
-            requiresNetwork: false,
             isLoading: isPrinting,
             onPress: () => printHtml(renderCounterSign(shop, bookingUrl)),
           }}
