@@ -105,7 +105,7 @@ async function insertTeam(
       continue;
     }
     const user = await upsertUser(database, account.email, createdAt);
-    await updateUser(database, { ...user, displayName: name });
+    await updateUser(database, user.id, { displayName: name });
     await insertMembership(database, {
       shopId,
       userId: user.id,

@@ -1,4 +1,4 @@
-import type { User } from '@dayline/core';
+import type { UpdateUserRequest, User } from '@dayline/core';
 import { and, eq, notExists, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { getOnlyRow, getOptionalRow, type Database } from '../database';
@@ -160,11 +160,16 @@ export async function selectShopIdsByUser(
   return rows.map((row) => row.shopId);
 }
 
-export function updateUser(database: Database, user: User): Promise<User> {
+/** Writes only `changes`, which must not be empty, since no lock serializes the writers of a user. */
+export function updateUser(
+  database: Database,
+  userId: string,
+  changes: UpdateUserRequest,
+): Promise<User> {
   return database
     .update(users)
-    .set(user)
-    .where(eq(users.id, user.id))
+    .set(changes)
+    .where(eq(users.id, userId))
     .returning(userColumns)
     .then(getOnlyRow);
 }

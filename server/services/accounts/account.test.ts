@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { acquireUserLock } from '../../models/accounts/users';
 import { signIn } from '../../test/fixtures/accounts';
 import {
   createBooking,
@@ -6,6 +7,7 @@ import {
 } from '../../test/fixtures/bookings';
 import { createClient, readBody, readItems } from '../../test/client';
 import { addMember, createShop, SHOP_PROFILE } from '../../test/fixtures/shops';
+import { queueAtLock } from '../../test/shop-lock';
 import { setClock } from '../../test/test-server';
 import { toInstant } from '../../test/time';
 
@@ -28,6 +30,23 @@ describe('editing the user', () => {
     const response = await account.patch('/me', { email: 'other@example.com' });
 
     expect(response.body).toEqual(account.user);
+  });
+
+  it('keeps both of two simultaneous changes to different fields', async () => {
+    const account = await signIn();
+
+    await queueAtLock(
+      (transaction) => acquireUserLock(transaction, account.user.id, 'update'),
+      [
+        account.patch('/me', { reminderEmails: false }),
+        account.patch('/me', { displayName: 'Mia Rossi' }),
+      ],
+    );
+
+    expect(await readBody(account.get('/me'))).toMatchObject({
+      reminderEmails: false,
+      displayName: 'Mia Rossi',
+    });
   });
 });
 

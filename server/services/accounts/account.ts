@@ -15,13 +15,14 @@ import { updateUser } from '../../models/accounts/users';
 import type { UserContext } from '../context';
 import { requireUserLock } from './user-lock';
 
-export function editUser(
+export async function editUser(
   { pool, user }: UserContext,
   changes: UpdateUserRequest,
 ): Promise<User> {
+  if (Object.keys(changes).length === 0) return user;
   return withTransaction(pool, async (database) => {
     await requireUserLock(database, user.id);
-    return updateUser(database, { ...user, ...changes });
+    return updateUser(database, user.id, changes);
   });
 }
 
