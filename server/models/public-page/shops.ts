@@ -96,6 +96,8 @@ export function selectListings(
 /** A service counts only if the page shows it, so a search reveals no other. */
 function matchesSearch(searchText: string): SQL | undefined {
   const foldedText = sql`fold_text(${searchText})`;
+  const isTeacher = sql`${services.startTimes}
+    @> jsonb_build_array(jsonb_build_object('staffId', ${staffMembers.id}))`;
   const matchingServices = new QueryBuilder()
     .select({ id: services.id })
     .from(services)
@@ -106,6 +108,7 @@ function matchesSearch(searchText: string): SQL | undefined {
         eq(services.shopId, shops.id),
         eq(services.active, true),
         eq(staffMembers.active, true),
+        or(eq(services.startTimes, []), isTeacher),
         containsText(services.nameFolded, foldedText),
       ),
     );

@@ -7,10 +7,21 @@ import {
   createPublishedShop,
 } from '../../test/fixtures/public-page';
 import { createReview } from '../../test/fixtures/reviews';
-import { createShop, suspendShop } from '../../test/fixtures/shops';
+import {
+  createShop,
+  createStaffMember,
+  suspendShop,
+} from '../../test/fixtures/shops';
+import { editService } from '../../test/fixtures/customer-bookings';
 
 function searchShops(query) {
   return createClient().get('/public/shops', query);
+}
+
+function setTeacher(shop, staffId) {
+  return editService(shop, {
+    startTimes: [{ staffId, weekday: 1, startMin: 600 }],
+  });
 }
 
 describe('GET /public/shops', () => {
@@ -103,6 +114,13 @@ describe('the q of GET /public/shops', () => {
     expect(await readIds(searchShops({ q: 'epil' }))).toEqual([id]);
   });
 
+  it('matches a class that has an active teacher', async () => {
+    const shop = await createPublishedShop();
+    await setTeacher(shop, shop.staffId);
+
+    expect(await readIds(searchShops({ q: 'Haircut' }))).toEqual([shop.id]);
+  });
+
   it.each([
     [
       'is inactive',
@@ -117,6 +135,14 @@ describe('the q of GET /public/shops', () => {
       'has no active staff',
       ({ owner, staffId }) =>
         owner.patch(`/staff/${staffId}`, { active: false }),
+    ],
+    [
+      'has no active teacher',
+      async (shop) => {
+        const { id: staffId } = await createStaffMember(shop);
+        await setTeacher(shop, staffId);
+        return shop.owner.patch(`/staff/${staffId}`, { active: false });
+      },
     ],
   ])('does not match a service that %s', async (_, hideService) => {
     await readBody(hideService(await createPublishedShop()));
