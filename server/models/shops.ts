@@ -1,5 +1,6 @@
 import type { Shop } from '@dayline/core';
 import { and, eq, ne, sql } from 'drizzle-orm';
+import { union } from 'drizzle-orm/pg-core';
 import {
   acquireAdvisoryLock,
   getOnlyRow,
@@ -7,7 +8,7 @@ import {
   type Database,
 } from './database';
 import { memberships } from './tables/memberships';
-import { shops } from './tables/shops';
+import { retiredSlugs, shops } from './tables/shops';
 
 export const shopColumns = {
   id: shops.id,
@@ -80,15 +81,39 @@ export function findShopByClientId(
     .then(getOptionalRow);
 }
 
-export async function selectSlugsByPrefix(
+/** Selects the slugs that start with `prefix` and that a new shop of `ownerId` cannot have. */
+export async function selectTakenSlugs(
   database: Database,
   prefix: string,
+  ownerId: string,
 ): Promise<string[]> {
-  const rows = await database
-    .select({ slug: shops.slug })
-    .from(shops)
-    .where(sql`starts_with(${shops.slug}, ${prefix})`);
+  const rows = await union(
+    database
+      .select({ slug: shops.slug })
+      .from(shops)
+      .where(sql`starts_with(${shops.slug}, ${prefix})`),
+    database
+      .select({ slug: retiredSlugs.slug })
+      .from(retiredSlugs)
+      .where(
+        and(
+          sql`starts_with(${retiredSlugs.slug}, ${prefix})`,
+          sql`${retiredSlugs.ownerId} is distinct from ${ownerId}`,
+        ),
+      ),
+  );
   return rows.map((row) => row.slug);
+}
+
+export async function upsertRetiredSlug(
+  database: Database,
+  slug: string,
+  ownerId: string,
+): Promise<void> {
+  await database
+    .insert(retiredSlugs)
+    .values({ slug, ownerId })
+    .onConflictDoUpdate({ target: retiredSlugs.slug, set: { ownerId } });
 }
 
 export function updateShop(database: Database, shop: Shop): Promise<Shop> {

@@ -9,6 +9,7 @@ export async function deleteStoredData({
 }: ServerDependencies): Promise<void> {
   await pool.query(`
     delete from shops;
+    delete from retired_slugs;
     delete from users;
     delete from sign_in_codes;
     delete from rate_limits;

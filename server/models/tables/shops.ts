@@ -13,6 +13,7 @@ import {
   bigint,
   boolean,
   check,
+  index,
   integer,
   pgEnum,
   pgTable,
@@ -59,6 +60,17 @@ export const shops = pgTable(
     checkLength(table.addressText, LENGTH_BOUNDS.line),
     checkLength(table.phone, LENGTH_BOUNDS.phone),
   ],
+);
+
+/** The slugs of deleted shops. Printed links still name them, so no stranger may take one. */
+export const retiredSlugs = pgTable(
+  'retired_slugs',
+  {
+    slug: text().primaryKey(),
+    /** The owner who deleted the shop, and who alone can use the slug again. */
+    ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+  },
+  (table) => [index('retired_slugs_owner_index').on(table.ownerId)],
 );
 
 export const bookingSettings = pgTable(

@@ -36,7 +36,7 @@ export function withPageLock<Result>(
     // Deleting an account locks only the shops that already reference it.
     await requireUserLock(database, user.id);
     const shop = await requirePublishedShop(context);
-    // A new shop can take the slug of a deleted one.
+    // Its owner can have deleted the shop and given the slug to a new one.
     if (shop.id !== checkedShop.id) throw createUnknownSlugError();
 
     if (shop.visibility === 'private') {

@@ -14,11 +14,17 @@ import { createShop } from '../../test/fixtures/shops';
 import { dumpDatabase, listPhotoFiles, setClock } from '../../test/test-server';
 import { toInstant, TODAY } from '../../test/time';
 
-const ACCOUNT_TABLES = ['users', 'sessions', 'sign_in_codes', 'rate_limits'];
+const SHARED_TABLES = [
+  'users',
+  'sessions',
+  'sign_in_codes',
+  'rate_limits',
+  'retired_slugs',
+];
 
 async function dumpShopTables() {
   const tables = Object.entries(await dumpDatabase());
-  return tables.filter(([name]) => !ACCOUNT_TABLES.includes(name));
+  return tables.filter(([name]) => !SHARED_TABLES.includes(name));
 }
 
 /** Creates a shop with a row in every table, and lets its bookings end. */

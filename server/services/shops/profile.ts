@@ -40,7 +40,7 @@ export function createShop(
     const createdAt = toTimestamp(clock.getNowMs());
     const shop = await insertShop(database, {
       ...request,
-      slug: await generateSlug(database, request.name),
+      slug: await generateSlug(database, request.name, user.id),
       ownerId: user.id,
       createdAt,
     });

@@ -1,6 +1,6 @@
 import slugify from 'slugify';
 import type { Database } from '../../models/database';
-import { selectSlugsByPrefix } from '../../models/shops';
+import { selectTakenSlugs } from '../../models/shops';
 
 const MAX_BASE_LENGTH = 60;
 
@@ -11,9 +11,10 @@ const DEFAULT_BASE = 'shop';
 export async function generateSlug(
   database: Database,
   shopName: string,
+  ownerId: string,
 ): Promise<string> {
   const base = toSlug(shopName) || DEFAULT_BASE;
-  const takenSlugs = new Set(await selectSlugsByPrefix(database, base));
+  const takenSlugs = new Set(await selectTakenSlugs(database, base, ownerId));
   let slug = base;
   for (let suffix = 2; takenSlugs.has(slug); suffix += 1) {
     slug = `${base}-${suffix}`;
