@@ -116,6 +116,8 @@ export type ImportColumn = z.infer<typeof importColumnSchema>;
 const skippedRowSchema = z.object({
   /** As a spreadsheet program numbers it, from 1. */
   rowNumber: z.int(),
+  /** The start of the text in the row's name columns, valid or not; null if they are empty. */
+  name: z.string().nullable(),
   code: z.enum([
     'missing_value',
     'invalid_value',

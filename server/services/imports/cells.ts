@@ -24,11 +24,21 @@ const NO_WORD =
 const NUMERIC_DATE =
   /\b(?:\d{4}|\d\d?)([./-])\d\d?\1(?:\d{4}|\d\d?)(?![\d./-])/;
 
+const ZERO_WIDTH_MARKS = /[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
+
 /** Returns the text that `cell` stands for: unescaped, and empty for a placeholder. */
 export function readCellText(cell: string): string {
   const unpaddedCell = cell.replaceAll('\0', '');
   const text = unescapeCell(unpaddedCell.replace(TEXT_FORMULA, '$1'));
   return PLACEHOLDER.test(text) || FORMULA_ERROR.test(text) ? '' : text;
+}
+
+export function toSingleLine(text: string): string {
+  return text
+    .normalize()
+    .replace(ZERO_WIDTH_MARKS, '')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 export function isEmptyOrNo(text: string): boolean {

@@ -13,9 +13,9 @@ import {
   type ImportField,
 } from '@dayline/core';
 import { unescapeCell } from '../exports/cells';
-import { looksLikeEmail } from './cells';
+import { looksLikeEmail, toSingleLine } from './cells';
 import {
-  getText,
+  getNameText,
   listCells,
   listTexts,
   parseText,
@@ -35,7 +35,6 @@ const GARBLED_LETTER =
   /\uFFFD|(?:[Â-ÅÎ-Ñ×-Ù]|[à-í][^ -~À-ÿ])[¡-³µ-¿€‚ƒ„…†‡ˆ‰‹Œ•˜™›œŸ]|Ã[‘’“”–—]\p{Ll}{2}|â€|√\S|\?\p{L}/u;
 
 const PUNCTUATION_ONLY = /^[\p{P}\p{Sk}\p{Sm} ]+$/u;
-const ZERO_WIDTH_MARKS = /[\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 
 /** What a spreadsheet shows for a number in a date's format, or for +1-202-555-0101 as a sum. */
 const LOST_PHONE = /^(?:#{3,}|-\d{1,6})$/;
@@ -92,12 +91,7 @@ export function readExportedContact(row: ImportRow): ImportedContact {
 }
 
 function readName(row: ImportRow): string {
-  const firstName = getText(row, 'firstName');
-  const lastName = getText(row, 'lastName');
-  const joinedName = `${firstName} ${getText(row, 'middleName')} ${lastName}`;
-  const name = toSingleLine(
-    firstName && lastName ? joinedName : getText(row, 'name') || joinedName,
-  );
+  const name = getNameText(row);
   if (GARBLED_LETTER.test(name) || PUNCTUATION_ONLY.test(name)) {
     throw new RowError('invalid_value', 'name', name);
   }
@@ -145,12 +139,4 @@ function getContactText(row: ImportRow, field: 'phone' | 'email'): string {
     if (value && !CONTACT_PLACEHOLDER.test(value)) return value;
   }
   return '';
-}
-
-function toSingleLine(text: string): string {
-  return text
-    .normalize()
-    .replace(ZERO_WIDTH_MARKS, '')
-    .replace(/\s+/g, ' ')
-    .trim();
 }

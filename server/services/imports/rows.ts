@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { ImportField, SkippedRow } from '@dayline/core';
 import type { z } from 'zod';
-import { getExcerpt, readCellText } from './cells';
+import { getExcerpt, readCellText, toSingleLine } from './cells';
 import type { SheetRow } from './files/sheet';
 import { isContactValue } from './header';
 import type { ImportTable } from './table';
@@ -32,7 +32,7 @@ export interface MappedRows<Entry> {
 
 /** Thrown by the callback of `readRows` or `mapRows` to skip its row. */
 export class RowError extends Error {
-  readonly reason: Omit<SkippedRow, 'rowNumber'>;
+  readonly reason: Pick<SkippedRow, 'code' | 'field' | 'value'>;
 
   constructor(code: SkippedRow['code'], field?: ImportField, value?: string) {
     super(`Row skipped: ${code}`);
@@ -49,7 +49,7 @@ export function readRows<Entry>(
   table: ImportTable,
   readRow: (row: ImportRow) => Entry,
 ): Promise<MappedRows<Entry>> {
-  return mapRows(table.rows, (row) => {
+  return mapRows(table.rows, getNameText, (row) => {
     requireRecord(row, table);
     return readRow(row);
   });
@@ -58,6 +58,7 @@ export function readRows<Entry>(
 /** Maps each of `rows` to an entry, and lists those for which `mapRow` throws a `RowError`. */
 export async function mapRows<Row extends { rowNumber: number }, Entry>(
   rows: Row[],
+  getName: (row: Row) => string,
   mapRow: (row: Row) => Entry,
 ): Promise<MappedRows<Entry>> {
   const entries: Entry[] = [];
@@ -67,7 +68,8 @@ export async function mapRows<Row extends { rowNumber: number }, Entry>(
       entries.push(mapRow(row));
     } catch (error) {
       if (!(error instanceof RowError)) throw error;
-      skippedRows.push({ rowNumber: row.rowNumber, ...error.reason });
+      const name = getExcerpt(getName(row)) || null;
+      skippedRows.push({ rowNumber: row.rowNumber, name, ...error.reason });
     }
   });
   return { entries, skippedRows };
@@ -101,6 +103,16 @@ export function listTexts(row: ImportRow, field: ImportField): string[] {
 /** Returns the preferred text of `field`; empty if it has none. */
 export function getText(row: ImportRow, field: ImportField): string {
   return listTexts(row, field)[0] ?? '';
+}
+
+/** Returns the unchecked name of `row`. A first and a last name take precedence over a full one. */
+export function getNameText(row: ImportRow): string {
+  const firstName = getText(row, 'firstName');
+  const lastName = getText(row, 'lastName');
+  const joinedName = `${firstName} ${getText(row, 'middleName')} ${lastName}`;
+  return toSingleLine(
+    firstName && lastName ? joinedName : getText(row, 'name') || joinedName,
+  );
 }
 
 /** Parses the `text` of `field`, or skips the row. */

@@ -3,12 +3,11 @@ import { createStyles, spacing } from '@/theme';
 export const useStyles = createStyles(() => ({
   list: { gap: spacing.sm },
   header: { gap: spacing.md },
-  card: {
+  card: { gap: 2, paddingVertical: spacing.md },
+  titleLine: {
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.md,
-    paddingVertical: spacing.md,
   },
-  rowNumber: { minWidth: 60, alignItems: 'flex-start' },
-  reason: { flex: 1, alignSelf: 'center' },
+  name: { flex: 1 },
 }));

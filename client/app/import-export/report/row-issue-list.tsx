@@ -82,10 +82,18 @@ function IssueCard({ issue }: { issue: RowIssue }): ReactNode {
   const { tone, reason } = describeIssue(issue);
   return (
     <Card accessible style={styles.card}>
-      <View style={styles.rowNumber}>
+      <View style={styles.titleLine}>
+        <Text
+          weight="medium"
+          color={issue.name === null ? colors.secondary : colors.heading}
+          numberOfLines={2}
+          style={styles.name}
+        >
+          {issue.name ?? 'No name'}
+        </Text>
         <Badge label={`Row ${issue.rowNumber}`} tone={tone} />
       </View>
-      <Text variant="detail" color={colors.body} style={styles.reason}>
+      <Text variant="detail" color={colors.body}>
         {reason}
       </Text>
     </Card>
@@ -101,6 +109,6 @@ function describeIssue(issue: RowIssue): { tone: Tone; reason: string } {
   }
   return {
     tone: 'blue',
-    reason: `“${issue.name}” has the email address of ${issue.profileName}, so they count as one customer.`,
+    reason: `This email address belongs to ${issue.profileName}, so they count as one customer.`,
   };
 }

@@ -58,7 +58,7 @@ export const importRoutes = {
   },
 };
 
-/** Returns the rows that have a name, and a result that skips the others. */
+/** Returns the valid rows, and a result that skips the others. */
 async function readFile(file, { headerRowNumber = 1, columns: mapping }) {
   const lines = (await file.text()).split('\n').map((line) => line.split(','));
   const headers = lines[headerRowNumber - 1] ?? lines[0].map(() => '');
@@ -80,15 +80,14 @@ async function readFile(file, { headerRowNumber = 1, columns: mapping }) {
     ),
   }));
   const skippedRows = rows
-    .filter(({ name }) => !name)
-    .map(({ rowNumber }) => ({
-      rowNumber,
-      code: 'missing_value',
-      field: 'name',
-      value: null,
+    .filter((row) => findFault(row))
+    .map((row) => ({
+      rowNumber: row.rowNumber,
+      name: row.name,
+      ...findFault(row),
     }));
   return {
-    rows: rows.filter(({ name }) => name),
+    rows: rows.filter((row) => !findFault(row)),
     result: {
       columns,
       headerRowNumber,
@@ -101,6 +100,13 @@ async function readFile(file, { headerRowNumber = 1, columns: mapping }) {
       previewRows: [],
     },
   };
+}
+
+function findFault({ name, email }) {
+  if (!name) return { code: 'missing_value', field: 'name', value: null };
+  return email?.endsWith('@')
+    ? { code: 'invalid_value', field: 'email', value: email }
+    : null;
 }
 
 function findField(header) {

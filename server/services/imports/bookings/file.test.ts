@@ -87,6 +87,7 @@ describe('the order of day and month', () => {
     expect(result.skippedRows).toEqual([
       {
         rowNumber: 2,
+        name: 'Ava Chen',
         code: 'invalid_value',
         field: 'date',
         value: '25/07/2030',

@@ -107,6 +107,15 @@ describe('an imported row', () => {
     ]);
   });
 
+  it('is reported with its customer if its time is taken', async () => {
+    const { skippedRows } = await importRows(await createShop(), [
+      { name: 'Ava Chen' },
+      { name: 'Leo Park' },
+    ]);
+
+    expect(skippedRows).toMatchObject([{ name: 'Leo Park' }]);
+  });
+
   it('is skipped if its service is inactive', async () => {
     const { skippedRows } = await importRows(
       await createShop({ active: false }),

@@ -41,7 +41,7 @@ export async function planBookings(
   const { database, shop } = context;
   const staff = await selectStaff(database, shop.id);
   const catalog = indexCatalog(await selectServices(database, shop.id), staff);
-  const resolved = await mapRows(entries, (entry) =>
+  const resolved = await mapRows(entries, getEntryName, (entry) =>
     resolveNames(catalog, entry),
   );
   const keyedEntries = await addClientIds(resolved.entries);
@@ -61,8 +61,10 @@ export async function planBookings(
   const unmatchedEntries = keyedEntries.filter(
     (entry) => !bookingByEntry.has(entry),
   );
-  const assigned = await mapRows(sortForAssignment(unmatchedEntries), (entry) =>
-    assignEntry(calendar, staff, entry),
+  const assigned = await mapRows(
+    sortForAssignment(unmatchedEntries),
+    getEntryName,
+    (entry) => assignEntry(calendar, staff, entry),
   );
   return {
     newEntries: assigned.entries,
@@ -72,6 +74,10 @@ export async function planBookings(
     })),
     skippedRows: [...resolved.skippedRows, ...assigned.skippedRows],
   };
+}
+
+function getEntryName({ name }: BookingEntry): string {
+  return name;
 }
 
 /** Returns the interval that holds the start of every booking that can overlap one of `entries`. */

@@ -135,7 +135,13 @@ describe('POST /imports/customers', () => {
     );
 
     expect(skippedRows).toEqual([
-      { rowNumber: 2, code: 'invalid_value', field: 'email', value: 'ava@' },
+      {
+        rowNumber: 2,
+        name: 'Ava',
+        code: 'invalid_value',
+        field: 'email',
+        value: 'ava@',
+      },
     ]);
     expect(await listCustomers(shop)).toMatchObject([{ name: 'Leo' }]);
   });

@@ -1,7 +1,7 @@
 import { parseStarts } from '../../../services/imports/bookings/dates/start-reader';
 import { readBookingEntry } from '../../../services/imports/bookings/entry';
 import { createPriceReader } from '../../../services/imports/bookings/terms';
-import { mapRows } from '../../../services/imports/rows';
+import { getNameText, mapRows } from '../../../services/imports/rows';
 import { NOW, TIMEZONE, TOMORROW } from '../../time';
 
 function createRow(fields) {
@@ -36,7 +36,7 @@ export async function readRow(
     readPriceMinor: createPriceReader(currency),
     contactCache: new Map(),
   };
-  const { entries, skippedRows } = await mapRows([row], () =>
+  const { entries, skippedRows } = await mapRows([row], getNameText, () =>
     readBookingEntry(row, options),
   );
   return entries[0] ?? skippedRows[0];
