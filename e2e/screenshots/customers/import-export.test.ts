@@ -51,7 +51,7 @@ async function captureStep(page, text, state) {
 
 async function captureCrowdedStep(page, text, state) {
   await getVisibleText(page, text).waitFor();
-  await captureCrowdedScreen(page, 'import', `${state}-crowded`);
+  await captureCrowdedScreen(page, 'import', state);
 }
 
 /** Leaves the next upload unanswered, and makes it report `fraction` as sent. */
@@ -162,6 +162,10 @@ test('columns', async ({ page, backend, context }) => {
   await captureStep(page, "What's in", 'field-sheet');
   await pressControl(page, 'Full name', 'radio');
 
+  await pressControl(page, 'Back');
+  await captureStep(page, 'Discard your column choices?', 'discard');
+  await pressControl(page, 'Keep editing');
+
   await failRequests(page, 'POST', IMPORT_PATH);
   await pressControl(page, 'Continue');
   await captureStep(page, "Couldn't check your file", 'check-failed');
@@ -189,7 +193,11 @@ test('a customer import, and the same file again', async ({
 
   await pressControl(page, 'Import upcoming bookings');
   await chooseFile(page, getSamplePath('acuity.csv'));
-  await captureCrowdedStep(page, 'Choose a column for', 'missing-column');
+  await captureCrowdedStep(
+    page,
+    'Choose a column for',
+    'crowded-missing-column',
+  );
 });
 
 test('an import that fails, and one that takes long', async ({
@@ -219,7 +227,7 @@ test('skipped rows and name mismatches', async ({ page, backend }) => {
   await captureStep(page, '2 customers imported', 'result-skipped');
 
   await pressControl(page, 'Shared emails', 'radio');
-  await captureStep(page, 'has the email address of', 'result-names');
+  await captureStep(page, 'This email address belongs to', 'result-names');
 });
 
 test('a booking import', async ({ page, backend }) => {
@@ -239,10 +247,10 @@ test('a booking import', async ({ page, backend }) => {
 
   await pressControl(page, 'Back');
   await pressControl(page, /^Import upcoming bookings/);
-  await captureCrowdedStep(page, 'Bring your bookings', 'choose');
+  await captureCrowdedStep(page, 'Bring your bookings', 'crowded');
   await chooseFile(page, BOOKINGS);
   await pressControl(page, 'Continue');
-  await captureCrowdedStep(page, 'Which date is this?', 'date-order');
+  await captureCrowdedStep(page, 'Which date is this?', 'crowded-date-order');
 });
 
 test('the most rows, nearly all of them skipped', async ({ page, backend }) => {
@@ -258,15 +266,15 @@ test('the most rows, nearly all of them skipped', async ({ page, backend }) => {
       ...skippedLines,
     ]),
   );
-  await captureCrowdedStep(page, 'Check the columns', 'columns');
+  await captureCrowdedStep(page, 'Check the columns', 'crowded-columns');
   await getVisibleText(page, 'Not imported').scrollIntoViewIfNeeded();
-  await captureCrowdedStep(page, 'Not imported', 'column-cards');
+  await captureCrowdedStep(page, 'Not imported', 'crowded-column-cards');
 
   await pressControl(page, 'Continue');
-  await captureCrowdedStep(page, 'Ready to import', 'preview');
+  await captureCrowdedStep(page, 'Ready to import', 'crowded-preview');
 
   await pressControl(page, 'Import 1 customer');
-  await captureCrowdedStep(page, '1 customer imported', 'result');
+  await captureCrowdedStep(page, '1 customer imported', 'crowded-result');
   await getVisibleText(page, /^Row 4$/).scrollIntoViewIfNeeded();
-  await captureCrowdedStep(page, /^Row 4$/, 'skipped-rows');
+  await captureCrowdedStep(page, /^Row 4$/, 'crowded-skipped-rows');
 });

@@ -24,6 +24,13 @@ export function countChangedRows(report: ImportReport): number {
   return report.createdCount + report.updatedCount;
 }
 
+/** Tells whether `step` is the columns step, with a field or a header row that the user has set. */
+export function hasChosenColumns(step: ImportStep | undefined): boolean {
+  if (step?.name !== 'columns') return false;
+  const { columns, headerRowNumber } = step.choices;
+  return columns !== undefined || headerRowNumber !== undefined;
+}
+
 export function createColumnsStep(
   report: ImportReport,
   choices: ImportChoices,

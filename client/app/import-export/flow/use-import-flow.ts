@@ -22,6 +22,7 @@ import {
 import {
   advanceSteps,
   createColumnsStep,
+  hasChosenColumns,
   type ImportStep,
 } from './import-steps';
 import { useLeaveGuards } from './use-leave-guards';
@@ -64,6 +65,7 @@ export function useImportFlow(kind: ImportKind): ImportFlow {
   useLeaveGuards({
     isImporting: importAction.isSaving,
     canStepBack: dryRun.isPending || Boolean(file && step),
+    discardsColumns: !dryRun.isPending && hasChosenColumns(step),
     onStepBack: stepBack,
   });
 

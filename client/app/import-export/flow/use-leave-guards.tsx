@@ -1,7 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
-import type { DiscardWording } from '@/components/sheets/discard-sheet';
+import {
+  DiscardSheet,
+  type DiscardWording,
+} from '@/components/sheets/discard-sheet';
 import { useSheet } from '@/hooks/use-sheet';
 
 /** The header's button and Android's back send the first, an iOS swipe the second. */
@@ -15,24 +18,48 @@ const LEAVE_WORDING: DiscardWording = {
   cancelLabel: 'Wait here',
 };
 
+const DISCARD_WORDING: DiscardWording = {
+  title: 'Discard your column choices?',
+  message:
+    "You'll go back to choosing a file, and the columns you set will be lost.",
+  discardLabel: 'Discard choices',
+  cancelLabel: 'Keep editing',
+};
+
 interface LeaveGuardOptions {
   isImporting: boolean;
   canStepBack: boolean;
+  /** Whether `onStepBack` would discard columns that the user has set. */
+  discardsColumns: boolean;
   onStepBack: () => void;
 }
 
-/** Makes going back return to the previous step, or ask first during an import. */
+/** Makes going back return to the previous step, or ask first if that would lose something. */
 export function useLeaveGuards({
   isImporting,
   canStepBack,
+  discardsColumns,
   onStepBack,
 }: LeaveGuardOptions): void {
   const navigation = useNavigation();
-  const { closeSheet, isCovered } = useSheet();
+  const { openSheet, closeSheet, isCovered } = useSheet();
+
+  function confirmStepBack(): void {
+    openSheet(
+      <DiscardSheet
+        wording={DISCARD_WORDING}
+        onDiscard={() => {
+          closeSheet();
+          onStepBack();
+        }}
+      />,
+    );
+  }
 
   usePreventRemove(canStepBack && !isImporting, ({ data: { action } }) => {
     if (!BACK_ACTION_TYPES.includes(action.type)) navigation.dispatch(action);
     else if (isCovered) closeSheet();
+    else if (discardsColumns) confirmStepBack();
     else onStepBack();
   });
 
