@@ -43,7 +43,7 @@ export interface HttpClient {
   createDownloadRequest(path: string, query?: object): DownloadRequest;
 }
 
-/** The API gave no answer: no connection, a timeout, or a proxy's error page. */
+/** The API gave no answer: no connection, a timeout, or the network's own page. */
 export class NetworkError extends Error {
   override readonly name = 'NetworkError';
 }
@@ -101,7 +101,10 @@ async function translateError(error: unknown): Promise<unknown> {
   // With `responseType: 'blob'`, the body of an error is a Blob too.
   const body = data instanceof Blob ? await parseErrorBlob(data) : data;
   if (!body || !ERROR_CODES.includes(body.code)) {
-    return new NetworkError(error.message);
+    // A proxy answers with a 5xx page while the server behind it is down.
+    return error.response && error.response.status >= 500
+      ? new ApiError('unavailable', error.message)
+      : new NetworkError(error.message);
   }
 
   const retryAfter = Number(error.response?.headers['retry-after']);
