@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   formatCount,
   formatDuration,
@@ -211,6 +211,18 @@ describe('formatRating', () => {
     [4.5, 'de-DE', '4,5'],
   ])('writes %d in %s as %j', (average, locale, expected) => {
     expect(createFormatter({ locale }).formatRating(average)).toBe(expected);
+  });
+
+  it('leaves no tie for Intl to round', () => {
+    const format = vi.fn();
+    const spy = vi
+      .spyOn(Intl.NumberFormat.prototype, 'format', 'get')
+      .mockReturnValue(format);
+    onTestFinished(() => spy.mockRestore());
+
+    createFormatter({}).formatRating(4.25);
+
+    expect(format).toHaveBeenCalledWith(4.3);
   });
 });
 

@@ -190,7 +190,8 @@ export class Formatter {
 
   /** "4.8" or "5.0" */
   formatRating(average: number): string {
-    return this.ratingFormat.format(average);
+    // Hermes on iOS rounds half to even, and would write 4.25 as 4.2.
+    return this.ratingFormat.format(Math.round(average * 10) / 10);
   }
 
   /** "1,250" */
@@ -213,7 +214,7 @@ export class Formatter {
   ): Intl.DateTimeFormat {
     return new Intl.DateTimeFormat(this.options.locale, {
       ...options,
-      // Day tiles and month grids are Gregorian in every locale.
+      // Day tiles and month grids are Gregorian in every locale. Hermes ignores this option.
       calendar: 'gregory',
       timeZone: 'UTC',
     });
