@@ -115,7 +115,7 @@ describe('a date that is not cached', () => {
 
     await goToDate('Tuesday, Jun 22');
 
-    expect(await screen.findByLabelText('– Bookings')).toBeOnTheScreen();
+    expect(await screen.findByText('Loading bookings…')).toBeOnTheScreen();
   });
 
   it('loads with Try again after a failure', async () => {
@@ -147,7 +147,7 @@ describe('a browsed date', () => {
     const shop = createBookedShop();
     await openCachedShop(shop);
     await goToDate('Tuesday, Jun 22');
-    await screen.findByLabelText('0 Bookings');
+    await screen.findByText(/^0 bookings/);
     await pressControl('Go to today');
     return shop;
   }
@@ -182,6 +182,6 @@ describe('a browsed date', () => {
 
     await goToDate('Tuesday, Jun 22');
 
-    expect(await screen.findByLabelText('– Bookings')).toBeOnTheScreen();
+    expect(await screen.findByText('Loading bookings…')).toBeOnTheScreen();
   });
 });

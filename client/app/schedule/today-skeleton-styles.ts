@@ -8,7 +8,7 @@ export const useStyles = createStyles((colors) => ({
     paddingTop: spacing.xs,
     paddingBottom: 0,
   },
-  tiles: { flexDirection: 'row', gap: spacing.sm },
+  cards: { flexDirection: 'row', gap: spacing.sm },
   column: { flex: 1, gap: spacing.md },
   timeline: {
     flex: 1,

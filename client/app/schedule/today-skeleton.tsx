@@ -5,7 +5,6 @@ import { radius } from '@/theme';
 import { CARD_HEIGHT } from './summary/period-summary-styles';
 import { useStyles } from './today-skeleton-styles';
 
-const TILE_COUNT = 3;
 const BLOCK_HEIGHTS_BY_COLUMN = [
   [66, 44, 160, 90],
   [44, 90, 66, 140],
@@ -16,14 +15,17 @@ export function TodaySkeleton(): ReactNode {
   const styles = useStyles();
   return (
     <Skeleton style={styles.skeleton}>
-      <View style={styles.tiles}>
-        {Array.from({ length: TILE_COUNT }, (_, index) => (
-          <View key={index} style={styles.column}>
-            <SkeletonBlock height={54} borderRadius={radius.control} />
-          </View>
-        ))}
+      <View style={styles.cards}>
+        <SkeletonBlock
+          width={76}
+          height={CARD_HEIGHT}
+          borderRadius={radius.card}
+        />
+        <View style={styles.column}>
+          <SkeletonBlock height={CARD_HEIGHT} borderRadius={radius.card} />
+        </View>
       </View>
-      <SkeletonBlock height={CARD_HEIGHT} borderRadius={radius.card} />
+      <SkeletonBlock width="50%" height={16} />
       <View style={styles.timeline}>
         {BLOCK_HEIGHTS_BY_COLUMN.map((heights, columnIndex) => (
           <View key={columnIndex} style={styles.column}>

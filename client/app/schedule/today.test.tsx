@@ -59,7 +59,7 @@ describe('the summary', () => {
 
     await openToday(shop);
 
-    expect(screen.getByLabelText('$55 Booked')).toBeOnTheScreen();
+    expect(screen.getByText('2 bookings · $55 booked')).toBeOnTheScreen();
   });
 
   it('counts the bookings of every page', async () => {
@@ -70,7 +70,7 @@ describe('the summary', () => {
 
     await openToday(shop);
 
-    expect(screen.getByLabelText('201 Bookings')).toBeOnTheScreen();
+    expect(screen.getByText(/^201 bookings/)).toBeOnTheScreen();
   });
 
   it('opens the requests, overdue ones included', async () => {
@@ -131,7 +131,7 @@ describe('the summary', () => {
 
     await pressControl('Hide summary');
 
-    expect(screen.queryByText('Requests')).not.toBeOnTheScreen();
+    expect(screen.queryByLabelText('0 Requests')).not.toBeOnTheScreen();
   });
 });
 
@@ -222,7 +222,7 @@ describe('scrolling to the current time', () => {
   it('happens when the timeline opens', async () => {
     await openTimelineAtNoon();
 
-    expect(scrollTo).toHaveBeenCalledWith({ y: 180, animated: false });
+    expect(scrollTo).toHaveBeenCalledWith({ y: 80, animated: false });
   });
 
   it('does not repeat when a minute passes', async () => {
@@ -238,6 +238,6 @@ describe('scrolling to the current time', () => {
 
     resumeApp(shop, '2027-06-07T15:00:00-04:00');
 
-    expect(scrollTo).toHaveBeenLastCalledWith({ y: 450, animated: false });
+    expect(scrollTo).toHaveBeenLastCalledWith({ y: 320, animated: false });
   });
 });

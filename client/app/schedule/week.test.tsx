@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 import { createBookedShop, openCachedShop } from '@/test/offline';
 import { pressControl, setOnline } from '@/test/render-app';
 
@@ -75,6 +75,20 @@ if (Platform.OS === 'android') {
     expect(await screen.findByLabelText(/^Ava Chen/)).toBeOnTheScreen();
   });
 }
+
+describe('in a 320 pt window', () => {
+  const window = Dimensions.get('window');
+  beforeEach(() =>
+    Dimensions.set({ window: { ...window, width: 320, fontScale: 1 } }),
+  );
+  afterEach(() => act(() => Dimensions.set({ window })));
+
+  it('keeps Walk-in', async () => {
+    await openWeek();
+
+    expect(screen.getByRole('button', { name: 'Walk-in' })).toBeOnTheScreen();
+  });
+});
 
 it("totals the person's bookings", async () => {
   await openWeek();

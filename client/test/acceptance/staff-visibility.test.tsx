@@ -35,9 +35,8 @@ it('shows only their own column on Today', async () => {
 it('counts only their own bookings', async () => {
   await openShop(createShopAsStaff());
 
-  expect(await screen.findByLabelText('1 Booking')).toBeOnTheScreen();
+  expect(await screen.findByText('1 booking · $55 booked')).toBeOnTheScreen();
   expect(screen.getByLabelText('1 Request')).toBeOnTheScreen();
-  expect(screen.getByLabelText('$55 Booked')).toBeOnTheScreen();
 });
 
 it("does not find a colleague's booking in a search", async () => {

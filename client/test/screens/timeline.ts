@@ -8,7 +8,7 @@ import {
 import { AXIS_WIDTH, TRAILING_INSET } from '@/app/schedule/timeline/metrics';
 import { openShop } from '../render-app';
 
-export const HOUR_HEIGHT = 90;
+export const HOUR_HEIGHT = 80;
 /** The fake server's day starts at 8:00 AM, and the axis includes the current hour. */
 const FIRST_HOUR = 8;
 

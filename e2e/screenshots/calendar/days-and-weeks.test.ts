@@ -17,10 +17,6 @@ async function goToDate(page, label) {
 }
 
 async function waitForBookings(page) {
-  await expect(page.getByLabel(/^\d+ Bookings?$/)).toBeVisible();
-}
-
-async function waitForWeek(page) {
   await expect(getVisibleText(page, /^\d+ bookings? · /)).toBeVisible();
 }
 
@@ -44,14 +40,14 @@ test('days and weeks', async ({ page, backend }) => {
 
   await pressControl(page, 'Go to today');
   await pressControl(page, 'Week view');
-  await waitForWeek(page);
+  await waitForBookings(page);
   await captureScreen(page, 'today', 'week');
 });
 
 test('a week as a staff member', async ({ page, backend }) => {
   await launchApp(page, await createSeededShop(backend, TEST_LOGINS.staff));
   await pressControl(page, 'Week view');
-  await waitForWeek(page);
+  await waitForBookings(page);
   await captureScreen(page, 'today', 'week-staff-role');
 });
 
@@ -60,7 +56,7 @@ test('dates that are not cached', async ({ page, backend }) => {
   await waitForOfflineData(page);
   await stallRequests(page, 'GET', /bookings$/);
   await goToDate(page, 'Thursday, Jan 21');
-  await expect(page.getByLabel('– Bookings')).toBeVisible();
+  await expect(getVisibleText(page, 'Loading bookings…')).toBeVisible();
   await captureScreen(page, 'today', 'another-day-loading');
 
   await failRequests(page, 'GET', /bookings$/);
@@ -74,7 +70,7 @@ test('dates that are not cached', async ({ page, backend }) => {
 
   await goToDate(page, 'Tuesday, Jan 12');
   await pressControl(page, 'Week view');
-  await waitForWeek(page);
+  await waitForBookings(page);
   await captureScreen(page, 'today', 'week-offline');
 });
 
@@ -82,10 +78,11 @@ test('crowded', async ({ page, backend }) => {
   await launchApp(page, await createCrowdedShop(backend));
   await closeSetupChecklist(page);
   await pressControl(page, 'Week view');
-  await waitForWeek(page);
+  await waitForBookings(page);
   await captureCrowdedScreen(page, 'today', 'week-crowded');
 
-  await pressControl(page, 'Day view');
+  await pressControl(page, 'Calendar actions');
+  await pressControl(page, /^Day view/);
   await pressControl(page, 'Previous day');
   await waitForBookings(page);
   await captureCrowdedScreen(page, 'today', 'another-day-crowded');

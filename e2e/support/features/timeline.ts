@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { getCenter, MAX_STEP_PX, type Point } from '../drag';
 
-export const HOUR_HEIGHT = 90;
+export const HOUR_HEIGHT = 80;
 
 /** Holds `block` until it lifts, and returns where the mouse is. It uses the mouse, as a touch would scroll the page. */
 export async function liftBlock(page: Page, block: Locator): Promise<Point> {

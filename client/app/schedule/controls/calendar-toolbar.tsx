@@ -13,7 +13,7 @@ import { CalendarActionSheet } from './action-sheets';
 import { useStyles } from './calendar-toolbar-styles';
 import { useViewToggle } from './use-view-toggle';
 
-/** A narrower window has room for one of Walk-in and the view toggle. */
+/** A narrower window has the view toggle in Calendar actions only. */
 const MIN_REGULAR_WIDTH = 360;
 
 interface CalendarToolbarProps {
@@ -36,7 +36,7 @@ export function CalendarToolbar({
   return (
     <View style={styles.toolbar}>
       <PeriodStepper period={period} today={today} />
-      {toggleView && (isWeek || !isNarrow) && (
+      {toggleView && !isNarrow && (
         <PillButton
           label={isWeek ? 'Day' : 'Week'}
           accessibilityLabel={isWeek ? 'Day view' : 'Week view'}
@@ -44,14 +44,12 @@ export function CalendarToolbar({
           onPress={toggleView}
         />
       )}
-      {!(isWeek && isNarrow) && (
-        <PillButton
-          label="Walk-in"
-          color={colors.primary}
-          isDisabled={!isOnline}
-          onPress={() => navigation.navigate('WalkIn')}
-        />
-      )}
+      <PillButton
+        label="Walk-in"
+        color={colors.primary}
+        isDisabled={!isOnline}
+        onPress={() => navigation.navigate('WalkIn')}
+      />
       <View>
         <View style={styles.pill} />
         <IconButton

@@ -11,9 +11,9 @@ function listSpans(blocks) {
 }
 
 it('sizes blocks in proportion to their duration', () => {
-  expect(listSpans([createInterval(0, 30), createInterval(60, 180)])).toEqual([
-    { top: 0, height: 45 },
-    { top: 90, height: 180 },
+  expect(listSpans([createInterval(0, 45), createInterval(60, 180)])).toEqual([
+    { top: 0, height: 60 },
+    { top: 80, height: 160 },
   ]);
 });
 
@@ -36,7 +36,7 @@ it('keeps a long block aligned with a short block that ends with it', () => {
 it('stretches no time after a short block', () => {
   const [, later] = listSpans([createInterval(0, 5), createInterval(5, 65)]);
 
-  expect(later.height).toBe(90);
+  expect(later.height).toBe(80);
 });
 
 it('clips an interval to the range', () => {
@@ -44,6 +44,6 @@ it('clips an interval to the range', () => {
 
   expect(getSpan(scale, createInterval(0, 480))).toEqual({
     top: 0,
-    height: 90,
+    height: 80,
   });
 });

@@ -1,7 +1,13 @@
-import { containsInterval, MS_PER_MINUTE, type Interval } from '@dayline/core';
+import {
+  containsInterval,
+  MINUTES_PER_HOUR,
+  MS_PER_MINUTE,
+  type Interval,
+} from '@dayline/core';
 import { TOUCH_TARGET } from '@/theme';
 
-const BASE_POINTS_PER_MS = 1.5 / MS_PER_MINUTE;
+const HOUR_HEIGHT = 80;
+const BASE_POINTS_PER_MS = HOUR_HEIGHT / (MINUTES_PER_HOUR * MS_PER_MINUTE);
 
 interface ScaleSegment extends Interval {
   pointsPerMs: number;

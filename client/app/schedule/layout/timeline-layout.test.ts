@@ -3,7 +3,7 @@ import { createOpenShop } from '@/test/create-shop';
 import { listEntries } from '../entries';
 import { computeTimelineLayout } from './timeline-layout';
 
-const HOUR_HEIGHT = 90;
+const HOUR_HEIGHT = 80;
 
 /** Lays out one-hour bookings in a shop that is open from 09:00 to 18:00: one date, or the week from it. */
 function computeLayout({

@@ -4,6 +4,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import type { Now } from '@/hooks/use-now';
 import { useColors } from '@/theme';
 import type { DaySchedule } from '../use-day-schedule';
+import { useIsCompact } from '../use-is-compact';
 import { getDayStatus } from './day-status';
 import { GradientCard } from './gradient-card';
 
@@ -14,12 +15,17 @@ interface DayStatusCardProps {
 
 export function DayStatusCard({ day, now }: DayStatusCardProps): ReactNode {
   const colors = useColors();
+  const isCompact = useIsCompact();
   const { icon, title, subtitle } = getDayStatus(day, now, useFormatter());
   return (
     <GradientCard
       title={title}
       subtitle={subtitle}
-      trailing={<Icon name={icon} size={28} color={colors.onBrandSecondary} />}
+      trailing={
+        !isCompact && (
+          <Icon name={icon} size={24} color={colors.onBrandSecondary} />
+        )
+      }
     />
   );
 }

@@ -28,7 +28,7 @@ export function getDayStatus(
     return {
       icon: 'clock',
       title: 'No opening hours yet',
-      subtitle: "Customers can book once they're set",
+      subtitle: 'Set them to take bookings',
     };
   }
   const lastRange = getShopRanges(schedule, today).at(-1);

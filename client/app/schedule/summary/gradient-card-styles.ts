@@ -12,8 +12,8 @@ export const useStyles = createStyles(() => ({
     flex: 1,
     alignSelf: 'stretch',
     justifyContent: 'center',
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
   },
-  trailing: { marginRight: spacing.lg },
+  trailing: { marginRight: spacing.md },
 }));

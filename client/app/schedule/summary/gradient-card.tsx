@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { Touchable } from '@/components/controls/touchable';
 import { Text } from '@/components/display/text';
 import { useColors } from '@/theme';
-import { useIsCompact } from '../use-is-compact';
 import { useStyles } from './gradient-card-styles';
 
 interface GradientCardProps {
@@ -16,7 +15,7 @@ interface GradientCardProps {
   onPress?: () => void;
 }
 
-/** Fills the height of its parent. */
+/** Fills the rest of its row. */
 export function GradientCard({
   overline,
   title,
@@ -26,7 +25,6 @@ export function GradientCard({
 }: GradientCardProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const isCompact = useIsCompact();
   const texts = (
     <>
       {Boolean(overline) && (
@@ -40,17 +38,12 @@ export function GradientCard({
           {overline}
         </Text>
       )}
-      <Text
-        variant={isCompact ? 'row' : 'section'}
-        color={colors.onBrand}
-        numberOfLines={1}
-        isDense
-      >
+      <Text variant="row" color={colors.onBrand} numberOfLines={1} isDense>
         {title}
       </Text>
       {Boolean(subtitle) && (
         <Text
-          variant={isCompact ? 'caption' : 'detail'}
+          variant="caption"
           color={colors.onBrandSecondary}
           numberOfLines={1}
           isDense

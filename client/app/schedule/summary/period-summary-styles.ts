@@ -1,6 +1,6 @@
 import { createStyles, GUTTER, spacing } from '@/theme';
 
-export const CARD_HEIGHT = 76;
+export const CARD_HEIGHT = 68;
 
 export const useStyles = createStyles(() => ({
   summary: {
@@ -9,7 +9,6 @@ export const useStyles = createStyles(() => ({
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
-  // Fixed, so that the timeline's top edge is the same on every date.
-  cardSlot: { height: CARD_HEIGHT },
-  compactCardSlot: { height: 66 },
+  // A fixed height, so that the timeline's top edge is the same on every date.
+  cards: { flexDirection: 'row', gap: spacing.sm, height: CARD_HEIGHT },
 }));

@@ -11,8 +11,8 @@ import { DayStatusCard } from './day-status-card';
 import { DayStrip } from './day-strip';
 import { NextBookingCard } from './next-booking-card';
 import { useStyles } from './period-summary-styles';
-import { StatTiles } from './stat-tiles';
-import { WeekTotals } from './week-totals';
+import { PeriodTotals } from './period-totals';
+import { RequestsTile } from './requests-tile';
 
 interface PeriodSummaryProps {
   period: CalendarPeriod;
@@ -30,24 +30,28 @@ export function PeriodSummary({
 }: PeriodSummaryProps): ReactNode {
   const styles = useStyles();
   const isCompact = useIsCompact();
-  const days = view && listViewDays(view);
-  const bookings = days?.flatMap((day) => day.bookings);
-  if (period.range.staffId) return <WeekTotals bookings={bookings} />;
+  const bookings = view && listViewDays(view).flatMap((day) => day.bookings);
+  const isDay = !period.range.staffId;
 
   return (
     <View style={styles.summary}>
-      <ShopStatusNotice isCompact={isCompact} />
-      <StatTiles bookings={bookings} onOpenRequests={onOpenRequests} />
-      <View style={isCompact ? styles.compactCardSlot : styles.cardSlot}>
-        {period.date === now.today ? (
-          view?.kind === 'day' && <NowCard day={view.day} now={now} />
-        ) : (
-          <DayStrip
-            selectedDate={period.date}
-            onSelectDate={period.selectDate}
-          />
-        )}
-      </View>
+      {isDay && <ShopStatusNotice isCompact={isCompact} />}
+      {isDay && (
+        <View style={styles.cards}>
+          {period.date === now.today ? (
+            <>
+              <RequestsTile onPress={onOpenRequests} />
+              {view?.kind === 'day' && <NowCard day={view.day} now={now} />}
+            </>
+          ) : (
+            <DayStrip
+              selectedDate={period.date}
+              onSelectDate={period.selectDate}
+            />
+          )}
+        </View>
+      )}
+      <PeriodTotals bookings={bookings} />
     </View>
   );
 }

@@ -124,7 +124,7 @@ describe('the day after a late booking', () => {
     shop.addBooking({ startAt });
     await openTimeline(shop);
     await pressControl('Next day');
-    await screen.findByLabelText('0 Bookings');
+    await screen.findByText(/^0 bookings/);
   }
 
   it('shows the part after midnight', async () => {

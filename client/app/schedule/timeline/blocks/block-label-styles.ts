@@ -1,8 +1,10 @@
 import { createStyles } from '@/theme';
 import { BLOCK_LINE_HEIGHT } from '../metrics';
 
+export const LABEL_PADDING_TOP = 4;
+
 export const useStyles = createStyles(() => ({
-  label: { paddingTop: 4, paddingLeft: 8, paddingRight: 4 },
+  label: { paddingTop: LABEL_PADDING_TOP, paddingLeft: 8, paddingRight: 4 },
   narrowLabel: { paddingTop: 3, paddingLeft: 5, paddingRight: 0 },
   titleRow: { flexDirection: 'row', gap: 1 },
   title: { flex: 1 },

@@ -2,12 +2,17 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
-import { MAX_FONT_SCALE, spacing, useColors } from '@/theme';
-import { BLOCK_LINE_HEIGHT, MIN_REGULAR_BLOCK_WIDTH } from '../metrics';
-import { useStyles } from './block-label-styles';
+import { MAX_FONT_SCALE, useColors } from '@/theme';
+import {
+  BLOCK_INSET,
+  BLOCK_LINE_HEIGHT,
+  MIN_REGULAR_BLOCK_WIDTH,
+} from '../metrics';
+import { LABEL_PADDING_TOP, useStyles } from './block-label-styles';
 import { getFirstWord, type BlockText } from './block-text';
 
 const MAX_LINE_HEIGHT = BLOCK_LINE_HEIGHT * MAX_FONT_SCALE.dense;
+const VERTICAL_INSET = 2 * BLOCK_INSET.vertical + LABEL_PADDING_TOP;
 
 export interface BlockSize {
   width: number;
@@ -34,9 +39,13 @@ export function BlockLabel({
   const styles = useStyles();
   const colors = useColors();
   const isNarrow = size.width < MIN_REGULAR_BLOCK_WIDTH;
-  const lineCount = Math.floor((size.height - spacing.sm) / MAX_LINE_HEIGHT);
+  const lineCount = Math.floor(
+    (size.height - VERTICAL_INSET) / MAX_LINE_HEIGHT,
+  );
   const lineStyle = isNarrow ? styles.narrowLine : styles.line;
   const details = isNarrow ? text.shortDetails : text.details;
+  // A narrow block's icon takes a line.
+  const textLineCount = isNarrow && icon ? lineCount - 1 : lineCount;
   const iconView = icon && (
     <View style={styles.icon}>
       <Icon name={icon} size={isNarrow ? 10 : 12} color={color} />
@@ -58,7 +67,7 @@ export function BlockLabel({
         </Text>
         {!isNarrow && iconView}
       </View>
-      {details.slice(0, lineCount > 2 ? 2 : 1).map((detail, index) => (
+      {details.slice(0, textLineCount > 2 ? 2 : 1).map((detail, index) => (
         <Text
           key={index}
           variant="caption"

@@ -1,8 +1,8 @@
 import { splitDayPeriod, type Formatter } from '@dayline/core';
 import { formatSeats, getEntryTitle, type ScheduleEntry } from '../../entries';
 
-/** A shorter entry stretches the scale, so its start is hard to read from the axis. */
-const MIN_UNSTRETCHED_DURATION_MIN = 30;
+/** A shorter entry stretches the scale so much that its start is hard to read from the axis. */
+const MIN_REGULAR_DURATION_MIN = 30;
 
 export interface BlockText {
   title: string;
@@ -45,13 +45,10 @@ export function getEntryText(
   const detail = seats ? formatSeats(seats) : booking.serviceName;
   const times = formatBlockTimes(booking, formatter);
   const subtitle = booking.status === 'no_show' ? statusLabel : detail;
-  const isStretched = booking.durationMin < MIN_UNSTRETCHED_DURATION_MIN;
+  const isShort = booking.durationMin < MIN_REGULAR_DURATION_MIN;
   return {
     title,
-    details: [
-      isStretched ? `${times.start} · ${subtitle}` : subtitle,
-      times.range,
-    ],
+    details: [isShort ? `${times.start} · ${subtitle}` : subtitle, times.range],
     shortDetails: [
       times.start,
       seats ? `${seats.bookedCount}/${seats.capacity}` : getFirstWord(detail),

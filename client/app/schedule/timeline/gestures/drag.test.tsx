@@ -115,7 +115,7 @@ describe('during a drag', () => {
     await liftBlock(10);
 
     await pressControl('Next day');
-    await screen.findByLabelText('0 Bookings');
+    await screen.findByText(/^0 bookings/);
 
     expect(queryDraggedBlock()).not.toBeOnTheScreen();
   });
