@@ -1,7 +1,7 @@
+import { getNameKey } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSheet } from '@/hooks/use-sheet';
-import { normalizeForSearch } from '@/services/search-text';
 import { SearchInput } from '../controls/search-input';
 import { EmptyState } from '../feedback/empty-state';
 import { OPTION_ROW_HEIGHT, OptionRow } from './option-row';
@@ -107,8 +107,8 @@ function filterOptions<Value>(
   options: Option<Value>[],
   searchText: string,
 ): Option<Value>[] {
-  const searchTerm = normalizeForSearch(searchText.trim());
+  const searchTerm = getNameKey(searchText);
   return options.filter(({ label, detail = '', keywords = '' }) =>
-    normalizeForSearch(`${label} ${detail} ${keywords}`).includes(searchTerm),
+    getNameKey(`${label} ${detail} ${keywords}`).includes(searchTerm),
   );
 }

@@ -1,13 +1,13 @@
 import {
   addDays,
   extractDigits,
+  getNameKey,
   getPhoneSearchDigits,
   isPhoneSearch,
   type Booking,
   type BookingQuery,
 } from '@dayline/core';
 import type { DateRange } from '@/components/calendar/date-range';
-import { normalizeForSearch } from '@/services/search-text';
 import { compareBookings } from '../data/bookings/day-bookings';
 
 export interface BookingSnapshot {
@@ -112,11 +112,11 @@ function createSearchPredicate(
   countryCode: string | null,
 ): (booking: Booking) => boolean {
   if (!searchText) return () => true;
-  const name = normalizeForSearch(searchText);
+  const name = getNameKey(searchText);
   const digits = isPhoneSearch(searchText)
     ? getPhoneSearchDigits(searchText, countryCode)
     : null;
   return ({ customerName, customerPhone }) =>
-    normalizeForSearch(customerName).includes(name) ||
+    getNameKey(customerName).includes(name) ||
     (digits !== null && extractDigits(customerPhone ?? '').includes(digits));
 }

@@ -1,3 +1,4 @@
+import { getNameKey } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SearchInput } from '@/components/controls/search-input';
@@ -7,7 +8,6 @@ import { Text } from '@/components/display/text';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { RowGroup } from '@/components/layout/card';
 import { useFormatter } from '@/hooks/use-formatter';
-import { normalizeForSearch } from '@/services/search-text';
 import { useColors } from '@/theme';
 import { MAX_SERVICE_COUNT_WITHOUT_SEARCH } from '../slot-picker/service-card';
 import { useSlotLabels } from '../slot-picker/use-slot-labels';
@@ -31,11 +31,11 @@ export function ServiceList({
   const formatter = useFormatter();
   const { formatTerms } = useSlotLabels();
   const [searchText, setSearchText] = useState('');
-  const searchTerm = normalizeForSearch(searchText.trim());
+  const searchTerm = getNameKey(searchText);
   // The footer books the selected service, so a search does not hide it.
   const visibleOptions = options.filter(
     ({ service: { id, name } }) =>
-      id === selectedId || normalizeForSearch(name).includes(searchTerm),
+      id === selectedId || getNameKey(name).includes(searchTerm),
   );
 
   function renderRow(option: ServiceAvailability): ReactNode {
