@@ -3,14 +3,10 @@ import {
   hasErrorCode,
   type PublicPage,
   type PublicReview,
-  type PublicService,
-  type SlotDatesQuery,
-  type SlotList,
 } from '@dayline/core';
 import {
   useInfiniteQuery,
   useMutation,
-  useQueries,
   useQuery,
   useQueryClient,
   type UseInfiniteQueryResult,
@@ -98,22 +94,5 @@ export function usePublicReviews(): UseInfiniteQueryResult<PublicReview[]> {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: ({ pages }) => pages.flatMap(({ items }) => items),
-  });
-}
-
-/** Loads the slots with anyone of each of `services`. */
-export function useServiceSlots(
-  services: PublicService[],
-  dates: SlotDatesQuery,
-): UseQueryResult<SlotList>[] {
-  const locator = usePageLocator();
-  return useQueries({
-    queries: services.map(({ id: serviceId }) => {
-      const query = { serviceId, ...dates };
-      return {
-        queryKey: getShopKey(locator.slug, 'slots', query),
-        queryFn: () => api.listPublicSlots(locator, query),
-      };
-    }),
   });
 }

@@ -1,12 +1,15 @@
+import type { PageLocator } from '@dayline/api-client';
 import {
   addDays,
   DAYS_PER_WEEK,
   MAX_SLOT_RANGE_DAYS,
+  type PublicService,
   type PublicSlotQuery,
   type SlotDatesQuery,
   type SlotList,
 } from '@dayline/core';
 import {
+  useQueries,
   useQuery,
   type QueryKey,
   type UseQueryResult,
@@ -21,10 +24,16 @@ export interface SlotSource {
   listSlots: (dates: SlotDatesQuery) => Promise<SlotList>;
 }
 
-export function usePublicSlotSource(
-  criteria: Omit<PublicSlotQuery, 'from' | 'to'>,
+type SlotCriteria = Omit<PublicSlotQuery, 'from' | 'to'>;
+
+export function usePublicSlotSource(criteria: SlotCriteria): SlotSource {
+  return getPublicSlotSource(usePageLocator(), criteria);
+}
+
+function getPublicSlotSource(
+  locator: PageLocator,
+  criteria: SlotCriteria,
 ): SlotSource {
-  const locator = usePageLocator();
   return {
     queryKey: getShopKey(locator.slug, 'slots', criteria),
     listSlots: (dates) =>
@@ -44,6 +53,19 @@ export function useSlots(
   dates: SlotDatesQuery,
 ): UseQueryResult<SlotList> {
   return useQuery(getQueryOptions(source, dates));
+}
+
+/** Like `useSlots`, with anyone, for each of `services`. */
+export function useServiceSlots(
+  services: PublicService[],
+  dates: SlotDatesQuery,
+): UseQueryResult<SlotList>[] {
+  const locator = usePageLocator();
+  return useQueries({
+    queries: services.map(({ id: serviceId }) =>
+      getQueryOptions(getPublicSlotSource(locator, { serviceId }), dates),
+    ),
+  });
 }
 
 /** Finds the first of `dates` that has a free time, or null. It asks for one week first, which usually has one. */

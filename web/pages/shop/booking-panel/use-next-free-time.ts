@@ -1,5 +1,6 @@
 import { addDays, MS_PER_MINUTE, toWallClock } from '@dayline/core';
-import { usePublicPage, useServiceSlots } from '@/hooks/data/shop-page';
+import { usePublicPage } from '@/hooks/data/shop-page';
+import { useServiceSlots } from '@/hooks/data/slots';
 import { useNow } from '@/hooks/use-now';
 import { listShortestServices } from './shortest-services';
 
