@@ -47,7 +47,7 @@ import {
   type TimeBlocksApi,
 } from './resources/time-blocks';
 
-export { ChatClient } from './chat/chat-client';
+export { ChatClient, type ChatDraft } from './chat/chat-client';
 export type { ChatThread } from './chat/chat-thread';
 export {
   listThreadRows,

@@ -12,6 +12,7 @@ import type {
   QueryFilters,
 } from '@tanstack/react-query';
 import { clearImageCache } from './image-cache';
+import { eraseOrphanedDrafts } from './offline/chat-drafts';
 import { patchQueries, refreshQueries } from './query-client';
 import { getKeyName, getShopKey } from './query-keys';
 import type { Runtime } from './runtime';
@@ -63,7 +64,7 @@ export function dropCachedCustomer(
  * query cache. The caller must close the screens of single bookings and threads.
  */
 export function eraseCachedCustomer(
-  { chat, queryClient }: Runtime,
+  { api, chat, queryClient }: Runtime,
   shopId: string,
   profileId: string,
 ): void {
@@ -80,6 +81,7 @@ export function eraseCachedCustomer(
   });
   queryClient.getMutationCache().clear();
   chat.unloadThreads();
+  eraseOrphanedDrafts({ api, chat, queryClient });
   clearImageCache();
 }
 

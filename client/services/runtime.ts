@@ -12,6 +12,7 @@ import { createToastStore, type ToastStore } from '@/stores/toast-store';
 import { watchAccess } from './access';
 import type { AppDependencies } from './dependencies';
 import { clearImageCache } from './image-cache';
+import { persistChatDrafts } from './offline/chat-drafts';
 import { persistOfflineData, restoreOfflineData } from './offline/storage';
 import { PushRegistration } from './push-registration';
 import { createQueryClient } from './query-client';
@@ -70,4 +71,5 @@ export async function restoreRuntime(runtime: Runtime): Promise<void> {
   if (sessionStore.getState().token === null) clearImageCache();
   await restoreOfflineData(runtime);
   persistOfflineData(runtime);
+  persistChatDrafts(runtime);
 }

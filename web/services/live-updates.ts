@@ -6,7 +6,7 @@ import {
 } from '@dayline/api-client';
 import { hasErrorCode } from '@dayline/core';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { restoreThreads } from '@/stores/chat-draft-store';
+import { persistChatDrafts } from '@/stores/chat-draft-store';
 import { subscribeToToken, useSessionStore } from '@/stores/session-store';
 import { api } from './api';
 import { createClientId } from './client-id';
@@ -35,7 +35,7 @@ export function startLiveUpdates(): void {
     chatClient.eraseThreads();
     connectSession();
   });
-  restoreThreads(chatClient);
+  persistChatDrafts(chatClient);
   connectSession();
 }
 

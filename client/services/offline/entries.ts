@@ -1,4 +1,5 @@
 /** Which queries are stored for offline reading, and in what form. */
+import type { ChatDraft } from '@dayline/api-client';
 import {
   createListSchema,
   dateHoursSchema,
@@ -22,6 +23,13 @@ const MAX_ENTRY_BYTES = 1_500_000;
 /** Android's database holds 6 MB, its own overhead included. */
 const MAX_TOTAL_BYTES = 4_000_000;
 
+const chatDraftSchema: z.ZodType<ChatDraft> = z.object({
+  shopId: z.string(),
+  conversationId: z.string(),
+  text: z.string(),
+  unsentMessages: z.array(z.object({ clientId: z.string(), text: z.string() })),
+});
+
 const SCHEMA_BY_ACCOUNT_QUERY = new Map<unknown, z.ZodType>([
   ['user', userSchema],
   ['memberships', z.array(membershipSummarySchema)],
@@ -36,6 +44,7 @@ const SCHEMA_BY_SHOP_QUERY = new Map<unknown, z.ZodType>([
   ['time-blocks', z.array(timeBlockSchema)],
   ['requests', createListSchema(storedBookingSchema)],
   ['day-bookings', z.array(storedBookingSchema)],
+  ['chat-draft', chatDraftSchema],
 ]);
 
 const entrySchema = z.object({

@@ -11,7 +11,6 @@ import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { chatClient } from '@/services/live-updates';
-import { getPersistedThread } from '@/stores/chat-draft-store';
 
 export type { ChatThread, OutgoingMessage, ThreadRow };
 
@@ -21,7 +20,7 @@ export function useChatThread(
   conversationId: string,
 ): ChatThread {
   const thread = useMemo(
-    () => getPersistedThread(chatClient, shopId, conversationId),
+    () => chatClient.getThread(shopId, conversationId),
     [shopId, conversationId],
   );
   useEffect(() => thread.startViewing(), [thread]);
