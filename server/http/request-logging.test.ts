@@ -17,7 +17,7 @@ function waitForEntry(fields) {
 it.each([
   ['/assets/index.css', '/assets'],
   ['/unsubscribe/secret', '/unsubscribe/:token'],
-  ['/book/unknown-shop', '/book/:slug{/*step}'],
+  ['/book/unknown-shop', '/book/:slug'],
 ])('logs %s as the route %s', async (path, route) => {
   const { headers } = await createClient().get(path);
 

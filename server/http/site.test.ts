@@ -185,8 +185,17 @@ describe('the other pages', () => {
 });
 
 describe('an unknown path', () => {
-  it('gets the site with status 404 in a browser', async () => {
-    expectUnindexedPage(await getHtml('/unknown'), 404);
+  it.each(['/unknown', '/account/unknown', '/account/bookings/1/unknown'])(
+    'gets the site with status 404 in a browser at %s',
+    async (path) => {
+      expectUnindexedPage(await getHtml(path), 404);
+    },
+  );
+
+  it('has status 404 under a published shop', async () => {
+    await createPublishedShop();
+
+    expectUnindexedPage(await getHtml(`${SHOP_PATH}/unknown`), 404);
   });
 
   it.each([

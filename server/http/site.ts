@@ -11,7 +11,23 @@ import { createErrorHandler } from './error-handler';
 import { renderPageHtml } from './page-html';
 import { admitRequest } from './request-context';
 
-const UNINDEXED_PATHS = ['/account{/*page}', '/open', '/unsubscribe/:token'];
+/** These two lists follow web/navigation/router.tsx. Any other path answers 404. */
+const SHOP_PATHS = [
+  '/book/:slug',
+  '/book/:slug/services',
+  '/book/:slug/time',
+  '/book/:slug/details',
+];
+const UNINDEXED_PATHS = [
+  '/account',
+  '/account/settings',
+  '/account/bookings/:bookingId',
+  '/account/bookings/:bookingId/messages',
+  '/account/bookings/:bookingId/reschedule',
+  '/account/bookings/:bookingId/review',
+  '/open',
+  '/unsubscribe/:token',
+];
 
 /** The build puts a hash of each asset's content in its name, so a browser can keep it. */
 export function createAssetHandler(siteDirectory: string): RequestHandler {
@@ -48,12 +64,14 @@ export function createSiteRouter(dependencies: ServerDependencies): Router {
   for (const path of UNINDEXED_PATHS) {
     router.get(path, (_request, response) => sendPage(response));
   }
-  return router
-    .get('/', (_request, response) => sendPage(response, searchMetadata))
-    .get('/book/:slug{/*step}', async (request, response) => {
+  for (const path of SHOP_PATHS) {
+    router.get(path, async (request, response) => {
       const context = await admitRequest(request, dependencies);
       await sendPage(response, await getShopMetadata(context));
-    })
+    });
+  }
+  return router
+    .get('/', (_request, response) => sendPage(response, searchMetadata))
     .use((request, response, next) => {
       const isNavigation =
         ['GET', 'HEAD'].includes(request.method) &&
