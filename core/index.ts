@@ -75,6 +75,7 @@ export * from './wording/hours-summary';
 export * from './wording/retry-delay';
 export * from './wording/slot-groups';
 export * from './wording/slot-labels';
+export * from './wording/status-labels';
 export * from './wording/timetable';
 export * from './wording/timezone-name';
 export * from './wording/validation-messages';

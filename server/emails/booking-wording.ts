@@ -5,8 +5,10 @@ import {
   formatTimezoneName,
   isActiveStatus,
   SCHEDULED_STATUSES,
+  TEAM_STATUS_LABELS,
   type BookingStatus,
   type Shop,
+  type StatusLabels,
 } from '@dayline/core';
 import type { BookingSnapshot } from '../models/notifications/booking-snapshot';
 import type { ChangeTopic } from '../models/notifications/jobs';
@@ -16,16 +18,16 @@ import type {
 } from '../models/notifications/unread-messages';
 import type { BookingCard, LabeledText } from './content';
 import { toSingleLine } from './single-line';
-import { TONES } from './theme';
+import { TONES, type Tone } from './theme';
 
-const STATUS_BADGES: Record<BookingStatus, BookingCard['status']> = {
-  pending: { label: 'Awaiting confirmation', tone: TONES.amber },
-  confirmed: { label: 'Confirmed', tone: TONES.emerald },
-  completed: { label: 'Completed', tone: TONES.indigo },
-  no_show: { label: 'No-show', tone: TONES.red },
-  declined: { label: 'Declined', tone: TONES.grey },
-  cancelled_by_shop: { label: 'Cancelled', tone: TONES.grey },
-  cancelled_by_customer: { label: 'Cancelled', tone: TONES.grey },
+const TONE_BY_STATUS: Record<BookingStatus, Tone> = {
+  pending: TONES.amber,
+  confirmed: TONES.emerald,
+  completed: TONES.indigo,
+  no_show: TONES.red,
+  declined: TONES.grey,
+  cancelled_by_shop: TONES.grey,
+  cancelled_by_customer: TONES.grey,
 };
 
 const MONTH_FORMAT = new Intl.DateTimeFormat('en', {
@@ -58,7 +60,10 @@ export function describeLaterChange(
   change: ChangeTopic,
 ): string | undefined {
   if (booking.changeCount === change.after.changeCount) return undefined;
-  const status = STATUS_BADGES[booking.status].label.toLowerCase();
+  const status =
+    booking.status === 'pending'
+      ? 'awaiting confirmation'
+      : TEAM_STATUS_LABELS[booking.status].toLowerCase();
   const withStaff =
     booking.staffName === change.after.staffName
       ? ''
@@ -87,9 +92,10 @@ export function toLabeledTexts(
 
 export function createBookingCard(
   { shop, booking }: BookingSnapshot,
+  statusLabels: StatusLabels,
   contactRows: Record<string, string | null>,
 ): BookingCard {
-  const { startAt, endAt, partySize } = booking;
+  const { status, startAt, endAt, partySize } = booking;
   const formatter = getFormatter(shop);
   const date = formatter.getDate(startAt);
   const utcMidnight = new Date(date);
@@ -99,8 +105,8 @@ export function createBookingCard(
     date: formatter.formatDate(date, 'mediumWithYear'),
     time: formatter.formatTimeRange(startAt, endAt),
     timezoneName: formatTimezoneName(shop.timezone, Date.parse(startAt)),
-    isCancelled: !SCHEDULED_STATUSES.includes(booking.status),
-    status: STATUS_BADGES[booking.status],
+    isCancelled: !SCHEDULED_STATUSES.includes(status),
+    status: { label: statusLabels[status], tone: TONE_BY_STATUS[status] },
     rows: toLabeledTexts({
       Service: booking.serviceName,
       With: booking.staffName,

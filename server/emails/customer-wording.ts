@@ -1,4 +1,8 @@
-import { formatPhone, getBookingPath } from '@dayline/core';
+import {
+  CUSTOMER_STATUS_LABELS,
+  formatPhone,
+  getBookingPath,
+} from '@dayline/core';
 import type { BookingSnapshot } from '../models/notifications/booking-snapshot';
 import type { ChangeTopic } from '../models/notifications/jobs';
 import type { UnreadMessages } from '../models/notifications/unread-messages';
@@ -67,7 +71,7 @@ function createBaseContent(
   return {
     tone: TONES.blue,
     senderName: shop.name,
-    bookingCard: createBookingCard(snapshot, {
+    bookingCard: createBookingCard(snapshot, CUSTOMER_STATUS_LABELS, {
       Address: shop.addressText,
       Phone: shop.phone && formatPhone(shop.phone, shop.countryCode),
     }),
@@ -94,7 +98,8 @@ function createHeadlines(
     shop,
     change.before?.startAt ?? booking.startAt,
   );
-  const noun = change.before?.status === 'pending' ? 'request' : 'booking';
+  const wasPending = change.before?.status === 'pending';
+  const noun = wasPending ? 'request' : 'booking';
   const staffChange = change.replaced
     ? ` It is now with ${booking.staffName} instead of ${change.replaced.staffName}.`
     : '';
@@ -126,19 +131,25 @@ function createHeadlines(
     },
     declined: {
       subject: `Declined: ${appointment}`,
-      heading: 'Your request was declined',
+      heading: 'Request declined',
       summary: `${shop.name} can’t take this booking.`,
     },
     cancelled_by_shop: {
       subject: `Cancelled: ${appointment}`,
-      heading: 'Your booking was cancelled',
+      heading: 'Cancelled by the shop',
       summary: `${shop.name} had to cancel this booking.`,
     },
-    cancelled_by_customer: {
-      subject: `Cancelled: ${appointment}`,
-      heading: `Your ${noun} is cancelled`,
-      summary: `As you asked, your ${noun} at ${shop.name} is cancelled.`,
-    },
+    cancelled_by_customer: wasPending
+      ? {
+          subject: `Withdrawn: ${appointment}`,
+          heading: 'Request withdrawn',
+          summary: `As you asked, your request at ${shop.name} is withdrawn.`,
+        }
+      : {
+          subject: `Cancelled: ${appointment}`,
+          heading: 'Booking cancelled',
+          summary: `As you asked, your booking at ${shop.name} is cancelled.`,
+        },
     completed: {
       subject: `How was your visit to ${shop.name}?`,
       heading: 'How was your visit?',

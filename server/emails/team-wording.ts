@@ -3,6 +3,7 @@ import {
   formatPhone,
   getCustomerLabel,
   INTEGER_BOUNDS,
+  TEAM_STATUS_LABELS,
   type PushData,
   type Review,
   type Shop,
@@ -164,7 +165,7 @@ function createBaseNotification(
   const { customerPhone } = booking;
   return {
     shop,
-    bookingCard: createBookingCard(snapshot, {
+    bookingCard: createBookingCard(snapshot, TEAM_STATUS_LABELS, {
       Customer: getCustomerLabel(booking),
       Phone: customerPhone && formatPhone(customerPhone, shop.countryCode),
     }),

@@ -1,4 +1,9 @@
-import { isOverdue, type Booking, type BookingStatus } from '@dayline/core';
+import {
+  isOverdue,
+  TEAM_STATUS_LABELS,
+  type Booking,
+  type BookingStatus,
+} from '@dayline/core';
 import type { ReactNode } from 'react';
 import type { Tone } from '@/theme';
 import { Badge } from './badge';
@@ -11,13 +16,19 @@ export interface StatusAppearance {
 }
 
 export const APPEARANCE_BY_STATUS: Record<BookingStatus, StatusAppearance> = {
-  pending: { label: 'Pending', tone: 'warning' },
-  confirmed: { label: 'Confirmed', tone: 'primary' },
-  completed: { label: 'Completed', tone: 'indigo' },
-  no_show: { label: 'No-show', tone: 'danger' },
-  declined: { label: 'Declined', tone: 'neutral' },
-  cancelled_by_shop: { label: 'Cancelled', tone: 'neutral' },
-  cancelled_by_customer: { label: 'Cancelled', tone: 'neutral' },
+  pending: { label: TEAM_STATUS_LABELS.pending, tone: 'warning' },
+  confirmed: { label: TEAM_STATUS_LABELS.confirmed, tone: 'primary' },
+  completed: { label: TEAM_STATUS_LABELS.completed, tone: 'indigo' },
+  no_show: { label: TEAM_STATUS_LABELS.no_show, tone: 'danger' },
+  declined: { label: TEAM_STATUS_LABELS.declined, tone: 'neutral' },
+  cancelled_by_shop: {
+    label: TEAM_STATUS_LABELS.cancelled_by_shop,
+    tone: 'neutral',
+  },
+  cancelled_by_customer: {
+    label: TEAM_STATUS_LABELS.cancelled_by_customer,
+    tone: 'neutral',
+  },
 };
 
 /** A request whose start has passed stays pending, and reads Overdue. */

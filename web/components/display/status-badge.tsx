@@ -1,4 +1,5 @@
 import {
+  CUSTOMER_STATUS_LABELS,
   isOverdue,
   type BookingStatus,
   type CustomerBooking,
@@ -7,16 +8,6 @@ import type { ReactNode } from 'react';
 import { useNow } from '@/hooks/use-now';
 import type { Tone } from '@/theme/tone';
 import styles from './status-badge.module.css';
-
-const LABEL_BY_STATUS: Record<BookingStatus, string> = {
-  pending: 'Awaiting shop',
-  confirmed: 'Confirmed',
-  declined: 'Declined',
-  cancelled_by_shop: 'Cancelled by shop',
-  cancelled_by_customer: 'Cancelled',
-  completed: 'Completed',
-  no_show: 'Missed',
-};
 
 export const TONE_BY_STATUS: Record<BookingStatus, Tone> = {
   pending: 'warning',
@@ -37,7 +28,7 @@ export function StatusBadge({
   const { nowMs } = useNow(shop.timezone);
   return (
     <span data-tone={TONE_BY_STATUS[status]} className={styles.badge}>
-      {isOverdue(booking, nowMs) ? 'Overdue' : LABEL_BY_STATUS[status]}
+      {isOverdue(booking, nowMs) ? 'Overdue' : CUSTOMER_STATUS_LABELS[status]}
     </span>
   );
 }
