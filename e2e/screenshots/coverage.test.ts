@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
+import { listEmailKinds } from '../support/email-kinds';
 import { listRegisteredScreens } from '../support/registered-screens';
 import { SCREENSHOT_DIRECTORY } from '../support/write-screenshot';
 
@@ -13,4 +14,14 @@ test('every registered screen has a capture', () => {
   );
 
   expect(missingScreens).toEqual([]);
+});
+
+test('every kind of email has a capture', () => {
+  const fileNames = readdirSync(SCREENSHOT_DIRECTORY);
+
+  const missingKinds = listEmailKinds().filter(
+    (kind) => !fileNames.includes(`${kind}--light.png`),
+  );
+
+  expect(missingKinds).toEqual([]);
 });

@@ -27,11 +27,15 @@ export async function openSiteAs(
   await initScript.dispose();
 }
 
-export async function expectNoAxeViolations(page: Page): Promise<void> {
+/** Runs every rule of axe, or only those of `ruleIds`. */
+export async function expectNoAxeViolations(
+  page: Page,
+  ruleIds?: string[],
+): Promise<void> {
   // Legacy mode opens no second page, which only cross-origin frames need.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .analyze();
+  const builder = new AxeBuilder({ page }).setLegacyMode();
+  if (ruleIds) builder.withRules(ruleIds);
+  const { violations } = await builder.analyze();
   const descriptions = violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
   );
@@ -66,7 +70,10 @@ export async function captureSitePage(
 }
 
 /** Playwright's `fullPage` would leave a pinned footer in the middle and lazy images unloaded. */
-async function fitViewportToPage(page: Page, width: number): Promise<void> {
+export async function fitViewportToPage(
+  page: Page,
+  width: number,
+): Promise<void> {
   const height = await page.evaluate(
     () => document.documentElement.scrollHeight,
   );
