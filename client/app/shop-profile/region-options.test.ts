@@ -1,4 +1,8 @@
-import { listCurrencyOptions, listTimezoneOptions } from './region-options';
+import {
+  listCountries,
+  listCurrencyOptions,
+  listTimezoneOptions,
+} from './region-options';
 
 function listValues(options) {
   return options.map(({ value }) => value);
@@ -13,6 +17,16 @@ it("lists a shop's timezone alias instead of the current name", () => {
 
 it("lists a shop's timezone that belongs to no country", () => {
   expect(listValues(listTimezoneOptions('UTC'))).toContain('UTC');
+});
+
+it('lists the main currency of every country, and each currency once', () => {
+  const mainCurrencies = listCountries().flatMap(({ currency }) =>
+    currency.slice(0, 1),
+  );
+
+  expect(listValues(listCurrencyOptions('USD')).sort()).toEqual(
+    [...new Set(mainCurrencies)].sort(),
+  );
 });
 
 it.each(['XAU', 'USN'])(
