@@ -56,6 +56,7 @@ const ROUTES = [
   ['deletePhoto', ['1', '2'], 'DELETE /shops/1/photos/2'],
   ['listTeamMembers', ['1'], 'GET /shops/1/memberships'],
   ['updateMembership', ['1', '2', BODY], 'PATCH /shops/1/memberships/2'],
+  ['ensureStaffMember', ['1', '2'], 'POST /shops/1/memberships/2/staff'],
   ['deleteMembership', ['1', '2'], 'DELETE /shops/1/memberships/2'],
   ['transferOwnership', ['1', BODY], 'POST /shops/1/transfer-ownership'],
   ['listInvites', ['1'], 'GET /shops/1/invites'],

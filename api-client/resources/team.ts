@@ -5,6 +5,7 @@ import type {
   List,
   Membership,
   Shop,
+  StaffMember,
   TeamMember,
   TransferOwnershipRequest,
   UpdateMembershipRequest,
@@ -18,6 +19,7 @@ export interface TeamApi {
     membershipId: string,
     request: UpdateMembershipRequest,
   ): Promise<TeamMember>;
+  ensureStaffMember(shopId: string, membershipId: string): Promise<StaffMember>;
   deleteMembership(shopId: string, membershipId: string): Promise<void>;
   transferOwnership(
     shopId: string,
@@ -34,6 +36,8 @@ export function createTeamApi(http: HttpClient): TeamApi {
     listTeamMembers: (shopId) => http.get(`/shops/${shopId}/memberships`),
     updateMembership: (shopId, membershipId, request) =>
       http.patch(`/shops/${shopId}/memberships/${membershipId}`, request),
+    ensureStaffMember: (shopId, membershipId) =>
+      http.post(`/shops/${shopId}/memberships/${membershipId}/staff`),
     deleteMembership: (shopId, membershipId) =>
       http.delete(`/shops/${shopId}/memberships/${membershipId}`),
     transferOwnership: (shopId, request) =>

@@ -41,6 +41,7 @@ const PERMISSION_TABLE = `
   DELETE /shops/:shopId/staff/:id             | 204   | 204     | 403   | 403       | 403        | 403      | 401
   GET /shops/:shopId/memberships              | 200   | 200     | 403   | 403       | 403        | 403      | 401
   PATCH /shops/:shopId/memberships/:id        | 200   | 200     | 403   | 403       | 403        | 403      | 401
+  POST /shops/:shopId/memberships/:id/staff   | 200   | 200     | 403   | 403       | 403        | 403      | 401
   DELETE /shops/:shopId/memberships/:id       | 204   | 204     | 204   | 403       | 403        | 403      | 401
   POST /shops/:shopId/transfer-ownership      | 200   | 403     | 403   | 403       | 403        | 403      | 401
   GET /shops/:shopId/invites                  | 200   | 200     | 403   | 403       | 403        | 403      | 401

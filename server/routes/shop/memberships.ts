@@ -1,6 +1,7 @@
 import {
   createListSchema,
   shopSchema,
+  staffMemberSchema,
   teamMemberSchema,
   transferOwnershipSchema,
   updateMembershipSchema,
@@ -8,6 +9,7 @@ import {
 import { defineShopRoute, type Route } from '../../http/route';
 import {
   editMembership,
+  ensureStaffMember,
   listTeamMembers,
   removeMembership,
   transferOwnership,
@@ -28,6 +30,13 @@ export const membershipRoutes: Route[] = [
     body: updateMembershipSchema,
     response: teamMemberSchema,
     handle: (context, { id, body }) => editMembership(context, id, body),
+  }),
+  defineShopRoute('manager', {
+    method: 'post',
+    path: '/memberships/:id/staff',
+    summary: 'Give a member a staff member, unless they have one',
+    response: staffMemberSchema,
+    handle: (context, { id }) => ensureStaffMember(context, id),
   }),
   defineShopRoute('staff', {
     method: 'delete',

@@ -93,6 +93,32 @@ describe('changing a role', () => {
   });
 });
 
+describe('giving a member a staff member', () => {
+  function postStaffMember({ membershipId }) {
+    return shop.owner.post(`/memberships/${membershipId}/staff`);
+  }
+
+  it('links a new one to a membership with none', async () => {
+    const manager = await addMember(shop, 'manager');
+    await shop.owner.delete(`/staff/${manager.staffId}`);
+
+    const { id } = await readBody(postStaffMember(manager));
+
+    expect(await readItems(shop.owner.get('/memberships'))).toMatchObject([
+      { staffId: shop.staffId },
+      { staffId: id },
+    ]);
+  });
+
+  it('returns the one that they have', async () => {
+    const manager = await addMember(shop, 'manager');
+
+    const { id } = await readBody(postStaffMember(manager));
+
+    expect(id).toBe(manager.staffId);
+  });
+});
+
 describe('removing a member', () => {
   it.each([
     ['owner', 'owner', 204],

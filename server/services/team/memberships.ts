@@ -9,6 +9,7 @@ import {
   type Membership,
   type Role,
   type Shop,
+  type StaffMember,
   type TeamMember,
   type TransferOwnershipRequest,
   type UpdateMembershipRequest,
@@ -27,7 +28,8 @@ import { replaceShopOwner, updateShopOwner } from '../../models/shops';
 import { deactivateStaffMember } from '../../models/staff';
 import { requireRole } from '../access';
 import type { ShopContext } from '../context';
-import { requireTeamMember } from '../lookups';
+import { requireStaffMember, requireTeamMember } from '../lookups';
+import { publishScheduleUpdate } from '../schedule/changes';
 import { withShopLock } from '../shop-lock';
 import { createStaffMemberForUser } from './member-staff';
 
@@ -51,6 +53,24 @@ export function editMembership(
 
     await changeRole(database, teamMember, role);
     return requireTeamMember(context, membershipId);
+  });
+}
+
+/** Returns the staff member of a membership, and first creates one if it has none. */
+export function ensureStaffMember(
+  context: ShopContext,
+  membershipId: string,
+): Promise<StaffMember> {
+  return withShopLock(context, async (context) => {
+    const { database, shop } = context;
+    const teamMember = await requireTeamMember(context, membershipId);
+    let { staffId } = teamMember;
+    if (staffId === null) {
+      staffId = await createStaffMemberForUser(database, shop.id, teamMember);
+      await updateMembership(database, membershipId, { staffId });
+      await publishScheduleUpdate(context);
+    }
+    return requireStaffMember(context, staffId);
   });
 }
 
