@@ -28,7 +28,11 @@ export type StackParams = {
   SetupChecklist: undefined;
   ShopProfileEditor: undefined;
   Services: undefined;
-  ServiceEditor: { serviceId?: string };
+  ServiceEditor: {
+    serviceId?: string;
+    /** Saving opens Hours, the next step of the setup, instead of going back. */
+    continuesToHours?: boolean;
+  };
   Hours: undefined;
   /** `staffId` makes a new day off that person's instead of the shop's. */
   DayOffEditor: { dayOffId?: string; staffId?: string; date?: string };
