@@ -13,6 +13,8 @@ const ANDROID_TESTS = [
   // useHardwareBack
   'app/booking-form/new-booking',
   'app/schedule/week',
+  // Android's back through usePreventRemove
+  'app/import-export/flow/use-leave-guards',
 ];
 
 function createProject(platform) {
