@@ -43,6 +43,7 @@ export function BookingListScreen({
         {() => (
           <PagedBookingList
             query={query}
+            hasAttendanceActions={bookingQuery.ended}
             emptyState={
               <EmptyState
                 icon="check"

@@ -154,6 +154,17 @@ it('lists the bookings that have ended and are not marked', async () => {
   expect(screen.queryByText('Jo Marsh')).not.toBeOnTheScreen();
 });
 
+it('marks an ended booking completed from that list', async () => {
+  const shop = createBookedShop([THIS_SUNDAY], 'confirmed');
+  await openInsights(shop);
+  await pressControl(/^1 booking not marked yet/);
+
+  await pressControl(/^Mark completed/);
+
+  await expectText('Nothing left to mark');
+  expect(shop.bookings).toMatchObject([{ status: 'completed' }]);
+});
+
 it('tells a new shop what will appear', async () => {
   await openInsights(createOpenShop());
 

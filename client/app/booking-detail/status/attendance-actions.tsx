@@ -1,4 +1,5 @@
 import {
+  getCustomerLabel,
   isTransitionAllowed,
   type Booking,
   type BookingStatus,
@@ -13,16 +14,22 @@ import { formatStart } from './format-start';
 import { NoShowSheet } from './no-show-sheet';
 import { useStatusChange } from './use-status-change';
 
+interface AttendanceActionsProps {
+  booking: Booking;
+  /** Makes the buttons small, and names the customer to screen readers. */
+  isInList?: boolean;
+}
+
 /** Mark no-show and Mark completed, for a confirmed booking. */
 export function AttendanceActions({
   booking,
-}: {
-  booking: Booking;
-}): ReactNode {
+  isInList,
+}: AttendanceActionsProps): ReactNode {
   const formatter = useFormatter();
   const { nowMs, today } = useNow();
   const { openSheet } = useSheet();
   const { changeStatus, isSaving } = useStatusChange(booking);
+  const labelSuffix = isInList ? `: ${getCustomerLabel(booking)}` : '';
 
   function canChangeTo(toStatus: BookingStatus): boolean {
     return isTransitionAllowed({
@@ -42,15 +49,17 @@ export function AttendanceActions({
         </Text>
       )}
       <ButtonPair
-        size="large"
+        size={isInList ? 'small' : 'large'}
         leading={{
           variant: 'outline',
           label: 'Mark no-show',
+          accessibilityLabel: `Mark no-show${labelSuffix}`,
           isDisabled: !canChangeTo('no_show') || isSaving,
           onPress: () => openSheet(<NoShowSheet booking={booking} />),
         }}
         trailing={{
           label: 'Mark completed',
+          accessibilityLabel: `Mark completed${labelSuffix}`,
           isDisabled: !canChangeTo('completed'),
           isLoading: isSaving,
           onPress: () => changeStatus({ status: 'completed' }),

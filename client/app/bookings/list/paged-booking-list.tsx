@@ -1,5 +1,7 @@
+import type { Booking } from '@dayline/core';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { AttendanceActions } from '@/app/booking-detail/status/attendance-actions';
 import { RequestActions } from '@/app/booking-detail/status/request-actions';
 import { NextPageFooter } from '@/components/feedback/next-page-footer';
 import { useMemberships } from '@/hooks/data/account';
@@ -17,6 +19,8 @@ interface PagedBookingListProps {
   cachedList?: CachedList;
   emptyState: ReactElement;
   header?: ReactElement;
+  /** Adds Mark no-show and Mark completed to each confirmed booking. */
+  hasAttendanceActions?: boolean;
 }
 
 export function PagedBookingList({
@@ -24,6 +28,7 @@ export function PagedBookingList({
   cachedList,
   emptyState,
   header,
+  hasAttendanceActions,
 }: PagedBookingListProps): ReactNode {
   const { data, isError, isFetching } = query;
   const { nowMs } = useNow();
@@ -40,6 +45,16 @@ export function PagedBookingList({
     return Promise.all([query.refetch(), membershipsQuery.refetch()]);
   }
 
+  function renderActions(booking: Booking): ReactNode {
+    if (booking.status === 'pending') {
+      return <RequestActions booking={booking} size="small" />;
+    }
+    if (booking.status === 'confirmed' && hasAttendanceActions) {
+      return <AttendanceActions booking={booking} isInList />;
+    }
+    return null;
+  }
+
   return (
     <DaySectionList
       bookings={bookings}
@@ -47,11 +62,7 @@ export function PagedBookingList({
         <BookingCard
           booking={booking}
           nowMs={nowMs}
-          footer={
-            booking.status === 'pending' && (
-              <RequestActions booking={booking} size="small" />
-            )
-          }
+          footer={renderActions(booking)}
         />
       )}
       emptyState={emptyState}
