@@ -1,6 +1,11 @@
 import { DEFAULT_PAGE_SIZE } from '@dayline/core';
 import { TEST_LOGINS } from '@dayline/dev/test-logins';
-import { fillField, getVisibleText, pressControl } from '../../support/app';
+import {
+  fillField,
+  getVisibleText,
+  pressControl,
+  pressMenuAction,
+} from '../../support/app';
 import { signIn } from '../../support/backend';
 import { getBookingRow, openBookings } from '../../support/features/bookings';
 import {
@@ -20,6 +25,7 @@ import { expect, test } from '../../support/fixtures';
 import { failRequests, stallRequests } from '../../support/network';
 import {
   answerSourceMenu,
+  denyCamera,
   renderSamplePhotos,
 } from '../../support/features/photo-library';
 import { createSeededShop } from '../../support/shops';
@@ -179,4 +185,13 @@ test('crowded', async ({ page, backend }) => {
   );
   await fillField(page, 'Message', 'Thank you');
   await captureCrowdedScreen(page, 'thread');
+});
+
+test('permission denied', async ({ page, backend }) => {
+  await denyCamera(page);
+  await openSeededThread(page, await createSeededShop(backend));
+  await pressControl(page, 'Send a photo');
+  await pressMenuAction(page, 'Take photo');
+  await expect(getVisibleText(page, 'Open settings')).toBeVisible();
+  await captureScreen(page, 'thread', 'permission-denied');
 });

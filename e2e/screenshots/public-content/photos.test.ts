@@ -12,6 +12,7 @@ import { expect, test } from '../../support/fixtures';
 import { failRequests, stallRequests } from '../../support/network';
 import {
   chooseFromLibrary,
+  denyCamera,
   renderSamplePhotos,
 } from '../../support/features/photo-library';
 import {
@@ -146,13 +147,7 @@ test('an unusable file', async ({ page, backend }) => {
 });
 
 test('camera permission denied', async ({ page, backend }) => {
-  await page.context().clearPermissions();
-  await page.context().grantPermissions([]);
-  // Chromium's fake camera opens even without the permission.
-  await page.addInitScript(() => {
-    navigator.mediaDevices.getUserMedia = () =>
-      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
-  });
+  await denyCamera(page);
   await openShopPhotos(page, backend);
   await pressControl(page, 'Upload');
   await pressMenuAction(page, 'Take photo');

@@ -51,3 +51,14 @@ export async function answerSourceMenu(
   }));
   await (await fileChooser).setFiles(files);
 }
+
+/** Call it before the app launches. */
+export async function denyCamera(page: Page): Promise<void> {
+  await page.context().clearPermissions();
+  await page.context().grantPermissions([]);
+  // Chromium's fake camera opens even without the permission.
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+  });
+}
