@@ -13,7 +13,6 @@ import { toWallClock } from '../time/wall-clock';
 import type { BookedStaffMember, InsightsInput } from './input';
 
 interface ResolvedDate {
-  date: string;
   day: ZonedDay;
   daySchedule: Schedule;
 }
@@ -24,7 +23,7 @@ export function measureFilledTime(
 ): Pick<Insights, 'workingMin' | 'filledMin'> {
   const dates = listDates(input.from, input.to).map((date) => {
     const day = resolveZonedDay(date, input.schedule.timezone);
-    return { date, day, daySchedule: narrowSchedule(input.schedule, day) };
+    return { day, daySchedule: narrowSchedule(input.schedule, day) };
   });
   const totals = { workingMin: 0, filledMin: 0 };
   for (const staffMember of input.staff) {
@@ -52,7 +51,7 @@ function listWorkingIntervals(
   const firstDate = toWallClock(firstStartMs, timezone).date;
   const lastDate = active ? to : toWallClock(lastStartMs, timezone).date;
   return dates
-    .filter(({ date }) => firstDate <= date && date <= lastDate)
+    .filter(({ day }) => firstDate <= day.date && day.date <= lastDate)
     .flatMap(({ day, daySchedule }) =>
       getWorkingIntervals(daySchedule, id, day),
     )

@@ -1,6 +1,6 @@
 /** The starts of a service on one date, before anyone's hours and bookings are considered. */
 import type { StartTime } from '../schemas/shop/service';
-import { getUtcDate, getWeekday } from '../time/calendar-date';
+import { getWeekday } from '../time/calendar-date';
 import type { Interval } from '../time/interval';
 import { isInGap, toInstantMs, type ZonedDay } from '../time/timezone';
 import { getOccupiedInterval } from './capacity';
@@ -28,11 +28,10 @@ export function listCandidates(
   day: ZonedDay,
 ): Candidate[] {
   const { service } = input;
-  const date = getUtcDate(day.utcMidnightMs);
   const starts =
     service.startTimes.length > 0
-      ? listClassStarts(service.startTimes, date)
-      : listGridStarts(input, date);
+      ? listClassStarts(service.startTimes, day.date)
+      : listGridStarts(input, day.date);
   return starts
     .filter(({ startMin }) => !isInGap(day, startMin))
     .map(({ startMin, teacherIds }) => {

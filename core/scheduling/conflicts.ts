@@ -1,4 +1,4 @@
-import { getUtcDate, MINUTES_PER_DAY } from '../time/calendar-date';
+import { MINUTES_PER_DAY } from '../time/calendar-date';
 import { isWithinAnyInterval, type Interval } from '../time/interval';
 import {
   resolveZonedDayAt,
@@ -35,7 +35,7 @@ export function listConflictCauses(
   const hoursOnly = { ...schedule, daysOff: [], timeBlocks: [] };
   const hours = getWorkingIntervals(hoursOnly, staffId, day);
   const isPresentByCause: Record<ConflictCause, boolean> = {
-    day_off: hasDayOff(schedule, staffId, getUtcDate(day.utcMidnightMs)),
+    day_off: hasDayOff(schedule, staffId, day.date),
     outside_hours: !isWithinAnyInterval(interval, hours),
     time_block:
       listTimeBlocks(schedule.timeBlocks, staffId, interval).length > 0,
@@ -81,8 +81,9 @@ export function listConflicts<Booking extends PlacedBooking>(
 
     const interval = getOccupiedInterval(startMs, booking);
     if (isWithinAnyInterval(interval, workingIntervals)) continue;
-    if (listUnacceptedCauses(schedule, booking).length > 0)
+    if (listUnacceptedCauses(schedule, booking).length > 0) {
       conflicts.push(booking);
+    }
   }
   return conflicts;
 }

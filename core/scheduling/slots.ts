@@ -4,7 +4,7 @@
  */
 import type { StartTime } from '../schemas/shop/service';
 import type { Slot, SlotDay } from '../schemas/calendar/slot';
-import { getUtcDate, listDates, toTimestamp } from '../time/calendar-date';
+import { listDates, toTimestamp } from '../time/calendar-date';
 import {
   isWithinAnyInterval,
   overlapsInterval,
@@ -72,12 +72,7 @@ export function listSlots(input: SlotRuleInput, range: SlotRange): SlotDay[] {
     const staffDays = listStaffDays(input, occupancies, day);
     const slots: Slot[] = [];
     for (const candidate of listCandidates(input, day)) {
-      const availableSeats = Math.max(
-        0,
-        ...staffDays.map((staffDay) =>
-          countOfferedSeats(input, staffDay, candidate),
-        ),
-      );
+      const availableSeats = countAvailableSeats(input, staffDays, candidate);
       if (availableSeats < input.partySize) continue;
       slots.push({
         startAt: toTimestamp(candidate.startMs),
@@ -123,7 +118,6 @@ export function assignStaffAtAnyTime(
 ): string | null {
   const { schedule, service } = input;
   const day = resolveZonedDayAt(startMs, schedule.timezone);
-  const date = getUtcDate(day.utcMidnightMs);
   const interval = getOccupiedInterval(startMs, service);
   const staffDays = listStaffDays(
     input,
@@ -135,7 +129,7 @@ export function assignStaffAtAnyTime(
     isWithinAnyInterval(interval, workingIntervals),
   );
   const presentStaff = staffDays.filter(
-    ({ staffId }) => !hasDayOff(schedule, staffId, date),
+    ({ staffId }) => !hasDayOff(schedule, staffId, day.date),
   );
   const classHolders = presentStaff.filter(({ occupancies }) =>
     holdsServiceAt(occupancies, service.id, startMs),
@@ -186,12 +180,19 @@ function isOffered(
   );
 }
 
-function countOfferedSeats(
+/** Returns the most seats that one of `staffDays` has free for `candidate`. */
+function countAvailableSeats(
   input: SlotRuleInput,
-  staffDay: StaffDay,
+  staffDays: StaffDay[],
   candidate: Candidate,
 ): number {
-  return isOffered(input, staffDay, candidate)
-    ? countFreeSeats(input.service, staffDay.occupancies, candidate)
-    : 0;
+  const { service } = input;
+  let availableSeats = 0;
+  for (const staffDay of staffDays) {
+    if (!isOffered(input, staffDay, candidate)) continue;
+    const freeSeats = countFreeSeats(service, staffDay.occupancies, candidate);
+    if (freeSeats === service.capacity) return freeSeats;
+    availableSeats = Math.max(availableSeats, freeSeats);
+  }
+  return availableSeats;
 }

@@ -1,6 +1,6 @@
 import type { DateHours } from '../schemas/calendar/date-hours';
 import type { MinuteRange } from '../schemas/calendar/hours';
-import { getUtcDate, getWeekday } from '../time/calendar-date';
+import { getWeekday } from '../time/calendar-date';
 import {
   overlapsInterval,
   subtractIntervals,
@@ -23,11 +23,10 @@ export interface Schedule extends HoursSchedule {
 
 /** Drops the date hours and time blocks of other dates, so that each staff member's lookup on `day` does not scan them. */
 export function narrowSchedule(schedule: Schedule, day: ZonedDay): Schedule {
-  const date = getUtcDate(day.utcMidnightMs);
   const interval = getDayInterval(day);
   return {
     ...schedule,
-    dateHours: schedule.dateHours.filter((row) => row.date === date),
+    dateHours: schedule.dateHours.filter(({ date }) => date === day.date),
     timeBlocks: schedule.timeBlocks.filter((block) =>
       overlapsInterval(block, interval),
     ),
@@ -119,8 +118,7 @@ export function getWorkingIntervals(
   staffId: string,
   day: ZonedDay,
 ): Interval[] {
-  const date = getUtcDate(day.utcMidnightMs);
-  return getWorkingRanges(schedule, staffId, date).flatMap((range) => {
+  return getWorkingRanges(schedule, staffId, day.date).flatMap((range) => {
     const interval = toInterval(day, range);
     return subtractIntervals(
       [interval],

@@ -20,6 +20,7 @@ import { toWallClock } from './wall-clock';
 
 /** One date's UTC offsets, resolved once so that each conversion is arithmetic. */
 export interface ZonedDay {
+  date: string;
   utcMidnightMs: number;
   offsetBeforeMs: number;
   offsetAfterMs: number;
@@ -59,7 +60,7 @@ export function resolveZonedDay(date: string, timezone: string): ZonedDay {
     offsetBeforeMs === offsetAfterMs
       ? Infinity
       : findTransitionMs(earliestMs, latestMs, timezone);
-  return { utcMidnightMs, offsetBeforeMs, offsetAfterMs, transitionMs };
+  return { date, utcMidnightMs, offsetBeforeMs, offsetAfterMs, transitionMs };
 }
 
 /** Resolves the date on which `instantMs` falls in `timezone`. */
