@@ -2,6 +2,7 @@ import { createImage } from '@dayline/server/test/fixtures/images';
 import { fillField, getVisibleText, pressControl } from '../support/app';
 import { dragRow, dropRow } from '../support/drag';
 import { expect, test } from '../support/fixtures';
+import { scrollContainerBy } from '../support/scroll';
 import { chooseFromLibrary } from '../support/features/photo-library';
 import { openPhotos, waitForTiles } from '../support/features/photos';
 import { createEmptyShop } from '../support/shops';
@@ -34,8 +35,13 @@ test('an owner uploads, captions, reorders and deletes photos', async ({
 
   await test.step('moves to the last one and captions it', async () => {
     await pressControl(page, 'Photo 2');
-    await page.getByTestId('photo-pager').hover();
-    await page.mouse.wheel(page.viewportSize().width, 0);
+    await expect(getVisibleText(page, 'Photo 2 of 3')).toBeVisible();
+    const pager = page.getByTestId('photo-pager');
+    await expect(pager).toHaveJSProperty(
+      'scrollLeft',
+      page.viewportSize().width,
+    );
+    await scrollContainerBy(pager, 'x', page.viewportSize().width);
     await expect(getVisibleText(page, 'Photo 3 of 3')).toBeVisible();
     await pressControl(page, 'Add caption');
     await fillField(page, 'Caption', 'The lounge');

@@ -4,9 +4,9 @@ import {
   openTab,
   pressControl,
 } from '../support/app';
-import { waitForPaint } from '../support/capture';
 import { dragRow, dropRow, getHandle, moveMouse } from '../support/drag';
 import { expect, test } from '../support/fixtures';
+import { scrollContainerBy } from '../support/scroll';
 import { createSeededShop, createUnbookedShop } from '../support/shops';
 
 async function openServices(page, account) {
@@ -49,9 +49,7 @@ test('a row that was put back drags normally after a scroll', async ({
     await listServiceNames(account);
   await dragRow(page, fourth, fourth);
   await dropRow(page);
-  // The list disables scrolling during a drag, and a wheel event acts on the last painted frame.
-  await waitForPaint(page);
-  await page.mouse.wheel(0, 180);
+  await scrollContainerBy(getHandle(page, fourth), 'y', 180);
   await expect(getHandle(page, second)).not.toBeInViewport();
 
   await dragRow(page, fourth, fifth);

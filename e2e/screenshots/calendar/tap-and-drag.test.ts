@@ -6,6 +6,7 @@ import {
 } from '../../support/app';
 import { captureCrowdedScreen, captureScreen } from '../../support/capture';
 import { expect, test } from '../../support/fixtures';
+import { scrollContainerBy } from '../../support/scroll';
 import {
   createCrowdedShop,
   createSeededShop,
@@ -86,8 +87,7 @@ test('12 staff, scrolled sideways', async ({ page, backend }) => {
   await launchApp(page, await createCrowdedShop(backend));
   await closeSetupChecklist(page);
   await pressControl(page, 'Hide summary');
-  await getBlock(page, /with Maya, 11:05/).hover();
-  await page.mouse.wheel(60, 0);
+  await scrollContainerBy(getBlock(page, /with Maya, 11:05/), 'x', 60);
   await expect(page.getByRole('button', { name: /^Stylist 3/ })).toBeInViewport(
     {
       ratio: 0.5,
