@@ -120,7 +120,7 @@ test.describe('on a phone in Tokyo', () => {
 
     await expect(getVisibleText(page, 'Friday, Jan 8')).toBeVisible();
     await expect(
-      getVisibleText(page, '11:00 AM · Balayage with Maya'),
+      getVisibleText(page, '11:00 AM · Maya · Balayage'),
     ).toBeVisible();
     await expect(
       getVisibleText(page, 'Times are in Pacific Time'),

@@ -14,6 +14,7 @@ export const useStyles = createStyles((colors) => ({
     flex: 1,
     flexDirection: 'row',
     gap: spacing.sm,
+    overflow: 'hidden',
     marginHorizontal: -GUTTER,
     padding: spacing.sm,
     paddingLeft: AXIS_WIDTH,

@@ -6,9 +6,9 @@ import { CARD_HEIGHT } from './summary/period-summary-styles';
 import { useStyles } from './today-skeleton-styles';
 
 const BLOCK_HEIGHTS_BY_COLUMN = [
-  [66, 44, 160, 90],
-  [44, 90, 66, 140],
-  [120, 66, 44, 110],
+  [66, 44, 160, 140],
+  [44, 90, 66, 200],
+  [120, 66, 44, 180],
 ];
 
 export function TodaySkeleton(): ReactNode {

@@ -4,17 +4,14 @@ import { IconButton } from '@/components/controls/icon-button';
 import { Touchable } from '@/components/controls/touchable';
 import { Text } from '@/components/display/text';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useScaledWindowSize } from '@/hooks/device/use-scaled-window-size';
 import { useSheet } from '@/hooks/use-sheet';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useColors } from '@/theme';
+import { useIsNarrow } from '../use-breakpoints';
 import type { CalendarPeriod } from '../use-calendar-period';
 import { CalendarActionSheet } from './action-sheets';
 import { useStyles } from './calendar-toolbar-styles';
 import { useViewToggle } from './use-view-toggle';
-
-/** A narrower window has the view toggle in Calendar actions only. */
-const MIN_REGULAR_WIDTH = 360;
 
 interface CalendarToolbarProps {
   period: CalendarPeriod;
@@ -30,7 +27,8 @@ export function CalendarToolbar({
   const navigation = useStackNavigation();
   const { openSheet } = useSheet();
   const isOnline = useIsOnline();
-  const isNarrow = useScaledWindowSize().width < MIN_REGULAR_WIDTH;
+  // A narrow window has the view toggle in Calendar actions only.
+  const isNarrow = useIsNarrow();
   const { isWeek, toggleView } = useViewToggle(period);
 
   return (

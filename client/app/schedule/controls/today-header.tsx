@@ -13,7 +13,7 @@ import { useSheet } from '@/hooks/use-sheet';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useColors } from '@/theme';
 import type { CalendarPeriod } from '../use-calendar-period';
-import { useIsCompact } from '../use-is-compact';
+import { useIsCompact } from '../use-breakpoints';
 import { useStyles } from './today-header-styles';
 
 interface TodayHeaderProps {

@@ -4,7 +4,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import type { Now } from '@/hooks/use-now';
 import { useColors } from '@/theme';
 import type { DaySchedule } from '../use-day-schedule';
-import { useIsCompact } from '../use-is-compact';
+import { useIsNarrow } from '../use-breakpoints';
 import { getDayStatus } from './day-status';
 import { GradientCard } from './gradient-card';
 
@@ -15,14 +15,14 @@ interface DayStatusCardProps {
 
 export function DayStatusCard({ day, now }: DayStatusCardProps): ReactNode {
   const colors = useColors();
-  const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
   const { icon, title, subtitle } = getDayStatus(day, now, useFormatter());
   return (
     <GradientCard
       title={title}
       subtitle={subtitle}
       trailing={
-        !isCompact && (
+        !isNarrow && (
           <Icon name={icon} size={24} color={colors.onBrandSecondary} />
         )
       }

@@ -6,7 +6,7 @@ import { useContactActions } from '@/hooks/device/use-contact-actions';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useColors } from '@/theme';
 import { formatSeats, getEntryTitle, type ScheduleEntry } from '../entries';
-import { useIsCompact } from '../use-is-compact';
+import { useIsNarrow } from '../use-breakpoints';
 import { useOpenEntry } from '../use-open-entry';
 import { GradientCard } from './gradient-card';
 import { useStyles } from './next-booking-card-styles';
@@ -24,7 +24,7 @@ export function NextBookingCard({
   const styles = useStyles();
   const colors = useColors();
   const formatter = useFormatter();
-  const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
   const openEntry = useOpenEntry(entry);
   const { messageCustomer } = useContactActions(booking);
 
@@ -34,13 +34,13 @@ export function NextBookingCard({
       ? `Next · in ${formatDuration(minutesUntilStart)}`
       : `Now · until ${formatter.formatTime(booking.endAt)}`;
   const detail = seats ? formatSeats(seats) : booking.serviceName;
-  const subtitle = `${formatter.formatTime(booking.startAt)} · ${detail} with ${booking.staffName}`;
+  const subtitle = `${formatter.formatTime(booking.startAt)} · ${booking.staffName} · ${detail}`;
 
   return (
     <GradientCard
       overline={booking.status === 'pending' ? `${timing} · Request` : timing}
       title={getEntryTitle(entry)}
-      subtitle={isCompact ? undefined : subtitle}
+      subtitle={isNarrow ? undefined : subtitle}
       onPress={openEntry}
       trailing={
         !seats &&

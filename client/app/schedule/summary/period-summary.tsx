@@ -6,7 +6,7 @@ import { findNextEntry } from '../entries';
 import { listViewDays, type TimelineView } from '../layout/timeline-view';
 import type { CalendarPeriod } from '../use-calendar-period';
 import type { DaySchedule } from '../use-day-schedule';
-import { useIsCompact } from '../use-is-compact';
+import { useIsCompact } from '../use-breakpoints';
 import { DayStatusCard } from './day-status-card';
 import { DayStrip } from './day-strip';
 import { NextBookingCard } from './next-booking-card';

@@ -16,5 +16,5 @@ export const useStyles = createStyles((colors) => ({
     backgroundColor: colors.tones.warning.background,
   },
   count: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  compactCount: { alignItems: 'center', gap: 2 },
+  narrowCount: { alignItems: 'center', gap: 2 },
 }));

@@ -5,14 +5,14 @@ import { Icon } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useColors } from '@/theme';
-import { useIsCompact } from '../use-is-compact';
+import { useIsNarrow } from '../use-breakpoints';
 import { useStyles } from './requests-tile-styles';
 
 /** The number of pending bookings on all dates. */
 export function RequestsTile({ onPress }: { onPress: () => void }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
   const { pendingCount } = useCurrentShop().membership;
   const hasRequests = pendingCount > 0;
   const color = hasRequests
@@ -26,13 +26,13 @@ export function RequestsTile({ onPress }: { onPress: () => void }): ReactNode {
       onPress={() => onPress()}
       style={[styles.tile, hasRequests && styles.pending]}
     >
-      <View style={isCompact ? styles.compactCount : styles.count}>
+      <View style={isNarrow ? styles.narrowCount : styles.count}>
         <Icon name="inbox" size={18} color={color} />
         <Text variant="section" color={color} isDense>
           {pendingCount}
         </Text>
       </View>
-      {!isCompact && (
+      {!isNarrow && (
         <Text variant="caption" weight="medium" color={color} isDense>
           {label}
         </Text>

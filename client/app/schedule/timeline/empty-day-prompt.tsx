@@ -4,7 +4,7 @@ import { Button } from '@/components/controls/button';
 import { IconCircle } from '@/components/display/icon-circle';
 import { Text } from '@/components/display/text';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
-import { useIsCompact } from '../use-is-compact';
+import { useIsCompact } from '../use-breakpoints';
 import { useStyles } from './empty-day-prompt-styles';
 
 export function EmptyDayPrompt({ date }: { date: string }): ReactNode {
