@@ -61,6 +61,12 @@ it.each([
   ]);
 });
 
+it("labels a weekday outside a person's week as Not working", () => {
+  const hours = [SHOP_RANGE, { ...SHOP_RANGE, staffId: 'maya', weekday: 2 }];
+
+  expect(listPeriods({ hours })).toMatchObject([{ label: 'Not working' }]);
+});
+
 it("covers an inactive person's whole day", () => {
   expect(listPeriods({ active: false })).toEqual([
     { startMin: 0, endMin: 1440, label: 'Unavailable' },

@@ -1,4 +1,5 @@
 import {
+  findDayOff,
   getShopRanges,
   getWorkingRanges,
   MINUTES_PER_DAY,
@@ -36,7 +37,10 @@ export function listClosedPeriods({
 
   const ranges = getWorkingRanges(schedule, member.id, date);
   const lastRange = ranges.at(-1);
-  if (!lastRange) return [{ ...WHOLE_DAY, label: 'Day off' }];
+  if (!lastRange) {
+    const dayOff = findDayOff(schedule.daysOff, member.id, date);
+    return [{ ...WHOLE_DAY, label: dayOff ? 'Day off' : 'Not working' }];
+  }
 
   const periodsBeforeRanges = ranges.map(({ openMin }, index) => ({
     startMin: ranges[index - 1]?.closeMin ?? 0,
