@@ -1,19 +1,15 @@
 import { getCustomerLabel, type Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
-import { Icon } from '@/components/display/icon';
-import { Text } from '@/components/display/text';
 import { useSchedule } from '@/hooks/data/schedule/schedule';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useSheet } from '@/hooks/use-sheet';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
-import { useColors } from '@/theme';
 import { ButtonPair } from '@/components/controls/button-pair';
 import { CancelSheet } from '../booking-detail/status/cancel-sheet';
 import { DeclineSheet } from '../booking-detail/status/decline-sheet';
-import { useStyles } from './conflict-card-styles';
 import { describeConflictCause } from './conflict-cause';
+import { ConflictCauseRow } from './conflict-cause-row';
 import { BookingCard } from './list/booking-card';
 import { useKeepBooking } from './use-keep-booking';
 
@@ -23,8 +19,6 @@ interface ConflictCardProps {
 }
 
 export function ConflictCard({ booking, nowMs }: ConflictCardProps): ReactNode {
-  const styles = useStyles();
-  const color = useColors().tones.warning.foreground;
   const date = useFormatter().getDate(booking.startAt);
   const { data: schedule } = useSchedule({ from: date, to: date });
   const { keepBooking, isSaving } = useKeepBooking(booking);
@@ -35,26 +29,20 @@ export function ConflictCard({ booking, nowMs }: ConflictCardProps): ReactNode {
       nowMs={nowMs}
       footer={
         <>
-          <View style={styles.cause}>
-            <Icon name="alert-circle" size={16} color={color} />
-            <Text
-              variant="detail"
-              color={color}
-              numberOfLines={4}
-              style={styles.causeText}
-            >
-              {cause ?? 'The schedule has changed'}
-            </Text>
-            <Button
-              variant="tinted"
-              size="small"
-              label="Keep"
-              accessibilityLabel={`Keep ${getCustomerLabel(booking)}`}
-              isLoading={isSaving}
-              requiresNetwork
-              onPress={keepBooking}
-            />
-          </View>
+          <ConflictCauseRow
+            cause={cause ?? 'The schedule has changed'}
+            trailing={
+              <Button
+                variant="text"
+                size="small"
+                label="Keep"
+                accessibilityLabel={`Keep ${getCustomerLabel(booking)}`}
+                isLoading={isSaving}
+                requiresNetwork
+                onPress={keepBooking}
+              />
+            }
+          />
           <ConflictActions booking={booking} />
         </>
       }

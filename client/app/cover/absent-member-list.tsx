@@ -1,11 +1,10 @@
 import type { StaffMember } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { Avatar } from '@/components/display/avatar';
 import { Text } from '@/components/display/text';
 import { RowGroup } from '@/components/layout/card';
-import { Row } from '@/components/layout/row';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { Section } from '@/components/layout/section';
+import { StaffMemberRow } from '../hours/staff-member-row';
 
 interface AbsentMemberListProps {
   staff: StaffMember[];
@@ -20,13 +19,11 @@ export function AbsentMemberList({
     <ScrollContent>
       <Section title="Who is away?">
         <RowGroup>
-          {staff.map(({ id, displayName, title, photoId }) => (
-            <Row
-              key={id}
-              title={displayName}
-              subtitle={title}
-              leading={<Avatar name={displayName} photoId={photoId} />}
-              onPress={() => onSelect(id)}
+          {staff.map((staffMember) => (
+            <StaffMemberRow
+              key={staffMember.id}
+              staffMember={staffMember}
+              onPress={() => onSelect(staffMember.id)}
             />
           ))}
         </RowGroup>

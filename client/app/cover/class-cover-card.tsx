@@ -10,7 +10,7 @@ import { TimedCard } from '../bookings/list/timed-card';
 import { CancelClassSheet } from '../classes/actions/cancel-class-sheet';
 import { useScheduledClass } from '../classes/use-scheduled-class';
 
-interface ClassProps {
+interface ClassBookingsProps {
   /** Any one of `attendees`. */
   booking: Booking;
   attendees: Booking[];
@@ -20,7 +20,7 @@ export function ClassCoverCard({
   booking: { serviceId, serviceName, staffId, staffName, startAt, durationMin },
   attendees,
   footer,
-}: ClassProps & { footer: ReactNode }): ReactNode {
+}: ClassBookingsProps & { footer: ReactNode }): ReactNode {
   const navigation = useStackNavigation();
   return (
     <TimedCard
@@ -43,7 +43,10 @@ export function ClassCoverCard({
 }
 
 /** A class is cancelled as a whole, and rescheduled one attendee at a time. */
-export function ClassActions({ booking, attendees }: ClassProps): ReactNode {
+export function ClassActions({
+  booking,
+  attendees,
+}: ClassBookingsProps): ReactNode {
   const navigation = useStackNavigation();
   const { openSheet } = useSheet();
   const { serviceId, staffId, startAt } = booking;

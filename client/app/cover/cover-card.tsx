@@ -1,19 +1,20 @@
 import { getCustomerLabel, type StaffMember } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Touchable } from '@/components/controls/touchable';
 import { Avatar } from '@/components/display/avatar';
 import { IconCircle } from '@/components/display/icon-circle';
 import { Text } from '@/components/display/text';
 import { useColors } from '@/theme';
 import { ConflictActions } from '../bookings/conflict-card';
+import { ConflictCauseRow } from '../bookings/conflict-cause-row';
+import {
+  CAUSE_ICON_SIZE,
+  useStyles,
+} from '../bookings/conflict-cause-row-styles';
 import { BookingCard } from '../bookings/list/booking-card';
 import type { CoverChoice } from './choices';
 import { ClassActions, ClassCoverCard } from './class-cover-card';
-import { useStyles } from './cover-card-styles';
 import { describeObstacle } from './wording';
-
-const AVATAR_SIZE = 30;
 
 interface CoverCardProps {
   choice: CoverChoice;
@@ -45,7 +46,7 @@ export function CoverCard({
           onPress={onChange}
         />
       ) : (
-        <Obstacle text={describeObstacle(booking, staff)} />
+        <ConflictCauseRow cause={describeObstacle(booking, staff)} />
       )}
       {staffId === null && actions}
     </>
@@ -58,19 +59,6 @@ export function CoverCard({
     />
   ) : (
     <BookingCard booking={booking} nowMs={nowMs} footer={footer} />
-  );
-}
-
-function Obstacle({ text }: { text: string }): ReactNode {
-  const styles = useStyles();
-  const color = useColors().tones.warning.foreground;
-  return (
-    <View style={styles.row}>
-      <IconCircle icon="alert-circle" tone="warning" size={AVATAR_SIZE} />
-      <Text variant="label" color={color} style={styles.text}>
-        {text}
-      </Text>
-    </View>
   );
 }
 
@@ -103,10 +91,10 @@ function ColleagueButton({
         <Avatar
           name={colleague.displayName}
           photoId={colleague.photoId}
-          size={AVATAR_SIZE}
+          size={CAUSE_ICON_SIZE}
         />
       ) : (
-        <IconCircle icon="alert-circle" tone="warning" size={AVATAR_SIZE} />
+        <IconCircle icon="alert-circle" tone="warning" size={CAUSE_ICON_SIZE} />
       )}
       <Text variant="label" numberOfLines={2} style={styles.text}>
         {text}

@@ -59,7 +59,7 @@ export function TimeBlockEditorScreen({
     >
       <QueryView
         query={query}
-        subject="your team"
+        subject="your staff"
         skeleton={<FormSkeleton fieldCount={4} />}
       >
         {() => (

@@ -6,7 +6,6 @@ import {
 } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
-import { Avatar } from '@/components/display/avatar';
 import { TimezoneNote } from '@/components/display/timezone-note';
 import { SelectField } from '@/components/forms/select-field';
 import { StackHeader } from '@/components/layout/header';
@@ -14,6 +13,7 @@ import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { useSaveTimeBlock } from '@/hooks/data/schedule/time-blocks';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';
+import { toStaffOption } from '../bookings/filters/staff-chip';
 import { useScheduleEditor } from '../hours/conflicts/use-schedule-editor';
 import { DeleteButton } from '../hours/delete-button';
 import { DeleteTimeBlockSheet } from './delete-time-block-sheet';
@@ -99,11 +99,7 @@ export function TimeBlockForm({
             control={form.control}
             name="staffId"
             label="Who"
-            options={staff.map(({ id, displayName, photoId }) => ({
-              value: id,
-              label: displayName,
-              leading: <Avatar name={displayName} photoId={photoId} />,
-            }))}
+            options={staff.map(toStaffOption)}
           />
         )}
         <TimeFields control={form.control} />

@@ -2,11 +2,9 @@ import { findDateHours, type StaffMember } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { DateField } from '@/components/calendar/date-field';
 import { Button } from '@/components/controls/button';
-import { Avatar } from '@/components/display/avatar';
 import { TimezoneNote } from '@/components/display/timezone-note';
 import { RowGroup } from '@/components/layout/card';
 import { StackHeader } from '@/components/layout/header';
-import { Row } from '@/components/layout/row';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import {
@@ -18,6 +16,7 @@ import { useLatestCallback } from '@/hooks/saving/use-latest-callback';
 import { useNow } from '@/hooks/use-now';
 import { useSheet } from '@/hooks/use-sheet';
 import { useScheduleEditor } from '../conflicts/use-schedule-editor';
+import { StaffMemberRow } from '../staff-member-row';
 import { PERSONAL_WEEK_LABELS, SHOP_WEEK_LABELS } from '../week/week-labels';
 import { findErrorMessage } from '../week/week-ranges';
 import { getUsualRanges } from './date-hours-draft';
@@ -91,16 +90,7 @@ export function DateHoursForm({
       <ScrollContent isForm>
         {staffMember && (
           <RowGroup>
-            <Row
-              title={staffMember.displayName}
-              subtitle={staffMember.title}
-              leading={
-                <Avatar
-                  name={staffMember.displayName}
-                  photoId={staffMember.photoId}
-                />
-              }
-            />
+            <StaffMemberRow staffMember={staffMember} />
           </RowGroup>
         )}
         <DateField date={date} minDate={today} onChange={onChangeDate} />

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Switch } from '@/components/controls/switch';
-import { Avatar } from '@/components/display/avatar';
 import { TimezoneNote } from '@/components/display/timezone-note';
 import { FieldError } from '@/components/forms/field-frame';
 import { useFieldFocus } from '@/components/forms/use-field-focus';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { isEveryDayOff } from '../hours-form-schema';
+import { StaffMemberRow } from '../staff-member-row';
 import type { HoursForm } from '../use-hours-form';
 import { WeekField } from '../week/week-field';
 import { PERSONAL_WEEK_LABELS } from '../week/week-labels';
@@ -33,17 +33,12 @@ export function PersonalWeekFields({
   const ranges = useWatch({ control, name: 'ranges' });
   const frameRef = useFieldFocus(ref);
   const shopWeek = selectWeek(hours, null);
-  const { displayName, title, photoId } = staffMember;
 
   return (
     <>
       <View ref={frameRef} collapsable={false}>
         <RowGroup>
-          <Row
-            title={displayName}
-            subtitle={title}
-            leading={<Avatar name={displayName} photoId={photoId} />}
-          />
+          <StaffMemberRow staffMember={staffMember} />
           <Row
             title="Same as the shop"
             subtitle={

@@ -1,5 +1,7 @@
 import { createStyles, spacing, TOUCH_TARGET } from '@/theme';
 
+export const CAUSE_ICON_SIZE = 30;
+
 export const useStyles = createStyles((colors) => ({
   row: {
     flexDirection: 'row',
