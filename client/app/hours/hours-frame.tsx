@@ -23,6 +23,10 @@ interface HoursFrameProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
+export function getHoursTitle(staffId: string | null): string {
+  return staffId === null ? 'Hours' : 'Working hours';
+}
+
 /** The screen around a week: Save, the conflict notice, the days off and the hours for one date. */
 export function HoursFrame<Data extends { schedule: StoredHoursSchedule }>({
   staffId,
@@ -45,7 +49,9 @@ export function HoursFrame<Data extends { schedule: StoredHoursSchedule }>({
 
   return (
     <Screen
-      header={<StackHeader title="Hours" trailing={saveButton} />}
+      header={
+        <StackHeader title={getHoursTitle(staffId)} trailing={saveButton} />
+      }
       query={query}
     >
       <QueryView

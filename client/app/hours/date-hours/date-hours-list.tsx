@@ -55,6 +55,7 @@ export function DateHoursList({
       formatter,
       getUsualRanges(schedule, { staffId, date }),
     );
+    if (ownHours === hours) return `${hours} · Same as the shop`;
     return `${ownHours || 'Not working'} · Shop open ${hours}`;
   }
 

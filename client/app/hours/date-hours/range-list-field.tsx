@@ -8,7 +8,11 @@ import type { TimeRangeLabels } from '@/components/time/time-range';
 import { TimeRangeFields } from '@/components/time/time-range-fields';
 import { useFormatter } from '@/hooks/use-formatter';
 import { formatShortRanges, type WeekLabels } from '../week/week-labels';
-import { mergeRanges, proposeTwoRanges } from '../week/week-ranges';
+import {
+  listInvalidRanges,
+  mergeRanges,
+  proposeTwoRanges,
+} from '../week/week-ranges';
 import { useStyles } from './date-hours-styles';
 
 interface RangeListFieldProps {
@@ -31,6 +35,7 @@ export function RangeListField({
   const formatter = useFormatter();
   const hasBreak = ranges.length > 1;
   const isInvalid = errorMessage !== undefined;
+  const invalidRanges = listInvalidRanges(ranges);
   const usualHours =
     formatShortRanges(formatter, usualRanges) || labels.closedDay.toLowerCase();
 
@@ -50,7 +55,7 @@ export function RangeListField({
             key={index}
             range={range}
             labels={getRangeLabels(index)}
-            isInvalid={isInvalid}
+            isInvalid={invalidRanges.includes(range)}
             onChange={(field, minuteOfDay) =>
               onChange(
                 ranges.map((other) =>

@@ -1,6 +1,7 @@
 import {
   findErrorMessage,
   isWithinRanges,
+  listInvalidRanges,
   proposeDay,
   proposeTwoRanges,
   replaceDays,
@@ -100,5 +101,21 @@ describe('isWithinRanges', () => {
     const outerRanges = [createRange(9, 13), createRange(14, 18)];
 
     expect(isWithinRanges([createRange(10, 16)], outerRanges)).toBe(false);
+  });
+});
+
+describe('listInvalidRanges', () => {
+  const morning = { openMin: 540, closeMin: 720 };
+
+  it('lists only the range that closes before it opens', () => {
+    const reversed = { openMin: 900, closeMin: 780 };
+
+    expect(listInvalidRanges([morning, reversed])).toEqual([reversed]);
+  });
+
+  it('lists both ranges of an overlap', () => {
+    const ranges = [morning, { openMin: 700, closeMin: 900 }];
+
+    expect(listInvalidRanges(ranges)).toEqual(ranges);
   });
 });

@@ -127,6 +127,13 @@ export function findErrorMessage(ranges: MinuteRange[]): string | undefined {
   return result.error?.issues[0]?.message;
 }
 
+/** Lists the ranges of one day that are invalid by themselves, or else all of them if they overlap. */
+export function listInvalidRanges(ranges: MinuteRange[]): MinuteRange[] {
+  if (findErrorMessage(ranges) === undefined) return [];
+  const invalidRanges = ranges.filter((range) => findErrorMessage([range]));
+  return invalidRanges.length > 0 ? invalidRanges : ranges;
+}
+
 function countMinutes(ranges: MinuteRange[]): number {
   return ranges.reduce((sum, range) => sum + range.closeMin - range.openMin, 0);
 }
