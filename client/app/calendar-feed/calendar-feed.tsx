@@ -1,9 +1,13 @@
 import type { NewCalendarFeed } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
-import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryView } from '@/components/feedback/query-view';
-import { ListSkeleton } from '@/components/feedback/skeleton';
+import {
+  Skeleton,
+  SkeletonBlock,
+  SkeletonCard,
+} from '@/components/feedback/skeleton';
+import { UnavailableState } from '@/components/feedback/unavailable-state';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
@@ -12,6 +16,7 @@ import {
   useCreateCalendarFeed,
 } from '@/hooks/data/schedule/calendar-feed';
 import { useCurrentShop } from '@/hooks/use-current-shop';
+import { radius } from '@/theme';
 import { CalendarAppRows } from './calendar-app-rows';
 import { IntroCard } from './intro-card';
 import { ManageRows } from './manage-rows';
@@ -45,13 +50,12 @@ export function CalendarFeedScreen(): ReactNode {
       <QueryView
         query={query}
         subject="your calendar feed"
-        skeleton={<ListSkeleton rowCount={4} />}
+        skeleton={<FeedSkeleton />}
       >
         {({ createdAt }) =>
           !hasSchedule && createdAt === null ? (
-            <EmptyState
+            <UnavailableState
               icon="calendar"
-              tone="neutral"
               title="No schedule of your own"
               message="A calendar feed holds your own bookings. You have no staff profile in this shop, so nobody can book you."
             />
@@ -82,5 +86,15 @@ function TurnOnButton({
         save(undefined, { failureMessage: "Couldn't turn on your feed." })
       }
     />
+  );
+}
+
+function FeedSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={200} borderRadius={radius.card} />
+      <SkeletonCard />
+      <SkeletonCard />
+    </Skeleton>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { RowIcon } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
+import { Section } from '@/components/layout/section';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
 import {
   useCreateCalendarFeed,
@@ -18,20 +19,22 @@ interface NewLinkProps {
 export function ManageRows({ onCreate }: NewLinkProps): ReactNode {
   const { openSheet } = useSheet();
   return (
-    <RowGroup>
-      <Row
-        title="Get a new link"
-        leading={<RowIcon icon="refresh-cw" tone="indigo" />}
-        requiresNetwork
-        onPress={() => openSheet(<NewLinkSheet onCreate={onCreate} />)}
-      />
-      <Row
-        title="Turn off"
-        leading={<RowIcon icon="power" tone="danger" />}
-        requiresNetwork
-        onPress={() => openSheet(<TurnOffSheet />)}
-      />
-    </RowGroup>
+    <Section title="Manage">
+      <RowGroup>
+        <Row
+          title="Get a new link"
+          leading={<RowIcon icon="refresh-cw" tone="indigo" />}
+          requiresNetwork
+          onPress={() => openSheet(<NewLinkSheet onCreate={onCreate} />)}
+        />
+        <Row
+          title="Turn off"
+          leading={<RowIcon icon="power" tone="danger" />}
+          requiresNetwork
+          onPress={() => openSheet(<TurnOffSheet />)}
+        />
+      </RowGroup>
+    </Section>
   );
 }
 

@@ -1,4 +1,4 @@
-import { formatCount, getCustomerLabel, type Booking } from '@dayline/core';
+import { getCustomerLabel, type Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Avatar } from '@/components/display/avatar';
 import { Icon } from '@/components/display/icon';
@@ -25,7 +25,7 @@ export function AttendeeRow({ booking, nowMs }: AttendeeRowProps): ReactNode {
       <Text weight="medium" numberOfLines={2}>
         {getCustomerLabel(booking)}
       </Text>
-      <Text variant="detail">{formatCount(partySize, 'person', 'people')}</Text>
+      {partySize > 1 && <Text variant="detail">{partySize} people</Text>}
     </WrappingRow>
   );
 }

@@ -86,7 +86,7 @@ function AttendeeList({
         title="No one is booked"
         message={
           timeBlock
-            ? 'Any cancelled bookings are in the Bookings tab.'
+            ? 'Cancelled bookings stay under Bookings.'
             : 'People appear here when they book or you add them.'
         }
       />

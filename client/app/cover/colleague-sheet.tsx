@@ -29,7 +29,7 @@ export function ColleagueSheet({
   ];
   return (
     <OptionSheet
-      title="Who is free to cover"
+      title="Who is free to cover?"
       options={options}
       value={value}
       onSelect={onSelect}

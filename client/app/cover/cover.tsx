@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import type { DateRange } from '@/components/calendar/date-range';
 import { QueryView } from '@/components/feedback/query-view';
+import { ListSkeleton } from '@/components/feedback/skeleton';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { useStaff } from '@/hooks/data/staff';
 import { useNow } from '@/hooks/use-now';
 import type { ScreenProps } from '@/navigation/types';
-import { BookingListSkeleton } from '../bookings/list/booking-list-skeleton';
 import { AbsenceBar } from './absence-bar';
 import { AbsentMemberList } from './absent-member-list';
 import { CoverReview } from './cover-review';
@@ -56,7 +56,7 @@ export function CoverScreen({
       <QueryView
         query={query}
         subject="your staff"
-        skeleton={<BookingListSkeleton rowCount={4} />}
+        skeleton={<ListSkeleton rowCount={3} />}
       >
         {() => <AbsentMemberList staff={staff} onSelect={selectStaff} />}
       </QueryView>

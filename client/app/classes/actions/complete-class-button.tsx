@@ -9,6 +9,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
+import { preventLineBreaks } from '@/services/prevent-line-breaks';
 import type { ClassProps } from '../scheduled-class';
 import { describeCompletion } from './wording';
 
@@ -29,7 +30,7 @@ export function CompleteClassButton({ scheduledClass }: ClassProps): ReactNode {
       {!hasStarted && (
         <Text variant="caption" align="center" isDense>
           Available once the class starts at{' '}
-          {formatStart(startAt, today, formatter)}
+          {preventLineBreaks(formatStart(startAt, today, formatter))}
         </Text>
       )}
       <Button
