@@ -18,7 +18,7 @@ import { useDaysOff } from '@/hooks/data/schedule/hours';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import type { ScreenProps } from '@/navigation/types';
-import { describeConflictCount } from '../hours/conflicts/saved-toast';
+import { describeConflictCount } from '../hours/conflicts/wording';
 import { useCoverableAbsence } from '../hours/conflicts/use-coverable-absence';
 import { useStyles } from './booking-conflicts-styles';
 import { ConflictCard } from './conflict-card';

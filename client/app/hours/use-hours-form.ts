@@ -6,7 +6,7 @@ import { useReplaceHours } from '@/hooks/data/schedule/hours';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { submitForm, useZodForm } from '@/hooks/use-zod-form';
-import { createSavedToast } from './conflicts/saved-toast';
+import { createSavedToast } from './conflicts/wording';
 import {
   createHoursFormSchema,
   getPersonalValues,

@@ -4,7 +4,7 @@ import { useRangePrefetch } from '@/hooks/data/bookings/range-prefetch';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { TimelineView } from './layout/timeline-view';
 import type { CalendarPeriod } from './use-calendar-period';
-import { useDaySchedules } from './use-day-schedule';
+import { useDaySchedules } from './use-day-schedules';
 
 interface TimelineQuery extends Loadable<TimelineView> {
   /** `data` is that of the period shown before, which keeps the timeline mounted while this one loads. */

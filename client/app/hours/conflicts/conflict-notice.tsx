@@ -4,7 +4,7 @@ import { Notice } from '@/components/feedback/notice';
 import { useBookingConflicts } from '@/hooks/data/bookings/bookings';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useStyles } from './conflict-notice-styles';
-import { describeConflictCount } from './saved-toast';
+import { describeConflictCount } from './wording';
 
 /** Goes above the scrolling content, so that it is in view after any save. */
 export function ConflictNotice({

@@ -9,7 +9,7 @@ import { Row } from '@/components/layout/row';
 import { Sheet } from '@/components/sheets/sheet';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
-import { describeConflictCount } from './saved-toast';
+import { describeConflictCount } from './wording';
 
 const PREVIEW_ROW_COUNT = 3;
 

@@ -9,7 +9,7 @@ import {
   type ZonedDay,
 } from '@dayline/core';
 import type { ScheduleEntry } from '../entries';
-import type { DaySchedule } from '../use-day-schedule';
+import type { DaySchedule } from '../use-day-schedules';
 import {
   createElapsedAxis,
   toAxisInterval,

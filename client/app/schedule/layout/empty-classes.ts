@@ -12,7 +12,7 @@ import {
   type Service,
 } from '@dayline/core';
 import { listAttendees } from '../entries';
-import type { DaySchedule } from '../use-day-schedule';
+import type { DaySchedule } from '../use-day-schedules';
 
 /** A class of the timetable that nobody has booked. */
 export interface EmptyClass extends Interval {

@@ -1,4 +1,4 @@
-import type { DaySchedule } from '../use-day-schedule';
+import type { DaySchedule } from '../use-day-schedules';
 
 /** One day with a column per staff member, or one staff member with a column per day. */
 export type TimelineView =

@@ -3,7 +3,7 @@ import { Icon } from '@/components/display/icon';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { Now } from '@/hooks/use-now';
 import { useColors } from '@/theme';
-import type { DaySchedule } from '../use-day-schedule';
+import type { DaySchedule } from '../use-day-schedules';
 import { useIsNarrow } from '../use-breakpoints';
 import { getDayStatus } from './day-status';
 import { GradientCard } from './gradient-card';

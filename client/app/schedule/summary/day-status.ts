@@ -8,7 +8,7 @@ import {
 } from '@dayline/core';
 import type { IconName } from '@/components/display/icon';
 import type { Now } from '@/hooks/use-now';
-import type { DaySchedule } from '../use-day-schedule';
+import type { DaySchedule } from '../use-day-schedules';
 
 const OPENING_SEARCH_DAYS = 60;
 

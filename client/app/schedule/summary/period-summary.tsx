@@ -5,7 +5,7 @@ import type { Now } from '@/hooks/use-now';
 import { findNextEntry } from '../entries';
 import { listViewDays, type TimelineView } from '../layout/timeline-view';
 import type { CalendarPeriod } from '../use-calendar-period';
-import type { DaySchedule } from '../use-day-schedule';
+import type { DaySchedule } from '../use-day-schedules';
 import { useIsCompact } from '../use-breakpoints';
 import { DayStatusCard } from './day-status-card';
 import { DayStrip } from './day-strip';

@@ -12,7 +12,7 @@ import {
   type ColumnKey,
   type TimelineView,
 } from '../layout/timeline-view';
-import type { DaySchedule } from '../use-day-schedule';
+import type { DaySchedule } from '../use-day-schedules';
 import { ColumnHeaders } from './column-headers';
 import { Columns } from './columns';
 import { ColumnsSkeleton } from './columns-skeleton';
