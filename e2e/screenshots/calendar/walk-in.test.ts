@@ -10,6 +10,7 @@ import { expect, test } from '../../support/fixtures';
 import { failRequests, stallRequests } from '../../support/network';
 import {
   createCrowdedShop,
+  createEmptyShop,
   createSeededShop,
   createUnbookedShop,
 } from '../../support/shops';
@@ -74,6 +75,37 @@ test('over a time block, offline and failing', async ({ page, backend }) => {
 
   await page.context().setOffline(true);
   await captureWithText(page, "You're offline.", 'offline');
+
+  await page.context().setOffline(false);
+  await stallRequests(page, 'POST', /bookings$/);
+  await pressControl(page, 'Start now');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, SCREEN, 'saving');
+});
+
+test('on a day off', async ({ page, backend }) => {
+  const account = await createUnbookedShop(backend);
+  await account.api.createDayOff(account.shopId, {
+    staffId: null,
+    startDate: '2027-01-08',
+    endDate: '2027-01-08',
+    label: 'Team training',
+  });
+  await launchApp(page, account);
+  await pressControl(page, 'Walk-in');
+  await pressControl(page, /^Cut and finish/, 'radio');
+  await captureWithText(page, 'Book another day', 'closed');
+
+  await fillField(page, 'Customer name', 'June Alvarez');
+  await pressControl(page, 'Close');
+  await captureWithText(page, 'Keep editing', 'discard');
+});
+
+test('with no service', async ({ page, backend }) => {
+  await launchApp(page, await createEmptyShop(backend));
+  await closeSetupChecklist(page);
+  await pressControl(page, 'Walk-in');
+  await captureWithText(page, 'Go to services', 'empty');
 });
 
 test('with many services', async ({ page, backend }) => {

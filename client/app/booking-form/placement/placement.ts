@@ -3,7 +3,11 @@ import {
   assignStaff,
   assignStaffAtAnyTime,
   getOccupiedInterval,
+  getShopRanges,
   listOccupancies,
+  resolveZonedDay,
+  toInterval,
+  toWallClock,
   type Booking,
   type BookingSettings,
   type BookingTerms,
@@ -40,6 +44,16 @@ export interface PlacementRules {
 
 export function getPlacedInterval({ startAt, terms }: TimedTerms): Interval {
   return getOccupiedInterval(Date.parse(startAt), terms);
+}
+
+/** Returns the intervals in which the shop is open on the date of `startAt`. */
+export function getOpenIntervals(
+  schedule: ShopSchedule,
+  startAt: string,
+): Interval[] {
+  const { date } = toWallClock(Date.parse(startAt), schedule.timezone);
+  const day = resolveZonedDay(date, schedule.timezone);
+  return getShopRanges(schedule, date).map((range) => toInterval(day, range));
 }
 
 export function toOccupancies(bookings: Booking[]): Occupancy[] {

@@ -7,8 +7,6 @@ import {
   isWithinAnyInterval,
   listConflictCauses,
   listTimeBlocks,
-  resolveZonedDay,
-  toInterval,
   toTimestamp,
   type BookingWindow,
   type ConflictCause,
@@ -18,6 +16,7 @@ import {
 import type { ShopSchedule } from '@/hooks/data/schedule/schedule';
 import { joinWithAnd } from '@/services/join-with-and';
 import {
+  getOpenIntervals,
   getPlacedInterval,
   isOffered,
   type Placement,
@@ -122,13 +121,12 @@ function describeOutsideHours(
   const { staffMember, startAt } = placement;
   const { id: staffId, displayName } = staffMember;
   const date = formatter.getDate(startAt);
-  const day = resolveZonedDay(date, schedule.timezone);
   // A day off has a warning of its own.
   const hours = { ...schedule, daysOff: [] };
   const shopRanges = getShopRanges(hours, date);
   const isShopOpen = isWithinAnyInterval(
     getPlacedInterval(placement),
-    shopRanges.map((range) => toInterval(day, range)),
+    getOpenIntervals(hours, startAt),
   );
 
   function describeRanges(ranges: MinuteRange[]): string {

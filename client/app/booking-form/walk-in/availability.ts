@@ -9,11 +9,13 @@ import {
   resolveZonedDay,
   toTimestamp,
   toWallClock,
+  type Interval,
   type StaffDay,
   type StaffMember,
 } from '@dayline/core';
 import {
   findAssignee,
+  getOpenIntervals,
   getPlacedInterval,
   toOccupancies,
   type PartyTerms,
@@ -37,6 +39,8 @@ export interface StaffAvailability {
 
 export interface ServiceAvailability extends TimedTerms {
   service: BookableService;
+  /** Whether the shop is open when the service would start, and until it would end. */
+  opening: 'open' | 'closes_earlier' | 'closed';
   /** Those who can take it soonest come first. */
   staff: StaffAvailability[];
 }
@@ -60,6 +64,7 @@ export function listServiceAvailability(
     return workDay;
   }
 
+  const openIntervals = getOpenIntervals(rules.schedule, startAt);
   return services.map((service) => {
     const terms: PartyTerms = { ...getBookingTerms(service, 1), partySize: 1 };
     const timedTerms = { service, terms, startAt };
@@ -69,7 +74,11 @@ export function listServiceAvailability(
         getWorkDay(staffMember),
       ),
     );
-    return { ...timedTerms, staff: staff.sort(compareAvailability) };
+    return {
+      ...timedTerms,
+      opening: getOpening(timedTerms, openIntervals),
+      staff: staff.sort(compareAvailability),
+    };
   });
 }
 
@@ -112,6 +121,18 @@ export function listFreeStaff({ staff }: ServiceAvailability): StaffMember[] {
   return staff
     .filter(({ state }) => state === 'free')
     .map(({ placement }) => placement.staffMember);
+}
+
+function getOpening(
+  timedTerms: TimedTerms,
+  openIntervals: Interval[],
+): ServiceAvailability['opening'] {
+  const { startMs, endMs } = getPlacedInterval(timedTerms);
+  const openInterval = openIntervals.find(
+    (interval) => interval.startMs <= startMs && startMs < interval.endMs,
+  );
+  if (!openInterval) return 'closed';
+  return endMs <= openInterval.endMs ? 'open' : 'closes_earlier';
 }
 
 function createWorkDay(

@@ -59,7 +59,14 @@ export function WalkInFooter({
       )}
       {availability && !assignee ? (
         <>
-          <NoticeLine tone="warning" text="Nobody is free for this today." />
+          <NoticeLine
+            tone="warning"
+            text={
+              availability.opening === 'closed'
+                ? 'The shop is closed.'
+                : 'Nobody is free for this today.'
+            }
+          />
           <Button
             variant="tinted"
             label="Book another day"

@@ -86,6 +86,15 @@ it('offers another day when nobody has time left', async () => {
   ).toBeOnTheScreen();
 });
 
+it('says that the shop is closed on its day off', async () => {
+  const shop = createOpenShop();
+  shop.addDayOff({ startDate: '2027-06-07', endDate: '2027-06-07' });
+
+  await selectService(shop, '10:42');
+
+  expect(screen.getByText('The shop is closed.')).toBeOnTheScreen();
+});
+
 it('searches a long list of services', async () => {
   const shop = createOpenShop();
   for (let index = 0; index < 10; index++) {

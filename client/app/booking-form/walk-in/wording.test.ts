@@ -54,10 +54,18 @@ it.each([
 it.each([
   ['09:00', 'Maya is free'],
   ['10:30', 'Free at 11:00 AM'],
-  ['17:30', 'Nobody is free'],
+  ['12:10', 'Nobody is free'],
+  ['17:00', 'Maya is free'],
+  ['17:30', 'Runs past closing'],
+  ['18:00', 'Shop is closed'],
+  ['08:00', 'Shop is closed'],
 ])('sums up a service at %s', (time, expectedText) => {
   const shop = createOpenShop();
   shop.addBooking({ startAt: toTodayInstant('10:00') });
+  shop.addTimeBlock({
+    startAt: toTodayInstant('12:00'),
+    endAt: toTodayInstant('12:30'),
+  });
 
   const text = describeServiceAvailability(
     getWalkInAvailability(shop, time),

@@ -8,7 +8,16 @@ import {
   type StaffAvailability,
 } from './availability';
 
-/** "Theo is free", "3 people are free", "Free at 11:15 AM" or "Nobody is free" */
+const NO_STAFF_LABEL_BY_OPENING: Record<
+  ServiceAvailability['opening'],
+  string
+> = {
+  open: 'Nobody is free',
+  closes_earlier: 'Runs past closing',
+  closed: 'Shop is closed',
+};
+
+/** "Theo is free", "3 people are free", "Free at 11:15 AM", or why nobody is */
 export function describeServiceAvailability(
   availability: ServiceAvailability,
   formatter: Formatter,
@@ -22,7 +31,7 @@ export function describeServiceAvailability(
   const [soonest] = availability.staff;
   return soonest?.state === 'free_later'
     ? describeLaterStart(soonest.placement, formatter)
-    : 'Nobody is free';
+    : NO_STAFF_LABEL_BY_OPENING[availability.opening];
 }
 
 /** "Free", "Free at 11:15 AM" or "Lunch until 1:00 PM" */
