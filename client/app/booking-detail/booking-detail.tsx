@@ -9,7 +9,7 @@ import { ScrollContent } from '@/components/layout/scroll-content';
 import { useBooking } from '@/hooks/data/bookings/bookings';
 import type { ScreenProps } from '@/navigation/types';
 import { AppointmentCard } from './appointment-card';
-import { BookAgainButton } from './book-again-button';
+import { BookAgainButton, BookAgainRow } from './book-again';
 import { BookingDetailSkeleton } from './booking-detail-skeleton';
 import { BookingMenuButton } from './booking-menu-button';
 import { BookingNotices } from './booking-notices';
@@ -58,6 +58,12 @@ export function BookingDetailScreen({
             <AppointmentCard booking={booking} />
             <TimezoneNote />
             <BookingNotices booking={booking} />
+            {booking.status === 'confirmed' && booking.customerProfileId && (
+              <BookAgainRow
+                bookingId={booking.id}
+                customerProfileId={booking.customerProfileId}
+              />
+            )}
             <HistoryCard booking={booking} />
           </ScrollContent>
         )}

@@ -1,3 +1,4 @@
+import { bookingCustomerSchema } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
 import { QueryView } from '@/components/feedback/query-view';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
@@ -6,6 +7,7 @@ import { useCreateBooking } from '@/hooks/data/bookings/booking-edits';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { submitForm } from '@/hooks/use-zod-form';
+import { RebookingFooter } from './book-again/rebooking-footer';
 import { RebookingNotice } from './book-again/rebooking-notice';
 import type { Rebooking } from './book-again/use-rebooking';
 import { ChosenCustomerCard } from './customer-picker/chosen-customer-card';
@@ -47,9 +49,11 @@ export function NewBookingForm({
     defaultService,
     preset,
   });
-  // The second step keeps a copy. If a save is stored but its response is lost,
-  // the reloaded slots lack this time, and Retry must still send it.
-  const [confirmedChoice, setConfirmedChoice] = useState<SlotChoice | null>(
+  // Both are copies of the picker's choice. If a save is stored but its response
+  // is lost, the reloaded slots lack this time, and Retry must still send it.
+  const [customerStepChoice, setCustomerStepChoice] =
+    useState<SlotChoice | null>(null);
+  const [submittedChoice, setSubmittedChoice] = useState<SlotChoice | null>(
     null,
   );
   const [skipsPicker, setSkipsPicker] = useState(hasFullPreset);
@@ -78,19 +82,21 @@ export function NewBookingForm({
 
   function openPicker(): void {
     setSkipsPicker(false);
-    setConfirmedChoice(null);
+    setCustomerStepChoice(null);
   }
 
   function openCustomerStep(): void {
     const { choice } = picker;
-    if (choice) confirmChoice(choice, () => setConfirmedChoice(choice));
+    if (choice) confirmChoice(choice, () => setCustomerStepChoice(choice));
   }
 
   function submit(): void {
-    if (!confirmedChoice) return;
-    const { terms, staffMember, startAt } = confirmedChoice;
+    const choice = customerStepChoice ?? picker.choice ?? submittedChoice;
+    if (!choice) return;
+    setSubmittedChoice(choice);
+    const { terms, staffMember, startAt } = choice;
     submitForm(form, (fields) =>
-      saveSlot(confirmedChoice, {
+      saveSlot(choice, {
         ...fields,
         customerProfileId: customer?.id,
         serviceId: terms.serviceId,
@@ -101,10 +107,10 @@ export function NewBookingForm({
     );
   }
 
-  if (confirmedChoice) {
+  if (customerStepChoice) {
     return (
       <CustomerStep
-        choice={confirmedChoice}
+        choice={customerStepChoice}
         customerPicker={customerPicker}
         isSaving={createBooking.isSaving}
         isFirstStep={skipsPicker}
@@ -115,7 +121,7 @@ export function NewBookingForm({
   }
   if (skipsPicker && picker.customTimeQuery) {
     const { data: customTime } = picker.customTimeQuery;
-    if (customTime?.choice) setConfirmedChoice(customTime.choice);
+    if (customTime?.choice) setCustomerStepChoice(customTime.choice);
     else if (customTime) setSkipsPicker(false);
     return (
       <Screen header={header}>
@@ -129,15 +135,30 @@ export function NewBookingForm({
       </Screen>
     );
   }
+
+  // The picker shows no field, so it could not show a field's error.
+  const fields = form.getValues();
+  const canSaveFromPicker =
+    customer !== null && bookingCustomerSchema.safeParse(fields).success;
   return (
     <Screen
       header={header}
       footer={
-        <ChoiceFooter
-          choice={picker.choice}
-          buttonLabel="Continue"
-          onPress={openCustomerStep}
-        />
+        canSaveFromPicker ? (
+          <RebookingFooter
+            choice={picker.choice}
+            hasEmail={Boolean(fields.customerEmail)}
+            isSaving={createBooking.isSaving}
+            onEditDetails={openCustomerStep}
+            onSubmit={submit}
+          />
+        ) : (
+          <ChoiceFooter
+            choice={picker.choice}
+            buttonLabel="Continue"
+            onPress={openCustomerStep}
+          />
+        )
       }
       query={picker.dayQuery}
     >

@@ -29,7 +29,7 @@ export function NewBookingScreen({
     const {
       serviceId = rebooking.serviceId,
       staffId = rebooking.staffId,
-      date,
+      date = rebooking.date,
       startAt,
     } = route.params ?? {};
     const defaultService = findDefaultService(catalog.services, {
@@ -66,7 +66,9 @@ export function NewBookingScreen({
       <QueryView
         query={query}
         subject={
-          route.params ? 'the booking details' : 'your services and hours'
+          route.params?.customerProfileId
+            ? 'this customer'
+            : 'your services and hours'
         }
         skeleton={<SlotPickerSkeleton />}
       >

@@ -19,7 +19,6 @@ it('books a customer again with their last service and staff member', async () =
 
   await pressControl('Book again');
   await pressControl('10:00 AM', 'radio');
-  await pressControl('Continue');
   await pressControl('Save booking');
 
   await screen.findByText('Booking saved');

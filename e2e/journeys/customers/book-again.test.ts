@@ -34,7 +34,6 @@ test('books a customer again with their last service and staff member', async ({
 
   await pressControl(page, 'Book again');
   await pressControl(page, '3:00 PM', 'radio');
-  await pressControl(page, 'Continue');
   await pressControl(page, 'Save booking');
   await getVisibleText(page, 'History').waitFor();
 

@@ -28,13 +28,12 @@ async function captureWithText(page, text, screen, state) {
   await captureScreen(page, screen, state);
 }
 
-async function openCustomerStep(page) {
+async function pickMondayTime(page) {
   await pressControl(page, /^Monday/, 'radio');
   await page
     .getByRole('radio', { name: /^\d+:\d\d/ })
     .first()
     .click();
-  await pressControl(page, 'Continue');
 }
 
 async function findBooking({ api, shopId }, customerName) {
@@ -45,7 +44,8 @@ async function findBooking({ api, shopId }, customerName) {
 test('suggestions', async ({ page, backend }) => {
   await launchApp(page, await createSeededShop(backend));
   await pressControl(page, 'New booking');
-  await openCustomerStep(page);
+  await pickMondayTime(page);
+  await pressControl(page, 'Continue');
 
   await fillField(page, 'Customer name', 'Nor');
   await pressControl(page, /^Choose Nora Whitfield/);
@@ -84,10 +84,27 @@ test('booking again', async ({ page, backend }) => {
   await captureWithText(page, 'Book again', 'booking-detail', 'completed');
 
   await pressControl(page, 'Book again');
-  await pressControl(page, /^Monday/, 'radio');
   await captureWithText(page, 'Afternoon', 'book-again', 'default');
 
-  await openCustomerStep(page);
+  await pickMondayTime(page);
+  await captureWithText(page, 'Edit details', 'book-again', 'selected');
+
+  await failRequests(page, 'POST', /bookings$/);
+  await pressControl(page, 'Save booking');
+  await captureWithText(page, 'Retry', 'book-again', 'save-failed');
+
+  await stallRequests(page, 'POST', /bookings$/);
+  await pressControl(page, 'Retry');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'book-again', 'saving');
+});
+
+test('editing the details of a repeated booking', async ({ page, backend }) => {
+  await openBookings(page, await createSeededShop(backend));
+  await getBookingRow(page, 'Ava Chen').click();
+  await pressControl(page, 'Book again');
+  await pickMondayTime(page);
+  await pressControl(page, 'Edit details');
   await captureWithText(page, 'Customer name', 'book-again', 'customer');
 });
 
@@ -175,10 +192,10 @@ test('crowded', async ({ page, backend }) => {
   await captureCrowdedScreen(page, 'booking-detail', 'crowded-customer');
 
   await pressControl(page, 'Book again');
-  await expect(getVisibleText(page, 'Afternoon')).toBeVisible();
+  await pickMondayTime(page);
   await captureCrowdedScreen(page, 'book-again');
 
-  await openCustomerStep(page);
+  await pressControl(page, 'Edit details');
   await fillField(page, 'Customer name', 'Alex');
   await page.getByRole('button', { name: /^Choose Alexandria/ }).waitFor();
   await captureCrowdedScreen(page, 'new-booking', 'crowded-suggestions');

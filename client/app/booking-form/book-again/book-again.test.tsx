@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
-import { findBookingDetail } from '@/test/screens/booking-form';
+import { screen, waitFor } from '@testing-library/react-native';
+import { findBookingDetail, getSlotNames } from '@/test/screens/booking-form';
 import { createOpenShop } from '@/test/create-shop';
 import { openBookingDetail } from '@/test/screens/open-bookings';
 import { openProfile } from '@/test/screens/open-customers';
-import { pressControl } from '@/test/render-app';
+import { fillField, pressControl } from '@/test/render-app';
 
 /** Nora's last visit was a cut with Maya. Today she cancelled a balayage with Theo. */
 function createShop() {
@@ -32,7 +32,6 @@ async function openBookAgain(shop) {
 
 async function submitBooking() {
   await pressControl('10:00 AM', 'radio');
-  await pressControl('Continue');
   await pressControl('Save booking');
 }
 
@@ -49,6 +48,43 @@ it.each(['manager', 'staff'])(
     expect(shop.bookings[2]).toMatchObject(terms);
   },
 );
+
+it('saves a note that is added under Edit details', async () => {
+  const { shop } = createShop();
+  await openBookAgain(shop);
+  await pressControl('10:00 AM', 'radio');
+
+  await pressControl('Edit details');
+  await fillField('Note', 'A shade warmer');
+  await pressControl('Save booking');
+
+  await screen.findByText('Booking saved');
+  expect(shop.bookings[2].note).toBe('A shade warmer');
+});
+
+it('leads to the details instead of saving while one is invalid', async () => {
+  await openBookAgain(createShop().shop);
+  await pressControl('10:00 AM', 'radio');
+  await pressControl('Edit details');
+  await fillField('Email', 'nora@');
+
+  await pressControl('Back');
+
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+});
+
+it('stores one booking on Retry after a lost response has taken its time', async () => {
+  const { shop } = createShop();
+  shop.server.loseNextResponse('POST /shops/:id/bookings');
+  await openBookAgain(shop);
+  await submitBooking();
+  await waitFor(() => expect(getSlotNames()).not.toContain('10:00 AM'));
+
+  await pressControl('Retry');
+
+  await screen.findByText('Booking saved');
+  expect(shop.bookings).toHaveLength(3);
+});
 
 it('lets the staff role save again after a merge refused the first attempt', async () => {
   const { shop, theo } = createShop();
@@ -104,5 +140,5 @@ it('does not fill in a customer whom a colleague has erased', async () => {
   await pressControl('Book');
 
   expect(await screen.findByText('Customer not found')).toBeOnTheScreen();
-  expect(screen.queryByText('Continue')).toBeNull();
+  expect(screen.queryByText('Save booking')).toBeNull();
 });

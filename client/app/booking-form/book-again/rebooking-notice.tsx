@@ -36,7 +36,7 @@ export function RebookingNotice({
       tone="warning"
       icon="info"
       title={`${lastStaffMember?.displayName ?? 'The person they saw'} no longer performs ${service.name}`}
-      message="Someone else on the team does."
+      message="Choose someone else below."
     />
   );
 }

@@ -7,14 +7,18 @@ import { useLatestBooking } from '@/hooks/data/bookings/bookings';
 import { useLatestCustomerProfile } from '@/hooks/data/customers/customers';
 import { combineQueries, type Loadable } from '@/hooks/data/loadable';
 import { useCurrentShop } from '@/hooks/use-current-shop';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useNow } from '@/hooks/use-now';
 import type { StackParams } from '@/navigation/types';
 import type { ChosenCustomer } from '../customer-picker/chosen-customer';
+import { getRebookingDate } from './rebooking-date';
 
 /** What Book again starts with. It is empty for any other new booking. */
 export interface Rebooking {
   customer?: ChosenCustomer;
   serviceId?: string | null;
   staffId?: string | null;
+  date?: string;
 }
 
 interface RebookingSources {
@@ -26,6 +30,8 @@ export function useRebooking(
   params: StackParams['NewBooking'],
 ): Loadable<Rebooking> {
   const { membership } = useCurrentShop();
+  const formatter = useFormatter();
+  const { today } = useNow();
   const bookingId = params?.bookingId;
   const profileId = hasMinimumRole(membership, 'manager')
     ? params?.customerProfileId
@@ -36,15 +42,17 @@ export function useRebooking(
     ...(profileId && { profile: profileQuery }),
     ...(bookingId && { booking: bookingQuery }),
   });
-  return { ...query, data: query.data && toRebooking(query.data) };
-}
+  if (!query.data) return { ...query, data: undefined };
 
-function toRebooking({ profile, booking }: RebookingSources): Rebooking {
-  return {
+  const { profile, booking } = query.data;
+  const rebooking = {
     customer: profile ?? (booking && getBookedCustomer(booking)),
     serviceId: booking?.serviceId ?? profile?.lastServiceId,
     staffId: booking?.staffId ?? profile?.lastStaffId,
+    date:
+      booking && getRebookingDate(formatter.getDate(booking.startAt), today),
   };
+  return { ...query, data: rebooking };
 }
 
 /** The staff role cannot read a profile, and knows a customer from their own booking. */
