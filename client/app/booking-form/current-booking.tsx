@@ -1,9 +1,9 @@
-import { getCustomerLabel, type Booking } from '@dayline/core';
+import type { Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { Avatar } from '@/components/display/avatar';
+import { BookingSummary } from '@/app/booking-detail/booking-summary';
 import { Notice } from '@/components/feedback/notice';
-import { RowGroup } from '@/components/layout/card';
-import { Row } from '@/components/layout/row';
+import { Card } from '@/components/layout/card';
+import { useStyles } from './current-booking-styles';
 import { useSlotLabels } from './slot-picker/use-slot-labels';
 import type { BookableService } from './use-catalog';
 
@@ -18,18 +18,18 @@ export function CurrentBooking({
   booking,
   services,
 }: CurrentBookingProps): ReactNode {
+  const styles = useStyles();
   const { formatStart } = useSlotLabels();
   const service = services.find(({ id }) => id === booking.serviceId);
   const canKeepStaff = service?.staff.some(({ id }) => id === booking.staffId);
   return (
     <>
-      <RowGroup>
-        <Row
-          leading={<Avatar name={booking.customerName} />}
-          title={getCustomerLabel(booking)}
-          subtitle={`Booked: ${formatStart(booking.startAt)} with ${booking.staffName}`}
+      <Card style={styles.card}>
+        <BookingSummary
+          booking={booking}
+          detail={`Booked: ${formatStart(booking.startAt)} with ${booking.staffName}`}
         />
-      </RowGroup>
+      </Card>
       {!service && (
         <Notice
           tone="warning"

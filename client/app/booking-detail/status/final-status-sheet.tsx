@@ -1,15 +1,13 @@
-import { getCustomerLabel, type Booking } from '@dayline/core';
+import type { Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/controls/button';
-import { Avatar } from '@/components/display/avatar';
 import { Text } from '@/components/display/text';
 import { Sheet } from '@/components/sheets/sheet';
 import { useSheetDiscardGuard } from '@/components/sheets/use-sheet-discard-guard';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
+import { BookingSummary } from '../booking-summary';
 import { describeNotification } from '../describe-notification';
-import { useStyles } from './final-status-sheet-styles';
 
 interface FinalStatusSheetProps {
   title: string;
@@ -28,7 +26,6 @@ export function FinalStatusSheet({
   hasTypedText = false,
   children,
 }: FinalStatusSheetProps): ReactNode {
-  const styles = useStyles();
   const formatter = useFormatter();
   const { today } = useNow();
   const start = formatter.formatDateTime(booking.startAt, today);
@@ -47,17 +44,10 @@ export function FinalStatusSheet({
         </>
       }
     >
-      <View style={styles.summary}>
-        <Avatar name={booking.customerName} />
-        <View style={styles.texts}>
-          <Text variant="row" numberOfLines={1}>
-            {getCustomerLabel(booking)}
-          </Text>
-          <Text variant="detail" numberOfLines={2}>
-            {start} · {booking.serviceName}
-          </Text>
-        </View>
-      </View>
+      <BookingSummary
+        booking={booking}
+        detail={`${start} · ${booking.serviceName}`}
+      />
       {children}
     </Sheet>
   );

@@ -1,8 +1,6 @@
 import { createStyles, radius, spacing } from '@/theme';
 
 export const useStyles = createStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
   tiles: { flexDirection: 'row', gap: spacing.xs },
   arrow: { justifyContent: 'center' },
   tile: {

@@ -1,7 +1,7 @@
-import { formatDuration, getCustomerLabel, type Booking } from '@dayline/core';
+import { formatDuration, type Booking } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '@/components/display/avatar';
+import { BookingSummary } from '@/app/booking-detail/booking-summary';
 import { Icon } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -22,17 +22,10 @@ export function MoveSummary({
   const styles = useStyles();
   return (
     <>
-      <View style={styles.row}>
-        <Avatar name={booking.customerName} />
-        <View style={styles.texts}>
-          <Text variant="row" numberOfLines={1} isDense>
-            {getCustomerLabel(booking)}
-          </Text>
-          <Text variant="detail" numberOfLines={1} isDense>
-            {booking.serviceName} · {formatDuration(booking.durationMin)}
-          </Text>
-        </View>
-      </View>
+      <BookingSummary
+        booking={booking}
+        detail={`${booking.serviceName} · ${formatDuration(booking.durationMin)}`}
+      />
       <View style={styles.tiles}>
         <PlacementTile
           side="From"
