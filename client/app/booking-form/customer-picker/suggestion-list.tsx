@@ -52,7 +52,9 @@ function SuggestionRow({ customer, onPress }: SuggestionRowProps): ReactNode {
   const { shop } = useCurrentShop();
   const { name, blocked, visitCount } = customer;
   const contactLine = getContactLine(customer, shop.countryCode);
-  const status = blocked ? 'Blocked' : formatCount(visitCount, 'visit');
+  const visits =
+    visitCount === 0 ? 'No visits' : formatCount(visitCount, 'visit');
+  const status = blocked ? 'Blocked' : visits;
   return (
     <WrappingRow
       leading={<Avatar name={name} />}

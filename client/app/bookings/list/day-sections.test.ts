@@ -43,6 +43,6 @@ it('counts declined and cancelled bookings apart', () => {
   ];
 
   expect(formatSectionCount({ data, isPartial: false })).toBe(
-    '1 booking · 2 called off',
+    '1 booking · 2\u00a0called\u00a0off',
   );
 });

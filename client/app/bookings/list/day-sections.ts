@@ -4,6 +4,7 @@ import {
   type Booking,
   type Formatter,
 } from '@dayline/core';
+import { preventLineBreaks } from '@/services/prevent-line-breaks';
 
 /** The bookings of one date, in the shape that `SectionList` takes. */
 export interface DaySection {
@@ -47,7 +48,7 @@ export function formatSectionCount({ data, isPartial }: DaySection): string {
   }
   return [
     scheduledCount > 0 && formatCount(scheduledCount, 'booking'),
-    calledOffCount > 0 && `${calledOffCount} called off`,
+    calledOffCount > 0 && preventLineBreaks(`${calledOffCount} called off`),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -17,9 +17,10 @@ export const useStyles = createStyles((colors) => ({
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
   },
+  // In the dark scheme, a fill would be brighter than the days that can be booked.
   unavailable: {
     borderColor: colors.disabledFill,
-    backgroundColor: colors.disabledFill,
+    backgroundColor: colors.background,
   },
   closedNumber: { textDecorationLine: 'line-through' },
   tag: {
