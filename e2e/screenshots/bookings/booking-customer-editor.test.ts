@@ -12,13 +12,18 @@ import { failRequests, stallRequests } from '../../support/network';
 import { createLongName, createSeededShop } from '../../support/shops';
 
 const SCREEN = 'booking-customer-editor';
+const BOOKING_PATH = /bookings\/[^/]+$/;
 
-test('editing a customer', async ({ page, backend }) => {
-  await launchApp(page, await createSeededShop(backend));
+async function openEditor(page, account) {
+  await launchApp(page, account);
   await openTab(page, 'Bookings');
   await page.getByRole('button', { name: 'Sam Ortiz' }).first().click();
   await pressControl(page, 'More actions');
   await pressMenuAction(page, 'Edit customer details');
+}
+
+test('editing a customer', async ({ page, backend }) => {
+  await openEditor(page, await createSeededShop(backend));
   await expect(getVisibleText(page, 'Customer name')).toBeVisible();
   await captureScreen(page, SCREEN, 'default');
 
@@ -28,6 +33,11 @@ test('editing a customer', async ({ page, backend }) => {
   await captureScreen(page, SCREEN, 'invalid');
 
   await fillField(page, 'Email', 'sam@example.com');
+  await pressControl(page, 'Close');
+  await expect(getVisibleText(page, 'Keep editing')).toBeVisible();
+  await captureScreen(page, SCREEN, 'discard');
+  await pressControl(page, 'Keep editing');
+
   await page.context().setOffline(true);
   await expect(getVisibleText(page, "You're offline.")).toBeVisible();
   await captureScreen(page, SCREEN, 'offline');
@@ -45,4 +55,17 @@ test('editing a customer', async ({ page, backend }) => {
 
   await fillField(page, 'Customer name', createLongName('Alexandria'));
   await captureCrowdedScreen(page, SCREEN);
+});
+
+test('loading', async ({ page, backend }) => {
+  const account = await createSeededShop(backend);
+  await stallRequests(page, 'GET', BOOKING_PATH);
+  await openEditor(page, account);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, SCREEN, 'loading');
+
+  await failRequests(page, 'GET', BOOKING_PATH);
+  await openEditor(page, account);
+  await expect(getVisibleText(page, 'Try again')).toBeVisible();
+  await captureScreen(page, SCREEN, 'load-failed');
 });

@@ -36,6 +36,11 @@ test('moving a booking', async ({ page, backend }) => {
   await pickMondayTime(page);
   await captureScreen(page, SCREEN, 'selected');
 
+  await pressControl(page, 'Close');
+  await expect(getVisibleText(page, 'Keep editing')).toBeVisible();
+  await captureScreen(page, SCREEN, 'discard');
+  await pressControl(page, 'Keep editing');
+
   await page.context().setOffline(true);
   await expect(getVisibleText(page, "You're offline.")).toBeVisible();
   await captureScreen(page, SCREEN, 'offline');
@@ -74,6 +79,21 @@ test('after changes by someone else', async ({ page, backend }) => {
   await pressControl(page, 'Save');
   await expect(getVisibleText(page, "can't be moved")).toBeVisible();
   await captureScreen(page, SCREEN, 'cancelled');
+});
+
+test('loading', async ({ page, backend }) => {
+  const account = await createSeededShop(backend);
+  await stallRequests(page, 'GET', /booking-settings$/);
+  await launchApp(page, account);
+  await openReschedule(page, 'Grace Bell');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, SCREEN, 'loading');
+
+  await failRequests(page, 'GET', /booking-settings$/);
+  await launchApp(page, account);
+  await openReschedule(page, 'Grace Bell');
+  await expect(getVisibleText(page, 'Try again')).toBeVisible();
+  await captureScreen(page, SCREEN, 'load-failed');
 });
 
 test('crowded', async ({ page, backend }) => {

@@ -8,7 +8,11 @@ import {
 import { captureCrowdedScreen, captureScreen } from '../../support/capture';
 import { expect, test } from '../../support/fixtures';
 import { failRequests, stallRequests } from '../../support/network';
-import { createCrowdedShop, createSeededShop } from '../../support/shops';
+import {
+  createCrowdedShop,
+  createSeededShop,
+  createUnbookedShop,
+} from '../../support/shops';
 
 async function requestServiceDeletion(page, namePattern) {
   await openTab(page, 'Shop');
@@ -17,6 +21,20 @@ async function requestServiceDeletion(page, namePattern) {
   await pressControl(page, 'Delete service');
   await expect(page.getByRole('dialog')).toBeVisible();
 }
+
+async function openOwnBookings(page) {
+  await openTab(page, 'Shop');
+  await pressControl(page, /^Staff/);
+  await pressControl(page, /^Maya/);
+  await pressControl(page, 'Upcoming bookings');
+}
+
+test('empty', async ({ page, backend }) => {
+  await launchApp(page, await createUnbookedShop(backend));
+  await openOwnBookings(page);
+  await expect(getVisibleText(page, 'No upcoming bookings')).toBeVisible();
+  await captureScreen(page, 'upcoming-bookings', 'empty');
+});
 
 test('default', async ({ page, backend }) => {
   await launchApp(page, await createSeededShop(backend));
@@ -35,17 +53,31 @@ test('default', async ({ page, backend }) => {
 
 test('loading', async ({ page, backend }) => {
   await stallRequests(page, 'GET', /bookings$/);
-  await launchApp(page, await createSeededShop(backend));
+  const account = await createUnbookedShop(backend);
+  await launchApp(page, account);
   await requestServiceDeletion(page, /^Balayage/);
+  await captureScreen(page, 'upcoming-bookings', 'sheet-loading');
+
+  await launchApp(page, account);
+  await openOwnBookings(page);
+  await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'upcoming-bookings', 'loading');
 });
 
 test('load failed', async ({ page, backend }) => {
   await failRequests(page, 'GET', /bookings$/);
-  await launchApp(page, await createSeededShop(backend));
+  const account = await createUnbookedShop(backend);
+  await launchApp(page, account);
   await requestServiceDeletion(page, /^Balayage/);
   await expect(
     getVisibleText(page, "Couldn't load the bookings"),
+  ).toBeVisible();
+  await captureScreen(page, 'upcoming-bookings', 'sheet-load-failed');
+
+  await launchApp(page, account);
+  await openOwnBookings(page);
+  await expect(
+    getVisibleText(page, "Couldn't load these bookings"),
   ).toBeVisible();
   await captureScreen(page, 'upcoming-bookings', 'load-failed');
 });
@@ -55,5 +87,9 @@ test('crowded', async ({ page, backend }) => {
   await closeSetupChecklist(page);
   await requestServiceDeletion(page, /^Express/);
   await expect(getVisibleText(page, 'See all')).toBeAttached();
+  await captureCrowdedScreen(page, 'upcoming-bookings', 'sheet-crowded');
+
+  await pressControl(page, /^See all/);
+  await expect(page.getByTestId('booking-list')).toBeVisible();
   await captureCrowdedScreen(page, 'upcoming-bookings');
 });
