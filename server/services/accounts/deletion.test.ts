@@ -92,6 +92,15 @@ describe('deleting an account', () => {
     expect(events.at(-1)).toMatchObject({ fromStatus, toStatus: status });
   });
 
+  it('cancels its booking in progress', async () => {
+    const { id } = await createBooking(shop, { customerEmail: EMAIL });
+    setClock(toInstant('10:59'));
+
+    await deleteAccount();
+
+    expect((await getBooking(shop, id)).status).toBe('cancelled_by_customer');
+  });
+
   it('unlinks a past booking and keeps its status', async () => {
     const { id } = await createBooking(shop, { customerEmail: EMAIL });
     setClock(toInstant('11:00'));

@@ -18,10 +18,12 @@ import {
   createDayOff,
   createShop,
   createStaffMember,
+  createWeek,
+  setHours,
   suspendShop,
 } from '../../test/fixtures/shops';
 import { expectNoChange } from '../../test/stored-state';
-import { executeSql } from '../../test/test-server';
+import { executeSql, setClock } from '../../test/test-server';
 import { toInstant, TODAY, YESTERDAY } from '../../test/time';
 
 /** The owner has `booking` at 10:00 tomorrow, and one colleague. */
@@ -254,6 +256,32 @@ describe('POST /reassignments', () => {
     await expectRefusal(
       postReassignment(shop, [booking], colleagueId),
       'invalid_transition',
+    );
+  });
+
+  it('refuses a booking that has ended', async () => {
+    const { shop, booking, colleagueId } = await createScenario();
+    setClock(booking.endAt);
+
+    const response = await postReassignment(shop, [booking], colleagueId);
+
+    expect(response.body.code).toBe('invalid_transition');
+  });
+
+  it('refuses a colleague whose booking runs on from the day before', async () => {
+    const shop = await createShop();
+    await setHours(shop, createWeek(0, 24));
+    const booking = await bookOwner(shop, '00:00');
+    const { id: staffId } = await createStaffMember(shop);
+    await createBooking(shop, {
+      staffId,
+      startAt: toInstant('23:30', TODAY),
+      overrideHours: true,
+    });
+
+    await expectRefusal(
+      postReassignment(shop, [booking], staffId),
+      'slot_taken',
     );
   });
 

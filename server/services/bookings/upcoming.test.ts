@@ -13,7 +13,7 @@ import {
   setHours,
 } from '../../test/fixtures/shops';
 import { setClock } from '../../test/test-server';
-import { toInstant } from '../../test/time';
+import { toInstant, TODAY } from '../../test/time';
 
 function listConflictIds(shop) {
   return readIds(shop.owner.get('/booking-conflicts'));
@@ -55,6 +55,19 @@ describe('booking conflicts', () => {
     await createDayOff(shop, { staffId });
 
     expect(await listConflictIds(shop)).toEqual([early.id, onDayOff.id]);
+  });
+
+  it('include a booking in progress that started on yesterday’s day off', async () => {
+    const shop = await createShop();
+    const booking = await createBooking(shop, {
+      startAt: toInstant('23:30', TODAY),
+      overrideHours: true,
+    });
+    await createDayOff(shop, { startDate: TODAY, endDate: TODAY });
+
+    setClock(toInstant('00:15'));
+
+    expect(await listConflictIds(shop)).toEqual([booking.id]);
   });
 
   it('are neither cancelled nor moved', async () => {

@@ -184,6 +184,15 @@ describe('cancelling a class', () => {
     expect(bookingIds).toEqual([]);
   });
 
+  it('does not find the class of another shop', async () => {
+    const shop = await createClassShop();
+    const { serviceId, staffId } = await createBooking(await createClassShop());
+
+    const response = await postAction(shop, 'cancel', { serviceId, staffId });
+
+    expect(response.body.code).toBe('not_found');
+  });
+
   it('blocks its time, so that it cannot be booked again', async () => {
     const shop = await createClassShop();
 

@@ -164,6 +164,14 @@ describe('a confirmed booking', () => {
     expect(await listEvents()).toHaveLength(2);
   });
 
+  it('refuses a move to its own start once it is cancelled', async () => {
+    const { startAt } = await cancelBooking(shop, appointment.booking);
+
+    const response = await postReschedule(appointment, { startAt });
+
+    expect(response.body.code).toBe('invalid_transition');
+  });
+
   it('can move at an unpublished shop', async () => {
     await readBody(shop.owner.post('/unpublish'));
 

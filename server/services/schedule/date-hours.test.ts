@@ -62,6 +62,15 @@ describe('PUT /date-hours', () => {
     expect(await listSlotTimes(shop)).toEqual(USUAL_TIMES);
   });
 
+  it('keeps the hours of another shop when it restores the shop’s', async () => {
+    const otherShop = await createShop();
+    const otherHours = await setDateHours(otherShop);
+
+    await setDateHours(await createShop(), { ranges: [] });
+
+    expect(await listDateHours(otherShop)).toEqual([otherHours]);
+  });
+
   it('keeps a person’s hours when it restores the shop’s', async () => {
     const shop = await createShop();
     await setDateHours(shop);

@@ -103,6 +103,14 @@ describe('a booking placed on a day off', () => {
     expect(await listConflictIds(shop)).toEqual([booking.id]);
   });
 
+  it('is no conflict when another shop closes that day', async () => {
+    const { shop } = await bookOnDayOff();
+
+    await createDayOff(await createShop());
+
+    expect(await listConflictIds(shop)).toEqual([]);
+  });
+
   it('is no conflict when its day off is extended', async () => {
     const { shop, dayOff } = await bookOnDayOff();
 

@@ -244,6 +244,17 @@ describe('a time block', () => {
     expect(await listSlotTimes(shop)).toContain('10:00');
   });
 
+  it('removes the slots of the date after its start', async () => {
+    const shop = await createShop();
+
+    await createTimeBlock(shop, {
+      startAt: toInstant('18:00', TODAY),
+      endAt: toInstant('10:00'),
+    });
+
+    expect(await listSlotTimes(shop)).toEqual(['10:00', '11:00']);
+  });
+
   it('removes every slot of a date of 25 hours', async () => {
     const shop = await createShop();
     const date = '2030-11-03';
@@ -347,6 +358,16 @@ describe('a new timezone', () => {
         endAt: `${TOMORROW}T09:30:00.000Z`,
       },
     ]);
+  });
+
+  it('does not move the block of another shop', async () => {
+    const shop = await createShop();
+    const otherShop = await createShop();
+    const block = await createTimeBlock(otherShop);
+
+    await readBody(shop.owner.patch('', changes));
+
+    expect(await listTimeBlocks(otherShop.owner)).toEqual([block]);
   });
 
   it('keeps the instants of a past block', async () => {

@@ -105,6 +105,15 @@ describe('an open invite', () => {
     expect(await listInviteIds()).toEqual([invite.id]);
   });
 
+  it('stays when a manager leaves another shop', async () => {
+    const invite = await createInvite(shop, { role: 'manager' });
+    const manager = await addMember(await createShop(), 'manager');
+
+    await readBody(deleteMembership(manager));
+
+    expect(await listInviteIds()).toEqual([invite.id]);
+  });
+
   it('stays when its sender goes from owner to manager', async () => {
     const invite = await createInvite(shop);
 
