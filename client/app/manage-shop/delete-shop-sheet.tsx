@@ -8,10 +8,10 @@ import { Sheet } from '@/components/sheets/sheet';
 import { useHasUpcomingBookings } from '@/hooks/data/bookings/bookings';
 import { useDeleteShop } from '@/hooks/data/team';
 import { useCurrentShop } from '@/hooks/use-current-shop';
-import { useSheet } from '@/hooks/use-sheet';
 import { useColors } from '@/theme';
-import { UpcomingBookingsPreview } from '../bookings/upcoming-bookings-preview';
+import { StillBookedSheet } from '../shop/still-booked-sheet';
 import { matchesShopName } from './name-confirmation';
+import { useUnpublishAction } from './use-unpublish-action';
 
 const TITLE = 'Delete this shop?';
 const NAME_LABEL = "Type the shop's name to confirm";
@@ -67,22 +67,15 @@ function ConfirmDeleteSheet(): ReactNode {
 }
 
 function BlockedDeleteSheet(): ReactNode {
-  const colors = useColors();
   const { status } = useCurrentShop().shop;
-  const { closeSheet } = useSheet();
+  const unpublishAction = useUnpublishAction();
   return (
-    <Sheet
+    <StillBookedSheet
       title="This shop is still booked"
-      footer={
-        <Button variant="outline" label="Keep shop" onPress={closeSheet} />
-      }
-    >
-      <Text color={colors.body}>
-        Cancel or finish these bookings before you delete it.
-        {status === 'published' &&
-          ' Until then, you can unpublish to stop new ones.'}
-      </Text>
-      <UpcomingBookingsPreview filter={{}} />
-    </Sheet>
+      message="Cancel or finish these bookings before you delete it."
+      filter={{}}
+      stopAction={status === 'published' ? unpublishAction : null}
+      cancelLabel="Keep shop"
+    />
   );
 }

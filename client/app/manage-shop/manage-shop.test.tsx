@@ -146,6 +146,16 @@ describe('deleting the shop', () => {
     expect(screen.queryByLabelText(NAME_LABEL)).toBeNull();
   });
 
+  it('offers to unpublish a shop that is still booked', async () => {
+    const shop = createOpenShop();
+    shop.addBooking({ startAt: TEN_AM });
+    await openDeleteSheet(shop);
+
+    await pressControl('Unpublish shop');
+
+    expect(await screen.findByText('Not published')).toBeOnTheScreen();
+  });
+
   it('lists a booking that was made while the sheet was open', async () => {
     const shop = createOpenShop();
     await openDeleteSheet(shop);

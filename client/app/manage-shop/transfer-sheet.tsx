@@ -10,8 +10,8 @@ import { useTransferOwnership } from '@/hooks/data/team';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
-import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useColors } from '@/theme';
+import { InviteSheet } from '../team/invites/invite-sheet';
 import type { MemberProps } from '../team/members/member-props';
 import { listPeople, useTeam, type Team } from '../team/people';
 import { PersonRow } from '../team/person-row';
@@ -33,7 +33,6 @@ export function TransferSheet(): ReactNode {
 
 function RecipientList({ team }: { team: Team }): ReactNode {
   const colors = useColors();
-  const navigation = useStackNavigation();
   const { membership } = useCurrentShop();
   const { openSheet, closeSheet } = useSheet();
   const recipients = listPeople(team).flatMap(({ member, ...person }) =>
@@ -48,10 +47,12 @@ function RecipientList({ team }: { team: Team }): ReactNode {
         title="Nobody else has joined yet"
         message="Invite the new owner first. Once they've joined, you can hand the shop over."
         action={{
-          label: 'Go to Staff',
+          label: 'Invite',
+          icon: 'send',
+          requiresNetwork: true,
           onPress() {
             closeSheet();
-            navigation.navigate('Staff');
+            openSheet(<InviteSheet />);
           },
         }}
       />

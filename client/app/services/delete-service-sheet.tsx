@@ -1,17 +1,13 @@
 import { formatCount, type Service } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { UpcomingBookingsPreview } from '@/app/bookings/upcoming-bookings-preview';
-import { Button } from '@/components/controls/button';
-import { Text } from '@/components/display/text';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
 import { LoadingSheet } from '@/components/sheets/loading-sheet';
-import { Sheet } from '@/components/sheets/sheet';
 import { useHasUpcomingBookings } from '@/hooks/data/bookings/bookings';
 import { usePhotos } from '@/hooks/data/photos';
 import { useDeleteService, useSetServiceActive } from '@/hooks/data/services';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
-import { useColors } from '@/theme';
+import { StillBookedSheet } from '../shop/still-booked-sheet';
 
 const TITLE = 'Delete this service?';
 
@@ -35,7 +31,7 @@ export function DeleteServiceSheet({
         subject="the bookings"
       />
     );
-  if (bookingsQuery.data) return <FutureBookingsSheet service={service} />;
+  if (bookingsQuery.data) return <BlockedDeleteSheet service={service} />;
 
   const subject =
     photos.length === 0
@@ -61,8 +57,7 @@ export function DeleteServiceSheet({
   );
 }
 
-function FutureBookingsSheet({ service }: { service: Service }): ReactNode {
-  const colors = useColors();
+function BlockedDeleteSheet({ service }: { service: Service }): ReactNode {
   const setServiceActive = useSetServiceActive(service.id);
   const { closeSheet } = useSheet();
   const showToast = useShowToast();
@@ -77,30 +72,18 @@ function FutureBookingsSheet({ service }: { service: Service }): ReactNode {
     });
   }
 
+  const stopAction = {
+    label: 'Turn off service',
+    isLoading: setServiceActive.isSaving,
+    onPress: deactivateService,
+  };
   return (
-    <Sheet
+    <StillBookedSheet
       title="This service is still booked"
-      footer={
-        <>
-          {service.active && (
-            <Button
-              label="Turn off service"
-              isLoading={setServiceActive.isSaving}
-              requiresNetwork
-              onPress={deactivateService}
-            />
-          )}
-          <Button variant="outline" label="Keep service" onPress={closeSheet} />
-        </>
-      }
-    >
-      <Text color={colors.body}>
-        {service.name} has upcoming bookings. Move or cancel them before you
-        delete it.
-        {service.active &&
-          ' Until then, you can turn it off to stop new bookings.'}
-      </Text>
-      <UpcomingBookingsPreview filter={{ serviceId: service.id }} />
-    </Sheet>
+      message={`Move or cancel these bookings before you delete ${service.name}.`}
+      filter={{ serviceId: service.id }}
+      stopAction={service.active ? stopAction : null}
+      cancelLabel="Keep service"
+    />
   );
 }

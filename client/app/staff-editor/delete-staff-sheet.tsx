@@ -1,18 +1,14 @@
 import type { Role, StaffMember } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/controls/button';
-import { Text } from '@/components/display/text';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
 import { LoadingSheet } from '@/components/sheets/loading-sheet';
-import { Sheet } from '@/components/sheets/sheet';
 import { useHasUpcomingBookings } from '@/hooks/data/bookings/bookings';
 import { useDeleteStaffMember, useSetStaffActive } from '@/hooks/data/staff';
 import { useTeamMembers } from '@/hooks/data/team';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
-import { useColors } from '@/theme';
-import { UpcomingBookingsPreview } from '../bookings/upcoming-bookings-preview';
+import { StillBookedSheet } from '../shop/still-booked-sheet';
 
 const TITLE = 'Delete this staff member?';
 
@@ -75,7 +71,7 @@ function useAccessNote(staffId: string): string | undefined {
   const { membership } = useCurrentShop();
   const { data: teamMembers } = useTeamMembers();
   if (staffId === membership.staffId) {
-    return "You keep your role, but can't link a new staff profile to your account.";
+    return 'You keep your role, and can rejoin the schedule from My profile.';
   }
   if (!teamMembers) {
     return 'If they have the Staff role, they will also lose their access to this shop.';
@@ -89,7 +85,6 @@ function BlockedDeleteSheet({
 }: {
   staffMember: StaffMember;
 }): ReactNode {
-  const colors = useColors();
   const { save, isSaving } = useSetStaffActive(id);
   const { closeSheet } = useSheet();
   const showToast = useShowToast();
@@ -104,30 +99,18 @@ function BlockedDeleteSheet({
     });
   }
 
-  const buttons = (
-    <>
-      {active && (
-        <Button
-          label="Stop new bookings"
-          isLoading={isSaving}
-          requiresNetwork
-          onPress={stopBookings}
-        />
-      )}
-      <Button
-        variant="outline"
-        label="Keep staff member"
-        onPress={closeSheet}
-      />
-    </>
-  );
+  const stopAction = {
+    label: 'Stop new bookings',
+    isLoading: isSaving,
+    onPress: stopBookings,
+  };
   return (
-    <Sheet title="They're still booked" footer={buttons}>
-      <Text color={colors.body}>
-        Move or cancel these bookings before you delete {displayName}.
-        {active && ' Until then, you can stop new ones.'}
-      </Text>
-      <UpcomingBookingsPreview filter={{ staffId: id }} />
-    </Sheet>
+    <StillBookedSheet
+      title="They're still booked"
+      message={`Move or cancel these bookings before you delete ${displayName}.`}
+      filter={{ staffId: id }}
+      stopAction={active ? stopAction : null}
+      cancelLabel="Keep staff member"
+    />
   );
 }
