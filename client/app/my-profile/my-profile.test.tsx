@@ -50,6 +50,18 @@ it('omits the staff rows for an owner with no staff member', async () => {
   expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
 });
 
+it('adds an owner with no staff member to the schedule', async () => {
+  const shop = createOpenShop();
+  Object.assign(shop.membership, { staffId: null, displayName: 'Alex' });
+  await openMyProfile(shop);
+
+  await pressControl('Add me to the schedule');
+
+  expect(await screen.findByLabelText('Display name')).toHaveDisplayValue(
+    'Alex',
+  );
+});
+
 it('tells an inactive staff member that they take no bookings', async () => {
   const shop = createOpenShop();
   shop.membership.role = 'staff';

@@ -2,7 +2,6 @@ import type { MembershipSummary, StaffMember, User } from '@dayline/core';
 import { useRoute } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { QueryView } from '@/components/feedback/query-view';
-import { RowGroup } from '@/components/layout/card';
 import { StackHeader, TabHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
@@ -10,7 +9,6 @@ import { useUser } from '@/hooks/data/account';
 import { combineQueries, type Loadable } from '@/hooks/data/loadable';
 import { useStaffMember } from '@/hooks/data/staff';
 import { CurrentShopContext } from '@/hooks/use-current-shop';
-import { CalendarFeedRow } from '../calendar-feed/calendar-feed-row';
 import { NotificationsSection } from '../notifications/notifications-section';
 import { AccountSection } from './account-section';
 import { MyProfileSkeleton } from './my-profile-skeleton';
@@ -68,12 +66,7 @@ function Profile({ query, membership }: ProfileProps): ReactNode {
           )}
         </QueryView>
         {/* The rows do not wait for the query, so that Sign out works when it fails. */}
-        {membership?.staffId && <ShopSection staffId={membership.staffId} />}
-        {membership?.staffId === null && (
-          <RowGroup>
-            <CalendarFeedRow />
-          </RowGroup>
-        )}
+        {membership && <ShopSection membership={membership} />}
         <NotificationsSection user={query.data?.user} />
         <AccountSection
           user={query.data?.user}

@@ -1,4 +1,6 @@
+import type { MembershipSummary } from '@dayline/core';
 import type { ReactNode } from 'react';
+import { Button } from '@/components/controls/button';
 import { RowIcon } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
@@ -7,9 +9,33 @@ import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { CalendarFeedRow } from '../calendar-feed/calendar-feed-row';
 import { HoursRow, WorkPhotosRow } from '../staff-editor/work-rows';
 import { getBookingWarning } from '../team/booking-warning';
+import { useScheduleAction } from '../team/members/use-schedule-action';
 
-/** The rows of the user's own staff member in the open shop. */
-export function ShopSection({ staffId }: { staffId: string }): ReactNode {
+/** The rows of the user's work in the open shop. */
+export function ShopSection({
+  membership,
+}: {
+  membership: MembershipSummary;
+}): ReactNode {
+  const scheduleAction = useScheduleAction(membership.id);
+  if (membership.staffId !== null)
+    return <StaffRows staffId={membership.staffId} />;
+  return (
+    <>
+      <Button
+        variant="tinted"
+        icon="plus"
+        {...scheduleAction}
+        label="Add me to the schedule"
+      />
+      <RowGroup>
+        <CalendarFeedRow />
+      </RowGroup>
+    </>
+  );
+}
+
+function StaffRows({ staffId }: { staffId: string }): ReactNode {
   const navigation = useStackNavigation();
   const { data: staffMember } = useStaffMember(staffId);
   return (

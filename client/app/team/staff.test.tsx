@@ -65,6 +65,19 @@ it('removes a manager who has no staff member', async () => {
   expect(shop.memberships).toEqual([shop.membership]);
 });
 
+it('adds a manager who has no staff member to the schedule', async () => {
+  const shop = createOpenShop();
+  shop.addMembership({ role: 'manager', displayName: 'Dana' });
+  await openStaff(shop);
+
+  await pressControl(/^Dana/);
+  await pressControl('Add to the schedule');
+
+  expect(await screen.findByLabelText('Display name')).toHaveDisplayValue(
+    'Dana',
+  );
+});
+
 it('disables Invite and Add a person while offline', async () => {
   const { device } = await openStaff(createOpenShop());
   await findPersonRow('Maya');

@@ -1,4 +1,4 @@
-import type { Membership, Role, TeamMember } from '@dayline/core';
+import type { Membership, Role, StaffMember, TeamMember } from '@dayline/core';
 import {
   useQueryClient,
   type QueryClient,
@@ -12,6 +12,7 @@ import { useSave, type SaveAction } from '../use-save';
 import { useSession } from '../use-session';
 import { useShowToast } from '../use-show-toast';
 import { useDeleteItem } from '../saving/use-delete-item';
+import { useSaveItem } from '../saving/use-save-item';
 import { useShopApi, useShopList } from './use-shop-api';
 
 /** For an owner or a manager only. */
@@ -28,12 +29,29 @@ export function useChangeRole(membershipId: string): SaveAction<Role, void> {
   return useSave(async (role) => {
     const member = await api.updateMembership(shopId, membershipId, { role });
     if (membershipId === membership.id && role === 'staff') {
-      // `cacheRole` re-renders too late: a manager's screen would first refetch, get 403 and close the shop.
+      // `cacheMembership` re-renders too late: a manager's screen would first refetch, get 403 and close the shop.
       closeShop(runtime, shopId);
       selectShop(shopId);
     } else {
-      cacheRole(runtime.queryClient, member);
+      cacheMembership(runtime.queryClient, member, { role });
     }
+  });
+}
+
+/** Gives the membership a staff member. */
+export function useAddToSchedule(
+  membershipId: string,
+): SaveAction<void, StaffMember> {
+  const { api, shopId } = useShopApi();
+  const queryClient = useQueryClient();
+  return useSaveItem(['staff'], async () => {
+    const staffMember = await api.ensureStaffMember(shopId, membershipId);
+    cacheMembership(
+      queryClient,
+      { id: membershipId, shopId },
+      { staffId: staffMember.id },
+    );
+    return staffMember;
   });
 }
 
@@ -57,8 +75,8 @@ export function useTransferOwnership(): SaveAction<TeamMember, void> {
       ownerIds.includes(recipient.id) && !ownerIds.includes(membership.id);
     if (!isTransferred)
       await api.transferOwnership(shopId, { membershipId: recipient.id });
-    cacheRole(queryClient, { ...recipient, role: 'owner' });
-    cacheRole(queryClient, { ...membership, role: 'manager' });
+    cacheMembership(queryClient, recipient, { role: 'owner' });
+    cacheMembership(queryClient, membership, { role: 'manager' });
   });
 }
 
@@ -95,13 +113,16 @@ function useSaveAndCloseShop(
   });
 }
 
-function cacheRole(
+function cacheMembership(
   queryClient: QueryClient,
-  { id, shopId, role }: Membership,
+  { id, shopId }: Pick<Membership, 'id' | 'shopId'>,
+  changes: Partial<Membership>,
 ): void {
   for (const key of [MEMBERSHIPS_KEY, getShopKey(shopId, 'team-members')]) {
     queryClient.setQueryData<Membership[]>(key, (memberships) =>
-      memberships?.map((item) => (item.id === id ? { ...item, role } : item)),
+      memberships?.map((item) =>
+        item.id === id ? { ...item, ...changes } : item,
+      ),
     );
   }
 }

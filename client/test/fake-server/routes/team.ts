@@ -74,6 +74,13 @@ export const teamRoutes = {
     if (role !== 'owner') requireOtherOwner(shop, id);
     return Object.assign(getRow(shop.memberships, id), { role });
   },
+  'POST /shops/:id/memberships/:id/staff': ({ shop, id }) => {
+    const membership = getRow(shop.memberships, id);
+    membership.staffId ??= shop.addStaffMember({
+      displayName: membership.displayName,
+    }).id;
+    return { ...getRow(shop.staff, membership.staffId), serviceIds: [] };
+  },
   'DELETE /shops/:id/memberships/:id': ({ shop, id }) => {
     requireOtherOwner(shop, id);
     const { staffId } = getRow(shop.memberships, id);
