@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { Chip } from '@/components/choices/chip';
-import { ChipGroup } from '@/components/choices/chip-group';
+import { SuggestionChips } from '@/components/forms/suggestion-chips';
 import { TextField } from '@/components/forms/text-field';
 import { useStyles } from './setting-card-styles';
 import type { SettingsControl } from './settings-form-schema';
@@ -32,17 +31,11 @@ export function NotePromptField({
         isOptional
         enterKeyHint="done"
       />
-      <ChipGroup label="Suggested questions">
-        {SUGGESTED_PROMPTS.map((prompt) => (
-          <Chip
-            key={prompt}
-            role="radio"
-            label={prompt}
-            isSelected={prompt === value}
-            onPress={() => onChange(prompt)}
-          />
-        ))}
-      </ChipGroup>
+      <SuggestionChips
+        suggestions={SUGGESTED_PROMPTS}
+        value={value ?? undefined}
+        onSelect={onChange}
+      />
     </View>
   );
 }

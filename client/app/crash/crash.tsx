@@ -53,7 +53,7 @@ export function CrashScreen({ onReset }: { onReset: () => void }): ReactNode {
         <Button label="Try again" onPress={restartApp} />
         {shopId !== null && (
           <Button
-            variant="tinted"
+            variant="outline"
             label="Go to your shops"
             onPress={openShopPicker}
           />

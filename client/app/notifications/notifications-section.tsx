@@ -1,5 +1,5 @@
 import type { User } from '@dayline/core';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { Switch } from '@/components/controls/switch';
 import { RowIcon } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
@@ -8,6 +8,7 @@ import { Section } from '@/components/layout/section';
 import { useSaveEmailNotifications } from '@/hooks/data/account';
 import { usePushStatus } from '@/hooks/data/push';
 import { useScaledWindowSize } from '@/hooks/device/use-scaled-window-size';
+import { useSavedSwitch } from '@/hooks/saving/use-saved-switch';
 import { usePushSwitch } from './use-push-switch';
 
 /** In a narrower window, the text needs the icon's space. */
@@ -81,7 +82,6 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void;
 }
 
-/** The switch moves at once, and returns to `savedValue` if the save does not change that. */
 function SwitchRow({
   leading,
   savedValue,
@@ -90,25 +90,16 @@ function SwitchRow({
   ...rowProps
 }: SwitchRowProps): ReactNode {
   const { width } = useScaledWindowSize();
-  const [requestedValue, setRequestedValue] = useState(savedValue);
-
-  function requestValue(value: boolean): void {
-    if (isSaving) return;
-    setRequestedValue(value);
-    onChange(value);
-  }
-
+  const savedSwitch = useSavedSwitch({
+    savedValue,
+    isSaving,
+    saveValue: onChange,
+  });
   return (
     <Row
       {...rowProps}
       leading={width >= MIN_WIDTH_WITH_ICON && leading}
-      trailing={
-        <Switch
-          label={rowProps.title}
-          value={isSaving ? requestedValue : savedValue}
-          onChange={requestValue}
-        />
-      }
+      trailing={<Switch label={rowProps.title} {...savedSwitch} />}
     />
   );
 }

@@ -5,7 +5,7 @@ import {
   type Service,
   type StaffMember,
 } from '@dayline/core';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Switch } from '@/components/controls/switch';
 import { Touchable } from '@/components/controls/touchable';
@@ -14,12 +14,13 @@ import { Text } from '@/components/display/text';
 import { SkeletonBlock } from '@/components/feedback/skeleton';
 import { Card } from '@/components/layout/card';
 import { useSetServiceActive } from '@/hooks/data/services';
+import { useSavedSwitch } from '@/hooks/saving/use-saved-switch';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRuntime } from '@/hooks/use-runtime';
 import { radius, useColors } from '@/theme';
 import { useStyles } from './service-card-styles';
-import { WarningLine } from './warning-line';
+import { WarningLine } from '@/components/feedback/warning-line';
 
 interface ServiceCardProps {
   service: Service;
@@ -38,7 +39,15 @@ export function ServiceCard({
   const colors = useColors();
   const formatter = useFormatter();
   const { shop } = useCurrentShop();
-  const { isActive, changeActive } = useActiveSwitch(service);
+  const { save, isSaving } = useSetServiceActive(service.id);
+  const { value: isActive, onChange: changeActive } = useSavedSwitch({
+    savedValue: service.active,
+    isSaving,
+    saveValue: (isOn) =>
+      save(isOn, {
+        failureMessage: `Couldn't turn ${isOn ? 'on' : 'off'} ${service.name}.`,
+      }),
+  });
   const { firstWeekday } = useRuntime().locale;
   const offeredTimes = service.startTimes.filter(({ staffId }) =>
     service.staffIds.includes(staffId),
@@ -113,25 +122,4 @@ export function SkeletonServiceCard(): ReactNode {
       <SkeletonBlock width={48} height={28} borderRadius={radius.full} />
     </Card>
   );
-}
-
-interface ActiveSwitch {
-  isActive: boolean;
-  changeActive: (isActive: boolean) => void;
-}
-
-/** Shows the requested value only while it is being saved, so a failure moves the switch back. */
-function useActiveSwitch(service: Service): ActiveSwitch {
-  const { save, isSaving } = useSetServiceActive(service.id);
-  const [requestedValue, setRequestedValue] = useState(service.active);
-
-  function changeActive(isActive: boolean): void {
-    if (isSaving) return;
-    setRequestedValue(isActive);
-    save(isActive, {
-      failureMessage: `Couldn't turn ${isActive ? 'on' : 'off'} ${service.name}.`,
-    });
-  }
-
-  return { isActive: isSaving ? requestedValue : service.active, changeActive };
 }

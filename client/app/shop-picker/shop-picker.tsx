@@ -1,11 +1,12 @@
 import { formatCount, type MembershipSummary } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/controls/button';
 import { Avatar } from '@/components/display/avatar';
 import { Badge } from '@/components/display/badge';
 import { Icon } from '@/components/display/icon';
+import { IconCircle } from '@/components/display/icon-circle';
 import { QueryView } from '@/components/feedback/query-view';
-import { ListSkeleton } from '@/components/feedback/skeleton';
+import { Skeleton } from '@/components/feedback/skeleton';
+import { SkeletonRows } from '@/components/feedback/skeleton-rows';
 import { RowGroup } from '@/components/layout/card';
 import { StackHeader } from '@/components/layout/header';
 import { Row } from '@/components/layout/row';
@@ -17,6 +18,8 @@ import type { ScreenProps } from '@/navigation/types';
 import { LABEL_BY_ROLE } from '@/services/role-labels';
 import { useColors } from '@/theme';
 import { AccountRow } from './account-row';
+
+const AVATAR_SIZE = 44;
 
 export function ShopPickerScreen({
   navigation,
@@ -46,7 +49,11 @@ export function ShopPickerScreen({
       <QueryView
         query={membershipsQuery}
         subject="your shops"
-        skeleton={<ListSkeleton rowCount={2} />}
+        skeleton={
+          <Skeleton>
+            <SkeletonRows rowCount={2} circleSize={AVATAR_SIZE} />
+          </Skeleton>
+        }
       >
         {(memberships) => (
           <ScrollContent onRefresh={membershipsQuery.refetch}>
@@ -60,20 +67,22 @@ export function ShopPickerScreen({
                 />
               ))}
             </RowGroup>
-            <Button
-              variant="tinted"
-              icon="plus"
-              label="Create shop"
-              requiresNetwork
-              onPress={() => navigation.navigate('CreateShop')}
-            />
-            <Button
-              variant="outline"
-              icon="key"
-              label="Enter invite code"
-              requiresNetwork
-              onPress={() => navigation.navigate('JoinShop')}
-            />
+            <RowGroup>
+              <Row
+                title="Create shop"
+                leading={<IconCircle icon="plus" size={AVATAR_SIZE} />}
+                requiresNetwork
+                onPress={() => navigation.navigate('CreateShop')}
+              />
+              <Row
+                title="Enter invite code"
+                leading={
+                  <IconCircle icon="key" tone="blue" size={AVATAR_SIZE} />
+                }
+                requiresNetwork
+                onPress={() => navigation.navigate('JoinShop')}
+              />
+            </RowGroup>
           </ScrollContent>
         )}
       </QueryView>
@@ -105,7 +114,7 @@ function MembershipRow({
     <Row
       title={shopName}
       subtitle={details.filter(Boolean).join(' · ')}
-      leading={<Avatar name={shopName} size={44} />}
+      leading={<Avatar name={shopName} size={AVATAR_SIZE} />}
       trailing={
         <>
           {pendingCount > 0 && (

@@ -4,6 +4,8 @@ import { Button } from '@/components/controls/button';
 import { IconCircle } from '@/components/display/icon-circle';
 import { Text } from '@/components/display/text';
 import { QueryView } from '@/components/feedback/query-view';
+import { Skeleton } from '@/components/feedback/skeleton';
+import { SkeletonRows } from '@/components/feedback/skeleton-rows';
 import { RowGroup } from '@/components/layout/card';
 import { StackHeader } from '@/components/layout/header';
 import { Row } from '@/components/layout/row';
@@ -18,7 +20,6 @@ import { usePublishShop, useSetup } from '@/hooks/data/shops';
 import { useShowToast } from '@/hooks/use-show-toast';
 import type { ScreenProps } from '@/navigation/types';
 import { SetupProgress } from './setup/setup-progress';
-import { SetupSkeleton } from './setup/setup-skeleton';
 import { SetupSteps } from './setup/setup-steps';
 
 export function SetupChecklistScreen({
@@ -62,7 +63,12 @@ export function SetupChecklistScreen({
       <QueryView
         query={query}
         subject="your checklist"
-        skeleton={<SetupSkeleton />}
+        skeleton={
+          <Skeleton>
+            <SkeletonRows rowCount={1} circleSize={72} />
+            <SkeletonRows rowCount={4} circleSize={40} />
+          </Skeleton>
+        }
       >
         {(data) => (
           <ScrollContent onRefresh={query.refetch}>

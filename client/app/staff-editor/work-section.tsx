@@ -1,11 +1,12 @@
 import type { StaffMember } from '@dayline/core';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { Switch } from '@/components/controls/switch';
 import { RowIcon } from '@/components/display/icon-circle';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
 import { useSetStaffActive } from '@/hooks/data/staff';
+import { useSavedSwitch } from '@/hooks/saving/use-saved-switch';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { HoursRow, WorkPhotosRow } from './work-rows';
@@ -52,12 +53,13 @@ function ActiveRow({
 }): ReactNode {
   const { save, isSaving } = useSetStaffActive(id);
   const showToast = useShowToast();
-  const [requestedValue, setRequestedValue] = useState(active);
-  const isActive = isSaving ? requestedValue : active;
+  const activeSwitch = useSavedSwitch({
+    savedValue: active,
+    isSaving,
+    saveValue: saveActive,
+  });
 
-  function setActive(value: boolean): void {
-    if (isSaving) return;
-    setRequestedValue(value);
+  function saveActive(value: boolean): void {
     const message = value ? 'Bookings turned on' : 'New bookings stopped';
     save(value, {
       onSuccess: () => showToast({ kind: 'success', message }),
@@ -68,11 +70,9 @@ function ActiveRow({
   return (
     <Row
       title="Takes bookings"
-      subtitle={isActive ? undefined : 'Existing bookings stay.'}
+      subtitle={activeSwitch.value ? undefined : 'Existing bookings stay.'}
       leading={<RowIcon icon="check-circle" />}
-      trailing={
-        <Switch label="Takes bookings" value={isActive} onChange={setActive} />
-      }
+      trailing={<Switch label="Takes bookings" {...activeSwitch} />}
     />
   );
 }

@@ -14,7 +14,5 @@ export const useStyles = createStyles(() => ({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  warning: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  shrinkingText: { flexShrink: 1 },
-  skeletonLines: { flex: 1, gap: spacing.sm },
+  name: { flexShrink: 1 },
 }));

@@ -6,16 +6,15 @@ import { Badge } from '@/components/display/badge';
 import { Icon } from '@/components/display/icon';
 import type { StatusAppearance } from '@/components/display/status-badge';
 import { Text } from '@/components/display/text';
-import { SkeletonBlock } from '@/components/feedback/skeleton';
+import { WarningLine } from '@/components/feedback/warning-line';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { LABEL_BY_ROLE } from '@/services/role-labels';
-import { radius, useColors } from '@/theme';
 import { getBookingWarning } from './booking-warning';
 import type { Person } from './people';
 import { useStyles } from './person-row-styles';
 import { TONE_BY_ROLE } from './roles';
 
-const AVATAR_SIZE = 48;
+export const AVATAR_SIZE = 48;
 
 interface PersonRowProps {
   person: Person;
@@ -24,7 +23,6 @@ interface PersonRowProps {
 
 export function PersonRow({ person, onPress }: PersonRowProps): ReactNode {
   const styles = useStyles();
-  const warningColor = useColors().tones.warning.foreground;
   const { membership } = useCurrentShop();
   const { name, staffMember, member } = person;
   const warning = staffMember && getBookingWarning(staffMember);
@@ -38,7 +36,7 @@ export function PersonRow({ person, onPress }: PersonRowProps): ReactNode {
       <Avatar name={name} photoId={staffMember?.photoId} size={AVATAR_SIZE} />
       <View style={styles.texts}>
         <View style={styles.nameLine}>
-          <Text variant="row" numberOfLines={3} style={styles.shrinkingText}>
+          <Text variant="row" numberOfLines={3} style={styles.name}>
             {name}
           </Text>
           <Badge {...getAccessAppearance(person)} />
@@ -48,39 +46,10 @@ export function PersonRow({ person, onPress }: PersonRowProps): ReactNode {
             {details.join(' · ')}
           </Text>
         )}
-        {warning && (
-          <View style={styles.warning}>
-            <Icon name="alert-triangle" size={14} color={warningColor} />
-            <Text
-              variant="caption"
-              weight="medium"
-              color={warningColor}
-              style={styles.shrinkingText}
-            >
-              {warning}
-            </Text>
-          </View>
-        )}
+        {warning && <WarningLine message={warning} />}
       </View>
       <Icon name="chevron-right" />
     </Touchable>
-  );
-}
-
-export function SkeletonPersonRow(): ReactNode {
-  const styles = useStyles();
-  return (
-    <View style={styles.row}>
-      <SkeletonBlock
-        width={AVATAR_SIZE}
-        height={AVATAR_SIZE}
-        borderRadius={radius.full}
-      />
-      <View style={styles.skeletonLines}>
-        <SkeletonBlock width="45%" height={14} />
-        <SkeletonBlock width="75%" height={12} />
-      </View>
-    </View>
   );
 }
 

@@ -3,6 +3,7 @@ import { ButtonPair } from '@/components/controls/button-pair';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryView } from '@/components/feedback/query-view';
 import { Skeleton } from '@/components/feedback/skeleton';
+import { SkeletonRows } from '@/components/feedback/skeleton-rows';
 import { RowGroup } from '@/components/layout/card';
 import { StackHeader } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
@@ -15,9 +16,7 @@ import { InviteRow } from './invites/invite-row';
 import { InviteSheet } from './invites/invite-sheet';
 import { MemberSheet } from './members/member-sheet';
 import { listPeople, useTeam, type Person, type Team } from './people';
-import { PersonRow, SkeletonPersonRow } from './person-row';
-
-const SKELETON_ROW_COUNT = 4;
+import { AVATAR_SIZE, PersonRow } from './person-row';
 
 export function StaffScreen({ navigation }: ScreenProps<'Staff'>): ReactNode {
   const { openSheet } = useSheet();
@@ -48,11 +47,7 @@ export function StaffScreen({ navigation }: ScreenProps<'Staff'>): ReactNode {
         subject="your staff"
         skeleton={
           <Skeleton>
-            <RowGroup>
-              {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-                <SkeletonPersonRow key={index} />
-              ))}
-            </RowGroup>
+            <SkeletonRows rowCount={4} circleSize={AVATAR_SIZE} />
           </Skeleton>
         }
       >

@@ -4,7 +4,7 @@ import { Avatar } from '@/components/display/avatar';
 import { Icon } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
 import { WrappingRow } from '@/components/layout/wrapping-row';
-import { WarningLine } from '../warning-line';
+import { WarningLine } from '../../../components/feedback/warning-line';
 import { describeWarning, type TimetableRules } from './class-time-warning';
 import type { ClassTime } from './class-times';
 

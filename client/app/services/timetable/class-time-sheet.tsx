@@ -9,7 +9,7 @@ import { FieldFrame } from '@/components/forms/field-frame';
 import { Sheet } from '@/components/sheets/sheet';
 import { TimePicker } from '@/components/time/time-picker';
 import { useSheet } from '@/hooks/use-sheet';
-import { WarningLine } from '../warning-line';
+import { WarningLine } from '../../../components/feedback/warning-line';
 import { describeWarning, type TimetableRules } from './class-time-warning';
 import { addClassTime, removeClassTime, type ClassTime } from './class-times';
 import { useStyles } from './timetable-styles';

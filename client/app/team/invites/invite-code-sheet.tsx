@@ -32,6 +32,8 @@ export function InviteCodeSheet({ invite }: { invite: Invite }): ReactNode {
       <Text variant="detail" align="center">
         They sign in to Dayline with their own email, then tap “Enter invite
         code”.
+        {invite.staffId === null &&
+          ' Once they join, choose their services in Staff.'}
       </Text>
     </Sheet>
   );

@@ -46,7 +46,7 @@ export function InviteeField({ control }: InviteeFieldProps): ReactNode {
 }
 
 function describeEffect(invitee: Person | undefined): string {
-  if (!invitee) return 'Once they join, choose their services in Staff.';
+  if (!invitee) return 'They get a new profile when they join.';
   return invitee.invite
     ? 'This replaces their open invite, whose code will stop working.'
     : 'They take over their existing profile and bookings.';
