@@ -53,6 +53,16 @@ it('opens My profile from the avatar', async () => {
   ).toBeOnTheScreen();
 });
 
+it('reports a failed first load only once', async () => {
+  const shop = createOpenShop();
+  shop.server.failRoute('GET /shops/:id/photos');
+
+  await openShopTab(shop);
+
+  await screen.findByText("Couldn't load some details");
+  expect(screen.queryByText(/Couldn't refresh/)).toBeNull();
+});
+
 it('loads the missing details when the failure notice is pressed', async () => {
   const shop = createOpenShop();
   const restoreRoute = shop.server.failRoute('GET /shops/:id/photos');

@@ -40,6 +40,8 @@ export function ShopScreen({ navigation }: TabScreenProps<'Shop'>): ReactNode {
     reviewSummary: useReviewSummary(),
   });
 
+  const firstLoadError = query.data ? null : query.error;
+
   return (
     <Screen
       header={
@@ -59,16 +61,21 @@ export function ShopScreen({ navigation }: TabScreenProps<'Shop'>): ReactNode {
           }
         />
       }
-      // Photos and reviews are not stored offline, so they have no age to show.
-      query={{ ...query, dataUpdatedAt: staffQuery.dataUpdatedAt }}
+      query={{
+        ...query,
+        // The notice below reports a failed first load, so the banner does not.
+        error: firstLoadError ? null : query.error,
+        // Photos and reviews are not stored offline, so they have no age to show.
+        dataUpdatedAt: staffQuery.dataUpdatedAt,
+      }}
     >
       <ScrollContent onRefresh={query.refetch}>
-        {query.error && !query.data && (
+        {firstLoadError && (
           <Notice
             tone="neutral"
             icon="cloud-off"
             title="Couldn't load some details"
-            message={`${describeError(query.error)} Tap to try again.`}
+            message={`${describeError(firstLoadError)} Tap to try again.`}
             onPress={() => void query.refetch()}
           />
         )}
