@@ -73,7 +73,7 @@ export function EmailStep({
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
-        autoFocus={initialEmail !== ''}
+        autoFocus
         enterKeyHint="send"
         submitBehavior="submit"
         onSubmitEditing={submitEmail}

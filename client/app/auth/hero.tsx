@@ -33,7 +33,7 @@ export function Hero(): ReactNode {
           Your whole shop,{'\n'}one day at a glance
         </Text>
         <Text color={colors.onBrandSecondary} isDense>
-          Bookings, services and hours in Dayline.
+          Bookings, team and messages in Dayline.
         </Text>
       </View>
     </LinearGradient>

@@ -5,8 +5,9 @@ export const useStyles = createStyles(() => ({
   group: { gap: spacing.sm },
   recipient: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     // The Change button is taller than the line of text that it sits in.
     marginVertical: -10,
   },

@@ -13,7 +13,7 @@ import { ServiceForm } from './service-form';
 export function ServiceEditorScreen({
   route,
 }: ScreenProps<'ServiceEditor'>): ReactNode {
-  const { serviceId } = route.params;
+  const { serviceId, continuesToHours = false } = route.params;
   const isNew = serviceId === undefined;
   const query = combineQueries({ services: useServices(), staff: useStaff() });
   const service = query.data?.services.find(({ id }) => id === serviceId);
@@ -31,6 +31,7 @@ export function ServiceEditorScreen({
         service={service}
         staff={query.data.staff}
         query={query}
+        continuesToHours={continuesToHours}
       />
     );
   }

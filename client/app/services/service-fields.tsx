@@ -12,6 +12,7 @@ import { FormField } from '@/components/forms/form-field';
 import { SelectField } from '@/components/forms/select-field';
 import { TextField } from '@/components/forms/text-field';
 import { toggleId } from '@/components/forms/toggle-id';
+import { useScaledWindowSize } from '@/hooks/device/use-scaled-window-size';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useColors } from '@/theme';
@@ -19,6 +20,9 @@ import { listDurationOptions } from './duration-options';
 import { useStyles } from './service-fields-styles';
 import type { ServiceFormValues } from './service-form-schema';
 import { TimetableFields } from './timetable/timetable-fields';
+
+/** In a narrower window, Price and Duration each take a line. */
+const MIN_WIDTH_FOR_PAIR = 340;
 
 interface ServiceFieldsProps {
   control: Control<ServiceFormValues, unknown, unknown>;
@@ -35,6 +39,7 @@ export function ServiceFields({
   const styles = useStyles();
   const inputStyles = useInputStyles();
   const colors = useColors();
+  const isNarrow = useScaledWindowSize().width < MIN_WIDTH_FOR_PAIR;
   const { shop } = useCurrentShop();
   const currencySymbol = useFormatter().getCurrencySymbol(shop.currency);
   const assignableStaff = staff.filter(
@@ -48,25 +53,32 @@ export function ServiceFields({
         name="name"
         label="Name"
         placeholder="What customers will book"
+        autoFocus={service === undefined}
         autoCapitalize="sentences"
         autoComplete="off"
         enterKeyHint="next"
       />
-      <TextField
-        control={control}
-        name="price"
-        label="Price"
-        inputMode="decimal"
-        autoComplete="off"
-        enterKeyHint="done"
-        leading={<Text color={colors.secondary}>{currencySymbol}</Text>}
-      />
-      <SelectField
-        control={control}
-        name="durationMin"
-        label="Duration"
-        options={listDurationOptions(INTEGER_BOUNDS.durationMin)}
-      />
+      <View style={isNarrow ? styles.stack : styles.pair}>
+        <View style={!isNarrow && styles.pairedField}>
+          <TextField
+            control={control}
+            name="price"
+            label="Price"
+            inputMode="decimal"
+            autoComplete="off"
+            enterKeyHint="done"
+            leading={<Text color={colors.secondary}>{currencySymbol}</Text>}
+          />
+        </View>
+        <View style={!isNarrow && styles.pairedField}>
+          <SelectField
+            control={control}
+            name="durationMin"
+            label="Duration"
+            options={listDurationOptions(INTEGER_BOUNDS.durationMin)}
+          />
+        </View>
+      </View>
       <SelectField
         control={control}
         name="bufferMin"
@@ -154,6 +166,11 @@ function StaffChips({
           tone="warning"
           icon="alert-triangle"
           title="It can't be booked until someone performs it."
+          message={
+            staff.length === 0
+              ? 'Save it, then add someone to the schedule in Staff.'
+              : undefined
+          }
         />
       )}
     </>

@@ -27,6 +27,7 @@ interface ServiceFormProps {
   service: Service | undefined;
   staff: StaffMember[];
   query: QueryFreshness;
+  continuesToHours: boolean;
 }
 
 export function ServiceForm({
@@ -34,6 +35,7 @@ export function ServiceForm({
   service,
   staff,
   query,
+  continuesToHours,
 }: ServiceFormProps): ReactNode {
   const { currency } = useCurrentShop().shop;
   const navigation = useStackNavigation();
@@ -62,10 +64,12 @@ export function ServiceForm({
       saveService.save(request, {
         onSuccess: (savedService) => {
           showToast({ kind: 'success', message: 'Service saved' });
-          if (closesEditor) {
-            closeEditor();
-          } else {
+          if (!closesEditor) {
             continueEditing(savedService);
+          } else if (continuesToHours) {
+            openHours();
+          } else {
+            closeEditor();
           }
         },
         onRetry: () => submit({ closesEditor }),
@@ -83,6 +87,11 @@ export function ServiceForm({
     navigation.goBack();
   }
 
+  function openHours(): void {
+    allowLeaving();
+    navigation.replace('Hours');
+  }
+
   function finishDeletion(): void {
     showToast({ kind: 'success', message: 'Service deleted' });
     closeEditor();
@@ -93,7 +102,7 @@ export function ServiceForm({
       header={header}
       footer={
         <Button
-          label="Save"
+          label={continuesToHours ? 'Save and continue' : 'Save'}
           isLoading={saveService.isSaving}
           requiresNetwork
           onPress={() => submit({ closesEditor: !hasUnsentPhoto })}

@@ -99,6 +99,7 @@ export function JoinShopForm({ header, user }: JoinShopFormProps): ReactNode {
           name="code"
           label="Invite code"
           hint={`${GENERATED_CODE_LENGTH} letters and numbers. You can paste the whole message.`}
+          autoFocus={!asksForName}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}

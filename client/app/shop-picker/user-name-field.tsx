@@ -3,7 +3,7 @@ import type { FieldPath, FieldValues } from 'react-hook-form';
 import type { FieldProps } from '@/components/forms/form-field';
 import { TextField } from '@/components/forms/text-field';
 
-/** For a user with no `displayName` who creates or joins a shop. */
+/** The first field for a user with no `displayName` who creates or joins a shop. */
 export function UserNameField<
   Values extends FieldValues,
   Name extends FieldPath<Values>,
@@ -14,6 +14,7 @@ export function UserNameField<
       name={name}
       label="Your name"
       hint="This is how you appear on the schedule."
+      autoFocus
       autoCapitalize="words"
       autoComplete="name"
       autoCorrect={false}

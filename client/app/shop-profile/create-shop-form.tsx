@@ -81,7 +81,10 @@ export function CreateShopForm({ user }: { user: User }): ReactNode {
           {asksForName && (
             <UserNameField control={form.control} name="ownerName" />
           )}
-          <ShopProfileFields onSelectCountry={applyCountryDefaults} />
+          <ShopProfileFields
+            focusesName={!asksForName}
+            onSelectCountry={applyCountryDefaults}
+          />
         </ScrollContent>
       </FormProvider>
     </Screen>

@@ -11,10 +11,15 @@ import { FormField } from '@/components/forms/form-field';
 import { TextField } from '@/components/forms/text-field';
 import { RegionFields, type RegionFieldsProps } from './region-fields';
 
+interface ShopProfileFieldsProps extends RegionFieldsProps {
+  focusesName?: boolean;
+}
+
 /** The fields of `shopProfileSchema`, for the form of the enclosing `FormProvider`. */
 export function ShopProfileFields({
+  focusesName,
   onSelectCountry,
-}: RegionFieldsProps): ReactNode {
+}: ShopProfileFieldsProps): ReactNode {
   const { control } = useFormContext<ShopProfile>();
   return (
     <>
@@ -22,6 +27,7 @@ export function ShopProfileFields({
         control={control}
         name="name"
         label="Shop name"
+        autoFocus={focusesName}
         autoCapitalize="words"
         autoComplete="organization"
         autoCorrect={false}

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { FakeServer } from '@/test/fake-server/fake-server';
-import { openShop, openTab, pressControl, setOnline } from '@/test/render-app';
+import {
+  openShop,
+  openTab,
+  pressControl,
+  pressMenuAction,
+  setOnline,
+} from '@/test/render-app';
 
 function createCompleteDraft() {
   const shop = new FakeServer().addShop({ status: 'draft' });
@@ -37,6 +43,47 @@ it('opens Services when the only service is turned off', async () => {
   expect(
     await screen.findByRole('heading', { name: 'Services' }),
   ).toBeOnTheScreen();
+});
+
+it('opens the editor of a service that nobody performs', async () => {
+  const shop = createCompleteDraft();
+  shop.services[0].staffIds = [];
+  await openShop(shop);
+
+  await pressControl(/Choose who performs/);
+
+  expect(await screen.findByText('Who performs it')).toBeOnTheScreen();
+});
+
+describe('a photo that failed to upload', () => {
+  async function failUpload() {
+    const shop = createCompleteDraft();
+    shop.photos = [];
+    const restoreRoute = shop.server.failRoute('POST /shops/:id/photos');
+    await openShop(shop);
+    await pressControl(/Shop photo/);
+    await pressMenuAction('Choose from library');
+    await screen.findByText('Not uploaded yet');
+    restoreRoute();
+  }
+
+  it('is sent again from its step', async () => {
+    await failUpload();
+
+    await pressControl(/Shop photo/);
+
+    expect(await screen.findByText('Ready to publish')).toBeOnTheScreen();
+  });
+
+  it('makes the checklist ask before it closes', async () => {
+    await failUpload();
+
+    await pressControl('Back');
+
+    expect(
+      await screen.findByText('Leave without uploading?'),
+    ).toBeOnTheScreen();
+  });
 });
 
 it('goes to Today after publishing, also when opened from the Shop tab', async () => {

@@ -39,6 +39,7 @@ export function StaffFields({
         name="displayName"
         label="Display name"
         hint="Customers see this name when they book."
+        autoFocus={staffMember === null}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
@@ -95,7 +96,6 @@ function ServiceChips({
   selectedIds,
   onChange,
 }: ServiceChipsProps): ReactNode {
-  /** Keeps the order of `services`, as the server does, so that two toggles leave the form unchanged. */
   if (services.length === 0) {
     return <Text variant="detail">Your shop has no services yet.</Text>;
   }

@@ -12,12 +12,15 @@ interface SetupStepRowProps {
   subtitle: string;
   /** Shown until the step is done. */
   icon: IconName;
+  /** Shown until the step is done. */
+  actionLabel?: string;
   isDone: boolean;
   onPress: () => void;
 }
 
 export function SetupStepRow({
   icon,
+  actionLabel = 'Add',
   isDone,
   ...rowProps
 }: SetupStepRowProps): ReactNode {
@@ -41,7 +44,7 @@ export function SetupStepRow({
       leading={<IconCircle icon={icon} tone="warning" />}
       trailing={
         <Text variant="label" color={colors.primary} isDense>
-          Add
+          {actionLabel}
         </Text>
       }
       requiresNetwork

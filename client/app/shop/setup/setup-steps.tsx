@@ -1,7 +1,5 @@
 import {
   describeOpenWeekdays,
-  formatCount,
-  formatDuration,
   LABEL_BY_CATEGORY,
   type HoursRange,
   type Photo,
@@ -14,6 +12,8 @@ import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import { PhotoStep } from './photo-step';
+import { ServiceStep } from './service-step';
 import { SetupStepRow } from './setup-step-row';
 
 interface SetupStepsProps {
@@ -35,26 +35,6 @@ export function SetupSteps({
   const { shop } = useCurrentShop();
   const profileDetails = [LABEL_BY_CATEGORY[shop.category], shop.addressText];
 
-  function describeServiceStep(): string {
-    if (services.length === 0) return 'What customers can book';
-    const service = services.find(({ active }) => active);
-    if (!service) return 'Turn on one of your services';
-    if (!setup.service) return `Choose who performs ${service.name}`;
-    return [
-      service.name,
-      formatDuration(service.durationMin),
-      formatter.formatPrice(service.priceMinor, shop.currency),
-    ].join(' · ');
-  }
-
-  function openServiceStep(): void {
-    if (services.length === 0) {
-      navigation.navigate('ServiceEditor', {});
-    } else {
-      navigation.navigate('Services');
-    }
-  }
-
   return (
     <RowGroup>
       <SetupStepRow
@@ -64,13 +44,7 @@ export function SetupSteps({
         isDone={setup.profile}
         onPress={() => navigation.navigate('ShopProfileEditor')}
       />
-      <SetupStepRow
-        title="First service"
-        subtitle={describeServiceStep()}
-        icon="scissors"
-        isDone={setup.service}
-        onPress={openServiceStep}
-      />
+      <ServiceStep setup={setup} services={services} />
       <SetupStepRow
         title="Opening hours"
         subtitle={
@@ -82,17 +56,7 @@ export function SetupSteps({
         isDone={setup.hours}
         onPress={() => navigation.navigate('Hours')}
       />
-      <SetupStepRow
-        title="Shop photo"
-        subtitle={
-          setup.photo
-            ? formatCount(photos.length, 'photo')
-            : 'The first thing customers see'
-        }
-        icon="camera"
-        isDone={setup.photo}
-        onPress={() => navigation.navigate('Photos')}
-      />
+      <PhotoStep photos={photos} />
     </RowGroup>
   );
 }

@@ -1,0 +1,5 @@
+import { createStyles, spacing } from '@/theme';
+
+export const useStyles = createStyles(() => ({
+  uploads: { paddingBottom: spacing.lg },
+}));
