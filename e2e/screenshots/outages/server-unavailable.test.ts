@@ -69,7 +69,7 @@ test.describe('the app', () => {
   test('a launch with nothing stored', async ({ page, backend }) => {
     await startOutage(page);
     await launchApp(page, await createSeededShop(backend));
-    await captureAppFailure(page, UNAVAILABLE_MESSAGE, 'launch');
+    await captureAppFailure(page, UNAVAILABLE_MESSAGE, 'opening-shop');
   });
 
   test('a launch with stored days', async ({ page, backend }) => {
