@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { createDeployment } from '@dayline/dev/deployment';
 import { stopServerProcess } from '@dayline/dev/server-process';
-import { startTcpProxy } from '@dayline/dev/tcp-proxy';
+import { startTcpProxy } from '@dayline/server/test/tcp-proxy';
 import { afterAll, beforeAll, describe, it, vi } from 'vitest';
 import {
   bookAsNewCustomer,

@@ -1,7 +1,7 @@
 /** The suites wait through timeouts and retry delays, so they run at the same time. */
 import { createDeployment } from '@dayline/dev/deployment';
 import { readSignInCode } from '@dayline/dev/smtp-inbox';
-import { startTcpProxy } from '@dayline/dev/tcp-proxy';
+import { startTcpProxy } from '@dayline/server/test/tcp-proxy';
 import { startGorushStandIn } from '@dayline/server/test/push-gateway';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { bookAsNewCustomer } from './support/customer-bookings';

@@ -3,7 +3,7 @@ import { Agent, request as createRequest } from 'node:http';
 import { SOCKET_PATH } from '@dayline/core';
 import { createDeployment } from '@dayline/dev/deployment';
 import { stopServerProcess } from '@dayline/dev/server-process';
-import { startTcpProxy } from '@dayline/dev/tcp-proxy';
+import { startTcpProxy } from '@dayline/server/test/tcp-proxy';
 import { startGorushStandIn } from '@dayline/server/test/push-gateway';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { WebSocket } from 'ws';

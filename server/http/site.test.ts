@@ -7,11 +7,7 @@ import {
   createPublishedShop,
   getHtml,
 } from '../test/fixtures/public-page';
-import {
-  dependencies,
-  executeSql,
-  startSecondServer,
-} from '../test/test-server';
+import { executeSql, startSecondServer } from '../test/test-server';
 
 const SHOP_PATH = '/book/studio-mia';
 const NOINDEX_TAG = '<meta name="robots" content="noindex" />';
@@ -161,9 +157,9 @@ describe('the HTML of a shop that cannot be read', () => {
   });
 
   it('has status 503 during an outage of PostgreSQL', async () => {
-    const proxy = await startDatabaseProxy(dependencies.settings.databaseUrl);
+    const proxy = await startDatabaseProxy();
     const url = await startSecondServer({ databaseUrl: proxy.url });
-    proxy.startOutage(/find_published_shop/);
+    proxy.resetConnections(/find_published_shop/);
 
     expectUnindexedPage(await getHtml(SHOP_PATH, createClient({ url })), 503);
   });

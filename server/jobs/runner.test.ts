@@ -15,7 +15,7 @@ beforeEach(async () => {
   // graphile-worker prints the error of a query that fails while it stops.
   const trace = vi.spyOn(console, 'trace').mockReturnValue();
   onTestFinished(() => trace.mockRestore());
-  proxy = await startDatabaseProxy(dependencies.settings.databaseUrl);
+  proxy = await startDatabaseProxy();
   connection = await openDatabase(proxy.url, dependencies.logger);
   onTestFinished(() => connection.pool.end());
 });
@@ -52,11 +52,11 @@ describe('after an outage of PostgreSQL', () => {
 
   it('retries an email that failed during it', async () => {
     const [email] = await startEmails(1);
-    proxy.startOutage();
+    proxy.resetConnections();
     email.reject(new Error('SMTP is down'));
     await waitForUnrecordedResult();
 
-    proxy.endOutage();
+    proxy.restore();
     await waitForEmptyQueue();
 
     expect(sendEmail).toHaveBeenCalledTimes(2);
@@ -64,13 +64,13 @@ describe('after an outage of PostgreSQL', () => {
 
   it('does not repeat the emails that were sent during it', async () => {
     const emails = await startEmails(4);
-    proxy.startOutage();
+    proxy.resetConnections();
     for (const email of emails) {
       email.resolve();
       await waitForUnrecordedResult();
     }
 
-    proxy.endOutage();
+    proxy.restore();
     await waitForEmptyQueue();
 
     expect(sendEmail).toHaveBeenCalledTimes(4);
@@ -78,14 +78,14 @@ describe('after an outage of PostgreSQL', () => {
 
   it('runs a job that it locked but never received', async () => {
     await bookToday(await createShop());
-    proxy.startOutage(/skip locked/);
+    proxy.resetConnections(/skip locked/);
     await startWorker({ ...connection, mailer: { sendEmail } });
     await vi.waitUntil(
       async () => (await listJobs())[0].locked_by,
       POLL_OPTIONS,
     );
 
-    proxy.endOutage();
+    proxy.restore();
     await waitForEmptyQueue();
 
     expect(sendEmail).toHaveBeenCalledOnce();
@@ -105,12 +105,13 @@ describe('a LISTEN that fails while the runner stops', () => {
     const handleRejection = vi.fn();
     process.on('unhandledRejection', handleRejection);
     onTestFinished(() => process.off('unhandledRejection', handleRejection));
-    proxy.stallResponses(/LISTEN/);
+    proxy.discardTraffic(/LISTEN/);
     const worker = await startWorker(connection);
     await vi.waitUntil(hasListener, POLL_OPTIONS);
 
     const exit = worker.stop();
-    proxy.dropConnections();
+    proxy.resetConnections();
+    proxy.restore();
     await exit;
 
     // Node reports a rejection after the pending microtasks.

@@ -3,17 +3,12 @@ import { createConversation, sendMessage } from '../test/fixtures/chat';
 import { startDatabaseProxy } from '../test/database-proxy';
 import { POLL_OPTIONS } from '../test/shop-lock';
 import { openSocket, requestUpgrade } from '../test/socket';
-import {
-  dependencies,
-  executeSql,
-  logLines,
-  startSecondServer,
-} from '../test/test-server';
+import { executeSql, logLines, startSecondServer } from '../test/test-server';
 
 /** Starts a second server behind a database proxy, and opens a customer's socket on it. */
 async function startProxiedServer() {
   const conversation = await createConversation();
-  const proxy = await startDatabaseProxy(dependencies.settings.databaseUrl);
+  const proxy = await startDatabaseProxy();
   const url = await startSecondServer({ databaseUrl: proxy.url });
   const socket = await openSocket(conversation.customer, { url });
 
@@ -45,7 +40,7 @@ describe('a server that loses LISTEN', () => {
 
   it('refuses upgrades with 503 while it cannot listen', async () => {
     const { proxy, socket, getUpgradeStatus } = await startProxiedServer();
-    proxy.startOutage(/listen live_events/);
+    proxy.resetConnections(/listen live_events/);
 
     await terminateNewestListener();
     await socket.closeCode;
@@ -56,14 +51,14 @@ describe('a server that loses LISTEN', () => {
   it('delivers events again after a failed attempt to reconnect', async () => {
     const { conversation, proxy, url, getUpgradeStatus } =
       await startProxiedServer();
-    proxy.startOutage(/listen live_events/);
+    proxy.resetConnections(/listen live_events/);
     await terminateNewestListener();
     await vi.waitUntil(
       () => logLines.join().includes('LISTEN failed'),
       POLL_OPTIONS,
     );
 
-    proxy.endOutage();
+    proxy.restore();
     await vi.waitUntil(
       async () => (await getUpgradeStatus()) === 101,
       POLL_OPTIONS,
@@ -78,7 +73,7 @@ describe('a server that loses LISTEN', () => {
 describe('a server that fails to deliver an event', () => {
   it('closes its sockets with 1013', async () => {
     const { conversation, proxy, socket } = await startProxiedServer();
-    proxy.startOutage(/find_message/);
+    proxy.resetConnections(/find_message/);
 
     await sendMessage(conversation.owner, conversation);
 

@@ -8,7 +8,7 @@ import {
 import { createClient, readBody } from '../test/client';
 import { startDatabaseProxy } from '../test/database-proxy';
 import { openSocket } from '../test/socket';
-import { dependencies, logLines, startSecondServer } from '../test/test-server';
+import { logLines, startSecondServer } from '../test/test-server';
 
 describe('a bad frame', () => {
   it.each([
@@ -49,13 +49,13 @@ describe('RATE_LIMIT_PER_MINUTE', () => {
 
 describe('a message whose database connection is lost', () => {
   async function sendDuringOutage(fields) {
-    const proxy = await startDatabaseProxy(dependencies.settings.databaseUrl);
+    const proxy = await startDatabaseProxy();
     const url = await startSecondServer({ databaseUrl: proxy.url });
     const conversation = await createConversation();
     const socket = await openSocket(conversation.customer, { url });
-    proxy.startOutage(/insert into "messages"/);
+    proxy.resetConnections(/insert into "messages"/);
     const error = await sendOnSocket(socket, conversation, fields);
-    proxy.endOutage();
+    proxy.restore();
     return { conversation, socket, error };
   }
 

@@ -4,7 +4,7 @@ import { signIn } from '../test/fixtures/accounts';
 import { readBody } from '../test/client';
 import { startDatabaseProxy } from '../test/database-proxy';
 import { createWebSocket, requestUpgrade } from '../test/socket';
-import { dependencies, logLines, startSecondServer } from '../test/test-server';
+import { logLines, startSecondServer } from '../test/test-server';
 
 describe('an upgrade', () => {
   it.each(['/ws', '/ws?token=', '/ws?token=unknown', '/ws?token=%00%ff'])(
@@ -65,10 +65,10 @@ describe('an upgrade', () => {
   });
 
   it('during a database outage fails with 503 and logs no token', async () => {
-    const proxy = await startDatabaseProxy(dependencies.settings.databaseUrl);
+    const proxy = await startDatabaseProxy();
     const url = await startSecondServer({ databaseUrl: proxy.url });
     const { token } = await signIn();
-    proxy.startOutage();
+    proxy.resetConnections();
 
     const response = await requestUpgrade(`/ws?token=${token}`, { url });
 

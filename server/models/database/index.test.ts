@@ -29,8 +29,8 @@ describe('openDatabase', () => {
   });
 
   it('names DATABASE_URL when it cannot connect', async () => {
-    const proxy = await startDatabaseProxy(dependencies.settings.databaseUrl);
-    proxy.startOutage();
+    const proxy = await startDatabaseProxy();
+    proxy.resetConnections();
 
     await expect(openDatabase(proxy.url, logger)).rejects.toThrow(
       'DATABASE_URL',
@@ -69,15 +69,15 @@ describe('withTransaction', () => {
 describe('a booking whose COMMIT gets no response', () => {
   it('is found by its retry', async () => {
     const shop = await createShop({ capacity: 2 });
-    const proxy = await startDatabaseProxy(dependencies.settings.databaseUrl);
+    const proxy = await startDatabaseProxy();
     const client = createClient({
       url: await startSecondServer({ databaseUrl: proxy.url }),
       token: shop.owner.token,
       basePath: `/shops/${shop.id}`,
     });
-    proxy.startOutage(/\bcommit\b/);
+    proxy.resetConnections(/\bcommit\b/);
     await postBooking(shop, { clientId: 'draft-1' }, client).expect(503);
-    proxy.endOutage();
+    proxy.restore();
 
     const response = await postBooking(shop, { clientId: 'draft-1' }, client);
 
@@ -88,7 +88,7 @@ describe('a booking whose COMMIT gets no response', () => {
 describe('an outage of PostgreSQL', () => {
   async function startServerBehindProxy() {
     const shop = await createEmptyShop();
-    const proxy = await startDatabaseProxy(dependencies.settings.databaseUrl);
+    const proxy = await startDatabaseProxy();
     const url = await startSecondServer({ databaseUrl: proxy.url });
     const client = createClient({ url, token: shop.owner.token });
     const editShop = () => client.patch(`/shops/${shop.id}`, { name: 'Aura' });
@@ -101,7 +101,7 @@ describe('an outage of PostgreSQL', () => {
   ])('%s', (_, pattern) => {
     it('is answered with unavailable', async () => {
       const { proxy, editShop } = await startServerBehindProxy();
-      proxy.startOutage(pattern);
+      proxy.resetConnections(pattern);
 
       const response = await editShop();
 
@@ -111,9 +111,9 @@ describe('an outage of PostgreSQL', () => {
     it('costs the pool no connection', async () => {
       const { proxy, editShop } = await startServerBehindProxy();
       const poolSize = dependencies.pool.options.max;
-      proxy.startOutage(pattern);
+      proxy.resetConnections(pattern);
       await sendInParallel(poolSize, editShop);
-      proxy.endOutage();
+      proxy.restore();
 
       const responses = await sendInParallel(poolSize, editShop);
 

@@ -20,7 +20,7 @@ beforeEach(async () => {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   onTestFinished(() => vi.useRealTimers());
   poolQuery = vi.spyOn(pg.Pool.prototype, 'query');
-  proxy = await startDatabaseProxy(dependencies.settings.databaseUrl);
+  proxy = await startDatabaseProxy();
   ({ pool } = await openDatabase(proxy.url, pino({ enabled: false })));
   onTestFinished(() => pool.end());
   await waitForHeartbeats();
@@ -42,7 +42,7 @@ describe('a PostgreSQL that answers no heartbeat', () => {
 
   beforeEach(async () => {
     await pool.query('select 1');
-    proxy.stallResponses();
+    proxy.discardTraffic();
     const pendingErrors = sendInParallel(pool.options.max * 3, () =>
       pool.query('select 1').catch((error) => error),
     );
@@ -55,7 +55,7 @@ describe('a PostgreSQL that answers no heartbeat', () => {
   });
 
   it('is used again after one answer', async () => {
-    proxy.endOutage();
+    proxy.restore();
     await waitForHeartbeats();
     await runHeartbeats(1);
 
@@ -113,9 +113,9 @@ describe('a statement that waits for a lock', () => {
 
   it("outlasts the loss of the heartbeat's connection", async () => {
     const result = await runDuringStatement(async () => {
-      proxy.startOutage(/select 1/);
+      proxy.resetConnections(/select 1/);
       await runHeartbeats(1);
-      proxy.endOutage();
+      proxy.restore();
       await runHeartbeats(OUTAGE_INTERVAL_COUNT);
     });
 

@@ -3,19 +3,25 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
 const DEFAULT_POSTGRESQL_PORT = 5432;
 
+/**
+ * A fault hits every open and new connection. With a `pattern`, it hits only
+ * one that sends matching data, after the proxy has forwarded that data.
+ */
 export interface TcpProxy {
   /** The target's URL with the proxy's host and port. */
   url: string;
-  /** Resets every open and new connection, as a host does whose service has stopped. */
-  resetConnections(): void;
-  /**
-   * Keeps every open and new connection open but forwards nothing on it, not
-   * even its end, as a network does that loses all packets.
-   */
-  discardTraffic(): void;
+  /** As a host does whose service has stopped. */
+  resetConnections(pattern?: RegExp): void;
+  /** Forwards nothing, not even a connection's end, as a network does that loses all packets. */
+  discardTraffic(pattern?: RegExp): void;
   /** Forwards new connections again. Those that lost traffic stay silent. */
   restore(): void;
   close(): Promise<void>;
+}
+
+interface Fault {
+  applyToSocket(socket: Socket): void;
+  pattern?: RegExp;
 }
 
 /** Starts a proxy on a free loopback port for the service at `targetUrl`. */
@@ -24,7 +30,7 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
   const targetPort = Number(target.port || DEFAULT_POSTGRESQL_PORT);
   const sockets = new Set<Socket>();
   const silentSockets = new WeakSet<Socket>();
-  let handleConnection = forwardConnection;
+  let activeFault: Fault | null = null;
 
   function trackSocket(socket: Socket): Socket {
     sockets.add(socket);
@@ -33,12 +39,27 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
     return socket.setNoDelay().on('close', () => sockets.delete(socket));
   }
 
+  function handleConnection(downstream: Socket): void {
+    if (activeFault && !activeFault.pattern) {
+      activeFault.applyToSocket(downstream);
+    } else {
+      forwardConnection(downstream);
+    }
+  }
+
   function forwardConnection(downstream: Socket): void {
     const upstream = trackSocket(
       connect({ host: target.hostname, port: targetPort, allowHalfOpen: true }),
     );
     forwardTraffic(downstream, upstream);
     forwardTraffic(upstream, downstream);
+    downstream.on('data', (chunk) => {
+      if (activeFault?.pattern?.test(chunk.toString())) {
+        activeFault.applyToSocket(downstream);
+        // `upstream` stays open, so the target reads `chunk`, but its response is lost.
+        upstream.unpipe().resume();
+      }
+    });
   }
 
   function forwardTraffic(source: Socket, destination: Socket): void {
@@ -57,9 +78,10 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
     socket.resetAndDestroy();
   }
 
-  function startFault(applyFault: (socket: Socket) => void): void {
-    handleConnection = applyFault;
-    for (const socket of sockets) applyFault(socket);
+  function startFault(fault: Fault): void {
+    activeFault = fault;
+    if (fault.pattern) return;
+    for (const socket of sockets) fault.applyToSocket(socket);
   }
 
   // By default Node would answer the end of a silent connection with its own.
@@ -72,13 +94,15 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
 
   return {
     url: url.href,
-    resetConnections: () => startFault(resetSocket),
-    discardTraffic: () => startFault(silenceSocket),
+    resetConnections: (pattern) =>
+      startFault({ applyToSocket: resetSocket, pattern }),
+    discardTraffic: (pattern) =>
+      startFault({ applyToSocket: silenceSocket, pattern }),
     restore() {
-      handleConnection = forwardConnection;
+      activeFault = null;
     },
     async close() {
-      startFault((socket) => socket.destroy());
+      startFault({ applyToSocket: (socket) => socket.destroy() });
       await once(server.close(), 'close');
     },
   };
