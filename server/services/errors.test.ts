@@ -1,9 +1,20 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { dependencies } from '../test/test-server';
-import { redactError } from './errors';
+import { redactError, reportError } from './errors';
 
 const SECRET = 'hunter2';
+
+describe('reportError', () => {
+  it('answers a write to a read-only PostgreSQL with unavailable', async () => {
+    const { database, logger } = dependencies;
+    const error = await database
+      .execute('set transaction read only; delete from shops')
+      .catch((error) => error);
+
+    expect(reportError(logger, error, {}).code).toBe('unavailable');
+  });
+});
 
 describe('redactError', () => {
   it("replaces PostgreSQL's message by its code", async () => {

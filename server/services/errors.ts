@@ -1,6 +1,10 @@
 import { ApiError } from '@dayline/core';
 import type { Logger } from 'pino';
-import { isConnectionError, unwrapQueryError } from '../models/database/errors';
+import {
+  isConnectionError,
+  isReadOnlyError,
+  unwrapQueryError,
+} from '../models/database/errors';
 
 /** Any other type can quote a value: PostgreSQL's errors, JSON.parse's SyntaxError, a TypeError. */
 const LOGGABLE_ERROR_NAMES = ['Error', 'ApiError'];
@@ -67,7 +71,11 @@ function listFrames({ stack = '', message }: Error): string[] {
 
 function toApiError(error: Error): ApiError {
   if (error instanceof ApiError) return error;
-  return isConnectionError(error)
-    ? new ApiError('unavailable', 'PostgreSQL is unreachable')
-    : new ApiError('internal_error', 'Unexpected server error');
+  if (isConnectionError(error)) {
+    return new ApiError('unavailable', 'PostgreSQL is unreachable');
+  }
+  if (isReadOnlyError(error)) {
+    return new ApiError('unavailable', 'PostgreSQL is read-only');
+  }
+  return new ApiError('internal_error', 'Unexpected server error');
 }

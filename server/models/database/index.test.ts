@@ -39,6 +39,15 @@ describe('openDatabase', () => {
 });
 
 describe('withTransaction', () => {
+  async function openPool() {
+    const { pool } = await openDatabase(
+      dependencies.settings.databaseUrl,
+      logger,
+    );
+    onTestFinished(() => pool.end());
+    return pool;
+  }
+
   it('rejects if its work catches a failed statement, which aborts the transaction', async () => {
     const transaction = withTransaction(dependencies.pool, (database) =>
       database.execute('select 1 / 0').catch(() => undefined),
@@ -48,11 +57,7 @@ describe('withTransaction', () => {
   });
 
   it('closes a connection whose ROLLBACK fails', async () => {
-    const { pool } = await openDatabase(
-      dependencies.settings.databaseUrl,
-      logger,
-    );
-    onTestFinished(() => pool.end());
+    const pool = await openPool();
     const acquisition = once(pool, 'acquire');
 
     const transaction = withTransaction(pool, async () => {
@@ -63,6 +68,18 @@ describe('withTransaction', () => {
 
     await expect(transaction).rejects.toThrow('Refused');
     expect(pool.totalCount).toBe(0);
+  });
+
+  it('closes a read-only connection, so that the next one reaches the new primary', async () => {
+    const pool = await openPool();
+    await pool.query('set default_transaction_read_only = on');
+    const deleteShops = () =>
+      withTransaction(pool, (database) =>
+        database.execute('delete from shops'),
+      );
+    await expect(deleteShops()).rejects.toThrow();
+
+    await expect(deleteShops()).resolves.toMatchObject({ command: 'DELETE' });
   });
 });
 

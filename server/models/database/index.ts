@@ -5,7 +5,7 @@ import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { MIGRATIONS_DIRECTORY } from '../../migrations-directory';
-import { unwrapQueryError } from './errors';
+import { isReadOnlyError, unwrapQueryError } from './errors';
 import { startDatabaseMonitor, type DatabaseMonitor } from './monitor';
 import { requireKnownSchema } from '../schema-version';
 
@@ -131,8 +131,10 @@ export async function withTransaction<Result>(
     client.release();
     return result;
   } catch (error) {
+    // After a failover, only a new connection reaches the new primary.
+    const shouldClose = isReadOnlyError(error);
     await client.query('rollback').then(
-      () => client.release(),
+      () => client.release(shouldClose),
       (rollbackError: Error) => client.release(rollbackError),
     );
     throw error;
