@@ -3,9 +3,9 @@ import { describe, expect, it } from 'vitest';
 import { takesClientId } from '../http/route';
 import { signIn } from '../test/fixtures/accounts';
 import { countStatuses, sendInParallel } from '../test/client';
+import { getRouteName } from '../test/route-name';
 import {
   createSamples,
-  getRouteName,
   getSampleInput,
   isShopRoute,
   loadSamples,

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { loadSamples, getRouteName, sendSample } from '../test/route-samples';
+import { getRouteName } from '../test/route-name';
+import { loadSamples, sendSample } from '../test/route-samples';
 import { addMember, createEmptyShop } from '../test/fixtures/shops';
 import { routes } from '.';
 

@@ -11,7 +11,8 @@ import {
 } from '../test/fixtures/public-page';
 import { postReassignment } from '../test/fixtures/reassignments';
 import { createReview } from '../test/fixtures/reviews';
-import { createSamples, getRouteName, sendSample } from '../test/route-samples';
+import { getRouteName } from '../test/route-name';
+import { createSamples, sendSample } from '../test/route-samples';
 import { createTimeBlock, setDateHours } from '../test/fixtures/schedules';
 import {
   addMember,

@@ -3,9 +3,9 @@ import { routes } from '../routes';
 import { createBooking } from '../test/fixtures/bookings';
 import { readIds } from '../test/client';
 import { postPhoto } from '../test/fixtures/photos';
+import { getRouteName } from '../test/route-name';
 import {
   createSamples,
-  getRouteName,
   getSampleInput,
   sendSample,
 } from '../test/route-samples';

@@ -27,6 +27,7 @@ import {
   SERVICE_FIELDS,
   SHOP_PROFILE,
 } from './fixtures/shops';
+import { getRouteName } from './route-name';
 import { createSnapshot, restoreSnapshot } from './snapshot';
 import { createInvite } from './fixtures/team';
 import { dependencies, executeSql } from './test-server';
@@ -42,10 +43,6 @@ const IMPORT_FILE = Buffer.from(
 
 /** By the server's `dependencies`, since each test file has its own server. */
 const savedSamples = new WeakMap();
-
-export function getRouteName({ method, path }) {
-  return `${method.toUpperCase()} ${path}`;
-}
 
 /** Returns the rows of an `it.each` whose `%s` is the route's name. */
 export function toRouteCases(routes) {

@@ -1,9 +1,9 @@
 /** An endpoint is one shape of input: the body or the query of a route, or a socket frame. */
 import { ApiError, clientFrameSchema } from '@dayline/core';
 import { routes } from '../../routes';
+import { getRouteName } from '../route-name';
 import {
   loadSamples,
-  getRouteName,
   getSampleInput,
   listUnionSamples,
   sendSample,

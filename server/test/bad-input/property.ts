@@ -1,7 +1,8 @@
 import { crc32 } from 'node:zlib';
 import fc from 'fast-check';
 import { expect } from 'vitest';
-import { loadSamples, getRouteName } from '../route-samples';
+import { getRouteName } from '../route-name';
+import { loadSamples } from '../route-samples';
 import { expectNoChange } from '../stored-state';
 
 const SEED = Number(process.env.PROPERTY_SEED ?? 20270108);
