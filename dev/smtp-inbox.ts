@@ -55,6 +55,7 @@ export async function startSmtpInbox(
 
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
+  // The address is a string only for a Unix socket.
   const { port } = listener.address() as AddressInfo;
   return {
     url: `smtp://127.0.0.1:${port}`,

@@ -22,6 +22,7 @@ export async function buildSite(outputDirectory: string): Promise<void> {
 
 /** Resolves after the first build, and builds again whenever a source file changes. */
 export async function watchSite(outputDirectory: string): Promise<void> {
+  // With the `watch` option, `build` returns a watcher instead of the output.
   const watcher = (await build(
     createConfig(outputDirectory, {}),
   )) as Rolldown.RolldownWatcher;

@@ -22,6 +22,7 @@ import {
 } from './support/requests';
 import { createApi, createPublishedShop, toStartAt } from './support/shop';
 
+/** The size of the fault, not a wait for a result: it outlasts the job heartbeats' timeout. */
 const OUTAGE_DURATION_MS = 10_000;
 const WRITE_COUNT = 20;
 const READ_COUNT = 200;

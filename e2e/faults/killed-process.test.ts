@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
 import { NetworkError } from '@dayline/api-client';
 import { createDeployment } from '@dayline/dev/deployment';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
@@ -21,7 +20,6 @@ import { createApi, createPublishedShop, OWNER_EMAIL } from './support/shop';
 const CUSTOMER_COUNT = 4;
 const BOOKING_COUNT_AT_KILL = 12;
 const MESSAGE_TEXTS = ['Hello', 'Is there parking?', 'Thanks'];
-const RETRY_DELAY_MS = 200;
 
 describe.concurrent(
   'SIGKILL and a restart while customers book and chat',
@@ -39,14 +37,14 @@ describe.concurrent(
       return { email, api: createApi(server, token), ...liveClient };
     }
 
-    async function bookUntilAnswered({ api }, request) {
-      try {
-        return await api.createCustomerBooking(shop, request);
-      } catch (error) {
-        if (!(error instanceof NetworkError)) throw error;
-        await setTimeout(RETRY_DELAY_MS);
-        return bookUntilAnswered({ api }, request);
-      }
+    function bookUntilAnswered({ api }, request) {
+      return vi.waitUntil(
+        () =>
+          api.createCustomerBooking(shop, request).catch((error) => {
+            if (!(error instanceof NetworkError)) throw error;
+          }),
+        WAIT_OPTIONS,
+      );
     }
 
     function getThread({ customer, conversationId }) {

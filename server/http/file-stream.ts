@@ -11,10 +11,17 @@ export async function sendFileStream(
     await pipeline(chunks, response.attachment(fileName), { end: false });
     response.end();
   } catch (error) {
-    const { code } = error as NodeJS.ErrnoException;
-    if (code === 'ERR_STREAM_PREMATURE_CLOSE') return;
+    if (isClientDisconnect(error)) return;
     // In HTTP/1.0, which some proxies use, a normal close means that the body is complete.
     response.socket?.resetAndDestroy();
     throw error;
   }
+}
+
+function isClientDisconnect(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    'code' in error &&
+    error.code === 'ERR_STREAM_PREMATURE_CLOSE'
+  );
 }

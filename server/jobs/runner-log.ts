@@ -13,6 +13,7 @@ const LOG_LEVELS = {
 
 export function createRunnerLogger(logger: Logger): RunnerLogger {
   return new RunnerLogger(() => (level, message, meta) => {
+    // `meta` is untyped. That of a failed job has the job and its error.
     if (meta?.failure) logJobFailure(logger, meta.job as Job, meta.error);
     else logger[LOG_LEVELS[level]]({ reason: message }, 'job runner');
   });

@@ -21,6 +21,7 @@ export function definePreparedQuery<Query>(
 export function createPlaceholders<Name extends string>(
   columnNames: Name[],
 ): Record<Name, Placeholder> {
+  // `Object.fromEntries` widens the keys to `string`.
   return Object.fromEntries(
     columnNames.map((name) => [name, sql.placeholder<string>(name)]),
   ) as Record<Name, Placeholder>;

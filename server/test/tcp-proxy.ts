@@ -89,8 +89,10 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
     handleConnection(trackSocket(socket)),
   );
   await once(server.listen(0, '127.0.0.1'), 'listening');
+  // The address is a string only for a Unix socket.
+  const { port } = server.address() as AddressInfo;
   const url = new URL(targetUrl);
-  url.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
+  url.host = `127.0.0.1:${port}`;
 
   return {
     url: url.href,

@@ -3,12 +3,23 @@ import {
   ChatClient,
   LiveConnection,
   type ConnectionEvent,
-  type SocketFactory,
 } from '@dayline/api-client';
 import type { ChatSide } from '@dayline/core';
 import type { ServerProcess } from '@dayline/dev/server-process';
+import { vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { createApi } from './shop';
+
+/** As in a browser, an error needs no listener, and `close` follows it. */
+class BrowserWebSocket extends WebSocket {
+  constructor(url: string) {
+    super(url);
+    this.on('error', () => undefined);
+  }
+}
+
+// `LiveConnection` uses the global class, which Node 20 lacks.
+vi.stubGlobal('WebSocket', BrowserWebSocket);
 
 export interface LiveClient {
   /** It reconnects until `disconnect`, which the caller must call. */
@@ -24,7 +35,7 @@ export async function connectLiveClient(
   token: string,
   side: ChatSide,
 ): Promise<LiveClient> {
-  const connection = new LiveConnection(server.url, createSocket);
+  const connection = new LiveConnection(server.url);
   const chat = new ChatClient({
     api: createApi(server, token),
     connection,
@@ -40,11 +51,4 @@ export async function connectLiveClient(
     connection.connect(token);
   });
   return { connection, chat, events };
-}
-
-function createSocket(url: string): ReturnType<SocketFactory> {
-  // Every error is followed by `close`.
-  const socket = new WebSocket(url).on('error', () => undefined);
-  // ws implements the browser's interface, but declares event types of its own.
-  return socket as unknown as ReturnType<SocketFactory>;
 }

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
-import { json } from 'node:stream/consumers';
+import { text } from 'node:stream/consumers';
 import type { ErrorResponse } from '@dayline/core';
 import type { Deployment } from '@dayline/dev/deployment';
 import type { ServerProcess } from '@dayline/dev/server-process';
@@ -36,7 +36,7 @@ export async function sendRequest(
     response.resume();
     return '204';
   }
-  const { code } = (await json(response)) as Partial<ErrorResponse>;
+  const { code }: Partial<ErrorResponse> = JSON.parse(await text(response));
   return code ? `${response.statusCode} ${code}` : String(response.statusCode);
 }
 

@@ -1,5 +1,5 @@
 import {
-  ApiError,
+  createFieldError,
   type CustomerProfileDetail,
   type MergeCustomerProfilesRequest,
 } from '@dayline/core';
@@ -34,10 +34,10 @@ async function recordMerge(
   const profile = await requireCustomerProfile(context, profileId);
   const duplicate = await requireCustomerProfile(context, duplicateId);
   if (duplicate.id === profile.id) {
-    const message = `duplicateId "${duplicateId}": must differ from the id in the path`;
-    throw new ApiError('invalid_request', message, {
-      fieldErrors: { duplicateId: [message] },
-    });
+    throw createFieldError(
+      'duplicateId',
+      `duplicateId "${duplicateId}": must differ from the id in the path`,
+    );
   }
 
   const bookings = await mergeProfileLinks(

@@ -49,6 +49,7 @@ function createTask<Payload>(
 ): Task {
   return async (payload, { job }) => {
     const context = { ...dependencies, jobHash: hashJob(job) };
+    // The queue returns it untyped, but only `insertJobs` writes it.
     await runJob(context, payload as Payload).catch((error: Error) => {
       throw redactError(error);
     });

@@ -1,7 +1,11 @@
 /**
- * The child process of xlsx.ts, in JavaScript so that Node runs it unbuilt.
- * Reads a workbook from stdin and writes JSON to stdout: each `Sheet`, or a
- * `FileProblem`. Its argument is the number of rows that a sheet may have.
+ * The child process of xlsx.ts. Reads a workbook from stdin and writes JSON to
+ * stdout: each `Sheet`, or a `FileProblem`. Its argument is the number of rows
+ * that a sheet may have.
+ *
+ * It is JavaScript because tests and `npm run dev` start it unbuilt, and Node 20
+ * runs no TypeScript without a loader, which production does not install.
+ * `tsc` checks its JSDoc types as strictly as the other files' (`checkJs`).
  */
 import process from 'node:process';
 import { buffer } from 'node:stream/consumers';
