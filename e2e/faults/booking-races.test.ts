@@ -1,7 +1,7 @@
+import { insertAccount } from '@dayline/dev/accounts';
 import { createDeployment } from '@dayline/dev/deployment';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createBookingRequest } from './support/customer-bookings';
-import { createCustomers } from './support/customers';
 import { waitForDueJobs } from './support/notifications';
 import {
   blockBookingWrites,
@@ -66,7 +66,11 @@ describe('500 simultaneous requests of the team and of customers for one start',
   let customers;
 
   beforeAll(async () => {
-    customers = await createCustomers(deployment, REQUEST_COUNT);
+    customers = await Promise.all(
+      Array.from({ length: REQUEST_COUNT }, () =>
+        insertAccount(deployment.database),
+      ),
+    );
   });
 
   /** Each process gets the team's route and the customers' in turn. */
@@ -234,7 +238,7 @@ describe('a request that the owner confirms while a manager declines it', () => 
   let winningStatus;
 
   async function createManagerToken() {
-    const [{ token }] = await createCustomers(deployment, 1);
+    const { token } = await insertAccount(deployment.database);
     const { code } = await ownerApi.createInvite(shop.id, { role: 'manager' });
     await createApi(servers[0], token).redeemInvite({ code });
     return token;
@@ -243,7 +247,7 @@ describe('a request that the owner confirms while a manager declines it', () => 
   beforeAll(async () => {
     const managerToken = await createManagerToken();
     await ownerApi.updateBookingSettings(shop.id, { confirmMode: 'manual' });
-    [customer] = await createCustomers(deployment, 1);
+    customer = await insertAccount(deployment.database);
     const customerApi = createApi(servers[0], customer.token);
     const { id } = await customerApi.createCustomerBooking(
       shop,

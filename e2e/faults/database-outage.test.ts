@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import { insertAccount } from '@dayline/dev/accounts';
 import { createDeployment } from '@dayline/dev/deployment';
 import { stopServerProcess } from '@dayline/dev/server-process';
 import { startTcpProxy } from '@dayline/server/test/tcp-proxy';
@@ -7,7 +8,6 @@ import {
   bookAsNewCustomer,
   createBookingRequest,
 } from './support/customer-bookings';
-import { createCustomers } from './support/customers';
 import { connectLiveClient } from './support/live-client';
 import {
   listRecipients,
@@ -66,7 +66,7 @@ describe.concurrent.each([
   }
 
   async function openConversation() {
-    const [{ token }] = await createCustomers(deployment, 1);
+    const { token } = await insertAccount(deployment.database);
     customerApi = createApi(server, token);
     booking = await customerApi.createCustomerBooking(
       shop,

@@ -1,11 +1,11 @@
 import { NetworkError } from '@dayline/api-client';
+import { insertAccount } from '@dayline/dev/accounts';
 import { createDeployment } from '@dayline/dev/deployment';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import {
   bookAsNewCustomer,
   createBookingRequest,
 } from './support/customer-bookings';
-import { createCustomers } from './support/customers';
 import { connectLiveClient } from './support/live-client';
 import {
   listNotifications,
@@ -32,7 +32,8 @@ describe.concurrent(
     let server;
     let shop;
 
-    async function connectCustomer({ email, token }) {
+    async function connectNewCustomer() {
+      const { email, token } = await insertAccount(deployment.database);
       const liveClient = await connectLiveClient(server, token, 'customer');
       return { email, api: createApi(server, token), ...liveClient };
     }
@@ -117,11 +118,8 @@ describe.concurrent(
         server,
         { capacity: CUSTOMER_COUNT },
       );
-      for (const customer of await createCustomers(
-        deployment,
-        CUSTOMER_COUNT,
-      )) {
-        customers.push(await connectCustomer(customer));
+      while (customers.length < CUSTOMER_COUNT) {
+        customers.push(await connectNewCustomer());
       }
       await runLoad([0]);
       await waitForNotifications(stalledInbox, 1);
