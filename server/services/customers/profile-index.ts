@@ -118,12 +118,14 @@ export class ProfileIndex {
     return true;
   }
 
-  /** Writes the profiles that were added or filled since the previous call. */
+  /** Writes the profiles that were added or filled since the previous call. A change during the write is left for the next. */
   async saveChanges(database: Database, shopId: string): Promise<void> {
-    await updateProfiles(database, shopId, [...this.changedProfiles]);
-    await insertProfiles(database, shopId, [...this.newProfileById.values()]);
+    const changedProfiles = [...this.changedProfiles];
+    const newProfiles = [...this.newProfileById.values()];
     this.changedProfiles.clear();
     this.newProfileById.clear();
+    await updateProfiles(database, shopId, changedProfiles);
+    await insertProfiles(database, shopId, newProfiles);
   }
 
   private isEmailTaken(email: string, profile: IndexedProfile): boolean {

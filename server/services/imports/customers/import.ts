@@ -11,12 +11,17 @@ import {
 import type { ShopContext } from '../../context';
 import { loadProfileIndex } from '../../customers/profile-index';
 import { withShopLock } from '../../shop-lock';
-import { PREVIEW_ROW_COUNT, readRows, type MappedRows } from '../rows';
+import {
+  PREVIEW_ROW_COUNT,
+  readRows,
+  type ImportRow,
+  type MappedRows,
+} from '../rows';
 import { readTable, type ImportTable } from '../table';
 import { applyEntries, sumOutcomes, type ImportOutcome } from './apply';
 import { readCustomerEntry, type CustomerEntry } from './entry';
 
-/** PostgreSQL writes the profiles of one chunk while the next is read. */
+/** PostgreSQL writes the profiles of one chunk while the next is read and matched. */
 export const CHUNK_ROW_COUNT = 10_000;
 
 type RowsResult = Omit<CustomerImportResult, keyof ImportTable['layout']>;
@@ -60,20 +65,25 @@ async function importRows(
 
   const chunks: MappedRows<CustomerEntry>[] = [];
   const outcomes: ImportOutcome[] = [];
+
+  async function matchEntries(entries: CustomerEntry[]): Promise<void> {
+    outcomes.push(await applyEntries(index, entries, options));
+  }
+
+  async function matchChunk(rows: ImportRow[]): Promise<void> {
+    const chunk = await readRows({ ...table, rows }, (row) =>
+      readCustomerEntry(row, shop.countryCode),
+    );
+    chunks.push(chunk);
+    await matchEntries(chunk.entries.filter((entry) => !isDeferred(entry)));
+  }
+
   for (let start = 0; start < table.rows.length; start += CHUNK_ROW_COUNT) {
     const rows = table.rows.slice(start, start + CHUNK_ROW_COUNT);
-    const chunk = await waitForBoth(
-      saveChanges(),
-      readRows({ ...table, rows }, (row) =>
-        readCustomerEntry(row, shop.countryCode),
-      ),
-    );
-    const readyEntries = chunk.entries.filter((entry) => !isDeferred(entry));
-    outcomes.push(await applyEntries(index, readyEntries, options));
-    chunks.push(chunk);
+    await waitForBoth(saveChanges(), matchChunk(rows));
   }
   const entries = chunks.flatMap((chunk) => chunk.entries);
-  outcomes.push(await applyEntries(index, entries.filter(isDeferred), options));
+  await waitForBoth(saveChanges(), matchEntries(entries.filter(isDeferred)));
   await saveChanges();
 
   return {
@@ -84,13 +94,12 @@ async function importRows(
 }
 
 /** Unlike `Promise.all`, it never rejects while `write` could still send a statement after the rollback. */
-async function waitForBoth<Result>(
+async function waitForBoth(
   write: Promise<void>,
-  read: Promise<Result>,
-): Promise<Result> {
-  await Promise.allSettled([write, read]);
-  await write;
-  return read;
+  match: Promise<void>,
+): Promise<void> {
+  await Promise.allSettled([write, match]);
+  await Promise.all([write, match]);
 }
 
 function toPreviewRow(entry: CustomerEntry): RowsResult['previewRows'][number] {
