@@ -1,4 +1,4 @@
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, spacing } from '@/theme';
 
 export const useStyles = createStyles((colors) => ({
   card: { gap: spacing.md },
@@ -15,17 +15,6 @@ export const useStyles = createStyles((colors) => ({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.md,
-  },
-  track: {
-    height: 8,
-    overflow: 'hidden',
-    borderRadius: radius.full,
-    backgroundColor: colors.border,
-  },
-  progress: {
-    flex: 1,
-    borderRadius: radius.full,
-    backgroundColor: colors.accent,
   },
   actions: {
     flexDirection: 'row',

@@ -6,6 +6,7 @@ import { Button } from '@/components/controls/button';
 import { Icon } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
 import { TimezoneNote } from '@/components/display/timezone-note';
+import { ProgressBar } from '@/components/feedback/progress-bar';
 import { Card } from '@/components/layout/card';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
@@ -37,7 +38,6 @@ export function ClassCard({ scheduledClass }: ClassProps): ReactNode {
   );
   const freeCount = seats.capacity - seats.bookedCount;
   const availability = freeCount > 0 ? formatSeatsLeft(freeCount) : 'Full';
-  const bookedPercent = (100 * seats.bookedCount) / seats.capacity;
 
   return (
     <Card style={styles.card}>
@@ -63,9 +63,7 @@ export function ClassCard({ scheduledClass }: ClassProps): ReactNode {
             {scheduledClass.timeBlock ? 'Blocked' : availability}
           </Text>
         </View>
-        <View style={styles.track}>
-          <View style={[styles.progress, { width: `${bookedPercent}%` }]} />
-        </View>
+        <ProgressBar fraction={seats.bookedCount / seats.capacity} />
       </View>
       <View style={styles.actions}>
         <Button

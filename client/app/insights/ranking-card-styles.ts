@@ -1,5 +1,5 @@
 import type { ViewStyle } from 'react-native';
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, spacing } from '@/theme';
 
 const WRAPPING_LINE: ViewStyle = {
   flexDirection: 'row',
@@ -8,7 +8,7 @@ const WRAPPING_LINE: ViewStyle = {
   columnGap: spacing.sm,
 };
 
-export const useStyles = createStyles((colors) => ({
+export const useStyles = createStyles(() => ({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', gap: spacing.md },
   content: { flex: 1, gap: 6 },
@@ -20,7 +20,5 @@ export const useStyles = createStyles((colors) => ({
     justifyContent: 'space-between',
     maxWidth: '100%',
   },
-  track: { borderRadius: radius.full, backgroundColor: colors.fill },
-  bar: { height: 6, borderRadius: radius.full, backgroundColor: colors.accent },
   toggle: { marginTop: -spacing.sm, marginBottom: -spacing.md },
 }));

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { Text } from '@/components/display/text';
+import { ProgressBar } from '@/components/feedback/progress-bar';
 import { Card } from '@/components/layout/card';
 import { useStyles } from './ranking-card-styles';
 import { useDescribeRevenue } from './use-describe-revenue';
@@ -75,7 +76,6 @@ function RankingRow({
     item.name,
     item,
   );
-  const percentage = (100 * item.revenueMinor) / maxRevenueMinor;
   return (
     <View accessible aria-label={accessibilityLabel} style={styles.row}>
       {leading}
@@ -98,9 +98,7 @@ function RankingRow({
             </Text>
           </View>
         </View>
-        <View style={styles.track}>
-          <View style={[styles.bar, { width: `${percentage}%` }]} />
-        </View>
+        <ProgressBar fraction={item.revenueMinor / maxRevenueMinor} />
       </View>
     </View>
   );

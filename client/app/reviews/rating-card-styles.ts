@@ -1,4 +1,4 @@
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, spacing } from '@/theme';
 
 /** With less room than this, the bars move under the average. */
 const MIN_DISTRIBUTION_WIDTH = 150;
@@ -16,14 +16,7 @@ export const useStyles = createStyles((colors) => ({
   average: { alignItems: 'center', gap: 6, paddingHorizontal: spacing.xs },
   distribution: { flexGrow: 1, flexBasis: MIN_DISTRIBUTION_WIDTH, gap: 3 },
   barRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  track: {
-    flex: 1,
-    height: 8,
-    borderRadius: radius.full,
-    backgroundColor: colors.fill,
-    overflow: 'hidden',
-  },
-  bar: { flex: 1, borderRadius: radius.full, backgroundColor: colors.star },
+  bar: { flex: 1 },
   notes: {
     gap: 6,
     paddingTop: spacing.md,

@@ -4,8 +4,10 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/display/icon';
 import { RatingStars } from '@/components/display/rating-stars';
 import { Text } from '@/components/display/text';
+import { ProgressBar } from '@/components/feedback/progress-bar';
 import { Card } from '@/components/layout/card';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useColors } from '@/theme';
 import { useStyles } from './rating-card-styles';
 
 /** As wide as a tabular digit. Counts padded with it leave every bar the same room. */
@@ -70,33 +72,33 @@ function Note({ icon, children }: NoteProps): ReactNode {
 
 function Distribution({ summary }: { summary: ReviewSummary }): ReactNode {
   const styles = useStyles();
+  const colors = useColors();
   const digitCount = Math.max(
     ...summary.distribution.map(({ count }) => String(count).length),
   );
   return (
     <View style={styles.distribution}>
-      {summary.distribution.map(({ rating, count }) => {
-        const percentage = count === 0 ? 0 : (100 * count) / summary.count;
-        return (
-          <View
-            key={rating}
-            accessible
-            role="img"
-            aria-label={`${formatCount(rating, 'star')}: ${formatCount(count, 'review')}`}
-            style={styles.barRow}
-          >
-            <Text variant="caption" weight="semibold" isTabular isDense>
-              {rating}
-            </Text>
-            <View style={styles.track}>
-              <View style={[styles.bar, { width: `${percentage}%` }]} />
-            </View>
-            <Text variant="caption" isTabular isDense>
-              {String(count).padStart(digitCount, FIGURE_SPACE)}
-            </Text>
-          </View>
-        );
-      })}
+      {summary.distribution.map(({ rating, count }) => (
+        <View
+          key={rating}
+          accessible
+          role="img"
+          aria-label={`${formatCount(rating, 'star')}: ${formatCount(count, 'review')}`}
+          style={styles.barRow}
+        >
+          <Text variant="caption" weight="semibold" isTabular isDense>
+            {rating}
+          </Text>
+          <ProgressBar
+            fraction={count === 0 ? 0 : count / summary.count}
+            color={colors.star}
+            style={styles.bar}
+          />
+          <Text variant="caption" isTabular isDense>
+            {String(count).padStart(digitCount, FIGURE_SPACE)}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }

@@ -1,6 +1,6 @@
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, spacing } from '@/theme';
 
-export const useStyles = createStyles((colors) => ({
+export const useStyles = createStyles(() => ({
   status: {
     justifyContent: 'center',
     gap: spacing.sm,
@@ -9,14 +9,4 @@ export const useStyles = createStyles((colors) => ({
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flex: 1 },
-  track: {
-    height: 6,
-    borderRadius: radius.full,
-    backgroundColor: colors.border,
-  },
-  bar: {
-    height: '100%',
-    borderRadius: radius.full,
-    backgroundColor: colors.accent,
-  },
 }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Text } from '@/components/display/text';
+import { ProgressBar } from '@/components/feedback/progress-bar';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useColors } from '@/theme';
 import { useStyles } from './upload-status-styles';
@@ -37,7 +38,6 @@ export function UploadStatus({
       </View>
     );
   }
-  const percentage = Math.round(progress * 100);
   return (
     <View
       accessible
@@ -45,7 +45,7 @@ export function UploadStatus({
       aria-label="Uploading"
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={percentage}
+      aria-valuenow={Math.round(progress * 100)}
       style={styles.status}
     >
       <View style={styles.line}>
@@ -56,9 +56,7 @@ export function UploadStatus({
           {formatter.formatPercent(progress)}
         </Text>
       </View>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${percentage}%` }]} />
-      </View>
+      <ProgressBar fraction={progress} />
     </View>
   );
 }
