@@ -94,7 +94,7 @@ describe('the target', () => {
   async function uploadTo(kindLabel, targetName) {
     await pressControl(kindLabel, 'radio');
     await pressControl('Upload');
-    await pressControl(targetName);
+    if (targetName) await pressControl(targetName);
     await pressMenuAction('Choose from library');
     await screen.findByText('1 of 30');
   }
@@ -113,6 +113,7 @@ describe('the target', () => {
 
   it('may be nobody for a work photo', async () => {
     const shop = createOpenShop();
+    shop.addStaffMember({ displayName: 'Theo' });
     await openPhotos(shop);
 
     await uploadTo('Work', /The whole team/);
@@ -120,10 +121,19 @@ describe('the target', () => {
     expect(shop.photos).toMatchObject([{ kind: 'work', targetId: null }]);
   });
 
+  it('is not asked for in a shop of one person', async () => {
+    const shop = createOpenShop();
+    await openPhotos(shop);
+
+    await uploadTo('Work');
+
+    expect(shop.photos).toMatchObject([{ targetId: shop.staff[0].id }]);
+  });
+
   it('gets their first staff photo as the profile photo', async () => {
     await openPhotos(createOpenShop());
 
-    await uploadTo('Staff', /Maya/);
+    await uploadTo('Staff');
 
     expect(await screen.findByText('Profile photo')).toBeOnTheScreen();
   });

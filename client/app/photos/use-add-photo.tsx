@@ -12,6 +12,7 @@ import { useSheet } from '@/hooks/use-sheet';
 import type { LocalPhoto } from '@/services/dependencies';
 import { TargetSheet } from './upload/target-sheet';
 import { isPending, type Upload } from './upload/upload-store';
+import { useTargetOptions } from './upload/use-target-options';
 import { useUploadQueue } from './upload/use-upload-queue';
 import { usePhotoPicker } from './use-photo-picker';
 
@@ -44,6 +45,7 @@ export function useAddPhoto(target: PhotoTarget): AddPhotoFlow {
   const { data: photosOfKind = [] } = usePhotos(kind);
   const { uploads, enqueuePhotos, retryUploads, discardUpload } =
     useUploadQueue();
+  const targetOptions = useTargetOptions(kind);
   const pickerTargetRef = useRef(target);
 
   const pendingUploads = uploads.filter(isPending);
@@ -74,6 +76,8 @@ export function useAddPhoto(target: PhotoTarget): AddPhotoFlow {
   function startUpload(): void {
     if (kind === 'shop' || target.targetId) {
       pickPhotos(target.targetId);
+    } else if (targetOptions.length === 1) {
+      pickPhotos(targetOptions[0]?.targetId ?? undefined);
     } else {
       openSheet(<TargetSheet kind={kind} onSelect={pickPhotos} />);
     }

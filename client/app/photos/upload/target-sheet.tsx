@@ -1,14 +1,11 @@
 import { formatCount, type PhotoKind } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '@/components/display/avatar';
-import { IconCircle } from '@/components/display/icon-circle';
 import { Row } from '@/components/layout/row';
 import { Sheet } from '@/components/sheets/sheet';
 import { usePhotos } from '@/hooks/data/photos';
-import { useServices } from '@/hooks/data/services';
-import { useStaff } from '@/hooks/data/staff';
 import { useSheet } from '@/hooks/use-sheet';
+import { useTargetOptions } from './use-target-options';
 
 type TargetedKind = Exclude<PhotoKind, 'shop'>;
 
@@ -17,12 +14,6 @@ const TITLE_BY_KIND: Record<TargetedKind, string> = {
   staff: "Who's in the photo?",
   work: 'Whose work is it?',
 };
-
-interface TargetOption {
-  targetId: string | null;
-  name: string;
-  icon: ReactNode;
-}
 
 interface TargetSheetProps {
   kind: TargetedKind;
@@ -59,27 +50,4 @@ export function TargetSheet({ kind, onSelect }: TargetSheetProps): ReactNode {
       </View>
     </Sheet>
   );
-}
-
-function useTargetOptions(kind: TargetedKind): TargetOption[] {
-  const { data: services = [] } = useServices();
-  const { data: staff = [] } = useStaff();
-  if (kind === 'service') {
-    return services.map(({ id, name }) => ({
-      targetId: id,
-      name,
-      icon: <IconCircle icon="scissors" tone="primary" size={40} />,
-    }));
-  }
-  const staffOptions = staff.map(({ id, displayName, photoId }) => ({
-    targetId: id,
-    name: displayName,
-    icon: <Avatar name={displayName} photoId={photoId} />,
-  }));
-  const teamOption = {
-    targetId: null,
-    name: 'The whole team',
-    icon: <IconCircle icon="users" tone="primary" size={40} />,
-  };
-  return kind === 'work' ? [teamOption, ...staffOptions] : staffOptions;
 }
