@@ -13,7 +13,9 @@ export function IconLine({ icon, children }: IconLineProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.line}>
-      <Icon name={icon} size={16} />
+      <View style={styles.icon}>
+        <Icon name={icon} size={16} />
+      </View>
       <Text variant="detail" style={styles.text}>
         {children}
       </Text>

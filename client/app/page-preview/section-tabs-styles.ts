@@ -8,7 +8,7 @@ export const useStyles = createStyles((colors) => ({
     flexGrow: 1,
     flexDirection: 'row',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    gap: spacing.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },

@@ -39,6 +39,7 @@ export function SectionTabs({
                 style={[styles.tab, isSelected && styles.selectedTab]}
               >
                 <Text
+                  variant="label"
                   weight="medium"
                   color={isSelected ? colors.site : colors.secondary}
                   isDense
