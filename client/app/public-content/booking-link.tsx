@@ -35,10 +35,12 @@ export function BookingLinkScreen(): ReactNode {
               <AccessNotice access={access} shopStatus={shop.status} />
             )}
             <LinkCard shop={shop} bookingUrl={bookingUrl} />
-            <Text variant="detail" align="center">
-              Customers book in their browser, get updates by email and can
-              message you.
-            </Text>
+            {access === 'public' && (
+              <Text variant="detail" align="center">
+                Customers book in their browser, get updates by email and can
+                message you.
+              </Text>
+            )}
           </ScrollContent>
         )}
       </QueryView>

@@ -15,6 +15,7 @@ import { useStyles } from './link-card-styles';
 const QR_CODE_SIZE = 232;
 /** The standard's 4 modules at the smallest code, which is 21 modules wide. */
 const QUIET_ZONE_SIZE = (QR_CODE_SIZE * 4) / 21;
+const URL_SCHEME = /^https?:\/\//;
 
 interface LinkCardProps {
   shop: Shop;
@@ -65,7 +66,7 @@ export function LinkCard({ shop, bookingUrl }: LinkCardProps): ReactNode {
           selectable
           align="center"
         >
-          {bookingUrl}
+          {bookingUrl.replace(URL_SCHEME, '')}
         </Text>
         <LinkButtons
           url={bookingUrl}

@@ -1,6 +1,5 @@
 import type { AccessCode, ShopVisibility } from '@dayline/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { Badge } from '@/components/display/badge';
 import { Icon } from '@/components/display/icon';
@@ -8,7 +7,7 @@ import { RowIcon } from '@/components/display/icon-circle';
 import { Text } from '@/components/display/text';
 import { RowGroup } from '@/components/layout/card';
 import { Row } from '@/components/layout/row';
-import { SectionHeader } from '@/components/layout/section-header';
+import { Section } from '@/components/layout/section';
 import { WrappingRow } from '@/components/layout/wrapping-row';
 import { useSheet } from '@/hooks/use-sheet';
 import { useColors } from '@/theme';
@@ -32,21 +31,20 @@ export function AccessCodeList({
   const inactiveCodes = accessCodes.filter(({ active }) => !active);
 
   return (
-    <View>
-      <SectionHeader
-        title="Access codes"
-        trailing={
-          <Button
-            variant="text"
-            size="small"
-            label="Add"
-            accessibilityLabel="Add access code"
-            requiresNetwork
-            onPress={addAccessCode}
-            style={styles.addButton}
-          />
-        }
-      />
+    <Section
+      title="Access codes"
+      trailing={
+        <Button
+          variant="text"
+          size="small"
+          label="Add"
+          accessibilityLabel="Add access code"
+          requiresNetwork
+          onPress={addAccessCode}
+          style={styles.addButton}
+        />
+      }
+    >
       <RowGroup>
         {[...activeCodes, ...inactiveCodes].map((accessCode) => (
           <AccessCodeRow key={accessCode.id} accessCode={accessCode} />
@@ -66,7 +64,7 @@ export function AccessCodeList({
           Nobody is asked for a code while your page is public.
         </Text>
       )}
-    </View>
+    </Section>
   );
 }
 
