@@ -30,7 +30,6 @@ interface CustomerFormProps {
   query: QueryFreshness;
 }
 
-/** Autofill is off, since it would offer the user's own details rather than the customer's. */
 export function CustomerForm({
   header,
   customer,

@@ -1,9 +1,7 @@
-import { countDates, formatCount } from '@dayline/core';
+import { countDates, DAYS_PER_WEEK, formatCount } from '@dayline/core';
 
 /** `long` is for screen readers. */
 export type LabelStyle = 'short' | 'long';
-
-const DAYS_PER_WEEK = 7;
 
 /** Largest first. A span uses the first unit whose `minDayCount` it reaches. */
 const UNITS = [

@@ -20,7 +20,10 @@ export function InsightsScreen(): ReactNode {
   const period = selection.shownPeriod;
   const query = usePeriodInsights(period, today);
   const { shareExport, pendingKind } = useExport();
-  const isNewShop = query.data?.current.firstBookingDate === null;
+  const firstBookingDate = query.data?.current.firstBookingDate;
+  const isNewShop =
+    firstBookingDate === null ||
+    (firstBookingDate !== undefined && firstBookingDate > today);
 
   const exportButton = (
     <IconButton

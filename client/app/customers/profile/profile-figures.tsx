@@ -17,12 +17,12 @@ export function ProfileFigures({
     <FigureCard
       figures={[
         {
-          value: String(visitCount),
+          value: formatter.formatNumber(visitCount),
           label: visitCount === 1 ? 'Visit' : 'Visits',
         },
         { value: formatter.formatPrice(spentMinor, currency), label: 'Spent' },
         {
-          value: String(noShowCount),
+          value: formatter.formatNumber(noShowCount),
           label: noShowCount === 1 ? 'No-show' : 'No-shows',
         },
         getIntervalFigure(usualIntervalDays),

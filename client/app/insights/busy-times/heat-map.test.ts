@@ -37,7 +37,7 @@ describe('describeBusiestHour', () => {
     ];
 
     expect(describeBusiestHour(busyHours, formatter)).toBe(
-      'Busiest on Saturday from 23:00 to midnight, with 5 bookings.',
+      'Busiest on Saturday from 23:00 to midnight, with 5\u00A0bookings.',
     );
   });
 
@@ -47,7 +47,7 @@ describe('describeBusiestHour', () => {
 
   it('names no hour when all of them tie', () => {
     expect(describeMonday([1, 1])).toBe(
-      'No time stands out. Each booked hour has 1 booking.',
+      'No time stands out. Each booked hour has 1\u00A0booking.',
     );
   });
 });

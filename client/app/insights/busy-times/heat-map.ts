@@ -4,6 +4,7 @@ import {
   type Formatter,
   type Insights,
 } from '@dayline/core';
+import { preventLineBreaks } from '@/services/prevent-line-breaks';
 
 export type BusyHour = Insights['busyHours'][number];
 
@@ -35,7 +36,9 @@ export function describeBusiestHour(
     ({ bookingCount }) => bookingCount === maxCount,
   );
   if (!busiest) throw new Error('busyHours is empty');
-  const count = formatter.formatLargeCount(maxCount, 'booking');
+  const count = preventLineBreaks(
+    formatter.formatLargeCount(maxCount, 'booking'),
+  );
   if (ties.length > 0 && ties.length === busyHours.length - 1) {
     return `No time stands out. Each booked hour has ${count}.`;
   }

@@ -22,5 +22,5 @@ export const useStyles = createStyles((colors) => ({
   emptyBar: { backgroundColor: colors.controlBorder },
   futureBar: { backgroundColor: colors.fill },
   // Wider than a month's column, which it overflows on both sides.
-  axisLabel: { width: 36 },
+  axisLabel: { width: 36, pointerEvents: 'none' },
 }));

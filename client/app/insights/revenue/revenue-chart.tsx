@@ -106,7 +106,7 @@ function BarColumn({
           ]}
         />
       </View>
-      <View pointerEvents="none" style={styles.axisLabel}>
+      <View style={styles.axisLabel}>
         <Text
           variant="caption"
           weight={isSelected ? 'semibold' : 'regular'}

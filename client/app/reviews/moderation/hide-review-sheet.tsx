@@ -25,7 +25,7 @@ export function HideReviewSheet({ reviewId }: { reviewId: string }): ReactNode {
   return (
     <ConfirmSheet
       title="Hide this review?"
-      message="It will come off your page and stop counting towards your rating. It stays in your reviews, and you can unhide it at any time."
+      message="It will come off your page and stop counting toward your rating. It stays in your reviews, and you can unhide it at any time."
       action={{
         variant: 'primary',
         label: 'Hide review',
