@@ -6,7 +6,7 @@ import {
   searchCustomers,
 } from '../../support/features/customer-profiles';
 import { expect, test } from '../../support/fixtures';
-import { failRequests } from '../../support/network';
+import { failRequests, stallRequests } from '../../support/network';
 import { createSeededShop } from '../../support/shops';
 
 const SCREEN = 'customer-profile';
@@ -59,6 +59,11 @@ test('erasing a customer who has no duplicate', async ({ page, backend }) => {
   await failRequests(page, 'DELETE', /\/customers\//);
   await pressControl(page, 'Erase for good');
   await expect(getVisibleText(page, 'Retry')).toBeVisible();
-  await captureScreen(page, SCREEN, 'erase-failed');
+  await captureScreen(page, SCREEN, 'save-failed');
+
+  await stallRequests(page, 'DELETE', /\/customers\//);
+  await pressControl(page, 'Erase for good');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, SCREEN, 'saving');
   await captureCrowdedScreen(page, SCREEN, 'crowded-erase');
 });

@@ -12,6 +12,7 @@ import { failRequests, stallRequests } from '../../support/network';
 import { createEmptyShop, createEstablishedShop } from '../../support/shops';
 
 const INSIGHTS_PATH = /\/insights$/;
+const EXPORT_PATH = /\/exports\//;
 
 async function captureWhenVisible(page, text, state) {
   await expect(getVisibleText(page, text)).toBeVisible();
@@ -68,12 +69,13 @@ test('a shop that has marked no booking', async ({ page, backend }) => {
   await pressControl(page, 'See the week before');
   await captureWhenVisible(page, '2 bookings not marked yet', 'unmarked');
 
-  await stallRequests(page, 'GET', /\/exports\//);
+  await failRequests(page, 'GET', EXPORT_PATH);
+  await pressControl(page, "Export this week's bookings");
+  await captureWhenVisible(page, "Couldn't export", 'export-failed');
+
+  await stallRequests(page, 'GET', EXPORT_PATH);
   await pressControl(page, "Export this week's bookings");
   await captureScreen(page, 'insights', 'exporting');
-
-  await pressControl(page, /^2 bookings not marked yet/);
-  await captureWhenVisible(page, 'Nora Whitfield', 'unmarked-bookings');
 });
 
 test('an unmarked booking in a week in progress', async ({ page, backend }) => {

@@ -76,7 +76,9 @@ test('suspended', async ({ page, backend }) => {
 
 test('an empty draft', async ({ page, backend }) => {
   await openPreview(page, await createEmptyShop(backend));
-  for (const name of ['Services', 'Team', 'Work', 'Reviews', 'About']) {
+  await expect(getVisibleText(page, 'Nothing to book yet')).toBeVisible();
+  await captureScreen(page, 'page-preview', 'empty');
+  for (const name of ['Work', 'Reviews', 'About']) {
     await pressControl(page, name, 'tab');
     await captureScreen(page, 'page-preview', `empty-${name.toLowerCase()}`);
   }

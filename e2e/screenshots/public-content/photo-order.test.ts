@@ -31,6 +31,20 @@ test('offline', async ({ page, backend }) => {
   await captureScreen(page, 'photo-order', 'offline');
 });
 
+test('after a colleague deletes the photos', async ({ page, backend }) => {
+  const account = await createSeededShop(backend);
+  const { api, shopId } = account;
+  await openPhotos(page, account);
+  await pressControl(page, 'Reorder');
+  await page.context().setOffline(true);
+  await expect(getVisibleText(page, "You're offline.")).toBeVisible();
+  const { items: photos } = await api.listPhotos(shopId, { kind: 'shop' });
+  for (const { id } of photos) await api.deletePhoto(shopId, id);
+  await page.context().setOffline(false);
+  await expect(getVisibleText(page, 'No photos to reorder')).toBeVisible();
+  await captureScreen(page, 'photo-order', 'empty');
+});
+
 test('crowded', async ({ page, backend }) => {
   await openCrowdedPhotos(page, backend);
   await pressControl(page, 'Reorder');

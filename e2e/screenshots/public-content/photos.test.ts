@@ -58,6 +58,25 @@ async function throttleUploads(page) {
   return () => setThroughput(UNLIMITED_THROUGHPUT);
 }
 
+/** Runs in the page. Replaces the test pattern of Chromium's fake camera with a still image. */
+function stubCameraStream(jpegBase64) {
+  navigator.mediaDevices.getUserMedia = async () => {
+    const image = new Image();
+    image.src = `data:image/jpeg;base64,${jpegBase64}`;
+    await image.decode();
+    const canvas = document.createElement('canvas');
+    canvas.width = image.width;
+    canvas.height = image.height;
+    // The stream has a new frame only after a draw.
+    function drawFrame() {
+      canvas.getContext('2d').drawImage(image, 0, 0);
+      requestAnimationFrame(drawFrame);
+    }
+    drawFrame();
+    return canvas.captureStream(5);
+  };
+}
+
 test('with photos', async ({ page, backend }) => {
   await openShopPhotos(page, backend, 6);
   await captureScreen(page, 'photos', 'default');
@@ -99,24 +118,28 @@ test('uploading from the library', async ({ page, backend }) => {
   await failRequests(page, 'POST', /photos/);
   await chooseFromLibrary(page, ...samplePhotos.slice(5, 8));
   await expect(getVisibleText(page, "Couldn't upload")).toBeVisible();
-  await captureScreen(page, 'photos', 'upload-failed');
+  await captureScreen(page, 'photos', 'save-failed');
 
   await pressControl(page, 'Back');
   await expect(page.getByRole('dialog')).toBeVisible();
-  await captureScreen(page, 'photos', 'leaving');
+  await captureScreen(page, 'photos', 'discard');
 
   await pressControl(page, 'Stay here');
   await page.unrouteAll();
   const restoreSpeed = await throttleUploads(page);
   await pressControl(page, 'Retry upload');
   await expect(getVisibleText(page, /^[3-9]\d%$/)).toBeVisible();
-  await captureScreen(page, 'photos', 'uploading');
+  await captureScreen(page, 'photos', 'saving');
 
   await restoreSpeed();
   await waitForTiles(page, 7);
 });
 
 test('taking the first photo', async ({ page, backend }) => {
+  await page.addInitScript(
+    stubCameraStream,
+    samplePhotos[0].toString('base64'),
+  );
   await openShopPhotos(page, backend);
   await expect(getVisibleText(page, 'No shop photos yet')).toBeVisible();
   await captureScreen(page, 'photos', 'empty');
@@ -143,7 +166,7 @@ test('an unusable file', async ({ page, backend }) => {
   await openShopPhotos(page, backend, 3);
   await chooseFromLibrary(page, Buffer.from('not an image'));
   await expect(getVisibleText(page, "isn't a photo we can use")).toBeVisible();
-  await captureScreen(page, 'photos', 'invalid-file');
+  await captureScreen(page, 'photos', 'invalid');
 });
 
 test('camera permission denied', async ({ page, backend }) => {
@@ -175,7 +198,7 @@ test('crowded', async ({ page, backend }) => {
   await chooseFromLibrary(page, samplePhotos[5]);
   await expect(getVisibleText(page, "Couldn't upload")).toBeVisible();
   await expect(getVisibleText(page, "Couldn't upload")).toBeHidden();
-  await captureCrowdedScreen(page, 'photos', 'crowded-upload-failed');
+  await captureCrowdedScreen(page, 'photos', 'crowded-save-failed');
 
   await page.unrouteAll();
   await pressControl(page, 'Retry upload');
