@@ -9,15 +9,22 @@ export async function runExpoExport(
   workspace: 'client' | 'dev',
   exportArguments: string[],
 ): Promise<void> {
-  await promisify(execFile)(
+  await runExpoCommand(workspace, [
+    'export',
+    ...exportArguments,
+    // Each further worker would load and warm up Babel again.
+    '--max-workers=1',
+  ]);
+}
+
+/** Resolves to the standard output of Expo's CLI. */
+export async function runExpoCommand(
+  workspace: 'client' | 'dev',
+  commandArguments: string[],
+): Promise<string> {
+  const { stdout } = await promisify(execFile)(
     'npx',
-    [
-      'expo',
-      'export',
-      ...exportArguments,
-      // Each further worker would load and warm up Babel again.
-      '--max-workers=1',
-    ],
+    ['expo', ...commandArguments],
     {
       cwd: new URL(`../../${workspace}`, import.meta.url),
       env: {
@@ -31,4 +38,5 @@ export async function runExpoExport(
       },
     },
   );
+  return stdout;
 }
