@@ -2,6 +2,7 @@ import { TEST_LOGINS } from '@dayline/dev/test-logins';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { EXPORT_TIMEOUT_MS } from '../support/expo-export';
 import { exportBundles } from './export-bundles';
+import { listWorkletCalls } from './worklets';
 
 let bundles;
 
@@ -38,6 +39,17 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     );
 
     expect(webSources).toEqual([]);
+  });
+
+  // Any other call crashes on a phone's UI thread, and works in Jest and in a browser.
+  it('has worklets that call only worklets', () => {
+    const calls = listWorkletCalls(
+      bundles[platform].code,
+      listOwnSources(/^\/client\/(app|components|hooks)\//),
+    );
+
+    expect(calls).not.toEqual([]);
+    expect(calls.filter((call) => !call.isCalleeWorklet)).toEqual([]);
   });
 
   it('has no test login', () => {

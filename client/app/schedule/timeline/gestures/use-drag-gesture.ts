@@ -83,7 +83,7 @@ export function useDragGesture({
   const session = useSharedValue<DragSession | null>(null);
 
   const moveBlock = useCallback(
-    (drag: DragSession): void => {
+    function moveBlock(drag: DragSession): void {
       'worklet';
       const { block, startFinger, startScroll, translation } = drag;
       const { frame } = block;
