@@ -6,8 +6,9 @@ import { logoColors } from '@/theme';
 export function Logo({ size }: { size: number }): ReactNode {
   return (
     <Svg
+      accessible
       role="img"
-      aria-label="Dayline"
+      accessibilityLabel="Dayline"
       width={size}
       height={size}
       viewBox="0 0 60 60"

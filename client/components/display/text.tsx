@@ -22,6 +22,7 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
   /** Limits the system's text size further, for a box that cannot grow. */
   isDense?: boolean;
+  'aria-live'?: 'polite';
 }
 
 export function Text({
@@ -31,6 +32,7 @@ export function Text({
   align,
   isTabular,
   isDense,
+  'aria-live': liveRegion,
   style,
   ...textProps
 }: TextProps): ReactNode {
@@ -39,6 +41,8 @@ export function Text({
   return (
     <NativeText
       testID={isDense ? 'dense-text' : undefined}
+      // Unlike View, the native Text does not translate `aria-live`.
+      accessibilityLiveRegion={liveRegion}
       maxFontSizeMultiplier={
         isDense ? MAX_FONT_SCALE.dense : MAX_FONT_SCALE.default
       }

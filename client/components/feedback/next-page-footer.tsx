@@ -49,7 +49,8 @@ export function NextPageFooter({
   return (
     <View style={styles.footer}>
       <ActivityIndicator
-        aria-label={`Loading more ${subject}`}
+        accessible
+        accessibilityLabel={`Loading more ${subject}`}
         color={colors.primary}
       />
     </View>

@@ -37,7 +37,7 @@ export function ChoiceStrip({
     <ScrollView
       ref={scrollViewRef}
       role="radiogroup"
-      aria-label={label}
+      accessibilityLabel={label}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}

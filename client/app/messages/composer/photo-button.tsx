@@ -52,7 +52,11 @@ export function PhotoButton({
 
   if (isReadingLibrary || isEncoding) {
     return (
-      <ActivityIndicator aria-label="Preparing photo" color={colors.primary} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Preparing photo"
+        color={colors.primary}
+      />
     );
   }
   return (
