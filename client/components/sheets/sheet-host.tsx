@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, {
   FadeIn,
@@ -7,6 +7,7 @@ import Animated, {
   SlideOutDown,
 } from 'react-native-reanimated';
 import { SheetContext } from '@/hooks/use-sheet';
+import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useStyles } from './sheet-host-styles';
 
 interface Layer {
@@ -26,6 +27,15 @@ let nextLayerId = SCREEN_LAYER_ID + 1;
  */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const [sheets, setSheets] = useState<Layer[]>([]);
+  const navigation = useStackNavigation();
+  const hasSheet = sheets.length > 0;
+
+  // On iOS, a drag on a sheet or a zoomed photo would dismiss the screen under it.
+  useEffect(() => {
+    if (!hasSheet) return;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [hasSheet, navigation]);
 
   function openSheet(element: ReactElement): void {
     Keyboard.dismiss();

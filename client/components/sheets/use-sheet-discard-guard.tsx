@@ -10,7 +10,7 @@ export function useSheetDiscardGuard(hasChanges: boolean): () => void {
     if (!isCovered) openSheet(<DiscardSheet onDiscard={closeSheet} />);
   }
 
-  // A swipe back on iOS would remove the screen, and the sheet with it.
+  // Removing the screen would remove the sheet with it.
   usePreventRemove(hasChanges, confirmDiscard);
 
   return hasChanges ? confirmDiscard : closeSheet;
