@@ -12,4 +12,5 @@ export const useStyles = createStyles((colors) => ({
   filled: { backgroundColor: colors.fill },
   primary: { backgroundColor: colors.primary },
   disabled: { opacity: 0.35 },
+  disabledPrimary: { backgroundColor: colors.disabledFill },
 }));

@@ -35,8 +35,9 @@ export function IconButton({
   const colors = useColors();
   const isOnline = useIsOnline();
   const isUnavailable = isDisabled || (requiresNetwork && !isOnline);
-  const iconColor =
-    color ?? (variant === 'primary' ? colors.onPrimary : colors.heading);
+  const isPrimary = variant === 'primary';
+  const primaryIconColor = isUnavailable ? colors.disabled : colors.onPrimary;
+  const iconColor = color ?? (isPrimary ? primaryIconColor : colors.heading);
   return (
     <Touchable
       aria-label={label}
@@ -46,7 +47,7 @@ export function IconButton({
       style={[
         styles.button,
         variant !== 'plain' && styles[variant],
-        isUnavailable && styles.disabled,
+        isUnavailable && (isPrimary ? styles.disabledPrimary : styles.disabled),
       ]}
     >
       {isLoading ? (

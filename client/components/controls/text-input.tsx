@@ -1,10 +1,11 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   View,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
-import { MAX_FONT_SCALE, useColors } from '@/theme';
+import { MAX_FONT_SCALE, useColors, type Colors } from '@/theme';
 import { useStyles } from './text-input-styles';
 
 export interface TextInputProps extends Omit<NativeTextInputProps, 'style'> {
@@ -38,7 +39,7 @@ export function TextInput({
       <NativeTextInput
         maxFontSizeMultiplier={MAX_FONT_SCALE.default}
         placeholderTextColor={colors.secondary}
-        cursorColor={colors.primary}
+        {...getCaretColors(colors)}
         style={[styles.input, inputProps.multiline && styles.multiline]}
         onFocus={(event) => {
           setIsFocused(true);
@@ -53,4 +54,11 @@ export function TextInput({
       {trailing}
     </View>
   );
+}
+
+/** iOS has only `selectionColor`, which Android would draw opaque over the selected text. */
+function getCaretColors({ primary }: Colors): NativeTextInputProps {
+  return Platform.OS === 'ios'
+    ? { selectionColor: primary }
+    : { cursorColor: primary, selectionHandleColor: primary };
 }

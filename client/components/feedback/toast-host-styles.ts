@@ -1,4 +1,4 @@
-import { createStyles, radius, spacing, TOUCH_TARGET } from '@/theme';
+import { createStyles, GUTTER, radius, spacing, TOUCH_TARGET } from '@/theme';
 
 export const useStyles = createStyles((colors) => ({
   toast: {
@@ -6,7 +6,7 @@ export const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 52,
-    marginHorizontal: spacing.lg,
+    marginHorizontal: GUTTER,
     marginBottom: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.control,
