@@ -2,6 +2,7 @@ import eslint from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
+import { phoneLintConfig } from './client/test/phone-lint-config.js';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**'];
 
@@ -55,6 +56,7 @@ export default defineConfig(
     files: ['{client,dev,web}/**/*.{ts,tsx}'],
     extends: [reactHooks.configs.flat.recommended],
   },
+  phoneLintConfig,
   {
     // Playwright reads a fixture's dependencies from its destructured parameter.
     files: ['e2e/**'],
