@@ -45,7 +45,9 @@ function createProject(platform) {
     },
     setupFilesAfterEnv: [
       '<rootDir>/test/reduce-overhead.ts',
+      '<rootDir>/test/hermes-globals.ts',
       '<rootDir>/test/setup.ts',
+      '<rootDir>/test/fail-on-console.ts',
     ],
     clearMocks: true,
     // Time passes only in the testing library's presses and polls, whatever the machine's speed.

@@ -11,6 +11,7 @@ import {
 import { Platform } from 'react-native';
 import { App } from '@/app/app';
 import { FakePush } from '../../dev/fake-push';
+import { assertNoBareText } from './bare-text';
 import { createFakeDevice } from './fake-device';
 import { FakeServer } from './fake-server/fake-server';
 
@@ -59,7 +60,9 @@ export async function openShop(shop, { locale = {} } = {}) {
 
 /** Waits for the control with this accessible name, and presses it. */
 export async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  assertNoBareText();
+  await userEvent.press(control);
 }
 
 /**

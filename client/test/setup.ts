@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup } from '@testing-library/react-native/pure';
+import { assertNoBareText } from './bare-text';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual(
@@ -53,6 +54,8 @@ jest.mock('@expo/react-native-action-sheet', () => {
 });
 
 beforeEach(() => AsyncStorage.clear());
+
+afterEach(assertNoBareText);
 
 // The library's own cleanup yields first, which lets a list's or the tab bar's timer fire outside act().
 afterEach(() => {
