@@ -10,16 +10,14 @@ async function openCurrencySheet() {
   await screen.findByRole('heading', { name: 'Currency' });
 }
 
-function getModalScreen() {
-  return screen
-    .UNSAFE_getAllByType('RNSScreen')
-    .find(({ props }) => props.stackPresentation === 'modal');
+function isSwipeEnabled() {
+  return screen.UNSAFE_getByProps({ stackPresentation: 'modal' }).props.gestureEnabled;
 }
 
 it("turns off the screen's swipe while a sheet is open", async () => {
   await openCurrencySheet();
 
-  expect(getModalScreen()).toHaveProp('gestureEnabled', false);
+  expect(isSwipeEnabled()).toBe(false);
 });
 
 it('turns the swipe back on when the sheet closes', async () => {
@@ -27,5 +25,5 @@ it('turns the swipe back on when the sheet closes', async () => {
 
   await pressControl('Close');
 
-  expect(getModalScreen()).toHaveProp('gestureEnabled', true);
+  expect(isSwipeEnabled()).toBe(true);
 });
