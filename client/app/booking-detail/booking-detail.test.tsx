@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
+import { addEvent } from '@/test/fake-server/bookings';
 import {
   findBookingRow,
   openBookingDetail,
@@ -29,7 +30,7 @@ it('lists the history newest first', async () => {
     source: 'customer',
   });
   booking.status = 'confirmed';
-  shop.addEvent(booking, { fromStatus: 'pending' });
+  addEvent(shop, booking, { fromStatus: 'pending' });
 
   await openBookingDetail(shop, booking);
 

@@ -1,6 +1,7 @@
 import { MS_PER_MINUTE, toTimestamp } from '@dayline/core';
 import { act, screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
+import { moveBooking } from '@/test/fake-server/bookings';
 import {
   HOUR_HEIGHT,
   liftBlock,
@@ -54,7 +55,7 @@ it('renders only the block that a live update changes', async () => {
   // The first booking becomes the last, which shifts every other one in the list.
   const [booking] = shop.bookings;
   const startAt = '2027-06-07T17:00:00-04:00';
-  shop.moveBooking(booking, {
+  moveBooking(shop, booking, {
     startAt: toTimestamp(Date.parse(startAt)),
     endAt: toTimestamp(Date.parse(startAt) + 30 * MS_PER_MINUTE),
   });

@@ -5,7 +5,7 @@ import {
   toSinglePage,
   updateAccessCodeSchema,
 } from '@dayline/core';
-import { getRow } from '../fake-shop';
+import { getRow } from '../rows';
 
 export const GENERATED_ACCESS_CODE = 'K7M2QX9D';
 

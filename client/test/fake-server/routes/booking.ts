@@ -25,8 +25,15 @@ import {
   toWallClock,
   updateBookingSchema,
 } from '@dayline/core';
-import { getRow } from '../fake-shop';
+import {
+  addEvent,
+  getPlacement,
+  moveBooking,
+  replaceConversation,
+} from '../bookings';
+import { linkCustomer } from '../customers';
 import { slicePage } from '../pages';
+import { getRow } from '../rows';
 import { isUpcoming } from '../upcoming';
 
 export function listVisibleBookings(shop) {
@@ -161,10 +168,10 @@ export const bookingRoutes = {
     Object.assign(booking, parseRequest(updateBookingSchema, body));
     if (booking.isWalkIn && booking.customerName) {
       booking.isWalkIn = false;
-      shop.linkCustomer(booking);
+      linkCustomer(shop, booking);
     }
     if (booking.customerEmail !== previousEmail)
-      shop.replaceConversation(booking);
+      replaceConversation(shop, booking);
     return booking;
   },
 
@@ -187,7 +194,7 @@ export const bookingRoutes = {
       );
     }
     Object.assign(booking, { status: toStatus, statusReason: reason || null });
-    shop.addEvent(booking, { fromStatus });
+    addEvent(shop, booking, { fromStatus });
     return booking;
   },
 
@@ -206,8 +213,8 @@ export const bookingRoutes = {
       request,
       booking,
     );
-    shop.moveBooking(booking, {
-      ...shop.getPlacement(terms, staffId, request.startAt),
+    moveBooking(shop, booking, {
+      ...getPlacement(shop, terms, staffId, request.startAt),
       overriddenConflicts,
     });
     return booking;

@@ -6,8 +6,8 @@ import {
   pageQuerySchema,
   parseRequest,
 } from '@dayline/core';
-import { getRow } from '../fake-shop';
 import { slicePage } from '../pages';
+import { getRow } from '../rows';
 
 function listVisibleConversations(shop) {
   return shop.conversations.filter(({ booking }) =>

@@ -7,7 +7,8 @@ import {
   parseRequest,
   SCHEDULED_STATUSES,
 } from '@dayline/core';
-import { getRow } from '../fake-shop';
+import { addEvent, getPlacement } from '../bookings';
+import { getRow } from '../rows';
 
 function listAttendees(shop, { serviceId, staffId, startAt }) {
   return shop.bookings.filter(
@@ -22,7 +23,7 @@ function listAttendees(shop, { serviceId, staffId, startAt }) {
 function changeStatus(shop, booking, changes) {
   const fromStatus = booking.status;
   Object.assign(booking, changes);
-  shop.addEvent(booking, { fromStatus });
+  addEvent(shop, booking, { fromStatus });
 }
 
 function toClassResult(bookings) {
@@ -59,7 +60,7 @@ export const classRoutes = {
     }
     if (blockTime) {
       const service = getRow(shop.services, serviceId);
-      const { endAt } = shop.getPlacement(service, staffId, startAt);
+      const { endAt } = getPlacement(shop, service, staffId, startAt);
       const label = getCancelledClassLabel(service.name);
       shop.addTimeBlock({ staffId, startAt, endAt, label });
     }

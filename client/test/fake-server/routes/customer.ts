@@ -10,20 +10,21 @@ import {
   parseRequest,
   updateCustomerProfileSchema,
 } from '@dayline/core';
-import { deleteRow, getRow } from '../fake-shop';
+import { listCustomerBookings } from '../customers';
 import { slicePage } from '../pages';
+import { deleteRow, getRow } from '../rows';
 import { isUpcoming, requireNoUpcomingBookings } from '../upcoming';
 
 function toDetail(shop, customer) {
-  const bookings = shop.listCustomerBookings(customer.id);
-  const visits = shop.listCustomerBookings(customer.id, 'completed');
+  const bookings = listCustomerBookings(shop, customer.id);
+  const visits = listCustomerBookings(shop, customer.id, 'completed');
   const lastBooking = visits.at(-1) ?? bookings.at(-1);
   return {
     ...customer,
     visitCount: visits.length,
     lastVisitAt: visits.at(-1)?.startAt ?? null,
     spentMinor: visits.reduce((sum, { priceMinor }) => sum + priceMinor, 0),
-    noShowCount: shop.listCustomerBookings(customer.id, 'no_show').length,
+    noShowCount: listCustomerBookings(shop, customer.id, 'no_show').length,
     upcomingCount: bookings.filter((booking) => isUpcoming(shop, booking))
       .length,
     lastServiceId: lastBooking?.serviceId ?? null,
@@ -54,7 +55,7 @@ function requireUnusedEmail(shop, email, profileId?) {
 }
 
 export function eraseCustomer(shop, profileId) {
-  const bookings = shop.listCustomerBookings(profileId);
+  const bookings = listCustomerBookings(shop, profileId);
   requireNoUpcomingBookings(shop, (booking) => bookings.includes(booking));
   deleteRow(shop.customers, profileId);
   for (const booking of bookings) {
@@ -113,7 +114,7 @@ export const customerRoutes = {
       notes: [customer.notes, duplicate.notes].filter(Boolean).join('\n\n'),
       blocked: customer.blocked || duplicate.blocked,
     });
-    for (const booking of shop.listCustomerBookings(duplicateId)) {
+    for (const booking of listCustomerBookings(shop, duplicateId)) {
       booking.customerProfileId = id;
     }
     deleteRow(shop.customers, duplicateId);

@@ -5,6 +5,7 @@ import {
   resolveInsightsRange,
   SCHEDULED_STATUSES,
 } from '@dayline/core';
+import { listCustomerBookings } from '../customers';
 
 function listStarts(bookings) {
   return bookings.map(({ startAt }) => Date.parse(startAt));
@@ -30,7 +31,7 @@ function listVisitSpans(shop, bookingsInRange, { markedByMs = Infinity }) {
       status === 'completed' && Date.parse(endAt) <= markedByMs,
   );
   return shop.customers.flatMap(({ id }) => {
-    const allStarts = listStarts(shop.listCustomerBookings(id, 'completed'));
+    const allStarts = listStarts(listCustomerBookings(shop, id, 'completed'));
     const startsInRange = listStarts(
       visits.filter(({ customerProfileId }) => customerProfileId === id),
     );

@@ -6,8 +6,8 @@ import {
   summarizeReviews,
   updateReviewSchema,
 } from '@dayline/core';
-import { getRow } from '../fake-shop';
 import { slicePage } from '../pages';
+import { getRow } from '../rows';
 
 /** Adds a completed booking and its review: by default 5 stars, visible and with no reply. */
 export function addReview(

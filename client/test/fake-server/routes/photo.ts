@@ -7,7 +7,7 @@ import {
   uploadMessagePhotoSchema,
   uploadPhotoSchema,
 } from '@dayline/core';
-import { deleteRow, getRow } from '../fake-shop';
+import { deleteRow, getRow } from '../rows';
 
 export const photoRoutes = {
   'GET /shops/:id/photos': ({ shop }) => toSinglePage(shop.photos),

@@ -7,8 +7,9 @@ import {
   requireValidCover,
   toWallClock,
 } from '@dayline/core';
+import { moveBooking } from '../bookings';
+import { getRow } from '../rows';
 import { listVisibleBookings, toScheduledBooking } from './booking';
-import { getRow } from '../fake-shop';
 import { isUpcoming } from '../upcoming';
 
 function getRuleInput(shop, coveredBookings) {
@@ -57,7 +58,7 @@ export const reassignmentRoutes = {
     );
     for (const { booking, staffId } of moves) {
       const staffName = getRow(shop.staff, staffId).displayName;
-      shop.moveBooking(booking, { staffId, staffName });
+      moveBooking(shop, booking, { staffId, staffName });
     }
   },
 };

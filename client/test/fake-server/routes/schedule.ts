@@ -10,8 +10,8 @@ import {
   toSinglePage,
   updateTimeBlockSchema,
 } from '@dayline/core';
-import { deleteRow, getRow } from '../fake-shop';
 import { slicePage } from '../pages';
+import { deleteRow, getRow } from '../rows';
 
 export const scheduleRoutes = {
   'GET /shops/:id/time-blocks': ({ shop, query }) => {

@@ -14,7 +14,7 @@ import {
   updateServiceSchema,
   updateShopSchema,
 } from '@dayline/core';
-import { deleteRow, getRow } from '../fake-shop';
+import { deleteRow, getRow } from '../rows';
 import { requireNoUpcomingBookings } from '../upcoming';
 
 function getSetup({ profile, services, staff, hours, photos }) {

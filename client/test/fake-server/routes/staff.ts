@@ -6,7 +6,7 @@ import {
   toSinglePage,
   updateStaffMemberSchema,
 } from '@dayline/core';
-import { deleteRow, getRow } from '../fake-shop';
+import { deleteRow, getRow } from '../rows';
 import { requireNoUpcomingBookings } from '../upcoming';
 
 function addServiceIds(shop, member) {

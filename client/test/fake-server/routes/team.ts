@@ -12,7 +12,8 @@ import {
   transferOwnershipSchema,
   updateMembershipSchema,
 } from '@dayline/core';
-import { deleteRow, FakeShop, getRow } from '../fake-shop';
+import { FakeShop } from '../fake-shop';
+import { deleteRow, getRow } from '../rows';
 import { requireNoUpcomingBookings } from '../upcoming';
 
 /** `server.shops` holds only the shops that the user is a member of. */
