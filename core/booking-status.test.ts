@@ -4,6 +4,7 @@ import {
   isActiveStatus,
   isOccupyingStatus,
   isTransitionAllowed,
+  isUpcoming,
   requiresReason,
 } from './booking-status';
 
@@ -75,3 +76,18 @@ it('keeps the time of active and completed bookings occupied', () => {
     'completed',
   ]);
 });
+
+it.each([
+  ['confirmed', '10:59:59.999', true],
+  ['confirmed', '11:00:00.000', false],
+  ['completed', '10:30:00.000', false],
+])(
+  'counts a %s booking until 11:00 as upcoming at %s: %s',
+  (status, time, expected) => {
+    const booking = { status, endAt: '2027-06-07T11:00:00.000Z' };
+
+    expect(isUpcoming(booking, Date.parse(`2027-06-07T${time}Z`))).toBe(
+      expected,
+    );
+  },
+);

@@ -48,6 +48,14 @@ export function isOverdue(
   return status === 'pending' && Date.parse(startAt) <= nowMs;
 }
 
+/** A pending or confirmed booking is upcoming until it has ended. */
+export function isUpcoming(
+  { status, endAt }: { status: BookingStatus; endAt: string },
+  nowMs: number,
+): boolean {
+  return isActiveStatus(status) && nowMs < Date.parse(endAt);
+}
+
 interface StatusTransition {
   fromStatus: BookingStatus;
   toStatus: BookingStatus;

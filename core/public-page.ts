@@ -1,4 +1,5 @@
 import { toPublicReview } from './reviews';
+import { listBookableStaff } from './scheduling/staff-choice';
 import type { DateHours } from './schemas/calendar/date-hours';
 import type { DayOff } from './schemas/calendar/day-off';
 import type { HoursRange } from './schemas/calendar/hours';
@@ -12,7 +13,6 @@ import type { Rating, Review } from './schemas/shop/review';
 import type { Service } from './schemas/shop/service';
 import type { Shop } from './schemas/shop/shop';
 import type { StaffMember } from './schemas/shop/staff';
-import { listBookableStaff } from './shop-setup';
 
 export const PAGE_REVIEW_COUNT = 10;
 

@@ -1,9 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import {
-  evaluateSetup,
-  isSetupComplete,
-  listBookableStaff,
-} from './shop-setup';
+import { evaluateSetup, isSetupComplete } from './shop-setup';
 
 const COMPLETE_INPUT = {
   shop: { name: 'Juniper Studio' },
@@ -18,19 +14,6 @@ const COMPLETE_SETUP = {
   hours: true,
   photo: true,
 };
-
-describe('listBookableStaff', () => {
-  it('keeps the active staff members who perform the service', () => {
-    const service = { active: true, staffIds: ['ana', 'ben'] };
-    const staff = [
-      { id: 'ana', active: true },
-      { id: 'ben', active: false },
-      { id: 'cleo', active: true },
-    ];
-
-    expect(listBookableStaff(service, staff)).toEqual([staff[0]]);
-  });
-});
 
 describe('evaluateSetup', () => {
   it('needs only one service to be bookable', () => {

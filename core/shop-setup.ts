@@ -1,3 +1,4 @@
+import { listBookableStaff } from './scheduling/staff-choice';
 import type { ShopSetup } from './schemas/shop/shop';
 
 interface SetupInput {
@@ -6,16 +7,6 @@ interface SetupInput {
   staff: { id: string; active: boolean }[];
   hours: { staffId: string | null }[];
   shopPhotoCount: number;
-}
-
-/** Returns the members of `staff` who can take a new booking of `service`. */
-export function listBookableStaff<
-  Staff extends { id: string; active: boolean },
->(service: { active: boolean; staffIds: string[] }, staff: Staff[]): Staff[] {
-  if (!service.active) return [];
-  return staff.filter(
-    (member) => member.active && service.staffIds.includes(member.id),
-  );
 }
 
 export function evaluateSetup(input: SetupInput): ShopSetup {

@@ -1,7 +1,13 @@
 /** The part of the slot rule that prevents double-booking. It reads no hours and no grid. */
 import { isOccupyingStatus, type BookingStatus } from '../booking-status';
+import { INTEGER_BOUNDS } from '../limits';
 import { MS_PER_MINUTE } from '../time/calendar-date';
 import { overlapsInterval, type Interval } from '../time/interval';
+
+/** The longest time that a booking can occupy, so one that starts this long before an instant cannot reach it. */
+export const MAX_OCCUPIED_MS =
+  (INTEGER_BOUNDS.durationMin.max + INTEGER_BOUNDS.bufferMin.max) *
+  MS_PER_MINUTE;
 
 export interface ScheduledBooking {
   staffId: string;

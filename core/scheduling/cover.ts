@@ -8,7 +8,6 @@ import type {
   Assignment,
   FreeColleague,
 } from '../schemas/calendar/reassignment';
-import { listBookableStaff } from '../shop-setup';
 import { isWithinAnyInterval, overlapsInterval } from '../time/interval';
 import { getDayInterval, resolveZonedDayAt } from '../time/timezone';
 import {
@@ -19,6 +18,7 @@ import {
   type Occupancy,
   type ScheduledBooking,
 } from './capacity';
+import { listBookableStaff } from './staff-choice';
 import { getWorkingIntervals, type Schedule } from './working-hours';
 
 export interface CoverRuleInput {

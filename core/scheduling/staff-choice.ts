@@ -1,3 +1,13 @@
+/** Returns the members of `staff` who can take a new booking of `service`. */
+export function listBookableStaff<
+  Staff extends { id: string; active: boolean },
+>(service: { active: boolean; staffIds: string[] }, staff: Staff[]): Staff[] {
+  if (!service.active) return [];
+  return staff.filter(
+    (member) => member.active && service.staffIds.includes(member.id),
+  );
+}
+
 /**
  * Returns the chosen member of a service's `staff`, or null for Anyone. The only
  * member is always chosen, and an unknown `staffId` gives Anyone.

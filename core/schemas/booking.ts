@@ -7,6 +7,7 @@ import {
   createIntegerSchema,
   createPrintableTextSchema,
   dateSchema,
+  hasOrderedDates,
   idSchema,
   lineSchema,
   nameSchema,
@@ -125,10 +126,7 @@ export const bookingQuerySchema = pageQuerySchema
     /** `true` adds each booking's `events` and `customerSummary`. */
     includeEvents: queryBooleanSchema.optional(),
   })
-  .refine(
-    ({ from, to }) => !from || !to || from <= to,
-    reportRule('date_order', 'to'),
-  );
+  .refine(hasOrderedDates, reportRule('date_order', 'to'));
 export type BookingQuery = z.infer<typeof bookingQuerySchema>;
 
 export const bookingCustomerSchema = z.object({

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { LENGTH_BOUNDS, MAX_DATE, MIN_DATE, type Bounds } from '../limits';
 import { extractDigits, normalizePhone } from '../formats/phone';
-import { addDays, getUtcDate, toTimestamp } from '../time/calendar-date';
+import {
+  addDays,
+  getUtcDate,
+  toTimestamp,
+  type DateRange,
+} from '../time/calendar-date';
 import { reportRule } from './validation';
 
 const MIN_PHONE_DIGITS = 3;
@@ -30,6 +35,15 @@ function isSupportedTimestamp(timestamp: string): boolean {
 /** What a browser's email field accepts, except what no email can reach: a leading dot, or a domain with no dot. */
 function isEmailAddress(text: string): boolean {
   return z.regexes.html5Email.test(text) && /^[^.].*@.+\./.test(text);
+}
+
+/** The check of rule `date_order` for a query, in which either date may be omitted. */
+export function hasOrderedDates({ from, to }: Partial<DateRange>): boolean {
+  return !from || !to || from <= to;
+}
+
+export function hasUniqueValues(values: string[]): boolean {
+  return new Set(values).size === values.length;
 }
 
 export function convertEmptyToNull(text: string): string | null {
@@ -77,7 +91,7 @@ export const idSchema = z.guid().toLowerCase();
 
 export const idListSchema = z
   .array(idSchema)
-  .refine((ids) => new Set(ids).size === ids.length, reportRule('unique_ids'))
+  .refine(hasUniqueValues, reportRule('unique_ids'))
   .meta({ uniqueItems: true });
 
 /** Makes a create idempotent: a repeat returns the first result. */

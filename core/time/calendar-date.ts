@@ -8,6 +8,12 @@ export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 
+/** The dates from `from` to `to`, both included. */
+export interface DateRange {
+  from: string;
+  to: string;
+}
+
 export function getUtcMidnightMs(date: string): number {
   return Date.parse(`${date}T00:00:00.000Z`);
 }

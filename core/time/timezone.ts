@@ -13,6 +13,7 @@ import {
   MINUTES_PER_HOUR,
   MS_PER_DAY,
   MS_PER_MINUTE,
+  type DateRange,
 } from './calendar-date';
 import { memoizeByInstant } from './instant-cache';
 import type { Interval } from './interval';
@@ -94,6 +95,17 @@ export function isInGap(day: ZonedDay, minuteOfDay: number): boolean {
 /** Returns the instants that `date` covers in `timezone`. */
 export function getDateInterval(date: string, timezone: string): Interval {
   return getDayInterval(resolveZonedDay(date, timezone));
+}
+
+/** Returns the instants that the dates of a range cover in `timezone`. */
+export function getDateRangeInterval(
+  { from, to }: DateRange,
+  timezone: string,
+): Interval {
+  return {
+    startMs: getDateInterval(from, timezone).startMs,
+    endMs: getDateInterval(to, timezone).endMs,
+  };
 }
 
 export function getDayInterval(day: ZonedDay): Interval {

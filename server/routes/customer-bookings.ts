@@ -20,7 +20,6 @@ import {
 } from '../services/customer-bookings/changes';
 import { createCustomerBooking } from '../services/customer-bookings/create';
 import {
-  CALENDAR_CONTENT_TYPE,
   downloadCalendarEvent,
   getCustomerBooking,
   listCustomerBookings,
@@ -29,6 +28,7 @@ import {
   listPublicSlots,
   listRescheduleSlots,
 } from '../services/customer-bookings/slots';
+import { CALENDAR_CONTENT_TYPE } from '../services/results';
 
 export const customerBookingRoutes: Route[] = [
   definePageRoute({

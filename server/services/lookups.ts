@@ -5,6 +5,7 @@
 import {
   ApiError,
   type BookingSettings,
+  type DateRange,
   type DayOff,
   type Invite,
   type Service,
@@ -19,7 +20,6 @@ import { findBookingSettings } from '../models/schedule/booking-settings';
 import { findDayOff } from '../models/schedule/days-off';
 import {
   findShopCalendar,
-  type CalendarDates,
   type ShopCalendar,
 } from '../models/schedule/shop-calendar';
 import { findService, selectServices } from '../models/services';
@@ -33,7 +33,7 @@ export function createNotFoundError(entityName: string, id: string): ApiError {
 /** A read holds no lock, so its shop can be deleted after the access check. */
 export async function requireShopCalendar(
   { database, shop }: ShopScopedContext,
-  dates: CalendarDates,
+  dates: DateRange,
 ): Promise<ShopCalendar> {
   const calendar = await findShopCalendar(database, shop, dates);
   if (!calendar) throw createNotFoundError('Shop', shop.id);

@@ -1,3 +1,5 @@
+export const CALENDAR_CONTENT_TYPE = 'text/calendar';
+
 /** The result of a create. It is answered with 201, or 200 when its `clientId` repeats. */
 export class Creation<Entity> {
   readonly entity: Entity;

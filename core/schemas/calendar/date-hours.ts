@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, idListSchema, idSchema } from '../fields';
+import { dateSchema, hasOrderedDates, idListSchema, idSchema } from '../fields';
 import { createRangeListSchema, minuteRangeSchema } from './hours';
 import { reportRule } from '../validation';
 
@@ -28,8 +28,5 @@ export type ReplaceDateHoursRequest = z.infer<typeof replaceDateHoursSchema>;
 
 export const dateHoursQuerySchema = z
   .object({ from: dateSchema.optional(), to: dateSchema.optional() })
-  .refine(
-    ({ from, to }) => !from || !to || from <= to,
-    reportRule('date_order', 'to'),
-  );
+  .refine(hasOrderedDates, reportRule('date_order', 'to'));
 export type DateHoursQuery = z.infer<typeof dateHoursQuerySchema>;

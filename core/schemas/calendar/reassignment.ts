@@ -1,12 +1,17 @@
 import { z } from 'zod';
 import { MAX_REASSIGNMENT_COUNT } from '../../limits';
 import { bookingSchema } from '../booking';
-import { dateSchema, idSchema } from '../fields';
+import {
+  dateSchema,
+  hasOrderedDates,
+  hasUniqueValues,
+  idSchema,
+} from '../fields';
 import { reportRule } from '../validation';
 
 export const reassignmentQuerySchema = z
   .object({ staffId: idSchema, from: dateSchema, to: dateSchema })
-  .refine(({ from, to }) => from <= to, reportRule('date_order', 'to'));
+  .refine(hasOrderedDates, reportRule('date_order', 'to'));
 export type ReassignmentQuery = z.infer<typeof reassignmentQuerySchema>;
 
 const assignmentSchema = z.object({
@@ -44,8 +49,7 @@ export const reassignmentSchema = z.object({
     .max(MAX_REASSIGNMENT_COUNT)
     .refine(
       (assignments) =>
-        new Set(assignments.map(({ bookingId }) => bookingId)).size ===
-        assignments.length,
+        hasUniqueValues(assignments.map(({ bookingId }) => bookingId)),
       reportRule('unique_ids'),
     ),
 });

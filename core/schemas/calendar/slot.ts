@@ -4,6 +4,7 @@ import { countDates } from '../../time/calendar-date';
 import {
   createQueryIntegerSchema,
   dateSchema,
+  hasOrderedDates,
   idSchema,
   timestampSchema,
 } from '../fields';
@@ -11,7 +12,7 @@ import { reportRule } from '../validation';
 
 export const slotDatesQuerySchema = z
   .object({ from: dateSchema, to: dateSchema })
-  .refine(({ from, to }) => from <= to, reportRule('date_order', 'to'))
+  .refine(hasOrderedDates, reportRule('date_order', 'to'))
   .refine(
     ({ from, to }) => countDates(from, to) <= MAX_SLOT_RANGE_DAYS,
     reportRule('slot_range', 'to'),

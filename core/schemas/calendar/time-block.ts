@@ -4,6 +4,7 @@ import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../../time/calendar-date';
 import {
   clientIdSchema,
   dateSchema,
+  hasOrderedDates,
   idSchema,
   labelSchema,
   timestampSchema,
@@ -51,8 +52,5 @@ export const timeBlockQuerySchema = pageQuerySchema
     from: dateSchema.optional(),
     to: dateSchema.optional(),
   })
-  .refine(
-    ({ from, to }) => !from || !to || from <= to,
-    reportRule('date_order', 'to'),
-  );
+  .refine(hasOrderedDates, reportRule('date_order', 'to'));
 export type TimeBlockQuery = z.infer<typeof timeBlockQuerySchema>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, queryBooleanSchema } from '../fields';
+import { dateSchema, hasOrderedDates, queryBooleanSchema } from '../fields';
 import { reportRule } from '../validation';
 
 export const exportQuerySchema = z.object({
@@ -10,8 +10,5 @@ export type ExportQuery = z.infer<typeof exportQuerySchema>;
 
 export const bookingExportQuerySchema = exportQuerySchema
   .extend({ from: dateSchema.optional(), to: dateSchema.optional() })
-  .refine(
-    ({ from, to }) => !from || !to || from <= to,
-    reportRule('date_order', 'to'),
-  );
+  .refine(hasOrderedDates, reportRule('date_order', 'to'));
 export type BookingExportQuery = z.infer<typeof bookingExportQuerySchema>;

@@ -2,7 +2,12 @@
 import { z } from 'zod';
 import { MAX_INSIGHTS_RANGE_DAYS } from '../../limits';
 import { countDates } from '../../time/calendar-date';
-import { dateSchema, idSchema, queryBooleanSchema } from '../fields';
+import {
+  dateSchema,
+  hasOrderedDates,
+  idSchema,
+  queryBooleanSchema,
+} from '../fields';
 import { reportRule } from '../validation';
 
 export const insightsQuerySchema = z
@@ -12,7 +17,7 @@ export const insightsQuerySchema = z
     /** `true` ends `to` at the shop's current time of day, for comparing a period in progress with an earlier one. */
     untilCurrentTime: queryBooleanSchema.optional(),
   })
-  .refine(({ from, to }) => from <= to, reportRule('date_order', 'to'))
+  .refine(hasOrderedDates, reportRule('date_order', 'to'))
   .refine(
     ({ from, to }) => countDates(from, to) <= MAX_INSIGHTS_RANGE_DAYS,
     reportRule('insights_range', 'to'),

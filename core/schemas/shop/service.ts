@@ -5,12 +5,13 @@ import {
   MAX_START_TIME_COUNT,
 } from '../../limits';
 import {
+  clientIdSchema,
   createIntegerSchema,
+  hasUniqueValues,
   idListSchema,
   idSchema,
   nameSchema,
   paragraphSchema,
-  clientIdSchema,
   timestampSchema,
 } from '../fields';
 import { reportRule } from '../validation';
@@ -27,7 +28,7 @@ function hasUniqueStarts(startTimes: StartTime[]): boolean {
   const keys = startTimes.map(
     ({ staffId, weekday, startMin }) => `${staffId} ${weekday} ${startMin}`,
   );
-  return new Set(keys).size === keys.length;
+  return hasUniqueValues(keys);
 }
 
 const serviceFieldsSchema = z.object({

@@ -174,6 +174,18 @@ export function updateUser(
     .then(getOnlyRow);
 }
 
+/** Sets the `displayName` of the user, unless they have one. */
+export async function updateMissingDisplayName(
+  database: Database,
+  userId: string,
+  displayName: string,
+): Promise<void> {
+  await database
+    .update(users)
+    .set({ displayName })
+    .where(and(eq(users.id, userId), eq(users.displayName, '')));
+}
+
 /** Turns `reminderEmails` off, and tells whether a user has `unsubscribeToken`. */
 export async function disableReminderEmails(
   database: Database,

@@ -21,7 +21,6 @@ import {
 import { getOnlyRow, getOptionalRow, type Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
 import { shopColumns } from '../shops';
-import { users } from '../tables/accounts';
 import { bookings } from '../tables/bookings';
 import { staffMembers } from '../tables/catalog';
 import { conversations } from '../tables/chat';
@@ -223,18 +222,6 @@ export async function findCustomerBookingShopId(
     .execute({ customerId, bookingId })
     .then(getOptionalRow);
   return row?.shopId;
-}
-
-/** Sets the `displayName` of the customer's account, unless it has one. */
-export async function updateMissingDisplayName(
-  database: Database,
-  customerId: string,
-  displayName: string,
-): Promise<void> {
-  await database
-    .update(users)
-    .set({ displayName })
-    .where(and(eq(users.id, customerId), eq(users.displayName, '')));
 }
 
 function matchesPeriod({ period, nowMs }: PeriodFilter): SQL | undefined {

@@ -1,9 +1,8 @@
-import type { DateHours } from '@dayline/core';
+import type { DateHours, DateRange } from '@dayline/core';
 import { and, arrayContains, between, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../database';
 import { definePreparedQuery } from '../prepared-query';
 import { dateHours } from '../tables/schedules';
-import type { CalendarDates } from './shop-calendar';
 
 const dateHoursColumns = {
   staffId: dateHours.staffId,
@@ -29,7 +28,7 @@ const getListQuery = definePreparedQuery((database) =>
 export function selectDateHours(
   database: Database,
   shopId: string,
-  { from, to }: CalendarDates,
+  { from, to }: DateRange,
 ): Promise<DateHours[]> {
   return getListQuery(database).execute({ shopId, from, to });
 }

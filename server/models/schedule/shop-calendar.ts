@@ -1,8 +1,9 @@
 import {
-  getDateInterval,
+  getDateRangeInterval,
   MAX_TIME_BLOCK_MS,
   toTimestamp,
   type BookingSettings,
+  type DateRange,
   type HoursSchedule,
   type Schedule,
   type Service,
@@ -32,11 +33,6 @@ interface ServiceCalendar extends ShopCalendar {
 interface ShopHours {
   settings: BookingSettings;
   schedule: HoursSchedule;
-}
-
-export interface CalendarDates {
-  from: string;
-  to: string;
 }
 
 type CalendarShop = Pick<Shop, 'id' | 'timezone'>;
@@ -101,16 +97,16 @@ const calendarColumns = {
 
 function toParameters(
   { id, timezone }: CalendarShop,
-  { from, to }: CalendarDates,
+  dates: DateRange,
 ): Record<string, string> {
-  const { startMs } = getDateInterval(from, timezone);
+  const { startMs, endMs } = getDateRangeInterval(dates, timezone);
   return {
     shopId: id,
     timezone,
-    fromDate: from,
-    toDate: to,
+    fromDate: dates.from,
+    toDate: dates.to,
     blocksAfter: toTimestamp(startMs - MAX_TIME_BLOCK_MS),
-    blocksBefore: toTimestamp(getDateInterval(to, timezone).endMs),
+    blocksBefore: toTimestamp(endMs),
   };
 }
 
@@ -129,7 +125,7 @@ const getCalendarQuery = definePreparedQuery((database) =>
 export function findShopCalendar(
   database: Database,
   shop: CalendarShop,
-  dates: CalendarDates,
+  dates: DateRange,
 ): Promise<ShopCalendar | undefined> {
   return getCalendarQuery(database)
     .execute(toParameters(shop, dates))
@@ -150,7 +146,7 @@ export function findServiceCalendar(
   database: Database,
   shop: CalendarShop,
   serviceId: string,
-  dates: CalendarDates,
+  dates: DateRange,
 ): Promise<ServiceCalendar | undefined> {
   return getServiceCalendarQuery(database)
     .execute({ ...toParameters(shop, dates), serviceId })
@@ -172,7 +168,7 @@ const getHoursQuery = definePreparedQuery((database) =>
 export function findShopHours(
   database: Database,
   shop: CalendarShop,
-  dates: CalendarDates,
+  dates: DateRange,
 ): Promise<ShopHours | undefined> {
   return getHoursQuery(database)
     .execute(toParameters(shop, dates))

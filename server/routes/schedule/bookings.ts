@@ -10,7 +10,7 @@ import {
 } from '@dayline/core';
 import { defineShopRoute, type Route } from '../../http/route';
 import { createBooking } from '../../services/bookings/create';
-import { editBookingCustomer } from '../../services/bookings/customer';
+import { editBookingCustomer } from '../../services/bookings/customer-details';
 import { getBookingDetail, listBookings } from '../../services/bookings/read';
 import { rescheduleBooking } from '../../services/bookings/reschedule';
 import { changeBookingStatus } from '../../services/bookings/status';

@@ -10,7 +10,7 @@ import {
   getCalendarFeed,
   removeCalendarFeed,
 } from '../../services/calendar-feed/feed';
-import { CALENDAR_CONTENT_TYPE } from '../../services/customer-bookings/read';
+import { CALENDAR_CONTENT_TYPE } from '../../services/results';
 
 export const calendarFeedRoutes: Route[] = [
   defineShopRoute('staff', {

@@ -1,6 +1,6 @@
 import { slotListSchema, slotQuerySchema } from '@dayline/core';
 import { defineShopRoute, type Route } from '../../http/route';
-import { listAvailableSlots } from '../../services/bookings/slots';
+import { listTeamSlots } from '../../services/bookings/slots';
 
 export const slotRoutes: Route[] = [
   defineShopRoute('staff', {
@@ -9,6 +9,6 @@ export const slotRoutes: Route[] = [
     summary: 'List the free starts of a service by day',
     query: slotQuerySchema,
     response: slotListSchema,
-    handle: (context, { query }) => listAvailableSlots(context, query),
+    handle: (context, { query }) => listTeamSlots(context, query),
   }),
 ];

@@ -39,7 +39,7 @@ export function sendSignInCode(
     { limiter: codeLimiters.signInByEmailDaily, key: email },
   ];
   return withQuotas(quotas, async () => {
-    const code = generateCode();
+    const code = generateSignInCode();
     // Sent before it is stored, so that a failure leaves the previous code valid.
     await deliverCode(context, email, code);
     await upsertSignInCode(database, {
@@ -86,7 +86,7 @@ export function signOut({ pool, user, tokenHash }: UserContext): Promise<void> {
   });
 }
 
-function generateCode(): string {
+function generateSignInCode(): string {
   const { digitCount } = SIGN_IN_CODE;
   return String(randomInt(10 ** digitCount)).padStart(digitCount, '0');
 }

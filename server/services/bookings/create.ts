@@ -18,7 +18,7 @@ import { linkTeamBooking } from '../customer-links/new-booking';
 import { Creation } from '../results';
 import { withShopLock } from '../shop-lock';
 import { recordBookingChange } from './changes';
-import { resolveCustomerId } from './customer';
+import { resolveCustomerId } from './customer-details';
 import { getBookingDetail } from './read';
 import { assignSlot } from './slots';
 
@@ -37,12 +37,15 @@ export function createBooking(
       return new Creation(existing, { isRepeat: true });
     }
 
+    const isWalkIn = request.customerName === '';
+    const profileLink = isWalkIn
+      ? NO_PROFILE_LINK
+      : await linkTeamBooking(context, request);
+    const customerId = await resolveCustomerId(context, request.customerEmail);
     const bookingId = await recordNewBooking(context, {
       ...request,
-      ...(request.customerName
-        ? await linkTeamBooking(context, request)
-        : NO_PROFILE_LINK),
-      customerId: await resolveCustomerId(context, request.customerEmail),
+      ...profileLink,
+      customerId,
       source: 'shop',
     });
     return new Creation(await getBookingDetail(context, bookingId));
@@ -63,7 +66,10 @@ export async function findRepeatedBookingId(
   });
 }
 
-/** Writes a booking with its conversation and event, and returns its id. Call it under the shop's lock. */
+/**
+ * Checks the slot, writes a booking of the team or of a customer with its
+ * conversation and event, and returns its id. Call it under the shop's lock.
+ */
 export async function recordNewBooking(
   context: ShopScopedContext & UserContext,
   newBooking: NewBooking,

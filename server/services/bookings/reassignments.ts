@@ -1,9 +1,10 @@
 /** Cover for an absence. The proposal and the check at saving read the same input. */
 import {
   ApiError,
-  getDateInterval,
-  isActiveStatus,
+  getDateRangeInterval,
+  isUpcoming,
   listCoverGroups,
+  MAX_OCCUPIED_MS,
   MAX_REASSIGNMENT_COUNT,
   OCCUPYING_STATUSES,
   proposeCover,
@@ -32,7 +33,7 @@ import {
 import { withShopLock } from '../shop-lock';
 import { recordBookingChanges, type BookingChange } from './changes';
 import { toDateFilter } from './read';
-import { MAX_OCCUPIED_MS, requireUnsuspendedShop } from './slots';
+import { requireUnsuspendedShop } from './slots';
 
 export async function getCoverProposal(
   context: ShopContext,
@@ -117,8 +118,9 @@ async function loadStaffChanges(
   });
 }
 
-function requireUpcoming({ id, status, endAt }: Booking, nowMs: number): void {
-  if (!isActiveStatus(status) || Date.parse(endAt) <= nowMs) {
+function requireUpcoming(booking: Booking, nowMs: number): void {
+  const { id, status, endAt } = booking;
+  if (!isUpcoming(booking, nowMs)) {
     throw new ApiError(
       'invalid_transition',
       `bookingId ${id} with status ${status} and endAt ${endAt} is not upcoming`,
@@ -147,6 +149,7 @@ async function loadRuleInput(
   const startsMs = bookings.map(({ startAt }) => Date.parse(startAt));
   const from = toWallClock(Math.min(...startsMs), timezone).date;
   const to = toWallClock(Math.max(...startsMs), timezone).date;
+  const { startMs, endMs } = getDateRangeInterval({ from, to }, timezone);
   const { schedule, staff } = await requireShopCalendar(context, { from, to });
   return {
     schedule,
@@ -154,8 +157,8 @@ async function loadRuleInput(
     services: await selectServices(database, shop.id),
     bookings: await selectScheduledBookings(database, shop.id, {
       statuses: OCCUPYING_STATUSES,
-      startsFromMs: getDateInterval(from, timezone).startMs - MAX_OCCUPIED_MS,
-      startsBeforeMs: getDateInterval(to, timezone).endMs,
+      startsFromMs: startMs - MAX_OCCUPIED_MS,
+      startsBeforeMs: endMs,
       excludedIds: bookings.map(({ id }) => id),
     }),
   };

@@ -6,14 +6,14 @@ import {
   assignStaffAtAnyTime,
   canActForStaff,
   getBookingTerms,
-  getDateInterval,
+  getDateRangeInterval,
   getOccupiedInterval,
   getRescheduledTerms,
-  INTEGER_BOUNDS,
   isOutsideWindow,
   listBookableStaff,
   listConflictCauses,
   listSlotDays,
+  MAX_OCCUPIED_MS,
   MS_PER_MINUTE,
   toTimestamp,
   toWallClock,
@@ -22,9 +22,9 @@ import {
   type BookingTerms,
   type BookingWindow,
   type ConflictCause,
+  type DateRange,
   type Shop,
   type Slot,
-  type SlotDatesQuery,
   type SlotList,
   type SlotQuery,
   type SlotRuleInput,
@@ -38,11 +38,6 @@ import { requireStaffAccess } from '../access';
 import type { ShopContext, ShopScopedContext } from '../context';
 import { createNotFoundError, requireIds } from '../lookups';
 import { requireBooking } from './visibility';
-
-/** A booking that starts this long before a day cannot reach into it. */
-export const MAX_OCCUPIED_MS =
-  (INTEGER_BOUNDS.durationMin.max + INTEGER_BOUNDS.bufferMin.max) *
-  MS_PER_MINUTE;
 
 interface SlotCriteria {
   serviceId: string;
@@ -80,7 +75,7 @@ interface SlotAssignment extends Pick<Availability, 'confirmMode'> {
   slotFields: SlotFields;
 }
 
-export async function listAvailableSlots(
+export async function listTeamSlots(
   context: ShopContext,
   { excludeBookingId, ...query }: SlotQuery,
 ): Promise<SlotList> {
@@ -93,7 +88,7 @@ export async function listAvailableSlots(
 /** Lists the starts outside the booking window too. */
 export async function listFreeSlots(
   context: ShopScopedContext,
-  { from, to, ...criteria }: SlotCriteria & SlotDatesQuery,
+  { from, to, ...criteria }: SlotCriteria & DateRange,
 ): Promise<SlotList> {
   const { ruleInput, bookingWindow, staff } = await loadAvailability(
     context,
@@ -173,16 +168,12 @@ export function requireUnsuspendedShop({ status }: Shop): void {
 async function loadAvailability(
   context: ShopScopedContext,
   criteria: SlotCriteria,
-  { from, to }: SlotDatesQuery,
+  dates: DateRange,
 ): Promise<Availability> {
   const { database, shop, membership, clock } = context;
-  const { timezone } = shop;
   const { serviceId, staffId, rescheduledBooking } = criteria;
   const partySize = criteria.partySize ?? rescheduledBooking?.partySize ?? 1;
-  const calendar = await findServiceCalendar(database, shop, serviceId, {
-    from,
-    to,
-  });
+  const calendar = await findServiceCalendar(database, shop, serviceId, dates);
   if (!calendar) throw createNotFoundError('Service', serviceId);
   const { service, settings } = calendar;
   if (staffId) {
@@ -194,12 +185,10 @@ async function loadAvailability(
     .map((staffMember) => staffMember.id)
     .filter((id) => !staffId || id === staffId)
     .filter((id) => !membership || canActForStaff(membership, id));
+  const { startMs, endMs } = getDateRangeInterval(dates, shop.timezone);
   const bookings = await selectOccupyingBookings(database, shop.id, {
     staffIds,
-    interval: {
-      startMs: getDateInterval(from, timezone).startMs - MAX_OCCUPIED_MS,
-      endMs: getDateInterval(to, timezone).endMs,
-    },
+    interval: { startMs: startMs - MAX_OCCUPIED_MS, endMs },
     excludedBookingId: rescheduledBooking?.id,
   });
 

@@ -20,8 +20,7 @@ import {
 import { selectTimeBlocks } from '../../models/schedule/time-blocks';
 import { hashSecret } from '../access';
 import type { RequestContext, ShopContext } from '../context';
-import { CALENDAR_CONTENT_TYPE } from '../customer-bookings/read';
-import { ConditionalFile, Creation } from '../results';
+import { CALENDAR_CONTENT_TYPE, ConditionalFile, Creation } from '../results';
 import { withShopLock } from '../shop-lock';
 import { hashJson, listFeedEvents, type FeedEvent } from './events';
 import { renderFeed } from './render';

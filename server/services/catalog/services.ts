@@ -1,6 +1,6 @@
 import {
-  ApiError,
   applyOrder,
+  createFieldError,
   toSinglePage,
   toTimestamp,
   type CreateServiceRequest,
@@ -118,8 +118,8 @@ async function requireTeachers(
   if (otherIds.length === 0) return;
 
   await requireStaffIds(context, otherIds);
-  const message = `startTimes: staffId ${otherIds[0]} must be one of the service's staffIds`;
-  throw new ApiError('invalid_request', message, {
-    fieldErrors: { startTimes: [message] },
-  });
+  throw createFieldError(
+    'startTimes',
+    `startTimes: staffId ${otherIds[0]} must be one of the service's staffIds`,
+  );
 }

@@ -4,10 +4,8 @@ import {
   type CreateCustomerBookingRequest,
   type CustomerBooking,
 } from '@dayline/core';
-import {
-  countSelfMadeBookings,
-  updateMissingDisplayName,
-} from '../../models/bookings/customer';
+import { updateMissingDisplayName } from '../../models/accounts/users';
+import { countSelfMadeBookings } from '../../models/bookings/customer';
 import { findRepeatedBookingId, recordNewBooking } from '../bookings/create';
 import type { CustomerContext } from '../context';
 import { linkCustomerBooking } from '../customer-links/new-booking';

@@ -11,10 +11,8 @@ import {
 import type { UserContext } from '../context';
 import { renderCalendarEvent } from '../notifications/calendar-event';
 import { loadPage, timeSortKeySchema } from '../paging';
-import { FileContent } from '../results';
+import { CALENDAR_CONTENT_TYPE, FileContent } from '../results';
 import { requireOwnBooking } from './ownership';
-
-export const CALENDAR_CONTENT_TYPE = 'text/calendar';
 
 export async function getCustomerBooking(
   context: UserContext,

@@ -19,22 +19,19 @@ export async function listRescheduleSlots(
   dates: SlotDatesQuery,
 ): Promise<SlotList> {
   const booking = await requireOwnBooking(context, bookingId);
-  const { shop, serviceId } = booking;
+  const shopContext = { ...context, shop: booking.shop };
   requireChangeAllowed(context, booking, 'reschedule');
-  requireUnsuspendedShop(shop);
-  await requireUnblockedProfiles({ ...context, shop }, booking.customerPhone);
-  const staffId = await getRescheduleStaffId({ ...context, shop }, booking);
-  return omitOutsideWindow(
-    await listFreeSlots(
-      { ...context, shop },
-      {
-        ...dates,
-        serviceId,
-        staffId: staffId ?? undefined,
-        rescheduledBooking: booking,
-      },
-    ),
-  );
+  requireUnsuspendedShop(booking.shop);
+  await requireUnblockedProfiles(shopContext, booking.customerPhone);
+
+  const staffId = await getRescheduleStaffId(shopContext, booking);
+  const slotList = await listFreeSlots(shopContext, {
+    ...dates,
+    serviceId: booking.serviceId,
+    staffId: staffId ?? undefined,
+    rescheduledBooking: booking,
+  });
+  return omitOutsideWindow(slotList);
 }
 
 function omitOutsideWindow({ days }: SlotList): SlotList {

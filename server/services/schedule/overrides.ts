@@ -2,12 +2,16 @@
  * An override accepts the blocks and days off that a booking overlaps at that
  * moment. One that reaches the booking later revokes it, which makes a conflict.
  */
-import { getDateInterval, type DayOff, type TimeBlock } from '@dayline/core';
+import {
+  getDateRangeInterval,
+  MAX_OCCUPIED_MS,
+  type DayOff,
+  type TimeBlock,
+} from '@dayline/core';
 import {
   removeOverriddenConflict,
   type ReservedTime,
 } from '../../models/bookings/overrides';
-import { MAX_OCCUPIED_MS } from '../bookings/slots';
 import type { ShopContext } from '../context';
 
 /** `previous` is the version of `timeBlock` before an edit. */
@@ -51,7 +55,6 @@ function getDayOffTime(
 ): ReservedTime {
   return {
     staffId,
-    startMs: getDateInterval(startDate, timezone).startMs,
-    endMs: getDateInterval(endDate, timezone).endMs,
+    ...getDateRangeInterval({ from: startDate, to: endDate }, timezone),
   };
 }

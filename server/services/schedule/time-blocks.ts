@@ -1,7 +1,7 @@
 import {
   canActForStaff,
   createTimeBlockSchema,
-  getDateInterval,
+  getDateRangeInterval,
   MAX_DATE,
   MIN_DATE,
   parseRequest,
@@ -42,10 +42,7 @@ export function listTimeBlocks(
   const { staffId, from = MIN_DATE, to = MAX_DATE } = query;
   const filter = {
     staffIds: getVisibleStaffIds(membership, staffId),
-    interval: {
-      startMs: getDateInterval(from, shop.timezone).startMs,
-      endMs: getDateInterval(to, shop.timezone).endMs,
-    },
+    interval: getDateRangeInterval({ from, to }, shop.timezone),
   };
   return loadPage(query, {
     sortKeySchema: timeSortKeySchema,

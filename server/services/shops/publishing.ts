@@ -29,7 +29,7 @@ export async function getSetup({
 export function publishShop(context: ShopContext): Promise<Shop> {
   return withShopLock(context, async (context) => {
     const { database, shop } = context;
-    requireNotSuspended(shop);
+    requireChangeableStatus(shop);
     const setup = await getSetup(context);
     if (!isSetupComplete(setup)) {
       throw new ApiError(
@@ -43,12 +43,12 @@ export function publishShop(context: ShopContext): Promise<Shop> {
 
 export function unpublishShop(context: ShopContext): Promise<Shop> {
   return withShopLock(context, ({ database, shop }) => {
-    requireNotSuspended(shop);
+    requireChangeableStatus(shop);
     return updateShop(database, { ...shop, status: 'draft' });
   });
 }
 
-function requireNotSuspended(shop: Shop): void {
+function requireChangeableStatus(shop: Shop): void {
   if (shop.status === 'suspended') {
     throw new ApiError(
       'invalid_transition',

@@ -1,4 +1,4 @@
-import { type User } from '@dayline/core';
+import type { User } from '@dayline/core';
 import type { Database } from '../../models/database';
 import { insertStaffMember } from '../../models/staff';
 

@@ -1,5 +1,6 @@
 import {
   listBookableStaff,
+  MAX_OCCUPIED_MS,
   toWallClock,
   type Interval,
   type SkippedRow,
@@ -9,7 +10,6 @@ import { selectOccupyingBookings } from '../../../models/bookings/scheduled';
 import { selectExistingBookings } from '../../../models/imports/bookings/existing';
 import { selectServices } from '../../../models/services';
 import { selectStaff } from '../../../models/staff';
-import { MAX_OCCUPIED_MS } from '../../bookings/slots';
 import type { ShopContext } from '../../context';
 import { requireShopCalendar } from '../../lookups';
 import { mapRows, RowError, visitInBatches } from '../rows';

@@ -1,5 +1,6 @@
 import {
   ApiError,
+  createFieldError,
   hasRequiredName,
   toTimestamp,
   type BookingDetail,
@@ -38,11 +39,10 @@ export function editBookingCustomer(
     }
     const corrected = { ...booking, ...changes };
     if (!hasRequiredName(corrected)) {
-      const message =
-        'customerName: is required with customerPhone or customerEmail';
-      throw new ApiError('invalid_request', message, {
-        fieldErrors: { customerName: [message] },
-      });
+      throw createFieldError(
+        'customerName',
+        'customerName: is required with customerPhone or customerEmail',
+      );
     }
 
     await relinkBooking(context, booking, corrected);
