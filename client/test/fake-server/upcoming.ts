@@ -1,9 +1,7 @@
-import { ApiError, isActiveStatus } from '@dayline/core';
+import { ApiError, isUpcoming as isUpcomingAt } from '@dayline/core';
 
 export function isUpcoming({ server }, booking) {
-  return (
-    isActiveStatus(booking.status) && Date.parse(booking.endAt) > server.nowMs
-  );
+  return isUpcomingAt(booking, server.nowMs);
 }
 
 export function requireNoUpcomingBookings(shop, isAffected = () => true) {
