@@ -82,6 +82,19 @@ describe('the code step', () => {
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeDisabled();
   });
 
+  it('keeps the code while the server checks it', async () => {
+    const { server } = await openCodeStep();
+    server.pauseRoute('POST /auth/verify');
+    await enterSentCode(server);
+    await screen.findByRole('button', { name: 'Sign in', busy: true });
+
+    await fillField('Sign-in code', '');
+
+    expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue(
+      server.sentCode,
+    );
+  });
+
   it('returns to the typed address on Change', async () => {
     await openCodeStep();
 

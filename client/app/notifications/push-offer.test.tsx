@@ -24,6 +24,17 @@ it.each(['Bookings', 'Shop'])('turns push on from %s', async (tabName) => {
   expect(server.device).not.toBeNull();
 });
 
+it('is not made for a shop that customers cannot book', async () => {
+  const shop = createOpenShop();
+  shop.profile.status = 'suspended';
+  await openShop(shop);
+
+  await openTab('Shop');
+
+  await screen.findByText('Add a cover photo');
+  expect(screen.queryByText(TITLE)).toBeNull();
+});
+
 it('does not return after a relaunch once it is declined', async () => {
   const { server } = await declineOffer();
 

@@ -109,6 +109,16 @@ it('shows the step that someone else undid when Publish is refused', async () =>
   expect(await screen.findByText('One step to go')).toBeOnTheScreen();
 });
 
+it('is not offered to the staff role', async () => {
+  const shop = createCompleteDraft();
+  shop.membership.role = 'staff';
+
+  await openShop(shop);
+
+  await screen.findByText('Requests');
+  expect(screen.queryByText('Finish setup')).toBeNull();
+});
+
 it('disables Publish while offline', async () => {
   const { device } = await openShop(createCompleteDraft());
   await screen.findByText('Ready to publish');

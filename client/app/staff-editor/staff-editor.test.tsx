@@ -250,7 +250,7 @@ describe('deleting', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('warns the user that their own cannot be replaced', async () => {
+  it('tells the user that they keep their role without their own', async () => {
     await openStaffEditor(createOpenShop(), /^Maya/);
 
     await pressControl('Delete staff member');
