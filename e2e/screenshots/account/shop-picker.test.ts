@@ -58,9 +58,20 @@ test('opening a shop', async ({ page, backend }) => {
   await captureScreen(page, 'opening-shop', 'loading');
 });
 
+test('opening a crowded shop', async ({ page, backend }) => {
+  await failRequests(page, 'GET', /^\/shops\//);
+  await launchApp(page, await createCrowdedShop(backend));
+  await expect(getVisibleText(page, 'Try again')).toBeVisible();
+  await captureCrowdedScreen(page, 'opening-shop');
+});
+
 test('opening a shop failed', async ({ page, backend }) => {
   await failRequests(page, 'GET', /^\/shops\//);
   await launchApp(page, await createEmptyShop(backend));
   await expect(getVisibleText(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'opening-shop', 'load-failed');
+
+  await page.context().setOffline(true);
+  await expect(getVisibleText(page, "You're offline.")).toBeVisible();
+  await captureScreen(page, 'opening-shop', 'offline');
 });

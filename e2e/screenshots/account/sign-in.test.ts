@@ -27,7 +27,7 @@ test('the email step', async ({ page }) => {
   await stallRequests(page, 'POST', /auth\/code/);
   await requestCode(page);
   await expect(page.getByRole('progressbar')).toBeVisible();
-  await captureScreen(page, 'sign-in', 'sending');
+  await captureScreen(page, 'sign-in', 'saving');
 });
 
 test('the code step', async ({ page, backend }) => {
@@ -60,7 +60,7 @@ test('sending failed', async ({ page }) => {
   await failRequests(page, 'POST', /auth\/code/);
   await requestCode(page);
   await expect(getVisibleText(page, 'Retry')).toBeVisible();
-  await captureScreen(page, 'sign-in', 'send-failed');
+  await captureScreen(page, 'sign-in', 'save-failed');
 });
 
 test('crowded', async ({ page }) => {

@@ -10,8 +10,6 @@ import { captureCrowdedScreen, captureScreen } from '../../support/capture';
 import { expect, test } from '../../support/fixtures';
 import { createCrowdedShop, createUnbookedShop } from '../../support/shops';
 
-const SCREEN = 'class-timetable';
-
 async function scrollToCenter(page, text) {
   await getVisibleText(page, text).evaluate((element) =>
     element.scrollIntoView({ block: 'center' }),
@@ -21,21 +19,21 @@ async function scrollToCenter(page, text) {
 test('editing a timetable', async ({ page, backend }) => {
   await openShopRow(page, await createUnbookedShop(backend), /^Services/);
   await scrollToCenter(page, 'Braiding class');
-  await captureScreen(page, SCREEN, 'listed');
+  await captureScreen(page, 'services', 'timetable');
 
   await pressControl(page, /^Braiding class/);
   await pressControl(page, 'Add class time');
   await pressControl(page, 'Sunday', 'checkbox');
   await pressControl(page, 'Wednesday', 'checkbox');
-  await captureScreen(page, SCREEN, 'add');
+  await captureScreen(page, 'service-editor', 'timetable-add');
 
   await pressControl(page, 'Add');
   await scrollToCenter(page, 'Add class time');
-  await captureScreen(page, SCREEN, 'default');
+  await captureScreen(page, 'service-editor', 'timetable');
 
   await pressControl(page, /Sat at 3:00/);
   await expect(page.getByRole('dialog')).toBeVisible();
-  await captureScreen(page, SCREEN, 'edit');
+  await captureScreen(page, 'service-editor', 'timetable-edit');
 });
 
 test('with no class time', async ({ page, backend }) => {
@@ -44,7 +42,7 @@ test('with no class time', async ({ page, backend }) => {
   await pressControl(page, 'Weekly timetable', 'radio');
   await pressControl(page, 'Save');
   await expect(page.getByRole('alert')).toBeInViewport();
-  await captureScreen(page, SCREEN, 'invalid');
+  await captureScreen(page, 'service-editor', 'timetable-invalid');
 });
 
 test('crowded', async ({ page, backend }) => {
@@ -62,15 +60,15 @@ test('crowded', async ({ page, backend }) => {
   await openTab(page, 'Shop');
   await pressControl(page, /^Services/);
   await expect(getVisibleText(page, 'needs a teacher')).toBeVisible();
-  await captureCrowdedScreen(page, SCREEN, 'crowded-list');
+  await captureCrowdedScreen(page, 'services', 'timetable-crowded');
 
   await pressControl(page, /^Express/);
   await expect(getVisibleText(page, 'Class times')).toBeVisible();
-  await captureCrowdedScreen(page, SCREEN);
+  await captureCrowdedScreen(page, 'service-editor', 'timetable-crowded');
   await scrollToCenter(page, /at 6:30/);
-  await captureScreen(page, SCREEN, 'crowded');
+  await captureScreen(page, 'service-editor', 'timetable-crowded');
 
   await pressControl(page, /at 7:00/);
   await expect(page.getByRole('dialog')).toBeVisible();
-  await captureCrowdedScreen(page, SCREEN, 'crowded-sheet');
+  await captureCrowdedScreen(page, 'service-editor', 'timetable-crowded-sheet');
 });

@@ -5,12 +5,14 @@ import {
   launchApp,
   openTab,
   pressControl,
+  pressMenuAction,
 } from '../../support/app';
 import { captureCrowdedScreen, captureScreen } from '../../support/capture';
 import { expect, test } from '../../support/fixtures';
 import { failRequests, stallRequests } from '../../support/network';
 import {
   chooseFromLibrary,
+  denyCamera,
   renderSamplePhotos,
 } from '../../support/features/photo-library';
 import {
@@ -82,6 +84,11 @@ test('a stored service', async ({ page, backend }) => {
   ).toBeVisible();
   await captureScreen(page, 'service-editor', 'photos');
 
+  await pressControl(page, 'Delete service');
+  await expect(getVisibleText(page, 'See all')).toBeVisible();
+  await captureScreen(page, 'service-editor', 'has-future-bookings');
+  await pressControl(page, 'Keep service');
+
   await page.context().setOffline(true);
   await expect(getVisibleText(page, "You're offline.")).toBeVisible();
   await captureScreen(page, 'service-editor', 'offline');
@@ -113,6 +120,16 @@ test('deleting, and deleted by someone else', async ({ page, backend }) => {
   await pressControl(page, 'Save');
   await expect(getVisibleText(page, 'This service was deleted')).toBeVisible();
   await captureScreen(page, 'service-editor', 'deleted');
+});
+
+test('permission denied', async ({ page, backend }) => {
+  await denyCamera(page);
+  await launchApp(page, await createSeededShop(backend));
+  await openEditor(page, /^Cut and finish/);
+  await pressControl(page, 'Upload');
+  await pressMenuAction(page, 'Take photo');
+  await expect(getVisibleText(page, 'Open settings')).toBeVisible();
+  await captureScreen(page, 'service-editor', 'permission-denied');
 });
 
 test('crowded', async ({ page, backend }) => {

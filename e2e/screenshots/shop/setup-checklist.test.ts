@@ -1,9 +1,17 @@
-import { getVisibleText, launchApp, pressControl } from '../../support/app';
+import {
+  getVisibleText,
+  launchApp,
+  pressControl,
+  pressMenuAction,
+} from '../../support/app';
 import { captureCrowdedScreen, captureScreen } from '../../support/capture';
 import { expect, test } from '../../support/fixtures';
 import { failRequests, stallRequests } from '../../support/network';
-import { waitForOfflineData } from '../../support/offline';
-import { renderSamplePhotos } from '../../support/features/photo-library';
+import {
+  answerSourceMenu,
+  denyCamera,
+  renderSamplePhotos,
+} from '../../support/features/photo-library';
 import {
   createCrowdedShop,
   createEmptyShop,
@@ -48,26 +56,63 @@ test('finishing and publishing', async ({ page, backend }) => {
   await captureScreen(page, 'setup-checklist', 'default');
 
   const [photo] = await renderSamplePhotos();
-  await account.api.uploadPhoto(
-    account.shopId,
-    { kind: 'shop' },
-    new Blob([photo]),
-  );
-  await waitForOfflineData(page);
-  await page.reload();
-  await pressControl(page, /Finish setup/);
+  await failRequests(page, 'POST', /photos$/);
+  await pressControl(page, /Shop photo/);
+  await answerSourceMenu(page, [photo]);
+  await expect(getVisibleText(page, 'Not uploaded yet')).toBeVisible();
+  await captureScreen(page, 'setup-checklist', 'upload-failed');
+
+  await page.unrouteAll();
+  await pressControl(page, /Shop photo/);
   await expect(getVisibleText(page, 'Ready to publish')).toBeVisible();
   await captureScreen(page, 'setup-checklist', 'complete');
 
   await failRequests(page, 'POST', /publish/);
   await pressControl(page, 'Publish');
   await expect(getVisibleText(page, 'Retry')).toBeVisible();
-  await captureScreen(page, 'setup-checklist', 'publish-failed');
+  await captureScreen(page, 'setup-checklist', 'save-failed');
 
   await page.unrouteAll();
   await pressControl(page, 'Retry');
   await expect(getVisibleText(page, 'Your shop is published')).toBeVisible();
   await captureScreen(page, 'setup-checklist', 'published');
+});
+
+test('uploading', async ({ page, backend }) => {
+  const [photo] = await renderSamplePhotos();
+  const account = await createEmptyShop(backend);
+  await addServiceAndHours(account);
+  await stallRequests(page, 'POST', /photos$/);
+  await launchApp(page, account);
+  await pressControl(page, /Shop photo/);
+  await answerSourceMenu(page, [photo]);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'setup-checklist', 'uploading');
+});
+
+test('publishing', async ({ page, backend }) => {
+  const [photo] = await renderSamplePhotos();
+  const account = await createEmptyShop(backend);
+  await addServiceAndHours(account);
+  await account.api.uploadPhoto(
+    account.shopId,
+    { kind: 'shop' },
+    new Blob([photo]),
+  );
+  await stallRequests(page, 'POST', /publish/);
+  await launchApp(page, account);
+  await pressControl(page, 'Publish');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'setup-checklist', 'saving');
+});
+
+test('permission denied', async ({ page, backend }) => {
+  await denyCamera(page);
+  await launchApp(page, await createEmptyShop(backend));
+  await pressControl(page, /Shop photo/);
+  await pressMenuAction(page, 'Take photo');
+  await expect(getVisibleText(page, 'Open settings')).toBeVisible();
+  await captureScreen(page, 'setup-checklist', 'permission-denied');
 });
 
 test('loading', async ({ page, backend }) => {

@@ -24,52 +24,52 @@ async function openAccessSection(page, account, rowName) {
 
 test('changing a role', async ({ page, backend }) => {
   await openAccessSection(page, await createSeededShop(backend), /^Theo/);
-  await captureScreen(page, 'staff-access', 'default');
+  await captureScreen(page, 'staff-editor', 'access');
 
   await pressControl(page, /^Role/);
   await pressControl(page, /^Owner/, 'radio');
-  await captureScreen(page, 'staff-access', 'role');
+  await captureScreen(page, 'staff-editor', 'access-role');
 
   await pressControl(page, 'Save role');
   await expect(getVisibleText(page, 'Make owner')).toBeVisible();
-  await captureScreen(page, 'staff-access', 'add-owner');
+  await captureScreen(page, 'staff-editor', 'access-add-owner');
 
   await failRequests(page, 'PATCH', /memberships/);
   await pressControl(page, 'Make owner');
   await expect(getVisibleText(page, 'Retry')).toBeVisible();
-  await captureScreen(page, 'staff-access', 'save-failed');
+  await captureScreen(page, 'staff-editor', 'access-save-failed');
 
   await pressControl(page, 'Keep current role');
   await page.context().setOffline(true);
   await expect(getVisibleText(page, "You're offline.")).toBeVisible();
-  await captureScreen(page, 'staff-access', 'offline');
+  await captureScreen(page, 'staff-editor', 'access-offline');
 });
 
 test('removing a member and inviting them again', async ({ page, backend }) => {
   await openAccessSection(page, await createSeededShop(backend), /^Theo/);
   await pressControl(page, 'Remove from shop');
-  await captureScreen(page, 'staff-access', 'remove');
+  await captureScreen(page, 'staff-editor', 'access-remove');
 
   await pressControl(page, 'Remove');
   await expect(getVisibleText(page, 'See all')).toBeVisible();
-  await captureScreen(page, 'staff-access', 'removed');
+  await captureScreen(page, 'staff-editor', 'access-removed');
 
   await pressControl(page, 'Done');
-  await captureScreen(page, 'staff-access', 'no-account');
+  await captureScreen(page, 'staff-editor', 'access-no-account');
 
   await pressControl(page, /^Invite to Dayline/);
   await pressControl(page, 'Create invite code');
   await expect(getVisibleText(page, 'Share invite')).toBeVisible();
   await pressControl(page, 'Close');
-  await captureScreen(page, 'staff-access', 'invited');
+  await captureScreen(page, 'staff-editor', 'access-invited');
 });
 
 test('the only owner', async ({ page, backend }) => {
   await openAccessSection(page, await createSeededShop(backend), /^Maya/);
-  await captureScreen(page, 'staff-access', 'last-owner');
+  await captureScreen(page, 'staff-editor', 'access-last-owner');
 
   await pressControl(page, 'Leave shop');
-  await captureScreen(page, 'leave-shop', 'last-owner');
+  await captureScreen(page, 'staff-editor', 'leave-last-owner');
 });
 
 test('leaving as a staff member', async ({ page, backend }) => {
@@ -77,8 +77,8 @@ test('leaving as a staff member', async ({ page, backend }) => {
   await openTab(page, 'Profile');
   await pressControl(page, /^Leave/);
   await expect(getVisibleText(page, 'See all')).toBeVisible();
-  await captureScreen(page, 'leave-shop', 'default');
-  await captureCrowdedScreen(page, 'leave-shop');
+  await captureScreen(page, 'my-profile', 'leave');
+  await captureCrowdedScreen(page, 'my-profile', 'crowded-leave');
 });
 
 test('load failed', async ({ page, backend }) => {
@@ -86,7 +86,7 @@ test('load failed', async ({ page, backend }) => {
   await openShopRow(page, await createEmptyShop(backend), 'My profile');
   await pressControl(page, /^Staff profile/);
   await getVisibleText(page, 'Try again').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'staff-access', 'load-failed');
+  await captureScreen(page, 'staff-editor', 'access-load-failed');
 });
 
 test('crowded', async ({ page, backend }) => {
@@ -99,11 +99,11 @@ test('crowded', async ({ page, backend }) => {
     { role: 'manager', staffId: stylist.id },
   );
   await openAccessSection(page, account, /^Stylist 1 /);
-  await captureCrowdedScreen(page, 'staff-access');
+  await captureCrowdedScreen(page, 'staff-editor', 'access-crowded');
   // The larger text has moved the section out of view.
   await getVisibleText(page, 'Delete staff member').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'staff-access', 'crowded');
+  await captureScreen(page, 'staff-editor', 'access-crowded');
 
   await pressControl(page, /^Role/);
-  await captureCrowdedScreen(page, 'staff-access', 'crowded-role');
+  await captureCrowdedScreen(page, 'staff-editor', 'access-crowded-role');
 });

@@ -6,6 +6,7 @@ import {
   launchApp,
   openTab,
   pressControl,
+  pressMenuAction,
 } from '../../support/app';
 import { captureCrowdedScreen, captureScreen } from '../../support/capture';
 import { expect, test } from '../../support/fixtures';
@@ -15,6 +16,7 @@ import {
   createEmptyShop,
   createSeededShop,
 } from '../../support/shops';
+import { denyCamera } from '../../support/features/photo-library';
 import { choosePortrait, openMyProfile } from '../../support/features/staff';
 
 async function openEditor(page, controlName) {
@@ -85,6 +87,10 @@ test('deleting', async ({ page, backend }) => {
   await pressControl(page, 'Delete staff member');
   await expect(getVisibleText(page, 'You keep your role')).toBeVisible();
   await captureScreen(page, 'staff-editor', 'delete');
+
+  await page.getByRole('dialog').getByLabel('Delete staff member').click();
+  await expect(getVisibleText(page, 'Add me to the schedule')).toBeVisible();
+  await captureScreen(page, 'my-profile', 'no-staff-member');
 });
 
 test('the photo', async ({ page, backend }) => {
@@ -104,6 +110,15 @@ test('the photo', async ({ page, backend }) => {
   await pressControl(page, 'Try again');
   await expect(page.getByRole('progressbar').first()).toBeVisible();
   await captureScreen(page, 'staff-editor', 'uploading');
+});
+
+test('permission denied', async ({ page, backend }) => {
+  await denyCamera(page);
+  await openOwnEditor(page, await createEmptyShop(backend));
+  await pressControl(page, 'Add photo');
+  await pressMenuAction(page, 'Take photo');
+  await expect(getVisibleText(page, 'Open settings')).toBeVisible();
+  await captureScreen(page, 'staff-editor', 'permission-denied');
 });
 
 test('the staff role', async ({ page, backend }) => {
