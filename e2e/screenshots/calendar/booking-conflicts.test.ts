@@ -6,6 +6,8 @@ import {
 } from '../../support/app';
 import { captureCrowdedScreen, captureScreen } from '../../support/capture';
 import { expect, test } from '../../support/fixtures';
+import { pickTime, pressCalendarAction } from '../../support/features/hours';
+import { failRequests, stallRequests } from '../../support/network';
 import {
   createCrowdedShop,
   createLongName,
@@ -78,6 +80,49 @@ test('on a personal day off', async ({ page, backend }) => {
   await captureScreen(page, 'booking-conflicts', 'personal-day-off');
 });
 
+test('keeping a booking', async ({ page, backend }) => {
+  const account = await createSeededShop(backend);
+  await createDayOff(account, '2027-01-09', 'Floor repairs');
+  await launchApp(page, account);
+  await openTab(page, 'Shop');
+  await pressControl(page, /^Hours/);
+  await openConflictsFromHours(page);
+  const keepButton = page.getByRole('button', { name: /^Keep/ }).first();
+
+  await failRequests(page, 'POST', /\/reschedule$/);
+  await keepButton.click();
+  await expect(getVisibleText(page, "Couldn't keep")).toBeVisible();
+  await captureScreen(page, 'booking-conflicts', 'save-failed');
+
+  await stallRequests(page, 'POST', /\/reschedule$/);
+  await pressControl(page, 'Retry');
+  await page.locator('[aria-busy="true"]').waitFor();
+  await captureScreen(page, 'booking-conflicts', 'saving');
+});
+
+/** Opens the screen from a save, since Hours would have loaded its list already. */
+async function openUnloadedConflicts(page, backend, interceptRequests) {
+  await launchApp(page, await createSeededShop(backend));
+  await pressCalendarAction(page, /^Block time/);
+  await pickTime(page, /^Ends/, 'PM', '6 PM');
+  await pressControl(page, 'Save time block');
+  await expect(getVisibleText(page, 'Review bookings')).toBeVisible();
+  await interceptRequests(page, 'GET', /\/booking-conflicts$/);
+  await pressControl(page, 'Review bookings');
+}
+
+test('loading', async ({ page, backend }) => {
+  await openUnloadedConflicts(page, backend, stallRequests);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'booking-conflicts', 'loading');
+});
+
+test('load failed', async ({ page, backend }) => {
+  await openUnloadedConflicts(page, backend, failRequests);
+  await expect(getVisibleText(page, 'load these bookings')).toBeVisible();
+  await captureScreen(page, 'booking-conflicts', 'load-failed');
+});
+
 test('all clear', async ({ page, backend }) => {
   const account = await createCrowdedShop(backend);
   const { api, shopId } = account;
@@ -95,7 +140,7 @@ test('all clear', async ({ page, backend }) => {
   await pressControl(page, 'The customer', 'radio');
   await pressControl(page, 'Cancel booking');
   await expect(getVisibleText(page, 'All clear')).toBeVisible();
-  await captureScreen(page, 'booking-conflicts', 'all-clear');
+  await captureScreen(page, 'booking-conflicts', 'empty');
 });
 
 test('crowded', async ({ page, backend }) => {

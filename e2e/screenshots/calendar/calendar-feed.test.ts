@@ -50,6 +50,14 @@ test('a feed that is on', async ({ page, backend }) => {
   await captureState(page, "You're offline.", 'offline');
 });
 
+test('saving', async ({ page, backend }) => {
+  await stallRequests(page, 'POST', FEED_PATH);
+  await openFeed(page, await createEmptyShop(backend));
+  await pressControl(page, 'Turn on calendar feed');
+  await page.locator('[aria-busy="true"]').waitFor();
+  await captureScreen(page, SCREEN, 'saving');
+});
+
 test('no staff profile', async ({ page, backend }) => {
   const account = await createEmptyShop(backend);
   const { api, shopId } = account;

@@ -13,7 +13,7 @@ import {
   openClass,
 } from '../../support/features/classes';
 import { expect, test } from '../../support/fixtures';
-import { failRequests } from '../../support/network';
+import { failRequests, stallRequests } from '../../support/network';
 import { createCrowdedShop, createUnbookedShop } from '../../support/shops';
 
 const SCREEN = 'class-attendees';
@@ -52,7 +52,12 @@ test('messaging everyone', async ({ page, backend }) => {
   await failRequests(page, 'POST', /classes/);
   await pressControl(page, 'Send to 2 people');
   await expect(getVisibleText(page, 'Retry')).toBeVisible();
-  await captureScreen(page, SCREEN, 'message-failed');
+  await captureScreen(page, SCREEN, 'save-failed');
+
+  await stallRequests(page, 'POST', /classes/);
+  await pressControl(page, 'Retry');
+  await page.locator('[aria-busy="true"]').waitFor();
+  await captureScreen(page, SCREEN, 'saving');
 });
 
 test('cancelling', async ({ page, backend }) => {

@@ -79,6 +79,16 @@ test('one person', async ({ page, backend }) => {
   await pressControl(page, 'Add a break');
   await expect(getVisibleText(page, 'open only')).toBeVisible();
   await captureScreen(page, SCREEN, 'outside-shop-hours');
+
+  await pressControl(page, 'Close');
+  await expect(getVisibleText(page, 'Discard your changes?')).toBeVisible();
+  await captureScreen(page, SCREEN, 'discard');
+
+  await pressControl(page, 'Keep editing');
+  await stallRequests(page, 'PUT', /date-hours$/);
+  await pressControl(page, 'Save hours');
+  await page.locator('[aria-busy="true"]').waitFor();
+  await captureScreen(page, SCREEN, 'saving');
 });
 
 test('loading', async ({ page, backend }) => {

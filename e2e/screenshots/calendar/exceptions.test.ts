@@ -7,6 +7,7 @@ import {
 } from '../../support/app';
 import { captureCrowdedScreen, captureScreen } from '../../support/capture';
 import { expect, test } from '../../support/fixtures';
+import { failRequests, stallRequests } from '../../support/network';
 import { createCrowdedShop, createSeededShop } from '../../support/shops';
 import {
   dragBlock,
@@ -72,6 +73,15 @@ test('a move over a time block', async ({ page, backend }) => {
   });
   await page.mouse.up();
   await captureWithText(page, 'Move anyway', 'move-booking', 'warning');
+
+  await failRequests(page, 'POST', /\/reschedule$/);
+  await pressControl(page, 'Move anyway');
+  await captureWithText(page, 'Retry', 'move-booking', 'save-failed');
+
+  await stallRequests(page, 'POST', /\/reschedule$/);
+  await pressControl(page, 'Retry');
+  await page.locator('[aria-busy="true"]').waitFor();
+  await captureScreen(page, 'move-booking', 'saving');
 });
 
 test('a crowded move', async ({ page, backend }) => {

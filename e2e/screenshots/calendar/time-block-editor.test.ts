@@ -78,6 +78,22 @@ test('a block of the staff role', async ({ page, backend }) => {
   await captureScreen(page, SCREEN, 'delete');
 });
 
+test('loading', async ({ page, backend }) => {
+  await stallRequests(page, 'GET', /\/staff$/);
+  await launchApp(page, await createUnbookedShop(backend));
+  await pressCalendarAction(page, /^Block time/);
+  await page.getByRole('heading', { name: 'Block time' }).waitFor();
+  await captureScreen(page, SCREEN, 'loading');
+});
+
+test('load failed', async ({ page, backend }) => {
+  await failRequests(page, 'GET', /\/staff$/);
+  await launchApp(page, await createUnbookedShop(backend));
+  await pressCalendarAction(page, /^Block time/);
+  await expect(getVisibleText(page, 'load your staff')).toBeVisible();
+  await captureScreen(page, SCREEN, 'load-failed');
+});
+
 test('crowded', async ({ page, backend }) => {
   await launchApp(page, await createCrowdedShop(backend));
   await closeSetupChecklist(page);
