@@ -4,6 +4,7 @@ import expoPreset from 'jest-expo/jest-preset.js';
 const ANDROID_TESTS = [
   'test/acceptance/*',
   'services/device/*',
+  'services/haptics',
   // Switch and PushRegistration
   'app/notifications/*',
   // CalendarAppRows
