@@ -23,11 +23,6 @@ export const useStyles = createStyles((colors) => ({
     paddingBottom: spacing.xs,
   },
   title: { flex: 1 },
-  content: {
-    gap: spacing.lg,
-    paddingHorizontal: GUTTER,
-    paddingBottom: spacing.md,
-  },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: GUTTER,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { useSheet } from '@/hooks/use-sheet';
 import { IconButton } from '../controls/icon-button';
 import { Text } from '../display/text';
 import { ToastHost } from '../feedback/toast-host';
+import { SheetContent } from './sheet-content';
 import { useStyles } from './sheet-styles';
 
 interface SheetProps {
@@ -67,17 +68,7 @@ export function Sheet({
             </Text>
             <IconButton icon="x" label="Close" onPress={dismissSheet} />
           </View>
-          {hasOwnScrolling ? (
-            children
-          ) : (
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          )}
+          {hasOwnScrolling ? children : <SheetContent>{children}</SheetContent>}
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
           <Animated.View style={bottomSpacerStyle} />
         </View>
