@@ -17,7 +17,7 @@ export const useStyles = createStyles((colors) => ({
     minHeight: 56,
   },
   trailingSide: { justifyContent: 'flex-end' },
-  stackTitle: { flexShrink: 1, paddingHorizontal: spacing.sm },
+  stackTitle: { flexShrink: 1 },
   tabHeader: {
     flexDirection: 'row',
     alignItems: 'center',
