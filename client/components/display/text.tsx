@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
@@ -55,6 +56,9 @@ export function Text({
         weight && { fontFamily: fonts[weight] },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
+        // iOS does not scale a line height, so a frame that is rounded below it would shrink the text to 4 pt.
+        Platform.OS === 'ios' &&
+          textProps.adjustsFontSizeToFit && { lineHeight: undefined },
       ]}
       {...textProps}
     />
