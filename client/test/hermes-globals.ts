@@ -24,5 +24,5 @@ const MISSING_MEMBERS = [
 ];
 
 for (const [owner, names] of MISSING_MEMBERS) {
-  for (const name of names) delete owner[name];
+  for (const name of names) Reflect.deleteProperty(owner, name);
 }

@@ -1,12 +1,12 @@
 /** ESLint rules against code that works in the browser preview and fails on a phone. */
 
-const TEXT_TYPES = new Set(['string', 'number', '""', '0']);
+const ZERO_TYPES = new Set(['number', '0']);
 
-/** `count && <Badge />` renders the bare `0`, which React Native refuses outside `Text`. */
-const noLeakedText = {
+/** `count && <Badge />` renders a bare `0`, which a phone refuses outside `Text`. React skips an empty string. */
+const noLeakedNumber = {
   meta: {
     messages: {
-      leak: 'A value of type {{type}} can be rendered outside Text. Compare it, or wrap it in Boolean().',
+      leak: 'A 0 here would be rendered outside Text. Compare the number.',
     },
   },
   create(context) {
@@ -14,12 +14,11 @@ const noLeakedText = {
     const checker = program.getTypeChecker();
     return {
       'LogicalExpression[operator="&&"][right.type=/^JSX/]'({ left }) {
-        const leftType = getTypeAtLocation(left);
-        const type = (leftType.isUnion() ? leftType.types : [leftType])
-          .map((member) => checker.typeToString(member))
-          .find((name) => TEXT_TYPES.has(name));
-        if (type)
-          context.report({ node: left, messageId: 'leak', data: { type } });
+        const type = getTypeAtLocation(left);
+        const canBeZero = (type.isUnion() ? type.types : [type]).some(
+          (member) => ZERO_TYPES.has(checker.typeToString(member)),
+        );
+        if (canBeZero) context.report({ node: left, messageId: 'leak' });
       },
     };
   },
@@ -67,9 +66,9 @@ const RESTRICTED_SYNTAX = [
 export const phoneLintConfig = {
   files: ['client/**/*.{ts,tsx}'],
   ignores: ['**/*.test.{ts,tsx}', '**/test/**'],
-  plugins: { phone: { rules: { 'no-leaked-text': noLeakedText } } },
+  plugins: { phone: { rules: { 'no-leaked-number': noLeakedNumber } } },
   rules: {
-    'phone/no-leaked-text': 'error',
+    'phone/no-leaked-number': 'error',
     'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX],
     // The DOM types declare these.
     'no-restricted-globals': [
