@@ -5,7 +5,6 @@ import type {
   Review,
 } from '@dayline/core';
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
@@ -16,20 +15,16 @@ import {
 import { useParams } from 'react-router';
 import { api } from '@/services/api';
 import { getAccountKey } from '@/services/query-keys';
+import { usePagedList } from './paged-list';
 
 const PAGE_SIZE = 20;
 
 export function useBookingList(
   period: CustomerBookingQuery['period'],
 ): UseInfiniteQueryResult<CustomerBooking[]> {
-  return useInfiniteQuery({
-    queryKey: getAccountKey('booking', { period }),
-    queryFn: ({ pageParam: cursor }) =>
-      api.listCustomerBookings({ period, cursor, limit: PAGE_SIZE }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
-  });
+  return usePagedList(getAccountKey('booking', { period }), (cursor) =>
+    api.listCustomerBookings({ period, cursor, limit: PAGE_SIZE }),
+  );
 }
 
 /** Loads the booking that the address names. */

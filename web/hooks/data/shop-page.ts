@@ -5,7 +5,6 @@ import {
   type PublicReview,
 } from '@dayline/core';
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
@@ -18,6 +17,7 @@ import { useLocation, useOutletContext, useParams } from 'react-router';
 import { api } from '@/services/api';
 import { getShopKey } from '@/services/query-keys';
 import { storeAccessCode, useAccessCode } from '@/stores/access-code-store';
+import { usePagedList } from './paged-list';
 
 const REVIEW_PAGE_SIZE = 20;
 
@@ -87,12 +87,7 @@ export function useEnterAccessCode(): UseMutationResult<void, Error, string> {
 
 export function usePublicReviews(): UseInfiniteQueryResult<PublicReview[]> {
   const locator = usePageLocator();
-  return useInfiniteQuery({
-    queryKey: getShopKey(locator.slug, 'reviews'),
-    queryFn: ({ pageParam: cursor }) =>
-      api.listPublicReviews(locator, { cursor, limit: REVIEW_PAGE_SIZE }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
-  });
+  return usePagedList(getShopKey(locator.slug, 'reviews'), (cursor) =>
+    api.listPublicReviews(locator, { cursor, limit: REVIEW_PAGE_SIZE }),
+  );
 }

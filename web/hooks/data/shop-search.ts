@@ -1,9 +1,7 @@
 import type { ShopListing, ShopSearchQuery } from '@dayline/core';
-import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { api } from '@/services/api';
+import { usePagedList } from './paged-list';
 
 /** Fills each row of a grid with one, two or three columns. */
 const SHOP_PAGE_SIZE = 12;
@@ -13,12 +11,7 @@ export type ShopFilters = Pick<ShopSearchQuery, 'q' | 'category'>;
 export function useShopSearch(
   filters: ShopFilters,
 ): UseInfiniteQueryResult<ShopListing[]> {
-  return useInfiniteQuery({
-    queryKey: ['search', filters],
-    queryFn: ({ pageParam: cursor }) =>
-      api.searchShops({ ...filters, cursor, limit: SHOP_PAGE_SIZE }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
-  });
+  return usePagedList(['search', filters], (cursor) =>
+    api.searchShops({ ...filters, cursor, limit: SHOP_PAGE_SIZE }),
+  );
 }

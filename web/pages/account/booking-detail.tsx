@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { AppointmentRows } from '@/components/display/appointment-rows';
 import { DetailList, DetailRow } from '@/components/display/detail-list';
 import { QueryView } from '@/components/feedback/query-view';
+import { RefreshError } from '@/components/feedback/refresh-error';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
 import { Page } from '@/components/layout/page';
 import { SplitLayout } from '@/components/layout/split-layout';
@@ -16,7 +17,6 @@ import { OwnReview } from './detail/own-review';
 import { ShopLinks } from './detail/shop-links';
 import { ShopQuote } from './detail/shop-quote';
 import { StatusHeading, StatusHeadingSkeleton } from './detail/status-heading';
-import { RefreshError } from './refresh-error';
 
 export default function BookingDetailPage(): ReactNode {
   const query = useBookingQuery();

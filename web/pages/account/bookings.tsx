@@ -7,12 +7,12 @@ import { IconLink } from '@/components/controls/icon-button';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { NextPageButton } from '@/components/feedback/next-page-button';
 import { QueryView } from '@/components/feedback/query-view';
+import { RefreshError } from '@/components/feedback/refresh-error';
 import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
 import { Page } from '@/components/layout/page';
 import { useBookingList } from '@/hooks/data/bookings';
 import { SETTINGS_PATH } from '@/navigation/paths';
 import { BookingCard } from './booking-card';
-import { RefreshError } from './refresh-error';
 import styles from './bookings.module.css';
 
 const SKELETON_CARD_COUNT = 4;

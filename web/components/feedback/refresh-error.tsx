@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/controls/button';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { Button } from '../controls/button';
 import styles from './refresh-error.module.css';
 
 interface RefreshErrorProps {
