@@ -114,3 +114,17 @@ for (const [name, value, expectedTitle] of INVALID_PARAMETERS) {
     );
   });
 }
+
+test('a browser with an invalid language tag gets US dates', async ({
+  sitePage,
+  backend,
+}) => {
+  await sitePage.addInitScript(() =>
+    Object.defineProperty(navigator, 'language', { value: 'en-US@posix' }),
+  );
+  await sitePage.goto((await createBookableShop(backend)).timePath);
+
+  await sitePage.getByRole('button', { name: 'Choose a date' }).click();
+
+  await expect(sitePage.getByLabel('Sunday, Jan 24, closed')).toBeVisible();
+});

@@ -13,6 +13,7 @@ import { IconButton } from '@/components/controls/icon-button';
 import { Dialog } from '@/components/layout/dialog';
 import { useSlots } from '@/hooks/data/slots';
 import { useFormatter } from '@/hooks/use-formatter';
+import { getBrowserLocale } from '@/services/browser-locale';
 import { isSelectableDate } from './bookable-dates';
 import { getMonth } from './month';
 import type { SlotPickerState } from './use-slot-picker';
@@ -97,6 +98,6 @@ export function MonthDialog({
 
 /** Returns 0 for Sunday. A browser without `getWeekInfo` gets Monday. */
 function getFirstWeekday(): number {
-  const weekInfo = new Intl.Locale(navigator.language).getWeekInfo?.();
+  const weekInfo = new Intl.Locale(getBrowserLocale()).getWeekInfo?.();
   return (weekInfo?.firstDay ?? 1) % DAYS_PER_WEEK;
 }
