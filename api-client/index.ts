@@ -68,6 +68,7 @@ export {
 } from './live-connection';
 export { getRecoveryInterval } from './recovery';
 export type { PageLocator } from './resources/public-shops';
+export { createSiteApiClient, type SiteApiClient } from './site-client';
 export type { UploadFile } from './upload';
 
 export type ApiClient = AccountApi &

@@ -8,6 +8,10 @@ export default defineConfig({
     compression({ include: /\.(js|css)$/, logLevel: 'silent' }),
   ],
   resolve: { tsconfigPaths: true },
-  // Each file keeps its own URL, so that a page downloads only the font subsets that it uses.
-  build: { assetsInlineLimit: 0, manifest: true },
+  build: {
+    // Each file keeps its own URL, so that a page downloads only the font subsets that it uses.
+    assetsInlineLimit: 0,
+    manifest: true,
+    modulePreload: { polyfill: false },
+  },
 });

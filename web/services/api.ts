@@ -1,7 +1,7 @@
-import { createApiClient, type ApiClient } from '@dayline/api-client';
+import { createSiteApiClient, type SiteApiClient } from '@dayline/api-client';
 import { useSessionStore } from '@/stores/session-store';
 
-export const api: ApiClient = createApiClient({
+export const api: SiteApiClient = createSiteApiClient({
   baseUrl: location.origin,
   getToken: () => useSessionStore.getState().token,
 });
