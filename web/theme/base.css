@@ -15,6 +15,7 @@ body {
   color: var(--body);
   font: var(--text-body);
   overflow-wrap: anywhere;
+  text-wrap-style: pretty;
   -webkit-font-smoothing: antialiased;
 }
 

@@ -22,7 +22,13 @@
   border-radius: var(--radius-control);
   background: var(--card);
   color: var(--heading);
-  resize: vertical;
+  resize: none;
+}
+
+/* Grows with its text. A browser without `field-sizing` keeps `rows` and scrolls. */
+textarea.control {
+  min-height: calc(4lh + 2 * var(--space-3));
+  field-sizing: content;
 }
 
 .control::placeholder {

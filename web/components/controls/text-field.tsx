@@ -40,7 +40,7 @@ export function TextAreaField({
   return (
     <FieldFrame label={label} hint={hint} error={error} isOptional={isOptional}>
       {(controlProps) => (
-        <textarea rows={3} {...controlProps} {...textAreaProps} />
+        <textarea rows={4} {...controlProps} {...textAreaProps} />
       )}
     </FieldFrame>
   );

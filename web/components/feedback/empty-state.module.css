@@ -4,6 +4,7 @@
   align-items: center;
   padding: var(--space-12) 0;
   text-align: center;
+  text-wrap-style: balance;
 }
 
 .title {
@@ -14,5 +15,4 @@
   max-width: 340px;
   margin: var(--space-2) 0 var(--space-6);
   color: var(--secondary);
-  text-wrap: pretty;
 }

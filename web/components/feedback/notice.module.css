@@ -13,3 +13,9 @@
 .notice strong {
   color: inherit;
 }
+
+.link {
+  font-weight: 600;
+  text-decoration: underline;
+  white-space: nowrap;
+}

@@ -1,8 +1,14 @@
-import { CircleAlert, Info } from 'lucide-react';
+import { CircleAlert, CircleCheck, Info, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { Link, type LinkProps } from 'react-router';
 import { describeError } from '@/services/error-messages';
 import type { Tone } from '@/theme/tone';
 import styles from './notice.module.css';
+
+const ICON_BY_TONE: Partial<Record<Tone, LucideIcon>> = {
+  danger: CircleAlert,
+  success: CircleCheck,
+};
 
 interface NoticeProps {
   tone?: Tone;
@@ -10,7 +16,7 @@ interface NoticeProps {
 }
 
 export function Notice({ tone = 'primary', children }: NoticeProps): ReactNode {
-  const Icon = tone === 'danger' ? CircleAlert : Info;
+  const Icon = ICON_BY_TONE[tone] ?? Info;
   return (
     <div
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -21,6 +27,11 @@ export function Notice({ tone = 'primary', children }: NoticeProps): ReactNode {
       <div>{children}</div>
     </div>
   );
+}
+
+/** The next step, at the end of a notice's text. */
+export function NoticeLink(props: LinkProps): ReactNode {
+  return <Link className={styles.link} {...props} />;
 }
 
 /** Says why a request failed. Renders nothing for a null `error`. */

@@ -21,6 +21,11 @@
     max(var(--space-6), env(safe-area-inset-bottom));
 }
 
+/* Sets the first action apart from what it acts on. */
+.content > :not(a, button) + :is(a, button) {
+  margin-top: var(--space-2);
+}
+
 .titleBar {
   position: sticky;
   top: 0;

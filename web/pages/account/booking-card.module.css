@@ -83,3 +83,13 @@
 .actions > .messages {
   flex-basis: 100%;
 }
+
+.skeleton {
+  composes: card;
+  padding: var(--space-4);
+}
+
+.skeletonNames {
+  display: grid;
+  gap: var(--space-2);
+}

@@ -9,6 +9,7 @@ import { Link } from 'react-router';
 import { ButtonLink } from '@/components/controls/button';
 import { Avatar } from '@/components/display/avatar';
 import { StatusBadge } from '@/components/display/status-badge';
+import { SkeletonBlock } from '@/components/feedback/skeleton';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { getNewBookingPath } from '@/navigation/paths';
@@ -83,5 +84,23 @@ export function BookingCard({
         )}
       </div>
     </li>
+  );
+}
+
+export function BookingCardSkeleton(): ReactNode {
+  return (
+    <div className={styles.skeleton}>
+      <div className={styles.titleBar}>
+        <SkeletonBlock width={44} height={44} borderRadius="50%" />
+        <div className={styles.skeletonNames}>
+          <SkeletonBlock width={120} height={16} />
+          <SkeletonBlock width={170} height={14} />
+        </div>
+      </div>
+      <div className={styles.statusBar}>
+        <SkeletonBlock width={140} height={16} />
+        <SkeletonBlock width={88} height={22} />
+      </div>
+    </div>
   );
 }

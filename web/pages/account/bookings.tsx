@@ -12,7 +12,7 @@ import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
 import { Page } from '@/components/layout/page';
 import { useBookingList } from '@/hooks/data/bookings';
 import { SETTINGS_PATH } from '@/navigation/paths';
-import { BookingCard } from './booking-card';
+import { BookingCard, BookingCardSkeleton } from './booking-card';
 import styles from './bookings.module.css';
 
 const SKELETON_CARD_COUNT = 4;
@@ -86,7 +86,7 @@ function BookingsSkeleton(): ReactNode {
       <SkeletonBlock width={104} height={25} />
       <div className={styles.cards}>
         {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
-          <SkeletonBlock key={index} height={128} />
+          <BookingCardSkeleton key={index} />
         ))}
       </div>
     </Skeleton>

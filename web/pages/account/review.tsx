@@ -88,7 +88,6 @@ function ReviewForm({ booking }: { booking: CustomerBooking }): ReactNode {
       <TextAreaField
         label="Your review"
         isOptional
-        rows={5}
         placeholder="What should others know?"
         hint="It appears on the shop's page with your first name and initial, and can't be edited later."
         error={formState.errors.text?.message}
@@ -110,9 +109,11 @@ function ReviewSkeleton(): ReactNode {
     <Skeleton className={styles.form}>
       <div className={styles.visit}>
         <SkeletonBlock width={64} height={64} borderRadius="50%" />
+        <SkeletonBlock width={300} height={24} />
+        <SkeletonBlock width={200} height={16} />
       </div>
-      <SkeletonBlock height={132} />
-      <SkeletonBlock height={216} />
+      <SkeletonBlock height={72} />
+      <SkeletonBlock height={192} />
       <SkeletonBlock height={52} />
     </Skeleton>
   );

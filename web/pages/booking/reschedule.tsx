@@ -1,7 +1,7 @@
 import { getBookingPath, type CustomerBooking } from '@dayline/core';
 import { CalendarClock, CalendarOff, MessageCircle } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
-import { Navigate } from 'react-router';
+import { Navigate, useParams } from 'react-router';
 import { Button, ButtonLink } from '@/components/controls/button';
 import { AppointmentRows } from '@/components/display/appointment-rows';
 import { DetailList, DetailRow } from '@/components/display/detail-list';
@@ -15,7 +15,6 @@ import { useBookingQuery } from '@/hooks/data/bookings';
 import { getRescheduleSlotSource, useFirstFreeDate } from '@/hooks/data/slots';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
-import { BOOKINGS_PATH } from '@/navigation/paths';
 import { describeRescheduleRefusal } from './reschedule-refusal';
 import { SlotTakenNotice } from './slot-picker/slot-taken-notice';
 import { SlotGridSkeleton } from './slot-picker/slot-grid';
@@ -29,12 +28,13 @@ import { SummaryFooter } from './summary-footer';
 const TITLE = 'Reschedule';
 
 export default function ReschedulePage(): ReactNode {
+  const { bookingId = '' } = useParams();
   const bookingQuery = useBookingQuery();
   if (bookingQuery.data) return <RescheduleForm booking={bookingQuery.data} />;
   return (
     <Page
       title={TITLE}
-      backPath={BOOKINGS_PATH}
+      backPath={getBookingPath(bookingId)}
       aside={bookingQuery.isPending && <SkeletonBlock height={200} />}
     >
       <QueryView

@@ -16,6 +16,7 @@
 
 .field {
   display: grid;
+  text-wrap-style: auto;
 }
 
 /* A hidden copy of the text shares the textarea's grid cell, and so gives it its height. */

@@ -9,7 +9,11 @@
   justify-content: flex-end;
   gap: var(--space-4);
   padding: var(--space-4);
-  background: var(--background);
+}
+
+/* The default, --fill, hardly shows on the chat's ground. */
+.skeleton > div {
+  background: var(--border);
 }
 
 .skeleton > :nth-child(even) {

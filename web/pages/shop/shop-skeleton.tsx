@@ -1,12 +1,11 @@
 import { getShopPath } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { useMatch } from 'react-router';
-import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
+import { SkeletonBlock } from '@/components/feedback/skeleton';
 import { Page } from '@/components/layout/page';
 import { usePageLocator } from '@/hooks/data/shop-page';
+import { ServiceListSkeleton } from './services/service-list';
 import { ShopFrame } from './shop-frame';
-
-const ROW_COUNT = 5;
 
 /** In the shape of the shop's page, or of a booking step. */
 export function ShopSkeleton(): ReactNode {
@@ -15,13 +14,7 @@ export function ShopSkeleton(): ReactNode {
   const columnsProps = {
     aside: <SkeletonBlock height={180} />,
     footer: <SkeletonBlock height={52} />,
-    children: (
-      <Skeleton>
-        {Array.from({ length: ROW_COUNT }, (_, index) => (
-          <SkeletonBlock key={index} height={64} />
-        ))}
-      </Skeleton>
-    ),
+    children: <ServiceListSkeleton />,
   };
 
   if (!isShopPage)
@@ -34,7 +27,8 @@ export function ShopSkeleton(): ReactNode {
         <>
           <h1 className="visually-hidden">Book an appointment</h1>
           <SkeletonBlock width={220} height={32} />
-          <SkeletonBlock width={280} height={40} />
+          <SkeletonBlock width={180} height={16} />
+          <SkeletonBlock width={240} height={16} />
         </>
       }
       {...columnsProps}

@@ -31,7 +31,7 @@ export function DeleteAccountDialog({
       <p>This can't be undone.</p>
       <DetailList>
         <DetailRow icon={CalendarX} title="Upcoming bookings are cancelled">
-          So are requests that await a shop.
+          Open requests are withdrawn too.
         </DetailRow>
         <DetailRow icon={History} title="You lose your history">
           Shops keep your past bookings, messages and reviews.

@@ -1,8 +1,9 @@
 import { ApiError, hasErrorCode } from '@dayline/core';
 import { Phone } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { ErrorNotice, Notice } from '@/components/feedback/notice';
+import { ErrorNotice, Notice, NoticeLink } from '@/components/feedback/notice';
 import { usePublicPage } from '@/hooks/data/shop-page';
+import { BOOKINGS_PATH } from '@/navigation/paths';
 import { getPhoneUrl } from '@/services/phone-url';
 import styles from './submission-error.module.css';
 
@@ -19,7 +20,8 @@ export function SubmissionError({ error }: { error: Error | null }): ReactNode {
     return (
       <Notice tone="danger">
         You already have {error.limit} upcoming bookings here, the most you can
-        make online. Cancel one or contact the shop.
+        make online. Cancel one or contact the shop.{' '}
+        <NoticeLink to={BOOKINGS_PATH}>See your bookings</NoticeLink>
       </Notice>
     );
   }

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import {
-  Link,
   NavigationType,
   useNavigationType,
   useSearchParams,
 } from 'react-router';
-import { Notice } from '@/components/feedback/notice';
+import { Notice, NoticeLink } from '@/components/feedback/notice';
 import { usePublicPage } from '@/hooks/data/shop-page';
 import { BOOKINGS_PATH } from '@/navigation/paths';
 import {
@@ -14,7 +13,6 @@ import {
 } from '@/stores/booking-draft-store';
 import { describeReplacedValue, type Choice } from '../choice';
 import { SlotTakenNotice } from '../slot-picker/slot-taken-notice';
-import styles from './choice-notice.module.css';
 
 interface ChoiceNoticeProps {
   choice: Choice;
@@ -47,10 +45,7 @@ export function ChoiceNotice({
 function OwnBookingNotice({ text }: { text: string }): ReactNode {
   return (
     <Notice>
-      {text}{' '}
-      <Link to={BOOKINGS_PATH} className={styles.link}>
-        See your bookings
-      </Link>
+      {text} <NoticeLink to={BOOKINGS_PATH}>See your bookings</NoticeLink>
     </Notice>
   );
 }

@@ -15,6 +15,11 @@
   min-width: 0;
 }
 
+.skeleton .texts {
+  display: grid;
+  gap: var(--space-2);
+}
+
 .name {
   color: var(--heading);
   font: var(--text-row);

@@ -1,12 +1,15 @@
 import type { PublicService } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
 import { ButtonLink } from '@/components/controls/button';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
 import { usePublicPage } from '@/hooks/data/shop-page';
 import { getNewBookingPath } from '@/navigation/paths';
 import { ServiceDialog } from './service-dialog';
 import { ServiceTerms } from './service-terms';
 import { TimetableSummary } from './timetable';
 import styles from './service-list.module.css';
+
+const SKELETON_ROW_COUNT = 4;
 
 interface ServiceListProps {
   services: PublicService[];
@@ -33,6 +36,23 @@ export function ServiceList({
         />
       ))}
     </ul>
+  );
+}
+
+export function ServiceListSkeleton(): ReactNode {
+  return (
+    <Skeleton className={styles.skeleton}>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <div key={index} className={styles.row}>
+          <div className={styles.texts}>
+            <SkeletonBlock width={150} height={18} />
+            <SkeletonBlock width={100} height={14} />
+            <SkeletonBlock width={220} height={14} />
+          </div>
+          <SkeletonBlock width={70} height={44} />
+        </div>
+      ))}
+    </Skeleton>
   );
 }
 

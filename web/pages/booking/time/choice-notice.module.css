@@ -1,5 +1,0 @@
-.link {
-  font-weight: 600;
-  text-decoration: underline;
-  white-space: nowrap;
-}
