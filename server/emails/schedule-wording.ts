@@ -62,7 +62,6 @@ export function describeClassAction(
   const time = formatShopTime(shop, startAt);
   const attendance =
     bookingCount === 0 ? 'No bookings' : formatCount(bookingCount, 'booking');
-  const description = `${time} · ${serviceName} · ${attendance}`;
   const predicate =
     outcome === 'cancelled'
       ? 'cancelled your class'
@@ -72,9 +71,12 @@ export function describeClassAction(
     subject: `${heading}: ${serviceName}, ${time}`,
     heading,
     summary: `${actorName} ${predicate}.`,
-    quotes: toLabeledTexts({ Class: description, Reason: reason ?? null }),
+    quotes: toLabeledTexts({
+      Class: `${serviceName} · ${attendance}\n${time}`,
+      Reason: reason ?? null,
+    }),
     pushTitle: heading,
-    pushMessage: description,
+    pushMessage: `${time} · ${serviceName} · ${attendance}`,
     data: createScheduleData(shop, startAt),
   };
 }

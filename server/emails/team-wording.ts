@@ -69,7 +69,7 @@ export function describeChangeToTeam(
     summary: `${actorName ?? 'A colleague'} ${predicate}.`,
     quotes: toLabeledTexts({
       Reason: booking.statusReason,
-      Note: booking.note,
+      'Booking note': booking.note,
     }),
     pushTitle: heading,
     pushMessage: `${customerName} · ${time} · ${booking.serviceName} with ${booking.staffName}`,
