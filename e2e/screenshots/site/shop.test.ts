@@ -19,6 +19,7 @@ import {
   createSeededShop,
 } from '../../support/shops';
 import { captureSitePage } from '../../support/site/pages';
+import { captureCrowdedPage } from '../../support/site/states';
 
 const PAGE_PATTERN = /^\/public\/shops\//;
 
@@ -50,7 +51,15 @@ test('its dialogs', async ({ sitePage, backend }) => {
   await captureSitePage(sitePage, 'shop', 'service');
   await sitePage.keyboard.press('Escape');
 
-  await sitePage.getByRole('button', { name: /^See all/ }).click();
+  const allReviewsButton = sitePage.getByRole('button', { name: /^See all/ });
+  await failRequests(sitePage, 'GET', /reviews$/);
+  await allReviewsButton.click();
+  await expect(sitePage.getByText("Couldn't load the reviews")).toBeVisible();
+  await captureSitePage(sitePage, 'shop', 'reviews-load-failed');
+  await sitePage.keyboard.press('Escape');
+
+  await sitePage.unrouteAll();
+  await allReviewsButton.click();
   await expect(sitePage.getByText('Show more reviews')).toBeVisible();
   await captureSitePage(sitePage, 'shop', 'reviews');
 });
@@ -81,6 +90,12 @@ test('a private shop', async ({ sitePage, backend }) => {
   await expect(sitePage.getByText("That code isn't right")).toBeVisible();
   await captureSitePage(sitePage, 'access-code', 'invalid');
 
+  await failRequests(sitePage, 'POST', PAGE_PATTERN);
+  await enterAccessCode(sitePage, ACCESS_CODE);
+  await expect(sitePage.getByRole('alert')).toBeVisible();
+  await captureSitePage(sitePage, 'access-code', 'save-failed');
+
+  await sitePage.unrouteAll();
   await enterAccessCode(sitePage, ACCESS_CODE);
   await waitForNextFreeTime(sitePage);
   await expect(sitePage.locator('img[src^="blob:"]')).toBeVisible();
@@ -97,6 +112,10 @@ test('loading', async ({ sitePage }) => {
   await sitePage.goto(PUBLIC_SHOP_PATH);
   await expect(sitePage.getByLabel('Loading', { exact: true })).toBeVisible();
   await captureSitePage(sitePage, 'shop', 'loading');
+
+  await sitePage.goto(`${PUBLIC_SHOP_PATH}/services`);
+  await expect(sitePage.getByLabel('Loading', { exact: true })).toBeVisible();
+  await captureSitePage(sitePage, 'service-step', 'loading');
 });
 
 test('load failed', async ({ sitePage }) => {
@@ -129,6 +148,6 @@ test.describe(() => {
     await sitePage.goto(path);
     await waitForNextFreeTime(sitePage);
     await expect(sitePage.getByText('Times are in Pacific Time')).toBeVisible();
-    await captureSitePage(sitePage, 'shop', 'crowded', { fullPage: true });
+    await captureCrowdedPage(sitePage, 'shop', { fullPage: true });
   });
 });

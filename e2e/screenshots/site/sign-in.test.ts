@@ -1,6 +1,8 @@
 import { test } from '../../support/fixtures';
-import { failRequests } from '../../support/network';
+import { failRequests, stallRequests } from '../../support/network';
 import { captureSitePage } from '../../support/site/pages';
+import { captureCrowdedPage } from '../../support/site/states';
+import { LONG_EMAIL } from '../../support/site/account';
 import { enterWrongCode } from '../../support/site/booking';
 
 const EMAIL = 'nora@mail.example';
@@ -22,7 +24,12 @@ test('email step', async ({ sitePage }) => {
   await failRequests(sitePage, 'POST', /code$/);
   await submitEmail(sitePage, EMAIL);
   await sitePage.getByRole('alert').waitFor();
-  await captureSitePage(sitePage, 'sign-in', 'send-failed');
+  await captureSitePage(sitePage, 'sign-in', 'save-failed');
+
+  await stallRequests(sitePage, 'POST', /code$/);
+  await submitEmail(sitePage, EMAIL);
+  await sitePage.locator('[aria-busy=true]').waitFor();
+  await captureSitePage(sitePage, 'sign-in', 'saving');
 });
 
 test('code step', async ({ sitePage, backend }) => {
@@ -37,4 +44,15 @@ test('code step', async ({ sitePage, backend }) => {
   await sitePage.getByRole('button', { name: 'Send a new code' }).click();
   await sitePage.getByText('We sent you a new code').waitFor();
   await captureSitePage(sitePage, 'sign-in', 'new-code');
+
+  await sitePage.context().setOffline(true);
+  await sitePage.getByText("You're offline").waitFor();
+  await captureSitePage(sitePage, 'sign-in', 'offline');
+});
+
+test('crowded', async ({ sitePage }) => {
+  await sitePage.goto('/account');
+  await submitEmail(sitePage, LONG_EMAIL);
+  await sitePage.getByLabel('Sign-in code').waitFor();
+  await captureCrowdedPage(sitePage, 'sign-in');
 });

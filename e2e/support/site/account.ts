@@ -18,6 +18,9 @@ import { test as baseTest } from '../fixtures';
 import { createLongName } from '../shops';
 import { openSiteAs } from './pages';
 
+export const LONG_EMAIL =
+  'maria.del.carmen.oyelaran.whitfield@westhuizen-santos-lima.example';
+
 export const MARKUP_TEXT = '<img src=x> & "quotes"\n<b>second line</b>';
 
 /** A shop, as its owner, and a customer who has not booked yet. */
@@ -48,7 +51,7 @@ export async function lengthenNames({
   api,
   shopId,
   haircutId,
-}: Salon): Promise<void> {
+}: BookableShop): Promise<void> {
   await api.updateShop(shopId, {
     name: createLongName('Salon'),
     addressText: createLongName('1800'),

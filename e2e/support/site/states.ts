@@ -17,8 +17,9 @@ export function createStateCapturer(
 export async function captureCrowdedPage(
   page: Page,
   pageName: string,
+  options = { fullPage: false },
 ): Promise<void> {
-  await captureSitePage(page, pageName, 'crowded');
+  await captureSitePage(page, pageName, 'crowded', options);
   await page.setViewportSize(SMALL_PHONE_VIEWPORT);
   await waitForPaint(page);
   await writeScreenshot(page, `site-${pageName}`, 'crowded-narrow', 'light');

@@ -7,6 +7,7 @@
 .visit {
   display: grid;
   justify-items: center;
+  gap: var(--space-1);
   padding-top: var(--space-2);
   color: var(--secondary);
   font: var(--text-detail);
@@ -14,6 +15,6 @@
 }
 
 .question {
-  margin: var(--space-3) 0 var(--space-1);
+  margin: var(--space-2) 0 0;
   text-wrap: balance;
 }

@@ -34,6 +34,10 @@ test('upcoming and past', async ({ sitePage, backend, salon }) => {
   await openSiteAs(sitePage, salon.customer, '/account');
   await captureState(sitePage.getByText('1 new message'), 'default');
 
+  await failRequests(sitePage, 'GET', /^\/customer\/bookings$/);
+  await sendAsShop(backend, salon, booking, ['Bring a photo if you like.']);
+  await captureState(sitePage.getByRole('alert'), 'refresh-failed');
+
   await sitePage.context().setOffline(true);
   await captureState(sitePage.getByText("You're offline"), 'offline');
 });

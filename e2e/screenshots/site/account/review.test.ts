@@ -22,6 +22,10 @@ test('writing and posting', async ({ sitePage, salon }) => {
   );
   await captureState(sitePage.getByRole('radiogroup'), 'default');
 
+  await sitePage.context().setOffline(true);
+  await captureState(sitePage.getByText("You're offline"), 'offline');
+  await sitePage.context().setOffline(false);
+
   await pressControl(sitePage, 'Post review');
   await captureState(sitePage.getByText('Choose a rating'), 'invalid');
 
@@ -40,7 +44,7 @@ test('writing and posting', async ({ sitePage, salon }) => {
   await captureState(sitePage.locator('[aria-busy=true]'), 'saving');
 });
 
-test('loading', async ({ sitePage, salon }) => {
+test('loading, then failed', async ({ sitePage, salon }) => {
   await stallRequests(sitePage, 'GET', /^\/customer\//);
   await openBookingPage(
     sitePage,
@@ -52,6 +56,10 @@ test('loading', async ({ sitePage, salon }) => {
     sitePage.getByLabel('Loading', { exact: true }),
     'loading',
   );
+
+  await failRequests(sitePage, 'GET', /^\/customer\//);
+  await sitePage.reload();
+  await captureState(sitePage.getByText("Couldn't load"), 'load-failed');
 });
 
 test('crowded', async ({ sitePage, salon }) => {

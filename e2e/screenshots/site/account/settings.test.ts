@@ -3,7 +3,7 @@ import { signIn } from '../../../support/backend';
 import { failRequests, stallRequests } from '../../../support/network';
 import { createLongName } from '../../../support/shops';
 import { openSiteAs } from '../../../support/site/pages';
-import { confirmAction, test } from '../../../support/site/account';
+import { confirmAction, LONG_EMAIL, test } from '../../../support/site/account';
 import {
   captureCrowdedPage,
   createStateCapturer,
@@ -25,12 +25,24 @@ test('editing', async ({ sitePage, salon }) => {
   await pressControl(sitePage, 'Save name');
   await captureState(sitePage.getByRole('alert'), 'save-failed');
 
+  await pressControl(sitePage, 'Back', 'link');
+  await captureState(sitePage.getByRole('dialog'), 'discard');
+  await pressControl(sitePage, 'Keep editing');
+
   await sitePage.unrouteAll();
   await pressControl(sitePage, 'Save name');
   await captureState(sitePage.getByText('was saved'), 'saved');
 
   await sitePage.context().setOffline(true);
   await captureState(sitePage.getByText("You're offline"), 'offline');
+});
+
+test('saving', async ({ sitePage, salon }) => {
+  await stallRequests(sitePage, 'PATCH', /^\/me$/);
+  await openSiteAs(sitePage, salon.customer, SETTINGS_PATH);
+  await fillField(sitePage, 'Name', 'Nora Adler');
+  await pressControl(sitePage, 'Save name');
+  await captureState(sitePage.locator('[aria-busy=true]'), 'saving');
 });
 
 test('loading, then failed', async ({ sitePage, salon }) => {
@@ -65,10 +77,7 @@ test("deleting the account of a shop's only owner", async ({
 });
 
 test('crowded', async ({ sitePage, backend }) => {
-  const account = await signIn(
-    backend,
-    'maria.del.carmen.oyelaran.whitfield@westhuizen-santos-lima.example',
-  );
+  const account = await signIn(backend, LONG_EMAIL);
   await account.api.updateUser({ displayName: createLongName('Nora') });
   await openSiteAs(sitePage, account, SETTINGS_PATH);
   await sitePage.getByRole('switch').waitFor();

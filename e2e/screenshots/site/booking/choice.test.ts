@@ -29,6 +29,15 @@ test('sample salon', async ({ sitePage, backend }) => {
   await sitePage.getByRole('button', { name: 'Choose a date' }).click();
   await sitePage.getByLabel('Sunday, Jan 24, closed').waitFor();
   await captureSitePage(sitePage, 'time-step', 'month');
+
+  await sitePage.keyboard.press('Escape');
+  await sitePage.context().setOffline(true);
+  await sitePage.getByText("You're offline").waitFor();
+  await captureSitePage(sitePage, 'time-step', 'offline');
+
+  await sitePage.getByRole('link', { name: 'Back' }).click();
+  await sitePage.getByText('Choose a service').waitFor();
+  await captureSitePage(sitePage, 'service-step', 'offline');
 });
 
 test('services of one person, and none', async ({ sitePage, backend }) => {

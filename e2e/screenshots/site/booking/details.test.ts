@@ -6,7 +6,11 @@ import {
   openDetailsSignedIn,
 } from '../../../support/features/bookable-shop';
 import { expect, test } from '../../../support/fixtures';
-import { dropNextResponse, stallRequests } from '../../../support/network';
+import {
+  dropNextResponse,
+  failRequests,
+  stallRequests,
+} from '../../../support/network';
 import { captureSitePage } from '../../../support/site/pages';
 import { fillDetails, getSubmitButton } from '../../../support/site/booking';
 
@@ -56,6 +60,11 @@ test('slow server', async ({ sitePage, backend }) => {
   await sitePage.reload();
   await sitePage.getByText('Pay at the shop').waitFor();
   await captureSitePage(sitePage, 'details-step', 'loading');
+
+  await failRequests(sitePage, 'GET', /^\/me$/);
+  await sitePage.reload();
+  await sitePage.getByText("Couldn't load your details").waitFor();
+  await captureSitePage(sitePage, 'details-step', 'load-failed');
 });
 
 test('lost response', async ({ sitePage, backend }) => {
