@@ -19,6 +19,15 @@ it("opens a new customer's profile", async () => {
   ).toBeOnTheScreen();
 });
 
+it('asks before Close discards a typed name', async () => {
+  await enterNewCustomer(createOpenShop());
+
+  await pressControl('Close');
+  await pressControl('Keep editing');
+
+  expect(screen.getByDisplayValue('Leo Park')).toBeOnTheScreen();
+});
+
 it('stores one customer when Retry follows a lost response', async () => {
   const shop = createOpenShop();
   await enterNewCustomer(shop);

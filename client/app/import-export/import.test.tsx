@@ -103,6 +103,22 @@ describe('the columns', () => {
     expect(await screen.findByLabelText(/^Name: Full name/)).toBeOnTheScreen();
   });
 
+  it('keep an edit that is made during a dry run', async () => {
+    const { device, server } = await openImport();
+    await chooseFile(device);
+    await pressControl(/^Email: Email/);
+    await pressControl('Phone', 'radio');
+    const resumeRoute = server.pauseRoute(IMPORT_ROUTE);
+    await pressControl('Continue');
+
+    await pressControl(/^Email: Phone/);
+    await pressControl('Notes', 'radio');
+    await act(async () => resumeRoute());
+    await screen.findByRole('button', { name: 'Continue', busy: false });
+
+    expect(screen.getByLabelText(/^Email: Notes/)).toBeOnTheScreen();
+  });
+
   it('are those of the new file after Change', async () => {
     const { device } = await openImport();
     await chooseFile(device, ['Product', 'Shampoo']);
