@@ -16,7 +16,7 @@ import { useStatusChange } from './use-status-change';
 
 interface AttendanceActionsProps {
   booking: Booking;
-  /** Makes the buttons small, and names the customer to screen readers. */
+  /** Makes the buttons small and their labels short, and names the customer to screen readers. */
   isInList?: boolean;
 }
 
@@ -52,13 +52,13 @@ export function AttendanceActions({
         size={isInList ? 'small' : 'large'}
         leading={{
           variant: 'outline',
-          label: 'Mark no-show',
+          label: isInList ? 'No-show' : 'Mark no-show',
           accessibilityLabel: `Mark no-show${labelSuffix}`,
           isDisabled: !canChangeTo('no_show') || isSaving,
           onPress: () => openSheet(<NoShowSheet booking={booking} />),
         }}
         trailing={{
-          label: 'Mark completed',
+          label: isInList ? 'Completed' : 'Mark completed',
           accessibilityLabel: `Mark completed${labelSuffix}`,
           isDisabled: !canChangeTo('completed'),
           isLoading: isSaving,
