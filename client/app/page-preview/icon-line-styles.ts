@@ -1,8 +1,6 @@
 import { createStyles, spacing } from '@/theme';
 
 export const useStyles = createStyles(() => ({
-  line: { flexDirection: 'row', gap: spacing.sm },
-  // Beside the first line of the text.
-  icon: { paddingTop: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
 }));

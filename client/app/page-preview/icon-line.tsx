@@ -13,9 +13,7 @@ export function IconLine({ icon, children }: IconLineProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.line}>
-      <View style={styles.icon}>
-        <Icon name={icon} size={16} />
-      </View>
+      <Icon name={icon} size={16} />
       <Text variant="detail" style={styles.text}>
         {children}
       </Text>
