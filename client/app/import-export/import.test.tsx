@@ -175,7 +175,7 @@ it('lists a row whose email address belongs to another name', async () => {
   await pressControl('Shared emails', 'radio');
 
   expect(
-    screen.getByText(/^This email address belongs to Mei Chen/),
+    screen.getByText(/^Their email address belongs to Mei Chen/),
   ).toBeOnTheScreen();
 });
 

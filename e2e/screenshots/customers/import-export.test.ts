@@ -227,7 +227,7 @@ test('skipped rows and name mismatches', async ({ page, backend }) => {
   await captureStep(page, '2 customers imported', 'result-skipped');
 
   await pressControl(page, 'Shared emails', 'radio');
-  await captureStep(page, 'This email address belongs to', 'result-names');
+  await captureStep(page, 'Their email address belongs to', 'result-names');
 });
 
 test('a booking import', async ({ page, backend }) => {

@@ -109,6 +109,6 @@ function describeIssue(issue: RowIssue): { tone: Tone; reason: string } {
   }
   return {
     tone: 'blue',
-    reason: `This email address belongs to ${issue.profileName}, so they count as one customer.`,
+    reason: `Their email address belongs to ${issue.profileName}, so they count as one customer.`,
   };
 }
