@@ -8,7 +8,7 @@ import {
 import { createClient, readBody } from '../test/client';
 import { startDatabaseProxy } from '../test/database-proxy';
 import { openSocket } from '../test/socket';
-import { logLines, startSecondServer } from '../test/test-server';
+import { executeSql, logLines, startSecondServer } from '../test/test-server';
 
 describe('a bad frame', () => {
   it.each([
@@ -29,6 +29,20 @@ describe('a bad frame', () => {
       message: expect.stringContaining(`data.${field}`),
       clientId: 'draft-1',
     });
+  });
+});
+
+describe('a session that ends before its socket is closed', () => {
+  it('can send no message', async () => {
+    const conversation = await createConversation();
+    const socket = await openSocket(conversation.customer);
+    await socket.waitForPong();
+    // Unlike a sign-out, it publishes no event that would close the socket.
+    await executeSql('delete from sessions');
+
+    const error = await sendOnSocket(socket, conversation);
+
+    expect(error.code).toBe('unauthenticated');
   });
 });
 

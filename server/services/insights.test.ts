@@ -148,6 +148,17 @@ describe('GET /insights', () => {
     expect(await getInsights(shop)).toEqual(expectedInsights);
   });
 
+  it('counts no working time of a deleted staff member after their last booking', async () => {
+    const shop = await createBookedShop();
+    const monday = { from: '2030-03-11', to: '2030-03-11' };
+
+    await readBody(shop.owner.delete(`/staff/${shop.noor.id}`));
+
+    expect(await getInsights(shop, monday)).toMatchObject({
+      workingMin: 24 * 60,
+    });
+  });
+
   it('changes only the customer figures when a customer is erased', async () => {
     const shop = await createBookedShop();
     const previousInsights = await getInsights(shop);

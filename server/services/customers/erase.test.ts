@@ -32,7 +32,11 @@ import {
   waitForDeliveries,
 } from '../../test/socket';
 import { expectNoChange } from '../../test/stored-state';
-import { dumpDatabase, listPhotoFiles } from '../../test/test-server';
+import {
+  dumpDatabase,
+  executeSql,
+  listPhotoFiles,
+} from '../../test/test-server';
 import { toInstant, YESTERDAY } from '../../test/time';
 
 let shop;
@@ -139,6 +143,14 @@ describe('erasing a customer', () => {
       { text: 'private text' },
     );
     await readBody(shop.owner.patch(`/bookings/${id}`, toBookingFields(BEN)));
+
+    await readBody(deleteCustomer());
+
+    expect(await listTablesWith(['private'])).toEqual([]);
+  });
+
+  it("deletes an imported booking's clientId, which is a hash of their details", async () => {
+    await executeSql(`update bookings set client_id = 'import:private:1'`);
 
     await readBody(deleteCustomer());
 

@@ -14,6 +14,7 @@ import {
   registerDevice,
   runJobs,
 } from '../../test/fixtures/notifications';
+import { createShop } from '../../test/fixtures/shops';
 
 /** Returns a conversation whose booking has been announced. */
 async function startConversation() {
@@ -78,6 +79,18 @@ describe('an unread message', () => {
     const conversation = await startConversation();
     await sendAsShop(conversation);
     await closeConversation(conversation);
+
+    expect(await runJobsAfterMinutes(5)).toEqual([]);
+  });
+
+  it('is not emailed to a member who wrote it about their own booking', async () => {
+    const shop = await createShop();
+    const conversation = await createConversation({
+      shop,
+      customer: shop.owner,
+    });
+    await runJobs();
+    await sendMessage(shop.owner, conversation, { side: 'shop' });
 
     expect(await runJobsAfterMinutes(5)).toEqual([]);
   });

@@ -1,12 +1,17 @@
 import { describe, expect, it, vi } from 'vitest';
-import { readIds } from '../../test/client';
+import { createClient, readBody, readIds } from '../../test/client';
+import { startDatabaseProxy } from '../../test/database-proxy';
 import {
   createPhoto,
   getPhotoFile,
   postPhoto,
 } from '../../test/fixtures/photos';
 import { createEmptyShop } from '../../test/fixtures/shops';
-import { dependencies, listPhotoFiles } from '../../test/test-server';
+import {
+  dependencies,
+  listPhotoFiles,
+  startSecondServer,
+} from '../../test/test-server';
 import { deletePhotoFiles } from './files';
 
 async function createPhotoWithoutFiles(shop) {
@@ -29,6 +34,24 @@ it('deletes a photo whose file is missing', async () => {
   const photo = await createPhotoWithoutFiles(shop);
 
   expect((await shop.owner.delete(`/photos/${photo.id}`)).status).toBe(204);
+});
+
+it('keeps the files of an upload whose COMMIT gets no response', async () => {
+  const shop = await createEmptyShop();
+  const proxy = await startDatabaseProxy();
+  const client = createClient({
+    url: await startSecondServer({ databaseUrl: proxy.url }),
+    token: shop.owner.token,
+    basePath: `/shops/${shop.id}`,
+  });
+  proxy.resetConnections(/\bcommit\b/);
+  await postPhoto(client, { clientId: 'draft-1' }).expect(503);
+
+  const photo = await readBody(
+    postPhoto(shop.owner, { clientId: 'draft-1' }).expect(200),
+  );
+
+  expect((await getPhotoFile(photo.url, shop.owner)).status).toBe(200);
 });
 
 describe.each([1, 2])(

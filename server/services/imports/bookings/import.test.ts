@@ -188,4 +188,14 @@ describe('importBookings', () => {
       `${TOMORROW}T10:00:00.000Z`,
     ]);
   });
+
+  it('uses a currency that was set during its wait for the lock', async () => {
+    const shop = await createShop();
+
+    await runDuringLockWait(shop, postRows(shop, [{ price: '55' }]), () =>
+      executeSql(`update shops set currency = 'JPY'`),
+    );
+
+    expect(await listBookingValues(shop, 'priceMinor')).toEqual([55]);
+  });
 });
