@@ -3,6 +3,7 @@ import {
   BOOKING_STATUSES,
   isActiveStatus,
   isOccupyingStatus,
+  isOverdue,
   isTransitionAllowed,
   isUpcoming,
   requiresReason,
@@ -89,5 +90,18 @@ it.each([
     expect(isUpcoming(booking, Date.parse(`2027-06-07T${time}Z`))).toBe(
       expected,
     );
+  },
+);
+
+it.each([
+  ['pending', -1, false],
+  ['pending', 0, true],
+  ['confirmed', 0, false],
+])(
+  'counts a %s booking %d ms after its start as overdue: %s',
+  (status, elapsedMs, expected) => {
+    const booking = { status, startAt: new Date(START_MS).toISOString() };
+
+    expect(isOverdue(booking, START_MS + elapsedMs)).toBe(expected);
   },
 );

@@ -102,9 +102,14 @@ describe('availableSeats', () => {
     expect(listSeatCounts(input)).toEqual([3, 1, 3]);
   });
 
-  it('is the most that one person has for Anyone', () => {
-    expect(listSeatCounts(createSlotInput({ bookings }))).toEqual([3, 2, 3]);
-  });
+  it.each([[['ana', 'ben']], [['ben', 'ana']]])(
+    'is the most that one of %j has for Anyone',
+    (staffIds) => {
+      const input = createSlotInput({ staffIds, bookings });
+
+      expect(listSeatCounts(input)).toEqual([3, 2, 3]);
+    },
+  );
 });
 
 describe('assignStaff for Anyone', () => {
