@@ -2,11 +2,7 @@ import type { Booking } from '@dayline/core';
 
 /** Says whether the customer learns of a move or a status change of `booking`. */
 export function describeNotification({ customerId }: Booking): string {
-  return describeEmail(customerId !== null);
-}
-
-export function describeEmail(hasEmail: boolean): string {
-  return hasEmail
-    ? 'The customer gets an email.'
-    : "The customer has no email and won't be told.";
+  return customerId === null
+    ? "The customer has no email and won't be told."
+    : 'The customer gets an email.';
 }

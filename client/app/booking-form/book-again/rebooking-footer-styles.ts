@@ -1,12 +1,8 @@
 import { createStyles, spacing } from '@/theme';
 
 export const useStyles = createStyles(() => ({
-  // The margin cancels the space around the button's label, and keeps its touch target.
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginVertical: -spacing.sm,
-  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
+  // Cancels the space around the label, and keeps the touch target.
+  button: { marginVertical: -spacing.sm },
 }));

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { describeEmail } from '@/app/booking-detail/describe-notification';
 import { Button } from '@/components/controls/button';
 import { Text } from '@/components/display/text';
 import { ChoiceFooter } from '../slot-picker/choice-footer';
@@ -29,7 +28,7 @@ export function RebookingFooter({
       {choice && (
         <View style={styles.line}>
           <Text variant="caption" isDense style={styles.text}>
-            {describeEmail(hasEmail)}
+            {hasEmail ? 'The customer gets an email.' : 'They have no email.'}
           </Text>
           <Button
             variant="text"
@@ -37,6 +36,7 @@ export function RebookingFooter({
             label="Edit details"
             isDisabled={isSaving}
             onPress={onEditDetails}
+            style={styles.button}
           />
         </View>
       )}
