@@ -14,6 +14,7 @@ const ANDROID_TESTS = [
   // useHardwareBack
   'app/booking-form/new-booking',
   'app/schedule/week',
+  'components/sheets/sheet-host',
   // Android's back through usePreventRemove
   'app/import-export/flow/use-leave-guards',
 ];
