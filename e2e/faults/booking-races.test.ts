@@ -119,7 +119,13 @@ describe('500 simultaneous requests of the team and of customers for one start',
          'Haircut', 'Ava Chen', 60, 0, 1, 4000, 'USD', 'confirmed', 'customer', now()
        from unnest($5::uuid[]) with ordinality as customers (customer_id, hour_count)
        returning id`,
-      [shop.id, serviceId, staffId, startAt, customers.map(({ id }) => id)],
+      [
+        shop.id,
+        serviceId,
+        staffId,
+        startAt,
+        customers.map(({ userId }) => userId),
+      ],
     );
     return rows.map(({ id }) => id);
   }
