@@ -61,7 +61,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
           Check your email
         </Text>
         <View>
-          <Text color={colors.secondary}>
+          <Text color={colors.secondary} isDense>
             We sent a {SIGN_IN_CODE.digitCount}-digit code to
           </Text>
           <View style={styles.recipient}>

@@ -86,7 +86,7 @@ test('uploading', async ({ page, backend }) => {
   await launchApp(page, account);
   await pressControl(page, /Shop photo/);
   await answerSourceMenu(page, [photo]);
-  await expect(page.getByRole('progressbar')).toBeVisible();
+  await expect(getVisibleText(page, '0%')).toBeVisible();
   await captureScreen(page, 'setup-checklist', 'uploading');
 });
 

@@ -15,15 +15,15 @@ export function PhotoStep({ photos }: { photos: Photo[] }): ReactNode {
   const addPhotoFlow = useAddPhoto({ kind: 'shop' });
   const { uploadAction, uploads, pendingUpload, failedKinds } = addPhotoFlow;
   const hasFailedUpload = failedKinds.length > 0;
+  const isUploading =
+    !hasFailedUpload && (pendingUpload !== null || uploadAction.isLoading);
   const isDone = photos.length > 0 && pendingUpload === null;
   useDiscardGuard(pendingUpload !== null, UNSENT_PHOTO_WORDING);
 
   function describeStep(): string {
     if (isDone) return formatCount(photos.length, 'photo');
     if (hasFailedUpload) return 'Not uploaded yet';
-    return pendingUpload || uploadAction.isLoading
-      ? 'Uploading…'
-      : 'The first thing customers see';
+    return isUploading ? 'Uploading…' : 'The first thing customers see';
   }
 
   return (
@@ -34,6 +34,7 @@ export function PhotoStep({ photos }: { photos: Photo[] }): ReactNode {
         icon="camera"
         actionLabel={hasFailedUpload ? 'Retry' : 'Add'}
         isDone={isDone}
+        isLoading={isUploading}
         onPress={
           isDone ? () => navigation.navigate('Photos') : uploadAction.onPress
         }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Icon, type IconName } from '@/components/display/icon';
 import { IconCircle } from '@/components/display/icon-circle';
 import { Text } from '@/components/display/text';
@@ -15,6 +15,8 @@ interface SetupStepRowProps {
   /** Shown until the step is done. */
   actionLabel?: string;
   isDone: boolean;
+  /** Shows progress and ignores presses. */
+  isLoading?: boolean;
   onPress: () => void;
 }
 
@@ -22,6 +24,7 @@ export function SetupStepRow({
   icon,
   actionLabel = 'Add',
   isDone,
+  isLoading = false,
   ...rowProps
 }: SetupStepRowProps): ReactNode {
   const styles = useStyles();
@@ -38,10 +41,21 @@ export function SetupStepRow({
       />
     );
   }
+  const leading = <IconCircle icon={icon} tone="warning" />;
+  if (isLoading) {
+    return (
+      <Row
+        {...rowProps}
+        leading={leading}
+        trailing={<ActivityIndicator color={colors.primary} />}
+        onPress={undefined}
+      />
+    );
+  }
   return (
     <Row
       {...rowProps}
-      leading={<IconCircle icon={icon} tone="warning" />}
+      leading={leading}
       trailing={
         <Text variant="label" color={colors.primary} isDense>
           {actionLabel}
