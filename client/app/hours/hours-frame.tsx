@@ -23,10 +23,6 @@ interface HoursFrameProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-export function getHoursTitle(staffId: string | null): string {
-  return staffId === null ? 'Hours' : 'Working hours';
-}
-
 /** The screen around a week: Save, the conflict notice, the days off and the hours for one date. */
 export function HoursFrame<Data extends { schedule: StoredHoursSchedule }>({
   staffId,
@@ -49,9 +45,7 @@ export function HoursFrame<Data extends { schedule: StoredHoursSchedule }>({
 
   return (
     <Screen
-      header={
-        <StackHeader title={getHoursTitle(staffId)} trailing={saveButton} />
-      }
+      header={<StackHeader title="Hours" trailing={saveButton} />}
       query={query}
     >
       <QueryView

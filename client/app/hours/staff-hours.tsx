@@ -8,7 +8,7 @@ import { useStaffMember } from '@/hooks/data/staff';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import type { ScreenProps } from '@/navigation/types';
 import { DeletedStaffState } from '../staff-editor/deleted-staff-state';
-import { getHoursTitle, HoursFrame } from './hours-frame';
+import { HoursFrame } from './hours-frame';
 import { PersonalWeekFields } from './personal/personal-week-fields';
 import { PersonalWeekSummary } from './personal/personal-week-summary';
 import { useHoursForm } from './use-hours-form';
@@ -26,7 +26,7 @@ export function StaffHoursScreen({
 
   if (query.data?.staffMember === null) {
     return (
-      <Screen header={<StackHeader title={getHoursTitle(staffId)} />}>
+      <Screen header={<StackHeader title="Hours" />}>
         <DeletedStaffState />
       </Screen>
     );
