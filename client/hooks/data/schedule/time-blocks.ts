@@ -1,7 +1,7 @@
 import {
   addDays,
   DAYS_PER_WEEK,
-  getDateInterval,
+  getDateRangeInterval,
   getOccupiedInterval,
   overlapsInterval,
   type Booking,
@@ -95,8 +95,5 @@ function getBlockInterval({ startAt, endAt }: BlockPlacement): Interval {
 
 function getWeekInterval(sunday: string, timezone: string): Interval {
   const saturday = addDays(sunday, DAYS_PER_WEEK - 1);
-  return {
-    startMs: getDateInterval(sunday, timezone).startMs,
-    endMs: getDateInterval(saturday, timezone).endMs,
-  };
+  return getDateRangeInterval({ from: sunday, to: saturday }, timezone);
 }
