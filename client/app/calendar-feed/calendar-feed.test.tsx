@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { openMyProfile } from '@/test/screens/open-staff-profile';
@@ -21,7 +22,7 @@ async function turnOnFeed() {
   const device = await openFeed(shop);
   await pressControl('Turn on calendar feed');
   await screen.findByText('Your link is ready');
-  return { ...device, url: shop.calendarFeed.url };
+  return { ...device, shop, url: shop.calendarFeed.url };
 }
 
 describe('a new link', () => {
@@ -32,6 +33,17 @@ describe('a new link', () => {
 
     await screen.findByText('Link copied');
     expect(sharing.copyText).toHaveBeenCalledWith(url);
+  });
+
+  it('is withdrawn once another phone has replaced it', async () => {
+    const { shop } = await turnOnFeed();
+
+    shop.calendarFeed = { createdAt: '2027-06-07T13:00:00.000Z' };
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    act(() => focusManager.onFocus());
+
+    await screen.findByText('Your feed is on');
+    expect(screen.queryByText('Copy link')).toBeNull();
   });
 
   if (Platform.OS === 'ios') {

@@ -109,6 +109,15 @@ it('adds the missing day off', async () => {
   ]);
 });
 
+it('offers no day off for a date on which the shop is closed', async () => {
+  const { shop } = createCoverShop();
+  shop.addDayOff({ startDate: '2027-06-07' });
+
+  await openCover(shop);
+
+  expect(screen.queryByText('Add day off')).not.toBeOnTheScreen();
+});
+
 it('says that class times with no bookings are not covered', async () => {
   const { shop, theo } = createCoverShop();
   const weekday = getWeekday('2027-06-07');

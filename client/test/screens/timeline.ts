@@ -55,6 +55,14 @@ async function emitDragEvent(eventName, event) {
   });
 }
 
+/** Puts a finger down at `hour` in the first column, and tells whether the drag still waits for a long press. */
+export function isDragPossibleAt(hour) {
+  const manager = { fail: jest.fn() };
+  const { onTouchesDown } = getByGestureTestId('timeline-drag').handlers;
+  onTouchesDown({ allTouches: [{ x: 20, y: getY(hour) }] }, manager);
+  return manager.fail.mock.calls.length === 0;
+}
+
 /** Long-presses at `hour`, by default in the first column. */
 export async function liftBlock(hour, x = 20) {
   await emitDragEvent('onGestureHandlerStateChange', {

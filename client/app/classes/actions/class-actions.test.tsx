@@ -118,6 +118,16 @@ describe('Cancel class', () => {
     expect(shop.timeBlocks).toEqual([]);
   });
 
+  it('offers no block once the class has ended', async () => {
+    const shop = createClassShop(TESSA);
+    shop.server.nowMs = Date.parse('2027-06-07T12:00:00-04:00');
+    await openClass(shop);
+
+    await openCancelSheet();
+
+    expect(screen.queryByText('Block this time')).not.toBeOnTheScreen();
+  });
+
   it('asks for no reason when nobody is booked', async () => {
     const shop = createClassShop();
     const [service] = shop.services;

@@ -6,6 +6,7 @@ import { pressControl, setOnline } from '@/test/render-app';
 import {
   dragBlock,
   HOUR_HEIGHT,
+  isDragPossibleAt,
   liftBlock,
   moveBlock,
   openTimeline,
@@ -28,6 +29,13 @@ async function openWithBooking(fields = {}) {
 function announceBooking(server, { shopId, id: bookingId }) {
   server.sockets.sendFrame('booking.updated', { shopId, bookingId });
 }
+
+it('leaves a finger that rests beside a block free to scroll', async () => {
+  await openWithBooking();
+
+  expect(isDragPossibleAt(10)).toBe(true);
+  expect(isDragPossibleAt(14)).toBe(false);
+});
 
 it('shows the snapped time during a drag', async () => {
   await openWithBooking();
