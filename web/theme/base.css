@@ -102,6 +102,11 @@ fieldset {
   }
 }
 
+/* Lines that are being typed must not rewrap. */
+textarea {
+  text-wrap-style: auto;
+}
+
 img,
 svg {
   display: block;

@@ -22,3 +22,7 @@
     background: var(--fill);
   }
 }
+
+.button:focus-visible {
+  outline-offset: -2px;
+}

@@ -36,6 +36,7 @@
 
 @media (width < 360px) {
   .summary {
+    flex-basis: 100%;
     font: var(--text-caption);
   }
 }
