@@ -1,6 +1,7 @@
 import {
   formatCount,
   getBookingPath,
+  isUpcoming,
   type CustomerBooking,
 } from '@dayline/core';
 import { Calendar, ChevronRight, MessageCircle } from 'lucide-react';
@@ -14,7 +15,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useNow } from '@/hooks/use-now';
 import { getNewBookingPath } from '@/navigation/paths';
 import { getForeignTimezoneName } from '@/services/timezone-name';
-import { canReview, isUpcoming } from './booking-state';
+import { canReview } from './booking-state';
 import styles from './booking-card.module.css';
 
 export function BookingCard({

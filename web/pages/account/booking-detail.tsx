@@ -1,4 +1,4 @@
-import type { CustomerBooking } from '@dayline/core';
+import { isUpcoming, type CustomerBooking } from '@dayline/core';
 import { StickyNote } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { AppointmentRows } from '@/components/display/appointment-rows';
@@ -11,7 +11,6 @@ import { SplitLayout } from '@/components/layout/split-layout';
 import { useBookingQuery } from '@/hooks/data/bookings';
 import { useNow } from '@/hooks/use-now';
 import { BOOKINGS_PATH } from '@/navigation/paths';
-import { isUpcoming } from './booking-state';
 import { BookingActions } from './detail/booking-actions';
 import { OwnReview } from './detail/own-review';
 import { ShopLinks } from './detail/shop-links';

@@ -1,11 +1,4 @@
-import { isActiveStatus, type CustomerBooking } from '@dayline/core';
-
-export function isUpcoming(
-  { status, endAt }: CustomerBooking,
-  nowMs: number,
-): boolean {
-  return isActiveStatus(status) && nowMs < Date.parse(endAt);
-}
+import type { CustomerBooking } from '@dayline/core';
 
 export function canReview({ status, review }: CustomerBooking): boolean {
   return status === 'completed' && review === null;

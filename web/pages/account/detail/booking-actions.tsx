@@ -1,10 +1,14 @@
-import { getBookingPath, type CustomerBooking } from '@dayline/core';
+import {
+  getBookingPath,
+  isUpcoming,
+  type CustomerBooking,
+} from '@dayline/core';
 import { MessageCircle, RotateCw, Star } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { ButtonLink } from '@/components/controls/button';
 import { useNow } from '@/hooks/use-now';
 import { getNewBookingPath } from '@/navigation/paths';
-import { canReview, isUpcoming } from '../booking-state';
+import { canReview } from '../booking-state';
 import { CalendarButton } from './calendar-button';
 import { ChangeActions } from './change-actions';
 import styles from './booking-actions.module.css';

@@ -1,5 +1,4 @@
-import { isOverdue, type CustomerBooking } from '@dayline/core';
-import { isUpcoming } from '../booking-state';
+import { isOverdue, isUpcoming, type CustomerBooking } from '@dayline/core';
 
 interface StatusContext {
   nowMs: number;
