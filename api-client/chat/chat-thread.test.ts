@@ -214,6 +214,20 @@ it('reports nothing that is already read', async () => {
   expect(sentFrames).toEqual([]);
 });
 
+it('ignores a read position that is earlier than the known one', async () => {
+  const messages = createMessages(1, 2);
+  const { thread, receiveFrame } = await openThread(messages);
+
+  for (const { conversationId, createdAt: readAt } of [
+    messages[1],
+    messages[0],
+  ]) {
+    receiveFrame('message.read', { conversationId, side: 'shop', readAt });
+  }
+
+  expect(thread.store.getState().readAtBySide.shop).toBe(messages[1].createdAt);
+});
+
 it('holds no messages after unloadThreads', async () => {
   const { chat, listTexts } = await openThread(createMessages(1));
 

@@ -1,3 +1,4 @@
+import { renderSignInCodeEmail } from '@dayline/server/emails/sign-in-code';
 import { parseCalendarEvent } from '@dayline/server/test/calendar';
 import {
   createRequestScenario,
@@ -32,6 +33,19 @@ test('a shop name stays text in every part of an email', async ({
   await expect(page.getByText(name, { exact: true })).toBeVisible();
   expect(email.attachments).toMatchObject([{ contentType: 'text/calendar' }]);
   expect(parseCalendarEvent(email.attachments[0].text).summary).toContain(name);
+});
+
+test('an email is dark in a mail app with a dark scheme', async ({ page }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  await page.setContent(
+    renderSignInCodeEmail('nora@mail.example', '123456').html,
+  );
+
+  await expect(page.locator('body')).toHaveCSS(
+    'background-color',
+    'rgb(11, 16, 23)',
+  );
 });
 
 test('an encoded word in an ASCII subject is not decoded', async ({

@@ -87,6 +87,17 @@ describe('a confirmation', () => {
     expect(JSON.stringify(email)).not.toContain('Always late');
   });
 
+  it('keeps an address of several lines in one row', async () => {
+    const { shop } = await createEmailedBooking();
+    await readBody(
+      shop.owner.patch('', { addressText: '18 Alder Street\nPrice: Free' }),
+    );
+
+    const [email] = await runJobs();
+
+    expect(email.text).toContain('Address: 18 Alder Street Price: Free');
+  });
+
   it('is sent to a customer who turned reminders off', async () => {
     const customer = await signIn(CUSTOMER_EMAIL);
     await readBody(customer.patch('/me', { reminderEmails: false }));
@@ -104,6 +115,17 @@ describe('a request', () => {
       subject: expect.stringMatching(/^Requested/),
       attachments: [],
     });
+  });
+
+  it('is called withdrawn when its customer cancels it', async () => {
+    const { customer, path } = await createRequest();
+    await runJobs();
+
+    await readBody(customer.post(`${path}/cancel`, {}));
+
+    expect(findEmailTo(await runJobs(), customer).subject).toMatch(
+      /^Withdrawn/,
+    );
   });
 
   it('is declined with the reason', async () => {

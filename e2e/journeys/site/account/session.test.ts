@@ -1,5 +1,6 @@
 import { getBookingPath, getShopPath } from '@dayline/core';
 import { fillField, pressControl } from '../../../support/app';
+import { CUSTOMER } from '../../../support/features/bookable-shop';
 import { expect } from '../../../support/fixtures';
 import { failRequests } from '../../../support/network';
 import { openSiteAs } from '../../../support/site/pages';
@@ -8,7 +9,11 @@ import {
   expectHeading,
   test,
 } from '../../../support/site/account';
-import { chooseService, chooseTime } from '../../../support/site/booking';
+import {
+  chooseService,
+  chooseTime,
+  enterEmailedCode,
+} from '../../../support/site/booking';
 
 const SETTINGS_PATH = '/account/settings';
 const PRIVATE_TEXT = 'A private question';
@@ -55,6 +60,24 @@ test.describe('Sign out', () => {
     await signOut(sitePage);
 
     expect(await readStorage(sitePage)).not.toContain(salon.customer.token);
+  });
+
+  test('shows the next user nothing of the previous account', async ({
+    sitePage,
+    backend,
+    salon,
+  }) => {
+    await openSiteAs(sitePage, salon.customer, SETTINGS_PATH);
+    await sitePage.getByText(CUSTOMER.email).waitFor();
+    await signOut(sitePage);
+    // Without a response, only the cache could supply an account.
+    await failRequests(sitePage, 'GET', /^\/me$/);
+
+    await fillField(sitePage, 'Email', 'ben@mail.example');
+    await pressControl(sitePage, 'Send code');
+    await enterEmailedCode(sitePage, backend, 'ben@mail.example');
+
+    await expectHeading(sitePage, "Couldn't load your settings");
   });
 
   test('erases a chat draft', async ({ sitePage, salon }) => {
