@@ -11,8 +11,9 @@ const EXPECTED_ERROR_PREFIXES = [
   // Chromium logs every refused or aborted request, which tests cause on purpose.
   'Failed to load resource',
   'WebSocket connection to',
-  // The action sheet library listens for Android's back button on every platform.
+  // The action sheet library asks for Android's back button and the native driver on every platform.
   'BackHandler is not supported on web',
+  'Animated: `useNativeDriver` is not supported',
 ];
 
 export interface Fixtures {
