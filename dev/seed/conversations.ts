@@ -27,8 +27,9 @@ export async function insertMessages(
       ({ customerName }) => customerName === script.customerName,
     );
     const teamMember = team.find(({ staffId }) => staffId === booking?.staffId);
-    if (!booking || !teamMember)
+    if (!booking || !teamMember) {
       throw new Error(`${script.customerName} has no booking`);
+    }
 
     const { id: conversationId } = await database
       .update(conversations)
@@ -37,26 +38,24 @@ export async function insertMessages(
       .returning()
       .then(getOnlyRow);
 
-    for (const [
-      index,
-      [minutesAgo, side, content],
-    ] of script.messages.entries()) {
+    for (const [index, message] of script.messages.entries()) {
+      const [minutesAgo, side, content] = message;
       const row = {
         conversationId,
         createdAt: getPastTimestamp(nowMs, minutesAgo),
       };
+      const isText = typeof content === 'string';
       await database.insert(messages).values({
         ...row,
-        ...(typeof content === 'string'
-          ? { text: content }
-          : {
-              photoId: await insertMessagePhoto(
-                database,
-                photoStorage,
-                row,
-                content.fileName,
-              ),
-            }),
+        text: isText ? content : '',
+        photoId: isText
+          ? null
+          : await insertMessagePhoto(
+              database,
+              photoStorage,
+              row,
+              content.fileName,
+            ),
         clientId: String(index),
         senderSide: side,
         senderId: side === 'shop' ? teamMember.actorId : booking.customerId,
