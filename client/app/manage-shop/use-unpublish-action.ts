@@ -9,6 +9,7 @@ export function useUnpublishAction(): ButtonProps {
   const showToast = useShowToast();
   const { save, isSaving } = useUnpublishShop();
   return {
+    variant: 'danger',
     label: 'Unpublish shop',
     isLoading: isSaving,
     requiresNetwork: true,
