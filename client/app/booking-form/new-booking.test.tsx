@@ -122,6 +122,24 @@ it('books a past time after one accepted warning', async () => {
   expect(listCreateBodies(shop)).toMatchObject([{ overrideWindow: true }]);
 });
 
+it('warns again for another time than the accepted one', async () => {
+  const shop = createShop();
+  shop.server.nowMs = Date.parse('2027-06-07T09:30:00-04:00');
+  await openNewBooking(shop);
+  await pressControl('10:00 AM', 'radio');
+  await pressControl('Continue');
+  await pressControl('Use this time');
+  await pressControl(/^Change time/);
+
+  await pressControl('Show earlier times');
+  await pressControl('9:00 AM', 'radio');
+  await pressControl('Continue');
+
+  expect(
+    await screen.findByText('This time has already passed'),
+  ).toBeOnTheScreen();
+});
+
 it('warns when the time left the window while the form was open', async () => {
   const shop = createShop();
   await openNewBooking(shop);
@@ -230,6 +248,15 @@ it('disables Save booking while offline', async () => {
   await setOnline(device, false);
 
   expect(screen.getByRole('button', { name: 'Save booking' })).toBeDisabled();
+});
+
+it('offers no time while the shop is suspended', async () => {
+  const shop = createShop();
+  shop.profile.status = 'suspended';
+
+  await openNewBooking(shop);
+
+  expect(await screen.findByText('Bookings are paused')).toBeOnTheScreen();
 });
 
 it('leads a manager to Services when none can be booked', async () => {

@@ -93,6 +93,19 @@ it('shows the agreed duration and price after the service has changed', async ()
   expect(await screen.findByText('1 h · $55')).toBeOnTheScreen();
 });
 
+it('offers no service that is too small for the party', async () => {
+  const { shop, service, booking } = createShop();
+  service.capacity = 2;
+  booking.partySize = 2;
+  shop.addService({ name: 'Skin fade', capacity: 1 });
+  await openReschedule(shop);
+
+  await pressControl(/^Change service/);
+
+  await screen.findByText('Choose a service');
+  expect(screen.queryByText('Skin fade')).toBeNull();
+});
+
 it('warns that a deactivated service will be replaced', async () => {
   const { shop, service } = createShop();
   service.active = false;

@@ -95,6 +95,16 @@ it('says that the shop is closed on its day off', async () => {
   expect(screen.getByText('The shop is closed.')).toBeOnTheScreen();
 });
 
+it('lists no class', async () => {
+  const shop = createOpenShop();
+  const startTimes = [{ staffId: shop.staff[0].id, weekday: 1, startMin: 660 }];
+  shop.addService({ name: 'Braiding class', capacity: 6, startTimes });
+
+  await selectService(shop);
+
+  expect(screen.queryByText('Braiding class')).toBeNull();
+});
+
 it('searches a long list of services', async () => {
   const shop = createOpenShop();
   for (let index = 0; index < 10; index++) {
