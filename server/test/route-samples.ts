@@ -118,10 +118,10 @@ export async function createSamples() {
   };
 }
 
-/** Replaces all data with the samples for a route. It runs `createSamples`, which is slow, once per test file. */
-export async function loadSamples({ method } = {}) {
+/** Replaces all data with the samples for a route. It runs `createData`, which is slow, once per test file. */
+export async function loadSamples({ method } = {}, createData = createSamples) {
   if (!savedSamples.has(dependencies)) {
-    const samples = await createSamples();
+    const samples = await createData();
     savedSamples.set(dependencies, {
       samples,
       snapshot: await createSnapshot(),
