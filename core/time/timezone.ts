@@ -17,6 +17,7 @@ import {
 } from './calendar-date';
 import { memoizeByInstant } from './instant-cache';
 import type { Interval } from './interval';
+import { toIntlTimezone } from './intl-timezone';
 import { toWallClock } from './wall-clock';
 
 /** One date's UTC offsets, resolved once so that each conversion is arithmetic. */
@@ -33,7 +34,7 @@ export function isValidTimezone(timezone: string): boolean {
   // `Intl` also accepts "+01:00" and abbreviations, such as "BST" for Bangladesh.
   if (timezone !== 'UTC' && !timezone.includes('/')) return false;
   try {
-    new Intl.DateTimeFormat('en-US', { timeZone: timezone });
+    new Intl.DateTimeFormat('en-US', { timeZone: toIntlTimezone(timezone) });
     return true;
   } catch {
     return false;
@@ -43,7 +44,7 @@ export function isValidTimezone(timezone: string): boolean {
 export const getUtcOffsetMs = memoizeByInstant(computeUtcOffsetMs);
 
 function computeUtcOffsetMs(instantMs: number, timezone: string): number {
-  const offset = formatInTimeZone(instantMs, timezone, 'xxx'); // "-05:00"
+  const offset = formatInTimeZone(instantMs, toIntlTimezone(timezone), 'xxx'); // "-05:00"
   const sign = offset.startsWith('-') ? -1 : 1;
   const hours = Number(offset.slice(1, 3));
   const minutes = Number(offset.slice(4, 6));

@@ -4,6 +4,7 @@
  */
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from './calendar-date';
 import { memoizeByInstant } from './instant-cache';
+import { toIntlTimezone } from './intl-timezone';
 
 const formatByTimezone = new Map<string, Intl.DateTimeFormat>();
 
@@ -32,7 +33,7 @@ function getFormat(timezone: string): Intl.DateTimeFormat {
   const format =
     formatByTimezone.get(timezone) ??
     new Intl.DateTimeFormat('en-US', {
-      timeZone: timezone,
+      timeZone: toIntlTimezone(timezone),
       hour12: false,
       year: 'numeric',
       month: '2-digit',

@@ -60,7 +60,7 @@ export function suggestRegion(
 function findDeviceTimezone({ timezone }: DeviceLocale): string | undefined {
   if (UTC_ALIASES.includes(timezone)) return 'UTC';
   const record = findTimezoneRecord(timezone);
-  // An older phone may know only the alias: Europe/Kiev, but not Europe/Kyiv.
+  // An older phone may know only the alias: America/Godthab, but not America/Nuuk.
   return record && [record.name, timezone].find(isValidTimezone);
 }
 
