@@ -1,4 +1,4 @@
-import { Formatter } from '@dayline/core';
+import { Formatter, isValidTimezone } from '@dayline/core';
 import { useMemo, type ReactNode } from 'react';
 import { useMemberships } from '@/hooks/data/account';
 import { useSelectedShop } from '@/hooks/data/shops';
@@ -7,7 +7,7 @@ import { CurrentShopContext } from '@/hooks/use-current-shop';
 import { FormatterContext } from '@/hooks/use-formatter';
 import { useRuntime } from '@/hooks/use-runtime';
 
-/** Provides the open shop, once it has loaded, and a formatter for its timezone. */
+/** Provides the open shop, once it has loaded and if the phone knows its timezone, and a formatter for that timezone. */
 export function CurrentShopProvider({
   children,
 }: {
@@ -17,12 +17,15 @@ export function CurrentShopProvider({
   const { data: shop } = useSelectedShop();
   const { data: memberships } = useMemberships();
   const membership = memberships?.find(({ shopId }) => shopId === shop?.id);
-  const timezone = shop?.timezone ?? locale.timezone;
 
   const currentShop = useMemo(
-    () => (shop && membership ? { shop, membership } : null),
+    () =>
+      shop && membership && isValidTimezone(shop.timezone)
+        ? { shop, membership }
+        : null,
     [shop, membership],
   );
+  const timezone = currentShop?.shop.timezone ?? locale.timezone;
   const formatter = useMemo(
     () =>
       new Formatter({

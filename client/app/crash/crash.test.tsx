@@ -8,9 +8,9 @@ beforeEach(() => {
 });
 afterEach(() => console.error.mockRestore());
 
-async function openShopInUnknownTimezone() {
+async function openShopWithMalformedCurrency() {
   const { server, profile } = createOpenShop();
-  profile.timezone = 'Europe/Unknown';
+  profile.currency = 'malformed';
   await renderApp(server, { token: server.createSession() });
   await pressControl(/Juniper Studio/);
   await screen.findByRole('heading', { name: 'Something went wrong' });
@@ -18,7 +18,7 @@ async function openShopInUnknownTimezone() {
 }
 
 it('returns to Shop picker from a shop that cannot be shown', async () => {
-  await openShopInUnknownTimezone();
+  await openShopWithMalformedCurrency();
 
   await pressControl('Go to your shops');
 
@@ -28,8 +28,8 @@ it('returns to Shop picker from a shop that cannot be shown', async () => {
 });
 
 it('reloads the shop on Try again', async () => {
-  const profile = await openShopInUnknownTimezone();
-  profile.timezone = 'Europe/Helsinki';
+  const profile = await openShopWithMalformedCurrency();
+  profile.currency = 'USD';
 
   await pressControl('Try again');
 

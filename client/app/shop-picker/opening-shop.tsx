@@ -1,4 +1,6 @@
+import { isValidTimezone } from '@dayline/core';
 import type { ReactNode } from 'react';
+import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryView } from '@/components/feedback/query-view';
 import { ListSkeleton } from '@/components/feedback/skeleton';
 import { StackHeader } from '@/components/layout/header';
@@ -8,7 +10,7 @@ import { combineQueries } from '@/hooks/data/loadable';
 import { useSelectedShop } from '@/hooks/data/shops';
 import { useSession } from '@/hooks/use-session';
 
-/** Shown until the selected shop has loaded; the navigator then replaces it with the tabs. */
+/** Shown until the selected shop can open; the navigator then replaces it with the tabs. */
 export function OpeningShopScreen(): ReactNode {
   const { shopId, selectShop } = useSession();
   const membershipsQuery = useMemberships();
@@ -34,7 +36,21 @@ export function OpeningShopScreen(): ReactNode {
         subject="your shop"
         skeleton={<ListSkeleton rowCount={6} />}
       >
-        {() => null}
+        {({ shop }) =>
+          !isValidTimezone(shop.timezone) && (
+            <EmptyState
+              icon="globe"
+              tone="neutral"
+              title="This phone needs an update"
+              message={`It doesn't know this shop's timezone (${shop.timezone}). Install its system updates, or use a newer phone.`}
+              action={{
+                label: 'Go to your shops',
+                variant: 'tinted',
+                onPress: () => selectShop(null),
+              }}
+            />
+          )
+        }
       </QueryView>
     </Screen>
   );

@@ -75,3 +75,17 @@ test('opening a shop failed', async ({ page, backend }) => {
   await expect(getVisibleText(page, "You're offline.")).toBeVisible();
   await captureScreen(page, 'opening-shop', 'offline');
 });
+
+test('opening a shop in a timezone that the phone does not know', async ({
+  page,
+  backend,
+}) => {
+  const account = await createEmptyShop(backend);
+  const shop = await account.api.getShop(account.shopId);
+  await page.route(`**/shops/${shop.id}`, (route) =>
+    route.fulfill({ json: { ...shop, timezone: 'America/Unknown' } }),
+  );
+  await launchApp(page, account);
+  await expect(getVisibleText(page, 'Go to your shops')).toBeVisible();
+  await captureScreen(page, 'opening-shop', 'unknown-timezone');
+});
