@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/controls/icon-button';
@@ -7,7 +7,6 @@ import { Text } from '@/components/display/text';
 import { ToastHost } from '@/components/feedback/toast-host';
 import { useHardwareBack } from '@/hooks/device/use-hardware-back';
 import { useSheet } from '@/hooks/use-sheet';
-import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { useColors } from '@/theme';
 import { useStyles } from './media-overlay-styles';
 
@@ -28,7 +27,6 @@ export function MediaOverlay({
   const insets = useSafeAreaInsets();
   const { closeSheet } = useSheet();
   useHardwareBack(closeSheet);
-  useDisabledBackSwipe();
   return (
     <View
       role="dialog"
@@ -67,13 +65,4 @@ export function MediaOverlay({
       {footer}
     </View>
   );
-}
-
-/** On iOS a drag across a photo would otherwise dismiss the screen under the overlay. */
-function useDisabledBackSwipe(): void {
-  const navigation = useStackNavigation();
-  useEffect(() => {
-    navigation.setOptions({ gestureEnabled: false });
-    return () => navigation.setOptions({ gestureEnabled: true });
-  }, [navigation]);
 }
