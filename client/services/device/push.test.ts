@@ -14,7 +14,7 @@ jest.mock('expo-notifications', () => {
     clearLastNotificationResponse: jest.fn(),
     getDevicePushTokenAsync: jest.fn(async () => ({ data: 'device-token' })),
     getLastNotificationResponse: jest.fn(() => null),
-    getPermissionsAsync: jest.fn(),
+    getPermissionsAsync: jest.fn(async () => ({ status: 'undetermined' })),
     requestPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
     setNotificationChannelAsync: jest.fn(),
     setNotificationHandler: jest.fn(),
@@ -114,6 +114,14 @@ describe('register', () => {
     library.requestPermissionsAsync.mockResolvedValueOnce({ status: 'denied' });
 
     expect(await createPushService().register()).toBeNull();
+  });
+
+  it('does not ask for a permission that it has', async () => {
+    library.getPermissionsAsync.mockResolvedValueOnce({ status: 'granted' });
+
+    await createPushService().register();
+
+    expect(library.requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
   it("creates Android's default channel before it asks", async () => {

@@ -39,8 +39,11 @@ export function createPushService(): PushService {
     async register() {
       // Android 13 shows no permission prompt until a channel exists.
       if (Platform.OS === 'android') await createChannel();
-      const permission = await Notifications.requestPermissionsAsync();
-      return isGranted(permission) ? fetchToken() : null;
+      // On Android, even a request that shows no prompt can pause and resume the app, which refetches its queries.
+      const isPermitted =
+        (await hasPermission()) ||
+        isGranted(await Notifications.requestPermissionsAsync());
+      return isPermitted ? fetchToken() : null;
     },
 
     async unregister() {
@@ -48,8 +51,7 @@ export function createPushService(): PushService {
       await Notifications.unregisterForNotificationsAsync();
     },
 
-    hasPermission: async () =>
-      isGranted(await Notifications.getPermissionsAsync()),
+    hasPermission,
 
     onReceive(handler) {
       function reportTap(notification: Notifications.Notification): void {
@@ -94,6 +96,10 @@ async function createChannel(): Promise<void> {
     name: 'Bookings, messages and reviews',
     importance: Notifications.AndroidImportance.HIGH,
   });
+}
+
+async function hasPermission(): Promise<boolean> {
+  return isGranted(await Notifications.getPermissionsAsync());
 }
 
 /** On Android 13 and later, only `status` includes the app's switch in the system settings; `granted` does not. */
