@@ -61,6 +61,7 @@ const files: FileService = {
   },
   // A browser stores no copies.
   clearCache() {},
+  deletePhotoCopies() {},
 };
 
 /** Prints from a frame, because expo-print's web module prints the app's own page instead of `html`. */

@@ -182,3 +182,29 @@ it.each([
 
   expect(store.getState().messages).toEqual([]);
 });
+
+describe("the phone's copies of photos", () => {
+  it('are deleted at launch', async () => {
+    const { files } = await startRuntime();
+
+    expect(files.deletePhotoCopies).toHaveBeenCalled();
+  });
+
+  it('are deleted when the session ends', async () => {
+    const { files, getSession } = await startRuntime();
+    files.deletePhotoCopies.mockClear();
+
+    await getSession().endSession();
+
+    expect(files.deletePhotoCopies).toHaveBeenCalled();
+  });
+
+  it('are kept for unsent messages when another shop opens', async () => {
+    const { files, getSession } = await startRuntime();
+    files.deletePhotoCopies.mockClear();
+
+    getSession().selectShop('fern');
+
+    expect(files.deletePhotoCopies).not.toHaveBeenCalled();
+  });
+});

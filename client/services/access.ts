@@ -45,12 +45,18 @@ export function isAccessError(error: unknown): boolean {
   );
 }
 
-function watchSession({ chat, queryClient, sessionStore }: AccessState): void {
+function watchSession({
+  chat,
+  files,
+  queryClient,
+  sessionStore,
+}: AccessState): void {
   sessionStore.subscribe(({ token }, previousSession) => {
     if (token === previousSession.token) return;
     // This also cancels the queries in flight, so they report no late 401.
     queryClient.clear();
     chat.eraseThreads();
+    files.deletePhotoCopies();
     if (token === null) clearImageCache();
   });
 }

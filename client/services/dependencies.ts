@@ -115,8 +115,10 @@ export interface FileService {
     fileName: string,
     signal: AbortSignal,
   ): Promise<void>;
-  /** Deletes every picked copy and downloaded file. */
+  /** Deletes every picked spreadsheet's copy and every downloaded file. */
   clearCache(): void;
+  /** Deletes the app's copies of the photos that were taken, picked or encoded, which an unsent photo still needs. */
+  deletePhotoCopies(): void;
 }
 
 /** An image on the device. */

@@ -67,6 +67,7 @@ export function createRuntime(dependencies: AppDependencies): Runtime {
 export async function restoreRuntime(runtime: Runtime): Promise<void> {
   const { files, sessionStore } = runtime;
   files.clearCache();
+  files.deletePhotoCopies();
   await sessionStore.getState().restoreSession();
   if (sessionStore.getState().token === null) clearImageCache();
   await restoreOfflineData(runtime);

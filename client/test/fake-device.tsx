@@ -60,6 +60,7 @@ export function createFakeDevice({ clock, token, locale, isOnline = true }) {
       pickSpreadsheet: jest.fn().mockResolvedValue(null),
       shareCsvDownload: jest.fn().mockResolvedValue(undefined),
       clearCache: jest.fn(),
+      deletePhotoCopies: jest.fn(),
     },
     photoLibrary: {
       requestPermission: jest.fn().mockResolvedValue(true),

@@ -128,3 +128,17 @@ it('clears picked copies and downloads from the cache', async () => {
 
   expect([copy.exists, getDownloadedFile().exists]).toEqual([false, false]);
 });
+
+it.each(['Camera', 'ImagePicker', 'ImageManipulator'])(
+  "deletes the photo copies in the cache's %s directory",
+  (name) => {
+    const directory = new Directory(Paths.cache, name);
+    directory.create();
+    const copy = new File(directory, 'photo.jpg');
+    copy.write('JPEG');
+
+    files.deletePhotoCopies();
+
+    expect(copy.exists).toBe(false);
+  },
+);

@@ -11,6 +11,8 @@ import type { FileService } from '../dependencies';
 /** expo-document-picker copies each picked file into this directory of the cache. */
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 const EXPORT_DIRECTORY_NAME = 'exports';
+/** expo-camera, expo-image-picker and expo-image-manipulator each write a copy of a photo here, and never delete it. */
+const PHOTO_DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'ImageManipulator'];
 
 const SPREADSHEET_MIME_TYPES = [
   // Includes text/comma-separated-values, Android's own type for CSV.
@@ -73,6 +75,12 @@ export const files: FileService = {
   clearCache() {
     deleteFromCache(new Directory(Paths.cache, PICKER_DIRECTORY_NAME));
     deleteFromCache(new Directory(Paths.cache, EXPORT_DIRECTORY_NAME));
+  },
+
+  deletePhotoCopies() {
+    for (const name of PHOTO_DIRECTORY_NAMES) {
+      deleteFromCache(new Directory(Paths.cache, name));
+    }
   },
 };
 
