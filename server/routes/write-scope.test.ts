@@ -49,7 +49,7 @@ async function addSiblingEntities({ shop }) {
   const siblingShop = { ...shop, serviceId };
   const colleague = await addMember(siblingShop, 'staff');
   const { staffId } = colleague;
-  await createReview(siblingShop, { rating: 1 });
+  await createReview(siblingShop, { rating: 1, text: 'Too short' });
   const conversation = await createConversation({
     shop: siblingShop,
     staffId,

@@ -1,7 +1,6 @@
 import { messagePhotoSchema, PHOTO_LIMITS } from '@dayline/core';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { signIn } from '../../test/fixtures/accounts';
 import { cancelBooking } from '../../test/fixtures/bookings';
 import {
   closeConversation,
@@ -138,7 +137,8 @@ describe('POST /photos from a non-member', () => {
 
   it('forbids anyone else before it reads the body', async () => {
     const { shop } = await createConversation();
-    const client = createShopClient(shop.id, await signIn());
+    const { customer: otherShopCustomer } = await createConversation();
+    const client = createShopClient(shop.id, otherShopCustomer);
 
     const response = await client.post('/photos');
 

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import {
   closeConversation,
   createConversation,
@@ -86,6 +86,32 @@ describe('message.read', () => {
     await markRead(conversation.owner, conversation, NOW);
 
     expect((await getReadAtBySide(conversation)).shop).toBeNull();
+  });
+});
+
+describe('message.read while another conversation has unread messages', () => {
+  let conversation;
+  let otherConversation;
+
+  beforeEach(async () => {
+    conversation = await createConversation();
+    const { shop, owner, customer } = conversation;
+    otherConversation = await createConversation({ shop });
+    await sendMessage(customer, conversation);
+    await sendMessages(otherConversation.customer, otherConversation, 2);
+    await markRead(owner, conversation, toInstant('10:00'));
+  });
+
+  it('stops at the last message of its own', async () => {
+    expect((await getReadAtBySide(conversation)).shop).toBe(NOW);
+  });
+
+  it('counts none of them as its own', async () => {
+    expect((await getUnreadCounts(conversation)).shop).toBe(0);
+  });
+
+  it('leaves them unread', async () => {
+    expect((await getUnreadCounts(otherConversation)).shop).toBe(2);
   });
 });
 

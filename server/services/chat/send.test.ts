@@ -165,6 +165,16 @@ describe('a repeated clientId', () => {
     expect(repeat).toEqual(message);
   });
 
+  it('in another conversation is a new message', async () => {
+    const conversation = await createConversation();
+    const { shop, owner } = conversation;
+    await sendMessage(owner, await createConversation({ shop }), FIELDS);
+
+    await sendMessage(owner, conversation, FIELDS);
+
+    expect(await listMessages(conversation)).toHaveLength(1);
+  });
+
   it('from another sender is a new message', async () => {
     const conversation = await createConversation();
     await sendMessage(conversation.owner, conversation, FIELDS);

@@ -248,11 +248,16 @@ describe('the customerSummary of a booking', () => {
     });
 
     const booking = await readBody(member.get(`/bookings/${id}`));
+    const [listedBooking] = await readItems(
+      member.get('/bookings', { includeEvents: true }),
+    );
 
-    expect(booking.customerSummary).toMatchObject({
+    const expected = {
       notes: 'No fringe',
       visitCount: 0,
       earlierNoShowCount: 0,
-    });
+    };
+    expect(booking.customerSummary).toMatchObject(expected);
+    expect(listedBooking.customerSummary).toMatchObject(expected);
   });
 });

@@ -7,6 +7,7 @@ import {
   BEN,
   bookContact,
   createPastBooking,
+  createShopWithAlias,
   mergeProfiles,
   postMerge,
 } from '../../test/fixtures/customer-links';
@@ -87,6 +88,15 @@ describe('a merge', () => {
     await bookContact(shop, { ...BEN, email: null });
 
     expect(await listProfiles(shop)).toMatchObject([{ id }]);
+  });
+
+  it("still matches the duplicate's email if another shop has it too", async () => {
+    await createShopWithAlias(BEN);
+    await mergeDuplicate();
+
+    const booking = await bookContact(shop, { ...BEN, phone: null });
+
+    expect(booking.customerProfileId).toBe(kept.id);
   });
 
   it('lets each account see only its own bookings', async () => {

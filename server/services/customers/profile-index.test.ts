@@ -2,6 +2,9 @@ import { findMatchingContact } from '@dayline/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { AVA, BEN } from '../../test/fixtures/customer-links';
+import { listProfiles } from '../../test/fixtures/customers';
+import { createEmptyShop } from '../../test/fixtures/shops';
+import { dependencies } from '../../test/test-server';
 import { NOW } from '../../test/time';
 import { ProfileIndex } from './profile-index';
 
@@ -34,5 +37,19 @@ describe('ProfileIndex', () => {
     );
 
     expect(index.findMatch(BEN)).toBeUndefined();
+  });
+
+  it('leaves the changes during a save for the next one', async () => {
+    const shop = await createEmptyShop();
+    const index = new ProfileIndex([], []);
+    const ava = index.addProfile({ ...AVA, phone: null, createdAt: NOW });
+
+    const firstSave = index.saveChanges(dependencies.database, shop.id);
+    index.fillEmptyFields(ava, AVA);
+    index.addProfile({ ...BEN, createdAt: NOW });
+    await firstSave;
+    await index.saveChanges(dependencies.database, shop.id);
+
+    expect(await listProfiles(shop)).toMatchObject([AVA, BEN]);
   });
 });

@@ -1,6 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { countStatuses, sendInParallel } from '../../test/client';
-import { mergeProfiles } from '../../test/fixtures/customer-links';
+import {
+  createShopWithAlias,
+  mergeProfiles,
+} from '../../test/fixtures/customer-links';
 import {
   createProfile,
   editProfile,
@@ -60,8 +63,8 @@ describe('creating a profile', () => {
     expect(countStatuses(responses)).toEqual({ 201: 1, 409: 4 });
   });
 
-  it("accepts the email address of another shop's profile", async () => {
-    await createProfile(await createEmptyShop(), { email: EMAIL });
+  it("accepts the email address of another shop's profile and alias", async () => {
+    await createShopWithAlias({ email: EMAIL });
 
     const response = await postProfile(await createEmptyShop(), {
       email: EMAIL,

@@ -50,6 +50,14 @@ describe('a change by the customer', () => {
     );
   });
 
+  it('reaches nobody in another shop', async () => {
+    const { owner: otherOwner } = await createShop();
+
+    await bookAsNewCustomer(await createPublishedShop());
+
+    expect(findEmailTo(await runJobs(), otherOwner)).toBeUndefined();
+  });
+
   it('reaches a member who is that customer only as the customer', async () => {
     const shop = await createPublishedShop();
 

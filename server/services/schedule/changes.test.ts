@@ -80,6 +80,17 @@ describe('schedule.updated', () => {
       expect(frames).toHaveLength(3);
     },
   );
+
+  it("follows the creation of a member's staff member", async () => {
+    const { owner, staffId } = shop;
+    await readBody(owner.delete(`/staff/${staffId}`));
+
+    const frames = await listFrames(() =>
+      readBody(owner.post(`/memberships/${owner.membershipId}/staff`)),
+    );
+
+    expect(frames).toHaveLength(1);
+  });
 });
 
 describe('the recipients of schedule.updated', () => {

@@ -68,6 +68,16 @@ describe('the list of invites', () => {
     ]);
   });
 
+  it('keeps a used invite when its sender is demoted', async () => {
+    const manager = await addMember(shop, 'manager');
+    const invite = await createInvite(shop, {}, manager);
+    await readBody(redeemAsNewUser(invite));
+
+    await readBody(patchRole(shop.owner, manager, 'staff'));
+
+    expect(await listInviteIds()).toEqual([invite.id]);
+  });
+
   it('omits an expired invite', async () => {
     await createInvite(shop);
     advanceClock(MS_PER_DAY);
