@@ -44,6 +44,18 @@ describe('a session token', () => {
     expect(response.status).toBe(200);
   });
 
+  it('is not extended by the use of another', async () => {
+    const account = await signIn();
+    const otherAccount = await signIn();
+    advanceClock(89 * MS_PER_DAY);
+    await otherAccount.get('/me');
+    advanceClock(MS_PER_DAY);
+
+    const response = await account.get('/me');
+
+    expect(response.status).toBe(401);
+  });
+
   it('does not block a public route when it is invalid', async () => {
     const response = await createClient({ token: 'unknown' }).get('/health');
 

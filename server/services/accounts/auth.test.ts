@@ -115,6 +115,15 @@ describe('verifying a code', () => {
     expect(second.user).toEqual(first.user);
   });
 
+  it('accepts a code while another address has one', async () => {
+    const code = await requestCode(EMAIL);
+    await requestCode('other@example.com');
+
+    const response = await postVerify(EMAIL, code);
+
+    expect(response.status).toBe(200);
+  });
+
   it('refuses the code of another address', async () => {
     const code = await requestCode('other@example.com');
 

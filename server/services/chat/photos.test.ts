@@ -70,6 +70,18 @@ describe('POST /photos with kind message', () => {
     expect(response.status).toBe(201);
   });
 
+  it('does not repeat the clientId of another conversation', async () => {
+    const conversation = await createConversation();
+    const { shop, customer } = conversation;
+    const fields = { clientId: 'draft-1' };
+    const otherConversation = await createConversation({ shop, customer });
+    await createMessagePhoto(otherConversation, fields);
+
+    const photo = await createMessagePhoto(conversation, fields);
+
+    expect(photo.targetId).toBe(conversation.id);
+  });
+
   it('stores nothing for a repeated clientId', async () => {
     const conversation = await createConversation();
     const fields = { clientId: 'draft-1' };

@@ -28,6 +28,17 @@ describe('a chat image that no message shows', () => {
     expect(await listPhotoFiles()).toEqual([]);
   });
 
+  it('is deleted without a later one', async () => {
+    const conversation = await createConversation();
+    await createMessagePhoto(conversation);
+    await runJobs(MS_PER_DAY / 2);
+    const { url } = await createMessagePhoto(conversation);
+
+    await runJobs(MS_PER_DAY / 2);
+
+    expect((await getPhotoFile(url, conversation.customer)).status).toBe(200);
+  });
+
   it('is kept for a day from a retry of its upload', async () => {
     const conversation = await createConversation();
     const fields = { clientId: 'draft-1' };

@@ -17,6 +17,7 @@ import {
 } from '../../test/fixtures/chat';
 import { readBody, readItems, sendInParallel } from '../../test/client';
 import { listAddresses, runJobs } from '../../test/fixtures/notifications';
+import { createTimeBlock } from '../../test/fixtures/schedules';
 import {
   addMember,
   createService,
@@ -208,6 +209,19 @@ describe('cancelling a class', () => {
     ]);
   });
 
+  it('blocks its time although a colleague has a block then', async () => {
+    const shop = await createClassShop();
+    const { id: staffId } = await createStaffMember(shop);
+    await createTimeBlock(shop, { staffId, startAt: START_AT });
+
+    await runAction(shop, 'cancel');
+
+    expect(await listSlotTimes(shop, { staffId: shop.staffId })).toEqual([
+      '09:00',
+      '11:00',
+    ]);
+  });
+
   it('shortens a long service name in the label of the block', async () => {
     const shop = await createShop({ name: '💇'.repeat(80) });
 
@@ -291,6 +305,16 @@ describe('messaging a class', () => {
         },
       ]);
     }
+  });
+
+  it('stores a second message that has another clientId', async () => {
+    const shop = await createClassShop();
+    const conversation = await createConversation({ shop });
+    await runAction(shop, 'message');
+
+    await runAction(shop, 'message', { clientId: 'draft-2' });
+
+    expect(await listMessages(conversation)).toHaveLength(2);
   });
 
   it('delivers to a customer only their own copy', async () => {

@@ -3,6 +3,11 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { signIn } from '../../test/fixtures/accounts';
 import { cancelBooking, createBooking } from '../../test/fixtures/bookings';
 import {
+  createConversation,
+  patchCustomerEmail,
+  sendMessage,
+} from '../../test/fixtures/chat';
+import {
   readBody,
   readIds,
   readItems,
@@ -141,6 +146,16 @@ describe.each([
     );
 
     expect((await readBooking(customer, booking)).unreadCount).toBe(2);
+  });
+
+  it('has no unread count of the customer before a corrected address', async () => {
+    const conversation = await createConversation({ shop });
+    await sendMessage(shop.owner, conversation);
+    await readBody(patchCustomerEmail(conversation, customer.user.email));
+
+    const { unreadCount } = await readBooking(customer, conversation.booking);
+
+    expect(unreadCount).toBe(0);
   });
 
   it('has its review, without telling that the shop hid it', async () => {

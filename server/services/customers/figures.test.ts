@@ -192,6 +192,12 @@ describe('the due filter', () => {
     expect(await listProfiles(shop, { due: true })).toHaveLength(expectedCount);
   });
 
+  it("leaves out another shop's regular", async () => {
+    await createProfileWithVisits(await createShop(), DUE_AGES_IN_DAYS);
+
+    expect(await listProfiles(await createShop(), { due: true })).toEqual([]);
+  });
+
   it('leaves out a blocked customer', async () => {
     const shop = await createShop();
     const { id } = await createProfileWithVisits(shop, DUE_AGES_IN_DAYS);

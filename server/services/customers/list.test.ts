@@ -154,6 +154,15 @@ describe('searching', () => {
     },
   );
 
+  it("gives no row of a page to another shop's profiles", async () => {
+    await createShopWithProfiles(['Ava Adams', 'Ava Baker']);
+    const { shop } = await createShopWithProfiles(['Ava Chen']);
+
+    const names = await listProfileNames(shop, { q: 'ava', limit: 1 });
+
+    expect(names).toEqual(['Ava Chen']);
+  });
+
   it("leaves out another shop's profiles", async () => {
     await createProfile(await createEmptyShop(), AVA);
 

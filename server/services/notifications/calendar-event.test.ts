@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import {
+  cancelBooking,
   createBooking,
   createPendingBooking,
 } from '../../test/fixtures/bookings';
@@ -35,6 +36,16 @@ it('marks a request as tentative', async () => {
   const event = await getEvent(await createPendingBooking(await createShop()));
 
   expect(event.status).toBe('TENTATIVE');
+});
+
+it('keeps its SEQUENCE when another booking changes', async () => {
+  const shop = await createShop({ capacity: 2 });
+  const booking = await createBooking(shop);
+  const { sequence } = await getEvent(booking);
+
+  await cancelBooking(shop, await createBooking(shop));
+
+  expect(await getEvent(booking)).toMatchObject({ sequence });
 });
 
 it('keeps separators, quotes and line breaks as text', async () => {

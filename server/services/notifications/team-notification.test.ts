@@ -241,6 +241,19 @@ describe('a push', () => {
     expect(await listJobs()).toEqual([]);
   });
 
+  it('deletes no token but the dead one', async () => {
+    const { respond } = await enablePush();
+    respond.mockImplementation((response) =>
+      response.json(createGorushResponse('Unregistered')),
+    );
+    const { shop } = await bookColleague();
+    await registerDevice(shop.owner, 'owner-token');
+
+    await runJobs();
+
+    expect(await readItems(shop.owner.account.get('/devices'))).toHaveLength(1);
+  });
+
   it('is retried only for the device that failed', async () => {
     const { notifications, respond } = await enablePush();
     respond.mockImplementationOnce((response) => response.sendStatus(503));

@@ -11,6 +11,7 @@ import {
 import {
   enablePush,
   failEmailsTo,
+  findEmailTo,
   registerDevice,
   runJobs,
 } from '../../test/fixtures/notifications';
@@ -56,6 +57,17 @@ describe('an unread message', () => {
       ]);
     },
   );
+
+  it('is emailed without the messages of another conversation', async () => {
+    const conversation = await startConversation();
+    await sendAsShop(await startConversation(), 'Your test result');
+    await sendAsShop(conversation);
+
+    const emails = await runJobsAfterMinutes(5);
+
+    const { text } = findEmailTo(emails, conversation.customer);
+    expect(text).not.toContain('Your test result');
+  });
 
   it('is not emailed once it is read', async () => {
     const conversation = await startConversation();

@@ -71,6 +71,15 @@ describe('PUT /date-hours', () => {
     expect(await listDateHours(otherShop)).toEqual([otherHours]);
   });
 
+  it('keeps the hours of another date when it restores one', async () => {
+    const shop = await createShop();
+    const todayHours = await setDateHours(shop, { date: TODAY });
+
+    await setDateHours(shop, { date: TOMORROW, ranges: [] });
+
+    expect(await listDateHours(shop)).toEqual([todayHours]);
+  });
+
   it('keeps a person’s hours when it restores the shop’s', async () => {
     const shop = await createShop();
     await setDateHours(shop);

@@ -362,6 +362,7 @@ describe('a new timezone', () => {
 
   it('does not move the block of another shop', async () => {
     const shop = await createShop();
+    await createTimeBlock(shop, AT_TEN);
     const otherShop = await createShop();
     const block = await createTimeBlock(otherShop);
 
