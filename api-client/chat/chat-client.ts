@@ -1,4 +1,5 @@
 import type { ChatSide } from '@dayline/core';
+import { NetworkError } from '../http-client';
 import type { LiveConnection } from '../live-connection';
 import type { ConversationsApi } from '../resources/conversations';
 import type { PhotosApi } from '../resources/photos';
@@ -18,7 +19,7 @@ export interface ChatDraft {
   conversationId: string;
   /** The composer's text. */
   text: string;
-  unsentMessages: { clientId: string; text: string }[];
+  unsentMessages: { clientId: string; text: string; queuedAtMs: number }[];
 }
 
 /** Holds each thread that was opened, so that its draft and unsent messages outlive its screen. */
@@ -46,14 +47,16 @@ export class ChatClient {
     this.draftListeners.push(listener);
   }
 
-  /** Each unsent message keeps its `clientId`, and is sent when the socket opens. */
+  /** Each unsent message keeps its `clientId`, and is retried like one that timed out. */
   restoreDraft(draft: ChatDraft): void {
     const thread = this.getThread(draft.shopId, draft.conversationId);
     thread.store.setState({
       draft: draft.text,
       outgoingMessages: draft.unsentMessages.map((message) => ({
         ...message,
-        error: null,
+        error: new NetworkError(
+          `Message ${message.clientId} was not acknowledged before the restart`,
+        ),
       })),
     });
     thread.outbox.retryUndeliveredMessages();
@@ -95,6 +98,6 @@ function toChatDraft(
 ): ChatDraft {
   const unsentMessages = outgoingMessages
     .filter(({ photo }) => !photo)
-    .map(({ clientId, text }) => ({ clientId, text }));
+    .map(({ clientId, text, queuedAtMs }) => ({ clientId, text, queuedAtMs }));
   return { shopId, conversationId, text: draft, unsentMessages };
 }

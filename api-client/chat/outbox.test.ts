@@ -6,6 +6,7 @@ import {
   createMessage,
   flushPromises,
 } from '../test/fake-chat';
+import { AUTOMATIC_RETRY_WINDOW_MS } from './outbox';
 
 const PHOTO = { previewUri: 'file:///photo.jpg', file: new Blob(['photo']) };
 
@@ -18,6 +19,17 @@ async function sendTexts(...texts) {
   const fake = createFakeChat();
   for (const text of texts) fake.thread.outbox.sendMessage({ text });
   await flushPromises();
+  return fake;
+}
+
+function restoreUnsentMessage(queuedAtMs) {
+  const fake = createFakeChat();
+  fake.chat.restoreDraft({
+    shopId: 'shop-1',
+    conversationId: 'conversation-1',
+    text: '',
+    unsentMessages: [{ clientId: 'restored-1', text: 'a', queuedAtMs }],
+  });
   return fake;
 }
 
@@ -88,6 +100,29 @@ it('resends a timed-out message after a reconnect', async () => {
   await flushPromises();
 
   expect(listSentClientIds(fake)).toEqual(['local-1', 'local-1']);
+});
+
+it('does not resend an old message after a reconnect', async () => {
+  const fake = await sendTexts('a');
+  await vi.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+  vi.setSystemTime(Date.now() + AUTOMATIC_RETRY_WINDOW_MS);
+
+  fake.reopenSocket();
+  await flushPromises();
+
+  expect(listSentClientIds(fake)).toEqual(['local-1']);
+});
+
+it('sends a recent message of a restored draft with its clientId', () => {
+  const fake = restoreUnsentMessage(Date.now());
+
+  expect(listSentClientIds(fake)).toEqual(['restored-1']);
+});
+
+it('restores an old message as failed', () => {
+  const fake = restoreUnsentMessage(Date.now() - AUTOMATIC_RETRY_WINDOW_MS);
+
+  expect(listErrors(fake)).toEqual([expect.any(NetworkError)]);
 });
 
 it('fails only the message that the server refuses', async () => {

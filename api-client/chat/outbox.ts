@@ -2,6 +2,7 @@ import {
   ApiError,
   hasErrorCode,
   isRefusal,
+  MS_PER_MINUTE,
   type SendMessageRequest,
 } from '@dayline/core';
 import type { StoreApi } from 'zustand/vanilla';
@@ -12,6 +13,9 @@ import type {
   OutgoingMessage,
   ThreadState,
 } from './thread-state';
+
+/** An older message, such as "Come in now", may no longer be true, so only the user retries it. */
+export const AUTOMATIC_RETRY_WINDOW_MS = 15 * MS_PER_MINUTE;
 
 /** Sends a thread's outgoing messages one at a time, so that they arrive in the order of writing. */
 export class Outbox {
@@ -28,19 +32,30 @@ export class Outbox {
     const clientId = this.context.createClientId();
     this.updateMessages((messages) => [
       ...messages,
-      { ...content, clientId, error: null },
+      { ...content, clientId, queuedAtMs: Date.now(), error: null },
     ]);
     void this.flushMessages();
   }
 
   retryMessage(clientId: string): void {
-    this.setError(null, (message) => message.clientId === clientId);
+    this.updateMessages((messages) =>
+      messages.map((message) =>
+        message.clientId === clientId
+          ? { ...message, queuedAtMs: Date.now(), error: null }
+          : message,
+      ),
+    );
     void this.flushMessages();
   }
 
-  /** Retries the messages that failed for lack of a connection. */
+  /** Retries the recent messages that failed for lack of a connection. */
   retryUndeliveredMessages(): void {
-    this.setError(null, ({ error }) => !isRefusal(error));
+    const windowStartMs = Date.now() - AUTOMATIC_RETRY_WINDOW_MS;
+    this.setError(
+      null,
+      ({ error, queuedAtMs }) =>
+        !isRefusal(error) && queuedAtMs > windowStartMs,
+    );
     void this.flushMessages();
   }
 

@@ -11,6 +11,8 @@ export interface MessageContent {
 /** A message that the server has not acknowledged. */
 export interface OutgoingMessage extends MessageContent {
   clientId: string;
+  /** When the user last pressed Send or Retry. */
+  queuedAtMs: number;
   /** Why sending failed; null while it is in progress. */
   error: Error | null;
 }

@@ -27,7 +27,9 @@ const chatDraftSchema: z.ZodType<ChatDraft> = z.object({
   shopId: z.string(),
   conversationId: z.string(),
   text: z.string(),
-  unsentMessages: z.array(z.object({ clientId: z.string(), text: z.string() })),
+  unsentMessages: z.array(
+    z.object({ clientId: z.string(), text: z.string(), queuedAtMs: z.int() }),
+  ),
 });
 
 const SCHEMA_BY_ACCOUNT_QUERY = new Map<unknown, z.ZodType>([
