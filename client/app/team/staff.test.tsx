@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { addInvite, addTeamMember } from '@/test/fake-server/routes/team';
 import { openStaff } from '@/test/screens/open-team';
@@ -31,6 +31,24 @@ it('tells an invited person from one with no account', async () => {
 
   expect(await findPersonRow('Priya')).toHaveTextContent(/No account/);
   expect(await findPersonRow('Theo')).toHaveTextContent(/Invited/);
+});
+
+it('replaces an invite with the person who joins while it is open', async () => {
+  const shop = createOpenShop();
+  addInvite(shop);
+  await openStaff(shop);
+  await screen.findByText('Open invites');
+
+  shop.invites = [];
+  addTeamMember(shop, { displayName: 'Theo', role: 'manager' });
+  shop.server.sockets.sendFrame('schedule.updated', {
+    shopId: shop.profile.id,
+  });
+
+  expect(await screen.findByText('Manager')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.queryByText('Open invites')).not.toBeOnTheScreen(),
+  );
 });
 
 it('marks an inactive staff member', async () => {

@@ -2,17 +2,19 @@ import type { QueryClient } from '@tanstack/react-query';
 import { refreshQueries } from '@/services/query-client';
 import { getKeyName, getShopKey } from '@/services/query-keys';
 
-/** The queries that hold a part of the schedule, or figures that follow from it. */
+/** The queries that hold a part of the schedule or the team, or figures that follow from them. */
 const SCHEDULE_QUERY_NAMES = new Set<unknown>([
   'booking-conflicts',
   'cover-proposal',
   'date-hours',
   'days-off',
   'hours',
+  'invites',
   'past-date-hours',
   'services',
   'slots',
   'staff',
+  'team-members',
   'time-blocks',
 ]);
 

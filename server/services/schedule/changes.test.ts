@@ -81,6 +81,29 @@ describe('schedule.updated', () => {
     },
   );
 
+  it('follows the redemption of an invite', async () => {
+    const { code } = await readBody(
+      shop.owner.post('/invites', { role: 'staff' }),
+    );
+    const account = await signIn();
+
+    const frames = await listFrames(() =>
+      readBody(account.post('/invites/redeem', { code })),
+    );
+
+    expect(frames).toHaveLength(1);
+  });
+
+  it('follows the end of a membership', async () => {
+    const { membershipId } = await addMember(shop, 'staff');
+
+    const frames = await listFrames(() =>
+      readBody(shop.owner.delete(`/memberships/${membershipId}`)),
+    );
+
+    expect(frames).toHaveLength(1);
+  });
+
   it("follows the creation of a member's staff member", async () => {
     const { owner, staffId } = shop;
     await readBody(owner.delete(`/staff/${staffId}`));

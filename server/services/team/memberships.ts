@@ -113,11 +113,12 @@ export async function endMembership(
   database: Database,
   membership: Membership,
 ): Promise<void> {
-  const { id, role, staffId } = membership;
+  const { id, shopId, role, staffId } = membership;
   if (role === 'owner') await releaseOwnership(database, membership);
   if (staffId) await deactivateStaffMember(database, staffId);
   await revokeInvites(database, membership);
   await deleteMembership(database, id);
+  await publishScheduleUpdate({ database, shop: { id: shopId } });
 }
 
 /** Every role may leave, so a demotion during the wait for the lock does not refuse it. */

@@ -21,6 +21,7 @@ import { requireUserLock } from '../accounts/user-lock';
 import { withGuessLimit } from '../codes';
 import type { UserContext } from '../context';
 import { Creation } from '../results';
+import { publishScheduleUpdate } from '../schedule/changes';
 import { createStaffMemberForUser } from './member-staff';
 
 export async function redeemInvite(
@@ -59,6 +60,7 @@ async function joinShop(
   await updateInviteUse(database, inviteId, user.id);
   const staffId =
     invite.staffId ?? (await createStaffMemberForUser(database, shopId, user));
+  await publishScheduleUpdate({ database, shop: { id: shopId } });
   return insertMembership(database, {
     shopId,
     userId: user.id,
