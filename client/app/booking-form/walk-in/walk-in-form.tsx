@@ -51,7 +51,9 @@ export function WalkInForm({
   const showToast = useShowToast();
   const { clock } = useRuntime();
   const startAt = toFullMinute(useNowMs());
-  const [serviceId, setServiceId] = useState<string>();
+  const [serviceId, setServiceId] = useState(
+    services.length === 1 ? services[0]?.id : undefined,
+  );
   const [staffId, setStaffId] = useState<string>();
   // An attempt whose response is lost may be stored, and must not make its own staff member busy.
   const [attempts, setAttempts] = useState<Attempt[]>([]);

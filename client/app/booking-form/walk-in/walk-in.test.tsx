@@ -32,6 +32,16 @@ it('books the chosen person under the typed name', async () => {
   ]);
 });
 
+it("preselects a shop's only service", async () => {
+  await openShop(createOpenShop());
+
+  await pressControl('Walk-in');
+
+  expect(
+    await screen.findByRole('radio', { name: /^Cut and finish/ }),
+  ).toBeChecked();
+});
+
 it('starts at the minute of the press', async () => {
   const shop = createOpenShop();
   await selectService(shop);
