@@ -1,4 +1,4 @@
-import { getColumnWidth, listColumnStaff } from './columns';
+import { getColumnTitle, getColumnWidth, listColumnStaff } from './columns';
 
 describe('listColumnStaff', () => {
   const maya = { id: 'maya', displayName: 'Maya', active: true };
@@ -23,6 +23,37 @@ describe('listColumnStaff', () => {
       maya,
       { ...inactiveTheo, photoId: null },
     ]);
+  });
+});
+
+describe('getColumnTitle', () => {
+  it.each([
+    [
+      'the first name in a narrow column',
+      110,
+      ['Alex Moreno', 'Theo Park'],
+      'Alex',
+    ],
+    [
+      'the full name in a wide column',
+      170,
+      ['Alex Moreno', 'Theo Park'],
+      'Alex Moreno',
+    ],
+    [
+      'the full name for a shared first name',
+      110,
+      ['Chair 1', 'Chair 2'],
+      'Chair 1',
+    ],
+    ['the full name after a title', 110, ['Dr. Lee'], 'Dr. Lee'],
+  ])('returns %s', (_name, width, names, expectedTitle) => {
+    const columns = names.map((name) => ({
+      member: { id: name, displayName: name },
+      width,
+    }));
+
+    expect(getColumnTitle(columns[0], columns)).toBe(expectedTitle);
   });
 });
 

@@ -6,6 +6,8 @@ import type { TimelineView } from './timeline-view';
 const MIN_LANE_WIDTH_BY_KIND = { day: 94, week: TOUCH_TARGET };
 /** The visible part of the first column that does not fit, which shows that there are more. */
 const OVERFLOW_FRACTION = 0.2;
+/** In a narrower column, a typical full name would be cut off. */
+const MIN_FULL_NAME_WIDTH = 140;
 
 export type ColumnStaff = Pick<
   StaffMember,
@@ -30,6 +32,33 @@ export function listColumnStaff(
     }
   }
   return columnStaff;
+}
+
+interface NamedColumn {
+  member: ColumnStaff;
+  width: number;
+}
+
+/** Returns only the first name for a narrow column, unless it is a title such as "Dr." or another of `columns` shares it. */
+export function getColumnTitle(
+  { member, width }: NamedColumn,
+  columns: NamedColumn[],
+): string {
+  const firstName = getFirstName(member);
+  const isAmbiguous =
+    firstName.endsWith('.') ||
+    columns.some(
+      (other) =>
+        other.member.id !== member.id &&
+        getFirstName(other.member) === firstName,
+    );
+  return width >= MIN_FULL_NAME_WIDTH || isAmbiguous
+    ? member.displayName
+    : firstName;
+}
+
+function getFirstName({ displayName }: ColumnStaff): string {
+  return displayName.split(' ')[0] ?? displayName;
 }
 
 interface ColumnWidthInput {

@@ -9,6 +9,7 @@ import { Avatar } from '@/components/display/avatar';
 import { Text } from '@/components/display/text';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useColors } from '@/theme';
+import { getColumnTitle } from '../layout/columns';
 import type { ColumnLayout } from '../layout/timeline-layout';
 import type { ColumnKey, TimelineView } from '../layout/timeline-view';
 import { useStyles } from './column-headers-styles';
@@ -54,7 +55,12 @@ export const ColumnHeaders = memo(function ColumnHeaders({
             const onPress = (): void =>
               onPressColumn({ date, staffId: member.id });
             return kind === 'day' ? (
-              <StaffCell key={member.id} column={column} onPress={onPress} />
+              <StaffCell
+                key={member.id}
+                column={column}
+                title={getColumnTitle(column, columns)}
+                onPress={onPress}
+              />
             ) : (
               <DateCell
                 key={date}
@@ -77,8 +83,9 @@ interface CellProps {
 
 function StaffCell({
   column: { member, width },
+  title,
   onPress,
-}: CellProps): ReactNode {
+}: CellProps & { title: string }): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
@@ -88,7 +95,7 @@ function StaffCell({
     >
       <Avatar name={member.displayName} photoId={member.photoId} size={28} />
       <Text variant="label" numberOfLines={1} isDense style={styles.name}>
-        {member.displayName}
+        {title}
       </Text>
     </Touchable>
   );
