@@ -52,6 +52,10 @@ test('a new owner goes from sign-in to a booking on Today', async ({
   await test.step('publishes', async () => {
     await pressControl(page, 'Publish');
     await expect(getVisibleText(page, 'Your shop is published')).toBeVisible();
+    await expect(
+      page.getByRole('button', { name: 'Share link' }),
+    ).toBeVisible();
+    await pressControl(page, 'Back');
   });
 
   await test.step('enters a booking', async () => {

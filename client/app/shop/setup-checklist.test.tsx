@@ -86,16 +86,28 @@ describe('a photo that failed to upload', () => {
   });
 });
 
-it('goes to Today after publishing, also when opened from the Shop tab', async () => {
+it('offers the booking link after publishing', async () => {
+  await openShop(createCompleteDraft());
+  await screen.findByText('Ready to publish');
+
+  await pressControl('Publish');
+
+  expect(
+    await screen.findByRole('button', { name: 'Share link' }),
+  ).toBeOnTheScreen();
+});
+
+it('goes back to Today after publishing, also when opened from the Shop tab', async () => {
   await openShop(createCompleteDraft());
   await pressControl('Back');
   await openTab('Shop');
   await pressControl(/Finish setup/);
-
   await pressControl('Publish');
+  await screen.findByRole('heading', { name: 'Booking link' });
 
-  expect(await screen.findByText('Your shop is published')).toBeOnTheScreen();
-  expect(screen.getByTestId('tab-Today')).toBeSelected();
+  await pressControl('Back');
+
+  expect(await screen.findByTestId('tab-Today')).toBeSelected();
 });
 
 it('shows the step that someone else undid when Publish is refused', async () => {

@@ -40,6 +40,7 @@ export function SetupChecklistScreen({
     publishShop.save(undefined, {
       onSuccess() {
         navigation.popTo('Tabs', { screen: 'Today' });
+        navigation.navigate('BookingLink');
         showToast({ kind: 'success', message: 'Your shop is published' });
       },
       failureMessage: "Couldn't publish your shop.",
