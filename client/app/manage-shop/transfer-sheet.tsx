@@ -68,6 +68,7 @@ function RecipientList({ team }: { team: Team }): ReactNode {
           <PersonRow
             key={person.id}
             person={person}
+            hidesWarning
             onPress={() => {
               closeSheet();
               openSheet(

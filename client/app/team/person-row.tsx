@@ -18,10 +18,16 @@ export const AVATAR_SIZE = 48;
 
 interface PersonRowProps {
   person: Person;
+  /** For a list that is not about bookings. */
+  hidesWarning?: boolean;
   onPress: () => void;
 }
 
-export function PersonRow({ person, onPress }: PersonRowProps): ReactNode {
+export function PersonRow({
+  person,
+  hidesWarning = false,
+  onPress,
+}: PersonRowProps): ReactNode {
   const styles = useStyles();
   const { membership } = useCurrentShop();
   const { name, staffMember, member } = person;
@@ -46,7 +52,7 @@ export function PersonRow({ person, onPress }: PersonRowProps): ReactNode {
             {details.join(' · ')}
           </Text>
         )}
-        {warning && <WarningLine message={warning} />}
+        {warning && !hidesWarning && <WarningLine message={warning} />}
       </View>
       <Icon name="chevron-right" />
     </Touchable>
