@@ -2,11 +2,11 @@ import {
   addDays,
   DAYS_PER_WEEK,
   MAX_DATE,
+  type DateRange,
   type StaffMember,
 } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { DateRange } from '@/components/calendar/date-range';
 import { Chip } from '@/components/choices/chip';
 import { OptionSheet } from '@/components/sheets/option-sheet';
 import { useFormatter } from '@/hooks/use-formatter';

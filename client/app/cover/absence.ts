@@ -1,5 +1,4 @@
-import type { StaffMember } from '@dayline/core';
-import type { DateRange } from '@/components/calendar/date-range';
+import type { DateRange, StaffMember } from '@dayline/core';
 
 export interface Absence {
   member: StaffMember;

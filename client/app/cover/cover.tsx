@@ -1,5 +1,5 @@
+import type { DateRange } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
-import type { DateRange } from '@/components/calendar/date-range';
 import { QueryView } from '@/components/feedback/query-view';
 import { ListSkeleton } from '@/components/feedback/skeleton';
 import { StackHeader } from '@/components/layout/header';

@@ -4,12 +4,12 @@ import {
   SCHEDULED_STATUSES,
   toTimestamp,
   type Booking,
+  type DateRange,
   type Formatter,
   type Service,
   type StaffMember,
 } from '@dayline/core';
 import { useMemo } from 'react';
-import type { DateRange } from '@/components/calendar/date-range';
 import {
   useRangeBookings,
   type BookingRange,

@@ -1,4 +1,4 @@
-import { addDays, getWeekday, MAX_DATE } from '@dayline/core';
+import { addDays, getWeekday, MAX_DATE, type DateRange } from '@dayline/core';
 import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
@@ -8,7 +8,6 @@ import { useColors } from '@/theme';
 import { Touchable } from '../controls/touchable';
 import { Text } from '../display/text';
 import { useStyles } from './calendar-day-styles';
-import type { DateRange } from './date-range';
 
 interface CalendarSelection {
   selection: DateRange | null;

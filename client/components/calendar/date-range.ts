@@ -1,8 +1,4 @@
-/** Both dates are included. */
-export interface DateRange {
-  from: string;
-  to: string;
-}
+import type { DateRange } from '@dayline/core';
 
 /** Picks a range by taps: a later date extends a single day, and any other tap starts again. */
 export function extendDateRange(

@@ -1,7 +1,7 @@
+import type { DateRange } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { useSheet } from '@/hooks/use-sheet';
 import { Sheet } from '../sheets/sheet';
-import type { DateRange } from './date-range';
 import { MonthCalendar } from './month-calendar';
 
 interface DateSheetProps {

@@ -1,11 +1,10 @@
-import { MIN_DATE } from '@dayline/core';
+import { MIN_DATE, type DateRange } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { Calendar } from 'react-native-calendars';
 import { useNow } from '@/hooks/use-now';
 import { useRuntime } from '@/hooks/use-runtime';
 import { CalendarDay, CalendarSelectionContext } from './calendar-day';
 import { CalendarHeader } from './calendar-header';
-import type { DateRange } from './date-range';
 import { calendarTheme } from './month-calendar-styles';
 
 interface MonthCalendarProps {

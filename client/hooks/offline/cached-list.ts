@@ -6,8 +6,8 @@ import {
   isPhoneSearch,
   type Booking,
   type BookingQuery,
+  type DateRange,
 } from '@dayline/core';
-import type { DateRange } from '@/components/calendar/date-range';
 import { compareBookings } from '../data/bookings/day-bookings';
 
 export interface BookingSnapshot {

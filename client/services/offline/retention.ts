@@ -1,5 +1,4 @@
-import { addDays, MS_PER_MINUTE } from '@dayline/core';
-import type { DateRange } from '@/components/calendar/date-range';
+import { addDays, MS_PER_MINUTE, type DateRange } from '@dayline/core';
 
 export const FUTURE_DAY_COUNT = 7;
 

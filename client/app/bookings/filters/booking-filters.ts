@@ -1,5 +1,9 @@
-import { addDays, type BookingQuery, type BookingStatus } from '@dayline/core';
-import type { DateRange } from '@/components/calendar/date-range';
+import {
+  addDays,
+  type BookingQuery,
+  type BookingStatus,
+  type DateRange,
+} from '@dayline/core';
 
 export const DATE_PRESETS = [
   'from-today',

@@ -1,8 +1,6 @@
+import type { DateRange } from '@dayline/core';
 import { useState, type ReactNode } from 'react';
-import {
-  extendDateRange,
-  type DateRange,
-} from '@/components/calendar/date-range';
+import { extendDateRange } from '@/components/calendar/date-range';
 import { MonthCalendar } from '@/components/calendar/month-calendar';
 import { Button } from '@/components/controls/button';
 import { Text } from '@/components/display/text';

@@ -1,7 +1,7 @@
 /** What tells the user that a list covers only the cached `dates`. */
+import type { DateRange } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { DateRange } from '@/components/calendar/date-range';
 import { Icon } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
 import { EmptyState } from '@/components/feedback/empty-state';

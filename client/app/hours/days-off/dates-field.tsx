@@ -2,14 +2,12 @@ import {
   countDates,
   formatCount,
   type CreateDayOffRequest,
+  type DateRange,
 } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
-import {
-  extendDateRange,
-  type DateRange,
-} from '@/components/calendar/date-range';
+import { extendDateRange } from '@/components/calendar/date-range';
 import { MonthCalendar } from '@/components/calendar/month-calendar';
 import { Text } from '@/components/display/text';
 import { FormField } from '@/components/forms/form-field';

@@ -4,9 +4,9 @@ import {
   getUtcDate,
   getUtcMidnightMs,
   getWeekday,
+  type DateRange,
   type InsightsQuery,
 } from '@dayline/core';
-import type { DateRange } from '@/components/calendar/date-range';
 
 const MONTHS_PER_YEAR = 12;
 

@@ -5,6 +5,7 @@ import {
   SCHEDULED_STATUSES,
   type Booking,
   type BookingDetail,
+  type DateRange,
 } from '@dayline/core';
 import {
   useQuery,
@@ -13,7 +14,6 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { DateRange } from '@/components/calendar/date-range';
 import { hasOfflineDate, SHORT_RETENTION } from '@/services/offline/retention';
 import { patchQueries } from '@/services/query-client';
 import { getKeyArguments, getShopKey } from '@/services/query-keys';

@@ -6,6 +6,7 @@ import {
   INTEGER_BOUNDS,
   listDates,
   type DateHours,
+  type DateRange,
   type DayOff,
   type HoursRange,
   type Interval,
@@ -20,7 +21,6 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { DateRange } from '@/components/calendar/date-range';
 import { hasOfflineDate, SHORT_RETENTION } from '@/services/offline/retention';
 import { getKeyArguments, getShopKey } from '@/services/query-keys';
 import { useCurrentShop } from '../../use-current-shop';
