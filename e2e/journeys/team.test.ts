@@ -43,7 +43,7 @@ test('a staff member sees only their own bookings', async ({
   });
 
   await test.step('in the counts', async () => {
-    await expect(page.getByLabel(/^5 Bookings$/)).toBeVisible();
+    await expect(getVisibleText(page, /^5 bookings ·/)).toBeVisible();
     await expect(
       page.getByLabel(`${ownRequests.length} Request`),
     ).toBeVisible();
