@@ -1,4 +1,3 @@
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
@@ -7,6 +6,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { iconFontAssets } from '@/components/display/icon';
+import { ActionMenuProvider } from '@/components/sheets/use-action-menu';
 import { useLiveConnection } from '@/hooks/use-live-connection';
 import { useRefetchTriggers } from '@/hooks/use-refetch-triggers';
 import { RuntimeContext } from '@/hooks/use-runtime';
@@ -45,11 +45,11 @@ export function App({
         <SafeAreaProvider>
           <KeyboardProvider>
             <StatusBar style="auto" />
-            <ActionSheetProvider>
+            <ActionMenuProvider>
               <ErrorBoundary>
                 <NavigationRoot />
               </ErrorBoundary>
-            </ActionSheetProvider>
+            </ActionMenuProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </QueryClientProvider>

@@ -1,7 +1,12 @@
 import { createImage } from '@dayline/server/test/fixtures/images';
-import { fillField, getVisibleText, pressControl } from '../support/app';
+import {
+  fillField,
+  getVisibleText,
+  launchApp,
+  pressControl,
+} from '../support/app';
 import { dragRow, dropRow } from '../support/drag';
-import { expect, test } from '../support/fixtures';
+import { expect, SAFE_AREA_INSETS, test } from '../support/fixtures';
 import { scrollContainerBy } from '../support/scroll';
 import { chooseFromLibrary } from '../support/features/photo-library';
 import { openPhotos, waitForTiles } from '../support/features/photos';
@@ -70,4 +75,22 @@ test('an owner uploads, captions, reorders and deletes photos', async ({
       { width: 600 },
     ]);
   });
+});
+
+test('the source menu clears the home bar on a screen with a footer', async ({
+  page,
+  backend,
+}) => {
+  await launchApp(page, await createEmptyShop(backend));
+
+  await pressControl(page, /Shop photo/);
+
+  const closeButton = page.getByRole('button', { name: 'Close' });
+  await expect
+    .poll(() =>
+      closeButton.evaluate(
+        (element) => innerHeight - element.getBoundingClientRect().bottom,
+      ),
+    )
+    .toBeCloseTo(SAFE_AREA_INSETS.bottom, 0);
 });

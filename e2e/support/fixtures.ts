@@ -5,7 +5,7 @@ import { NOW, startBackend, type Backend } from './backend';
 import { withWorkerDependencies } from './worker-dependencies';
 
 /** Those of a phone with a notch and a home bar. */
-const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+export const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 const EXPECTED_ERROR_PREFIXES = [
   // Chromium logs every refused or aborted request, which tests cause on purpose.

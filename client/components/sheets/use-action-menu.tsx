@@ -1,4 +1,8 @@
-import { useActionSheet } from '@expo/react-native-action-sheet';
+import {
+  ActionSheetProvider,
+  useActionSheet,
+} from '@expo/react-native-action-sheet';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fonts, radius, spacing, useColors } from '@/theme';
 import { Icon, type IconName } from '../display/icon';
@@ -11,11 +15,27 @@ export interface MenuAction {
   isDestructive?: boolean;
 }
 
+/** The menu covers the window, while its caller may be inside `WithoutBottomInset`. */
+const WindowBottomInsetContext = createContext(0);
+
+export function ActionMenuProvider({
+  children,
+}: {
+  children: ReactElement;
+}): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <WindowBottomInsetContext value={insets.bottom}>
+      <ActionSheetProvider>{children}</ActionSheetProvider>
+    </WindowBottomInsetContext>
+  );
+}
+
 /** Returns a function that offers `actions` in the platform's action sheet. */
 export function useActionMenu(): (actions: MenuAction[]) => void {
   const { showActionSheetWithOptions } = useActionSheet();
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const bottomInset = use(WindowBottomInsetContext);
 
   return function showActionMenu(actions) {
     showActionSheetWithOptions(
@@ -40,7 +60,7 @@ export function useActionMenu(): (actions: MenuAction[]) => void {
         textStyle: { fontFamily: fonts.medium, color: colors.heading },
         containerStyle: {
           paddingTop: spacing.sm,
-          paddingBottom: insets.bottom,
+          paddingBottom: bottomInset,
           paddingHorizontal: spacing.xs,
           borderTopLeftRadius: radius.sheet,
           borderTopRightRadius: radius.sheet,
