@@ -79,7 +79,7 @@ function createBaseContent(
       label: 'View booking',
       url: publicUrl + getBookingPath(booking.id),
     },
-    footnote: `${shop.name} takes bookings with Dayline. Replies to this email don’t reach them, so send a message from your booking.`,
+    footnote: `${shop.name} takes bookings with Dayline. Replies to this email don't reach them, so send a message from your booking.`,
   };
 }
 
@@ -107,11 +107,11 @@ function createHeadlines(
     pending: {
       subject: `Requested: ${appointment}`,
       heading: 'Request sent',
-      summary: `${shop.name} still needs to confirm this time. We’ll email you when they answer.`,
+      summary: `${shop.name} still needs to confirm this time. We'll email you when they answer.`,
     },
     confirmed: {
       subject: `Confirmed: ${appointment}`,
-      heading: 'You’re booked',
+      heading: "You're booked",
       summary: `Your booking at ${shop.name} is confirmed. Open the attachment to add it to your calendar.`,
     },
     moved: {
@@ -122,7 +122,7 @@ function createHeadlines(
     reassigned: {
       subject: `Now with ${booking.staffName}: ${appointment}`,
       heading: `Now with ${booking.staffName}, same time`,
-      summary: `Your ${noun} at ${shop.name} keeps its time.${staffChange} If that doesn’t suit you, send them a message.`,
+      summary: `Your ${noun} at ${shop.name} keeps its time.${staffChange} If that doesn't suit you, send them a message.`,
     },
     updated: {
       subject: `Updated: ${appointment}`,
@@ -132,7 +132,7 @@ function createHeadlines(
     declined: {
       subject: `Declined: ${appointment}`,
       heading: 'Request declined',
-      summary: `${shop.name} can’t take this booking.`,
+      summary: `${shop.name} can't take this booking.`,
     },
     cancelled_by_shop: {
       subject: `Cancelled: ${appointment}`,
@@ -158,7 +158,7 @@ function createHeadlines(
     no_show: {
       subject: `Missed: ${appointment}`,
       heading: 'Sorry we missed you',
-      summary: `${shop.name} marked this booking as missed. If that’s a mistake, send them a message.`,
+      summary: `${shop.name} marked this booking as missed. If that's a mistake, send them a message.`,
     },
   };
 }

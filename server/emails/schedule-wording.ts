@@ -41,7 +41,7 @@ export function describeUnassignment(
   if (actorSide === 'customer') {
     return describeHandover(shop, bookings, {
       heading: 'Booking moved',
-      summary: 'The customer moved this booking to a colleague’s class.',
+      summary: "The customer moved this booking to a colleague's class.",
       listLabel,
     });
   }

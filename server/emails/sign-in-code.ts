@@ -13,6 +13,6 @@ export function renderSignInCodeEmail(to: string, code: string): Email {
     summary: `Enter this code in Dayline to sign in. It works once and expires in ${SIGN_IN_CODE.lifetimeMin} minutes.`,
     code,
     footnote:
-      'If you didn’t ask for this code, you can ignore this email. Never share it with anyone.',
+      "If you didn't ask for this code, you can ignore this email. Never share it with anyone.",
   });
 }

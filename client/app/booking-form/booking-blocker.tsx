@@ -52,7 +52,7 @@ export function BookingBlocker({
         title="No service to book"
         message="Add a service, or turn one on and choose who performs it."
         action={{
-          label: 'Go to services',
+          label: 'Go to Services',
           onPress: () => navigation.replace('Services'),
         }}
       />

@@ -262,7 +262,7 @@ it('offers no time while the shop is suspended', async () => {
 it('leads a manager to Services when none can be booked', async () => {
   await openNewBooking(createShop({ active: false }));
 
-  await pressControl('Go to services');
+  await pressControl('Go to Services');
 
   expect(
     await screen.findByRole('heading', { name: 'Services' }),

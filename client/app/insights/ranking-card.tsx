@@ -50,7 +50,7 @@ export function RankingCard({
         <Button
           variant="text"
           size="small"
-          label={isExpanded ? 'Show fewer' : `Show all ${items.length}`}
+          label={isExpanded ? 'Show less' : `Show all ${items.length}`}
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.toggle}
         />

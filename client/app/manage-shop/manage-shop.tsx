@@ -40,7 +40,7 @@ function OwnerRows(): ReactNode {
       <RowGroup>
         <Row
           title="Transfer ownership"
-          subtitle="Hand the shop to a teammate."
+          subtitle="Hand the shop to a colleague."
           leading={<IconCircle icon="repeat" tone="violet" />}
           requiresNetwork
           onPress={() => openSheet(<TransferSheet />)}

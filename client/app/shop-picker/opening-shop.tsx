@@ -42,7 +42,7 @@ export function OpeningShopScreen(): ReactNode {
               icon="globe"
               tone="neutral"
               title="This phone needs an update"
-              message={`It doesn't know this shop's timezone (${shop.timezone}). Install its system updates, or use a newer phone.`}
+              message={`It doesn't know this shop's time zone (${shop.timezone}). Install its system updates, or use a newer phone.`}
               action={{
                 label: 'Go to your shops',
                 variant: 'tinted',

@@ -28,7 +28,7 @@ function OwnerLeaveSheet(): ReactNode {
   return (
     <ConfirmSheet
       title="You're the only owner"
-      message="A shop needs an owner. Before you leave, transfer it to a teammate or delete it."
+      message="A shop needs an owner. Before you leave, transfer it to a colleague or delete it."
       action={{
         variant: 'primary',
         label: 'Transfer or delete',

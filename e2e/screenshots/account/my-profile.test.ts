@@ -29,7 +29,7 @@ test('an owner', async ({ page, backend }) => {
   await pressControl(page, 'Keep account');
   await failRequests(page, 'POST', /photos$/);
   await choosePortrait(page);
-  await expect(getVisibleText(page, 'Try again')).toBeVisible();
+  await expect(getVisibleText(page, 'Retry upload')).toBeVisible();
   await captureScreen(page, 'my-profile', 'upload-failed');
 });
 

@@ -148,7 +148,7 @@ test('losing the last time of a day', async ({ page, backend }) => {
 test('with no service', async ({ page, backend }) => {
   const account = await createEmptyShop(backend);
   await openInDraftShop(page, account);
-  await captureWithText(page, 'Go to services', 'no-service');
+  await captureWithText(page, 'Go to Services', 'no-service');
 });
 
 test('with no hours', async ({ page, backend }) => {

@@ -105,7 +105,7 @@ test('with no service', async ({ page, backend }) => {
   await launchApp(page, await createEmptyShop(backend));
   await closeSetupChecklist(page);
   await pressControl(page, 'Walk-in');
-  await captureWithText(page, 'Go to services', 'empty');
+  await captureWithText(page, 'Go to Services', 'empty');
 });
 
 test('with many services', async ({ page, backend }) => {

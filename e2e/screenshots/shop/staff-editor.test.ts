@@ -103,11 +103,11 @@ test('the photo', async ({ page, backend }) => {
   await pressControl(page, 'Keep photo');
   await failRequests(page, 'POST', /photos$/);
   await choosePortrait(page);
-  await expect(getVisibleText(page, 'Try again')).toBeVisible();
+  await expect(getVisibleText(page, 'Retry upload')).toBeVisible();
   await captureScreen(page, 'staff-editor', 'upload-failed');
 
   await stallRequests(page, 'POST', /photos$/);
-  await pressControl(page, 'Try again');
+  await pressControl(page, 'Retry upload');
   await expect(page.getByRole('progressbar').first()).toBeVisible();
   await captureScreen(page, 'staff-editor', 'uploading');
 });

@@ -46,7 +46,7 @@ export default function BookingsPage(): ReactNode {
               <EmptyState
                 icon={CalendarDays}
                 title="No upcoming bookings"
-                message="Your next appointment will show up here."
+                message="Your next booking will show up here."
               >
                 <ButtonLink to="/">Find a shop</ButtonLink>
               </EmptyState>

@@ -15,7 +15,7 @@ const LEAVE_WORDING: DiscardWording = {
   message:
     "It carries on while Dayline is open, and we'll tell you when it's done. You won't see the list of skipped rows.",
   discardLabel: 'Leave',
-  cancelLabel: 'Wait here',
+  cancelLabel: 'Stay here',
 };
 
 const DISCARD_WORDING: DiscardWording = {

@@ -60,7 +60,7 @@ it.each([
   shop.server.loseNextResponse(route);
   await replacePortrait(shop);
 
-  await pressControl('Try again');
+  await pressControl('Retry upload');
 
   await screen.findByText('Photo saved');
   expect(shop.photos).toMatchObject([{ id: maya.photoId }]);
@@ -86,7 +86,7 @@ it('keeps the old photo when the server refuses the file', async () => {
   await replacePortrait(shop);
 
   await screen.findByText(/isn't a photo we can use/);
-  expect(screen.queryByText('Try again')).toBeNull();
+  expect(screen.queryByText('Retry upload')).toBeNull();
   expect(maya.photoId).toBe(oldPhoto.id);
 });
 
@@ -94,7 +94,7 @@ it('asks before leaving with a photo that failed to upload', async () => {
   const shop = createOpenShop();
   shop.server.failRoute(UPLOAD_ROUTE);
   await replacePortrait(shop);
-  await screen.findByText('Try again');
+  await screen.findByText('Retry upload');
 
   await pressControl('Back');
 

@@ -85,7 +85,7 @@ export function PortraitPicker({
             <Button
               variant="text"
               size="small"
-              label="Try again"
+              label="Retry upload"
               isDisabled={isDisabled}
               requiresNetwork
               onPress={() => portrait.sendUnsentPhoto(staffMember)}

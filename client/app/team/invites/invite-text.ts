@@ -28,7 +28,7 @@ export function createInviteMessage(
 ): string {
   return [
     `You're invited to join ${shopName} on Dayline.`,
-    `Open the Dayline app, sign in with your email and tap "Enter invite code". The code works once, until ${formatExpiry(invite, formatter)}.`,
+    `Open the Dayline app, sign in with your email and tap “Enter invite code”. The code works once, until ${formatExpiry(invite, formatter)}.`,
     CODE_PREFIX + formatInviteCode(invite.code),
   ].join('\n\n');
 }

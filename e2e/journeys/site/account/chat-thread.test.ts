@@ -199,7 +199,7 @@ test.describe('scrolled up', () => {
     await sendAsShop(backend, salon, booking, createTexts(30));
     await openChat(sitePage, salon);
     await scrollToMessage(getMessage(sitePage, 'Text 10'));
-    await sitePage.getByLabel('Jump to the latest').waitFor();
+    await sitePage.getByLabel('Go to latest message').waitFor();
   });
 
   test('does not move for a new message', async ({

@@ -123,7 +123,7 @@ test('completed, then reviewed', async ({ sitePage, salon }) => {
 test('missed', async ({ sitePage, salon }) => {
   const visit = await createPastVisit(salon, '2027-01-04', 'no_show');
   await openBookingPage(sitePage, salon, visit);
-  await captureState(sitePage.getByText('Missed appointment'), 'missed');
+  await captureState(sitePage.getByText('Missed booking'), 'missed');
 });
 
 test('past bookings that the shop left open', async ({ sitePage, salon }) => {

@@ -47,7 +47,7 @@ export function describeStatus(
       };
     case 'no_show':
       return {
-        title: 'Missed appointment',
+        title: 'Missed booking',
         message: `${shopName} marked this booking as missed. Message them if that's a mistake.`,
       };
   }

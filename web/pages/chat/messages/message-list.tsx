@@ -88,7 +88,7 @@ export function MessageList({ thread, shop }: MessageListProps): ReactNode {
       {!isAtEnd && (
         <IconButton
           icon={ArrowDown}
-          label="Jump to the latest"
+          label="Go to latest message"
           onClick={scrollToEnd}
           className={styles.latestButton}
         />
