@@ -38,7 +38,7 @@ export function UpcomingBookingsPreview({
         bookings.length === 0 ? (
           <Notice tone="primary" icon="check" title="No upcoming bookings" />
         ) : (
-          <RowGroup>
+          <RowGroup isOutlined>
             {bookings.slice(0, PREVIEW_ROW_COUNT).map((booking) => (
               <BookingRow
                 key={booking.id}

@@ -63,7 +63,7 @@ function RecipientList({ team }: { team: Team }): ReactNode {
       <Text color={colors.body}>
         Choose the new owner. You'll stay on as a manager.
       </Text>
-      <RowGroup>
+      <RowGroup isOutlined>
         {recipients.map((person) => (
           <PersonRow
             key={person.id}

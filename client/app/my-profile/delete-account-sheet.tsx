@@ -104,7 +104,7 @@ function BlockedDeleteSheet({
         Before you delete your account, transfer or delete{' '}
         {memberships.length === 1 ? 'this shop' : 'these shops'} in Manage shop.
       </Text>
-      <RowGroup>
+      <RowGroup isOutlined>
         {memberships.map(({ shopId, shopName }) => (
           <Row
             key={shopId}

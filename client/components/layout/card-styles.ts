@@ -8,5 +8,6 @@ export const useStyles = createStyles((colors) => ({
     boxShadow: colors.cardShadow,
   },
   rowGroup: { paddingVertical: 0 },
+  outlined: { borderWidth: 1, borderColor: colors.border },
   divider: { height: 1, backgroundColor: colors.fill },
 }));

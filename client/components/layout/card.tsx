@@ -7,12 +7,21 @@ export function Card({ style, ...viewProps }: ViewProps): ReactNode {
   return <View style={[styles.card, style]} {...viewProps} />;
 }
 
+interface RowGroupProps {
+  /** For a sheet, whose background is the card's colour. */
+  isOutlined?: boolean;
+  children: ReactNode;
+}
+
 /** A card of rows with a line between each two. */
-export function RowGroup({ children }: { children: ReactNode }): ReactNode {
+export function RowGroup({
+  isOutlined = false,
+  children,
+}: RowGroupProps): ReactNode {
   const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <Card style={styles.rowGroup}>
+    <Card style={[styles.rowGroup, isOutlined && styles.outlined]}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <View style={styles.divider} />}

@@ -5,8 +5,7 @@ export const useStyles = createStyles(() => ({
   heading: {
     flexShrink: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 6,
+    gap: 6,
   },
 }));

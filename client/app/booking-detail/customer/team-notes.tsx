@@ -24,9 +24,6 @@ export function TeamNotesHeading(): ReactNode {
       <Text variant="caption" weight="semibold">
         Team notes
       </Text>
-      <Text variant="caption" isDense>
-        Only your team sees this
-      </Text>
     </View>
   );
 }

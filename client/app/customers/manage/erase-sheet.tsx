@@ -75,7 +75,7 @@ export function EraseSheet({
           tone="danger"
           icon="trash-2"
           title="What goes"
-          message={`Their name, phone number, email, notes, messages and the text of their reviews.${customer.blocked ? ' So does the block, and they can book online again.' : ''}`}
+          message={`Their name, phone number, email, notes, messages and the text of their reviews.${customer.blocked ? " They'll be able to book online again." : ''}`}
         />
         <Notice
           tone="neutral"

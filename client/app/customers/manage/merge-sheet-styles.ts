@@ -8,5 +8,5 @@ export const useStyles = createStyles((colors) => ({
     backgroundColor: colors.fill,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  lineText: { flex: 1 },
+  lineText: { flex: 1, minWidth: 0 },
 }));

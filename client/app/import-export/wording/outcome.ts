@@ -79,6 +79,6 @@ function summarizeSkippedRows(
   if (skippedRows.length === 0) return null;
   const faultyRowCount = skippedRows.filter(needsFix).length;
   return faultyRowCount > 0
-    ? `${formatRowCount(faultyRowCount, kind, formatter)} couldn't be added. Fix what's listed below and import again. Nothing is added twice.`
+    ? `Fix ${formatRowCount(faultyRowCount, kind, formatter)} from the list below and import the file again. Nothing is added twice.`
     : NO_FAULT_SUMMARY_BY_KIND[kind];
 }
