@@ -11,7 +11,7 @@ import { describeError } from '@/services/error-messages';
 import { useColors } from '@/theme';
 import { useStyles } from './step-styles';
 
-const FAILURE_MESSAGE = "Couldn't send the code.";
+const FAILURE_TITLE = "Couldn't send the code";
 
 interface EmailStepProps {
   /** Empty unless the user came back to correct the address. */
@@ -44,11 +44,11 @@ export function EmailStep({
             form.setError('email', { message: describeError(error) }),
           unavailable() {
             setIsServerUnavailable(true);
-            AccessibilityInfo.announceForAccessibility(FAILURE_MESSAGE);
+            AccessibilityInfo.announceForAccessibility(FAILURE_TITLE);
           },
         },
         onRetry: submitEmail,
-        failureMessage: FAILURE_MESSAGE,
+        failureMessage: `${FAILURE_TITLE}.`,
       }),
     );
   }
@@ -82,7 +82,7 @@ export function EmailStep({
         <Notice
           tone="danger"
           icon="alert-circle"
-          title={FAILURE_MESSAGE}
+          title={FAILURE_TITLE}
           message="The problem is on our side. Try again in a few minutes."
         />
       )}

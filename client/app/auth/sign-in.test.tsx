@@ -57,9 +57,7 @@ describe('the email step', () => {
 
     await requestCode(EMAIL);
 
-    expect(
-      await screen.findByText("Couldn't send the code."),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText("Couldn't send the code")).toBeOnTheScreen();
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
   });
 });

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  Skeleton,
-  SkeletonBlock,
-  SkeletonCard,
-} from '@/components/feedback/skeleton';
+import { ROW_ICON_SIZE } from '@/components/display/icon-circle';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/skeleton';
+import { SkeletonRows } from '@/components/feedback/skeleton-rows';
 import { Card } from '@/components/layout/card';
 import { radius, TOUCH_TARGET } from '@/theme';
 import { useStyles } from './access-card-styles';
@@ -23,13 +21,11 @@ export function PublicContentSkeleton(): ReactNode {
         </View>
         <SkeletonBlock height={TOUCH_TARGET} />
       </Card>
-      <SkeletonCard />
-      <SkeletonCard />
+      <SkeletonRows rowCount={2} circleSize={ROW_ICON_SIZE} />
       <SkeletonBlock width="45%" height={16} />
-      <SkeletonCard />
-      <SkeletonCard />
+      <SkeletonRows rowCount={2} circleSize={ROW_ICON_SIZE} />
       <SkeletonBlock width="30%" height={16} />
-      <SkeletonCard />
+      <SkeletonRows rowCount={1} circleSize={ROW_ICON_SIZE} />
     </Skeleton>
   );
 }

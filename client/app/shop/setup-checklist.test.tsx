@@ -86,6 +86,23 @@ describe('a photo that failed to upload', () => {
   });
 });
 
+it('disables Publish while one of two photos is not uploaded', async () => {
+  const shop = createCompleteDraft();
+  shop.photos = [];
+  const { device } = await openShop(shop);
+  device.photoLibrary.pickPhotos.mockResolvedValue([
+    { uri: 'a' },
+    { uri: 'b' },
+  ]);
+  shop.server.loseNextResponse('POST /shops/:id/photos');
+
+  await pressControl(/Shop photo/);
+  await pressMenuAction('Choose from library');
+
+  await screen.findByText('Ready to publish');
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});
+
 it('offers the booking link after publishing', async () => {
   await openShop(createCompleteDraft());
   await screen.findByText('Ready to publish');

@@ -19,6 +19,7 @@ import { useServices } from '@/hooks/data/services';
 import { usePublishShop, useSetup } from '@/hooks/data/shops';
 import { useShowToast } from '@/hooks/use-show-toast';
 import type { ScreenProps } from '@/navigation/types';
+import { useAddPhoto } from '../photos/use-add-photo';
 import { SetupProgress } from './setup/setup-progress';
 import { SetupSteps } from './setup/setup-steps';
 
@@ -33,8 +34,12 @@ export function SetupChecklistScreen({
     hours: useHours(),
     photos: usePhotos('shop'),
   });
+  const addPhotoFlow = useAddPhoto({ kind: 'shop' });
+  // Publishing closes this screen, which would discard a pending upload.
   const canPublish =
-    query.data !== undefined && isSetupComplete(query.data.setup);
+    query.data !== undefined &&
+    isSetupComplete(query.data.setup) &&
+    addPhotoFlow.pendingUpload === null;
 
   function submitShop(): void {
     publishShop.save(undefined, {
@@ -74,7 +79,7 @@ export function SetupChecklistScreen({
         {(data) => (
           <ScrollContent onRefresh={query.refetch}>
             <SetupProgress setup={data.setup} />
-            <SetupSteps {...data} />
+            <SetupSteps {...data} addPhotoFlow={addPhotoFlow} />
             <SectionHeader title="When you're ready" />
             <RowGroup>
               <Row

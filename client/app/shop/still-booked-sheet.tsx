@@ -10,12 +10,12 @@ interface StillBookedSheetProps {
   title: string;
   message: string;
   filter: ComponentProps<typeof UpcomingBookingsPreview>['filter'];
-  /** Stops new bookings. Null if they are stopped already. */
+  /** Stops new bookings. Null if there is nothing to stop. */
   stopAction: ButtonProps | null;
   cancelLabel: string;
 }
 
-/** Lists the upcoming bookings that block the delete of a shop, a service or a staff member. */
+/** Lists the upcoming bookings that block the delete of a shop, a service, a staff member or a customer. */
 export function StillBookedSheet({
   title,
   message,

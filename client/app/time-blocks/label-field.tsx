@@ -10,7 +10,7 @@ import type { TimeBlockFieldProps } from './field-props';
 import { useStyles } from './fields-styles';
 
 const QUICK_LABELS = ['Lunch', 'Break', 'Meeting', 'Training', 'Personal'];
-const HINT = 'Customers never see this.';
+const HINT = 'Only your team sees this.';
 
 /** Picks a common label with one tap. "Other" adds a text input. */
 export function LabelField({ control }: TimeBlockFieldProps): ReactNode {

@@ -5,7 +5,7 @@ import { Icon, type IconName } from './icon';
 import { useStyles } from './icon-circle-styles';
 
 const ICON_TO_CIRCLE_RATIO = 0.46;
-const ROW_ICON_SIZE = 34;
+export const ROW_ICON_SIZE = 34;
 
 interface TintedCircleProps {
   tone: Tone;

@@ -7,5 +7,5 @@ export const useStyles = createStyles(() => ({
     gap: spacing.md,
     minHeight: 32,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
 }));

@@ -22,7 +22,7 @@ export const useStyles = createStyles((colors) => ({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: GUTTER,

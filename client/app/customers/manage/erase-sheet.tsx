@@ -1,19 +1,14 @@
 import type { CustomerProfile } from '@dayline/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { UpcomingBookingsPreview } from '@/app/bookings/upcoming-bookings-preview';
-import { Button } from '@/components/controls/button';
-import { Text } from '@/components/display/text';
+import { StillBookedSheet } from '@/app/shop/still-booked-sheet';
 import { Notice } from '@/components/feedback/notice';
 import { ConfirmSheet } from '@/components/sheets/confirm-sheet';
 import { LoadingSheet } from '@/components/sheets/loading-sheet';
-import { Sheet } from '@/components/sheets/sheet';
 import { useHasUpcomingBookings } from '@/hooks/data/bookings/bookings';
 import { useEraseCustomer } from '@/hooks/data/customers/customers';
-import { useSheet } from '@/hooks/use-sheet';
 import { useShowToast } from '@/hooks/use-show-toast';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
-import { useColors } from '@/theme';
 import { useStyles } from './erase-sheet-styles';
 
 const TITLE = 'Erase this customer?';
@@ -56,7 +51,17 @@ export function EraseSheet({
       />
     );
   }
-  if (bookingsQuery.data) return <StillBookedSheet customer={customer} />;
+  if (bookingsQuery.data) {
+    return (
+      <StillBookedSheet
+        title="This customer is still booked"
+        message={`Cancel or finish these bookings before you erase ${customer.name}.`}
+        filter={{ customerProfileId: customer.id }}
+        stopAction={null}
+        cancelLabel="Keep customer"
+      />
+    );
+  }
 
   return (
     <ConfirmSheet
@@ -85,28 +90,5 @@ export function EraseSheet({
         />
       </View>
     </ConfirmSheet>
-  );
-}
-
-function StillBookedSheet({
-  customer,
-}: {
-  customer: CustomerProfile;
-}): ReactNode {
-  const colors = useColors();
-  const { closeSheet } = useSheet();
-  return (
-    <Sheet
-      title="This customer is still booked"
-      footer={
-        <Button variant="outline" label="Keep customer" onPress={closeSheet} />
-      }
-    >
-      <Text color={colors.body}>
-        {customer.name} has upcoming bookings. Cancel them first, or erase the
-        customer after their last visit.
-      </Text>
-      <UpcomingBookingsPreview filter={{ customerProfileId: customer.id }} />
-    </Sheet>
   );
 }

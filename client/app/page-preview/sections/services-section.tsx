@@ -24,7 +24,7 @@ export function ServicesSection({ page }: { page: PublicPage }): ReactNode {
         icon="scissors"
         tone="blue"
         title="Nothing to book yet"
-        message="A service shows here once it's switched on and someone performs it."
+        message="A service shows here once it's turned on and someone performs it."
         action={{
           label: 'Go to Services',
           variant: 'outline',

@@ -88,7 +88,7 @@ export function AccessCodeFormSheet({
         name="label"
         label="Name"
         placeholder="Who it's for"
-        hint="Customers don't see this."
+        hint="Only your team sees this."
         isOptional
         autoFocus={!isNew}
         enterKeyHint={isNew ? 'next' : 'done'}

@@ -4,15 +4,22 @@ import { View } from 'react-native';
 import { useDiscardGuard } from '@/components/forms/use-discard-guard';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
 import { PhotoGrid } from '../../photos/gallery/photo-grid';
-import { UNSENT_PHOTO_WORDING, useAddPhoto } from '../../photos/use-add-photo';
+import {
+  UNSENT_PHOTO_WORDING,
+  type AddPhotoFlow,
+} from '../../photos/use-add-photo';
 import { useStyles } from './photo-step-styles';
 import { SetupStepRow } from './setup-step-row';
 
+interface PhotoStepProps {
+  photos: Photo[];
+  addPhotoFlow: AddPhotoFlow;
+}
+
 /** Uploads the shop's first photos on the checklist itself, and opens Photos once it has some. */
-export function PhotoStep({ photos }: { photos: Photo[] }): ReactNode {
+export function PhotoStep({ photos, addPhotoFlow }: PhotoStepProps): ReactNode {
   const styles = useStyles();
   const navigation = useStackNavigation();
-  const addPhotoFlow = useAddPhoto({ kind: 'shop' });
   const { uploadAction, uploads, pendingUpload, failedKinds } = addPhotoFlow;
   const hasFailedUpload = failedKinds.length > 0;
   const isUploading =

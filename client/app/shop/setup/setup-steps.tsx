@@ -12,6 +12,7 @@ import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useStackNavigation } from '@/hooks/use-stack-navigation';
+import type { AddPhotoFlow } from '../../photos/use-add-photo';
 import { PhotoStep } from './photo-step';
 import { ServiceStep } from './service-step';
 import { SetupStepRow } from './setup-step-row';
@@ -21,6 +22,7 @@ interface SetupStepsProps {
   services: Service[];
   hours: HoursRange[];
   photos: Photo[];
+  addPhotoFlow: AddPhotoFlow;
 }
 
 export function SetupSteps({
@@ -28,6 +30,7 @@ export function SetupSteps({
   services,
   hours,
   photos,
+  addPhotoFlow,
 }: SetupStepsProps): ReactNode {
   const navigation = useStackNavigation();
   const formatter = useFormatter();
@@ -56,7 +59,7 @@ export function SetupSteps({
         isDone={setup.hours}
         onPress={() => navigation.navigate('Hours')}
       />
-      <PhotoStep photos={photos} />
+      <PhotoStep photos={photos} addPhotoFlow={addPhotoFlow} />
     </RowGroup>
   );
 }
