@@ -5,8 +5,7 @@ export const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.fill,
   },
+  divider: { borderBottomWidth: 1, borderBottomColor: colors.fill },
   texts: { flex: 1 },
 }));

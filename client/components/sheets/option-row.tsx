@@ -14,6 +14,8 @@ interface OptionRowProps {
   detail?: string;
   leading?: ReactNode;
   isSelected: boolean;
+  /** Omits the divider under the row. */
+  isLast?: boolean;
   onPress: () => void;
 }
 
@@ -23,6 +25,7 @@ export function OptionRow({
   detail,
   leading,
   isSelected,
+  isLast,
   onPress,
 }: OptionRowProps): ReactNode {
   const styles = useStyles();
@@ -31,7 +34,11 @@ export function OptionRow({
       role={role}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.row, { height: OPTION_ROW_HEIGHT }]}
+      style={[
+        styles.row,
+        !isLast && styles.divider,
+        { height: OPTION_ROW_HEIGHT },
+      ]}
     >
       {leading}
       <View style={styles.texts}>

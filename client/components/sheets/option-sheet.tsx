@@ -42,6 +42,7 @@ export function OptionSheet<Value extends string | number | null>({
   const { closeSheet } = useSheet();
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText !== '';
+  const visibleOptions = filterOptions(options, searchText);
   const selectedIndex = options.findIndex((option) => option.value === value);
   // The rows above `initialScrollIndex` render only after a scroll event, which a list that fits never sends.
   const scrollsToSelection =
@@ -64,7 +65,7 @@ export function OptionSheet<Value extends string | number | null>({
         // A search starts a new list at the top.
         key={isSearching ? 'results' : 'all'}
         role="radiogroup"
-        data={filterOptions(options, searchText)}
+        data={visibleOptions}
         keyExtractor={(option) => String(option.value)}
         getItemLayout={(_, index) => ({
           index,
@@ -77,13 +78,14 @@ export function OptionSheet<Value extends string | number | null>({
         initialNumToRender={INITIAL_RENDER_ROW_COUNT}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
-        renderItem={({ item: option }) => (
+        renderItem={({ item: option, index }) => (
           <OptionRow
             role="radio"
             label={option.label}
             detail={option.detail}
             leading={option.leading}
             isSelected={option.value === value}
+            isLast={index === visibleOptions.length - 1}
             onPress={() => {
               closeSheet();
               onSelect(option.value);

@@ -69,6 +69,7 @@ export function RangeSheet({
           label={labels.applyToAll}
           detail={formatRanges(formatter, dayRanges)}
           isSelected={appliesToAll}
+          isLast
           onPress={() => setAppliesToAll(!appliesToAll)}
         />
       )}
