@@ -13,6 +13,7 @@
   --body: #374151;
   /* Too light for --fill and the tints; use --body there. */
   --secondary: #6b7280;
+  --secondary-on-fill: #636b79;
   --disabled: #9ca3af;
   --inverse: #1f2937;
   --on-inverse: #ffffff;
@@ -82,6 +83,7 @@
     --heading: #f9fafb;
     --body: #d1d5db;
     --secondary: #9ca3af;
+    --secondary-on-fill: #9ca3af;
     --disabled: #6b7280;
     --inverse: #374151;
     --star: #fbbf24;

@@ -7,6 +7,7 @@
   color: var(--tone);
   font: var(--text-detail);
   text-align: start;
+  text-wrap-style: pretty;
   white-space: pre-line;
 }
 

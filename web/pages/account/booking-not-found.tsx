@@ -8,12 +8,12 @@ import { useSignOut, useUser } from '@/hooks/data/account';
 export function BookingNotFoundPage(): ReactNode {
   const { data: user } = useUser();
   const signOut = useSignOut();
-  const account = user ? `You're signed in as ${user.email}. ` : '';
+  const account = user ? ` You're signed in as ${user.email}.` : '';
   return (
     <MessagePage
       icon={CalendarSearch}
       title="This booking isn't in your account"
-      message={`${account}It may have been made with another email address.`}
+      message={`It may have been made with another email address.${account}`}
     >
       <Button isBusy={signOut.isPending} onClick={() => signOut.mutate()}>
         Sign in with another email

@@ -86,7 +86,7 @@ function RescheduleForm({ booking }: { booking: CustomerBooking }): ReactNode {
   }
   if (refusal) {
     return (
-      <Page title={TITLE} backPath={bookingPath} isNarrow>
+      <Page title={TITLE} backPath={bookingPath}>
         <EmptyState
           icon={CalendarOff}
           tone="neutral"

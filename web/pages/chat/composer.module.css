@@ -46,7 +46,7 @@
 }
 
 .field textarea::placeholder {
-  color: var(--neutral);
+  color: var(--secondary-on-fill);
 }
 
 .send {

@@ -8,6 +8,7 @@
   padding: var(--space-4);
   border: 1px solid var(--border);
   border-radius: var(--radius-card);
+  background: var(--card);
   font: var(--text-detail);
 }
 
