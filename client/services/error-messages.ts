@@ -40,7 +40,7 @@ const MESSAGE_BY_CODE: Record<ErrorCode, string> = {
 /** Words any failure for the app's users. */
 export function describeError(error: unknown): string {
   if (error instanceof NetworkError)
-    return "We couldn't reach Dayline. Check your connection.";
+    return "We couldn't reach Dayline. Check your connection and try again.";
   if (!(error instanceof ApiError)) return 'Something went wrong.';
   return appendRetryDelay(MESSAGE_BY_CODE[error.code], error);
 }

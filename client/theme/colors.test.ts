@@ -20,7 +20,7 @@ function getContrastRatio(firstColor, secondColor) {
 const TEXT_TOKENS_BY_SURFACE = {
   background: ['heading', 'body', 'secondary', 'primary', 'danger', 'site'],
   card: ['heading', 'body', 'secondary', 'primary', 'danger', 'site'],
-  fill: ['heading', 'body'],
+  fill: ['heading', 'body', 'secondaryOnFill'],
   segmentTrack: ['body'],
   selectedSegment: ['heading'],
   primary: ['onPrimary'],

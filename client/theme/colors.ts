@@ -33,8 +33,9 @@ export interface Colors {
   controlBorder: string;
   heading: string;
   body: string;
-  /** Too light for `fill`; use `body` there. */
+  /** Too light for `fill`; use `secondaryOnFill` there. */
   secondary: string;
+  secondaryOnFill: string;
   disabledFill: string;
   disabled: string;
   switchThumb: string;
@@ -84,6 +85,7 @@ export const lightColors: Colors = {
   heading: '#1F2937',
   body: '#374151',
   secondary: '#6B7280',
+  secondaryOnFill: '#636B79',
   disabledFill: '#ECEEF1',
   disabled: '#9CA3AF',
   switchThumb: '#FFFFFF',
@@ -147,6 +149,7 @@ export const darkColors: Colors = {
   heading: '#F9FAFB',
   body: '#D1D5DB',
   secondary: '#9CA3AF',
+  secondaryOnFill: '#9CA3AF',
   disabledFill: '#222B38',
   disabled: '#6B7280',
   switchThumb: '#FFFFFF',

@@ -39,7 +39,7 @@ it('names the day off that a booking falls on', async () => {
 
 it('offers Decline instead of Cancel for a request', async () => {
   await openConflicts(createShopWithConflict({ status: 'pending' }));
-  expect(screen.queryByText('Cancel')).toBeNull();
+  expect(screen.queryByText('Cancel booking')).toBeNull();
 
   await pressControl('Decline Leo Park');
 

@@ -55,15 +55,15 @@ export function ConflictActions({ booking }: { booking: Booking }): ReactNode {
   const { openSheet } = useSheet();
   const customerLabel = getCustomerLabel(booking);
   const isPending = booking.status === 'pending';
-  const cancelLabel = isPending ? 'Decline' : 'Cancel';
+  const verb = isPending ? 'Decline' : 'Cancel';
   const SheetComponent = isPending ? DeclineSheet : CancelSheet;
   return (
     <ButtonPair
       size="small"
       leading={{
         variant: 'outline',
-        label: cancelLabel,
-        accessibilityLabel: `${cancelLabel} ${customerLabel}`,
+        label: isPending ? 'Decline' : 'Cancel booking',
+        accessibilityLabel: `${verb} ${customerLabel}`,
         onPress: () => openSheet(<SheetComponent booking={booking} />),
       }}
       trailing={{

@@ -1,11 +1,6 @@
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryView } from '@/components/feedback/query-view';
-import {
-  Skeleton,
-  SkeletonBlock,
-  SkeletonCard,
-} from '@/components/feedback/skeleton';
 import { UnavailableState } from '@/components/feedback/unavailable-state';
 import { RowGroup } from '@/components/layout/card';
 import { StackHeader } from '@/components/layout/header';
@@ -14,12 +9,12 @@ import { ScrollContent } from '@/components/layout/scroll-content';
 import { SectionHeader } from '@/components/layout/section-header';
 import { useNow } from '@/hooks/use-now';
 import type { ScreenProps } from '@/navigation/types';
-import { radius } from '@/theme';
 import { ClassMenuButton } from './actions/class-menu-button';
 import { CompleteClassButton } from './actions/complete-class-button';
 import { AttendeeRow } from './attendee-row';
 import { ClassCard } from './class-card';
 import { ClassNotice } from './class-notice';
+import { ClassSkeleton } from './class-skeleton';
 import type { ClassProps } from './scheduled-class';
 import { useScheduledClass } from './use-scheduled-class';
 
@@ -101,15 +96,5 @@ function AttendeeList({
         ))}
       </RowGroup>
     </>
-  );
-}
-
-function ClassSkeleton(): ReactNode {
-  return (
-    <Skeleton>
-      <SkeletonBlock height={230} borderRadius={radius.card} />
-      <SkeletonCard />
-      <SkeletonCard />
-    </Skeleton>
   );
 }

@@ -147,7 +147,7 @@ describe('a browsed date', () => {
     const shop = createBookedShop();
     await openCachedShop(shop);
     await goToDate('Tuesday, Jun 22');
-    await screen.findByText(/^0 bookings/);
+    await screen.findByText('No bookings');
     await pressControl('Go to today');
     return shop;
   }

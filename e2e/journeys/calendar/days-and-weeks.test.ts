@@ -13,7 +13,7 @@ test("a colleague's time block appears on a browsed day and in its week", async 
   await launchApp(page, account);
   await pressControl(page, 'Go to date');
   await pressControl(page, 'Thursday, Jan 21');
-  await expect(getVisibleText(page, /^0 bookings/)).toBeVisible();
+  await expect(getVisibleText(page, /^No bookings$/)).toBeVisible();
 
   await api.createTimeBlock(shopId, {
     staffId,

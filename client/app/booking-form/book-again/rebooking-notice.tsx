@@ -24,7 +24,7 @@ export function RebookingNotice({
     return (
       <Notice
         tone="warning"
-        icon="info"
+        icon="alert-triangle"
         title={`${lastService?.name ?? 'Their last service'} is no longer available`}
         message="Choose another service below."
       />
@@ -34,7 +34,7 @@ export function RebookingNotice({
   return (
     <Notice
       tone="warning"
-      icon="info"
+      icon="alert-triangle"
       title={`${lastStaffMember?.displayName ?? 'The person they saw'} no longer performs ${service.name}`}
       message="Choose someone else below."
     />

@@ -57,7 +57,7 @@ export function PersonalWeekFields({
         </RowGroup>
       </View>
       {isEveryDayOff({ usesShopHours, ranges }) && (
-        <FieldError message="Switch on at least one day. For time away, add days off or turn off “Takes bookings” in the staff profile." />
+        <FieldError message="Turn on at least one day. For time away, add days off or turn off “Takes bookings” in the staff profile." />
       )}
       <TimezoneNote />
       {usesShopHours ? (

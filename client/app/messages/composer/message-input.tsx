@@ -27,7 +27,7 @@ export function MessageInput({
       value={value}
       onChangeText={onChangeText}
       placeholder={isOnline ? 'Message' : 'Offline'}
-      placeholderTextColor={colors.tones.neutral.foreground}
+      placeholderTextColor={colors.secondaryOnFill}
       cursorColor={colors.primary}
       maxFontSizeMultiplier={MAX_FONT_SCALE.default}
       style={[

@@ -14,9 +14,14 @@ export function PeriodTotals({ bookings }: PeriodTotalsProps): ReactNode {
   const colors = useColors();
   const formatter = useFormatter();
   const { currency } = useCurrentShop().shop;
-  const text = bookings
-    ? `${formatCount(bookings.length, 'booking')} · ${formatter.formatPrice(getBookedMinor(bookings), currency)} booked`
-    : 'Loading bookings…';
+
+  function describeTotals(): string {
+    if (!bookings) return 'Loading bookings…';
+    if (bookings.length === 0) return 'No bookings';
+    const total = formatter.formatPrice(getBookedMinor(bookings), currency);
+    return `${formatCount(bookings.length, 'booking')} · ${total} booked`;
+  }
+
   return (
     <Text
       variant="caption"
@@ -25,7 +30,7 @@ export function PeriodTotals({ bookings }: PeriodTotalsProps): ReactNode {
       numberOfLines={1}
       isDense
     >
-      {text}
+      {describeTotals()}
     </Text>
   );
 }

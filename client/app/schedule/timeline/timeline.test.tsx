@@ -124,7 +124,7 @@ describe('the day after a late booking', () => {
     shop.addBooking({ startAt });
     await openTimeline(shop);
     await pressControl('Next day');
-    await screen.findByText(/^0 bookings/);
+    await screen.findByText('No bookings');
   }
 
   it('shows the part after midnight', async () => {

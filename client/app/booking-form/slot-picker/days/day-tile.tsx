@@ -32,7 +32,7 @@ export function DayTile({
 
   function getTextColor(defaultColor: string): string {
     if (isSelected) return colors.onPrimary;
-    return isUnavailable ? colors.tones.neutral.foreground : defaultColor;
+    return isUnavailable ? colors.secondary : defaultColor;
   }
 
   return (

@@ -123,7 +123,7 @@ describe('during a drag', () => {
     await liftBlock(10);
 
     await pressControl('Next day');
-    await screen.findByText(/^0 bookings/);
+    await screen.findByText('No bookings');
 
     expect(queryDraggedBlock()).not.toBeOnTheScreen();
   });
