@@ -27,6 +27,7 @@ export function UpcomingBookingsPreview({
   const openHandover = useOpenHandover(filter.staffId);
   const query = useBookingPages({ ...filter, upcoming: true });
   const bookings = mergePages(query.data?.pages ?? []);
+  const namesCustomer = filter.customerProfileId === undefined;
 
   return (
     <QueryView
@@ -43,12 +44,15 @@ export function UpcomingBookingsPreview({
               <BookingRow
                 key={booking.id}
                 booking={booking}
-                namesCustomer={filter.customerProfileId === undefined}
+                namesCustomer={namesCustomer}
               />
             ))}
             {bookings.length > PREVIEW_ROW_COUNT && (
               <Row
                 title="See all"
+                leading={
+                  namesCustomer && <IconCircle icon="calendar" tone="neutral" />
+                }
                 value={`${bookings.length}${query.hasNextPage ? '+' : ''}`}
                 onPress={() => navigation.navigate('UpcomingBookings', filter)}
               />

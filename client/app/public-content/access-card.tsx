@@ -36,7 +36,7 @@ export function AccessCard({ access, shopStatus }: AccessCardProps): ReactNode {
       {shopStatus === 'draft' && (
         <Button
           size="small"
-          label="Finish setup and publish"
+          label="Finish setup to publish"
           onPress={() => navigation.navigate('SetupChecklist')}
         />
       )}

@@ -5,22 +5,23 @@ import {
   type Service,
   type StaffMember,
 } from '@dayline/core';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Switch } from '@/components/controls/switch';
 import { Touchable } from '@/components/controls/touchable';
 import { Icon } from '@/components/display/icon';
 import { Text } from '@/components/display/text';
 import { SkeletonBlock } from '@/components/feedback/skeleton';
+import { WarningLine } from '@/components/feedback/warning-line';
 import { Card } from '@/components/layout/card';
 import { useSetServiceActive } from '@/hooks/data/services';
 import { useSavedSwitch } from '@/hooks/saving/use-saved-switch';
 import { useCurrentShop } from '@/hooks/use-current-shop';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRuntime } from '@/hooks/use-runtime';
+import { preventLineBreaks } from '@/services/prevent-line-breaks';
 import { radius, useColors } from '@/theme';
 import { useStyles } from './service-card-styles';
-import { WarningLine } from '@/components/feedback/warning-line';
 
 interface ServiceCardProps {
   service: Service;
@@ -73,7 +74,7 @@ export function ServiceCard({
           >
             {formatter.formatPrice(service.priceMinor, shop.currency)}
           </Text>
-          {` · ${formatDuration(service.durationMin)}`}
+          {` · ${preventLineBreaks(formatDuration(service.durationMin))}`}
           {service.capacity > 1 && ` · up to ${service.capacity} people`}
         </Text>
         {offeredTimes.length > 0 && (

@@ -26,7 +26,7 @@ export function WorkPhotosRow({ staffId }: { staffId: string }): ReactNode {
   return (
     <Row
       title="Work photos"
-      value={ownPhotos?.length === 0 ? 'Add' : ownPhotos?.length.toString()}
+      value={ownPhotos?.length.toString()}
       leading={<RowIcon icon="image" tone="pink" />}
       onPress={() => navigation.navigate('WorkPhotos', { staffId })}
     />

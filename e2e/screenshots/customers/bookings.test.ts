@@ -108,6 +108,16 @@ test('editing the details of a repeated booking', async ({ page, backend }) => {
   await captureWithText(page, 'Customer name', 'book-again', 'customer');
 });
 
+test('booking again while offline', async ({ page, backend }) => {
+  await openBookings(page, await createSeededShop(backend));
+  await getBookingRow(page, 'Ava Chen').click();
+  await pressControl(page, 'Book again');
+  await expect(getVisibleText(page, 'Afternoon')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await captureWithText(page, "You're offline.", 'book-again', 'offline');
+});
+
 test('booking again when something is missing', async ({ page, backend }) => {
   const account = await createSeededShop(backend);
   const { serviceId } = await findBooking(account, 'Eli Brooks');

@@ -88,6 +88,14 @@ test('suspended, and checking for bookings', async ({ page, backend }) => {
   await captureScreen(page, 'manage-shop', 'delete-loading');
 });
 
+test('failing to check for bookings', async ({ page, backend }) => {
+  await openManageShop(page, await createEmptyShop(backend));
+  await failRequests(page, 'GET', /bookings/);
+  await pressControl(page, /^Delete shop/);
+  await expect(getVisibleText(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'manage-shop', 'delete-load-failed');
+});
+
 test('crowded', async ({ page, backend }) => {
   const name = createLongName('Salon');
   await openManageShop(page, await createEmptyShop(backend, { name }));

@@ -15,12 +15,14 @@ import { RemoveMemberSheet } from './remove-member-sheet';
 interface MemberRowsProps extends MemberProps {
   /** Whether the Staff editor around the rows has unsaved edits. */
   hasUnsavedEdits?: boolean;
+  isOutlined?: boolean;
 }
 
 export function MemberRows({
   member,
   name,
   hasUnsavedEdits = false,
+  isOutlined,
 }: MemberRowsProps): ReactNode {
   const { membership } = useCurrentShop();
   const { openSheet, closeSheet } = useSheet();
@@ -54,7 +56,7 @@ export function MemberRows({
   }
 
   return (
-    <RowGroup>
+    <RowGroup isOutlined={isOutlined}>
       <Row
         title="Account"
         subtitle={member.email}

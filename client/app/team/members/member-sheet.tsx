@@ -17,7 +17,7 @@ export function MemberSheet({ member, name }: MemberProps): ReactNode {
       <Text variant="detail">
         Helps run the shop, but isn't on the schedule.
       </Text>
-      <MemberRows member={latestMember} name={name} />
+      <MemberRows member={latestMember} name={name} isOutlined />
     </Sheet>
   );
 }
