@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { ScrollView, TextInput } from 'react-native';
+import { lightColors } from '@/theme/colors';
 import { SheetContent } from './sheet-content';
 
 const INPUT_TOP = 200;
@@ -26,4 +27,17 @@ it('does not scroll while the focused input fits', () => {
   resizeWithFocusedInput(400);
 
   expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['shows its bottom line when the content overflows', 600, 'border'],
+  ['hides its bottom line when the content fits', 400, 'card'],
+])('%s', (_name, contentHeight, colorName) => {
+  resizeWithFocusedInput(400);
+
+  fireEvent(screen.root, 'contentSizeChange', 300, contentHeight);
+
+  expect(screen.root).toHaveStyle({
+    borderBottomColor: lightColors[colorName],
+  });
 });
