@@ -13,7 +13,8 @@ export type Tone =
   | 'indigo'
   | 'blue'
   | 'violet'
-  | 'pink';
+  | 'pink'
+  | 'amber';
 
 export interface Colors {
   /** Filled buttons and coloured text. */
@@ -130,6 +131,7 @@ export const lightColors: Colors = {
     blue: { foreground: '#1D4ED8', background: '#E4EFFE', border: '#BFDBFE' },
     violet: { foreground: '#6D28D9', background: '#EFEBFE', border: '#DDD6FE' },
     pink: { foreground: '#BE185D', background: '#FCEBF5', border: '#FBCFE8' },
+    amber: { foreground: '#B45309', background: '#FEF3C7', border: '#FDE68A' },
   },
 };
 
@@ -194,6 +196,7 @@ export const darkColors: Colors = {
     blue: { foreground: '#93C5FD', background: '#172B4B', border: '#1F4380' },
     violet: { foreground: '#C4B5FD', background: '#2C224D', border: '#4A3288' },
     pink: { foreground: '#F9A8D4', background: '#3D1D35', border: '#752650' },
+    amber: { foreground: '#FCD34D', background: '#3F3113', border: '#6B4E16' },
   },
 };
 

@@ -1,5 +1,5 @@
 /** Without the primary tone, whose tint is also a selected chip's. */
-const AVATAR_TONES = ['blue', 'warning', 'violet', 'pink'] as const;
+const AVATAR_TONES = ['blue', 'amber', 'violet', 'pink'] as const;
 type AvatarTone = (typeof AVATAR_TONES)[number];
 
 const CHECKSUM_MODULUS = 1009;

@@ -36,6 +36,8 @@
   --violet-tint: #efebfe;
   --pink: #be185d;
   --pink-tint: #fcebf5;
+  --amber: #b45309;
+  --amber-tint: #fef3c7;
   --shadow: 0 1px 2px rgb(17 24 39 / 5%), 0 8px 24px rgb(17 24 39 / 6%);
 
   --font-family: 'Inter Variable', system-ui, sans-serif;
@@ -103,6 +105,8 @@
     --violet-tint: #2c224d;
     --pink: #f9a8d4;
     --pink-tint: #3d1d35;
+    --amber: #fcd34d;
+    --amber-tint: #3f3113;
     --shadow: 0 8px 24px rgb(0 0 0 / 40%);
   }
 }
@@ -151,4 +155,9 @@
 [data-tone='pink'] {
   --tone: var(--pink);
   --tone-tint: var(--pink-tint);
+}
+
+[data-tone='amber'] {
+  --tone: var(--amber);
+  --tone-tint: var(--amber-tint);
 }

@@ -14,7 +14,12 @@
   text-align: center;
 }
 
+/* The avatar, or its skeleton. */
+.visit > :first-child {
+  margin-bottom: var(--space-2);
+}
+
 .question {
-  margin: var(--space-2) 0 0;
+  margin: 0;
   text-wrap: balance;
 }
