@@ -107,6 +107,26 @@ test('a private shop', async ({ sitePage, backend }) => {
   await captureSitePage(sitePage, 'access-code', 'deactivated');
 });
 
+test('an access code that is being checked', async ({ sitePage, backend }) => {
+  await createPrivateShop(backend);
+  await sitePage.goto(PRIVATE_SHOP_PATH);
+  await stallRequests(sitePage, 'POST', PAGE_PATTERN);
+
+  await enterAccessCode(sitePage, ACCESS_CODE);
+  await sitePage.locator('[aria-busy=true]').waitFor();
+  await captureSitePage(sitePage, 'access-code', 'saving');
+});
+
+test('an access code while offline', async ({ sitePage, backend }) => {
+  await createPrivateShop(backend);
+  await sitePage.goto(PRIVATE_SHOP_PATH);
+  await expect(sitePage.getByLabel('Access code')).toBeVisible();
+
+  await sitePage.context().setOffline(true);
+  await sitePage.getByText("You're offline").waitFor();
+  await captureSitePage(sitePage, 'access-code', 'offline');
+});
+
 test('loading', async ({ sitePage }) => {
   await stallRequests(sitePage, 'GET', PAGE_PATTERN);
   await sitePage.goto(PUBLIC_SHOP_PATH);
