@@ -5,7 +5,7 @@
 
 /* Hides the frame that a browser draws inside an image with no source. */
 .photo:not([src]) {
-  clip-path: inset(1px);
+  clip-path: inset(2px);
 }
 
 .failed {

@@ -44,7 +44,7 @@ export function OutgoingRow({
             color={colors.danger}
             style={styles.failure}
           >
-            {`Not sent.\n${describeSendError(error)}`}
+            {`Not sent. ${describeSendError(error)}`}
           </Text>
           <View style={styles.actions}>
             <Button
