@@ -17,9 +17,6 @@ import { createCrowdedShop, createLongName, type ShopAccount } from '../shops';
 
 const SCROLL_STEP_TIMEOUT_MS = 1000;
 
-/** Text, or a photo from `uploadMessagePhoto`. */
-type MessageContent = string | Pick<SendMessageRequest, 'photoId' | 'text'>;
-
 /** Finds a conversation that has a message, such as those of the seed. */
 export async function findConversation(
   { api, shopId }: ShopAccount,
@@ -63,12 +60,12 @@ export async function createCrowdedConversation(
   return account;
 }
 
-/** Sends `contents` in order as `sender`, who can be on either side. Resolves once all are stored. */
+/** Sends `texts` in order as `sender`, who can be on either side. Resolves once all are stored. */
 export async function sendMessages(
   backend: Backend,
   sender: Account,
   conversationId: string,
-  contents: MessageContent[],
+  texts: string[],
 ): Promise<Message[]> {
   const socket = new WebSocket(
     `${backend.url}${SOCKET_PATH}?token=${sender.token}`,
@@ -76,9 +73,8 @@ export async function sendMessages(
   await once(socket, 'open');
   try {
     const messages: Message[] = [];
-    for (const content of contents) {
-      const fields = typeof content === 'string' ? { text: content } : content;
-      const request = { ...fields, conversationId, clientId: randomUUID() };
+    for (const text of texts) {
+      const request = { text, conversationId, clientId: randomUUID() };
       messages.push(await sendMessage(socket, request));
     }
     return messages;
@@ -106,20 +102,6 @@ async function sendMessage(
   throw new Error(
     `Socket closed before message ${request.clientId} was stored`,
   );
-}
-
-/** Uploads `image`, such as one of `renderSamplePhotos`, and returns it as content for `sendMessages`. */
-async function uploadMessagePhoto(
-  sender: Account,
-  { id, shopId }: Pick<Conversation, 'id' | 'shopId'>,
-  image: Buffer,
-): Promise<MessageContent> {
-  const photo = await sender.api.uploadMessagePhoto(
-    shopId,
-    { kind: 'message', targetId: id },
-    new Blob([new Uint8Array(image)]),
-  );
-  return { photoId: photo.id };
 }
 
 export async function openMessages(
