@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createOpenShop } from '@/test/create-shop';
 import { createShopWithPhotos, openPhotos } from '@/test/screens/open-photos';
 import { pressControl, setOnline } from '@/test/render-app';
@@ -7,6 +7,18 @@ it('marks only the first photo as the cover', async () => {
   await openPhotos(createShopWithPhotos(3));
 
   expect(screen.getAllByText('Cover')).toHaveLength(1);
+});
+
+it('loads a photo again after its request fails in the viewer', async () => {
+  await openPhotos(createShopWithPhotos(1));
+  await pressControl(/^Cover/);
+  fireEvent(await screen.findByLabelText('Photo'), 'error', {
+    nativeEvent: { error: 'Timed out' },
+  });
+
+  await pressControl(/^Couldn't load the full photo/);
+
+  expect(screen.getByLabelText('Photo')).toBeOnTheScreen();
 });
 
 it('disables Upload at the limit of 30 photos', async () => {

@@ -58,6 +58,17 @@ test('viewing', async ({ page, backend }) => {
   await captureScreen(page, 'photo-viewer', 'offline');
 });
 
+test('load failed', async ({ page, backend }) => {
+  await openPhotos(page, await createSeededShop(backend));
+  await failRequests(page, 'GET', /^\/photos\/[^/]+$/);
+  await pressControl(page, /^Cover/);
+
+  await expect(
+    page.getByText("Couldn't load the full photo").first(),
+  ).toBeInViewport();
+  await captureScreen(page, 'photo-viewer', 'load-failed');
+});
+
 test('zooming in and out with a double tap', async ({ page, backend }) => {
   const image = await openSecondPhoto(page, backend);
 

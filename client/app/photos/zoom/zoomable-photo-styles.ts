@@ -1,6 +1,12 @@
-import { createStyles } from '@/theme';
+import { createStyles, GUTTER, spacing } from '@/theme';
 
 export const useStyles = createStyles(() => ({
-  page: { overflow: 'hidden' },
+  viewport: { flex: 1, overflow: 'hidden' },
   content: { flex: 1 },
+  notice: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: GUTTER,
+    right: GUTTER,
+  },
 }));
