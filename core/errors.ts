@@ -31,6 +31,7 @@ const HTTP_STATUS_BY_CODE = {
 };
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_CODE;
+// `Object.keys` widens the keys to `string`.
 export const ERROR_CODES = Object.keys(HTTP_STATUS_BY_CODE) as ErrorCode[];
 
 export const FILE_PROBLEM_CODES = [

@@ -90,6 +90,7 @@ async function startHttpServer(): Promise<Server> {
 }
 
 function getUrl(server: Server): string {
+  // The address is a string only for a Unix socket.
   return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 }
 

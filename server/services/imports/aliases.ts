@@ -94,6 +94,7 @@ const KEY_SUFFIX =
 
 const FIELD_BY_KEY = new Map(
   Object.entries(ALIASES_BY_FIELD).flatMap(([field, aliases]) =>
+    // `Object.entries` widens the keys to `string`.
     listKeys(aliases).map((key) => [key, field as ImportField]),
   ),
 );

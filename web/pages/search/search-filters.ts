@@ -5,7 +5,7 @@ import {
 } from '@dayline/core';
 import type { ShopFilters } from '@/hooks/data/shop-search';
 
-/** `SHOP_CATEGORIES` is in a schema module, which would add zod to the page. */
+/** `SHOP_CATEGORIES` is in a schema module, which would add zod to the page. `Object.keys` widens the keys to `string`. */
 export const CATEGORIES = Object.keys(LABEL_BY_CATEGORY) as ShopCategory[];
 
 /** Drops an unknown `category` and the excess of a long `q`, which the server would refuse. */
