@@ -9,7 +9,10 @@ beforeEach(() => {
 afterEach(() => console.error.mockRestore());
 
 async function openShopWithMalformedCurrency() {
-  const { server, profile } = createOpenShop();
+  const shop = createOpenShop();
+  const { server, profile } = shop;
+  // Today formats the total price of its bookings.
+  shop.addBooking({ startAt: '2027-06-07T14:00:00.000Z' });
   profile.currency = 'malformed';
   await renderApp(server, { token: server.createSession() });
   await pressControl(/Juniper Studio/);
