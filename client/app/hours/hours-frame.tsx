@@ -38,6 +38,7 @@ export function HoursFrame<Data extends { schedule: StoredHoursSchedule }>({
       isDisabled={!form.canSave}
       isLoading={form.isSaving}
       requiresNetwork
+      isDense
       onPress={form.submit}
       style={styles.saveButton}
     />

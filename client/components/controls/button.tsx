@@ -26,6 +26,8 @@ export interface ButtonProps {
   isLoading?: boolean;
   /** Disables the button while the phone is offline. Set it on whatever edits. */
   requiresNetwork?: boolean;
+  /** Limits the label's growth with the system text size, as in a header. */
+  isDense?: boolean;
   /** For screen readers, where `label` alone is ambiguous. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -40,6 +42,7 @@ export function Button({
   isDisabled = false,
   isLoading = false,
   requiresNetwork = false,
+  isDense = false,
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactNode {
@@ -71,6 +74,7 @@ export function Button({
         variant={size === 'large' ? 'row' : 'label'}
         color={labelColor}
         align="center"
+        isDense={isDense}
         style={styles.label}
       >
         {label}

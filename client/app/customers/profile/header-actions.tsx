@@ -48,6 +48,7 @@ export function HeaderActions({
         size="small"
         label="Edit"
         requiresNetwork
+        isDense
         onPress={() =>
           navigation.navigate('CustomerEditor', { profileId: profile.id })
         }
