@@ -17,7 +17,9 @@ async function goToDate(page, label) {
 }
 
 async function waitForBookings(page) {
-  await expect(getVisibleText(page, /^\d+ bookings? · /)).toBeVisible();
+  await expect(
+    getVisibleText(page, /^(\d+ bookings? · |No bookings$)/),
+  ).toBeVisible();
 }
 
 test('days and weeks', async ({ page, backend }) => {
